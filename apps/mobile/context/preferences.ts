@@ -1,0 +1,24 @@
+import type { Language } from "@equine/domain/language/phrases";
+import type { Account, MembershipSummary } from "@equine/domain/team/requests";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+interface Preferences {
+  language: Language;
+  /** The last user. Kept after a session ends, to fill in their email. */
+  account?: Account;
+  /** The clinics that this device holds for them, so that it opens and switches with no network. */
+  clinics: MembershipSummary[];
+  activeClinicId?: string;
+}
+
+/** Small settings only. Records live in each clinic's store, and the token in the vault. */
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ language: "es", clinics: [] }), {
+    name: "equine-preferences",
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);

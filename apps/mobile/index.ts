@@ -1,0 +1,5 @@
+import "@/services/polyfills";
+import { registerRootComponent } from "expo";
+import { App } from "@/app/App";
+
+registerRootComponent(App);

@@ -1,0 +1,2 @@
+/** A phone app is already installed. */
+export const installOfflineShell = (): void => undefined;

@@ -1,0 +1,52 @@
+import { accountCalls } from "@/api/accountCalls";
+import { whenTokenIsRefused } from "@/api/http";
+import { usePreferences } from "@/context/preferences";
+import { useSession } from "@/context/session";
+import { closeClinics, openClinics } from "./clinics";
+import { tokenVault } from "./tokenVault";
+
+async function leave({ expired }: { expired: boolean }): Promise<void> {
+  const { caller } = useSession.getState();
+  const userId = usePreferences.getState().account?.id;
+  await closeClinics({ erase: !expired });
+  // Another tab may have signed in again already.
+  if (userId && (await tokenVault.read(userId)) === caller?.token) await tokenVault.forget(userId);
+  useSession.setState({ phase: "signedOut", expired, caller: undefined, clinics: {}, statuses: {} });
+}
+
+whenTokenIsRefused((token) => {
+  if (useSession.getState().caller?.token === token) void leave({ expired: true });
+});
+
+/** Picks up where the last run left off, with no network. */
+export async function resumeSession(): Promise<void> {
+  try {
+    await usePreferences.persist.rehydrate();
+    const { account, clinics } = usePreferences.getState();
+    const token = account && (await tokenVault.read(account.id));
+    if (!token) return useSession.setState({ phase: "signedOut" });
+    useSession.setState({ caller: { token } });
+    await openClinics(account.id, token, clinics);
+    if (useSession.getState().caller) useSession.setState({ phase: "signedIn" });
+  } catch {
+    useSession.setState({ broken: true });
+  }
+}
+
+export async function beginSession({ token }: { token: string }): Promise<void> {
+  const caller = { token };
+  const [account, listed] = await Promise.all([accountCalls.account(caller), accountCalls.memberships(caller)]);
+  await closeClinics({ erase: false });
+  await tokenVault.keep(account.id, token);
+  const isSameUser = usePreferences.getState().account?.id === account.id;
+  usePreferences.setState({ account, ...(!isSameUser && { clinics: [], activeClinicId: undefined }) });
+  await openClinics(account.id, token, listed);
+  useSession.setState({ phase: "signedIn", expired: false, caller });
+}
+
+/** Works offline too, but then the token stays valid until it is revoked from another device. */
+export async function signOut(): Promise<void> {
+  const { caller } = useSession.getState();
+  await leave({ expired: false });
+  if (caller) await accountCalls.signOut(caller).catch(() => undefined);
+}

@@ -1,0 +1,90 @@
+import { id } from "@equine/domain/common/fields";
+import { refuse } from "@equine/domain/common/refusal";
+import { type Grant, holds, type Viewer } from "@equine/domain/team/roles";
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifyRequest,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from "fastify";
+import type { ZodTypeProvider } from "fastify-type-provider-zod";
+import { z } from "zod";
+import { findSession, type Session } from "../accounts/sessions";
+import type { Tables } from "../database/tables";
+import type { Services } from "../services";
+import { currentGrant, viewersSince } from "../team/grants";
+
+export type App = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+export type Routes = (app: App, services: Services) => void;
+
+/** Who may call a route: anyone, anyone signed in, any member of the clinic, or members who hold one of the grants. */
+export type Access = "public" | "account" | "member" | readonly Grant[];
+
+export interface Member extends Session {
+  clinicId: string;
+  viewer: Viewer;
+  grantVersion: number;
+  /** The clinic's counter, read no later than the rights. */
+  counter: Tables["clinics"];
+}
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    caller: Session | Member | null;
+  }
+}
+
+export const describe = (subject: string, summary: string) => ({ tags: [subject], summary });
+export const idParams = z.object({ id });
+
+export const sessionOf = ({ caller }: FastifyRequest): Session => caller ?? refuse("signed_out");
+export const memberOf = ({ caller }: FastifyRequest): Member =>
+  caller && "viewer" in caller ? caller : refuse("not_a_member");
+
+async function identify(
+  services: Services,
+  { headers }: FastifyRequest,
+  access: Exclude<Access, "public">,
+): Promise<Session | Member> {
+  const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? "")?.[1];
+  const session = (token && (await findSession(services, token))) || refuse("signed_out");
+  if (access === "account") return session;
+
+  const clinicId = String(headers["x-clinic-id"] ?? "").toLowerCase() || refuse("clinic_required");
+  const counter = await services.db.selectFrom("clinics").selectAll().where("id", "=", clinicId).executeTakeFirst();
+  const grant = await currentGrant(services.db, clinicId, session.user.id);
+  if (!counter || !grant) {
+    // Devices erase their copy only for a removal. After a restore, theirs may be the only copy there is.
+    const wasRemoved = (await viewersSince(services.db, clinicId, session.user.id, 0)).length > 0;
+    refuse(wasRemoved ? "not_a_member" : "unknown_membership");
+  }
+  if (access !== "member" && !holds(grant.viewer, access)) refuse("forbidden");
+  return { ...session, clinicId, viewer: grant.viewer, grantVersion: grant.version, counter };
+}
+
+/** Makes each route of this scope state its access, and checks it before the body is read. */
+export function guardRoutes(app: App, services: Services): void {
+  app.decorateRequest("caller", null);
+  app.addHook("onRoute", (route) => {
+    const access = route.config?.access;
+    if (!access) throw new Error(`The route ${route.url} does not say who may call it`);
+    const security = access === "public" ? [] : [access === "account" ? { token: [] } : { token: [], clinic: [] }];
+    route.schema = { ...route.schema, security, "x-access": access } as typeof route.schema;
+  });
+  app.addHook("onRequest", async (request, reply) => {
+    void reply.header("cache-control", "no-store");
+    const { access = "account" } = request.routeOptions.config;
+    if (access !== "public") request.caller = await identify(services, request, access);
+  });
+}

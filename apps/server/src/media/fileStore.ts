@@ -1,0 +1,31 @@
+import { mkdir, readFile, rm } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import writeFileAtomic from "write-file-atomic";
+import type { Settings } from "../settings";
+
+/** Where uploaded files live. A key is `clinicId/name`. */
+export interface FileStore {
+  /** Resolves once the file is durable. */
+  put(key: string, bytes: Buffer): Promise<void>;
+  get(key: string): Promise<Buffer | undefined>;
+  removeFolder(folder: string): Promise<void>;
+}
+
+export function folderStore(root: string): FileStore {
+  return {
+    async put(key, bytes) {
+      await mkdir(dirname(join(root, key)), { recursive: true, mode: 0o700 });
+      await writeFileAtomic(join(root, key), bytes);
+    },
+    get: (key) =>
+      readFile(join(root, key)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code !== "ENOENT") throw error;
+        return undefined;
+      }),
+    removeFolder: (folder) => rm(join(root, folder), { recursive: true, force: true }),
+  };
+}
+
+export const fileStoreFor = async (settings: Settings): Promise<FileStore> =>
+  // Loaded only when used: the SDK takes longer to load than the rest of the server.
+  settings.S3_BUCKET ? (await import("./s3Store")).s3Store(settings) : folderStore(join(settings.DATA_DIR, "media"));

@@ -1,0 +1,84 @@
+import { constants } from "node:fs";
+import { access, mkdir } from "node:fs/promises";
+import type { AddressInfo } from "node:net";
+import { join } from "node:path";
+import { PASSWORD_COST } from "./accounts/secrets";
+import { refileOutdatedClinics } from "./data/refile";
+import { openPostgres, openSqlite } from "./database/connect";
+import { migrate } from "./database/migrate";
+import type { Database } from "./database/tables";
+import { type AppOptions, buildApp } from "./http/app";
+import { mailerFor } from "./mail/mailer";
+import { fileStoreFor } from "./media/fileStore";
+import type { Services } from "./services";
+import { type Settings, StartupError } from "./settings";
+
+const reasonOf = (error: unknown) => (error as Error).message || (error as NodeJS.ErrnoException).code;
+
+function addressOf(host: string, port: number): string {
+  if (host === "0.0.0.0" || host === "::") return `http://localhost:${port}`;
+  return `http://${host.includes(":") ? `[${host}]` : host}:${port}`;
+}
+
+async function openDatabase({ DATA_DIR, DATABASE_URL }: Settings, given?: Database): Promise<Database> {
+  try {
+    await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
+    await access(DATA_DIR, constants.W_OK);
+  } catch (error) {
+    throw new StartupError(
+      `Cannot write to the data folder ${DATA_DIR} (${(error as NodeJS.ErrnoException).code}). Set DATA_DIR to another.`,
+    );
+  }
+  try {
+    const db = given ?? (DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(join(DATA_DIR, "clinic.sqlite")));
+    await migrate(db);
+    await refileOutdatedClinics(db);
+    return db;
+  } catch (error) {
+    throw new StartupError(
+      `Cannot open the database ${DATABASE_URL ? "at DATABASE_URL" : `in ${DATA_DIR}`}: ${reasonOf(error)}`,
+    );
+  }
+}
+
+export async function openServices(settings: Settings, overrides: Partial<Services> = {}): Promise<Services> {
+  return {
+    settings,
+    db: await openDatabase(settings, overrides.db),
+    files: await fileStoreFor(settings),
+    mailer: mailerFor(settings),
+    time: Date.now,
+    publicUrl: () => settings.PUBLIC_URL ?? addressOf(settings.HOST, settings.PORT),
+    passwordCost: PASSWORD_COST,
+    ...overrides,
+  };
+}
+
+export interface RunningServer {
+  url: string;
+  /** Lets requests under way finish, then closes the database. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(services: Services, options?: AppOptions): Promise<RunningServer> {
+  const { settings } = services;
+  const app = await buildApp(services, options);
+  const stop = async () => {
+    await app.close();
+    await services.db.destroy();
+  };
+  await app.ready();
+  try {
+    await app.listen({ host: settings.HOST, port: settings.PORT });
+  } catch (error) {
+    await stop();
+    throw new StartupError(
+      (error as NodeJS.ErrnoException).code === "EADDRINUSE"
+        ? `Port ${settings.PORT} is already in use. Stop what is using it, or set PORT to another.`
+        : `Cannot listen on ${settings.HOST}:${settings.PORT}: ${reasonOf(error)}`,
+    );
+  }
+  // Port 0 asks the system for a free one, and links need the real number.
+  settings.PORT = (app.server.address() as AddressInfo).port;
+  return { url: addressOf(settings.HOST, settings.PORT), stop };
+}

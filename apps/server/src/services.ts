@@ -1,0 +1,21 @@
+import { type Instant, toInstant } from "@equine/domain/common/time";
+import type { Database } from "./database/tables";
+import type { Mailer } from "./mail/mailer";
+import type { FileStore } from "./media/fileStore";
+import type { Settings } from "./settings";
+
+/** Everything outside the process. A server keeps no other state, so several can share one database. */
+export interface Services {
+  settings: Settings;
+  db: Database;
+  files: FileStore;
+  /** Absent until SMTP is configured. */
+  mailer: Mailer | undefined;
+  time(): number;
+  /** The address to print in links. It never comes from a request, whose Host header anyone can forge. */
+  publicUrl(): string;
+  /** scrypt's N. */
+  passwordCost: number;
+}
+
+export const nowOf = (services: Services, plusMs = 0): Instant => toInstant(services.time() + plusMs);

@@ -1,0 +1,33 @@
+import { refuse } from "@equine/domain/common/refusal";
+import { z } from "zod";
+import type { Tables } from "../database/tables";
+
+const version = z.int32().nonnegative();
+
+const cursorSchema = z.object({
+  epoch: z.string(),
+  /** Every change up to here has been sent, or will have been once the full download ends. */
+  version,
+  /** The grant under which it was sent. */
+  grant: version,
+  /** The oldest grant whose records the device may still hold. */
+  heldSince: version.optional(),
+  /** Where a full download has got to. */
+  download: z.object({ place: z.string().regex(/^[\x20-\x7e]*$/), version, done: version, total: version }).optional(),
+});
+
+export type Cursor = z.output<typeof cursorSchema>;
+
+export const writeCursor = (cursor: Cursor): string => Buffer.from(JSON.stringify(cursor)).toString("base64url");
+
+export function readCursor(text: string): Cursor {
+  try {
+    return cursorSchema.parse(JSON.parse(Buffer.from(text, "base64url").toString()));
+  } catch {
+    return refuse("invalid_value", "since");
+  }
+}
+
+/** A cursor ahead of the clinic also gives away a database that was put back by hand. */
+export const isFromBeforeRestore = (cursor: Cursor, clinic: Tables["clinics"]): boolean =>
+  cursor.epoch !== clinic.epoch || cursor.version > clinic.version;

@@ -1,0 +1,118 @@
+import { chunks } from "@equine/domain/common/lists";
+import { parseOrRefuse, type Problem, Refusal, refuse } from "@equine/domain/common/refusal";
+import { explainWithField } from "@equine/domain/language/wording";
+import { visibleTo } from "@equine/domain/model/access";
+import type { Reconcile } from "@equine/domain/model/apply";
+import { declarationOf, type EntityName, isEntityName, keyOf } from "@equine/domain/model/entities";
+import { senderFields } from "@equine/domain/model/validation";
+import { changedFields } from "@equine/domain/model/writes";
+import { type Merge, mergeFields, stampOf, type Stamps } from "@equine/sync/merge";
+import { type Fields, LARGEST_OP, type Op, opSchema, type Verdict } from "@equine/sync/protocol";
+import { type Actor, changeClinic, type ClinicTransaction } from "../data/clinicTransaction";
+import { ROWS_PER_STATEMENT } from "../database/connect";
+import type { Services } from "../services";
+import { isFromBeforeRestore, readCursor } from "./cursor";
+
+type KnownOp = Op & { entity: EntityName };
+type Ruling = Omit<Verdict, "id">;
+
+const someOf = (fields: Fields | undefined) => (fields && Object.keys(fields).length > 0 ? fields : undefined);
+
+const conflict = (problems: Problem[]): Ruling => ({
+  state: "conflict",
+  reason: problems[0] && explainWithField(problems[0], "en"),
+  problems,
+});
+
+/** Database failures are thrown on, to be retried. Anything that the op itself causes must not hold up its batch. */
+function rulingOn(error: unknown, report: (error: unknown) => void): Ruling {
+  if (error instanceof Refusal) return conflict(error.problems);
+  if (!(error instanceof TypeError || error instanceof RangeError)) throw error;
+  report(error);
+  return conflict([{ code: "unexpected" }]);
+}
+
+function readOp(raw: unknown): KnownOp {
+  if (JSON.stringify(raw).length > LARGEST_OP) refuse("op_too_large");
+  const op = parseOrRefuse(opSchema, raw);
+  return isEntityName(op.entity) ? { ...op, entity: op.entity } : refuse("unknown_entity");
+}
+
+async function applyOp(transaction: ClinicTransaction, op: KnownOp): Promise<Ruling> {
+  const { entity, was } = op;
+  const { id } = op.payload;
+  const held = await transaction.stored.find(entity, id);
+  const isDeleted = (held ?? transaction.read.changeTo(entity, id)) && !(await transaction.read.get(entity, id));
+  if (isDeleted && op.op !== "delete")
+    return op.op === "create" && declarationOf(entity).idempotent ? { state: "sent" } : refuse("deleted");
+
+  const key = keyOf(entity, id);
+  let merge: Merge | undefined;
+  const reconcile: Reconcile = (current, { id: _, ...values }) => {
+    if (op.op === "delete") {
+      // A delete must not take with it an edit that its sender never saw.
+      const seen = senderFields(entity, visibleTo(transaction.viewer, entity, current) ?? {});
+      return was && someOf(changedFields(was, seen)) ? refuse("newer_value_stands") : {};
+    }
+    const stamps = transaction.stamps.get(key) ?? (JSON.parse(held?.stamps ?? "{}") as Stamps);
+    merge = mergeFields(current, stamps, { values, was, stamp: stampOf(op, Date.parse(transaction.now)) });
+    return merge.won;
+  };
+  const { flags } = await transaction.write(op, reconcile);
+  if (merge) transaction.stamps.set(key, merge.stamps);
+
+  const [lost, replaced] = [someOf(merge?.lost), someOf(merge?.replaced)];
+  const problems: Problem[] = lost ? [{ code: "newer_value_stands" }, ...flags] : flags;
+  return problems.length > 0 ? { ...conflict(problems), applied: true, lost, replaced } : { state: "sent", replaced };
+}
+
+/** Applies a batch in one transaction. Each op gets its own verdict, which is stored with it and given again on a replay. */
+export function push(
+  services: Services,
+  actor: Actor,
+  { ops, cursor }: { ops: unknown[]; cursor?: string },
+  report: (error: unknown) => void,
+): Promise<Verdict[]> {
+  const read = ops.map((raw): KnownOp | Verdict => {
+    try {
+      return readOp(raw);
+    } catch (error) {
+      const id = (raw as { id?: unknown } | null)?.id;
+      return { id: typeof id === "string" ? id.slice(0, 200) : "", ...rulingOn(error, report) };
+    }
+  });
+  const valid = read.filter((op) => "payload" in op);
+
+  return changeClinic(services, actor, async (transaction) => {
+    const { db } = transaction;
+    // The counter has just been raised, which a cursor from before a restore must not hide behind.
+    const counter = { ...transaction.counter, version: transaction.counter.version - 1 };
+    if (cursor && isFromBeforeRestore(readCursor(cursor), counter)) refuse("server_restored");
+
+    const owner = { clinic_id: actor.clinicId, user_id: actor.user.id };
+    const ids = ["", ...valid.map(({ id }) => id)];
+    const earlier = await db
+      .selectFrom("ops")
+      .select(["id", "verdict"])
+      .where((is) => is.and(owner))
+      .where("id", "in", ids)
+      .execute();
+    const rulings = new Map(earlier.map(({ id, verdict }) => [id, JSON.parse(verdict) as Ruling]));
+    await transaction.stored.prefetch(valid.map(({ entity, payload }) => ({ entity, id: payload.id })));
+
+    const fresh: { id: string; verdict: string }[] = [];
+    for (const op of valid) {
+      if (rulings.has(op.id)) continue;
+      const ruling = await applyOp(transaction, op).catch((error: unknown) => rulingOn(error, report));
+      rulings.set(op.id, ruling);
+      fresh.push({ id: op.id, verdict: JSON.stringify(ruling) });
+    }
+    for (const batch of chunks(fresh, ROWS_PER_STATEMENT)) {
+      await db
+        .insertInto("ops")
+        .values(batch.map((row) => ({ ...owner, ...row })))
+        .execute();
+    }
+    return read.map((op) => ("payload" in op ? { id: op.id, ...rulings.get(op.id)! } : op));
+  });
+}

@@ -1,0 +1,79 @@
+import { MOST_OPS_PER_PUSH, MOST_SHELVES_PER_CHECK, shelfSchema } from "@equine/sync/protocol";
+import { z } from "zod";
+import { describe, memberOf, type Routes } from "../http/guards";
+import { MOST_ROWS_PER_PAGE, pull } from "./pull";
+import { push } from "./push";
+import { verify } from "./verify";
+
+const LARGEST_PUSH = 32 * 1024 * 1024;
+const cursor = z.string().max(1000);
+const record = z.record(z.string(), z.unknown());
+
+const pushReply = z.object({
+  results: z.array(
+    z.looseObject({ id: z.string(), state: z.enum(["sent", "conflict"]), reason: z.string().optional() }),
+  ),
+});
+
+const pullReply = z.looseObject({
+  changes: z.array(z.looseObject({ entity: z.string(), id: z.string(), data: record.nullable() })),
+  cursor: z.string(),
+  more: z.boolean(),
+});
+
+export const syncRoutes: Routes = (app, services) => {
+  app.post(
+    "/sync/push",
+    {
+      config: { access: "member" },
+      bodyLimit: LARGEST_PUSH,
+      schema: {
+        ...describe("Sync", "Send ops; each gets its own verdict"),
+        body: z.object({
+          // Each op is checked on its own, so that a bad one does not fail its batch.
+          ops: z
+            .array(z.unknown().describe("{id, entity, op, payload, queuedAt, stamp?, was?}"))
+            .max(MOST_OPS_PER_PUSH),
+          cursor: cursor.optional(),
+        }),
+        response: { 200: pushReply },
+      },
+    },
+    async (request) => {
+      const verdicts = await push(services, memberOf(request), request.body, (err) => request.log.error({ err }));
+      return { results: verdicts.map((verdict) => ({ ...verdict })) };
+    },
+  );
+
+  app.get(
+    "/sync/pull",
+    {
+      config: { access: "member" },
+      schema: {
+        ...describe("Sync", "Fetch what changed since a cursor, as the caller may see it"),
+        querystring: z.object({
+          since: cursor.optional(),
+          limit: z.coerce.number().int().min(1).max(MOST_ROWS_PER_PAGE).default(MOST_ROWS_PER_PAGE),
+        }),
+        response: { 200: pullReply },
+      },
+    },
+    async (request, reply) => {
+      const json = await pull(services, memberOf(request), request.query.since, request.query.limit);
+      // Already JSON, which Fastify sends as it is.
+      return reply.type("application/json").send(json as never);
+    },
+  );
+
+  app.post(
+    "/sync/verify",
+    {
+      config: { access: "member" },
+      schema: {
+        ...describe("Sync", "Compare checksums, and fetch the groups that differ"),
+        body: z.object({ cursor, shelves: z.array(shelfSchema).max(MOST_SHELVES_PER_CHECK) }),
+      },
+    },
+    (request) => verify(services, memberOf(request), request.body.cursor, request.body.shelves),
+  );
+};

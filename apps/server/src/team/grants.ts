@@ -1,0 +1,24 @@
+import type { Rights, Viewer } from "@equine/domain/team/roles";
+import type { Database, Tables } from "../database/tables";
+
+export const viewerOfGrant = ({ user_id, rights }: Tables["grants"]): Viewer => ({
+  userId: user_id,
+  ...(JSON.parse(rights) as Rights),
+});
+
+const grantsOf = (db: Database, clinicId: string, userId: string) =>
+  db.selectFrom("grants").selectAll().where("clinic_id", "=", clinicId).where("user_id", "=", userId);
+
+export async function currentGrant(db: Database, clinicId: string, userId: string) {
+  const grant = await grantsOf(db, clinicId, userId).where("current", "=", 1).executeTakeFirst();
+  return grant && { viewer: viewerOfGrant(grant), version: grant.version, membershipId: grant.membership_id };
+}
+
+/** The user as they have been since that version. */
+export const viewersSince = async (
+  db: Database,
+  clinicId: string,
+  userId: string,
+  version: number,
+): Promise<Viewer[]> =>
+  (await grantsOf(db, clinicId, userId).where("version", ">=", version).execute()).map(viewerOfGrant);

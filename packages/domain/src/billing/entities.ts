@@ -1,0 +1,174 @@
+import { z } from "zod";
+import * as field from "../common/fields";
+import { LANGUAGES } from "../language/phrases";
+import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
+import { accountGroup, booksGroup, horseGroup, UNBILLED, UNPAID } from "../model/groups";
+import { CLINICIANS, type Grant } from "../team/roles";
+
+const MOST_INVOICE_LINES = 2000;
+const MONEY_READERS: readonly Grant[] = ["billing", "owner"];
+const STAFF: readonly Grant[] = ["staff"];
+
+/** Work done on a horse. Its name and price are copied in, so later catalogue changes leave it alone. */
+export const serviceLine = declareEntity(
+  {
+    fields: {
+      horseId: field.id,
+      catalogItemId: field.id.optional(),
+      name: field.text(),
+      tier: field.integer(1, 3).default(1),
+      qty: field.quantity.default(1),
+      unitPrice: field.money,
+      discount: field.fraction.optional(),
+      vatRate: field.fraction,
+      /** Fixed when the work is done: a later sale does not move the debt. Empty while the horse has no owner. */
+      payers: z.array(z.strictObject({ clientId: field.id, percent: field.number(2, 0.01, 100) })).max(100),
+      note: field.longText.optional(),
+      visitId: field.id.optional(),
+      at: field.instant,
+    },
+    derived: { invoiceId: field.id.optional() },
+  },
+  {
+    read: [...CLINICIANS, "documents", "billing", "owner"],
+    // Whoever shares the horse sees what was done. What it cost each owner is in that owner's charge.
+    restricted: {
+      tier: STAFF,
+      unitPrice: STAFF,
+      discount: STAFF,
+      vatRate: STAFF,
+      payers: STAFF,
+      invoiceId: STAFF,
+      note: [...CLINICIANS, "documents", "owner"],
+    },
+    write: [...CLINICIANS, "billing"],
+    deletable: true,
+    references: { horseId: "horse", catalogItemId: "catalogItem" },
+    audience: horseAudience,
+    groups: ({ horseId }) => [horseGroup(horseId)],
+  },
+);
+
+const chargedWork = {
+  serviceLineId: field.id,
+  horseId: field.id,
+  name: field.text(),
+  qty: field.quantity,
+  unitPrice: field.money,
+  discount: field.fraction.optional(),
+  /** The payer's share of the line. */
+  percent: z.number(),
+  net: z.string(),
+  vatRate: field.fraction,
+  /** The day of the work. */
+  date: field.day,
+};
+
+/** One payer's part of one service line. Invoices bill charges. */
+export const charge = declareEntity(
+  {
+    fields: {
+      ...chargedWork,
+      clientId: field.id,
+      at: field.instant,
+      visitId: field.id.optional(),
+      invoiceId: field.id.optional(),
+    },
+  },
+  {
+    read: MONEY_READERS,
+    write: "server",
+    references: { clientId: "client" },
+    audience: clientAudience,
+    groups: ({ clientId, invoiceId }) => [accountGroup(clientId), !invoiceId && UNBILLED],
+    urgent: ({ invoiceId }) => !invoiceId,
+  },
+);
+
+/** An invoice waiting for its number. The server replaces it with the invoice of the same id. */
+export const invoiceDraft = declareEntity(
+  {
+    fields: {
+      clientId: field.id,
+      chargeIds: z.array(field.id).min(1, "nothing_to_invoice").max(MOST_INVOICE_LINES),
+      /** What the user saw. The server issues no invoice for a different amount. */
+      total: field.money,
+      at: field.instant,
+    },
+  },
+  {
+    read: ["billing"],
+    write: ["billing"],
+    editable: [],
+    references: { clientId: "client" },
+    groups: ({ clientId }) => [accountGroup(clientId), UNPAID],
+  },
+);
+
+const party = z.object({
+  name: z.string(),
+  taxId: z.string().optional(),
+  address: z.string().optional(),
+  country: z.string().optional(),
+});
+
+export const invoice = declareEntity(
+  {
+    fields: {
+      clientId: field.id,
+      kind: z.enum(["full", "simplified"]),
+      series: z.string(),
+      serial: z.number(),
+      number: z.string(),
+      date: field.day,
+      issuedAt: field.instant,
+      language: z.enum(LANGUAGES),
+      issuer: party,
+      customer: party,
+      lines: z.array(z.object({ ...chargedWork, chargeId: field.id, horseName: z.string() })),
+      taxes: z.array(z.object({ rate: z.string(), base: z.string(), tax: z.string() })),
+      base: z.string(),
+      total: z.string(),
+      paid: z.string(),
+      status: z.enum(["issued", "partial", "paid", "cancelled"]),
+      prevHash: z.string(),
+      hashChain: z.string(),
+    },
+  },
+  {
+    read: MONEY_READERS,
+    write: "server",
+    audited: true,
+    references: { clientId: "client" },
+    audience: clientAudience,
+    groups: ({ clientId, date, status }) => [
+      accountGroup(clientId),
+      booksGroup(date),
+      (status === "issued" || status === "partial") && UNPAID,
+    ],
+    urgent: ({ status }) => status === "issued" || status === "partial",
+  },
+);
+
+export const payment = declareEntity(
+  {
+    fields: {
+      invoiceId: field.id,
+      clientId: field.id,
+      amount: field.positiveMoney,
+      method: z.enum(["cash", "card", "transfer", "sepa"]),
+      providerRef: field.text().optional(),
+      status: z.enum(["pending", "confirmed", "failed"]).default("confirmed"),
+      at: field.instant,
+    },
+  },
+  {
+    read: MONEY_READERS,
+    write: ["billing"],
+    editable: ["status", "providerRef"],
+    audited: true,
+    references: { invoiceId: "invoice", clientId: "client" },
+    audience: clientAudience,
+    groups: ({ clientId, at }) => [accountGroup(clientId), booksGroup(at)],
+  },
+);

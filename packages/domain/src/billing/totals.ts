@@ -1,0 +1,33 @@
+// Every amount on a screen, a PDF or a report comes from these two functions.
+import Big from "big.js";
+import { groupBy, sortBy } from "../common/lists";
+import { type Money, sumMoney, toMoney } from "../common/money";
+
+export interface Priced {
+  qty: number;
+  unitPrice: Money;
+  discount?: string | undefined;
+}
+
+export interface Totals {
+  taxes: { rate: string; base: Money; tax: Money }[];
+  base: Money;
+  total: Money;
+}
+
+export const lineNet = ({ qty, unitPrice, discount = "0" }: Priced): Money =>
+  toMoney(new Big(unitPrice).times(qty).times(new Big(1).minus(discount)));
+
+/** The tax is rounded once per rate, as the tax agency's record holds it. */
+export function totalsOf(lines: readonly { net: Money; vatRate: string }[]): Totals {
+  const byRate = groupBy(lines, ({ vatRate }) => vatRate);
+  const taxes = sortBy(byRate, ([rate]) => Number(rate), "desc").map(([rate, rated]) => {
+    const base = sumMoney(rated.map(({ net }) => net));
+    return { rate, base, tax: toMoney(new Big(base).times(rate)) };
+  });
+  const base = sumMoney(taxes.map((tax) => tax.base));
+  return { taxes, base, total: sumMoney([base, ...taxes.map(({ tax }) => tax)]) };
+}
+
+export const grossOf = (lines: readonly (Priced & { vatRate: string })[]): Money =>
+  totalsOf(lines.map((line) => ({ net: lineNet(line), vatRate: line.vatRate }))).total;

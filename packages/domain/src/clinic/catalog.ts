@@ -1,0 +1,14 @@
+import type { Money } from "../common/money";
+import type { Stored } from "../model/entities";
+import { update, type Write } from "../model/writes";
+
+export const TIERS = [1, 2, 3] as const;
+
+export const priceAt = (item: Stored<"catalogItem">, tier: number): Money | undefined =>
+  item.prices[tier - 1] ?? undefined;
+
+export function rememberPrice(item: Stored<"catalogItem">, tier: number, price: Money): Write {
+  const length = Math.max(item.prices.length, tier);
+  const prices = Array.from({ length }, (_, at) => (at === tier - 1 ? price : (item.prices[at] ?? null)));
+  return update("catalogItem", item, { prices });
+}

@@ -1,0 +1,71 @@
+import { z } from "zod";
+import * as field from "../common/fields";
+import { TIME_ZONES } from "../common/time";
+import { declareEntity } from "../model/declaration";
+import { EVERY_ROLE } from "../team/roles";
+import { clinicFields } from "./requests";
+
+export const clinic = declareEntity(
+  {
+    fields: {
+      ...clinicFields,
+      timeZone: z.enum(TIME_ZONES).default("Europe/Madrid"),
+      phone: field.phone.optional(),
+      email: field.email.optional(),
+      licenceNo: field.text(40).optional(),
+      iban: field.iban.optional(),
+    },
+    derived: {
+      createdAt: field.instant,
+      /** Invented data, marked as such everywhere. */
+      sample: z.boolean(),
+      /** The last serial issued in each series. */
+      lastSerials: z.record(z.string(), z.number()).optional(),
+      lastInvoiceHash: z.string().optional(),
+      /** Set by a restore, until the vet confirms the last number that was issued. */
+      invoicingHeld: z.boolean().optional(),
+    },
+  },
+  {
+    read: EVERY_ROLE,
+    restricted: {
+      taxId: ["staff", "owner"],
+      iban: ["billing", "settings", "owner"],
+      nextInvoiceNo: ["billing", "settings"],
+      lastSerials: ["billing", "settings"],
+      lastInvoiceHash: ["billing", "settings"],
+    },
+    write: ["settings"],
+    audience: () => ({ everyone: true }),
+  },
+);
+
+export const catalogItem = declareEntity(
+  {
+    fields: {
+      name: field.text(),
+      category: z
+        .enum([
+          "visit",
+          "prevention",
+          "identity",
+          "dental",
+          "lameness",
+          "imaging",
+          "laboratory",
+          "treatment",
+          "breeding",
+          "other",
+        ])
+        .default("other"),
+      /** By tier. Null, or past the end, where a tier has no price yet. */
+      prices: z.array(field.money.nullable()).max(3).default([]),
+      vatRate: field.fraction.default("0.21"),
+      /** Which starter item this is, so that features find it whatever it has been renamed to. */
+      starterKey: field.text(40).optional(),
+      archived: z.boolean().optional(),
+    },
+  },
+  // Clinicians write too: an item with no price takes the one typed at its first use.
+  { read: ["staff"], write: ["settings", "billing", "records", "prescribing", "breeding"] },
+);

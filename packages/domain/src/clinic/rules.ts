@@ -1,0 +1,30 @@
+import { refuse } from "../common/refusal";
+import { dequal } from "dequal";
+import type { RuleBook } from "../model/rules";
+import { changedFields } from "../model/writes";
+import { holds } from "../team/roles";
+
+export const clinicRules: RuleBook = {
+  clinic: {
+    check(next, previous) {
+      if (!previous) refuse("forbidden");
+      const lastSerial = next.lastSerials?.[next.invoiceSeries];
+      const renumbered = next.nextInvoiceNo !== previous.nextInvoiceNo;
+      if (lastSerial === undefined) {
+        return next.invoiceSeries !== previous.invoiceSeries && !renumbered ? { nextInvoiceNo: 1 } : undefined;
+      }
+      if (renumbered && next.nextInvoiceNo !== lastSerial + 1) refuse("series_in_use", "nextInvoiceNo");
+      return { nextInvoiceNo: lastSerial + 1 };
+    },
+  },
+  catalogItem: {
+    check(next, previous, { viewer }) {
+      if (holds(viewer, ["settings", "billing"])) return;
+      const onlyAddsPrices =
+        previous &&
+        dequal(Object.keys(changedFields(previous, next)), ["prices"]) &&
+        previous.prices.every((price, tier) => price === null || price === next.prices[tier]);
+      if (!onlyAddsPrices) refuse("forbidden");
+    },
+  },
+};

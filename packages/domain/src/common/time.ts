@@ -1,0 +1,79 @@
+import dayjs from "dayjs";
+import customParseFormat from "dayjs/plugin/customParseFormat.js";
+import utc from "dayjs/plugin/utc.js";
+
+dayjs.extend(utc);
+dayjs.extend(customParseFormat);
+
+/** A calendar day, YYYY-MM-DD. */
+export type Day = string;
+/** A wall-clock time, HH:mm. */
+export type Time = string;
+/** A moment, as ISO 8601 in UTC. Instants sort as text. */
+export type Instant = string;
+
+export const TIME_ZONES = ["Europe/Madrid", "Atlantic/Canary"] as const;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
+
+export const toInstant = (epochMs: number): Instant => new Date(epochMs).toISOString();
+export const addMinutes = (at: Instant, minutes: number): Instant => toInstant(Date.parse(at) + minutes * MINUTE_MS);
+export const addDays = (day: Day, days: number): Day => toInstant(Date.parse(day) + days * DAY_MS).slice(0, 10);
+export const addMonths = (day: Day, months: number): Day => dayjs.utc(day).add(months, "month").format("YYYY-MM-DD");
+export const daysBetween = (from: Day, to: Day): number => Math.round((Date.parse(to) - Date.parse(from)) / DAY_MS);
+export const monthsBetween = (from: Day, to: Day): number => dayjs.utc(to).diff(dayjs.utc(from), "month");
+export const monthOf = (dayOrInstant: string): string => dayOrInstant.slice(0, 7);
+
+/** Monday is 1 and Sunday is 7. */
+export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7;
+
+/** Every month from one day's to another's, both included. */
+export function monthsSpanning(from: Day, to: Day): string[] {
+  const first = `${monthOf(from)}-01`;
+  return Array.from({ length: monthsBetween(first, to) + 1 }, (_, step) => monthOf(addMonths(first, step)));
+}
+
+// dayjs's time-zone plugin builds a formatter on each call, which is too slow for lists.
+const zoneClocks = new Map<string, Intl.DateTimeFormat>();
+
+/** What the calendar and the clock on the wall show at a moment. */
+export function wallClock(at: Instant, timeZone: string): { day: Day; time: Time } {
+  let clock = zoneClocks.get(timeZone);
+  if (!clock) {
+    const two = "2-digit";
+    const shape = { year: "numeric", month: two, day: two, hour: two, minute: two, hourCycle: "h23" } as const;
+    zoneClocks.set(timeZone, (clock = new Intl.DateTimeFormat("en-GB", { ...shape, timeZone })));
+  }
+  const part = Object.fromEntries(clock.formatToParts(new Date(at)).map(({ type, value }) => [type, value]));
+  return { day: `${part.year}-${part.month}-${part.day}`, time: `${part.hour}:${part.minute}` };
+}
+
+export const dayOf = (at: Instant, timeZone: string): Day => wallClock(at, timeZone).day;
+
+/** The moment at which the wall clock shows this day and time. A time that the spring change skips falls an hour later. */
+export function instantAt(day: Day, time: Time, timeZone: string): Instant {
+  const asUtc = Date.parse(`${day}T${time}:00Z`);
+  const offsetAt = (epochMs: number) => {
+    const wall = wallClock(toInstant(epochMs), timeZone);
+    return Date.parse(`${wall.day}T${wall.time}:00Z`) - epochMs;
+  };
+  return toInstant(asUtc - offsetAt(asUtc - offsetAt(asUtc)));
+}
+
+/** Reads a day typed day-first with any separator ("3/4/27", "03-04-2027", "03042027"), or in ISO order. */
+export function readDay(typed: string): Day | undefined {
+  const text = typed
+    .trim()
+    .replace(/^(\d\d)(\d\d)(\d{4})$/, "$1/$2/$3")
+    .replace(/[\s./-]+/g, "/")
+    .replace(/\b(\d)\b/g, "0$1");
+  const format = /^\d{4}\//.test(text) ? "YYYY/MM/DD" : /\d{4}$/.test(text) ? "DD/MM/YYYY" : "DD/MM/YY";
+  const parsed = dayjs.utc(text, format, true);
+  return parsed.isValid() ? parsed.format("YYYY-MM-DD") : undefined;
+}
+
+/** Reads "9", "930", "9:30", "9.30" or "9h30". */
+export function readTime(typed: string): Time | undefined {
+  const [, hour, minute = "00"] = /^([01]?\d|2[0-3])[:.,h ]?([0-5]\d)?$/.exec(typed.trim()) ?? [];
+  return hour === undefined ? undefined : `${hour.padStart(2, "0")}:${minute}`;
+}

@@ -1,0 +1,37 @@
+import Big from "big.js";
+import dayjs from "dayjs";
+import "dayjs/locale/es.js";
+import type { Money } from "../common/money";
+import type { Day } from "../common/time";
+import type { Language } from "./phrases";
+
+const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+function buildFormats(language: Language) {
+  const locale = language === "es" ? "es-ES" : "en-GB";
+  const euros = new Intl.NumberFormat(locale, { style: "currency", currency: "EUR" });
+  const plain = new Intl.NumberFormat(locale, { maximumFractionDigits: 4, useGrouping: false });
+  const written = (pattern: string) => (day: Day) => capitalised(dayjs(day).locale(language).format(pattern));
+  return {
+    money: (amount: Money) => euros.format(Number(amount)),
+    number: (value: number | string) => plain.format(Number(value)),
+    percent: (fraction: string) => `${plain.format(new Big(fraction).times(100).toNumber())}\u00a0%`,
+    day: written("DD/MM/YYYY"),
+    dayAndMonth: written("D MMM"),
+    weekdayAndDay: written("ddd D MMM"),
+    weekday: written("dd"),
+    month: written("MMMM YYYY"),
+    chip: (chipNo: string) => chipNo.replace(/^(\d{3})(\d{4})(\d{4})(\d{4})$/, "$1 $2 $3 $4"),
+    iban: (iban: string) => iban.replace(/(.{4})(?=.)/g, "$1 "),
+  };
+}
+
+export type Formats = ReturnType<typeof buildFormats>;
+
+const built: Partial<Record<Language, Formats>> = {};
+
+/** How numbers and dates are written for people, on screens and on paper alike. */
+export const formats = (language: Language): Formats => (built[language] ??= buildFormats(language));
+
+/** Joins the parts that are there with a middle dot. */
+export const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(" · ");

@@ -1,0 +1,80 @@
+import { z } from "zod";
+import { id } from "../common/fields";
+import type { Grant } from "../team/roles";
+
+/** Who, among those with a grant to read the entity, may see one record of it. Free roles see nothing by default. */
+export interface Audience {
+  /** Everyone who shares this horse. */
+  horseId?: string;
+  /** The owner linked to this client, and no other free user. */
+  clientId?: string;
+  /** This user. */
+  userId?: string;
+  /** Every member of the clinic. */
+  everyone?: true;
+  /** Vets alone: not even their staff. */
+  vetOnly?: true;
+}
+
+type Stamped = {
+  id: string;
+  clinicId: string;
+  /** The user who created the record. */
+  authorId: string;
+};
+
+export type Row = Stamped & Record<string, unknown>;
+
+type Shape = Record<string, z.ZodType>;
+type Output<S extends Shape> = keyof S extends never ? unknown : z.output<z.ZodObject<S>>;
+
+interface Policy<Stored, Field extends string> {
+  /** Who may read it. A vet holds every grant. */
+  read: readonly Grant[];
+  /** Fields that need one of these grants as well, to read or to write. */
+  restricted?: Partial<Record<Field, readonly Grant[]>>;
+  /** Who may write it; "server" for records that only ever follow from others. */
+  write: readonly Grant[] | "server";
+  /** The fields that may change, each merged on its own. All by default; none makes the entity append-only. */
+  editable?: readonly Field[];
+  deletable?: true;
+  /** Its id is derived from its content, so creating it again is the same act and the first one stands. */
+  idempotent?: true;
+  audited?: true;
+  /** Fields that hold the id of another record of the same clinic. */
+  references?: Partial<Record<Field, string>>;
+  /** Fields that hold an uploaded file's URI. A file is readable by those who can read one such field. */
+  media?: readonly Field[];
+  audience?(record: Stored): Audience;
+  /**
+   * The groups in which the record is filed, on devices and on the server; the first is its home. A screen or a rule
+   * reads whole groups, so each must stay small as the years pass. They may not depend on restricted fields.
+   * Without this the entity is a single group, named after it.
+   */
+  groups?(record: Stored): readonly (string | false | undefined)[];
+  /** Sent first in a first download, because the working day needs it. Entities that are one group always are. */
+  urgent?(record: Stored): boolean;
+}
+
+export interface Declaration<Stored = Row, Input = Record<string, unknown>> extends Policy<Stored, string> {
+  /** What a sender may write. */
+  schema: z.ZodObject;
+  /** What rules work out. A sender's values for these are ignored. */
+  derived: Shape;
+  /** Carries the types and holds no value. */
+  types?: { stored: Stored; input: Input };
+}
+
+/** Declares an entity once. Validation, sync, access, audit and export all follow from this. */
+export function declareEntity<Fields extends Shape, Derived extends Shape = Record<never, never>>(
+  { fields, derived }: { fields: Fields; derived?: Derived },
+  policy: Policy<Stamped & Output<Fields> & Output<Derived>, (keyof Fields | keyof Derived) & string>,
+): Declaration<Stamped & Output<Fields> & Output<Derived>, z.input<z.ZodObject<Fields>>> {
+  return { ...policy, schema: z.strictObject({ id, ...fields }), derived: derived ?? {} };
+}
+
+/** The audience of a clinical record. */
+export const horseAudience = ({ horseId }: { horseId?: string }): Audience => ({ horseId });
+
+/** The audience of a price, a payment or a paper. */
+export const clientAudience = ({ clientId }: { clientId?: string }): Audience => ({ clientId });

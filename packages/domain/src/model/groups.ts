@@ -1,0 +1,21 @@
+// The names of the groups in which records are filed. See `groups` in a declaration.
+import { monthOf } from "../common/time";
+
+/** One horse's whole history. */
+export const horseGroup = (horseId: string) => `horse:${horseId}`;
+/** One client's charges, invoices and payments. */
+export const accountGroup = (clientId: string) => `account:${clientId}`;
+/** The appointments and visits that start in one UTC month. */
+export const agendaGroup = (at: string) => `agenda:${monthOf(at)}`;
+/** One month's invoices and payments. */
+export const booksGroup = (at: string) => `books:${monthOf(at)}`;
+/** The treatments that run during one month. */
+export const treatingGroup = (day: string) => `treating:${monthOf(day)}`;
+export const auditGroup = (at: string) => `audit:${monthOf(at)}`;
+
+/** Charges on no invoice yet. */
+export const UNBILLED = "unbilled";
+/** Invoices with something owed, and drafts waiting for their number. */
+export const UNPAID = "unpaid";
+/** Open lab alerts and severe body marks. */
+export const ALERTS = "alerts";

@@ -1,0 +1,12 @@
+import { billingRules } from "../billing/rules";
+import { clinicRules } from "../clinic/rules";
+import { recordsRules } from "../records/rules";
+import type { RuleBook } from "./rules";
+
+/** Every subject's rules. Several subjects may have rules for one entity; they run in this order. */
+export const sharedRules: readonly RuleBook[] = [
+  clinicRules,
+  recordsRules,
+  billingRules,
+  // One line per subject.
+];

@@ -1,0 +1,50 @@
+import type { Problem } from "../common/refusal";
+import type { Day, Instant } from "../common/time";
+import type { Viewer } from "../team/roles";
+import type { EntityName, Stored } from "./entities";
+import type { Patch, Write } from "./writes";
+
+/** How rules see the clinic's records. The device's store and the server's transaction both provide it. */
+export interface Reader {
+  /** A device looks in `group`, so give it for every entity that declares groups. */
+  get<E extends EntityName>(entity: E, id: string, group?: string): Promise<Stored<E> | undefined>;
+  list<E extends EntityName>(entity: E, group?: string): Promise<readonly Stored<E>[]>;
+}
+
+export interface RuleContext {
+  read: Reader;
+  viewer: Viewer;
+  clinic: Stored<"clinic">;
+  now: Instant;
+  /** In the clinic's time zone. */
+  today: Day;
+  /** At "entry" the user is there to fix a problem. At "sync" the act already happened, and the server has every record. */
+  moment: "entry" | "sync";
+  /** Lets the write land, and lists it for its sender to review. */
+  flag(problem: Problem): void;
+}
+
+export interface Transition<E extends EntityName> {
+  id: string;
+  /** Absent when the record is being created. */
+  previous?: Stored<E>;
+  /** Absent when it is being deleted. */
+  next?: Stored<E>;
+}
+
+/** An entity's behaviour. The device runs it at entry and the server again at sync. */
+export interface Rules<E extends EntityName> {
+  /** Values for the fields that a new record leaves out, derived ones included. */
+  defaults?(given: Partial<Stored<E>>, context: RuleContext): Promise<Patch<E>> | Patch<E>;
+  /** Refuses a user's record, or returns corrections to it. */
+  check?(
+    next: Stored<E>,
+    previous: Stored<E> | undefined,
+    context: RuleContext,
+  ): Promise<Patch<E> | void> | Patch<E> | void;
+  checkDelete?(record: Stored<E>, context: RuleContext): Promise<void> | void;
+  /** The writes that follow from a change. They need no rights, skip `check`, and may set derived fields. */
+  follow?(transition: Transition<E>, context: RuleContext): Promise<Write[]> | Write[];
+}
+
+export type RuleBook = { [E in EntityName]?: Rules<E> };

@@ -1,0 +1,59 @@
+import { dequal } from "dequal";
+import { newId } from "../common/ids";
+import { filterKeys } from "../common/lists";
+import type { Row } from "./declaration";
+import { type EntityName, homeOf, type Input, type Stored } from "./entities";
+
+export const WRITE_KINDS = ["create", "update", "delete"] as const;
+
+/** One change to one record. An update carries only the fields that change; null clears one. */
+export interface Write {
+  entity: EntityName;
+  op: (typeof WRITE_KINDS)[number];
+  payload: { id: string } & Record<string, unknown>;
+  /** Where a device finds the record that an update or a delete is about. */
+  group?: string;
+}
+
+export type Patch<E extends EntityName> = {
+  [Field in keyof Stored<E>]?: Stored<E>[Field] | (Field extends keyof Input<E> ? Input<E>[Field] : never) | null;
+};
+
+/** A form's empty text and a script's null both mean that the field has no value. */
+export const isBlank = (value: unknown): boolean =>
+  value === undefined || value === null || (typeof value === "string" && value.trim() === "");
+
+export function create<E extends EntityName>(entity: E, fields: Patch<E>): Write {
+  const { id = newId(), ...given } = patched<Record<string, unknown>>({}, fields);
+  return { entity, op: "create", payload: { ...given, id: id as string } };
+}
+
+export function update<E extends EntityName>(entity: E, record: Stored<E>, patch: Patch<E>): Write {
+  const row = record as Row;
+  const changed = Object.entries(patch)
+    .map(([field, value]) => [field, isBlank(value) ? null : value] as const)
+    .filter(([field, value]) => !dequal(value, row[field] ?? null));
+  return { entity, op: "update", payload: { ...Object.fromEntries(changed), id: row.id }, group: homeOf(entity, row) };
+}
+
+export function remove<E extends EntityName>(entity: E, record: Stored<E>): Write {
+  return { entity, op: "delete", payload: { id: record.id }, group: homeOf(entity, record as Row) };
+}
+
+export const createOrUpdate = <E extends EntityName>(
+  entity: E,
+  record: Stored<E> | undefined,
+  fields: Patch<E>,
+): Write => (record ? update(entity, record, fields) : create(entity, fields));
+
+export const patched = <T extends Record<string, unknown>>(record: T, patch: Record<string, unknown>): T =>
+  filterKeys({ ...record, ...patch }, (_, value) => value !== undefined && value !== null) as T;
+
+/** The fields that differ, with the values that `next` gives them; null where it has none. */
+export function changedFields(
+  previous: Record<string, unknown>,
+  next: Record<string, unknown>,
+): Record<string, unknown> {
+  const fields = Object.keys({ ...previous, ...next }).filter((field) => !dequal(previous[field], next[field]));
+  return Object.fromEntries(fields.map((field) => [field, next[field] ?? null]));
+}

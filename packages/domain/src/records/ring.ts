@@ -1,0 +1,39 @@
+import { groupBy } from "../common/lists";
+import type { Day } from "../common/time";
+import type { Stored } from "../model/entities";
+import { ALERTS, treatingGroup } from "../model/groups";
+import type { Reader } from "../model/rules";
+import { dueDate } from "../schedule/protocols";
+
+export type Ring = Stored<"horse">["statusRing"];
+
+type Reason<E extends "labResult" | "bodyMark" | "protocol" | "treatment"> = { entity: E; record: Stored<E> };
+export type RingReason = Reason<"labResult"> | Reason<"bodyMark"> | Reason<"protocol"> | Reason<"treatment">;
+
+export const RING_SOURCES = ["labResult", "bodyMark", "protocol", "treatment"] as const;
+
+/** Why each horse is not green. It reads three small groups, never a history. */
+export async function ringReasons(read: Reader, today: Day): Promise<Map<string, RingReason[]>> {
+  const [results, marks, protocols, treatments] = await Promise.all([
+    read.list("labResult", ALERTS),
+    read.list("bodyMark", ALERTS),
+    read.list("protocol"),
+    read.list("treatment", treatingGroup(today)),
+  ]);
+  const reasons: RingReason[] = [
+    ...results.map((record) => ({ entity: "labResult" as const, record })),
+    ...marks.map((record) => ({ entity: "bodyMark" as const, record })),
+    ...protocols
+      .filter((protocol) => dueDate(protocol) < today)
+      .map((record) => ({ entity: "protocol" as const, record })),
+    ...treatments
+      .filter(({ startDate, endDate }) => startDate <= today && today <= endDate)
+      .map((record) => ({ entity: "treatment" as const, record })),
+  ];
+  return groupBy(reasons, ({ record }) => record.horseId);
+}
+
+export function ringOf(reasons: readonly RingReason[] = []): Ring {
+  if (reasons.some(({ entity }) => entity === "labResult" || entity === "bodyMark")) return "red";
+  return reasons.length > 0 ? "yellow" : "green";
+}

@@ -1,0 +1,39 @@
+import { type Language, say } from "../language/phrases";
+import { directory } from "./directory";
+import { history } from "./history";
+import { workingDay } from "./workingDay";
+import { type SampleOptions, type SampleStep, World } from "./world";
+
+export type SampleSize = Pick<SampleOptions, "seed" | "horses" | "visits" | "historyDays">;
+
+export const SMALL_SAMPLE: SampleSize = { seed: 1, horses: 16, visits: 40, historyDays: 200 };
+
+/** Ten years of a clinic that holds about this many records, for benchmarks. */
+export const sampleOfRecords = (records: number, seed: number): SampleSize => ({
+  seed,
+  horses: Math.max(16, Math.round(records / 200)),
+  visits: Math.round(records / 11),
+  historyDays: 3650,
+});
+
+export const sampleClinicFields = (language: Language) => ({
+  name: "Equinos del Sur",
+  taxId: "B00000000",
+  address: "Calle Inventada 1, 41000 Sevilla",
+  invoiceSeries: say(["EJ", "EX"], language),
+  licenceNo: "4100000",
+  email: "clinica@example.com",
+});
+
+/** In order. Each feature adds its own chapter. */
+const CHAPTERS = [
+  directory,
+  history,
+  workingDay,
+  // One line per chapter.
+];
+
+export function* sampleSteps(options: SampleOptions): Iterable<SampleStep> {
+  const world = new World(options);
+  for (const chapter of CHAPTERS) yield* chapter(world);
+}

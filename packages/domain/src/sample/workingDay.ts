@@ -1,0 +1,56 @@
+import type { Time } from "../common/time";
+import type { Phrase } from "../language/phrases";
+import { create } from "../model/writes";
+import type { SampleStep, World } from "./world";
+
+const STOPS: [fromToday: number, time: Time, horses: number[], reason: Phrase][] = [
+  [0, "09:00", [2, 3, 4, 5], ["Gripe y tétanos", "Flu and tetanus"]],
+  [0, "12:30", [1], ["Ecografía de gestación", "Pregnancy scan"]],
+  [0, "16:00", [0], ["Revisión de cojera", "Lameness recheck"]],
+  [1, "10:00", [6], ["Revisión dental", "Dental check"]],
+  [2, "09:30", [7, 9], ["Ecografía reproductiva", "Reproductive scan"]],
+  [5, "11:00", [8], ["Examen precompra", "Pre-purchase examination"]],
+];
+
+/** Today and the days ahead, with one horse in red and two in yellow. */
+export function* workingDay(world: World): Iterable<SampleStep> {
+  const horse = (index: number) => world.id("horse", index % world.options.horses);
+  const at = world.at(-1, "18:00");
+  const appointments = STOPS.flatMap(([fromToday, time, horses, reason], stop) =>
+    horses.map((index) =>
+      create("appointment", {
+        horseId: horse(index),
+        visitId: world.id("stop", stop),
+        start: world.at(fromToday, time),
+        durationMin: horses.length > 2 ? 60 : 30,
+        type: world.say(reason),
+      }),
+    ),
+  );
+  const leucocytes = {
+    analyte: world.say(["Leucocitos", "White cells"]),
+    value: 14.2,
+    unit: "10³/µL",
+    low: 6,
+    high: 12,
+  };
+  yield {
+    at,
+    act: () => [
+      ...appointments,
+      create("timelineEntry", {
+        horseId: horse(0),
+        text: world.say(["Menos calor en el menudillo.", "Less heat in the fetlock."]),
+      }),
+      create("labResult", { horseId: horse(0), panel: "cbc", values: [leucocytes], at: world.at(-1, "11:00") }),
+      create("treatment", {
+        horseId: horse(1),
+        drug: "Altrenogest",
+        dose: world.say(["Según prospecto", "As on the label"]),
+        startDate: world.day(-10),
+        endDate: world.day(20),
+      }),
+      create("protocol", { horseId: horse(4), kind: "vaccination", intervalDays: 365, lastDone: world.day(-372) }),
+    ],
+  };
+}

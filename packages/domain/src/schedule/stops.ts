@@ -1,0 +1,42 @@
+import { groupBy, sortBy } from "../common/lists";
+import { addDays, type Day, type Instant, instantAt, monthsSpanning } from "../common/time";
+import type { Stored } from "../model/entities";
+import { agendaGroup } from "../model/groups";
+import type { Reader } from "../model/rules";
+
+type Appointment = Stored<"appointment">;
+
+/** One card in the agenda: the horses seen together at one time. */
+export interface Stop {
+  visitId: string;
+  start: Instant;
+  status: Appointment["status"];
+  appointments: [Appointment, ...Appointment[]];
+}
+
+export const visitIdOf = (appointment: Appointment): string => appointment.visitId ?? appointment.id;
+
+const STATUS_PRECEDENCE = ["in_progress", "scheduled", "done", "cancelled"] as const;
+
+export function stopsOf(appointments: readonly Appointment[]): Stop[] {
+  const stops = Array.from(groupBy(appointments, visitIdOf), ([visitId, members]) => {
+    const sorted = sortBy(members, ({ start, id }) => start + id) as Stop["appointments"];
+    const status = STATUS_PRECEDENCE.find((candidate) => members.some((member) => member.status === candidate));
+    return { visitId, start: sorted[0].start, status: status ?? "scheduled", appointments: sorted };
+  });
+  return sortBy(stops, ({ start, visitId }) => start + visitId);
+}
+
+/** The stops of some days of the clinic's calendar, in order. */
+export async function stopsDuring(read: Reader, from: Day, days: number, timeZone: string): Promise<Stop[]> {
+  const opens = instantAt(from, "00:00", timeZone);
+  const closes = instantAt(addDays(from, days), "00:00", timeZone);
+  const months = monthsSpanning(opens.slice(0, 10), closes.slice(0, 10));
+  const lists = await Promise.all(months.map((month) => read.list("appointment", agendaGroup(month))));
+  return stopsOf(lists.flat().filter(({ start }) => opens <= start && start < closes));
+}
+
+export async function findStop(read: Reader, visitId: string, month: string): Promise<Stop | undefined> {
+  const appointments = await read.list("appointment", agendaGroup(month));
+  return stopsOf(appointments.filter((appointment) => visitIdOf(appointment) === visitId))[0];
+}

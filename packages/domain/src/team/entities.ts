@@ -1,0 +1,38 @@
+import { z } from "zod";
+import * as field from "../common/fields";
+import { declareEntity } from "../model/declaration";
+import { auditGroup } from "../model/groups";
+import { rightsFields } from "./requests";
+import { EVERY_ROLE } from "./roles";
+
+export const membership = declareEntity(
+  { fields: { userId: field.id, displayName: field.text(), email: field.email, ...rightsFields } },
+  {
+    read: EVERY_ROLE,
+    restricted: { email: ["team"] },
+    write: "server",
+    audited: true,
+    audience: ({ userId }) => ({ userId }),
+  },
+);
+
+const snapshot = z.record(z.string(), z.unknown()).optional();
+
+export const auditLog = declareEntity(
+  {
+    fields: {
+      userId: field.id,
+      userName: field.text(),
+      entity: field.text(),
+      entityId: field.id,
+      /** What the record was called, since an update's snapshots hold only the fields that changed. */
+      title: field.text(300).optional(),
+      action: z.enum(["create", "update", "delete"]),
+      before: snapshot,
+      after: snapshot,
+      at: field.instant,
+    },
+  },
+  // Snapshots hold every field of every audited entity, so no staff permission is enough to read them.
+  { read: ["vet"], write: "server", editable: [], groups: ({ at }) => [auditGroup(at)] },
+);

@@ -1,0 +1,133 @@
+import { addTo } from "@equine/domain/common/lists";
+import { refuse } from "@equine/domain/common/refusal";
+import { toInstant } from "@equine/domain/common/time";
+import { applyWrite } from "@equine/domain/model/apply";
+import type { Row } from "@equine/domain/model/declaration";
+import { type EntityName, keyOf, SCHEMA_VERSION, type Stored } from "@equine/domain/model/entities";
+import { sharedRules } from "@equine/domain/model/rulebook";
+import type { Reader } from "@equine/domain/model/rules";
+import { Staging } from "@equine/domain/model/staging";
+import type { Write } from "@equine/domain/model/writes";
+import type { Viewer } from "@equine/domain/team/roles";
+import { DeviceState, type Siblings } from "./deviceState";
+import { LARGEST_OP } from "./protocol";
+import { type QueuedOp, queuedOpFor } from "./queuedOp";
+import type { Step, Storage } from "./storage";
+
+export interface StoreOptions {
+  clinicId: string;
+  /** The user's rights as last known. The server's answer replaces them at each pull. */
+  viewer: Viewer;
+  storage: Storage;
+  siblings?: Siblings;
+  deviceTime?: () => number;
+}
+
+/** Writes, or a function that works them out from the records as they stand when its turn comes. */
+export type Act = readonly Write[] | ((read: Reader) => Promise<readonly Write[]> | readonly Write[]);
+
+interface View {
+  byId: ReadonlyMap<string, Row>;
+  all?: readonly Row[];
+}
+
+/** One user's records of one clinic, on this device: what screens read and write, with or without signal. */
+export class ClinicStore implements Reader {
+  private views = new Map<string, Promise<View>>();
+  /** The entities read from each group so far, which are the ones worth checking against the server. */
+  readonly shelvesRead = new Map<string, EntityName[]>();
+
+  private constructor(
+    readonly clinicId: string,
+    readonly state: DeviceState,
+  ) {
+    state.subscribe(() => (this.views = new Map()));
+  }
+
+  static async open({
+    clinicId,
+    viewer,
+    storage,
+    siblings,
+    deviceTime = Date.now,
+  }: StoreOptions): Promise<ClinicStore> {
+    const state = new DeviceState(storage, { schema: SCHEMA_VERSION, sequence: 0, viewer }, deviceTime, siblings);
+    await state.reload();
+    if (state.meta.schema < SCHEMA_VERSION) {
+      await state.inTurn(async () => {
+        const sequence = state.meta.sequence + 1;
+        // With no cursor everything is pulled again, which brings the entities that the older app skipped.
+        const upgraded = { ...state.meta, schema: SCHEMA_VERSION, sequence, cursor: undefined };
+        await state.commit([await state.replica.refile(sequence)], upgraded);
+      });
+    }
+    return new ClinicStore(clinicId, state);
+  }
+
+  get viewer(): Viewer {
+    return this.state.meta.viewer;
+  }
+
+  async get<E extends EntityName>(entity: E, id: string, group: string = entity): Promise<Stored<E> | undefined> {
+    return (await this.view(entity, group)).byId.get(id) as Stored<E> | undefined;
+  }
+
+  async list<E extends EntityName>(entity: E, group: string = entity): Promise<readonly Stored<E>[]> {
+    const view = await this.view(entity, group);
+    return (view.all ??= [...view.byId.values()]) as readonly Stored<E>[];
+  }
+
+  /** Whether the record has changes that the server's copy does not show yet. */
+  isPending(entity: EntityName, id: string): boolean {
+    return this.state.overlay.touches(entity, id);
+  }
+
+  /**
+   * Runs the rules and queues the act, whole or not at all, in one transaction with `alongside`.
+   * It rejects with a `Refusal`, and resolves only once the act is on disk.
+   */
+  save(act: Act, alongside: Step[] = []): Promise<void> {
+    const { state, clinicId } = this;
+    return state.inTurn(async () => {
+      const { viewer } = this;
+      const deviceTime = state.deviceTime();
+      const circumstances = {
+        clinicId,
+        viewer,
+        now: toInstant(deviceTime),
+        moment: "entry",
+        rules: sharedRules,
+      } as const;
+      const staging = new Staging(this);
+      const firstOrder = state.nextOrder;
+      const add: QueuedOp[] = [];
+      for (const write of typeof act === "function" ? await act(this) : act) {
+        const { changes } = await applyWrite(staging, write, circumstances);
+        for (const change of changes) staging.stage(change);
+        const queued = queuedOpFor(write, changes, {
+          order: firstOrder + add.length,
+          stamp: state.clock.tick(),
+          deviceTime,
+          viewer,
+        });
+        if (queued && JSON.stringify(queued.op).length > LARGEST_OP) refuse("op_too_large");
+        if (queued) add.push(queued);
+      }
+      await state.commit([state.queue.change({ add }), ...alongside]);
+    });
+  }
+
+  private view(entity: EntityName, group: string): Promise<View> {
+    const key = keyOf(entity, group);
+    const { views } = this;
+    let view = views.get(key);
+    if (!view) {
+      if (!this.shelvesRead.get(group)?.includes(entity)) addTo(this.shelvesRead, group, entity);
+      const { overlay, replica } = this.state;
+      view = replica.shelf(entity, group).then((pulled) => ({ byId: overlay.over(entity, group, pulled) }));
+      views.set(key, view);
+      view.catch(() => views.delete(key));
+    }
+    return view;
+  }
+}

@@ -1,0 +1,85 @@
+// What devices and the server say to each other.
+import * as field from "@equine/domain/common/fields";
+import type { Problem } from "@equine/domain/common/refusal";
+import type { Row } from "@equine/domain/model/declaration";
+import { WRITE_KINDS } from "@equine/domain/model/writes";
+import type { Viewer } from "@equine/domain/team/roles";
+import { z } from "zod";
+
+export const MOST_OPS_PER_PUSH = 1000;
+/** In characters of JSON. A three-hour route is about half of this. */
+export const LARGEST_OP = 2_000_000;
+export const LARGEST_FILE_MB = 25;
+export const FILE_TYPES = ["image/jpeg", "image/png", "image/webp", "application/pdf"];
+
+export type Fields = Record<string, unknown>;
+
+export const opSchema = z.object({
+  id: field.text(64),
+  entity: z.string().max(64),
+  op: z.enum(WRITE_KINDS),
+  payload: z.looseObject({ id: field.id }),
+  queuedAt: z.iso.datetime({ offset: true }).optional(),
+  /** The logical clock's reading when the edit was made. `queuedAt` stands in for it when absent. */
+  stamp: z.number().nonnegative().optional(),
+  /** The values that the sender saw before its edit. They tell a true conflict from an ordinary later edit. */
+  was: z.record(z.string(), z.unknown()).optional(),
+});
+
+export type Op = z.output<typeof opSchema>;
+
+export interface Verdict {
+  id: string;
+  state: "sent" | "conflict";
+  /** The first problem in English, for scripts. */
+  reason?: string;
+  problems?: Problem[];
+  /** On a conflict: the op was stored, but for what the problems say. */
+  applied?: true;
+  /** The sender's values that lost to later ones. */
+  lost?: Fields;
+  /** Someone else's values that the op overwrote without its sender having seen them. */
+  replaced?: Fields;
+}
+
+export interface Change {
+  entity: string;
+  id: string;
+  /** Null for a record that is deleted or no longer shared. */
+  data: Row | null;
+  /** Groups in which a device may still have it filed, though it no longer belongs there. */
+  left?: string[];
+  /** It still exists, but is no longer the caller's to see. */
+  withdrawn?: true;
+}
+
+export interface Page {
+  changes: Change[];
+  cursor: string;
+  more: boolean;
+  /** The server was restored after the given cursor, so this page starts again from nothing. */
+  restored?: true;
+  /** From 0 to 1, during a full download. */
+  progress?: number;
+  viewer: Viewer;
+  serverTime: number;
+  schema: number;
+}
+
+export const shelfSchema = z.object({ entity: z.string().max(64), group: field.text(200), checksum: z.number() });
+export const MOST_SHELVES_PER_CHECK = 50;
+
+/** One entity's records in one group. */
+export type ShelfSum = z.output<typeof shelfSchema>;
+
+export interface Repair {
+  entity: string;
+  group: string;
+  records: Row[];
+}
+
+export interface Verification {
+  /** False when the clinic changed after the cursor, so that nothing could be compared. */
+  compared: boolean;
+  repairs: Repair[];
+}

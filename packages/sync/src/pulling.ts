@@ -1,0 +1,82 @@
+import { unique } from "@equine/domain/common/lists";
+import { dequal } from "dequal";
+import { type DeviceState, type Meta, Overtaken } from "./deviceState";
+import { clearFileCache } from "./files";
+import type { Page } from "./protocol";
+import type { QueuedOp } from "./queuedOp";
+import { clearSentLog, logSent } from "./sentLog";
+import type { Step } from "./storage";
+import { ApiError, type Transport } from "./transport";
+
+/** Less than this is network delay, and not worth a write. */
+const CLOCK_NOISE_MS = 5000;
+
+/** Stores a page with its cursor. The last page also retires `shown`, the ops whose records it has now brought. */
+async function storePage(
+  state: DeviceState,
+  since: string | undefined,
+  page: Page,
+  shown: readonly QueuedOp[],
+): Promise<void> {
+  const { meta, replica, clock } = state;
+  if (state.closed || meta.cursor !== since) throw new Overtaken();
+  clock.align(page.serverTime);
+  const retired = page.more ? [] : shown;
+  const sweepBefore = since === undefined && meta.sequence > 0 ? meta.sequence + 1 : meta.sweepBefore;
+  const next: Meta = {
+    schema: meta.schema,
+    sequence: meta.sequence,
+    viewer: page.viewer,
+    cursor: page.cursor,
+    clockOffset:
+      Math.abs(clock.offset - (meta.clockOffset ?? 0)) > CLOCK_NOISE_MS ? clock.offset : (meta.clockOffset ?? 0),
+    ...(page.more && { progress: page.progress ?? meta.progress, sweepBefore }),
+  };
+  if (dequal(next, meta) && retired.length === 0) return;
+
+  next.sequence += 1;
+  const steps: Step[] = [
+    replica.append(page.changes, next.sequence),
+    state.queue.change({ drop: retired }),
+    await logSent(state, retired, page.serverTime),
+    { done: () => retired.forEach(({ op }) => state.acknowledged.delete(op.id)) },
+  ];
+  if (!page.more && sweepBefore) steps.push(await replica.sweep(sweepBefore));
+
+  // What is no longer shared must leave the disk, and not merely be hidden by a later segment.
+  const rightsChanged = !dequal(page.viewer, meta.viewer);
+  const withdrawn = page.changes.filter((change) => change.withdrawn);
+  if (rightsChanged || withdrawn.length > 0) steps.push(await clearFileCache(state));
+  if (rightsChanged && page.viewer.role !== "vet") steps.push(await clearSentLog(state));
+  if (rightsChanged && since !== undefined && page.more) next.sweepBefore = next.sequence;
+  else if (rightsChanged && since !== undefined) steps.push(await replica.sweep(next.sequence));
+  await state.commit(steps, next);
+  if (withdrawn.length > 0) await compact(state, unique(withdrawn.flatMap(({ left = [] }) => left)));
+}
+
+async function compact(state: DeviceState, also?: readonly string[]): Promise<void> {
+  // Compacting during a full download would carry outdated records past the sweep that ends it.
+  if (state.meta.sweepBefore) return;
+  const sequence = state.meta.sequence + 1;
+  const step = await state.replica.compact(sequence, also);
+  if (step.put?.length) await state.commit([step], { ...state.meta, sequence });
+}
+
+/** Pulls until the device has everything, and returns the server's schema version. */
+export async function pullChanges(state: DeviceState, transport: Transport): Promise<number> {
+  const shown = state.queue.items.filter(({ op }) => state.acknowledged.has(op.id));
+  let since = state.meta.cursor;
+  let page = await transport.pull(since);
+  for (;;) {
+    if (page.restored) throw new ApiError(409, { code: "server_restored" });
+    // The next page downloads while this one is written.
+    const following = page.more ? transport.pull(page.cursor) : undefined;
+    following?.catch(() => undefined);
+    await state.inTurn(storePage, state, since, page, shown);
+    if (!following) break;
+    since = page.cursor;
+    page = await following;
+  }
+  await state.inTurn(compact, state);
+  return page.schema;
+}

@@ -1,0 +1,67 @@
+import { newId } from "@equine/domain/common/ids";
+import type { Problem } from "@equine/domain/common/refusal";
+import { type Instant, toInstant } from "@equine/domain/common/time";
+import { visibleTo } from "@equine/domain/model/access";
+import type { Row } from "@equine/domain/model/declaration";
+import { type EntityName, homeOf } from "@equine/domain/model/entities";
+import type { StagedChange } from "@equine/domain/model/staging";
+import { senderFields } from "@equine/domain/model/validation";
+import { changedFields, type Write } from "@equine/domain/model/writes";
+import type { Viewer } from "@equine/domain/team/roles";
+import type { Fields, Op, Verdict } from "./protocol";
+
+export type KnownOp = Op & { entity: EntityName; queuedAt: Instant };
+
+export interface QueuedOp {
+  order: number;
+  op: KnownOp;
+  /** The home group of the record that the op is about. */
+  group: string;
+  /** What the op does to this device's view until the server's version arrives, consequences included. */
+  changes: StagedChange[];
+}
+
+/** An op that did not land as it was made. It stays on the device until the user decides. */
+export interface ReviewItem extends Pick<Verdict, "applied" | "lost" | "replaced"> {
+  order: number;
+  op: KnownOp;
+  group: string;
+  problems: Problem[];
+}
+
+interface Moment {
+  order: number;
+  stamp: number;
+  deviceTime: number;
+  viewer: Viewer;
+}
+
+/** The op for a write, in the values that the rules settled on. Nothing when the write changes nothing. */
+export function queuedOpFor(write: Write, changes: StagedChange[], moment: Moment): QueuedOp | undefined {
+  const { entity, op } = write;
+  const own = changes[0];
+  const record = own?.next ?? own?.previous;
+  if (!own || !record) return undefined;
+
+  const fieldsOf = (row: Row | undefined) => senderFields(entity, row ?? {});
+  const [before, after] = [fieldsOf(own.previous), fieldsOf(own.next)];
+  const payload = { ...(op !== "delete" && changedFields(before, after)), id: own.id };
+  const was: Fields | undefined = op === "create" ? undefined : op === "delete" ? before : changedFields(after, before);
+  const seen = (change: StagedChange) => (row: Row | undefined) => row && visibleTo(moment.viewer, change.entity, row);
+  return {
+    order: moment.order,
+    op: { id: newId(), entity, op, payload, was, stamp: moment.stamp, queuedAt: toInstant(moment.deviceTime) },
+    group: homeOf(entity, own.previous ?? record),
+    changes: changes
+      .map((change) => ({ ...change, previous: seen(change)(change.previous), next: seen(change)(change.next) }))
+      .filter(({ previous, next }) => previous ?? next),
+  };
+}
+
+export function reviewItemFor({ order, op, group }: QueuedOp, verdict: Omit<Verdict, "id">): ReviewItem {
+  const { lost, replaced } = verdict;
+  const applied = verdict.state === "sent" ? true : verdict.applied;
+  const problems = verdict.problems ?? [{ code: replaced ? "replaced_other_value" : "unexpected" }];
+  // What the record held before is dropped: the reason for the refusal may be that it is no longer shared.
+  return { order, op: { ...op, was: undefined }, group, problems, applied, lost, replaced };
+}

@@ -1,0 +1,144 @@
+// The server's records as last pulled. A group is stored as a short run of segments, one per page that touched it:
+// a pull only appends, so its cost is the number of groups touched and never the size of what they already hold.
+import { addTo } from "@equine/domain/common/lists";
+import type { Row } from "@equine/domain/model/declaration";
+import { type EntityName, groupsOf, isEntityName } from "@equine/domain/model/entities";
+import type { Change, Repair } from "./protocol";
+import { sortableNumber, type Step, type Storage } from "./storage";
+
+/** A record, or the id of one that left the group. */
+type Entry = [entity: EntityName, record: Row | string];
+
+interface Group {
+  shelves: Map<EntityName, Map<string, Row>>;
+  segments: string[];
+}
+
+const PREFIX = "g/";
+const MOST_SEGMENTS = 12;
+const NO_RECORDS: ReadonlyMap<string, Row> = new Map();
+
+const prefixOf = (group: string) => `${PREFIX}${group}/`;
+const segmentKey = (group: string, sequence: number) => prefixOf(group) + sortableNumber(sequence);
+
+function absorb(group: Group, key: string, entries: readonly Entry[]): Group {
+  for (const [entity, record] of entries) {
+    let shelf = group.shelves.get(entity);
+    if (!shelf) group.shelves.set(entity, (shelf = new Map()));
+    if (typeof record === "string") shelf.delete(record);
+    else shelf.set(record.id, record);
+  }
+  if (!group.segments.includes(key)) group.segments.push(key);
+  return group;
+}
+
+export class Replica {
+  private groups = new Map<string, Promise<Group>>();
+
+  constructor(private readonly storage: Storage) {}
+
+  async shelf(entity: EntityName, group: string): Promise<ReadonlyMap<string, Row>> {
+    return (await this.open(group)).shelves.get(entity) ?? NO_RECORDS;
+  }
+
+  /** Drops what is in memory, after another tab changed the store. */
+  forget(): void {
+    this.groups = new Map();
+  }
+
+  append(changes: readonly Change[], sequence: number): Step {
+    const byGroup = new Map<string, Entry[]>();
+    for (const { entity, id, data, left = [] } of changes) {
+      // A newer server's entities are fetched again once this app knows them.
+      if (!isEntityName(entity)) continue;
+      for (const group of left) addTo(byGroup, group, [entity, id]);
+      if (data) for (const group of groupsOf(entity, data)) addTo(byGroup, group, [entity, data]);
+    }
+    return this.appendEntries(byGroup, sequence);
+  }
+
+  async repair(repairs: readonly Repair[], sequence: number): Promise<Step> {
+    const byGroup = new Map<string, Entry[]>();
+    for (const { entity, group, records } of repairs) {
+      if (!isEntityName(entity)) continue;
+      for (const record of [...(await this.shelf(entity, group)).keys(), ...records])
+        addTo(byGroup, group, [entity, record]);
+    }
+    return this.appendEntries(byGroup, sequence);
+  }
+
+  /** Rewrites as one segment each group that has grown many, and each of `also`, which erases what left them. */
+  async compact(sequence: number, also: readonly string[] = []): Promise<Step> {
+    const chosen: [string, Group][] = [];
+    for (const name of new Set([...this.groups.keys(), ...also])) {
+      const group = await this.open(name);
+      if (also.includes(name) || group.segments.length > MOST_SEGMENTS) chosen.push([name, group]);
+    }
+    const entriesOf = ({ shelves }: Group) =>
+      [...shelves].flatMap(([entity, shelf]) => Array.from(shelf.values(), (record): Entry => [entity, record]));
+    return {
+      remove: chosen.flatMap(([, group]) => group.segments),
+      put: chosen.map(([name, group]) => [segmentKey(name, sequence), JSON.stringify(entriesOf(group))]),
+      done: () => chosen.forEach(([name, group]) => (group.segments = [segmentKey(name, sequence)])),
+    };
+  }
+
+  /** Removes every segment written before `sequence`, once a full download has replaced them. */
+  async sweep(sequence = Number.MAX_SAFE_INTEGER): Promise<Step> {
+    const keys = await this.storage.keys(PREFIX);
+    return {
+      remove: keys.filter((key) => Number(key.slice(key.lastIndexOf("/") + 1)) < sequence),
+      done: () => this.forget(),
+    };
+  }
+
+  /** Files every record under this release's groups, so that an upgraded app works before it next has signal. */
+  async refile(sequence: number): Promise<Step> {
+    const names = new Set(
+      (await this.storage.keys(PREFIX)).map((key) => key.slice(PREFIX.length, key.lastIndexOf("/"))),
+    );
+    const records = new Map<string, Change>();
+    for (const name of names) {
+      for (const [entity, shelf] of (await this.read(name)).shelves) {
+        for (const [id, data] of shelf) records.set(entity + id, { entity, id, data });
+      }
+    }
+    return { ...(await this.sweep()), put: this.append([...records.values()], sequence).put };
+  }
+
+  private appendEntries(byGroup: Map<string, Entry[]>, sequence: number): Step {
+    return {
+      put: Array.from(byGroup, ([group, entries]) => [segmentKey(group, sequence), JSON.stringify(entries)]),
+      done: () => {
+        for (const [name, entries] of byGroup) {
+          // Chained, because the group may still be loading.
+          const updated = this.groups.get(name)?.then((group) => absorb(group, segmentKey(name, sequence), entries));
+          if (updated) this.keep(name, updated);
+        }
+      },
+    };
+  }
+
+  private open(name: string): Promise<Group> {
+    return this.groups.get(name) ?? this.keep(name, this.read(name));
+  }
+
+  private keep(name: string, group: Promise<Group>): Promise<Group> {
+    this.groups.set(name, group);
+    group.catch(() => this.groups.delete(name));
+    return group;
+  }
+
+  private async read(name: string): Promise<Group> {
+    const group: Group = { shelves: new Map(), segments: [] };
+    for (const [key, json] of await this.storage.entries(prefixOf(name))) {
+      try {
+        absorb(group, key, JSON.parse(json as string) as Entry[]);
+      } catch {
+        // A damaged segment must not hide the rest. The next checksum comparison fetches what it held.
+        absorb(group, key, []);
+      }
+    }
+    return group;
+  }
+}

@@ -1,0 +1,42 @@
+// What a user can do about an op that did not land as it was made.
+import type { Row } from "@equine/domain/model/declaration";
+import type { Write } from "@equine/domain/model/writes";
+import type { ClinicStore } from "./clinicStore";
+import type { Fields } from "./protocol";
+import type { ReviewItem } from "./queuedOp";
+
+/** The values that do not stand: the user's own that lost or were refused, or the colleague's that theirs replaced. */
+export function valuesAtStake({ op, problems, applied, lost, replaced }: ReviewItem): Fields {
+  if (lost ?? replaced) return { ...lost, ...replaced };
+  const atStake = (field: string) => (applied ? problems.some((problem) => problem.field === field) : field !== "id");
+  return Object.fromEntries(Object.entries(op.payload).filter(([field]) => atStake(field)));
+}
+
+/** The record as it now stands, if there is one that the user may see. */
+export const standingRecord = (store: ClinicStore, { op, group }: ReviewItem): Promise<Row | undefined> =>
+  store.get(op.entity, op.payload.id, group);
+
+/** Keeps what stands and forgets the item. */
+export const dismiss = ({ state }: ClinicStore, item: ReviewItem): Promise<void> =>
+  state.inTurn(() => state.commit([state.review.change({ drop: [item] })]));
+
+/** Sends the values at stake again as a new op, with any corrections. If the rules refuse it, the item stays. */
+export function resend(store: ClinicStore, item: ReviewItem, corrections: Fields = {}): Promise<void> {
+  const { entity, op, payload } = item.op;
+  const write: Write = {
+    entity,
+    op: item.applied ? "update" : op,
+    payload: { ...valuesAtStake(item), ...corrections, id: payload.id },
+    group: item.group,
+  };
+  return store.save([write], [store.state.review.change({ drop: [item] })]);
+}
+
+/** Resends every refused op in its order, so that those which waited on another follow it. Returns how many remain. */
+export async function resendRefused(store: ClinicStore): Promise<number> {
+  let remaining = 0;
+  for (const item of store.state.review.items.filter(({ applied }) => !applied)) {
+    await resend(store, item).catch(() => remaining++);
+  }
+  return remaining;
+}

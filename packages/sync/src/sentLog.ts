@@ -1,0 +1,38 @@
+// Ops stay on the device for a while after they land, so that they can be sent again to a server restored from a backup.
+import { DAY_MS } from "@equine/domain/common/time";
+import type { DeviceState } from "./deviceState";
+import type { QueuedOp } from "./queuedOp";
+import { sortableNumber, type Step } from "./storage";
+
+const PREFIX = "d/";
+const KEPT_DAYS = 35;
+
+export async function logSent(state: DeviceState, sent: readonly QueuedOp[], serverTime: number): Promise<Step> {
+  if (sent.length === 0) return {};
+  const oldestKept = PREFIX + sortableNumber(serverTime - KEPT_DAYS * DAY_MS);
+  const key = `${PREFIX}${sortableNumber(serverTime)}/${sortableNumber(state.meta.sequence)}`;
+  return {
+    remove: (await state.storage.keys(PREFIX)).filter((logged) => logged < oldestKept),
+    put: [[key, JSON.stringify(sent.map(({ op, group }) => ({ op, group })))]],
+  };
+}
+
+export const clearSentLog = async (state: DeviceState): Promise<Step> => ({ remove: await state.storage.keys(PREFIX) });
+
+/** Puts the logged ops back, ahead of the queue. The server skips those that its backup already had. */
+export async function requeueSent(state: DeviceState): Promise<Step[]> {
+  const logged = (await state.storage.entries(PREFIX)).flatMap(
+    ([, json]) => JSON.parse(json as string) as Pick<QueuedOp, "op" | "group">[],
+  );
+  const waiting = state.queue.items;
+  const first = state.nextOrder;
+  const add = [...logged.map((sent) => ({ ...sent, changes: [] })), ...waiting].map((queued, at) => ({
+    ...queued,
+    order: first + at,
+  }));
+  return [
+    await clearSentLog(state),
+    state.queue.change({ drop: waiting, add }),
+    { done: () => state.acknowledged.clear() },
+  ];
+}

@@ -1,0 +1,32 @@
+import { SCHEMA_VERSION } from "@equine/domain/model/entities";
+import type { ClinicStore } from "./clinicStore";
+import { Overtaken } from "./deviceState";
+import { eraseOnRemoval } from "./erasing";
+import { healDrift } from "./healing";
+import { pullChanges } from "./pulling";
+import { pushQueue } from "./pushing";
+import { requeueSent } from "./sentLog";
+import { failedWith, type Transport } from "./transport";
+
+export interface SyncOptions {
+  /** The shelves compared with the server so far. Without it none are. */
+  checked?: Set<string>;
+}
+
+/** One round: send the queue, then fetch what changed. A failure leaves the queue as it was, to be tried again. */
+export async function syncOnce(store: ClinicStore, transport: Transport, options: SyncOptions = {}): Promise<void> {
+  const { state } = store;
+  await state.reload();
+  try {
+    await pushQueue(state, transport);
+    const serverSchema = await pullChanges(state, transport);
+    // Two releases may file records differently, and their checksums would never agree.
+    if (options.checked && serverSchema === SCHEMA_VERSION) await healDrift(store, transport, options.checked);
+  } catch (error) {
+    if (error instanceof Overtaken) return state.reload();
+    if (failedWith(error, "not_a_member")) return eraseOnRemoval(state);
+    if (!failedWith(error, "server_restored")) throw error;
+    await state.inTurn(async () => state.commit(await requeueSent(state), { ...state.meta, cursor: undefined }));
+    await syncOnce(store, transport, options);
+  }
+}
