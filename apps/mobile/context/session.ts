@@ -1,4 +1,4 @@
-import type { Problem } from "@equine/domain/common/refusal";
+import { type Problem, refuse } from "@equine/domain/common/refusal";
 import type { Stored } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/team/roles";
 import type { ClinicStore } from "@equine/sync/clinicStore";
@@ -42,3 +42,5 @@ interface Session {
 }
 
 export const useSession = create<Session>(() => ({ phase: "starting", clinics: {}, statuses: {} }));
+
+export const signedInCaller = (): Caller => useSession.getState().caller ?? refuse("signed_out");

@@ -1,5 +1,5 @@
 import { Command } from "commander";
-import { description, version } from "../../../package.json";
+import manifest from "../../../package.json" with { type: "json" };
 import { recoveryLink } from "./accounts/passwords";
 import { openServices, startServer } from "./server";
 import type { Services } from "./services";
@@ -21,8 +21,8 @@ async function serve(webRoot: string | undefined): Promise<void> {
 
 export async function runCommandLine(webRoot?: string): Promise<void> {
   const program = new Command("equine-clinic")
-    .description(`${description}. Settings come from the environment.`)
-    .version(version);
+    .description(`${manifest.description}. Settings come from the environment.`)
+    .version(manifest.version);
 
   program
     .command("serve")

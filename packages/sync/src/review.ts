@@ -20,6 +20,10 @@ export const standingRecord = (store: ClinicStore, { op, group }: ReviewItem): P
 export const dismiss = ({ state }: ClinicStore, item: ReviewItem): Promise<void> =>
   state.inTurn(() => state.commit([state.review.change({ drop: [item] })]));
 
+/** Undoes `dismiss`. */
+export const restore = ({ state }: ClinicStore, item: ReviewItem): Promise<void> =>
+  state.inTurn(() => state.commit([state.review.change({ add: [item] })]));
+
 /** Sends the values at stake again as a new op, with any corrections. If the rules refuse it, the item stays. */
 export function resend(store: ClinicStore, item: ReviewItem, corrections: Fields = {}): Promise<void> {
   const { entity, op, payload } = item.op;

@@ -8,7 +8,7 @@ import Fastify from "fastify";
 import { jsonSchemaTransform, serializerCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import { sql } from "kysely";
 import { z } from "zod";
-import { version } from "../../../../package.json";
+import manifest from "../../../../package.json" with { type: "json" };
 import { accountRoutes } from "../accounts/routes";
 import { billingRoutes } from "../billing/routes";
 import { clinicRoutes } from "../clinic/routes";
@@ -91,7 +91,7 @@ export async function buildApp(services: Services, { webRoot, logStream, prepare
     openapi: {
       info: {
         title: "Equine Veterinary Clinic",
-        version,
+        version: manifest.version,
         description: "Errors are {code, message, problems} with a 4xx status.",
       },
       components: {

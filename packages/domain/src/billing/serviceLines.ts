@@ -1,15 +1,13 @@
-import { priceAt, rememberPrice } from "../clinic/catalog";
-import { money } from "../common/fields";
+import { priceAt } from "../clinic/catalog";
 import { derivedId } from "../common/ids";
 import { unique } from "../common/lists";
 import { splitMoney } from "../common/money";
-import { parseOrRefuse, refuse } from "../common/refusal";
+import { refuse } from "../common/refusal";
 import { dayOf } from "../common/time";
-import { z } from "zod";
 import type { Stored } from "../model/entities";
 import { accountGroup, horseGroup } from "../model/groups";
 import type { Reader, RuleContext, Rules } from "../model/rules";
-import { changedFields, create, createOrUpdate, type Patch, remove, update, type Write } from "../model/writes";
+import { changedFields, createOrUpdate, remove, update } from "../model/writes";
 import { makeWhole, payersOn } from "../records/ownership";
 import { lineNet } from "./totals";
 
@@ -17,16 +15,6 @@ type Line = Stored<"serviceLine">;
 
 export const chargeId = (serviceLineId: string, clientId: string): string =>
   derivedId("charge", serviceLineId, clientId);
-
-const firstPrice = z.object({ unitPrice: money });
-
-/** Records a service. A tier with no price yet takes the typed one, and the catalogue remembers it. */
-export function recordService(item: Stored<"catalogItem">, entry: Patch<"serviceLine"> & { tier: number }): Write[] {
-  const listed = priceAt(item, entry.tier);
-  const unitPrice = listed ?? parseOrRefuse(firstPrice, entry).unitPrice;
-  const line = create("serviceLine", { ...entry, catalogItemId: item.id, unitPrice });
-  return listed ? [line] : [rememberPrice(item, entry.tier, unitPrice), line];
-}
 
 export async function chargesOfLine(read: Reader, line: Line): Promise<Stored<"charge">[]> {
   const charges = await Promise.all(

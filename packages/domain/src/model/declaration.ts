@@ -68,8 +68,8 @@ export interface Declaration<Stored = Row, Input = Record<string, unknown>> exte
 /** Declares an entity once. Validation, sync, access, audit and export all follow from this. */
 export function declareEntity<Fields extends Shape, Derived extends Shape = Record<never, never>>(
   { fields, derived }: { fields: Fields; derived?: Derived },
-  policy: Policy<Stamped & Output<Fields> & Output<Derived>, (keyof Fields | keyof Derived) & string>,
-): Declaration<Stamped & Output<Fields> & Output<Derived>, z.input<z.ZodObject<Fields>>> {
+  policy: NoInfer<Policy<Stamped & Output<Fields> & Output<Derived>, (keyof Fields | keyof Derived) & string>>,
+): NoInfer<Declaration<Stamped & Output<Fields> & Output<Derived>, z.input<z.ZodObject<Fields>>>> {
   return { ...policy, schema: z.strictObject({ id, ...fields }), derived: derived ?? {} };
 }
 

@@ -1,7 +1,9 @@
 // A record's fields in plain words, for the review list and the audit log, which show records of every entity.
+import { z } from "zod";
 import { wallClock } from "../common/time";
 import { dotted, formats } from "../language/formats";
 import type { Language } from "../language/phrases";
+import type { ListedValue } from "../language/vocabulary";
 import { wordFor } from "../language/wording";
 import { declarationOf, type EntityName, isEntityName } from "./entities";
 import type { Reader } from "./rules";
@@ -80,4 +82,12 @@ export async function compareFields(
     })),
   );
   return rows.filter(({ label, texts }) => label && texts.some((text) => text && text !== NOTHING));
+}
+
+/** The values that a field may take, if it is one of a list. */
+export function listedValuesOf(entity: EntityName, field: string): ListedValue[] | undefined {
+  let schema: unknown = declarationOf(entity).schema.shape[field];
+  while (schema instanceof z.ZodOptional || schema instanceof z.ZodDefault || schema instanceof z.ZodArray)
+    schema = schema.unwrap();
+  return schema instanceof z.ZodEnum ? (schema.options as ListedValue[]) : undefined;
 }

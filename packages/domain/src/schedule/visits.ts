@@ -36,6 +36,9 @@ export async function finishVisit(read: Reader, stop: Stop, now: Instant): Promi
 
 export const cancelStop = (stop: Stop): Write[] => withStatus(stop, "cancelled");
 
+export const reinstateStop = (stop: Stop): Write[] =>
+  stop.appointments.map((appointment) => update("appointment", appointment, { status: "scheduled" }));
+
 export async function linesOfStop(read: Reader, stop: Stop): Promise<Stored<"serviceLine">[]> {
   const histories = await Promise.all(
     stop.appointments.map(({ horseId }) => read.list("serviceLine", horseGroup(horseId))),

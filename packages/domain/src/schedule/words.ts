@@ -4,6 +4,8 @@ export const scheduleWords = {
   entity: { appointment: ["Cita", "Appointment"], visit: ["Visita", "Visit"], protocol: ["Pauta", "Protocol"] },
   field: {
     start: ["Día y hora", "Day and time"],
+    day: ["Día", "Day"],
+    time: ["Hora", "Time"],
     durationMin: ["Duración (min)", "Duration (min)"],
     type: ["Motivo", "Reason"],
     visitId: ["Visita", "Visit"],

@@ -1,0 +1,83 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ReactNode, useContext, useEffect, useState } from "react";
+import { SheetHost } from "@/components/commons/Sheet";
+import { COLOURS } from "@/constants/theme";
+import { ClinicContext, useActiveClinic } from "@/context/clinic";
+import { useSession } from "@/context/session";
+import { navigationRef, OfferedScreens } from "@/hooks/useNavigate";
+import type { Route } from "@/utils/route";
+import { linking } from "./linking";
+import { Panes } from "./Panes";
+import { ROUTES, STAGES } from "./routes";
+import { ScreenBoundary } from "./ScreenBoundary";
+import { SECTIONS } from "./sections";
+import { SectionTabs } from "./SectionTabs";
+
+const Stack = createNativeStackNavigator();
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: COLOURS.brand, background: COLOURS.ground },
+};
+const PRELOAD_AFTER_MS = 1000;
+
+/** A screen belongs to the clinic and the stage in which it was opened, and shows nothing once they have passed. */
+const WhileStageLasts = ({ stageKey, children }: { stageKey: string; children: ReactNode }) => {
+  const [openedIn] = useState(stageKey);
+  const open = useContext(ClinicContext);
+  return (
+    openedIn === stageKey &&
+    (open?.clinic || !stageKey.startsWith("clinic")) && <ScreenBoundary>{children}</ScreenBoundary>
+  );
+};
+
+export const RootNavigator = () => {
+  const isSignedIn = useSession(({ phase }) => phase === "signedIn");
+  const active = useActiveClinic();
+  const open = isSignedIn ? active : undefined;
+  const stage = !isSignedIn ? "signedOut" : !open ? "noClinic" : open.clinic ? "clinic" : "waiting";
+  const stageKey = `${stage}/${open?.store.clinicId}`;
+  const routes = (Object.entries(STAGES[stage]) as [string, Route<object>][]).filter(
+    ([, { allows }]) => !allows || (open && allows(open.viewer)),
+  );
+
+  // An invitation that was opened while signed out comes up again once the user is in.
+  const invitationCode = useSession((session) => session.invitationCode);
+  useEffect(() => {
+    if (!invitationCode || (stage !== "noClinic" && stage !== "clinic")) return;
+    const timer = setTimeout(() => navigationRef.navigate("Join", { code: invitationCode }));
+    return () => clearTimeout(timer);
+  }, [invitationCode, stage]);
+
+  // Fetched once the first screen is up, so that no later tap waits for code.
+  useEffect(() => {
+    const screens = [...Object.values(SECTIONS), ...Object.values(ROUTES)];
+    const timer = setTimeout(() => void Promise.allSettled(screens.map(({ preload }) => preload())), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <ClinicContext value={open}>
+      <NavigationContainer ref={navigationRef} linking={linking} theme={THEME} documentTitle={{ enabled: false }}>
+        <OfferedScreens value={routes.map(([name]) => name)}>
+          <SheetHost>
+            <Stack.Navigator
+              screenOptions={{ headerShown: false }}
+              layout={({ state, children }) => <Panes state={state}>{children}</Panes>}
+              screenLayout={({ children }) => <WhileStageLasts stageKey={stageKey}>{children}</WhileStageLasts>}
+            >
+              <Stack.Group navigationKey={stageKey}>
+                {stage === "clinic" && <Stack.Screen name="Sections" component={SectionTabs} />}
+                {routes.map(([name, { Screen }]) => (
+                  <Stack.Screen key={name} name={name}>
+                    {({ route }) => <Screen {...route.params} />}
+                  </Stack.Screen>
+                ))}
+              </Stack.Group>
+            </Stack.Navigator>
+          </SheetHost>
+        </OfferedScreens>
+      </NavigationContainer>
+    </ClinicContext>
+  );
+};

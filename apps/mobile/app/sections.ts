@@ -1,0 +1,66 @@
+import type { Phrase } from "@equine/domain/language/phrases";
+import { isFreeRole, type Viewer } from "@equine/domain/team/roles";
+import type { IconName } from "@/components/commons/Icon";
+import { holdersOf } from "@/utils/access";
+import { type Route, route } from "@/utils/route";
+
+export interface Section extends Route<undefined> {
+  label: Phrase;
+  icon: IconName;
+  /** Left out of a phone's bottom bar, where the avatar leads to it. */
+  railOnly?: true;
+}
+
+const section = (label: Phrase, icon: IconName, screen: Route<undefined>): Section => ({ label, icon, ...screen });
+const inTheClinic = holdersOf("staff");
+
+/** The tabs of a phone and the rail of a wide screen, in order. A user starts on the first that they get. */
+export const SECTIONS = {
+  Today: section(
+    ["Hoy", "Today"],
+    "calendar-today",
+    route(
+      "today",
+      async () => (await import("@/components/screens/schedule/TodayScreen")).TodayScreen,
+      holdersOf("schedule", "records", "prescribing", "breeding"),
+    ),
+  ),
+  Home: section(
+    ["Caballos", "Horses"],
+    "horse-variant",
+    route(
+      "home",
+      async () => (await import("@/components/screens/sharing/HomeScreen")).HomeScreen,
+      ({ role }) => isFreeRole(role),
+    ),
+  ),
+  Directory: section(
+    ["Caballos", "Horses"],
+    "horse-variant",
+    route(
+      "horses",
+      async () => (await import("@/components/screens/records/DirectoryScreen")).DirectoryScreen,
+      inTheClinic,
+    ),
+  ),
+  Billing: section(
+    ["Cobros", "Billing"],
+    "currency-eur",
+    route(
+      "billing",
+      async () => (await import("@/components/screens/billing/BillingScreen")).BillingScreen,
+      holdersOf("billing"),
+    ),
+  ),
+  Settings: {
+    ...section(
+      ["Ajustes", "Settings"],
+      "cog-outline",
+      route("settings", async () => (await import("@/components/screens/clinic/SettingsScreen")).SettingsScreen),
+    ),
+    railOnly: true,
+  } as Section,
+};
+
+export const sectionsFor = (viewer: Viewer) =>
+  (Object.entries(SECTIONS) as [keyof typeof SECTIONS, Section][]).filter(([, { allows }]) => allows?.(viewer) ?? true);

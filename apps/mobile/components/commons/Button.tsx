@@ -1,0 +1,54 @@
+import { ActivityIndicator } from "react-native";
+import { type Colour, COLOURS } from "@/constants/theme";
+import { useAction } from "@/hooks/useAction";
+import { Icon, type IconName } from "./Icon";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+
+const KINDS = {
+  filled: ["border-brand bg-brand", "white"],
+  outline: ["border-brand bg-white", "brand"],
+  danger: ["border-alarm bg-white", "alarm"],
+  plain: ["border-transparent", "brand-deep"],
+  disabled: ["border-rule bg-rule", "muted"],
+} as const satisfies Record<string, [string, Colour]>;
+
+interface ButtonProps {
+  label: string;
+  /** While a returned promise is pending the button spins and takes no taps. If it fails, the reason is shown. */
+  onPress(): unknown;
+  kind?: Exclude<keyof typeof KINDS, "disabled">;
+  icon?: IconName;
+  /** Shows the icon alone. The label remains its accessible name. */
+  iconOnly?: boolean;
+  /** Shares a row's width with its neighbours. */
+  grow?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export const Button = ({ label, onPress, kind = "filled", icon, iconOnly, grow, busy, disabled }: ButtonProps) => {
+  const action = useAction();
+  const isBusy = Boolean(busy) || action.busy;
+  const [look, colour] = KINDS[disabled ? "disabled" : kind];
+  return (
+    <Tappable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled}
+      onPress={() => isBusy || void action.run(onPress)}
+      className={`flex-row items-center justify-center gap-2 rounded-2xl border-2 ${look} ${iconOnly ? "" : "px-3 py-1"} ${grow ? "flex-1" : ""}`}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={COLOURS[colour]} />
+      ) : (
+        icon && <Icon name={icon} colour={colour} size={iconOnly ? 26 : 22} />
+      )}
+      {!iconOnly && (
+        <Text variant="strong" colour={colour} className="shrink text-center">
+          {label}
+        </Text>
+      )}
+    </Tappable>
+  );
+};

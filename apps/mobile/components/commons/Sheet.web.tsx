@@ -1,0 +1,28 @@
+import { Modal, View } from "react-native";
+import { useIsWide } from "@/hooks/useIsWide";
+import type * as phone from "./Sheet";
+import { SheetBody, type SheetProps } from "./SheetBody";
+
+export const SheetHost: typeof phone.SheetHost = ({ children }) => <>{children}</>;
+
+/** A real dialog, which the phones' sheet is not in a browser: it holds the focus, and Escape closes it. */
+export const Sheet: typeof phone.Sheet = (props: SheetProps) => {
+  const isWide = useIsWide();
+  return (
+    <Modal transparent aria-label={props.title} onRequestClose={props.onClose}>
+      <View className={`flex-1 items-center ${isWide ? "justify-center" : "justify-end"}`}>
+        <View
+          aria-hidden
+          className="absolute inset-0 bg-black/40"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={props.onClose}
+        />
+        <View
+          className={`max-h-[88%] w-full max-w-[520px] overflow-hidden bg-ground pt-1 ${isWide ? "rounded-3xl" : "rounded-t-3xl"} ${props.tall ? "h-[88%]" : ""}`}
+        >
+          <SheetBody {...props} />
+        </View>
+      </View>
+    </Modal>
+  );
+};

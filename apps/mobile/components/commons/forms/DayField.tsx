@@ -1,0 +1,15 @@
+import type { FieldValues } from "react-hook-form";
+import { DayPicker, type DayPickerProps } from "../DayPicker";
+import { Field, type FieldProps, useField } from "./Field";
+
+export const DayField = <Values extends FieldValues>({
+  shortcuts,
+  ...field
+}: FieldProps<Values> & Pick<DayPickerProps, "shortcuts">) => {
+  const { frame, control } = useField<string>(field);
+  return (
+    <Field {...frame}>
+      <DayPicker {...control} shortcuts={shortcuts} />
+    </Field>
+  );
+};

@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import type { FieldValues } from "react-hook-form";
+import type { Form } from "@/hooks/useForm";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { Button } from "../Button";
+import { Notice } from "../Notice";
+import { Screen, type ScreenProps } from "../Screen";
+
+const TEXTS = {
+  save: ["Guardar", "Save"],
+  restored: ["Sigue aquí lo que dejaste a medias.", "What you left half done is still here."],
+  discard: ["Descartar", "Discard"],
+} as const;
+
+interface FormScreenProps<Values extends FieldValues> extends Omit<ScreenProps, "footer"> {
+  form: Form<Values>;
+  submitLabel?: string;
+  /** Above the button, such as a running total. */
+  summary?: ReactNode;
+}
+
+export const FormScreen = <Values extends FieldValues>({
+  form,
+  submitLabel,
+  summary,
+  children,
+  ...screen
+}: FormScreenProps<Values>) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const footer = (
+    <>
+      {form.problem && <Notice tone="alarm" text={words.problemWithField(form.problem)} />}
+      {summary}
+      <Button label={submitLabel ?? t("save")} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Screen {...screen} footer={footer}>
+      {form.discardDraft && (
+        <Notice text={t("restored")}>
+          <Button kind="plain" label={t("discard")} onPress={form.discardDraft} />
+        </Notice>
+      )}
+      {children}
+    </Screen>
+  );
+};

@@ -1,0 +1,57 @@
+import { useState } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useTexts } from "@/hooks/useWords";
+import { Button } from "../Button";
+import { Input, type InputProps } from "../Input";
+import { Field, type FieldProps, useField } from "./Field";
+
+const TEXTS = { show: ["Mostrar", "Show"], hide: ["Ocultar", "Hide"] } as const;
+const LITERAL = { autoCorrect: false, autoCapitalize: "none" } as const;
+
+/** The keypad and the help that each kind of text needs. */
+const KINDS = {
+  text: {},
+  name: { autoCapitalize: "words", autoCorrect: false },
+  long: { multiline: true },
+  email: { ...LITERAL, inputMode: "email", autoComplete: "email" },
+  phone: { inputMode: "tel", figures: true },
+  digits: { inputMode: "numeric", figures: true },
+  decimal: { inputMode: "decimal", figures: true },
+  code: { autoCorrect: false, autoCapitalize: "characters", figures: true },
+  literal: LITERAL,
+  password: { ...LITERAL, autoComplete: "current-password" },
+  newPassword: { ...LITERAL, autoComplete: "new-password" },
+} satisfies Record<string, Partial<InputProps>>;
+
+export const TextField = <Values extends FieldValues>({
+  kind = "text",
+  ...field
+}: FieldProps<Values> & { kind?: keyof typeof KINDS }) => {
+  const t = useTexts(TEXTS);
+  const { frame, control } = useField<string>(field);
+  const [revealed, setRevealed] = useState(false);
+  const isSecret = kind === "password" || kind === "newPassword";
+  const { onChange, ...shown } = control;
+  return (
+    <Field {...frame}>
+      <Input
+        {...KINDS[kind]}
+        {...shown}
+        onChangeText={onChange}
+        onSubmitEditing={kind === "long" ? undefined : () => void field.form.submit()}
+        secureTextEntry={isSecret && !revealed}
+        after={
+          isSecret && (
+            <Button
+              iconOnly
+              kind="plain"
+              icon={revealed ? "eye-off-outline" : "eye-outline"}
+              label={t(revealed ? "hide" : "show")}
+              onPress={() => setRevealed(!revealed)}
+            />
+          )
+        }
+      />
+    </Field>
+  );
+};

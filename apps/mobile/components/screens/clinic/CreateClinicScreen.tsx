@@ -1,0 +1,68 @@
+import { newClinic } from "@equine/domain/clinic/requests";
+import { parseOrRefuse } from "@equine/domain/common/refusal";
+import { TIME_ZONES } from "@equine/domain/common/time";
+import { clinicCalls } from "@/api/clinicCalls";
+import { ChoiceField } from "@/components/commons/forms/ChoiceField";
+import { FormScreen } from "@/components/commons/forms/FormScreen";
+import { TextField } from "@/components/commons/forms/TextField";
+import { ListRow } from "@/components/commons/ListRow";
+import { Text } from "@/components/commons/Text";
+import { usePreferences } from "@/context/preferences";
+import { signedInCaller } from "@/context/session";
+import { useForm } from "@/hooks/useForm";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useLanguage, useTexts } from "@/hooks/useWords";
+import { refreshClinics } from "@/services/clinics";
+import { SignOutButton } from "../account/SignOutButton";
+
+const TEXTS = {
+  title: ["Crea tu clínica", "Create your clinic"],
+  name: ["Nombre de la clínica", "Clinic name"],
+  nameHint: ["Tal como debe salir en las facturas.", "As it should appear on invoices."],
+  create: ["Crear clínica", "Create clinic"],
+  sample: ["Probar con una clínica de ejemplo", "Try a sample clinic"],
+  sampleHint: [
+    "Datos inventados, aparte de los tuyos. Se puede borrar.",
+    "Invented data, apart from yours. It can be deleted.",
+  ],
+  invited: ["Tengo una invitación", "I have an invitation"],
+} as const;
+
+export const CreateClinicScreen = () => {
+  const t = useTexts(TEXTS);
+  const language = useLanguage();
+  const { open } = useNavigate();
+  const isFirst = usePreferences(({ clinics }) => clinics.length === 0);
+  const form = useForm(
+    { name: "", taxId: "", address: "", invoiceSeries: "A", timeZone: "Europe/Madrid" },
+    async (values) =>
+      refreshClinics(
+        (await clinicCalls.create(signedInCaller(), parseOrRefuse(newClinic, { ...values, language }))).id,
+      ),
+  );
+  const trySample = async () => refreshClinics((await clinicCalls.createSample(signedInCaller(), language)).id);
+  const header = (
+    <Text variant="title" role="heading" className="px-4 pb-3 pt-5">
+      {t("title")}
+    </Text>
+  );
+  return (
+    <FormScreen form={form} title={t("title")} header={isFirst ? header : undefined} submitLabel={t("create")}>
+      <ListRow
+        icon="horse-variant"
+        iconTint="white"
+        tint="butter"
+        title={t("sample")}
+        detail={t("sampleHint")}
+        onPress={trySample}
+      />
+      <ListRow icon="email-open-outline" title={t("invited")} onPress={() => open("Join", {})} />
+      <TextField form={form} name="name" kind="name" label={t("name")} hint={t("nameHint")} />
+      <TextField form={form} name="taxId" kind="code" />
+      <TextField form={form} name="address" />
+      <TextField form={form} name="invoiceSeries" kind="code" />
+      <ChoiceField form={form} name="timeZone" options={TIME_ZONES} />
+      {isFirst && <SignOutButton />}
+    </FormScreen>
+  );
+};

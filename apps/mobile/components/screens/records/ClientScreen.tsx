@@ -1,0 +1,100 @@
+import { billsIn } from "@equine/domain/billing/bills";
+import { dotted } from "@equine/domain/language/formats";
+import { accountGroup } from "@equine/domain/model/groups";
+import { AddRow } from "@/components/commons/AddRow";
+import { Button } from "@/components/commons/Button";
+import { Card } from "@/components/commons/Card";
+import { Heading } from "@/components/commons/Heading";
+import { LongList } from "@/components/commons/LongList";
+import { Missing } from "@/components/commons/Missing";
+import { PendingMark } from "@/components/commons/PendingMark";
+import { Row } from "@/components/commons/Row";
+import { Screen } from "@/components/commons/Screen";
+import { Text } from "@/components/commons/Text";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { call, openWhatsApp } from "@/services/otherApps";
+import { BillRow } from "../billing/BillRow";
+import { HorseCard } from "./HorseCard";
+import { useRings } from "./useRings";
+
+const TEXTS = {
+  edit: ["Editar", "Edit"],
+  call: ["Llamar", "Call"],
+  horses: ["Caballos", "Horses"],
+  addHorse: ["Añadir caballo", "Add horse"],
+  invite: ["Invitar a la aplicación", "Invite to the app"],
+  invoices: ["Facturas", "Invoices"],
+} as const;
+
+export const ClientScreen = ({ clientId }: { clientId: string }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { open } = useNavigate();
+  const mayOpen = useMayOpen();
+  const ringOf = useRings();
+  const found = useRecords(
+    async (read) => ({
+      client: await read.get("client", clientId),
+      horses: (await read.list("horse")).filter((horse) => horse.clientId === clientId),
+      bills: await billsIn(read, accountGroup(clientId)),
+    }),
+    [clientId],
+  );
+  if (!found?.client) return <Missing loaded={found} />;
+  const { client, horses, bills } = found;
+  const { phone } = client;
+  const details = [
+    dotted(phone, client.email),
+    client.address,
+    client.taxId && `${words.field("taxId")} ${client.taxId}`,
+  ]
+    .filter(Boolean)
+    .join("\n");
+
+  const header = (
+    <>
+      <Card>
+        <Row>
+          <Text variant="title" role="heading" className="flex-1">
+            {client.name}
+          </Text>
+          <PendingMark entity="client" id={clientId} />
+        </Row>
+        {details ? <Text colour="muted">{details}</Text> : null}
+        {phone && (
+          <Row>
+            <Button grow kind="outline" icon="phone-outline" label={t("call")} onPress={() => call(phone)} />
+            <Button grow kind="outline" icon="whatsapp" label="WhatsApp" onPress={() => openWhatsApp(phone)} />
+          </Row>
+        )}
+      </Card>
+      <Heading title={t("horses")} />
+      {horses.map((horse) => (
+        <HorseCard key={horse.id} horse={horse} ring={ringOf(horse)} />
+      ))}
+      {mayOpen("HorseForm") && (
+        <AddRow icon="horse-variant" label={t("addHorse")} onPress={() => open("HorseForm", { clientId })} />
+      )}
+      {mayOpen("Invite") && (
+        <AddRow icon="account-plus-outline" label={t("invite")} onPress={() => open("Invite", { clientId })} />
+      )}
+      {bills.length > 0 && <Heading title={t("invoices")} />}
+    </>
+  );
+  const edit = mayOpen("ClientForm") && (
+    <Button
+      iconOnly
+      kind="plain"
+      icon="pencil-outline"
+      label={t("edit")}
+      onPress={() => open("ClientForm", { clientId })}
+    />
+  );
+  return (
+    <Screen list title={words.entity("client")} actions={edit}>
+      <LongList header={header} items={bills} keyOf={({ id }) => id} renderItem={(bill) => <BillRow bill={bill} />} />
+    </Screen>
+  );
+};

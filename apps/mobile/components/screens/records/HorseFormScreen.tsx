@@ -1,0 +1,79 @@
+import { newId } from "@equine/domain/common/ids";
+import type { Stored } from "@equine/domain/model/entities";
+import { create, update } from "@equine/domain/model/writes";
+import { attachFile } from "@equine/sync/files";
+import { useState } from "react";
+import { Button } from "@/components/commons/Button";
+import { ChoiceField } from "@/components/commons/forms/ChoiceField";
+import { DayField } from "@/components/commons/forms/DayField";
+import { FormScreen } from "@/components/commons/forms/FormScreen";
+import { RecordField } from "@/components/commons/forms/RecordField";
+import { TextField } from "@/components/commons/forms/TextField";
+import { TickField } from "@/components/commons/forms/TickField";
+import { WithRecord } from "@/components/commons/WithRecord";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecordForm } from "@/hooks/useRecordForm";
+import { useTexts } from "@/hooks/useWords";
+import { pickPhoto } from "@/services/photos";
+import { textsOf } from "@/utils/formValues";
+
+const TEXTS = {
+  add: ["Nuevo caballo", "New horse"],
+  owner: ["Propietario", "Owner"],
+  photo: ["Elegir foto", "Choose a photo"],
+  photoChosen: ["Foto elegida", "Photo chosen"],
+} as const;
+
+const HorseForm = ({ horse, clientId }: { horse?: Stored<"horse">; clientId?: string }) => {
+  const t = useTexts(TEXTS);
+  const { store } = useClinic();
+  const { back, replace } = useNavigate();
+  const [id] = useState(newId);
+  const [photo, setPhoto] = useState<ReturnType<typeof attachFile>>();
+  const withPhoto = photo && { photoUri: photo.uri };
+  const form = useRecordForm({
+    draft: `horse/${horse?.id ?? clientId}`,
+    initial: {
+      ...textsOf(horse, ["name", "clientId", "yardId", "chipNo", "birthDate", "breed", "coat", "weightKg"]),
+      clientId: horse?.clientId ?? clientId ?? "",
+      sex: horse?.sex ?? null,
+      competition: horse?.competition ?? false,
+    },
+    act: (values, changed) => [
+      horse ? update("horse", horse, { ...changed, ...withPhoto }) : create("horse", { id, ...values, ...withPhoto }),
+    ],
+    alongside: photo?.steps,
+    onSaved: () => (horse ? back() : replace("Horse", { horseId: id })),
+  });
+  const choosePhoto = async () => {
+    const file = await pickPhoto();
+    if (file) setPhoto(attachFile(store.state, file));
+  };
+  return (
+    <FormScreen form={form} title={horse?.name ?? t("add")}>
+      <TextField form={form} name="name" kind="name" />
+      <RecordField form={form} name="clientId" entity="client" label={t("owner")} />
+      <RecordField optional form={form} name="yardId" entity="yard" />
+      <TextField form={form} name="chipNo" kind="digits" />
+      <ChoiceField form={form} name="sex" options={["mare", "stallion", "gelding"]} />
+      <DayField form={form} name="birthDate" />
+      <TextField form={form} name="breed" />
+      <TextField form={form} name="coat" />
+      <TextField form={form} name="weightKg" kind="decimal" />
+      <TickField form={form} name="competition" />
+      <Button
+        kind="outline"
+        icon={photo ? "check" : "camera-outline"}
+        label={t(photo ? "photoChosen" : "photo")}
+        onPress={choosePhoto}
+      />
+    </FormScreen>
+  );
+};
+
+export const HorseFormScreen = ({ horseId, clientId }: { horseId?: string; clientId?: string }) => (
+  <WithRecord entity="horse" id={horseId}>
+    {(horse) => <HorseForm horse={horse} clientId={clientId} />}
+  </WithRecord>
+);

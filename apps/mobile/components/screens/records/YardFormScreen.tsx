@@ -1,0 +1,36 @@
+import type { Stored } from "@equine/domain/model/entities";
+import { createOrUpdate } from "@equine/domain/model/writes";
+import { FormScreen } from "@/components/commons/forms/FormScreen";
+import { TextField } from "@/components/commons/forms/TextField";
+import { WithRecord } from "@/components/commons/WithRecord";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecordForm } from "@/hooks/useRecordForm";
+import { useTexts } from "@/hooks/useWords";
+import { textsOf } from "@/utils/formValues";
+
+const TEXTS = { add: ["Nueva cuadra", "New yard"] } as const;
+
+const YardForm = ({ yard }: { yard?: Stored<"yard"> }) => {
+  const t = useTexts(TEXTS);
+  const form = useRecordForm({
+    draft: `yard/${yard?.id}`,
+    initial: textsOf(yard, ["name", "address", "contactName", "phone", "regaCode"]),
+    act: (_, changed) => [createOrUpdate("yard", yard, changed)],
+    onSaved: useNavigate().back,
+  });
+  return (
+    <FormScreen form={form} title={yard?.name ?? t("add")}>
+      <TextField form={form} name="name" kind="name" />
+      <TextField form={form} name="address" />
+      <TextField form={form} name="contactName" kind="name" />
+      <TextField form={form} name="phone" kind="phone" />
+      <TextField form={form} name="regaCode" kind="code" />
+    </FormScreen>
+  );
+};
+
+export const YardFormScreen = ({ yardId }: { yardId?: string }) => (
+  <WithRecord entity="yard" id={yardId}>
+    {(yard) => <YardForm yard={yard} />}
+  </WithRecord>
+);

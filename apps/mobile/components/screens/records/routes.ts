@@ -1,0 +1,31 @@
+import { readersOf, writersOf } from "@/utils/access";
+import { route } from "@/utils/route";
+
+export const recordsRoutes = {
+  Horse: route<{ horseId: string }>("horses/:horseId", async () => (await import("./HorseScreen")).HorseScreen),
+  HorseForm: route<{ horseId?: string; clientId?: string }>(
+    "horse-form",
+    async () => (await import("./HorseFormScreen")).HorseFormScreen,
+    writersOf("horse"),
+  ),
+  NoteForm: route<{ horseId: string; noteId?: string }>(
+    "horses/:horseId/note",
+    async () => (await import("./NoteFormScreen")).NoteFormScreen,
+    writersOf("timelineEntry"),
+  ),
+  Client: route<{ clientId: string }>(
+    "clients/:clientId",
+    async () => (await import("./ClientScreen")).ClientScreen,
+    readersOf("client"),
+  ),
+  ClientForm: route<{ clientId?: string }>(
+    "client-form",
+    async () => (await import("./ClientFormScreen")).ClientFormScreen,
+    writersOf("client"),
+  ),
+  YardForm: route<{ yardId?: string }>(
+    "yard-form",
+    async () => (await import("./YardFormScreen")).YardFormScreen,
+    writersOf("yard"),
+  ),
+};

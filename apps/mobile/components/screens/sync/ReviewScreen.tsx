@@ -1,0 +1,79 @@
+import { discardUpload, retryUpload } from "@equine/sync/files";
+import { resendRefused } from "@equine/sync/review";
+import { Button } from "@/components/commons/Button";
+import { Card } from "@/components/commons/Card";
+import { EmptyState } from "@/components/commons/EmptyState";
+import { LongList } from "@/components/commons/LongList";
+import { Notice } from "@/components/commons/Notice";
+import { Row } from "@/components/commons/Row";
+import { Screen } from "@/components/commons/Screen";
+import { Text } from "@/components/commons/Text";
+import { useClinic, useSyncStatus } from "@/context/clinic";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { ReviewCard } from "./ReviewCard";
+
+const TEXTS = {
+  title: ["Envíos y conflictos", "Sync and conflicts"],
+  unsent_one: ["1 cambio está guardado aquí y se enviará solo.", "1 change is saved here and will be sent by itself."],
+  unsent_other: [
+    "{{count}} cambios están guardados aquí y se enviarán solos.",
+    "{{count}} changes are saved here and will be sent by themselves.",
+  ],
+  sendNow: ["Enviar ya", "Send now"],
+  retryAll: ["Reintentar todo", "Retry all"],
+  nothing: ["Nada que revisar", "Nothing to review"],
+  nothingHint: [
+    "Si un cambio tuyo choca con el de otra persona, o no se acepta, aparecerá aquí.",
+    "If a change of yours clashes with someone else's, or is refused, it appears here.",
+  ],
+  file: ["Archivo sin enviar", "File not sent"],
+  retry: ["Reintentar", "Retry"],
+  discard: ["Descartar", "Discard"],
+} as const;
+
+export const ReviewScreen = () => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { store, syncNow } = useClinic();
+  const { unsent = 0, problem, revoked } = useSyncStatus() ?? {};
+  const lists = useRecords(async ({ state }) => ({ items: state.review.items, uploads: state.uploads.items }));
+  const refusedFiles = lists?.uploads.filter((upload) => upload.problem) ?? [];
+
+  const header = (
+    <>
+      {problem && <Notice tone="watch" text={words.problem(problem)} />}
+      {unsent > 0 && (
+        <Notice text={t("unsent", { count: unsent })}>
+          <Button kind="plain" label={t("sendNow")} onPress={syncNow} />
+        </Notice>
+      )}
+      {refusedFiles.map((upload) => (
+        <Card key={upload.uri}>
+          <Text variant="heading">{t("file")}</Text>
+          {upload.problem && <Notice tone="alarm" text={words.problem(upload.problem)} />}
+          <Row>
+            <Button grow kind="outline" label={t("retry")} onPress={() => retryUpload(store.state, upload)} />
+            <Button grow kind="danger" label={t("discard")} onPress={() => discardUpload(store.state, upload)} />
+          </Row>
+        </Card>
+      ))}
+    </>
+  );
+  const manyRefused = !revoked && (lists?.items.filter(({ applied }) => !applied).length ?? 0) > 1;
+  return (
+    <Screen
+      list
+      title={t("title")}
+      footer={manyRefused && <Button kind="outline" label={t("retryAll")} onPress={() => resendRefused(store)} />}
+    >
+      <LongList
+        header={header}
+        items={lists?.items}
+        keyOf={({ op }) => op.id}
+        renderItem={(item) => <ReviewCard key={item.op.id} item={item} />}
+        empty={refusedFiles.length > 0 ? undefined : <EmptyState title={t("nothing")} hint={t("nothingHint")} />}
+      />
+    </Screen>
+  );
+};

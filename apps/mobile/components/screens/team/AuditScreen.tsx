@@ -1,0 +1,123 @@
+import { sortBy } from "@equine/domain/common/lists";
+import { matcher } from "@equine/domain/common/search";
+import { addMonths, monthOf, wallClock } from "@equine/domain/common/time";
+import { dotted } from "@equine/domain/language/formats";
+import { compareFields } from "@equine/domain/model/description";
+import { declarationOf, ENTITY_NAMES, isEntityName, type Stored } from "@equine/domain/model/entities";
+import { auditGroup } from "@equine/domain/model/groups";
+import { useState } from "react";
+import { Choice } from "@/components/commons/Choice";
+import { EmptyState } from "@/components/commons/EmptyState";
+import { ListRow } from "@/components/commons/ListRow";
+import { LongList } from "@/components/commons/LongList";
+import { MonthStepper } from "@/components/commons/MonthStepper";
+import { Screen } from "@/components/commons/Screen";
+import { SearchBox } from "@/components/commons/SearchBox";
+import { Sheet } from "@/components/commons/Sheet";
+import { Text } from "@/components/commons/Text";
+import { useClinic } from "@/context/clinic";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { Comparison } from "../sync/Comparison";
+
+const TEXTS = {
+  title: ["Auditoría", "Audit log"],
+  search: ["Persona, número o nombre", "Person, number or name"],
+  all: ["Todo", "All"],
+  nothing: [
+    "No hay cambios así en este mes. Prueba con otro mes u otro filtro.",
+    "There are no such changes in this month. Try another month or filter.",
+  ],
+} as const;
+
+const AUDITED = ENTITY_NAMES.filter((entity) => declarationOf(entity).audited);
+const ICONS = { create: "plus", update: "pencil-outline", delete: "minus" } as const;
+
+type Entry = Stored<"auditLog">;
+
+const EntryDetail = ({ entry: { id, entity, before, after } }: { entry: Entry }) => {
+  const words = useWords();
+  const { timeZone } = useClinic().clinic;
+  const versions = [before, after].filter((version) => version !== undefined);
+  const rows = useRecords(
+    async (read) =>
+      isEntityName(entity)
+        ? compareFields(entity, Object.keys({ ...before, ...after }), versions, {
+            read,
+            language: words.language,
+            timeZone,
+          })
+        : [],
+    [id],
+  );
+  return <Comparison rows={rows ?? []} headings={[words.field("before"), words.field("after")]} />;
+};
+
+export const AuditScreen = () => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { timeZone } = useClinic().clinic;
+  const [first, setFirst] = useState(`${monthOf(useToday())}-01`);
+  const [kind, setKind] = useState("");
+  const [query, setQuery] = useState("");
+  const [opened, setOpened] = useState<{ entry: Entry; title: string; detail: string }>();
+
+  const rows = useRecords(
+    async (read) => {
+      // Entries are filed by UTC month, so the clinic's first hour of a month is under the one before.
+      const filed = await Promise.all(
+        [addMonths(first, -1), first].map((day) => read.list("auditLog", auditGroup(day))),
+      );
+      return sortBy(filed.flat(), ({ at }) => at, "desc").flatMap((entry) => {
+        const { day, time } = wallClock(entry.at, timeZone);
+        const title = dotted(
+          isEntityName(entry.entity) && words.entity(entry.entity),
+          entry.title,
+          words.value(entry.action),
+        );
+        return monthOf(day) === monthOf(first)
+          ? { entry, title, detail: dotted(`${words.format.dayAndMonth(day)} ${time}`, entry.userName) }
+          : [];
+      });
+    },
+    [first, words.language],
+  );
+  const matches = matcher(query);
+  const kinds = [
+    { value: "", label: t("all") },
+    ...AUDITED.map((entity) => ({ value: entity as string, label: words.entity(entity) })),
+  ];
+  return (
+    <Screen list title={t("title")}>
+      <LongList
+        header={
+          <>
+            <MonthStepper value={first} onChange={setFirst} />
+            <SearchBox label={t("search")} value={query} onChange={setQuery} />
+            <Choice label={words.field("entity")} options={kinds} value={kind} onChange={setKind} />
+          </>
+        }
+        items={rows?.filter(
+          ({ entry, title, detail }) => (!kind || entry.entity === kind) && matches(`${title} ${detail}`),
+        )}
+        keyOf={({ entry }) => entry.id}
+        renderItem={(row) => (
+          <ListRow
+            icon={ICONS[row.entry.action]}
+            title={row.title}
+            detail={row.detail}
+            onPress={() => setOpened(row)}
+          />
+        )}
+        empty={<EmptyState hint={t("nothing")} />}
+      />
+      {opened && (
+        <Sheet title={opened.title} onClose={() => setOpened(undefined)}>
+          <Text variant="caption">{opened.detail}</Text>
+          <EntryDetail entry={opened.entry} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,41 @@
+import type { Problem } from "@equine/domain/common/refusal";
+import { formats } from "@equine/domain/language/formats";
+import type { Language } from "@equine/domain/language/phrases";
+import type { FieldName, ListedValue } from "@equine/domain/language/vocabulary";
+import {
+  explain,
+  explainWithField,
+  type Texts,
+  type Translate,
+  translator,
+  wordFor,
+} from "@equine/domain/language/wording";
+import type { EntityName } from "@equine/domain/model/entities";
+import { useMemo } from "react";
+import { usePreferences } from "@/context/preferences";
+
+export const useLanguage = (): Language => usePreferences((preferences) => preferences.language);
+
+/** A component's own texts, each a pair of Spanish and English. */
+export function useTexts<T extends Texts>(texts: T): Translate<T> {
+  const language = useLanguage();
+  return useMemo(() => translator(texts, language), [texts, language]);
+}
+
+export const wordsIn = (language: Language) => ({
+  language,
+  format: formats(language),
+  entity: (name: EntityName) => wordFor("entity", name, language) ?? name,
+  field: (name: FieldName) => wordFor("field", name, language) ?? name,
+  value: (name: ListedValue) => wordFor("value", name, language) ?? name,
+  problem: (problem: Problem) => explain(problem, language),
+  problemWithField: (problem: Problem) => explainWithField(problem, language),
+});
+
+export type Words = ReturnType<typeof wordsIn>;
+
+/** The shared vocabulary, and numbers and dates as the user writes them. */
+export function useWords(): Words {
+  const language = useLanguage();
+  return useMemo(() => wordsIn(language), [language]);
+}

@@ -1,0 +1,46 @@
+import { fileURLToPath } from "node:url";
+import { test as base, expect } from "@playwright/test";
+import { startTestServer } from "../../apps/server/testing/server";
+import { Device } from "./device";
+
+export const TABLET = { viewport: { width: 1280, height: 800 } };
+
+export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  server: async ({}, provide) => {
+    const server = await startTestServer({ webRoot: fileURLToPath(new URL("../../dist/web", import.meta.url)) });
+    await provide(server);
+    await server.stop();
+  },
+
+  /** `newDevice(user)` opens a separate browser profile, signed in if a user is given. None may log an error or call another host. */
+  newDevice: async ({ browser, server }, provide) => {
+    const contexts = [];
+    const faults = [];
+    await provide(async (user, options) => {
+      const context = await browser.newContext({ baseURL: server.url, ...options });
+      contexts.push(context);
+      context.on("weberror", (error) => faults.push(error.error().stack));
+      context.on(
+        "console",
+        (message) =>
+          message.type() === "error" &&
+          !message.text().startsWith("Failed to load resource") &&
+          faults.push(message.text()),
+      );
+      context.on(
+        "request",
+        (request) =>
+          /^https?:/.test(request.url()) && !request.url().startsWith(server.url) && faults.push(request.url()),
+      );
+      const device = new Device(await context.newPage());
+      await device.page.goto("/");
+      if (user) await device.signIn(user);
+      return device;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };

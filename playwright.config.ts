@@ -1,0 +1,22 @@
+import { defineConfig } from "@playwright/test";
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: Number(process.env.E2E_WORKERS ?? 2),
+  timeout: 120_000,
+  expect: { timeout: Number(process.env.E2E_PATIENCE ?? 15_000) },
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: "es-ES",
+    timezoneId: "Europe/Madrid",
+    actionTimeout: Number(process.env.E2E_PATIENCE ?? 15_000),
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: process.env.CHROME_PATH,
+      args: ["--disable-quic", "--disable-background-networking", "--disable-component-update", "--disable-sync"],
+    },
+  },
+});

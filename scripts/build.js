@@ -1,0 +1,3 @@
+import { buildAll } from "./builders.js";
+
+await buildAll();

@@ -1,0 +1,67 @@
+import { readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { gzipSync } from "node:zlib";
+import { APP, EXPO_ENV, install, ROOT, run, whenStale } from "./tasks.js";
+
+const WEB = join(ROOT, "dist/web");
+
+async function bundleServer() {
+  const { build } = await import("esbuild");
+  const { dependencies } = JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8"));
+  rmSync(join(ROOT, "dist/chunks"), { recursive: true, force: true });
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ["apps/server/src/main.ts"],
+    outdir: "dist",
+    chunkNames: "chunks/[name]-[hash]",
+    bundle: true,
+    splitting: true,
+    platform: "node",
+    format: "esm",
+    target: "node20",
+    external: Object.keys(dependencies),
+    // Bundled CommonJS packages expect a `require`.
+    banner: {
+      js: 'import { createRequire as requireFrom } from "node:module"; const require = requireFrom(import.meta.url);',
+    },
+  });
+}
+
+async function exportWebApp() {
+  // The web app talks to the server that serves it, whatever address a phone build has been given.
+  const env = { ...EXPO_ENV, CI: "1", EXPO_NO_DOTENV: "1", EXPO_PUBLIC_SERVER_URL: "" };
+  await run("npx", ["expo", "export", "--platform", "web", "--output-dir", WEB], { cwd: APP, env });
+  const { generateSW } = await import("workbox-build");
+  const { warnings } = await generateSW({
+    globDirectory: WEB,
+    globPatterns: ["**/*.{js,css,html,ttf,png,wasm}", "manifest.json"],
+    // Fonts are exported under a folder called node_modules, which is left out by default.
+    globIgnores: [],
+    swDest: join(WEB, "sw.js"),
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    clientsClaim: true,
+    navigateFallback: "/index.html",
+    navigateFallbackAllowlist: [/^\/(app([/?].*)?)?$/],
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+  });
+  // A file left out of the cache would only show when someone has no signal.
+  if (warnings.length > 0) throw new Error(warnings.join("\n"));
+  for (const name of readdirSync(WEB, { recursive: true }).filter((file) => /\.(js|css|ttf|wasm)$/.test(file))) {
+    writeFileSync(join(WEB, `${name}.gz`), gzipSync(readFileSync(join(WEB, name)), { level: 9 }));
+  }
+}
+
+/** Installs, then builds whatever is stale. */
+export async function buildAll() {
+  await install();
+  const shared = ["packages", "package-lock.json", "package.json", "scripts/builders.js"];
+  await whenStale(
+    { title: "Building the server", stamp: "dist/.server-built", inputs: ["apps/server", ...shared] },
+    bundleServer,
+  );
+  await whenStale(
+    { title: "Building the web app", stamp: "dist/.web-built", inputs: ["apps/mobile", ...shared] },
+    exportWebApp,
+  );
+}
