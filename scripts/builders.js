@@ -5,11 +5,10 @@ import { APP, EXPO_ENV, install, ROOT, run, whenStale } from "./tasks.js";
 
 const WEB = join(ROOT, "dist/web");
 
-async function bundleServer() {
-  const { build } = await import("esbuild");
+/** esbuild's options for the server. */
+export function serverBundle() {
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8"));
-  rmSync(join(ROOT, "dist/chunks"), { recursive: true, force: true });
-  await build({
+  return {
     absWorkingDir: ROOT,
     entryPoints: ["apps/server/src/main.ts"],
     outdir: "dist",
@@ -24,7 +23,12 @@ async function bundleServer() {
     banner: {
       js: 'import { createRequire as requireFrom } from "node:module"; const require = requireFrom(import.meta.url);',
     },
-  });
+  };
+}
+
+async function bundleServer() {
+  rmSync(join(ROOT, "dist/chunks"), { recursive: true, force: true });
+  await (await import("esbuild")).build(serverBundle());
 }
 
 async function exportWebApp() {

@@ -25,7 +25,7 @@ export const Input = ({
   ...rest
 }: InputProps) => {
   const [focused, setFocused] = useState(false);
-  const border = invalid ? "border-alarm" : focused ? "border-brand" : quiet ? "border-white" : "border-edge";
+  const border = invalid ? "border-alarm" : focused ? "border-ink" : quiet ? "border-white" : "border-edge";
   return (
     <View className={`flex-row items-center rounded-xl border bg-white ${border}`}>
       {before}

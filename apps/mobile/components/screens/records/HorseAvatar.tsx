@@ -33,7 +33,12 @@ export const HorseAvatar = ({ horse, ring, size = 52 }: HorseAvatarProps) => {
         style={{ borderWidth: size > 60 ? 4 : 3, borderColor: COLOURS[colour] }}
       >
         {photo ? (
-          <Image source={photo} alt="" cachePolicy="memory" style={{ width: size, height: size }} />
+          <Image
+            source={photo}
+            accessibilityLabel={horse.name}
+            cachePolicy="memory"
+            style={{ width: size, height: size }}
+          />
         ) : (
           <Icon name="horse-variant" size={size * 0.52} />
         )}

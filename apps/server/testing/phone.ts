@@ -1,0 +1,81 @@
+import { groupsOf } from "@equine/domain/model/entities";
+import { ClinicStore } from "@equine/sync/clinicStore";
+import { syncOnce } from "@equine/sync/syncOnce";
+import { ApiError } from "@equine/sync/transport";
+import { expect } from "vitest";
+import { MemoryStorage } from "../../../packages/sync/testing/memoryStorage";
+
+/** The real device store and sync engine, with no screen, talking to a test server as `caller`. */
+export class Phone {
+  storage = new MemoryStorage();
+  clockError = 0;
+  pageSize = 5000;
+  /** Wraps every call, to delay or lose it. */
+  line = (call) => call();
+
+  constructor(caller) {
+    this.caller = caller;
+    const send = (method, url, body) =>
+      this.line(async () => {
+        const reply = await this.caller
+          .call(method, url, body)
+          .catch(() => Promise.reject(new ApiError(0, { code: "unreachable" })));
+        if (reply.status !== 200) throw new ApiError(reply.status, ...reply.body.problems);
+        return reply.body;
+      }, url);
+    this.transport = {
+      push: async (ops, cursor) => (await send("POST", "/sync/push", { ops, cursor })).results,
+      pull: (since = "") => send("GET", `/sync/pull?since=${since}&limit=${this.pageSize}`),
+      verify: (cursor, shelves) => send("POST", "/sync/verify", { cursor, shelves }),
+    };
+  }
+
+  static async of(caller) {
+    const phone = await new Phone(caller).restart();
+    await phone.sync();
+    return phone;
+  }
+
+  /** As after a crash: only what is in storage remains. */
+  async restart() {
+    const viewer = { userId: "", role: "rider", permissions: [], horseIds: [] };
+    this.store = await ClinicStore.open({
+      clinicId: this.caller.clinicId,
+      viewer,
+      storage: this.storage,
+      deviceTime: () => Date.now() + this.clockError,
+    });
+    return this;
+  }
+
+  sync(options) {
+    return syncOnce(this.store, this.transport, options);
+  }
+
+  save(...writes) {
+    return this.store.save(writes);
+  }
+
+  get review() {
+    return this.store.state.review.items;
+  }
+
+  /** Every group holds exactly what a fresh download would put there. */
+  async expectToEqualServer() {
+    const expected = new Map();
+    for (const { entity, id, data } of (await this.caller.pull()).changes) {
+      for (const group of groupsOf(entity, data)) expected.set(`${group} ${entity} ${id}`, data);
+    }
+    const shelves = new Set(
+      [...this.storage.data]
+        .filter(([key]) => key.startsWith("g/"))
+        .flatMap(([key, json]) => JSON.parse(json).map(([entity]) => `${key.split("/")[1]} ${entity}`)),
+    );
+    const held = new Map();
+    for (const shelf of shelves) {
+      const [group, entity] = shelf.split(" ");
+      for (const record of await this.store.list(entity, group)) held.set(`${shelf} ${record.id}`, record);
+    }
+    expect(Object.fromEntries(held)).toEqual(Object.fromEntries(expected));
+  }
+}

@@ -1,0 +1,49 @@
+import { issuingRules } from "../src/billing/issuing";
+import { newId } from "../src/common/ids";
+import { applyWrite } from "../src/model/apply";
+import { sharedRules } from "../src/model/rulebook";
+import { Staging } from "../src/model/staging";
+import { parseRecord } from "../src/model/validation";
+import { create } from "../src/model/writes";
+
+/** An empty clinic in memory, with the real rules and no server. It is a `Reader`. */
+export class Practice extends Staging {
+  now = "2027-04-24T08:00:00.000Z";
+  moment = "entry";
+  rules = [...sharedRules, issuingRules];
+  clinicId = newId();
+  viewer = { userId: newId(), role: "vet", permissions: [], horseIds: [] };
+
+  constructor(clinic = {}) {
+    super({ get: async () => undefined, list: async () => [] });
+    const { clinicId: id } = this;
+    const next = parseRecord("clinic", {
+      id,
+      clinicId: id,
+      name: "Equinos de Prueba",
+      taxId: "B12345674",
+      sample: false,
+      ...clinic,
+    });
+    this.stage({ entity: "clinic", id, next });
+  }
+
+  async save(writes) {
+    for (const write of await writes)
+      for (const change of (await applyWrite(this, write, this)).changes) this.stage(change);
+  }
+
+  /** Creates a record and returns it. */
+  async add(entity, fields) {
+    const write = create(entity, fields);
+    await this.save([write]);
+    return this.get(entity, write.payload.id);
+  }
+}
+
+/** The code that something is refused with, or "accepted". */
+export const outcomeOf = (work) =>
+  Promise.resolve(typeof work === "function" ? Promise.resolve().then(work) : work).then(
+    () => "accepted",
+    (error) => error.problems?.[0].code ?? Promise.reject(error),
+  );
