@@ -32,6 +32,11 @@ export class Caller {
       ...(this.clinicId && { "x-clinic-id": this.clinicId }),
       ...(body !== undefined && !isForm && { "content-type": "application/json" }),
     };
+    // Skipping the socket makes the simulation's thousands of calls quicker.
+    if (this.server.inProcess) {
+      const reply = await this.server.app.inject({ method, url, headers, body });
+      return { status: reply.statusCode, bytes: reply.rawPayload, body: reply.json() };
+    }
     const response = await fetch(this.server.url + url, {
       method,
       headers,

@@ -16,13 +16,17 @@ export class Phone {
   constructor(caller) {
     this.caller = caller;
     const send = (method, url, body) =>
-      this.line(async () => {
-        const reply = await this.caller
-          .call(method, url, body)
-          .catch(() => Promise.reject(new ApiError(0, { code: "unreachable" })));
-        if (reply.status !== 200) throw new ApiError(reply.status, ...reply.body.problems);
-        return reply.body;
-      }, url);
+      this.line(
+        async () => {
+          const reply = await this.caller
+            .call(method, url, body)
+            .catch(() => Promise.reject(new ApiError(0, { code: "unreachable" })));
+          if (reply.status !== 200) throw new ApiError(reply.status, ...reply.body.problems);
+          return reply.body;
+        },
+        url,
+        body,
+      );
     this.transport = {
       push: async (ops, cursor) => (await send("POST", "/sync/push", { ops, cursor })).results,
       pull: (since = "") => send("GET", `/sync/pull?since=${since}&limit=${this.pageSize}`),

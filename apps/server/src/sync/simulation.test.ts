@@ -37,7 +37,7 @@ const ACTS = [
 
 async function simulate(seed) {
   const dice = new World({ seed: seed * 7919 });
-  const vet = await newVet(server);
+  const vet = await newVet({ ...server, inProcess: true });
   const clientId = await vet.create("client", CLIENT);
   const horseIds = [
     await vet.create("horse", { name: "Uno", clientId }),
@@ -48,6 +48,7 @@ async function simulate(seed) {
   const phones = await Promise.all([vet, staff, owner].map((caller) => Phone.of(caller)));
   const saved = [];
   const verdicts = new Map();
+  const overwritten = [];
 
   let stormy = true;
   const sometimes = (odds, error) => {
@@ -56,10 +57,13 @@ async function simulate(seed) {
   for (const phone of phones) {
     phone.pageSize = dice.pick([9, 40, 5000]);
     phone.storage.beforeWrite = phone.storage.afterWrite = () => sometimes(25, new Error("killed"));
-    phone.line = async (call) => {
+    phone.line = async (call, _, body) => {
       sometimes(10, new ApiError(0, { code: "unreachable" }));
       const reply = await call();
-      for (const verdict of reply.results ?? []) verdicts.set(verdict.id, verdict);
+      for (const [at, verdict] of reply.results?.entries() ?? []) {
+        verdicts.set(verdict.id, verdict);
+        if (verdict.state === "sent" || verdict.applied) overwritten.push(body.ops[at].was);
+      }
       sometimes(6, new ApiError(0, { code: "unreachable" }));
       return reply;
     };
@@ -109,11 +113,6 @@ async function simulate(seed) {
 
   // A value that was saved on a phone is on the server, or in a review list, or someone who saw it changed it.
   const { changes } = await vet.pull();
-  const overwritten = [
-    ...saved
-      .filter(({ op }) => verdicts.get(op.id).state === "sent" || verdicts.get(op.id).applied)
-      .map(({ op }) => op.was),
-  ];
   const kept = JSON.stringify([changes, phones.map(({ review }) => review), overwritten]);
   for (const { op, phone } of saved) {
     const verdict = verdicts.get(op.id);

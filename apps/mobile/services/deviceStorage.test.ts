@@ -1,0 +1,36 @@
+import { openStorage } from "./deviceStorage";
+
+test("keeps text and bytes, and lists a prefix in key order", async () => {
+  const storage = await openStorage("test");
+  await storage.write({
+    put: [
+      ["q/2", "007"],
+      ["q/1", "ñ"],
+      ["r/1", "other"],
+      ["f/1", new Uint8Array([0, 255])],
+    ],
+  });
+  expect(await storage.entries("q/")).toEqual([
+    ["q/1", "ñ"],
+    ["q/2", "007"],
+  ]);
+  expect([...(await storage.read("f/1"))]).toEqual([0, 255]);
+  await storage.write({ remove: ["q/1", "q/2"], put: [["q/2", "again"]] });
+  expect(await storage.keys("q/")).toEqual(["q/2"]);
+});
+
+test("a batch is all or nothing, and a stale guard stops it", async () => {
+  const storage = await openStorage("test");
+  expect(await storage.write({ guard: ["meta", undefined], put: [["meta", "1"]] })).toBe(true);
+  expect(await storage.write({ guard: ["meta", undefined], put: [["meta", "2"]] })).toBe(false);
+  await expect(
+    storage.write({
+      remove: ["meta"],
+      put: [
+        ["a", "fine"],
+        ["b", null],
+      ],
+    }),
+  ).rejects.toBeDefined();
+  expect(await storage.entries("")).toEqual([["meta", "1"]]);
+});

@@ -1,0 +1,51 @@
+import { createHash, randomUUID } from "node:crypto";
+import { expect, test } from "vitest";
+import { CLIENT, newVet } from "../../testing/client";
+import { pdfText } from "../../testing/pdf";
+import { useServer } from "../../testing/useServer";
+
+const server = useServer();
+
+test("an invoice is numbered, hashed and idempotent, and keeps the parties as they were", async () => {
+  const vet = await newVet(server, { nextInvoiceNo: 41 });
+  const { request, clientId } = await vet.treatHorse();
+  const first = await vet.ok("POST", "/invoices", request);
+  const hashChain = createHash("sha256").update(`A-0041${first.date}193.60`).digest("hex");
+  expect(first).toMatchObject({
+    number: "A-0041",
+    total: "193.60",
+    paid: "0.00",
+    status: "issued",
+    prevHash: "",
+    hashChain,
+  });
+  await vet.update("client", clientId, { name: "Renamed" });
+  expect(await vet.ok("POST", "/invoices", request)).toEqual(first);
+  expect((await vet.call("POST", "/invoices", { ...request, id: randomUUID() })).body.code).toBe("already_invoiced");
+  expect(await vet.attempt("update", "invoice", { id: first.id, total: "1.00" })).toBe("forbidden");
+  expect(await vet.attempt("update", "clinic", { id: vet.clinicId, nextInvoiceNo: 1 })).toBe("series_in_use");
+  expect(await vet.ok("POST", "/invoices", (await vet.treatHorse()).request)).toMatchObject({
+    number: "A-0042",
+    prevHash: hashChain,
+  });
+});
+
+test("the PDF shows markup as text, and its owner can fetch it", async () => {
+  const vet = await newVet(server);
+  const { request, clientId } = await vet.treatHorse({
+    client: { ...CLIENT, name: "<b>Íñigo</b> & Co", language: "en" },
+  });
+  await vet.ok("POST", "/invoices", request);
+  const owner = await vet.invite({ role: "owner", clientId });
+  expect(await pdfText((await owner.call("GET", `/invoices/${request.id}/pdf`)).bytes)).toMatch(
+    /Invoice A-0001.*<b>Íñigo<\/b> & Co.*€193\.60/,
+  );
+});
+
+test("the server keeps a horse's statusRing for API clients", async () => {
+  const vet = await newVet(server);
+  const horseId = await vet.create("horse", { name: "Faraón", statusRing: "red", chipNo: null });
+  expect((await vet.find("horse", horseId)).statusRing).toBe("green");
+  await vet.create("labResult", { horseId, panel: "cbc", values: [{ analyte: "wbc", value: 14.2, low: 6, high: 12 }] });
+  expect((await vet.find("horse", horseId)).statusRing).toBe("red");
+});
