@@ -2,11 +2,13 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactNode, useContext, useEffect, useState } from "react";
 import { SheetHost } from "@/components/commons/Sheet";
+import { Slot } from "@/components/commons/Slot";
 import { COLOURS } from "@/constants/theme";
 import { ClinicContext, useActiveClinic } from "@/context/clinic";
 import { useSession } from "@/context/session";
 import { navigationRef, OfferedScreens } from "@/hooks/useNavigate";
 import type { Route } from "@/utils/route";
+import { FEATURES } from "./features";
 import { linking } from "./linking";
 import { Panes } from "./Panes";
 import { ROUTES, STAGES } from "./routes";
@@ -51,7 +53,13 @@ export const RootNavigator = () => {
 
   // Fetched once the first screen is up, so that no later tap waits for code.
   useEffect(() => {
-    const screens = [...Object.values(SECTIONS), ...Object.values(ROUTES)];
+    const screens = [
+      ...Object.values(SECTIONS),
+      ...Object.values(ROUTES),
+      ...FEATURES.flatMap(({ horseTabs, timeline, slots }) =>
+        [horseTabs, timeline, slots].flatMap((parts) => Object.values(parts ?? {})),
+      ),
+    ];
     const timer = setTimeout(() => void Promise.allSettled(screens.map(({ preload }) => preload())), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
@@ -75,6 +83,7 @@ export const RootNavigator = () => {
                 ))}
               </Stack.Group>
             </Stack.Navigator>
+            {stage === "clinic" && <Slot key={stageKey} name="background" />}
           </SheetHost>
         </OfferedScreens>
       </NavigationContainer>

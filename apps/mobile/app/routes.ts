@@ -1,3 +1,8 @@
+import { kitRoutes } from "@/components/screens/kit/routes";
+import { documentsRoutes } from "@/components/screens/documents/routes";
+import { reproductionRoutes } from "@/components/screens/reproduction/routes";
+import { sharingRoutes } from "@/components/screens/sharing/routes";
+import { transferRoutes } from "@/components/screens/transfer/routes";
 import { accountRoutes, entryRoutes, openRoutes } from "@/components/screens/account/routes";
 import { billingRoutes } from "@/components/screens/billing/routes";
 import { clinicSettingsRoutes, startRoutes, waitingRoutes } from "@/components/screens/clinic/routes";
@@ -14,6 +19,11 @@ const clinicRoutes = {
   ...recordsRoutes,
   ...scheduleRoutes,
   ...billingRoutes,
+  ...kitRoutes,
+  ...documentsRoutes,
+  ...reproductionRoutes,
+  ...sharingRoutes,
+  ...transferRoutes,
 };
 
 /** The screens on offer at each stage. The first is where the stage starts, but for a clinic, which starts on its sections. */

@@ -1,17 +1,10 @@
-import type { Phrase } from "@equine/domain/language/phrases";
 import { isFreeRole, type Viewer } from "@equine/domain/team/roles";
-import type { IconName } from "@/components/commons/Icon";
+import { kitSections } from "@/components/screens/kit/section";
+import { reproductionSections } from "@/components/screens/reproduction/section";
 import { holdersOf } from "@/utils/access";
-import { type Route, route } from "@/utils/route";
+import { route } from "@/utils/route";
+import { type Section, section } from "@/utils/section";
 
-export interface Section extends Route<undefined> {
-  label: Phrase;
-  icon: IconName;
-  /** Left out of a phone's bottom bar, where the avatar leads to it. */
-  railOnly?: true;
-}
-
-const section = (label: Phrase, icon: IconName, screen: Route<undefined>): Section => ({ label, icon, ...screen });
 const inTheClinic = holdersOf("staff");
 
 /** The tabs of a phone and the rail of a wide screen, in order. A user starts on the first that they get. */
@@ -43,6 +36,8 @@ export const SECTIONS = {
       inTheClinic,
     ),
   ),
+  ...reproductionSections,
+  ...kitSections,
   Billing: section(
     ["Cobros", "Billing"],
     "currency-eur",

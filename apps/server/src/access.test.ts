@@ -54,6 +54,10 @@ beforeAll(async () => {
     from: "2020-01-01",
     to: "2020-02-01",
   });
+  // Subjects add here their own markers, and any entity that the sample clinic cannot hold.
+  for (const { plant } of Object.values(import.meta.glob("./*/testing/plant.ts", { eager: true }))) {
+    await plant({ server, vet, shared, stranger });
+  }
   everything = (await vet.pull()).changes;
   const { paths } = await vet.ok("GET", "/openapi.json");
   routes = Object.entries(paths).flatMap(([path, methods]) =>

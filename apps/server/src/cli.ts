@@ -1,6 +1,7 @@
 import { Command } from "commander";
 import manifest from "../../../package.json" with { type: "json" };
 import { recoveryLink } from "./accounts/passwords";
+import { addBillingCommands } from "./billing/commands";
 import { openServices, startServer } from "./server";
 import type { Services } from "./services";
 import { readSettings, StartupError } from "./settings";
@@ -46,6 +47,8 @@ export async function runCommandLine(webRoot?: string): Promise<void> {
     .action(() =>
       withServices(async (services) => console.log(`Marked ${await markRestored(services)} clinics as restored.`)),
     );
+
+  addBillingCommands(program, withServices);
 
   try {
     await program.parseAsync();

@@ -1,5 +1,7 @@
 import { resolve } from "node:path";
 import { z } from "zod";
+import { billingSettings } from "./billing/settings";
+import { kitSettings } from "./kit/settings";
 
 /** A failure that the operator can fix. It is printed as one line, with no stack. */
 export class StartupError extends Error {}
@@ -26,6 +28,8 @@ const schema = z.object({
   S3_REGION: z.string().default("eu-west-1"),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
+  ...kitSettings,
+  ...billingSettings,
 });
 
 export type Settings = z.output<typeof schema>;

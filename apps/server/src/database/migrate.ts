@@ -1,10 +1,20 @@
 import { type Migration, Migrator } from "kysely";
 import * as foundation from "./migrations/0001-foundation";
+import * as billing from "./migrations/0002-billing";
+import * as documents from "./migrations/0003-documents";
+import * as sharing from "./migrations/0004-sharing";
+import * as transfer from "./migrations/0005-transfer";
+import * as kit from "./migrations/0006-kit";
 import type { Database } from "./tables";
 
 /** They run in the order of their names. A released one is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   "0001-foundation": foundation,
+  "0002-billing": billing,
+  "0003-documents": documents,
+  "0004-sharing": sharing,
+  "0005-transfer": transfer,
+  "0006-kit": kit,
 };
 
 export async function migrate(db: Database): Promise<void> {

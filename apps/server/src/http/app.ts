@@ -1,3 +1,7 @@
+import { kitRoutes } from "../kit/routes";
+import { documentsRoutes } from "../documents/routes";
+import { sharingRoutes } from "../sharing/routes";
+import { transferRoutes } from "../transfer/routes";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
@@ -43,7 +47,10 @@ const SUBJECTS: Routes[] = [
   syncRoutes,
   mediaRoutes,
   billingRoutes,
-  // One line per subject.
+  kitRoutes,
+  documentsRoutes,
+  sharingRoutes,
+  transferRoutes,
 ];
 
 export interface AppOptions {

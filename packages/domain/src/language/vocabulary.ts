@@ -1,3 +1,8 @@
+import { kitWords } from "../kit/words";
+import { documentsWords } from "../documents/words";
+import { reproductionWords } from "../reproduction/words";
+import { sharingWords } from "../sharing/words";
+import { transferWords } from "../transfer/words";
 import { billingWords } from "../billing/words";
 import { clinicWords } from "../clinic/words";
 import { commonWords } from "../common/words";
@@ -13,7 +18,11 @@ const subjects = [
   recordsWords,
   scheduleWords,
   billingWords,
-  // One line per subject.
+  kitWords,
+  documentsWords,
+  reproductionWords,
+  sharingWords,
+  transferWords,
 ] as const;
 
 type Intersection<Union> = (Union extends unknown ? (member: Union) => void : never) extends (all: infer All) => void

@@ -1,3 +1,8 @@
+import * as kit from "../kit/entities";
+import * as documents from "../documents/entities";
+import * as reproduction from "../reproduction/entities";
+import * as sharing from "../sharing/entities";
+import * as transfer from "../transfer/entities";
 import * as billing from "../billing/entities";
 import * as clinic from "../clinic/entities";
 import * as records from "../records/entities";
@@ -14,6 +19,11 @@ const entities = {
   ...records,
   ...schedule,
   ...billing,
+  ...kit,
+  ...documents,
+  ...reproduction,
+  ...sharing,
+  ...transfer,
 };
 
 export type EntityName = keyof typeof entities;

@@ -1,3 +1,9 @@
+import { kitRules } from "../kit/rules";
+import { documentsRules } from "../documents/rules";
+import { reproductionRules } from "../reproduction/rules";
+import { sharingRules } from "../sharing/rules";
+import { transferRules } from "../transfer/rules";
+import { scheduleRules } from "../schedule/rules";
 import { billingRules } from "../billing/rules";
 import { clinicRules } from "../clinic/rules";
 import { recordsRules } from "../records/rules";
@@ -8,5 +14,10 @@ export const sharedRules: readonly RuleBook[] = [
   clinicRules,
   recordsRules,
   billingRules,
-  // One line per subject.
+  scheduleRules,
+  kitRules,
+  documentsRules,
+  reproductionRules,
+  sharingRules,
+  transferRules,
 ];

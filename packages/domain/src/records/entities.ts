@@ -1,14 +1,12 @@
 import { z } from "zod";
 import * as field from "../common/fields";
-import { monthsSpanning } from "../common/time";
 import { LANGUAGES } from "../language/phrases";
 import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
-import { ALERTS, horseGroup, treatingGroup } from "../model/groups";
-import { CLINICIANS, EVERY_ROLE, type Grant } from "../team/roles";
+import { ALERTS, horseGroup } from "../model/groups";
+import { CLINICAL_READERS, CLINICIANS, EVERY_ROLE, type Grant } from "../team/roles";
 import { hasOpenAlert, isOpenSevereMark } from "./alerts";
 
 const FRONT_DESK: readonly Grant[] = [...CLINICIANS, "schedule", "billing"];
-const CLINICAL_READERS: readonly Grant[] = [...CLINICIANS, "documents", "owner"];
 
 export const client = declareEntity(
   {
@@ -130,30 +128,6 @@ export const timelineEntry = declareEntity(
     references: { horseId: "horse" },
     audience: ({ horseId, vetOnly }) => (vetOnly ? { vetOnly } : { horseId }),
     groups: ({ horseId }) => [horseGroup(horseId)],
-  },
-);
-
-export const treatment = declareEntity(
-  {
-    fields: {
-      horseId: field.id,
-      drug: field.text(),
-      dose: field.text(),
-      startDate: field.day,
-      endDate: field.day,
-      withdrawalDays: field.integer(0, 3650).optional(),
-    },
-  },
-  {
-    read: [...CLINICAL_READERS, "kit"],
-    write: CLINICIANS,
-    deletable: true,
-    references: { horseId: "horse" },
-    audience: horseAudience,
-    groups: ({ horseId, startDate, endDate }) => [
-      horseGroup(horseId),
-      ...monthsSpanning(startDate, endDate).map(treatingGroup),
-    ],
   },
 );
 

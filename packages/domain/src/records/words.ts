@@ -38,6 +38,8 @@ export const recordsWords = {
     vetOnly: ["Solo para veterinarios", "Vets only"],
     drug: ["Medicamento", "Medicine"],
     dose: ["Dosis", "Dose"],
+    route: ["Vía", "Route"],
+    frequency: ["Frecuencia", "Frequency"],
     startDate: ["Inicio", "Start"],
     endDate: ["Fin", "End"],
     withdrawalDays: ["Tiempo de espera (días)", "Withdrawal (days)"],

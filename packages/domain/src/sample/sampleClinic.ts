@@ -1,3 +1,10 @@
+import { scheduleChapter } from "./schedule";
+import { recordsChapter } from "./records";
+import { kitChapter } from "./kit";
+import { billingChapter } from "./billing";
+import { documentsChapter } from "./documents";
+import { reproductionChapter } from "./reproduction";
+import { sharingChapter } from "./sharing";
 import { type Language, say } from "../language/phrases";
 import { directory } from "./directory";
 import { history } from "./history";
@@ -30,7 +37,13 @@ const CHAPTERS = [
   directory,
   history,
   workingDay,
-  // One line per chapter.
+  scheduleChapter,
+  recordsChapter,
+  kitChapter,
+  billingChapter,
+  documentsChapter,
+  reproductionChapter,
+  sharingChapter,
 ];
 
 export function* sampleSteps(options: SampleOptions): Iterable<SampleStep> {

@@ -24,6 +24,8 @@ export const appointment = declareEntity(
     read: [...PLANNERS, "owner", "caretaker"],
     write: PLANNERS,
     deletable: true,
+    // Automatic bookings derive their ids, so two offline devices make one.
+    idempotent: true,
     references: { horseId: "horse", protocolId: "protocol" },
     audience: horseAudience,
     groups: ({ start, horseId }) => [agendaGroup(start), horseGroup(horseId)],

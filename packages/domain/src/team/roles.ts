@@ -28,6 +28,9 @@ export const EVERY_ROLE: readonly Grant[] = ROLES;
 /** Staff whose work is on the horse, and so is recorded in its history. */
 export const CLINICIANS: readonly Grant[] = ["records", "prescribing", "breeding"];
 
+/** Those who read a horse's clinical records. */
+export const CLINICAL_READERS: readonly Grant[] = [...CLINICIANS, "documents", "owner"];
+
 export interface Rights {
   role: Role;
   permissions: readonly Permission[];

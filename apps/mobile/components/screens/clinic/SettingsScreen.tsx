@@ -1,8 +1,9 @@
-import { type Phrase, say } from "@equine/domain/language/phrases";
+import { say } from "@equine/domain/language/phrases";
 import { clinicCalls } from "@/api/clinicCalls";
+import { FEATURES } from "@/app/features";
 import { ConfirmButton } from "@/components/commons/ConfirmButton";
 import { Heading } from "@/components/commons/Heading";
-import { Icon, type IconName } from "@/components/commons/Icon";
+import { Icon } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/ListRow";
 import { SectionScreen } from "@/components/commons/SectionScreen";
 import { Text } from "@/components/commons/Text";
@@ -11,6 +12,7 @@ import { usePreferences } from "@/context/preferences";
 import { type Destination, useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { refreshClinics } from "@/services/clinics";
+import type { Shortcut } from "@/types/feature";
 import { LanguageChoice } from "../account/LanguageChoice";
 import { SignOutButton } from "../account/SignOutButton";
 
@@ -23,18 +25,18 @@ const TEXTS = {
   ],
 } as const;
 
-type Link = [label: Phrase, icon: IconName, to: Destination];
+type Link = Shortcut<Destination>;
 
 const CLINIC_LINKS: Link[] = [
-  [["Datos de la clínica", "Clinic details"], "hospital-building", ["ClinicDetails"]],
-  [["Equipo y accesos", "Team and access"], "account-group-outline", ["Team"]],
-  [["Auditoría", "Audit log"], "history", ["Audit"]],
-  [["Envíos y conflictos", "Sync and conflicts"], "cloud-sync-outline", ["Review"]],
+  { label: ["Datos de la clínica", "Clinic details"], icon: "hospital-building", to: ["ClinicDetails"] },
+  { label: ["Equipo y accesos", "Team and access"], icon: "account-group-outline", to: ["Team"] },
+  { label: ["Auditoría", "Audit log"], icon: "history", to: ["Audit"] },
+  { label: ["Envíos y conflictos", "Sync and conflicts"], icon: "cloud-sync-outline", to: ["Review"] },
 ];
 
 const ACCOUNT_LINKS: Link[] = [
-  [["Cambiar la contraseña", "Change password"], "lock-outline", ["ChangePassword"]],
-  [["Dispositivos", "Devices"], "cellphone-link", ["Devices"]],
+  { label: ["Cambiar la contraseña", "Change password"], icon: "lock-outline", to: ["ChangePassword"] },
+  { label: ["Dispositivos", "Devices"], icon: "cellphone-link", to: ["Devices"] },
 ];
 
 export const SettingsScreen = () => {
@@ -46,8 +48,8 @@ export const SettingsScreen = () => {
   const account = usePreferences((preferences) => preferences.account);
   const rows = (links: Link[]) =>
     links
-      .filter(([, , [name]]) => mayOpen(name))
-      .map(([label, icon, to]) => (
+      .filter(({ to: [name] }) => mayOpen(name))
+      .map(({ label, icon, to }) => (
         <ListRow
           key={to[0]}
           icon={icon}
@@ -58,7 +60,7 @@ export const SettingsScreen = () => {
       ));
   return (
     <SectionScreen title={words.value("settings")}>
-      {rows(CLINIC_LINKS)}
+      {rows([...FEATURES.flatMap(({ settings = [] }) => settings), ...CLINIC_LINKS])}
       <Heading title={t("account")} />
       <Text variant="caption">{`${account?.displayName} · ${account?.email}`}</Text>
       <LanguageChoice />

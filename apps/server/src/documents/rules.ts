@@ -1,0 +1,3 @@
+import type { RuleBook } from "@equine/domain/model/rules";
+
+export const documentsServerRules: RuleBook = {};

@@ -1,0 +1,3 @@
+import type { Routes } from "../http/guards";
+
+export const kitRoutes: Routes = () => undefined;

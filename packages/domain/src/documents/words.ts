@@ -1,0 +1,3 @@
+import type { Words } from "../language/phrases";
+
+export const documentsWords = { entity: {}, field: {}, value: {}, refusal: {} } as const satisfies Words;

@@ -1,0 +1,3 @@
+import type { SampleStep, World } from "./world";
+
+export const documentsChapter = (_world: World): Iterable<SampleStep> => [];

@@ -1,0 +1,3 @@
+import type { RuleBook } from "../model/rules";
+
+export const scheduleRules: RuleBook = {};
