@@ -15,7 +15,8 @@ export class Device {
 
   /** The open sheet if there is one, since nothing behind it can be reached. */
   async front() {
-    const sheet = this.page.getByRole("dialog");
+    // It gets its role a moment after it opens, but is marked as modal from the start.
+    const sheet = this.page.locator("[aria-modal=true]");
     return (await sheet.count()) > 0 ? sheet.last() : this.page;
   }
 

@@ -1,0 +1,28 @@
+import { newId } from "@equine/domain/common/ids";
+import type { Instant } from "@equine/domain/common/time";
+import { declarationOf, type Stored } from "@equine/domain/model/entities";
+import type { StagedChange } from "@equine/domain/model/staging";
+import { titleOf } from "@equine/domain/model/titles";
+import { changedFields } from "@equine/domain/model/writes";
+import type { Account } from "@equine/domain/team/requests";
+
+/** The audit entry for a change, if its entity is audited. An update keeps only the fields that changed. */
+export function auditOf({ entity, id, previous, next }: StagedChange, user: Account, at: Instant): StagedChange[] {
+  const record = next ?? previous;
+  if (!record || !declarationOf(entity).audited) return [];
+  const entry: Stored<"auditLog"> = {
+    id: newId(),
+    clinicId: record.clinicId,
+    authorId: user.id,
+    userId: user.id,
+    userName: user.displayName,
+    entity,
+    entityId: id,
+    title: titleOf(record),
+    action: !previous ? "create" : next ? "update" : "delete",
+    before: previous && next ? changedFields(next, previous) : previous,
+    after: previous && next ? changedFields(previous, next) : next,
+    at,
+  };
+  return [{ entity: "auditLog", id: entry.id, previous: undefined, next: entry }];
+}

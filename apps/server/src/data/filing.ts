@@ -1,0 +1,51 @@
+// How a record is filed in the database, as its declaration dictates.
+import { unique } from "@equine/domain/common/lists";
+import { audienceOf } from "@equine/domain/model/access";
+import type { Audience, Row } from "@equine/domain/model/declaration";
+import { declarationOf, type EntityName, groupsOf, homeOf, mediaOf } from "@equine/domain/model/entities";
+import type { Viewer } from "@equine/domain/team/roles";
+import { dequal } from "dequal";
+
+/** Where a record used to be filed and who used to see it, so that devices which still hold it there can be told. */
+export interface Past {
+  groups: string[];
+  audiences: Audience[];
+}
+
+export const readPast = (json: string | null | undefined): Past =>
+  json ? (JSON.parse(json) as Past) : { groups: [], audiences: [] };
+
+export function pastAfter(entity: EntityName, past: Past, previous: Row | undefined, next: Row | undefined): Past {
+  const current = next ? groupsOf(entity, next) : [];
+  const groups = unique([...past.groups, ...(previous ? groupsOf(entity, previous) : [])]).filter(
+    (group) => !current.includes(group),
+  );
+  const was = previous && audienceOf(entity, previous);
+  const isNew = was && ![next && audienceOf(entity, next), ...past.audiences].some((audience) => dequal(audience, was));
+  return { groups, audiences: isNew ? [...past.audiences, was] : past.audiences };
+}
+
+/** The server also files a record under each file that it shows, which is how it knows who may read the file. */
+export const indexNamesOf = (entity: EntityName, record: Row | undefined): string[] =>
+  record ? unique([...groupsOf(entity, record), ...mediaOf(entity, record)]) : [];
+
+export function placeOf(entity: EntityName, record: Row | undefined): string {
+  if (!record) return "9";
+  if (entity === "clinic") return "0";
+  const { groups, urgent } = declarationOf(entity);
+  return `${!groups ? 1 : urgent?.(record) ? 2 : 3}${homeOf(entity, record)}`;
+}
+
+const ANYONE = "*";
+
+export function reachOf(entity: EntityName, record: Row | undefined, past: Past): string {
+  if (!record || past.audiences.length > 0) return ANYONE;
+  const { everyone, userId, clientId, horseId } = audienceOf(entity, record);
+  return everyone || userId ? ANYONE : (clientId ?? horseId ?? "");
+}
+
+export const reachesOf = ({ clientId, horseIds }: Viewer): string[] => [
+  ANYONE,
+  ...(clientId ? [clientId] : []),
+  ...horseIds,
+];
