@@ -1,6 +1,8 @@
-import { sortBy } from "../common/lists";
+import { sortBy, unique } from "../common/lists";
 import { type Instant, instantAt } from "../common/time";
-import type { Stored } from "../model/entities";
+import type { Language } from "../language/phrases";
+import { wordFor } from "../language/wording";
+import type { EntityName, Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 
@@ -20,14 +22,34 @@ export type TimelineItem<E extends TimelineEntity = TimelineEntity> = {
   [Entity in E]: { entity: Entity; record: Stored<Entity>; at: Instant };
 }[E];
 
-/** A horse's history, newest first. */
-export async function timelineOf(read: Reader, horseId: string, timeZone: string): Promise<TimelineItem[]> {
+/**
+ * A horse's history, newest first. `others` are other subjects' entities, filed in the horse's group and with an
+ * `at`; whoever asks for them draws them.
+ */
+export async function timelineOf(
+  read: Reader,
+  horseId: string,
+  timeZone: string,
+  others: readonly EntityName[] = [],
+): Promise<TimelineItem[]> {
   const lists = await Promise.all(
-    (Object.keys(SOURCES) as TimelineEntity[]).map(async (entity) => {
-      const momentOf = SOURCES[entity] as (record: Stored<TimelineEntity>, timeZone: string) => Instant;
+    (unique([...Object.keys(SOURCES), ...others]) as TimelineEntity[]).map(async (entity) => {
+      const momentOf = (SOURCES[entity] ?? recordedAt) as (record: Stored<TimelineEntity>, timeZone: string) => Instant;
       const records = await read.list(entity, horseGroup(horseId));
       return records.map((record) => ({ entity, record, at: momentOf(record, timeZone) }) as TimelineItem);
     }),
   );
   return sortBy(lists.flat(), ({ at }) => at, "desc");
 }
+
+const NOT_WORDS = /^id$|Ids?$|Uris?$|At$|^at$|By$/;
+
+function wordsIn(value: unknown, language: Language): string[] {
+  if (typeof value === "string") return [wordFor("value", value, language) ?? value];
+  if (typeof value !== "object" || value === null) return [];
+  return Object.entries(value).flatMap(([field, inner]) => (NOT_WORDS.test(field) ? [] : wordsIn(inner, language)));
+}
+
+/** Every word of an entry as the user reads it, whichever subject it belongs to. */
+export const searchableText = ({ entity, record }: TimelineItem, language: Language): string =>
+  [wordFor("entity", entity, language), ...wordsIn(record, language)].join(" ");

@@ -1,38 +1,25 @@
+import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { outOfRange } from "@equine/domain/records/alerts";
-import type { RingReason } from "@equine/domain/records/ring";
 import { View } from "react-native";
 import { Card } from "@/components/commons/Card";
 import { Icon } from "@/components/commons/Icon";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { Pill } from "@/components/commons/Pill";
+import { Slot } from "@/components/commons/Slot";
 import { Text } from "@/components/commons/Text";
 import { useToday } from "@/hooks/useToday";
-import { useTexts, useWords } from "@/hooks/useWords";
+import { useWords } from "@/hooks/useWords";
+import type { HorseTabName } from "@/types/feature";
 import { pastelOf } from "@/utils/pastel";
 import { HorseAvatar } from "./HorseAvatar";
 import { horseFacts, SEX_ICONS } from "./horseFacts";
-import { useRingReasons, useRings } from "./useRings";
+import { RingReasons } from "./RingReasons";
+import { useRings } from "./useRings";
 
-const TEXTS = {
-  labResult: ["Alerta: {{what}}", "Alert: {{what}}"],
-  bodyMark: ["Lesión grave: {{what}}", "Severe finding: {{what}}"],
-  protocol: ["Pauta vencida: {{what}}", "Overdue: {{what}}"],
-  treatment: ["En tratamiento: {{what}}", "On treatment: {{what}}"],
-} as const;
-
-export const HorseHeader = ({ horse }: { horse: Stored<"horse"> }) => {
-  const t = useTexts(TEXTS);
+export const HorseHeader = ({ horse, onTab }: { horse: Stored<"horse">; onTab(name: HorseTabName): void }) => {
   const words = useWords();
-  const facts = horseFacts(horse, useToday(), words);
-  const reasons = useRingReasons()?.get(horse.id) ?? [];
+  const facts = dotted(horseFacts(horse, useToday(), words));
   const ring = useRings()(horse);
-
-  const causeOf = ({ entity, record }: RingReason) => {
-    if (entity === "labResult")
-      return record.values.flatMap((value) => (outOfRange(value) ? value.analyte : [])).join(", ");
-    return entity === "bodyMark" ? record.zone : entity === "protocol" ? words.value(record.kind) : record.drug;
-  };
   return (
     <Card tint={pastelOf(horse.id)}>
       <View className="flex-row items-center gap-4">
@@ -54,21 +41,10 @@ export const HorseHeader = ({ horse }: { horse: Stored<"horse"> }) => {
           )}
         </View>
       </View>
-      {reasons.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {reasons.map((reason) => {
-            const isAlert = reason.entity === "labResult" || reason.entity === "bodyMark";
-            return (
-              <Pill
-                key={reason.record.id}
-                tone={isAlert ? "alarm" : "watch"}
-                icon={isAlert ? "alert-circle" : "clock-outline"}
-                label={t(reason.entity, { what: causeOf(reason) })}
-              />
-            );
-          })}
-        </View>
-      )}
+      <View className="flex-row flex-wrap gap-1.5">
+        <Slot name="horseBadges" horse={horse} />
+      </View>
+      <RingReasons horseId={horse.id} onTab={onTab} />
     </Card>
   );
 };

@@ -1,57 +1,52 @@
 import { dotted } from "@equine/domain/language/formats";
-import { mayReadEntity } from "@equine/domain/model/access";
-import { timelineOf } from "@equine/domain/records/timeline";
+import { type NavigationProp, useNavigation } from "@react-navigation/native";
+import { useEffect, useMemo } from "react";
 import { Button } from "@/components/commons/Button";
-import { EmptyState } from "@/components/commons/EmptyState";
-import { Heading } from "@/components/commons/Heading";
-import { LongList } from "@/components/commons/LongList";
 import { Missing } from "@/components/commons/Missing";
-import { Row } from "@/components/commons/Row";
 import { Screen } from "@/components/commons/Screen";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { call } from "@/services/otherApps";
-import { useStartVisit } from "../schedule/useStartVisit";
+import type { HorseTabName } from "@/types/feature";
+import type { RootParams } from "@/types/navigation";
+import { HorseFooter, useHorseActions } from "./HorseFooter";
 import { HorseHeader } from "./HorseHeader";
-import { TimelineRow } from "./TimelineRow";
+import { HorseTabGrid } from "./HorseTabGrid";
+import { horseTabsFor } from "./horseTabs";
+import { TabScroll } from "./TabScroll";
 
-const TEXTS = {
-  history: ["Historial", "History"],
-  empty: ["Aún no hay historial", "No history yet"],
-  emptyHint: [
-    "Las visitas y las notas de este caballo aparecerán aquí.",
-    "This horse's visits and notes will appear here.",
-  ],
-  call: ["Llamar a {{name}}", "Call {{name}}"],
-  edit: ["Editar", "Edit"],
-  book: ["Nueva cita", "New appointment"],
-} as const;
+const TEXTS = { call: ["Llamar a {{name}}", "Call {{name}}"], edit: ["Editar", "Edit"] } as const;
 
-export const HorseScreen = ({ horseId }: { horseId: string }) => {
+export const HorseScreen = ({ horseId, tab }: { horseId: string; tab?: HorseTabName }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
-  const { clinic, viewer } = useClinic();
+  const { viewer } = useClinic();
   const { open } = useNavigate();
+  const navigation = useNavigation<NavigationProp<RootParams, "Horse">>();
   const mayOpen = useMayOpen();
-  const { startFor } = useStartVisit();
+  const tabs = useMemo(() => horseTabsFor(viewer), [viewer]);
+  const hasFooter = useHorseActions(horseId).length > 0 || mayOpen("AppointmentForm");
+  // Loaded ahead, since the header is drawn inside the section and would blink while its code arrives.
+  useEffect(() => void Promise.allSettled(tabs.map(({ part }) => part.preload())), [tabs]);
   const found = useRecords(
     async (read) => {
       const horse = await read.get("horse", horseId);
-      const [owner, yard, timeline] = await Promise.all([
+      const [owner, yard] = await Promise.all([
         read.get("client", horse?.clientId ?? ""),
         read.get("yard", horse?.yardId ?? ""),
-        timelineOf(read, horseId, clinic.timeZone),
       ]);
-      return { horse, owner, yard, timeline };
+      return { horse, owner, yard };
     },
     [horseId],
   );
   if (!found?.horse) return <Missing loaded={found} />;
-  const { horse, owner, yard, timeline } = found;
+  const { horse, owner, yard } = found;
   const phone = owner?.id !== viewer.clientId && owner?.phone;
-  const seesHistory = mayReadEntity(viewer, "serviceLine");
+  const shown = tabs.find(({ name }) => name === tab) ?? tabs[0];
+  const select = (name: HorseTabName) => navigation.setParams({ tab: name });
+  const Section = shown?.part.Screen ?? TabScroll;
 
   const actions = (
     <>
@@ -75,28 +70,11 @@ export const HorseScreen = ({ horseId }: { horseId: string }) => {
       )}
     </>
   );
-  const treats = mayOpen("NoteForm");
-  const footer = mayOpen("AppointmentForm") && (
-    <Row>
-      {treats && <Button grow icon="play" label={words.entity("visit")} onPress={() => startFor(horse)} />}
-      {treats && (
-        <Button
-          grow
-          kind="outline"
-          icon="note-text-outline"
-          label={words.entity("timelineEntry")}
-          onPress={() => open("NoteForm", { horseId })}
-        />
-      )}
-      <Button
-        iconOnly={treats}
-        grow={!treats}
-        kind="outline"
-        icon="calendar-plus"
-        label={t("book")}
-        onPress={() => open("AppointmentForm", { horseId })}
-      />
-    </Row>
+  const header = (
+    <>
+      <HorseHeader horse={horse} onTab={select} />
+      {tabs.length > 1 && <HorseTabGrid tabs={tabs} selected={shown?.name} onSelect={select} />}
+    </>
   );
   return (
     <Screen
@@ -104,20 +82,9 @@ export const HorseScreen = ({ horseId }: { horseId: string }) => {
       title={words.entity("horse")}
       subtitle={dotted(owner?.name, yard?.name)}
       actions={actions}
-      footer={footer}
+      footer={hasFooter && <HorseFooter horse={horse} />}
     >
-      <LongList
-        header={
-          <>
-            <HorseHeader horse={horse} />
-            {seesHistory && <Heading title={t("history")} />}
-          </>
-        }
-        items={timeline}
-        keyOf={({ record }) => record.id}
-        renderItem={(item) => <TimelineRow item={item} />}
-        empty={seesHistory ? <EmptyState title={t("empty")} hint={t("emptyHint")} /> : undefined}
-      />
+      <Section horse={horse} header={header} />
     </Screen>
   );
 };

@@ -1,8 +1,12 @@
+import type { HorseTabName } from "@/types/feature";
 import { readersOf, writersOf } from "@/utils/access";
 import { route } from "@/utils/route";
 
 export const recordsRoutes = {
-  Horse: route<{ horseId: string }>("horses/:horseId", async () => (await import("./HorseScreen")).HorseScreen),
+  Horse: route<{ horseId: string; tab?: HorseTabName }>(
+    "horses/:horseId",
+    async () => (await import("./HorseScreen")).HorseScreen,
+  ),
   HorseForm: route<{ horseId?: string; clientId?: string }>(
     "horse-form",
     async () => (await import("./HorseFormScreen")).HorseFormScreen,

@@ -1,0 +1,71 @@
+import { say } from "@equine/domain/language/phrases";
+import type { Stored } from "@equine/domain/model/entities";
+import { useState } from "react";
+import { FEATURES } from "@/app/features";
+import { Button } from "@/components/commons/Button";
+import { ListRow } from "@/components/commons/ListRow";
+import { Row } from "@/components/commons/Row";
+import { Sheet } from "@/components/commons/Sheet";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { useStartVisit } from "../schedule/useStartVisit";
+
+const TEXTS = { book: ["Nueva cita", "New appointment"], add: ["Añadir", "Add"] } as const;
+
+/** What the user may add to this horse's record, from every subject. */
+export function useHorseActions(horseId: string) {
+  const mayOpen = useMayOpen();
+  return FEATURES.flatMap(({ horseActions = [] }) => horseActions)
+    .map((action) => ({ ...action, to: action.to(horseId) }))
+    .filter(({ to }) => mayOpen(to[0]));
+}
+
+export const HorseFooter = ({ horse }: { horse: Stored<"horse"> }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { open } = useNavigate();
+  const mayOpen = useMayOpen();
+  const { startFor } = useStartVisit();
+  const horseId = horse.id;
+  const actions = useHorseActions(horseId);
+  const [adding, setAdding] = useState(false);
+  const isAlive = horse.status !== "dead";
+  const treats = mayOpen("NoteForm");
+  const beside = { kind: "outline", iconOnly: treats, grow: !treats } as const;
+  return (
+    <Row>
+      {treats && isAlive && <Button grow icon="play" label={words.entity("visit")} onPress={() => startFor(horse)} />}
+      {treats && (
+        <Button
+          grow
+          kind="outline"
+          icon="note-text-outline"
+          label={words.entity("timelineEntry")}
+          onPress={() => open("NoteForm", { horseId })}
+        />
+      )}
+      {mayOpen("AppointmentForm") && isAlive && (
+        <Button
+          {...beside}
+          icon="calendar-plus"
+          label={t("book")}
+          onPress={() => open("AppointmentForm", { horseId })}
+        />
+      )}
+      {actions.length > 0 && <Button {...beside} icon="plus" label={t("add")} onPress={() => setAdding(true)} />}
+      {adding && (
+        <Sheet title={horse.name} onClose={() => setAdding(false)}>
+          {actions.map(({ label, icon, tint, to }) => (
+            <ListRow
+              key={label[1]}
+              icon={icon}
+              iconTint={tint}
+              title={say(label, words.language)}
+              onPress={() => (setAdding(false), open(...to))}
+            />
+          ))}
+        </Sheet>
+      )}
+    </Row>
+  );
+};

@@ -1,0 +1,55 @@
+import { outOfRange } from "@equine/domain/records/alerts";
+import type { RingReason } from "@equine/domain/records/ring";
+import { View } from "react-native";
+import { Icon } from "@/components/commons/Icon";
+import { Tappable } from "@/components/commons/Tappable";
+import { Text } from "@/components/commons/Text";
+import { groupBy, unique } from "@equine/domain/common/lists";
+import { useTexts, useWords } from "@/hooks/useWords";
+import type { HorseTabName } from "@/types/feature";
+import { useRingReasons } from "./useRings";
+
+const TEXTS = {
+  labResult: ["Alerta: {{what}}", "Alert: {{what}}"],
+  bodyMark: ["Lesión grave: {{what}}", "Severe finding: {{what}}"],
+  protocol: ["Pauta vencida: {{what}}", "Overdue: {{what}}"],
+  treatment: ["En tratamiento: {{what}}", "On treatment: {{what}}"],
+} as const;
+
+const TABS = { labResult: "lab", bodyMark: "body", protocol: "protocols", treatment: "treatments" } as const;
+
+/** Why the ring is not green, in words. Each reason leads to its cause. */
+export const RingReasons = ({ horseId, onTab }: { horseId: string; onTab(name: HorseTabName): void }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const reasons = useRingReasons()?.get(horseId);
+  if (!reasons) return null;
+  const causesOf = ({ entity, record }: RingReason) => {
+    if (entity === "labResult") return record.values.filter(outOfRange).map(({ analyte }) => analyte);
+    if (entity === "bodyMark") return record.zone;
+    return entity === "protocol" ? words.value(record.kind) : record.drug;
+  };
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {Array.from(
+        groupBy(reasons, ({ entity }) => entity),
+        ([entity, ofKind]) => {
+          const isAlert = entity === "labResult" || entity === "bodyMark";
+          const colour = isAlert ? "white" : "watch-deep";
+          return (
+            <Tappable
+              key={entity}
+              onPress={() => onTab(TABS[entity])}
+              className={`grow basis-[45%] flex-row items-center gap-1.5 rounded-xl border px-2 py-0.5 ${isAlert ? "border-alarm bg-alarm" : "border-watch bg-butter"}`}
+            >
+              <Icon name={isAlert ? "alert-circle" : "clock-outline"} colour={colour} size={18} />
+              <Text variant="tiny" colour={colour} numberOfLines={3} className="flex-1">
+                {t(entity, { what: unique(ofKind.flatMap(causesOf)).join(", ") })}
+              </Text>
+            </Tappable>
+          );
+        },
+      )}
+    </View>
+  );
+};
