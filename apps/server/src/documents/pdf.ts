@@ -1,31 +1,18 @@
-import { createRequire } from "node:module";
 import { fileNameOf, type Paper } from "@equine/domain/documents/paper";
 import type { FastifyReply } from "fastify";
-import pdfmake from "pdfmake";
 import { pdfLayout } from "./pdfLayout";
 
-const { resolve } = createRequire(import.meta.url);
-
-function family(pack: string, name: string) {
-  const [normal, bold] = ["400Regular", "600SemiBold"].map((weight) =>
-    resolve(`@expo-google-fonts/${pack}/${weight}/${name}_${weight}.ttf`),
-  );
-  return { normal: normal!, bold: bold! };
+export async function renderPdf(paper: Paper): Promise<Buffer> {
+  // Imported on demand, which in the bundle also puts it in the same folder as its worker.
+  const { pdfPool } = await import("./pdfPool");
+  return Buffer.from(await pdfPool.run(pdfLayout(paper)));
 }
 
-const fonts = { Raleway: family("raleway", "Raleway"), Afacad: family("afacad-flux", "AfacadFlux") };
-const fontFiles = Object.values(fonts).flatMap(({ normal, bold }) => [normal, bold]);
-
-pdfmake.setFonts(fonts);
-pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => fontFiles.includes(path));
-
-export const renderPdf = (paper: Paper): Promise<Buffer> => pdfmake.createPdf(pdfLayout(paper)).getBuffer();
-
-export async function sendPdf(reply: FastifyReply, paper: Paper): Promise<FastifyReply> {
-  const pdf = await renderPdf(paper);
-  return reply
+export const sendPdfBytes = (reply: FastifyReply, pdf: Uint8Array, paper: Paper): FastifyReply =>
+  reply
     .type("application/pdf")
     .header("content-disposition", `inline; filename="${fileNameOf(paper)}"`)
     .send(pdf);
-}
+
+export const sendPdf = async (reply: FastifyReply, paper: Paper): Promise<FastifyReply> =>
+  sendPdfBytes(reply, await renderPdf(paper), paper);

@@ -1,5 +1,14 @@
-import { type Block, type Paper, PAPER_COLOURS } from "@equine/domain/documents/paper";
-import type { Content, CustomTableLayout, TableCell, TDocumentDefinitions } from "pdfmake/interfaces";
+import {
+  type Block,
+  embeddedImage,
+  type Paper,
+  PAPER_COLOURS,
+  type SignatureBox,
+} from "@equine/domain/documents/paper";
+import { qrSvg } from "@equine/domain/documents/qr";
+import { signatureSvg } from "@equine/domain/documents/signature";
+import type { Content, TableCell, TDocumentDefinitions } from "pdfmake/interfaces";
+import { printable } from "./pdfText";
 
 const { accent, ink, muted, wash, rule } = PAPER_COLOURS;
 const MARGIN = 46;
@@ -9,34 +18,73 @@ const GAP = 18;
 const figures = { font: "Afacad", fontSize: 11.5, lineHeight: 0.95, alignment: "right", noWrap: true } as const;
 const small = { fontSize: 8.5, color: muted } as const;
 
-const ruled: CustomTableLayout = {
-  hLineWidth: (line) => (line > 1 ? 0.5 : 0),
-  hLineColor: () => rule,
-  vLineWidth: () => 0,
-  paddingTop: () => 5,
-  paddingBottom: () => 3,
-  paddingLeft: () => 6,
-  paddingRight: () => 6,
-};
+/** 32 mm for a symbol of about 40 modules, plus its blank border. */
+const QR_SIDE = 112;
+const INK: [number, number] = [200, 56];
+/** A longer cell may be taller than a page, and pdfmake drops such a row unless it may split it. */
+const LONGEST_WHOLE_CELL = 600;
 
-/** pdfmake widens a column to fit its longest word, which would push the amounts off the page. */
-const breakable = (text: string) => text.replace(/\S{28}(?=\S)/gu, "$& ");
+/** Plain data, since it is sent to the thread that draws it. */
+export interface PdfLayout {
+  definition: TDocumentDefinitions;
+  footer: { margin: number[]; note: Content; pageNumber: object };
+}
+
+const labelledLines = (lines: (string | undefined)[]): Content[] =>
+  lines.flatMap((line, at) => (line ? [{ text: printable(line), bold: at === 0 }] : []));
+
+function signatureContent({ label, lines, signature, image }: SignatureBox): Content {
+  const picture = embeddedImage(image);
+  const ink = signature ? { svg: signatureSvg(signature), fit: INK } : picture ? { image: picture, fit: INK } : "";
+  return {
+    stack: [
+      { text: label, ...small },
+      { layout: "noBorders", table: { heights: INK[1] + 2, widths: [INK[0]], body: [[ink]] } },
+      {
+        marginBottom: 3,
+        canvas: [{ type: "line", x1: 0, y1: 0, x2: INK[0], y2: 0, lineWidth: 0.5, lineColor: muted }],
+      },
+      ...labelledLines(lines),
+    ],
+  };
+}
 
 function blockContent(block: Block): Content {
   switch (block.type) {
     case "heading":
-      return { text: block.text, font: "Afacad", fontSize: 14, bold: true, marginTop: GAP, headlineLevel: 1 };
+      return { text: printable(block.text), font: "Afacad", fontSize: 14, bold: true, marginTop: 12, headlineLevel: 1 };
     case "paragraph":
-      return { text: block.text, marginTop: 4 };
+      return { text: printable(block.text, 48), marginTop: 4 };
+    case "notice":
+      return {
+        marginTop: 12,
+        layout: "unruled",
+        table: { widths: ["*"], body: [[{ text: printable(block.text), bold: true, fillColor: wash }]] },
+      };
+    case "qr": {
+      const title = block.title ? [{ text: block.title, alignment: "center" as const }] : [];
+      const lines = (block.lines ?? []).map((line, at) => ({
+        text: printable(line, 70),
+        ...(at ? small : { font: "Afacad", fontSize: 15, bold: true }),
+      }));
+      return {
+        marginTop: 10,
+        unbreakable: true,
+        columnGap: 8,
+        columns: [
+          { width: QR_SIDE, stack: [...title, { svg: qrSvg(block.text), width: QR_SIDE }] },
+          { stack: lines, marginTop: 24 },
+        ],
+      };
+    }
+    case "signatures":
+      return { marginTop: GAP, columnGap: GAP, unbreakable: true, columns: block.signatures.map(signatureContent) };
     case "facts":
       return {
         marginTop: GAP,
         columnGap: GAP,
         columns: block.facts.map(({ label, lines }) => ({
-          stack: [
-            { text: label, ...small },
-            ...lines.flatMap((line, at) => (line ? [{ text: breakable(line), bold: at === 0 }] : [])),
-          ],
+          stack: [{ text: label, ...small }, ...labelledLines(lines)],
         })),
       };
     case "table": {
@@ -52,21 +100,21 @@ function blockContent(block: Block): Content {
         ...(heading
           ? [
               [
-                { text: breakable(heading), bold: true, color: accent, colSpan: columns.length },
+                { text: printable(heading), bold: true, color: accent, colSpan: columns.length },
                 ...columns.slice(1).map(() => ""),
               ],
             ]
           : []),
         ...rows.map((cells) =>
-          cells.map((text, at) => (columns[at]?.numeric ? { text, ...figures } : { text: breakable(text) })),
+          cells.map((text, at) => (columns[at]?.numeric ? { text, ...figures } : { text: printable(text) })),
         ),
       ]);
       const widths = columns.map(({ grow }) => (grow ? "*" : "auto"));
-      return {
-        marginTop: GAP,
-        layout: ruled,
-        table: { headerRows: 1, dontBreakRows: true, widths, body: [head, ...body] },
-      };
+      const dontBreakRows = sections.every(({ rows }) =>
+        rows.flat().every(({ length }) => length < LONGEST_WHOLE_CELL),
+      );
+      const table = { headerRows: 1, dontBreakRows, widths, body: [head, ...body] };
+      return { marginTop: GAP, layout: "ruled", ruleColour: rule, table } as Content;
     }
     case "totals": {
       const body = block.rows.map(({ label, value, strong }): TableCell[] =>
@@ -84,11 +132,10 @@ function blockContent(block: Block): Content {
               { text: value, ...figures },
             ],
       );
-      const layout = { ...ruled, hLineWidth: () => 0 };
       return {
         marginTop: GAP / 2,
         unbreakable: true,
-        columns: [{ text: "" }, { width: 250, layout, table: { widths: ["*", "auto"], body } }],
+        columns: [{ text: "" }, { width: 250, layout: "unruled", table: { widths: ["*", "auto"], body } }],
       };
     }
   }
@@ -100,19 +147,22 @@ export function pdfLayout({
   title,
   reference = "",
   footnote = "",
+  watermark,
   blocks,
-}: Paper): TDocumentDefinitions {
+}: Paper): PdfLayout {
+  const logo = embeddedImage(letterhead.logo);
   const display = { font: "Afacad", fontSize: 22, bold: true, lineHeight: 0.9 } as const;
   const sender = [
-    { text: breakable(letterhead.name), ...display, color: accent },
-    ...letterhead.lines.map((text) => ({ text: breakable(text), ...small })),
+    { text: printable(letterhead.name), ...display, color: accent },
+    ...letterhead.lines.map((text) => ({ text: printable(text), ...small })),
   ];
   const subject = [
-    { text: title, ...display },
-    { text: reference, font: "Afacad", fontSize: 15 },
+    { text: printable(title, 18), ...display, fontSize: title.length > 24 ? 17 : display.fontSize },
+    { text: printable(reference), font: "Afacad", fontSize: 15 },
   ];
-  return {
+  const definition: TDocumentDefinitions = {
     language,
+    watermark: watermark && { text: watermark, color: accent, opacity: 0.2, bold: true },
     info: { title: `${title} ${reference}`, author: letterhead.name },
     pageSize: "A4",
     pageMargins: [MARGIN, MARGIN + 8, MARGIN, MARGIN + 8],
@@ -134,15 +184,15 @@ export function pdfLayout({
         ],
       },
     },
-    footer: (page, pages) => ({
-      margin: [MARGIN, 14, MARGIN, 0],
-      columns: [
-        { text: footnote, ...small, fontSize: 7 },
-        { text: `${page} / ${pages}`, ...small, alignment: "right", width: 50 },
-      ],
-    }),
     content: [
-      { columnGap: GAP, columns: [{ stack: sender }, { stack: subject, alignment: "right", width: 200 }] },
+      {
+        columnGap: GAP,
+        columns: [
+          ...(logo ? [{ width: 72, stack: [{ image: logo, fit: [72, 56] as [number, number] }] }] : []),
+          { stack: sender },
+          { stack: subject, alignment: "right", width: 200 },
+        ],
+      },
       {
         marginTop: 10,
         canvas: [{ type: "line", x1: 0, y1: 0, x2: TEXT_WIDTH, y2: 0, lineWidth: 1.5, lineColor: accent }],
@@ -150,4 +200,10 @@ export function pdfLayout({
       ...blocks.map(blockContent),
     ],
   };
+  const footer = {
+    margin: [MARGIN, 14, MARGIN, 0],
+    note: { text: printable(footnote, 90), ...small, fontSize: 7 },
+    pageNumber: { ...small, alignment: "right", width: 50 },
+  };
+  return { definition, footer };
 }

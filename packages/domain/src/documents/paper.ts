@@ -2,6 +2,7 @@
 import { dotted } from "../language/formats";
 import { inLanguage, type Language } from "../language/phrases";
 import type { Stored } from "../model/entities";
+import type { Signature } from "./signature";
 
 export interface Column {
   title: string;
@@ -10,9 +11,24 @@ export interface Column {
   numeric?: boolean;
 }
 
+/** A place to sign: with `signature` or `image` it is signed, and with neither it is left for a pen. */
+export interface SignatureBox {
+  label: string;
+  /** Under the line. Absent ones are left out. */
+  lines: (string | undefined)[];
+  signature?: Signature | undefined;
+  /** A PNG or JPEG, as a data URI. */
+  image?: string | undefined;
+}
+
 export type Block =
   | { type: "heading"; text: string }
   | { type: "paragraph"; text: string }
+  /** A warning on a tinted band. */
+  | { type: "notice"; text: string }
+  /** A QR code of `text`, 32 mm wide within its blank border, with `title` above it and `lines` beside it. */
+  | { type: "qr"; text: string; title?: string; lines?: string[] }
+  | { type: "signatures"; signatures: SignatureBox[] }
   /** Labelled facts side by side. Absent lines are left out. */
   | { type: "facts"; facts: { label: string; lines: (string | undefined)[] }[] }
   | { type: "table"; columns: Column[]; sections: { heading?: string | undefined; rows: string[][] }[] }
@@ -21,6 +37,8 @@ export type Block =
 export interface Letterhead {
   name: string;
   lines: string[];
+  /** A PNG or JPEG, as a data URI. */
+  logo?: string | undefined;
   /** Printed on every page of a sample clinic's papers. */
   sampleNotice?: string | undefined;
 }
@@ -32,8 +50,14 @@ export interface Paper {
   /** A number or code, under the title. */
   reference?: string;
   footnote?: string;
+  /** Written faintly across every page. */
+  watermark?: string | undefined;
   blocks: Block[];
 }
+
+/** Only pictures that the paper itself carries are drawn, so a paper never makes anything fetch an address. */
+export const embeddedImage = (uri: string | undefined): string | undefined =>
+  uri && /^data:image\/(png|jpeg);base64,[\w+/=]+$/.test(uri) ? uri : undefined;
 
 export const PAPER_COLOURS = { accent: "#C23C64", ink: "#292929", muted: "#4D5C61", wash: "#F4F7F7", rule: "#D9E0E0" };
 

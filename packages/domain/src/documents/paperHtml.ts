@@ -1,5 +1,7 @@
 import escapeHtml from "escape-html";
-import { type Block, type Column, type Paper, PAPER_COLOURS } from "./paper";
+import { type Block, type Column, embeddedImage, type Paper, PAPER_COLOURS, type SignatureBox } from "./paper";
+import { qrSvg } from "./qr";
+import { signatureSvg } from "./signature";
 
 const { accent, ink, muted, wash, rule } = PAPER_COLOURS;
 
@@ -14,6 +16,12 @@ h1, h2, h3, p { margin: 0 } h1 { color: ${accent}; font-size: 19pt } h2 { font-s
 table { border-collapse: collapse; width: 100%; margin-top: 14pt } tr { break-inside: avoid }
 th, td { padding: 4pt 6pt; text-align: left; vertical-align: top; white-space: nowrap } td { border-bottom: 0.5pt solid ${rule} }
 th { background: ${wash} } .grow { width: 100%; white-space: normal } .section { color: ${accent}; font-weight: 600 }
+.notice { background: ${wash}; font-weight: 600; padding: 6pt 8pt; margin-top: 12pt } h3 { break-after: avoid }
+.logo { max-width: 90pt; max-height: 56pt; object-fit: contain } .sender { flex: 1 }
+.signatures, .qr { break-inside: avoid } .ink { height: 64pt; border-bottom: 0.5pt solid ${muted}; margin-bottom: 3pt }
+.ink svg, .ink img { height: 60pt; width: auto; max-width: 100% } .signatures > div { max-width: 50% }
+.qr { display: flex; align-items: center; gap: 10pt; margin-top: 14pt } .qr svg { display: block; width: 112pt; height: 112pt } .qr > div:first-child { flex: none; text-align: center }
+.watermark { position: fixed; top: 40%; width: 100%; text-align: center; font-size: 72pt; font-weight: 600; color: ${accent}; opacity: 0.2; transform: rotate(-40deg) }
 .totals { width: auto; margin-left: auto } .strong { font-size: 14pt; font-weight: 600 } footer { margin-top: 24pt }`;
 
 const tag = (name: string, text: string | undefined, className = "") =>
@@ -23,12 +31,30 @@ const each = <T>(items: readonly T[], draw: (item: T, index: number) => string) 
 
 const classOf = (column?: Column) => (column?.numeric ? "numeric" : column?.grow ? "grow" : "");
 
+function image(uri: string | undefined, className = ""): string {
+  const source = embeddedImage(uri);
+  return source ? `<img alt="" class="${className}" src="${source}">` : "";
+}
+
+function signatureHtml({ label, lines, signature, image: picture }: SignatureBox): string {
+  const ink = signature ? signatureSvg(signature) : image(picture);
+  return `<div>${tag("p", label, "muted")}<div class="ink">${ink}</div>${each(lines, (line) => tag("p", line))}</div>`;
+}
+
 function blockHtml(block: Block): string {
   switch (block.type) {
     case "heading":
       return tag("h3", block.text);
     case "paragraph":
       return tag("p", block.text, "paragraph");
+    case "notice":
+      return tag("p", block.text, "notice");
+    case "qr": {
+      const lines = each(block.lines ?? [], (line, at) => tag("p", line, at ? "muted" : "strong"));
+      return `<div class="qr"><div>${tag("p", block.title)}${qrSvg(block.text)}</div><div>${lines}</div></div>`;
+    }
+    case "signatures":
+      return `<div class="facts signatures">${each(block.signatures, signatureHtml)}</div>`;
     case "facts": {
       const facts = each(
         block.facts,
@@ -61,9 +87,9 @@ function blockHtml(block: Block): string {
 }
 
 /** A self-contained page for printing on the device. */
-export function paperHtml({ language, letterhead, title, reference, footnote, blocks }: Paper): string {
+export function paperHtml({ language, letterhead, title, reference, footnote, watermark, blocks }: Paper): string {
   const sender = tag("h1", letterhead.name) + each(letterhead.lines, (line) => tag("p", line, "muted"));
   return `<!doctype html><html lang="${language}"><head><meta charset="utf-8">${tag("title", `${title} ${reference ?? ""}`)}<style>${STYLE}</style></head><body>
-${tag("p", letterhead.sampleNotice, "sample")}<header><div>${sender}</div><div>${tag("h2", title)}${tag("p", reference, "numeric strong")}</div></header>
+${tag("p", letterhead.sampleNotice, "sample")}${tag("p", watermark, "watermark")}<header>${image(letterhead.logo, "logo")}<div class="sender">${sender}</div><div>${tag("h2", title)}${tag("p", reference, "numeric strong")}</div></header>
 ${each(blocks, blockHtml)}${tag("footer", footnote, "muted")}</body></html>`;
 }
