@@ -1,8 +1,104 @@
+import { z } from "zod";
 import * as field from "../common/fields";
 import { monthsSpanning } from "../common/time";
-import { declareEntity, horseAudience } from "../model/declaration";
+import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
 import { horseGroup, treatingGroup } from "../model/groups";
-import { CLINICAL_READERS, CLINICIANS } from "../team/roles";
+import { CLINICAL_READERS, CLINICIANS, type Grant } from "../team/roles";
+import { batchGroup, prescribedGroup, STOCKED, UNREPORTED } from "./groups";
+import * as listed from "./listed";
+
+const KIT_USERS: readonly Grant[] = ["kit", ...CLINICIANS];
+const days = field.integer(0, 3650);
+const amount = field.number(4, 0, 1_000_000);
+
+/** What the label says. A prescription copies it, so later changes to the product leave the prescription alone. */
+const label = {
+  substance: field.text().optional(),
+  pharmaForm: field.text().optional(),
+  /** Milligrams of active substance in one unit. */
+  strength: field.quantity.optional(),
+  unit: z.enum(listed.UNITS).default("units"),
+  packSize: field.quantity.optional(),
+  antibioticClass: z.enum(listed.ANTIBIOTIC_CLASSES).default("not_antibiotic"),
+  narcotic: z.boolean().default(false),
+  route: field.text(40).optional(),
+  withdrawalDays: days.optional(),
+};
+
+export const product = declareEntity(
+  {
+    fields: {
+      name: field.text(90),
+      ...label,
+      mgPerKg: field.quantity.optional(),
+      competitionClass: z.enum(listed.COMPETITION_CLASSES).default("fei_unchecked"),
+      clearanceDays: field.integer(1, 3650).optional(),
+      foodClass: z.enum(listed.FOOD_CLASSES).default("food_allowed"),
+      unitPrice: field.money.optional(),
+      packCost: field.money.optional(),
+      vatRate: field.fraction.default("0.1"),
+      minStock: amount.optional(),
+      archived: z.boolean().optional(),
+    },
+  },
+  { read: KIT_USERS, write: KIT_USERS },
+);
+
+/** One batch of one product in one place. */
+export const kitItem = declareEntity(
+  {
+    fields: {
+      productId: field.id.optional(),
+      drug: field.text(),
+      gtin: field.text(22).optional(),
+      batch: field.text(40).optional(),
+      expiry: field.day.optional(),
+      /** The sum of its movements, kept by their rule. Given with a new batch, it becomes the opening movement. */
+      qty: amount.default(0),
+      antibiotic: z.boolean().default(false),
+      fedProhibited: z.boolean().default(false),
+      /** The main kit, when absent. */
+      vehicle: field.text(40).optional(),
+    },
+  },
+  {
+    read: KIT_USERS,
+    write: KIT_USERS,
+    editable: ["productId", "drug", "gtin", "batch", "expiry", "antibiotic", "fedProhibited"],
+    idempotent: true,
+    references: { productId: "product" },
+    groups: ({ qty }) => ["kitItem", qty > 0 && STOCKED],
+    urgent: ({ qty }) => qty > 0,
+  },
+);
+
+export const kitMovement = declareEntity(
+  {
+    fields: {
+      kitItemId: field.id,
+      horseId: field.id.optional(),
+      qty: field.quantity,
+      reason: z.enum(listed.MOVEMENT_REASONS),
+      at: field.instant,
+      supplier: field.text().optional(),
+      deliveryNote: field.text(60).optional(),
+      /** The other end of a transfer. The main kit, when absent. */
+      vehicle: field.text(40).optional(),
+      reversesId: field.id.optional(),
+      treatmentId: field.id.optional(),
+      note: field.text(300).optional(),
+    },
+    derived: { userId: field.id },
+  },
+  {
+    read: KIT_USERS,
+    write: KIT_USERS,
+    editable: [],
+    audited: true,
+    references: { kitItemId: "kitItem", horseId: "horse" },
+    groups: ({ kitItemId, horseId }) => [batchGroup(kitItemId), horseId && horseGroup(horseId)],
+  },
+);
 
 export const treatment = declareEntity(
   {
@@ -14,18 +110,134 @@ export const treatment = declareEntity(
       frequency: field.text().optional(),
       startDate: field.day,
       endDate: field.day,
-      withdrawalDays: field.integer(0, 3650).optional(),
+      withdrawalDays: days.optional(),
+      competitionClass: z.enum(listed.COMPETITION_CLASSES).optional(),
+      /** From the last dose. Absent when nobody has given a figure. */
+      clearanceDays: field.integer(1, 3650).optional(),
+      /** Why a restricted antibiotic was chosen. */
+      justification: field.text(300).optional(),
+      productId: field.id.optional(),
+      kitItemId: field.id.optional(),
+      batch: field.text(40).optional(),
+      /** What left the kit. */
+      qty: field.quantity.optional(),
+      unit: z.enum(listed.UNITS).optional(),
+      /** The holding at the time, for its treatment register. */
+      yardId: field.id.optional(),
+      visitId: field.id.optional(),
+      prescriptionId: field.id.optional(),
     },
   },
   {
     read: [...CLINICAL_READERS, "kit"],
+    restricted: { yardId: ["staff"] },
     write: CLINICIANS,
     deletable: true,
     references: { horseId: "horse" },
     audience: horseAudience,
-    groups: ({ horseId, startDate, endDate }) => [
+    groups: ({ horseId, startDate, endDate, kitItemId }) => [
       horseGroup(horseId),
       ...monthsSpanning(startDate, endDate).map(treatingGroup),
+      kitItemId && batchGroup(kitItemId),
     ],
   },
+);
+
+const prescribedMedicine = z.strictObject({
+  drug: field.text(),
+  ...label,
+  dose: field.text(),
+  days: field.integer(1, 3650),
+  qty: field.quantity.optional(),
+  batch: field.text(40).optional(),
+  offLabel: z.boolean().default(false),
+  antibioticUse: z.enum(listed.ANTIBIOTIC_USES).default("therapeutic"),
+  justification: field.text(300).optional(),
+  treatmentId: field.id.optional(),
+});
+
+const known = z.string().optional();
+
+export const prescription = declareEntity(
+  {
+    fields: {
+      horseId: field.id,
+      treatmentId: field.id.optional(),
+      clientId: field.id.optional(),
+      status: z.enum(["draft", "sent", "issued", "failed"]).default("draft"),
+      /** The number given by a prescription platform, or printed on the official narcotics pad. */
+      externalRef: field.text().optional(),
+      /** The series of the device that drafted it. */
+      series: field.matching("invalid_value", /^[0-9A-Z]{2,12}$/),
+      number: field.text(40),
+      date: field.day,
+      at: field.instant,
+      supply: z.enum(listed.SUPPLIES).default("from_pharmacy"),
+      longTerm: z.boolean().default(false),
+      indication: field.text(300).optional(),
+      warnings: field.text(600).optional(),
+      medicines: z.array(prescribedMedicine).max(20),
+      reportedOn: field.day.optional(),
+    },
+    derived: {
+      /** Who and where, as they stood when it was sent or issued. */
+      parties: z
+        .object({
+          ownerName: known,
+          ownerPhone: known,
+          ownerEmail: known,
+          regaCode: known,
+          horseName: known,
+          animalCode: known,
+          vetName: known,
+          vetPhone: known,
+          vetEmail: known,
+          vetTaxId: known,
+          licenceNo: known,
+        })
+        .optional(),
+      /** Why the last attempt to send it failed. */
+      failure: z.object({ refused: z.boolean(), reason: known }).optional(),
+    },
+  },
+  {
+    read: [...KIT_USERS, "owner"],
+    // Whoever gives a dose drafts its prescription. Issuing it takes the prescribing permission.
+    write: CLINICIANS,
+    editable: [
+      "status",
+      "externalRef",
+      "treatmentId",
+      "supply",
+      "longTerm",
+      "indication",
+      "warnings",
+      "medicines",
+      "reportedOn",
+    ],
+    deletable: true,
+    audited: true,
+    references: { horseId: "horse", clientId: "client" },
+    audience: clientAudience,
+    groups: ({ horseId, date, medicines, reportedOn }) => [
+      horseGroup(horseId),
+      prescribedGroup(date),
+      !reportedOn && medicines.some(listed.isAntibiotic) && UNREPORTED,
+    ],
+  },
+);
+
+/** A vet's own details, where they differ from the clinic's. */
+export const prescriber = declareEntity(
+  {
+    fields: {
+      userId: field.id,
+      displayName: field.text().optional(),
+      taxId: field.spanishTaxId.optional(),
+      licenceNo: field.text(40).optional(),
+      phone: field.phone.optional(),
+      email: field.email.optional(),
+    },
+  },
+  { read: KIT_USERS, write: ["prescribing"] },
 );

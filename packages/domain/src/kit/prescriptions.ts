@@ -1,0 +1,81 @@
+import { derivedId } from "../common/ids";
+import type { Problem } from "../common/refusal";
+import { addDays, addMonths, type Day } from "../common/time";
+import type { Stored } from "../model/entities";
+import type { Reader } from "../model/rules";
+import { LAW } from "./law";
+import { isAntibiotic } from "./listed";
+
+export type Prescription = Stored<"prescription">;
+export type PrescribedMedicine = Prescription["medicines"][number];
+export type Parties = NonNullable<Prescription["parties"]>;
+
+export const prescriberId = (clinicId: string, userId: string): string => derivedId("prescriber", clinicId, userId);
+
+export const hasNarcotic = ({ medicines }: Prescription): boolean => medicines.some(({ narcotic }) => narcotic);
+
+export const isOpen = ({ status }: Prescription): boolean => status === "draft" || status === "failed";
+
+/** Only these are printed as a prescription. A platform's or a pad's number belongs to a paper made elsewhere. */
+export const isForHandSigning = ({ status, externalRef }: Prescription): boolean => status === "issued" && !externalRef;
+
+export function validUntil(prescription: Prescription): Day {
+  const { date, medicines, longTerm } = prescription;
+  if (medicines.some(isAntibiotic)) return addDays(date, LAW.validity.antibioticDays);
+  if (hasNarcotic(prescription)) return addDays(date, LAW.narcoticValidityDays);
+  return addMonths(date, longTerm ? LAW.validity.longTermMonths : LAW.validity.months);
+}
+
+/** The whole packs that a quantity takes, and the percentage of them that is used. */
+export function packsOf({ qty, packSize }: PrescribedMedicine): { packs: number; percent: number } | undefined {
+  if (!qty || !packSize) return undefined;
+  const packs = Math.ceil(Number((qty / packSize).toFixed(8)));
+  return { packs, percent: Number(((100 * qty) / (packs * packSize)).toFixed(2)) };
+}
+
+/** The parties as they stand now, with `vetId` as the prescriber. */
+export async function currentParties(read: Reader, prescription: Prescription, vetId: string): Promise<Parties> {
+  const clinic = await read.get("clinic", prescription.clinicId);
+  const horse = await read.get("horse", prescription.horseId);
+  const owner = await read.get("client", prescription.clientId ?? horse?.clientId ?? "");
+  const yard = await read.get("yard", horse?.yardId ?? "");
+  const vet = await read.get("prescriber", prescriberId(prescription.clinicId, vetId));
+  const member = (await read.list("membership")).find(({ userId }) => userId === vetId);
+  return {
+    ownerName: owner?.name,
+    ownerPhone: owner?.phone,
+    ownerEmail: owner?.email,
+    regaCode: yard?.regaCode,
+    horseName: horse?.name,
+    animalCode: horse?.ueln ?? horse?.chipNo,
+    vetName: vet?.displayName ?? member?.displayName,
+    vetPhone: vet?.phone ?? clinic?.phone,
+    vetEmail: vet?.email ?? clinic?.email,
+    vetTaxId: vet?.taxId,
+    licenceNo: vet?.licenceNo ?? clinic?.licenceNo,
+  };
+}
+
+const NEEDED = [
+  ["ownerName", "missing_owner"],
+  ["regaCode", "missing_rega"],
+  ["animalCode", "missing_animal_code"],
+  ["licenceNo", "missing_licence"],
+] as const;
+
+const MEDICINE_FIELDS = ["substance", "pharmaForm", "packSize", "qty", "route", "withdrawalDays"] as const;
+
+export const missingFrom = (medicine: PrescribedMedicine) =>
+  MEDICINE_FIELDS.filter((name) => medicine[name] === undefined);
+
+/** What Annex III asks for and is not known yet. It stops issuing, and never the recording of a dose. */
+export function gapsOf(prescription: Prescription, parties: Parties): Problem[] {
+  const gaps: Problem[] = NEEDED.filter(([name]) => !parties[name]).map(([, code]) => ({ code }));
+  if (parties.ownerName && !parties.ownerPhone) gaps.push({ code: "missing_owner_phone" });
+  if (!parties.vetName || !parties.vetPhone || !parties.vetEmail) gaps.push({ code: "missing_vet_contact" });
+  if (!prescription.indication) gaps.push({ code: "missing_indication" });
+  if (prescription.medicines.length === 0) gaps.push({ code: "missing_medicines" });
+  for (const medicine of prescription.medicines)
+    if (missingFrom(medicine).length > 0) gaps.push({ code: "missing_label", params: { drug: medicine.drug } });
+  return gaps;
+}
