@@ -1,10 +1,14 @@
+import { groupBy, unique } from "@equine/domain/common/lists";
 import { endOfPrefix, type Value } from "@equine/sync/storage";
+import { dequal } from "dequal";
 import { type DBSchema, openDB } from "idb";
 import type * as phone from "./deviceStorage";
 
 interface Schema extends DBSchema {
   entries: { key: string; value: Value };
 }
+
+const LONG_RUN = 20;
 
 const under = (prefix: string) => IDBKeyRange.bound(prefix, endOfPrefix(prefix));
 
@@ -29,8 +33,16 @@ export const openStorage: typeof phone.openStorage = async (name) => {
       const quietly = (request: Promise<unknown>) => void request.catch(() => undefined);
       quietly(done);
       if (guard && (await store.get(guard[0])) !== guard[1]) return false;
+      const removals: (string | IDBKeyRange)[] = [];
+      for (const keys of groupBy(remove, (key) => key[0]).values()) {
+        // A sent queue is a run of neighbouring keys, and one request removes it far sooner than a thousand.
+        const run = unique(keys).sort();
+        const range = IDBKeyRange.bound(run[0], run.at(-1));
+        const isRun = run.length > LONG_RUN && dequal(await store.getAllKeys(range, run.length + 1), run);
+        removals.push(...(isRun ? [range] : run));
+      }
       try {
-        for (const key of remove) quietly(store.delete(key));
+        for (const removal of removals) quietly(store.delete(removal));
         for (const [key, value] of put) quietly(store.put(value, key));
       } catch (error) {
         // A request that throws does not abort its transaction, which would store half of the batch.
