@@ -2,6 +2,7 @@ import { z } from "zod";
 import * as field from "../common/fields";
 import { TIME_ZONES } from "../common/time";
 import { declareEntity } from "../model/declaration";
+import { PROTOCOL_KEYS, protocolTiming } from "../schedule/protocolKinds";
 import { EVERY_ROLE } from "../team/roles";
 import { clinicFields } from "./requests";
 
@@ -14,6 +15,12 @@ export const clinic = declareEntity(
       email: field.email.optional(),
       licenceNo: field.text(40).optional(),
       iban: field.iban.optional(),
+      /** Where automatic bookings may fall. `workingHoursOf` gives the defaults. */
+      workStart: field.time.optional(),
+      workEnd: field.time.optional(),
+      workDays: z.array(field.integer(1, 7)).min(1).max(7).optional(),
+      /** Only those that the clinic has changed. */
+      protocolDefaults: z.partialRecord(z.enum(PROTOCOL_KEYS), protocolTiming).optional(),
     },
     derived: {
       createdAt: field.instant,
@@ -63,6 +70,8 @@ export const catalogItem = declareEntity(
       vatRate: field.fraction.default("0.21"),
       /** Which starter item this is, so that features find it whatever it has been renamed to. */
       starterKey: field.text(40).optional(),
+      /** The protocols for which this service counts as a dose. */
+      fulfils: z.array(z.enum(PROTOCOL_KEYS)).max(PROTOCOL_KEYS.length).optional(),
       archived: z.boolean().optional(),
     },
   },

@@ -2,12 +2,15 @@ import { refuse } from "../common/refusal";
 import { dequal } from "dequal";
 import type { RuleBook } from "../model/rules";
 import { changedFields } from "../model/writes";
+import { workingHoursOf } from "../schedule/workingHours";
 import { holds } from "../team/roles";
 
 export const clinicRules: RuleBook = {
   clinic: {
     check(next, previous) {
       if (!previous) refuse("forbidden");
+      const { workStart, workEnd } = workingHoursOf(next);
+      if (workEnd <= workStart) refuse("ends_before_start", "workEnd");
       const lastSerial = next.lastSerials?.[next.invoiceSeries];
       const renumbered = next.nextInvoiceNo !== previous.nextInvoiceNo;
       if (lastSerial === undefined) {

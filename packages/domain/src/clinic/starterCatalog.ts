@@ -2,6 +2,7 @@ import { derivedId } from "../common/ids";
 import { type Language, type Phrase, say } from "../language/phrases";
 import type { Stored } from "../model/entities";
 import { create, type Write } from "../model/writes";
+import type { ProtocolKey } from "../schedule/protocolKinds";
 
 type Category = Stored<"catalogItem">["category"];
 
@@ -83,6 +84,15 @@ const STARTER_SERVICES = {
 type Services = typeof STARTER_SERVICES;
 export type StarterKey = { [C in keyof Services]: keyof Services[C] }[keyof Services];
 
+const FULFILS: Partial<Record<StarterKey, ProtocolKey[]>> = {
+  fluTetanus: ["influenza", "tetanus"],
+  herpesvirus: ["herpesvirus"],
+  westNile: ["westNile"],
+  deworming: ["deworming"],
+  dentalExam: ["dental"],
+  floating: ["dental"],
+};
+
 export const starterItemId = (clinicId: string, key: StarterKey): string => derivedId(clinicId, "catalogItem", key);
 
 /** A new clinic's services. They carry no prices: each asks for one at its first use. */
@@ -94,6 +104,7 @@ export const starterCatalog = (clinicId: string, language: Language): Write[] =>
         name: say(name, language),
         category: category as Category,
         starterKey,
+        fulfils: FULFILS[starterKey as StarterKey],
       }),
     ),
   );

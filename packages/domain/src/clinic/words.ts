@@ -10,6 +10,11 @@ export const clinicWords = {
     category: ["Grupo", "Group"],
     prices: ["Precios", "Prices"],
     vatRate: ["IVA", "VAT"],
+    workStart: ["Empieza a las", "Starts at"],
+    workEnd: ["Termina a las", "Ends at"],
+    workDays: ["Días de trabajo", "Working days"],
+    protocolDefaults: ["Pautas por defecto", "Protocol defaults"],
+    fulfils: ["Cumple estas pautas", "Fulfils these protocols"],
     starterKey: ["Servicio de origen", "Starter service"],
   },
   value: {

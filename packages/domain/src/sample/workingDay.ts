@@ -1,3 +1,4 @@
+import { starterItemId } from "../clinic/starterCatalog";
 import type { Time } from "../common/time";
 import type { Phrase } from "../language/phrases";
 import { create } from "../model/writes";
@@ -24,6 +25,7 @@ export function* workingDay(world: World): Iterable<SampleStep> {
         start: world.at(fromToday, time),
         durationMin: horses.length > 2 ? 60 : 30,
         type: world.say(reason),
+        plannedItemIds: stop === 0 ? [starterItemId(world.options.clinicId, "fluTetanus")] : undefined,
       }),
     ),
   );

@@ -2,7 +2,8 @@ import { z } from "zod";
 import * as field from "../common/fields";
 import { declareEntity, horseAudience } from "../model/declaration";
 import { agendaGroup, horseGroup } from "../model/groups";
-import { CLINICIANS, type Grant } from "../team/roles";
+import { CLINICAL_READERS, CLINICIANS, type Grant } from "../team/roles";
+import { courseGaps, DISEASES, gapInDays, noticeInDays } from "./protocolKinds";
 
 const PLANNERS: readonly Grant[] = ["schedule", ...CLINICIANS];
 
@@ -18,6 +19,13 @@ export const appointment = declareEntity(
       /** The id that the stop's visit has, or will have once it starts. The appointment's own id when absent. */
       visitId: field.id.optional(),
       protocolId: field.id.optional(),
+      /** The due date that an automatic booking was made for. The booking goes when that date does. */
+      dueOn: field.day.optional(),
+      /** The catalogue items that the visit starts with. */
+      plannedItemIds: z.array(field.id).max(20).optional(),
+      /** The user who is to go. */
+      assigneeId: field.id.optional(),
+      isRecheck: z.boolean().optional(),
     },
   },
   {
@@ -26,7 +34,7 @@ export const appointment = declareEntity(
     deletable: true,
     // Automatic bookings derive their ids, so two offline devices make one.
     idempotent: true,
-    references: { horseId: "horse", protocolId: "protocol" },
+    references: { horseId: "horse", protocolId: "protocol", plannedItemIds: "catalogItem" },
     audience: horseAudience,
     groups: ({ start, horseId }) => [agendaGroup(start), horseGroup(horseId)],
     urgent: ({ status }) => status === "scheduled" || status === "in_progress",
@@ -42,6 +50,7 @@ export const visit = declareEntity(
       yardId: field.id.optional(),
       startedAt: field.instant,
       finishedAt: field.instant.optional(),
+      isEmergency: z.boolean().optional(),
     },
   },
   {
@@ -59,16 +68,54 @@ export const protocol = declareEntity(
     fields: {
       horseId: field.id,
       kind: z.enum(["vaccination", "deworming", "shoeing", "dental"]),
-      intervalDays: field.integer(1, 3650),
+      disease: z.enum(DISEASES).optional(),
+      intervalDays: gapInDays,
+      /** The last dose that somebody entered. Later ones are in `doses`. */
       lastDone: field.day,
-      leadDays: field.integer(0, 365).default(14),
+      leadDays: noticeInDays.default(14),
+      /** The gaps that follow `lastDone`, one for each dose, before `intervalDays` takes over. */
+      courseDays: courseGaps.optional(),
+      /** Nothing was given on `lastDone`, which only anchors the first gap. */
+      unstarted: z.boolean().optional(),
+    },
+    derived: {
+      /** The days after `lastDone` on which a service fulfilled it, in order. */
+      doses: z.array(field.day).optional(),
     },
   },
   {
     read: [...PLANNERS, "documents", "owner"],
     write: PLANNERS,
     deletable: true,
+    idempotent: true,
     references: { horseId: "horse" },
     audience: horseAudience,
+    groups: ({ horseId }) => ["protocol", horseGroup(horseId)],
+    urgent: () => true,
+  },
+);
+
+/** One timed reading. An emergency has several. */
+export const vitalSigns = declareEntity(
+  {
+    fields: {
+      horseId: field.id,
+      visitId: field.id.optional(),
+      at: field.instant,
+      heartRate: field.integer(1, 260).optional(),
+      breathRate: field.integer(1, 160).optional(),
+      temperatureC: field.number(1, 30, 44).optional(),
+      refillSeconds: field.number(1, 0, 10).optional(),
+      mucosa: z.enum(["mucosaPink", "mucosaPale", "mucosaCongested", "mucosaYellow", "mucosaBlue"]).optional(),
+      gutSounds: z.enum(["gutNormal", "gutIncreased", "gutReduced", "gutAbsent"]).optional(),
+    },
+  },
+  {
+    read: CLINICAL_READERS,
+    write: CLINICIANS,
+    deletable: true,
+    references: { horseId: "horse" },
+    audience: horseAudience,
+    groups: ({ horseId }) => [horseGroup(horseId)],
   },
 );

@@ -1,3 +1,101 @@
-import type { RuleBook } from "../model/rules";
+import { unique } from "../common/lists";
+import { refuse } from "../common/refusal";
+import { dayOf } from "../common/time";
+import type { Stored } from "../model/entities";
+import { horseGroup } from "../model/groups";
+import type { RuleBook, RuleContext } from "../model/rules";
+import { remove, update, type Write } from "../model/writes";
+import { requireAlive } from "./booking";
+import { dueDate, fulfils, intervalFor, protocolsOf, subjectOf, timingOf } from "./protocols";
+import { VITAL_SIGNS } from "./vitalSigns";
 
-export const scheduleRules: RuleBook = {};
+/** A protocol's doses are recounted from the horse's services, so removing a service puts the due date back. */
+async function recountDoses(protocol: Stored<"protocol">, { read, clinic }: RuleContext): Promise<Write> {
+  const days: string[] = [];
+  for (const { catalogItemId, at } of await read.list("serviceLine", horseGroup(protocol.horseId))) {
+    const item = catalogItemId ? await read.get("catalogItem", catalogItemId) : undefined;
+    if (fulfils(item?.fulfils, protocol)) days.push(dayOf(at, clinic.timeZone));
+  }
+  const doses = unique(days.filter((day) => day > protocol.lastDone)).sort();
+  return update("protocol", protocol, { doses: doses.length > 0 ? doses : null });
+}
+
+const scheduledFor = async (horseId: string, { read }: RuleContext) =>
+  (await read.list("appointment", horseGroup(horseId))).filter(({ status }) => status === "scheduled");
+
+export const scheduleRules: RuleBook = {
+  appointment: {
+    async check(next, previous, { read, moment }) {
+      if (next.status !== "scheduled" || previous?.status === "scheduled") return;
+      const horse = await read.get("horse", next.horseId);
+      if (!next.dueOn || previous || moment === "entry") return requireAlive(horse, "horseId");
+      // A device with no signal booked this before hearing that the work was done or the horse had gone.
+      const protocol = await read.get("protocol", next.protocolId ?? "");
+      if (horse?.status !== "active" || !protocol || dueDate(protocol) !== next.dueOn) return { status: "cancelled" };
+    },
+  },
+
+  protocol: {
+    async defaults({ horseId, kind, disease, intervalDays }, context) {
+      const key = kind && subjectOf({ kind, disease });
+      if (!key || key === "vaccination" || intervalDays) return {};
+      const horse = await context.read.get("horse", horseId ?? "");
+      return {
+        intervalDays: intervalFor(context.clinic, key, horse, context.today),
+        leadDays: timingOf(context.clinic, key).leadDays,
+      };
+    },
+    check({ kind, disease, lastDone }, previous, context) {
+      if (disease && kind !== "vaccination") refuse("invalid_value", "disease");
+      if (context.moment === "entry" && lastDone !== previous?.lastDone && lastDone > context.today)
+        refuse("future_date", "lastDone");
+    },
+    async follow({ id, previous, next }, context) {
+      const isRedated = next && (next.lastDone !== previous?.lastDone || next.disease !== previous.disease);
+      const stale = previous
+        ? (await scheduledFor(previous.horseId, context)).filter(
+            ({ protocolId, dueOn }) => protocolId === id && dueOn && (!next || dueOn !== dueDate(next)),
+          )
+        : [];
+      return [
+        ...stale.map((booking) => remove("appointment", booking)),
+        ...(isRedated ? [await recountDoses(next, context)] : []),
+      ];
+    },
+  },
+
+  serviceLine: {
+    async follow({ previous, next }, context) {
+      const isSameDose =
+        previous?.at === next?.at &&
+        previous?.catalogItemId === next?.catalogItemId &&
+        previous?.horseId === next?.horseId;
+      const writes: Write[] = [];
+      for (const line of isSameDose ? [] : [previous, next]) {
+        const item = line?.catalogItemId ? await context.read.get("catalogItem", line.catalogItemId) : undefined;
+        if (!line || !item?.fulfils?.length) continue;
+        for (const protocol of await protocolsOf(context.read, line.horseId))
+          if (fulfils(item.fulfils, protocol)) writes.push(await recountDoses(protocol, context));
+      }
+      return writes;
+    },
+  },
+
+  horse: {
+    async follow({ previous, next }, context) {
+      if (!previous || !next || next.status === previous.status || next.status === "active") return [];
+      return (await scheduledFor(next.id, context)).flatMap((appointment) => {
+        if (appointment.dueOn) return remove("appointment", appointment);
+        return next.status === "dead" ? update("appointment", appointment, { status: "cancelled" }) : [];
+      });
+    },
+  },
+
+  vitalSigns: {
+    defaults: (_, { now }) => ({ at: now }),
+    check(signs) {
+      if (VITAL_SIGNS.every(({ name }) => signs[name] === undefined) && !signs.mucosa && !signs.gutSounds)
+        refuse("nothing_measured");
+    },
+  },
+};

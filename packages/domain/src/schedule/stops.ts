@@ -1,8 +1,9 @@
 import { groupBy, sortBy } from "../common/lists";
-import { addDays, type Day, type Instant, instantAt, monthsSpanning } from "../common/time";
+import { addDays, addMinutes, type Day, type Instant, instantAt, monthsSpanning } from "../common/time";
 import type { Stored } from "../model/entities";
 import { agendaGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
+import type { Span } from "./workingHours";
 
 type Appointment = Stored<"appointment">;
 
@@ -16,11 +17,22 @@ export interface Stop {
 
 export const visitIdOf = (appointment: Appointment): string => appointment.visitId ?? appointment.id;
 
+export const isOpen = ({ status }: Pick<Stop, "status">): boolean => status === "scheduled" || status === "in_progress";
+
+/** The appointments that count: a horse taken off a stop is left out, unless the whole stop is cancelled. */
+export const membersOf = ({ appointments, status }: Stop): Appointment[] =>
+  appointments.filter((appointment) => status === "cancelled" || appointment.status !== "cancelled");
+
+export const spanOf = (stop: Stop): Span => ({
+  start: stop.start,
+  end: addMinutes(stop.start, Math.max(...membersOf(stop).map(({ durationMin }) => durationMin))),
+});
+
 const STATUS_PRECEDENCE = ["in_progress", "scheduled", "done", "cancelled"] as const;
 
 export function stopsOf(appointments: readonly Appointment[]): Stop[] {
   const stops = Array.from(groupBy(appointments, visitIdOf), ([visitId, members]) => {
-    const sorted = sortBy(members, ({ start, id }) => start + id) as Stop["appointments"];
+    const sorted = sortBy(members, ({ status, start, id }) => `${status === "cancelled" ? 1 : 0}${start}${id}`) as Stop["appointments"];
     const status = STATUS_PRECEDENCE.find((candidate) => members.some((member) => member.status === candidate));
     return { visitId, start: sorted[0].start, status: status ?? "scheduled", appointments: sorted };
   });

@@ -10,6 +10,7 @@ import { Missing } from "@/components/commons/Missing";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { Row } from "@/components/commons/Row";
 import { Screen } from "@/components/commons/Screen";
+import { Slot } from "@/components/commons/Slot";
 import { Text } from "@/components/commons/Text";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
@@ -70,6 +71,7 @@ export const ClientScreen = ({ clientId }: { clientId: string }) => {
           </Row>
         )}
       </Card>
+      <Slot name="client" client={client} />
       <Heading title={t("horses")} />
       {horses.map((horse) => (
         <HorseCard key={horse.id} horse={horse} ring={ringOf(horse)} />

@@ -8,6 +8,7 @@ import { Choice } from "@/components/commons/Choice";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Heading } from "@/components/commons/Heading";
 import { SectionScreen } from "@/components/commons/SectionScreen";
+import { Slot } from "@/components/commons/Slot";
 import { useClinic } from "@/context/clinic";
 import { useGreeting } from "@/hooks/useGreeting";
 import { useIsWide } from "@/hooks/useIsWide";
@@ -83,6 +84,7 @@ export const TodayScreen = () => {
         {stops?.length === 0 && hasHorses !== undefined && (
           <EmptyState title={t(hasHorses ? "free" : "first")} hint={t(hasHorses ? "freeHint" : "firstHint")} />
         )}
+        <Slot name="attention" />
         {hasHorses && <AddRow icon="calendar-plus" label={t("book")} onPress={() => open("AppointmentForm", {})} />}
         {hasHorses === false && (
           <AddRow icon="horse-variant" label={t("addHorse")} onPress={() => open("HorseForm", {})} />

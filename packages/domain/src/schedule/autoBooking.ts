@@ -1,0 +1,111 @@
+import { derivedId } from "../common/ids";
+import { groupBy, sortBy, unique } from "../common/lists";
+import { fold } from "../common/search";
+import { addDays, addMinutes, type Day, dayOf, instantAt } from "../common/time";
+import type { Stored } from "../model/entities";
+import { horseGroup } from "../model/groups";
+import type { Reader } from "../model/rules";
+import { create, update, type Write } from "../model/writes";
+import { kindOfKey } from "./protocolKinds";
+import { type DueProtocol, dueProtocols, fulfils } from "./protocols";
+import { isOpen, spanOf, type Stop, stopsDuring } from "./stops";
+import { scheduleWords } from "./words";
+import { nextFreeSlot } from "./workingHours";
+
+type Appointment = Stored<"appointment">;
+type Item = Stored<"catalogItem">;
+
+const PLANNING_DAYS = 120;
+const minutesFor = (horses: number) => Math.min(480, 20 + 10 * horses);
+
+/** One booking for each due date, whichever device makes it. Once dismissed it still exists, so it is not made again. */
+export const bookingId = ({ protocol, due }: Pick<DueProtocol, "protocol" | "due">): string =>
+  derivedId("booking", protocol.id, due);
+
+const NAMES_OF_KINDS = { ...scheduleWords.value, dental: ["Dental", "Dental"] };
+
+async function isForKind(read: Reader, appointment: Appointment, kind: Stored<"protocol">["kind"]): Promise<boolean> {
+  const { protocolId, plannedItemIds = [], type = "" } = appointment;
+  if ([kind, ...NAMES_OF_KINDS[kind]].some((name) => fold(type).includes(fold(name)))) return true;
+  if (protocolId && (await read.get("protocol", protocolId))?.kind === kind) return true;
+  const items = await Promise.all(plannedItemIds.map((id) => read.get("catalogItem", id)));
+  return items.some((item) => item?.fulfils?.some((key) => kindOfKey(key).kind === kind));
+}
+
+async function needsBooking(read: Reader, due: DueProtocol, dayStart: string): Promise<boolean> {
+  const appointments = await read.list("appointment", horseGroup(due.horse.id));
+  const id = bookingId(due);
+  if (appointments.some((appointment) => appointment.id === id)) return false;
+  for (const appointment of appointments) {
+    const isAhead = isOpen(appointment) && appointment.start >= dayStart;
+    if (isAhead && (await isForKind(read, appointment, due.protocol.kind))) return false;
+  }
+  return true;
+}
+
+/** The catalogue item that fulfils a protocol: one that has been priced, if there is a choice. */
+export const itemFor = (items: readonly Item[], protocol: Stored<"protocol">): Item | undefined =>
+  sortBy(
+    items.filter((item) => !item.archived && fulfils(item.fulfils, protocol)),
+    ({ prices, starterKey, name }) => `${prices.length > 0 ? 0 : 1}${starterKey === "fluTetanus" ? 0 : 1}${name}`,
+  )[0];
+
+const placeOf = (horse: Stored<"horse">) => horse.yardId ?? horse.id;
+
+async function automaticStopsByPlace(read: Reader, stops: readonly Stop[]): Promise<Map<string, Stop>> {
+  const byPlace = new Map<string, Stop>();
+  for (const stop of stops) {
+    const booking = stop.appointments.find(({ dueOn, status }) => dueOn && status === "scheduled");
+    const horse = booking && (await read.get("horse", booking.horseId));
+    if (horse && stop.status === "scheduled" && !byPlace.has(placeOf(horse))) byPlace.set(placeOf(horse), stop);
+  }
+  return byPlace;
+}
+
+/** Books what has come due, from tomorrow on: one stop for each yard, in the next free slot of the working hours. */
+export async function bookDueProtocols(read: Reader, clinic: Stored<"clinic">, today: Day): Promise<Write[]> {
+  const { timeZone } = clinic;
+  const dayStart = instantAt(today, "00:00", timeZone);
+  const waiting: DueProtocol[] = [];
+  for (const due of await dueProtocols(read, today)) if (await needsBooking(read, due, dayStart)) waiting.push(due);
+  if (waiting.length === 0) return [];
+
+  const tomorrow = addDays(today, 1);
+  const stops = (await stopsDuring(read, tomorrow, PLANNING_DAYS, timeZone)).filter(isOpen);
+  const busy = stops.map(spanOf);
+  const booked = await automaticStopsByPlace(read, stops);
+  const items = await read.list("catalogItem");
+  const inOrder = sortBy(waiting, ({ due, protocol }) => due + protocol.id);
+  const writes: Write[] = [];
+
+  for (const [place, group] of groupBy(inOrder, ({ horse }) => placeOf(horse))) {
+    const existing = booked.get(place);
+    // A stop that the vet has put off for long is no use to a horse that is due now.
+    const joined = existing && dayOf(existing.start, timeZone) <= addDays(today, 15) ? existing : undefined;
+    const members = joined?.appointments.filter(isOpen) ?? [];
+    const horseIds = unique([...members.map(({ horseId }) => horseId), ...group.map(({ horse }) => horse.id)]);
+    const durationMin = Math.max(minutesFor(horseIds.length), ...members.map((member) => member.durationMin));
+    const start = joined?.start ?? nextFreeSlot(clinic, tomorrow, durationMin, busy);
+    if (!start) continue;
+    busy.push({ start, end: addMinutes(start, durationMin) });
+    const stop = { start, durationMin, visitId: joined?.visitId ?? derivedId("stop", place, today, start) };
+    writes.push(...members.map((member) => update("appointment", member, { durationMin })));
+    for (const due of group) {
+      const { protocol } = due;
+      const item = itemFor(items, protocol);
+      writes.push(
+        create("appointment", {
+          ...stop,
+          id: bookingId(due),
+          horseId: protocol.horseId,
+          type: protocol.kind,
+          protocolId: protocol.id,
+          dueOn: due.due,
+          assigneeId: members[0]?.assigneeId,
+          plannedItemIds: item && [item.id],
+        }),
+      );
+    }
+  }
+  return writes;
+}

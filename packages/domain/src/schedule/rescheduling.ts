@@ -1,0 +1,51 @@
+import { addDays, addMinutes, type Day, type Instant, instantAt, wallClock } from "../common/time";
+import { horseGroup } from "../model/groups";
+import type { Reader } from "../model/rules";
+import { update, type Write } from "../model/writes";
+import { spanOf, type Stop } from "./stops";
+import { overlap } from "./workingHours";
+
+export interface Move {
+  stop: Stop;
+  start: Instant;
+}
+
+/** The same time on the clinic's clock, which across a change of the clocks is not a multiple of 24 hours away. */
+export const onDay = (start: Instant, day: Day, timeZone: string): Instant =>
+  instantAt(day, wallClock(start, timeZone).time, timeZone);
+
+export const daysLater = (start: Instant, days: number, timeZone: string): Instant =>
+  onDay(start, addDays(wallClock(start, timeZone).day, days), timeZone);
+
+/** Reads each appointment afresh, so that it also serves to undo a move. A stop that has begun stays where it is. */
+export async function moveStops(read: Reader, moves: readonly Move[]): Promise<Write[]> {
+  const writes: Write[] = [];
+  for (const { stop, start } of moves) {
+    for (const { id, horseId } of stop.appointments) {
+      const current = await read.get("appointment", id, horseGroup(horseId));
+      if (current?.status === "scheduled" || current?.status === "cancelled")
+        writes.push(update("appointment", current, { start }));
+    }
+  }
+  return writes;
+}
+
+export const movesBack = (moves: readonly Move[]): Move[] => moves.map(({ stop }) => ({ stop, start: stop.start }));
+
+const vetOf = (stop: Stop) => stop.appointments[0].assigneeId;
+
+/** Running late at one stop delays it and the rest of that vet's day. */
+export const runningLate = (day: readonly Stop[], from: Stop, minutes: number): Move[] =>
+  day
+    .filter((stop) => stop.status === "scheduled" && stop.start >= from.start && vetOf(stop) === vetOf(from))
+    .map((stop) => ({ stop, start: addMinutes(stop.start, minutes) }));
+
+/** The ids of the stops that clash with another of the same vet. One with no vet may fall to any of them. */
+export function overlapping(stops: readonly Stop[]): Set<string> {
+  const live = stops.filter(({ status }) => status === "scheduled" || status === "in_progress");
+  const clash = (one: Stop, other: Stop) =>
+    one !== other &&
+    (!vetOf(one) || !vetOf(other) || vetOf(one) === vetOf(other)) &&
+    overlap(spanOf(one), spanOf(other));
+  return new Set(live.filter((stop) => live.some((other) => clash(stop, other))).map(({ visitId }) => visitId));
+}
