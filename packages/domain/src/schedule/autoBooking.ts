@@ -16,11 +16,13 @@ type Appointment = Stored<"appointment">;
 type Item = Stored<"catalogItem">;
 
 const PLANNING_DAYS = 120;
+/** Older than this, a due date more likely means a stale record than a horse that is waiting. It is listed, not booked. */
+const LONGEST_OVERDUE_DAYS = 180;
 const minutesFor = (horses: number) => Math.min(480, 20 + 10 * horses);
 
 /** One booking for each due date, whichever device makes it. Once dismissed it still exists, so it is not made again. */
 export const bookingId = ({ protocol, due }: Pick<DueProtocol, "protocol" | "due">): string =>
-  derivedId("booking", protocol.id, due);
+  derivedId("booking", protocol.id, due, String(protocol.withdrawn ?? 0));
 
 const NAMES_OF_KINDS = { ...scheduleWords.value, dental: ["Dental", "Dental"] };
 
@@ -67,7 +69,9 @@ export async function bookDueProtocols(read: Reader, clinic: Stored<"clinic">, t
   const { timeZone } = clinic;
   const dayStart = instantAt(today, "00:00", timeZone);
   const waiting: DueProtocol[] = [];
-  for (const due of await dueProtocols(read, today)) if (await needsBooking(read, due, dayStart)) waiting.push(due);
+  const oldest = addDays(today, -LONGEST_OVERDUE_DAYS);
+  for (const due of await dueProtocols(read, today))
+    if (due.due >= oldest && (await needsBooking(read, due, dayStart))) waiting.push(due);
   if (waiting.length === 0) return [];
 
   const tomorrow = addDays(today, 1);

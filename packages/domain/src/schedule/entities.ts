@@ -81,6 +81,8 @@ export const protocol = declareEntity(
     derived: {
       /** The days after `lastDone` on which a service fulfilled it, in order. */
       doses: z.array(field.day).optional(),
+      /** How many of its bookings were withdrawn. A deleted id cannot return, so the next booking needs another. */
+      withdrawn: z.number().optional(),
     },
   },
   {

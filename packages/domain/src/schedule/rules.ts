@@ -23,6 +23,13 @@ async function recountDoses(protocol: Stored<"protocol">, { read, clinic }: Rule
 const scheduledFor = async (horseId: string, { read }: RuleContext) =>
   (await read.list("appointment", horseGroup(horseId))).filter(({ status }) => status === "scheduled");
 
+/** Takes an automatic booking away in such a way that its protocol can be booked again. */
+async function withdraw(booking: Stored<"appointment">, { read }: RuleContext): Promise<Write[]> {
+  const protocol = await read.get("protocol", booking.protocolId ?? "");
+  const counted = protocol && update("protocol", protocol, { withdrawn: (protocol.withdrawn ?? 0) + 1 });
+  return [remove("appointment", booking), ...(counted ? [counted] : [])];
+}
+
 export const scheduleRules: RuleBook = {
   appointment: {
     async check(next, previous, { read, moment }) {
@@ -32,6 +39,10 @@ export const scheduleRules: RuleBook = {
       // A device with no signal booked this before hearing that the work was done or the horse had gone.
       const protocol = await read.get("protocol", next.protocolId ?? "");
       if (horse?.status !== "active" || !protocol || dueDate(protocol) !== next.dueOn) return { status: "cancelled" };
+    },
+    // The cancelled record is what keeps a dismissed booking from being made again.
+    checkDelete({ dueOn }) {
+      if (dueOn) refuse("cancel_instead");
     },
   },
 
@@ -58,7 +69,7 @@ export const scheduleRules: RuleBook = {
           )
         : [];
       return [
-        ...stale.map((booking) => remove("appointment", booking)),
+        ...(await Promise.all(stale.map((booking) => withdraw(booking, context)))).flat(),
         ...(isRedated ? [await recountDoses(next, context)] : []),
       ];
     },
@@ -84,10 +95,12 @@ export const scheduleRules: RuleBook = {
   horse: {
     async follow({ previous, next }, context) {
       if (!previous || !next || next.status === previous.status || next.status === "active") return [];
-      return (await scheduledFor(next.id, context)).flatMap((appointment) => {
-        if (appointment.dueOn) return remove("appointment", appointment);
-        return next.status === "dead" ? update("appointment", appointment, { status: "cancelled" }) : [];
-      });
+      const writes: Write[] = [];
+      for (const appointment of await scheduledFor(next.id, context)) {
+        if (appointment.dueOn) writes.push(...(await withdraw(appointment, context)));
+        else if (next.status === "dead") writes.push(update("appointment", appointment, { status: "cancelled" }));
+      }
+      return writes;
     },
   },
 

@@ -32,7 +32,10 @@ const STATUS_PRECEDENCE = ["in_progress", "scheduled", "done", "cancelled"] as c
 
 export function stopsOf(appointments: readonly Appointment[]): Stop[] {
   const stops = Array.from(groupBy(appointments, visitIdOf), ([visitId, members]) => {
-    const sorted = sortBy(members, ({ status, start, id }) => `${status === "cancelled" ? 1 : 0}${start}${id}`) as Stop["appointments"];
+    const sorted = sortBy(
+      members,
+      ({ status, start, id }) => `${status === "cancelled" ? 1 : 0}${start}${id}`,
+    ) as Stop["appointments"];
     const status = STATUS_PRECEDENCE.find((candidate) => members.some((member) => member.status === candidate));
     return { visitId, start: sorted[0].start, status: status ?? "scheduled", appointments: sorted };
   });

@@ -1,7 +1,12 @@
 import type { Words } from "../language/phrases";
 
 export const scheduleWords = {
-  entity: { appointment: ["Cita", "Appointment"], visit: ["Visita", "Visit"], protocol: ["Pauta", "Protocol"], vitalSigns: ["Constantes", "Vital signs"] },
+  entity: {
+    appointment: ["Cita", "Appointment"],
+    visit: ["Visita", "Visit"],
+    protocol: ["Pauta", "Protocol"],
+    vitalSigns: ["Constantes", "Vital signs"],
+  },
   field: {
     start: ["Día y hora", "Day and time"],
     day: ["Día", "Day"],
@@ -54,7 +59,11 @@ export const scheduleWords = {
     shoeing: ["Herraje", "Shoeing"],
   },
   refusal: {
-    horse_is_dead: ["{{horse}} ha fallecido, así que no se le puede dar cita.", "{{horse}} has died, so cannot be booked."],
+    horse_is_dead: [
+      "{{horse}} ha fallecido, así que no se le puede dar cita.",
+      "{{horse}} has died, so cannot be booked.",
+    ],
+    cancel_instead: ["Una cita automática no se borra: anúlala.", "An automatic booking is not deleted: cancel it."],
     nothing_measured: ["Anota al menos una constante.", "Enter at least one vital sign."],
     no_horse_ticked: ["Marca al menos un caballo para {{service}}.", "Tick at least one horse for {{service}}."],
   },
