@@ -1,6 +1,14 @@
+import { dirname, join } from "node:path";
 import type { ExpoConfig } from "expo/config";
+import english from "./assets/permissions/en.json";
 
 const ROSE = "#C23C64";
+
+// Notifee ships its Android library inside its package, which the workspace hoists.
+const NOTIFEE_MAVEN = join(dirname(require.resolve("@notifee/react-native/package.json")), "android/libs");
+
+/** Without it Android has no map, and the app draws the bare track. */
+const androidGoogleMapsApiKey = process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY;
 
 const config: ExpoConfig = {
   name: "Equine Veterinary Clinic",
@@ -12,22 +20,34 @@ const config: ExpoConfig = {
   ios: {
     supportsTablet: true,
     bundleIdentifier: "org.equineclinic.app",
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    // The plugins keep a text that is already here. English serves the languages that have no file of their own.
+    infoPlist: { CFBundleAllowMixedLocalizations: true, ...english.ios },
   },
   android: {
     package: "org.equineclinic.app",
     // Clinical records must not be copied into the phone maker's cloud.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/icon-foreground.png", backgroundColor: ROSE },
+    // expo-task-manager's jobs persist across restarts, which Android allows only with this.
+    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    // expo-sensors asks for it for the pedometer, which the app does not use.
+    blockedPermissions: ["android.permission.ACTIVITY_RECOGNITION"],
   },
   web: { output: "single", bundler: "metro" },
   locales: { es: "./assets/permissions/es.json", en: "./assets/permissions/en.json" },
   plugins: [
     ["expo-splash-screen", { image: "./assets/icon-foreground.png", imageWidth: 220, backgroundColor: ROSE }],
+    ["expo-build-properties", { android: { extraMavenRepos: [NOTIFEE_MAVEN] } }],
+    "expo-camera",
     "expo-font",
     "expo-image-picker",
-    "expo-secure-store",
+    ["expo-location", { isIosBackgroundLocationEnabled: true, isAndroidForegroundServiceEnabled: true }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    "expo-sensors",
+    "expo-speech-recognition",
     "expo-sqlite",
+    ["react-native-ble-plx", { neverForLocation: true }],
+    ["react-native-maps", { androidGoogleMapsApiKey }],
   ],
 };
 

@@ -1,4 +1,6 @@
 import "@/services/polyfills";
+// The system may start the app with no screen, just to hand it positions, so their task is defined here.
+import "@/services/rides/positions";
 import { registerRootComponent } from "expo";
 import { App } from "@/app/App";
 

@@ -1,6 +1,7 @@
-import { isFreeRole, type Viewer } from "@equine/domain/team/roles";
+import type { Viewer } from "@equine/domain/team/roles";
 import { kitSections } from "@/components/screens/kit/section";
 import { reproductionSections } from "@/components/screens/reproduction/section";
+import { sharingSections } from "@/components/screens/sharing/section";
 import { holdersOf } from "@/utils/access";
 import { route } from "@/utils/route";
 import { type Section, section } from "@/utils/section";
@@ -18,15 +19,7 @@ export const SECTIONS = {
       holdersOf("schedule", "records", "prescribing", "breeding"),
     ),
   ),
-  Home: section(
-    ["Caballos", "Horses"],
-    "horse-variant",
-    route(
-      "home",
-      async () => (await import("@/components/screens/sharing/HomeScreen")).HomeScreen,
-      ({ role }) => isFreeRole(role),
-    ),
-  ),
+  ...sharingSections,
   Directory: section(
     ["Caballos", "Horses"],
     "horse-variant",

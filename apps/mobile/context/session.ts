@@ -16,6 +16,8 @@ export interface SyncStatus {
   progress?: number;
   clockIsWrong: boolean;
   revoked: boolean;
+  /** The subscription has lapsed, so nothing can be saved or sent. */
+  lapsed: boolean;
 }
 
 export interface OpenClinic {

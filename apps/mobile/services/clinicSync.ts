@@ -65,13 +65,16 @@ export async function startClinicSync({ userId, token, membership, isOpen, publi
         progress: state.meta.progress,
         clockIsWrong: Math.abs(state.meta.clockOffset ?? 0) > CLOCK_TOLERANCE_MS,
         revoked: Boolean(state.meta.revoked),
+        lapsed: Boolean(state.meta.lapsed),
       },
     );
   }
 
   async function round() {
     try {
+      const wasLapsed = state.meta.lapsed;
       await syncOnce(store, transport, { checked });
+      if (wasLapsed && !state.meta.lapsed) files.nudge();
       problem = undefined;
     } catch (error) {
       problem = problemOf(error);
@@ -84,7 +87,7 @@ export async function startClinicSync({ userId, token, membership, isOpen, publi
   const records = repeat(round, () => (isOpen() && isInForeground() ? OPEN_CLINIC_PAUSE_MS : BACKGROUND_PAUSE_MS));
   // Files go on their own, so that a large photo never holds up the records.
   const files = repeat(
-    () => sendUploads(state, transport),
+    async () => (state.meta.lapsed ? undefined : sendUploads(state, transport)),
     () => undefined,
   );
   function nudge() {

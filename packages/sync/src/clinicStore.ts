@@ -89,6 +89,7 @@ export class ClinicStore implements Reader {
   save(act: Act, alongside: Step[] = []): Promise<void> {
     const { state, clinicId } = this;
     return state.inTurn(async () => {
+      if (state.meta.lapsed) refuse("subscription_lapsed");
       const { viewer } = this;
       const deviceTime = state.deviceTime();
       const circumstances = {

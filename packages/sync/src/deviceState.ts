@@ -21,6 +21,8 @@ export interface Meta {
   clockOffset?: number;
   /** The user is no longer a member. */
   revoked?: true;
+  /** The last pull found the subscription lapsed. Only the server's clock decides that. */
+  lapsed?: true;
 }
 
 export interface Upload {

@@ -61,6 +61,8 @@ export interface Page {
   restored?: true;
   /** From 0 to 1, during a full download. */
   progress?: number;
+  /** The clinic's subscription has lapsed, so it takes no writes. */
+  lapsed?: true;
   viewer: Viewer;
   serverTime: number;
   schema: number;

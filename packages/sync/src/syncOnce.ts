@@ -13,13 +13,20 @@ export interface SyncOptions {
   checked?: Set<string>;
 }
 
+function unlessLapsed(error: unknown): void {
+  if (!failedWith(error, "subscription_lapsed")) throw error;
+}
+
 /** One round: send the queue, then fetch what changed. A failure leaves the queue as it was, to be tried again. */
 export async function syncOnce(store: ClinicStore, transport: Transport, options: SyncOptions = {}): Promise<void> {
   const { state } = store;
   await state.reload();
   try {
-    await pushQueue(state, transport);
+    // While the subscription has lapsed the queue waits, and reading goes on.
+    const wasLapsed = state.meta.lapsed;
+    if (!wasLapsed) await pushQueue(state, transport).catch(unlessLapsed);
     const serverSchema = await pullChanges(state, transport);
+    if (wasLapsed && !state.meta.lapsed) return await syncOnce(store, transport, options);
     // Two releases may file records differently, and their checksums would never agree.
     if (options.checked && serverSchema === SCHEMA_VERSION) await healDrift(store, transport, options.checked);
   } catch (error) {

@@ -11,9 +11,9 @@ export class ApiError extends Refusal {
     super(...problems);
   }
 
-  /** Sending the same thing later may work. */
+  /** Sending the same thing later may work. A 402 lasts until the subscription is renewed. */
   get temporary(): boolean {
-    return this.status === 0 || this.status === 408 || this.status === 429 || this.status >= 500;
+    return [0, 402, 408, 429].includes(this.status) || this.status >= 500;
   }
 }
 

@@ -11,6 +11,7 @@ import { tidyRights } from "@equine/domain/team/roles";
 import { ClinicReader } from "../data/clinicReader";
 import { changeClinic, ClinicTransaction } from "../data/clinicTransaction";
 import { nowOf, type Services } from "../services";
+import { startTrial } from "../sharing/subscriptions";
 import { addMember } from "../team/memberships";
 
 const MOST_CLINICS = 200;
@@ -37,6 +38,7 @@ export function createClinic(
     await db.insertInto("clinics").values(counter).execute();
     const owned = await db.selectFrom("clinics").select("id").where("created_by", "=", user.id).execute();
     if (owned.length > MOST_CLINICS) refuse("too_many_clinics", undefined, { limit: MOST_CLINICS });
+    if (!sample) await startTrial(db, user.id, now);
 
     const transaction = new ClinicTransaction(db, counter, user, { userId: user.id, ...rights }, now);
     const clinic = parseRecord("clinic", { ...fields, id, clinicId: id, authorId: user.id, createdAt: now, sample });

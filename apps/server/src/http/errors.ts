@@ -8,6 +8,7 @@ import type { z } from "zod";
 const STATUS: Partial<Record<RefusalCode, number>> = {
   signed_out: 401,
   wrong_credentials: 401,
+  subscription_lapsed: 402,
   forbidden: 403,
   not_a_member: 403,
   unknown_membership: 403,

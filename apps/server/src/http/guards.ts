@@ -14,6 +14,7 @@ import { z } from "zod";
 import { findSession, type Session } from "../accounts/sessions";
 import type { Tables } from "../database/tables";
 import type { Services } from "../services";
+import { hasLapsed } from "../sharing/subscriptions";
 import { currentGrant, viewersSince } from "../team/grants";
 
 export type App = FastifyInstance<
@@ -39,6 +40,8 @@ export interface Member extends Session {
 declare module "fastify" {
   interface FastifyContextConfig {
     access?: Access;
+    /** A POST or PUT that a lapsed subscription does not stop, because it only reads, exports or erases. */
+    whileLapsed?: true;
   }
   interface FastifyRequest {
     caller: Session | Member | null;
@@ -84,7 +87,11 @@ export function guardRoutes(app: App, services: Services): void {
   });
   app.addHook("onRequest", async (request, reply) => {
     void reply.header("cache-control", "no-store");
-    const { access = "account" } = request.routeOptions.config;
-    if (access !== "public") request.caller = await identify(services, request, access);
+    const { access = "account", whileLapsed } = request.routeOptions.config;
+    if (access === "public") return;
+    const caller = (request.caller = await identify(services, request, access));
+    // A DELETE goes through, so that a vet can always take away someone's access.
+    const writes = (request.method === "POST" || request.method === "PUT") && !whileLapsed;
+    if (writes && "counter" in caller && (await hasLapsed(services, caller.counter))) refuse("subscription_lapsed");
   });
 }

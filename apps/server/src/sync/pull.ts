@@ -10,6 +10,7 @@ import { reachesOf, readPast } from "../data/filing";
 import type { Database, Tables } from "../database/tables";
 import type { Member } from "../http/guards";
 import { nowOf, type Services } from "../services";
+import { hasLapsed } from "../sharing/subscriptions";
 import { viewersSince } from "../team/grants";
 import { type Cursor, isFromBeforeRestore, readCursor, writeCursor } from "./cursor";
 
@@ -133,6 +134,7 @@ export async function pull(
     more,
     restored: restored || undefined,
     progress: cursor.download && Math.min(cursor.download.done / cursor.download.total, 1),
+    lapsed: (await hasLapsed(services, clinic)) || undefined,
     viewer,
     serverTime: services.time(),
     schema: SCHEMA_VERSION,

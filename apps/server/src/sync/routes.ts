@@ -68,7 +68,7 @@ export const syncRoutes: Routes = (app, services) => {
   app.post(
     "/sync/verify",
     {
-      config: { access: "member" },
+      config: { access: "member", whileLapsed: true },
       schema: {
         ...describe("Sync", "Compare checksums, and fetch the groups that differ"),
         body: z.object({ cursor, shelves: z.array(shelfSchema).max(MOST_SHELVES_PER_CHECK) }),

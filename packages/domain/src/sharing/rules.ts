@@ -1,3 +1,5 @@
 import type { RuleBook } from "../model/rules";
+import { feedingRules } from "./feeding/rules";
+import { routeRules } from "./rides/rules";
 
-export const sharingRules: RuleBook = {};
+export const sharingRules: RuleBook = { feedingBoard: feedingRules, route: routeRules };

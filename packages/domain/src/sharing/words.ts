@@ -1,3 +1,75 @@
 import type { Words } from "../language/phrases";
 
-export const sharingWords = { entity: {}, field: {}, value: {}, refusal: {} } as const satisfies Words;
+export const sharingWords = {
+  entity: {
+    feedingBoard: ["Ración", "Feeding board"],
+    route: ["Ruta", "Route"],
+    routeSummary: ["Resumen de ruta", "Route summary"],
+  },
+  field: {
+    rows: ["Tomas", "Meals"],
+    riderId: ["Jinete", "Rider"],
+    riderName: ["Jinete", "Rider"],
+    durationS: ["Duración (s)", "Duration (s)"],
+    distanceM: ["Distancia (m)", "Distance (m)"],
+    gaitSeconds: ["Tiempo por aire (s)", "Time per gait (s)"],
+    gaitMetres: ["Distancia por aire (m)", "Distance per gait (m)"],
+    topSpeed: ["Velocidad máxima", "Top speed"],
+    points: ["Recorrido", "Track"],
+  },
+  value: {
+    walk: ["Paso", "Walk"],
+    trot: ["Trote", "Trot"],
+    canter: ["Galope", "Canter"],
+    morning: ["Mañana", "Morning"],
+    midday: ["Mediodía", "Midday"],
+    afternoon: ["Tarde", "Afternoon"],
+    night: ["Noche", "Night"],
+  },
+  refusal: {
+    gaits_do_not_sum: [
+      "Los tiempos de paso, trote y galope tienen que sumar la duración.",
+      "The walk, trot and canter times must add up to the duration.",
+    ],
+    route_too_long: ["Una ruta no puede durar más de 48 horas.", "A route cannot last more than 48 hours."],
+    route_too_fast: [
+      "Es demasiada distancia para ese tiempo. Revisa los minutos y los kilómetros.",
+      "That is too far for that time. Check the minutes and the kilometres.",
+    ],
+    not_gpx: [
+      "Este archivo no es un GPX. Exporta la ruta en formato GPX y vuelve a intentarlo.",
+      "This file is not GPX. Export the route as GPX and try again.",
+    ],
+    gpx_without_track: ["Este GPX no tiene ningún recorrido.", "This GPX file has no track in it."],
+    gpx_without_times: [
+      "Este GPX no tiene horas, así que no se pueden calcular la velocidad ni los aires. Exporta la actividad grabada, no el itinerario.",
+      "This GPX file has no times, so speed and gaits cannot be worked out. Export the recorded activity, not the planned route.",
+    ],
+    permission_denied: ["Falta un permiso del dispositivo. Actívalo en los ajustes.", "A device permission is missing. Turn it on in the settings."],
+    reader_forgotten: ["Este navegador no recuerda el lector al recargar. Vuelve a buscarlo.", "This browser does not remember the reader after a reload. Search for it again."],
+    location_off: [
+      "La ubicación del dispositivo está apagada. Enciéndela y vuelve a intentarlo.",
+      "This device's location is switched off. Switch it on and try again.",
+    ],
+    not_iso_chip: [
+      "El lector ha enviado algo que no es un chip de 15 dígitos. Vuelve a pasarlo.",
+      "The reader sent something that is not a 15-digit chip. Scan again.",
+    ],
+    bluetooth_off: [
+      "El Bluetooth está apagado. Enciéndelo y vuelve a intentarlo.",
+      "Bluetooth is switched off. Switch it on and try again.",
+    ],
+    reader_unreachable: [
+      "No se puede conectar con el lector. Enciéndelo y acércalo.",
+      "The reader cannot be reached. Switch it on and bring it closer.",
+    ],
+    reader_unsupported: [
+      "Este aparato no envía lecturas de una forma conocida. Si tiene modo teclado, actívalo y lee el chip en el buscador.",
+      "This device does not send readings in a known way. If it has a keyboard mode, turn that on and scan into the search box.",
+    ],
+    subscription_lapsed: [
+      "La suscripción de la clínica ha vencido: puedes consultar y exportar, pero no guardar cambios.",
+      "The clinic's subscription has lapsed: you can read and export, but not save changes.",
+    ],
+  },
+} as const satisfies Words;

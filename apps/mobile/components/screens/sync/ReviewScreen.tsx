@@ -11,6 +11,7 @@ import { Text } from "@/components/commons/Text";
 import { useClinic, useSyncStatus } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { LapsedNotice } from "../sharing/subscription/LapsedNotice";
 import { ReviewCard } from "./ReviewCard";
 
 const TEXTS = {
@@ -20,6 +21,8 @@ const TEXTS = {
     "{{count}} cambios están guardados aquí y se enviarán solos.",
     "{{count}} changes are saved here and will be sent by themselves.",
   ],
+  held_one: ["1 cambio está guardado aquí y se enviará al renovar.", "1 change is saved here and will be sent on renewal."],
+  held_other: ["{{count}} cambios están guardados aquí y se enviarán al renovar.", "{{count}} changes are saved here and will be sent on renewal."],
   sendNow: ["Enviar ya", "Send now"],
   retryAll: ["Reintentar todo", "Retry all"],
   nothing: ["Nada que revisar", "Nothing to review"],
@@ -36,14 +39,16 @@ export const ReviewScreen = () => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { store, syncNow } = useClinic();
-  const { unsent = 0, problem, revoked } = useSyncStatus() ?? {};
+  const { unsent = 0, problem, revoked, lapsed } = useSyncStatus() ?? {};
   const lists = useRecords(async ({ state }) => ({ items: state.review.items, uploads: state.uploads.items }));
   const refusedFiles = lists?.uploads.filter((upload) => upload.problem) ?? [];
 
   const header = (
     <>
       {problem && <Notice tone="watch" text={words.problem(problem)} />}
-      {unsent > 0 && (
+      {lapsed && <LapsedNotice />}
+      {lapsed && unsent > 0 && <Notice text={t("held", { count: unsent })} />}
+      {!lapsed && unsent > 0 && (
         <Notice text={t("unsent", { count: unsent })}>
           <Button kind="plain" label={t("sendNow")} onPress={syncNow} />
         </Notice>

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { Notice } from "@/components/commons/Notice";
 import { useSyncStatus } from "@/context/clinic";
 import { useTexts } from "@/hooks/useWords";
+import { LapsedNotice } from "../sharing/subscription/LapsedNotice";
 
 const TEXTS = {
   downloading: [
@@ -16,11 +17,12 @@ const TEXTS = {
 
 export const SyncNotices = () => {
   const t = useTexts(TEXTS);
-  const { progress, clockIsWrong } = useSyncStatus() ?? {};
-  if (progress === undefined && !clockIsWrong) return null;
+  const { progress, clockIsWrong, lapsed } = useSyncStatus() ?? {};
+  if (progress === undefined && !clockIsWrong && !lapsed) return null;
   return (
     <View className="gap-2 px-4 pb-2.5">
       {progress !== undefined && <Notice text={t("downloading", { percent: Math.floor(progress * 100) })} />}
+      {lapsed && <LapsedNotice />}
       {clockIsWrong && <Notice tone="watch" text={t("clock")} />}
     </View>
   );

@@ -1,0 +1,39 @@
+import { Heading } from "@/components/commons/Heading";
+import { SectionScreen } from "@/components/commons/SectionScreen";
+import { Slot } from "@/components/commons/Slot";
+import { useClinic } from "@/context/clinic";
+import { useGreeting } from "@/hooks/useGreeting";
+import { useTexts } from "@/hooks/useWords";
+import { HorseCard } from "../../records/HorseCard";
+import { useRings } from "../../records/useRings";
+import { NoHorses } from "../NoHorses";
+import { RecordingRow } from "../rides/RecordingRow";
+import { useHorses } from "../useHorses";
+import { EventCard } from "./EventCard";
+import { OwnerAccount } from "./OwnerAccount";
+import { useUpcoming } from "./useUpcoming";
+
+const TEXTS = { horses: ["Tus caballos", "Your horses"], next: ["Próxima cita", "Next appointment"] } as const;
+
+/** Where owners, grooms and riders start. */
+export const HomeScreen = () => {
+  const t = useTexts(TEXTS);
+  const { clientId } = useClinic().viewer;
+  const ringOf = useRings();
+  const horses = useHorses();
+  const [next] = useUpcoming() ?? [];
+  return (
+    <SectionScreen title={useGreeting()}>
+      <RecordingRow />
+      <Slot name="home" />
+      <Heading title={t("horses")} />
+      {horses?.length === 0 && <NoHorses />}
+      {horses?.map((horse) => (
+        <HorseCard key={horse.id} horse={horse} ring={ringOf(horse)} />
+      ))}
+      {next && <Heading title={t("next")} />}
+      {next && <EventCard event={next} />}
+      {clientId && <OwnerAccount clientId={clientId} />}
+    </SectionScreen>
+  );
+};

@@ -1,0 +1,65 @@
+import { billsIn } from "@equine/domain/billing/bills";
+import { exceeds, subtractMoney, sumMoney } from "@equine/domain/common/money";
+import { accountGroup } from "@equine/domain/model/groups";
+import { useState } from "react";
+import { Button } from "@/components/commons/Button";
+import { Card } from "@/components/commons/Card";
+import { Fact } from "@/components/commons/Fact";
+import { Heading } from "@/components/commons/Heading";
+import { Text } from "@/components/commons/Text";
+import { useClinic } from "@/context/clinic";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { BillRow } from "../../billing/BillRow";
+
+const TEXTS = {
+  invoices: ["Tus facturas", "Your invoices"],
+  owed: ["Pendiente de pago", "Left to pay"],
+  transfer: ["Paga por transferencia a {{name}}:", "Pay by bank transfer to {{name}}:"],
+  reference: ["Concepto", "Reference"],
+  askHow: ["Pregunta a la clínica cómo pagar.", "Ask the clinic how to pay."],
+  all: ["Ver las {{count}} facturas", "See all {{count}} invoices"],
+} as const;
+
+const RECENT = 3;
+
+/** An owner's invoices, what they owe, and how to pay it. */
+export const OwnerAccount = ({ clientId }: { clientId: string }) => {
+  const t = useTexts(TEXTS);
+  const { format } = useWords();
+  const { clinic } = useClinic();
+  const [showsAll, setShowsAll] = useState(false);
+  const bills = useRecords((read) => billsIn(read, accountGroup(clientId)), [clientId]) ?? [];
+  if (bills.length === 0) return null;
+
+  const unpaid = bills.flatMap(({ invoice }) =>
+    invoice?.status === "issued" || invoice?.status === "partial" ? invoice : [],
+  );
+  const owed = sumMoney(unpaid.map(({ total, paid }) => subtractMoney(total, paid)));
+  const shown = bills.filter(({ invoice }, at) => showsAll || at < RECENT || (invoice && unpaid.includes(invoice)));
+  return (
+    <>
+      <Heading title={t("invoices")} />
+      {exceeds(owed, "0") && (
+        <Card tint="butter">
+          <Fact strong label={t("owed")} value={format.money(owed)} />
+          <Text variant="caption">{clinic.iban ? t("transfer", { name: clinic.name }) : t("askHow")}</Text>
+          {clinic.iban && (
+            <>
+              <Text selectable variant="figure">
+                {format.iban(clinic.iban)}
+              </Text>
+              <Fact label={t("reference")} value={unpaid.map(({ number }) => number).join(", ")} />
+            </>
+          )}
+        </Card>
+      )}
+      {shown.map((bill) => (
+        <BillRow key={bill.id} bill={bill} />
+      ))}
+      {shown.length < bills.length && (
+        <Button kind="plain" label={t("all", { count: bills.length })} onPress={() => setShowsAll(true)} />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,63 @@
+import { byId, sortBy } from "@equine/domain/common/lists";
+import type { Stored } from "@equine/domain/model/entities";
+import { horseGroup } from "@equine/domain/model/groups";
+import { type ReactNode, useState } from "react";
+import { AddRow } from "@/components/commons/AddRow";
+import { EmptyState } from "@/components/commons/EmptyState";
+import { LongList } from "@/components/commons/LongList";
+import { PickerSheet } from "@/components/commons/PickerSheet";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { RecordingRow } from "./RecordingRow";
+import { RouteRow } from "./RouteRow";
+
+const TEXTS = {
+  add: ["Nueva ruta", "New route"],
+  empty: ["Aún no hay rutas", "No routes yet"],
+  emptyHint: [
+    "Graba una con el móvil en el bolsillo y verás el recorrido y el tiempo al paso, al trote y al galope.",
+    "Record one with your phone in your pocket to see the track and the time at walk, trot and canter.",
+  ],
+} as const;
+
+/** The routes of a few horses, newest first, under the way to add one. */
+export const RouteList = ({ horses, header }: { horses: readonly Stored<"horse">[]; header?: ReactNode }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { open } = useNavigate();
+  const [isChoosing, setChoosing] = useState(false);
+  const ids = horses.map(({ id }) => id);
+  const routes = useRecords(async (read) => {
+    const lists = await Promise.all(ids.map((id) => read.list("routeSummary", horseGroup(id))));
+    return sortBy(lists.flat(), ({ at }) => at, "desc");
+  }, ids);
+  const only = ids.length === 1 ? ids[0] : undefined;
+  const known = byId(horses);
+  const record = (horseId: string) => open("RouteRecorder", { horseId });
+  return (
+    <>
+      <LongList
+        header={
+          <>
+            {header}
+            <RecordingRow />
+            <AddRow icon="play" label={t("add")} onPress={() => (only ? record(only) : setChoosing(true))} />
+          </>
+        }
+        items={routes}
+        keyOf={({ id }) => id}
+        renderItem={(route) => <RouteRow route={route} horseName={only ? undefined : known.get(route.horseId)?.name} />}
+        empty={<EmptyState title={t("empty")} hint={t("emptyHint")} />}
+      />
+      {isChoosing && (
+        <PickerSheet
+          title={words.entity("horse")}
+          options={horses.map(({ id, name }) => ({ id, title: name }))}
+          onPick={record}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,40 @@
+import { refuse } from "@equine/domain/common/refusal";
+import * as Location from "expo-location";
+import { defineTask } from "expo-task-manager";
+import { COLOURS } from "@/constants/theme";
+import { addSamples } from "./journal";
+import type { Positions } from "./types";
+
+const TASK = "record-route";
+
+defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
+  const fixes = (data?.locations ?? []).map(({ timestamp, coords: { latitude, longitude, speed, accuracy } }) => ({
+    lat: latitude,
+    lng: longitude,
+    t: timestamp,
+    speed,
+    accuracy,
+  }));
+  if (!(await addSamples("fixes", fixes))) await positions.stop();
+});
+
+// Started from the screen, the updates go on with the phone locked under the "while in use" permission alone.
+export const positions: Positions = {
+  async askPermission() {
+    if (!(await Location.requestForegroundPermissionsAsync()).granted) refuse("permission_denied");
+    if (!(await Location.hasServicesEnabledAsync())) refuse("location_off");
+  },
+  start: ({ title, body }) =>
+    Location.startLocationUpdatesAsync(TASK, {
+      accuracy: Location.Accuracy.BestForNavigation,
+      timeInterval: 1000,
+      distanceInterval: 0,
+      activityType: Location.ActivityType.Fitness,
+      // iOS would not start again after a halt.
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: { notificationTitle: title, notificationBody: body, notificationColor: COLOURS.brand },
+    }),
+  // It rejects when the task is not running. Asking first is no way out: on Android that needs the "always" permission.
+  stop: () => Location.stopLocationUpdatesAsync(TASK).catch(() => undefined),
+};

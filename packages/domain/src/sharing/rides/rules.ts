@@ -1,0 +1,42 @@
+import { refuse } from "../../common/refusal";
+import { toInstant } from "../../common/time";
+import type { Stored } from "../../model/entities";
+import { horseGroup } from "../../model/groups";
+import type { Rules } from "../../model/rules";
+import { create, type Write } from "../../model/writes";
+import { isFreeRole, type Viewer } from "../../team/roles";
+import { memberName } from "../members";
+import { totalOf } from "./gaits";
+import { epochOf } from "./track";
+
+/** Owners, grooms and riders answer for their own routes alone. */
+export const mayChangeRoute = (viewer: Viewer, { riderId }: Pick<Stored<"route">, "riderId">): boolean =>
+  !isFreeRole(viewer.role) || riderId === viewer.userId;
+
+export const routeRules: Rules<"route"> = {
+  defaults({ points = [], gaitSeconds }, { viewer, now }) {
+    const [first, last] = [points[0], points.at(-1)].map((point) => point && epochOf(point.t));
+    return {
+      riderId: viewer.userId,
+      at: first ? toInstant(first) : now,
+      durationS: gaitSeconds ? totalOf(gaitSeconds) : ((last ?? 0) - (first ?? 0)) / 1000,
+    };
+  },
+  check(route, _, { viewer }) {
+    if (!mayChangeRoute(viewer, route)) refuse("forbidden");
+    if (route.gaitSeconds && Math.abs(totalOf(route.gaitSeconds) - route.durationS) >= 1)
+      refuse("gaits_do_not_sum", "gaitSeconds");
+  },
+  checkDelete(route, { viewer }) {
+    if (!mayChangeRoute(viewer, route)) refuse("forbidden");
+  },
+  async follow({ id, previous, next }, { read }): Promise<Write[]> {
+    if (previous) {
+      const op = next ? "update" : "delete";
+      const payload = { id, horseId: next?.horseId };
+      return [{ entity: "routeSummary", op, payload, group: horseGroup(previous.horseId) }];
+    }
+    const { points: _, ...figures } = next!;
+    return [create("routeSummary", { ...figures, riderName: await memberName(read, figures.riderId) })];
+  },
+};
