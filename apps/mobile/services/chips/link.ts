@@ -63,7 +63,10 @@ export const chipLink: ChipLink = {
 
   async connect({ id }, { onText, onLost }) {
     await requireRadio({ ask: false });
-    const hangUp = () => manager().cancelDeviceConnection(id).catch(() => undefined);
+    const hangUp = () =>
+      manager()
+        .cancelDeviceConnection(id)
+        .catch(() => undefined);
     try {
       const device = await manager().connectToDevice(id, { timeout: CONNECT_MS });
       await device.discoverAllServicesAndCharacteristics();

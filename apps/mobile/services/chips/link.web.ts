@@ -59,7 +59,9 @@ export const chipLink: ChipLink = {
       const serviceOf = (channel: { service: string }) => services.find(({ uuid }) => uuid === channel.service);
       const channel = READER_CHANNELS.find(serviceOf) ?? refuse("reader_unsupported");
       const line = await serviceOf(channel)!.getCharacteristic(channel.characteristic);
-      line.addEventListener("characteristicvaluechanged", () => onText(new TextDecoder().decode(line.value)), { signal });
+      line.addEventListener("characteristicvaluechanged", () => onText(new TextDecoder().decode(line.value)), {
+        signal,
+      });
       device.addEventListener("gattserverdisconnected", onLost, { signal });
       await line.startNotifications();
       return hangUp;

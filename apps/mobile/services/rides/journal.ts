@@ -63,7 +63,10 @@ export async function endJournal(recording: Recording, endedAt: number): Promise
 }
 
 /** False when nothing is being recorded. */
-export async function addSamples<Kind extends "fixes" | "motion">(kind: Kind, samples: Journal[Kind]): Promise<boolean> {
+export async function addSamples<Kind extends "fixes" | "motion">(
+  kind: Kind,
+  samples: Journal[Kind],
+): Promise<boolean> {
   const storage = await openJournal();
   const { recording, [kind]: earlier } = useJournal.getState();
   if (!recording || recording.endedAt) return false;

@@ -45,8 +45,14 @@ export const sharingWords = {
       "Este GPX no tiene horas, así que no se pueden calcular la velocidad ni los aires. Exporta la actividad grabada, no el itinerario.",
       "This GPX file has no times, so speed and gaits cannot be worked out. Export the recorded activity, not the planned route.",
     ],
-    permission_denied: ["Falta un permiso del dispositivo. Actívalo en los ajustes.", "A device permission is missing. Turn it on in the settings."],
-    reader_forgotten: ["Este navegador no recuerda el lector al recargar. Vuelve a buscarlo.", "This browser does not remember the reader after a reload. Search for it again."],
+    permission_denied: [
+      "Falta un permiso del dispositivo. Actívalo en los ajustes.",
+      "A device permission is missing. Turn it on in the settings.",
+    ],
+    reader_forgotten: [
+      "Este navegador no recuerda el lector al recargar. Vuelve a buscarlo.",
+      "This browser does not remember the reader after a reload. Search for it again.",
+    ],
     location_off: [
       "La ubicación del dispositivo está apagada. Enciéndela y vuelve a intentarlo.",
       "This device's location is switched off. Switch it on and try again.",

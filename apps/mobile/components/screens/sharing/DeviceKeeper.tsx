@@ -20,7 +20,10 @@ export const DeviceKeeper = () => {
     chipNo ? openChip(chipNo).catch(report) : showProblem({ code: "not_iso_chip" }),
   );
 
-  useEffect(() => (paired && readsChips ? listenTo(paired, (read) => void onRead(read)) : undefined), [paired, readsChips]);
+  useEffect(
+    () => (paired && readsChips ? listenTo(paired, (read) => void onRead(read)) : undefined),
+    [paired, readsChips],
+  );
   useEffect(() => void resumeRecording(userId).catch(report), [userId]);
   return null;
 };

@@ -22,7 +22,11 @@ export const sharingSections = {
   Feeding: section(
     ["Raciones", "Feeding"],
     "barley",
-    route("feeding", async () => (await import("./feeding/FeedingScreen")).FeedingScreen, guestsReading("feedingBoard")),
+    route(
+      "feeding",
+      async () => (await import("./feeding/FeedingScreen")).FeedingScreen,
+      guestsReading("feedingBoard"),
+    ),
   ),
   Routes: section(
     ["Rutas", "Routes"],

@@ -21,8 +21,14 @@ const TEXTS = {
     "{{count}} cambios están guardados aquí y se enviarán solos.",
     "{{count}} changes are saved here and will be sent by themselves.",
   ],
-  held_one: ["1 cambio está guardado aquí y se enviará al renovar.", "1 change is saved here and will be sent on renewal."],
-  held_other: ["{{count}} cambios están guardados aquí y se enviarán al renovar.", "{{count}} changes are saved here and will be sent on renewal."],
+  held_one: [
+    "1 cambio está guardado aquí y se enviará al renovar.",
+    "1 change is saved here and will be sent on renewal.",
+  ],
+  held_other: [
+    "{{count}} cambios están guardados aquí y se enviarán al renovar.",
+    "{{count}} changes are saved here and will be sent on renewal.",
+  ],
   sendNow: ["Enviar ya", "Send now"],
   retryAll: ["Reintentar todo", "Retry all"],
   nothing: ["Nada que revisar", "Nothing to review"],

@@ -46,7 +46,11 @@ export function rideFromGpx(text: string): Ride {
   const points = tracked.length > 0 ? tracked : rte.flatMap(({ rtept = [] }) => rtept);
   if (points.length < 2) refuse("gpx_without_track");
   const timed: Fix[] = points
-    .map((point) => ({ lat: parseFloat(point["@_lat"] ?? ""), lng: parseFloat(point["@_lon"] ?? ""), t: timeOf(point) }))
+    .map((point) => ({
+      lat: parseFloat(point["@_lat"] ?? ""),
+      lng: parseFloat(point["@_lon"] ?? ""),
+      t: timeOf(point),
+    }))
     .filter(({ t }) => t > 0);
   // Route planners stamp every point with the moment of export.
   if (timed.every(({ t }) => t === timed[0]?.t)) refuse("gpx_without_times");

@@ -100,7 +100,8 @@ export function summarise({ startedAt, endedAt, motion, ...ride }: Ride): RouteF
   const durationS = Math.max(0, Math.round((endedAt - startedAt) / 1000));
   if (durationS > LONGEST_ROUTE_S) refuse("route_too_long");
   const timed = { at: toInstant(startedAt), durationS, gaitSeconds: wholeShares(seconds, durationS) };
-  if (points.length < 2) return { ...timed, gaitSeconds: motion.length > 0 ? timed.gaitSeconds : undefined, points: [] };
+  if (points.length < 2)
+    return { ...timed, gaitSeconds: motion.length > 0 ? timed.gaitSeconds : undefined, points: [] };
   const distanceM = Math.round(totalOf(metres));
   return {
     ...timed,

@@ -29,7 +29,9 @@ export const UnknownChip = ({ chipNo, inPlace }: { chipNo: string; inPlace?: boo
       <Text variant="title">{format.chip(chipNo)}</Text>
       <Text colour="muted">{t("unknown")}</Text>
       {warning && <Notice tone="watch" text={t(warning)} />}
-      {mayOpen("HorseForm") && <Button icon="plus" label={t("create")} onPress={() => (inPlace ? replace : open)(...form)} />}
+      {mayOpen("HorseForm") && (
+        <Button icon="plus" label={t("create")} onPress={() => (inPlace ? replace : open)(...form)} />
+      )}
     </Card>
   );
 };

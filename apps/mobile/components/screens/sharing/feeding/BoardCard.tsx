@@ -21,7 +21,10 @@ import { pastelOf } from "@/utils/pastel";
 const TEXTS = {
   add: ["Añadir alimento", "Add a feed"],
   empty: ["Aún no tiene ración. Añade lo que come en cada toma.", "No feeds yet. Add what it eats at each meal."],
-  emptyToRead: ["Aún no tiene ración. La anotan el mozo o el veterinario.", "No feeds yet. The groom or the vet writes them."],
+  emptyToRead: [
+    "Aún no tiene ración. La anotan el mozo o el veterinario.",
+    "No feeds yet. The groom or the vet writes them.",
+  ],
   changed: ["Último cambio: {{who}} · {{day}}, {{time}}", "Last change: {{who}} · {{day}}, {{time}}"],
 } as const;
 

@@ -15,7 +15,11 @@ const TEXTS = {
   average: ["Velocidad media", "Average speed"],
 } as const;
 
-export const Figures = ({ route: { durationS, distanceM, topSpeed, gaitSeconds, gaitMetres } }: { route: RouteFigures }) => {
+export const Figures = ({
+  route: { durationS, distanceM, topSpeed, gaitSeconds, gaitMetres },
+}: {
+  route: RouteFigures;
+}) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { format } = words;

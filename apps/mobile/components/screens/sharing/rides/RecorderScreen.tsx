@@ -80,7 +80,11 @@ export const RecorderScreen = ({ horseId: chosenId }: { horseId: string }) => {
   }
 
   const footer = here ? (
-    <Button icon={here.endedAt ? "check" : "stop"} label={t(here.endedAt ? "save" : "stop")} onPress={() => finish(here)} />
+    <Button
+      icon={here.endedAt ? "check" : "stop"}
+      label={t(here.endedAt ? "save" : "stop")}
+      onPress={() => finish(here)}
+    />
   ) : (
     !recording && <Button icon="play" label={t("start")} onPress={start} />
   );
@@ -92,7 +96,12 @@ export const RecorderScreen = ({ horseId: chosenId }: { horseId: string }) => {
       {!recording && <EmptyState title={t("ready")} hint={t(Platform.OS === "web" ? "inBrowser" : "onPhone")} />}
       {(!recording || isDeniedSince) && (
         <>
-          <ListRow icon="pencil-outline" title={t("byHand")} detail={t("byHandHint")} onPress={() => replace("RouteForm", { horseId })} />
+          <ListRow
+            icon="pencil-outline"
+            title={t("byHand")}
+            detail={t("byHandHint")}
+            onPress={() => replace("RouteForm", { horseId })}
+          />
           <ListRow icon="file-import-outline" title={t("import")} detail={t("importHint")} onPress={importFile} />
         </>
       )}

@@ -65,7 +65,12 @@ export const RouteScreen = ({ routeId }: { routeId: string }) => {
       subtitle={dotted(dayName(day), hasTrack && time, riderName)}
       footer={
         hasTrack && (
-          <Button kind="outline" icon="tray-arrow-up" label={t("export")} onPress={() => exportGpx(`${horse} ${day}`, route)} />
+          <Button
+            kind="outline"
+            icon="tray-arrow-up"
+            label={t("export")}
+            onPress={() => exportGpx(`${horse} ${day}`, route)}
+          />
         )
       }
     >

@@ -8,7 +8,8 @@ const ROOM = 1.3;
 
 export const TrackMap: typeof BareTrack = ({ stretches }) => {
   // With no key Google's map takes the whole app down, where no error boundary can catch it.
-  if (Platform.OS === "android" && !process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY) return <BareTrack stretches={stretches} />;
+  if (Platform.OS === "android" && !process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY)
+    return <BareTrack stretches={stretches} />;
   const { centre, span } = extentOf(stretches.flatMap(({ places }) => places));
   return (
     <MapView

@@ -62,7 +62,10 @@ export const SubscriptionScreen = () => {
       {status.state === "none" ? (
         <Button label={t("startTrial", { days: TRIAL_DAYS })} onPress={() => change(billing.startTrial())} />
       ) : (
-        <Button label={t(status.state === "active" ? "extend" : "buy")} onPress={() => change(billing.purchase("monthly"))} />
+        <Button
+          label={t(status.state === "active" ? "extend" : "buy")}
+          onPress={() => change(billing.purchase("monthly"))}
+        />
       )}
       <Button kind="plain" label={t("restore")} onPress={() => change(billing.restore())} />
     </>
