@@ -8,7 +8,9 @@ import { FRAMES } from "./testing/frames";
 
 function readsOf(chunks) {
   const stream = new ChipStream();
-  return [...chunks.flatMap((chunk) => stream.receive(chunk, 0)), ...stream.fallSilent(300)].map(({ chipNo }) => chipNo);
+  return [...chunks.flatMap((chunk) => stream.receive(chunk, 0)), ...stream.fallSilent(300)].map(
+    ({ chipNo }) => chipNo,
+  );
 }
 
 const digits = (minLength, maxLength = minLength) =>

@@ -13,7 +13,8 @@ import { motionReader } from "./motion";
 import { currentGait, summarise } from "./summary";
 import { rideAt, START, TEN_MINUTES } from "./testing/rides";
 
-const feeling = (gait, from, to) => Array.from({ length: to - from }, (_, at) => ({ t: START + (from + at + 1) * 1000, gait }));
+const feeling = (gait, from, to) =>
+  Array.from({ length: to - from }, (_, at) => ({ t: START + (from + at + 1) * 1000, gait }));
 
 describe("the summary", () => {
   test("ten minutes give the distance and each gait's time", () => {
@@ -29,7 +30,13 @@ describe("the summary", () => {
   });
 
   test("a one-second spike changes neither the gait nor the top speed", () => {
-    const route = summarise(rideAt([[30, 1.5], [1, 9], [30, 1.5]]));
+    const route = summarise(
+      rideAt([
+        [30, 1.5],
+        [1, 9],
+        [30, 1.5],
+      ]),
+    );
     expect(route).toMatchObject({ gaitSeconds: { walk: 61 }, topSpeed: 1.5 });
   });
 
@@ -57,7 +64,14 @@ describe("the summary", () => {
 
   test("a standing horse goes nowhere, but a speed of 0 on the move is not believed", () => {
     const still = (ride) => summarise({ ...ride, fixes: ride.fixes.map((fix) => ({ ...fix, speed: 0 })) });
-    expect(still(rideAt([[30, 0.6], [30, -0.6]]))).toMatchObject({ distanceM: 0, gaitSeconds: { walk: 60 } });
+    expect(
+      still(
+        rideAt([
+          [30, 0.6],
+          [30, -0.6],
+        ]),
+      ),
+    ).toMatchObject({ distanceM: 0, gaitSeconds: { walk: 60 } });
     expect(still(rideAt(TEN_MINUTES)).distanceM).toBe(1920);
   });
 
@@ -68,7 +82,13 @@ describe("the summary", () => {
   });
 
   test("the motion sensor decides in the overlap and without GPS, and nowhere else", () => {
-    const ride = { ...rideAt([[60, 4], [60, 2.5]]), motion: feeling("canter", 0, 120) };
+    const ride = {
+      ...rideAt([
+        [60, 4],
+        [60, 2.5],
+      ]),
+      motion: feeling("canter", 0, 120),
+    };
     expect(summarise(ride).gaitSeconds).toEqual({ walk: 0, trot: 60, canter: 60 });
     const indoors = { ...ride, fixes: [], motion: [...feeling("trot", 0, 50), ...feeling("canter", 90, 120)] };
     expect(summarise(indoors).gaitSeconds).toEqual({ walk: 40, trot: 50, canter: 30 });
@@ -84,7 +104,12 @@ describe("the summary", () => {
     const inOrder = (samples) => samples.toSorted((a, b) => a.t - b.t);
     fc.assert(
       fc.property(fixes, motion, (some, felt) => {
-        const route = summarise({ startedAt: START, endedAt: START + 120_400, fixes: inOrder(some), motion: inOrder(felt) });
+        const route = summarise({
+          startedAt: START,
+          endedAt: START + 120_400,
+          fixes: inOrder(some),
+          motion: inOrder(felt),
+        });
         if (route.gaitSeconds) expect(totalOf(route.gaitSeconds)).toBe(120);
         if (route.gaitMetres) expect(totalOf(route.gaitMetres)).toBe(route.distanceM);
         expect(Math.min(...Object.values({ ...route.gaitSeconds }))).toBeGreaterThanOrEqual(0);
@@ -118,7 +143,8 @@ test.each([
 ])("a synthetic %s is felt as one", (gait, hertz, strength) => {
   const readings = [];
   const feel = motionReader((reading) => readings.push(reading.gait));
-  for (let ms = 0; ms <= 5000; ms += 20) feel({ t: START + ms, g: 1 + strength * Math.sin((2 * Math.PI * hertz * ms) / 1000) });
+  for (let ms = 0; ms <= 5000; ms += 20)
+    feel({ t: START + ms, g: 1 + strength * Math.sin((2 * Math.PI * hertz * ms) / 1000) });
   expect(readings).toEqual(Array(5).fill(gait));
 });
 
@@ -129,7 +155,11 @@ describe("GPX", () => {
     const route = summarise(rideAt(TEN_MINUTES));
     const gpx = gpxOf("</name>&\x01", route.points);
     expect(gpx).toContain("<name>&lt;/name&gt;&amp; </name>");
-    expect(summarise(rideFromGpx(`\ufeff${gpx}`))).toMatchObject({ at: route.at, distanceM: 1920, gaitSeconds: route.gaitSeconds });
+    expect(summarise(rideFromGpx(`\ufeff${gpx}`))).toMatchObject({
+      at: route.at,
+      distanceM: 1920,
+      gaitSeconds: route.gaitSeconds,
+    });
   });
 
   test("sparse points with no zone are UTC, and take the gait of their average speed", () => {
@@ -186,7 +216,13 @@ describe("a stored route", () => {
   });
 
   test("entered by hand, it takes a decimal comma and refuses what no horse could do", async () => {
-    const typed = (changes) => routeByHand("", { date: "2027-04-20", minutes: "45", kilometres: "6,5", ...changes }, "2027-04-24", "Europe/Madrid");
+    const typed = (changes) =>
+      routeByHand(
+        "",
+        { date: "2027-04-20", minutes: "45", kilometres: "6,5", ...changes },
+        "2027-04-24",
+        "Europe/Madrid",
+      );
     expect(typed().payload).toMatchObject({ durationS: 2700, distanceM: 6500 });
     expect(await outcomeOf(() => typed({ kilometres: "650" }))).toBe("route_too_fast");
     expect(await outcomeOf(() => typed({ date: "2027-05-01" }))).toBe("future_date");

@@ -23,7 +23,8 @@ export const UnknownChip = ({ chipNo, inPlace }: { chipNo: string; inPlace?: boo
   const { open, replace } = useNavigate();
   const mayOpen = useMayOpen();
   const warning = chipWarning(chipNo);
-  const form: Destination = ["HorseForm", { chipNo }];
+  const prefill = { horseId: undefined, chipNo };
+  const form: Destination = ["HorseForm", prefill];
   return (
     <Card>
       <Text variant="title">{format.chip(chipNo)}</Text>
