@@ -17,6 +17,7 @@ import { accountRoutes } from "../accounts/routes";
 import { billingRoutes } from "../billing/routes";
 import { clinicRoutes } from "../clinic/routes";
 import { mediaRoutes } from "../media/routes";
+import { recordsRoutes } from "../records/routes";
 import type { Services } from "../services";
 import { syncRoutes } from "../sync/routes";
 import { teamRoutes } from "../team/routes";
@@ -46,6 +47,7 @@ const SUBJECTS: Routes[] = [
   teamRoutes,
   syncRoutes,
   mediaRoutes,
+  recordsRoutes,
   billingRoutes,
   kitRoutes,
   documentsRoutes,

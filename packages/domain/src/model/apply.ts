@@ -2,6 +2,7 @@
 import { dequal } from "dequal";
 import { type Problem, refuse } from "../common/refusal";
 import { dayOf, type Instant } from "../common/time";
+import { redirected } from "../records/merging";
 import type { Viewer } from "../team/roles";
 import { audienceOf, mayReadField, maySee, mayWriteEntity } from "./access";
 import type { Row } from "./declaration";
@@ -95,7 +96,8 @@ async function applyAsUser(write: Write, context: Run, reconcile: Reconcile = (_
     return commit({ entity, id: payload.id, previous, next: undefined }, context);
   }
 
-  const given = parseFields(entity, senderFields(entity, payload));
+  const sent = parseFields(entity, senderFields(entity, payload));
+  const given = context.moment === "sync" ? await redirected(context.read, sent) : sent;
   for (const [field, value] of Object.entries(given)) {
     if ((value !== null || op === "update") && !mayReadField(viewer, entity, field)) refuse("forbidden", field);
   }

@@ -1,13 +1,14 @@
 export interface LabValue {
   value: number;
+  qualifier?: "<" | ">" | undefined;
   low?: number | undefined;
   high?: number | undefined;
 }
 
-/** A value exactly on a limit is normal. */
-export function outOfRange({ value, low, high }: LabValue): "low" | "high" | undefined {
-  if (low !== undefined && value < low) return "low";
-  return high !== undefined && value > high ? "high" : undefined;
+/** A value exactly on a limit is normal, but ">20" is above a limit of 20. */
+export function outOfRange({ value, qualifier, low, high }: LabValue): "low" | "high" | undefined {
+  if (low !== undefined && (qualifier === "<" ? value <= low : value < low)) return "low";
+  return high !== undefined && (qualifier === ">" ? value >= high : value > high) ? "high" : undefined;
 }
 
 export const hasOpenAlert = (result: { values: readonly LabValue[]; closedAt?: string | undefined }): boolean =>

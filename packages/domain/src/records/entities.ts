@@ -1,10 +1,11 @@
 import { z } from "zod";
 import * as field from "../common/fields";
 import { LANGUAGES } from "../language/phrases";
-import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
-import { ALERTS, horseGroup } from "../model/groups";
-import { CLINICAL_READERS, CLINICIANS, EVERY_ROLE, type Grant } from "../team/roles";
-import { hasOpenAlert, isOpenSevereMark } from "./alerts";
+import { clientAudience, declareEntity } from "../model/declaration";
+import { horseGroup } from "../model/groups";
+import { CLINICIANS, EVERY_ROLE, type Grant } from "../team/roles";
+
+export * from "./clinicalEntities";
 
 const FRONT_DESK: readonly Grant[] = [...CLINICIANS, "schedule", "billing"];
 
@@ -69,6 +70,8 @@ export const horse = declareEntity(
       damId: field.id.optional(),
       sireId: field.id.optional(),
       carrierId: field.id.optional(),
+      /** What anyone must know before going near it: allergies, "kicks". */
+      warnings: field.text(600).optional(),
       photoUri: field.mediaUri.optional(),
     },
     derived: {
@@ -108,82 +111,44 @@ export const ownershipShare = declareEntity(
   },
 );
 
-/** A note. The rest of a timeline is worked out from the records that it is about. */
-export const timelineEntry = declareEntity(
+/** Never edited, since the horse's record and its shares have followed from it. A later event corrects it. */
+export const lifeEvent = declareEntity(
   {
     fields: {
       horseId: field.id,
-      kind: z.enum(["note", "service", "document", "treatment", "lab", "imaging", "repro"]).default("note"),
-      refId: field.text().optional(),
+      kind: z.enum(["horseSold", "ownersChanged", "horseMoved", "horseDied"]),
+      date: field.day,
+      /** The owners from that day. None for a sale to someone who is not a client. */
+      owners: z
+        .array(z.strictObject({ clientId: field.id, percent: field.number(2, 0.01, 100) }))
+        .max(100)
+        .default([]),
+      yardId: field.id.optional(),
+      note: field.longText.optional(),
       at: field.instant,
-      text: field.longText.optional(),
-      vetOnly: z.boolean().optional(),
-      visitId: field.id.optional(),
     },
   },
   {
-    read: CLINICAL_READERS,
-    write: CLINICIANS,
-    deletable: true,
-    references: { horseId: "horse" },
-    audience: ({ horseId, vetOnly }) => (vetOnly ? { vetOnly } : { horseId }),
+    // A buyer must not learn from it who the other clients are.
+    read: ["staff"],
+    write: ["records", "billing"],
+    editable: [],
+    audited: true,
+    references: { horseId: "horse", yardId: "yard" },
     groups: ({ horseId }) => [horseGroup(horseId)],
   },
 );
 
-const labNumber = field.number(4, -1_000_000, 1_000_000);
-
-export const labResult = declareEntity(
+/** Two records that were one horse or one client. It keeps the duplicate as it was. */
+export const recordMerge = declareEntity(
   {
     fields: {
-      horseId: field.id,
-      panel: z.enum(["cbc", "biochem", "saa"]),
-      values: z
-        .array(
-          z.strictObject({
-            analyte: field.text(),
-            value: labNumber,
-            unit: field.text(20).optional(),
-            low: labNumber.optional(),
-            high: labNumber.optional(),
-          }),
-        )
-        .min(1)
-        .max(100),
+      name: field.text(),
+      keptId: field.id,
+      mergedId: field.id,
+      mergedRecord: z.record(z.string(), z.unknown()),
       at: field.instant,
-      closedAt: field.instant.optional(),
     },
   },
-  {
-    read: CLINICAL_READERS,
-    write: CLINICIANS,
-    deletable: true,
-    references: { horseId: "horse" },
-    audience: horseAudience,
-    groups: (result) => [horseGroup(result.horseId), hasOpenAlert(result) && ALERTS],
-    urgent: hasOpenAlert,
-  },
-);
-
-export const bodyMark = declareEntity(
-  {
-    fields: {
-      horseId: field.id,
-      view: z.enum(["left", "right", "front"]),
-      zone: field.text(),
-      severity: field.integer(1, 3),
-      note: field.longText.optional(),
-      at: field.instant,
-      closedAt: field.instant.optional(),
-    },
-  },
-  {
-    read: CLINICAL_READERS,
-    write: CLINICIANS,
-    deletable: true,
-    references: { horseId: "horse" },
-    audience: horseAudience,
-    groups: (mark) => [horseGroup(mark.horseId), isOpenSevereMark(mark) && ALERTS],
-    urgent: isOpenSevereMark,
-  },
+  { read: ["vet"], write: "server", audited: true },
 );

@@ -1,13 +1,29 @@
+import { dequal } from "dequal";
 import { readSpanishTaxId, withoutSeparators } from "../common/fields";
 import { type Problem, Refusal, refuse } from "../common/refusal";
 import { daysBetween } from "../common/time";
 import { requireUnused } from "../model/dependents";
 import { accountGroup, horseGroup } from "../model/groups";
 import type { RuleBook, RuleContext } from "../model/rules";
+import type { LabValue } from "./alerts";
+import { attachmentDefaults, followEntry } from "./entries";
+import { lifeEventRules } from "./life";
 
 const LONGEST_TREATMENT_DAYS = 3660;
 
 export const happensNow = (_: unknown, { now }: RuleContext) => ({ at: now });
+
+const entryRules = { defaults: happensNow, follow: followEntry };
+
+type Closable = { closedAt?: string | undefined };
+
+function signedClosing({ closedAt }: Closable, previous: Closable | undefined, { viewer }: RuleContext) {
+  return closedAt === previous?.closedAt ? undefined : { closedBy: closedAt ? viewer.userId : null };
+}
+
+function requireOrdered({ low, high }: Pick<LabValue, "low" | "high">, field: string): void {
+  if (low !== undefined && high !== undefined && low > high) refuse("range_inverted", field);
+}
 
 export const recordsRules: RuleBook = {
   client: {
@@ -45,9 +61,33 @@ export const recordsRules: RuleBook = {
       if (to && to < from) refuse("ends_before_start", "to");
     },
   },
-  timelineEntry: { defaults: happensNow },
-  labResult: { defaults: happensNow },
-  bodyMark: { defaults: happensNow },
+  lifeEvent: lifeEventRules,
+  timelineEntry: entryRules,
+  serviceLine: { follow: followEntry },
+  attachment: { defaults: attachmentDefaults },
+  labResult: {
+    ...entryRules,
+    check(next, previous, context) {
+      for (const range of next.values) requireOrdered(range, "values");
+      // The alert that was closed was about other values.
+      const isCorrected =
+        previous?.closedAt && next.closedAt === previous.closedAt && !dequal(next.values, previous.values);
+      return isCorrected ? { closedAt: null, closedBy: null } : signedClosing(next, previous, context);
+    },
+  },
+  labRange: { check: (range) => requireOrdered(range, "high") },
+  bodyMark: { ...entryRules, check: signedClosing },
+  dentalExam: entryRules,
+  dentalFinding: { defaults: happensNow },
+  imagingStudy: entryRules,
+  examination: {
+    ...entryRules,
+    check({ kind, clientId }, previous) {
+      if (previous && kind !== previous.kind) refuse("unchangeable", "kind");
+      // The buyer is what hides the report from the seller.
+      if (kind === "prePurchaseExam" && !clientId) refuse("required", "clientId");
+    },
+  },
   treatment: {
     check({ startDate, endDate }) {
       if (endDate < startDate) refuse("ends_before_start", "endDate");

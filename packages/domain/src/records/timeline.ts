@@ -1,10 +1,12 @@
 import { sortBy, unique } from "../common/lists";
-import { type Instant, instantAt } from "../common/time";
+import { dayOf, type Instant, instantAt } from "../common/time";
 import type { Language } from "../language/phrases";
 import { wordFor } from "../language/wording";
 import type { EntityName, Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
+import { analyteName } from "./analytes";
+import { zoneName } from "./zones";
 
 const recordedAt = ({ at }: { at: Instant }) => at;
 
@@ -14,6 +16,11 @@ const SOURCES = {
   serviceLine: recordedAt,
   labResult: recordedAt,
   bodyMark: recordedAt,
+  dentalExam: recordedAt,
+  imagingStudy: recordedAt,
+  examination: recordedAt,
+  lifeEvent: ({ date, at }: Stored<"lifeEvent">, timeZone: string) =>
+    dayOf(at, timeZone) === date ? at : instantAt(date, "12:00", timeZone),
   treatment: ({ startDate }: Stored<"treatment">, timeZone: string) => instantAt(startDate, "00:00", timeZone),
 };
 
@@ -47,7 +54,11 @@ const NOT_WORDS = /^id$|Ids?$|Uris?$|At$|^at$|By$/;
 function wordsIn(value: unknown, language: Language): string[] {
   if (typeof value === "string") return [wordFor("value", value, language) ?? value];
   if (typeof value !== "object" || value === null) return [];
-  return Object.entries(value).flatMap(([field, inner]) => (NOT_WORDS.test(field) ? [] : wordsIn(inner, language)));
+  return Object.entries(value).flatMap(([field, inner]) => {
+    if (field === "analyte" || field === "zone")
+      return (field === "zone" ? zoneName : analyteName)(String(inner), language);
+    return NOT_WORDS.test(field) ? [] : wordsIn(inner, language);
+  });
 }
 
 /** Every word of an entry as the user reads it, whichever subject it belongs to. */

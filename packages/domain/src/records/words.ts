@@ -1,7 +1,9 @@
 import type { Words } from "../language/phrases";
+import { clinicalWords } from "./clinicalWords";
 
 export const recordsWords = {
   entity: {
+    ...clinicalWords.entity,
     client: ["Cliente", "Client"],
     yard: ["Cuadra", "Yard"],
     horse: ["Caballo", "Horse"],
@@ -12,6 +14,7 @@ export const recordsWords = {
     bodyMark: ["Lesión", "Body mark"],
   },
   field: {
+    ...clinicalWords.field,
     clientId: ["Cliente", "Client"],
     horseId: ["Caballo", "Horse"],
     yardId: ["Cuadra", "Yard"],
@@ -51,6 +54,7 @@ export const recordsWords = {
     severity: ["Gravedad", "Severity"],
   },
   value: {
+    ...clinicalWords.value,
     mare: ["Yegua", "Mare"],
     stallion: ["Entero", "Stallion"],
     gelding: ["Castrado", "Gelding"],
@@ -77,6 +81,7 @@ export const recordsWords = {
     front: ["Frente", "Front"],
   },
   refusal: {
+    ...clinicalWords.refusal,
     invalid_chip: ["El microchip tiene que tener 15 dígitos.", "A microchip number has 15 digits."],
     duplicate_chip: ["Este microchip ya es de {{horse}}.", "This microchip already belongs to {{horse}}."],
     stored_without_chip: [

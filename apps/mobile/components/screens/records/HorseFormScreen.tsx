@@ -21,11 +21,20 @@ import { textsOf } from "@/utils/formValues";
 const TEXTS = {
   add: ["Nuevo caballo", "New horse"],
   owner: ["Propietario", "Owner"],
+  warningsHint: [
+    "Alergias, «cocea»… Los ve todo el que abre la ficha.",
+    "Allergies, “kicks”… Everyone who opens the record sees them.",
+  ],
   photo: ["Elegir foto", "Choose a photo"],
   photoChosen: ["Foto elegida", "Photo chosen"],
 } as const;
 
-const HorseForm = ({ horse, clientId }: { horse?: Stored<"horse">; clientId?: string }) => {
+interface Prefilled {
+  clientId?: string;
+  chipNo?: string;
+}
+
+const HorseForm = ({ horse, clientId, chipNo }: Prefilled & { horse?: Stored<"horse"> }) => {
   const t = useTexts(TEXTS);
   const { store } = useClinic();
   const { back, replace } = useNavigate();
@@ -33,11 +42,24 @@ const HorseForm = ({ horse, clientId }: { horse?: Stored<"horse">; clientId?: st
   const [photo, setPhoto] = useState<ReturnType<typeof attachFile>>();
   const withPhoto = photo && { photoUri: photo.uri };
   const form = useRecordForm({
-    draft: `horse/${horse?.id ?? clientId}`,
+    draft: `horse/${horse?.id ?? chipNo ?? clientId}`,
     initial: {
-      ...textsOf(horse, ["name", "clientId", "yardId", "chipNo", "birthDate", "breed", "coat", "weightKg"]),
+      ...textsOf(horse, [
+        "name",
+        "clientId",
+        "yardId",
+        "chipNo",
+        "birthDate",
+        "breed",
+        "coat",
+        "weightKg",
+        "ueln",
+        "warnings",
+      ]),
+      chipNo: horse?.chipNo ?? chipNo ?? "",
       clientId: horse?.clientId ?? clientId ?? "",
       sex: horse?.sex ?? null,
+      foodChain: horse?.foodChain ?? "unknown",
       competition: horse?.competition ?? false,
     },
     act: (values, changed) => [
@@ -61,6 +83,9 @@ const HorseForm = ({ horse, clientId }: { horse?: Stored<"horse">; clientId?: st
       <TextField form={form} name="breed" />
       <TextField form={form} name="coat" />
       <TextField form={form} name="weightKg" kind="decimal" />
+      <TextField form={form} name="warnings" hint={t("warningsHint")} />
+      <TextField form={form} name="ueln" kind="code" />
+      <ChoiceField form={form} name="foodChain" options={["unknown", "included", "excluded"]} />
       <TickField form={form} name="competition" />
       <Button
         kind="outline"
@@ -72,8 +97,8 @@ const HorseForm = ({ horse, clientId }: { horse?: Stored<"horse">; clientId?: st
   );
 };
 
-export const HorseFormScreen = ({ horseId, clientId }: { horseId?: string; clientId?: string }) => (
+export const HorseFormScreen = ({ horseId, ...prefilled }: Prefilled & { horseId?: string }) => (
   <WithRecord entity="horse" id={horseId}>
-    {(horse) => <HorseForm horse={horse} clientId={clientId} />}
+    {(horse) => <HorseForm horse={horse} {...prefilled} />}
   </WithRecord>
 );

@@ -7,7 +7,7 @@ export const recordsRoutes = {
     "horses/:horseId",
     async () => (await import("./HorseScreen")).HorseScreen,
   ),
-  HorseForm: route<{ horseId?: string; clientId?: string }>(
+  HorseForm: route<{ horseId?: string; clientId?: string; chipNo?: string }>(
     "horse-form",
     async () => (await import("./HorseFormScreen")).HorseFormScreen,
     writersOf("horse"),

@@ -1,0 +1,121 @@
+// What every clinical entry has in common: its files, its earlier texts, and being moved to another horse.
+import { derivedId } from "../common/ids";
+import { sortBy } from "../common/lists";
+import { refuse } from "../common/refusal";
+import { type Day, dayOf, type Instant, instantAt, readDay } from "../common/time";
+import type { Stored } from "../model/entities";
+import { horseGroup } from "../model/groups";
+import type { Reader, RuleContext } from "../model/rules";
+import { create, remove, update, type Write } from "../model/writes";
+import { payersOn } from "./ownership";
+
+export const ENTRY_ENTITIES = [
+  "timelineEntry",
+  "labResult",
+  "bodyMark",
+  "dentalExam",
+  "imagingStudy",
+  "examination",
+  "serviceLine",
+] as const;
+export type EntryEntity = (typeof ENTRY_ENTITIES)[number];
+
+interface Entry {
+  id: string;
+  horseId: string;
+  text?: string | undefined;
+  note?: string | undefined;
+  vetOnly?: boolean | undefined;
+  clientId?: string | undefined;
+}
+
+export type FileRef = Pick<Stored<"attachment">, "fileUri" | "name" | "fileType">;
+
+export async function partsOf<E extends "attachment" | "textRevision" | "dentalFinding">(
+  read: Reader,
+  entity: E,
+  { id, horseId }: Pick<Entry, "id" | "horseId">,
+): Promise<Stored<E>[]> {
+  const parts = await read.list(entity, horseGroup(horseId));
+  return sortBy(
+    parts.filter(({ entryId }) => entryId === id),
+    ({ at }) => at,
+  );
+}
+
+/** Adds the files that are new, and removes those that the user took out of `shown`. A colleague's new file stays. */
+export function attachmentWrites(
+  { id: entryId, horseId }: Pick<Entry, "id" | "horseId">,
+  shown: readonly Stored<"attachment">[],
+  files: readonly FileRef[],
+): Write[] {
+  const lacks = (list: readonly FileRef[]) => (file: FileRef) => !list.some(({ fileUri }) => fileUri === file.fileUri);
+  return [
+    ...shown.filter(lacks(files)).map((old) => remove("attachment", old)),
+    ...files
+      .filter(lacks(shown))
+      .map(({ fileUri, name, fileType }) => create("attachment", { horseId, entryId, fileUri, name, fileType })),
+  ];
+}
+
+/** A file is for the same eyes as its entry, whatever its sender knew about that entry. */
+export async function attachmentDefaults(
+  { horseId = "", entryId }: Partial<Stored<"attachment">>,
+  { read, now }: RuleContext,
+) {
+  if (!entryId) return { at: now };
+  for (const entity of ENTRY_ENTITIES) {
+    const entry: Entry | undefined = await read.get(entity, entryId, horseGroup(horseId));
+    if (entry) return { at: now, vetOnly: entry.vetOnly, clientId: entry.clientId };
+  }
+  return refuse("missing_reference", "entryId");
+}
+
+/** Keeps the text that an edit replaces, and takes an entry's parts wherever it goes. */
+export async function followEntry(
+  { previous, next }: { previous?: Entry; next?: Entry },
+  { read, now }: RuleContext,
+): Promise<Write[]> {
+  if (!previous) return [];
+  const writes: Write[] = [];
+  const [before, after] = [previous.text ?? previous.note, next?.text ?? next?.note];
+  if (next && before && before !== after) {
+    const { id: entryId, horseId, vetOnly } = next;
+    const id = derivedId("revision", entryId, before, after ?? "");
+    writes.push(create("textRevision", { id, horseId, entryId, text: before, at: now, vetOnly }));
+  }
+  if (next?.horseId === previous.horseId && next.vetOnly === previous.vetOnly && next.clientId === previous.clientId) {
+    return writes;
+  }
+  for (const entity of ["attachment", "textRevision", "dentalFinding"] as const) {
+    const place = next && {
+      horseId: next.horseId,
+      vetOnly: next.vetOnly,
+      ...(entity === "attachment" && { clientId: next.clientId }),
+    };
+    for (const part of await partsOf(read, entity, previous))
+      writes.push(place ? update(entity, part, place) : remove(entity, part));
+  }
+  return writes;
+}
+
+/** For an entry made on the wrong horse. A service goes to the other horse's owners, unless it is invoiced. */
+export async function moveEntry<E extends EntryEntity>(
+  read: Reader,
+  entity: E,
+  record: Stored<E>,
+  horseId: string,
+  timeZone: string,
+): Promise<Write[]> {
+  if (entity !== "serviceLine") return [update<EntryEntity>(entity, record, { horseId })];
+  const horse = (await read.get("horse", horseId)) ?? refuse("not_found");
+  const payers = payersOn(horse, await read.list("ownershipShare"), dayOf(record.at, timeZone));
+  return [update("serviceLine", record as Stored<"serviceLine">, { horseId, payers })];
+}
+
+/** The moment of an entry dated by its day: `usual` if that falls on the day, and otherwise its noon. */
+export function momentOn(typed: string, usual: Instant, today: Day, timeZone: string): Instant {
+  const day = readDay(typed) ?? refuse("invalid_date", "date");
+  if (day > today) refuse("future_date", "date");
+  return day === dayOf(usual, timeZone) ? usual : instantAt(day, "12:00", timeZone);
+}

@@ -1,0 +1,182 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { outcomeOf, Practice } from "../../testing/practice";
+import { addDays } from "../common/time";
+import { horseGroup, UNBILLED } from "../model/groups";
+import { create, update } from "../model/writes";
+import { outOfRange } from "./alerts";
+import { chartOf, dentalSessions, findingWrites, teethGoneBefore } from "./dental";
+import { moveEntry, partsOf } from "./entries";
+import { billBuyer } from "./examinations";
+import { typeOfFile } from "./fileKinds";
+import { measuredValues, rangesOf, readLabValue, setRange, trendOf } from "./lab";
+import { payersOn } from "./ownership";
+import { cycled, kindOfTooth, QUADRANTS, teethOf } from "./teeth";
+import { searchableText, timelineOf } from "./timeline";
+
+async function stable() {
+  const practice = new Practice();
+  const clients = [];
+  for (const name of ["Marta", "Ana", "Pablo"]) clients.push((await practice.add("client", { name })).id);
+  const horse = await practice.add("horse", { name: "Faraón", clientId: clients[0] });
+  return { practice, clients, horse, horseId: horse.id };
+}
+const service = { name: "Consulta", unitPrice: "100", vatRate: "0.21" };
+
+describe("lab", () => {
+  test.each([
+    ["12", undefined],
+    ["6", undefined],
+    ["12,01", "high"],
+    ["5.9", "low"],
+    ["> 12", "high"],
+    ["<6", "low"],
+    ["<12", undefined],
+  ])("%s against 6–12 is %s", (typed, side) =>
+    expect(outOfRange({ ...readLabValue(typed), low: 6, high: 12 })).toBe(side),
+  );
+
+  test("each value that is not a number is named", () => {
+    const problems = ["hct", "wbc"].map((field) => ({ code: "invalid_lab_value", field }));
+    const typed = { wbc: "alto", hct: "<", hgb: "12" };
+    expect(() => measuredValues(rangesOf("cbc", []), typed)).toThrow(expect.objectContaining({ problems }));
+  });
+
+  test("a result keeps the range that it was judged by, and a trend joins spellings but not units", async () => {
+    const { practice, horseId } = await stable();
+    const result = await practice.add("labResult", {
+      horseId,
+      panel: "saa",
+      values: measuredValues(rangesOf("saa", []), { saa: "<5" }),
+    });
+    const range = { analyte: "saa", unit: "mg/L", low: "", high: "10,5" };
+    await practice.save(setRange(practice, practice.clinicId, range));
+    const own = await practice.list("labRange");
+    expect([rangesOf("saa", own)[0].high, rangesOf("saa", own, result)[0].high]).toEqual([10.5, 20]);
+    expect(await outcomeOf(practice.save(setRange(practice, practice.clinicId, { ...range, low: "11" })))).toBe(
+      "range_inverted",
+    );
+    const others = ["mg/L", "g/L"].map((unit) => ({
+      at: "2027-05",
+      values: [{ analyte: "Serum amyloid A", value: 90, unit }],
+    }));
+    expect(trendOf([...others, result], result.values[0]).map(({ value }) => value)).toEqual([5, 90]);
+  });
+
+  test("closing an alert records who did, and correcting its values opens it again", async () => {
+    const { practice, horseId } = await stable();
+    const values = (wbc) => measuredValues(rangesOf("cbc", []), { wbc });
+    const result = await practice.add("labResult", { horseId, panel: "cbc", values: values("14") });
+    await practice.save([update("labResult", result, { closedAt: practice.now })]);
+    expect((await practice.get("labResult", result.id)).closedBy).toBe(practice.viewer.userId);
+    await practice.save([update("labResult", result, { values: values("24") })]);
+    expect(await practice.get("labResult", result.id)).not.toHaveProperty("closedAt");
+    expect(searchableText((await timelineOf(practice, horseId, "Europe/Madrid"))[0], "es")).toContain("Leucocitos");
+  });
+});
+
+describe("teeth", () => {
+  const teeth = QUADRANTS.flatMap(teethOf);
+
+  test("there are 40 teeth and 4 wolf-tooth slots, and tapping any of them comes back to what it had", () => {
+    expect([teeth.length, teeth.filter((tooth) => kindOfTooth(tooth) === "wolf").length]).toEqual([44, 4]);
+    for (const tooth of teeth) {
+      let findings = cycled(tooth, ["worn"]);
+      for (let taps = 0; findings.length === 2 && taps < 10; taps++) findings = cycled(tooth, findings);
+      expect(findings).toEqual(["worn"]);
+    }
+  });
+
+  test("each examination is kept, and a missing tooth carries forward only", async () => {
+    const { practice, horseId } = await stable();
+    const examine = async (at, chart) => {
+      const exam = await practice.add("dentalExam", { horseId, at });
+      await practice.save(findingWrites(exam, [], chart));
+      return exam;
+    };
+    const first = await examine("2026-01-01T10:00:00Z", { 105: { findings: ["extracted"], note: "" } });
+    const second = await examine("2027-01-01T10:00:00Z", { 106: { findings: ["hook", "caries"], note: "4 mm" } });
+    const edited = { 106: { findings: ["caries"], note: "4 mm" }, 301: { findings: [], note: "Vigilar" } };
+    await practice.save(findingWrites(second, await partsOf(practice, "dentalFinding", second), edited));
+    const sessions = await dentalSessions(practice, horseId, "Europe/Madrid");
+    expect(chartOf(sessions[0].findings)).toEqual({ ...edited, 301: { findings: ["otherFinding"], note: "Vigilar" } });
+    expect([first, second].map(({ at }) => teethGoneBefore(sessions, at))).toEqual([[], [105]]);
+    expect(await outcomeOf(practice.add("dentalFinding", { horseId, tooth: 112, finding: "hook" }))).toBe(
+      "invalid_tooth",
+    );
+  });
+});
+
+describe("entries", () => {
+  test("an edited note keeps its earlier text, which follows it to another horse and into privacy", async () => {
+    const { practice, horseId } = await stable();
+    const other = await practice.add("horse", { name: "Duquesa" });
+    const note = await practice.add("timelineEntry", { horseId, text: "Cojera AI" });
+    await practice.add("attachment", {
+      horseId,
+      entryId: note.id,
+      name: "a.png",
+      fileType: "image/png",
+      fileUri: `/media/${note.id}`,
+    });
+    await practice.save([update("timelineEntry", note, { text: "Cojera AD", vetOnly: true })]);
+    await practice.save(moveEntry(practice, "timelineEntry", note, other.id, "Europe/Madrid"));
+    expect(await practice.list("textRevision", horseGroup(other.id))).toMatchObject([
+      { text: "Cojera AI", vetOnly: true },
+    ]);
+    expect(await practice.list("attachment", horseGroup(other.id))).toMatchObject([{ vetOnly: true }]);
+    expect(await timelineOf(practice, horseId, "Europe/Madrid")).toEqual([]);
+  });
+
+  test("a moved service is charged to the other horse's owner, and a pre-purchase examination to the buyer", async () => {
+    const { practice, clients, horse, horseId } = await stable();
+    const other = await practice.add("horse", { name: "Duquesa", clientId: clients[1] });
+    const line = await practice.add("serviceLine", { horseId, ...service });
+    await practice.save(moveEntry(practice, "serviceLine", line, other.id, "Europe/Madrid"));
+    const bill = (clientId) => billBuyer(practice, horse, { clientId, unitPrice: "250", at: practice.now }, "es");
+    await practice.save([await bill(clients[2])]);
+    expect((await practice.list("charge", UNBILLED)).map(({ clientId }) => clientId)).toEqual(clients.slice(1));
+    expect(await outcomeOf(bill(clients[0]))).toBe("buyer_is_owner");
+  });
+
+  test("a file is judged by its content", async () => {
+    expect(typeOfFile(new TextEncoder().encode("%PDF-1.7"))).toBe("application/pdf");
+    expect(await outcomeOf(() => typeOfFile(new TextEncoder().encode("<svg>")))).toBe("unsupported_file");
+  });
+});
+
+describe("a life", () => {
+  test("shares must make a whole, and nothing happens in the future", async () => {
+    const { practice, clients, horseId } = await stable();
+    const owners = [60, 30].map((percent, at) => ({ clientId: clients[at], percent }));
+    const outcome = (fields) =>
+      outcomeOf(practice.save([create("lifeEvent", { horseId, date: "2027-04-24", ...fields })]));
+    expect(await outcome({ kind: "ownersChanged", owners })).toBe("shares_not_whole");
+    expect(await outcome({ kind: "horseDied", date: "2027-04-25" })).toBe("future_date");
+    expect(await outcome({ kind: "horseDied" })).toBe("accepted");
+    expect((await practice.get("horse", horseId)).status).toBe("dead");
+  });
+
+  test("after any run of sales, each day is paid by those who owned the horse that day", async () => {
+    const sale = fc.record({
+      gap: fc.integer({ min: 0, max: 3 }),
+      buyers: fc.subarray([0, 1, 2], { minLength: 1, maxLength: 2 }),
+    });
+    const property = fc.asyncProperty(fc.array(sale, { minLength: 1, maxLength: 5 }), async (sales) => {
+      const { practice, clients, horseId } = await stable();
+      const history = [{ date: "2027-01-01", owners: [{ clientId: clients[0], percent: 100 }] }];
+      for (const { gap, buyers } of sales) {
+        const owners = buyers.map((at) => ({ clientId: clients[at], percent: 100 / buyers.length }));
+        history.push({ date: addDays(history.at(-1).date, gap), owners });
+        await practice.add("lifeEvent", { horseId, kind: "horseSold", ...history.at(-1) });
+      }
+      const [horse, shares] = [await practice.get("horse", horseId), await practice.list("ownershipShare")];
+      for (let day = "2027-01-01"; day < "2027-01-20"; day = addDays(day, 1)) {
+        expect(new Set(payersOn(horse, shares, day))).toEqual(
+          new Set(history.findLast(({ date }) => date <= day).owners),
+        );
+      }
+    });
+    await fc.assert(property);
+  });
+});
