@@ -11,6 +11,7 @@ import type { Stamps } from "@equine/sync/merge";
 import type { Database, Tables } from "../database/tables";
 import { requireReadableFiles } from "../media/access";
 import { refreshRings } from "../records/rings";
+import { endSellersAccess } from "../records/sharedHorses";
 import { nowOf, type Services } from "../services";
 import { currentGrant } from "../team/grants";
 import { auditOf } from "./audit";
@@ -70,6 +71,7 @@ export class ClinicTransaction {
   }
 
   async finish(): Promise<void> {
+    await endSellersAccess(this);
     const sources: readonly string[] = RING_SOURCES;
     if (this.counter.refresh_at <= this.now || this.read.changes.some(({ entity }) => sources.includes(entity))) {
       this.counter.refresh_at = await refreshRings(this);

@@ -6,7 +6,7 @@ import { useServer } from "../../testing/useServer";
 const server = useServer();
 const yesterday = () => new Date(Date.now() - 86_400_000).toISOString().slice(0, 10);
 
-test.skip("a sale ends the access of the seller's people and invitations, and leaves the seller their invoice", async () => {
+test("a sale ends the access of the seller's people and invitations, and leaves the seller their invoice", async () => {
   const vet = await newVet(server);
   const { horseId, clientId, request } = await vet.treatHorse();
   await vet.ok("POST", "/invoices", request);

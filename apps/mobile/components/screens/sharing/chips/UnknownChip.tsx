@@ -23,8 +23,7 @@ export const UnknownChip = ({ chipNo, inPlace }: { chipNo: string; inPlace?: boo
   const { open, replace } = useNavigate();
   const mayOpen = useMayOpen();
   const warning = chipWarning(chipNo);
-  const prefill = { horseId: undefined, chipNo };
-  const form: Destination = ["HorseForm", prefill];
+  const form: Destination = ["HorseForm", { chipNo }];
   return (
     <Card>
       <Text variant="title">{format.chip(chipNo)}</Text>
