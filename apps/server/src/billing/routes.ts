@@ -1,18 +1,39 @@
 import { draftInvoice } from "@equine/domain/billing/drafts";
-import { invoicePaper } from "@equine/domain/billing/invoicePaper";
+import { convertQuote } from "@equine/domain/billing/quotes";
 import { confirmedNumbering } from "@equine/domain/billing/issuing";
 import { invoiceRequest, numberingConfirmation } from "@equine/domain/billing/requests";
 import { chargeId } from "@equine/domain/billing/serviceLines";
 import { unique } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
-import { changeClinic } from "../data/clinicTransaction";
-import { visibleRecord } from "../data/visibleRecord";
-import { sendPdf } from "../documents/pdf";
-import { describe, idParams, memberOf, type Routes } from "../http/guards";
+import type { Write } from "@equine/domain/model/writes";
+import type { z } from "zod";
+import { changeClinic, type ClinicTransaction } from "../data/clinicTransaction";
+import { describe, memberOf, type Routes } from "../http/guards";
+import { agencyRoutes } from "./agency/routes";
+import { paperRoutes } from "./paperRoutes";
+import { sepaRoutes } from "./sepaRoutes";
 
 const about = (summary: string) => describe("Billing", summary);
 
+async function invoicing(
+  { read, stored, now }: ClinicTransaction,
+  { id, clientId, serviceLineIds, quoteId }: z.output<typeof invoiceRequest>,
+): Promise<Write[]> {
+  if (quoteId) {
+    return convertQuote(read, (await read.get("quote", quoteId)) ?? refuse("missing_reference", "quoteId"), id, now);
+  }
+  if (!clientId || !serviceLineIds) refuse("required", clientId ? "serviceLineIds" : "clientId");
+  const wanted = unique(serviceLineIds).map((line) => ({ entity: "charge" as const, id: chargeId(line, clientId) }));
+  await stored.prefetch(wanted);
+  const charges = await Promise.all(
+    wanted.map(async (charge) => (await read.get("charge", charge.id)) ?? refuse("missing_reference", "serviceLineIds")),
+  );
+  return [draftInvoice(clientId, charges, id)];
+}
+
 export const billingRoutes: Routes = (app, services) => {
+  for (const routes of [paperRoutes, sepaRoutes, agencyRoutes]) routes(app, services);
+
   app.post(
     "/invoices",
     {
@@ -21,33 +42,12 @@ export const billingRoutes: Routes = (app, services) => {
     },
     (request) =>
       changeClinic(services, memberOf(request), async (transaction) => {
-        const { id, clientId, serviceLineIds } = request.body;
-        const { read, stored } = transaction;
-        if (!(await read.get("invoice", id))) {
-          const wanted = unique(serviceLineIds).map((lineId) => ({
-            entity: "charge" as const,
-            id: chargeId(lineId, clientId),
-          }));
-          await stored.prefetch(wanted);
-          const charges = await Promise.all(
-            wanted.map(
-              async (charge) => (await read.get("charge", charge.id)) ?? refuse("missing_reference", "serviceLineIds"),
-            ),
-          );
-          await transaction.write(draftInvoice(clientId, charges, id));
+        const { id } = request.body;
+        if (!(await transaction.read.get("invoice", id))) {
+          for (const write of await invoicing(transaction, request.body)) await transaction.write(write);
         }
-        return read.get("invoice", id);
+        return transaction.read.get("invoice", id);
       }),
-  );
-
-  app.get(
-    "/invoices/:id/pdf",
-    { config: { access: ["billing", "owner"] }, schema: { ...about("An invoice as a PDF"), params: idParams } },
-    async (request, reply) => {
-      const member = memberOf(request);
-      const invoice = await visibleRecord(services, member, "invoice", request.params.id);
-      return sendPdf(reply, invoicePaper(invoice, await visibleRecord(services, member, "clinic", member.clinicId)));
-    },
   );
 
   app.post(

@@ -6,7 +6,8 @@ import type { Stored } from "../model/entities";
 import { accountGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { invoiceLines } from "./issuing";
-import { findBill, paymentsOf, stillPayable } from "./payments";
+import { findBill, owedOn, paymentsOf, stillPayable } from "./payments";
+import { type Terms, underTerms } from "./taxes";
 
 export interface Bill {
   id: string;
@@ -22,13 +23,14 @@ export interface BillDetail extends Bill {
   lines: Stored<"invoice">["lines"];
   payments: Stored<"payment">[];
   payable: Money;
+  terms?: Terms;
 }
 
 function billOf(record: Stored<"invoice"> | Stored<"invoiceDraft">): Bill {
-  const { id, clientId, total } = record;
+  const { id, clientId } = record;
   return "number" in record
-    ? { id, clientId, total, at: record.issuedAt, invoice: record }
-    : { id, clientId, total, at: record.at };
+    ? { id, clientId, total: record.total, at: record.issuedAt, invoice: record }
+    : { id, clientId, total: record.gross, at: record.at };
 }
 
 /** Newest first. */
@@ -49,8 +51,9 @@ export async function billDetail(read: Reader, clientId: string, id: string): Pr
   return {
     ...bill,
     customerName: bill.invoice?.customer.name ?? (await read.get("client", clientId))?.name ?? "",
-    lines: bill.invoice?.lines ?? (await invoiceLines(read, await drafted())),
+    lines: bill.invoice?.lines ?? underTerms(await invoiceLines(read, await drafted()), record.terms),
+    terms: record.terms,
     payments,
-    payable: stillPayable(bill.total, payments),
+    payable: stillPayable(owedOn(record), payments),
   };
 }

@@ -4,9 +4,12 @@ import { LANGUAGES } from "../language/phrases";
 import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
 import { accountGroup, booksGroup, horseGroup, UNBILLED, UNPAID } from "../model/groups";
 import { CLINICIANS, type Grant } from "../team/roles";
+import { METHODS, MONEY_READERS, MOST_INVOICE_LINES, taxTerms } from "./fields";
 
-const MOST_INVOICE_LINES = 2000;
-const MONEY_READERS: readonly Grant[] = ["billing", "owner"];
+export { billingSettings, taxProfile, quote, correction, credit } from "./accountEntities";
+export { mandate, sepaBatch } from "./sepa/entities";
+export { taxLedger, taxRecord } from "./agency/entities";
+
 const STAFF: readonly Grant[] = ["staff"];
 
 /** Work done on a horse. Its name and price are copied in, so later catalogue changes leave it alone. */
@@ -27,7 +30,7 @@ export const serviceLine = declareEntity(
       visitId: field.id.optional(),
       at: field.instant,
     },
-    derived: { invoiceId: field.id.optional() },
+    derived: { invoiceId: field.id.optional(), quoteId: field.id.optional() },
   },
   {
     read: [...CLINICIANS, "documents", "billing", "owner"],
@@ -39,6 +42,7 @@ export const serviceLine = declareEntity(
       vatRate: STAFF,
       payers: STAFF,
       invoiceId: STAFF,
+      quoteId: STAFF,
       note: [...CLINICIANS, "documents", "owner"],
     },
     write: [...CLINICIANS, "billing"],
@@ -73,6 +77,9 @@ export const charge = declareEntity(
       at: field.instant,
       visitId: field.id.optional(),
       invoiceId: field.id.optional(),
+      quoteId: field.id.optional(),
+      /** It was on an invoice that was cancelled, whose payments carry over to its next one. */
+      freed: z.boolean().optional(),
     },
   },
   {
@@ -91,10 +98,12 @@ export const invoiceDraft = declareEntity(
     fields: {
       clientId: field.id,
       chargeIds: z.array(field.id).min(1, "nothing_to_invoice").max(MOST_INVOICE_LINES),
-      /** What the user saw. The server issues no invoice for a different amount. */
+      /** The work at its own rates, as the user saw it. The server issues no invoice if that has changed. */
       total: field.money,
+      terms: taxTerms.optional(),
       at: field.instant,
     },
+    derived: { gross: z.string(), due: z.string() },
   },
   {
     read: ["billing"],
@@ -116,7 +125,7 @@ export const invoice = declareEntity(
   {
     fields: {
       clientId: field.id,
-      kind: z.enum(["full", "simplified"]),
+      kind: z.enum(["full", "simplified", "corrective"]),
       series: z.string(),
       serial: z.number(),
       number: z.string(),
@@ -129,6 +138,16 @@ export const invoice = declareEntity(
       taxes: z.array(z.object({ rate: z.string(), base: z.string(), tax: z.string() })),
       base: z.string(),
       total: z.string(),
+      terms: taxTerms.optional(),
+      /** Income tax that the customer keeps back. It lowers what they pay, and never the total. */
+      withheld: z.string().optional(),
+      dueDate: field.day.optional(),
+      /** On a corrective invoice, whose amounts are the differences. */
+      corrects: z.object({ id: field.id, number: z.string(), date: field.day, reason: z.string() }).optional(),
+      /** What its corrective invoices have taken off the amount to pay. */
+      reducedBy: z.string().optional(),
+      /** The tax agency's address for checking it. Only on invoices issued while their records are being sent. */
+      checkUrl: z.string().optional(),
       paid: z.string(),
       status: z.enum(["issued", "partial", "paid", "cancelled"]),
       prevHash: z.string(),
@@ -156,16 +175,18 @@ export const payment = declareEntity(
       invoiceId: field.id,
       clientId: field.id,
       amount: field.positiveMoney,
-      method: z.enum(["cash", "card", "transfer", "sepa"]),
+      method: z.enum([...METHODS, "credit"]),
       providerRef: field.text().optional(),
       status: z.enum(["pending", "confirmed", "failed"]).default("confirmed"),
+      /** Why it was reversed, or the bank's code for a return. */
+      failureReason: field.text().optional(),
       at: field.instant,
     },
   },
   {
     read: MONEY_READERS,
     write: ["billing"],
-    editable: ["status", "providerRef"],
+    editable: ["status", "providerRef", "failureReason"],
     audited: true,
     references: { invoiceId: "invoice", clientId: "client" },
     audience: clientAudience,

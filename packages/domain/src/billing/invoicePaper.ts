@@ -1,111 +1,98 @@
-import { groupBy } from "../common/lists";
-import { subtractMoney } from "../common/money";
-import { type Block, letterheadOf, type Paper } from "../documents/paper";
-import { dotted, formats } from "../language/formats";
+import { dayOf } from "../common/time";
+import type { Block, Paper } from "../documents/paper";
+import { formats } from "../language/formats";
 import { inLanguage, say } from "../language/phrases";
-import { vocabulary } from "../language/vocabulary";
 import type { Stored } from "../model/entities";
+import type { Reader } from "../model/rules";
+import { customerFact, headed, linesTable, paragraphs, type Stationery, totalRows } from "./paperParts";
+import { outstandingOn, paymentsOf } from "./payments";
+import { settingsOf } from "./taxes";
+import { negated } from "./totals";
+import { billingWords } from "./words";
 
 const PHRASES = {
   issued: ["Fecha de emisión", "Date of issue"],
-  customer: ["Cliente", "Customer"],
-  taxId: ["NIF", "Tax id"],
-  date: ["Fecha", "Date"],
-  item: ["Concepto", "Item"],
-  qty: ["Cant.", "Qty"],
-  price: ["Precio", "Price"],
-  vat: ["IVA", "VAT"],
-  amount: ["Importe", "Amount"],
-  discount: ["descuento", "discount"],
-  share: ["su parte:", "your share:"],
-  base: ["Base imponible", "Taxable amount"],
-  on: ["sobre", "on"],
-  total: ["Total", "Total"],
+  due: ["Vencimiento", "Due date"],
+  corrects: ["Rectifica a la factura", "Corrects invoice"],
+  byDifference: ["Rectificación por diferencias. Motivo:", "The amounts are the differences. Reason:"],
+  cancelled: ["Anulada mediante factura rectificativa.", "Cancelled by a corrective invoice."],
+  corrected: ["Rectificaciones", "Corrections"],
+  notSubject: [
+    "Operación no sujeta por reglas de localización. Inversión del sujeto pasivo.",
+    "Outside the scope of Spanish tax. Reverse charge (inversión del sujeto pasivo).",
+  ],
   paid: ["Pagado", "Paid"],
   owed: ["Pendiente de pago", "Left to pay"],
   howToPay: ["Cómo pagar", "How to pay"],
   transferTo: ["Por transferencia a", "By transfer to"],
   reference: ["con el concepto", "with the reference"],
+  debited: ["Se cargará en su cuenta por domiciliación el", "It will be debited from your account on"],
   hash: ["Huella", "Hash"],
 } as const;
 
-export function invoicePaper(invoice: Stored<"invoice">, clinic: Stored<"clinic">): Paper {
-  const { language, customer, total, paid } = invoice;
+/** The tax agency fixes these words, in Spanish. */
+const taxQr = (text: string): Block => ({
+  type: "qr",
+  text,
+  title: "QR tributario:",
+  lines: ["Factura verificable en la sede electrónica de la AEAT", "VERI*FACTU"],
+});
+
+export function invoicePaper(
+  invoice: Stored<"invoice">,
+  clinic: Stored<"clinic">,
+  { debitOn, ...stationery }: Omit<Stationery, "clinic"> & { debitOn?: string } = {},
+): Paper {
+  const { language, terms, paid, corrects, dueDate, reducedBy, checkUrl } = invoice;
   const words = inLanguage(PHRASES, language);
   const format = formats(language);
-  const owed = subtractMoney(total, paid);
-
-  const sections = Array.from(groupBy(invoice.lines, ({ horseId }) => horseId).values(), (lines) => ({
-    heading: lines[0]?.horseName,
-    rows: lines.map((line) => [
-      format.day(line.date),
-      dotted(
-        line.name,
-        line.discount && `${words.discount} ${format.percent(line.discount)}`,
-        line.percent !== 100 && `${words.share} ${format.number(line.percent)}\u00a0%`,
-      ),
-      format.number(line.qty),
-      format.money(line.unitPrice),
-      format.percent(line.vatRate),
-      format.money(line.net),
-    ]),
-  }));
-
-  const howToPay: Block[] =
-    clinic.iban && owed !== "0.00"
-      ? [
-          { type: "heading", text: words.howToPay },
-          {
-            type: "paragraph",
-            text: `${words.transferTo} ${format.iban(clinic.iban)}, ${words.reference} ${invoice.number}.`,
-          },
-        ]
-      : [];
+  const owed = outstandingOn(invoice);
+  const balance = [
+    ...(reducedBy ? [{ label: words.corrected, value: format.money(negated(reducedBy)) }] : []),
+    ...(paid === "0.00" ? [] : [{ label: words.paid, value: format.money(paid) }]),
+  ];
+  const way = debitOn
+    ? `${words.debited} ${format.day(debitOn)}.`
+    : clinic.iban && `${words.transferTo} ${format.iban(clinic.iban)}, ${words.reference} ${invoice.number}.`;
+  const howToPay: Block[] = way && owed !== "0.00" ? [{ type: "heading", text: words.howToPay }, ...paragraphs(way)] : [];
 
   return {
-    language,
-    letterhead: letterheadOf({ ...clinic, ...invoice.issuer }, language),
-    title: say(vocabulary.value[invoice.kind], language),
+    ...headed({ ...stationery, clinic: { ...clinic, address: undefined, ...invoice.issuer } }, language),
+    title: say(billingWords.value[invoice.kind], language),
     reference: invoice.number,
     footnote: `${words.hash} ${invoice.hashChain}`,
     blocks: [
+      ...(checkUrl ? [taxQr(checkUrl)] : []),
+      ...(invoice.status === "cancelled" ? [{ type: "notice", text: words.cancelled } as const] : []),
       {
         type: "facts",
         facts: [
-          {
-            label: words.customer,
-            lines: [customer.name, customer.taxId && `${words.taxId} ${customer.taxId}`, customer.address],
-          },
+          customerFact(invoice.customer, language),
           { label: words.issued, lines: [format.day(invoice.date)] },
+          ...(dueDate ? [{ label: words.due, lines: [format.day(dueDate)] }] : []),
+          ...(corrects ? [{ label: words.corrects, lines: [corrects.number, format.day(corrects.date)] }] : []),
         ],
       },
-      {
-        type: "table",
-        columns: [
-          { title: words.date },
-          { title: words.item, grow: true },
-          ...[words.qty, words.price, words.vat, words.amount].map((title) => ({ title, numeric: true })),
-        ],
-        sections,
-      },
+      ...paragraphs(corrects && `${words.byDifference} ${corrects.reason}`),
+      linesTable(invoice.lines, terms, language),
       {
         type: "totals",
         rows: [
-          { label: words.base, value: format.money(invoice.base) },
-          ...invoice.taxes.map(({ rate, base, tax }) => ({
-            label: `${words.vat} ${format.percent(rate)} ${words.on} ${format.money(base)}`,
-            value: format.money(tax),
-          })),
-          { label: words.total, value: format.money(total), strong: true },
-          ...(paid === "0.00"
-            ? []
-            : [
-                { label: words.paid, value: format.money(paid) },
-                { label: words.owed, value: format.money(owed) },
-              ]),
+          ...totalRows(invoice, terms, language),
+          ...balance,
+          ...(balance.length > 0 ? [{ label: words.owed, value: format.money(owed) }] : []),
         ],
       },
       ...howToPay,
+      ...paragraphs(terms?.notSubject && words.notSubject, stationery.settings?.invoiceNote),
     ],
   };
+}
+
+/** The same with the clinic's logo and note, and with the day of a direct debit that is under way. */
+export async function readInvoicePaper(read: Reader, invoice: Stored<"invoice">, clinic: Stored<"clinic">) {
+  const payments = await paymentsOf(read, invoice.clientId, invoice.id);
+  const debit = payments.find(({ method, status }) => method === "sepa" && status === "pending");
+  const debitOn = debit && dayOf(debit.at, clinic.timeZone);
+  return invoicePaper(invoice, clinic, { settings: await settingsOf(read), debitOn });
 }

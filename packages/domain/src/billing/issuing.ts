@@ -1,14 +1,21 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+import { derivedId } from "../common/ids";
 import { sortBy } from "../common/lists";
+import { exceeds, subtractMoney } from "../common/money";
+import { addDays } from "../common/time";
 import { refuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
 import type { Reader, RuleBook, RuleContext } from "../model/rules";
-import { create, remove, update, type Write } from "../model/writes";
+import { create, type Patch, remove, update, type Write } from "../model/writes";
+import { newChainAfterRestore, registerInvoice } from "./agency/records";
+import { correctedInvoice, differenceOf, freeWork } from "./corrections";
+import { creditOf } from "./credit";
 import { chargesOfDraft, invoiceKind } from "./drafts";
-import { settlement } from "./payments";
+import { settle, settlement } from "./payments";
 import type { NumberingConfirmation } from "./requests";
-import { totalsOf } from "./totals";
+import { amountsOf, dueOf, settingsOf, underTerms } from "./taxes";
+import { lesser } from "./totals";
 
 type Invoice = Stored<"invoice">;
 type Clinic = Stored<"clinic">;
@@ -23,9 +30,11 @@ export const chainHash = ({
 
 export const invoiceNumber = (series: string, serial: number): string => `${series}-${String(serial).padStart(4, "0")}`;
 
-/** Simplified invoices must be numbered apart. The dot cannot be typed in a series, so the two never meet. */
+const SERIES_SUFFIX = { full: "", simplified: ".S", corrective: ".R" };
+
+/** Each kind must be numbered apart. The dot cannot be typed in a series, so they never meet. */
 export const seriesFor = (clinic: Clinic, kind: Invoice["kind"]): string =>
-  kind === "full" ? clinic.invoiceSeries : `${clinic.invoiceSeries}.S`;
+  clinic.invoiceSeries + SERIES_SUFFIX[kind];
 
 export const lastSerialOf = (clinic: Clinic, series: string): number =>
   series === clinic.invoiceSeries ? clinic.nextInvoiceNo - 1 : (clinic.lastSerials?.[series] ?? 0);
@@ -43,11 +52,13 @@ export function confirmedNumbering(clinic: Clinic, confirmation: NumberingConfir
   for (const [field, kind] of [
     ["lastFull", "full"],
     ["lastSimplified", "simplified"],
+    ["lastCorrective", "corrective"],
   ] as const) {
     const series = seriesFor(clinic, kind);
     const limit = lastSerialOf(clinic, series);
-    if (confirmation[field] < limit) refuse("too_small", field, { limit });
-    if (confirmation[field] > limit) used[series] = confirmation[field];
+    const last = confirmation[field] ?? limit;
+    if (last < limit) refuse("too_small", field, { limit });
+    if (last > limit) used[series] = last;
   }
   return update("clinic", clinic, { ...withSerials(clinic, used), invoicingHeld: null });
 }
@@ -77,43 +88,89 @@ export async function invoiceLines(read: Reader, charges: readonly Stored<"charg
   return sortBy(lines, ({ horseName, horseId }) => horseName + horseId);
 }
 
-async function issue(draft: Stored<"invoiceDraft">, { read, clinic, now, today }: RuleContext): Promise<Write[]> {
-  const client = (await read.get("client", draft.clientId)) ?? refuse("missing_reference", "clientId");
-  const lines = await invoiceLines(read, await chargesOfDraft(read, draft));
-  const totals = totalsOf(lines);
-  const kind = invoiceKind(client, totals.total);
-  const series = seriesFor(clinic, kind);
+type Content = Pick<
+  Invoice,
+  "id" | "clientId" | "kind" | "language" | "customer" | "lines" | "taxes" | "base" | "total" | "paid" | "status"
+> &
+  Patch<"invoice">;
+
+/** Gives an invoice its number, its place in both chains and its issuer's details as they are now. */
+async function numbered(content: Content, context: RuleContext, corrected?: Invoice): Promise<Write[]> {
+  const { clinic, now, today } = context;
+  const series = seriesFor(clinic, content.kind);
   const serial = lastSerialOf(clinic, series) + 1;
   const link = {
     prevHash: clinic.lastInvoiceHash ?? "",
     number: invoiceNumber(series, serial),
     date: today,
-    total: totals.total,
+    total: content.total,
   };
   const hashChain = chainHash(link);
+  const issuer = { name: clinic.name, taxId: clinic.taxId, address: clinic.address };
+  const invoice = { ...content, ...link, series, serial, issuedAt: now, issuer, hashChain } as Invoice;
+  const { writes, checkUrl } = await registerInvoice(invoice, context, corrected);
+  return [
+    create("invoice", { ...invoice, checkUrl }),
+    update("clinic", clinic, { ...withSerials(clinic, { [series]: serial }), lastInvoiceHash: hashChain }),
+    ...writes,
+  ];
+}
+
+async function issue(draft: Stored<"invoiceDraft">, context: RuleContext): Promise<Write[]> {
+  const { read, today } = context;
+  const client = (await read.get("client", draft.clientId)) ?? refuse("missing_reference", "clientId");
+  const charges = await chargesOfDraft(read, draft);
+  const { terms } = draft;
+  const lines = underTerms(await invoiceLines(read, charges), terms);
+  const amounts = amountsOf(lines, terms);
+  const due = dueOf(amounts);
+  const content = {
+    id: draft.id,
+    clientId: client.id,
+    kind: invoiceKind(client, amounts.total),
+    language: client.language,
+    customer: { name: client.name, taxId: client.taxId, address: client.address, country: client.country },
+    dueDate: addDays(today, (await settingsOf(read)).paymentDays),
+    lines,
+    terms,
+    ...amounts,
+    ...settlement(due, []),
+  };
+  const carried = charges.some(({ freed }) => freed) ? lesser(await creditOf(read, client.id), due) : "0.00";
+  const carryOver = { id: derivedId("carried", draft.id), invoiceId: draft.id, clientId: client.id, amount: carried };
   return [
     remove("invoiceDraft", draft),
-    create("invoice", {
-      id: draft.id,
-      clientId: client.id,
-      kind,
-      series,
-      serial,
-      issuedAt: now,
-      language: client.language,
-      issuer: { name: clinic.name, taxId: clinic.taxId, address: clinic.address },
-      customer: { name: client.name, taxId: client.taxId, address: client.address, country: client.country },
-      lines,
-      ...totals,
-      ...link,
-      ...settlement(totals.total, []),
-      hashChain,
-    }),
-    update("clinic", clinic, { ...withSerials(clinic, { [series]: serial }), lastInvoiceHash: hashChain }),
+    ...(await numbered(content, context)),
+    ...(exceeds(carried, "0") ? [create("payment", { ...carryOver, method: "credit" })] : []),
+  ];
+}
+
+async function issueCorrective(correction: Stored<"correction">, context: RuleContext): Promise<Write[]> {
+  const { read } = context;
+  const original = await correctedInvoice(read, correction);
+  const difference = await differenceOf(read, original, correction);
+  const { id, number, date, clientId, language, customer, terms } = original;
+  const content = {
+    ...({ id: correction.id, clientId, kind: "corrective", language, customer, terms } as const),
+    corrects: { id, number, date, reason: correction.reason },
+    ...difference,
+    // It changes what is owed on the original, and is never collected itself.
+    ...settlement("0.00", []),
+  };
+  const reducedBy = subtractMoney(original.reducedBy ?? "0", dueOf(difference));
+  const isCancelled = !correction.reductions;
+  const standing = { ...original, reducedBy, status: isCancelled ? "cancelled" : original.status } as const;
+  return [
+    ...(await numbered(content, context, original)),
+    update("invoice", original, { reducedBy, status: standing.status }),
+    ...(await settle(read, standing)),
+    ...(isCancelled ? await freeWork(read, original) : []),
   ];
 }
 
 /** Only the server runs these, inside the clinic's lock, which is what keeps each series gapless. */
 export const issuingRules: RuleBook = {
+  clinic: newChainAfterRestore,
   invoiceDraft: { follow: ({ next }, context) => (next ? issue(next, context) : []) },
+  correction: { follow: ({ next }, context) => (next ? issueCorrective(next, context) : []) },
 };

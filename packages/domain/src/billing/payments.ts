@@ -1,31 +1,112 @@
-import { exceeds, type Money, subtractMoney, sumMoney } from "../common/money";
-import { refuse } from "../common/refusal";
+import { z } from "zod";
+import * as field from "../common/fields";
+import { derivedId } from "../common/ids";
+import { sortBy } from "../common/lists";
+import { exceeds, type Money, subtractMoney } from "../common/money";
+import { parseOrRefuse, refuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
 import { accountGroup } from "../model/groups";
 import type { Reader, Rules } from "../model/rules";
-import { update } from "../model/writes";
+import { create, createOrUpdate, type Patch, remove, update, type Write } from "../model/writes";
+import { requireCashAllowed, requireCredit } from "./credit";
+import { dueOf } from "./taxes";
+import { lesser, sumOf } from "./totals";
 
 type Payment = Stored<"payment">;
+type Invoice = Stored<"invoice">;
 
 export const paymentsOf = async (read: Reader, clientId: string, invoiceId: string): Promise<Payment[]> =>
   (await read.list("payment", accountGroup(clientId))).filter((payment) => payment.invoiceId === invoiceId);
 
-const sumOf = (payments: readonly Payment[]) => sumMoney(payments.map(({ amount }) => amount));
+/** What the customer must hand over in all, after withholding and corrections. */
+export function owedOn(bill: Invoice | Stored<"invoiceDraft">): Money {
+  if (!("number" in bill)) return bill.due;
+  return bill.corrects ? "0.00" : subtractMoney(dueOf(bill), bill.reducedBy ?? "0");
+}
+
+const beyond = (amount: Money, limit: Money): Money => subtractMoney(amount, lesser(amount, limit));
+
+export const outstandingOn = (invoice: Invoice): Money => beyond(owedOn(invoice), invoice.paid);
 
 /** Only confirmed money counts as paid. */
-export function settlement(total: Money, payments: readonly Payment[]): Pick<Stored<"invoice">, "paid" | "status"> {
+export function settlement(owed: Money, payments: readonly Payment[]): Pick<Invoice, "paid" | "status"> {
   const paid = sumOf(payments.filter(({ status }) => status === "confirmed"));
-  return { paid, status: !exceeds(total, paid) ? "paid" : paid === "0.00" ? "issued" : "partial" };
+  return { paid, status: !exceeds(owed, paid) ? "paid" : paid === "0.00" ? "issued" : "partial" };
 }
 
 /** What can still be taken. A pending payment holds its amount, so that it is not collected twice. */
-export const stillPayable = (total: Money, payments: readonly Payment[]): Money =>
-  subtractMoney(total, sumOf(payments.filter(({ status }) => status !== "failed")));
+export const stillPayable = (owed: Money, payments: readonly Payment[]): Money =>
+  beyond(owed, sumOf(payments.filter(({ status }) => status !== "failed")));
 
 /** An invoice, or the draft that will become it. */
 export async function findBill(read: Reader, clientId: string, invoiceId: string) {
   const group = accountGroup(clientId);
   return (await read.get("invoice", invoiceId, group)) ?? (await read.get("invoiceDraft", invoiceId, group));
+}
+
+/** Brings an invoice's status up to date. What was paid beyond a corrected amount becomes the client's credit. */
+export async function settle(read: Reader, invoice: Invoice): Promise<Write[]> {
+  const { id: invoiceId, clientId } = invoice;
+  const owed = owedOn(invoice);
+  const { paid, status } = settlement(owed, await paymentsOf(read, clientId, invoiceId));
+  const settled = update("invoice", invoice, invoice.status === "cancelled" ? { paid } : { paid, status });
+  if (!invoice.reducedBy) return [settled];
+
+  const id = derivedId("released", invoiceId);
+  const released = await read.get("credit", id, accountGroup(clientId));
+  const amount = beyond(paid, owed);
+  if (amount === "0.00") return released ? [settled, remove("credit", released)] : [settled];
+  return [
+    settled,
+    createOrUpdate("credit", released, { id, clientId, kind: "released", amount, providerRef: invoice.number }),
+  ];
+}
+
+/** A client's invoices that can still take money, oldest first. */
+export async function payableInvoices(read: Reader, clientId: string): Promise<{ invoice: Invoice; amount: Money }[]> {
+  const invoices = await read.list("invoice", accountGroup(clientId));
+  const open = invoices.filter(({ status }) => status === "issued" || status === "partial");
+  const payable = await Promise.all(
+    sortBy(open, ({ issuedAt, number }) => issuedAt + number).map(async (invoice) => ({
+      invoice,
+      amount: stillPayable(owedOn(invoice), await paymentsOf(read, clientId, invoice.id)),
+    })),
+  );
+  return payable.filter(({ amount }) => amount !== "0.00");
+}
+
+const lumpSum = z.object({ amount: field.positiveMoney });
+type Received = Pick<Patch<"credit">, "amount" | "method" | "providerRef" | "at">;
+
+/** One sum settles these invoices, oldest first, and the rest is kept as credit. */
+export async function spreadPayment(
+  read: Reader,
+  clientId: string,
+  invoiceIds: readonly string[],
+  received: Received,
+): Promise<Write[]> {
+  let left = parseOrRefuse(lumpSum, received).amount;
+  const writes: Write[] = [];
+  for (const { invoice, amount: payable } of await payableInvoices(read, clientId)) {
+    const amount = lesser(left, payable);
+    if (!invoiceIds.includes(invoice.id) || amount === "0.00") continue;
+    writes.push(create("payment", { ...received, clientId, invoiceId: invoice.id, amount }));
+    left = subtractMoney(left, amount);
+  }
+  return left === "0.00" ? writes : [...writes, create("credit", { ...received, clientId, amount: left })];
+}
+
+/** Money that was taken twice with no signal: what the invoice cannot take is kept as credit, or handed back. */
+export async function settleExtra(
+  read: Reader,
+  { clientId, invoiceId, amount, method, providerRef, at }: Payment,
+  outcome: "kept" | "returned",
+): Promise<Write[]> {
+  if (method === "credit") return [];
+  const writes = await spreadPayment(read, clientId, [invoiceId], { amount, method, providerRef, at });
+  const extra = outcome === "returned" && writes.find(({ entity }) => entity === "credit");
+  const refund = extra && create("credit", { clientId, kind: "refund", method, amount: String(extra.payload.amount) });
+  return refund ? [...writes, refund] : writes;
 }
 
 export const paymentRules: Rules<"payment"> = {
@@ -37,20 +118,24 @@ export const paymentRules: Rules<"payment"> = {
     };
   },
 
-  async check(payment, _, { read }) {
-    const bill = await findBill(read, payment.clientId, payment.invoiceId);
-    if (bill?.clientId !== payment.clientId) refuse("missing_reference", "invoiceId");
-    if (payment.status === "failed") return;
-    const others = (await paymentsOf(read, payment.clientId, bill.id)).filter(({ id }) => id !== payment.id);
-    const payable = stillPayable(bill.total, others);
-    if (exceeds(payment.amount, payable)) refuse("overpayment", "amount", { amount: payable });
+  async check(payment, previous, { read }) {
+    const { clientId, method, amount, status } = payment;
+    const bill = await findBill(read, clientId, payment.invoiceId);
+    if (bill?.clientId !== clientId) refuse("missing_reference", "invoiceId");
+    if (previous) {
+      const goesBack = previous.status === "failed" || status === "pending";
+      if (status !== previous.status && goesBack) refuse("unchangeable", "status");
+      return;
+    }
+    if (status === "failed") return;
+    const payable = stillPayable(owedOn(bill), await paymentsOf(read, clientId, bill.id));
+    if (exceeds(amount, payable)) refuse("overpayment", "amount", { amount: payable });
+    if (method === "cash") await requireCashAllowed(read, clientId, "gross" in bill ? bill.gross : bill.total);
+    if (method === "credit") await requireCredit(read, clientId, amount);
   },
 
   async follow({ next }, { read }) {
     const invoice = next && (await read.get("invoice", next.invoiceId, accountGroup(next.clientId)));
-    if (!invoice || invoice.status === "cancelled") return [];
-    return [
-      update("invoice", invoice, settlement(invoice.total, await paymentsOf(read, invoice.clientId, invoice.id))),
-    ];
+    return invoice ? settle(read, invoice) : [];
   },
 };

@@ -64,8 +64,8 @@ export const serviceLineRules: Rules<"serviceLine"> = {
     const removals = dropped.map((charge) => remove("charge", charge));
     if (!next || next.payers.length === 0) return removals;
 
-    const { horseId, name, qty, unitPrice, discount, vatRate, at, visitId } = next;
-    const work = { serviceLineId: next.id, horseId, name, qty, unitPrice, discount, vatRate, at, visitId };
+    const { horseId, name, qty, unitPrice, discount, vatRate, at, visitId, quoteId } = next;
+    const work = { serviceLineId: next.id, horseId, name, qty, unitPrice, discount, vatRate, at, visitId, quoteId };
     const nets = splitMoney(
       lineNet(next),
       next.payers.map(({ percent }) => percent),

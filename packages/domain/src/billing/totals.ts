@@ -1,7 +1,7 @@
 // Every amount on a screen, a PDF or a report comes from these two functions.
 import Big from "big.js";
 import { groupBy, sortBy } from "../common/lists";
-import { type Money, sumMoney, toMoney } from "../common/money";
+import { exceeds, type Money, sumMoney, toMoney } from "../common/money";
 
 export interface Priced {
   qty: number;
@@ -14,6 +14,12 @@ export interface Totals {
   base: Money;
   total: Money;
 }
+
+export const lesser = (one: Money, other: Money): Money => (exceeds(one, other) ? other : one);
+
+export const negated = (amount: Money): Money => toMoney(new Big(amount).neg());
+
+export const sumOf = (records: readonly { amount: Money }[]): Money => sumMoney(records.map(({ amount }) => amount));
 
 export const lineNet = ({ qty, unitPrice, discount = "0" }: Priced): Money =>
   toMoney(new Big(unitPrice).times(qty).times(new Big(1).minus(discount)));

@@ -1,3 +1,55 @@
+import { creditorIdFor } from "../billing/fields";
+import { settingsId } from "../billing/taxes";
+import { starterItemId, type StarterKey } from "../clinic/starterCatalog";
+import { create, update } from "../model/writes";
+import { clientIndexOf } from "./directory";
 import type { SampleStep, World } from "./world";
 
-export const billingChapter = (_world: World): Iterable<SampleStep> => [];
+/** Accounts at a bank that does not exist. */
+const IBANS = { clinic: "ES3899990000100000000000", client: "ES1099990001410000000002" };
+const SIGNATURE = [[10, 60, 30, 15, 45, 62, 62, 25, 80, 58, 110, 35, 135, 55, 190, 30]];
+
+export function* billingChapter(world: World): Iterable<SampleStep> {
+  const { clinicId } = world.options;
+  const quote = (horse: number, status: "sent" | "approved", services: StarterKey[]) =>
+    create("quote", {
+      id: world.id("quote", horse),
+      clientId: world.id("client", clientIndexOf(horse)),
+      status,
+      lines: services.map((key) => ({ horseId: world.id("horse", horse), catalogItemId: starterItemId(clinicId, key) })),
+    });
+  yield {
+    at: world.at(-3, "18:00"),
+    act: () => [
+      create("billingSettings", { id: settingsId(clinicId), creditorId: creditorIdFor("B00000000") }),
+      quote(0, "sent", ["callOut", "lamenessExam"]),
+      quote(5, "approved", ["callOut", "floating"]),
+    ],
+  };
+
+  yield {
+    at: world.at(-3, "18:30"),
+    async act(read) {
+      const [clinic, client] = [await read.get("clinic", clinicId), await read.get("client", world.id("client", 3))];
+      if (!clinic || !client) return [];
+      const holder = { clientId: client.id, debtorName: client.name, address: client.address, iban: IBANS.client };
+      return [
+        update("clinic", clinic, { iban: clinic.iban ?? IBANS.clinic }),
+        create("mandate", { ...holder, signedPlace: "Sevilla", signature: SIGNATURE }),
+      ];
+    },
+  };
+
+  // A discount after the event, which leaves its client with some credit.
+  yield {
+    at: world.at(-2, "18:00"),
+    async act(read) {
+      const invoice = await read.get("invoice", world.id("invoice", 0));
+      const chargeId = invoice?.lines[0]?.chargeId;
+      if (!invoice || !chargeId) return [];
+      const reason = world.say(["Desplazamiento compartido", "Shared call-out"]);
+      const reductions = [{ chargeId, amount: "10.00" }];
+      return [create("correction", { clientId: invoice.clientId, invoiceId: invoice.id, reason, reductions })];
+    },
+  };
+}

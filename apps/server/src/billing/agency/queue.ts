@@ -1,0 +1,144 @@
+// The queue is the tax records marked "queued". They are stored with their invoices, so a crash loses none.
+import { TAX_QUEUE } from "@equine/domain/billing/agency/entities";
+import {
+  type Entry,
+  type LineResult,
+  MOST_RECORDS_PER_MESSAGE,
+  type Reply,
+  submission,
+} from "@equine/domain/billing/agency/messages";
+import { ledgerOf, type TaxRecord } from "@equine/domain/billing/agency/records";
+import { sortBy, unique } from "@equine/domain/common/lists";
+import { refuse } from "@equine/domain/common/refusal";
+import { MINUTE_MS } from "@equine/domain/common/time";
+import { update, type Write } from "@equine/domain/model/writes";
+import type { Account } from "@equine/domain/team/requests";
+import manifest from "../../../../../package.json" with { type: "json" };
+import { ClinicReader } from "../../data/clinicReader";
+import { changeClinic } from "../../data/clinicTransaction";
+import type { Tables } from "../../database/tables";
+import { nowOf, type Services } from "../../services";
+import { unseal } from "./certificates";
+import { type Agency, agencyOf, deliver } from "./connection";
+
+declare module "../../database/tables" {
+  interface Tables {
+    tax_senders: {
+      clinic_id: string;
+      /** Sealed with the server's secret. */
+      certificate: string;
+      /** Null while stopped by a fault that someone has to fix. */
+      next_send_at: string | null;
+      failures: number;
+      /** The ids of the records that went out and got no answer, as JSON. */
+      unanswered: string;
+    };
+  }
+}
+
+type Sender = Tables["tax_senders"];
+
+/** Longer than a call may take. Another server takes over after it, if this one died. */
+const LEASE_MS = 5 * MINUTE_MS;
+/** The agency warns about records older than this, unless they are marked as held up by an incident. */
+const LATE_MS = 4 * MINUTE_MS;
+/** A month of hourly attempts. */
+const MOST_FAILURES = 24 * 30;
+
+const retryDelay = (failures: number) => Math.min(2 ** (failures - 1), 60) * MINUTE_MS;
+
+async function queuedEntries(read: ClinicReader): Promise<{ entries: Entry[]; waiting: number }> {
+  const bySerial = sortBy(await read.list("taxRecord", TAX_QUEUE), ({ serial }) => serial);
+  const records = sortBy(bySerial, ({ generatedAt }) => Date.parse(generatedAt)).slice(0, MOST_RECORDS_PER_MESSAGE);
+  await read.prefetch(records.map(({ invoiceId }) => ({ entity: "invoice", id: invoiceId })));
+  const entries: Entry[] = [];
+  for (const record of records) {
+    const invoice = (await read.get("invoice", record.invoiceId)) ?? refuse("not_found");
+    entries.push({ record, invoice, corrected: invoice.corrects && (await read.get("invoice", invoice.corrects.id)) });
+  }
+  return { entries, waiting: bySerial.length - records.length };
+}
+
+/** A duplicate counts as delivered only if this very record went out before. Otherwise the number is someone else's. */
+function verdictOn(record: TaxRecord, line: LineResult | undefined, wasSentBefore: boolean, receipt?: string): Write {
+  const held = wasSentBefore ? line?.held : undefined;
+  const delivery = held ?? line?.delivery ?? "refused";
+  const fault = delivery === "accepted" ? {} : { code: line?.code, text: line?.text };
+  return update("taxRecord", record, { delivery, agencyReply: { ...fault, receipt } });
+}
+
+async function sendFor(services: Services, agency: Agency, sender: Sender, stop?: AbortSignal): Promise<void> {
+  const { db } = services;
+  const { clinic_id: clinicId } = sender;
+  const read = new ClinicReader(db, clinicId);
+  const clinic = (await read.get("clinic", clinicId)) ?? refuse("not_found");
+  const { entries, waiting } = await queuedEntries(read);
+  if (clinic.sample || !entries[0]) return;
+
+  const sentBefore = JSON.parse(sender.unanswered) as string[];
+  const unanswered = JSON.stringify(unique([...sentBefore, ...entries.map(({ record }) => record.id)]));
+  await db.updateTable("tax_senders").set({ unanswered }).where("clinic_id", "=", clinicId).execute();
+
+  const founder = db.selectFrom("clinics").select("created_by").where("id", "=", clinicId);
+  const siblings = await db.selectFrom("clinics").select("id").where("created_by", "=", founder).execute();
+  const clinics = await Promise.all(siblings.map(({ id }) => new ClinicReader(db, id).get("clinic", id)));
+  const severalTaxpayers = clinics.filter((one) => one && !one.sample).length > 1;
+  const producer = { ...agency.producer, version: manifest.version, severalTaxpayers };
+  const isLate = sender.failures > 0 || services.time() - Date.parse(entries[0].record.generatedAt) > LATE_MS;
+  const identity = unseal(sender.certificate, agency.secret, clinicId);
+  const reply: Reply = identity
+    ? await deliver(agency, identity, submission(clinic, entries, producer, isLate), stop)
+    : { fault: "CERTIFICATE_KEY", ours: true };
+
+  const user = { id: clinic.authorId, displayName: "", email: "" } as Account;
+  const as = { userId: user.id, role: "vet", permissions: [], horseIds: [] } as const;
+  await changeClinic(services, { clinicId, user, as }, async (transaction) => {
+    const ledger = (await ledgerOf(transaction.read)) ?? refuse("not_found");
+    const row = transaction.db.updateTable("tax_senders").where("clinic_id", "=", clinicId);
+    if ("fault" in reply) {
+      const failures = sender.failures + 1;
+      const stopped = reply.ours || failures >= MOST_FAILURES;
+      await transaction.writeTrusted([update("taxLedger", ledger, { sendFault: { text: reply.fault, stopped } })]);
+      await row
+        .set({
+          failures,
+          next_send_at: stopped ? null : nowOf(services, retryDelay(failures)),
+          unanswered: reply.ours ? sender.unanswered : unanswered,
+        })
+        .execute();
+      return;
+    }
+    const lines = new Map(reply.lines.map((line) => [line.number, line]));
+    await transaction.stored.prefetch(entries.map(({ record }) => ({ entity: "taxRecord", id: record.id })));
+    await transaction.writeTrusted([
+      update("taxLedger", ledger, { sendFault: null }),
+      ...entries.map(({ record }) => verdictOn(record, lines.get(record.number), sentBefore.includes(record.id), reply.receipt)),
+    ]);
+    // The agency sets the wait, and waives it for a full message.
+    const wait = waiting >= MOST_RECORDS_PER_MESSAGE ? 0 : reply.waitSeconds * 1000;
+    await row.set({ failures: 0, unanswered: "[]", next_send_at: nowOf(services, wait) }).execute();
+  });
+}
+
+/** Sends one message for each clinic whose turn it is. Any number of servers may run this at once. */
+export async function sendDueRecords(services: Services, stop?: AbortSignal): Promise<void> {
+  const { db } = services;
+  const agency = agencyOf(services.settings);
+  if (!agency) return;
+  const due = await db
+    .updateTable("tax_senders")
+    .set({ next_send_at: nowOf(services, LEASE_MS) })
+    .where("next_send_at", "<=", nowOf(services))
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom("record_groups")
+          .select("id")
+          .whereRef("record_groups.clinic_id", "=", "tax_senders.clinic_id")
+          .where("name", "=", TAX_QUEUE),
+      ),
+    )
+    .returningAll()
+    .execute();
+  const results = await Promise.allSettled(due.map((sender) => sendFor(services, agency, sender, stop)));
+  for (const result of results) if (result.status === "rejected") throw result.reason;
+}

@@ -1,0 +1,138 @@
+import { CLIENT_PAPERS, clientPaper } from "@equine/domain/billing/clientPapers";
+import { readInvoicePaper } from "@equine/domain/billing/invoicePaper";
+import { settingsId, settingsOf } from "@equine/domain/billing/taxes";
+import * as field from "@equine/domain/common/fields";
+import { refuse } from "@equine/domain/common/refusal";
+import { daysBetween } from "@equine/domain/common/time";
+import { fileNameOf } from "@equine/domain/documents/paper";
+import { LANGUAGES } from "@equine/domain/language/phrases";
+import { fill } from "@equine/domain/language/wording";
+import { createOrUpdate } from "@equine/domain/model/writes";
+import sharp from "sharp";
+import { z } from "zod";
+import { ClinicReader } from "../data/clinicReader";
+import { changeClinic } from "../data/clinicTransaction";
+import { visibleRecord } from "../data/visibleRecord";
+import { renderPdf, sendPdf } from "../documents/pdf";
+import { describe, idParams, type Member, memberOf, type Routes } from "../http/guards";
+import { cleanFile } from "../media/cleaning";
+import { nowOf } from "../services";
+import { accountantZip } from "./accountantZip";
+
+const about = (summary: string) => describe("Billing", summary);
+const LARGEST_LOGO = 16 * 1024 * 1024;
+const MAIL_TEXT = [
+  "Hola, {{name}}:\n\nLe adjuntamos la factura {{number}}.\n\nUn saludo,\n{{clinic}}",
+  "Hello, {{name}},\n\nPlease find invoice {{number}} attached.\n\nKind regards,\n{{clinic}}",
+] as const;
+
+async function shrunkLogo(base64: string): Promise<string> {
+  const picture = (await cleanFile(Buffer.from(base64, "base64"))).thumbnail ?? refuse("unsupported_file");
+  const png = await sharp(picture).resize(288, 224, { fit: "inside", withoutEnlargement: true }).png({ palette: true }).toBuffer();
+  return `data:image/png;base64,${png.toString("base64")}`;
+}
+
+export const paperRoutes: Routes = (app, services) => {
+  const deskOf = async (member: Member) => ({
+    read: new ClinicReader(services.db, member.clinicId),
+    clinic: await visibleRecord(services, member, "clinic", member.clinicId),
+  });
+
+  async function invoiceWithPaper(member: Member, id: string) {
+    const invoice = await visibleRecord(services, member, "invoice", id);
+    const { read, clinic } = await deskOf(member);
+    return { invoice, clinic, paper: await readInvoicePaper(read, invoice, clinic) };
+  }
+
+  app.get(
+    "/invoices/:id/pdf",
+    { config: { access: ["billing", "owner"] }, schema: { ...about("An invoice as a PDF"), params: idParams } },
+    async (request, reply) => sendPdf(reply, (await invoiceWithPaper(memberOf(request), request.params.id)).paper),
+  );
+
+  app.post(
+    "/invoices/:id/mail",
+    { config: { access: ["billing"] }, schema: { ...about("Mail an invoice to its client"), params: idParams } },
+    async (request) => {
+      const member = memberOf(request);
+      const { invoice, clinic, paper } = await invoiceWithPaper(member, request.params.id);
+      if (clinic.sample) refuse("sample_never_sends");
+      const mailer = services.mailer ?? refuse("mail_not_set_up");
+      const { name, email } = await visibleRecord(services, member, "client", invoice.clientId);
+      const message = {
+        to: email ?? refuse("client_has_no_email", "email"),
+        replyTo: clinic.email,
+        subject: `${paper.title} ${invoice.number} · ${clinic.name}`,
+        text: fill(MAIL_TEXT, invoice.language, { name, number: invoice.number, clinic: clinic.name }),
+        attachments: [{ filename: fileNameOf(paper), content: await renderPdf(paper) }],
+      };
+      await mailer.send(message).catch((error: unknown) => {
+        request.log.warn({ err: error });
+        refuse("mail_failed");
+      });
+      return { to: email };
+    },
+  );
+
+  app.get(
+    "/billing/clients/:clientId/:kind/:id/pdf",
+    {
+      config: { access: ["billing", "owner"] },
+      schema: {
+        ...about("A client's quote, receipt, mandate or statement as a PDF; a statement's id is the client's"),
+        params: idParams.extend({ clientId: field.id, kind: z.enum(CLIENT_PAPERS) }),
+      },
+    },
+    async (request, reply) => {
+      const member = memberOf(request);
+      const { clientId, kind, id } = request.params;
+      const client = await visibleRecord(services, member, "client", clientId);
+      // An owner does not see their quote while it is a draft.
+      if (kind === "quote") await visibleRecord(services, member, "quote", id);
+      const desk = await deskOf(member);
+      const settings = await settingsOf(desk.read);
+      return sendPdf(reply, await clientPaper(kind, { ...desk, settings, client, now: nowOf(services) }, id));
+    },
+  );
+
+  app.get(
+    "/billing/books.zip",
+    {
+      config: { access: ["billing"] },
+      schema: {
+        ...about("For the accountant: a period's spreadsheet and every invoice's PDF"),
+        querystring: z.object({ from: field.day, to: field.day, language: z.enum(LANGUAGES).default("es") }),
+      },
+    },
+    async (request, reply) => {
+      const { from, to, language } = request.query;
+      if (to < from) refuse("ends_before_start", "to");
+      if (daysBetween(from, to) > 366) refuse("period_too_long", "to");
+      const { read, clinic } = await deskOf(memberOf(request));
+      const zip = await accountantZip(read, clinic, { from, to }, language);
+      return reply.type("application/zip").header("content-disposition", `attachment; filename="${from}-${to}.zip"`).send(zip);
+    },
+  );
+
+  app.put(
+    "/billing/logo",
+    {
+      config: { access: ["settings"] },
+      bodyLimit: LARGEST_LOGO,
+      schema: {
+        ...about("Set the clinic's logo from a picture in base64, or remove it with null"),
+        body: z.object({ logo: z.string().nullable() }),
+      },
+    },
+    async (request) => {
+      const member = memberOf(request);
+      const logo = request.body.logo && (await shrunkLogo(request.body.logo));
+      const id = settingsId(member.clinicId);
+      await changeClinic(services, member, async (transaction) => {
+        const settings = await transaction.read.get("billingSettings", id);
+        await transaction.writeTrusted([createOrUpdate("billingSettings", settings, { id, logo })]);
+      });
+      return {};
+    },
+  );
+};

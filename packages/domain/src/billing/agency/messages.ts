@@ -1,0 +1,182 @@
+// The SOAP messages of the tax agency's VERI*FACTU service. Elements are in the order that its schemas demand.
+import Big from "big.js";
+import { unique } from "../../common/lists";
+import type { Stored } from "../../model/entities";
+import { childrenOf, readXml, textOf, writeXml, type XmlNode } from "../xml";
+import { agencyDate, type TaxRecord } from "./records";
+
+type Invoice = Stored<"invoice">;
+
+export interface Entry {
+  record: TaxRecord;
+  invoice: Invoice;
+  corrected?: Invoice | undefined;
+}
+
+export interface Producer {
+  name: string;
+  taxId: string;
+  version: string;
+  /** Whether this customer's account holds more than one clinic. */
+  severalTaxpayers: boolean;
+}
+
+export const MOST_RECORDS_PER_MESSAGE = 1000;
+
+const SCHEMAS = "https://www2.agenciatributaria.gob.es/static_files/common/internet/dep/aplicaciones/es/aeat/tike/cont/ws";
+const TAX_CODES = { iva: "01", ipsi: "02", igic: "03" };
+const EU = "AT BE BG CY CZ DE DK EE FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK".split(" ");
+
+const cut = (text: string, most: number) => [...text].slice(0, most).join("");
+
+const invoiceKey = (taxId: string, { number, date }: { number: string; date: string }, suffix = "") => ({
+  [`IDEmisorFactura${suffix}`]: taxId,
+  [`NumSerieFactura${suffix}`]: number,
+  [`FechaExpedicionFactura${suffix}`]: agencyDate(date),
+});
+
+function recipient({ record, invoice }: Entry) {
+  const { name, taxId = "", country = "ES" } = { ...invoice.customer, ...record.customer };
+  const NombreRazon = cut(name, 120);
+  if (country === "ES" && !record.customer?.unlisted) return { NombreRazon, NIF: taxId };
+  const compact = taxId.replace(/[\s.-]/g, "").toUpperCase();
+  const prefix = country === "GR" ? "EL" : country;
+  const isEuBusiness = invoice.terms?.notSubject && EU.includes(country);
+  const ID = cut(isEuBusiness && !compact.startsWith(prefix) ? prefix + compact : compact, 20);
+  return { NombreRazon, IDOtro: { CodigoPais: country, IDType: country === "ES" ? "07" : isEuBusiness ? "02" : "04", ID } };
+}
+
+function registration(entry: Entry): XmlNode {
+  const { record, invoice, corrected } = entry;
+  const { terms, lines } = invoice;
+  const workedOn = (corrected ?? invoice).lines.map(({ date }) => date).sort().at(-1);
+  const prior = record.priorState;
+  return {
+    IDFactura: invoiceKey(record.issuerTaxId, record),
+    NombreRazonEmisor: cut(invoice.issuer.name, 120),
+    Subsanacion: prior && "S",
+    RechazoPrevio: prior && (!prior.held ? "X" : prior.refused ? "S" : undefined),
+    TipoFactura: record.invoiceType,
+    TipoRectificativa: corrected && "I",
+    FacturasRectificadas: corrected && {
+      IDFacturaRectificada: invoiceKey(corrected.issuer.taxId ?? record.issuerTaxId, corrected),
+    },
+    FechaOperacion: workedOn && workedOn < record.date ? agencyDate(workedOn) : undefined,
+    DescripcionOperacion: cut(`Servicios veterinarios: ${unique(lines.map(({ name }) => name)).join(", ")}`, 500),
+    Destinatarios: ["F2", "R5"].includes(record.invoiceType) ? undefined : { IDDestinatario: recipient(entry) },
+    Desglose: {
+      DetalleDesglose: invoice.taxes.map(({ rate, base, tax }) => ({
+        Impuesto: TAX_CODES[terms?.taxName ?? "iva"],
+        ClaveRegimen: "01",
+        CalificacionOperacion: terms?.notSubject ? "N2" : "S1",
+        TipoImpositivo: terms?.notSubject ? undefined : new Big(rate).times(100).toFixed(2),
+        BaseImponibleOimporteNoSujeto: base,
+        CuotaRepercutida: terms?.notSubject ? undefined : tax,
+      })),
+    },
+    CuotaTotal: record.taxTotal,
+    ImporteTotal: record.total,
+  };
+}
+
+const annulment = ({ record }: Entry): XmlNode => ({
+  IDFactura: invoiceKey(record.issuerTaxId, record, "Anulada"),
+  SinRegistroPrevio: record.priorState?.held ? undefined : "S",
+  RechazoPrevio: record.priorState?.refused ? "S" : undefined,
+});
+
+function recordElement(entry: Entry, producer: Producer): XmlNode {
+  const { kind, previousLink: previous, installation, generatedAt, hash } = entry.record;
+  const isAnnulment = kind === "anulacion";
+  return {
+    [isAnnulment ? "RegistroAnulacion" : "RegistroAlta"]: {
+      IDVersion: "1.0",
+      ...(isAnnulment ? annulment(entry) : registration(entry)),
+      Encadenamiento: previous
+        ? { RegistroAnterior: { ...invoiceKey(previous.issuerTaxId, previous), Huella: previous.hash } }
+        : { PrimerRegistro: "S" },
+      SistemaInformatico: {
+        NombreRazon: producer.name,
+        NIF: producer.taxId,
+        NombreSistemaInformatico: "Equine Veterinary Clinic",
+        IdSistemaInformatico: "EV",
+        Version: producer.version,
+        NumeroInstalacion: installation,
+        TipoUsoPosibleSoloVerifactu: "S",
+        TipoUsoPosibleMultiOT: "S",
+        IndicadorMultiplesOT: producer.severalTaxpayers ? "S" : "N",
+      },
+      FechaHoraHusoGenRegistro: generatedAt,
+      TipoHuella: "01",
+      Huella: hash,
+    },
+  };
+}
+
+/** `late` tells the agency that an incident kept these records from being sent at once. */
+export const submission = (
+  issuer: { name: string; taxId: string },
+  entries: readonly Entry[],
+  producer: Producer,
+  late: boolean,
+): string =>
+  writeXml({
+    "soap:Envelope": {
+      "@xmlns:soap": "http://schemas.xmlsoap.org/soap/envelope/",
+      "soap:Body": {
+        "lr:RegFactuSistemaFacturacion": {
+          "@xmlns:lr": `${SCHEMAS}/SuministroLR.xsd`,
+          "@xmlns": `${SCHEMAS}/SuministroInformacion.xsd`,
+          "lr:Cabecera": {
+            ObligadoEmision: { NombreRazon: cut(issuer.name, 120), NIF: issuer.taxId },
+            RemisionVoluntaria: late ? { Incidencia: "S" } : undefined,
+          },
+          "lr:RegistroFactura": entries.map((entry) => recordElement(entry, producer)),
+        },
+      },
+    },
+  });
+
+export interface LineResult {
+  number: string;
+  delivery: TaxRecord["delivery"];
+  /** What the agency holds already, when it refused the line as a duplicate. */
+  held?: TaxRecord["delivery"];
+  code?: string;
+  text?: string;
+}
+
+export type Reply =
+  | { lines: LineResult[]; waitSeconds: number; receipt?: string }
+  /** `ours` means that sending the same again is no use. */
+  | { fault: string; ours: boolean };
+
+const STATES: Record<string, TaxRecord["delivery"] | undefined> = {
+  Correcto: "accepted",
+  Correcta: "accepted",
+  Anulada: "accepted",
+  AceptadoConErrores: "acceptedWithErrors",
+  AceptadaConErrores: "acceptedWithErrors",
+};
+/** A late timestamp is stored with this code, and needs no amendment. */
+const CLOCK_WARNING = "2004";
+
+export function readReply(xml: string): Reply {
+  const [body = {}] = childrenOf(readXml(xml), "Envelope", "Body");
+  const [answer] = childrenOf(body, "RespuestaRegFactuSistemaFacturacion");
+  if (!answer) {
+    const fault = textOf(body, "Fault", "faultstring") ?? "Unreadable reply";
+    return { fault: cut(fault, 500), ours: /Client$/.test(textOf(body, "Fault", "faultcode") ?? "") };
+  }
+  const lines = childrenOf(answer, "RespuestaLinea").map((line): LineResult => {
+    const code = textOf(line, "CodigoErrorRegistro");
+    return {
+      number: textOf(line, "IDFactura", "NumSerieFactura") ?? "",
+      delivery: code === CLOCK_WARNING ? "accepted" : (STATES[textOf(line, "EstadoRegistro") ?? ""] ?? "refused"),
+      held: STATES[textOf(line, "RegistroDuplicado", "EstadoRegistroDuplicado") ?? ""],
+      code,
+      text: textOf(line, "DescripcionErrorRegistro"),
+    };
+  });
+  return { lines, waitSeconds: Number(textOf(answer, "TiempoEsperaEnvio")) || 60, receipt: textOf(answer, "CSV") };
+}

@@ -1,0 +1,119 @@
+import { z } from "zod";
+import * as field from "../../common/fields";
+import { derivedId } from "../../common/ids";
+import { unique } from "../../common/lists";
+import type { Money } from "../../common/money";
+import { refuse } from "../../common/refusal";
+import { addDays, type Day, dayOf, type Instant, instantAt, weekdayOf } from "../../common/time";
+import type { Phrase } from "../../language/phrases";
+import type { Stored } from "../../model/entities";
+import { accountGroup, UNPAID } from "../../model/groups";
+import type { Reader } from "../../model/rules";
+import { create, update, type Write } from "../../model/writes";
+import { owedOn, payableInvoices, paymentsOf, stillPayable } from "../payments";
+import { settingsOf } from "../taxes";
+import { sumOf } from "../totals";
+import { bankReference, mandateInForce } from "./mandates";
+
+export type Batch = Stored<"sepaBatch">;
+type Payment = Stored<"payment">;
+
+export const batchRequest = z.object({
+  id: field.id,
+  invoiceIds: z.array(field.id).min(1).max(2000),
+  collectionDate: field.day,
+});
+
+export const RETURN_REASONS = {
+  AM04: ["Sin fondos", "No funds"],
+  AC01: ["IBAN incorrecto", "Wrong IBAN"],
+  AC04: ["Cuenta cancelada", "Account closed"],
+  AC06: ["Cuenta bloqueada", "Account blocked"],
+  MD01: ["Sin orden de domiciliación", "No mandate"],
+  MD06: ["El titular pidió el reembolso", "The holder claimed a refund"],
+  MS02: ["Rechazado por el titular", "Refused by the holder"],
+  MS03: ["Sin motivo", "No reason given"],
+} as const satisfies Record<string, Phrase>;
+
+/** Gauss's rule, in the form that holds from 1900 to 2099. */
+function easterOf(year: number): Day {
+  const moon = (19 * (year % 19) + 24) % 30;
+  const sunday = (2 * (year % 4) + 4 * (year % 7) + 6 * moon + 5) % 7;
+  const isLate = sunday === 6 && (moon === 29 || (moon === 28 && year % 19 > 10));
+  return addDays(`${year}-03-22`, moon + sunday - (isLate ? 7 : 0));
+}
+
+/** A day on which the euro's settlement system, TARGET, is open. */
+export function isBankDay(day: Day): boolean {
+  const easter = easterOf(Number(day.slice(0, 4)));
+  const isHoliday = ["01-01", "05-01", "12-25", "12-26"].includes(day.slice(5));
+  return weekdayOf(day) < 6 && !isHoliday && day !== addDays(easter, -2) && day !== addDays(easter, 1);
+}
+
+export function bankDayAfter(day: Day, count = 1): Day {
+  const next = addDays(day, 1);
+  return isBankDay(next) && count === 1 ? next : bankDayAfter(next, isBankDay(next) ? count - 1 : count);
+}
+
+/** The unpaid invoices of clients who have a mandate, and that no live batch holds. */
+export async function collectable(read: Reader, today: Day): Promise<{ invoice: Stored<"invoice">; amount: Money }[]> {
+  const clientIds = unique((await read.list("invoice", UNPAID)).map(({ clientId }) => clientId));
+  const found = await Promise.all(
+    clientIds.map(async (id) => ((await mandateInForce(read, id, today)) ? payableInvoices(read, id) : [])),
+  );
+  return found.flat();
+}
+
+/** Each debit is a pending payment, which holds its amount: that keeps an invoice out of a second batch. */
+export async function createBatch(
+  read: Reader,
+  { id, invoiceIds, collectionDate }: z.output<typeof batchRequest>,
+  clinic: Stored<"clinic">,
+  now: Instant,
+): Promise<Write[]> {
+  const { creditorId, sepaVersion } = await settingsOf(read);
+  if (!creditorId) refuse("sepa_not_set_up", "creditorId");
+  if (!clinic.iban) refuse("sepa_not_set_up", "iban");
+  const today = dayOf(now, clinic.timeZone);
+  if (collectionDate <= today) refuse("collection_too_soon", "collectionDate", { day: bankDayAfter(today) });
+  if (!isBankDay(collectionDate)) refuse("bank_closed", "collectionDate");
+
+  const debits: Batch["debits"] = [];
+  for (const invoiceId of unique(invoiceIds)) {
+    const invoice = (await read.get("invoice", invoiceId)) ?? refuse("missing_reference", "invoiceIds");
+    const { clientId, number, customer } = invoice;
+    const mandate =
+      (await mandateInForce(read, clientId, today)) ?? refuse("no_mandate", "invoiceIds", { client: customer.name });
+    const amount = stillPayable(owedOn(invoice), await paymentsOf(read, clientId, invoiceId));
+    if (amount === "0.00") refuse("nothing_to_collect", "invoiceIds", { number });
+    const { debtorName, iban } = mandate;
+    const signed = { mandateReference: bankReference(mandate.id), signedOn: dayOf(mandate.at, clinic.timeZone) };
+    const paymentId = derivedId("debit", id, invoiceId);
+    debits.push({ paymentId, invoiceId, clientId, number, amount, debtorName, iban, ...signed });
+  }
+
+  const creditor = { name: clinic.name, creditorId, iban: clinic.iban };
+  const pending = { method: "sepa", status: "pending", at: instantAt(collectionDate, "12:00", clinic.timeZone) } as const;
+  return [
+    create("sepaBatch", { id, at: now, collectionDate, sepaVersion, creditor, debits, total: sumOf(debits) }),
+    ...debits.map(({ paymentId, invoiceId, clientId, amount }) =>
+      create("payment", { ...pending, id: paymentId, invoiceId, clientId, amount }),
+    ),
+  ];
+}
+
+export async function paymentsOfBatch(read: Reader, { debits }: Batch): Promise<Payment[]> {
+  const payments = await Promise.all(
+    debits.map(({ paymentId, clientId }) => read.get("payment", paymentId, accountGroup(clientId))),
+  );
+  return payments.filter((payment) => payment !== undefined);
+}
+
+export const markCollected = (payments: readonly Payment[]): Write[] =>
+  payments
+    .filter(({ status }) => status === "pending")
+    .map((payment) => update("payment", payment, { status: "confirmed" }));
+
+/** The payment stays on record, and its invoice is owed again. */
+export const markFailed = (payment: Payment, failureReason: string): Write =>
+  update("payment", payment, { status: "failed", failureReason });

@@ -1,0 +1,61 @@
+import { z } from "zod";
+import * as field from "../../common/fields";
+import { signatureField } from "../../documents/signature";
+import { clientAudience, declareEntity } from "../../model/declaration";
+import { accountGroup, booksGroup } from "../../model/groups";
+import { MONEY_READERS, SEPA_VERSIONS } from "../fields";
+
+const creditor = z.object({ name: z.string(), creditorId: z.string(), address: z.string().optional() });
+
+/** A client's signed permission to debit their account. A new account takes a new mandate. */
+export const mandate = declareEntity(
+  {
+    fields: {
+      clientId: field.id,
+      debtorName: field.text(70),
+      iban: field.iban,
+      address: field.text(300),
+      signedPlace: field.text(60),
+      signature: signatureField,
+      at: field.instant,
+      revoked: z.boolean().optional(),
+    },
+    derived: { creditor },
+  },
+  {
+    read: MONEY_READERS,
+    write: MONEY_READERS,
+    editable: ["revoked"],
+    audited: true,
+    references: { clientId: "client" },
+    audience: clientAudience,
+    groups: ({ clientId }) => [accountGroup(clientId)],
+  },
+);
+
+/** One file for the bank, frozen so that it downloads the same every time. Each debit's fate is in its payment. */
+export const sepaBatch = declareEntity(
+  {
+    fields: {
+      at: field.instant,
+      collectionDate: field.day,
+      sepaVersion: z.enum(SEPA_VERSIONS),
+      creditor: creditor.extend({ iban: z.string() }),
+      debits: z.array(
+        z.object({
+          paymentId: field.id,
+          invoiceId: field.id,
+          clientId: field.id,
+          number: z.string(),
+          amount: z.string(),
+          debtorName: z.string(),
+          iban: z.string(),
+          mandateReference: z.string(),
+          signedOn: field.day,
+        }),
+      ),
+      total: z.string(),
+    },
+  },
+  { read: ["billing"], write: "server", groups: ({ at }) => [booksGroup(at)] },
+);

@@ -1,0 +1,62 @@
+import Big from "big.js";
+import type { z } from "zod";
+import { derivedId } from "../common/ids";
+import { type Money, subtractMoney, toMoney } from "../common/money";
+import { refuse } from "../common/refusal";
+import type { Stored } from "../model/entities";
+import type { Reader, Rules } from "../model/rules";
+import type { taxTerms } from "./fields";
+import { type Totals, totalsOf } from "./totals";
+
+export type Terms = z.output<typeof taxTerms>;
+export type Amounts = Totals & { withheld?: Money };
+export type BillingSettings = Omit<Stored<"billingSettings">, "id" | "clinicId" | "authorId">;
+
+const FARM_RATE = "0.1";
+
+export const settingsId = (clinicId: string): string => derivedId("billingSettings", clinicId);
+export const taxProfileId = (clientId: string): string => derivedId("taxProfile", clientId);
+
+export const settingsOf = async (read: Reader): Promise<BillingSettings> =>
+  (await read.list("billingSettings"))[0] ?? { taxName: "iva", paymentDays: 30, sepaVersion: "pain08" };
+
+export async function termsFor(read: Reader, clientId: string): Promise<Terms> {
+  const { taxName, localRate, withholdingRate } = await settingsOf(read);
+  const profile = await read.get("taxProfile", taxProfileId(clientId));
+  if (profile?.taxTreatment === "abroad") return { taxName, topRate: "0", notSubject: true };
+  const topRate = taxName === "iva" ? profile?.taxTreatment === "farm" && FARM_RATE : localRate;
+  return { taxName, ...(topRate && { topRate }), ...(profile?.withholds && withholdingRate && { withholdingRate }) };
+}
+
+/** The lines at the rates that this customer pays. */
+export const underTerms = <Line extends { vatRate: string }>(lines: readonly Line[], terms?: Terms): Line[] =>
+  lines.map((line) =>
+    terms?.topRate && new Big(line.vatRate).gt(terms.topRate) ? { ...line, vatRate: terms.topRate } : line,
+  );
+
+export function amountsOf(lines: readonly { net: Money; vatRate: string }[], terms?: Terms): Amounts {
+  const totals = totalsOf(underTerms(lines, terms));
+  const rate = terms?.withholdingRate;
+  return rate ? { ...totals, withheld: toMoney(new Big(totals.base).times(rate)) } : totals;
+}
+
+/** What the customer hands over. */
+export const dueOf = ({ total, withheld = "0" }: Pick<Amounts, "total" | "withheld">): Money =>
+  subtractMoney(total, withheld);
+
+export const billingSettingsRules: Rules<"billingSettings"> = {
+  check({ id, taxName, localRate }, _, { clinic }) {
+    if (id !== settingsId(clinic.id)) refuse("invalid_value", "id");
+    if (taxName !== "iva" && !localRate) refuse("required", "localRate");
+  },
+};
+
+export const taxProfileRules: Rules<"taxProfile"> = {
+  async check({ id, clientId, taxTreatment, withholds }, _, { read }) {
+    if (id !== taxProfileId(clientId)) refuse("invalid_value", "id");
+    const { country = "ES", taxId } = (await read.get("client", clientId)) ?? refuse("missing_reference", "clientId");
+    if (taxTreatment === "abroad" && country === "ES") refuse("abroad_needs_country", "taxTreatment");
+    if (taxTreatment !== "ordinary" && !taxId) refuse("treatment_needs_tax_id", "taxTreatment");
+    if (withholds && !taxId) refuse("treatment_needs_tax_id", "withholds");
+  },
+};
