@@ -28,7 +28,10 @@ const MAIL_TEXT = [
 
 async function shrunkLogo(base64: string): Promise<string> {
   const picture = (await cleanFile(Buffer.from(base64, "base64"))).thumbnail ?? refuse("unsupported_file");
-  const png = await sharp(picture).resize(288, 224, { fit: "inside", withoutEnlargement: true }).png({ palette: true }).toBuffer();
+  const png = await sharp(picture)
+    .resize(288, 224, { fit: "inside", withoutEnlargement: true })
+    .png({ palette: true })
+    .toBuffer();
   return `data:image/png;base64,${png.toString("base64")}`;
 }
 
@@ -110,7 +113,10 @@ export const paperRoutes: Routes = (app, services) => {
       if (daysBetween(from, to) > 366) refuse("period_too_long", "to");
       const { read, clinic } = await deskOf(memberOf(request));
       const zip = await accountantZip(read, clinic, { from, to }, language);
-      return reply.type("application/zip").header("content-disposition", `attachment; filename="${from}-${to}.zip"`).send(zip);
+      return reply
+        .type("application/zip")
+        .header("content-disposition", `attachment; filename="${from}-${to}.zip"`)
+        .send(zip);
     },
   );
 

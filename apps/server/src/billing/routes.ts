@@ -26,7 +26,9 @@ async function invoicing(
   const wanted = unique(serviceLineIds).map((line) => ({ entity: "charge" as const, id: chargeId(line, clientId) }));
   await stored.prefetch(wanted);
   const charges = await Promise.all(
-    wanted.map(async (charge) => (await read.get("charge", charge.id)) ?? refuse("missing_reference", "serviceLineIds")),
+    wanted.map(
+      async (charge) => (await read.get("charge", charge.id)) ?? refuse("missing_reference", "serviceLineIds"),
+    ),
   );
   return [draftInvoice(clientId, charges, id)];
 }

@@ -21,7 +21,10 @@ export async function verifyClinic(database: Database, clinicId: string): Promis
     await db.updateTable("clinics").set({ id: clinicId }).where("id", "=", clinicId).execute();
     const read = new ClinicReader(db, clinicId);
     const clinic = (await read.get("clinic", clinicId)) ?? refuse("not_found");
-    const [invoices, records] = [await everyRecord(db, clinicId, "invoice"), await everyRecord(db, clinicId, "taxRecord")];
+    const [invoices, records] = [
+      await everyRecord(db, clinicId, "invoice"),
+      await everyRecord(db, clinicId, "taxRecord"),
+    ];
     return [clinic, await ledgerOf(read), invoices, records] as const;
   });
   return { name: held[0].name, ...verifyChains(...held) };

@@ -28,7 +28,11 @@ const PHRASES = {
 } as const;
 
 /** The period for the accountant: one row per invoice with a base and a tax for each rate, the sums, and the money. */
-export async function accountantSheets(read: Reader, { invoices, takings }: Books, language: Language): Promise<Sheet[]> {
+export async function accountantSheets(
+  read: Reader,
+  { invoices, takings }: Books,
+  language: Language,
+): Promise<Sheet[]> {
   const words = inLanguage(PHRASES, language);
   const { field, value } = inLanguage(billingWords, language);
   const { percent } = formats(language);

@@ -41,7 +41,10 @@ const PHRASES = {
     "Hola, {{name}}. Le recordamos que tiene pendiente {{amount}} con {{clinic}}:",
     "Hello, {{name}}. This is a reminder that {{amount}} is owed to {{clinic}}:",
   ],
-  thanks: ["Si ya lo ha pagado, ignore este mensaje. Gracias.", "If you have paid already, please ignore this. Thank you."],
+  thanks: [
+    "Si ya lo ha pagado, ignore este mensaje. Gracias.",
+    "If you have paid already, please ignore this. Thank you.",
+  ],
 } as const;
 
 type Client = Stored<"client">;
@@ -67,8 +70,11 @@ function opening(desk: Desk, at: Instant, ...more: { label: string; lines: strin
   return { type: "facts" as const, facts: [customerFact(client, language), date, ...more] };
 }
 
-const own = async <E extends "quote" | "payment" | "credit" | "mandate">({ read, client }: Desk, entity: E, id: string) =>
-  (await read.list(entity, accountGroup(client.id))).find((record) => record.id === id);
+const own = async <E extends "quote" | "payment" | "credit" | "mandate">(
+  { read, client }: Desk,
+  entity: E,
+  id: string,
+) => (await read.list(entity, accountGroup(client.id))).find((record) => record.id === id);
 
 async function quotePaper(desk: Desk, id: string): Promise<Paper> {
   const quote = (await own(desk, "quote", id)) ?? refuse("not_found");
@@ -107,7 +113,10 @@ async function receiptPaper(desk: Desk, id: string): Promise<Paper> {
     footnote: words.notAnInvoice,
     blocks: [
       opening(desk, money.at, { label: words.method, lines: [method] }),
-      { type: "facts", facts: [{ label: words.concept, lines: [invoice ? `${words.invoice} ${invoice.number}` : purpose] }] },
+      {
+        type: "facts",
+        facts: [{ label: words.concept, lines: [invoice ? `${words.invoice} ${invoice.number}` : purpose] }],
+      },
       { type: "totals", rows: [{ label, value: formats(language).money(money.amount), strong: true }] },
     ],
   };

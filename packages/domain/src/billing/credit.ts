@@ -19,7 +19,6 @@ export async function requireCashAllowed(read: Reader, clientId: string, operati
 /** Below zero when money that was spent as credit has since been returned by the bank. */
 export async function creditOf(read: Reader, clientId: string): Promise<Money> {
   const credits = await read.list("credit", accountGroup(clientId));
-  if (credits.length === 0) return "0.00";
   const payments = await read.list("payment", accountGroup(clientId));
   return subtractMoney(
     sumOf(credits.filter(({ kind }) => kind !== "refund")),

@@ -44,7 +44,10 @@ export const draftInvoice = (
     total: totalsOf(charges).total,
   });
 
-export const chargesOfDraft = (read: Reader, { chargeIds, clientId }: Pick<Draft, "chargeIds" | "clientId">): Promise<Charge[]> =>
+export const chargesOfDraft = (
+  read: Reader,
+  { chargeIds, clientId }: Pick<Draft, "chargeIds" | "clientId">,
+): Promise<Charge[]> =>
   Promise.all(
     unique(chargeIds).map(async (id) => {
       const charge = await read.get("charge", id, accountGroup(clientId));

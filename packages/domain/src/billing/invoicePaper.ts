@@ -54,7 +54,8 @@ export function invoicePaper(
   const way = debitOn
     ? `${words.debited} ${format.day(debitOn)}.`
     : clinic.iban && `${words.transferTo} ${format.iban(clinic.iban)}, ${words.reference} ${invoice.number}.`;
-  const howToPay: Block[] = way && owed !== "0.00" ? [{ type: "heading", text: words.howToPay }, ...paragraphs(way)] : [];
+  const howToPay: Block[] =
+    way && owed !== "0.00" ? [{ type: "heading", text: words.howToPay }, ...paragraphs(way)] : [];
 
   return {
     ...headed({ ...stationery, clinic: { ...clinic, address: undefined, ...invoice.issuer } }, language),

@@ -33,8 +33,7 @@ export const invoiceNumber = (series: string, serial: number): string => `${seri
 const SERIES_SUFFIX = { full: "", simplified: ".S", corrective: ".R" };
 
 /** Each kind must be numbered apart. The dot cannot be typed in a series, so they never meet. */
-export const seriesFor = (clinic: Clinic, kind: Invoice["kind"]): string =>
-  clinic.invoiceSeries + SERIES_SUFFIX[kind];
+export const seriesFor = (clinic: Clinic, kind: Invoice["kind"]): string => clinic.invoiceSeries + SERIES_SUFFIX[kind];
 
 export const lastSerialOf = (clinic: Clinic, series: string): number =>
   series === clinic.invoiceSeries ? clinic.nextInvoiceNo - 1 : (clinic.lastSerials?.[series] ?? 0);

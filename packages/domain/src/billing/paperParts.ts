@@ -33,7 +33,10 @@ export interface Stationery {
   settings?: BillingSettings;
 }
 
-export const headed = ({ clinic, settings }: Stationery, language: Language): Pick<Paper, "language" | "letterhead"> => ({
+export const headed = (
+  { clinic, settings }: Stationery,
+  language: Language,
+): Pick<Paper, "language" | "letterhead"> => ({
   language,
   letterhead: { ...letterheadOf(clinic, language), logo: settings?.logo },
 });

@@ -46,7 +46,7 @@ export const quotedLines = ({ lines }: Pick<Quote, "lines">): (QuotedLine & { ne
 /** People need something to call a quote by, and a device with no signal cannot hand out a serial. */
 export const quoteReference = ({ id }: Pick<Quote, "id">): string => `P-${id.slice(0, 6).toUpperCase()}`;
 
-async function completed(read: Reader, clientId: string, line: QuoteLine): Promise<QuotedLine> {
+export async function completedLine(read: Reader, clientId: string, line: QuoteLine): Promise<QuotedLine> {
   const { catalogItemId, tier, qty, discount, note } = line;
   const item = catalogItemId
     ? ((await read.get("catalogItem", catalogItemId)) ?? refuse("missing_reference", "lines"))
@@ -68,7 +68,7 @@ async function completed(read: Reader, clientId: string, line: QuoteLine): Promi
 }
 
 async function priced(read: Reader, clientId: string, given: readonly QuoteLine[]) {
-  const lines = await Promise.all(given.map((line) => completed(read, clientId, line)));
+  const lines = await Promise.all(given.map((line) => completedLine(read, clientId, line)));
   const terms = await termsFor(read, clientId);
   return { lines, terms, total: amountsOf(quotedLines({ lines }), terms).total };
 }

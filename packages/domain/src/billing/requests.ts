@@ -12,5 +12,9 @@ export const invoiceRequest = z.object({
 const serial = field.integer(0, 99_999_999);
 
 /** The last serial on paper in the clinic's series; 0 where there is none. */
-export const numberingConfirmation = z.object({ lastFull: serial, lastSimplified: serial, lastCorrective: serial.optional() });
+export const numberingConfirmation = z.object({
+  lastFull: serial,
+  lastSimplified: serial,
+  lastCorrective: serial.optional(),
+});
 export type NumberingConfirmation = z.output<typeof numberingConfirmation>;

@@ -59,6 +59,9 @@ export const serviceLineRules: Rules<"serviceLine"> = {
   },
 
   async follow({ previous, next }, { read, clinic }) {
+    // No charge holds these, and they are what changes most often.
+    const changed = previous && next && Object.keys(changedFields(previous, next));
+    if (changed?.every((field) => field === "note" || field === "invoiceId")) return [];
     const existing = previous ? await chargesOfLine(read, previous) : [];
     const dropped = existing.filter((charge) => !next?.payers.some(({ clientId }) => clientId === charge.clientId));
     const removals = dropped.map((charge) => remove("charge", charge));

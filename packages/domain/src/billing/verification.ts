@@ -67,8 +67,14 @@ export function verifyChains(
 }
 
 export const CHAIN_FAULTS = {
-  altered: ["La factura {{number}} ha cambiado desde que se emitió.", "Invoice {{number}} has changed since it was issued."],
-  unlinked: ["La factura {{number}} no enlaza con la anterior.", "Invoice {{number}} does not link to the one before it."],
+  altered: [
+    "La factura {{number}} ha cambiado desde que se emitió.",
+    "Invoice {{number}} has changed since it was issued.",
+  ],
+  unlinked: [
+    "La factura {{number}} no enlaza con la anterior.",
+    "Invoice {{number}} does not link to the one before it.",
+  ],
   gap: ["Falta o se repite un número antes de {{number}}.", "A number is missing or repeated before {{number}}."],
   head: ["La cadena no acaba en la última factura emitida.", "The chain does not end at the last invoice issued."],
   record: ["El registro de facturación de {{number}} no cuadra.", "The tax record of {{number}} does not agree."],

@@ -1,6 +1,8 @@
 import { creditorIdFor } from "../billing/fields";
+import { completedLine } from "../billing/quotes";
 import { settingsId } from "../billing/taxes";
 import { starterItemId, type StarterKey } from "../clinic/starterCatalog";
+import type { Reader } from "../model/rules";
 import { create, update } from "../model/writes";
 import { clientIndexOf } from "./directory";
 import type { SampleStep, World } from "./world";
@@ -11,19 +13,19 @@ const SIGNATURE = [[10, 60, 30, 15, 45, 62, 62, 25, 80, 58, 110, 35, 135, 55, 19
 
 export function* billingChapter(world: World): Iterable<SampleStep> {
   const { clinicId } = world.options;
-  const quote = (horse: number, status: "sent" | "approved", services: StarterKey[]) =>
-    create("quote", {
-      id: world.id("quote", horse),
-      clientId: world.id("client", clientIndexOf(horse)),
-      status,
-      lines: services.map((key) => ({ horseId: world.id("horse", horse), catalogItemId: starterItemId(clinicId, key) })),
-    });
+  async function quote(read: Reader, horse: number, status: "sent" | "approved", services: StarterKey[]) {
+    const [clientId, horseId] = [world.id("client", clientIndexOf(horse)), world.id("horse", horse)];
+    const lines = await Promise.all(
+      services.map((key) => completedLine(read, clientId, { horseId, catalogItemId: starterItemId(clinicId, key), tier: 1, qty: 1 })),
+    );
+    return create("quote", { id: world.id("quote", horse), clientId, status, lines });
+  }
   yield {
     at: world.at(-3, "18:00"),
-    act: () => [
+    act: async (read) => [
       create("billingSettings", { id: settingsId(clinicId), creditorId: creditorIdFor("B00000000") }),
-      quote(0, "sent", ["callOut", "lamenessExam"]),
-      quote(5, "approved", ["callOut", "floating"]),
+      await quote(read, 0, "sent", ["callOut", "lamenessExam"]),
+      await quote(read, 5, "approved", ["callOut", "floating"]),
     ],
   };
 

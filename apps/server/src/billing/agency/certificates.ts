@@ -1,4 +1,11 @@
-import { createCipheriv, createDecipheriv, createPrivateKey, hkdfSync, randomBytes, X509Certificate } from "node:crypto";
+import {
+  createCipheriv,
+  createDecipheriv,
+  createPrivateKey,
+  hkdfSync,
+  randomBytes,
+  X509Certificate,
+} from "node:crypto";
 import { refuse } from "@equine/domain/common/refusal";
 import { type Day, toInstant } from "@equine/domain/common/time";
 
@@ -9,7 +16,10 @@ export interface Identity {
 }
 
 /** Spanish authorities' files often use ciphers that OpenSSL 3 no longer opens, which node-forge does. */
-export async function openCertificate(base64: string, password: string): Promise<Identity & { holder: string; until: Day }> {
+export async function openCertificate(
+  base64: string,
+  password: string,
+): Promise<Identity & { holder: string; until: Day }> {
   const { asn1, pkcs12, pki, util } = (await import("node-forge")).default;
   try {
     const file = pkcs12.pkcs12FromAsn1(asn1.fromDer(util.decode64(base64)), password);
@@ -29,7 +39,8 @@ export async function openCertificate(base64: string, password: string): Promise
 }
 
 /** Each clinic has its own key, so a sealed certificate is no use in another clinic's row. */
-const keyFor = (secret: string, clinicId: string) => Buffer.from(hkdfSync("sha256", secret, clinicId, "certificate", 32));
+const keyFor = (secret: string, clinicId: string) =>
+  Buffer.from(hkdfSync("sha256", secret, clinicId, "certificate", 32));
 
 export function seal({ key, cert }: Identity, secret: string, clinicId: string): string {
   const nonce = randomBytes(12);

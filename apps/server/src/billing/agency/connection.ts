@@ -22,7 +22,12 @@ export function agencyOf(settings: Settings) {
 }
 
 /** One message over mutual TLS. Every failure comes back as a fault. */
-export async function deliver({ url, caFile }: Agency, identity: Identity, xml: string, stop?: AbortSignal): Promise<Reply> {
+export async function deliver(
+  { url, caFile }: Agency,
+  identity: Identity,
+  xml: string,
+  stop?: AbortSignal,
+): Promise<Reply> {
   try {
     const options = {
       ...identity,

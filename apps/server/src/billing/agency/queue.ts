@@ -112,7 +112,9 @@ async function sendFor(services: Services, agency: Agency, sender: Sender, stop?
     await transaction.stored.prefetch(entries.map(({ record }) => ({ entity: "taxRecord", id: record.id })));
     await transaction.writeTrusted([
       update("taxLedger", ledger, { sendFault: null }),
-      ...entries.map(({ record }) => verdictOn(record, lines.get(record.number), sentBefore.includes(record.id), reply.receipt)),
+      ...entries.map(({ record }) =>
+        verdictOn(record, lines.get(record.number), sentBefore.includes(record.id), reply.receipt),
+      ),
     ]);
     // The agency sets the wait, and waives it for a full message.
     const wait = waiting >= MOST_RECORDS_PER_MESSAGE ? 0 : reply.waitSeconds * 1000;

@@ -50,7 +50,10 @@ export const agencyRoutes: Routes = (app, services) => {
 
   app.get(
     "/billing/verification",
-    { config: { access: ["billing", "settings"] }, schema: about("Recompute the chains of invoices and of tax records") },
+    {
+      config: { access: ["billing", "settings"] },
+      schema: about("Recompute the chains of invoices and of tax records"),
+    },
     (request) => verifyClinic(services.db, memberOf(request).clinicId),
   );
 
@@ -58,7 +61,10 @@ export const agencyRoutes: Routes = (app, services) => {
     "/billing/agency/certificate",
     { config: { access: ["vet"] }, schema: { ...about("Store the clinic's certificate"), body: certificateUpload } },
     async (request) => {
-      const { holder, until, ...identity } = await openCertificate(request.body.certificate, request.body.certificatePassword);
+      const { holder, until, ...identity } = await openCertificate(
+        request.body.certificate,
+        request.body.certificatePassword,
+      );
       return changeClinic(services, memberOf(request), async (transaction) => {
         const { db, read, clinicId, now } = transaction;
         if (until < now.slice(0, 10)) refuse("certificate_expired", "certificate", { day: until });
@@ -72,7 +78,9 @@ export const agencyRoutes: Routes = (app, services) => {
         const ledger = await ledgerOf(read);
         const facts = { certificateHolder: holder, certificateUntil: until, sendFault: null };
         await transaction.writeTrusted([
-          ledger ? update("taxLedger", ledger, facts) : create("taxLedger", { id: ledgerId(clinicId), ...newChain(), ...facts }),
+          ledger
+            ? update("taxLedger", ledger, facts)
+            : create("taxLedger", { id: ledgerId(clinicId), ...newChain(), ...facts }),
         ]);
         return { holder, until };
       });
@@ -91,7 +99,9 @@ export const agencyRoutes: Routes = (app, services) => {
         const ledger = await ledgerOf(transaction.read);
         if (!ledger?.certificateUntil) refuse("required", "certificate");
         if (ledger.sendingSince) return {};
-        await transaction.writeTrusted([update("taxLedger", ledger, { ...newChain(), sendingSince: transaction.now, checkUrl })]);
+        await transaction.writeTrusted([
+          update("taxLedger", ledger, { ...newChain(), sendingSince: transaction.now, checkUrl }),
+        ]);
         return {};
       }),
   );
@@ -103,7 +113,8 @@ export const agencyRoutes: Routes = (app, services) => {
       changeClinic(services, memberOf(request), async (transaction) => {
         await resume(transaction);
         const ledger = await ledgerOf(transaction.read);
-        if (ledger?.sendFault?.stopped) await transaction.writeTrusted([update("taxLedger", ledger, { sendFault: null })]);
+        if (ledger?.sendFault?.stopped)
+          await transaction.writeTrusted([update("taxLedger", ledger, { sendFault: null })]);
         return {};
       }),
   );
@@ -118,14 +129,19 @@ export const agencyRoutes: Routes = (app, services) => {
     "/invoices/:id/amendment",
     {
       config: { access: ["billing"] },
-      schema: { ...about("Send an invoice's record again, put right (subsanación)"), params: idParams, body: amendment },
+      schema: {
+        ...about("Send an invoice's record again, put right (subsanación)"),
+        params: idParams,
+        body: amendment,
+      },
     },
     (request) =>
       changeClinic(services, memberOf(request), async (transaction) => {
         const { invoice, context } = await subjectOf(transaction, request.params.id);
         const { country = "ES", ...issued } = invoice.customer;
         const { name = issued.name, taxId: typed = issued.taxId, unlisted } = request.body;
-        const taxId = typed && country === "ES" ? (readSpanishTaxId(typed) ?? refuse("invalid_tax_id", "taxId")) : typed;
+        const taxId =
+          typed && country === "ES" ? (readSpanishTaxId(typed) ?? refuse("invalid_tax_id", "taxId")) : typed;
         const customer = { name, taxId, unlisted };
         await transaction.writeTrusted(await replaceRecord(invoice, { kind: "subsanacion", customer }, context));
         return {};
@@ -137,7 +153,9 @@ export const agencyRoutes: Routes = (app, services) => {
     {
       config: { access: ["vet"] },
       schema: {
-        ...about("Withdraw the record of an invoice that should never have existed, and of its correctives (anulación)"),
+        ...about(
+          "Withdraw the record of an invoice that should never have existed, and of its correctives (anulación)",
+        ),
         params: idParams,
       },
     },

@@ -3,7 +3,9 @@ import type { Kysely } from "kysely";
 export const up = ({ schema }: Kysely<unknown>): Promise<void> =>
   schema
     .createTable("tax_senders")
-    .addColumn("clinic_id", "text", (column) => column.notNull().primaryKey().references("clinics.id").onDelete("cascade"))
+    .addColumn("clinic_id", "text", (column) =>
+      column.notNull().primaryKey().references("clinics.id").onDelete("cascade"),
+    )
     .addColumn("certificate", "text", (column) => column.notNull())
     .addColumn("next_send_at", "text")
     .addColumn("failures", "integer", (column) => column.notNull())

@@ -23,7 +23,8 @@ export interface Producer {
 
 export const MOST_RECORDS_PER_MESSAGE = 1000;
 
-const SCHEMAS = "https://www2.agenciatributaria.gob.es/static_files/common/internet/dep/aplicaciones/es/aeat/tike/cont/ws";
+const SCHEMAS =
+  "https://www2.agenciatributaria.gob.es/static_files/common/internet/dep/aplicaciones/es/aeat/tike/cont/ws";
 const TAX_CODES = { iva: "01", ipsi: "02", igic: "03" };
 const EU = "AT BE BG CY CZ DE DK EE FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK".split(" ");
 
@@ -43,13 +44,19 @@ function recipient({ record, invoice }: Entry) {
   const prefix = country === "GR" ? "EL" : country;
   const isEuBusiness = invoice.terms?.notSubject && EU.includes(country);
   const ID = cut(isEuBusiness && !compact.startsWith(prefix) ? prefix + compact : compact, 20);
-  return { NombreRazon, IDOtro: { CodigoPais: country, IDType: country === "ES" ? "07" : isEuBusiness ? "02" : "04", ID } };
+  return {
+    NombreRazon,
+    IDOtro: { CodigoPais: country, IDType: country === "ES" ? "07" : isEuBusiness ? "02" : "04", ID },
+  };
 }
 
 function registration(entry: Entry): XmlNode {
   const { record, invoice, corrected } = entry;
   const { terms, lines } = invoice;
-  const workedOn = (corrected ?? invoice).lines.map(({ date }) => date).sort().at(-1);
+  const workedOn = (corrected ?? invoice).lines
+    .map(({ date }) => date)
+    .sort()
+    .at(-1);
   const prior = record.priorState;
   return {
     IDFactura: invoiceKey(record.issuerTaxId, record),

@@ -61,7 +61,11 @@ async function appended(subject: Subject, { read, clinic, now }: Context): Promi
   const hash = recordHash(record);
   return [
     create("taxRecord", { ...record, hash, delivery: ledger?.sendingSince ? "queued" : "notSent" }),
-    createOrUpdate("taxLedger", ledger, { id: ledgerId(clinic.id), ...place, head: { issuerTaxId, number, date, hash } }),
+    createOrUpdate("taxLedger", ledger, {
+      id: ledgerId(clinic.id),
+      ...place,
+      head: { issuerTaxId, number, date, hash },
+    }),
   ];
 }
 

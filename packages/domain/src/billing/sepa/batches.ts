@@ -93,7 +93,11 @@ export async function createBatch(
   }
 
   const creditor = { name: clinic.name, creditorId, iban: clinic.iban };
-  const pending = { method: "sepa", status: "pending", at: instantAt(collectionDate, "12:00", clinic.timeZone) } as const;
+  const pending = {
+    method: "sepa",
+    status: "pending",
+    at: instantAt(collectionDate, "12:00", clinic.timeZone),
+  } as const;
   return [
     create("sepaBatch", { id, at: now, collectionDate, sepaVersion, creditor, debits, total: sumOf(debits) }),
     ...debits.map(({ paymentId, invoiceId, clientId, amount }) =>

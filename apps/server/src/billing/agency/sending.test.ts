@@ -1,0 +1,135 @@
+import { randomUUID } from "node:crypto";
+import { settingsId, taxProfileId } from "@equine/domain/billing/taxes";
+import { afterAll, beforeEach, expect, test } from "vitest";
+import { CLIENT, newVet, sampleVet } from "../../../testing/client";
+import { pdfText } from "../../../testing/pdf";
+import { useServer } from "../../../testing/useServer";
+import { selfSigned, startAgencyStandIn } from "../testing/agencyStandIn";
+import { schemaErrors, SCHEMAS_DIR } from "../testing/fixtures";
+import { sendDueRecords } from "./queue";
+
+let agency;
+// The tests turn the queue themselves.
+const server = useServer(async () => ({
+  settings: { ...(agency = await startAgencyStandIn()).settings, TAX_POLL_SECONDS: "3600" },
+}));
+afterAll(() => agency.stop());
+beforeEach(() => void (agency.messages = []));
+
+const issue = async (vet, client = CLIENT) => vet.ok("POST", "/invoices", (await vet.treatHorse({ client })).request);
+const cancel = (vet, { id, clientId }) => vet.create("correction", { invoiceId: id, clientId, reason: "Error" });
+const deliveries = async (vet) =>
+  (await vet.all("taxRecord")).sort((a, b) => a.serial - b.serial).map(({ delivery }) => delivery);
+const turnOn = (vet, fiscalPostcode = "41001") => vet.call("POST", "/billing/agency/sending", { fiscalPostcode });
+const upload = (vet, body = agency.upload) => vet.call("PUT", "/billing/agency/certificate", body);
+
+function after(seconds) {
+  server.clock.offset += seconds * 1000;
+  return sendDueRecords(server.services);
+}
+
+async function sendingVet() {
+  const vet = await newVet(server);
+  await upload(vet);
+  await turnOn(vet);
+  return vet;
+}
+
+test("nothing is sent or printed until it is turned on, and then only later invoices, on a new chain", async () => {
+  const vet = await newVet(server);
+  const printed = async ({ id }) => pdfText((await vet.call("GET", `/invoices/${id}/pdf`)).bytes);
+  const earlier = await issue(vet);
+  expect((await turnOn(vet)).body.problems).toMatchObject([{ field: "certificate" }]);
+  expect((await upload(vet, { ...agency.upload, certificatePassword: "no" })).body.code).toBe("unreadable_certificate");
+  expect((await upload(vet, selfSigned("old", -2).upload)).body.code).toBe("certificate_expired");
+  expect((await upload(vet)).body.holder).toBe("Equinos de Prueba");
+  const { certificate } = await server.services.db.selectFrom("tax_senders").selectAll().executeTakeFirst();
+  expect(Buffer.from(certificate, "base64").toString()).not.toContain("PRIVATE KEY");
+  for (const foral of ["01001", "20001", "31001", "48001"])
+    expect((await turnOn(vet, foral)).body.code).toBe("foral_territory");
+  await turnOn(vet);
+  const later = await issue(vet);
+  await after(0);
+
+  const [kept] = (await vet.all("taxRecord")).filter(({ invoiceId }) => invoiceId === earlier.id);
+  expect(agency.messages).toMatchObject([
+    { records: [{ IDFactura: { NumSerieFactura: "A-0002" }, Encadenamiento: { PrimerRegistro: "S" } }] },
+  ]);
+  expect(agency.messages[0].records[0].SistemaInformatico.NumeroInstalacion).not.toBe(kept.installation);
+  expect(await printed(earlier)).not.toMatch(/VERI|QR/);
+  expect(await printed(later)).toMatch(/QR tributario.*VERI\*FACTU/);
+  expect(await vet.attempt("update", "clinic", { id: vet.clinicId, taxId: "12345678Z" })).toBe("tax_id_in_use");
+  expect(await vet.ok("GET", "/billing/verification")).toMatchObject({ invoices: 2, records: 2, faults: [] });
+  expect((await upload(await sampleVet(server))).body.code).toBe("sample_never_sends");
+});
+
+test("one refused line does not hold up the rest, and an amendment replaces it after the agency's wait", async () => {
+  const vet = await sendingVet();
+  const [, unknown] = [await issue(vet), await issue(vet, { ...CLIENT, name: "Desconocido" }), await issue(vet)];
+  await after(0);
+  expect(await deliveries(vet)).toEqual(["accepted", "refused", "accepted"]);
+  await vet.ok("POST", `/invoices/${unknown.id}/amendment`, { name: "Conocido & <Hijos>", unlisted: true });
+  await after(1);
+  expect(agency.messages).toHaveLength(1);
+  await after(60);
+  expect(agency.messages[1].records).toMatchObject([
+    {
+      Subsanacion: "S",
+      RechazoPrevio: "X",
+      Destinatarios: { IDDestinatario: { NombreRazon: "Conocido & <Hijos>", IDOtro: { IDType: "07" } } },
+    },
+  ]);
+  expect(await deliveries(vet)).toEqual(["accepted", "refused", "accepted", "accepted"]);
+});
+
+test("a lost reply is sent again as an incident and makes no duplicate; a fault of ours stops the queue", async () => {
+  const vet = await sendingVet();
+  await issue(vet);
+  agency.next = "drop";
+  await Promise.all([after(0), after(0)]);
+  expect([await deliveries(vet), agency.messages.length]).toEqual([["queued"], 1]);
+  await after(61);
+  expect(agency.messages[1].header.RemisionVoluntaria).toEqual({ Incidencia: "S" });
+  expect(await deliveries(vet)).toEqual(["accepted"]);
+
+  await issue(vet);
+  agency.next = "Client";
+  await after(61);
+  await after(7200);
+  expect(await vet.all("taxLedger")).toMatchObject([{ sendFault: { text: "Codigo[4112]", stopped: true } }]);
+  await vet.ok("POST", "/billing/agency/retry", {});
+  await after(0);
+  expect(await deliveries(vet)).toEqual(["accepted", "accepted"]);
+});
+
+test("every kind of invoice and record is accepted", async () => {
+  const vet = await sendingVet();
+  await vet.create("billingSettings", { id: settingsId(vet.clinicId), taxName: "igic", localRate: "0.03" });
+  const { request, clientId } = await vet.treatHorse({ client: { ...CLIENT, country: "FR", taxId: "00 123456789" } });
+  await vet.create("taxProfile", { id: taxProfileId(clientId), clientId, taxTreatment: "abroad" });
+  const invoices = [
+    await issue(vet),
+    await issue(vet, { name: "Sin NIF" }),
+    await vet.ok("POST", "/invoices", request),
+  ];
+  expect((await vet.call("POST", `/invoices/${invoices[0].id}/annulment`, {})).body.code).toBe("cancel_first");
+  for (const invoice of invoices.slice(0, 2)) await cancel(vet, invoice);
+  await after(0);
+  await vet.ok("POST", `/invoices/${invoices[0].id}/annulment`, {});
+  await after(61);
+  expect(await deliveries(vet)).toEqual(Array(7).fill("accepted"));
+  const { records } = agency.messages[0];
+  expect(records.map(({ TipoFactura }) => TipoFactura)).toEqual(["F1", "F2", "F1", "R1", "R5"]);
+  expect(records[2].Destinatarios.IDDestinatario.IDOtro).toEqual({
+    CodigoPais: "FR",
+    IDType: "02",
+    ID: "FR00123456789",
+  });
+  expect((await vet.ok("GET", "/billing/verification")).faults).toEqual([]);
+  expect((await vet.call("POST", `/invoices/${randomUUID()}/annulment`, {})).status).toBe(404);
+});
+
+test.skipIf(!SCHEMAS_DIR)("the stand-in's schema check does refuse (needs SCHEMAS_DIR)", async () => {
+  const imports = ["SuministroInformacion.xsd", "xmldsig-core-schema.xsd"];
+  expect(await schemaErrors("<Otro/>", "verifactu", "SuministroLR.xsd", imports)).not.toEqual([]);
+});

@@ -1,0 +1,92 @@
+import { expect, test } from "vitest";
+import { ledger } from "../../../testing/ledger";
+import { outcomeOf } from "../../../testing/practice";
+import { newId } from "../../common/ids";
+import { applyTrusted } from "../../model/apply";
+import { update } from "../../model/writes";
+import { creditorId } from "../fields";
+import { bankDayAfter, collectable, createBatch, markCollected, paymentsOfBatch } from "./batches";
+import { applyReturns, debitFile } from "./files";
+import { bankReference, mandateInForce } from "./mandates";
+
+async function debiting() {
+  const books = await ledger({
+    settings: { creditorId: "ES11000B12345674" },
+    clinic: { iban: "ES3899990000100000000000" },
+  });
+  const { practice, clientId } = books;
+  const mandate = await practice.add("mandate", {
+    clientId,
+    debtorName: "Íñigo <Muñoz> & Hijos",
+    iban: "ES10 9999 0001 4100 0000 0002",
+    address: "Calle 2",
+    signedPlace: "Sevilla",
+    signature: [[10, 60, 30, 15, 45, 62, 110, 35]],
+  });
+  const invoices = [await books.bill("0.1", { vatRate: "0" }), await books.bill("0.2", { vatRate: "0" })];
+  async function batch(collectionDate = "2027-04-28") {
+    const request = { id: newId(), invoiceIds: invoices.map(({ id }) => id), collectionDate };
+    const writes = await createBatch(practice, request, await practice.get("clinic", practice.clinicId), practice.now);
+    for (const change of (await applyTrusted(practice, writes, practice)).changes) practice.stage(change);
+    return practice.get("sepaBatch", request.id);
+  }
+  return { ...books, mandate, invoices, batch };
+}
+
+const report = (body) => `<Document><CstmrPmtStsRpt>${body}</CstmrPmtStsRpt></Document>`;
+
+test("a creditor id's check digits ignore its suffix", () => {
+  const ids = ["ES77000B85626240", "es77 001 b85626240", "ES5800012345678Z", "ES78000B85626240"];
+  expect(ids.map((id) => creditorId.safeParse(id).success)).toEqual([true, true, true, false]);
+});
+
+test("banks close at weekends and at Easter", () => {
+  expect([bankDayAfter("2027-03-25"), bankDayAfter("2028-04-13"), bankDayAfter("2027-04-23", 2)]).toEqual([
+    "2027-03-30",
+    "2028-04-18",
+    "2027-04-27",
+  ]);
+});
+
+test("the control sum is exact, names are in the bank's characters, and no invoice is in two live batches", async () => {
+  const { practice, batch } = await debiting();
+  expect([await outcomeOf(batch("2027-04-24")), await outcomeOf(batch("2027-05-01"))]).toEqual([
+    "collection_too_soon",
+    "bank_closed",
+  ]);
+  const file = debitFile(await batch(), "Europe/Madrid");
+  expect(file).toContain("<CtrlSum>0.30</CtrlSum>");
+  expect(file).toContain("<Nm>Inigo Munoz + Hijos</Nm>");
+  expect(await collectable(practice, "2027-04-24")).toEqual([]);
+  expect(await outcomeOf(batch())).toBe("nothing_to_collect");
+});
+
+test("a pain.002 reopens the returned invoice alone, or all of a rejected file", async () => {
+  const { practice, batch, invoices, now } = await debiting();
+  const made = await batch();
+  await practice.save(markCollected(await paymentsOfBatch(practice, made)));
+  const statuses = async () => (await Promise.all(invoices.map(now))).map(({ status }) => status);
+  const one = report(
+    `<OrgnlPmtInfAndSts><TxInfAndSts><OrgnlEndToEndId>${bankReference(made.debits[1].paymentId)}</OrgnlEndToEndId><TxSts>RJCT</TxSts><StsRsnInf><Rsn><Cd>AM04</Cd></Rsn></StsRsnInf></TxInfAndSts></OrgnlPmtInfAndSts>`,
+  );
+  await practice.save(applyReturns(practice, made, one));
+  expect(await statuses()).toEqual(["paid", "issued"]);
+  expect((await paymentsOfBatch(practice, made))[1].failureReason).toBe("AM04");
+  expect(await applyReturns(practice, made, one)).toEqual([]);
+  expect(await collectable(practice, "2027-04-30")).toMatchObject([{ amount: "0.20" }]);
+
+  const whole = (id) =>
+    report(`<OrgnlGrpInfAndSts><OrgnlMsgId>${id}</OrgnlMsgId><GrpSts>RJCT</GrpSts></OrgnlGrpInfAndSts>`);
+  expect(await outcomeOf(applyReturns(practice, made, whole("OTHER")))).toBe("other_batch_file");
+  expect(await outcomeOf(applyReturns(practice, made, "<a><b>"))).toBe("unreadable_bank_file");
+  await practice.save(applyReturns(practice, made, whole(bankReference(made.id))));
+  expect(await statuses()).toEqual(["issued", "issued"]);
+});
+
+test("a mandate ends when revoked, or after 36 months unused", async () => {
+  const { practice, clientId, mandate, batch } = await debiting();
+  expect(await practice.get("client", clientId)).toMatchObject({ sepaMandateId: bankReference(mandate.id) });
+  expect(await mandateInForce(practice, clientId, "2030-04-25")).toBeUndefined();
+  await practice.save([update("mandate", mandate, { revoked: true })]);
+  expect(await outcomeOf(batch())).toBe("no_mandate");
+});
