@@ -16,7 +16,9 @@ export function* billingChapter(world: World): Iterable<SampleStep> {
   async function quote(read: Reader, horse: number, status: "sent" | "approved", services: StarterKey[]) {
     const [clientId, horseId] = [world.id("client", clientIndexOf(horse)), world.id("horse", horse)];
     const lines = await Promise.all(
-      services.map((key) => completedLine(read, clientId, { horseId, catalogItemId: starterItemId(clinicId, key), tier: 1, qty: 1 })),
+      services.map((key) =>
+        completedLine(read, clientId, { horseId, catalogItemId: starterItemId(clinicId, key), tier: 1, qty: 1 }),
+      ),
     );
     return create("quote", { id: world.id("quote", horse), clientId, status, lines });
   }
