@@ -1,10 +1,11 @@
 import { unique } from "@equine/domain/common/lists";
+import type { Stored } from "@equine/domain/model/entities";
 import { dequal } from "dequal";
 import { type DeviceState, type Meta, Overtaken } from "./deviceState";
 import { clearFileCache } from "./files";
 import type { Page } from "./protocol";
 import type { QueuedOp } from "./queuedOp";
-import { clearSentLog, logSent } from "./sentLog";
+import { clearSentLog, forgetSent, logSent } from "./sentLog";
 import type { Step } from "./storage";
 import { ApiError, type Transport } from "./transport";
 
@@ -52,6 +53,16 @@ async function storePage(
   else if (rightsChanged && since !== undefined) steps.push(await replica.sweep(next.sequence));
   await state.commit(steps, next);
   if (withdrawn.length > 0) await compact(state, unique(withdrawn.flatMap(({ left = [] }) => left)));
+  const erasures = page.changes.flatMap(({ entity, data }) => (entity === "erasure" && data ? [data] : []));
+  if (erasures.length > 0) await forgetErased(state, erasures as Stored<"erasure">[]);
+}
+
+/** An erased person's details must leave the disk too: earlier segments, the log of sent ops and the review list. */
+async function forgetErased(state: DeviceState, erasures: readonly Stored<"erasure">[]): Promise<void> {
+  const ids = erasures.map(({ id }) => id);
+  const drop = state.review.items.filter(({ op }) => ids.includes(op.payload.id));
+  await state.commit([await forgetSent(state, ids), state.review.change({ drop }), await clearFileCache(state)]);
+  await compact(state, unique(erasures.flatMap(({ rewrittenGroups }) => rewrittenGroups)));
 }
 
 async function compact(state: DeviceState, also?: readonly string[]): Promise<void> {

@@ -1,6 +1,8 @@
 // Ops stay on the device for a while after they land, so that they can be sent again to a server restored from a backup.
-import { DAY_MS } from "@equine/domain/common/time";
+import { DAY_MS, toInstant } from "@equine/domain/common/time";
+import { ERASED } from "@equine/domain/transfer/retention";
 import type { DeviceState } from "./deviceState";
+import { type Resent, withInvoiceCopies } from "./invoiceCopies";
 import type { QueuedOp } from "./queuedOp";
 import { sortableNumber, type Step } from "./storage";
 
@@ -19,14 +21,30 @@ export async function logSent(state: DeviceState, sent: readonly QueuedOp[], ser
 
 export const clearSentLog = async (state: DeviceState): Promise<Step> => ({ remove: await state.storage.keys(PREFIX) });
 
+/** Takes what was typed about an erased client out of the log. The bare record stays, since other ops point to it. */
+export async function forgetSent(state: DeviceState, clientIds: readonly string[]): Promise<Step> {
+  const put: [string, string][] = [];
+  for (const [key, json] of await state.storage.entries(PREFIX)) {
+    if (!clientIds.some((id) => (json as string).includes(id))) continue;
+    const kept = (JSON.parse(json as string) as Resent[]).flatMap((sent): Resent[] => {
+      const { op, payload } = sent.op;
+      if (!clientIds.includes(payload.id)) return [sent];
+      return op === "create" ? [{ ...sent, op: { ...sent.op, payload: { id: payload.id, name: ERASED.es } } }] : [];
+    });
+    put.push([key, JSON.stringify(kept)]);
+  }
+  return { put };
+}
+
 /** Puts the logged ops back, ahead of the queue. The server skips those that its backup already had. */
 export async function requeueSent(state: DeviceState): Promise<Step[]> {
   const logged = (await state.storage.entries(PREFIX)).flatMap(
-    ([, json]) => JSON.parse(json as string) as Pick<QueuedOp, "op" | "group">[],
+    ([, json]) => JSON.parse(json as string) as Resent[],
   );
+  const resent = await withInvoiceCopies(state.replica, logged, toInstant(state.deviceTime() + state.clock.offset));
   const waiting = state.queue.items;
   const first = state.nextOrder;
-  const add = [...logged.map((sent) => ({ ...sent, changes: [] })), ...waiting].map((queued, at) => ({
+  const add = [...resent.map((sent) => ({ ...sent, changes: [] })), ...waiting].map((queued, at) => ({
     ...queued,
     order: first + at,
   }));

@@ -2,6 +2,7 @@ import { kitServerRules } from "../kit/rules";
 import { billingServerRules } from "../billing/rules";
 import { documentsServerRules } from "../documents/rules";
 import { sharingServerRules } from "../sharing/rules";
+import { transferServerRules } from "../transfer/rules";
 import { issuingRules } from "@equine/domain/billing/issuing";
 import { sharedRules } from "@equine/domain/model/rulebook";
 import type { RuleBook } from "@equine/domain/model/rules";
@@ -14,4 +15,5 @@ export const serverRules: readonly RuleBook[] = [
   billingServerRules,
   documentsServerRules,
   sharingServerRules,
+  transferServerRules,
 ];

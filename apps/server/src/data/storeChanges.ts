@@ -4,6 +4,7 @@ import type { StagedChange } from "@equine/domain/model/staging";
 import type { Stamps } from "@equine/sync/merge";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Database, Tables } from "../database/tables";
+import { sealsFor } from "../transfer/seals";
 import type { ClinicReader } from "./clinicReader";
 import { indexNamesOf, pastAfter, placeOf, reachOf, readPast } from "./filing";
 
@@ -23,7 +24,7 @@ export async function storeChanges(
   const unfiled: Tables["record_groups"][] = [];
   await stored.prefetch(changes);
 
-  for (const { entity, id, previous, next } of changes) {
+  for (const { entity, id, previous, next } of [...changes, ...(await sealsFor(db, stored, changes))]) {
     const held = await stored.find(entity, id);
     const past = pastAfter(entity, readPast(held?.past), previous, next);
     const data = next ? JSON.stringify(next) : null;

@@ -1,3 +1,123 @@
-import type { Routes } from "../http/guards";
+import { refuse } from "@equine/domain/common/refusal";
+import { LANGUAGES } from "@equine/domain/language/phrases";
+import type { EntityName } from "@equine/domain/model/entities";
+import type { Viewer } from "@equine/domain/team/roles";
+import { accountErasure, IMPORT_LIMITS, sheetChoices } from "@equine/domain/transfer/requests";
+import type { FastifyReply, FastifyRequest } from "fastify";
+import { z } from "zod";
+import { authenticate } from "../accounts/passwords";
+import { limitFailures } from "../accounts/throttle";
+import { changeClinic } from "../data/clinicTransaction";
+import { visibleRecord } from "../data/visibleRecord";
+import { describe, idParams, memberOf, type Routes, sessionOf } from "../http/guards";
+import { uploadedFile } from "../media/upload";
+import { nowOf } from "../services";
+import { membershipsOf } from "../team/memberships";
+import { eraseAccount, eraseClient } from "./erasing";
+import { type Export, exportArchive, viewerOfClient } from "./exporting";
 
-export const transferRoutes: Routes = () => undefined;
+const about = (summary: string) => describe("Import, export and erasure", summary);
+const vets = { access: ["vet"] } as const;
+const inLanguage = z.object({ language: z.enum(LANGUAGES).default("es") });
+
+/** Where each entity's PDF is served. The export asks these routes, so its papers are the ones that users get. */
+const PAPER_PATHS: Partial<Record<EntityName, string>> = { invoice: "/invoices" };
+
+function parsedOrAsIs(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+}
+
+const importOptions = z.object({
+  dryRun: z.stringbool().default(false).describe("Report what would happen, and save nothing"),
+  choices: z.string().transform(parsedOrAsIs).pipe(sheetChoices).optional().describe("JSON: a {kind, columns?} for each sheet, in place of what was detected"),
+  limit: z.coerce.number().int().min(0).optional().describe("List at most this many rows and problems"),
+});
+
+export const transferRoutes: Routes = (app, services) => {
+  app.post(
+    "/imports",
+    {
+      config: vets,
+      schema: {
+        ...about(`Import a CSV or xlsx file of up to ${IMPORT_LIMITS.megabytes} MB, sent as the multipart field "file"`),
+        consumes: ["multipart/form-data"],
+        querystring: importOptions,
+      },
+    },
+    async (request) => {
+      const upload = await uploadedFile(request, IMPORT_LIMITS.megabytes);
+      // Loaded when first used, so that the server starts without the spreadsheet readers.
+      const [{ tablesIn }, { importTables }] = await Promise.all([import("./tableFile"), import("./importing")]);
+      return importTables(services, memberOf(request), await tablesIn(upload), request.query);
+    },
+  );
+
+  function sendArchive(request: FastifyRequest, reply: FastifyReply, scope: Pick<Export, "language"> & { viewer: Viewer }, name: string) {
+    const { clinicId } = memberOf(request);
+    const headers = { authorization: request.headers.authorization, "x-clinic-id": clinicId };
+    const papers = Object.entries(PAPER_PATHS).map(([entity, path]) => [
+      entity,
+      async (id: string) => {
+        const { statusCode, rawPayload } = await app.inject({ url: `${path}/${id}/pdf`, headers });
+        return statusCode === 200 ? rawPayload : undefined;
+      },
+    ]);
+    return reply
+      .type("application/zip")
+      .header("content-disposition", `attachment; filename="${name}-${nowOf(services).slice(0, 10)}.zip"`)
+      .send(exportArchive(services, { ...scope, clinicId, papers: Object.fromEntries(papers) as Export["papers"] }));
+  }
+
+  app.get(
+    "/export",
+    { config: vets, schema: { ...about("The whole clinic as a zip: JSON, spreadsheets, files and PDFs"), querystring: inLanguage } },
+    (request, reply) => sendArchive(request, reply, { ...request.query, viewer: memberOf(request).viewer }, "clinic"),
+  );
+
+  app.get(
+    "/clients/:id/export",
+    { config: vets, schema: { ...about("One client's data as a zip, with nothing of anyone else's"), params: idParams } },
+    async (request, reply) => {
+      const member = memberOf(request);
+      const { id, language } = await visibleRecord(services, member, "client", request.params.id);
+      const viewer = await viewerOfClient(services, member.clinicId, id, nowOf(services).slice(0, 10));
+      return sendArchive(request, reply, { language, viewer }, "client");
+    },
+  );
+
+  app.post(
+    "/clients/:id/erasure",
+    { config: vets, schema: { ...about("Erase a client's personal data, but for what the law makes the clinic keep"), params: idParams } },
+    async (request) => {
+      await changeClinic(services, memberOf(request), (transaction) => eraseClient(transaction, request.params.id));
+      return {};
+    },
+  );
+
+  app.get("/me/export", { config: { access: "account" }, schema: about("What the server holds about this account") }, async (request) => {
+    const { db } = services;
+    const { id } = sessionOf(request).user;
+    return {
+      account: await db.selectFrom("users").select(["id", "email", "display_name as displayName", "phone", "created_at as createdAt"]).where("id", "=", id).executeTakeFirst(),
+      devices: await db.selectFrom("sessions").select(["label", "last_seen_at as lastSeenAt"]).where("user_id", "=", id).execute(),
+      memberships: await membershipsOf(db, id),
+    };
+  });
+
+  app.post(
+    "/me/erasure",
+    { config: { access: "account" }, schema: { ...about("Delete this account"), body: accountErasure } },
+    async (request) => {
+      const { user } = sessionOf(request);
+      await limitFailures(services, { [`password of ${user.id}`]: 10 }, async () => {
+        if (!(await authenticate(services, user.email, request.body.password))) refuse("wrong_password", "password");
+      });
+      await eraseAccount(services, user);
+      return {};
+    },
+  );
+};

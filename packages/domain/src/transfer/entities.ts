@@ -1,1 +1,38 @@
-export {};
+import { z } from "zod";
+import * as field from "../common/fields";
+import { clientAudience, declareEntity } from "../model/declaration";
+import { booksGroup } from "../model/groups";
+
+/** Proof that a person's data was erased, under that client's or user's id. It holds nothing about them. */
+export const erasure = declareEntity(
+  {
+    fields: {
+      clientId: field.id.optional(),
+      at: field.instant,
+      /** The groups that devices rewrite, so that earlier copies leave their disks. */
+      rewrittenGroups: z.array(z.string()),
+    },
+  },
+  { read: ["staff"], write: "server", editable: [], audience: clientAudience },
+);
+
+/** The server's signature of the invoice with the same id, as it now stands. */
+export const invoiceSeal = declareEntity(
+  { fields: { date: field.day, seal: field.text(200) } },
+  { read: ["billing"], write: "server", groups: ({ date }) => [booksGroup(date)] },
+);
+
+/** The server was put back from a backup. */
+export const restoration = declareEntity(
+  { fields: { at: field.instant, /** The public key that checks seals. */ sealKey: field.text(200) } },
+  { read: ["vet"], write: "server", editable: [] },
+);
+
+/** A sealed invoice that a device gives back to a restored server. It stays only while some charge of it is missing. */
+export const invoiceCopy = declareEntity(
+  {
+    fields: { invoiceJson: z.string().max(1_900_000), seal: field.text(200) },
+    derived: { invoiceId: field.id.optional(), chargeIds: z.array(field.id).optional() },
+  },
+  { read: ["billing"], write: ["billing"], editable: [] },
+);

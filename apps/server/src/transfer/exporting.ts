@@ -1,0 +1,142 @@
+// The archive follows the declarations: a new entity or field is exported as soon as it is declared.
+import type { Readable } from "node:stream";
+import { MEDIA_PATH } from "@equine/domain/common/fields";
+import { chunks, unique } from "@equine/domain/common/lists";
+import type { Language } from "@equine/domain/language/phrases";
+import { translator } from "@equine/domain/language/wording";
+import { mayReadEntity, visibleTo } from "@equine/domain/model/access";
+import type { Row } from "@equine/domain/model/declaration";
+import { ENTITY_NAMES, type EntityName, mediaOf } from "@equine/domain/model/entities";
+import type { Viewer } from "@equine/domain/team/roles";
+import { recordSheet } from "@equine/domain/transfer/recordSheet";
+import { workbookOf } from "@equine/domain/transfer/spreadsheet";
+import { ClinicReader } from "../data/clinicReader";
+import { ROWS_PER_STATEMENT } from "../database/connect";
+import type { Services } from "../services";
+import { recordPages } from "./recordPages";
+import { type AddToZip, zipStream } from "./zipFiles";
+
+const TEXTS = {
+  readme: [
+    "json/         Todos los datos, un archivo por tipo de registro\nspreadsheets/ Lo mismo para Excel; los tipos muy grandes van en varias partes\npdf/          Facturas, presupuestos, recetas y documentos firmados\nmedia/        Fotos y archivos, con el identificador que llevan en los datos\n",
+    "json/         All the data, one file per kind of record\nspreadsheets/ The same for Excel; very large kinds come in several parts\npdf/          Invoices, quotes, prescriptions and signed documents\nmedia/        Photos and files, under the id that they have in the data\n",
+  ],
+  missing: ["No se han podido incluir:", "These could not be included:"],
+} as const;
+
+const WORKBOOK = { rows: 10_000, characters: 4_000_000 };
+const EXTENSIONS: Record<string, string> = { "image/jpeg": ".jpg", "image/png": ".png", "image/webp": ".webp", "application/pdf": ".pdf" };
+
+export interface Export {
+  clinicId: string;
+  /** The archive holds what this viewer may see. */
+  viewer: Viewer;
+  language: Language;
+  /** How to get a record's PDF, for the entities that have one. */
+  papers: Partial<Record<EntityName, (id: string) => Promise<Buffer | undefined>>>;
+}
+
+class ArchiveWriter {
+  readonly missing: string[] = [];
+  private readonly filesAdded = new Set<string>();
+  private readonly names = new Map<string, string>();
+
+  constructor(
+    private readonly services: Services,
+    private readonly scope: Export,
+    private readonly add: AddToZip,
+  ) {}
+
+  /** Spreadsheets show a horse's, client's or yard's name beside its id. */
+  async learnNames(): Promise<void> {
+    for (const entity of ["client", "horse", "yard"] as const)
+      for await (const page of this.pages(entity)) for (const { id, name } of page) this.names.set(id, name as string);
+  }
+
+  async addEntity(entity: EntityName): Promise<void> {
+    if ((await this.pages(entity).next()).done) return;
+    await this.add(`json/${entity}.json`, this.json(entity));
+    let [held, characters, part] = [[] as Row[], 0, 0];
+    const addWorkbook = async () => {
+      const sheet = recordSheet(entity, held, this.scope.language, this.names);
+      [held, characters] = [[], 0];
+      await this.add(`spreadsheets/${entity}${++part > 1 ? `-${part}` : ""}.xlsx`, await workbookOf([sheet]));
+    };
+    for await (const page of this.pages(entity)) {
+      held.push(...page);
+      characters += JSON.stringify(page).length;
+      if (held.length >= WORKBOOK.rows || characters >= WORKBOOK.characters) await addWorkbook();
+      await this.addFiles(unique(page.flatMap((record) => mediaOf(entity, record))));
+      await this.addPapers(entity, page);
+    }
+    if (held.length > 0) await addWorkbook();
+  }
+
+  private async *pages(entity: EntityName): AsyncGenerator<Row[]> {
+    const { clinicId, viewer } = this.scope;
+    if (!mayReadEntity(viewer, entity)) return;
+    for await (const page of recordPages(this.services.db, clinicId, entity)) {
+      const visible = page.flatMap((record) => visibleTo(viewer, entity, record) ?? []);
+      if (visible.length > 0) yield visible;
+    }
+  }
+
+  private async *json(entity: EntityName): AsyncGenerator<string> {
+    let separator = "\n";
+    yield "[";
+    for await (const page of this.pages(entity)) {
+      yield separator + page.map((record) => JSON.stringify(record)).join(",\n");
+      separator = ",\n";
+    }
+    yield "\n]\n";
+  }
+
+  private async addFiles(uris: string[]): Promise<void> {
+    const { db, files } = this.services;
+    const { clinicId } = this.scope;
+    const wanted = uris.map((uri) => uri.slice(MEDIA_PATH.length)).filter((id) => !this.filesAdded.has(id));
+    for (const ids of chunks(wanted, ROWS_PER_STATEMENT)) {
+      const stored = await db.selectFrom("media").select(["id", "type"]).where("clinic_id", "=", clinicId).where("id", "in", ids).execute();
+      for (const id of ids) {
+        this.filesAdded.add(id);
+        const type = stored.find((media) => media.id === id)?.type;
+        await this.addIfThere(`media/${id}${EXTENSIONS[type ?? ""] ?? ""}`, type ? await files.get(`${clinicId}/${id}`) : undefined);
+      }
+    }
+  }
+
+  private async addPapers(entity: EntityName, records: Row[]): Promise<void> {
+    const pdfOf = this.scope.papers[entity];
+    if (!pdfOf) return;
+    for (const { id, number } of records) {
+      const prefix = typeof number === "string" ? `${number.replace(/[^\w.-]/g, "_")}_` : "";
+      await this.addIfThere(`pdf/${entity}/${prefix}${id}.pdf`, await pdfOf(id));
+    }
+  }
+
+  private async addIfThere(name: string, bytes: Buffer | undefined): Promise<void> {
+    if (bytes) await this.add(name, bytes);
+    else this.missing.push(name);
+  }
+}
+
+/** A zip of records, spreadsheets, files and PDFs, made as it is read. */
+export const exportArchive = (services: Services, scope: Export): Readable =>
+  zipStream(async (add) => {
+    const writer = new ArchiveWriter(services, scope, add);
+    await writer.learnNames();
+    for (const entity of ENTITY_NAMES) await writer.addEntity(entity);
+    const t = translator(TEXTS, scope.language);
+    const missing = writer.missing.length > 0 ? [t("missing"), ...writer.missing] : [];
+    await add("README.txt", Buffer.from([t("readme"), ...missing].join("\n")));
+  });
+
+/** A client as the viewer of their own data: their details and account, and the horses that they own or share. */
+export async function viewerOfClient({ db }: Services, clinicId: string, clientId: string, today: string): Promise<Viewer> {
+  const read = new ClinicReader(db, clinicId);
+  const owned = (await read.list("horse")).filter((horse) => horse.clientId === clientId);
+  const shares = (await read.list("ownershipShare")).filter((share) => share.clientId === clientId && (share.to ?? today) >= today);
+  const member = (await read.list("membership")).find((membership) => membership.clientId === clientId);
+  const horseIds = [...owned.map(({ id }) => id), ...shares.map(({ horseId }) => horseId)];
+  return { userId: member?.userId ?? "", role: "owner", permissions: [], horseIds, clientId };
+}

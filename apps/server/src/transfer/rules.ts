@@ -1,0 +1,74 @@
+// Takes back the invoices that were issued after the backup, from the sealed copies that devices hold.
+import { lastSerialOf } from "@equine/domain/billing/issuing";
+import { refuse } from "@equine/domain/common/refusal";
+import type { Stored } from "@equine/domain/model/entities";
+import { booksGroup } from "@equine/domain/model/groups";
+import type { RuleBook, RuleContext } from "@equine/domain/model/rules";
+import { create, type Patch, remove, update, type Write } from "@equine/domain/model/writes";
+import { sealMatches } from "./seals";
+
+type Invoice = Stored<"invoice">;
+
+const invoiceIn = ({ invoiceJson }: Stored<"invoiceCopy">) => JSON.parse(invoiceJson) as Invoice;
+
+/** Moves the clinic's numbering past the invoice and, until a new one is issued, its hash chain too. */
+async function countersAfter(invoice: Invoice, { clinic, read, today }: RuleContext): Promise<Patch<"clinic">> {
+  const { series } = invoice;
+  const serial = Math.max(invoice.serial, lastSerialOf(clinic, series));
+  // Copies may come in any order, so later links can be here already.
+  const months = await Promise.all([invoice.date, today].map((day) => read.list("invoice", booksGroup(day))));
+  const following = new Map([...months.flat(), invoice].map(({ prevHash, hashChain }) => [prevHash, hashChain]));
+  let head = clinic.lastInvoiceHash ?? "";
+  while (following.has(head)) head = following.get(head)!;
+  return {
+    lastSerials: { ...clinic.lastSerials, [series]: serial },
+    ...(series === clinic.invoiceSeries && { nextInvoiceNo: serial + 1 }),
+    lastInvoiceHash: head,
+  };
+}
+
+async function reinstate(copy: Stored<"invoiceCopy">, context: RuleContext): Promise<Write[]> {
+  const { read, clinic } = context;
+  const invoice = invoiceIn(copy);
+  if (await read.get("invoice", invoice.id)) return [remove("invoiceCopy", copy)];
+  const wanted = invoice.lines.flatMap(({ chargeId }) => chargeId ?? []);
+  const charges = (await Promise.all(wanted.map((id) => read.get("charge", id)))).filter((charge) => charge !== undefined);
+  const chargeIds = wanted.filter((id) => !charges.some((charge) => charge.id === id));
+  return [
+    create("invoice", invoice),
+    ...(invoice.status === "cancelled" ? [] : charges).map((charge) => update("charge", charge, { invoiceId: invoice.id })),
+    update("clinic", clinic, await countersAfter(invoice, context)),
+    chargeIds.length > 0 && invoice.status !== "cancelled"
+      ? update("invoiceCopy", copy, { invoiceId: invoice.id, chargeIds })
+      : remove("invoiceCopy", copy),
+  ];
+}
+
+export const transferServerRules: RuleBook = {
+  invoiceCopy: {
+    async check(copy, _, { read, clinic }) {
+      const isSealed = (await read.list("restoration")).some(({ sealKey }) => sealMatches(copy.invoiceJson, copy.seal, sealKey));
+      const invoice = isSealed ? invoiceIn(copy) : refuse("broken_seal");
+      if (invoice.clinicId !== clinic.id) refuse("wrong_clinic");
+      const reissued = (await read.list("restoration")).map(({ at }) => booksGroup(at));
+      for (const group of new Set([booksGroup(invoice.date), ...reissued])) {
+        if ((await read.list("invoice", group)).some(({ id, number }) => number === invoice.number && id !== invoice.id))
+          refuse("number_reissued", undefined, { number: invoice.number });
+      }
+    },
+    follow: ({ previous, next }, context) => (next && !previous ? reinstate(next, context) : []),
+  },
+  charge: {
+    // The work may be resent later, from another device. It must not look unbilled.
+    async follow({ previous, next }, { read }) {
+      if (previous || !next) return [];
+      const copy = (await read.list("invoiceCopy")).find(({ chargeIds }) => chargeIds?.includes(next.id));
+      if (!copy) return [];
+      const chargeIds = copy.chargeIds!.filter((id) => id !== next.id);
+      return [
+        update("charge", next, { invoiceId: copy.invoiceId }),
+        chargeIds.length > 0 ? update("invoiceCopy", copy, { chargeIds }) : remove("invoiceCopy", copy),
+      ];
+    },
+  },
+};

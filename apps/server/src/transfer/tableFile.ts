@@ -1,0 +1,110 @@
+// Turns an uploaded CSV or xlsx file into tables.
+import { isUtf8 } from "node:buffer";
+import { text as textOf } from "node:stream/consumers";
+import { sortBy } from "@equine/domain/common/lists";
+import { Refusal, refuse } from "@equine/domain/common/refusal";
+import { bestHeader, ROWS_BEFORE_HEADER, type Table, type TableCell, type TableRow } from "@equine/domain/transfer/layout";
+import { IMPORT_LIMITS } from "@equine/domain/transfer/requests";
+import { detect } from "chardet";
+import { parse } from "csv-parse/sync";
+import iconv from "iconv-lite";
+import readXlsxFile from "read-excel-file/universal";
+import { openZip } from "./zipFiles";
+
+const DELIMITERS = [";", "\t", ",", "|"];
+const HEAD_LENGTH = 64_000;
+/** A spreadsheet's own limit, which the empty rows of a file count against. */
+const MOST_LINES = 1_048_576;
+const MOST_CELLS = 12_000_000;
+const MOST_PARTS = 2000;
+const LONGEST_CELL = 1000;
+
+const tooLarge = () => refuse("table_too_large", undefined, { rows: IMPORT_LIMITS.rows, columns: IMPORT_LIMITS.columns });
+
+function cellOf(value: unknown): TableCell {
+  if (typeof value === "number") return value;
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  const text = (value as string | boolean | null)?.toString().slice(0, LONGEST_CELL).normalize().trim() ?? "";
+  // The two ways in which people stop a spreadsheet from reading digits as a number.
+  return text.replace(/^="(.*)"$/, "$1").replace(/^'(?=[\d+])/, "");
+}
+
+function addRow(rows: TableRow[], line: number, values: readonly unknown[]): void {
+  const width = values.findLastIndex((value) => value !== "" && value !== null) + 1;
+  if (width > IMPORT_LIMITS.columns || line > MOST_LINES) tooLarge();
+  const cells = values.slice(0, IMPORT_LIMITS.columns).map(cellOf);
+  if (cells.some((cell) => cell !== "") && rows.push({ line, cells }) > IMPORT_LIMITS.rows) tooLarge();
+}
+
+function csvRows(text: string, delimiter: string, isSample = false): TableRow[] {
+  const rows: TableRow[] = [];
+  let line = 0;
+  try {
+    parse(text, {
+      delimiter,
+      record_delimiter: ["\r\n", "\n", "\r"],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: true,
+      to_line: isSample ? 2 * ROWS_BEFORE_HEADER : undefined,
+      on_record: (values: string[]) => void addRow(rows, ++line, values),
+    });
+  } catch (error) {
+    if (isSample) return rows;
+    throw error instanceof Refusal ? error : new Refusal({ code: "unclosed_quote", params: { line: line + 1 } });
+  }
+  return rows;
+}
+
+function csvTable(bytes: Buffer, name: string): Table {
+  // Statistical guesses between 8-bit encodings go wrong on short files, and Excel in Spain writes this one.
+  const wide = bytes.includes(0) ? detect(bytes.subarray(0, HEAD_LENGTH)) : undefined;
+  const text = iconv.decode(bytes, wide?.startsWith("UTF") ? wide : isUtf8(bytes) ? "utf8" : "windows-1252");
+  if (text.includes("\0") || text.startsWith("%PDF") || /^\s*<[!?a-z]/i.test(text)) refuse("unreadable_table");
+  // The separator is the one under which a header appears, or failing that the most cells.
+  const fitOf = (delimiter: string) => {
+    const rows = csvRows(text.slice(0, HEAD_LENGTH), delimiter, true);
+    return (bestHeader({ name, rows })?.score ?? 0) + (rows[0]?.cells.length ?? 0) / (IMPORT_LIMITS.columns + 1);
+  };
+  return { name, rows: csvRows(text, sortBy(DELIMITERS, fitOf, "desc")[0]!) };
+}
+
+/** The reader fills a sheet's whole rectangle, so one far-off cell in a tiny file would take all the memory. */
+function cellsSpanned(xml: string): number {
+  let [rows, columns] = [0, 0];
+  for (const [, letters = "", digits, rest] of xml.matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)["']([^<>]{0,500})/g)) {
+    rows = Math.max(rows, Number(digits));
+    if (!rest!.endsWith("/")) columns = Math.max(columns, [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0));
+  }
+  return rows > MOST_LINES ? Infinity : rows * (columns + 1);
+}
+
+async function requireModestWorkbook(bytes: Buffer): Promise<void> {
+  const zip = await openZip(bytes);
+  const unpacked = zip.entries.reduce((sum, { uncompressedSize }) => sum + uncompressedSize, 0);
+  if (zip.entries.length > MOST_PARTS || unpacked > IMPORT_LIMITS.unpackedMegabytes * 1024 * 1024) tooLarge();
+  let cells = 0;
+  // Reading also fails for a part that is larger than it claims.
+  for (const entry of zip.entries.filter(({ fileName }) => /\.(xml|rels)$/i.test(fileName)))
+    if ((cells += cellsSpanned(await textOf(await zip.read(entry)))) > MOST_CELLS) tooLarge();
+}
+
+async function workbookTables(bytes: Buffer): Promise<Table[]> {
+  try {
+    await requireModestWorkbook(bytes);
+    return (await readXlsxFile(new Uint8Array(bytes).buffer)).map(({ sheet, data }) => {
+      const rows: TableRow[] = [];
+      data.forEach((values, at) => addRow(rows, at + 1, values));
+      return { name: sheet, rows };
+    });
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal({ code: "unreadable_table" });
+  }
+}
+
+export async function tablesIn({ bytes, name }: { bytes: Buffer; name: string }): Promise<Table[]> {
+  const isZip = bytes.toString("latin1", 0, 4) === "PK\x03\x04";
+  const tables = (isZip ? await workbookTables(bytes) : [csvTable(bytes, name)]).filter(({ rows }) => rows.length > 0);
+  if (tables.length > IMPORT_LIMITS.sheets || tables.reduce((sum, { rows }) => sum + rows.length, 0) > IMPORT_LIMITS.rows) tooLarge();
+  return tables.length > 0 ? tables : refuse("empty_table");
+}

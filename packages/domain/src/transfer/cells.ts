@@ -1,0 +1,111 @@
+// Reads cells as people and spreadsheets write them. Each reader returns the stored spelling, or refuses.
+import Big from "big.js";
+import * as field from "../common/fields";
+import { readDecimal } from "../common/money";
+import { parseOrRefuse, refuse } from "../common/refusal";
+import { fold } from "../common/search";
+import { addDays, addMonths, type Day, readDay } from "../common/time";
+import type { TableCell } from "./layout";
+
+const MONTHS = ["ene jan", "feb", "mar", "abr apr", "may", "jun", "jul", "ago aug", "sep set", "oct", "nov", "dic dec"];
+const MONTH_WORD = /\b(ene|jan|feb|mar|abr|apr|may|jun|jul|ago|aug|sep|set|oct|nov|dic|dec)[a-z]*\b\.?/;
+const WEEKDAY = /^(lun|martes|mar(?=\.?,)|mie|jue|vie|sab|dom|mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
+const TIME_OF_DAY = /[ t,]+\d\d?:\d\d.*$/;
+const NUMERIC_DATE = /^(\d\d?)[\s./-]+(\d\d?)[\s./-]+(\d\d|\d{4})\b/;
+const SPREADSHEET_DAY_ZERO = "1899-12-30";
+
+/** The date with its month as a number, and no weekday or time. */
+function inFigures(cell: TableCell): string {
+  const text = fold(String(cell)).replace(WEEKDAY, "").replace(TIME_OF_DAY, "");
+  const named = MONTH_WORD.exec(text);
+  if (!named) return text;
+  const month = MONTHS.findIndex((names) => names.includes(named[1]!)) + 1;
+  const [first, ...rest] = text.match(/\d+/g) ?? [];
+  return (rest.length > 0 ? [first, month, ...rest] : [month, first]).join("/");
+}
+
+/** Whether a column's dates only make sense with the month first, in which case 04/05 cannot be trusted either. */
+export function isMonthFirst(cells: readonly TableCell[]): boolean {
+  const pairs = cells.flatMap((cell) => {
+    const match = NUMERIC_DATE.exec(String(cell));
+    return match ? [[Number(match[1]), Number(match[2])] as const] : [];
+  });
+  return pairs.some(([first, second]) => first <= 12 && second > 12 && second <= 31) && !pairs.some(([first]) => first > 12);
+}
+
+export const isNumericDate = (cell: TableCell): boolean => NUMERIC_DATE.test(String(cell));
+
+export function readDate(cell: TableCell): Day {
+  const text = inFigures(cell);
+  // A date whose cell lost its format is a count of days.
+  if (/^[2-6]\d{4}([.,]\d+)?$/.test(text)) return addDays(SPREADSHEET_DAY_ZERO, parseInt(text, 10));
+  const day = readDay(text) ?? readDay(text.replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, "$1/$2/$3"));
+  return parseOrRefuse(field.day, day ?? text);
+}
+
+/** A year alone is the 1st of January, as the stud books count. */
+export const readBirthDate = (cell: TableCell): Day => readDate(/^\d{4}$/.test(String(cell)) ? `${cell}-01-01` : cell);
+
+/** A pack marked with a month is good until its last day. */
+export function readExpiry(cell: TableCell): Day {
+  const [, month, year] = /^(\d\d?)[./-](\d{4})$/.exec(inFigures(cell)) ?? [];
+  return month ? addDays(addMonths(readDate(`1/${month}/${year}`), 1), -1) : readDate(cell);
+}
+
+/** A long code, which a spreadsheet rounds when it takes it for a number. */
+export function readLongCode(cell: TableCell): string {
+  const text = String(cell).replace(/^(\d+)[.,]0+$/, "$1");
+  const isRounded = typeof cell === "number" ? /0{9}$|e/.test(text) : /^\d([.,]\d+)?e\+?\d\d$/i.test(text);
+  return isRounded ? refuse("ruined_number") : text.replace(/^\d{1,3}(,\d{3})+$/, (digits) => digits.replaceAll(",", ""));
+}
+
+export function readChip(cell: TableCell): string {
+  const text = readLongCode(cell);
+  return /^\d{13,14}$/.test(text) ? refuse("lost_zeros") : parseOrRefuse(field.chipNumber, text);
+}
+
+export function readNumber(cell: TableCell): string {
+  // A sum in a spreadsheet may be stored as 45.300000000000004.
+  if (typeof cell === "number") return new Big(cell).round(6).toFixed();
+  const text = cell.replace(/^eur|(eur|euros|kgs?|kilos|uds?)\.?$/i, "").trim();
+  if (/^[1-9]\d{0,2}[.,]\d{3}\s*€?$/.test(text)) refuse("ambiguous_number");
+  return new Big(readDecimal(text) ?? refuse("invalid_number")).toFixed();
+}
+
+/** "21", "21 %" and "0,21" are the same rate. */
+export function readRate(cell: TableCell): string {
+  if (/^exent|^exempt/.test(fold(String(cell)))) return "0";
+  const rate = new Big(readNumber(cell));
+  return (rate.gte(1) || String(cell).includes("%") ? rate.div(100) : rate).toFixed();
+}
+
+export function readSex(cell: TableCell): string {
+  const text = fold(String(cell));
+  if (/\b(castrad[oa]|capon|capado|gelding)\b/.test(text)) return "gelding";
+  if (/^(yegua|hembra|potra|potranca|mare|female|filly|h|y|f)$/.test(text)) return "mare";
+  if (/\b(entero|semental|stallion|colt)\b/.test(text)) return "stallion";
+  return refuse("ambiguous_sex");
+}
+
+export function readYesOrNo(cell: TableCell): boolean {
+  const text = fold(String(cell));
+  if (/^(si|s|yes|y|x|1|true|verdadero)$/.test(text)) return true;
+  return /^(no|n|0|false|falso)$/.test(text) ? false : refuse("invalid_value");
+}
+
+let countries: Map<string, string> | undefined;
+
+function countriesByName(): Map<string, string> {
+  const letters = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
+  // Retired codes have the same names as those that replaced them.
+  const codes = letters.flatMap((a) => letters.map((b) => a + b)).filter((code) => new Intl.Locale(`und-${code}`).region === code);
+  return new Map(
+    ["es", "en"].flatMap((language) => {
+      const names = new Intl.DisplayNames(language, { type: "region" });
+      return codes.map((code) => [fold(names.of(code) ?? code), code] as const);
+    }),
+  );
+}
+
+export const readCountry = (cell: TableCell): string =>
+  (countries ??= countriesByName()).get(fold(String(cell))) ?? String(cell);

@@ -1,0 +1,67 @@
+import type { Day } from "../common/time";
+import type { Language } from "../language/phrases";
+import { explainWithField, translator } from "../language/wording";
+import type { Reader } from "../model/rules";
+import { isMonthFirst } from "./cells";
+import { COLUMNS_OF, PROTOCOL_COLUMNS } from "./columns";
+import { IMPORTERS, openRegisters, type Registers } from "./importers";
+import { layoutOf, type Table } from "./layout";
+import type { PlannedWrite } from "./register";
+import type { ImportProblem, SheetChoice, SheetReport } from "./requests";
+import { RowReader, type SheetReading } from "./rowReader";
+
+export interface ImportPlan {
+  sheets: SheetReport[];
+  writes: PlannedWrite[];
+  problems: ImportProblem[];
+}
+
+const DATE_COLUMNS = ["birthDate", "expiry", ...PROTOCOL_COLUMNS] as const;
+const SUM_ROW = /^(sub)?total(es)?\b:?\s*\d*$/i;
+
+function readSheet(reading: SheetReading, registers: Registers): void {
+  const { kind, columns, headings, body } = reading;
+  const [nameColumn] = COLUMNS_OF[kind];
+  if (!columns.includes(nameColumn))
+    return void reading.problems.push({ line: reading.headerLine, sheet: reading.sheet, code: "no_name_column" });
+  for (const tableRow of body) {
+    const row = new RowReader(reading, tableRow);
+    const name = row.text(nameColumn);
+    if (SUM_ROW.test(String(tableRow.cells.find((cell) => cell !== "")))) continue;
+    if (tableRow.cells.slice(headings.length).some((cell) => cell !== "")) row.report({ code: "too_many_cells" }, undefined, true);
+    else if (name || (kind === "horse" && row.cell("client") && !row.cell("chipNo"))) IMPORTERS[kind](row, registers);
+    else row.report({ code: "row_without_name" }, undefined, true);
+  }
+}
+
+/** Works out what a file adds to a clinic. It writes nothing, and takes time in proportion to the rows. */
+export async function planImport(
+  read: Reader,
+  tables: readonly Table[],
+  { clinicId, today, choices = [] }: { clinicId: string; today: Day; choices?: readonly (SheetChoice | null)[] },
+): Promise<ImportPlan> {
+  const registers = await openRegisters(read, clinicId);
+  const problems: ImportProblem[] = [];
+  const sheets = tables.map((table, at): SheetReport => {
+    const layout = layoutOf(table, choices[at]);
+    const cellsAt = (place: number) => layout.body.map(({ cells }) => cells[place] ?? "");
+    const monthFirst = new Set(DATE_COLUMNS.filter((column) => isMonthFirst(cellsAt(layout.columns.indexOf(column)))));
+    readSheet({ ...layout, sheet: tables.length > 1 ? table.name : undefined, monthFirst, today, problems }, registers);
+    const columns = layout.headings.map((heading, place) => ({
+      heading: heading.slice(0, 80),
+      example: String(layout.body.find(({ cells }) => cells[place])?.cells[place] ?? "").slice(0, 80),
+      column: layout.columns[place] ?? null,
+    }));
+    return { name: table.name, kind: layout.kind, columns };
+  });
+  return { sheets, writes: Object.values(registers).flatMap(({ planned }) => planned), problems };
+}
+
+const TEXTS = { skipped: ["La fila no se importa.", "The row is not imported."] } as const;
+
+/** A problem in words, with the heading and the cell that it is about. */
+export function describeProblem(problem: ImportProblem, language: Language): string {
+  const { heading, value, skipped } = problem;
+  const cell = heading && `${heading} ${language === "es" ? `«${value}»` : `“${value}”`}:`;
+  return [cell, explainWithField(problem, language), skipped && translator(TEXTS, language)("skipped")].filter(Boolean).join(" ");
+}

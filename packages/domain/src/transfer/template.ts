@@ -1,0 +1,12 @@
+import { type Language, say } from "../language/phrases";
+import { columnLabel, COLUMNS_OF, KIND_LABELS } from "./columns";
+import { workbookOf } from "./spreadsheet";
+
+/** An empty workbook with every heading that the importer knows. */
+export const importTemplate = (language: Language): Promise<Uint8Array> =>
+  workbookOf(
+    (["horse", "client", "catalogItem", "kitItem"] as const).map((kind) => ({
+      name: say(KIND_LABELS[kind], language),
+      rows: [COLUMNS_OF[kind].map((column) => say(columnLabel(column), language))],
+    })),
+  );
