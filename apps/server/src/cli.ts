@@ -1,6 +1,8 @@
 import { Command } from "commander";
 import manifest from "../../../package.json" with { type: "json" };
 import { recoveryLink } from "./accounts/passwords";
+import { keepBackingUp } from "./backup/automatic";
+import { addBackupCommands } from "./backup/commands";
 import { addBillingCommands } from "./billing/commands";
 import { openServices, startServer } from "./server";
 import type { Services } from "./services";
@@ -13,7 +15,9 @@ async function withServices(work: (services: Services) => Promise<void>): Promis
 }
 
 async function serve(webRoot: string | undefined): Promise<void> {
-  const server = await startServer(await openServices(readSettings(process.env)), { webRoot });
+  const settings = readSettings(process.env);
+  const server = await startServer(await openServices(settings), { webRoot });
+  keepBackingUp(settings);
   let stopping: Promise<void> | undefined;
   for (const signal of ["SIGINT", "SIGTERM"])
     process.on(signal, () => void (stopping ??= server.stop().then(() => process.exit(0))));
@@ -30,6 +34,8 @@ export async function runCommandLine(webRoot?: string): Promise<void> {
     .description("serve the API and the web app")
     .action(() => serve(webRoot));
 
+  addBackupCommands(program);
+
   program
     .command("reset-password <email>")
     .description("print a link, valid once and for an hour, with which that user sets a new password")
@@ -43,7 +49,7 @@ export async function runCommandLine(webRoot?: string): Promise<void> {
 
   program
     .command("mark-restored")
-    .description("after putting back an older database: make devices resend their work, and hold invoicing")
+    .description("after putting back an older database by other means: make devices resend their work, and hold invoicing")
     .action(() =>
       withServices(async (services) => console.log(`Marked ${await markRestored(services)} clinics as restored.`)),
     );

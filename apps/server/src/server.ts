@@ -1,8 +1,8 @@
 import { constants } from "node:fs";
 import { access, mkdir } from "node:fs/promises";
 import type { AddressInfo } from "node:net";
-import { join } from "node:path";
 import { PASSWORD_COST } from "./accounts/secrets";
+import { backUpBeforeUpgrade } from "./backup/automatic";
 import { refileOutdatedClinics } from "./data/refile";
 import { openPostgres, openSqlite } from "./database/connect";
 import { migrate } from "./database/migrate";
@@ -11,16 +11,15 @@ import { type AppOptions, buildApp } from "./http/app";
 import { mailerFor } from "./mail/mailer";
 import { fileStoreFor } from "./media/fileStore";
 import type { Services } from "./services";
-import { type Settings, StartupError } from "./settings";
-
-const reasonOf = (error: unknown) => (error as Error).message || (error as NodeJS.ErrnoException).code;
+import { embeddedPathOf, reasonOf, type Settings, StartupError } from "./settings";
 
 function addressOf(host: string, port: number): string {
   if (host === "0.0.0.0" || host === "::") return `http://localhost:${port}`;
   return `http://${host.includes(":") ? `[${host}]` : host}:${port}`;
 }
 
-async function openDatabase({ DATA_DIR, DATABASE_URL }: Settings, given?: Database): Promise<Database> {
+async function openDatabase(settings: Settings, given?: Database): Promise<Database> {
+  const { DATA_DIR, DATABASE_URL } = settings;
   try {
     await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
     await access(DATA_DIR, constants.W_OK);
@@ -30,7 +29,8 @@ async function openDatabase({ DATA_DIR, DATABASE_URL }: Settings, given?: Databa
     );
   }
   try {
-    const db = given ?? (DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(join(DATA_DIR, "clinic.sqlite")));
+    const db = given ?? (DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(embeddedPathOf(settings)));
+    if (!DATABASE_URL) await backUpBeforeUpgrade(settings, db);
     await migrate(db);
     await refileOutdatedClinics(db);
     return db;

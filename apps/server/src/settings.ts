@@ -1,10 +1,12 @@
-import { resolve } from "node:path";
+import { join, resolve } from "node:path";
 import { z } from "zod";
 import { billingSettings } from "./billing/settings";
 import { kitSettings } from "./kit/settings";
 
 /** A failure that the operator can fix. It is printed as one line, with no stack. */
 export class StartupError extends Error {}
+
+export const reasonOf = (error: unknown) => (error as Error).message || (error as NodeJS.ErrnoException).code;
 
 const webAddress = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ""));
 const commaList = z.string().transform((list) => list.split(",").map((item) => item.trim()));
@@ -20,6 +22,8 @@ const schema = z.object({
   PUBLIC_URL: webAddress.optional(),
   TRUST_PROXY: commaList.optional(),
   CORS_ORIGINS: commaList.optional(),
+  SIGN_UPS: z.enum(["open", "closed"]).default("open"),
+  BACKUP_DAYS: z.coerce.number().int().min(0).max(3650).default(14),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("warn"),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
@@ -33,6 +37,8 @@ const schema = z.object({
 });
 
 export type Settings = z.output<typeof schema>;
+
+export const embeddedPathOf = ({ DATA_DIR }: Settings): string => join(DATA_DIR, "clinic.sqlite");
 
 const NEEDS = { SMTP_URL: ["MAIL_FROM"], S3_BUCKET: ["S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"] };
 

@@ -7,6 +7,7 @@ import { nowOf } from "../services";
 import { authenticate, mailRecoveryLink, redeemRecovery, setPassword } from "./passwords";
 import { hashPassword } from "./secrets";
 import { closeSession, deviceLabel, openSession } from "./sessions";
+import { requireWelcome } from "./signUps";
 import { countAttempt, limitFailures } from "./throttle";
 
 const about = (summary: string) => describe("Accounts", summary);
@@ -21,10 +22,11 @@ export const accountRoutes: Routes = (app, services) => {
     "/auth/register",
     {
       config: anyone,
-      schema: { ...about("Create an account and sign in"), body: requests.registration, response: tokenReply },
+      schema: { ...about("Create an account and sign in"), body: requests.registration.extend({ invitationCode: z.string().max(500).optional() }), response: tokenReply },
     },
-    async ({ body: { displayName, email, password, phone }, ip, headers }) => {
+    async ({ body: { displayName, email, password, phone, invitationCode }, ip, headers }) => {
       if (!(await countAttempt(services, { [`sign-up from ${ip}`]: 1000 }))) refuse("too_many_requests");
+      await requireWelcome(services, invitationCode);
       const password_hash = await hashPassword(password, services.passwordCost);
       const user = await db
         .insertInto("users")

@@ -17,10 +17,15 @@ const MIGRATIONS: Record<string, Migration> = {
   "0006-kit": kit,
 };
 
-export async function migrate(db: Database): Promise<void> {
-  const { error } = await new Migrator({
-    db,
-    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
-  }).migrateToLatest();
+export const MIGRATION_NAMES = Object.keys(MIGRATIONS).sort();
+
+async function runMigrations(db: Database, disableTransactions: boolean, last?: string): Promise<void> {
+  const migrator = new Migrator({ db, disableTransactions, provider: { getMigrations: () => Promise.resolve(MIGRATIONS) } });
+  const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
   if (error) throw error as Error;
 }
+
+export const migrate = (db: Database): Promise<void> => runMigrations(db, false);
+
+/** The same up to `last`, on a connection whose transaction the caller has begun. */
+export const migrateInside = (db: Database, last?: string): Promise<void> => runMigrations(db, true, last);

@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm } from "node:fs/promises";
+import { mkdir, readdir, readFile, rm } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import writeFileAtomic from "write-file-atomic";
 import type { Settings } from "../settings";
@@ -8,7 +8,20 @@ export interface FileStore {
   /** Resolves once the file is durable. */
   put(key: string, bytes: Buffer): Promise<void>;
   get(key: string): Promise<Buffer | undefined>;
+  /** Every key. */
+  list(): AsyncIterable<string>;
   removeFolder(folder: string): Promise<void>;
+}
+
+function ifMissing(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== "ENOENT") throw error;
+}
+
+async function* keysUnder(root: string, prefix: string): AsyncGenerator<string> {
+  for (const entry of (await readdir(join(root, prefix), { withFileTypes: true }).catch(ifMissing)) ?? []) {
+    if (entry.isDirectory()) yield* keysUnder(root, `${prefix}${entry.name}/`);
+    else yield prefix + entry.name;
+  }
 }
 
 export function folderStore(root: string): FileStore {
@@ -17,11 +30,8 @@ export function folderStore(root: string): FileStore {
       await mkdir(dirname(join(root, key)), { recursive: true, mode: 0o700 });
       await writeFileAtomic(join(root, key), bytes);
     },
-    get: (key) =>
-      readFile(join(root, key)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code !== "ENOENT") throw error;
-        return undefined;
-      }),
+    get: (key) => readFile(join(root, key)).catch(ifMissing),
+    list: () => keysUnder(root, ""),
     removeFolder: (folder) => rm(join(root, folder), { recursive: true, force: true }),
   };
 }

@@ -27,6 +27,10 @@ export function s3Store({
     requestChecksumCalculation: "WHEN_REQUIRED",
     responseChecksumValidation: "WHEN_REQUIRED",
   });
+  async function* keysUnder(Prefix: string): AsyncGenerator<string> {
+    for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket, Prefix }))
+      yield* Contents.flatMap(({ Key }) => Key ?? []);
+  }
   return {
     async put(Key, Body) {
       await client.send(new PutObjectCommand({ Bucket, Key, Body }));
@@ -40,10 +44,9 @@ export function s3Store({
         throw error;
       }
     },
+    list: () => keysUnder(""),
     async removeFolder(folder) {
-      for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket, Prefix: `${folder}/` })) {
-        for (const { Key } of Contents) await client.send(new DeleteObjectCommand({ Bucket, Key }));
-      }
+      for await (const Key of keysUnder(`${folder}/`)) await client.send(new DeleteObjectCommand({ Bucket, Key }));
     },
   };
 }

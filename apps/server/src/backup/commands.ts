@@ -1,0 +1,43 @@
+import { existsSync } from "node:fs";
+import { resolve } from "node:path";
+import type { Command } from "commander";
+import { openPostgres, openSqlite } from "../database/connect";
+import { fileStoreFor } from "../media/fileStore";
+import { embeddedPathOf, readSettings, reasonOf, StartupError } from "../settings";
+import { writeBackup } from "./backup";
+import { restoreBackup } from "./restore";
+
+const failsAs = (what: string) => (error: unknown) => {
+  throw error instanceof StartupError ? error : new StartupError(`${what}: ${reasonOf(error)}`);
+};
+
+/** It runs no migration, so it is safe beside a server of an earlier version. */
+async function backUp(file: string): Promise<void> {
+  const settings = readSettings(process.env);
+  const { DATABASE_URL, DATA_DIR } = settings;
+  if (!DATABASE_URL && !existsSync(embeddedPathOf(settings)))
+    throw new StartupError(`There is no database in ${DATA_DIR}. Set DATA_DIR or DATABASE_URL as the server has them.`);
+  if (resolve(file).startsWith(embeddedPathOf(settings))) throw new StartupError("That is the database itself. Choose another file.");
+  const db = DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(embeddedPathOf(settings));
+  await writeBackup(file, db, await fileStoreFor(settings)).finally(() => db.destroy());
+  console.log(`Backed up to ${file}. It holds every clinic's data and the server's keys, so keep it private.`);
+}
+
+async function restore(file: string, options: { force?: boolean }): Promise<void> {
+  const { clinics, setAside } = await restoreBackup(readSettings(process.env), file, options);
+  console.log(`Restored ${clinics === 1 ? "1 clinic" : `${clinics} clinics`}. Devices will resend their recent work, and each vet must confirm the last invoice number.`);
+  if (setAside) console.log(`The database that it replaced is at ${setAside}.`);
+}
+
+export function addBackupCommands(program: Command): void {
+  program
+    .command("backup <file>")
+    .description("write the whole installation, files and keys included, to one file; the server may be running")
+    .action((file: string) => backUp(file).catch(failsAs(`Cannot back up to ${file}`)));
+
+  program
+    .command("restore <file>")
+    .description("load a backup into the embedded database or PostgreSQL; stop the server first")
+    .option("--force", "replace the data that is there")
+    .action((file: string, options: { force?: boolean }) => restore(file, options).catch(failsAs(`Cannot restore ${file}`)));
+}
