@@ -1,6 +1,4 @@
 import type { Day } from "../common/time";
-import type { Language } from "../language/phrases";
-import { explainWithField, translator } from "../language/wording";
 import type { Reader } from "../model/rules";
 import { isMonthFirst } from "./cells";
 import { COLUMNS_OF, PROTOCOL_COLUMNS } from "./columns";
@@ -57,11 +55,3 @@ export async function planImport(
   return { sheets, writes: Object.values(registers).flatMap(({ planned }) => planned), problems };
 }
 
-const TEXTS = { skipped: ["La fila no se importa.", "The row is not imported."] } as const;
-
-/** A problem in words, with the heading and the cell that it is about. */
-export function describeProblem(problem: ImportProblem, language: Language): string {
-  const { heading, value, skipped } = problem;
-  const cell = heading && `${heading} ${language === "es" ? `«${value}»` : `“${value}”`}:`;
-  return [cell, explainWithField(problem, language), skipped && translator(TEXTS, language)("skipped")].filter(Boolean).join(" ");
-}

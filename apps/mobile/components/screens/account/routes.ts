@@ -7,13 +7,15 @@ export const entryRoutes = {
   Recovery: route("recovery", async () => (await import("./RecoveryScreen")).RecoveryScreen),
 };
 
-/** Links that arrive by mail or WhatsApp, which must open whether or not anyone is signed in. */
+/** Links that arrive by mail or WhatsApp, and privacy: they must open with or without an account or a clinic. */
 export const openRoutes = {
   NewPassword: route<{ code?: string }>(
     "new-password/:code?",
     async () => (await import("./NewPasswordScreen")).NewPasswordScreen,
   ),
   Join: route<{ code?: string }>("join/:code?", async () => (await import("./JoinScreen")).JoinScreen),
+  Privacy: route("privacy", async () => (await import("./PrivacyScreen")).PrivacyScreen),
+  EraseAccount: route("account/delete", async () => (await import("./EraseAccountScreen")).EraseAccountScreen),
 };
 
 export const accountRoutes = {

@@ -1,1 +1,10 @@
-export const transferRoutes = {};
+import { holdersOf } from "@/utils/access";
+import { route } from "@/utils/route";
+
+const vets = holdersOf("vet");
+
+export const transferRoutes = {
+  Import: route("import", async () => (await import("./ImportScreen")).ImportScreen, vets),
+  Export: route("export", async () => (await import("./ExportScreen")).ExportScreen, vets),
+  ClientData: route<{ clientId: string }>("personal-data/:clientId", async () => (await import("./ClientDataScreen")).ClientDataScreen, vets),
+};

@@ -1,0 +1,39 @@
+import type { ImportReport, SheetChoice } from "@equine/domain/transfer/requests";
+import { addressOf, formPartOf } from "@/services/localFiles";
+import { type Caller, send } from "./http";
+
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export interface ImportRequest {
+  file: PickedFile;
+  choices: (SheetChoice | null)[];
+  dryRun: boolean;
+  /** From 0 to 1, as the file goes up. */
+  onProgress(sent: number): void;
+}
+
+const LISTED = 200;
+const PATIENT = { timeout: 600_000 };
+
+async function importFile(caller: Caller, { file, choices, dryRun, onProgress }: ImportRequest): Promise<ImportReport> {
+  const content = { bytes: file.bytes, type: "application/octet-stream" };
+  const address = addressOf(content, "import");
+  const form = new FormData();
+  form.append("file", formPartOf(content, address), file.name);
+  return send<ImportReport>("POST", "/imports", caller, form, {
+    ...PATIENT,
+    params: { dryRun, choices: JSON.stringify(choices), limit: LISTED },
+    headers: { "Content-Type": "multipart/form-data" },
+    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+  }).finally(address.release);
+}
+
+export const transferCalls = {
+  importFile,
+  eraseClient: (caller: Caller, id: string) => send("POST", `/clients/${id}/erasure`, caller, {}, PATIENT),
+  accountData: (caller: Caller) => send("GET", "/me/export", caller),
+  eraseAccount: (caller: Caller, confirmation: object) => send("POST", "/me/erasure", caller, confirmation, PATIENT),
+};

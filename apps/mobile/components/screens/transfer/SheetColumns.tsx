@@ -1,0 +1,66 @@
+import { say } from "@equine/domain/language/phrases";
+import { columnLabel, type ColumnName, COLUMNS_OF, KIND_LABELS, SHEET_KINDS } from "@equine/domain/transfer/columns";
+import type { SheetChoice, SheetReport } from "@equine/domain/transfer/requests";
+import { useState } from "react";
+import { Choice } from "@/components/commons/Choice";
+import { Heading } from "@/components/commons/Heading";
+import { ListRow } from "@/components/commons/ListRow";
+import { PickerSheet } from "@/components/commons/PickerSheet";
+import { Pill } from "@/components/commons/Pill";
+import { useLanguage, useTexts } from "@/hooks/useWords";
+
+const TEXTS = {
+  columns: ["Columnas", "Columns"],
+  columnsOf: ["Columnas de «{{name}}»", "Columns of “{{name}}”"],
+  holds: ["La hoja contiene", "The sheet holds"],
+  unused: ["No se importa", "Not imported"],
+  untitled: ["Columna {{place}}", "Column {{place}}"],
+} as const;
+
+interface Props {
+  sheet: SheetReport;
+  isAlone: boolean;
+  onChange(choice: SheetChoice): unknown;
+}
+
+/** What each column of a sheet was taken for. A tap changes it. */
+export const SheetColumns = ({ sheet: { name, kind, columns }, isAlone, onChange }: Props) => {
+  const t = useTexts(TEXTS);
+  const language = useLanguage();
+  const [editing, setEditing] = useState<number>();
+  const labelOf = (column: ColumnName | null) => (column ? say(columnLabel(column), language) : t("unused"));
+  const headingAt = (at: number) => columns[at]?.heading || t("untitled", { place: at + 1 });
+  const assign = (picked: ColumnName | null) =>
+    void onChange({ kind, columns: columns.map(({ column }, at) => (at === editing ? picked : column === picked ? null : column)) });
+  return (
+    <>
+      <Heading title={isAlone ? t("columns") : t("columnsOf", { name })} />
+      <Choice
+        label={t("holds")}
+        options={SHEET_KINDS.map((value) => ({ value, label: say(KIND_LABELS[value], language) }))}
+        value={kind}
+        onChange={(chosen) => void onChange({ kind: chosen })}
+      />
+      {columns.map(({ example, column }, at) =>
+        example === "" ? null : (
+          <ListRow
+            key={at}
+            title={headingAt(at)}
+            detail={example}
+            end={<Pill tone={column ? "good" : "watch"} label={labelOf(column)} />}
+            onPress={() => setEditing(at)}
+          />
+        ),
+      )}
+      {editing !== undefined && (
+        <PickerSheet
+          title={headingAt(editing)}
+          options={[null, ...COLUMNS_OF[kind]].map((column) => ({ id: column ?? "none", title: labelOf(column) }))}
+          selected={[columns[editing]?.column ?? "none"]}
+          onPick={(id) => assign(id === "none" ? null : (id as ColumnName))}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,56 @@
+import { type Problem, refuse } from "@equine/domain/common/refusal";
+import { IMPORT_LIMITS, type ImportReport, type SheetChoice } from "@equine/domain/transfer/requests";
+import { getDocumentAsync } from "expo-document-picker";
+import { useState } from "react";
+import { type PickedFile, transferCalls } from "@/api/transferCalls";
+import { useClinic } from "@/context/clinic";
+import { problemOf } from "@/services/clinicSync";
+import { readLocalFile } from "@/services/localFiles";
+
+interface Reading {
+  file: PickedFile;
+  choices: (SheetChoice | null)[];
+  report: ImportReport;
+  isSaved: boolean;
+}
+
+/** The steps of an import. A step that fails leaves the last preview as it was, to be tried again. */
+export function useImport() {
+  const { caller, syncNow } = useClinic();
+  const [reading, setReading] = useState<Reading>();
+  const [progress, setProgress] = useState<{ sent: number; dryRun: boolean }>();
+  const [problem, setProblem] = useState<Problem>();
+
+  async function submit({ file, choices }: Pick<Reading, "file" | "choices">, dryRun: boolean) {
+    const onProgress = (sent: number) => setProgress((last) => last && { sent, dryRun });
+    setProblem(undefined);
+    setProgress({ sent: 0, dryRun });
+    try {
+      const report = await transferCalls.importFile(caller, { file, choices, dryRun, onProgress });
+      setReading({ file, choices, report, isSaved: !dryRun });
+      if (!dryRun) syncNow();
+    } catch (error) {
+      setProblem(problemOf(error));
+    } finally {
+      setProgress(undefined);
+    }
+  }
+
+  async function pick() {
+    // Systems disagree on a CSV file's type, so none is asked for.
+    const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
+    if (!asset) return;
+    const limit = IMPORT_LIMITS.megabytes;
+    if ((asset.size ?? 0) > limit * 1024 * 1024) refuse("file_too_large", undefined, { limit });
+    setReading(undefined);
+    await submit({ file: { name: asset.name, bytes: await readLocalFile(asset.uri) }, choices: [] }, true);
+  }
+
+  function correct(sheet: number, choice: SheetChoice) {
+    if (!reading) return;
+    const choices = reading.report.sheets.map((_, at) => (at === sheet ? choice : (reading.choices[at] ?? null)));
+    return submit({ ...reading, choices }, true);
+  }
+
+  return { reading, progress, problem, pick, correct, save: () => reading && submit(reading, false) };
+}

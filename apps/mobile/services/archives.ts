@@ -1,0 +1,14 @@
+import { ApiError } from "@equine/sync/transport";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import type { Caller } from "@/api/http";
+
+/** Hands the user a zip from the server. It goes straight to disk, since it may not fit in memory. */
+export async function saveArchive({ token, clinicId = "" }: Caller, path: string, name: string): Promise<void> {
+  const headers = { Authorization: `Bearer ${token}`, "X-Clinic-Id": clinicId };
+  const url = `${process.env.EXPO_PUBLIC_SERVER_URL ?? ""}${path}`;
+  const file = await File.downloadFileAsync(url, new File(Paths.cache, name), { headers, idempotent: true }).catch(() => {
+    throw new ApiError(0, { code: "unreachable" });
+  });
+  await shareAsync(file.uri, { mimeType: "application/zip", dialogTitle: name });
+}
