@@ -33,9 +33,15 @@ async function useServer(url) {
   assert.ok(cached.some(([, path]) => path.endsWith(".ttf")));
   for (const [, path] of cached) await (await call(`/${path}`)).arrayBuffer();
 
-  const { token } = await post("/auth/register", { displayName: "Vet", email: "vet@example.com", password: "a long password" });
+  const { token } = await post("/auth/register", {
+    displayName: "Vet",
+    email: "vet@example.com",
+    password: "a long password",
+  });
   headers.authorization = `Bearer ${token}`;
-  headers["x-clinic-id"] = (await post("/clinics", { name: "Clinic", taxId: "B12345674", address: "Street 1", invoiceSeries: "A" })).id;
+  headers["x-clinic-id"] = (
+    await post("/clinics", { name: "Clinic", taxId: "B12345674", address: "Street 1", invoiceSeries: "A" })
+  ).id;
   const [clientId, horseId, lineId, id] = Array.from({ length: 4 }, () => randomUUID());
   const ops = Object.entries({
     client: { id: clientId, name: "Owner" },

@@ -17,8 +17,14 @@ const caller = { token: "token", clinicId: "clinic" };
 
 test("an archive is downloaded to a file as its caller, then shared", async () => {
   await saveArchive(caller, "/export", "clinic.zip");
-  expect(File.downloadFileAsync.mock.calls[0][2].headers).toEqual({ Authorization: "Bearer token", "X-Clinic-Id": "clinic" });
-  expect(shareAsync).toHaveBeenCalledWith("file:///cache/clinic.zip", expect.objectContaining({ mimeType: "application/zip" }));
+  expect(File.downloadFileAsync.mock.calls[0][2].headers).toEqual({
+    Authorization: "Bearer token",
+    "X-Clinic-Id": "clinic",
+  });
+  expect(shareAsync).toHaveBeenCalledWith(
+    "file:///cache/clinic.zip",
+    expect.objectContaining({ mimeType: "application/zip" }),
+  );
 });
 
 test("a download that fails shares nothing", async () => {

@@ -49,7 +49,9 @@ export async function runCommandLine(webRoot?: string): Promise<void> {
 
   program
     .command("mark-restored")
-    .description("after putting back an older database by other means: make devices resend their work, and hold invoicing")
+    .description(
+      "after putting back an older database by other means: make devices resend their work, and hold invoicing",
+    )
     .action(() =>
       withServices(async (services) => console.log(`Marked ${await markRestored(services)} clinics as restored.`)),
     );

@@ -38,9 +38,7 @@ export async function forgetSent(state: DeviceState, clientIds: readonly string[
 
 /** Puts the logged ops back, ahead of the queue. The server skips those that its backup already had. */
 export async function requeueSent(state: DeviceState): Promise<Step[]> {
-  const logged = (await state.storage.entries(PREFIX)).flatMap(
-    ([, json]) => JSON.parse(json as string) as Resent[],
-  );
+  const logged = (await state.storage.entries(PREFIX)).flatMap(([, json]) => JSON.parse(json as string) as Resent[]);
   const resent = await withInvoiceCopies(state.replica, logged, toInstant(state.deviceTime() + state.clock.offset));
   const waiting = state.queue.items;
   const first = state.nextOrder;

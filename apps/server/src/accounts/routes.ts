@@ -22,7 +22,11 @@ export const accountRoutes: Routes = (app, services) => {
     "/auth/register",
     {
       config: anyone,
-      schema: { ...about("Create an account and sign in"), body: requests.registration.extend({ invitationCode: z.string().max(500).optional() }), response: tokenReply },
+      schema: {
+        ...about("Create an account and sign in"),
+        body: requests.registration.extend({ invitationCode: z.string().max(500).optional() }),
+        response: tokenReply,
+      },
     },
     async ({ body: { displayName, email, password, phone, invitationCode }, ip, headers }) => {
       if (!(await countAttempt(services, { [`sign-up from ${ip}`]: 1000 }))) refuse("too_many_requests");

@@ -33,7 +33,12 @@ export const backUpToday = (settings: Settings, now = new Date()): Promise<void>
 export async function backUpBeforeUpgrade(settings: Settings, db: Database): Promise<void> {
   const run = await migrationsRun(db);
   if (run.length === 0 || MIGRATION_NAMES.every((name) => run.includes(name))) return;
-  await backUpOnce(settings, "before-upgrade", new Date().toISOString().slice(0, 19).replaceAll(":", ""), UPGRADES_KEPT);
+  await backUpOnce(
+    settings,
+    "before-upgrade",
+    new Date().toISOString().slice(0, 19).replaceAll(":", ""),
+    UPGRADES_KEPT,
+  );
 }
 
 /** Checks often and not once a day, so that a server which is switched off at night still gets its backups. */

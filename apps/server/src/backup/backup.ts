@@ -36,7 +36,10 @@ async function addEverything(add: AddToZip, db: Database, files: FileStore | und
     const last = (await migrationsRun(frozen)).at(-1);
     if (!last) throw new StartupError("There is nothing to back up: check DATA_DIR and DATABASE_URL.");
     for (const table of await dataTablesOf(frozen))
-      await add(TABLES + table, linesOf(frozen, table, (sum) => (sha256[TABLES + table] = sum)));
+      await add(
+        TABLES + table,
+        linesOf(frozen, table, (sum) => (sha256[TABLES + table] = sum)),
+      );
     return last;
   });
   // A file is stored before the row that names it and never changes, so listing them last misses none.
@@ -54,7 +57,10 @@ async function addEverything(add: AddToZip, db: Database, files: FileStore | und
 export async function writeBackup(path: string, db: Database, files?: FileStore): Promise<void> {
   const partial = `${path}.${process.pid}.partial`;
   try {
-    await pipeline(zipStream((add) => addEverything(add, db, files)), createWriteStream(partial, { mode: 0o600, flush: true }));
+    await pipeline(
+      zipStream((add) => addEverything(add, db, files)),
+      createWriteStream(partial, { mode: 0o600, flush: true }),
+    );
     await rename(partial, path);
   } finally {
     await rm(partial, { force: true });

@@ -40,7 +40,7 @@ export const dataTablesOf = async (db: Database): Promise<string[]> =>
 export async function* rowsOf(db: Database, table: string): AsyncGenerator<AnyRow> {
   if (isEmbedded(db)) return yield* untyped(db).selectFrom(table).selectAll().stream();
   await sql`declare backup cursor for select * from ${sql.table(table)}`.execute(db);
-  for (let fetched = 1; fetched > 0; ) {
+  for (let fetched = 1; fetched > 0;) {
     const { rows } = await sql<AnyRow>`fetch ${sql.lit(ROWS_PER_STATEMENT)} from backup`.execute(db);
     yield* rows;
     fetched = rows.length;

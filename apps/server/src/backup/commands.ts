@@ -17,7 +17,8 @@ async function backUp(file: string): Promise<void> {
   const { DATABASE_URL, DATA_DIR } = settings;
   if (!DATABASE_URL && !existsSync(embeddedPathOf(settings)))
     throw new StartupError(`There is no database in ${DATA_DIR}. Set DATA_DIR or DATABASE_URL as the server has them.`);
-  if (resolve(file).startsWith(embeddedPathOf(settings))) throw new StartupError("That is the database itself. Choose another file.");
+  if (resolve(file).startsWith(embeddedPathOf(settings)))
+    throw new StartupError("That is the database itself. Choose another file.");
   const db = DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(embeddedPathOf(settings));
   await writeBackup(file, db, await fileStoreFor(settings)).finally(() => db.destroy());
   console.log(`Backed up to ${file}. It holds every clinic's data and the server's keys, so keep it private.`);
@@ -25,7 +26,9 @@ async function backUp(file: string): Promise<void> {
 
 async function restore(file: string, options: { force?: boolean }): Promise<void> {
   const { clinics, setAside } = await restoreBackup(readSettings(process.env), file, options);
-  console.log(`Restored ${clinics === 1 ? "1 clinic" : `${clinics} clinics`}. Devices will resend their recent work, and each vet must confirm the last invoice number.`);
+  console.log(
+    `Restored ${clinics === 1 ? "1 clinic" : `${clinics} clinics`}. Devices will resend their recent work, and each vet must confirm the last invoice number.`,
+  );
   if (setAside) console.log(`The database that it replaced is at ${setAside}.`);
 }
 
@@ -39,5 +42,7 @@ export function addBackupCommands(program: Command): void {
     .command("restore <file>")
     .description("load a backup into the embedded database or PostgreSQL; stop the server first")
     .option("--force", "replace the data that is there")
-    .action((file: string, options: { force?: boolean }) => restore(file, options).catch(failsAs(`Cannot restore ${file}`)));
+    .action((file: string, options: { force?: boolean }) =>
+      restore(file, options).catch(failsAs(`Cannot restore ${file}`)),
+    );
 }

@@ -92,7 +92,11 @@ export interface Restored {
 async function restoreEmbedded(settings: Settings, backup: BackupFile, force: boolean): Promise<Restored> {
   const path = embeddedPathOf(settings);
   const fresh = `${path}.restoring`;
-  const isOccupied = existsSync(path) && (await Promise.resolve().then(() => using(openSqlite(path), holdsData)).catch(() => true));
+  const isOccupied =
+    existsSync(path) &&
+    (await Promise.resolve()
+      .then(() => using(openSqlite(path), holdsData))
+      .catch(() => true));
   if (isOccupied && !force) throw refuseOverwrite(`in ${settings.DATA_DIR}`);
   if (existsSync(path)) requireUnused(path);
 
@@ -105,7 +109,8 @@ async function restoreEmbedded(settings: Settings, backup: BackupFile, force: bo
     const clinics = await using(openSqlite(fresh), (db) => replaceContents(db, backup));
     await restoreFiles(settings, backup);
     const setAside = isOccupied ? `${path}.replaced-${Date.now()}` : undefined;
-    for (const suffix of ["", "-wal"]) if (setAside && existsSync(path + suffix)) await rename(path + suffix, setAside + suffix);
+    for (const suffix of ["", "-wal"])
+      if (setAside && existsSync(path + suffix)) await rename(path + suffix, setAside + suffix);
     await discard(path);
     await rename(fresh, path);
     return { clinics, setAside };

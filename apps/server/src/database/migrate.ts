@@ -20,7 +20,11 @@ const MIGRATIONS: Record<string, Migration> = {
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS).sort();
 
 async function runMigrations(db: Database, disableTransactions: boolean, last?: string): Promise<void> {
-  const migrator = new Migrator({ db, disableTransactions, provider: { getMigrations: () => Promise.resolve(MIGRATIONS) } });
+  const migrator = new Migrator({
+    db,
+    disableTransactions,
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
   const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
   if (error) throw error as Error;
 }

@@ -11,10 +11,18 @@ export async function markClinicsRestored(db: Database, at: Instant): Promise<nu
   const clinics = await db.selectFrom("clinics").select(["id", "created_by"]).orderBy("id").execute();
   const sealKey = await publicSealKey(db);
   for (const { id, created_by } of clinics) {
-    await asServer(db, { clinicId: id, user: { id: created_by, displayName: "—", email: "" } }, at, async (transaction) => {
-      await db.updateTable("clinics").set({ epoch: newId() }).where("id", "=", id).execute();
-      await transaction.writeTrusted([update("clinic", await transaction.clinic(), { invoicingHeld: true }), create("restoration", { at, sealKey })]);
-    });
+    await asServer(
+      db,
+      { clinicId: id, user: { id: created_by, displayName: "—", email: "" } },
+      at,
+      async (transaction) => {
+        await db.updateTable("clinics").set({ epoch: newId() }).where("id", "=", id).execute();
+        await transaction.writeTrusted([
+          update("clinic", await transaction.clinic(), { invoicingHeld: true }),
+          create("restoration", { at, sealKey }),
+        ]);
+      },
+    );
   }
   return clinics.length;
 }

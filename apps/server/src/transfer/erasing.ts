@@ -12,11 +12,17 @@ import type { ClinicTransaction } from "../data/clinicTransaction";
 import { nowOf, type Services } from "../services";
 import { removeMember } from "../team/memberships";
 
-const holding = (column: string, text: string) => sql<boolean>`replace(${sql.ref(column)}, ${text}, '') <> ${sql.ref(column)}`;
+const holding = (column: string, text: string) =>
+  sql<boolean>`replace(${sql.ref(column)}, ${text}, '') <> ${sql.ref(column)}`;
 
 /** The records that hold this text anywhere, those staged by this transaction included. */
 async function mentioning({ db, clinicId, read, stored }: ClinicTransaction, text: string) {
-  const rows = await db.selectFrom("records").select(["entity", "id"]).where("clinic_id", "=", clinicId).where(holding("data", text)).execute();
+  const rows = await db
+    .selectFrom("records")
+    .select(["entity", "id"])
+    .where("clinic_id", "=", clinicId)
+    .where(holding("data", text))
+    .execute();
   const keys = rows.flatMap(({ entity, id }) => (isEntityName(entity) ? [{ entity, id }] : []));
   await stored.prefetch(keys);
   const staged = read.changes.filter(({ previous, next }) => !previous && JSON.stringify(next ?? {}).includes(text));
@@ -35,13 +41,21 @@ function rewrite({ read }: ClinicTransaction, entity: EntityName, previous: Row,
 
 async function scrubAudit(transaction: ClinicTransaction, entityId: string): Promise<void> {
   for (const { entity, record } of await mentioning(transaction, `"entityId":"${entityId}"`))
-    if (entity === "auditLog") rewrite(transaction, entity, record, patched(record, { title: null, before: null, after: null }));
+    if (entity === "auditLog")
+      rewrite(transaction, entity, record, patched(record, { title: null, before: null, after: null }));
 }
 
 /** The last write of an erasure. Devices see it after the rewritten records, and then drop their earlier copies. */
-async function recordErasure(transaction: ClinicTransaction, subject: { id: string; clientId?: string }): Promise<void> {
-  const groups = transaction.read.changes.flatMap(({ entity, previous }) => (previous ? groupsOf(entity, previous) : []));
-  await transaction.writeTrusted([create("erasure", { ...subject, at: transaction.now, rewrittenGroups: unique(groups) })]);
+async function recordErasure(
+  transaction: ClinicTransaction,
+  subject: { id: string; clientId?: string },
+): Promise<void> {
+  const groups = transaction.read.changes.flatMap(({ entity, previous }) =>
+    previous ? groupsOf(entity, previous) : [],
+  );
+  await transaction.writeTrusted([
+    create("erasure", { ...subject, at: transaction.now, rewrittenGroups: unique(groups) }),
+  ]);
 }
 
 /** Leaves the client as a nameless payer of what the law makes the clinic keep. */
@@ -49,7 +63,8 @@ export async function eraseClient(transaction: ClinicTransaction, id: string): P
   const { db, read, clinicId } = transaction;
   const client = (await read.get("client", id)) ?? refuse("not_found");
   if (await read.get("erasure", id)) return;
-  if ((await read.list("charge", accountGroup(id))).some(({ invoiceId }) => !invoiceId)) refuse("erasure_before_billing");
+  if ((await read.list("charge", accountGroup(id))).some(({ invoiceId }) => !invoiceId))
+    refuse("erasure_before_billing");
 
   for (const membership of await read.list("membership")) {
     if (membership.clientId !== id) continue;
@@ -58,19 +73,28 @@ export async function eraseClient(transaction: ClinicTransaction, id: string): P
   }
   await db.deleteFrom("invitations").where("clinic_id", "=", clinicId).where(holding("rights", id)).execute();
 
-  const personal = [client.name, client.phone, client.email, client.address, client.taxId, client.iban].filter((value) => value !== undefined);
+  const personal = [client.name, client.phone, client.email, client.address, client.taxId, client.iban].filter(
+    (value) => value !== undefined,
+  );
   await scrubAudit(transaction, id);
   for (const { entity, record } of await mentioning(transaction, id))
-    if (entity !== "client" && !KEPT_BY_LAW.includes(entity)) rewrite(transaction, entity, record, withoutValues(record, personal));
+    if (entity !== "client" && !KEPT_BY_LAW.includes(entity))
+      rewrite(transaction, entity, record, withoutValues(record, personal));
   for (const yard of await read.list("yard")) {
-    if (yard.contactName === client.name) rewrite(transaction, "yard", yard, patched(yard, { contactName: null, phone: null }));
+    if (yard.contactName === client.name)
+      rewrite(transaction, "yard", yard, patched(yard, { contactName: null, phone: null }));
   }
   const bare = filterKeys(client, (field) => ["id", "clinicId", "authorId", "language"].includes(field)) as Row;
   rewrite(transaction, "client", client, { ...bare, name: ERASED[client.language] });
 
   // A stored verdict repeats the values that lost a conflict.
   for (const value of personal) {
-    await db.updateTable("ops").set({ verdict: JSON.stringify({ state: "sent" }) }).where("clinic_id", "=", clinicId).where(holding("verdict", JSON.stringify(value))).execute();
+    await db
+      .updateTable("ops")
+      .set({ verdict: JSON.stringify({ state: "sent" }) })
+      .where("clinic_id", "=", clinicId)
+      .where(holding("verdict", JSON.stringify(value)))
+      .execute();
   }
   await recordErasure(transaction, { id, clientId: id });
 }
@@ -83,15 +107,28 @@ async function leaveClinic(transaction: ClinicTransaction): Promise<boolean> {
   if (own && (await transaction.clinic()).sample && (await transaction.clinic()).authorId === user.id) return true;
   if (own && members.length > 1) await removeMember(transaction, own);
   else if (own) {
-    const kept = await db.selectFrom("records").select("id").where("clinic_id", "=", clinicId).where("entity", "in", KEPT_BY_LAW).where("data", "is not", null).limit(1).execute();
+    const kept = await db
+      .selectFrom("records")
+      .select("id")
+      .where("clinic_id", "=", clinicId)
+      .where("entity", "in", KEPT_BY_LAW)
+      .where("data", "is not", null)
+      .limit(1)
+      .execute();
     if (kept.length === 0) return true;
     read.stage({ entity: "membership", id: own.id, previous: own, next: undefined });
   }
 
-  const held = await db.selectFrom("grants").select("membership_id").where("clinic_id", "=", clinicId).where("user_id", "=", user.id).execute();
+  const held = await db
+    .selectFrom("grants")
+    .select("membership_id")
+    .where("clinic_id", "=", clinicId)
+    .where("user_id", "=", user.id)
+    .execute();
   for (const id of unique(held.map(({ membership_id }) => membership_id))) await scrubAudit(transaction, id);
   for (const { entity, record } of await mentioning(transaction, `"userId":"${user.id}"`))
-    if (entity === "auditLog" && record.userId === user.id) rewrite(transaction, entity, record, { ...record, userName: "—" });
+    if (entity === "auditLog" && record.userId === user.id)
+      rewrite(transaction, entity, record, { ...record, userName: "—" });
   await recordErasure(transaction, { id: user.id });
   return false;
 }
@@ -99,7 +136,13 @@ async function leaveClinic(transaction: ClinicTransaction): Promise<boolean> {
 /** Deletes an account and takes its name out of every clinic that it was ever in, all at once or not at all. */
 export async function eraseAccount(services: Services, user: Account): Promise<void> {
   const emptied = await services.db.transaction().execute(async (db) => {
-    const clinics = await db.selectFrom("grants").select("clinic_id").distinct().where("user_id", "=", user.id).orderBy("clinic_id").execute();
+    const clinics = await db
+      .selectFrom("grants")
+      .select("clinic_id")
+      .distinct()
+      .where("user_id", "=", user.id)
+      .orderBy("clinic_id")
+      .execute();
     const gone: string[] = [];
     for (const { clinic_id } of clinics) {
       if (!(await asServer(db, { clinicId: clinic_id, user }, nowOf(services), leaveClinic))) continue;

@@ -25,7 +25,12 @@ const TEXTS = {
 } as const;
 
 const WORKBOOK = { rows: 10_000, characters: 4_000_000 };
-const EXTENSIONS: Record<string, string> = { "image/jpeg": ".jpg", "image/png": ".png", "image/webp": ".webp", "application/pdf": ".pdf" };
+const EXTENSIONS: Record<string, string> = {
+  "image/jpeg": ".jpg",
+  "image/png": ".png",
+  "image/webp": ".webp",
+  "application/pdf": ".pdf",
+};
 
 export interface Export {
   clinicId: string;
@@ -96,11 +101,19 @@ class ArchiveWriter {
     const { clinicId } = this.scope;
     const wanted = uris.map((uri) => uri.slice(MEDIA_PATH.length)).filter((id) => !this.filesAdded.has(id));
     for (const ids of chunks(wanted, ROWS_PER_STATEMENT)) {
-      const stored = await db.selectFrom("media").select(["id", "type"]).where("clinic_id", "=", clinicId).where("id", "in", ids).execute();
+      const stored = await db
+        .selectFrom("media")
+        .select(["id", "type"])
+        .where("clinic_id", "=", clinicId)
+        .where("id", "in", ids)
+        .execute();
       for (const id of ids) {
         this.filesAdded.add(id);
         const type = stored.find((media) => media.id === id)?.type;
-        await this.addIfThere(`media/${id}${EXTENSIONS[type ?? ""] ?? ""}`, type ? await files.get(`${clinicId}/${id}`) : undefined);
+        await this.addIfThere(
+          `media/${id}${EXTENSIONS[type ?? ""] ?? ""}`,
+          type ? await files.get(`${clinicId}/${id}`) : undefined,
+        );
       }
     }
   }
@@ -132,10 +145,17 @@ export const exportArchive = (services: Services, scope: Export): Readable =>
   });
 
 /** A client as the viewer of their own data: their details and account, and the horses that they own or share. */
-export async function viewerOfClient({ db }: Services, clinicId: string, clientId: string, today: string): Promise<Viewer> {
+export async function viewerOfClient(
+  { db }: Services,
+  clinicId: string,
+  clientId: string,
+  today: string,
+): Promise<Viewer> {
   const read = new ClinicReader(db, clinicId);
   const owned = (await read.list("horse")).filter((horse) => horse.clientId === clientId);
-  const shares = (await read.list("ownershipShare")).filter((share) => share.clientId === clientId && (share.to ?? today) >= today);
+  const shares = (await read.list("ownershipShare")).filter(
+    (share) => share.clientId === clientId && (share.to ?? today) >= today,
+  );
   const member = (await read.list("membership")).find((membership) => membership.clientId === clientId);
   const horseIds = [...owned.map(({ id }) => id), ...shares.map(({ horseId }) => horseId)];
   return { userId: member?.userId ?? "", role: "owner", permissions: [], horseIds, clientId };

@@ -20,7 +20,11 @@ interface ImportOptions {
   limit?: number;
 }
 
-async function stageImport(transaction: ClinicTransaction, tables: Table[], choices: ImportOptions["choices"]): Promise<ImportPlan> {
+async function stageImport(
+  transaction: ClinicTransaction,
+  tables: Table[],
+  choices: ImportOptions["choices"],
+): Promise<ImportPlan> {
   const { clinicId, stored, now } = transaction;
   const today = dayOf(now, (await transaction.clinic()).timeZone);
   const plan = await planImport(stored, tables, { clinicId, today, choices });
@@ -60,7 +64,12 @@ function reportOf({ sheets, writes, problems }: ImportPlan, limit?: number): Imp
 }
 
 /** Stores all of a file's readable rows or none. A dry run stages the same writes and drops them. */
-export async function importTables(services: Services, member: Member, tables: Table[], { dryRun, choices, limit }: ImportOptions): Promise<ImportReport> {
+export async function importTables(
+  services: Services,
+  member: Member,
+  tables: Table[],
+  { dryRun, choices, limit }: ImportOptions,
+): Promise<ImportReport> {
   const stage = (transaction: ClinicTransaction) => stageImport(transaction, tables, choices);
   const plan = dryRun
     ? await stage(new ClinicTransaction(services.db, member.counter, member.user, member.viewer, nowOf(services)))

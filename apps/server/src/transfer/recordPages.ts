@@ -6,7 +6,7 @@ const PAGE = { rows: 2000, characters: 2_000_000 };
 
 /** Every record of an entity, a bounded page at a time and with nothing remembered. */
 export async function* recordPages(db: Database, clinic_id: string, entity: EntityName): AsyncGenerator<Row[]> {
-  for (let after = ""; ; ) {
+  for (let after = ""; ;) {
     const rest = db
       .selectFrom("records")
       .where((is) => is.and({ clinic_id, entity }))

@@ -33,7 +33,12 @@ function parsedOrAsIs(text: string): unknown {
 
 const importOptions = z.object({
   dryRun: z.stringbool().default(false).describe("Report what would happen, and save nothing"),
-  choices: z.string().transform(parsedOrAsIs).pipe(sheetChoices).optional().describe("JSON: a {kind, columns?} for each sheet, in place of what was detected"),
+  choices: z
+    .string()
+    .transform(parsedOrAsIs)
+    .pipe(sheetChoices)
+    .optional()
+    .describe("JSON: a {kind, columns?} for each sheet, in place of what was detected"),
   limit: z.coerce.number().int().min(0).optional().describe("List at most this many rows and problems"),
 });
 
@@ -43,7 +48,9 @@ export const transferRoutes: Routes = (app, services) => {
     {
       config: vets,
       schema: {
-        ...about(`Import a CSV or xlsx file of up to ${IMPORT_LIMITS.megabytes} MB, sent as the multipart field "file"`),
+        ...about(
+          `Import a CSV or xlsx file of up to ${IMPORT_LIMITS.megabytes} MB, sent as the multipart field "file"`,
+        ),
         consumes: ["multipart/form-data"],
         querystring: importOptions,
       },
@@ -56,7 +63,12 @@ export const transferRoutes: Routes = (app, services) => {
     },
   );
 
-  function sendArchive(request: FastifyRequest, reply: FastifyReply, scope: Pick<Export, "language"> & { viewer: Viewer }, name: string) {
+  function sendArchive(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    scope: Pick<Export, "language"> & { viewer: Viewer },
+    name: string,
+  ) {
     const { clinicId } = memberOf(request);
     const headers = { authorization: request.headers.authorization, "x-clinic-id": clinicId };
     const papers = Object.entries(PAPER_PATHS).map(([entity, path]) => [
@@ -74,13 +86,19 @@ export const transferRoutes: Routes = (app, services) => {
 
   app.get(
     "/export",
-    { config: vets, schema: { ...about("The whole clinic as a zip: JSON, spreadsheets, files and PDFs"), querystring: inLanguage } },
+    {
+      config: vets,
+      schema: { ...about("The whole clinic as a zip: JSON, spreadsheets, files and PDFs"), querystring: inLanguage },
+    },
     (request, reply) => sendArchive(request, reply, { ...request.query, viewer: memberOf(request).viewer }, "clinic"),
   );
 
   app.get(
     "/clients/:id/export",
-    { config: vets, schema: { ...about("One client's data as a zip, with nothing of anyone else's"), params: idParams } },
+    {
+      config: vets,
+      schema: { ...about("One client's data as a zip, with nothing of anyone else's"), params: idParams },
+    },
     async (request, reply) => {
       const member = memberOf(request);
       const { id, language } = await visibleRecord(services, member, "client", request.params.id);
@@ -91,22 +109,40 @@ export const transferRoutes: Routes = (app, services) => {
 
   app.post(
     "/clients/:id/erasure",
-    { config: vets, schema: { ...about("Erase a client's personal data, but for what the law makes the clinic keep"), params: idParams } },
+    {
+      config: vets,
+      schema: {
+        ...about("Erase a client's personal data, but for what the law makes the clinic keep"),
+        params: idParams,
+      },
+    },
     async (request) => {
       await changeClinic(services, memberOf(request), (transaction) => eraseClient(transaction, request.params.id));
       return {};
     },
   );
 
-  app.get("/me/export", { config: { access: "account" }, schema: about("What the server holds about this account") }, async (request) => {
-    const { db } = services;
-    const { id } = sessionOf(request).user;
-    return {
-      account: await db.selectFrom("users").select(["id", "email", "display_name as displayName", "phone", "created_at as createdAt"]).where("id", "=", id).executeTakeFirst(),
-      devices: await db.selectFrom("sessions").select(["label", "last_seen_at as lastSeenAt"]).where("user_id", "=", id).execute(),
-      memberships: await membershipsOf(db, id),
-    };
-  });
+  app.get(
+    "/me/export",
+    { config: { access: "account" }, schema: about("What the server holds about this account") },
+    async (request) => {
+      const { db } = services;
+      const { id } = sessionOf(request).user;
+      return {
+        account: await db
+          .selectFrom("users")
+          .select(["id", "email", "display_name as displayName", "phone", "created_at as createdAt"])
+          .where("id", "=", id)
+          .executeTakeFirst(),
+        devices: await db
+          .selectFrom("sessions")
+          .select(["label", "last_seen_at as lastSeenAt"])
+          .where("user_id", "=", id)
+          .execute(),
+        memberships: await membershipsOf(db, id),
+      };
+    },
+  );
 
   app.post(
     "/me/erasure",

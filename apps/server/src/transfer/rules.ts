@@ -32,11 +32,15 @@ async function reinstate(copy: Stored<"invoiceCopy">, context: RuleContext): Pro
   const invoice = invoiceIn(copy);
   if (await read.get("invoice", invoice.id)) return [remove("invoiceCopy", copy)];
   const wanted = invoice.lines.flatMap(({ chargeId }) => chargeId ?? []);
-  const charges = (await Promise.all(wanted.map((id) => read.get("charge", id)))).filter((charge) => charge !== undefined);
+  const charges = (await Promise.all(wanted.map((id) => read.get("charge", id)))).filter(
+    (charge) => charge !== undefined,
+  );
   const chargeIds = wanted.filter((id) => !charges.some((charge) => charge.id === id));
   return [
     create("invoice", invoice),
-    ...(invoice.status === "cancelled" ? [] : charges).map((charge) => update("charge", charge, { invoiceId: invoice.id })),
+    ...(invoice.status === "cancelled" ? [] : charges).map((charge) =>
+      update("charge", charge, { invoiceId: invoice.id }),
+    ),
     update("clinic", clinic, await countersAfter(invoice, context)),
     chargeIds.length > 0 && invoice.status !== "cancelled"
       ? update("invoiceCopy", copy, { invoiceId: invoice.id, chargeIds })
@@ -47,12 +51,16 @@ async function reinstate(copy: Stored<"invoiceCopy">, context: RuleContext): Pro
 export const transferServerRules: RuleBook = {
   invoiceCopy: {
     async check(copy, _, { read, clinic }) {
-      const isSealed = (await read.list("restoration")).some(({ sealKey }) => sealMatches(copy.invoiceJson, copy.seal, sealKey));
+      const isSealed = (await read.list("restoration")).some(({ sealKey }) =>
+        sealMatches(copy.invoiceJson, copy.seal, sealKey),
+      );
       const invoice = isSealed ? invoiceIn(copy) : refuse("broken_seal");
       if (invoice.clinicId !== clinic.id) refuse("wrong_clinic");
       const reissued = (await read.list("restoration")).map(({ at }) => booksGroup(at));
       for (const group of new Set([booksGroup(invoice.date), ...reissued])) {
-        if ((await read.list("invoice", group)).some(({ id, number }) => number === invoice.number && id !== invoice.id))
+        if (
+          (await read.list("invoice", group)).some(({ id, number }) => number === invoice.number && id !== invoice.id)
+        )
           refuse("number_reissued", undefined, { number: invoice.number });
       }
     },

@@ -18,10 +18,19 @@ const sealKey = async (db: Database) =>
 export const publicSealKey = async (db: Database): Promise<string> => (await sealKey(db)).x!;
 
 export const sealMatches = (json: string, seal: string, x: string): boolean =>
-  verify(null, Buffer.from(json), createPublicKey({ key: { kty: "OKP", crv: "Ed25519", x }, format: "jwk" }), Buffer.from(seal, "base64"));
+  verify(
+    null,
+    Buffer.from(json),
+    createPublicKey({ key: { kty: "OKP", crv: "Ed25519", x }, format: "jwk" }),
+    Buffer.from(seal, "base64"),
+  );
 
 /** A fresh seal for each invoice among these changes. */
-export async function sealsFor(db: Database, stored: ClinicReader, changes: readonly StagedChange[]): Promise<StagedChange[]> {
+export async function sealsFor(
+  db: Database,
+  stored: ClinicReader,
+  changes: readonly StagedChange[],
+): Promise<StagedChange[]> {
   const invoices = changes.flatMap(({ entity, next }) => (entity === "invoice" && next ? [next] : []));
   if (invoices.length === 0) return [];
   const key = createPrivateKey({ key: await sealKey(db), format: "jwk" });

@@ -3,7 +3,13 @@ import { isUtf8 } from "node:buffer";
 import { text as textOf } from "node:stream/consumers";
 import { sortBy } from "@equine/domain/common/lists";
 import { Refusal, refuse } from "@equine/domain/common/refusal";
-import { bestHeader, ROWS_BEFORE_HEADER, type Table, type TableCell, type TableRow } from "@equine/domain/transfer/layout";
+import {
+  bestHeader,
+  ROWS_BEFORE_HEADER,
+  type Table,
+  type TableCell,
+  type TableRow,
+} from "@equine/domain/transfer/layout";
 import { IMPORT_LIMITS } from "@equine/domain/transfer/requests";
 import { detect } from "chardet";
 import { parse } from "csv-parse/sync";
@@ -19,7 +25,8 @@ const MOST_CELLS = 12_000_000;
 const MOST_PARTS = 2000;
 const LONGEST_CELL = 1000;
 
-const tooLarge = () => refuse("table_too_large", undefined, { rows: IMPORT_LIMITS.rows, columns: IMPORT_LIMITS.columns });
+const tooLarge = () =>
+  refuse("table_too_large", undefined, { rows: IMPORT_LIMITS.rows, columns: IMPORT_LIMITS.columns });
 
 function cellOf(value: unknown): TableCell {
   if (typeof value === "number") return value;
@@ -74,7 +81,11 @@ function cellsSpanned(xml: string): number {
   let [rows, columns] = [0, 0];
   for (const [, letters = "", digits, rest] of xml.matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)["']([^<>]{0,500})/g)) {
     rows = Math.max(rows, Number(digits));
-    if (!rest!.endsWith("/")) columns = Math.max(columns, [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0));
+    if (!rest!.endsWith("/"))
+      columns = Math.max(
+        columns,
+        [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0),
+      );
   }
   return rows > MOST_LINES ? Infinity : rows * (columns + 1);
 }
@@ -105,6 +116,10 @@ async function workbookTables(bytes: Buffer): Promise<Table[]> {
 export async function tablesIn({ bytes, name }: { bytes: Buffer; name: string }): Promise<Table[]> {
   const isZip = bytes.toString("latin1", 0, 4) === "PK\x03\x04";
   const tables = (isZip ? await workbookTables(bytes) : [csvTable(bytes, name)]).filter(({ rows }) => rows.length > 0);
-  if (tables.length > IMPORT_LIMITS.sheets || tables.reduce((sum, { rows }) => sum + rows.length, 0) > IMPORT_LIMITS.rows) tooLarge();
+  if (
+    tables.length > IMPORT_LIMITS.sheets ||
+    tables.reduce((sum, { rows }) => sum + rows.length, 0) > IMPORT_LIMITS.rows
+  )
+    tooLarge();
   return tables.length > 0 ? tables : refuse("empty_table");
 }

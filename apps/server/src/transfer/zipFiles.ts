@@ -47,7 +47,10 @@ export async function openZip(source: string | Buffer): Promise<OpenZip> {
   });
   const entries: yauzl.Entry[] = [];
   await new Promise((resolve, reject) =>
-    zip.on("entry", (entry: yauzl.Entry) => entries.push(entry)).on("end", resolve).on("error", reject),
+    zip
+      .on("entry", (entry: yauzl.Entry) => entries.push(entry))
+      .on("end", resolve)
+      .on("error", reject),
   );
   const open = promisify<yauzl.Entry, Readable>(zip.openReadStream.bind(zip));
   async function read(entry: yauzl.Entry) {

@@ -30,7 +30,9 @@ export function isMonthFirst(cells: readonly TableCell[]): boolean {
     const match = NUMERIC_DATE.exec(String(cell));
     return match ? [[Number(match[1]), Number(match[2])] as const] : [];
   });
-  return pairs.some(([first, second]) => first <= 12 && second > 12 && second <= 31) && !pairs.some(([first]) => first > 12);
+  return (
+    pairs.some(([first, second]) => first <= 12 && second > 12 && second <= 31) && !pairs.some(([first]) => first > 12)
+  );
 }
 
 export const isNumericDate = (cell: TableCell): boolean => NUMERIC_DATE.test(String(cell));
@@ -56,7 +58,9 @@ export function readExpiry(cell: TableCell): Day {
 export function readLongCode(cell: TableCell): string {
   const text = String(cell).replace(/^(\d+)[.,]0+$/, "$1");
   const isRounded = typeof cell === "number" ? /0{9}$|e/.test(text) : /^\d([.,]\d+)?e\+?\d\d$/i.test(text);
-  return isRounded ? refuse("ruined_number") : text.replace(/^\d{1,3}(,\d{3})+$/, (digits) => digits.replaceAll(",", ""));
+  return isRounded
+    ? refuse("ruined_number")
+    : text.replace(/^\d{1,3}(,\d{3})+$/, (digits) => digits.replaceAll(",", ""));
 }
 
 export function readChip(cell: TableCell): string {
@@ -98,7 +102,9 @@ let countries: Map<string, string> | undefined;
 function countriesByName(): Map<string, string> {
   const letters = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
   // Retired codes have the same names as those that replaced them.
-  const codes = letters.flatMap((a) => letters.map((b) => a + b)).filter((code) => new Intl.Locale(`und-${code}`).region === code);
+  const codes = letters
+    .flatMap((a) => letters.map((b) => a + b))
+    .filter((code) => new Intl.Locale(`und-${code}`).region === code);
   return new Map(
     ["es", "en"].flatMap((language) => {
       const names = new Intl.DisplayNames(language, { type: "region" });

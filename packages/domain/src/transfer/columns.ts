@@ -4,21 +4,39 @@ import type { Phrase } from "../language/phrases";
 
 /** Each column's label, which is also a heading, and its other headings. */
 const COLUMNS = {
-  horse: [["Caballo", "Horse"], "caballos|nombre caballo|horse name|animal|nombre animal|paciente|patient|equido|ejemplar"],
+  horse: [
+    ["Caballo", "Horse"],
+    "caballos|nombre caballo|horse name|animal|nombre animal|paciente|patient|equido|ejemplar",
+  ],
   chipNo: [["Microchip", "Microchip"], "chip|chip no|micro chip|transpondedor|transponder"],
   ueln: [["UELN", "UELN"], "pasaporte|passport|die|codigo ueln"],
   sex: [["Sexo", "Sex"], "genero|gender"],
-  birthDate: [["Fecha de nacimiento", "Date of birth"], "nacimiento|nac|nacido|ano nacimiento|birth|born|dob|year birth"],
+  birthDate: [
+    ["Fecha de nacimiento", "Date of birth"],
+    "nacimiento|nac|nacido|ano nacimiento|birth|born|dob|year birth",
+  ],
   breed: [["Raza", "Breed"], ""],
   coat: [["Capa", "Coat"], "color|colour|pelo"],
   weightKg: [["Peso", "Weight"], ""],
-  yard: [["Cuadra", "Yard"], "hipica|yeguada|finca|centro|centro ecuestre|explotacion|ubicacion|establo|picadero|stable|barn|location|yard name"],
+  yard: [
+    ["Cuadra", "Yard"],
+    "hipica|yeguada|finca|centro|centro ecuestre|explotacion|ubicacion|establo|picadero|stable|barn|location|yard name",
+  ],
   regaCode: [["Código REGA", "REGA code"], "rega"],
-  vaccination: [["Última vacunación", "Last vaccination"], "vacunacion|vacuna|vacunas|vacunado|vaccination|vaccine|vaccinated"],
-  deworming: [["Última desparasitación", "Last deworming"], "desparasitacion|desparasitado|deworming|dewormed|worming|wormed"],
+  vaccination: [
+    ["Última vacunación", "Last vaccination"],
+    "vacunacion|vacuna|vacunas|vacunado|vaccination|vaccine|vaccinated",
+  ],
+  deworming: [
+    ["Última desparasitación", "Last deworming"],
+    "desparasitacion|desparasitado|deworming|dewormed|worming|wormed",
+  ],
   dental: [["Última revisión dental", "Last dental check"], "dental|dientes|boca|teeth"],
   shoeing: [["Último herraje", "Last shoeing"], "herraje|herrado|shoeing|shod"],
-  client: [["Cliente", "Client"], "clientes|propietario|propietaria|dueno|duena|titular|nombre propietario|nombre cliente|razon social|nombre apellidos|nombre completo|owner|owner name|client name|customer|customer name|full name"],
+  client: [
+    ["Cliente", "Client"],
+    "clientes|propietario|propietaria|dueno|duena|titular|nombre propietario|nombre cliente|razon social|nombre apellidos|nombre completo|owner|owner name|client name|customer|customer name|full name",
+  ],
   surname: [["Apellidos", "Surname"], "apellido|primer apellido|family name"],
   phone: [["Teléfono", "Phone"], "movil|telefono movil|tel|tlf|tfno|telf|telephone|mobile"],
   email: [["Correo electrónico", "Email"], "correo|e mail|mail|email address"],
@@ -29,7 +47,10 @@ const COLUMNS = {
   province: [["Provincia", "Province"], "county"],
   country: [["País", "Country"], ""],
   iban: [["IBAN", "IBAN"], "cuenta|cuenta bancaria|bank account"],
-  service: [["Servicio", "Service"], "concepto|prestacion|acto|descripcion|nombre servicio|service name|description|item|articulo"],
+  service: [
+    ["Servicio", "Service"],
+    "concepto|prestacion|acto|descripcion|nombre servicio|service name|description|item|articulo",
+  ],
   category: [["Categoría", "Category"], "familia|grupo"],
   price1: [["Precio", "Price"], "precio 1|tarifa|tarifa 1|importe|precio sin iva|price 1|tier 1|unit price|prices"],
   price2: [["Precio 2", "Price 2"], "tarifa 2|tier 2"],
@@ -41,7 +62,10 @@ const COLUMNS = {
   expiry: [["Caducidad", "Expiry"], "cad|caduca|vencimiento|expires|expiration"],
   qty: [["Cantidad", "Quantity"], "unidades|existencias|stock|uds|qty|units"],
   antibiotic: [["Antibiótico", "Antibiotic"], ""],
-  fedProhibited: [["Prohibido en competición", "Prohibited in competition"], "dopaje|doping|prohibido|prohibited|fed prohibited"],
+  fedProhibited: [
+    ["Prohibido en competición", "Prohibited in competition"],
+    "dopaje|doping|prohibido|prohibited|fed prohibited",
+  ],
 } as const satisfies Record<string, readonly [Phrase, string]>;
 
 export type ColumnName = keyof typeof COLUMNS;
@@ -51,13 +75,38 @@ export const columnLabel = (column: ColumnName): Phrase => COLUMNS[column][0];
 export const SHEET_KINDS = ["client", "horse", "catalogItem", "kitItem"] as const;
 export type SheetKind = (typeof SHEET_KINDS)[number];
 
-const CLIENT_DETAILS = ["surname", "phone", "email", "taxId", "address", "postcode", "town", "province", "country", "iban"] as const;
+const CLIENT_DETAILS = [
+  "surname",
+  "phone",
+  "email",
+  "taxId",
+  "address",
+  "postcode",
+  "town",
+  "province",
+  "country",
+  "iban",
+] as const;
 export const PROTOCOL_COLUMNS = ["vaccination", "deworming", "dental", "shoeing"] as const;
 
 /** The first of each is the name, the only one that is required. */
 export const COLUMNS_OF = {
   client: ["client", ...CLIENT_DETAILS],
-  horse: ["horse", "chipNo", "ueln", "sex", "birthDate", "breed", "coat", "weightKg", "yard", "regaCode", ...PROTOCOL_COLUMNS, "client", ...CLIENT_DETAILS],
+  horse: [
+    "horse",
+    "chipNo",
+    "ueln",
+    "sex",
+    "birthDate",
+    "breed",
+    "coat",
+    "weightKg",
+    "yard",
+    "regaCode",
+    ...PROTOCOL_COLUMNS,
+    "client",
+    ...CLIENT_DETAILS,
+  ],
   catalogItem: ["service", "category", "price1", "price2", "price3", "vatRate"],
   kitItem: ["drug", "gtin", "batch", "expiry", "qty", "antibiotic", "fedProhibited"],
 } as const satisfies Record<SheetKind, readonly ColumnName[]>;
@@ -69,14 +118,25 @@ export const KIND_LABELS: Record<SheetKind, Phrase> = {
   kitItem: ["Botiquín", "Kit"],
 };
 
-const FILLER = /\b(de|del|la|el|y|en|of|the|in|s|n|no|num|numero|number|fecha|f|date|ultim[ao]|ult|last|kg|eur|euros)\b/g;
+const FILLER =
+  /\b(de|del|la|el|y|en|of|the|in|s|n|no|num|numero|number|fecha|f|date|ultim[ao]|ult|last|kg|eur|euros)\b/g;
 const OF_THE_OWNER = /\b(propietari[oa]|duen[oa]|cliente|owner|client)\b/;
 const PLAIN_NAME = ["nombre", "name", "first name", "nom"];
 
 /** "Nº de microchip" and "MICROCHIP (15 cifras)" both become "microchip". */
 function gist(heading: string): string {
-  const words = fold(heading.slice(0, 100).replace(/([a-z])([A-Z])/g, "$1 $2").replace(/\(.*\)/, ""));
-  return words.replace(/[^a-z0-9]+/g, " ").replace(/(\D)(\d)/, "$1 $2").replace(FILLER, "").trim().replace(/ +/g, " ");
+  const words = fold(
+    heading
+      .slice(0, 100)
+      .replace(/([a-z])([A-Z])/g, "$1 $2")
+      .replace(/\(.*\)/, ""),
+  );
+  return words
+    .replace(/[^a-z0-9]+/g, " ")
+    .replace(/(\D)(\d)/, "$1 $2")
+    .replace(FILLER, "")
+    .trim()
+    .replace(/ +/g, " ");
 }
 
 const squeezed = (text: string) => text.replaceAll(" ", "");

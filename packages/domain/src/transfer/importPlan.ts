@@ -26,7 +26,8 @@ function readSheet(reading: SheetReading, registers: Registers): void {
     const row = new RowReader(reading, tableRow);
     const name = row.text(nameColumn);
     if (SUM_ROW.test(String(tableRow.cells.find((cell) => cell !== "")))) continue;
-    if (tableRow.cells.slice(headings.length).some((cell) => cell !== "")) row.report({ code: "too_many_cells" }, undefined, true);
+    if (tableRow.cells.slice(headings.length).some((cell) => cell !== ""))
+      row.report({ code: "too_many_cells" }, undefined, true);
     else if (name || (kind === "horse" && row.cell("client") && !row.cell("chipNo"))) IMPORTERS[kind](row, registers);
     else row.report({ code: "row_without_name" }, undefined, true);
   }
@@ -54,4 +55,3 @@ export async function planImport(
   });
   return { sheets, writes: Object.values(registers).flatMap(({ planned }) => planned), problems };
 }
-

@@ -38,7 +38,10 @@ const joined = (parts: unknown[], separator: string) => parts.filter(Boolean).jo
 
 function addressOf(row: RowReader, isSpanish: boolean): string | undefined {
   const first = (["address", "postcode", "town", "province"] as const).find((column) => row.cell(column));
-  const postcode = row.text("postcode")?.replace(/^(\d+)[.,]0+$/, "$1").replace(/^(\d\d?)\.(\d{3})$/, "$1$2");
+  const postcode = row
+    .text("postcode")
+    ?.replace(/^(\d+)[.,]0+$/, "$1")
+    .replace(/^(\d\d?)\.(\d{3})$/, "$1$2");
   // Spreadsheets drop the zero of 08001.
   const town = joined([isSpanish ? postcode?.replace(/^\d{4}$/, "0$&") : postcode, row.text("town")], " ");
   const province = plain(row.text("province")) !== plain(row.text("town")) && row.text("province");
@@ -56,7 +59,9 @@ function importClient(row: RowReader, { client }: Registers): Entry | undefined 
     name,
     country: isSpanish ? undefined : country,
     taxId: row.field("taxId", "client", "taxId", (cell) => readTaxId(field.withoutSeparators(String(cell)))),
-    phone: row.field("phone", "client", "phone", (cell) => (typeof cell === "number" ? String(cell) : cells.readLongCode(cell))),
+    phone: row.field("phone", "client", "phone", (cell) =>
+      typeof cell === "number" ? String(cell) : cells.readLongCode(cell),
+    ),
     email: row.field("email", "client", "email"),
     iban: row.field("iban", "client", "iban"),
     address: addressOf(row, isSpanish),
@@ -72,7 +77,8 @@ function importHorse(row: RowReader, registers: Registers): void {
   const fields = {
     name,
     clientId,
-    yardId: yardName && yard.settle(row.place, { name: yardName, regaCode: row.field("regaCode", "yard", "regaCode") }).id,
+    yardId:
+      yardName && yard.settle(row.place, { name: yardName, regaCode: row.field("regaCode", "yard", "regaCode") }).id,
     chipNo: row.read("chipNo", cells.readChip),
     ueln: row.field("ueln", "horse", "ueln", cells.readLongCode),
     sex: row.read("sex", cells.readSex),
@@ -116,11 +122,17 @@ function importService(row: RowReader, { catalogItem }: Registers): void {
     (column) => row.read(column, (cell) => parseOrRefuse(field.money, cells.readNumber(cell))) ?? null,
   );
   const vatRate = row.field("vatRate", "catalogItem", "vatRate", cells.readRate);
-  const item = catalogItem.settle(row.place, { name, category: categoryNamed(row.text("category")), vatRate, prices: untilLast(prices) });
+  const item = catalogItem.settle(row.place, {
+    name,
+    category: categoryNamed(row.text("category")),
+    vatRate,
+    prices: untilLast(prices),
+  });
   // A starter item of the same name is there from the first day, and takes the prices that it lacks.
   const held = item.prices as (string | null)[];
   const merged = untilLast(prices.map((price, tier) => held[tier] ?? price));
-  if (!dequal(merged, untilLast(held))) catalogItem.amend(row.place, item, { prices: merged, ...(vatRate && untilLast(held).length === 0 && { vatRate }) });
+  if (!dequal(merged, untilLast(held)))
+    catalogItem.amend(row.place, item, { prices: merged, ...(vatRate && untilLast(held).length === 0 && { vatRate }) });
   if (prices.some((price, tier) => price && price !== merged[tier])) row.report({ code: "price_kept" }, "service");
 }
 

@@ -8,5 +8,7 @@ const TEXTS = { skipped: ["La fila no se importa.", "The row is not imported."] 
 export function describeProblem(problem: ImportProblem, language: Language): string {
   const { heading, value, skipped } = problem;
   const cell = heading && `${heading} ${language === "es" ? `«${value}»` : `“${value}”`}:`;
-  return [cell, explainWithField(problem, language), skipped && translator(TEXTS, language)("skipped")].filter(Boolean).join(" ");
+  return [cell, explainWithField(problem, language), skipped && translator(TEXTS, language)("skipped")]
+    .filter(Boolean)
+    .join(" ");
 }

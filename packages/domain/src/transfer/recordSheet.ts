@@ -14,7 +14,12 @@ function cellOf(name: string, value: unknown): Cell {
 }
 
 /** Records as a sheet, a column per declared field. Where `names` knows an id, the name comes before it. */
-export function recordSheet(entity: EntityName, records: readonly Row[], language: Language, names: ReadonlyMap<string, string>): Sheet {
+export function recordSheet(
+  entity: EntityName,
+  records: readonly Row[],
+  language: Language,
+  names: ReadonlyMap<string, string>,
+): Sheet {
   const { schema, derived } = declarationOf(entity);
   const fields = [...Object.keys({ ...schema.shape, ...derived }).filter((name) => name !== "id"), "id"];
   const columns = fields.flatMap((name): { heading: string; cell(record: Row): Cell }[] => {

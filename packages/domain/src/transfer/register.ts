@@ -80,7 +80,12 @@ export class Register {
 
   amend(place: Place, record: Entry, patch: Fields): void {
     if (Object.keys(patch).length === 0 || this.closed.has(record.id)) return;
-    const write = this.writes.get(record.id) ?? { ...place, entity: this.entity, op: "update", data: { id: record.id } };
+    const write = this.writes.get(record.id) ?? {
+      ...place,
+      entity: this.entity,
+      op: "update",
+      data: { id: record.id },
+    };
     this.writes.set(record.id, { ...write, data: { ...write.data, ...patch } });
     this.index(Object.assign(record, patch));
   }
@@ -88,10 +93,15 @@ export class Register {
   private find(fields: Fields): Entry | undefined {
     const { unique = [], distinct = [] } = this.identity;
     const differs = (other: Entry) =>
-      [...unique, ...distinct].some((name) => fields[name] && other[name] && spelling(fields, name) !== spelling(other, name));
+      [...unique, ...distinct].some(
+        (name) => fields[name] && other[name] && spelling(fields, name) !== spelling(other, name),
+      );
     return (
       unique.map((name) => this.holderOf(name, fields)).find(Boolean) ??
-      this.byName.get(this.nameOf(fields))?.slice(0, MOST_NAMESAKES).find((other) => !differs(other))
+      this.byName
+        .get(this.nameOf(fields))
+        ?.slice(0, MOST_NAMESAKES)
+        .find((other) => !differs(other))
     );
   }
 
@@ -113,6 +123,7 @@ export class Register {
   }
 
   private index(record: Entry): void {
-    for (const name of this.identity.unique ?? []) if (record[name]) this.byUnique.set(`${name} ${spelling(record, name)}`, record);
+    for (const name of this.identity.unique ?? [])
+      if (record[name]) this.byUnique.set(`${name} ${spelling(record, name)}`, record);
   }
 }

@@ -7,7 +7,8 @@ import type { ColumnName } from "./columns";
 import type { Layout, TableCell, TableRow } from "./layout";
 import type { ImportProblem, Place } from "./requests";
 
-const NO_VALUE = /^(-+|—|\?+|n\/[ad]|#n\/[ad]|null|s\/[dn]|sin (chip|datos)|no (tiene|consta)|desconocid[oa]|unknown)$/i;
+const NO_VALUE =
+  /^(-+|—|\?+|n\/[ad]|#n\/[ad]|null|s\/[dn]|sin (chip|datos)|no (tiene|consta)|desconocid[oa]|unknown)$/i;
 
 export interface SheetReading extends Layout {
   sheet: string | undefined;
@@ -50,7 +51,12 @@ export class RowReader {
   }
 
   /** The cell as that field of the entity would store it. */
-  field<T = string>(column: ColumnName, entity: EntityName, name: string, reader: (cell: TableCell) => unknown = String) {
+  field<T = string>(
+    column: ColumnName,
+    entity: EntityName,
+    name: string,
+    reader: (cell: TableCell) => unknown = String,
+  ) {
     const schema = declarationOf(entity).schema.shape[name] as z.ZodType<T>;
     return this.read(column, (cell) => parseOrRefuse(schema, reader(cell)));
   }

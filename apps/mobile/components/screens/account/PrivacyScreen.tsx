@@ -48,7 +48,10 @@ export const PrivacyScreen = () => {
   const { open } = useNavigate();
   const caller = useSession((session) => session.caller);
   const share = (data: unknown) =>
-    shareFile({ bytes: new TextEncoder().encode(JSON.stringify(data, null, 2)), type: "application/json" }, t("fileName"));
+    shareFile(
+      { bytes: new TextEncoder().encode(JSON.stringify(data, null, 2)), type: "application/json" },
+      t("fileName"),
+    );
   return (
     <Screen title={t("title")}>
       {PARTS.map((part) => (
@@ -59,7 +62,12 @@ export const PrivacyScreen = () => {
       ))}
       {caller && (
         <>
-          <Button kind="outline" icon="download" label={t("download")} onPress={() => transferCalls.accountData(caller).then(share)} />
+          <Button
+            kind="outline"
+            icon="download"
+            label={t("download")}
+            onPress={() => transferCalls.accountData(caller).then(share)}
+          />
           <Button kind="danger" label={t("erase")} onPress={() => open("EraseAccount")} />
         </>
       )}

@@ -11,7 +11,12 @@ export const ClientDataRow = ({ client }: Slots["client"]) => {
   const mayOpen = useMayOpen();
   return (
     mayOpen("ClientData") && (
-      <Button kind="plain" icon="shield-account-outline" label={t("title")} onPress={() => open("ClientData", { clientId: client.id })} />
+      <Button
+        kind="plain"
+        icon="shield-account-outline"
+        label={t("title")}
+        onPress={() => open("ClientData", { clientId: client.id })}
+      />
     )
   );
 };

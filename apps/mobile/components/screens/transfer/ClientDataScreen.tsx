@@ -36,19 +36,31 @@ const TEXTS = {
 export const ClientDataScreen = ({ clientId }: { clientId: string }) => {
   const t = useTexts(TEXTS);
   const { caller, syncNow } = useClinic();
-  const found = useRecords(async (read) => ({ client: await read.get("client", clientId), erasure: await read.get("erasure", clientId) }), [clientId]);
+  const found = useRecords(
+    async (read) => ({ client: await read.get("client", clientId), erasure: await read.get("erasure", clientId) }),
+    [clientId],
+  );
   const name = found?.client?.name;
   return (
     <Screen title={t("title")} subtitle={name}>
       <Heading title={t("access")} />
       <Text>{t("accessDetail")}</Text>
-      <Button kind="outline" icon="download" label={t("download")} onPress={() => saveArchive(caller, `/clients/${clientId}/export`, t("fileName"))} />
+      <Button
+        kind="outline"
+        icon="download"
+        label={t("download")}
+        onPress={() => saveArchive(caller, `/clients/${clientId}/export`, t("fileName"))}
+      />
       <Heading title={t("erasure")} />
       <Text>{t("goes")}</Text>
       <Text>{t("stays")}</Text>
       {found?.erasure && <Notice tone="good" text={t("erased")} />}
       {name && !found.erasure && (
-        <ConfirmButton label={t("erase")} consequence={t("consequence", { name })} onConfirm={() => transferCalls.eraseClient(caller, clientId).then(syncNow)} />
+        <ConfirmButton
+          label={t("erase")}
+          consequence={t("consequence", { name })}
+          onConfirm={() => transferCalls.eraseClient(caller, clientId).then(syncNow)}
+        />
       )}
     </Screen>
   );

@@ -15,13 +15,22 @@ const TEXTS = {
     "Your data is yours. Take it in one file whenever you like, even with a lapsed subscription.",
   ],
   sheets: ["Hojas de cálculo", "Spreadsheets"],
-  sheetsDetail: ["Caballos, clientes, historiales, facturas y todo lo demás", "Horses, clients, histories, invoices and everything else"],
+  sheetsDetail: [
+    "Caballos, clientes, historiales, facturas y todo lo demás",
+    "Horses, clients, histories, invoices and everything else",
+  ],
   papers: ["Documentos en PDF", "PDF papers"],
-  papersDetail: ["Facturas, presupuestos, recetas y documentos firmados", "Invoices, quotes, prescriptions and signed documents"],
+  papersDetail: [
+    "Facturas, presupuestos, recetas y documentos firmados",
+    "Invoices, quotes, prescriptions and signed documents",
+  ],
   media: ["Fotos e imágenes", "Photos and images"],
   json: ["Datos en JSON", "Data as JSON"],
   jsonDetail: ["Para pasarlos a otro programa", "For moving to another program"],
-  unsent: ["Lo que este dispositivo aún no ha enviado no irá en el archivo.", "What this device has not sent yet will not be in the file."],
+  unsent: [
+    "Lo que este dispositivo aún no ha enviado no irá en el archivo.",
+    "What this device has not sent yet will not be in the file.",
+  ],
   download: ["Descargar todo", "Download everything"],
   fileName: ["clinica-{{today}}.zip", "clinic-{{today}}.zip"],
 } as const;

@@ -28,7 +28,10 @@ const TEXTS = {
   kitItem_one: ["1 lote de medicamento", "1 medicine batch"],
   kitItem_other: ["{{count}} lotes de medicamentos", "{{count}} medicine batches"],
   updated_one: ["1 ficha que ya tenías gana datos que le faltaban", "1 existing record gains details that it lacked"],
-  updated_other: ["{{count}} fichas que ya tenías ganan datos que les faltaban", "{{count}} existing records gain details that they lacked"],
+  updated_other: [
+    "{{count}} fichas que ya tenías ganan datos que les faltaban",
+    "{{count}} existing records gain details that they lacked",
+  ],
   problems_one: ["1 aviso", "1 problem"],
   problems_other: ["{{count}} avisos", "{{count}} problems"],
   advice: [
@@ -60,7 +63,9 @@ export const ImportCounts = ({ report: { counts, rows }, isSaved }: { report: Im
       {isSaved ? <Notice tone="good" text={t("saved")} /> : <Heading title={t("preview")} />}
       {(Object.keys(KINDS) as (keyof typeof KINDS)[]).map((entity) => {
         const count = counts.created[entity];
-        const names = rows.flatMap((row) => (row.entity === entity && row.op === "create" && titleOf(row.data)) || []).slice(0, EXAMPLES);
+        const names = rows
+          .flatMap((row) => (row.entity === entity && row.op === "create" && titleOf(row.data)) || [])
+          .slice(0, EXAMPLES);
         const detail = names.length > 0 ? names.join(", ") + (count! > names.length ? "…" : "") : undefined;
         return count && <ListRow key={entity} icon={KINDS[entity]} title={t(entity, { count })} detail={detail} />;
       })}
@@ -83,11 +88,15 @@ export const ImportProblems = ({ report: { counts, problems } }: { report: Impor
         <Notice
           key={at}
           tone="watch"
-          text={[problem.sheet, t("line", { line: problem.line }), describeProblem(problem, language)].filter(Boolean).join(" · ")}
+          text={[problem.sheet, t("line", { line: problem.line }), describeProblem(problem, language)]
+            .filter(Boolean)
+            .join(" · ")}
         />
       ))}
       {shown.length < problems.length && <Button kind="plain" label={t("more")} onPress={() => setOpen(true)} />}
-      {isOpen && problems.length < counts.problems && <Text variant="caption">{t("rest", { count: problems.length })}</Text>}
+      {isOpen && problems.length < counts.problems && (
+        <Text variant="caption">{t("rest", { count: problems.length })}</Text>
+      )}
     </>
   );
 };

@@ -40,9 +40,13 @@ export const ImportScreen = () => {
   const { back } = useNavigate();
   const { reading, progress, problem, pick, correct, save } = useImport();
   const report = reading?.report;
-  const saveTemplate = async () => shareFile({ bytes: await importTemplate(words.language), type: XLSX_TYPE }, t("templateName"));
+  const saveTemplate = async () =>
+    shareFile({ bytes: await importTemplate(words.language), type: XLSX_TYPE }, t("templateName"));
   const status =
-    progress && (progress.sent < 1 ? t("sending", { percent: Math.floor(progress.sent * 100) }) : t(progress.dryRun ? "checking" : "saving"));
+    progress &&
+    (progress.sent < 1
+      ? t("sending", { percent: Math.floor(progress.sent * 100) })
+      : t(progress.dryRun ? "checking" : "saving"));
 
   const footer = (
     <>
@@ -51,7 +55,13 @@ export const ImportScreen = () => {
       {!reading && <Button icon="file-table-outline" label={t("choose")} onPress={pick} />}
       {reading?.isSaved && <Button label={t("done")} onPress={back} />}
       {reading && !reading.isSaved && (
-        <Button icon="check" label={t("import")} busy={Boolean(progress)} disabled={reading.report.rows.length === 0} onPress={save} />
+        <Button
+          icon="check"
+          label={t("import")}
+          busy={Boolean(progress)}
+          disabled={reading.report.rows.length === 0}
+          onPress={save}
+        />
       )}
     </>
   );
@@ -64,7 +74,12 @@ export const ImportScreen = () => {
           <ImportProblems report={report} />
           {!reading.isSaved &&
             report.sheets.map((sheet, at) => (
-              <SheetColumns key={at} sheet={sheet} isAlone={report.sheets.length === 1} onChange={(choice) => correct(at, choice)} />
+              <SheetColumns
+                key={at}
+                sheet={sheet}
+                isAlone={report.sheets.length === 1}
+                onChange={(choice) => correct(at, choice)}
+              />
             ))}
           <Button kind="plain" label={t("another")} disabled={Boolean(progress)} onPress={pick} />
         </>

@@ -31,7 +31,10 @@ export const SheetColumns = ({ sheet: { name, kind, columns }, isAlone, onChange
   const labelOf = (column: ColumnName | null) => (column ? say(columnLabel(column), language) : t("unused"));
   const headingAt = (at: number) => columns[at]?.heading || t("untitled", { place: at + 1 });
   const assign = (picked: ColumnName | null) =>
-    void onChange({ kind, columns: columns.map(({ column }, at) => (at === editing ? picked : column === picked ? null : column)) });
+    void onChange({
+      kind,
+      columns: columns.map(({ column }, at) => (at === editing ? picked : column === picked ? null : column)),
+    });
   return (
     <>
       <Heading title={isAlone ? t("columns") : t("columnsOf", { name })} />

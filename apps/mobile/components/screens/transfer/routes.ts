@@ -6,5 +6,9 @@ const vets = holdersOf("vet");
 export const transferRoutes = {
   Import: route("import", async () => (await import("./ImportScreen")).ImportScreen, vets),
   Export: route("export", async () => (await import("./ExportScreen")).ExportScreen, vets),
-  ClientData: route<{ clientId: string }>("personal-data/:clientId", async () => (await import("./ClientDataScreen")).ClientDataScreen, vets),
+  ClientData: route<{ clientId: string }>(
+    "personal-data/:clientId",
+    async () => (await import("./ClientDataScreen")).ClientDataScreen,
+    vets,
+  ),
 };

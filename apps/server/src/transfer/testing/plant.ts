@@ -7,7 +7,9 @@ export async function plant({ server, vet }) {
   await vet.ok("POST", `/clients/${await vet.create("client", { name: "Leaves" })}/erasure`, {});
   const user = await vet.ok("GET", "/me");
   await changeClinic(server.services, { clinicId: vet.clinicId, user }, async (transaction) => {
-    await transaction.writeTrusted([create("restoration", { at: transaction.now, sealKey: await publicSealKey(transaction.db) })]);
+    await transaction.writeTrusted([
+      create("restoration", { at: transaction.now, sealKey: await publicSealKey(transaction.db) }),
+    ]);
     const id = crypto.randomUUID();
     const next = { id, clinicId: vet.clinicId, authorId: user.id, invoiceJson: "MARK-other-invoice", seal: "none" };
     transaction.read.stage({ entity: "invoiceCopy", id, previous: undefined, next });
