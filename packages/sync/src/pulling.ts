@@ -31,6 +31,7 @@ async function storePage(
     cursor: page.cursor,
     clockOffset:
       Math.abs(clock.offset - (meta.clockOffset ?? 0)) > CLOCK_NOISE_MS ? clock.offset : (meta.clockOffset ?? 0),
+    ...(page.lapsed && { lapsed: true }),
     ...(page.more && { progress: page.progress ?? meta.progress, sweepBefore }),
   };
   if (dequal(next, meta) && retired.length === 0) return;

@@ -11,15 +11,75 @@ import { horseRows, importFile } from "./testing/files";
 const server = useServer();
 
 const CLEAN = [
-  ["Nombre", "Microchip", "Sexo", "Fecha de nacimiento", "Peso", "Propietario", "NIF", "CP", "Población", "Cuadra", "Última vacunación"],
-  ["Faraón", "724098100012345", "stallion", "2015-04-03", "512.5", "Marta Núñez", "12345678Z", "08001", "Barcelona", "El Peñón", "2020-09-14"],
-  ["Lúa", "004098100012346", "mare", "2018-12-25", "430", "Marta Núñez", "12345678Z", "08001", "Barcelona", "El Peñón", ""],
+  [
+    "Nombre",
+    "Microchip",
+    "Sexo",
+    "Fecha de nacimiento",
+    "Peso",
+    "Propietario",
+    "NIF",
+    "CP",
+    "Población",
+    "Cuadra",
+    "Última vacunación",
+  ],
+  [
+    "Faraón",
+    "724098100012345",
+    "stallion",
+    "2015-04-03",
+    "512.5",
+    "Marta Núñez",
+    "12345678Z",
+    "08001",
+    "Barcelona",
+    "El Peñón",
+    "2020-09-14",
+  ],
+  [
+    "Lúa",
+    "004098100012346",
+    "mare",
+    "2018-12-25",
+    "430",
+    "Marta Núñez",
+    "12345678Z",
+    "08001",
+    "Barcelona",
+    "El Peñón",
+    "",
+  ],
 ];
 const UNTIDY = [
   ["Mis caballos"],
   [],
-  ["CABALLO", "Nº de chip", "sexo", "F. nacimiento", "Peso (kg)", "Dueño/a", "DNI propietario", "C.P.", "Localidad", "Hípica", "Fecha vacuna"],
-  [" Faraón ", "724 098 100 012 345", "Entero", "3 de abril de 2015", "512,5 kg", "Marta Núñez", "12345678-z", "8001", "Barcelona", "El Peñón", "14-sept-20"],
+  [
+    "CABALLO",
+    "Nº de chip",
+    "sexo",
+    "F. nacimiento",
+    "Peso (kg)",
+    "Dueño/a",
+    "DNI propietario",
+    "C.P.",
+    "Localidad",
+    "Hípica",
+    "Fecha vacuna",
+  ],
+  [
+    " Faraón ",
+    "724 098 100 012 345",
+    "Entero",
+    "3 de abril de 2015",
+    "512,5 kg",
+    "Marta Núñez",
+    "12345678-z",
+    "8001",
+    "Barcelona",
+    "El Peñón",
+    "14-sept-20",
+  ],
   ["", "", "", "", "", "", "", "", "", "", ""],
   ["Lúa", "'004098100012346", "YEGUA", "25.12.18", "430", "MARTA NUÑEZ", "", "8001", "Barcelona", "el peñon", "-"],
 ];
@@ -39,7 +99,10 @@ test("files as people save them give the same records as a clean one", async () 
     made: [
       ["client", { name: "Marta Núñez", taxId: "12345678Z", address: "08001 Barcelona" }],
       ["yard", { name: "El Peñón" }],
-      ["horse", { name: "Faraón", chipNo: "724098100012345", sex: "stallion", birthDate: "2015-04-03", weightKg: 512.5 }],
+      [
+        "horse",
+        { name: "Faraón", chipNo: "724098100012345", sex: "stallion", birthDate: "2015-04-03", weightKg: 512.5 },
+      ],
       ["protocol", { kind: "vaccination", lastDone: "2020-09-14" }],
       ["horse", { name: "Lúa", chipNo: "004098100012346" }],
     ],
@@ -60,22 +123,42 @@ test("what is ruined or ambiguous is reported with its line and never stored, an
   const header = "Nombre;Chip;Sexo;Nacimiento;Peso";
   const reply = await importFile(
     vet,
-    [header, "Uno;7,2401E+14;macho;04/25/2015;1.050", "Dos;4098100012346;;04/05/2015;", ";724098100012347;;;", "Tres;724098100012348;;;", "Cuatro;724098100012348;;;", "Cinco;;;;450;5"].join("\n"),
+    [
+      header,
+      "Uno;7,2401E+14;macho;04/25/2015;1.050",
+      "Dos;4098100012346;;04/05/2015;",
+      ";724098100012347;;;",
+      "Tres;724098100012348;;;",
+      "Cuatro;724098100012348;;;",
+      "Cinco;;;;450;5",
+    ].join("\n"),
   );
   expect(problemsOf(reply)).toEqual([
-    "2 ruined_number", "2 ambiguous_sex", "2 month_first_dates", "2 ambiguous_number", "3 lost_zeros", "3 month_first_dates", "4 row_without_name", "6 code_of_another_horse", "7 too_many_cells",
+    "2 ruined_number",
+    "2 ambiguous_sex",
+    "2 month_first_dates",
+    "2 ambiguous_number",
+    "3 lost_zeros",
+    "3 month_first_dates",
+    "4 row_without_name",
+    "6 code_of_another_horse",
+    "7 too_many_cells",
   ]);
   expect(reply.body.problems[0].message).toMatch(/^Chip “7,2401E\+14”: The spreadsheet rounded/);
   const chips = async () => Object.fromEntries((await vet.all("horse")).map(({ name, chipNo }) => [name, chipNo]));
   expect(await chips()).toStrictEqual({ Uno: undefined, Dos: undefined, Tres: "724098100012348" });
 
-  expect((await importFile(vet, `${header}\nUno;724010000012345;;;`)).body.counts).toMatchObject({ created: {}, updated: 1 });
+  expect((await importFile(vet, `${header}\nUno;724010000012345;;;`)).body.counts).toMatchObject({
+    created: {},
+    updated: 1,
+  });
   expect((await chips()).Uno).toBe("724010000012345");
 });
 
 test("repeating an import changes nothing, even after edits, and namesakes stay apart", async () => {
   const vet = await newVet(server);
-  const file = "Caballo;Propietario;Teléfono;Desparasitación\nLuna;Ana Gil;600111222;01/02/2020\nLuna;Ana Gil;600333444;\nSol;Ana Gil;+34 600 111 222;";
+  const file =
+    "Caballo;Propietario;Teléfono;Desparasitación\nLuna;Ana Gil;600111222;01/02/2020\nLuna;Ana Gil;600333444;\nSol;Ana Gil;+34 600 111 222;";
   expect((await importFile(vet, file)).body.counts.created).toEqual({ client: 2, horse: 3, protocol: 1 });
   await vet.update("horse", (await vet.all("horse")).find(({ name }) => name === "Sol").id, { name: "Sol II" });
   const { cursor } = await vet.pull();
@@ -88,7 +171,13 @@ test("the template, once filled in, brings in every kind of sheet", async () => 
   const filled = {
     Horses: { Horse: "Luna", Microchip: 724098100012345, "Date of birth": 42097 },
     Clients: { Client: "Jane", Surname: "Doe", Country: "United Kingdom", "Tax id": "gb 123456" },
-    Catalogue: { Service: "Shockwave", Category: "Lameness", Price: "1.250,50 €", "Price 3": 45.300000000000004, VAT: "10 %" },
+    Catalogue: {
+      Service: "Shockwave",
+      Category: "Lameness",
+      Price: "1.250,50 €",
+      "Price 3": 45.300000000000004,
+      VAT: "10 %",
+    },
     Kit: { Medicine: "Invented paste", Batch: "0012", Expiry: "02/2040", Quantity: "2,5", Antibiotic: "sí" },
   };
   const sheets = (await readXlsxFile(Buffer.from(await importTemplate("en")))).map(({ sheet, data: [headings] }) => ({
@@ -100,7 +189,9 @@ test("the template, once filled in, brings in every kind of sheet", async () => 
   expect(body.sheets.flatMap(({ columns }) => columns.filter(({ column }) => !column))).toEqual([]);
   expect(await vet.all("horse")).toMatchObject([{ chipNo: "724098100012345", birthDate: "2015-04-03" }]);
   expect(await vet.all("client")).toMatchObject([{ name: "Jane Doe", country: "GB", taxId: "GB123456" }]);
-  expect(await vet.all("catalogItem")).toContainEqual(expect.objectContaining({ category: "lameness", prices: ["1250.50", null, "45.30"], vatRate: "0.1" }));
+  expect(await vet.all("catalogItem")).toContainEqual(
+    expect.objectContaining({ category: "lameness", prices: ["1250.50", null, "45.30"], vatRate: "0.1" }),
+  );
   expect(await vet.all("kitItem")).toMatchObject([{ batch: "0012", expiry: "2040-02-29", qty: 2.5, antibiotic: true }]);
   expect((await importFile(vet, await workbookOf(sheets))).body.rows).toEqual([]);
   expect(await vet.all("kitMovement")).toMatchObject([{ qty: 2.5, reason: "in" }]);

@@ -10,7 +10,14 @@ import { dataTablesOf } from "../backup/catalogue";
 import { unzipped } from "./testing/files";
 
 const server = useServer();
-const PERSON = { name: "Olvido Borrable", phone: "611999888", email: "olvido@example.com", address: "Calle del Olvido 7", taxId: "X1234567L", iban: "ES9121000418450200051332" };
+const PERSON = {
+  name: "Olvido Borrable",
+  phone: "611999888",
+  email: "olvido@example.com",
+  address: "Calle del Olvido 7",
+  taxId: "X1234567L",
+  iban: "ES9121000418450200051332",
+};
 
 /** Each table, or entity, that holds the text. */
 async function placesHolding(text) {
@@ -25,16 +32,25 @@ async function placesHolding(text) {
 
 test("a clinic's export holds every record, file and paper, and its cells stay text", async () => {
   const vet = await sampleVet(server);
-  const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } }).png().toBuffer();
+  const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
+    .png()
+    .toBuffer();
   const { uri } = (await vet.upload(photo)).body;
   await vet.create("horse", { name: "=1+1", chipNo: "004098100012346", photoUri: uri });
   const { changes } = await vet.pull();
   const archive = unzipped((await vet.call("GET", "/export")).bytes);
 
-  const exported = Object.keys(archive).filter((name) => name.startsWith("json/")).flatMap((name) => JSON.parse(archive[name]).map((data) => [`${name.slice(5, -5)} ${data.id}`, data]));
-  expect(Object.fromEntries(exported)).toEqual(Object.fromEntries(changes.map(({ entity, id, data }) => [`${entity} ${id}`, data])));
-  expect(archive[Object.keys(archive).find((name) => name.startsWith(uri.slice(1)))]).toEqual((await vet.call("GET", uri)).bytes);
-  for (const { id, number } of await vet.all("invoice")) expect(archive[`pdf/invoice/${number}_${id}.pdf`].toString("latin1", 0, 4)).toBe("%PDF");
+  const exported = Object.keys(archive)
+    .filter((name) => name.startsWith("json/"))
+    .flatMap((name) => JSON.parse(archive[name]).map((data) => [`${name.slice(5, -5)} ${data.id}`, data]));
+  expect(Object.fromEntries(exported)).toEqual(
+    Object.fromEntries(changes.map(({ entity, id, data }) => [`${entity} ${id}`, data])),
+  );
+  expect(archive[Object.keys(archive).find((name) => name.startsWith(uri.slice(1)))]).toEqual(
+    (await vet.call("GET", uri)).bytes,
+  );
+  for (const { id, number } of await vet.all("invoice"))
+    expect(archive[`pdf/invoice/${number}_${id}.pdf`].toString("latin1", 0, 4)).toBe("%PDF");
   expect(archive["README.txt"].toString()).not.toContain("No se han podido");
   const [{ data: rows }] = await readXlsxFile(archive["spreadsheets/horse.xlsx"]);
   expect(rows.find((row) => row.includes("=1+1"))).toContain("004098100012346");
@@ -42,13 +58,18 @@ test("a clinic's export holds every record, file and paper, and its cells stay t
 
 test("one client's export has their data and nobody else's", async () => {
   const vet = await newVet(server);
-  const [own, other] = [await vet.treatHorse(), await vet.treatHorse({ client: { name: "Ajena" }, horse: { name: "Ajeno" } })];
+  const [own, other] = [
+    await vet.treatHorse(),
+    await vet.treatHorse({ client: { name: "Ajena" }, horse: { name: "Ajeno" } }),
+  ];
   for (const { request } of [own, other]) await vet.ok("POST", "/invoices", request);
   await vet.create("timelineEntry", { horseId: own.horseId, text: "Ajenos a esto", vetOnly: true });
   const archive = unzipped((await vet.call("GET", `/clients/${own.clientId}/export`)).bytes);
   expect(JSON.parse(archive["json/client.json"])).toMatchObject([{ name: "Marta Ruiz" }]);
   expect(JSON.parse(archive["json/horse.json"])).toMatchObject([{ name: "Faraón" }]);
-  expect(Object.keys(archive).filter((name) => name.startsWith("pdf/"))).toEqual([`pdf/invoice/A-0001_${own.request.id}.pdf`]);
+  expect(Object.keys(archive).filter((name) => name.startsWith("pdf/"))).toEqual([
+    `pdf/invoice/A-0001_${own.request.id}.pdf`,
+  ]);
   expect(Object.values(archive).join()).not.toContain("Ajen");
 });
 
@@ -69,7 +90,8 @@ test("erasing a client leaves their details on the invoice alone, on the server 
   for (const device of [phone, offline]) {
     await device.sync();
     await device.expectToEqualServer();
-    for (const text of [PERSON.phone, PERSON.iban, PERSON.email, "late@example.com", owner.email]) expect(device.storage.text).not.toContain(text);
+    for (const text of [PERSON.phone, PERSON.iban, PERSON.email, "late@example.com", owner.email])
+      expect(device.storage.text).not.toContain(text);
   }
   for (const text of [PERSON.phone, PERSON.email, "late@example.com"]) expect(await placesHolding(text)).toEqual([]);
   for (const text of [PERSON.name, PERSON.address]) expect(await placesHolding(text)).toEqual(["invoice"]);
@@ -83,12 +105,19 @@ test("deleting an account needs its password, and takes its name out of the clin
   await staff.ok("POST", "/invoices", (await vet.treatHorse()).request);
   const phone = await Phone.of(vet);
   const erase = (caller, password = PASSWORD) => caller.call("POST", "/me/erasure", { password });
-  expect(await staff.ok("GET", "/me/export")).toMatchObject({ account: { email: staff.email }, memberships: [{ role: "staff" }] });
-  expect([(await erase(staff, "a guess")).body.code, (await erase(vet)).body.code]).toEqual(["wrong_password", "last_vet"]);
+  expect(await staff.ok("GET", "/me/export")).toMatchObject({
+    account: { email: staff.email },
+    memberships: [{ role: "staff" }],
+  });
+  expect([(await erase(staff, "a guess")).body.code, (await erase(vet)).body.code]).toEqual([
+    "wrong_password",
+    "last_vet",
+  ]);
 
   expect((await erase(staff)).status).toBe(200);
   await phone.sync();
-  for (const text of ["Efímero", staff.email]) expect([await placesHolding(text), phone.storage.text.includes(text)]).toEqual([[], false]);
+  for (const text of ["Efímero", staff.email])
+    expect([await placesHolding(text), phone.storage.text.includes(text)]).toEqual([[], false]);
   expect((await staff.call("GET", "/me")).status).toBe(401);
 
   const beginner = await newVet(server, { name: "Nunca Facturó" });
@@ -101,6 +130,16 @@ test("a closed server takes its first account and invited ones, and no other", a
   const closed = await startTestServer({ settings: { SIGN_UPS: "closed" } });
   onTestFinished(closed.stop);
   const { code } = await (await newVet(closed)).ok("POST", "/invitations", { role: "rider", horseIds: [] });
-  const register = (invitationCode) => new Caller(closed).call("POST", "/auth/register", { displayName: "Ana", email: "ana@example.com", password: PASSWORD, invitationCode });
-  expect([(await register()).body.code, (await register("WRONG")).body.code, (await register(code)).status]).toEqual(["sign_ups_closed", "sign_ups_closed", 200]);
+  const register = (invitationCode) =>
+    new Caller(closed).call("POST", "/auth/register", {
+      displayName: "Ana",
+      email: "ana@example.com",
+      password: PASSWORD,
+      invitationCode,
+    });
+  expect([(await register()).body.code, (await register("WRONG")).body.code, (await register(code)).status]).toEqual([
+    "sign_ups_closed",
+    "sign_ups_closed",
+    200,
+  ]);
 });

@@ -110,7 +110,7 @@ export const transferRoutes: Routes = (app, services) => {
   app.post(
     "/clients/:id/erasure",
     {
-      config: vets,
+      config: { ...vets, whileLapsed: true },
       schema: {
         ...about("Erase a client's personal data, but for what the law makes the clinic keep"),
         params: idParams,

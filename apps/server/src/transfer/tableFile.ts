@@ -68,6 +68,7 @@ function csvTable(bytes: Buffer, name: string): Table {
   const wide = bytes.includes(0) ? detect(bytes.subarray(0, HEAD_LENGTH)) : undefined;
   const text = iconv.decode(bytes, wide?.startsWith("UTF") ? wide : isUtf8(bytes) ? "utf8" : "windows-1252");
   if (text.includes("\0") || text.startsWith("%PDF") || /^\s*<[!?a-z]/i.test(text)) refuse("unreadable_table");
+  if (!/[^\s;,|"]/.test(text)) refuse("empty_table");
   // The separator is the one under which a header appears, or failing that the most cells.
   const fitOf = (delimiter: string) => {
     const rows = csvRows(text.slice(0, HEAD_LENGTH), delimiter, true);

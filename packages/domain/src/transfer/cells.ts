@@ -41,7 +41,7 @@ export function readDate(cell: TableCell): Day {
   const text = inFigures(cell);
   // A date whose cell lost its format is a count of days.
   if (/^[2-6]\d{4}([.,]\d+)?$/.test(text)) return addDays(SPREADSHEET_DAY_ZERO, parseInt(text, 10));
-  const day = readDay(text) ?? readDay(text.replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, "$1/$2/$3"));
+  const day = readDay(text.replace(/^((?:19|20)\d\d)([01]\d)(?<!19)(\d\d)$/, "$1/$2/$3"));
   return parseOrRefuse(field.day, day ?? text);
 }
 

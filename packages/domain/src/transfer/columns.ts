@@ -129,7 +129,7 @@ function gist(heading: string): string {
     heading
       .slice(0, 100)
       .replace(/([a-z])([A-Z])/g, "$1 $2")
-      .replace(/\(.*\)/, ""),
+      .replace(/\(.*\)|\/a$/gi, ""),
   );
   return words
     .replace(/[^a-z0-9]+/g, " ")

@@ -32,7 +32,8 @@ export async function openRegisters(read: Reader, clinicId: string): Promise<Reg
   return Object.fromEntries(await Promise.all(registers)) as Registers;
 }
 
-const INTERVAL_DAYS = { vaccination: 365, deworming: 180, dental: 365, shoeing: 42 };
+/** The other kinds take the clinic's own intervals. A vaccination that names no disease has none. */
+const VACCINATION_DAYS = 365;
 
 const joined = (parts: unknown[], separator: string) => parts.filter(Boolean).join(separator);
 
@@ -97,7 +98,11 @@ function importHorse(row: RowReader, registers: Registers): void {
   for (const kind of PROTOCOL_COLUMNS) {
     const lastDone = row.date(kind);
     if (!lastDone) continue;
-    const held = protocol.settle(row.place, { horseId, kind, lastDone, intervalDays: INTERVAL_DAYS[kind] });
+    const held = protocol.settle(
+      row.place,
+      { horseId, kind, lastDone },
+      kind === "vaccination" ? { intervalDays: VACCINATION_DAYS } : {},
+    );
     if (lastDone > String(held.lastDone)) protocol.amend(row.place, held, { lastDone });
   }
 }

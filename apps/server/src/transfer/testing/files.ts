@@ -14,5 +14,8 @@ export const unzipped = (bytes) =>
 export function horseRows(count) {
   const row = (_, at) =>
     `Caballo ${at};${724098100000001 + at};yegua;03/04/2015;Cliente ${Math.floor(at / 10)};Cuadra ${Math.floor(at / 100)};05/06/2020`;
-  return ["Nombre;Microchip;Sexo;Nacimiento;Propietario;Cuadra;Última vacuna", ...Array.from({ length: count }, row)].join("\n");
+  return [
+    "Nombre;Microchip;Sexo;Nacimiento;Propietario;Cuadra;Última vacuna",
+    ...Array.from({ length: count }, row),
+  ].join("\n");
 }
