@@ -199,9 +199,11 @@ test("after a restore, phones resend what the backup lacks and no invoice number
   expect(await vet.all("timelineEntry")).toMatchObject([{ text: "And edited offline" }]);
   await a.expectToEqualServer();
 
-  expect((await vet.call("POST", "/invoices", request)).body.code).toBe("invoicing_held");
+  expect(await vet.all("invoice")).toMatchObject([{ id: request.id, number: "A-0001" }]);
+  const next = (await vet.treatHorse()).request;
+  expect((await vet.call("POST", "/invoices", next)).body.code).toBe("invoicing_held");
   await vet.ok("POST", "/invoices/numbering", { lastFull: 1, lastSimplified: 0 });
-  expect((await vet.ok("POST", "/invoices", request)).number).toBe("A-0002");
+  expect((await vet.ok("POST", "/invoices", next)).number).toBe("A-0002");
 });
 
 test("a deleted record does not come back, and a delete does not take an unseen edit with it", async () => {
