@@ -1,3 +1,24 @@
+import { refuse } from "@equine/domain/common/refusal";
+import { wordingFromFields } from "@equine/domain/documents/composing";
+import { documentCodeId } from "@equine/domain/documents/verifyCode";
 import type { RuleBook } from "@equine/domain/model/rules";
+import { create } from "@equine/domain/model/writes";
+import { dequal } from "dequal";
 
-export const documentsServerRules: RuleBook = {};
+export const documentsServerRules: RuleBook = {
+  document: {
+    async check(next, previous, { read, clinic }) {
+      const holder = next.verifyCode ? await read.get("documentCode", documentCodeId(next.verifyCode)) : undefined;
+      if (holder && holder.documentId !== next.id) refuse("verify_code_taken", "verifyCode");
+      // The app always sends the wording. An API client may send the fields alone.
+      const isStale = previous && !dequal(next.fields, previous.fields) && dequal(next.wording, previous.wording);
+      if (!next.wording || isStale) return { wording: await wordingFromFields(read, clinic, next) };
+    },
+    async follow({ previous, next }, { read, now }) {
+      if (!next?.verifyCode || next.verifyCode === previous?.verifyCode) return [];
+      const id = documentCodeId(next.verifyCode);
+      if (await read.get("documentCode", id)) return [];
+      return [create("documentCode", { id, documentId: next.id, horseId: next.horseId, at: now })];
+    },
+  },
+};

@@ -81,9 +81,11 @@ export function letterheadOf(clinic: Stored<"clinic">, language: Language): Lett
 }
 
 /** A name for the saved file that is safe in a header and on any file system. */
-export const fileNameOf = ({ title, reference = "" }: Paper): string =>
-  `${`${title} ${reference}`
+export const safeFileName = (name: string, extension: string): string =>
+  `${name
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .trim()
-    .replace(/[^\w.-]+/g, "-")}.pdf`;
+    .replace(/[^\w.-]+/g, "-")}.${extension}`;
+
+export const fileNameOf = ({ title, reference = "" }: Paper): string => safeFileName(`${title} ${reference}`, "pdf");

@@ -24,8 +24,11 @@ th { background: ${wash} } .grow { width: 100%; white-space: normal } .section {
 .watermark { position: fixed; top: 40%; width: 100%; text-align: center; font-size: 72pt; font-weight: 600; color: ${accent}; opacity: 0.2; transform: rotate(-40deg) }
 .totals { width: auto; margin-left: auto } .strong { font-size: 14pt; font-weight: 600 } footer { margin-top: 24pt }`;
 
+/** An element whose content is text, whatever it holds. Nothing when there is no text. */
 const tag = (name: string, text: string | undefined, className = "") =>
   text === undefined ? "" : `<${name} class="${className}">${escapeHtml(text)}</${name}>`;
+
+export { tag as htmlTag };
 
 const each = <T>(items: readonly T[], draw: (item: T, index: number) => string) => items.map(draw).join("");
 

@@ -1,0 +1,43 @@
+import { prefill, typedIn } from "@equine/domain/documents/prefill";
+import { templatesOf } from "@equine/domain/documents/templates";
+import { horseGroup } from "@equine/domain/model/groups";
+import { Missing } from "@/components/commons/Missing";
+import { Screen } from "@/components/commons/Screen";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts } from "@/hooks/useWords";
+import { DocumentForm } from "./DocumentForm";
+import type { DocumentFormParams } from "./routes";
+import { TemplateList } from "./TemplateList";
+
+const TEXTS = { title: ["Nuevo documento", "New document"] } as const;
+
+export const DocumentFormScreen = (params: DocumentFormParams) => {
+  const { horseId, template: key, documentId, replacesId, refId } = params;
+  const t = useTexts(TEXTS);
+  const { clinic, viewer } = useClinic();
+  const { replace } = useNavigate();
+  const today = useToday();
+  const found = useRecords(
+    async (read) => {
+      const [horse, templates] = [await read.get("horse", horseId), await templatesOf(read)];
+      const earlier = await read.get("document", documentId ?? replacesId ?? "", horseGroup(horseId));
+      const template = templates.find((each) => each.key === (key ?? earlier?.templateKey));
+      const language = earlier?.language ?? (await read.get("client", horse?.clientId ?? ""))?.language ?? "es";
+      const occasion = { clinic, userId: viewer.userId, today, language, refId };
+      const typed = template && { ...(await prefill(read, template, horseId, occasion)), ...typedIn(earlier) };
+      return { horse, templates, template, language, typed, draft: documentId ? earlier : undefined };
+    },
+    [horseId, key, documentId, replacesId, refId],
+  );
+  if (!found?.horse) return <Missing loaded={found} />;
+  const { horse, template, typed, language, draft } = found;
+  if (template && typed) return <DocumentForm key={template.key} {...{ horse, template, typed, language, draft, replacesId }} />;
+  return (
+    <Screen title={t("title")} subtitle={horse.name}>
+      <TemplateList templates={found.templates} onPick={(picked) => replace("DocumentForm", { ...params, template: picked })} />
+    </Screen>
+  );
+};

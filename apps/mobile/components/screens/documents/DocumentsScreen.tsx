@@ -1,0 +1,70 @@
+import { monthOf } from "@equine/domain/common/time";
+import { papersGroup, UNSIGNED } from "@equine/domain/documents/groups";
+import { useState } from "react";
+import { Button } from "@/components/commons/Button";
+import { Choice } from "@/components/commons/Choice";
+import { EmptyState } from "@/components/commons/EmptyState";
+import { LongList } from "@/components/commons/LongList";
+import { MonthStepper } from "@/components/commons/MonthStepper";
+import { PickerSheet } from "@/components/commons/PickerSheet";
+import { Screen } from "@/components/commons/Screen";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecordOptions } from "@/hooks/useRecordOptions";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { DocumentRow } from "./DocumentRow";
+import { withHorseNames } from "./withHorseNames";
+
+const TEXTS = {
+  title: ["Documentos", "Documents"],
+  all: ["Todos", "All"],
+  add: ["Nuevo documento", "New document"],
+  empty: [
+    "No hay documentos aquí. Prueba otro mes u otro estado, o haz uno nuevo.",
+    "No documents here. Try another month or status, or make a new one.",
+  ],
+} as const;
+
+const STATUSES = ["draft", "to_sign", "signed", "revoked"] as const;
+
+export const DocumentsScreen = () => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { open } = useNavigate();
+  const today = useToday();
+  const [month, setMonth] = useState(`${monthOf(today)}-01`);
+  const [status, setStatus] = useState<"all" | (typeof STATUSES)[number]>("all");
+  const [choosing, setChoosing] = useState(false);
+  const horses = useRecordOptions("horse");
+  // What is still unsigned shows whatever its month.
+  const rows = useRecords(
+    async (read) => [...(await withHorseNames(read, UNSIGNED)), ...(await withHorseNames(read, papersGroup(month)))],
+    [month],
+  );
+  const options = [{ value: "all" as const, label: t("all") }, ...STATUSES.map((value) => ({ value, label: words.value(value) }))];
+  return (
+    <Screen list title={t("title")} footer={<Button icon="plus" label={t("add")} onPress={() => setChoosing(true)} />}>
+      <LongList
+        items={rows?.filter(({ record }) => status === "all" || record.status === status)}
+        keyOf={({ record }) => record.id}
+        renderItem={(row) => <DocumentRow {...row} />}
+        empty={<EmptyState hint={t("empty")} />}
+        header={
+          <>
+            <Choice label={words.field("status")} options={options} value={status} onChange={setStatus} />
+            {status !== "draft" && status !== "to_sign" && <MonthStepper value={month} onChange={setMonth} />}
+          </>
+        }
+      />
+      {choosing && (
+        <PickerSheet
+          {...horses}
+          title={words.entity("horse")}
+          onPick={(horseId) => open("DocumentForm", { horseId })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Screen>
+  );
+};

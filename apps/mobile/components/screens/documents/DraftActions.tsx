@@ -1,0 +1,68 @@
+import {
+  type ClinicDocument,
+  hasVetSignature,
+  ownerSigns,
+  sendToOwner,
+  type Signing,
+  withdrawFromOwner,
+} from "@equine/domain/documents/signing";
+import { remove } from "@equine/domain/model/writes";
+import { Button } from "@/components/commons/Button";
+import { ConfirmButton } from "@/components/commons/ConfirmButton";
+import { Text } from "@/components/commons/Text";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts } from "@/hooks/useWords";
+import { showDone } from "@/services/toasts";
+
+const TEXTS = {
+  send: ["Enviar al propietario", "Send to the owner"],
+  sent: ["Le aparecerá en sus documentos por firmar", "It will be among their documents to sign"],
+  vetFirst: ["Para enviarlo, fírmalo antes como veterinario.", "To send it, first sign it as the vet."],
+  noAccount: [
+    "El propietario aún no usa la app. Lo verá cuando acepte una invitación.",
+    "The owner does not use the app yet. They will see it once they accept an invitation.",
+  ],
+  withdraw: ["Retirar", "Withdraw"],
+  edit: ["Editar", "Edit"],
+  remove: ["Eliminar borrador", "Delete draft"],
+  consequence: ["Se perderá lo escrito en este borrador.", "What was written in this draft will be lost."],
+} as const;
+
+/** What the clinic can do with a document that nobody has finalised. */
+export const DraftActions = ({ document, signing }: { document: ClinicDocument; signing: Signing }) => {
+  const t = useTexts(TEXTS);
+  const { store } = useClinic();
+  const { open, back } = useNavigate();
+  const { id, horseId, clientId } = document;
+  const hasAccount = useRecords(
+    async (read) => (await read.list("membership")).some((member) => member.clientId === clientId),
+    [clientId],
+  );
+  if (document.status === "to_sign") {
+    return <Button kind="outline" icon="undo" label={t("withdraw")} onPress={() => store.save([withdrawFromOwner(document)])} />;
+  }
+  const maySend = hasVetSignature(document, signing);
+  const send = async () => {
+    await store.save([sendToOwner(document, signing)]);
+    showDone(t("sent"));
+    back();
+  };
+  return (
+    <>
+      {ownerSigns(document) && clientId && (
+        <>
+          <Button kind="outline" icon="send-outline" label={t("send")} disabled={!maySend} onPress={send} />
+          {(!maySend || hasAccount === false) && <Text variant="caption">{t(maySend ? "noAccount" : "vetFirst")}</Text>}
+        </>
+      )}
+      <Button kind="outline" icon="pencil-outline" label={t("edit")} onPress={() => open("DocumentForm", { horseId, documentId: id })} />
+      <ConfirmButton
+        label={t("remove")}
+        consequence={t("consequence")}
+        onConfirm={() => store.save([remove("document", document)]).then(back)}
+      />
+    </>
+  );
+};

@@ -1,0 +1,104 @@
+import { documentPaper, signatureBoxes, titleOfDocument } from "@equine/domain/documents/documentPaper";
+import { fileNameOf } from "@equine/domain/documents/paper";
+import { signatureSvg } from "@equine/domain/documents/signature";
+import type { ClinicDocument } from "@equine/domain/documents/signing";
+import { dotted } from "@equine/domain/language/formats";
+import { horseGroup } from "@equine/domain/model/groups";
+import { useState } from "react";
+import { SvgXml } from "react-native-svg";
+import { AddRow } from "@/components/commons/AddRow";
+import { Button } from "@/components/commons/Button";
+import { Card } from "@/components/commons/Card";
+import { Heading } from "@/components/commons/Heading";
+import { Screen } from "@/components/commons/Screen";
+import { Text } from "@/components/commons/Text";
+import { useClinic } from "@/context/clinic";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts } from "@/hooks/useWords";
+import { shareFile } from "@/services/localFiles";
+import { sharePaper } from "@/services/papers";
+import { DocumentFileRow } from "./DocumentFileRow";
+import { DocumentRow } from "./DocumentRow";
+import { DocumentText } from "./DocumentText";
+import { RevokeSheet } from "./RevokeSheet";
+import { useVerifyAddress } from "./useVerifyAddress";
+import { VerificationCard } from "./VerificationCard";
+
+const TEXTS = {
+  share: ["Compartir PDF", "Share PDF"],
+  original: ["PDF original", "Original PDF"],
+  replace: ["Hacer uno nuevo", "Make a new one"],
+  replacement: ["Lo sustituye", "Replaced by"],
+  replaced: ["Sustituye a", "Replaces"],
+  attach: ["Adjuntar archivo", "Attach a file"],
+  revoke: ["Revocar", "Revoke"],
+} as const;
+
+export const SignedDocument = ({ document, horseName }: { document: ClinicDocument; horseName?: string }) => {
+  const { id, horseId, status, pdfUri, pdfVerifyUrl } = document;
+  const t = useTexts(TEXTS);
+  const { clinic, store, transport } = useClinic();
+  const { open } = useNavigate();
+  const isStaff = useMayOpen()("DocumentForm");
+  const address = useVerifyAddress();
+  const [revoking, setRevoking] = useState(false);
+  const around = useRecords(
+    async (read) => {
+      const siblings = await read.list("document", horseGroup(horseId));
+      return {
+        pending: read.isPending("document", id),
+        replacement: siblings.find(({ replacesId }) => replacesId === id),
+        replaced: siblings.find((other) => other.id === document.replacesId),
+        files: (await read.list("documentFile", horseGroup(horseId))).filter(({ documentId }) => documentId === id),
+      };
+    },
+    [id],
+  );
+  if (!address || !around) return <Screen />;
+  const { pending, files } = around;
+  const paper = documentPaper(document, { clinic, address, pending });
+  // Until the server has the signature, its PDF would be the unsigned one.
+  const share = () => sharePaper(paper, transport, store.isPending("document", id) ? undefined : `/documents/${id}/pdf`);
+  const differsFromOriginal = status === "revoked" || !pdfVerifyUrl?.startsWith(`${address.url}/`);
+
+  const footer =
+    isStaff && status === "revoked" && !around.replacement ? (
+      <Button icon="file-plus-outline" label={t("replace")} onPress={() => open("DocumentForm", { horseId, replacesId: id })} />
+    ) : (
+      <Button icon="tray-arrow-up" label={t("share")} onPress={share} />
+    );
+  return (
+    <Screen title={titleOfDocument(document)} subtitle={horseName} footer={footer}>
+      <VerificationCard document={document} address={address} pending={pending} />
+      {(["replacement", "replaced"] as const).map(
+        (link) =>
+          around[link] && [<Heading key={link} title={t(link)} />, <DocumentRow key={around[link].id} record={around[link]} />],
+      )}
+      <DocumentText document={document} />
+      {signatureBoxes(document).map(
+        ({ label, lines, signature }) =>
+          signature && (
+            <Card key={label}>
+              <Text variant="caption">{label}</Text>
+              <SvgXml aria-hidden xml={signatureSvg(signature)} width="100%" height={80} />
+              <Text variant="strong">{dotted(...lines)}</Text>
+            </Card>
+          ),
+      )}
+      {files.map((file) => (
+        <DocumentFileRow key={file.id} record={file} />
+      ))}
+      {isStaff && <AddRow icon="paperclip" label={t("attach")} onPress={() => open("DocumentFile", { horseId, documentId: id })} />}
+      {pdfUri && differsFromOriginal && (
+        <Button
+          kind="outline"
+          label={t("original")}
+          onPress={async () => shareFile(await transport.download(pdfUri), fileNameOf(paper))}
+        />
+      )}
+      {isStaff && status === "signed" && <Button kind="danger" label={t("revoke")} onPress={() => setRevoking(true)} />}
+      {revoking && <RevokeSheet document={document} onClose={() => setRevoking(false)} />}
+    </Screen>
+  );
+};

@@ -1,0 +1,77 @@
+import { PLACEHOLDERS } from "@equine/domain/documents/placeholders";
+import { type Template, templatesOf } from "@equine/domain/documents/templates";
+import { say } from "@equine/domain/language/phrases";
+import { create, remove, update } from "@equine/domain/model/writes";
+import { ConfirmButton } from "@/components/commons/ConfirmButton";
+import { FormScreen } from "@/components/commons/forms/FormScreen";
+import { TextField } from "@/components/commons/forms/TextField";
+import { TickField } from "@/components/commons/forms/TickField";
+import { Missing } from "@/components/commons/Missing";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecordForm } from "@/hooks/useRecordForm";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { textsOf } from "@/utils/formValues";
+
+const TEXTS = {
+  hint: [
+    "Empieza una línea con # y un espacio para hacer un título. Se rellenan solos: {{placeholders}}.",
+    "Start a line with # and a space to make a heading. These fill themselves in: {{placeholders}}.",
+  ],
+  english: ["Si lo dejas vacío se usa el texto en español.", "If left empty, the Spanish text is used."],
+  restore: ["Volver al texto original", "Go back to the original wording"],
+  remove: ["Eliminar plantilla", "Delete template"],
+  consequence: [
+    "Se perderá el texto de la clínica. Los documentos ya hechos no cambian.",
+    "The clinic's wording will be lost. Documents already made do not change.",
+  ],
+} as const;
+
+const TemplateForm = ({ template }: { template: Template | undefined }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { store } = useClinic();
+  const { back } = useNavigate();
+  const own = template?.own;
+  const builtIn = template && {
+    name: template.title[0],
+    nameEn: template.title[1],
+    wordingEs: template.wording[0],
+    wordingEn: template.wording[1],
+  };
+  const form = useRecordForm({
+    draft: `documentTemplate/${template?.key ?? "new"}`,
+    initial: {
+      ...textsOf(own ?? builtIn, ["name", "wordingEs", "nameEn", "wordingEn"]),
+      vetSignsToo: template?.signers === "owner_and_vet",
+    },
+    act: (values, changed) => [
+      own ? update("documentTemplate", own, changed) : create("documentTemplate", { ...values, templateKey: template?.key }),
+    ],
+    onSaved: back,
+  });
+  const placeholders = Object.values(PLACEHOLDERS).map((phrase) => `{${say(phrase, words.language)}}`);
+  return (
+    <FormScreen form={form} title={template ? say(template.label, words.language) : words.entity("documentTemplate")}>
+      <TextField form={form} name="name" />
+      <TextField form={form} name="wordingEs" kind="long" hint={t("hint", { placeholders: placeholders.join(", ") })} />
+      <TextField form={form} name="nameEn" />
+      <TextField form={form} name="wordingEn" kind="long" hint={t("english")} />
+      {(template?.kind ?? "consent") === "consent" && <TickField form={form} name="vetSignsToo" />}
+      {own && (
+        <ConfirmButton
+          label={t(own.templateKey ? "restore" : "remove")}
+          consequence={t("consequence")}
+          onConfirm={() => store.save([remove("documentTemplate", own)]).then(back)}
+        />
+      )}
+    </FormScreen>
+  );
+};
+
+export const TemplateFormScreen = ({ template: key }: { template?: string }) => {
+  const templates = useRecords(templatesOf);
+  const template = templates?.find((each) => each.key === key);
+  return key && !template ? <Missing loaded={templates} /> : <TemplateForm template={template} />;
+};

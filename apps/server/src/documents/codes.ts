@@ -1,0 +1,22 @@
+import { sortBy } from "@equine/domain/common/lists";
+import { type ClinicDocument, isFinalised } from "@equine/domain/documents/signing";
+import { documentCodeId } from "@equine/domain/documents/verifyCode";
+import type { Stored } from "@equine/domain/model/entities";
+import { sql } from "kysely";
+import { ClinicReader } from "../data/clinicReader";
+import type { Database } from "../database/tables";
+
+/** The one read that crosses clinics. If a second clinic copies a code from someone's paper, the first keeps it. */
+export async function documentWithCode(db: Database, code: string): Promise<ClinicDocument | undefined> {
+  const rows = await db
+    .selectFrom("records")
+    .select("data")
+    // A literal, since a partial index is not used for a parameter.
+    .where("entity", "=", sql.lit("documentCode"))
+    .where("id", "=", documentCodeId(code))
+    .execute();
+  const claims = rows.flatMap(({ data }) => (data ? [JSON.parse(data) as Stored<"documentCode">] : []));
+  const [first] = sortBy(claims, ({ at }) => at);
+  const document = first && (await new ClinicReader(db, first.clinicId).get("document", first.documentId));
+  return document && isFinalised(document) && document.verifyCode === code ? document : undefined;
+}
