@@ -15,7 +15,8 @@ const MARGIN = 46;
 const TEXT_WIDTH = 595.28 - 2 * MARGIN;
 const GAP = 18;
 
-const figures = { font: "Afacad", fontSize: 11.5, lineHeight: 0.95, alignment: "right", noWrap: true } as const;
+/** The negative margin puts Afacad's baseline on that of the Raleway text beside it. */
+const figures = { font: "Afacad", fontSize: 11.5, lineHeight: 0.95, alignment: "right", noWrap: true, marginTop: -2 } as const;
 const small = { fontSize: 8.5, color: muted } as const;
 
 /** 32 mm for a symbol of about 40 modules, plus its blank border. */

@@ -76,7 +76,10 @@ export const documentsRoutes: Routes = (app, services) => {
       },
     },
     async (request, reply) => {
-      const document = await sealed(services, await visibleRecord(services, memberOf(request), "document", request.params.id));
+      const document = await sealed(
+        services,
+        await visibleRecord(services, memberOf(request), "document", request.params.id),
+      );
       const { pdfVerifyUrl, verifyCode = "", revokedAt } = document;
       const isCurrent = !revokedAt && pdfVerifyUrl === verifyUrlOf(verifyAddressOf(services), verifyCode);
       const paper = await paperOf(services, document);

@@ -35,7 +35,10 @@ const PHRASES = {
     "Compara el PDF con tu papel: el texto y las firmas deben coincidir.",
     "Compare the PDF with your paper: the text and the signatures must match.",
   ],
-  noLonger: ["Quien lo emitió lo ha anulado. Pídele el que lo sustituye.", "Its issuer has withdrawn it. Ask them for its replacement."],
+  noLonger: [
+    "Quien lo emitió lo ha anulado. Pídele el que lo sustituye.",
+    "Its issuer has withdrawn it. Ask them for its replacement.",
+  ],
   check: ["Verificar", "Verify"],
   unknown: ["Código desconocido", "Unknown code"],
   unknownHint: [

@@ -46,7 +46,10 @@ export const verifyRoutes: Routes = (app, services) => {
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const isLimited = error.problems[0].code === "too_many_requests";
-        return sendPage(reply.code(isLimited ? 429 : 404), refusalPage(languageOf(request), isLimited ? "tooMany" : "unknown"));
+        return sendPage(
+          reply.code(isLimited ? 429 : 404),
+          refusalPage(languageOf(request), isLimited ? "tooMany" : "unknown"),
+        );
       }
     };
 
@@ -74,7 +77,11 @@ export const verifyRoutes: Routes = (app, services) => {
   app.get(
     "/verify/:code/pdf",
     // Drawing a revoked copy is work that anyone with the code could ask for.
-    { ...pdf, config: { ...pdf.config, rateLimit: { max: 120, timeWindow: "1 minute" } }, schema: { ...pdf.schema, params } },
+    {
+      ...pdf,
+      config: { ...pdf.config, rateLimit: { max: 120, timeWindow: "1 minute" } },
+      schema: { ...pdf.schema, params },
+    },
     withDocument(async (document, reply) => {
       const paper = await paperOf(services, document);
       // The app's policy forbids plug-ins, and some browsers count their own PDF viewer as one.

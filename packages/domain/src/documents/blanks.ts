@@ -21,7 +21,10 @@ export const BLANKS = {
   rightFore: { label: ["Anterior derecho", "Right fore"] },
   leftHind: { label: ["Posterior izquierdo", "Left hind"] },
   rightHind: { label: ["Posterior derecho", "Right hind"] },
-  body: { label: ["Reseña: cuerpo, remolinos, hierros y cicatrices", "Markings: body, whorls, brands and scars"], long: true },
+  body: {
+    label: ["Reseña: cuerpo, remolinos, hierros y cicatrices", "Markings: body, whorls, brands and scars"],
+    long: true,
+  },
   use: { label: ["Uso (ocio, deporte, pastos)", "Use (leisure, sport, grazing)"] },
   tmeNumber: { label: ["N.º de la TME anterior", "Previous TME number"] },
   examinedOn: { label: ["Fecha de la exploración", "Date of examination"] },

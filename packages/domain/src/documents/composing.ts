@@ -56,7 +56,10 @@ async function identityOf(read: Reader, horse: Stored<"horse">, language: Langua
         `${words.foodChain}: ${wordFor("value", horse.foodChain, language)?.toLowerCase()}`,
       ),
     },
-    { label: words.owner, lines: present(owner?.name, owner?.taxId && `${words.taxId} ${owner.taxId}`, owner?.address) },
+    {
+      label: words.owner,
+      lines: present(owner?.name, owner?.taxId && `${words.taxId} ${owner.taxId}`, owner?.address),
+    },
     { label: words.yard, lines: present(yard?.name, yard?.address, yard?.regaCode && `REGA ${yard.regaCode}`) },
   ];
   return { ownerName: owner?.name, facts: facts.filter(({ lines }) => lines.length > 0) };
@@ -82,13 +85,23 @@ function entryBlocks(entries: Entry[]): Wording {
   return [...rows, { type: "heading", text: long.label }, { type: "paragraph", text: long.text }, ...rest];
 }
 
-async function vaccinationBlocks(read: Reader, horseId: string, timeZone: string, language: Language): Promise<Wording> {
+async function vaccinationBlocks(
+  read: Reader,
+  horseId: string,
+  timeZone: string,
+  language: Language,
+): Promise<Wording> {
   const words = inLanguage(PHRASES, language);
-  const rows = (await vaccinationsOf(read, horseId, timeZone)).map(({ day, name }) => [formats(language).day(day), name]);
+  const rows = (await vaccinationsOf(read, horseId, timeZone)).map(({ day, name }) => [
+    formats(language).day(day),
+    name,
+  ]);
   const columns = [{ title: words.day }, { title: words.vaccine, grow: true }];
   return [
     { type: "heading", text: words.vaccinations },
-    rows.length > 0 ? { type: "table", columns, sections: [{ rows }] } : { type: "paragraph", text: words.noVaccinations },
+    rows.length > 0
+      ? { type: "table", columns, sections: [{ rows }] }
+      : { type: "paragraph", text: words.noVaccinations },
   ];
 }
 
@@ -101,13 +114,23 @@ export interface Composition {
 
 async function wordingOf(
   read: Reader,
-  { clinic, template, horse, language }: Omit<Composition, "template"> & { template: Pick<Template, "kind" | "wording"> },
+  {
+    clinic,
+    template,
+    horse,
+    language,
+  }: Omit<Composition, "template"> & { template: Pick<Template, "kind" | "wording"> },
   entries: Entry[],
   vet: string | undefined,
 ): Promise<Wording> {
   const words = inLanguage(PHRASES, language);
   const { facts, ownerName } = await identityOf(read, horse, language);
-  const names = { horse: horse.name, owner: ownerName ?? words.theOwner, vet: vet ?? words.theVet, clinic: clinic.name };
+  const names = {
+    horse: horse.name,
+    owner: ownerName ?? words.theOwner,
+    vet: vet ?? words.theVet,
+    clinic: clinic.name,
+  };
   // Split first, so that nothing in a name can start a heading.
   const clauses = present(...say(template.wording, language).split(/\s*\n\s*/)).map((line): Wording[number] => {
     const text = fillPlaceholders(line.replace(/^#\s+/, ""), names);
@@ -155,7 +178,11 @@ export async function compose(read: Reader, composition: Composition, typed: Bla
 }
 
 /** For a document that came as bare fields. It gets none of our clauses, since its signer did not read them. */
-export async function wordingFromFields(read: Reader, clinic: Stored<"clinic">, document: ClinicDocument): Promise<Wording> {
+export async function wordingFromFields(
+  read: Reader,
+  clinic: Stored<"clinic">,
+  document: ClinicDocument,
+): Promise<Wording> {
   const { horseId, template: kind, language, fields } = document;
   const horse = (await read.get("horse", horseId)) ?? refuse("missing_reference", "horseId");
   if (Object.keys(fields).length > MOST_FIELDS) refuse("too_long", "fields", { limit: MOST_FIELDS });

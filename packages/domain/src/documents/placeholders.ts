@@ -10,7 +10,7 @@ export const PLACEHOLDERS = {
 
 type Placeholder = keyof typeof PLACEHOLDERS;
 
-const BRACED = /{(\p{L}+)}/gu;
+const BRACED = /\{(\p{L}+)\}/gu;
 
 function meaningOf(word: string): Placeholder | undefined {
   const plain = word.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();

@@ -41,7 +41,8 @@ function requireSignatures(document: ClinicDocument): void {
       if (!document[field]) problems.push({ code: "required", field });
     }
   }
-  if (vetSigns(document) && !document.vetSignature) problems.push({ code: "signature_required", field: "vetSignature" });
+  if (vetSigns(document) && !document.vetSignature)
+    problems.push({ code: "signature_required", field: "vetSignature" });
   if (problems[0]) throw new Refusal(problems[0], ...problems.slice(1));
 }
 

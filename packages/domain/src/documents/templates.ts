@@ -139,7 +139,8 @@ function reworded(own: Stored<"documentTemplate">, base: Template | undefined): 
   const title: Phrase = [own.name, own.nameEn ?? own.name];
   const wording: Phrase = [own.wordingEs, own.wordingEn ?? own.wordingEs];
   const signers = own.vetSignsToo ? "owner_and_vet" : "owner";
-  if (!base) return { ...PROCEDURE, required: ["attendingVet"], key: own.id, label: title, title, wording, signers, own };
+  if (!base)
+    return { ...PROCEDURE, required: ["attendingVet"], key: own.id, label: title, title, wording, signers, own };
   const label = own.name === base.title[0] ? base.label : title;
   return { ...base, label, title, wording, signers: base.kind === "consent" ? signers : base.signers, own };
 }

@@ -14,7 +14,9 @@ export interface Vaccination {
 
 /** The vaccinations that the clinic recorded, newest first. */
 export async function vaccinationsOf(read: Reader, horseId: string, timeZone: string): Promise<Vaccination[]> {
-  const items = (await read.list("catalogItem")).filter(({ starterKey }) => STARTER_VACCINES.includes(starterKey ?? ""));
+  const items = (await read.list("catalogItem")).filter(({ starterKey }) =>
+    STARTER_VACCINES.includes(starterKey ?? ""),
+  );
   const given = (await read.list("serviceLine", horseGroup(horseId))).filter(
     ({ name, catalogItemId }) => VACCINE_NAME.test(name) || items.some(({ id }) => id === catalogItemId),
   );

@@ -69,9 +69,6 @@ export const documentsWords = {
       "El texto cambió después de que se leyera. Hay que leerlo y firmarlo de nuevo.",
       "The wording changed after it was read. It must be read and signed again.",
     ],
-    unknown_placeholder: [
-      "No existe el comodín {{placeholder}}.",
-      "There is no placeholder called {{placeholder}}.",
-    ],
+    unknown_placeholder: ["No existe el comodín {{placeholder}}.", "There is no placeholder called {{placeholder}}."],
   },
 } as const satisfies Words;

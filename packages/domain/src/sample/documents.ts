@@ -54,7 +54,13 @@ export function* documentsChapter(world: World): Iterable<SampleStep> {
     "Normal vital signs. No sign of infectious or contagious disease.",
   ]);
   const examinedOn = world.day(-3).split("-").reverse().join("/");
-  yield step(9, 0, "dentistry", { procedure: world.say(["Nivelación dental", "Floating"]), estimate: "115 €" }, "signed");
+  yield step(
+    9,
+    0,
+    "dentistry",
+    { procedure: world.say(["Nivelación dental", "Floating"]), estimate: "115 €" },
+    "signed",
+  );
   yield step(3, 5, "health_cert", { examinedOn, findings }, "signed");
   yield step(1, 8, "surgery", { procedure: world.say(["Castración", "Castration"]), estimate: "420 €" }, "to_sign");
   yield {

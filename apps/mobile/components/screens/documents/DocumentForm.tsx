@@ -70,7 +70,9 @@ export const DocumentForm = ({ horse, template, typed, language, draft, replaces
     >
       {missing.length > 0 && (
         <Notice tone="watch" text={t("missing", { facts: missing.join(", ") })}>
-          {mayOpen("HorseForm") && <Button kind="plain" label={t("complete")} onPress={() => open("HorseForm", { horseId })} />}
+          {mayOpen("HorseForm") && (
+            <Button kind="plain" label={t("complete")} onPress={() => open("HorseForm", { horseId })} />
+          )}
         </Notice>
       )}
       {template.blanks.map((name) => (

@@ -34,10 +34,14 @@ export const DocumentFormScreen = (params: DocumentFormParams) => {
   );
   if (!found?.horse) return <Missing loaded={found} />;
   const { horse, template, typed, language, draft } = found;
-  if (template && typed) return <DocumentForm key={template.key} {...{ horse, template, typed, language, draft, replacesId }} />;
+  if (template && typed)
+    return <DocumentForm key={template.key} {...{ horse, template, typed, language, draft, replacesId }} />;
   return (
     <Screen title={t("title")} subtitle={horse.name}>
-      <TemplateList templates={found.templates} onPick={(picked) => replace("DocumentForm", { ...params, template: picked })} />
+      <TemplateList
+        templates={found.templates}
+        onPick={(picked) => replace("DocumentForm", { ...params, template: picked })}
+      />
     </Screen>
   );
 };

@@ -42,7 +42,10 @@ export const DocumentsScreen = () => {
     async (read) => [...(await withHorseNames(read, UNSIGNED)), ...(await withHorseNames(read, papersGroup(month)))],
     [month],
   );
-  const options = [{ value: "all" as const, label: t("all") }, ...STATUSES.map((value) => ({ value, label: words.value(value) }))];
+  const options = [
+    { value: "all" as const, label: t("all") },
+    ...STATUSES.map((value) => ({ value, label: words.value(value) })),
+  ];
   return (
     <Screen list title={t("title")} footer={<Button icon="plus" label={t("add")} onPress={() => setChoosing(true)} />}>
       <LongList

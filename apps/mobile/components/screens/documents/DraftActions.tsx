@@ -41,7 +41,14 @@ export const DraftActions = ({ document, signing }: { document: ClinicDocument; 
     [clientId],
   );
   if (document.status === "to_sign") {
-    return <Button kind="outline" icon="undo" label={t("withdraw")} onPress={() => store.save([withdrawFromOwner(document)])} />;
+    return (
+      <Button
+        kind="outline"
+        icon="undo"
+        label={t("withdraw")}
+        onPress={() => store.save([withdrawFromOwner(document)])}
+      />
+    );
   }
   const maySend = hasVetSignature(document, signing);
   const send = async () => {
@@ -57,7 +64,12 @@ export const DraftActions = ({ document, signing }: { document: ClinicDocument; 
           {(!maySend || hasAccount === false) && <Text variant="caption">{t(maySend ? "noAccount" : "vetFirst")}</Text>}
         </>
       )}
-      <Button kind="outline" icon="pencil-outline" label={t("edit")} onPress={() => open("DocumentForm", { horseId, documentId: id })} />
+      <Button
+        kind="outline"
+        icon="pencil-outline"
+        label={t("edit")}
+        onPress={() => open("DocumentForm", { horseId, documentId: id })}
+      />
       <ConfirmButton
         label={t("remove")}
         consequence={t("consequence")}

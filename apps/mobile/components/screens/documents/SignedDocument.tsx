@@ -59,12 +59,17 @@ export const SignedDocument = ({ document, horseName }: { document: ClinicDocume
   const { pending, files } = around;
   const paper = documentPaper(document, { clinic, address, pending });
   // Until the server has the signature, its PDF would be the unsigned one.
-  const share = () => sharePaper(paper, transport, store.isPending("document", id) ? undefined : `/documents/${id}/pdf`);
+  const share = () =>
+    sharePaper(paper, transport, store.isPending("document", id) ? undefined : `/documents/${id}/pdf`);
   const differsFromOriginal = status === "revoked" || !pdfVerifyUrl?.startsWith(`${address.url}/`);
 
   const footer =
     isStaff && status === "revoked" && !around.replacement ? (
-      <Button icon="file-plus-outline" label={t("replace")} onPress={() => open("DocumentForm", { horseId, replacesId: id })} />
+      <Button
+        icon="file-plus-outline"
+        label={t("replace")}
+        onPress={() => open("DocumentForm", { horseId, replacesId: id })}
+      />
     ) : (
       <Button icon="tray-arrow-up" label={t("share")} onPress={share} />
     );
@@ -73,7 +78,10 @@ export const SignedDocument = ({ document, horseName }: { document: ClinicDocume
       <VerificationCard document={document} address={address} pending={pending} />
       {(["replacement", "replaced"] as const).map(
         (link) =>
-          around[link] && [<Heading key={link} title={t(link)} />, <DocumentRow key={around[link].id} record={around[link]} />],
+          around[link] && [
+            <Heading key={link} title={t(link)} />,
+            <DocumentRow key={around[link].id} record={around[link]} />,
+          ],
       )}
       <DocumentText document={document} />
       {signatureBoxes(document).map(
@@ -89,7 +97,13 @@ export const SignedDocument = ({ document, horseName }: { document: ClinicDocume
       {files.map((file) => (
         <DocumentFileRow key={file.id} record={file} />
       ))}
-      {isStaff && <AddRow icon="paperclip" label={t("attach")} onPress={() => open("DocumentFile", { horseId, documentId: id })} />}
+      {isStaff && (
+        <AddRow
+          icon="paperclip"
+          label={t("attach")}
+          onPress={() => open("DocumentFile", { horseId, documentId: id })}
+        />
+      )}
       {pdfUri && differsFromOriginal && (
         <Button
           kind="outline"

@@ -47,7 +47,9 @@ const TemplateForm = ({ template }: { template: Template | undefined }) => {
       vetSignsToo: template?.signers === "owner_and_vet",
     },
     act: (values, changed) => [
-      own ? update("documentTemplate", own, changed) : create("documentTemplate", { ...values, templateKey: template?.key }),
+      own
+        ? update("documentTemplate", own, changed)
+        : create("documentTemplate", { ...values, templateKey: template?.key }),
     ],
     onSaved: back,
   });

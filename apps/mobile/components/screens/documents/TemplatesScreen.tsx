@@ -21,9 +21,14 @@ export const TemplatesScreen = () => {
   const { open } = useNavigate();
   const templates = useRecords(templatesOf);
   return (
-    <Screen title={t("title")} footer={<Button icon="plus" label={t("add")} onPress={() => open("DocumentTemplate", {})} />}>
+    <Screen
+      title={t("title")}
+      footer={<Button icon="plus" label={t("add")} onPress={() => open("DocumentTemplate", {})} />}
+    >
       <Notice text={t("hint")} />
-      {templates && <TemplateList templates={templates} onPick={(template) => open("DocumentTemplate", { template })} />}
+      {templates && (
+        <TemplateList templates={templates} onPick={(template) => open("DocumentTemplate", { template })} />
+      )}
     </Screen>
   );
 };

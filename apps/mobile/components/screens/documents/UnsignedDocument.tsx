@@ -29,10 +29,7 @@ const TEXTS = {
   finalise: ["Finalizar", "Finalise"],
   signBelow: ["Lee todo el texto y firma al final.", "Read the whole text and sign at the end."],
   final: ["Una vez finalizado no se puede cambiar.", "Once finalised it cannot be changed."],
-  withOwner: [
-    "Enviado al propietario. También puede firmarlo aquí.",
-    "Sent to the owner. They can also sign it here.",
-  ],
+  withOwner: ["Enviado al propietario. También puede firmarlo aquí.", "Sent to the owner. They can also sign it here."],
   vetSigned: ["Ya lo ha firmado {{name}}.", "{{name}} has already signed it."],
   vetMust: ["Tiene que firmarlo un veterinario desde su cuenta.", "A vet must sign it from their own account."],
 } as const;
@@ -61,7 +58,8 @@ export const UnsignedDocument = ({ document, owner, horseName }: UnsignedDocumen
     set(name, value) {
       if (value === form.values.signerCapacity) return;
       form.set(name, value);
-      for (const field of ["signerName", "signerTaxId"] as const) form.set(field, value === "owner" ? asOwner[field] : "");
+      for (const field of ["signerName", "signerTaxId"] as const)
+        form.set(field, value === "owner" ? asOwner[field] : "");
     },
   };
   const pad = (name: "signature" | "vetSignature") => (
@@ -84,7 +82,11 @@ export const UnsignedDocument = ({ document, owner, horseName }: UnsignedDocumen
     </>
   );
   return (
-    <Screen title={titleOfDocument(document)} subtitle={dotted(horseName, words.value(document.status))} footer={footer}>
+    <Screen
+      title={titleOfDocument(document)}
+      subtitle={dotted(horseName, words.value(document.status))}
+      footer={footer}
+    >
       {isStaff && document.status === "to_sign" && <Notice tone="watch" text={t("withOwner")} />}
       <DocumentText document={document} />
       {ownerSigns(document) && (

@@ -34,5 +34,7 @@ export const UnsignedCount = () => {
   const mayOpen = useMayOpen();
   const count = useRecords(async (read) => (await read.list("document", UNSIGNED)).length);
   if (!count || !mayOpen("Documents")) return null;
-  return <ListRow icon="file-sign" iconTint="powder" title={t("unsigned", { count })} onPress={() => open("Documents")} />;
+  return (
+    <ListRow icon="file-sign" iconTint="powder" title={t("unsigned", { count })} onPress={() => open("Documents")} />
+  );
 };

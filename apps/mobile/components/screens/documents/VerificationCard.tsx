@@ -18,7 +18,10 @@ const TEXTS = {
     "Waiting to reach the server. You can share the copy now; its code will show this once there is signal.",
   ],
   qr: ["Código QR de verificación", "Verification QR code"],
-  anyone: ["Quien tenga este código puede ver y comprobar el documento.", "Whoever has this code can see and check the document."],
+  anyone: [
+    "Quien tenga este código puede ver y comprobar el documento.",
+    "Whoever has this code can see and check the document.",
+  ],
   localOnly: [
     "Solo local: el servidor aún no tiene dirección pública.",
     "Local only: the server has no public address yet.",

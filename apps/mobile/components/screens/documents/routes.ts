@@ -14,7 +14,11 @@ export interface DocumentFormParams {
 }
 
 export const documentsRoutes = {
-  Documents: route("documents", async () => (await import("./DocumentsScreen")).DocumentsScreen, holdersOf("documents")),
+  Documents: route(
+    "documents",
+    async () => (await import("./DocumentsScreen")).DocumentsScreen,
+    holdersOf("documents"),
+  ),
   DocumentForm: route<DocumentFormParams>(
     "horses/:horseId/new-document",
     async () => (await import("./DocumentFormScreen")).DocumentFormScreen,
