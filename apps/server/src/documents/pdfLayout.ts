@@ -16,12 +16,20 @@ const TEXT_WIDTH = 595.28 - 2 * MARGIN;
 const GAP = 18;
 
 /** The negative margin puts Afacad's baseline on that of the Raleway text beside it. */
-const figures = { font: "Afacad", fontSize: 11.5, lineHeight: 0.95, alignment: "right", noWrap: true, marginTop: -2 } as const;
+const figures = {
+  font: "Afacad",
+  fontSize: 11.5,
+  lineHeight: 0.95,
+  alignment: "right",
+  noWrap: true,
+  marginTop: -2,
+} as const;
 const small = { fontSize: 8.5, color: muted } as const;
 
 /** 32 mm for a symbol of about 40 modules, plus its blank border. */
 const QR_SIDE = 112;
-const INK: [number, number] = [200, 56];
+const INK: [number, number] = [176, 52];
+const SEAL_SIDE = 96;
 /** A longer cell may be taller than a page, and pdfmake drops such a row unless it may split it. */
 const LONGEST_WHOLE_CELL = 600;
 
@@ -53,7 +61,15 @@ function signatureContent({ label, lines, signature, image }: SignatureBox): Con
 function blockContent(block: Block): Content {
   switch (block.type) {
     case "heading":
-      return { text: printable(block.text), font: "Afacad", fontSize: 14, bold: true, marginTop: 12, headlineLevel: 1 };
+      return {
+        text: printable(block.text),
+        font: "Afacad",
+        fontSize: 13,
+        lineHeight: 0.8,
+        bold: true,
+        marginTop: 8,
+        headlineLevel: 1,
+      };
     case "paragraph":
       return { text: printable(block.text, 48), marginTop: 4 };
     case "notice":
@@ -78,11 +94,18 @@ function blockContent(block: Block): Content {
         ],
       };
     }
-    case "signatures":
-      return { marginTop: GAP, columnGap: GAP, unbreakable: true, columns: block.signatures.map(signatureContent) };
+    case "signatures": {
+      const { signatures, seal } = block;
+      const code = seal ? [{ width: SEAL_SIDE, stack: [{ svg: qrSvg(seal.qr), width: SEAL_SIDE }] }] : [];
+      const lines = (seal?.lines ?? []).map((line) => ({ text: printable(line, 90), ...small, fontSize: 8 }));
+      const row = { columnGap: GAP, marginBottom: 4, columns: [...signatures.map(signatureContent), ...code] };
+      return { marginTop: 12, unbreakable: true, stack: [row, ...lines] };
+    }
+    case "pageBreak":
+      return { text: "", pageBreak: "after" };
     case "facts":
       return {
-        marginTop: GAP,
+        marginTop: 12,
         columnGap: GAP,
         columns: block.facts.map(({ label, lines }) => ({
           stack: [{ text: label, ...small }, ...labelledLines(lines)],

@@ -88,21 +88,21 @@ export function documentPaper(document: ClinicDocument, printing: Printing): Pap
   const words = inLanguage(PHRASES, language);
   const when = (at: Instant) => writtenMoment(at, clinic.timeZone, language);
   const title = titleOfDocument(document);
-  const blocks: Block[] = [
-    ...(revokedAt ? [{ type: "notice" as const, text: `${words.revokedOn} ${when(revokedAt)}.` }] : []),
-    ...readingOf(document),
-    { type: "signatures", signatures: signatureBoxes(document, signatureImage) },
-  ];
-  if (verifyCode && signedAt) {
-    const lines = [
-      inFours(verifyCode),
-      `${words.signed} ${when(signedAt)}.`,
+  const sealOf = (code: string, at: Instant) => ({
+    qr: verifyUrlOf(address, code),
+    lines: [
+      `${words.signed} ${when(at)}. ${words.code}: ${inFours(code)}`,
       `${words.check} ${address.url}/verify`,
       ...(address.localOnly ? [words.localOnly] : []),
       ...(pending ? [words.pending] : []),
-    ];
-    blocks.push({ type: "qr", text: verifyUrlOf(address, verifyCode), lines });
-  }
+    ],
+  });
+  const seal = verifyCode && signedAt ? sealOf(verifyCode, signedAt) : undefined;
+  const blocks: Block[] = [
+    ...(revokedAt ? [{ type: "notice" as const, text: `${words.revokedOn} ${when(revokedAt)}.` }] : []),
+    ...readingOf(document),
+    { type: "signatures", signatures: signatureBoxes(document, signatureImage), seal },
+  ];
   return {
     language,
     letterhead: { ...letterheadOf(clinic, language), ...document.issuedBy, logo },

@@ -28,7 +28,9 @@ export type Block =
   | { type: "notice"; text: string }
   /** A QR code of `text`, 32 mm wide within its blank border, with `title` above it and `lines` beside it. */
   | { type: "qr"; text: string; title?: string; lines?: string[] }
-  | { type: "signatures"; signatures: SignatureBox[] }
+  /** With `seal`, its QR code stands beside them and its lines below, so that no page break parts them. */
+  | { type: "signatures"; signatures: SignatureBox[]; seal?: { qr: string; lines: string[] } | undefined }
+  | { type: "pageBreak" }
   /** Labelled facts side by side. Absent lines are left out. */
   | { type: "facts"; facts: { label: string; lines: (string | undefined)[] }[] }
   | { type: "table"; columns: Column[]; sections: { heading?: string | undefined; rows: string[][] }[] }

@@ -18,9 +18,10 @@ th, td { padding: 4pt 6pt; text-align: left; vertical-align: top; white-space: n
 th { background: ${wash} } .grow { width: 100%; white-space: normal } .section { color: ${accent}; font-weight: 600 }
 .notice { background: ${wash}; font-weight: 600; padding: 6pt 8pt; margin-top: 12pt } h3 { break-after: avoid }
 .logo { max-width: 90pt; max-height: 56pt; object-fit: contain } .sender { flex: 1 }
-.signatures, .qr { break-inside: avoid } .ink { height: 64pt; border-bottom: 0.5pt solid ${muted}; margin-bottom: 3pt }
+.break { break-after: page } .facts .seal { flex: none; margin-left: auto }
+section, .qr { break-inside: avoid } .ink { height: 64pt; border-bottom: 0.5pt solid ${muted}; margin-bottom: 3pt }
 .ink svg, .ink img { height: 60pt; width: auto; max-width: 100% } .signatures > div { max-width: 50% }
-.qr { display: flex; align-items: center; gap: 10pt; margin-top: 14pt } .qr svg { display: block; width: 112pt; height: 112pt } .qr > div:first-child { flex: none; text-align: center }
+.qr { display: flex; align-items: center; gap: 10pt; margin-top: 14pt } .qr svg, .seal svg { display: block; width: 112pt; height: 112pt } .qr > div:first-child { flex: none; text-align: center }
 .watermark { position: fixed; top: 40%; width: 100%; text-align: center; font-size: 72pt; font-weight: 600; color: ${accent}; opacity: 0.2; transform: rotate(-40deg) }
 .totals { width: auto; margin-left: auto } .strong { font-size: 14pt; font-weight: 600 } footer { margin-top: 24pt }`;
 
@@ -56,8 +57,14 @@ function blockHtml(block: Block): string {
       const lines = each(block.lines ?? [], (line, at) => tag("p", line, at ? "muted" : "strong"));
       return `<div class="qr"><div>${tag("p", block.title)}${qrSvg(block.text)}</div><div>${lines}</div></div>`;
     }
-    case "signatures":
-      return `<div class="facts signatures">${each(block.signatures, signatureHtml)}</div>`;
+    case "signatures": {
+      const { signatures, seal } = block;
+      const code = seal ? `<div class="seal">${qrSvg(seal.qr)}</div>` : "";
+      const lines = each(seal?.lines ?? [], (line) => tag("p", line, "muted"));
+      return `<section><div class="facts signatures">${each(signatures, signatureHtml)}${code}</div>${lines}</section>`;
+    }
+    case "pageBreak":
+      return '<div class="break"></div>';
     case "facts": {
       const facts = each(
         block.facts,
