@@ -8,6 +8,7 @@ import { RING_SOURCES } from "@equine/domain/records/ring";
 import type { Account } from "@equine/domain/team/requests";
 import type { Viewer } from "@equine/domain/team/roles";
 import type { Stamps } from "@equine/sync/merge";
+import { requireOwnSeries } from "../billing/series";
 import type { Database, Tables } from "../database/tables";
 import { requireReadableFiles } from "../media/access";
 import { refreshRings } from "../records/rings";
@@ -56,6 +57,7 @@ export class ClinicTransaction {
   async write(write: Write, reconcile?: Reconcile): Promise<Outcome> {
     const outcome = await applyWrite(this.read, write, this.circumstances(this.now), reconcile);
     if (outcome.changes[0]) await requireReadableFiles(this.db, this.stored, this.viewer, outcome.changes[0]);
+    await requireOwnSeries(this.db, this.counter, outcome.changes);
     this.stage(outcome, this.now);
     return outcome;
   }

@@ -1,5 +1,6 @@
 import { billsIn } from "@equine/domain/billing/bills";
-import { exceeds, subtractMoney, sumMoney } from "@equine/domain/common/money";
+import { debtOf } from "@equine/domain/billing/debtors";
+import { exceeds } from "@equine/domain/common/money";
 import { accountGroup } from "@equine/domain/model/groups";
 import { useState } from "react";
 import { Button } from "@/components/commons/Button";
@@ -30,13 +31,11 @@ export const OwnerAccount = ({ clientId }: { clientId: string }) => {
   const { clinic } = useClinic();
   const [showsAll, setShowsAll] = useState(false);
   const bills = useRecords((read) => billsIn(read, accountGroup(clientId)), [clientId]) ?? [];
-  if (bills.length === 0) return null;
+  const debt = useRecords((read) => debtOf(read, clientId), [clientId]);
+  if (!debt || bills.length === 0) return null;
 
-  const unpaid = bills.flatMap(({ invoice }) =>
-    invoice?.status === "issued" || invoice?.status === "partial" ? invoice : [],
-  );
-  const owed = sumMoney(unpaid.map(({ total, paid }) => subtractMoney(total, paid)));
-  const shown = bills.filter(({ invoice }, at) => showsAll || at < RECENT || (invoice && unpaid.includes(invoice)));
+  const { invoices: unpaid, total: owed } = debt;
+  const shown = bills.filter((bill, at) => showsAll || at < RECENT || unpaid.some(({ id }) => id === bill.id));
   return (
     <>
       <Heading title={t("invoices")} />

@@ -9,7 +9,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { pastelOf } from "@/utils/pastel";
 import { GaitBar } from "./GaitBar";
-import { kilometres, stopwatch } from "./look";
+import { kilometres } from "./look";
 
 const TEXTS = { noFix: ["Sin GPS", "No GPS"] } as const;
 
@@ -24,7 +24,7 @@ export const RouteRow = ({ route, horseName }: { route: Stored<"routeSummary">; 
       icon="map-marker-path"
       iconTint={pastelOf(route.horseId)}
       title={dotted(horseName, dayName(dayOf(route.at, timeZone)))}
-      detail={dotted(stopwatch(route.durationS), route.riderName)}
+      detail={dotted(`${Math.round(route.durationS / 60)} min`, route.riderName)}
       amount={route.distanceM === undefined ? t("noFix") : kilometres(route.distanceM, format)}
       end={<PendingMark entity="route" id={route.id} />}
       onPress={() => open("Route", { routeId: route.id })}
