@@ -1,15 +1,52 @@
+import { refuse } from "@equine/domain/common/refusal";
+import { typeOfFile } from "@equine/domain/records/fileKinds";
+import { LARGEST_FILE_MB } from "@equine/sync/protocol";
 import type { FileContent } from "@equine/sync/transport";
-import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from "expo-image-picker";
+import { getDocumentAsync } from "expo-document-picker";
+import * as pictures from "expo-image-picker";
 import { readLocalFile } from "./localFiles";
 
+/** A file that the user chose. It is read on demand, so that one bad file does not cost the others. */
+export interface ChosenFile {
+  name: string;
+  read(): Promise<FileContent>;
+}
+
+const PICTURES = {
+  mediaTypes: "images",
+  quality: 0.85,
+  // Otherwise an iPhone hands over HEIC, which neither the server nor most browsers can read.
+  preferredAssetRepresentationMode: pictures.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+} as const;
+
+const chosen = (uri: string, name: string | null | undefined, size = 0): ChosenFile => ({
+  name: name?.slice(-200) || "foto.jpg",
+  async read() {
+    // Checked before reading, since a video would not fit in a phone's memory.
+    if (size > LARGEST_FILE_MB * 1024 * 1024) refuse("file_too_large", undefined, { limit: LARGEST_FILE_MB });
+    const bytes = await readLocalFile(uri).catch(() => refuse("unsupported_file"));
+    return { bytes, type: typeOfFile(bytes) };
+  },
+});
+
+async function picturesOf(picking: Promise<pictures.ImagePickerResult>): Promise<ChosenFile[]> {
+  const { assets } = await picking.catch(() => refuse("unsupported_file"));
+  return (assets ?? []).map(({ uri, fileName, fileSize }) => chosen(uri, fileName, fileSize));
+}
+
 /** A picture from the gallery, or nothing if the user backs out. */
-export async function pickPhoto(): Promise<FileContent | undefined> {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: "images",
-    quality: 0.85,
-    // Otherwise an iPhone hands over HEIC, which neither the server nor most browsers can read.
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-  });
-  const [asset] = assets ?? [];
-  return asset && { bytes: await readLocalFile(asset.uri), type: asset.mimeType ?? "image/jpeg" };
+export const pickPhoto = async (): Promise<FileContent | undefined> =>
+  (await picturesOf(pictures.launchImageLibraryAsync(PICTURES)))[0]?.read();
+
+export const pickPhotos = (): Promise<ChosenFile[]> =>
+  picturesOf(pictures.launchImageLibraryAsync({ ...PICTURES, allowsMultipleSelection: true }));
+
+export async function takePhoto(): Promise<ChosenFile[] | "denied"> {
+  const { granted } = await pictures.requestCameraPermissionsAsync();
+  return granted ? picturesOf(pictures.launchCameraAsync(PICTURES)) : "denied";
+}
+
+export async function pickDocuments(): Promise<ChosenFile[]> {
+  const { assets } = await getDocumentAsync({ type: ["application/pdf", "image/*"], multiple: true, base64: false });
+  return (assets ?? []).map(({ uri, name, size }) => chosen(uri, name, size));
 }

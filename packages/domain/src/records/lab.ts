@@ -42,15 +42,15 @@ export function readLabValue(typed: string): Pick<Measured, "value" | "qualifier
   return number === undefined ? undefined : { value: Number(number), ...(qualifier && { qualifier }) };
 }
 
-/** The values that were typed, each with a copy of its range. A problem's field is the analyte at fault. */
+/** The values that were typed, each with a copy of its range. */
 export function measuredValues(ranges: readonly Range[], typed: Record<string, string | undefined>): Measured[] {
   const filled = ranges.filter(({ analyte }) => !isBlank(typed[analyte]));
   const values: Measured[] = [];
-  const problems: Problem[] = filled.length === 0 ? [{ code: "no_lab_values" }] : [];
+  const problems: Problem[] = filled.length === 0 ? [{ code: "no_lab_values", field: "values" }] : [];
   for (const range of filled) {
     const read = readLabValue(typed[range.analyte] ?? "");
     if (read) values.push({ ...range, ...read });
-    else problems.push({ code: "invalid_lab_value", field: range.analyte });
+    else problems.push({ code: "invalid_lab_value", field: `values.${range.analyte}` });
   }
   const [first, ...rest] = problems;
   if (first) throw new Refusal(first, ...rest);

@@ -37,7 +37,7 @@ describe("lab", () => {
   );
 
   test("each value that is not a number is named", () => {
-    const problems = ["hct", "wbc"].map((field) => ({ code: "invalid_lab_value", field }));
+    const problems = ["values.hct", "values.wbc"].map((field) => ({ code: "invalid_lab_value", field }));
     const typed = { wbc: "alto", hct: "<", hgb: "12" };
     expect(() => measuredValues(rangesOf("cbc", []), typed)).toThrow(expect.objectContaining({ problems }));
   });

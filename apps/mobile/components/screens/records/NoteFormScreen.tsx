@@ -1,45 +1,41 @@
 import { refuse } from "@equine/domain/common/refusal";
-import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
-import { create, isBlank, update } from "@equine/domain/model/writes";
+import { isBlank } from "@equine/domain/model/writes";
+import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
-import { WithRecord } from "@/components/commons/WithRecord";
 import { useClinic } from "@/context/clinic";
-import { useNavigate } from "@/hooks/useNavigate";
-import { useRecordForm } from "@/hooks/useRecordForm";
-import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { FilesField } from "./entries/FilesField";
+import { useEntryForm } from "./entries/useEntryForm";
+import { type EntryParams, type Loaded, WithEntry } from "./entries/WithEntry";
 
 const TEXTS = {
   hint: ["No la verán el propietario ni el personal.", "Neither the owner nor the staff will see it."],
 } as const;
 
-const NoteForm = ({ horseId, note }: { horseId: string; note?: Stored<"timelineEntry"> }) => {
+const NoteForm = (loaded: Loaded<"timelineEntry">) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { viewer } = useClinic();
-  const horse = useRecords((read) => read.get("horse", horseId), [horseId]);
-  const form = useRecordForm({
-    draft: `note/${note?.id ?? horseId}`,
-    initial: { text: note?.text ?? "", vetOnly: note?.vetOnly ?? false },
-    act(values, changed) {
-      if (isBlank(values.text)) refuse("required", "text");
-      return [note ? update("timelineEntry", note, changed) : create("timelineEntry", { horseId, ...changed })];
-    },
-    onSaved: useNavigate().back,
+  const { horse, record } = loaded;
+  const form = useEntryForm(loaded, {
+    initial: { text: record?.text ?? "", vetOnly: record?.vetOnly ?? false },
+    fieldsOf: ({ text, vetOnly }) => [{ text, vetOnly: vetOnly || null }],
+    alongWith: (_, { text }) => (isBlank(text) ? refuse("required", "text") : []),
   });
   return (
-    <FormScreen form={form} title={words.entity("timelineEntry")} subtitle={horse?.name}>
+    <FormScreen form={form} title={words.entity("timelineEntry")} subtitle={horse.name}>
       <TextField form={form} name="text" kind="long" />
       {viewer.role === "vet" && <TickField form={form} name="vetOnly" hint={t("hint")} />}
+      <FilesField form={form} name="files" />
+      <DayField form={form} name="date" shortcuts={[-1, 0]} />
     </FormScreen>
   );
 };
 
-export const NoteFormScreen = ({ horseId, noteId }: { horseId: string; noteId?: string }) => (
-  <WithRecord entity="timelineEntry" id={noteId} group={horseGroup(horseId)}>
-    {(note) => <NoteForm horseId={horseId} note={note} />}
-  </WithRecord>
+export const NoteFormScreen = (params: EntryParams) => (
+  <WithEntry entity="timelineEntry" {...params}>
+    {(loaded) => <NoteForm {...loaded} />}
+  </WithEntry>
 );

@@ -1,0 +1,57 @@
+import { sortBy } from "@equine/domain/common/lists";
+import { horseGroup } from "@equine/domain/model/groups";
+import { type BodyView, VIEWS } from "@equine/domain/records/zones";
+import { useState } from "react";
+import { Card } from "@/components/commons/Card";
+import { Choice } from "@/components/commons/Choice";
+import { Heading } from "@/components/commons/Heading";
+import { Text } from "@/components/commons/Text";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import type { HorseTabProps } from "@/types/feature";
+import { TabScroll } from "../TabScroll";
+import { TimelineRow } from "../TimelineRow";
+import { BodyDiagram } from "./BodyDiagram";
+
+const TEXTS = {
+  how: ["Toca el dibujo donde esté la lesión.", "Tap the drawing where the finding is."],
+  open: ["Abiertas", "Open"],
+  resolved: ["Resueltas", "Resolved"],
+} as const;
+
+export const BodyTab = ({ horse, header }: HorseTabProps) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { open } = useNavigate();
+  const mayAdd = useMayOpen()("MarkForm");
+  const [chosen, setChosen] = useState<BodyView>();
+  const marks = sortBy(useRecords((read) => read.list("bodyMark", horseGroup(horse.id)), [horse.id]) ?? [], ({ at }) => at, "desc");
+  const lists = {
+    open: sortBy(marks.filter(({ closedAt }) => !closedAt), ({ severity }) => severity, "desc"),
+    resolved: marks.filter(({ closedAt }) => closedAt),
+  };
+  const view = chosen ?? lists.open[0]?.view ?? "left";
+  const openIn = (shown: BodyView) => lists.open.filter((mark) => mark.view === shown);
+  const options = VIEWS.map((value) => {
+    const count = openIn(value).length;
+    return { value, label: words.value(value) + (count > 0 ? ` (${count})` : "") };
+  });
+  return (
+    <TabScroll header={header}>
+      <Choice label={words.field("view")} options={options} value={view} onChange={setChosen} />
+      <Card>
+        <BodyDiagram view={view} marks={openIn(view)} onZone={mayAdd && ((zone) => open("MarkForm", { horseId: horse.id, view, zone }))} />
+        {mayAdd && (
+          <Text variant="caption" className="text-center">
+            {t("how")}
+          </Text>
+        )}
+      </Card>
+      {(["open", "resolved"] as const).flatMap((name) => [
+        lists[name].length > 0 && <Heading key={name} title={t(name)} />,
+        ...lists[name].map((record) => <TimelineRow key={record.id} item={{ entity: "bodyMark", record, at: record.at }} />),
+      ])}
+    </TabScroll>
+  );
+};

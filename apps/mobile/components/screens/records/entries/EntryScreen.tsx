@@ -1,0 +1,88 @@
+import { dotted } from "@equine/domain/language/formats";
+import { mayWriteEntity } from "@equine/domain/model/access";
+import type { Stored } from "@equine/domain/model/entities";
+import { remove } from "@equine/domain/model/writes";
+import type { EntryEntity } from "@equine/domain/records/entries";
+import { filesOfEntry } from "@equine/domain/records/imaging";
+import { summaryOf } from "@equine/domain/records/summaries";
+import type { TimelineItem } from "@equine/domain/records/timeline";
+import type { ReactNode } from "react";
+import { Button } from "@/components/commons/Button";
+import { Card } from "@/components/commons/Card";
+import { ConfirmButton } from "@/components/commons/ConfirmButton";
+import { Screen } from "@/components/commons/Screen";
+import { Text } from "@/components/commons/Text";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { EntryTools } from "../EntryTools";
+import { Attachments } from "./Attachments";
+import { useSignature } from "./useSignature";
+import { type EntryParams, type Loaded, WithEntry } from "./WithEntry";
+
+const TEXTS = {
+  edit: ["Editar", "Edit"],
+  remove: ["Borrar", "Delete"],
+  consequence: ["Se borra con sus archivos y no se puede recuperar.", "It is deleted with its files and cannot be recovered."],
+} as const;
+
+const FORMS = {
+  timelineEntry: "NoteForm",
+  labResult: "LabForm",
+  bodyMark: "MarkForm",
+  dentalExam: "DentalForm",
+  imagingStudy: "StudyForm",
+  examination: "ExaminationForm",
+} as const satisfies Partial<Record<EntryEntity, string>>;
+
+type Shown = keyof typeof FORMS;
+
+interface Parts<E extends Shown> {
+  children?(record: Stored<E>, horse: Stored<"horse">): ReactNode;
+  footer?(record: Stored<E>): ReactNode;
+}
+
+const Entry = <E extends Shown>({ entity, horse, record, attachments, children, footer }: Loaded<E> & Parts<E> & { record: Stored<E> }) => {
+  const t = useTexts(TEXTS);
+  const { language } = useWords();
+  const { store, viewer } = useClinic();
+  const { open, back } = useNavigate();
+  const signature = useSignature();
+  const item = { entity, record, at: record.at } as TimelineItem;
+  const { title, text } = summaryOf(item, language);
+  const mayWrite = mayWriteEntity(viewer, entity);
+  const edit = () => open(FORMS[entity as Shown], { horseId: horse.id, entryId: record.id });
+  return (
+    <Screen
+      title={title}
+      subtitle={dotted(horse.name, signature(record.at, record.authorId))}
+      actions={mayWrite && <Button iconOnly kind="plain" icon="pencil-outline" label={t("edit")} onPress={edit} />}
+      footer={footer?.(record)}
+    >
+      {children?.(record, horse)}
+      {text && (
+        <Card>
+          <Text selectable>{text}</Text>
+        </Card>
+      )}
+      <Attachments files={filesOfEntry(record, attachments)} />
+      <EntryTools entity={entity} record={record} onDone={back} />
+      {mayWrite && entity !== "timelineEntry" && (
+        <ConfirmButton label={t("remove")} consequence={t("consequence")} onConfirm={() => store.save([remove(entity, record)]).then(back)} />
+      )}
+    </Screen>
+  );
+};
+
+/** One entry, to read: what is particular to its kind, then its text, its files and its earlier versions. */
+export const EntryScreen = <E extends Shown>({ children, footer, ...which }: Required<EntryParams> & Parts<E> & { entity: E }) => (
+  <WithEntry {...which}>
+    {(loaded) =>
+      loaded.record && (
+        <Entry {...loaded} record={loaded.record} footer={footer}>
+          {children}
+        </Entry>
+      )
+    }
+  </WithEntry>
+);
