@@ -1,16 +1,19 @@
 import { byId, sortBy } from "@equine/domain/common/lists";
 import { fold } from "@equine/domain/common/search";
+import { dotted } from "@equine/domain/language/formats";
 import { mayWriteEntity } from "@equine/domain/model/access";
 import { create } from "@equine/domain/model/writes";
 import type { PickerSheetProps } from "@/components/commons/PickerSheet";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "./useRecords";
+import { useWords } from "./useWords";
 
 export type Nameable = "horse" | "client" | "yard";
 
 /** The clinic's horses, clients or yards, for a picker. */
 export function useRecordOptions(entity: Nameable): Pick<PickerSheetProps, "options" | "onCreate"> {
   const { store, viewer } = useClinic();
+  const words = useWords();
   const options = useRecords(
     async (read) => {
       const clients = byId(await read.list("client"));
@@ -18,14 +21,14 @@ export function useRecordOptions(entity: Nameable): Pick<PickerSheetProps, "opti
         id: record.id,
         title: record.name,
         detail:
-          "clientId" in record
-            ? clients.get(record.clientId ?? "")?.name
+          "status" in record
+            ? dotted(record.status !== "active" && words.value(record.status), clients.get(record.clientId ?? "")?.name)
             : "address" in record
               ? record.address
               : undefined,
       }));
     },
-    [entity],
+    [entity, words.language],
   );
   const onCreate = async (name: string) => {
     const write = create(entity, { name });

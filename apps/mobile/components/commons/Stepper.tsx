@@ -15,14 +15,32 @@ export interface StepperProps {
   step?: number;
   min?: number;
   max?: number;
+  /** What the first tap gives an empty field. */
+  start?: number;
   invalid?: boolean;
 }
 
-export const Stepper = ({ label, value, onChange, step = 1, min = 0, max = Infinity, invalid }: StepperProps) => {
+export const Stepper = ({
+  label,
+  value,
+  onChange,
+  step = 1,
+  min = 0,
+  max = Infinity,
+  start,
+  invalid,
+}: StepperProps) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
   const move = (by: number) =>
-    onChange(format.number(Math.min(max, Math.max(min, Number(readDecimal(value) ?? 0) + by))));
+    onChange(
+      format.number(
+        Math.min(
+          max,
+          Math.max(min, value === "" && start !== undefined ? start : Number(readDecimal(value) ?? 0) + by),
+        ),
+      ),
+    );
   return (
     <Row>
       <Button iconOnly kind="outline" icon="minus" label={t("less", { label })} onPress={() => move(-step)} />

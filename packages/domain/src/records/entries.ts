@@ -39,7 +39,7 @@ export async function partsOf<E extends "attachment" | "textRevision" | "dentalF
   const parts = await read.list(entity, horseGroup(horseId));
   return sortBy(
     parts.filter(({ entryId }) => entryId === id),
-    ({ at }) => at,
+    (part) => part.at + ("name" in part ? part.name : ""),
   );
 }
 

@@ -24,8 +24,14 @@ export async function studiesOf(read: Reader, horseId: string): Promise<Study[]>
     read.list("imagingStudy", horseGroup(horseId)),
     read.list("attachment", horseGroup(horseId)),
   ]);
-  const byEntry = groupBy(sortBy(attachments, ({ at, name }) => at + name), ({ entryId }) => entryId);
-  return sortBy(studies, ({ at }) => at, "desc").map((study) => ({ study, images: filesOfEntry(study, byEntry.get(study.id) ?? []) }));
+  const byEntry = groupBy(
+    sortBy(attachments, ({ at, name }) => at + name),
+    ({ entryId }) => entryId,
+  );
+  return sortBy(studies, ({ at }) => at, "desc").map((study) => ({
+    study,
+    images: filesOfEntry(study, byEntry.get(study.id) ?? []),
+  }));
 }
 
 /** The chosen images, the earlier study's first. Two of one study keep the order in which they were chosen. */

@@ -40,7 +40,9 @@ export const EntryTools = <E extends EntryEntity>({ entity, record, onDone }: En
     store.save((read) => moveEntry(read, entity, { ...record, horseId: from }, to, clinic.timeZone));
   const moveTo = async (horseId: string) => {
     await move(record.horseId, horseId);
-    showDone(t("moved", { name: horses?.find(({ id }) => id === horseId)?.title }), () => move(horseId, record.horseId));
+    showDone(t("moved", { name: horses?.find(({ id }) => id === horseId)?.title }), () =>
+      move(horseId, record.horseId),
+    );
     onDone();
   };
   return (
@@ -51,7 +53,9 @@ export const EntryTools = <E extends EntryEntity>({ entity, record, onDone }: En
           <Text>{text}</Text>
         </ListRow>
       ))}
-      {mayWriteEntity(viewer, entity) && <Button kind="plain" icon="swap-horizontal" label={t("move")} onPress={() => setMoving(true)} />}
+      {mayWriteEntity(viewer, entity) && (
+        <Button kind="plain" icon="swap-horizontal" label={t("move")} onPress={() => setMoving(true)} />
+      )}
       {isMoving && <PickerSheet title={t("move")} options={horses} onPick={moveTo} onClose={() => setMoving(false)} />}
     </>
   );

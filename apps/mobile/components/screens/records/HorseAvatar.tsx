@@ -12,6 +12,7 @@ const RINGS = {
   green: { colour: "good", icon: "check-bold", on: "white" },
   yellow: { colour: "watch", icon: "clock-outline", on: "ink" },
   red: { colour: "alarm", icon: "exclamation-thick", on: "white" },
+  dead: { colour: "muted", icon: "ribbon", on: "white" },
 } as const;
 
 interface HorseAvatarProps {
@@ -24,10 +25,11 @@ interface HorseAvatarProps {
 export const HorseAvatar = ({ horse, ring, size = 52 }: HorseAvatarProps) => {
   const words = useWords();
   const photo = useMedia(horse.photoUri, "thumbnail");
-  const { colour, icon, on } = RINGS[ring];
+  const state = horse.status === "dead" ? "dead" : ring;
+  const { colour, icon, on } = RINGS[state];
   const badge = Math.max(22, size * 0.32);
   return (
-    <View accessible role="img" aria-label={words.value(ring)} style={{ width: size, height: size }}>
+    <View accessible role="img" aria-label={words.value(state)} style={{ width: size, height: size }}>
       <View
         className="flex-1 items-center justify-center overflow-hidden rounded-full bg-white"
         style={{ borderWidth: size > 60 ? 4 : 3, borderColor: COLOURS[colour] }}

@@ -1,3 +1,4 @@
+import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import type { Ring } from "@equine/domain/records/ring";
 import { Icon } from "@/components/commons/Icon";
@@ -33,7 +34,11 @@ export const HorseCard = ({ horse, ring, ...row }: HorseCardProps) => {
       end={end}
       onPress={() => open("Horse", { horseId: horse.id })}
       {...row}
-      detail={row.detail || horseFacts(horse, today, words)}
+      detail={
+        row.detail
+          ? dotted(horse.status !== "active" && words.value(horse.status), row.detail)
+          : horseFacts(horse, today, words)
+      }
     />
   );
 };

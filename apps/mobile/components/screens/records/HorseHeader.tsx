@@ -1,14 +1,15 @@
-import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { View } from "react-native";
+import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
 import { Icon } from "@/components/commons/Icon";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { Pill } from "@/components/commons/Pill";
 import { Slot } from "@/components/commons/Slot";
 import { Text } from "@/components/commons/Text";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useToday } from "@/hooks/useToday";
-import { useWords } from "@/hooks/useWords";
+import { useTexts, useWords } from "@/hooks/useWords";
 import type { HorseTabName } from "@/types/feature";
 import { pastelOf } from "@/utils/pastel";
 import { HorseAvatar } from "./HorseAvatar";
@@ -16,13 +17,23 @@ import { horseFacts, SEX_ICONS } from "./horseFacts";
 import { RingReasons } from "./RingReasons";
 import { useRings } from "./useRings";
 
+const TEXTS = {
+  life: ["Propiedad e historia", "Ownership and history"],
+  included: ["Apto para consumo", "In the food chain"],
+  excluded: ["No apto para consumo", "Out of the food chain"],
+  unknown: ["Consumo sin comprobar", "Food chain not checked"],
+} as const;
+
 export const HorseHeader = ({ horse, onTab }: { horse: Stored<"horse">; onTab(name: HorseTabName): void }) => {
+  const t = useTexts(TEXTS);
+  const { open } = useNavigate();
+  const mayOpen = useMayOpen();
   const words = useWords();
-  const facts = dotted(horseFacts(horse, useToday(), words));
+  const facts = horseFacts(horse, useToday(), words);
   const ring = useRings()(horse);
   return (
     <Card tint={pastelOf(horse.id)}>
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row items-center gap-3">
         <HorseAvatar horse={horse} ring={ring} size={78} />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
@@ -40,8 +51,25 @@ export const HorseHeader = ({ horse, onTab }: { horse: Stored<"horse">; onTab(na
             </Text>
           )}
         </View>
+        {mayOpen("Life") && (
+          <View className="-mx-3">
+            <Button
+              iconOnly
+              kind="plain"
+              icon="book-account-outline"
+              label={t("life")}
+              onPress={() => open("Life", { horseId: horse.id })}
+            />
+          </View>
+        )}
       </View>
       <View className="flex-row flex-wrap gap-1.5">
+        {horse.warnings && <Pill tone="dark" icon="alert" label={horse.warnings} />}
+        <Pill
+          tone="info"
+          icon={horse.foodChain === "excluded" ? "food-off-outline" : "food-outline"}
+          label={t(horse.foodChain)}
+        />
         <Slot name="horseBadges" horse={horse} />
       </View>
       <RingReasons horseId={horse.id} onTab={onTab} />

@@ -1,10 +1,13 @@
 import { outOfRange } from "@equine/domain/records/alerts";
 import type { RingReason } from "@equine/domain/records/ring";
+import { analyteName } from "@equine/domain/records/analytes";
+import { markName } from "@equine/domain/records/zones";
 import { View } from "react-native";
 import { Icon } from "@/components/commons/Icon";
 import { Tappable } from "@/components/commons/Tappable";
 import { Text } from "@/components/commons/Text";
 import { groupBy, unique } from "@equine/domain/common/lists";
+import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 import type { HorseTabName } from "@/types/feature";
 import { useRingReasons } from "./useRings";
@@ -22,12 +25,20 @@ const TABS = { labResult: "lab", bodyMark: "body", protocol: "protocols", treatm
 export const RingReasons = ({ horseId, onTab }: { horseId: string; onTab(name: HorseTabName): void }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
+  const { open } = useNavigate();
   const reasons = useRingReasons()?.get(horseId);
   if (!reasons) return null;
   const causesOf = ({ entity, record }: RingReason) => {
-    if (entity === "labResult") return record.values.filter(outOfRange).map(({ analyte }) => analyte);
-    if (entity === "bodyMark") return record.zone;
+    if (entity === "labResult")
+      return record.values.filter(outOfRange).map(({ analyte }) => analyteName(analyte, words.language));
+    if (entity === "bodyMark") return markName(record, words.language);
     return entity === "protocol" ? words.value(record.kind) : record.drug;
+  };
+  const show = ([only, ...others]: RingReason[]) => {
+    if (only?.entity === "labResult" && others.length === 0)
+      return open("LabResult", { horseId, entryId: only.record.id });
+    if (only?.entity === "bodyMark" && others.length === 0) return open("Mark", { horseId, entryId: only.record.id });
+    if (only) onTab(TABS[only.entity]);
   };
   return (
     <View className="flex-row flex-wrap gap-1.5">
@@ -39,7 +50,7 @@ export const RingReasons = ({ horseId, onTab }: { horseId: string; onTab(name: H
           return (
             <Tappable
               key={entity}
-              onPress={() => onTab(TABS[entity])}
+              onPress={() => show(ofKind)}
               className={`grow basis-[45%] flex-row items-center gap-1.5 rounded-xl border px-2 py-0.5 ${isAlert ? "border-alarm bg-alarm" : "border-watch bg-butter"}`}
             >
               <Icon name={isAlert ? "alert-circle" : "clock-outline"} colour={colour} size={18} />

@@ -10,13 +10,42 @@ export const recordsFeature: Feature = {
     imaging: lazyScreen(async () => (await import("./imaging/ImagingTab")).ImagingTab),
   },
   horseActions: [
-    { label: ["Examen general", "General examination"], icon: "clipboard-pulse-outline", tint: "ice", to: (horseId) => ["ExaminationForm", { horseId, kind: "generalExam" }] },
-    { label: ["Examen de cojera", "Lameness examination"], icon: "horseshoe", tint: "ice", to: (horseId) => ["ExaminationForm", { horseId, kind: "lamenessExam" }] },
-    { label: ["Examen precompra", "Pre-purchase examination"], icon: "clipboard-search-outline", tint: "ice", to: (horseId) => ["ExaminationForm", { horseId, kind: "prePurchaseExam" }] },
-    { label: ["Resultado de laboratorio", "Lab result"], icon: "test-tube", tint: "lilac", to: (horseId) => ["LabForm", { horseId }] },
-    { label: ["Exploración dental", "Dental examination"], icon: "tooth-outline", to: (horseId) => ["DentalForm", { horseId }] },
+    {
+      label: ["Examen general", "General examination"],
+      icon: "clipboard-pulse-outline",
+      tint: "ice",
+      to: (horseId) => ["ExaminationForm", { horseId, kind: "generalExam" }],
+    },
+    {
+      label: ["Examen de cojera", "Lameness examination"],
+      icon: "horseshoe",
+      tint: "ice",
+      to: (horseId) => ["ExaminationForm", { horseId, kind: "lamenessExam" }],
+    },
+    {
+      label: ["Examen precompra", "Pre-purchase examination"],
+      icon: "clipboard-search-outline",
+      tint: "ice",
+      to: (horseId) => ["ExaminationForm", { horseId, kind: "prePurchaseExam" }],
+    },
+    {
+      label: ["Resultado de laboratorio", "Lab result"],
+      icon: "test-tube",
+      tint: "lilac",
+      to: (horseId) => ["LabForm", { horseId }],
+    },
+    {
+      label: ["Exploración dental", "Dental examination"],
+      icon: "tooth-outline",
+      to: (horseId) => ["DentalForm", { horseId }],
+    },
     { label: ["Lesión", "Body mark"], icon: "horse", tint: "butter", to: (horseId) => ["MarkForm", { horseId }] },
-    { label: ["Radiografía o ecografía", "X-ray or ultrasound"], icon: "radiology-box-outline", tint: "lilac", to: (horseId) => ["StudyForm", { horseId }] },
+    {
+      label: ["Radiografía o ecografía", "X-ray or ultrasound"],
+      icon: "radiology-box-outline",
+      tint: "lilac",
+      to: (horseId) => ["StudyForm", { horseId }],
+    },
   ],
   slots: {
     attention: lazyScreen(async () => (await import("./life/MergeOffers")).DuplicateHorses),

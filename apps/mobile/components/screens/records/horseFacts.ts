@@ -15,14 +15,20 @@ export const SEX_ICONS = { mare: "gender-female", stallion: "gender-male", geldi
 
 /** "PRE · 9 años · 520 kg" */
 export function horseFacts(
-  { breed, birthDate, weightKg }: Stored<"horse">,
+  { breed, birthDate, weightKg, status }: Stored<"horse">,
   today: Day,
-  { language, format }: Words,
+  { language, format, value }: Words,
 ): string {
   const t = translator(TEXTS, language);
   const months = birthDate ? monthsBetween(birthDate, today) : undefined;
   const age =
     months !== undefined &&
+    status !== "dead" &&
     (months < 12 ? t("months", { count: months }) : t("years", { count: Math.floor(months / 12) }));
-  return dotted(breed, age, weightKg !== undefined && `${format.number(weightKg)} kg`);
+  return dotted(
+    status !== "active" && value(status),
+    breed,
+    age,
+    weightKg !== undefined && `${format.number(weightKg)} kg`,
+  );
 }

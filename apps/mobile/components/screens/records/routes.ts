@@ -1,6 +1,7 @@
 import type { HorseTabName } from "@/types/feature";
 import { readersOf, writersOf } from "@/utils/access";
 import { route } from "@/utils/route";
+import { entryRoutes } from "./entryRoutes";
 
 export const recordsRoutes = {
   Horse: route<{ horseId: string; tab?: HorseTabName }>(
@@ -12,11 +13,7 @@ export const recordsRoutes = {
     async () => (await import("./HorseFormScreen")).HorseFormScreen,
     writersOf("horse"),
   ),
-  NoteForm: route<{ horseId: string; noteId?: string }>(
-    "horses/:horseId/note",
-    async () => (await import("./NoteFormScreen")).NoteFormScreen,
-    writersOf("timelineEntry"),
-  ),
+  ...entryRoutes,
   Client: route<{ clientId: string }>(
     "clients/:clientId",
     async () => (await import("./ClientScreen")).ClientScreen,

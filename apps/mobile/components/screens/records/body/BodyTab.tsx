@@ -26,9 +26,17 @@ export const BodyTab = ({ horse, header }: HorseTabProps) => {
   const { open } = useNavigate();
   const mayAdd = useMayOpen()("MarkForm");
   const [chosen, setChosen] = useState<BodyView>();
-  const marks = sortBy(useRecords((read) => read.list("bodyMark", horseGroup(horse.id)), [horse.id]) ?? [], ({ at }) => at, "desc");
+  const marks = sortBy(
+    useRecords((read) => read.list("bodyMark", horseGroup(horse.id)), [horse.id]) ?? [],
+    ({ at }) => at,
+    "desc",
+  );
   const lists = {
-    open: sortBy(marks.filter(({ closedAt }) => !closedAt), ({ severity }) => severity, "desc"),
+    open: sortBy(
+      marks.filter(({ closedAt }) => !closedAt),
+      ({ severity }) => severity,
+      "desc",
+    ),
     resolved: marks.filter(({ closedAt }) => closedAt),
   };
   const view = chosen ?? lists.open[0]?.view ?? "left";
@@ -41,7 +49,11 @@ export const BodyTab = ({ horse, header }: HorseTabProps) => {
     <TabScroll header={header}>
       <Choice label={words.field("view")} options={options} value={view} onChange={setChosen} />
       <Card>
-        <BodyDiagram view={view} marks={openIn(view)} onZone={mayAdd && ((zone) => open("MarkForm", { horseId: horse.id, view, zone }))} />
+        <BodyDiagram
+          view={view}
+          marks={openIn(view)}
+          onZone={mayAdd && ((zone) => open("MarkForm", { horseId: horse.id, view, zone }))}
+        />
         {mayAdd && (
           <Text variant="caption" className="text-center">
             {t("how")}
@@ -50,7 +62,9 @@ export const BodyTab = ({ horse, header }: HorseTabProps) => {
       </Card>
       {(["open", "resolved"] as const).flatMap((name) => [
         lists[name].length > 0 && <Heading key={name} title={t(name)} />,
-        ...lists[name].map((record) => <TimelineRow key={record.id} item={{ entity: "bodyMark", record, at: record.at }} />),
+        ...lists[name].map((record) => (
+          <TimelineRow key={record.id} item={{ entity: "bodyMark", record, at: record.at }} />
+        )),
       ])}
     </TabScroll>
   );

@@ -51,18 +51,33 @@ const MarkForm = ({ place, ...loaded }: Loaded<"bodyMark"> & { place: Place }) =
   };
   return (
     <FormScreen form={form} title={zone ? name(zone) : words.entity("bodyMark")} subtitle={horse.name}>
-      <ChoiceField form={form} name="severity" options={([1, 2, 3] as const).map((value) => ({ value, label: t(`${value}`) }))} />
+      <ChoiceField
+        form={form}
+        name="severity"
+        options={([1, 2, 3] as const).map((value) => ({ value, label: t(`${value}`) }))}
+      />
       <BodyDiagram view={view} marks={[{ zone, severity }]} onZone={pick} />
       {centre && (
         <Choice
           label={t("nearby")}
-          options={nearestFirst(view, centre).slice(0, NEIGHBOURS).map((anchor) => ({ value: anchor.zone, label: name(anchor.zone) }))}
+          options={nearestFirst(view, centre)
+            .slice(0, NEIGHBOURS)
+            .map((anchor) => ({ value: anchor.zone, label: name(anchor.zone) }))}
           value={zone}
           onChange={(picked) => form.set("zone", picked)}
         />
       )}
-      <PickerField form={form} name="zone" options={ANCHORS[view].map((anchor) => ({ id: anchor.zone, title: name(anchor.zone) }))} />
-      <Choice label={words.field("view")} options={VIEWS.map((value) => ({ value, label: words.value(value) }))} value={view} onChange={turn} />
+      <PickerField
+        form={form}
+        name="zone"
+        options={ANCHORS[view].map((anchor) => ({ id: anchor.zone, title: name(anchor.zone) }))}
+      />
+      <Choice
+        label={words.field("view")}
+        options={VIEWS.map((value) => ({ value, label: words.value(value) }))}
+        value={view}
+        onChange={turn}
+      />
       <EntryFields form={form} />
     </FormScreen>
   );

@@ -36,7 +36,8 @@ const PLACES = [
 const LOWER_NARROWING = 5;
 
 const PALATE = "M-0.3,16 C24,16 43,28 43,46 C43,56 36,62 38,72 C42,86 57,112 58,150 L58,197 L-0.3,197 Z";
-const MANDIBLE = "M-0.3,16 C24,16 43,28 43,46 C43,56 34,62 35,72 C38,86 49,112 50,150 L51,197 L23,197 C22,140 16,96 -0.3,80 Z";
+const MANDIBLE =
+  "M-0.3,16 C24,16 43,28 43,46 C43,56 34,62 35,72 C38,86 49,112 50,150 L51,197 L23,197 C22,140 16,96 -0.3,80 Z";
 const TONGUE = "M-0.3,62 C12,62 17,76 18,100 C20,130 22,170 21,197 L-0.3,197 Z";
 const RIDGES = Array.from({ length: 9 }, (_, at) => `M0,${56 + at * 15} q10,-7 ${18 + at},2`).join(" ");
 
@@ -52,23 +53,34 @@ export const DentalChart = ({ chart, gone, selected, onSelect }: DentalChartProp
   const t = useTexts(QUADRANT_TEXTS);
   const words = useWords();
   const findingsAt = (place: number) =>
-    Object.entries(chart).flatMap(([tooth, state]) => (placeOf(Number(tooth)) === place ? (state?.findings ?? []) : []));
+    Object.entries(chart).flatMap(([tooth, state]) =>
+      placeOf(Number(tooth)) === place ? (state?.findings ?? []) : [],
+    );
 
   function draw(quadrant: Quadrant) {
     const isUpper = quadrant <= 2;
     const side = quadrant === 1 || quadrant === 4 ? -1 : 1;
     const [atX, atY] = [(x: number) => WIDTH / 2 + side * x, (y: number) => (isUpper ? y : HEIGHT - y)];
     const label = { fontFamily: FONTS.display, fontSize: 13, textAnchor: side < 0 ? "end" : "start" } as const;
-    const teeth = teethOf(quadrant).map((tooth, index) => ({ tooth, place: PLACES[index]!, findings: findingsAt(tooth) }));
+    const teeth = teethOf(quadrant).map((tooth, index) => ({
+      tooth,
+      place: PLACES[index]!,
+      findings: findingsAt(tooth),
+    }));
     return (
       <G key={quadrant}>
         <G transform={`translate(${atX(0)} ${atY(0)}) scale(${side} ${isUpper ? 1 : -1})`}>
-          {quadrant === selected && <Rect x={0} y={0} width={WIDTH / 2} height={HEIGHT / 2 - 1} rx={12} fill={COLOURS.powder} />}
+          {quadrant === selected && (
+            <Rect x={0} y={0} width={WIDTH / 2} height={HEIGHT / 2 - 1} rx={12} fill={COLOURS.powder} />
+          )}
           {!isUpper && <Path d={TONGUE} fill="#F9DFDF" />}
           <Path d={isUpper ? PALATE : MANDIBLE} fill="#F3C6C6" />
           {isUpper && <Path d={RIDGES} fill="none" stroke="#E2A5A5" strokeWidth={1.2} />}
           {teeth.map(({ tooth, place: [x, y, angle], findings }, index) => (
-            <G key={tooth} transform={`translate(${isUpper || index < 3 ? x : x - LOWER_NARROWING} ${y}) rotate(${angle})`}>
+            <G
+              key={tooth}
+              transform={`translate(${isUpper || index < 3 ? x : x - LOWER_NARROWING} ${y}) rotate(${angle})`}
+            >
               <ToothShape tooth={tooth} findings={findings} wasGone={gone.includes(tooth)} />
             </G>
           ))}
@@ -79,11 +91,20 @@ export const DentalChart = ({ chart, gone, selected, onSelect }: DentalChartProp
           const short = text.length > LONGEST_LABEL ? `${text.slice(0, LONGEST_LABEL - 1)}…` : text;
           return (
             <Text key={tooth} {...label} x={atX(x)} y={atY(y) + 4} fill={COLOURS.muted}>
-              <TSpan fill={COLOURS[findings.length > 0 ? "brand-deep" : "muted"]}>{(side < 0 ? `${short} ${tooth}` : `${tooth} ${short}`).trim()}</TSpan>
+              <TSpan fill={COLOURS[findings.length > 0 ? "brand-deep" : "muted"]}>
+                {(side < 0 ? `${short} ${tooth}` : `${tooth} ${short}`).trim()}
+              </TSpan>
             </Text>
           );
         })}
-        <Text {...label} fontSize={12} textAnchor={side < 0 ? "start" : "end"} x={atX(WIDTH / 2 - 6)} y={atY(7) + 4} fill={COLOURS.ink}>
+        <Text
+          {...label}
+          fontSize={12}
+          textAnchor={side < 0 ? "start" : "end"}
+          x={atX(WIDTH / 2 - 6)}
+          y={atY(7) + 4}
+          fill={COLOURS.ink}
+        >
           {t(`${quadrant}`)}
         </Text>
       </G>

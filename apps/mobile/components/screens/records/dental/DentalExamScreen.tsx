@@ -11,8 +11,14 @@ export const DentalExamScreen = (params: Required<EntryParams>) => {
   const t = useTexts(TEXTS);
   const sessions = useDentalSessions(params.horseId);
   return (
-    <EntryScreen entity="dentalExam" {...params} footer={() => <PaperButton paper="dental" label={t("report")} {...params} />}>
-      {({ id }) => sessions && <SessionChart sessions={sessions} session={sessions.find((session) => session.id === id)} />}
+    <EntryScreen
+      entity="dentalExam"
+      {...params}
+      footer={() => <PaperButton paper="dental" label={t("report")} {...params} />}
+    >
+      {({ id }) =>
+        sessions && <SessionChart sessions={sessions} session={sessions.find((session) => session.id === id)} />
+      }
     </EntryScreen>
   );
 };

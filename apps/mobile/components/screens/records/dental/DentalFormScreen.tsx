@@ -1,5 +1,12 @@
 import { toggled } from "@equine/domain/common/lists";
-import { type Chart, chartOf, type DentalSession, findingWrites, teethGoneBefore, type ToothState } from "@equine/domain/records/dental";
+import {
+  type Chart,
+  chartOf,
+  type DentalSession,
+  findingWrites,
+  teethGoneBefore,
+  type ToothState,
+} from "@equine/domain/records/dental";
 import { toothName } from "@equine/domain/records/papers";
 import { cycled, MOUTH_FINDINGS, type Quadrant, TOOTH_FINDINGS } from "@equine/domain/records/teeth";
 import { useState } from "react";
@@ -50,7 +57,8 @@ const DentalForm = ({ sessions, ...loaded }: Loaded<"dentalExam"> & { sessions: 
   const chart: Chart = form.values.chart;
   const gone = teethGoneBefore(sessions, record?.at);
   const stateOf = (tooth: number) => chart[tooth] ?? SOUND;
-  const change = (tooth: number, state: Partial<ToothState>) => form.set("chart", { ...chart, [tooth]: { ...stateOf(tooth), ...state } });
+  const change = (tooth: number, state: Partial<ToothState>) =>
+    form.set("chart", { ...chart, [tooth]: { ...stateOf(tooth), ...state } });
   const tap = (tooth: number) => {
     setCurrent(tooth);
     if (!gone.includes(tooth)) change(tooth, { findings: cycled(tooth, stateOf(tooth).findings) });
@@ -60,7 +68,12 @@ const DentalForm = ({ sessions, ...loaded }: Loaded<"dentalExam"> & { sessions: 
 
   return (
     <FormScreen form={form} title={words.entity("dentalExam")} subtitle={horse.name}>
-      <DentalChart chart={chart} gone={gone} selected={quadrant} onSelect={(picked) => (setQuadrant(picked), setCurrent(undefined))} />
+      <DentalChart
+        chart={chart}
+        gone={gone}
+        selected={quadrant}
+        onSelect={(picked) => (setQuadrant(picked), setCurrent(undefined))}
+      />
       <QuadrantTeeth quadrant={quadrant} chart={chart} gone={gone} current={current} onTap={tap} />
       {current ? (
         <ListRow
@@ -76,7 +89,12 @@ const DentalForm = ({ sessions, ...loaded }: Loaded<"dentalExam"> & { sessions: 
       <EntryFields form={form} />
       {current && isDetailed && (
         <Sheet title={toothName(current, words.language)} onClose={() => setDetailed(false)}>
-          <Input label={t("toothNote")} placeholder={t("toothNote")} value={stateOf(current).note} onChangeText={(note) => change(current, { note })} />
+          <Input
+            label={t("toothNote")}
+            placeholder={t("toothNote")}
+            value={stateOf(current).note}
+            onChangeText={(note) => change(current, { note })}
+          />
           <Choice
             label={words.field("finding")}
             options={TOOTH_FINDINGS.map((value) => ({ value, label: words.value(value) }))}

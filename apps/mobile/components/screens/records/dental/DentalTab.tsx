@@ -26,12 +26,17 @@ export const DentalTab = ({ horse, header }: HorseTabProps) => {
   const latest = sessions?.[0];
   return (
     <TabScroll header={header}>
-      {mayAdd && <AddRow icon="tooth-outline" label={t("add")} onPress={() => open("DentalForm", { horseId: horse.id })} />}
+      {mayAdd && (
+        <AddRow icon="tooth-outline" label={t("add")} onPress={() => open("DentalForm", { horseId: horse.id })} />
+      )}
       {sessions && (
         <>
           <Heading title={latest ? t("latest", { day: format.day(dayOf(latest.at, timeZone)) }) : t("none")} />
           <SessionChart sessions={sessions} session={latest} />
-          {sessions.map(({ exam }) => exam && <TimelineRow key={exam.id} item={{ entity: "dentalExam", record: exam, at: exam.at }} />)}
+          {sessions.map(
+            ({ exam }) =>
+              exam && <TimelineRow key={exam.id} item={{ entity: "dentalExam", record: exam, at: exam.at }} />,
+          )}
         </>
       )}
     </TabScroll>

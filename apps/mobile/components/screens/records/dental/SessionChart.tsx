@@ -7,14 +7,24 @@ import { useWords } from "@/hooks/useWords";
 import { DentalChart } from "./DentalChart";
 
 /** The mouth as one examination found it, drawn and in words. */
-export const SessionChart = ({ sessions, session }: { sessions: readonly DentalSession[]; session: DentalSession | undefined }) => {
+export const SessionChart = ({
+  sessions,
+  session,
+}: {
+  sessions: readonly DentalSession[];
+  session: DentalSession | undefined;
+}) => {
   const words = useWords();
   const chart = chartOf(session?.findings ?? []);
   return (
     <Card>
       <DentalChart chart={chart} gone={teethGoneBefore(sessions, session?.at)} />
       {Object.entries(chart).map(([tooth, state]) => (
-        <Fact key={tooth} label={toothName(Number(tooth), words.language)} value={dotted(state?.findings.map(words.value).join(", "), state?.note)} />
+        <Fact
+          key={tooth}
+          label={toothName(Number(tooth), words.language)}
+          value={dotted(state?.findings.map(words.value).join(", "), state?.note)}
+        />
       ))}
       <Fact label={words.field("mouthFindings")} value={session?.exam?.mouthFindings.map(words.value).join(", ")} />
     </Card>

@@ -5,7 +5,11 @@ import type { Form } from "@/hooks/useForm";
 import { FilesField } from "./FilesField";
 
 /** The end of every entry's form. */
-export const EntryFields = <Values extends { note: string; date: string; files: FileRef[] }>({ form }: { form: Form<Values> }) => (
+export const EntryFields = <Values extends { note: string; date: string; files: FileRef[] }>({
+  form,
+}: {
+  form: Form<Values>;
+}) => (
   <>
     <TextField form={form} name="note" kind="long" />
     <FilesField form={form} name="files" />

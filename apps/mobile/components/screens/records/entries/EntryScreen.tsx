@@ -23,7 +23,10 @@ import { type EntryParams, type Loaded, WithEntry } from "./WithEntry";
 const TEXTS = {
   edit: ["Editar", "Edit"],
   remove: ["Borrar", "Delete"],
-  consequence: ["Se borra con sus archivos y no se puede recuperar.", "It is deleted with its files and cannot be recovered."],
+  consequence: [
+    "Se borra con sus archivos y no se puede recuperar.",
+    "It is deleted with its files and cannot be recovered.",
+  ],
 } as const;
 
 const FORMS = {
@@ -42,7 +45,14 @@ interface Parts<E extends Shown> {
   footer?(record: Stored<E>): ReactNode;
 }
 
-const Entry = <E extends Shown>({ entity, horse, record, attachments, children, footer }: Loaded<E> & Parts<E> & { record: Stored<E> }) => {
+const Entry = <E extends Shown>({
+  entity,
+  horse,
+  record,
+  attachments,
+  children,
+  footer,
+}: Loaded<E> & Parts<E> & { record: Stored<E> }) => {
   const t = useTexts(TEXTS);
   const { language } = useWords();
   const { store, viewer } = useClinic();
@@ -68,14 +78,22 @@ const Entry = <E extends Shown>({ entity, horse, record, attachments, children, 
       <Attachments files={filesOfEntry(record, attachments)} />
       <EntryTools entity={entity} record={record} onDone={back} />
       {mayWrite && entity !== "timelineEntry" && (
-        <ConfirmButton label={t("remove")} consequence={t("consequence")} onConfirm={() => store.save([remove(entity, record)]).then(back)} />
+        <ConfirmButton
+          label={t("remove")}
+          consequence={t("consequence")}
+          onConfirm={() => store.save([remove(entity, record)]).then(back)}
+        />
       )}
     </Screen>
   );
 };
 
 /** One entry, to read: what is particular to its kind, then its text, its files and its earlier versions. */
-export const EntryScreen = <E extends Shown>({ children, footer, ...which }: Required<EntryParams> & Parts<E> & { entity: E }) => (
+export const EntryScreen = <E extends Shown>({
+  children,
+  footer,
+  ...which
+}: Required<EntryParams> & Parts<E> & { entity: E }) => (
   <WithEntry {...which}>
     {(loaded) =>
       loaded.record && (

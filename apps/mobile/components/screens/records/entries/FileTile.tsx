@@ -32,7 +32,12 @@ export const FileTile = ({ file, label, onPress, checked, badge }: FileTileProps
       className={`h-[104px] w-[104px] items-center justify-center overflow-hidden rounded-xl bg-ground ${checked ? "border-4 border-brand" : "border border-rule"}`}
     >
       {source ? (
-        <Image source={source} accessibilityLabel={file.name} cachePolicy="memory" style={{ width: 104, height: 104 }} />
+        <Image
+          source={source}
+          accessibilityLabel={file.name}
+          cachePolicy="memory"
+          style={{ width: 104, height: 104 }}
+        />
       ) : (
         <>
           <Icon name={showsPicture ? "image-outline" : "file-pdf-box"} size={36} />
@@ -46,4 +51,6 @@ export const FileTile = ({ file, label, onPress, checked, badge }: FileTileProps
   );
 };
 
-export const FileTiles = ({ children }: { children: ReactNode }) => <View className="flex-row flex-wrap gap-2">{children}</View>;
+export const FileTiles = ({ children }: { children: ReactNode }) => (
+  <View className="flex-row flex-wrap gap-2">{children}</View>
+);

@@ -25,7 +25,10 @@ const TEXTS = {
 } as const;
 
 /** Each file is stored as it is chosen, so that a form left half done still has it. */
-export const FilesField = <Values extends FieldValues>({ picturesOnly, ...field }: FieldProps<Values> & { picturesOnly?: boolean }) => {
+export const FilesField = <Values extends FieldValues>({
+  picturesOnly,
+  ...field
+}: FieldProps<Values> & { picturesOnly?: boolean }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { store } = useClinic();

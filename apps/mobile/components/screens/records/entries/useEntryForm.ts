@@ -19,7 +19,11 @@ interface Options<E extends EntryEntity, Values> {
   /** The entry's own fields. A form that makes several entries at once returns each. */
   fieldsOf(values: Values): Patch<E>[];
   /** What else the save writes. */
-  alongWith?(entry: { id: string; horseId: string; at: Instant }, values: Values, read: Reader): Promise<Write[]> | Write[];
+  alongWith?(
+    entry: { id: string; horseId: string; at: Instant },
+    values: Values,
+    read: Reader,
+  ): Promise<Write[]> | Write[];
 }
 
 /** A clinical entry's form. It adds the `date` and `files` fields that all of them have. */
@@ -38,7 +42,7 @@ export function useEntryForm<E extends EntryEntity, Values extends FieldValues>(
     act: (values) => async (read) => {
       const at = momentOn(values.date, record?.at ?? rightNow(), today, timeZone);
       const writes: Write[] = [];
-      for (const fields of fieldsOf(values)) {
+      for (const fields of fieldsOf(values) as Record<string, unknown>[]) {
         const entry = { id: record?.id ?? newId(), horseId: horse.id, at };
         const edited = record && changedFields(fieldsOf(shown.values)[0] ?? {}, fields);
         writes.push(

@@ -18,7 +18,10 @@ import { VitalField } from "./VitalField";
 
 const TEXTS = {
   buyer: ["Comprador", "Buyer"],
-  buyerHint: ["Se le cobra el examen. El vendedor no verá el informe.", "The examination is charged to them. The seller will not see the report."],
+  buyerHint: [
+    "Se le cobra el examen. El vendedor no verá el informe.",
+    "The examination is charged to them. The seller will not see the report.",
+  ],
   price: ["Precio sin IVA", "Price before VAT"],
 } as const;
 
@@ -46,7 +49,11 @@ const retractable = <Values extends object>(form: Form<Values>): Form<Values> =>
   set: (name, value) => form.set(name, (form.values[name] === value ? null : value) as typeof value),
 });
 
-const ExaminationForm = ({ kind, usualPrice, ...loaded }: Loaded<"examination"> & { kind: Kind; usualPrice: string }) => {
+const ExaminationForm = ({
+  kind,
+  usualPrice,
+  ...loaded
+}: Loaded<"examination"> & { kind: Kind; usualPrice: string }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { horse, record } = loaded;
@@ -75,7 +82,9 @@ const ExaminationForm = ({ kind, usualPrice, ...loaded }: Loaded<"examination"> 
           <ChoiceField form={chips} name="bodyCondition" options={numbers(1, 9)} />
         </>
       )}
-      {isPrePurchase && <ResponsesField form={form} name="systems" tests={lists.SYSTEMS} responses={lists.SYSTEM_VERDICTS} />}
+      {isPrePurchase && (
+        <ResponsesField form={form} name="systems" tests={lists.SYSTEMS} responses={lists.SYSTEM_VERDICTS} />
+      )}
       {kind !== "generalExam" && (
         <>
           <ChoiceField form={form} name="limbs" options={lists.LIMBS} />
@@ -83,7 +92,9 @@ const ExaminationForm = ({ kind, usualPrice, ...loaded }: Loaded<"examination"> 
           <ResponsesField form={form} name="flexions" tests={lists.FLEXIONS} responses={lists.FLEXION_RESPONSES} />
         </>
       )}
-      {kind === "lamenessExam" && <ResponsesField form={form} name="nerveBlocks" tests={lists.NERVE_BLOCKS} responses={lists.BLOCK_RESPONSES} />}
+      {kind === "lamenessExam" && (
+        <ResponsesField form={form} name="nerveBlocks" tests={lists.NERVE_BLOCKS} responses={lists.BLOCK_RESPONSES} />
+      )}
       {isPrePurchase && <ChoiceField form={chips} name="opinion" options={lists.OPINIONS} />}
       <EntryFields form={form} />
     </FormScreen>

@@ -25,7 +25,9 @@ export const ExaminationScreen = (params: Required<EntryParams>) => {
     >
       {(exam) => {
         const buyer = clients?.find(({ id }) => id === exam.clientId);
-        const facts = examinationFacts(exam, language).map(([label, value]) => <Fact key={label} label={label} value={value} />);
+        const facts = examinationFacts(exam, language).map(([label, value]) => (
+          <Fact key={label} label={label} value={value} />
+        ));
         return (
           <>
             {buyer && <Notice text={t("confidential", { name: buyer.name })} />}

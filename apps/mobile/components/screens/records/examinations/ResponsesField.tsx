@@ -21,9 +21,17 @@ export const ResponsesField = <Values extends FieldValues>({
         <Field key={test} label={words.value(test)}>
           <Choice
             label={words.value(test)}
-            options={responses.map((response) => ({ value: response, label: words.value(response), name: `${words.value(test)}: ${words.value(response)}` }))}
+            options={responses.map((response) => ({
+              value: response,
+              label: words.value(response),
+              name: `${words.value(test)}: ${words.value(response)}`,
+            }))}
             value={value[test]}
-            onChange={(response) => onChange(value[test] === response ? filterKeys(value, (key) => key !== test) : { ...value, [test]: response })}
+            onChange={(response) =>
+              onChange(
+                value[test] === response ? filterKeys(value, (key) => key !== test) : { ...value, [test]: response },
+              )
+            }
           />
         </Field>
       ))}

@@ -5,7 +5,11 @@ import { Stepper } from "@/components/commons/Stepper";
 import { useTexts, useWords } from "@/hooks/useWords";
 
 const TEXTS = { resting: ["En reposo: {{low}}–{{high}}", "At rest: {{low}}–{{high}}"] } as const;
-const STEPS = { temperature: { step: 0.1, start: 37.8 }, pulse: { step: 4, start: 36 }, breaths: { step: 2, start: 12 } };
+const STEPS = {
+  temperature: { step: 0.1, start: 37.8 },
+  pulse: { step: 4, start: 36 },
+  breaths: { step: 2, start: 12 },
+};
 
 /** Empty until it is measured. The first tap on "+" or "−" starts from a resting value. */
 export const VitalField = <Values extends FieldValues>(field: FieldProps<Values> & { name: keyof typeof RESTING }) => {

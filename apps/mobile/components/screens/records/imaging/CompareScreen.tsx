@@ -32,7 +32,10 @@ export const CompareScreen = ({ horseId, first, second }: { horseId: string; fir
   const t = useTexts(TEXTS);
   const { format } = useWords();
   const { timeZone } = useClinic().clinic;
-  const pair = useRecords(async (read) => beforeAndAfter(await studiesOf(read, horseId), [first, second]), [horseId, first, second]);
+  const pair = useRecords(
+    async (read) => beforeAndAfter(await studiesOf(read, horseId), [first, second]),
+    [horseId, first, second],
+  );
   const [width, setWidth] = useState(0);
   const divider = useSharedValue(0.5);
   const slideTo = (fraction: number) => {
@@ -49,7 +52,13 @@ export const CompareScreen = ({ horseId, first, second }: { horseId: string; fir
 
   const footer = (
     <Row>
-      <Button iconOnly kind="outline" icon="chevron-left" label={t("moreAfter")} onPress={() => slideTo(divider.get() - STEP)} />
+      <Button
+        iconOnly
+        kind="outline"
+        icon="chevron-left"
+        label={t("moreAfter")}
+        onPress={() => slideTo(divider.get() - STEP)}
+      />
       {[before, after].map(({ study }, index) => (
         <View key={index} className={`flex-1 ${index === 0 ? "" : "items-end"}`}>
           <Text variant="strong">{t(index === 0 ? "before" : "after")}</Text>
@@ -58,12 +67,21 @@ export const CompareScreen = ({ horseId, first, second }: { horseId: string; fir
           </Text>
         </View>
       ))}
-      <Button iconOnly kind="outline" icon="chevron-right" label={t("moreBefore")} onPress={() => slideTo(divider.get() + STEP)} />
+      <Button
+        iconOnly
+        kind="outline"
+        icon="chevron-right"
+        label={t("moreBefore")}
+        onPress={() => slideTo(divider.get() + STEP)}
+      />
     </Row>
   );
   return (
     <Screen list title={t("title")} footer={footer}>
-      <GestureHandlerRootView style={{ flex: 1, overflow: "hidden" }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <GestureHandlerRootView
+        style={{ flex: 1, overflow: "hidden" }}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         <GestureDetector gesture={drag}>
           <Animated.View style={{ flex: 1 }}>
             <FullPicture uri={after.uri} label={t("after")} />

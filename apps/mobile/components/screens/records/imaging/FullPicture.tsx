@@ -5,7 +5,10 @@ import { useMedia } from "@/hooks/useMedia";
 import { useTexts } from "@/hooks/useWords";
 
 const TEXTS = {
-  waiting: ["La imagen aparecerá en cuanto llegue a este dispositivo.", "The image will appear once it reaches this device."],
+  waiting: [
+    "La imagen aparecerá en cuanto llegue a este dispositivo.",
+    "The image will appear once it reaches this device.",
+  ],
 } as const;
 
 /** Fills its parent. The thumbnail stands in until the whole file is here, which with no signal may be all there is. */
@@ -16,7 +19,14 @@ export const FullPicture = ({ uri, label }: { uri: string; label: string }) => {
   return (
     <View className="pointer-events-none flex-1 justify-center bg-black">
       {source ? (
-        <Image source={source} accessibilityLabel={label} contentFit="contain" cachePolicy="memory" allowDownscaling={false} style={{ flex: 1 }} />
+        <Image
+          source={source}
+          accessibilityLabel={label}
+          contentFit="contain"
+          cachePolicy="memory"
+          allowDownscaling={false}
+          style={{ flex: 1 }}
+        />
       ) : (
         <Text colour="white" className="px-6 text-center">
           {t("waiting")}

@@ -47,7 +47,9 @@ export const ImagingTab = ({ horse: { id: horseId }, header }: HorseTabProps) =>
       header={
         <>
           {header}
-          {mayAdd && <AddRow icon="radiology-box-outline" label={t("add")} onPress={() => open("StudyForm", { horseId })} />}
+          {mayAdd && (
+            <AddRow icon="radiology-box-outline" label={t("add")} onPress={() => open("StudyForm", { horseId })} />
+          )}
           {(studies?.flatMap(({ images }) => images).length ?? 0) > 1 && comparing}
         </>
       }
@@ -60,7 +62,13 @@ export const ImagingTab = ({ horse: { id: horseId }, header }: HorseTabProps) =>
             {chosen ? (
               <FileTiles>
                 {images.map((file) => (
-                  <FileTile key={file.fileUri} file={file} label={file.name} checked={chosen.includes(file.fileUri)} onPress={() => choose(file.fileUri)} />
+                  <FileTile
+                    key={file.fileUri}
+                    file={file}
+                    label={file.name}
+                    checked={chosen.includes(file.fileUri)}
+                    onPress={() => choose(file.fileUri)}
+                  />
                 ))}
               </FileTiles>
             ) : (

@@ -32,13 +32,22 @@ export const PictureScreen = ({ uri, title }: { uri: string; title: string }) =>
   });
   const footer = (
     <Row>
-      <Button grow kind="outline" icon="magnify-minus-outline" label={t("out")} onPress={() => move(1 / ZOOM_STEP, 0, 0)} />
+      <Button
+        grow
+        kind="outline"
+        icon="magnify-minus-outline"
+        label={t("out")}
+        onPress={() => move(1 / ZOOM_STEP, 0, 0)}
+      />
       <Button grow kind="outline" icon="magnify-plus-outline" label={t("in")} onPress={() => move(ZOOM_STEP, 0, 0)} />
     </Row>
   );
   return (
     <Screen list title={title} footer={footer}>
-      <GestureHandlerRootView style={{ flex: 1, overflow: "hidden" }} onLayout={({ nativeEvent }) => frame.set(nativeEvent.layout)}>
+      <GestureHandlerRootView
+        style={{ flex: 1, overflow: "hidden" }}
+        onLayout={({ nativeEvent }) => frame.set(nativeEvent.layout)}
+      >
         <GestureDetector gesture={gesture}>
           <Animated.View style={{ flex: 1 }}>
             <Animated.View style={[{ flex: 1 }, placed]}>

@@ -24,7 +24,10 @@ const StudyForm = (loaded: Loaded<"imagingStudy">) => {
     fieldsOf: ({ modality, region, note }) => [{ modality, region, note }],
   });
   // A follow-up is of a region that was studied before.
-  const regions = unique([...earlier.map(({ study }) => study.region), ...USUAL_REGIONS.map((zone) => zoneName(zone, words.language))]);
+  const regions = unique([
+    ...earlier.map(({ study }) => study.region),
+    ...USUAL_REGIONS.map((zone) => zoneName(zone, words.language)),
+  ]);
   return (
     <FormScreen form={form} title={words.entity("imagingStudy")} subtitle={horse.name}>
       <ChoiceField form={form} name="modality" options={["xray", "ultrasound"]} />

@@ -36,7 +36,12 @@ export const AnalyteInput = ({ range, typed, onChange, onEditRange, strict }: An
   return (
     <View>
       <Row>
-        <Tappable aria-label={t("range", { name })} disabled={!onEditRange} onPress={onEditRange} className="flex-1 justify-center">
+        <Tappable
+          aria-label={t("range", { name })}
+          disabled={!onEditRange}
+          onPress={onEditRange}
+          className="flex-1 justify-center"
+        >
           <Text variant="strong" colour={side ? "alarm" : "ink"}>
             {name}
           </Text>

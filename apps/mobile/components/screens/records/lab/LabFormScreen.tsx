@@ -22,7 +22,8 @@ const LabForm = (loaded: Loaded<"labResult">) => {
   const [shown, setShown] = useState<Panel>(record?.panel ?? "cbc");
   const [editing, setEditing] = useState<Range>();
   const ranges = (panel: Panel) => rangesOf(panel, own, record);
-  const isFilled = (panel: Panel, typed: Record<string, string>) => ranges(panel).some(({ analyte }) => !isBlank(typed[analyte]));
+  const isFilled = (panel: Panel, typed: Record<string, string>) =>
+    ranges(panel).some(({ analyte }) => !isBlank(typed[analyte]));
   const typed: Record<string, string> = Object.fromEntries(
     (record?.values ?? []).map((value) => [analyteKey(value.analyte), typedValue(value, words.language)]),
   );
@@ -31,7 +32,11 @@ const LabForm = (loaded: Loaded<"labResult">) => {
     // One sample often fills several panels, and each becomes a result.
     fieldsOf({ values, note }) {
       const filled = record ? [] : PANELS.filter((panel) => isFilled(panel, values));
-      return (filled.length > 0 ? filled : [shown]).map((panel) => ({ panel, note, values: measuredValues(ranges(panel), values) }));
+      return (filled.length > 0 ? filled : [shown]).map((panel) => ({
+        panel,
+        note,
+        values: measuredValues(ranges(panel), values),
+      }));
     },
   });
   const { values } = form.values;
@@ -45,7 +50,11 @@ const LabForm = (loaded: Loaded<"labResult">) => {
       {!record && (
         <Choice
           label={words.field("panel")}
-          options={PANELS.map((value) => ({ value, name: words.value(value), label: words.value(value) + (isFilled(value, values) ? " ✓" : "") }))}
+          options={PANELS.map((value) => ({
+            value,
+            name: words.value(value),
+            label: words.value(value) + (isFilled(value, values) ? " ✓" : ""),
+          }))}
           value={shown}
           onChange={setShown}
         />

@@ -31,7 +31,11 @@ const TrendSheet = ({ horseId, of, onClose }: { horseId: string; of: Measured; o
       <Card>
         {trend.length > 0 && <TrendChart trend={trend} label={title} />}
         {[...trend].reverse().map((point, index) => (
-          <Fact key={index} label={format.day(dayOf(point.at, timeZone))} value={`${writtenValue(point, language)} ${point.unit ?? ""}`} />
+          <Fact
+            key={index}
+            label={format.day(dayOf(point.at, timeZone))}
+            value={`${writtenValue(point, language)} ${point.unit ?? ""}`}
+          />
         ))}
       </Card>
     </Sheet>

@@ -12,7 +12,10 @@ import { TimelineRow } from "../TimelineRow";
 
 const TEXTS = {
   add: ["Nueva analítica", "New lab result"],
-  empty: ["Los hemogramas, las bioquímicas y la SAA aparecerán aquí.", "Blood counts, biochemistry and SAA will appear here."],
+  empty: [
+    "Los hemogramas, las bioquímicas y la SAA aparecerán aquí.",
+    "Blood counts, biochemistry and SAA will appear here.",
+  ],
 } as const;
 
 /** Open alerts first, however old, and then the newest. */
@@ -21,7 +24,12 @@ export const LabTab = ({ horse, header }: HorseTabProps) => {
   const { open } = useNavigate();
   const mayAdd = useMayOpen()("LabForm");
   const results = useRecords(
-    async (read) => sortBy(await read.list("labResult", horseGroup(horse.id)), (result) => `${Number(hasOpenAlert(result))}${result.at}`, "desc"),
+    async (read) =>
+      sortBy(
+        await read.list("labResult", horseGroup(horse.id)),
+        (result) => `${Number(hasOpenAlert(result))}${result.at}`,
+        "desc",
+      ),
     [horse.id],
   );
   return (
@@ -29,7 +37,9 @@ export const LabTab = ({ horse, header }: HorseTabProps) => {
       header={
         <>
           {header}
-          {mayAdd && <AddRow icon="test-tube" label={t("add")} onPress={() => open("LabForm", { horseId: horse.id })} />}
+          {mayAdd && (
+            <AddRow icon="test-tube" label={t("add")} onPress={() => open("LabForm", { horseId: horse.id })} />
+          )}
         </>
       }
       items={results}

@@ -32,7 +32,12 @@ export const TrendChart = ({ trend, label }: { trend: ReturnType<typeof trendOf>
             {format.number(limit)}
           </Text>
         ))}
-        <Polyline points={points.map(({ value }, index) => `${x(index)},${y(value)}`).join(" ")} fill="none" stroke={COLOURS.sky} strokeWidth={3} />
+        <Polyline
+          points={points.map(({ value }, index) => `${x(index)},${y(value)}`).join(" ")}
+          fill="none"
+          stroke={COLOURS.sky}
+          strokeWidth={3}
+        />
         {points.map((point, index) => {
           const fill = COLOURS[outOfRange(point) ? "alarm" : "ink"];
           return (

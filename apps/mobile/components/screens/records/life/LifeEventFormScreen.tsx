@@ -30,7 +30,10 @@ const TEXTS = {
     "Its appointments and protocols stop. Its history is kept.",
   ],
   buyers: ["Compradores", "Buyers"],
-  outsider: ["Sin ninguno, queda como vendido fuera de la clínica.", "With none, it is marked as sold outside the clinic."],
+  outsider: [
+    "Sin ninguno, queda como vendido fuera de la clínica.",
+    "With none, it is marked as sold outside the clinic.",
+  ],
 } as const;
 
 type Kind = Stored<"lifeEvent">["kind"];
@@ -47,7 +50,9 @@ const LifeEventForm = ({ horse, kind, owners }: { horse: Stored<"horse">; kind: 
   const isSale = kind === "horseSold";
   return (
     <FormScreen form={form} title={words.value(kind)} subtitle={horse.name} summary={<Notice text={t(kind)} />}>
-      {changesOwners({ kind }) && <OwnersField form={form} name="owners" {...(isSale && { label: t("buyers"), hint: t("outsider") })} />}
+      {changesOwners({ kind }) && (
+        <OwnersField form={form} name="owners" {...(isSale && { label: t("buyers"), hint: t("outsider") })} />
+      )}
       {(isSale || kind === "horseMoved") && <RecordField optional={isSale} form={form} name="yardId" entity="yard" />}
       <DayField form={form} name="date" shortcuts={[-1, 0]} />
       <TextField form={form} name="note" kind="long" />
@@ -58,8 +63,14 @@ const LifeEventForm = ({ horse, kind, owners }: { horse: Stored<"horse">; kind: 
 export const LifeEventFormScreen = ({ horseId, kind }: { horseId: string; kind: Kind }) => {
   const { format } = useWords();
   const today = useToday();
-  const found = useRecords(async (read) => ({ horse: await read.get("horse", horseId), shares: await read.list("ownershipShare") }), [horseId]);
+  const found = useRecords(
+    async (read) => ({ horse: await read.get("horse", horseId), shares: await read.list("ownershipShare") }),
+    [horseId],
+  );
   if (!found?.horse) return <Missing loaded={found} />;
-  const owners = payersOn(found.horse, found.shares, today).map(({ clientId, percent }) => ({ clientId, percent: format.number(percent) }));
+  const owners = payersOn(found.horse, found.shares, today).map(({ clientId, percent }) => ({
+    clientId,
+    percent: format.number(percent),
+  }));
   return <LifeEventForm horse={found.horse} kind={kind} owners={owners} />;
 };

@@ -68,14 +68,21 @@ export const LifeScreen = ({ horseId }: { horseId: string }) => {
           key={`${client.id}${from}`}
           icon="account-outline"
           title={client.name}
-          detail={dotted(from && from !== SINCE_ALWAYS && t("from", { day: format.day(from) }), to && t("to", { day: format.day(to) }))}
+          detail={dotted(
+            from && from !== SINCE_ALWAYS && t("from", { day: format.day(from) }),
+            to && t("to", { day: format.day(to) }),
+          )}
           amount={`${format.number(share.percent)} %`}
           onPress={() => open("Client", { clientId: client.id })}
         />
       )
     );
   };
-  const ended = sortBy(shares.filter(({ to }) => to && to < today), ({ from }) => from, "desc");
+  const ended = sortBy(
+    shares.filter(({ to }) => to && to < today),
+    ({ from }) => from,
+    "desc",
+  );
   const held = shares.filter((share) => !ended.includes(share));
   return (
     <Screen
@@ -85,7 +92,13 @@ export const LifeScreen = ({ horseId }: { horseId: string }) => {
     >
       {horse.status !== "active" && (
         <Notice tone="dark" text={words.value(horse.status)}>
-          {mayRecord && <Button kind="outline" label={t("reactivate")} onPress={() => store.save([update("horse", horse, { status: "active" })])} />}
+          {mayRecord && (
+            <Button
+              kind="outline"
+              label={t("reactivate")}
+              onPress={() => store.save([update("horse", horse, { status: "active" })])}
+            />
+          )}
         </Notice>
       )}
       <Card>
@@ -110,11 +123,24 @@ export const LifeScreen = ({ horseId }: { horseId: string }) => {
         <>
           <Heading title={t("record")} />
           {EVENTS.map(([kind, icon]) => (
-            <ListRow key={kind} icon={icon} iconTint="blush" title={words.value(kind)} onPress={() => open("LifeEventForm", { horseId, kind })} />
+            <ListRow
+              key={kind}
+              icon={icon}
+              iconTint="blush"
+              title={words.value(kind)}
+              onPress={() => open("LifeEventForm", { horseId, kind })}
+            />
           ))}
         </>
       )}
-      {mayOpen("Merge") && <Button kind="plain" icon="call-merge" label={t("merge")} onPress={() => open("Merge", { entity: "horse", id: horseId })} />}
+      {mayOpen("Merge") && (
+        <Button
+          kind="plain"
+          icon="call-merge"
+          label={t("merge")}
+          onPress={() => open("Merge", { entity: "horse", id: horseId })}
+        />
+      )}
     </Screen>
   );
 };

@@ -7,7 +7,10 @@ import type { Slots } from "@/types/feature";
 
 const TEXTS = {
   twice: ["{{name}} parece estar dos veces", "{{name}} seems to be here twice"],
-  why: ["Dos fichas llegaron con el mismo microchip. Toca para fusionarlas.", "Two records came with one microchip. Tap to merge them."],
+  why: [
+    "Dos fichas llegaron con el mismo microchip. Toca para fusionarlas.",
+    "Two records came with one microchip. Tap to merge them.",
+  ],
   merge: ["Fusionar con otra ficha", "Merge with another record"],
 } as const;
 
@@ -16,11 +19,20 @@ export const DuplicateHorses = () => {
   const t = useTexts(TEXTS);
   const { open } = useNavigate();
   const mayMerge = useMayOpen()("Merge");
-  const duplicates = useRecords(async (read) => (await read.list("horse")).filter(({ duplicateOfId }) => duplicateOfId));
+  const duplicates = useRecords(async (read) =>
+    (await read.list("horse")).filter(({ duplicateOfId }) => duplicateOfId),
+  );
   return (
     mayMerge &&
     duplicates?.map(({ id, name }) => (
-      <ListRow key={id} icon="call-merge" iconTint="butter" title={t("twice", { name })} detail={t("why")} onPress={() => open("Merge", { entity: "horse", id })} />
+      <ListRow
+        key={id}
+        icon="call-merge"
+        iconTint="butter"
+        title={t("twice", { name })}
+        detail={t("why")}
+        onPress={() => open("Merge", { entity: "horse", id })}
+      />
     ))
   );
 };
@@ -28,5 +40,14 @@ export const DuplicateHorses = () => {
 export const MergeClientButton = ({ client }: Slots["client"]) => {
   const t = useTexts(TEXTS);
   const { open } = useNavigate();
-  return useMayOpen()("Merge") && <Button kind="plain" icon="call-merge" label={t("merge")} onPress={() => open("Merge", { entity: "client", id: client.id })} />;
+  return (
+    useMayOpen()("Merge") && (
+      <Button
+        kind="plain"
+        icon="call-merge"
+        label={t("merge")}
+        onPress={() => open("Merge", { entity: "client", id: client.id })}
+      />
+    )
+  );
 };

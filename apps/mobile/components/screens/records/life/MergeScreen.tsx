@@ -45,13 +45,24 @@ const MergeForm = ({ entity, id, suspectId }: MergeProps & { suspectId: string }
     syncNow();
     showDone(t("done"));
     // The screens behind this one may be the duplicate's.
-    openSection("Horses");
+    openSection("Directory");
   });
   const nameOf = (of: string) => ({ name: byId(options).get(of)?.title });
   const { otherId } = form.values;
   return (
-    <FormScreen form={form} title={t("title")} subtitle={nameOf(id).name} submitLabel={t("submit")} summary={<Notice tone="watch" text={t("consequence")} />}>
-      <PickerField form={form} name="otherId" label={t("other")} options={options.filter((option) => option.id !== id)} />
+    <FormScreen
+      form={form}
+      title={t("title")}
+      subtitle={nameOf(id).name}
+      submitLabel={t("submit")}
+      summary={<Notice tone="watch" text={t("consequence")} />}
+    >
+      <PickerField
+        form={form}
+        name="otherId"
+        label={t("other")}
+        options={options.filter((option) => option.id !== id)}
+      />
       {otherId !== "" && (
         <ChoiceField
           form={form}
@@ -69,5 +80,9 @@ const MergeForm = ({ entity, id, suspectId }: MergeProps & { suspectId: string }
 
 export const MergeScreen = ({ entity, id }: MergeProps) => {
   const suspectId = useRecords(async (read) => (await read.get("horse", id))?.duplicateOfId ?? "", [id]);
-  return suspectId === undefined ? <Missing loaded={undefined} /> : <MergeForm entity={entity} id={id} suspectId={suspectId} />;
+  return suspectId === undefined ? (
+    <Missing loaded={undefined} />
+  ) : (
+    <MergeForm entity={entity} id={id} suspectId={suspectId} />
+  );
 };

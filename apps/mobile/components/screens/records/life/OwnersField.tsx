@@ -35,7 +35,13 @@ export const OwnersField = <Values extends FieldValues>(field: FieldProps<Values
   const ids = owners.map(({ clientId }) => clientId);
   const toggle = (id: string) => {
     const next = toggled(ids, id);
-    const percents = next.length > 0 ? splitMoney("100.00", next.map(() => 1)) : [];
+    const percents =
+      next.length > 0
+        ? splitMoney(
+            "100.00",
+            next.map(() => 1),
+          )
+        : [];
     onChange(next.map((clientId, index) => ({ clientId, percent: format.number(percents[index] ?? 0) })));
   };
   return (
@@ -56,7 +62,9 @@ export const OwnersField = <Values extends FieldValues>(field: FieldProps<Values
                 value={percent}
                 invalid={invalid}
                 after={<Text className="pr-3">%</Text>}
-                onChangeText={(typed) => onChange(owners.map((owner) => (owner.clientId === clientId ? { clientId, percent: typed } : owner)))}
+                onChangeText={(typed) =>
+                  onChange(owners.map((owner) => (owner.clientId === clientId ? { clientId, percent: typed } : owner)))
+                }
               />
             </View>
             <Button iconOnly kind="plain" icon="close" label={t("remove", { name })} onPress={() => toggle(clientId)} />
@@ -64,7 +72,9 @@ export const OwnersField = <Values extends FieldValues>(field: FieldProps<Values
         );
       })}
       <AddRow icon="account-outline" label={t("add")} onPress={() => setAdding(true)} />
-      {isAdding && <PickerSheet title={t("add")} {...clients} selected={ids} onPick={toggle} onClose={() => setAdding(false)} />}
+      {isAdding && (
+        <PickerSheet title={t("add")} {...clients} selected={ids} onPick={toggle} onClose={() => setAdding(false)} />
+      )}
     </Field>
   );
 };
