@@ -155,6 +155,7 @@ describe("a life", () => {
     expect(await outcome({ kind: "horseDied", date: "2027-04-25" })).toBe("future_date");
     expect(await outcome({ kind: "horseDied" })).toBe("accepted");
     expect((await practice.get("horse", horseId)).status).toBe("dead");
+    expect(await outcomeOf(practice.add("appointment", { horseId, start: practice.now }))).toBe("horse_is_dead");
   });
 
   test("after any run of sales, each day is paid by those who owned the horse that day", async () => {

@@ -14,17 +14,20 @@ export const RING_SOURCES = ["labResult", "bodyMark", "protocol", "treatment"] a
 
 /** Why each horse is not green. It reads three small groups, never a history. */
 export async function ringReasons(read: Reader, today: Day): Promise<Map<string, RingReason[]>> {
-  const [results, marks, protocols, treatments] = await Promise.all([
+  const [results, marks, protocols, treatments, horses] = await Promise.all([
     read.list("labResult", ALERTS),
     read.list("bodyMark", ALERTS),
     read.list("protocol"),
     read.list("treatment", treatingGroup(today)),
+    read.list("horse"),
   ]);
+  // Nothing falls due for a horse that has died or left the clinic.
+  const gone = new Set(horses.filter(({ status }) => status !== "active").map(({ id }) => id));
   const reasons: RingReason[] = [
     ...results.map((record) => ({ entity: "labResult" as const, record })),
     ...marks.map((record) => ({ entity: "bodyMark" as const, record })),
     ...protocols
-      .filter((protocol) => dueDate(protocol) < today)
+      .filter((protocol) => !gone.has(protocol.horseId) && dueDate(protocol) < today)
       .map((record) => ({ entity: "protocol" as const, record })),
     ...treatments
       .filter(({ startDate, endDate }) => startDate <= today && today <= endDate)
