@@ -1,3 +1,129 @@
-import type { Routes } from "../http/guards";
+import * as field from "@equine/domain/common/fields";
+import { newId } from "@equine/domain/common/ids";
+import { refuse } from "@equine/domain/common/refusal";
+import { dayOf } from "@equine/domain/common/time";
+import { KIT_USERS } from "@equine/domain/kit/listed";
+import { prescribe } from "@equine/domain/kit/prescribing";
+import { prescriptionPaper } from "@equine/domain/kit/prescriptionPaper";
+import { partiesForIssue } from "@equine/domain/kit/prescriptionRules";
+import { isOpen } from "@equine/domain/kit/prescriptions";
+import { REPORTS } from "@equine/domain/kit/reports/byKind";
+import { REPORT_KINDS, reportPaper, reportQuery } from "@equine/domain/kit/reports/report";
+import { create, update, type Write } from "@equine/domain/model/writes";
+import { z } from "zod";
+import { ClinicReader } from "../data/clinicReader";
+import { changeClinic, type ClinicTransaction } from "../data/clinicTransaction";
+import { visibleRecord } from "../data/visibleRecord";
+import { sendPdf } from "../documents/pdf";
+import { describe, idParams, memberOf, type Routes } from "../http/guards";
+import { followUp, relay } from "./relay";
 
-export const kitRoutes: Routes = () => undefined;
+const about = (summary: string) => describe("Kit", summary);
+const READERS = [...KIT_USERS, "owner"] as const;
+
+/** The id of a draft, a treatment to prescribe, or a horse with a drug, a dose and a duration in days. */
+const prescriptionRequest = z.object({
+  id: field.id.optional(),
+  horseId: field.id.optional(),
+  treatmentId: field.id.optional(),
+  drug: field.text().optional(),
+  dose: field.text().optional(),
+  duration: field.integer(1, 3650).default(1),
+  indication: field.text(300).optional(),
+});
+
+async function draftOf(transaction: ClinicTransaction, id: string, body: z.output<typeof prescriptionRequest>) {
+  const { read } = transaction;
+  const { treatmentId, drug, dose, duration: days } = body;
+  if (treatmentId) {
+    const { horseId } = (await read.get("treatment", treatmentId)) ?? refuse("missing_reference", "treatmentId");
+    return [create("prescription", { id, horseId, treatmentId })];
+  }
+  const horse = await read.get("horse", body.horseId ?? refuse("required", "horseId"));
+  const today = dayOf(transaction.now, (await transaction.clinic()).timeZone);
+  return prescribe(read, {
+    horse: horse ?? refuse("missing_reference", "horseId"),
+    prescriptionId: id,
+    today,
+    product: (await read.list("product")).find(({ name }) => name === drug),
+    typed: { drug, dose, days },
+  });
+}
+
+export const kitRoutes: Routes = (app, services) => {
+  const relaysFor = ({ sample }: { sample: boolean }) => Boolean(services.settings.PRESCRIPTION_SERVICE_URL) && !sample;
+
+  app.get(
+    "/prescriptions/service",
+    { config: { access: KIT_USERS }, schema: about("Whether this clinic's prescriptions go to a service") },
+    async (request) => {
+      const member = memberOf(request);
+      return { configured: relaysFor(await visibleRecord(services, member, "clinic", member.clinicId)) };
+    },
+  );
+
+  app.post(
+    "/prescriptions",
+    {
+      config: { access: ["prescribing"] },
+      schema: {
+        ...about("Draft a prescription if its id is new, and send it if a service is configured; safe to repeat"),
+        body: prescriptionRequest,
+      },
+    },
+    async (request) => {
+      const member = memberOf(request);
+      const { id = newId(), indication } = request.body;
+      const prescription = await changeClinic(services, member, async (transaction) => {
+        const { read } = transaction;
+        const current = async () => (await read.get("prescription", id)) ?? refuse("not_found");
+        const writes: Write[] = (await read.get("prescription", id)) ? [] : await draftOf(transaction, id, request.body);
+        for (const write of writes) await transaction.write(write);
+        if (!isOpen(await current())) return current();
+        if (indication) await transaction.write(update("prescription", await current(), { indication }));
+        if (relaysFor(await transaction.clinic())) {
+          const draft = await current();
+          const parties = await partiesForIssue(read, draft, member.user.id);
+          await transaction.writeTrusted([update("prescription", draft, { status: "sent", parties, failure: null })]);
+        }
+        return current();
+      });
+      return prescription.status === "sent" ? relay(services, member, prescription) : prescription;
+    },
+  );
+
+  app.get(
+    "/prescriptions/:id",
+    { config: { access: READERS }, schema: { ...about("A prescription, with its latest status"), params: idParams } },
+    async (request) => {
+      const member = memberOf(request);
+      const prescription = await visibleRecord(services, member, "prescription", request.params.id);
+      return prescription.status === "sent" ? followUp(services, member, prescription) : prescription;
+    },
+  );
+
+  app.get(
+    "/prescriptions/:id/pdf",
+    { config: { access: READERS }, schema: { ...about("The three parts to sign by hand"), params: idParams } },
+    async (request, reply) => {
+      const member = memberOf(request);
+      const prescription = await visibleRecord(services, member, "prescription", request.params.id);
+      const clinic = await visibleRecord(services, member, "clinic", member.clinicId);
+      return sendPdf(reply, prescriptionPaper(prescription, clinic));
+    },
+  );
+
+  app.get(
+    "/kit/reports/:kind",
+    {
+      config: { access: KIT_USERS },
+      schema: { ...about("A report as a PDF"), params: z.object({ kind: z.enum(REPORT_KINDS) }), querystring: reportQuery },
+    },
+    async (request, reply) => {
+      const member = memberOf(request);
+      const report = await REPORTS[request.params.kind](new ClinicReader(services.db, member.clinicId), request.query);
+      const clinic = await visibleRecord(services, member, "clinic", member.clinicId);
+      return sendPdf(reply, reportPaper(report, clinic, request.query.language));
+    },
+  );
+};

@@ -3,27 +3,12 @@ import * as field from "../common/fields";
 import { monthsSpanning } from "../common/time";
 import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
 import { horseGroup, treatingGroup } from "../model/groups";
-import { CLINICAL_READERS, CLINICIANS, type Grant } from "../team/roles";
+import { CLINICAL_READERS, CLINICIANS } from "../team/roles";
 import { batchGroup, prescribedGroup, STOCKED, UNREPORTED } from "./groups";
 import * as listed from "./listed";
+import { amount, days, label, prescribedMedicine } from "./shapes";
 
-const KIT_USERS: readonly Grant[] = ["kit", ...CLINICIANS];
-const days = field.integer(0, 3650);
-const amount = field.number(4, 0, 1_000_000);
-
-/** What the label says. A prescription copies it, so later changes to the product leave the prescription alone. */
-const label = {
-  substance: field.text().optional(),
-  pharmaForm: field.text().optional(),
-  /** Milligrams of active substance in one unit. */
-  strength: field.quantity.optional(),
-  unit: z.enum(listed.UNITS).default("units"),
-  packSize: field.quantity.optional(),
-  antibioticClass: z.enum(listed.ANTIBIOTIC_CLASSES).default("not_antibiotic"),
-  narcotic: z.boolean().default(false),
-  route: field.text(40).optional(),
-  withdrawalDays: days.optional(),
-};
+const { KIT_USERS } = listed;
 
 export const product = declareEntity(
   {
@@ -142,19 +127,6 @@ export const treatment = declareEntity(
     ],
   },
 );
-
-const prescribedMedicine = z.strictObject({
-  drug: field.text(),
-  ...label,
-  dose: field.text(),
-  days: field.integer(1, 3650),
-  qty: field.quantity.optional(),
-  batch: field.text(40).optional(),
-  offLabel: z.boolean().default(false),
-  antibioticUse: z.enum(listed.ANTIBIOTIC_USES).default("therapeutic"),
-  justification: field.text(300).optional(),
-  treatmentId: field.id.optional(),
-});
 
 const known = z.string().optional();
 

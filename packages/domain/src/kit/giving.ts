@@ -3,20 +3,21 @@ import Big from "big.js";
 import { z } from "zod";
 import * as field from "../common/fields";
 import { derivedId, newId } from "../common/ids";
-import { filterKeys, groupBy } from "../common/lists";
+import { groupBy } from "../common/lists";
 import { toMoney } from "../common/money";
-import { parseOrRefuse, type Problem, Refusal, refuse } from "../common/refusal";
+import { type Problem, Refusal, refuse } from "../common/refusal";
 import { addDays, type Day, dayOf, type Instant } from "../common/time";
 import { formats } from "../language/formats";
 import { wordFor } from "../language/wording";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
-import { create, isBlank, update, type Write } from "../model/writes";
+import { create, update, type Write } from "../model/writes";
 import { LAW } from "./law";
 import { ANTIBIOTIC_USES } from "./listed";
 import { clinicalProblem, type Medicine, needsExclusion, readMedicine } from "./medicine";
 import type { PrescribedMedicine } from "./prescriptions";
 import { batchProblem, shortage, sumOf } from "./stock";
+import { readTyped } from "./typed";
 
 /** A form's values for one medicine, as typed. Quantities are for each horse. */
 export interface MedicineUse {
@@ -73,8 +74,7 @@ export const labelWithdrawal = ({ withdrawalDays, foodClass }: Medicine): number
   withdrawalDays ?? (foodClass === "food_essential" ? LAW.essentialWithdrawalDays : undefined);
 
 async function readDose(read: Reader, use: MedicineUse): Promise<Dose> {
-  const given = filterKeys<unknown>({ ...use }, (_, value) => !isBlank(value));
-  const parsed = parseOrRefuse(typedUse, given);
+  const parsed = readTyped(typedUse, use);
   const item = (await read.get("kitItem", parsed.kitItemId)) ?? refuse("missing_reference", "kitItemId");
   return { ...parsed, item, medicine: await readMedicine(read, item) };
 }

@@ -1,4 +1,8 @@
 // The closed lists of the kit's records.
+import { CLINICIANS, type Grant } from "../team/roles";
+
+export const KIT_USERS: readonly Grant[] = ["kit", ...CLINICIANS];
+
 export const UNITS = ["millilitres", "grams", "doses", "tablets", "sachets", "units"] as const;
 /** The European Medicines Agency's categories, from first choice (D) to avoid (A). */
 export const ANTIBIOTIC_CLASSES = ["not_antibiotic", "ema_d", "ema_c", "ema_b", "ema_a", "ema_unchecked"] as const;

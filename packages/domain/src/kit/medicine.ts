@@ -26,7 +26,7 @@ export const readMedicine = async (read: Reader, item: Stored<"kitItem">): Promi
 export const isProhibited = ({ competitionClass }: { competitionClass?: string }): boolean =>
   competitionClass === "fei_banned" || competitionClass === "fei_controlled";
 
-export const needsJustification = ({ antibioticClass }: Medicine): boolean =>
+export const needsJustification = ({ antibioticClass }: Pick<Medicine, "antibioticClass">): boolean =>
   ["ema_a", "ema_b", "ema_c"].includes(antibioticClass);
 
 /** A horse counts as destined for food until its passport says otherwise. */

@@ -65,7 +65,7 @@ const NEEDED = [
 
 const MEDICINE_FIELDS = ["substance", "pharmaForm", "packSize", "qty", "route", "withdrawalDays"] as const;
 
-export const missingFrom = (medicine: PrescribedMedicine) =>
+const missingFrom = (medicine: PrescribedMedicine) =>
   MEDICINE_FIELDS.filter((name) => medicine[name] === undefined);
 
 /** What Annex III asks for and is not known yet. It stops issuing, and never the recording of a dose. */
@@ -75,7 +75,7 @@ export function gapsOf(prescription: Prescription, parties: Parties): Problem[] 
   if (!parties.vetName || !parties.vetPhone || !parties.vetEmail) gaps.push({ code: "missing_vet_contact" });
   if (!prescription.indication) gaps.push({ code: "missing_indication" });
   if (prescription.medicines.length === 0) gaps.push({ code: "missing_medicines" });
-  for (const medicine of prescription.medicines)
-    if (missingFrom(medicine).length > 0) gaps.push({ code: "missing_label", params: { drug: medicine.drug } });
+  for (const [index, medicine] of prescription.medicines.entries())
+    if (missingFrom(medicine).length > 0) gaps.push({ code: "missing_label", params: { drug: medicine.drug, index } });
   return gaps;
 }

@@ -20,6 +20,7 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { CompetitionWarning } from "./CompetitionWarning";
 import { COUNT_TEXTS, CountSheet } from "./CountSheet";
 import { DoseHelper } from "./DoseHelper";
+import { ExclusionField } from "./ExclusionField";
 import { useKitWording } from "./kitWording";
 import { partOfForm } from "./partOfForm";
 import { RouteField } from "./RouteField";
@@ -39,11 +40,6 @@ const TEXTS = {
   noPrice: [
     "El producto no tiene este precio, así que no se cobrará.",
     "The product has no such price, so nothing is billed.",
-  ],
-  exclusion: ["He firmado la exclusión del consumo humano", "I have signed the food-chain exclusion"],
-  exclusionHint: [
-    "{{horses}}: en el pasaporte, antes de tratar. Es irreversible.",
-    "{{horses}}: in the passport, before treating. It is irreversible.",
   ],
   testHint: ["Incluye el antibiograma, o por qué no lo hay.", "Include the susceptibility test, or why there is none."],
 } as const;
@@ -68,7 +64,7 @@ export const MedicineCard = ({ use, item, medicine, batches, horses, onChange, o
   const form = partOfForm(use, onChange);
   const qty = quantity.safeParse(use.qty).data ?? 0;
   const left = wording.amount(item.qty, medicine.unit);
-  const toExclude = horses.filter((horse) => needsExclusion(medicine, horse)).map(({ name }) => name);
+  const toExclude = horses.filter((horse) => needsExclusion(medicine, horse));
   const competes = isProhibited(medicine) && horses.some(({ competition }) => competition);
   return (
     <Card>
@@ -106,14 +102,7 @@ export const MedicineCard = ({ use, item, medicine, batches, horses, onChange, o
       {needsJustification(medicine) && (
         <TextField form={form} name="justification" hint={medicine.antibioticClass === "ema_c" ? "" : t("testHint")} />
       )}
-      {toExclude.length > 0 && (
-        <TickField
-          form={form}
-          name="exclusionSigned"
-          label={t("exclusion")}
-          hint={t("exclusionHint", { horses: toExclude.join(", ") })}
-        />
-      )}
+      {toExclude.length > 0 && <ExclusionField form={form} horses={toExclude} />}
       {competes && <TextField form={form} name="clearanceDays" kind="digits" hint={t("noFigure")} />}
       {expanded ? (
         <>

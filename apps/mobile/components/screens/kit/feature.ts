@@ -1,3 +1,17 @@
 import type { Feature } from "@/types/feature";
+import { lazyScreen } from "@/utils/route";
 
-export const kitFeature: Feature = {};
+export const kitFeature: Feature = {
+  settings: [{ label: ["Mis datos para recetas", "My prescribing details"], icon: "card-account-details-outline", to: ["Prescriber"] }],
+  actions: [{ label: ["Escanear medicamento", "Scan a medicine"], icon: "data-matrix-scan", tint: "mint", to: ["ScanMedicine", {}] }],
+  horseActions: [
+    { label: ["Dar medicamento", "Give a medicine"], icon: "needle", tint: "mint", to: (horseId) => ["GiveMedicine", { horseId }] },
+    { label: ["Recetar", "Prescribe"], icon: "file-sign", tint: "lilac", to: (horseId) => ["Prescribe", { horseId }] },
+  ],
+  horseTabs: { treatments: lazyScreen(async () => (await import("./TreatmentsTab")).TreatmentsTab) },
+  timeline: { prescription: lazyScreen(async () => (await import("./PrescriptionRow")).PrescriptionRow) },
+  slots: {
+    horseBadges: lazyScreen(async () => (await import("./WaitPills")).HorseWaitPills),
+    attention: lazyScreen(async () => (await import("./KitAttention")).KitAttention),
+  },
+};

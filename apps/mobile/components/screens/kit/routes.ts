@@ -1,1 +1,71 @@
-export const kitRoutes = {};
+import { KIT_USERS } from "@equine/domain/kit/listed";
+import type { ReportKind } from "@equine/domain/kit/reports/report";
+import { holdersOf, readersOf, writersOf } from "@/utils/access";
+import { route } from "@/utils/route";
+import type { BatchAction } from "./BatchFormScreen";
+
+const kitUsers = holdersOf(...KIT_USERS);
+
+export const kitRoutes = {
+  ScanMedicine: route<{ productId?: string }>("kit/scan", async () => (await import("./ScanScreen")).ScanScreen, kitUsers),
+  Product: route<{ productId?: string; drug?: string }>(
+    "kit/product",
+    async () => (await import("./ProductScreen")).ProductScreen,
+    kitUsers,
+  ),
+  ProductForm: route<{ productId: string; starter?: string; name?: string }>(
+    "kit/product-form",
+    async () => (await import("./ProductFormScreen")).ProductFormScreen,
+    kitUsers,
+  ),
+  Batch: route<{ kitItemId: string }>(
+    "kit/batches/:kitItemId",
+    async () => (await import("./BatchScreen")).BatchScreen,
+    kitUsers,
+  ),
+  BatchForm: route<{ kitItemId: string; action: BatchAction }>(
+    "kit/batches/:kitItemId/:action",
+    async () => (await import("./BatchFormScreen")).BatchFormScreen,
+    kitUsers,
+  ),
+  KitReport: route<{ kind?: ReportKind; kitItemId?: string; from?: string }>(
+    "kit/reports",
+    async () => (await import("./ReportScreen")).ReportScreen,
+    kitUsers,
+  ),
+  GiveMedicine: route<{ horseId: string; kitItemId?: string; visitId?: string }>(
+    "horses/:horseId/medicine",
+    async () => (await import("./GiveScreen")).GiveScreen,
+    writersOf("treatment"),
+  ),
+  Treatment: route<{ horseId: string; treatmentId: string }>(
+    "horses/:horseId/treatments/:treatmentId",
+    async () => (await import("./TreatmentScreen")).TreatmentScreen,
+    writersOf("treatment"),
+  ),
+  Prescriptions: route(
+    "prescriptions",
+    async () => (await import("./PrescriptionsScreen")).PrescriptionsScreen,
+    kitUsers,
+  ),
+  Prescription: route<{ horseId: string; prescriptionId: string }>(
+    "horses/:horseId/prescriptions/:prescriptionId",
+    async () => (await import("./PrescriptionScreen")).PrescriptionScreen,
+    readersOf("prescription"),
+  ),
+  PrescriptionForm: route<{ horseId: string; prescriptionId: string }>(
+    "horses/:horseId/prescriptions/:prescriptionId/details",
+    async () => (await import("./PrescriptionFormScreen")).PrescriptionFormScreen,
+    writersOf("prescription"),
+  ),
+  Prescribe: route<{ horseId: string; prescriptionId?: string; index?: string }>(
+    "horses/:horseId/prescribe",
+    async () => (await import("./PrescribeScreen")).PrescribeScreen,
+    writersOf("prescription"),
+  ),
+  Prescriber: route(
+    "prescriber",
+    async () => (await import("./PrescriberScreen")).PrescriberScreen,
+    writersOf("prescriber"),
+  ),
+};

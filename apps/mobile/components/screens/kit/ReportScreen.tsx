@@ -1,0 +1,123 @@
+import { addDays } from "@equine/domain/common/time";
+import { LAW } from "@equine/domain/kit/law";
+import { antibioticsIn } from "@equine/domain/kit/reports/antibiotics";
+import { REPORTS } from "@equine/domain/kit/reports/byKind";
+import { periodOf, type ReportKind, reportPaper, reportQuery } from "@equine/domain/kit/reports/report";
+import { readTyped } from "@equine/domain/kit/typed";
+import { mayWriteEntity } from "@equine/domain/model/access";
+import { update } from "@equine/domain/model/writes";
+import { fileNameOf } from "@equine/domain/documents/paper";
+import { Refusal } from "@equine/domain/common/refusal";
+import { workbookOf, XLSX_TYPE } from "@equine/domain/transfer/spreadsheet";
+import { useState } from "react";
+import { Button } from "@/components/commons/Button";
+import { Choice } from "@/components/commons/Choice";
+import { EmptyState } from "@/components/commons/EmptyState";
+import { DayField } from "@/components/commons/forms/DayField";
+import { PickerField } from "@/components/commons/forms/PickerField";
+import { LongList } from "@/components/commons/LongList";
+import { Notice } from "@/components/commons/Notice";
+import { Row } from "@/components/commons/Row";
+import { Screen } from "@/components/commons/Screen";
+import { useClinic } from "@/context/clinic";
+import { useRecordOptions } from "@/hooks/useRecordOptions";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { shareFile } from "@/services/localFiles";
+import { sharePaper } from "@/services/papers";
+import { showDone } from "@/services/toasts";
+import { partOfForm } from "./partOfForm";
+import { ReportEntry } from "./ReportEntry";
+
+const TEXTS = {
+  title: ["Informes", "Reports"],
+  antibiotics: ["Antibióticos", "Antibiotics"],
+  register: ["Cuadra", "Yard"],
+  narcotics: ["Estupefac.", "Narcotics"],
+  empty: ["No hay nada que mostrar.", "There is nothing to show."],
+  noYard: ["Elige una cuadra para ver su registro de tratamientos.", "Choose a yard to see its treatment register."],
+  sheet: ["Hoja de cálculo", "Spreadsheet"],
+  mark_one: ["Marcar 1 receta como comunicada", "Mark 1 prescription as reported"],
+  mark_other: ["Marcar {{count}} recetas como comunicadas", "Mark {{count}} prescriptions as reported"],
+  marked: ["Marcado como comunicado.", "Marked as reported."],
+} as const;
+
+const PERIOD_KINDS = ["antibiotics", "register", "narcotics"] as const;
+
+export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; from?: string }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { language } = words;
+  const { store, clinic, viewer, transport } = useClinic();
+  const today = useToday();
+  const { options: yards } = useRecordOptions("yard");
+  const [kind, setKind] = useState(params.kind ?? "antibiotics");
+  const [values, setValues] = useState({ from: params.from ?? addDays(today, -LAW.reportWithinDays), to: today, yardId: "" });
+  const form = partOfForm(values, setValues);
+  const found = useRecords(
+    async (read) => {
+      try {
+        const query = readTyped(reportQuery, { ...values, kitItemId: params.kitItemId, language });
+        const listed = kind === "antibiotics" ? await antibioticsIn(read, periodOf(query)) : [];
+        return { query, report: await REPORTS[kind](read, query), unreported: listed.filter(({ reportedOn }) => !reportedOn) };
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        return { problem: error.problems[0] };
+      }
+    },
+    [kind, language, params.kitItemId, ...Object.values(values)],
+  );
+  const { report, query = {}, unreported = [], problem } = found ?? {};
+  const paper = () => reportPaper(report!, clinic, language);
+  const sharePdf = () => {
+    const search = Object.entries<string>(query).map((pair) => pair.join("="));
+    // The server's copy would lack what has not reached it yet.
+    return sharePaper(paper(), transport, store.state.unsent.length > 0 ? undefined : `/kit/reports/${kind}?${search.join("&")}`);
+  };
+  const shareSheet = async () => {
+    const bytes = await workbookOf([{ name: report!.title, rows: [report!.columns, ...report!.rows] }]);
+    await shareFile({ bytes, type: XLSX_TYPE }, fileNameOf(paper()).replace(/pdf$/, "xlsx"));
+  };
+  const mark = async () => {
+    await store.save(unreported.map((each) => update("prescription", each, { reportedOn: today })));
+    const unmark = unreported.map((each) => update("prescription", { ...each, reportedOn: today }, { reportedOn: null }));
+    showDone(t("marked"), () => store.save(unmark));
+  };
+  const header = (
+    <>
+      {kind !== "recall" && (
+        <>
+          <Choice label={t("title")} value={kind} onChange={setKind} options={PERIOD_KINDS.map((value) => ({ value, label: t(value) }))} />
+          {kind === "register" && <PickerField form={form} name="yardId" options={yards} />}
+          <DayField form={form} name="from" />
+          <DayField form={form} name="to" />
+        </>
+      )}
+      {problem && <Notice tone="watch" text={problem.field === "yardId" ? t("noYard") : words.problemWithField(problem)} />}
+      {report && <Notice text={report.note} />}
+    </>
+  );
+  const footer = report && report.rows.length > 0 && (
+    <>
+      <Row>
+        <Button grow kind="outline" icon="file-pdf-box" label="PDF" onPress={sharePdf} />
+        <Button grow kind="outline" icon="table" label={t("sheet")} onPress={shareSheet} />
+      </Row>
+      {unreported.length > 0 && mayWriteEntity(viewer, "prescription") && (
+        <Button label={t("mark", { count: unreported.length })} onPress={mark} />
+      )}
+    </>
+  );
+  return (
+    <Screen list title={report?.title ?? t("title")} subtitle={report?.subject} footer={footer}>
+      <LongList
+        items={report?.rows.map((cells, at) => ({ cells, key: `${kind}${at}` }))}
+        keyOf={({ key }) => key}
+        header={header}
+        renderItem={({ cells }) => <ReportEntry columns={report?.columns ?? []} cells={cells} />}
+        empty={<EmptyState hint={t("empty")} />}
+      />
+    </Screen>
+  );
+};

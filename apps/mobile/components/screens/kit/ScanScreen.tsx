@@ -1,0 +1,73 @@
+import type { Problem } from "@equine/domain/common/refusal";
+import { productOfCode } from "@equine/domain/kit/receiving";
+import { readPackCode } from "@equine/domain/kit/scanning";
+import { useRef, useState } from "react";
+import { Button } from "@/components/commons/Button";
+import { Notice } from "@/components/commons/Notice";
+import { Screen } from "@/components/commons/Screen";
+import { Text } from "@/components/commons/Text";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { problemOf } from "@/services/clinicSync";
+import { PackCamera } from "./PackCamera";
+import { type Delivery, type Pack, ReceiveForm } from "./ReceiveForm";
+
+const TEXTS = {
+  title: ["Escanear medicamento", "Scan a medicine"],
+  aim: [
+    "Apunta al cuadrado pequeño que hay junto al lote, o al código de barras.",
+    "Point at the small square beside the batch number, or at the barcode.",
+  ],
+  byHand: ["Escribir a mano", "Enter by hand"],
+  added_one: ["Guardado. Puedes escanear el siguiente.", "Saved. You can scan the next one."],
+  added_other: ["{{count}} entradas guardadas. Puedes escanear la siguiente.", "{{count}} saved. You can scan the next one."],
+  done: ["Terminar", "Finish"],
+} as const;
+
+/** How long a pack must be out of view before it counts as another. */
+const SAME_PACK_MS = 3000;
+
+export const ScanScreen = ({ productId }: { productId?: string }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { store } = useClinic();
+  const { back } = useNavigate();
+  const today = useToday();
+  const [pack, setPack] = useState<Pack | undefined>(productId ? { productId } : undefined);
+  const [problem, setProblem] = useState<Problem>();
+  const [saved, setSaved] = useState<{ count: number; delivery?: Delivery }>({ count: 0 });
+  const last = useRef({ code: "", seenAt: 0 });
+
+  const read = async (code: string) => {
+    const isRepeat = code === last.current.code && Date.now() - last.current.seenAt < SAME_PACK_MS;
+    last.current = { code, seenAt: Date.now() };
+    if (isRepeat) return;
+    const { gtin, ppn, batch, expiry, unread } = readPackCode(code, today);
+    const key = gtin ?? ppn ?? "";
+    setPack({ gtin: key, batch, expiry, unread, productId: (await productOfCode(store, key))?.id });
+    setProblem(undefined);
+  };
+  const onSaved = (delivery: Delivery) => {
+    if (productId) return back();
+    last.current.seenAt = Date.now();
+    setSaved({ count: saved.count + 1, delivery });
+    setPack(undefined);
+  };
+  if (pack) return <ReceiveForm pack={pack} delivery={saved.delivery} onSaved={onSaved} />;
+
+  const footer = (
+    <>
+      <Button kind="outline" icon="keyboard-outline" label={t("byHand")} onPress={() => setPack({})} />
+      {saved.count > 0 && <Button label={t("done")} onPress={back} />}
+    </>
+  );
+  return (
+    <Screen title={t("title")} footer={footer}>
+      <PackCamera onCode={(code) => void read(code).catch((error: unknown) => setProblem(problemOf(error)))} />
+      {problem ? <Notice tone="alarm" text={words.problem(problem)} /> : <Text colour="muted">{t("aim")}</Text>}
+      {saved.count > 0 && <Notice tone="good" text={t("added", { count: saved.count })} />}
+    </Screen>
+  );
+};

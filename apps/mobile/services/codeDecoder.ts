@@ -1,0 +1,2 @@
+/** Phones decode codes themselves. */
+export const prepareDecoder = (): Promise<void> => Promise.resolve();

@@ -1,0 +1,84 @@
+import { sortBy } from "../../common/lists";
+import { addDays, type Day } from "../../common/time";
+import { formats } from "../../language/formats";
+import { say } from "../../language/phrases";
+import { wordFor } from "../../language/wording";
+import type { Reader } from "../../model/rules";
+import { prescribedGroup, UNREPORTED } from "../groups";
+import { LAW } from "../law";
+import { isAntibiotic } from "../listed";
+import { currentParties, isOpen, packsOf, type Parties, type PrescribedMedicine, type Prescription } from "../prescriptions";
+import { type Columns, listMonths, type Period, periodOf, type Report, type ReportQuery, tabulate } from "./report";
+
+export const reportDueOn = ({ date }: Prescription): Day => addDays(date, LAW.reportWithinDays);
+
+/** A dose from the kit was given whatever the state of its paper. Anything else counts once it leaves the draft. */
+const isReportable = (prescription: Prescription) =>
+  prescription.medicines.some(isAntibiotic) && (prescription.supply === "from_kit" || !isOpen(prescription));
+
+const inOrder = (prescriptions: readonly Prescription[]) =>
+  sortBy(prescriptions.filter(isReportable), ({ date, number }) => date + number);
+
+/** Oldest first. */
+export const unreportedAntibiotics = async (read: Reader): Promise<Prescription[]> =>
+  inOrder(await read.list("prescription", UNREPORTED));
+
+export async function antibioticsIn(read: Reader, period: Period): Promise<Prescription[]> {
+  const prescriptions = await listMonths(read, "prescription", prescribedGroup, period);
+  return inOrder(prescriptions.filter(({ date }) => period.from <= date && date <= period.to));
+}
+
+type Entry = { prescription: Prescription; medicine: PrescribedMedicine; parties: Parties };
+
+/** The fields of Annex IV.2, then the horse, the batch and the state of the report. */
+export async function antibioticReport(read: Reader, query: ReportQuery): Promise<Report> {
+  const { language } = query;
+  const { day } = formats(language);
+  const word = (value: string) => wordFor("value", value, language);
+  const period = periodOf(query);
+  const entries: Entry[] = [];
+  for (const prescription of await antibioticsIn(read, period)) {
+    const current = await currentParties(read, prescription, prescription.authorId);
+    // The DNI is not on the prescription, so it may have been given since.
+    const parties = { ...current, ...prescription.parties };
+    entries.push(...prescription.medicines.filter(isAntibiotic).map((medicine) => ({ prescription, medicine, parties })));
+  }
+  const columns: Columns<Entry> = [
+    [["Medicamento", "Product"], ({ medicine }) => medicine.drug],
+    [["N.º de receta", "Prescription no."], ({ prescription }) => prescription.externalRef ?? prescription.number],
+    [["Fecha", "Date"], ({ prescription }) => day(prescription.date)],
+    [["Caballo", "Horse"], ({ parties }) => parties.horseName],
+    [["Comunicar antes del", "Report by"], ({ prescription }) => day(reportDueOn(prescription))],
+    [["Marcada como comunicada", "Marked as reported"], ({ prescription: { reportedOn } }) => reportedOn && day(reportedOn)],
+    [["Lote", "Batch"], ({ medicine }) => medicine.batch],
+    [["REGA", "REGA"], ({ parties }) => parties.regaCode],
+    [["Especie", "Species"], () => say(["Équidos", "Equids"], language)],
+    [["Veterinario", "Vet"], ({ parties }) => parties.vetName],
+    [["DNI", "DNI"], ({ parties }) => parties.vetTaxId],
+    [["N.º de colegiado", "Licence no."], ({ parties }) => parties.licenceNo],
+    [
+      ["Clase", "Class"],
+      ({ medicine }) => say(medicine.offLabel ? ["Excepcional", "Exceptional"] : ["Ordinaria", "Ordinary"], language),
+    ],
+    [["Uso", "Use"], ({ medicine }) => word(medicine.antibioticUse)],
+    [["Dispensación", "Supply"], ({ prescription }) => word(prescription.supply)],
+    [["Principio activo", "Active substance"], ({ medicine }) => medicine.substance],
+    [["Forma", "Form"], ({ medicine }) => medicine.pharmaForm],
+    [["Formato", "Pack size"], ({ medicine: { packSize, unit } }) => packSize && `${formats(language).number(packSize)} ${word(unit)}`],
+    [["Envases", "Packs"], ({ medicine }) => packsOf(medicine)?.packs],
+    [["% del envase", "% of pack"], ({ medicine }) => packsOf(medicine)?.percent],
+    [["Duración (días)", "Duration (days)"], ({ medicine }) => medicine.days],
+  ];
+  return {
+    title: say(["Antibióticos", "Antibiotics"], language),
+    subject: period.inWords,
+    note: say(
+      [
+        "Datos para PRESVET. La aplicación no los envía: comunícalos tú a tu comunidad autónoma.",
+        "Data for PRESVET. The app does not send it: report it to your region yourself.",
+      ],
+      language,
+    ),
+    ...tabulate(columns, entries, language),
+  };
+}
