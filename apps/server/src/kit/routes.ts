@@ -77,7 +77,9 @@ export const kitRoutes: Routes = (app, services) => {
       const prescription = await changeClinic(services, member, async (transaction) => {
         const { read } = transaction;
         const current = async () => (await read.get("prescription", id)) ?? refuse("not_found");
-        const writes: Write[] = (await read.get("prescription", id)) ? [] : await draftOf(transaction, id, request.body);
+        const writes: Write[] = (await read.get("prescription", id))
+          ? []
+          : await draftOf(transaction, id, request.body);
         for (const write of writes) await transaction.write(write);
         if (!isOpen(await current())) return current();
         if (indication) await transaction.write(update("prescription", await current(), { indication }));
@@ -117,7 +119,11 @@ export const kitRoutes: Routes = (app, services) => {
     "/kit/reports/:kind",
     {
       config: { access: KIT_USERS },
-      schema: { ...about("A report as a PDF"), params: z.object({ kind: z.enum(REPORT_KINDS) }), querystring: reportQuery },
+      schema: {
+        ...about("A report as a PDF"),
+        params: z.object({ kind: z.enum(REPORT_KINDS) }),
+        querystring: reportQuery,
+      },
     },
     async (request, reply) => {
       const member = memberOf(request);

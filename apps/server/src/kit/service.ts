@@ -19,7 +19,10 @@ async function call(settings: Settings, { clinicId, id }: Prescription, body?: o
     // Senders choose their ids, so the clinic is part of the key.
     const response = await fetch(`${url.replace(/\/+$/, "")}/clinics/${clinicId}/prescriptions/${id}`, {
       method: body ? "PUT" : "GET",
-      headers: { ...(body && { "content-type": "application/json" }), ...(token && { authorization: `Bearer ${token}` }) },
+      headers: {
+        ...(body && { "content-type": "application/json" }),
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
       body: body && JSON.stringify(body),
       redirect: "error",
       signal: AbortSignal.timeout(settings.PRESCRIPTION_SERVICE_TIMEOUT_MS),
@@ -38,4 +41,5 @@ export function submit(settings: Settings, prescription: Prescription): Promise<
   return call(settings, prescription, body);
 }
 
-export const enquire = (settings: Settings, prescription: Prescription): Promise<Answer> => call(settings, prescription);
+export const enquire = (settings: Settings, prescription: Prescription): Promise<Answer> =>
+  call(settings, prescription);

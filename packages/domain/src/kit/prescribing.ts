@@ -37,14 +37,15 @@ export async function prescribe(read: Reader, prescribing: Prescribing): Promise
   const treatmentId = newId();
   const medicine = readTyped(prescribedMedicine, { ...(product && labelOf(product)), ...typed, treatmentId });
   const treated = prescribing.exclusionSigned ? { ...horse, foodChain: "excluded" as const } : horse;
-  const excluding = product && needsExclusion(product, horse) ? [update("horse", horse, { foodChain: "excluded" })] : [];
+  const excluding =
+    product && needsExclusion(product, horse) ? [update("horse", horse, { foodChain: "excluded" })] : [];
   const problem = product && clinicalProblem(product, treated, medicine.justification);
   if (problem) throw new Refusal(problem);
   const draft = await read.get("prescription", prescriptionId, horseGroup(horse.id));
   if (draft && [medicine, ...draft.medicines].some(({ narcotic }) => narcotic)) refuse("narcotic_needs_pad");
   return [
- ...excluding,
-   create("treatment", {
+    ...excluding,
+    create("treatment", {
       ...courseOf(medicine, today),
       id: treatmentId,
       horseId: horse.id,

@@ -65,8 +65,7 @@ const NEEDED = [
 
 const MEDICINE_FIELDS = ["substance", "pharmaForm", "packSize", "qty", "route", "withdrawalDays"] as const;
 
-const missingFrom = (medicine: PrescribedMedicine) =>
-  MEDICINE_FIELDS.filter((name) => medicine[name] === undefined);
+const missingFrom = (medicine: PrescribedMedicine) => MEDICINE_FIELDS.filter((name) => medicine[name] === undefined);
 
 /** What Annex III asks for and is not known yet. It stops issuing, and never the recording of a dose. */
 export function gapsOf(prescription: Prescription, parties: Parties): Problem[] {

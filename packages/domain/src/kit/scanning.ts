@@ -71,7 +71,9 @@ function elementFields(text: string): Fields {
 }
 
 const bracketedFields = (text: string): Fields =>
-  Object.fromEntries(Array.from(text.matchAll(/\((\d{2,4})\)([^(]*)/g), ([, key = "", value = ""]) => [key, value.trim()]));
+  Object.fromEntries(
+    Array.from(text.matchAll(/\((\d{2,4})\)([^(]*)/g), ([, key = "", value = ""]) => [key, value.trim()]),
+  );
 
 /** The link is only read, never fetched. */
 function linkFields(link: string): Fields {

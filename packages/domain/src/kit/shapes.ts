@@ -31,4 +31,3 @@ export const prescribedMedicine = z.strictObject({
   justification: field.text(300).optional(),
   treatmentId: field.id.optional(),
 });
-

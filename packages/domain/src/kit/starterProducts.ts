@@ -9,7 +9,10 @@ const UNLISTED: Classes = { competitionClass: "fei_unlisted" };
 
 /** Each name is Spanish, then English where that differs. */
 const GROUPS: [Classes, string][] = [
-  [{ ...CONTROLLED, foodClass: "food_barred" }, "Fenilbutazona/Phenylbutazone Suxibuzona/Suxibuzone Pergolida/Pergolide"],
+  [
+    { ...CONTROLLED, foodClass: "food_barred" },
+    "Fenilbutazona/Phenylbutazone Suxibuzona/Suxibuzone Pergolida/Pergolide",
+  ],
   [
     CONTROLLED,
     `Flunixino/Flunixin Meloxicam Ketoprofeno/Ketoprofen Firocoxib Metamizol/Metamizole

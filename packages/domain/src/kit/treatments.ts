@@ -55,10 +55,19 @@ export async function amendTreatment(read: Reader, treatment: Treatment, changes
   const writes = [update("treatment", treatment, changes)];
   const prescription = await prescriptionOf(read, treatment);
   if (!prescription || !isOpen(prescription)) return writes;
-  const { dose, route, withdrawalDays, startDate, endDate } = { ...treatment, ...parseFields("treatment", changes) } as Treatment;
+  const { dose, route, withdrawalDays, startDate, endDate } = {
+    ...treatment,
+    ...parseFields("treatment", changes),
+  } as Treatment;
   const medicines = prescription.medicines.map((medicine) =>
     medicine.treatmentId === treatment.id
-      ? { ...medicine, dose, days: Math.max(1, daysBetween(startDate, endDate) + 1), route: route ?? medicine.route, withdrawalDays: withdrawalDays ?? medicine.withdrawalDays }
+      ? {
+          ...medicine,
+          dose,
+          days: Math.max(1, daysBetween(startDate, endDate) + 1),
+          route: route ?? medicine.route,
+          withdrawalDays: withdrawalDays ?? medicine.withdrawalDays,
+        }
       : medicine,
   );
   return [...writes, update("prescription", prescription, { medicines })];

@@ -18,7 +18,11 @@ export const BATCH_ACTIONS = {
   edit: ["Corregir lote o caducidad", "Correct batch or expiry"],
 } as const;
 
-const TEXTS = { ...BATCH_ACTIONS, to: ["A qué vehículo", "To which vehicle"], all: ["Todo lo que queda", "All that is left"] } as const;
+const TEXTS = {
+  ...BATCH_ACTIONS,
+  to: ["A qué vehículo", "To which vehicle"],
+  all: ["Todo lo que queda", "All that is left"],
+} as const;
 
 export type BatchAction = keyof typeof BATCH_ACTIONS;
 

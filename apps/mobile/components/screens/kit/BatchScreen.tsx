@@ -51,7 +51,12 @@ export const BatchScreen = ({ kitItemId }: { kitItemId: string }) => {
     async (read) => {
       const item = await read.get("kitItem", kitItemId);
       const movements = sortBy(await read.list("kitMovement", batchGroup(kitItemId)), ({ at }) => at, "desc");
-      return { item, movements, medicine: item && (await readMedicine(read, item)), horses: byId(await read.list("horse")) };
+      return {
+        item,
+        movements,
+        medicine: item && (await readMedicine(read, item)),
+        horses: byId(await read.list("horse")),
+      };
     },
     [kitItemId],
   );
@@ -69,14 +74,31 @@ export const BatchScreen = ({ kitItemId }: { kitItemId: string }) => {
     return (
       <ListRow
         title={dotted(value(reason), horses.get(horseId)?.name, undone.has(id) && t("undone"))}
-        detail={dotted(`${format.day(day)} ${time}`, movement.supplier, movement.deliveryNote, movement.vehicle, movement.note)}
+        detail={dotted(
+          `${format.day(day)} ${time}`,
+          movement.supplier,
+          movement.deliveryNote,
+          movement.vehicle,
+          movement.note,
+        )}
         amount={amount}
-        onPress={Boolean(treatmentId) && !undone.has(id) && mayOpen("Treatment") && (() => open("Treatment", { horseId, treatmentId: treatmentId! }))}
+        onPress={
+          Boolean(treatmentId) &&
+          !undone.has(id) &&
+          mayOpen("Treatment") &&
+          (() => open("Treatment", { horseId, treatmentId: treatmentId! }))
+        }
         end={
           <>
             <PendingMark entity="kitMovement" id={id} />
             {mayUndo && (
-              <Button iconOnly kind="plain" icon="undo" label={t("undo", { what: amount })} onPress={() => store.save([undoMovement(movement)])} />
+              <Button
+                iconOnly
+                kind="plain"
+                icon="undo"
+                label={t("undo", { what: amount })}
+                onPress={() => store.save([undoMovement(movement)])}
+              />
             )}
           </>
         }
@@ -93,7 +115,12 @@ export const BatchScreen = ({ kitItemId }: { kitItemId: string }) => {
       </Card>
       <Row>
         <Button grow kind="outline" label={t("correct")} onPress={() => setSheet("count")} />
-        <Button grow kind="outline" label={t("recall")} onPress={() => open("KitReport", { kind: "recall", kitItemId })} />
+        <Button
+          grow
+          kind="outline"
+          label={t("recall")}
+          onPress={() => open("KitReport", { kind: "recall", kitItemId })}
+        />
       </Row>
       {item.qty > 0 && (
         <Row>

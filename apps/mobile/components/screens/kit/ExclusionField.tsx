@@ -6,7 +6,10 @@ import { useTexts } from "@/hooks/useWords";
 
 const TEXTS = {
   label: ["He firmado la exclusión del consumo humano", "I have signed the food-chain exclusion"],
-  hint: ["{{horses}}: en el pasaporte, antes de tratar. Es irreversible.", "{{horses}}: in the passport, before treating. It is irreversible."],
+  hint: [
+    "{{horses}}: en el pasaporte, antes de tratar. Es irreversible.",
+    "{{horses}}: in the passport, before treating. It is irreversible.",
+  ],
 } as const;
 
 interface ExclusionFieldProps<Values extends FieldValues> {

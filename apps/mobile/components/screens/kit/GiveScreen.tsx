@@ -59,7 +59,15 @@ const GiveForm = ({ horse, medicines, visitId }: GiveFormProps) => {
   );
 };
 
-export const GiveScreen = ({ horseId, kitItemId, visitId }: { horseId: string; kitItemId?: string; visitId?: string }) => {
+export const GiveScreen = ({
+  horseId,
+  kitItemId,
+  visitId,
+}: {
+  horseId: string;
+  kitItemId?: string;
+  visitId?: string;
+}) => {
   const { userId } = useClinic().viewer;
   const found = useRecords(
     async (read) => {

@@ -17,7 +17,10 @@ const TEXTS = {
   byHand: ["Emitir en papel", "Issue on paper"],
   number: ["Anotar número", "Record a number"],
   pad: ["Anotar el número del talonario", "Record the pad's number"],
-  platform: ["El que le ha dado tu plataforma de receta electrónica.", "The one that your e-prescription platform gave it."],
+  platform: [
+    "El que le ha dado tu plataforma de receta electrónica.",
+    "The one that your e-prescription platform gave it.",
+  ],
   save: ["Guardar el número", "Save the number"],
 } as const;
 
@@ -27,21 +30,35 @@ export const IssueActions = ({ prescription, complete }: { prescription: Prescri
   const { store } = useClinic();
   const { configured, send } = useRelay(prescription);
   const [numbering, setNumbering] = useState(false);
-  const issue = (externalRef?: string) => store.save([update("prescription", prescription, { status: "issued", externalRef })]);
-  const form = useForm({ externalRef: "" }, ({ externalRef }) => issue(externalRef.trim() || refuse("required", "externalRef")));
+  const issue = (externalRef?: string) =>
+    store.save([update("prescription", prescription, { status: "issued", externalRef })]);
+  const form = useForm({ externalRef: "" }, ({ externalRef }) =>
+    issue(externalRef.trim() || refuse("required", "externalRef")),
+  );
   const isNarcotic = hasNarcotic(prescription);
   if (prescription.status === "sent") return <Button busy label={t("send")} onPress={send} />;
   return (
     <>
       {configured && !isNarcotic && (
-        <Button icon="send" label={t(prescription.status === "failed" ? "retry" : "send")} disabled={!complete} onPress={send} />
+        <Button
+          icon="send"
+          label={t(prescription.status === "failed" ? "retry" : "send")}
+          disabled={!complete}
+          onPress={send}
+        />
       )}
       {isNarcotic ? (
         <Button label={t("pad")} onPress={() => setNumbering(true)} />
       ) : (
         <Row>
           <Button grow kind="outline" label={t("number")} onPress={() => setNumbering(true)} />
-          <Button grow kind={configured ? "outline" : "filled"} label={t("byHand")} disabled={!complete} onPress={() => issue()} />
+          <Button
+            grow
+            kind={configured ? "outline" : "filled"}
+            label={t("byHand")}
+            disabled={!complete}
+            onPress={() => issue()}
+          />
         </Row>
       )}
       {numbering && (

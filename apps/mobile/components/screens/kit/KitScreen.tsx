@@ -31,7 +31,10 @@ const TEXTS = {
   prescriptions: ["Recetas", "Prescriptions"],
   reports: ["Informes", "Reports"],
   emptyTitle: ["El botiquín está vacío", "The kit is empty"],
-  empty: ["Escanea una caja: el lote y la caducidad se rellenan solos.", "Scan a box: its batch and expiry fill themselves in."],
+  empty: [
+    "Escanea una caja: el lote y la caducidad se rellenan solos.",
+    "Scan a box: its batch and expiry fill themselves in.",
+  ],
   none: ["No hay nada en esta lista.", "There is nothing in this list."],
 } as const;
 
@@ -51,7 +54,9 @@ const ShelfRow = ({ shelf }: { shelf: Shelf }) => {
       title={medicine.name}
       detail={batches.length > 1 ? t("batches", { count: batches.length }) : first && wording.batch(first)}
       amount={wording.amount(usable, medicine.unit)}
-      onPress={() => (medicine.id ? open("Product", { productId: medicine.id }) : first && open("Product", { drug: first.drug }))}
+      onPress={() =>
+        medicine.id ? open("Product", { productId: medicine.id }) : first && open("Product", { drug: first.drug })
+      }
     >
       <View className="flex-row flex-wrap gap-1 pt-0.5">
         {low && <Pill tone="watch" label={t(usable > 0 ? "low" : "out")} />}
@@ -83,7 +88,12 @@ export const KitScreen = () => {
         <Button grow kind="outline" icon="table" label={t("reports")} onPress={() => open("KitReport", {})} />
       </Row>
       <SearchBox label={t("search")} value={query} onChange={setQuery} />
-      <Choice label={t("show")} value={filter} onChange={setFilter} options={FILTERS.map((value) => ({ value, label: t(value) }))} />
+      <Choice
+        label={t("show")}
+        value={filter}
+        onChange={setFilter}
+        options={FILTERS.map((value) => ({ value, label: t(value) }))}
+      />
     </>
   );
   return (
@@ -93,7 +103,9 @@ export const KitScreen = () => {
         keyOf={({ key }) => key}
         renderItem={(shelf) => <ShelfRow shelf={shelf} />}
         header={header}
-        empty={shelves?.length ? <EmptyState hint={t("none")} /> : <EmptyState title={t("emptyTitle")} hint={t("empty")} />}
+        empty={
+          shelves?.length ? <EmptyState hint={t("none")} /> : <EmptyState title={t("emptyTitle")} hint={t("empty")} />
+        }
       />
       <View className="px-4 py-2">
         <Button icon="data-matrix-scan" label={t("scan")} onPress={() => open("ScanMedicine", {})} />

@@ -10,7 +10,10 @@ import { prepareDecoder } from "@/services/codeDecoder";
 const TEXTS = {
   camera: ["Vista de la cámara", "Camera view"],
   torch: ["Linterna", "Torch"],
-  broken: ["No se puede usar la cámara. Escribe los datos a mano.", "The camera cannot be used. Enter the details by hand."],
+  broken: [
+    "No se puede usar la cámara. Escribe los datos a mano.",
+    "The camera cannot be used. Enter the details by hand.",
+  ],
 } as const;
 
 export const PackCamera = ({ onCode }: { onCode(code: string): void }) => {
@@ -47,7 +50,13 @@ export const PackCamera = ({ onCode }: { onCode(code: string): void }) => {
         />
       )}
       <View className="absolute bottom-2 right-2">
-        <Button iconOnly kind={torch ? "filled" : "outline"} icon="flashlight" label={t("torch")} onPress={() => setTorch(!torch)} />
+        <Button
+          iconOnly
+          kind={torch ? "filled" : "outline"}
+          icon="flashlight"
+          label={t("torch")}
+          onPress={() => setTorch(!torch)}
+        />
       </View>
     </View>
   );

@@ -34,10 +34,23 @@ const TEXTS = {
   title: ["Recetar", "Prescribe"],
   dose: ["Por ejemplo: 10 ml cada 12 horas.", "For example: 10 ml cada 12 horas. It is printed as written."],
   total: ["Cantidad total ({{unit}})", "Total quantity ({{unit}})"],
-  label: ["Del prospecto: {{days}}. Escribe otro si no es el caso.", "From the label: {{days}}. Enter another if it differs."],
+  label: [
+    "Del prospecto: {{days}}. Escribe otro si no es el caso.",
+    "From the label: {{days}}. Enter another if it differs.",
+  ],
 } as const;
 
-const TYPED = ["dose", "days", "qty", "route", "withdrawalDays", "substance", "pharmaForm", "packSize", "justification"] as const;
+const TYPED = [
+  "dose",
+  "days",
+  "qty",
+  "route",
+  "withdrawalDays",
+  "substance",
+  "pharmaForm",
+  "packSize",
+  "justification",
+] as const;
 
 interface PrescribeFormProps {
   horse: Stored<"horse">;
@@ -87,16 +100,24 @@ const PrescribeForm = ({ horse, draft, index }: PrescribeFormProps) => {
         <>
           <TextField form={form} name="dose" hint={t("dose")} />
           {product && (
-            <DoseHelper medicine={product} weightKg={horse.weightKg} onUse={(qty) => form.set("dose", `${qty} ${value(label.unit)}`)} />
+            <DoseHelper
+              medicine={product}
+              weightKg={horse.weightKg}
+              onUse={(qty) => form.set("dose", `${qty} ${value(label.unit)}`)}
+            />
           )}
           <StepperField form={form} name="days" min={1} />
-          {!existing?.batch && <TextField form={form} name="qty" kind="decimal" label={t("total", { unit: value(label.unit) })} />}
+          {!existing?.batch && (
+            <TextField form={form} name="qty" kind="decimal" label={t("total", { unit: value(label.unit) })} />
+          )}
           <RouteField form={shown} />
           <TextField
             form={form}
             name="withdrawalDays"
             kind="digits"
-            hint={product && label.withdrawalDays !== undefined ? t("label", { days: label.withdrawalDays }) : undefined}
+            hint={
+              product && label.withdrawalDays !== undefined ? t("label", { days: label.withdrawalDays }) : undefined
+            }
           />
           {needsJustification(label) && <TextField form={form} name="justification" />}
           {isAntibiotic(label) && <ChoiceField form={form} name="antibioticUse" options={ANTIBIOTIC_USES} />}
@@ -114,7 +135,15 @@ const PrescribeForm = ({ horse, draft, index }: PrescribeFormProps) => {
   );
 };
 
-export const PrescribeScreen = ({ horseId, prescriptionId, index }: { horseId: string; prescriptionId?: string; index?: string }) => {
+export const PrescribeScreen = ({
+  horseId,
+  prescriptionId,
+  index,
+}: {
+  horseId: string;
+  prescriptionId?: string;
+  index?: string;
+}) => {
   const found = useRecords(
     async (read) => ({
       horse: await read.get("horse", horseId),

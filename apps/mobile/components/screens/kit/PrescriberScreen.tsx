@@ -12,7 +12,10 @@ import { typedValues } from "./typedValues";
 
 const TEXTS = {
   title: ["Mis datos para recetas", "My prescribing details"],
-  name: ["Con los dos apellidos. Vacío, se usa el de tu cuenta.", "With both surnames. If empty, your account's is used."],
+  name: [
+    "Con los dos apellidos. Vacío, se usa el de tu cuenta.",
+    "With both surnames. If empty, your account's is used.",
+  ],
   dni: ["Solo para el informe de antibióticos.", "Only for the antibiotics report."],
   fallback: ["Vacío, se usa el de la clínica: {{value}}", "If empty, the clinic's is used: {{value}}"],
 } as const;

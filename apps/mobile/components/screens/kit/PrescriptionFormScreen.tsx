@@ -10,7 +10,9 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useTexts, useWords } from "@/hooks/useWords";
 
-const TEXTS = { longTerm: ["La receta vale tres meses en vez de uno.", "The prescription lasts three months, not one."] } as const;
+const TEXTS = {
+  longTerm: ["La receta vale tres meses en vez de uno.", "The prescription lasts three months, not one."],
+} as const;
 
 const PrescriptionForm = ({ prescription }: { prescription: Prescription }) => {
   const t = useTexts(TEXTS);
@@ -24,7 +26,10 @@ const PrescriptionForm = ({ prescription }: { prescription: Prescription }) => {
   });
   const problem = form.problemAt("longTerm");
   return (
-    <FormScreen form={{ ...form, problem: problem ?? form.problem }} title={`${entity("prescription")} ${prescription.number}`}>
+    <FormScreen
+      form={{ ...form, problem: problem ?? form.problem }}
+      title={`${entity("prescription")} ${prescription.number}`}
+    >
       <TextField form={form} name="indication" />
       <TextField form={form} name="warnings" kind="long" />
       {supply !== "from_kit" && (

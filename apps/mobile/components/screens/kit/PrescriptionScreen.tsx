@@ -1,5 +1,12 @@
 import { prescriptionPaper } from "@equine/domain/kit/prescriptionPaper";
-import { currentParties, gapsOf, hasNarcotic, isForHandSigning, isOpen, validUntil } from "@equine/domain/kit/prescriptions";
+import {
+  currentParties,
+  gapsOf,
+  hasNarcotic,
+  isForHandSigning,
+  isOpen,
+  validUntil,
+} from "@equine/domain/kit/prescriptions";
 import { dotted } from "@equine/domain/language/formats";
 import { horseGroup } from "@equine/domain/model/groups";
 import { holds } from "@equine/domain/team/roles";
@@ -29,7 +36,10 @@ const TEXTS = {
   validUntil: ["Válida hasta", "Valid until"],
   days_one: ["1 día", "1 day"],
   days_other: ["{{count}} días", "{{count}} days"],
-  sign: ["Solo es válida con la firma a mano del veterinario.", "It is valid only with the vet's handwritten signature."],
+  sign: [
+    "Solo es válida con la firma a mano del veterinario.",
+    "It is valid only with the vet's handwritten signature.",
+  ],
   refused: ["El servicio la ha rechazado. {{reason}}", "The service refused it. {{reason}}"],
   silent: [
     "El servicio no ha respondido. Reinténtalo antes de emitirla de otra forma: no se emitirá dos veces.",
@@ -48,7 +58,9 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
     async (read) => {
       const prescription = await read.get("prescription", prescriptionId, horseGroup(horseId));
       const horse = await read.get("horse", horseId);
-      return prescription && horse ? { prescription, horse, now: await currentParties(read, prescription, viewer.userId) } : null;
+      return prescription && horse
+        ? { prescription, horse, now: await currentParties(read, prescription, viewer.userId) }
+        : null;
     },
     [horseId, prescriptionId],
   );
@@ -75,11 +87,23 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
     <Screen
       title={`${entity("prescription")} ${prescription.number}`}
       subtitle={dotted(horse.name, format.day(prescription.date))}
-      actions={editable && <Button iconOnly kind="plain" icon="pencil-outline" label={t("edit")} onPress={() => open("PrescriptionForm", here)} />}
+      actions={
+        editable && (
+          <Button
+            iconOnly
+            kind="plain"
+            icon="pencil-outline"
+            label={t("edit")}
+            onPress={() => open("PrescriptionForm", here)}
+          />
+        )
+      }
       footer={footer}
     >
       <PrescriptionStatus prescription={prescription} />
-      {failure && <Notice tone="alarm" text={t(failure.refused ? "refused" : "silent", { reason: failure.reason ?? "" })} />}
+      {failure && (
+        <Notice tone="alarm" text={t(failure.refused ? "refused" : "silent", { reason: failure.reason ?? "" })} />
+      )}
       {isNarcotic && editable && <Notice text={problem({ code: "narcotic_needs_pad" })} />}
       {isForHandSigning(prescription) && <Notice text={t("sign")} />}
       <PrescriptionGaps gaps={gaps} prescription={prescription} horse={horse} />
@@ -92,7 +116,9 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
           detail={dotted(dose, route, t("days", { count: days }), batch && wording.batch({ batch }))}
           onPress={editable && (() => open("Prescribe", { ...here, index: String(index) }))}
         >
-          {withdrawalDays !== undefined && <Text variant="caption">{`${field("withdrawalDays")}: ${withdrawalDays}`}</Text>}
+          {withdrawalDays !== undefined && (
+            <Text variant="caption">{`${field("withdrawalDays")}: ${withdrawalDays}`}</Text>
+          )}
         </ListRow>
       ))}
       {editable && !isNarcotic && prescription.supply !== "from_kit" && (

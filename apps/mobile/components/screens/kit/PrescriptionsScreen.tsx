@@ -14,7 +14,10 @@ import { PrescriptionRow } from "./PrescriptionRow";
 
 const TEXTS = {
   title: ["Recetas", "Prescriptions"],
-  empty: ["No hay recetas este mes. Cada medicamento que des prepara la suya.", "No prescriptions this month. Each medicine that you give drafts its own."],
+  empty: [
+    "No hay recetas este mes. Cada medicamento que des prepara la suya.",
+    "No prescriptions this month. Each medicine that you give drafts its own.",
+  ],
 } as const;
 
 export const PrescriptionsScreen = () => {

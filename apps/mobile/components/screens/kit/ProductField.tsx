@@ -10,7 +10,9 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useLanguage, useTexts } from "@/hooks/useWords";
 
-const TEXTS = { starter: ["Lista inicial · compruébalo en el prospecto", "Starter list · check it against the label"] } as const;
+const TEXTS = {
+  starter: ["Lista inicial · compruébalo en el prospecto", "Starter list · check it against the label"],
+} as const;
 const STARTER = "starter:";
 
 /** Picks a product. A starter substance or a new name opens the product's form first, to be checked against the label. */
@@ -25,13 +27,20 @@ export const ProductField = <Values extends FieldValues>({ form }: { form: Form<
     return productId;
   };
   const options = products && [
-    ...sortBy(products, ({ name }) => fold(name)).map(({ id, name, substance }) => ({ id, title: name, detail: substance })),
+    ...sortBy(products, ({ name }) => fold(name)).map(({ id, name, substance }) => ({
+      id,
+      title: name,
+      detail: substance,
+    })),
     ...sortBy(STARTER_PRODUCTS, ({ name }) => fold(say(name, language)))
       .filter(({ name }) => !products.some((product) => product.name === say(name, language)))
       .map(({ name }) => ({ id: STARTER + name[0], title: say(name, language), detail: t("starter") })),
   ];
   const set = (name: string, id: string) =>
-    form.set(name, (id.startsWith(STARTER) ? startProduct({ starter: id.slice(STARTER.length) }) : id) as Values[string]);
+    form.set(
+      name,
+      (id.startsWith(STARTER) ? startProduct({ starter: id.slice(STARTER.length) }) : id) as Values[string],
+    );
   return (
     <PickerField
       form={{ ...form, set }}

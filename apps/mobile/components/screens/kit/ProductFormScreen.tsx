@@ -79,7 +79,9 @@ const ProductForm = ({ product, productId, starter, name }: ProductParams & { pr
       vatRate: known.vatRate ?? "0.1",
       archived: known.archived ?? false,
     },
-    act: (values, changed) => [product ? update("product", product, changed) : create("product", { ...values, id: productId })],
+    act: (values, changed) => [
+      product ? update("product", product, changed) : create("product", { ...values, id: productId }),
+    ],
     onSaved: back,
   });
   return (
@@ -104,7 +106,11 @@ const ProductForm = ({ product, productId, starter, name }: ProductParams & { pr
       <Heading title={t("prices")} />
       <TextField form={form} name="unitPrice" kind="decimal" label={t("unitPrice")} />
       <TextField form={form} name="packCost" kind="decimal" hint={t("cost")} />
-      <ChoiceField form={form} name="vatRate" options={VAT_RATES.map((value) => ({ value, label: format.percent(value) }))} />
+      <ChoiceField
+        form={form}
+        name="vatRate"
+        options={VAT_RATES.map((value) => ({ value, label: format.percent(value) }))}
+      />
       <TextField form={form} name="minStock" kind="decimal" />
       {product && <TickField form={form} name="archived" />}
     </FormScreen>
@@ -113,6 +119,9 @@ const ProductForm = ({ product, productId, starter, name }: ProductParams & { pr
 
 /** An id that no product has yet creates one, so the screen that opened this knows it beforehand. */
 export const ProductFormScreen = (params: ProductParams) => {
-  const found = useRecords(async (read) => ({ product: await read.get("product", params.productId) }), [params.productId]);
+  const found = useRecords(
+    async (read) => ({ product: await read.get("product", params.productId) }),
+    [params.productId],
+  );
   return found ? <ProductForm {...params} {...found} /> : null;
 };

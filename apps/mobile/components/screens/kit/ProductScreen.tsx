@@ -36,7 +36,8 @@ export const ProductScreen = ({ productId, drug }: { productId?: string; drug?: 
       const batches = (await read.list("kitItem")).filter(
         (item) => item.productId === productId && (productId ?? item.drug === drug),
       );
-      const medicine = (await read.get("product", productId ?? "")) ?? (batches[0] && medicineOf(batches[0], undefined));
+      const medicine =
+        (await read.get("product", productId ?? "")) ?? (batches[0] && medicineOf(batches[0], undefined));
       return { medicine, batches: sortBy(batches, ({ qty, expiry }) => `${qty > 0 ? 0 : 1}${expiry ?? "9999"}`) };
     },
     [productId, drug],
@@ -46,15 +47,26 @@ export const ProductScreen = ({ productId, drug }: { productId?: string; drug?: 
   const header = (
     <>
       <Card tint="mint">
-        <Fact label={field("packSize")} value={medicine.packSize ? wording.amount(medicine.packSize, medicine.unit) : undefined} />
-        <Fact label={field("unitPrice")} value={medicine.unitPrice && `${format.money(medicine.unitPrice)}/${value(medicine.unit)}`} />
+        <Fact
+          label={field("packSize")}
+          value={medicine.packSize ? wording.amount(medicine.packSize, medicine.unit) : undefined}
+        />
+        <Fact
+          label={field("unitPrice")}
+          value={medicine.unitPrice && `${format.money(medicine.unitPrice)}/${value(medicine.unit)}`}
+        />
         <Fact label={field("withdrawalDays")} value={String(medicine.withdrawalDays ?? t("noFigure"))} />
         <Fact label={field("competitionClass")} value={value(medicine.competitionClass)} />
-        <Fact label={field("antibiotic")} value={isAntibiotic(medicine) ? value(medicine.antibioticClass) : undefined} />
+        <Fact
+          label={field("antibiotic")}
+          value={isAntibiotic(medicine) ? value(medicine.antibioticClass) : undefined}
+        />
         <Fact label={field("narcotic")} value={medicine.narcotic ? value("true") : undefined} />
       </Card>
       <Heading title={t("batches")} />
-      {productId && <AddRow icon="package-variant" label={t("add")} onPress={() => open("ScanMedicine", { productId })} />}
+      {productId && (
+        <AddRow icon="package-variant" label={t("add")} onPress={() => open("ScanMedicine", { productId })} />
+      )}
     </>
   );
   return (
@@ -64,7 +76,13 @@ export const ProductScreen = ({ productId, drug }: { productId?: string; drug?: 
       subtitle={dotted(medicine.substance, medicine.pharmaForm)}
       actions={
         productId && (
-          <Button iconOnly kind="plain" icon="pencil-outline" label={t("edit")} onPress={() => open("ProductForm", { productId })} />
+          <Button
+            iconOnly
+            kind="plain"
+            icon="pencil-outline"
+            label={t("edit")}
+            onPress={() => open("ProductForm", { productId })}
+          />
         )
       }
     >
@@ -73,7 +91,11 @@ export const ProductScreen = ({ productId, drug }: { productId?: string; drug?: 
         keyOf={({ id }) => id}
         header={header}
         renderItem={(item) => (
-          <ListRow title={wording.batch(item)} amount={wording.amount(item.qty, medicine.unit)} onPress={() => open("Batch", { kitItemId: item.id })}>
+          <ListRow
+            title={wording.batch(item)}
+            amount={wording.amount(item.qty, medicine.unit)}
+            onPress={() => open("Batch", { kitItemId: item.id })}
+          >
             <Row>
               <ExpiryPill item={item} />
             </Row>

@@ -19,13 +19,22 @@ const TEXTS = {
   title: ["Entrada al botiquín", "Add to the kit"],
   save: ["Añadir al botiquín", "Add to the kit"],
   packs: ["Envases", "Packs"],
-  unknown: ["Es la primera vez que escaneas este producto. Dinos cuál es y se recordará.", "This product is new to the kit. Name it and it will be remembered."],
+  unknown: [
+    "Es la primera vez que escaneas este producto. Dinos cuál es y se recordará.",
+    "This product is new to the kit. Name it and it will be remembered.",
+  ],
   partly: [
     "El código no trae el lote o la caducidad por separado. Compara con la caja y completa lo que falte.",
     "The code does not give both batch and expiry. Compare with the box and fill in what is missing.",
   ],
-  unread: ["No se ha entendido esta parte del código: {{unread}}. Compara con la caja.", "This part of the code was not understood: {{unread}}. Compare with the box."],
-  expired: ["Este lote está caducado: se guardará, pero no se podrá usar.", "This batch has expired: it will be stored, but cannot be used."],
+  unread: [
+    "No se ha entendido esta parte del código: {{unread}}. Compara con la caja.",
+    "This part of the code was not understood: {{unread}}. Compare with the box.",
+  ],
+  expired: [
+    "Este lote está caducado: se guardará, pero no se podrá usar.",
+    "This batch has expired: it will be stored, but cannot be used.",
+  ],
 } as const;
 
 export type Pack = Partial<Record<"productId" | "gtin" | "batch" | "expiry" | "unread", string>>;

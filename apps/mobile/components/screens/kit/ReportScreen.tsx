@@ -53,14 +53,22 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
   const today = useToday();
   const { options: yards } = useRecordOptions("yard");
   const [kind, setKind] = useState(params.kind ?? "antibiotics");
-  const [values, setValues] = useState({ from: params.from ?? addDays(today, -LAW.reportWithinDays), to: today, yardId: "" });
+  const [values, setValues] = useState({
+    from: params.from ?? addDays(today, -LAW.reportWithinDays),
+    to: today,
+    yardId: "",
+  });
   const form = partOfForm(values, setValues);
   const found = useRecords(
     async (read) => {
       try {
         const query = readTyped(reportQuery, { ...values, kitItemId: params.kitItemId, language });
         const listed = kind === "antibiotics" ? await antibioticsIn(read, periodOf(query)) : [];
-        return { query, report: await REPORTS[kind](read, query), unreported: listed.filter(({ reportedOn }) => !reportedOn) };
+        return {
+          query,
+          report: await REPORTS[kind](read, query),
+          unreported: listed.filter(({ reportedOn }) => !reportedOn),
+        };
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         return { problem: error.problems[0] };
@@ -73,7 +81,11 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
   const sharePdf = () => {
     const search = Object.entries<string>(query).map((pair) => pair.join("="));
     // The server's copy would lack what has not reached it yet.
-    return sharePaper(paper(), transport, store.state.unsent.length > 0 ? undefined : `/kit/reports/${kind}?${search.join("&")}`);
+    return sharePaper(
+      paper(),
+      transport,
+      store.state.unsent.length > 0 ? undefined : `/kit/reports/${kind}?${search.join("&")}`,
+    );
   };
   const shareSheet = async () => {
     const bytes = await workbookOf([{ name: report!.title, rows: [report!.columns, ...report!.rows] }]);
@@ -81,20 +93,29 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
   };
   const mark = async () => {
     await store.save(unreported.map((each) => update("prescription", each, { reportedOn: today })));
-    const unmark = unreported.map((each) => update("prescription", { ...each, reportedOn: today }, { reportedOn: null }));
+    const unmark = unreported.map((each) =>
+      update("prescription", { ...each, reportedOn: today }, { reportedOn: null }),
+    );
     showDone(t("marked"), () => store.save(unmark));
   };
   const header = (
     <>
       {kind !== "recall" && (
         <>
-          <Choice label={t("title")} value={kind} onChange={setKind} options={PERIOD_KINDS.map((value) => ({ value, label: t(value) }))} />
+          <Choice
+            label={t("title")}
+            value={kind}
+            onChange={setKind}
+            options={PERIOD_KINDS.map((value) => ({ value, label: t(value) }))}
+          />
           {kind === "register" && <PickerField form={form} name="yardId" options={yards} />}
           <DayField form={form} name="from" />
           <DayField form={form} name="to" />
         </>
       )}
-      {problem && <Notice tone="watch" text={problem.field === "yardId" ? t("noYard") : words.problemWithField(problem)} />}
+      {problem && (
+        <Notice tone="watch" text={problem.field === "yardId" ? t("noYard") : words.problemWithField(problem)} />
+      )}
       {report && <Notice text={report.note} />}
     </>
   );

@@ -22,7 +22,10 @@ const TEXTS = {
   ],
   byHand: ["Escribir a mano", "Enter by hand"],
   added_one: ["Guardado. Puedes escanear el siguiente.", "Saved. You can scan the next one."],
-  added_other: ["{{count}} entradas guardadas. Puedes escanear la siguiente.", "{{count}} saved. You can scan the next one."],
+  added_other: [
+    "{{count}} entradas guardadas. Puedes escanear la siguiente.",
+    "{{count}} saved. You can scan the next one.",
+  ],
   done: ["Terminar", "Finish"],
 } as const;
 

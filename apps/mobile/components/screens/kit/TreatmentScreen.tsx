@@ -20,7 +20,10 @@ import { TreatmentWaitPills } from "./WaitPills";
 
 const TEXTS = {
   lastDose: ["Última dosis", "Last dose"],
-  counted: ["Se cuenta desde la última dosis. Vacío si no tienes el dato.", "Counted from the last dose. Empty if you have no figure."],
+  counted: [
+    "Se cuenta desde la última dosis. Vacío si no tienes el dato.",
+    "Counted from the last dose. Empty if you have no figure.",
+  ],
   undo: ["Deshacer este tratamiento", "Undo this treatment"],
   consequence: [
     "Lo que salió del botiquín vuelve a él, y desaparecen su cargo y su línea de la receta.",
@@ -42,13 +45,21 @@ const TreatmentForm = ({ horse, treatment, prescription }: TreatmentFormProps) =
   const { back } = useNavigate();
   const form = useRecordForm({
     draft: `treatment/${treatment.id}`,
-    initial: typedValues(treatment, ["dose", "route", "frequency", "endDate", "withdrawalDays", "clearanceDays"], language),
+    initial: typedValues(
+      treatment,
+      ["dose", "route", "frequency", "endDate", "withdrawalDays", "clearanceDays"],
+      language,
+    ),
     act: (_, changed) => (read) => amendTreatment(read, treatment, changed),
     onSaved: back,
   });
   const { batch } = treatment;
   return (
-    <FormScreen form={form} title={treatment.drug} subtitle={dotted(horse.name, format.day(treatment.startDate), batch && wording.batch({ batch }))}>
+    <FormScreen
+      form={form}
+      title={treatment.drug}
+      subtitle={dotted(horse.name, format.day(treatment.startDate), batch && wording.batch({ batch }))}
+    >
       <TreatmentWaitPills horse={horse} treatment={treatment} />
       {prescription && <PrescriptionRow record={prescription} />}
       <TextField form={form} name="dose" />

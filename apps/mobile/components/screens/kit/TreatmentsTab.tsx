@@ -2,6 +2,7 @@ import { sortBy } from "@equine/domain/common/lists";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { horseGroup } from "@equine/domain/model/groups";
+import { AddRow } from "@/components/commons/AddRow";
 import { Button } from "@/components/commons/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { ListRow } from "@/components/commons/ListRow";
@@ -20,8 +21,12 @@ import { TreatmentWaitPills } from "./WaitPills";
 const TEXTS = {
   give: ["Dar medicamento", "Give a medicine"],
   prescribe: ["Recetar", "Prescribe"],
+  other: ["Anotar otro tratamiento", "Record another treatment"],
   running: ["En curso", "Under way"],
-  empty: ["Aquí aparece cada medicamento dado o recetado, con sus plazos.", "Each medicine given or prescribed appears here, with its periods."],
+  empty: [
+    "Aquí aparece cada medicamento dado o recetado, con sus plazos.",
+    "Each medicine given or prescribed appears here, with its periods.",
+  ],
 } as const;
 
 export const TreatmentsTab = ({ horse, header }: HorseTabProps) => {
@@ -60,6 +65,7 @@ export const TreatmentsTab = ({ horse, header }: HorseTabProps) => {
       keyOf={({ id }) => id}
       renderItem={row}
       empty={<EmptyState hint={t("empty")} />}
+      footer={mayTreat && <AddRow icon="pill" label={t("other")} onPress={() => open("TreatmentForm", { horseId })} />}
       header={
         <>
           {header}

@@ -39,7 +39,13 @@ export const HorseWaitPills = ({ horse }: { horse: Stored<"horse"> }) => {
   return <WaitPills {...waitsOf(horse, treatments ?? [], today)} />;
 };
 
-export const TreatmentWaitPills = ({ horse, treatment }: { horse: Stored<"horse">; treatment: Stored<"treatment"> }) => (
+export const TreatmentWaitPills = ({
+  horse,
+  treatment,
+}: {
+  horse: Stored<"horse">;
+  treatment: Stored<"treatment">;
+}) => (
   <View className="flex-row flex-wrap gap-1 pt-1">
     <WaitPills {...waitsOf(horse, [treatment], treatment.startDate)} />
   </View>

@@ -2,10 +2,28 @@ import type { Feature } from "@/types/feature";
 import { lazyScreen } from "@/utils/route";
 
 export const kitFeature: Feature = {
-  settings: [{ label: ["Mis datos para recetas", "My prescribing details"], icon: "card-account-details-outline", to: ["Prescriber"] }],
-  actions: [{ label: ["Escanear medicamento", "Scan a medicine"], icon: "data-matrix-scan", tint: "mint", to: ["ScanMedicine", {}] }],
+  settings: [
+    {
+      label: ["Mis datos para recetas", "My prescribing details"],
+      icon: "card-account-details-outline",
+      to: ["Prescriber"],
+    },
+  ],
+  actions: [
+    {
+      label: ["Escanear medicamento", "Scan a medicine"],
+      icon: "data-matrix-scan",
+      tint: "mint",
+      to: ["ScanMedicine", {}],
+    },
+  ],
   horseActions: [
-    { label: ["Dar medicamento", "Give a medicine"], icon: "needle", tint: "mint", to: (horseId) => ["GiveMedicine", { horseId }] },
+    {
+      label: ["Dar medicamento", "Give a medicine"],
+      icon: "needle",
+      tint: "mint",
+      to: (horseId) => ["GiveMedicine", { horseId }],
+    },
     { label: ["Recetar", "Prescribe"], icon: "file-sign", tint: "lilac", to: (horseId) => ["Prescribe", { horseId }] },
   ],
   horseTabs: { treatments: lazyScreen(async () => (await import("./TreatmentsTab")).TreatmentsTab) },

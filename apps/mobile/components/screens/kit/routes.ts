@@ -7,7 +7,11 @@ import type { BatchAction } from "./BatchFormScreen";
 const kitUsers = holdersOf(...KIT_USERS);
 
 export const kitRoutes = {
-  ScanMedicine: route<{ productId?: string }>("kit/scan", async () => (await import("./ScanScreen")).ScanScreen, kitUsers),
+  ScanMedicine: route<{ productId?: string }>(
+    "kit/scan",
+    async () => (await import("./ScanScreen")).ScanScreen,
+    kitUsers,
+  ),
   Product: route<{ productId?: string; drug?: string }>(
     "kit/product",
     async () => (await import("./ProductScreen")).ProductScreen,
@@ -43,6 +47,7 @@ export const kitRoutes = {
     async () => (await import("./TreatmentScreen")).TreatmentScreen,
     writersOf("treatment"),
   ),
+  TreatmentForm: route<{ horseId: string }>("horses/:horseId/treatment", async () => (await import("./OtherTreatmentScreen")).OtherTreatmentScreen, writersOf("treatment")),
   Prescriptions: route(
     "prescriptions",
     async () => (await import("./PrescriptionsScreen")).PrescriptionsScreen,

@@ -7,7 +7,14 @@ import type { Reader } from "../../model/rules";
 import { prescribedGroup, UNREPORTED } from "../groups";
 import { LAW } from "../law";
 import { isAntibiotic } from "../listed";
-import { currentParties, isOpen, packsOf, type Parties, type PrescribedMedicine, type Prescription } from "../prescriptions";
+import {
+  currentParties,
+  isOpen,
+  packsOf,
+  type Parties,
+  type PrescribedMedicine,
+  type Prescription,
+} from "../prescriptions";
 import { type Columns, listMonths, type Period, periodOf, type Report, type ReportQuery, tabulate } from "./report";
 
 export const reportDueOn = ({ date }: Prescription): Day => addDays(date, LAW.reportWithinDays);
@@ -41,7 +48,9 @@ export async function antibioticReport(read: Reader, query: ReportQuery): Promis
     const current = await currentParties(read, prescription, prescription.authorId);
     // The DNI is not on the prescription, so it may have been given since.
     const parties = { ...current, ...prescription.parties };
-    entries.push(...prescription.medicines.filter(isAntibiotic).map((medicine) => ({ prescription, medicine, parties })));
+    entries.push(
+      ...prescription.medicines.filter(isAntibiotic).map((medicine) => ({ prescription, medicine, parties })),
+    );
   }
   const columns: Columns<Entry> = [
     [["Medicamento", "Product"], ({ medicine }) => medicine.drug],
@@ -49,7 +58,10 @@ export async function antibioticReport(read: Reader, query: ReportQuery): Promis
     [["Fecha", "Date"], ({ prescription }) => day(prescription.date)],
     [["Caballo", "Horse"], ({ parties }) => parties.horseName],
     [["Comunicar antes del", "Report by"], ({ prescription }) => day(reportDueOn(prescription))],
-    [["Marcada como comunicada", "Marked as reported"], ({ prescription: { reportedOn } }) => reportedOn && day(reportedOn)],
+    [
+      ["Marcada como comunicada", "Marked as reported"],
+      ({ prescription: { reportedOn } }) => reportedOn && day(reportedOn),
+    ],
     [["Lote", "Batch"], ({ medicine }) => medicine.batch],
     [["REGA", "REGA"], ({ parties }) => parties.regaCode],
     [["Especie", "Species"], () => say(["Équidos", "Equids"], language)],
@@ -64,7 +76,10 @@ export async function antibioticReport(read: Reader, query: ReportQuery): Promis
     [["Dispensación", "Supply"], ({ prescription }) => word(prescription.supply)],
     [["Principio activo", "Active substance"], ({ medicine }) => medicine.substance],
     [["Forma", "Form"], ({ medicine }) => medicine.pharmaForm],
-    [["Formato", "Pack size"], ({ medicine: { packSize, unit } }) => packSize && `${formats(language).number(packSize)} ${word(unit)}`],
+    [
+      ["Formato", "Pack size"],
+      ({ medicine: { packSize, unit } }) => packSize && `${formats(language).number(packSize)} ${word(unit)}`,
+    ],
     [["Envases", "Packs"], ({ medicine }) => packsOf(medicine)?.packs],
     [["% del envase", "% of pack"], ({ medicine }) => packsOf(medicine)?.percent],
     [["Duración (días)", "Duration (days)"], ({ medicine }) => medicine.days],

@@ -50,18 +50,33 @@ export async function narcoticsBalance(read: Reader, query: ReportQuery): Promis
       .filter(({ reason }) => !reason.startsWith("transfer_"))
       .map((movement) => ({ ...movement, day: dayOf(movement.at, timeZone) }));
     let balance = sumOf(movements.filter(({ day }) => day < period.from).map(signedQty));
-    entries.push({ product, date: format.day(period.from), what: say(["Saldo inicial", "Opening"], language), balance });
+    entries.push({
+      product,
+      date: format.day(period.from),
+      what: say(["Saldo inicial", "Opening"], language),
+      balance,
+    });
     for (const movement of movements.filter(({ day }) => period.from <= day && day <= period.to)) {
       const change = signedQty(movement);
       balance = sumOf([balance, change]);
       const what = wordFor("value", movement.reason, language);
-      entries.push({ product, date: format.day(movement.day), what, detail: await detailOf(read, movement), change, balance });
+      entries.push({
+        product,
+        date: format.day(movement.day),
+        what,
+        detail: await detailOf(read, movement),
+        change,
+        balance,
+      });
     }
   }
   return {
     title: say(["Estupefacientes", "Narcotics"], language),
     subject: period.inWords,
-    note: say(["Copia de trabajo. No sustituye al libro oficial.", "A working copy. It does not replace the official book."], language),
+    note: say(
+      ["Copia de trabajo. No sustituye al libro oficial.", "A working copy. It does not replace the official book."],
+      language,
+    ),
     ...tabulate(COLUMNS, entries, language),
   };
 }

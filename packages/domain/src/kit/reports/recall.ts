@@ -26,11 +26,16 @@ export async function recallReport(read: Reader, { kitItemId, language }: Report
   // A treatment is kept even when its movement waits for review, and a movement sent through the API may have none.
   const treatments = (await Promise.all(twins.map(({ id }) => read.list("treatment", batchGroup(id))))).flat();
   const movements = await movementsOf(read, twins);
-  const accounted = new Set([...treatments.map(({ id }) => id), ...movements.flatMap(({ reversesId }) => reversesId ?? [])]);
+  const accounted = new Set([
+    ...treatments.map(({ id }) => id),
+    ...movements.flatMap(({ reversesId }) => reversesId ?? []),
+  ]);
   const doses = [
     ...treatments.map(({ horseId, startDate, qty }) => ({ horseId, day: startDate, qty })),
     ...movements
-      .filter((movement) => isGiving(movement) && !accounted.has(movement.id) && !accounted.has(movement.treatmentId ?? ""))
+      .filter(
+        (movement) => isGiving(movement) && !accounted.has(movement.id) && !accounted.has(movement.treatmentId ?? ""),
+      )
       .map(({ horseId, at, qty }) => ({ horseId, day: dayOf(at, timeZone), qty })),
   ];
   const rows: Cell[][] = [];

@@ -25,10 +25,14 @@ export async function movementsOf(read: Reader, items: readonly Stored<"kitItem"
 
 async function entryOf(read: Reader, treatment: Stored<"treatment">, horse: Stored<"horse">) {
   const item = await read.get("kitItem", treatment.kitItemId ?? "");
-  const receipts = item ? (await movementsOf(read, await twinsOf(read, item))).filter(({ reason }) => reason === "in") : [];
-  const all = (name: "supplier" | "deliveryNote") => unique(receipts.flatMap((receipt) => receipt[name] ?? [])).join(", ");
+  const receipts = item
+    ? (await movementsOf(read, await twinsOf(read, item))).filter(({ reason }) => reason === "in")
+    : [];
+  const all = (name: "supplier" | "deliveryNote") =>
+    unique(receipts.flatMap((receipt) => receipt[name] ?? [])).join(", ");
   const prescription = await read.get("prescription", treatment.prescriptionId ?? "", horseGroup(horse.id));
-  const parties = prescription && (prescription.parties ?? (await currentParties(read, prescription, treatment.authorId)));
+  const parties =
+    prescription && (prescription.parties ?? (await currentParties(read, prescription, treatment.authorId)));
   const author = (await read.list("membership")).find(({ userId }) => userId === treatment.authorId);
   return {
     ...treatment,
@@ -49,7 +53,10 @@ export async function treatmentRegister(read: Reader, query: ReportQuery): Promi
   const period = periodOf(query);
   const yard = (await read.get("yard", query.yardId ?? refuse("required", "yardId"))) ?? refuse("not_found");
   const entries: Entry[] = [];
-  for (const treatment of sortBy(await listMonths(read, "treatment", treatingGroup, period), (each) => each.startDate)) {
+  for (const treatment of sortBy(
+    await listMonths(read, "treatment", treatingGroup, period),
+    (each) => each.startDate,
+  )) {
     const horse = await read.get("horse", treatment.horseId);
     const isInPeriod = period.from <= treatment.startDate && treatment.startDate <= period.to;
     if (horse && isInPeriod && (treatment.yardId ?? horse.yardId) === yard.id)

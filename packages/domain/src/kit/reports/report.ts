@@ -95,6 +95,9 @@ export function reportPaper(report: Report, clinic: Stored<"clinic">, language: 
     letterhead: letterheadOf(clinic, language),
     title,
     reference: subject,
-    blocks: [{ type: "paragraph", text: note }, ...(columns.length > MOST_TABLE_COLUMNS ? rows.flatMap(asEntry) : [asTable])],
+    blocks: [
+      { type: "paragraph", text: note },
+      ...(columns.length > MOST_TABLE_COLUMNS ? rows.flatMap(asEntry) : [asTable]),
+    ],
   };
 }

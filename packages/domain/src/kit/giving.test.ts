@@ -1,0 +1,146 @@
+import { describe, expect, test } from "vitest";
+import { LABEL, practiceWithKit } from "../../testing/kit";
+import { outcomeOf } from "../../testing/practice";
+import { newId } from "../common/ids";
+import { accountGroup } from "../model/groups";
+import { update } from "../model/writes";
+import { prescribedGroup } from "./groups";
+import { doseFor } from "./medicine";
+import { amendMedicine, prescribe } from "./prescribing";
+import { packsOf, validUntil } from "./prescriptions";
+import { REPORTS } from "./reports/byKind";
+import { amendTreatment, undoDose, waitsOf } from "./treatments";
+
+const issue = async ({ practice, ofHorse }, more) =>
+  practice.save([update("prescription", (await ofHorse("prescription"))[0], { status: "issued", ...more })]);
+
+test("one save writes the movement, treatment, charge and prescription of each horse", async () => {
+  const { practice, give, stock, ofHorse, horseId, home } = await practiceWithKit();
+  const second = await practice.add("horse", { name: "Duquesa", ...home });
+  expect(await outcomeOf(give({ qty: "51" }, [horseId, second.id]))).toBe("not_enough_stock");
+  await give([{ qty: "10,5" }, { qty: "20", handedOver: true, days: "3" }], [horseId, second.id]);
+  expect(await stock()).toBe(39);
+  expect(await ofHorse("treatment")).toMatchObject([
+    { dose: "10,5 ml", batch: "L1", withdrawalDays: 10, endDate: "2027-04-24" },
+    { endDate: "2027-04-26" },
+  ]);
+  const charges = await practice.list("charge", accountGroup(home.clientId));
+  // What is handed over is a fifth of a 33.00 pack.
+  expect(charges.map(({ net }) => net)).toEqual(["15.75", "6.60", "15.75", "6.60"]);
+  expect(await practice.list("prescription", prescribedGroup("2027-04"))).toMatchObject([
+    { number: "K7-2704-001", status: "draft", supply: "from_kit", medicines: [{ qty: 10.5 }, { days: 3 }] },
+    { number: "K7-2704-002", horseId: second.id },
+  ]);
+});
+
+test("undoing a dose returns the stock and removes its charge and draft", async () => {
+  const { practice, give, stock, ofHorse } = await practiceWithKit();
+  await give({});
+  await practice.save(undoDose(practice, (await ofHorse("treatment"))[0]));
+  expect(await stock()).toBe(100);
+  for (const entity of ["treatment", "serviceLine", "prescription"]) expect(await ofHorse(entity)).toEqual([]);
+});
+
+test("a restricted antibiotic asks for its reason, and a barred substance for the exclusion", async () => {
+  const restricted = await practiceWithKit({ product: { antibioticClass: "ema_b" } });
+  expect(await outcomeOf(restricted.give({}))).toBe("antibiotic_reason");
+  expect(await outcomeOf(restricted.give({ justification: "Antibiograma 12" }))).toBe("accepted");
+  const { practice, give, horseId } = await practiceWithKit({ product: { foodClass: "food_barred" } });
+  expect(await outcomeOf(give({}))).toBe("exclusion_first");
+  await give({ exclusionSigned: true });
+  expect((await practice.get("horse", horseId)).foodChain).toBe("excluded");
+});
+
+test("the dose helper is exact", () => {
+  expect(doseFor(1.1, 480, 50)).toEqual({ mg: 528, qty: 10.56 });
+  expect(doseFor(0.0008, 50, 10)).toEqual({ mg: 0.04, qty: 0.004 });
+});
+
+test("food withdrawal and competition clearance are separate, and a missing figure is said to be missing", async () => {
+  const kit = await practiceWithKit({ product: { competitionClass: "fei_controlled" }, horse: { competition: true } });
+  const { practice, give, ofHorse, horseId } = kit;
+  const waits = async (day) => waitsOf(await practice.get("horse", horseId), await ofHorse("treatment"), day);
+  await give({});
+  expect(await waits("2027-04-24")).toEqual({ food: { until: "2027-05-04", unknown: false }, competition: { unknown: true } });
+  await practice.save(amendTreatment(practice, (await ofHorse("treatment"))[0], { clearanceDays: "12" }));
+  expect(await waits("2027-05-05")).toEqual({ competition: { until: "2027-05-06", unknown: false } });
+});
+
+describe("prescriptions", () => {
+  test("missing paperwork stops the issue and never the dose, and what is filled in is remembered", async () => {
+    const kit = await practiceWithKit({ product: { withdrawalDays: null }, horse: { yardId: null } });
+    const { practice, ofHorse } = kit;
+    await kit.give({});
+    const refusal = await issue(kit).catch((error) => error);
+    expect(refusal.problems.map(({ code }) => code)).toEqual(["missing_rega", "missing_label"]);
+    await practice.save([update("horse", await practice.get("horse", kit.horseId), kit.home)]);
+    await practice.save(amendMedicine(practice, (await ofHorse("prescription"))[0], 0, { withdrawalDays: "0" }));
+    await issue(kit);
+    expect((await practice.get("product", kit.productId)).withdrawalDays).toBe(0);
+    expect((await ofHorse("prescription"))[0].parties).toMatchObject({ regaCode: "ES410000000001", licenceNo: "4100987" });
+    expect(await outcomeOf(issue(kit, { indication: "Otra" }))).toBe("prescription_closed");
+  });
+
+  test("a narcotic takes the pad's number, and only a prescriber issues", async () => {
+    const kit = await practiceWithKit({ product: { narcotic: true } });
+    await kit.give({});
+    expect(await outcomeOf(issue(kit))).toBe("narcotic_needs_pad");
+    const vet = kit.practice.viewer;
+    kit.practice.viewer = { ...vet, role: "staff", permissions: ["records"] };
+    expect(await outcomeOf(issue(kit, { externalRef: "T-1" }))).toBe("forbidden");
+    kit.practice.viewer = vet;
+    expect(await outcomeOf(issue(kit, { externalRef: "T-1" }))).toBe("accepted");
+  });
+
+  test("several medicines go on one, and an antibiotic cuts its validity to five days", async () => {
+    const { practice, horseId, productId, ofHorse } = await practiceWithKit();
+    const base = { horse: await practice.get("horse", horseId), prescriptionId: newId(), today: "2027-04-24" };
+    const add = async (product) => {
+      await practice.save(prescribe(practice, { ...base, product, typed: { dose: "10 ml", days: "5", qty: "150" } }));
+      return (await ofHorse("prescription"))[0];
+    };
+    const first = await add(await practice.get("product", productId));
+    expect([validUntil(first), validUntil({ ...first, longTerm: true })]).toEqual(["2027-05-24", "2027-07-24"]);
+    const both = await add(await practice.add("product", { ...LABEL, antibioticClass: "ema_d" }));
+    expect(validUntil(both)).toBe("2027-04-29");
+    expect(both.medicines.map(packsOf)).toEqual(Array(2).fill({ packs: 2, percent: 75 }));
+    expect(await outcomeOf(practice.save([update("prescription", both, { longTerm: true })]))).toBe("not_long_term");
+  });
+});
+
+describe("reports", () => {
+  const run = async ({ practice, home, kitItemId }, kind, from = "2027-04-01") => {
+    const query = { from, to: "2027-04-30", yardId: home.yardId, kitItemId, language: "en" };
+    const { columns, rows } = await REPORTS[kind](practice, query);
+    return rows.map((row) => Object.fromEntries(row.map((cell, at) => [columns[at], cell])));
+  };
+
+  test("antibiotics and the yard's register hold the period's doses", async () => {
+    const kit = await practiceWithKit({ product: { antibioticClass: "ema_d" } });
+    await kit.move("in", 1, { supplier: "Distribuidora", deliveryNote: "A-7" });
+    await kit.give({ qty: "25" });
+    expect(await run(kit, "antibiotics")).toMatchObject([
+      { "Prescription no.": "K7-2704-001", REGA: "ES410000000001", "% of pack": 25, "Report by": "09/05/2027" },
+    ]);
+    expect(await run(kit, "register")).toMatchObject([{ Horse: "Faraón", Supplier: "Distribuidora", Quantity: "25 ml" }]);
+    for (const kind of ["antibiotics", "register"]) expect(await run(kit, kind, "2027-04-25")).toEqual([]);
+  });
+
+  test("the narcotics balance runs on from before the period", async () => {
+    const kit = await practiceWithKit({ product: { narcotic: true } });
+    kit.practice.now = "2027-04-26T08:00:00.000Z";
+    await kit.give({ qty: "0,3" });
+    expect((await run(kit, "narcotics", "2027-04-25")).map(({ Balance }) => Balance)).toEqual([100, 99.7]);
+  });
+
+  test("a recall follows the batch into other vehicles, and leaves out undone doses", async () => {
+    const kit = await practiceWithKit();
+    const { practice, horseId } = kit;
+    await kit.give({ qty: "1" });
+    await practice.save(undoDose(practice, (await kit.ofHorse("treatment"))[0]));
+    await kit.move("transfer_out", 50, { vehicle: "Furgoneta" });
+    await kit.give({ qty: "2", kitItemId: (await practice.list("kitItem")).find(({ vehicle }) => vehicle).id });
+    await kit.move("use", 3, { horseId });
+    expect(await run(kit, "recall")).toMatchObject([{ Horse: "Faraón", Quantity: 2, Phone: "600300400" }, { Quantity: 3 }]);
+  });
+});
