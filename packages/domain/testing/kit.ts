@@ -26,7 +26,13 @@ export async function practiceWithKit({ product = {}, item = {}, horse = {} } = 
   const home = { clientId: client.id, yardId: yard.id };
   const { id: horseId } = await practice.add("horse", { name: "Faraón", chipNo: "999010110012345", ...home, ...horse });
   const { id: productId } = await practice.add("product", { ...LABEL, ...product });
-  const { id: kitItemId } = await practice.add("kitItem", { productId, batch: "L1", expiry: "2028-06-30", qty: 100, ...item });
+  const { id: kitItemId } = await practice.add("kitItem", {
+    productId,
+    batch: "L1",
+    expiry: "2028-06-30",
+    qty: 100,
+    ...item,
+  });
   return {
     practice,
     home,

@@ -32,7 +32,7 @@ export const Input = ({
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
-        placeholderTextColor={COLOURS.edge}
+        placeholderTextColor={COLOURS.muted}
         textAlignVertical={rest.multiline ? "top" : "center"}
         style={{ fontVariant: ["lining-nums"] }}
         onFocus={() => setFocused(true)}

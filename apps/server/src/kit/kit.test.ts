@@ -12,7 +12,10 @@ async function drafted(server, options) {
   const kit = await stockedClinic(server, options);
   const { vet, horseId, productId } = kit;
   const medicines = [{ ...labelOf(await vet.find("product", productId)), dose: "10 ml", days: 3, qty: 30 }];
-  return { ...kit, id: await vet.create("prescription", { horseId, supply: "from_kit", indication: "Cólico", medicines }) };
+  return {
+    ...kit,
+    id: await vet.create("prescription", { horseId, supply: "from_kit", indication: "Cólico", medicines }),
+  };
 }
 
 describe("with no service", () => {
@@ -31,15 +34,24 @@ describe("with no service", () => {
     expect((await vet.find("kitItem", kitItemId)).qty).toBe(1.5);
     expect((await vet.all("auditLog")).filter(({ entity }) => entity === "kitMovement")).toHaveLength(2);
     const reply = await vet.ok("POST", "/prescriptions", { horseId, drug: "Penicilina", dose: "20 ml", duration: 5 });
-    expect(await vet.ok("GET", `/prescriptions/${reply.id}`)).toMatchObject({ status: "draft", medicines: [{ days: 5 }] });
-    expect(await vet.attempt("create", "prescription", { horseId, treatmentId: reply.treatmentId, status: "draft" })).toBe("sent");
+    expect(await vet.ok("GET", `/prescriptions/${reply.id}`)).toMatchObject({
+      status: "draft",
+      medicines: [{ days: 5 }],
+    });
+    expect(
+      await vet.attempt("create", "prescription", { horseId, treatmentId: reply.treatmentId, status: "draft" }),
+    ).toBe("sent");
   });
 
   test("when two offline phones use the last dose, only the later movement waits", async () => {
     const { vet, horseId, kitItemId } = await stockedClinic(server, { item: { qty: 1 } });
     const read = new ClinicReader(server.services.db, vet.clinicId);
     const offline = (series) =>
-      giveMedicines(read, { horseIds: [horseId], at: new Date().toISOString(), uses: [{ kitItemId, qty: "1", series }] });
+      giveMedicines(read, {
+        horseIds: [horseId],
+        at: new Date().toISOString(),
+        uses: [{ kitItemId, qty: "1", series }],
+      });
     const send = async (writes) =>
       (await vet.push(...writes.map((write) => op(write.op, write.entity, write.payload)))).map(({ state }) => state);
     const [first, second] = [await offline("AA"), await offline("BB")];
@@ -51,12 +63,20 @@ describe("with no service", () => {
   });
 
   test("only a prescription issued for signing is printed, in three parts, and only for its owner", async () => {
-    const { vet, id, horseId, clientId } = await drafted(server, { product: { antibioticClass: "ema_d", withdrawalDays: 0 } });
+    const { vet, id, horseId, clientId } = await drafted(server, {
+      product: { antibioticClass: "ema_d", withdrawalDays: 0 },
+    });
     expect((await vet.call("GET", `/prescriptions/${id}/pdf`)).body.code).toBe("prescription_not_printable");
     await vet.update("prescription", id, { status: "issued" });
     const owner = await vet.invite({ role: "owner", clientId, horseIds: [horseId] });
     const text = await pdfText((await owner.call("GET", `/prescriptions/${id}/pdf`)).bytes);
-    for (const part of ["REGA ES410000000001", "999010110012345", "600300400", "Se usa el 30 %", "Tiempo de espera: 0 días"])
+    for (const part of [
+      "REGA ES410000000001",
+      "999010110012345",
+      "600300400",
+      "Se usa el 30 %",
+      "Tiempo de espera: 0 días",
+    ])
       expect(text.split(part), part).toHaveLength(4);
     const buyer = await vet.invite({ role: "owner", horseIds: [horseId] });
     expect((await buyer.call("GET", `/prescriptions/${id}`)).status).toBe(404);
@@ -92,7 +112,11 @@ describe("with a service", () => {
     const { vet, id } = await drafted(server);
     const send = () => vet.ok("POST", "/prescriptions", { id });
     service.mode = mode;
-    expect(await send()).toMatchObject({ status: "failed", failure: { refused: mode === "refuse" }, medicines: [{ qty: 30 }] });
+    expect(await send()).toMatchObject({
+      status: "failed",
+      failure: { refused: mode === "refuse" },
+      medicines: [{ qty: 30 }],
+    });
     service.mode = "issue";
     await Promise.all([send(), send()]);
     expect(await send()).toMatchObject({ status: "issued", externalRef: "PRUEBA-1" });

@@ -61,7 +61,10 @@ test("food withdrawal and competition clearance are separate, and a missing figu
   const { practice, give, ofHorse, horseId } = kit;
   const waits = async (day) => waitsOf(await practice.get("horse", horseId), await ofHorse("treatment"), day);
   await give({});
-  expect(await waits("2027-04-24")).toEqual({ food: { until: "2027-05-04", unknown: false }, competition: { unknown: true } });
+  expect(await waits("2027-04-24")).toEqual({
+    food: { until: "2027-05-04", unknown: false },
+    competition: { unknown: true },
+  });
   await practice.save(amendTreatment(practice, (await ofHorse("treatment"))[0], { clearanceDays: "12" }));
   expect(await waits("2027-05-05")).toEqual({ competition: { until: "2027-05-06", unknown: false } });
 });
@@ -77,7 +80,10 @@ describe("prescriptions", () => {
     await practice.save(amendMedicine(practice, (await ofHorse("prescription"))[0], 0, { withdrawalDays: "0" }));
     await issue(kit);
     expect((await practice.get("product", kit.productId)).withdrawalDays).toBe(0);
-    expect((await ofHorse("prescription"))[0].parties).toMatchObject({ regaCode: "ES410000000001", licenceNo: "4100987" });
+    expect((await ofHorse("prescription"))[0].parties).toMatchObject({
+      regaCode: "ES410000000001",
+      licenceNo: "4100987",
+    });
     expect(await outcomeOf(issue(kit, { indication: "Otra" }))).toBe("prescription_closed");
   });
 
@@ -122,7 +128,9 @@ describe("reports", () => {
     expect(await run(kit, "antibiotics")).toMatchObject([
       { "Prescription no.": "K7-2704-001", REGA: "ES410000000001", "% of pack": 25, "Report by": "09/05/2027" },
     ]);
-    expect(await run(kit, "register")).toMatchObject([{ Horse: "Faraón", Supplier: "Distribuidora", Quantity: "25 ml" }]);
+    expect(await run(kit, "register")).toMatchObject([
+      { Horse: "Faraón", Supplier: "Distribuidora", Quantity: "25 ml" },
+    ]);
     for (const kind of ["antibiotics", "register"]) expect(await run(kit, kind, "2027-04-25")).toEqual([]);
   });
 
@@ -141,6 +149,9 @@ describe("reports", () => {
     await kit.move("transfer_out", 50, { vehicle: "Furgoneta" });
     await kit.give({ qty: "2", kitItemId: (await practice.list("kitItem")).find(({ vehicle }) => vehicle).id });
     await kit.move("use", 3, { horseId });
-    expect(await run(kit, "recall")).toMatchObject([{ Horse: "Faraón", Quantity: 2, Phone: "600300400" }, { Quantity: 3 }]);
+    expect(await run(kit, "recall")).toMatchObject([
+      { Horse: "Faraón", Quantity: 2, Phone: "600300400" },
+      { Quantity: 3 },
+    ]);
   });
 });

@@ -90,7 +90,8 @@ export function prescriptionPaper(prescription: Prescription, clinic: Stored<"cl
     title: "Receta veterinaria",
     reference: prescription.number,
     footnote: "Sin validez hasta que la firme a mano el veterinario. Consérvese cinco años.",
-    blocks: PARTS.flatMap((part): Block[] => [
+    blocks: PARTS.flatMap((part, at): Block[] => [
+      ...(at > 0 ? [{ type: "pageBreak" } as const] : []),
       { type: "heading", text: `${part} · ${prescription.number}` },
       ...partBlocks(prescription),
     ]),

@@ -56,7 +56,8 @@ test("an antibiotic needs a batch and a horse", async () => {
 
 test("packs join their batch, the code is remembered, and the first to expire is proposed", async () => {
   const { practice, productId } = await practiceWithKit({ product: { minStock: 500 } });
-  const receive = (more) => practice.save(receivePacks(practice, { productId, gtin: "1", qty: "1", supplier: "", ...more }));
+  const receive = (more) =>
+    practice.save(receivePacks(practice, { productId, gtin: "1", qty: "1", supplier: "", ...more }));
   await receive({ batch: "SOON", expiry: "2027-05-01" });
   await receive({ batch: "SOON", expiry: "1/5/27", qty: "2" });
   await receive({ batch: "OLD", expiry: "2027-01-01" });
@@ -82,7 +83,9 @@ test("stock always equals its movements and is never negative", () => {
       for (const { reason, qty, pick, vehicle } of steps) {
         const kitItemId = nth(await practice.list("kitItem"), pick).id;
         const undone = nth(await movements(), pick);
-        await outcomeOf(reason === "undo" ? practice.save([undoMovement(undone)]) : move(reason, qty, { kitItemId, vehicle }));
+        await outcomeOf(
+          reason === "undo" ? practice.save([undoMovement(undone)]) : move(reason, qty, { kitItemId, vehicle }),
+        );
         const transfers = [];
         for (const item of await practice.list("kitItem")) {
           const ledger = await practice.list("kitMovement", batchGroup(item.id));

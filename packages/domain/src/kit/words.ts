@@ -155,6 +155,6 @@ export const kitWords = {
       "Solo se imprimen las recetas emitidas para firmar a mano.",
       "Only prescriptions issued for signing by hand are printed.",
     ],
-    period_too_long: ["Elige un periodo de cinco años como máximo.", "Choose a period of five years at most."],
+    report_too_long: ["Elige un periodo de cinco años como máximo.", "Choose a period of five years at most."],
   },
 } as const satisfies Words;

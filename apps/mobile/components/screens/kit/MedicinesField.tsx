@@ -5,7 +5,7 @@ import { dotted } from "@equine/domain/language/formats";
 import { wordFor } from "@equine/domain/language/wording";
 import { mayWriteEntity } from "@equine/domain/model/access";
 import type { Stored } from "@equine/domain/model/entities";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { View } from "react-native";
 import { AddRow } from "@/components/commons/AddRow";
@@ -17,6 +17,7 @@ import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { prescriptionSeries } from "@/services/prescriptionSeries";
+import { showProblem } from "@/services/toasts";
 import { useKitWording } from "./kitWording";
 import { MedicineCard } from "./MedicineCard";
 
@@ -71,6 +72,9 @@ export const MedicinesField = <Values extends FieldValues>({ form, name, horses 
     const items = await Promise.all(ids.map((id) => read.get("kitItem", id)));
     return Promise.all(items.map(async (item) => item && { item, medicine: await readMedicine(read, item) }));
   }, ids);
+  const problem = form.problemAt(name);
+  // The cards are tall, so the notice under them may be out of sight.
+  useEffect(() => problem && showProblem(problem), [problem]);
   if (!mayWriteEntity(viewer, "treatment")) return null;
 
   const add = async (key: string) => {
@@ -78,7 +82,6 @@ export const MedicinesField = <Values extends FieldValues>({ form, name, horses 
     const item = shelf?.proposed ?? shelf?.batches[0];
     if (shelf && item) setUses([...uses, newUse(item.id, shelf.medicine, await prescriptionSeries(viewer.userId))]);
   };
-  const problem = form.problemAt(name);
   const part = wordFor("field", problem?.field?.split(".")[1] ?? "", words.language);
   return (
     <View className="gap-2.5">

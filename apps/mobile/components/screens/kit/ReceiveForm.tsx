@@ -44,7 +44,7 @@ export type Delivery = Record<"supplier" | "deliveryNote" | "vehicle", string>;
 interface ReceiveFormProps {
   pack: Pack;
   delivery: Delivery | undefined;
-  onSaved(delivery: Delivery): void;
+  onSaved(delivery: Delivery, pack: Pack): void;
 }
 
 export const ReceiveForm = ({ pack, delivery, onSaved }: ReceiveFormProps) => {
@@ -56,7 +56,8 @@ export const ReceiveForm = ({ pack, delivery, onSaved }: ReceiveFormProps) => {
     draft: `receive/${gtin ?? productId}/${batch}`,
     initial: { productId, batch, expiry, qty: "1", supplier: "", deliveryNote: "", vehicle: "", ...delivery },
     act: (values) => (read) => receivePacks(read, { ...values, gtin }),
-    onSaved: ({ supplier, deliveryNote, vehicle }) => onSaved({ supplier, deliveryNote, vehicle }),
+    onSaved: ({ supplier, deliveryNote, vehicle, qty: _, ...same }) =>
+      onSaved({ supplier, deliveryNote, vehicle }, { ...same, gtin }),
   });
   const product = useRecords((read) => read.get("product", form.values.productId), [form.values.productId]);
   const qty = quantity.safeParse(form.values.qty).data;
@@ -74,7 +75,7 @@ export const ReceiveForm = ({ pack, delivery, onSaved }: ReceiveFormProps) => {
         name="qty"
         min={1}
         label={product?.packSize ? t("packs") : undefined}
-        hint={product && qty ? `= ${amount(unitsIn(qty, product), product.unit)}` : undefined}
+        hint={product?.packSize && qty ? `= ${amount(unitsIn(qty, product), product.unit)}` : undefined}
       />
       <TextField form={form} name="supplier" kind="name" />
       <TextField form={form} name="deliveryNote" kind="code" />

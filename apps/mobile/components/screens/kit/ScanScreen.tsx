@@ -26,11 +26,9 @@ const TEXTS = {
     "{{count}} entradas guardadas. Puedes escanear la siguiente.",
     "{{count}} saved. You can scan the next one.",
   ],
+  again: ["Otro envase igual", "Another of the same"],
   done: ["Terminar", "Finish"],
 } as const;
-
-/** How long a pack must be out of view before it counts as another. */
-const SAME_PACK_MS = 3000;
 
 export const ScanScreen = ({ productId }: { productId?: string }) => {
   const t = useTexts(TEXTS);
@@ -40,22 +38,21 @@ export const ScanScreen = ({ productId }: { productId?: string }) => {
   const today = useToday();
   const [pack, setPack] = useState<Pack | undefined>(productId ? { productId } : undefined);
   const [problem, setProblem] = useState<Problem>();
-  const [saved, setSaved] = useState<{ count: number; delivery?: Delivery }>({ count: 0 });
-  const last = useRef({ code: "", seenAt: 0 });
+  const [saved, setSaved] = useState<{ count: number; delivery?: Delivery; pack?: Pack }>({ count: 0 });
+  const lastCode = useRef("");
 
   const read = async (code: string) => {
-    const isRepeat = code === last.current.code && Date.now() - last.current.seenAt < SAME_PACK_MS;
-    last.current = { code, seenAt: Date.now() };
-    if (isRepeat) return;
+    // The pack that was just saved is usually still in view.
+    if (code === lastCode.current) return;
+    lastCode.current = code;
     const { gtin, ppn, batch, expiry, unread } = readPackCode(code, today);
     const key = gtin ?? ppn ?? "";
     setPack({ gtin: key, batch, expiry, unread, productId: (await productOfCode(store, key))?.id });
     setProblem(undefined);
   };
-  const onSaved = (delivery: Delivery) => {
+  const onSaved = (delivery: Delivery, again: Pack) => {
     if (productId) return back();
-    last.current.seenAt = Date.now();
-    setSaved({ count: saved.count + 1, delivery });
+    setSaved({ count: saved.count + 1, delivery, pack: again });
     setPack(undefined);
   };
   if (pack) return <ReceiveForm pack={pack} delivery={saved.delivery} onSaved={onSaved} />;
@@ -71,6 +68,7 @@ export const ScanScreen = ({ productId }: { productId?: string }) => {
       <PackCamera onCode={(code) => void read(code).catch((error: unknown) => setProblem(problemOf(error)))} />
       {problem ? <Notice tone="alarm" text={words.problem(problem)} /> : <Text colour="muted">{t("aim")}</Text>}
       {saved.count > 0 && <Notice tone="good" text={t("added", { count: saved.count })} />}
+      {saved.pack && <Button kind="plain" icon="plus" label={t("again")} onPress={() => setPack(saved.pack)} />}
     </Screen>
   );
 };

@@ -47,7 +47,11 @@ export const kitRoutes = {
     async () => (await import("./TreatmentScreen")).TreatmentScreen,
     writersOf("treatment"),
   ),
-  TreatmentForm: route<{ horseId: string }>("horses/:horseId/treatment", async () => (await import("./OtherTreatmentScreen")).OtherTreatmentScreen, writersOf("treatment")),
+  TreatmentForm: route<{ horseId: string }>(
+    "horses/:horseId/treatment",
+    async () => (await import("./OtherTreatmentScreen")).OtherTreatmentScreen,
+    writersOf("treatment"),
+  ),
   Prescriptions: route(
     "prescriptions",
     async () => (await import("./PrescriptionsScreen")).PrescriptionsScreen,

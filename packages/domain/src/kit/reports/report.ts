@@ -51,7 +51,7 @@ export interface Period {
 export function periodOf(query: ReportQuery): Period {
   const [from, to] = [query.from ?? refuse("required", "from"), query.to ?? refuse("required", "to")];
   if (to < from) refuse("ends_before_start", "to");
-  if (monthsBetween(from, to) > LONGEST_PERIOD_MONTHS) refuse("period_too_long", "to");
+  if (monthsBetween(from, to) > LONGEST_PERIOD_MONTHS) refuse("report_too_long", "to");
   return { from, to, inWords: [from, to].map(formats(query.language).day).join(" – ") };
 }
 
