@@ -124,7 +124,6 @@ export const clinicalWords = {
       "Aquí solo caben imágenes JPEG, PNG o WebP.",
       "Only JPEG, PNG or WebP pictures can be added here.",
     ],
-    horse_is_dead: ["Este caballo ha fallecido.", "This horse has died."],
     owner_repeated: ["Hay un propietario repetido.", "An owner is listed twice."],
     buyer_is_owner: [
       "Este cliente ya es el propietario. Elige al comprador.",

@@ -62,13 +62,6 @@ export const recordsRules: RuleBook = {
     },
   },
   lifeEvent: lifeEventRules,
-  appointment: {
-    async check({ horseId, status }, previous, { read, moment }) {
-      if (previous || status !== "scheduled" || (await read.get("horse", horseId))?.status !== "dead") return;
-      // Its sender had no signal when the death was recorded.
-      return moment === "sync" ? { status: "cancelled" } : refuse("horse_is_dead");
-    },
-  },
   timelineEntry: entryRules,
   serviceLine: { follow: followEntry },
   attachment: { defaults: attachmentDefaults },
