@@ -81,6 +81,20 @@ test("with no public address the QR is local; with one, a fresh copy has the sam
   expect((await get(`/verify/${verifyCode}/pdf`)).bytes.equals(local)).toBe(true);
 });
 
+test("the clinic's logo is on the PDF, and changing it leaves the stored one alone", async () => {
+  const { vet, horseId } = await clinicWithHorse();
+  const logo = await sharp({ create: { width: 90, height: 70, channels: 3, background: "#36c" } })
+    .png()
+    .toBuffer();
+  await vet.ok("POST", "/billing/logo", { logo: logo.toString("base64") });
+  const { id } = await signDocument(vet, horseId);
+  const { bytes } = await vet.call("GET", `/documents/${id}/pdf`);
+  expect(bytes.toString("latin1")).toContain("/Subtype /Image");
+  keep("logo", bytes);
+  await vet.ok("POST", "/billing/logo", { logo: null });
+  expect((await vet.call("GET", `/documents/${id}/pdf`)).bytes.equals(bytes)).toBe(true);
+});
+
 test("a second clinic cannot take over a code", async () => {
   const [first, second] = [await clinicWithHorse(), await clinicWithHorse({ horse: { name: "Impostor" } })];
   const { verifyCode } = await signDocument(first.vet, first.horseId);

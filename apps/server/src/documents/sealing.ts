@@ -1,5 +1,6 @@
 // A signed document's PDF is drawn once, stored, and its SHA-256 written to the record and the audit log.
 import { createHash } from "node:crypto";
+import { settingsOf } from "@equine/domain/billing/taxes";
 import { refuse } from "@equine/domain/common/refusal";
 import { documentPaper } from "@equine/domain/documents/documentPaper";
 import type { Paper } from "@equine/domain/documents/paper";
@@ -44,6 +45,7 @@ export async function paperOf(services: Services, document: ClinicDocument): Pro
   return documentPaper(document, {
     clinic,
     address: verifyAddressOf(services),
+    logo: (await settingsOf(read)).logo,
     signatureImage: picture && (await inkIn(picture)),
   });
 }

@@ -16,7 +16,7 @@ export const DocumentScreen = ({ horseId, documentId }: { horseId: string; docum
   );
   if (!found?.document) return <Missing loaded={found} />;
   const { document, owner, horseName } = found;
-  if (isFinalised(document)) return <SignedDocument document={document} horseName={horseName} />;
+  if (isFinalised(document)) return <SignedDocument key={document.status} document={document} horseName={horseName} />;
   // A new wording starts a new form, so that no signature outlives the text that it was drawn under.
   return <UnsignedDocument key={wordingHashOf(document)} {...{ document, owner, horseName }} />;
 };

@@ -1,3 +1,4 @@
+import { settingsOf } from "@equine/domain/billing/taxes";
 import { documentPaper, signatureBoxes, titleOfDocument } from "@equine/domain/documents/documentPaper";
 import { fileNameOf } from "@equine/domain/documents/paper";
 import { signatureSvg } from "@equine/domain/documents/signature";
@@ -47,6 +48,7 @@ export const SignedDocument = ({ document, horseName }: { document: ClinicDocume
     async (read) => {
       const siblings = await read.list("document", horseGroup(horseId));
       return {
+        logo: (await settingsOf(read)).logo,
         pending: read.isPending("document", id),
         replacement: siblings.find(({ replacesId }) => replacesId === id),
         replaced: siblings.find((other) => other.id === document.replacesId),
@@ -56,8 +58,8 @@ export const SignedDocument = ({ document, horseName }: { document: ClinicDocume
     [id],
   );
   if (!address || !around) return <Screen />;
-  const { pending, files } = around;
-  const paper = documentPaper(document, { clinic, address, pending });
+  const { logo, pending, files } = around;
+  const paper = documentPaper(document, { clinic, address, logo, pending });
   // Until the server has the signature, its PDF would be the unsigned one.
   const share = () =>
     sharePaper(paper, transport, store.isPending("document", id) ? undefined : `/documents/${id}/pdf`);

@@ -2,10 +2,13 @@ import { PLACEHOLDERS } from "@equine/domain/documents/placeholders";
 import { type Template, templatesOf } from "@equine/domain/documents/templates";
 import { say } from "@equine/domain/language/phrases";
 import { create, remove, update } from "@equine/domain/model/writes";
+import type { FieldValues } from "react-hook-form";
 import { ConfirmButton } from "@/components/commons/ConfirmButton";
+import { Field, type FieldProps, useField } from "@/components/commons/forms/Field";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
+import { Input } from "@/components/commons/Input";
 import { Missing } from "@/components/commons/Missing";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -27,6 +30,17 @@ const TEXTS = {
     "The clinic's wording will be lost. Documents already made do not change.",
   ],
 } as const;
+
+/** A wording runs to a page, which the usual box would show through a slit. */
+const WordingField = <Values extends FieldValues>(field: FieldProps<Values>) => {
+  const { frame, control } = useField<string>(field);
+  const { onChange, ...shown } = control;
+  return (
+    <Field {...frame}>
+      <Input {...shown} multiline onChangeText={onChange} className="h-96" />
+    </Field>
+  );
+};
 
 const TemplateForm = ({ template }: { template: Template | undefined }) => {
   const t = useTexts(TEXTS);
@@ -57,9 +71,9 @@ const TemplateForm = ({ template }: { template: Template | undefined }) => {
   return (
     <FormScreen form={form} title={template ? say(template.label, words.language) : words.entity("documentTemplate")}>
       <TextField form={form} name="name" />
-      <TextField form={form} name="wordingEs" kind="long" hint={t("hint", { placeholders: placeholders.join(", ") })} />
+      <WordingField form={form} name="wordingEs" hint={t("hint", { placeholders: placeholders.join(", ") })} />
       <TextField form={form} name="nameEn" />
-      <TextField form={form} name="wordingEn" kind="long" hint={t("english")} />
+      <WordingField form={form} name="wordingEn" hint={t("english")} />
       {(template?.kind ?? "consent") === "consent" && <TickField form={form} name="vetSignsToo" />}
       {own && (
         <ConfirmButton
