@@ -86,12 +86,12 @@ test("the clinic's logo is on the PDF, and changing it leaves the stored one alo
   const logo = await sharp({ create: { width: 90, height: 70, channels: 3, background: "#36c" } })
     .png()
     .toBuffer();
-  await vet.ok("POST", "/billing/logo", { logo: logo.toString("base64") });
+  await vet.ok("PUT", "/billing/logo", { logo: logo.toString("base64") });
   const { id } = await signDocument(vet, horseId);
   const { bytes } = await vet.call("GET", `/documents/${id}/pdf`);
   expect(bytes.toString("latin1")).toContain("/Subtype /Image");
   keep("logo", bytes);
-  await vet.ok("POST", "/billing/logo", { logo: null });
+  await vet.ok("PUT", "/billing/logo", { logo: null });
   expect((await vet.call("GET", `/documents/${id}/pdf`)).bytes.equals(bytes)).toBe(true);
 });
 

@@ -92,7 +92,7 @@ async function vaccinationBlocks(
   language: Language,
 ): Promise<Wording> {
   const words = inLanguage(PHRASES, language);
-  const rows = (await vaccinationsOf(read, horseId, timeZone)).map(({ day, name }) => [
+  const rows = (await vaccinationsOf(read, horseId, timeZone, language)).map(({ day, name }) => [
     formats(language).day(day),
     name,
   ]);

@@ -10,6 +10,7 @@ import { paperHtml } from "./paperHtml";
 import { isRealSignature, signatureField, signatureFrom } from "./signature";
 import { finalise, mayFinalise, revoke, sendToOwner, withdrawFromOwner } from "./signing";
 import { BUILT_IN_TEMPLATES, templatesOf } from "./templates";
+import { vaccinationsOf } from "./vaccinations";
 import { newVerifyCode } from "./verifyCode";
 
 const SIGNING = {
@@ -182,4 +183,18 @@ test("the printed copy holds no element that a user typed", async () => {
   const signed = await after(finalise(draft, { ...SIGNING, signerName: markup }));
   const clinic = await practice.get("clinic", practice.clinicId);
   expect(paperHtml(documentPaper(signed, { clinic, address: { url: markup }, logo: markup }))).not.toContain("<img");
+});
+
+test("the vaccination history holds what was given and what was entered, but not a course that has not begun", async () => {
+  const horseId = horse.id;
+  const protocol = { horseId, kind: "vaccination", intervalDays: 365 };
+  await practice.add("protocol", { ...protocol, disease: "tetanus", lastDone: "2026-03-01" });
+  await practice.add("protocol", { ...protocol, disease: "westNile", lastDone: "2026-04-01", unstarted: true });
+  for (const name of ["Vacuna de la rabia", "Sutura"]) {
+    await practice.add("serviceLine", { horseId, name, unitPrice: "10", vatRate: "0.21" });
+  }
+  expect(await vaccinationsOf(practice, horseId, "Europe/Madrid", "es")).toEqual([
+    { day: "2027-04-24", name: "Vacuna de la rabia" },
+    { day: "2026-03-01", name: "Tétanos · según su pauta" },
+  ]);
 });

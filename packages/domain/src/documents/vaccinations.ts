@@ -1,26 +1,43 @@
 import { sortBy } from "../common/lists";
 import { type Day, dayOf } from "../common/time";
+import { dotted } from "../language/formats";
+import { type Language, say } from "../language/phrases";
+import { wordFor } from "../language/wording";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 
 const STARTER_VACCINES = ["fluTetanus", "herpesvirus", "westNile"];
 const VACCINE_NAME = /vacun|vaccin/i;
 const MOST_SHOWN = 40;
+const FROM_PROTOCOL = ["según su pauta", "according to its protocol"] as const;
 
 export interface Vaccination {
   day: Day;
   name: string;
 }
 
-/** The vaccinations that the clinic recorded, newest first. */
-export async function vaccinationsOf(read: Reader, horseId: string, timeZone: string): Promise<Vaccination[]> {
+/** The vaccinations that the clinic gave, and those entered on a protocol from elsewhere. Newest first. */
+export async function vaccinationsOf(
+  read: Reader,
+  horseId: string,
+  timeZone: string,
+  language: Language,
+): Promise<Vaccination[]> {
+  const group = horseGroup(horseId);
   const items = (await read.list("catalogItem")).filter(({ starterKey }) =>
     STARTER_VACCINES.includes(starterKey ?? ""),
   );
-  const given = (await read.list("serviceLine", horseGroup(horseId))).filter(
-    ({ name, catalogItemId }) => VACCINE_NAME.test(name) || items.some(({ id }) => id === catalogItemId),
-  );
-  return sortBy(given, ({ at }) => at, "desc")
-    .slice(0, MOST_SHOWN)
+  const given = (await read.list("serviceLine", group))
+    .filter(({ name, catalogItemId }) => VACCINE_NAME.test(name) || items.some(({ id }) => id === catalogItemId))
     .map(({ at, name }) => ({ day: dayOf(at, timeZone), name }));
+  const entered = (await read.list("protocol", group))
+    .filter(
+      ({ kind, unstarted, lastDone }) =>
+        kind === "vaccination" && !unstarted && !given.some(({ day }) => day === lastDone),
+    )
+    .map(({ kind, disease, lastDone }) => ({
+      day: lastDone,
+      name: dotted(wordFor("value", disease ?? kind, language), say(FROM_PROTOCOL, language)),
+    }));
+  return sortBy([...given, ...entered], ({ day }) => day, "desc").slice(0, MOST_SHOWN);
 }
