@@ -1,1 +1,45 @@
-export const reproductionRoutes = {};
+import type { ReproEvent } from "@equine/domain/reproduction/cycles";
+import { holdersOf } from "@/utils/access";
+import { route } from "@/utils/route";
+
+const breeders = holdersOf("breeding");
+
+export const reproductionRoutes = {
+  BreedingEntry: route<{ horseId: string; kind: ReproEvent["kind"]; eventId?: string }>(
+    "horses/:horseId/breeding/:kind",
+    async () => (await import("./EntryScreen")).EntryScreen,
+    breeders,
+  ),
+  Birth: route<{ horseId: string; eventId: string }>(
+    "horses/:horseId/birth/:eventId",
+    async () => (await import("./BirthScreen")).BirthScreen,
+    breeders,
+  ),
+  SeasonFigures: route("breeding-figures", async () => (await import("./FiguresScreen")).FiguresScreen, breeders),
+  Tank: route("breeding-tank", async () => (await import("./TankScreen")).TankScreen, breeders),
+  SemenLot: route<{ lotId: string }>(
+    "semen-lots/:lotId",
+    async () => (await import("./SemenLotScreen")).SemenLotScreen,
+    breeders,
+  ),
+  SemenLotForm: route<{ lotId?: string; stallionId?: string }>(
+    "semen-lot-form",
+    async () => (await import("./SemenLotFormScreen")).SemenLotFormScreen,
+    breeders,
+  ),
+  SemenOrderForm: route<{ horseId: string; orderId?: string }>(
+    "horses/:horseId/semen-order",
+    async () => (await import("./SemenOrderFormScreen")).SemenOrderFormScreen,
+    breeders,
+  ),
+  EmbryoForm: route<{ horseId: string; embryoId?: string }>(
+    "horses/:horseId/embryo",
+    async () => (await import("./EmbryoFormScreen")).EmbryoFormScreen,
+    breeders,
+  ),
+  StudTestForm: route<{ horseId: string; testId?: string }>(
+    "horses/:horseId/stud-test",
+    async () => (await import("./StudTestFormScreen")).StudTestFormScreen,
+    breeders,
+  ),
+};

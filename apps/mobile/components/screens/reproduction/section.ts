@@ -1,1 +1,11 @@
-export const reproductionSections = {};
+import { holdersOf } from "@/utils/access";
+import { route } from "@/utils/route";
+import { section } from "@/utils/section";
+
+export const reproductionSections = {
+  Breeding: section(
+    ["Cría", "Breeding"],
+    "horse",
+    route("breeding", async () => (await import("./BoardScreen")).BoardScreen, holdersOf("breeding")),
+  ),
+};

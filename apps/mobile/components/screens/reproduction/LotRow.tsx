@@ -1,0 +1,26 @@
+import { dotted } from "@equine/domain/language/formats";
+import type { Stored } from "@equine/domain/model/entities";
+import { ListRow } from "@/components/commons/ListRow";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts } from "@/hooks/useWords";
+import { useBreedingWords } from "./useBreeding";
+
+const TEXTS = { doses_one: ["{{count}} dosis", "{{count}} dose"], doses_other: ["{{count}} dosis", "{{count}} doses"] } as const;
+
+export const LotRow = ({ lot, left, editing }: { lot: Stored<"semenLot">; left: number; editing?: boolean }) => {
+  const t = useTexts(TEXTS);
+  const words = useBreedingWords();
+  const { open } = useNavigate();
+  const owner = useRecords((read) => read.get("client", lot.clientId ?? ""), [lot.clientId]);
+  return (
+    <ListRow
+      icon={editing ? "pencil-outline" : "snowflake"}
+      iconTint="ice"
+      title={dotted(lot.stallionName, lot.name)}
+      detail={dotted(t("doses", { count: Math.floor(left / lot.strawsPerDose) }), owner?.name, lot.tankPlace)}
+      amount={words.t("straws", { count: left })}
+      onPress={() => open(editing ? "SemenLotForm" : "SemenLot", { lotId: lot.id })}
+    />
+  );
+};

@@ -1,0 +1,123 @@
+import { sortBy, toggled, unique } from "@equine/domain/common/lists";
+import { dayOf, instantAt, readDay, readTime } from "@equine/domain/common/time";
+import { cyclesOf, largestFollicle, ovulationWindow } from "@equine/domain/reproduction/cycles";
+import { CERVIX_STATES, SCAN_ACTIONS, SIDES, TEASING, TONES } from "@equine/domain/reproduction/details";
+import { isFluidWorrying, leadingFollicle, nextScanHours, readScan, scanValues } from "@equine/domain/reproduction/scanEntry";
+import { Chip } from "@/components/commons/Chip";
+import { Choice } from "@/components/commons/Choice";
+import { ChoiceField } from "@/components/commons/forms/ChoiceField";
+import { Field } from "@/components/commons/forms/Field";
+import { StepperField } from "@/components/commons/forms/StepperField";
+import { TextField } from "@/components/commons/forms/TextField";
+import { TickField } from "@/components/commons/forms/TickField";
+import { Notice } from "@/components/commons/Notice";
+import { Row } from "@/components/commons/Row";
+import { useClinic } from "@/context/clinic";
+import { useDayName } from "@/hooks/useDayName";
+import { rightNow } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { EntryFrame } from "./EntryFrame";
+import { FollicleChart } from "./FollicleChart";
+import { OvaryDetails, OvaryRow } from "./OvaryFields";
+import { OvulationNotice } from "./OvulationNotice";
+import { numbered, useBreedingWords } from "./useBreeding";
+import { type EntryProps, useEntryForm } from "./useEntryForm";
+
+const TEXTS = {
+  now: ["Ahora", "Now"],
+  oedema: ["Edema uterino", "Uterine oedema"],
+  before: ["antes {{oedema}}", "before: {{oedema}}"],
+  scale: ["Escala de edema: de 0 a", "Oedema scale: from 0 to"],
+  inseminate: ["Inseminar", "Inseminate"],
+  done: ["Hecho hoy", "Done today"],
+  none: ["Ninguna", "None"],
+  days: ["{{days}} d", "{{days}} d"],
+  fluid: ["Líquido uterino, mm", "Uterine fluid, mm"],
+  fluidWarning: ["Hay más líquido del normal en esta fase.", "There is more fluid than is normal at this stage."],
+} as const;
+
+const GRADED = [
+  ["tone", TONES],
+  ["cervix", CERVIX_STATES],
+  ["teasing", TEASING],
+] as const;
+
+export const ScanForm = (entry: EntryProps) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const breeding = useBreedingWords();
+  const dayName = useDayName();
+  const { timeZone } = useClinic().clinic;
+  const cycle = cyclesOf(entry.earlier).at(-1);
+  const { form, next } = useEntryForm(entry, {
+    initial: { ...scanValues(entry.existing, cycle, rightNow()), inseminate: false },
+    read: (values) => readScan(values, cycle),
+    then: ({ inseminate }) => (inseminate ? ["BreedingEntry", { horseId: entry.horse.id, kind: "insemination" }] : undefined),
+  });
+  const { values } = form;
+  const scans = cycle && !cycle.end && cycle.ovulations.length === 0 ? cycle.events.filter(({ scan }) => scan) : [];
+  const previous = entry.earlier.findLast(({ scan }) => scan);
+  const [day, time] = [readDay(values.day), readTime(values.time)];
+  const inducing = values.actions.includes("induction");
+  const inducedAt = (scans.length > 0 && cycle?.inducedAt) || (inducing && day && time && instantAt(day, time, timeZone));
+  const hours = nextScanHours(values, cycle);
+  const offered = sortBy(unique([...(inducing ? [24, 36, 48] : [6, 12, 24, 48, 96]), hours, 0]), (each) => each || Infinity);
+  const ovary = (side: "left" | "right") => ({ side, value: values[side], onChange: (value: typeof values.left) => form.set(side, value) });
+  const ovaryProblem = form.problemAt("left") ?? form.problemAt("right");
+  const oedemaBefore = previous?.scan?.oedema !== undefined ? ` (${t("before", previous.scan)})` : "";
+
+  const more = (
+    <>
+      {SIDES.map((side) => (
+        <OvaryDetails key={side} {...ovary(side)} />
+      ))}
+      <StepperField form={form} name="fluidMm" label={t("fluid")} step={5} />
+      {isFluidWorrying(values) && <Notice tone="watch" text={t("fluidWarning")} />}
+      {Number(values.fluidMm) > 0 && <TickField form={form} name="cloudy" label={breeding.t("cloudy")} />}
+      {GRADED.map(([name, terms]) => (
+        <ChoiceField key={name} form={form} name={name} label={breeding.t(name)} options={breeding.options(terms)} />
+      ))}
+      <TextField form={form} name="cysts" label={breeding.t("cysts")} />
+      <ChoiceField form={form} name="actions" label={t("done")} options={breeding.options(SCAN_ACTIONS.slice(1))} />
+      <ChoiceField form={form} name="oedemaScale" label={t("scale")} options={numbered([3, 4, 5])} />
+    </>
+  );
+  return (
+    <EntryFrame entry={entry} form={form} next={values.inseminate ? undefined : next} more={more}>
+      <FollicleChart
+        points={[
+          ...scans.map((scan) => ({ label: dayName(dayOf(scan.at, timeZone)), size: largestFollicle(scan) })),
+          { label: t("now"), size: leadingFollicle(values) },
+        ]}
+      />
+      {SIDES.map((side) => (
+        <OvaryRow key={side} {...ovary(side)} previous={previous} invalid={Boolean(form.problemAt(side))} />
+      ))}
+      {ovaryProblem && <Notice tone="alarm" text={words.problem(ovaryProblem)} />}
+      <ChoiceField
+        form={form}
+        name="oedema"
+        label={t("oedema") + oedemaBefore}
+        options={numbered([0, 1, 2, 3, 4, 5].slice(0, values.oedemaScale + 1))}
+      />
+      <Row>
+        <Chip grow role="checkbox" label={breeding.t("induction")} selected={inducing} onPress={() => form.set("actions", toggled(values.actions, "induction"))} />
+        {!entry.existing && (
+          <Chip grow role="checkbox" label={t("inseminate")} selected={values.inseminate} onPress={() => form.set("inseminate", !values.inseminate)} />
+        )}
+      </Row>
+      {inducedAt && <OvulationNotice window={ovulationWindow(inducedAt)} />}
+      <Field label={words.field("nextScanHours")}>
+        <Choice
+          label={words.field("nextScanHours")}
+          value={hours}
+          options={offered.map((value) => ({
+            value,
+            label: value === 0 ? t("none") : value > 48 ? t("days", { days: Math.round(value / 24) }) : `${value} h`,
+          }))}
+          onChange={(value) => form.set("nextScanHours", value)}
+        />
+      </Field>
+    </EntryFrame>
+  );
+};

@@ -1,0 +1,95 @@
+// Breeding records in a line of words, for screens and papers alike.
+import { dotted, formats } from "../language/formats";
+import type { Language } from "../language/phrases";
+import { translator, wordFor } from "../language/wording";
+import type { Stored } from "../model/entities";
+import type { BoardRow } from "./board";
+import { type Cycle, GESTATION, lengthOf, type ReproEvent, siringOf } from "./cycles";
+import { SIDES } from "./details";
+import { iggVerdict } from "./foals";
+import { DOSE_TARGETS, dosesOf } from "./semen";
+import { TERMS } from "./terms";
+
+export function breedingWords(language: Language) {
+  const t = translator(TERMS, language);
+  const { number } = formats(language);
+  const listed = (value: string | undefined) => value && wordFor("value", value, language);
+  const amount = (value: number | undefined, unit: string) => value !== undefined && `${number(value)} ${unit}`;
+
+  function ovaries(scan: NonNullable<ReproEvent["scan"]>) {
+    return SIDES.map((side) => {
+      const { follicles = [], soft, structure } = scan[side] ?? {};
+      const parts = [follicles.join("+"), soft && t("soft"), structure && t(structure).toLowerCase()].filter(Boolean);
+      return parts.length > 0 && `${t(side)} ${parts.join(" ")}`;
+    });
+  }
+
+  /** `brief` keeps to what decides the next step. */
+  function findings(event: Partial<ReproEvent>, brief = false): string {
+    const { scan, semen, embryoTransfer, pregnancyCheck: check, birth, ejaculate, embryosFound } = event;
+    const graded = (["tone", "cervix", "teasing"] as const).map(
+      (name) => scan?.[name] && `${t(name)} ${t(scan[name])}`.toLowerCase(),
+    );
+    return dotted(
+      listed(event.method),
+      event.kind !== "stallionCollection" && event.stallionName,
+      ...(scan ? ovaries(scan) : []),
+      scan?.oedema !== undefined && t("oedemaOf", scan),
+      Boolean(scan?.fluidMm) && t("fluidOf", scan),
+      scan?.cloudy && t("cloudy").toLowerCase(),
+      ...(brief ? [] : [...graded, scan?.cysts && `${t("cysts")}: ${scan.cysts}`]),
+      ...(scan?.actions.map((action) => t(action)) ?? []),
+      semen?.batch && t("batchOf", semen),
+      semen?.straws !== undefined && t("straws", { count: semen.straws }),
+      amount(semen?.volumeMl, "mL"),
+      amount(semen?.progressive, "%"),
+      semen?.deepHorn && t("deepHorn"),
+      embryosFound !== undefined && t("embryos", { count: embryosFound }),
+      embryoTransfer && t("embryoOfDays", { days: embryoTransfer.ageDays }),
+      check && t(check.finding),
+      amount(check?.vesicleMm, "mm"),
+      check?.heartbeat && t("heartbeat"),
+      check?.reduced && t("reduced"),
+      birth?.ease && t(birth.ease),
+      ...(birth?.foals ?? []).flatMap(({ alive, sex, igg }) => [
+        t(!alive ? "stillbirth" : sex === "mare" ? "filly" : sex ? "colt" : "liveborn"),
+        igg !== undefined && `${t(iggVerdict(igg))} (${igg} mg/dL)`,
+      ]),
+      amount(ejaculate?.volumeMl, "mL"),
+      ejaculate &&
+        t("doses", {
+          fresh: dosesOf(ejaculate, DOSE_TARGETS.ai_fresh).doses,
+          chilled: dosesOf(ejaculate, DOSE_TARGETS.ai_chilled).doses,
+        }),
+    );
+  }
+
+  function outcome(cycle: Cycle, timeZone: string): string {
+    const days = lengthOf(cycle, timeZone);
+    const loss = (days ?? 0) < GESTATION.embryonic ? "embryoLoss" : days! < GESTATION.viable ? "abortion" : "stillbirth";
+    return dotted(
+      t(cycle.outcome === "lost" ? loss : `outcome_${cycle.outcome}`),
+      cycle.breedings.length > 0 && (siringOf(cycle) ? siringOf(cycle)?.stallionName : t("sireUncertain")),
+      days !== undefined && ["lost", "foaled"].includes(cycle.outcome) && t("gestation", { days }),
+    );
+  }
+
+  return {
+    t,
+    findings,
+    outcome,
+    kind: ({ kind }: Pick<ReproEvent, "kind">) =>
+      (kind === "transfer" ? wordFor("field", "embryoTransfer", language) : listed(kind)) ?? kind,
+    state: ({ phase, day, summary }: BoardRow) =>
+      dotted(t(`phase_${phase}`, { day }), phase === "pregnant" && summary.estimated && t("estimated")),
+    embryo: (embryo: Stored<"embryo">) =>
+      dotted(
+        embryo.stallionName,
+        t("embryoOfDays", { days: embryo.embryoAgeDays }),
+        listed(embryo.embryoStage),
+        embryo.embryoGrade !== undefined && t("gradeOf", { grade: embryo.embryoGrade }),
+        embryo.embryoOrigin === "icsi" && listed("icsi"),
+        embryo.tankPlace,
+      ),
+  };
+}

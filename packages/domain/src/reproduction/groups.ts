@@ -1,0 +1,7 @@
+/** The breeding events of one UTC year. */
+export const seasonGroup = (year: number | string) => `breeding:${String(year).slice(0, 4)}`;
+export const strawGroup = (lotId: string) => `straws:${lotId}`;
+/** Embryos neither transferred nor discarded. */
+export const EMBRYO_BANK = "embryo-bank";
+/** Chilled semen not yet used or cancelled. */
+export const OPEN_ORDERS = "semen-orders";
