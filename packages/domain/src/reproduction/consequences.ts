@@ -51,7 +51,11 @@ async function foalWrites(mare: Stored<"horse">, before: FoalFacts[], after: Foa
     const dam = (facts.damId && (await read.get("horse", facts.damId))) || mare;
     const name = fill(TERMS.foalOf, language, { dam: dam.name.slice(0, 90), year: facts.birthDate.slice(0, 4) });
     const isSecond = after.find(({ birthDate }) => birthDate === facts.birthDate)?.id !== facts.id;
-    return { ...facts, name: facts.name ?? (isSecond ? `${name} (2)` : name), clientId: facts.clientId ?? dam.clientId };
+    return {
+      ...facts,
+      name: facts.name ?? (isSecond ? `${name} (2)` : name),
+      clientId: facts.clientId ?? dam.clientId,
+    };
   };
   const writes: Write[] = [];
   for (const { id } of before.filter((facts) => !later.has(facts.id))) {
@@ -85,7 +89,8 @@ async function bookings(mare: Stored<"horse">, before: Step[], after: Step[], co
     const booked = await find(step);
     if (booked?.status !== "scheduled") continue;
     const early = cause && daysBetween(dayOf(cause.at, clinic.timeZone), dayOf(booked.start, clinic.timeZone));
-    const fulfilled = early !== undefined && cause?.kind !== "loss" && early <= 0 && !/^ehv|^boost|^ident/.test(step.task);
+    const fulfilled =
+      early !== undefined && cause?.kind !== "loss" && early <= 0 && !/^ehv|^boost|^ident/.test(step.task);
     writes.push(update("appointment", booked, { status: fulfilled ? "done" : "cancelled" }));
   }
   const steps: BookedStep[] = [];

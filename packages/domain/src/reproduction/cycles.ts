@@ -42,7 +42,10 @@ const FIRST_CHECK_DAY = 14;
 const EARLIEST_DIAGNOSIS_DAY = 10;
 
 export const inOrder = (events: readonly ReproEvent[]): ReproEvent[] =>
-  sortBy(events.filter(({ enteredInError }) => !enteredInError), ({ at, kind, id }) => `${at}${EVENT_KINDS.indexOf(kind)}${id}`);
+  sortBy(
+    events.filter(({ enteredInError }) => !enteredInError),
+    ({ at, kind, id }) => `${at}${EVENT_KINDS.indexOf(kind)}${id}`,
+  );
 
 export const eventsOfMare = async (read: Reader, mareId: string): Promise<ReproEvent[]> =>
   inOrder((await read.list("reproEvent", horseGroup(mareId))).filter((event) => event.mareId === mareId));

@@ -66,7 +66,8 @@ export function breedingWords(language: Language) {
 
   function outcome(cycle: Cycle, timeZone: string): string {
     const days = lengthOf(cycle, timeZone);
-    const loss = (days ?? 0) < GESTATION.embryonic ? "embryoLoss" : days! < GESTATION.viable ? "abortion" : "stillbirth";
+    const loss =
+      (days ?? 0) < GESTATION.embryonic ? "embryoLoss" : days! < GESTATION.viable ? "abortion" : "stillbirth";
     return dotted(
       t(cycle.outcome === "lost" ? loss : `outcome_${cycle.outcome}`),
       cycle.breedings.length > 0 && (siringOf(cycle) ? siringOf(cycle)?.stallionName : t("sireUncertain")),

@@ -12,7 +12,10 @@ export interface SeasonCycle extends Cycle {
   yardId?: string;
 }
 
-const share = <T>(items: readonly T[], counts: (item: T) => unknown): Ratio => [items.filter(counts).length, items.length];
+const share = <T>(items: readonly T[], counts: (item: T) => unknown): Ratio => [
+  items.filter(counts).length,
+  items.length,
+];
 const isTransfer = ({ breedings }: Cycle) => breedings[0]?.kind === "transfer";
 const isForFlush = ({ outcome, breedings }: Cycle) =>
   outcome === "flushed" || (outcome === "bred" && breedings[0]?.semen?.forFlush);

@@ -11,4 +11,3 @@ export const chargeLineId = (eventId: string): string => derivedId("breeding-cha
  */
 export const foalingId = (mareId: string, day: Day, attempt = 0): string =>
   derivedId("foaling", mareId, addDays(day, 122).slice(0, 4), String(attempt));
-

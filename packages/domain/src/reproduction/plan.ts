@@ -83,7 +83,9 @@ function pregnancySteps(mareId: string, cycle: Cycle, timeZone: string): Step[] 
 
 function birthSteps(mareId: string, foaling: ReproEvent, timeZone: string): Step[] {
   const alive = liveFoalsOf(foaling).length > 0;
-  const pending = HOUR_CHECKS.filter((check) => foaling.birth?.[check] === undefined && (alive || check === "placenta"));
+  const pending = HOUR_CHECKS.filter(
+    (check) => foaling.birth?.[check] === undefined && (alive || check === "placenta"),
+  );
   return [
     ...pending.map((check) =>
       stepOf(check, mareId, foaling, addMinutes(foaling.at, 60 * (HOUR_CHECKS.indexOf(check) + 1))),

@@ -125,7 +125,10 @@ export async function recordEvent(read: Reader, entry: Entry, timeZone: string):
   const doubt = !confirmed && existing?.at !== at && doubtAbout(event, others, timeZone);
   if (doubt) throw new Refusal({ ...doubt, field: "confirmed" });
 
-  const writes = [createOrUpdate("reproEvent", existing, fields), ...strawWrites(existing?.semen, event.semen, horse.name)];
+  const writes = [
+    createOrUpdate("reproEvent", existing, fields),
+    ...strawWrites(existing?.semen, event.semen, horse.name),
+  ];
   if (existing) return writes;
 
   const cycle = cyclesOf(others.filter((other) => other.at <= at)).at(-1);
@@ -142,7 +145,14 @@ export async function recordEvent(read: Reader, entry: Entry, timeZone: string):
   const usual = charge && (await usualCharge(read, horse, kind));
   if (!charge || !usual) return writes;
   const { tier, unitPrice, payerId } = charge;
-  const line = { id: chargeLineId(id), horseId: horse.id, at, tier, unitPrice, visitId: await openVisitOf(read, horse.id) };
+  const line = {
+    id: chargeLineId(id),
+    horseId: horse.id,
+    at,
+    tier,
+    unitPrice,
+    visitId: await openVisitOf(read, horse.id),
+  };
   const payers = payerId ? [{ clientId: payerId, percent: 100 }] : undefined;
   return [...writes, ...recordService(usual.item, { ...line, payers })];
 }

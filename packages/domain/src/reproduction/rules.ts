@@ -109,7 +109,8 @@ export const reproductionRules: RuleBook = {
         // Copied, because the mare's owner cannot see the stallion's record.
         stallionName: stallionId && (await read.get("horse", stallionId))?.name,
         pregnancyCheck: kind === "pregnancyCheck" ? { finding: findingIn(result) } : undefined,
-        birth: kind === "foaling" ? { foals: [{ alive: !/stillb|mortinat|muert|dead/i.test(result ?? "") }] } : undefined,
+        birth:
+          kind === "foaling" ? { foals: [{ alive: !/stillb|mortinat|muert|dead/i.test(result ?? "") }] } : undefined,
       };
     },
     async check(next, previous, context) {
@@ -122,13 +123,15 @@ export const reproductionRules: RuleBook = {
       await checkParties(next, previous, context);
       const { kind, method, ejaculate, scan } = next;
       const isTransferMethod = TRANSFER_METHODS.some((each) => each === method);
-      if (method && isBreeding(next) && isTransferMethod !== (kind === "transfer")) refuse("method_does_not_fit", "method");
+      if (method && isBreeding(next) && isTransferMethod !== (kind === "transfer"))
+        refuse("method_does_not_fit", "method");
       if (ejaculate && ejaculate.progressive > (ejaculate.totalMotility ?? 100)) {
         refuse("progressive_above_total", "progressive");
       }
       if (scan && (scan.oedema ?? 0) > scan.oedemaScale) refuse("too_large", "oedema", { limit: scan.oedemaScale });
       const embryo = await embryoOf(context, next);
-      if (embryo && (embryo.embryoDiscarded || (embryo.transferId ?? next.id) !== next.id)) refuse("embryo_gone", "embryoId");
+      if (embryo && (embryo.embryoDiscarded || (embryo.transferId ?? next.id) !== next.id))
+        refuse("embryo_gone", "embryoId");
       await checkAgainstHistory(next, previous, context);
       if (next.stallionId && next.stallionId !== previous?.stallionId) return checkStallion(next, previous, context);
     },

@@ -29,7 +29,11 @@ export function scanValues(existing: ReproEvent | undefined, cycle: Cycle | unde
   const ovary = (side: Side): OvaryValues =>
     existing
       ? ovaryValues(existing, side, 0)
-      : { ...ovaryValues(growing ? previous : undefined, side, Math.round(days * GROWTH_MM_A_DAY)), soft: false, structure: "" };
+      : {
+          ...ovaryValues(growing ? previous : undefined, side, Math.round(days * GROWTH_MM_A_DAY)),
+          soft: false,
+          structure: "",
+        };
   const { scan } = existing ?? {};
   return {
     left: ovary("left"),
@@ -62,7 +66,8 @@ export function nextScanHours(values: ScanValues, cycle: Cycle | undefined): num
   if (values.nextScanHours !== "") return values.nextScanHours;
   const bred = cycle?.outcome === "bred" || cycle?.outcome === "pregnant";
   if (values.actions.includes("prostaglandin")) return 96;
-  if (hasOvulated(values) || (bred && cycle.ovulations.length > 0) || cycle?.outcome === "pregnant") return bred ? 0 : 384;
+  if (hasOvulated(values) || (bred && cycle.ovulations.length > 0) || cycle?.outcome === "pregnant")
+    return bred ? 0 : 384;
   if (cycle?.inducedAt && cycle.ovulations.length === 0 && !cycle.end) return 12;
   const size = leadingFollicle(values);
   return values.actions.includes("induction") || size >= INDUCIBLE_MM ? 24 : size >= 25 ? 48 : 96;
@@ -83,4 +88,3 @@ export function readScan(values: ScanValues, cycle: Cycle | undefined) {
     nextScanHours: nextScanHours(values, cycle) || undefined,
   };
 }
-

@@ -27,7 +27,11 @@ export function dosesOf({ volumeMl, concentration, progressive }: Sample, target
 }
 
 export const strawsPerDose = (concentration: number, postThaw: number, target = DOSE_TARGETS.ai_frozen): number =>
-  new Big(target).times(100).div(new Big(STRAW_ML).times(concentration).times(postThaw)).round(0, Big.roundUp).toNumber();
+  new Big(target)
+    .times(100)
+    .div(new Big(STRAW_ML).times(concentration).times(postThaw))
+    .round(0, Big.roundUp)
+    .toNumber();
 
 export const strawsLeft = async (read: Reader, lotId: string): Promise<number> =>
   (await read.list("strawMovement", strawGroup(lotId))).reduce(

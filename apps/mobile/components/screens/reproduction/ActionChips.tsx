@@ -8,7 +8,11 @@ export const ActionChips = ({ actions }: { actions: ([label: string, to: Destina
   const mayOpen = useMayOpen();
   return (
     <View className="flex-row flex-wrap gap-2">
-      {actions.map((action) => action && mayOpen(action[1][0]) && <Chip key={action[0]} grow label={action[0]} onPress={() => open(...action[1])} />)}
+      {actions.map(
+        (action) =>
+          action &&
+          mayOpen(action[1][0]) && <Chip key={action[0]} grow label={action[0]} onPress={() => open(...action[1])} />,
+      )}
     </View>
   );
 };

@@ -31,7 +31,10 @@ const TEXTS = {
   took: ["A los {{minutes}} min", "After {{minutes}} min"],
   now: ["Ya", "Done"],
   late_stood: ["No consta que se haya levantado: examínalo", "Not recorded as standing: examine the foal"],
-  late_suckled: ["No consta que haya mamado: valora dar calostro", "Not recorded as suckling: consider giving colostrum"],
+  late_suckled: [
+    "No consta que haya mamado: valora dar calostro",
+    "Not recorded as suckling: consider giving colostrum",
+  ],
   late_placenta: ["No consta la expulsión: trátala como retenida", "Not recorded as passed: treat it as retained"],
   unrecorded: ["Sin anotar", "Not recorded"],
   incomplete: ["Placenta incompleta: trátala como retenida.", "Placenta incomplete: treat it as retained."],
@@ -51,7 +54,9 @@ const HourRow = ({ event, check }: { event: ReproEvent; check: HourCheck }) => {
   const elapsed = () => Math.max(0, Math.round((Date.parse(rightNow()) - Date.parse(event.at)) / MINUTE_MS));
   const row = { title: words.t(check), icon: "timer-outline" } as const;
   if (minutes !== undefined) {
-    return <ListRow {...row} icon="check" iconTint={minutes > limit ? "butter" : "mint"} detail={t("took", { minutes })} />;
+    return (
+      <ListRow {...row} icon="check" iconTint={minutes > limit ? "butter" : "mint"} detail={t("took", { minutes })} />
+    );
   }
   if (elapsed() > WATCH_MINUTES) return <ListRow {...row} detail={t("unrecorded")} />;
   const isLate = elapsed() > limit;
@@ -95,19 +100,29 @@ export const BirthScreen = ({ horseId, eventId }: { horseId: string; eventId: st
     );
   }
   const { brix, placentaIncomplete } = found.event.birth;
-  const edit = <Button label={t("edit")} onPress={() => open("BreedingEntry", { horseId, kind: "foaling", eventId })} />;
+  const edit = (
+    <Button label={t("edit")} onPress={() => open("BreedingEntry", { horseId, kind: "foaling", eventId })} />
+  );
   return (
     <Screen {...heading} footer={edit}>
-      {foals.length > 0 ? <EmptyState title={t("born")} hint={t("bornHint")} /> : <Notice text={words.findings(event)} />}
+      {foals.length > 0 ? (
+        <EmptyState title={t("born")} hint={t("bornHint")} />
+      ) : (
+        <Notice text={words.findings(event)} />
+      )}
       {foals.map((foal) => (
         <HorseCard key={foal.id} horse={foal} ring={ringOf(foal)} />
       ))}
       {liveFoalsOf(event).map(
         ({ id, igg }) =>
-          igg !== undefined && <Notice key={id} tone={IGG_TONES[iggVerdict(igg)]} text={`${words.t(iggVerdict(igg))} (${igg} mg/dL)`} />,
+          igg !== undefined && (
+            <Notice key={id} tone={IGG_TONES[iggVerdict(igg)]} text={`${words.t(iggVerdict(igg))} (${igg} mg/dL)`} />
+          ),
       )}
       {placentaIncomplete && <Notice tone="alarm" text={t("incomplete")} />}
-      {brix !== undefined && brix < GOOD_COLOSTRUM_BRIX && <Notice tone="watch" text={t("poorColostrum", { brix: format.number(brix) })} />}
+      {brix !== undefined && brix < GOOD_COLOSTRUM_BRIX && (
+        <Notice tone="watch" text={t("poorColostrum", { brix: format.number(brix) })} />
+      )}
       <Heading title={t("firstHours")} />
       {HOUR_CHECKS.filter((check) => foals.length > 0 || check === "placenta").map((check) => (
         <HourRow key={check} event={event} check={check} />

@@ -97,7 +97,9 @@ export const BoardScreen = () => {
   const matches = matcher(query);
   const shown =
     rows &&
-    (view === "foalings" ? foalingsDue(rows) : rows.filter(({ due, mare }) => (view === "due" ? due : matches(mare.name))));
+    (view === "foalings"
+      ? foalingsDue(rows)
+      : rows.filter(({ due, mare }) => (view === "due" ? due : matches(mare.name))));
   const items = shown?.flatMap((row, at): (BoardRow | { key: string; yard: string })[] =>
     view === "foalings" || (at > 0 && shown[at - 1]?.mare.yardId === row.mare.yardId)
       ? [row]

@@ -16,7 +16,10 @@ const TEXTS = {
   vesicleMm: ["Vesícula, mm", "Vesicle, mm"],
   side: ["Cuerno", "Horn"],
   daysPregnant: ["Días de gestación estimados", "Estimated days pregnant"],
-  undated: ["No consta la cubrición: con esto se calcula el parto.", "No breeding is on record: this dates the foaling."],
+  undated: [
+    "No consta la cubrición: con esto se calcula el parto.",
+    "No breeding is on record: this dates the foaling.",
+  ],
   twoOvulations: ["Hubo dos ovulaciones: busca gemelos.", "She ovulated twice: look for twins."],
   twins: [
     "Conviene reducir antes del día 16. Se cita la reducción para hoy, si no está hecha, y una revisión en 2 días.",
@@ -51,12 +54,19 @@ export const CheckForm = (entry: EntryProps) => {
   const { finding } = form.values;
   const isPositive = finding === "pregnant" || finding === "twins";
   return (
-    <EntryFrame entry={entry} form={form} next={next} more={<ChoiceField form={form} name="side" label={t("side")} options={SIDES} />}>
+    <EntryFrame
+      entry={entry}
+      form={form}
+      next={next}
+      more={<ChoiceField form={form} name="side" label={t("side")} options={SIDES} />}
+    >
       {cycle?.outcome === "bred" && cycle.ovulations.length > 1 && <Notice tone="watch" text={t("twoOvulations")} />}
       {cysts && <Notice text={`${breeding.t("cysts")}: ${cysts}`} />}
       <ChoiceField form={form} name="finding" label={words.field("result")} options={breeding.options(FINDINGS)} />
       {finding === "twins" && <Notice tone="alarm" text={t("twins")} />}
-      {(finding === "twins" || (isPositive && cycle?.twins)) && <TickField form={form} name="reduced" label={breeding.t("reduced")} />}
+      {(finding === "twins" || (isPositive && cycle?.twins)) && (
+        <TickField form={form} name="reduced" label={breeding.t("reduced")} />
+      )}
       {finding === "empty" && cycle?.outcome === "pregnant" && <Notice tone="watch" text={t("cancels")} />}
       {finding === "empty" && (
         <ChoiceField
@@ -67,7 +77,9 @@ export const CheckForm = (entry: EntryProps) => {
       )}
       {isPositive && (
         <>
-          {!isDated && <TextField form={form} name="daysPregnant" kind="digits" label={t("daysPregnant")} hint={t("undated")} />}
+          {!isDated && (
+            <TextField form={form} name="daysPregnant" kind="digits" label={t("daysPregnant")} hint={t("undated")} />
+          )}
           <StepperField form={form} name="vesicleMm" label={t("vesicleMm")} min={10} />
           <TickField form={form} name="heartbeat" label={breeding.t("heartbeat")} />
         </>

@@ -52,7 +52,10 @@ const StrawSums = () => {
       <Field label={field("postThawMotility")}>
         <Stepper label={field("postThawMotility")} value={postThaw} onChange={setPostThaw} step={5} max={100} />
       </Field>
-      <Fact label={field("strawsPerDose")} value={concentration > 0 && motility > 0 ? String(strawsPerDose(concentration, motility)) : "—"} />
+      <Fact
+        label={field("strawsPerDose")}
+        value={concentration > 0 && motility > 0 ? String(strawsPerDose(concentration, motility)) : "—"}
+      />
     </Card>
   );
 };
@@ -61,7 +64,13 @@ export const CollectionForm = (entry: EntryProps) => {
   const t = useTexts(TEXTS);
   const { format, value } = useWords();
   const { form } = useEntryForm(entry, {
-    initial: textsOf(entry.existing?.ejaculate, [...MEASURES.map(([name]) => name), "morphology", "mounts", "extender", "destination"]),
+    initial: textsOf(entry.existing?.ejaculate, [
+      ...MEASURES.map(([name]) => name),
+      "morphology",
+      "mounts",
+      "extender",
+      "destination",
+    ]),
     read: (values) => ({ ejaculate: readTyped(collectionDetails, values) }),
   });
   const { volumeMl, concentration, progressive } = form.values;
@@ -85,11 +94,17 @@ export const CollectionForm = (entry: EntryProps) => {
       {sample && (
         <Card tint="ice">
           {(["total", "motile"] as const).map((name) => (
-            <Fact key={name} label={t(name)} value={t("millions", { amount: format.number(Math.round(dosesOf(sample, 1)[name])) })} />
+            <Fact
+              key={name}
+              label={t(name)}
+              value={t("millions", { amount: format.number(Math.round(dosesOf(sample, 1)[name])) })}
+            />
           ))}
           {(["ai_fresh", "ai_chilled"] as const).map((method) => {
             const { doses, mlPerDose = 0 } = dosesOf(sample, DOSE_TARGETS[method]);
-            return <Fact key={method} label={value(method)} value={t("doses", { doses, ml: format.number(mlPerDose) })} />;
+            return (
+              <Fact key={method} label={value(method)} value={t("doses", { doses, ml: format.number(mlPerDose) })} />
+            );
           })}
         </Card>
       )}

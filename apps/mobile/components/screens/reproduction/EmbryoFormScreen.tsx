@@ -29,7 +29,9 @@ const EmbryoForm = ({ horseId, embryo }: { horseId: string; embryo?: Stored<"emb
       embryoDiscarded: embryo?.embryoDiscarded ?? false,
     },
     act: (values, changed) => [
-      embryo ? update("embryo", embryo, changed as Patch<"embryo">) : create("embryo", { ...(values as Patch<"embryo">), horseId }),
+      embryo
+        ? update("embryo", embryo, changed as Patch<"embryo">)
+        : create("embryo", { ...(values as Patch<"embryo">), horseId }),
     ],
     onSaved: useNavigate().back,
   });

@@ -6,7 +6,10 @@ import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { useBreedingWords } from "./useBreeding";
 
-const TEXTS = { of: ["Embrión de {{name}}", "{{name}}'s embryo"], transferred: ["Transferido", "Transferred"] } as const;
+const TEXTS = {
+  of: ["Embrión de {{name}}", "{{name}}'s embryo"],
+  transferred: ["Transferido", "Transferred"],
+} as const;
 
 export const EmbryoRow = ({ embryo }: { embryo: Stored<"embryo"> }) => {
   const t = useTexts(TEXTS);
@@ -20,7 +23,11 @@ export const EmbryoRow = ({ embryo }: { embryo: Stored<"embryo"> }) => {
       icon={tankPlace ? "snowflake" : "egg-outline"}
       iconTint="lilac"
       title={t("of", { name: donor?.name ?? "" })}
-      detail={dotted(transferId && t("transferred"), embryoDiscarded && words.field("embryoDiscarded"), breeding.embryo(embryo))}
+      detail={dotted(
+        transferId && t("transferred"),
+        embryoDiscarded && words.field("embryoDiscarded"),
+        breeding.embryo(embryo),
+      )}
       onPress={useMayOpen()("EmbryoForm") && (() => open("EmbryoForm", { horseId, embryoId: id }))}
     />
   );

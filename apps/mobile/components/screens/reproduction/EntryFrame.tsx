@@ -47,7 +47,13 @@ interface EntryFrameProps<Values extends SharedValues> {
 }
 
 /** What every breeding form has: its moment, its charge, medicines from the kit and a note. */
-export const EntryFrame = <Values extends SharedValues>({ entry, next, more, children, ...own }: EntryFrameProps<Values>) => {
+export const EntryFrame = <Values extends SharedValues>({
+  entry,
+  next,
+  more,
+  children,
+  ...own
+}: EntryFrameProps<Values>) => {
   const form = own.form as unknown as Form<SharedValues>;
   const t = useTexts(TEXTS);
   const words = useWords();
@@ -88,7 +94,12 @@ export const EntryFrame = <Values extends SharedValues>({ entry, next, more, chi
       {children}
       {!existing && usual && (
         <>
-          <ChoiceField form={form} name="tier" label={t("charge")} options={[...tiers, { value: NO_CHARGE, label: t("free") }]} />
+          <ChoiceField
+            form={form}
+            name="tier"
+            label={t("charge")}
+            options={[...tiers, { value: NO_CHARGE, label: t("free") }]}
+          />
           {tier !== NO_CHARGE && !priceAt(usual.item, tier) && (
             <TextField form={form} name="unitPrice" kind="decimal" label={t("firstPrice")} hint={t("remembered")} />
           )}

@@ -24,7 +24,15 @@ const FORMS: Record<ReproEvent["kind"], ComponentType<EntryProps>> = {
   stallionCollection: CollectionForm,
 };
 
-export const EntryScreen = ({ horseId, kind, eventId }: { horseId: string; kind: ReproEvent["kind"]; eventId?: string }) => {
+export const EntryScreen = ({
+  horseId,
+  kind,
+  eventId,
+}: {
+  horseId: string;
+  kind: ReproEvent["kind"];
+  eventId?: string;
+}) => {
   const found = useRecords(
     async (read) => {
       const horse = await read.get("horse", horseId);

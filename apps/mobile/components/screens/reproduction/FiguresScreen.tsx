@@ -1,6 +1,13 @@
 import { byId } from "@equine/domain/common/lists";
 import { wordFor } from "@equine/domain/language/wording";
-import { cyclesOfSeason, figuresBy, figuresOf, percentOf, quotientOf, type Ratio } from "@equine/domain/reproduction/figures";
+import {
+  cyclesOfSeason,
+  figuresBy,
+  figuresOf,
+  percentOf,
+  quotientOf,
+  type Ratio,
+} from "@equine/domain/reproduction/figures";
 import { useState } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/commons/Card";
@@ -41,7 +48,15 @@ const TEXTS = {
 const RATES = ["perCycle", "firstCycle", "season", "loss", "liveFoal", "recovery", "transfers"] as const;
 const VIEWS = ["stallion", "method", "yard"] as const;
 
-const Figures = ({ title, figures, whole }: { title: string; figures: ReturnType<typeof figuresOf>; whole?: boolean }) => {
+const Figures = ({
+  title,
+  figures,
+  whole,
+}: {
+  title: string;
+  figures: ReturnType<typeof figuresOf>;
+  whole?: boolean;
+}) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
   const written = (value: number | undefined, unit: string, [part, of]: Ratio) =>
@@ -52,7 +67,10 @@ const Figures = ({ title, figures, whole }: { title: string; figures: ReturnType
       {RATES.filter((rate) => whole || figures[rate][1] > 0).map((rate) => (
         <Fact key={rate} label={t(rate)} value={written(percentOf(figures[rate]), " %", figures[rate])} />
       ))}
-      <Fact label={t("cyclesPerPregnancy")} value={written(quotientOf(figures.cyclesPerPregnancy), "", figures.cyclesPerPregnancy)} />
+      <Fact
+        label={t("cyclesPerPregnancy")}
+        value={written(quotientOf(figures.cyclesPerPregnancy), "", figures.cyclesPerPregnancy)}
+      />
       <Fact label={t("pending")} value={figures.pending > 0 ? String(figures.pending) : undefined} />
     </Card>
   );
@@ -69,7 +87,8 @@ export const FiguresScreen = () => {
   const cycles = useRecords((read) => cyclesOfSeason(read, year), [year]);
   const yards = useRecords(async (read) => byId(await read.list("yard")));
   const nameOf = (key = "") =>
-    (view === "yard" ? yards?.get(key)?.name : view === "method" ? wordFor("value", key, language) : key) || t("unknown");
+    (view === "yard" ? yards?.get(key)?.name : view === "method" ? wordFor("value", key, language) : key) ||
+    t("unknown");
   return (
     <Screen title={t("title")}>
       <Row>
@@ -77,13 +96,25 @@ export const FiguresScreen = () => {
         <View className="flex-1 items-center">
           <Text variant="heading">{t("year", { year })}</Text>
         </View>
-        <Button iconOnly kind="outline" icon="chevron-right" label={t("later")} disabled={year >= thisYear} onPress={() => setYear(year + 1)} />
+        <Button
+          iconOnly
+          kind="outline"
+          icon="chevron-right"
+          label={t("later")}
+          disabled={year >= thisYear}
+          onPress={() => setYear(year + 1)}
+        />
       </Row>
       {cycles?.length === 0 && <EmptyState hint={t("empty")} />}
       {cycles && cycles.length > 0 && (
         <>
           <Figures whole title={t("whole")} figures={figuresOf(cycles)} />
-          <Choice label={t("by")} value={view} options={VIEWS.map((value) => ({ value, label: t(value) }))} onChange={setView} />
+          <Choice
+            label={t("by")}
+            value={view}
+            options={VIEWS.map((value) => ({ value, label: t(value) }))}
+            onChange={setView}
+          />
           {figuresBy(cycles, view).map(({ key, figures }) => (
             <Figures key={key ?? ""} title={nameOf(key)} figures={figures} />
           ))}

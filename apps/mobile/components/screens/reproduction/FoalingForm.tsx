@@ -33,7 +33,10 @@ const TEXTS = {
   meconium: ["Meconio expulsado", "Meconium passed"],
   navel: ["Ombligo tratado", "Navel treated"],
   brix: ["Calostro (% Brix)", "Colostrum (% Brix)"],
-  ownerHint: ["Si lo dejas vacío, el de la madre o el de la transferencia.", "If left empty, the dam's owner or the one named at the transfer."],
+  ownerHint: [
+    "Si lo dejas vacío, el de la madre o el de la transferencia.",
+    "If left empty, the dam's owner or the one named at the transfer.",
+  ],
 } as const;
 
 const TICKS = ["placentaIncomplete", "meconium", "navel"] as const;
@@ -92,7 +95,10 @@ export const FoalingForm = (entry: EntryProps) => {
       stallionId,
       stallionName,
       foalOwnerId,
-      birth: readTyped(birthDetails, { ...rest, foals: foals.map((foal) => filterKeys(foal, (_, value) => value !== "")) }),
+      birth: readTyped(birthDetails, {
+        ...rest,
+        foals: foals.map((foal) => filterKeys(foal, (_, value) => value !== "")),
+      }),
     }),
     then: (_, eventId) => (existing ? undefined : ["Birth", { horseId: horse.id, eventId }]),
   });
@@ -110,7 +116,8 @@ export const FoalingForm = (entry: EntryProps) => {
       )}
       {(!knowsSire || existing) && <StallionFields form={form} />}
       <RecordField optional form={form} name="foalOwnerId" entity="client" hint={t("ownerHint")} />
-      {existing && HOUR_CHECKS.map((name) => <StepperField key={name} form={form} name={name} label={t(name)} step={15} />)}
+      {existing &&
+        HOUR_CHECKS.map((name) => <StepperField key={name} form={form} name={name} label={t(name)} step={15} />)}
       {TICKS.map((name) => (
         <TickField key={name} form={form} name={name} label={t(name)} />
       ))}

@@ -21,20 +21,44 @@ export const FollicleChart = ({ points }: { points: { label: string; size: numbe
   const y = (size: number) => TOP + ((high - size) * (HEIGHT - TOP - BOTTOM)) / (high - low);
   const small = { fontFamily: FONTS.figure, fontSize: 14, fill: COLOURS.muted };
   return (
-    <View accessible role="img" aria-label={`${t("title")}: ${sizes.join(", ")}`} className="rounded-2xl bg-white px-3 py-2">
+    <View
+      accessible
+      role="img"
+      aria-label={`${t("title")}: ${sizes.join(", ")}`}
+      className="rounded-2xl bg-white px-3 py-2"
+    >
       <Text variant="caption">{t("title")}</Text>
       <View style={{ height: HEIGHT }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {width > 0 && (
           <Svg width={width} height={HEIGHT}>
-            <Line x1={20} x2={width} y1={y(INDUCIBLE_MM)} y2={y(INDUCIBLE_MM)} stroke={COLOURS.edge} strokeDasharray="4 4" />
+            <Line
+              x1={20}
+              x2={width}
+              y1={y(INDUCIBLE_MM)}
+              y2={y(INDUCIBLE_MM)}
+              stroke={COLOURS.edge}
+              strokeDasharray="4 4"
+            />
             <SvgText {...small} x={0} y={y(INDUCIBLE_MM) + 4}>
               {INDUCIBLE_MM}
             </SvgText>
-            <Polyline points={sizes.map((size, at) => `${x(at)},${y(size)}`).join(" ")} fill="none" stroke={COLOURS.sky} strokeWidth={3} />
+            <Polyline
+              points={sizes.map((size, at) => `${x(at)},${y(size)}`).join(" ")}
+              fill="none"
+              stroke={COLOURS.sky}
+              strokeWidth={3}
+            />
             {shown.map(({ label, size }, at) => (
               <Fragment key={at}>
                 <Circle cx={x(at)} cy={y(size)} r={5} fill={at === shown.length - 1 ? COLOURS.brand : COLOURS.sky} />
-                <SvgText x={x(at)} y={y(size) - 9} textAnchor="middle" fontFamily={FONTS.display} fontSize={17} fill={COLOURS.ink}>
+                <SvgText
+                  x={x(at)}
+                  y={y(size) - 9}
+                  textAnchor="middle"
+                  fontFamily={FONTS.display}
+                  fontSize={17}
+                  fill={COLOURS.ink}
+                >
                   {size}
                 </SvgText>
                 <SvgText {...small} x={x(at)} y={HEIGHT - 3} textAnchor="middle">

@@ -47,8 +47,17 @@ export const InseminationForm = (entry: EntryProps) => {
       if (!stallionId && !stallionName.trim()) refuse("required", "stallionName");
       if (method === "ai_frozen" && dose.lotId && !dose.straws) refuse("required", "straws");
       const { forFlush } = dose;
-      const given = method === "natural" ? { forFlush } : { ...dose, ...(method === "ai_frozen" ? { volumeMl: "" } : { lotId: "", straws: "" }) };
-      return { method, stallionId, stallionName, nextScanHours: nextScanHours || undefined, semen: readTyped(semenDetails, given) };
+      const given =
+        method === "natural"
+          ? { forFlush }
+          : { ...dose, ...(method === "ai_frozen" ? { volumeMl: "" } : { lotId: "", straws: "" }) };
+      return {
+        method,
+        stallionId,
+        stallionName,
+        nextScanHours: nextScanHours || undefined,
+        semen: readTyped(semenDetails, given),
+      };
     },
   });
   const { method, lotId } = form.values;
@@ -71,7 +80,9 @@ export const InseminationForm = (entry: EntryProps) => {
   return (
     <EntryFrame entry={entry} form={form}>
       <ChoiceField form={form} name="method" label={t("method")} options={COVER_METHODS} />
-      {method === "ai_frozen" && <PickerField optional form={{ ...form, set: pickLot }} name="lotId" label={t("fromTank")} options={inStock} />}
+      {method === "ai_frozen" && (
+        <PickerField optional form={{ ...form, set: pickLot }} name="lotId" label={t("fromTank")} options={inStock} />
+      )}
       {!fromTank && <StallionFields form={form} />}
       {method !== "natural" && (
         <>

@@ -6,7 +6,10 @@ import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
 import { useBreedingWords } from "./useBreeding";
 
-const TEXTS = { doses_one: ["{{count}} dosis", "{{count}} dose"], doses_other: ["{{count}} dosis", "{{count}} doses"] } as const;
+const TEXTS = {
+  doses_one: ["{{count}} dosis", "{{count}} dose"],
+  doses_other: ["{{count}} dosis", "{{count}} doses"],
+} as const;
 
 export const LotRow = ({ lot, left, editing }: { lot: Stored<"semenLot">; left: number; editing?: boolean }) => {
   const t = useTexts(TEXTS);

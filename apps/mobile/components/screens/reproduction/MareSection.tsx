@@ -3,7 +3,17 @@ import { dayOf } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
 import { horseGroup } from "@equine/domain/model/groups";
 import type { BoardRow } from "@equine/domain/reproduction/board";
-import { type Cycle, cyclesOf, eventsOfMare, foalingWindow, lengthOf, nextHeat, ovulationWindow, type ReproEvent, seasonOf } from "@equine/domain/reproduction/cycles";
+import {
+  type Cycle,
+  cyclesOf,
+  eventsOfMare,
+  foalingWindow,
+  lengthOf,
+  nextHeat,
+  ovulationWindow,
+  type ReproEvent,
+  seasonOf,
+} from "@equine/domain/reproduction/cycles";
 import { isHourCheck } from "@equine/domain/reproduction/plan";
 import { breedingReport } from "@equine/domain/reproduction/report";
 import { Fragment, useState } from "react";
@@ -70,7 +80,9 @@ const Standing = ({ row, cycles }: { row: BoardRow; cycles: Cycle[] }) => {
           <Fact label={t("nextOvulation")} value={dayName(nextHeat(summary.since).ovulation)} />
         </>
       )}
-      {summary.inducedAt && row.urgency === "ovulating" && <OvulationNotice window={ovulationWindow(summary.inducedAt)} />}
+      {summary.inducedAt && row.urgency === "ovulating" && (
+        <OvulationNotice window={ovulationWindow(summary.inducedAt)} />
+      )}
       {summary.twoOvulations && <Notice tone="watch" text={t("twoOvulations")} />}
       {sortBy(steps, ({ at }) => at).map(({ id, task, at }) => (
         <Fact key={id} label={words.t(task)} value={dayName(dayOf(at, timeZone))} />
@@ -89,7 +101,9 @@ const History = ({ cycles }: { cycles: Cycle[] }) => {
   return (
     <>
       <Heading title={`${t("history")} ${season}`} />
-      {seasons.length > 1 && <Choice label={t("season")} value={season} options={numbered(seasons)} onChange={setChosen} />}
+      {seasons.length > 1 && (
+        <Choice label={t("season")} value={season} options={numbered(seasons)} onChange={setChosen} />
+      )}
       {cycles
         .filter((cycle) => seasonOf(cycle) === season)
         .reverse()
@@ -98,7 +112,10 @@ const History = ({ cycles }: { cycles: Cycle[] }) => {
             <Text variant="strong">{words.outcome(cycle, timeZone)}</Text>
             {cycle.ovulations.map(({ side, after, seenAt }, at) => (
               <Text key={at} variant="caption">
-                {t("ovulation", { side: words.t(side), when: [after, seenAt].flatMap((end) => (end ? words.when(end) : [])).join(" – ") })}
+                {t("ovulation", {
+                  side: words.t(side),
+                  when: [after, seenAt].flatMap((end) => (end ? words.when(end) : [])).join(" – "),
+                })}
               </Text>
             ))}
             {[...cycle.events].reverse().map((event) => (
@@ -129,7 +146,10 @@ export const MareSection = ({ mare }: { mare: Stored<"horse"> }) => {
   );
   if (!found) return null;
   const { cycles, embryos, orders, owner } = found;
-  const entry = (kind: ReproEvent["kind"]): [string, Destination] => [words.kind({ kind }), ["BreedingEntry", { horseId, kind }]];
+  const entry = (kind: ReproEvent["kind"]): [string, Destination] => [
+    words.kind({ kind }),
+    ["BreedingEntry", { horseId, kind }],
+  ];
   const isPregnant = row?.phase === "pregnant";
   const report = () => sharePaper(breedingReport(clinic, mare, cycles, today, owner?.language ?? language), transport);
   return (

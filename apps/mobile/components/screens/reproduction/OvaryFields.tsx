@@ -35,7 +35,13 @@ interface OvaryProps {
   onChange(value: OvaryValues): void;
 }
 
-export const OvaryRow = ({ side, value, onChange, previous, invalid }: OvaryProps & { previous?: ReproEvent; invalid: boolean }) => {
+export const OvaryRow = ({
+  side,
+  value,
+  onChange,
+  previous,
+  invalid,
+}: OvaryProps & { previous?: ReproEvent; invalid: boolean }) => {
   const t = useTexts(TEXTS);
   const label = t(side);
   const [leading = "", ...others] = value.follicles;
@@ -52,7 +58,16 @@ export const OvaryRow = ({ side, value, onChange, previous, invalid }: OvaryProp
       <Row>
         <Button iconOnly kind="outline" icon="minus" label={`${label}: ${t("less")}`} onPress={() => move(-1)} />
         <View className="flex-1">
-          <Input figures selectTextOnFocus inputMode="numeric" className="text-center" label={label} value={leading} invalid={invalid} onChangeText={setLeading} />
+          <Input
+            figures
+            selectTextOnFocus
+            inputMode="numeric"
+            className="text-center"
+            label={label}
+            value={leading}
+            invalid={invalid}
+            onChangeText={setLeading}
+          />
         </View>
         <Button iconOnly kind="outline" icon="plus" label={`${label}: ${t("more")}`} onPress={() => move(1)} />
         <Chip
@@ -61,7 +76,11 @@ export const OvaryRow = ({ side, value, onChange, previous, invalid }: OvaryProp
           name={`${label}: ${t("ovulated")}`}
           selected={ovulated}
           onPress={() =>
-            onChange(ovulated ? { ...value, structure: "" } : { follicles: ["", ...others], soft: false, structure: "ovulated" })
+            onChange(
+              ovulated
+                ? { ...value, structure: "" }
+                : { follicles: ["", ...others], soft: false, structure: "ovulated" },
+            )
           }
         />
       </Row>
@@ -89,14 +108,26 @@ export const OvaryDetails = ({ side, value, onChange }: OvaryProps) => {
               key={at}
               label={`${t(side)}, ${t("follicle", { number: at + 1 })}`}
               value={size}
-              onChange={(typed) => onChange({ ...value, follicles: follicles.map((old, index) => (index === at ? typed : old)) })}
+              onChange={(typed) =>
+                onChange({ ...value, follicles: follicles.map((old, index) => (index === at ? typed : old)) })
+              }
             />
           ),
       )}
       <Row>
-        <Chip grow role="checkbox" label={t("soft")} selected={soft} onPress={() => onChange({ ...value, soft: !soft })} />
+        <Chip
+          grow
+          role="checkbox"
+          label={t("soft")}
+          selected={soft}
+          onPress={() => onChange({ ...value, soft: !soft })}
+        />
         {follicles.length < MOST_FOLLICLES && (
-          <Chip grow label={t("another")} onPress={() => onChange({ ...value, follicles: [...follicles, String(FIRST_MM)] })} />
+          <Chip
+            grow
+            label={t("another")}
+            onPress={() => onChange({ ...value, follicles: [...follicles, String(FIRST_MM)] })}
+          />
         )}
       </Row>
     </Card>

@@ -30,7 +30,10 @@ export const Pedigree = ({ horse }: { horse: Stored<"horse"> }) => {
   if (!found) return null;
   const horses = byId(found.all);
   const parentage = ({ sireId = "", damId = "" }: Stored<"horse">) =>
-    dotted(horses.has(sireId) && t("by", { ...horses.get(sireId) }), horses.has(damId) && t("outOf", { ...horses.get(damId) }));
+    dotted(
+      horses.has(sireId) && t("by", { ...horses.get(sireId) }),
+      horses.has(damId) && t("outOf", { ...horses.get(damId) }),
+    );
   const parents = (["sireId", "damId", "carrierId"] as const).flatMap((role) => {
     const parent = horses.get(horse[role] ?? "");
     return parent ? [{ role, parent }] : [];
@@ -50,7 +53,11 @@ export const Pedigree = ({ horse }: { horse: Stored<"horse"> }) => {
           key={foal.id}
           horse={foal}
           ring={ringOf(foal)}
-          detail={dotted(foal.birthDate && format.day(foal.birthDate), foal.carrierId === horse.id && t("carried"), parentage(foal))}
+          detail={dotted(
+            foal.birthDate && format.day(foal.birthDate),
+            foal.carrierId === horse.id && t("carried"),
+            parentage(foal),
+          )}
         />
       ))}
     </>

@@ -2,7 +2,13 @@ import { sortBy, toggled, unique } from "@equine/domain/common/lists";
 import { dayOf, instantAt, readDay, readTime } from "@equine/domain/common/time";
 import { cyclesOf, largestFollicle, ovulationWindow } from "@equine/domain/reproduction/cycles";
 import { CERVIX_STATES, SCAN_ACTIONS, SIDES, TEASING, TONES } from "@equine/domain/reproduction/details";
-import { isFluidWorrying, leadingFollicle, nextScanHours, readScan, scanValues } from "@equine/domain/reproduction/scanEntry";
+import {
+  isFluidWorrying,
+  leadingFollicle,
+  nextScanHours,
+  readScan,
+  scanValues,
+} from "@equine/domain/reproduction/scanEntry";
 import { Chip } from "@/components/commons/Chip";
 import { Choice } from "@/components/commons/Choice";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
@@ -52,17 +58,26 @@ export const ScanForm = (entry: EntryProps) => {
   const { form, next } = useEntryForm(entry, {
     initial: { ...scanValues(entry.existing, cycle, rightNow()), inseminate: false },
     read: (values) => readScan(values, cycle),
-    then: ({ inseminate }) => (inseminate ? ["BreedingEntry", { horseId: entry.horse.id, kind: "insemination" }] : undefined),
+    then: ({ inseminate }) =>
+      inseminate ? ["BreedingEntry", { horseId: entry.horse.id, kind: "insemination" }] : undefined,
   });
   const { values } = form;
   const scans = cycle && !cycle.end && cycle.ovulations.length === 0 ? cycle.events.filter(({ scan }) => scan) : [];
   const previous = entry.earlier.findLast(({ scan }) => scan);
   const [day, time] = [readDay(values.day), readTime(values.time)];
   const inducing = values.actions.includes("induction");
-  const inducedAt = (scans.length > 0 && cycle?.inducedAt) || (inducing && day && time && instantAt(day, time, timeZone));
+  const inducedAt =
+    (scans.length > 0 && cycle?.inducedAt) || (inducing && day && time && instantAt(day, time, timeZone));
   const hours = nextScanHours(values, cycle);
-  const offered = sortBy(unique([...(inducing ? [24, 36, 48] : [6, 12, 24, 48, 96]), hours, 0]), (each) => each || Infinity);
-  const ovary = (side: "left" | "right") => ({ side, value: values[side], onChange: (value: typeof values.left) => form.set(side, value) });
+  const offered = sortBy(
+    unique([...(inducing ? [24, 36, 48] : [6, 12, 24, 48, 96]), hours, 0]),
+    (each) => each || Infinity,
+  );
+  const ovary = (side: "left" | "right") => ({
+    side,
+    value: values[side],
+    onChange: (value: typeof values.left) => form.set(side, value),
+  });
   const ovaryProblem = form.problemAt("left") ?? form.problemAt("right");
   const oedemaBefore = previous?.scan?.oedema !== undefined ? ` (${t("before", previous.scan)})` : "";
 
@@ -101,9 +116,21 @@ export const ScanForm = (entry: EntryProps) => {
         options={numbered([0, 1, 2, 3, 4, 5].slice(0, values.oedemaScale + 1))}
       />
       <Row>
-        <Chip grow role="checkbox" label={breeding.t("induction")} selected={inducing} onPress={() => form.set("actions", toggled(values.actions, "induction"))} />
+        <Chip
+          grow
+          role="checkbox"
+          label={breeding.t("induction")}
+          selected={inducing}
+          onPress={() => form.set("actions", toggled(values.actions, "induction"))}
+        />
         {!entry.existing && (
-          <Chip grow role="checkbox" label={t("inseminate")} selected={values.inseminate} onPress={() => form.set("inseminate", !values.inseminate)} />
+          <Chip
+            grow
+            role="checkbox"
+            label={t("inseminate")}
+            selected={values.inseminate}
+            onPress={() => form.set("inseminate", !values.inseminate)}
+          />
         )}
       </Row>
       {inducedAt && <OvulationNotice window={ovulationWindow(inducedAt)} />}

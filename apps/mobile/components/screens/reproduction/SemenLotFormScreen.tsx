@@ -32,7 +32,9 @@ const SemenLotForm = ({ lot, stallionId }: { lot?: Stored<"semenLot">; stallionI
     act({ qty, ...values }, { qty: _, ...changed }) {
       if (lot) return [update("semenLot", lot, changed)];
       const made = create("semenLot", values);
-      return isBlank(qty) ? [made] : [made, create("strawMovement", { semenLotId: made.payload.id, reason: "straws_in", qty })];
+      return isBlank(qty)
+        ? [made]
+        : [made, create("strawMovement", { semenLotId: made.payload.id, reason: "straws_in", qty })];
     },
     onSaved: useNavigate().back,
   });

@@ -51,7 +51,12 @@ export const SemenLotScreen = ({ lotId }: { lotId: string }) => {
       <TextField form={form} name="note" />
       <Heading title={t("movements")} />
       {found.movements.map(({ id, reason, qty, at, note }) => (
-        <ListRow key={id} title={words.value(reason)} detail={dotted(when(at), note)} amount={`${reason === "straws_in" ? "+" : "−"}${qty}`} />
+        <ListRow
+          key={id}
+          title={words.value(reason)}
+          detail={dotted(when(at), note)}
+          amount={`${reason === "straws_in" ? "+" : "−"}${qty}`}
+        />
       ))}
     </FormScreen>
   );

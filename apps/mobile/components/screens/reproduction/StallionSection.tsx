@@ -49,8 +49,12 @@ export const StallionSection = ({ stallion }: { stallion: Stored<"horse"> }) => 
   const { events, tests, lots } = found;
   const isEntire = stallion.sex === "stallion";
   const firstCover = events.find(({ method, at }) => method === "natural" && at.slice(0, 4) === today.slice(0, 4));
-  const missing = isEntire && events.length + tests.length > 0 ? missingStudTests(tests, firstCover?.at.slice(0, 10) ?? today) : [];
-  const lists = { collections: events.filter(({ kind }) => kind === "stallionCollection"), bred: events.filter(isBreeding) };
+  const missing =
+    isEntire && events.length + tests.length > 0 ? missingStudTests(tests, firstCover?.at.slice(0, 10) ?? today) : [];
+  const lists = {
+    collections: events.filter(({ kind }) => kind === "stallionCollection"),
+    bred: events.filter(isBreeding),
+  };
   return (
     <>
       {isEntire && (
@@ -70,11 +74,19 @@ export const StallionSection = ({ stallion }: { stallion: Stored<"horse"> }) => 
           ? []
           : [
               <Heading key={name} title={t(name)} />,
-              ...lists[name].slice(-MOST_ROWS).reverse().map((event) => <EventRow key={event.id} record={event} />),
+              ...lists[name]
+                .slice(-MOST_ROWS)
+                .reverse()
+                .map((event) => <EventRow key={event.id} record={event} />),
             ],
       )}
       {tests.length + missing.length > 0 && <Heading title={t("tests")} />}
-      {missing.length > 0 && <Notice tone="watch" text={t("missing", { tests: missing.map((test) => words.value(test).toLowerCase()).join(", ") })} />}
+      {missing.length > 0 && (
+        <Notice
+          tone="watch"
+          text={t("missing", { tests: missing.map((test) => words.value(test).toLowerCase()).join(", ") })}
+        />
+      )}
       {sortBy(tests, ({ date }) => date, "desc").map(({ id, studDisease, date, testPositive }) => (
         <ListRow
           key={id}

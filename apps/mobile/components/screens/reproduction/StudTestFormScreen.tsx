@@ -16,7 +16,11 @@ const StudTestForm = ({ horseId, test }: { horseId: string; test?: Stored<"studT
   const today = useToday();
   const form = useRecordForm({
     draft: `studTest/${test?.id ?? horseId}`,
-    initial: { studDisease: test?.studDisease ?? DISEASES[0], date: test?.date ?? today, testPositive: test?.testPositive ?? false },
+    initial: {
+      studDisease: test?.studDisease ?? DISEASES[0],
+      date: test?.date ?? today,
+      testPositive: test?.testPositive ?? false,
+    },
     act: (values) => [createOrUpdate("studTest", test, { ...values, horseId })],
     onSaved: useNavigate().back,
   });

@@ -32,7 +32,9 @@ function useSynchronyText() {
     `${t(fit)}: ${days === 0 ? t("same") : t(days > 0 ? "after" : "before", { count: Math.abs(days) })}`;
 }
 
-export const SynchronyNotice = (synchrony: Synchrony) => <Notice tone={TONES[synchrony.fit]} text={useSynchronyText()(synchrony)} />;
+export const SynchronyNotice = (synchrony: Synchrony) => (
+  <Notice tone={TONES[synchrony.fit]} text={useSynchronyText()(synchrony)} />
+);
 
 /** The open mares that could take this embryo today, the best matched first. */
 export const Recipients = ({ embryo }: { embryo: Stored<"embryo"> }) => {

@@ -79,7 +79,16 @@ export const TransferForm = (entry: EntryProps) => {
   const synchrony = synchronyFor(entry.earlier, at, Math.trunc(Number(ageDays)) % 100 || 0, timeZone);
   return (
     <EntryFrame entry={entry} form={form}>
-      {!existing && <PickerField optional form={{ ...form, set: pickEmbryo }} name="embryoId" label={t("embryo")} hint={t("embryoHint")} options={embryos} />}
+      {!existing && (
+        <PickerField
+          optional
+          form={{ ...form, set: pickEmbryo }}
+          name="embryoId"
+          label={t("embryo")}
+          hint={t("embryoHint")}
+          options={embryos}
+        />
+      )}
       {!embryoId && (
         <>
           <PickerField optional form={form} name="donorId" label={t("donor")} options={mares} />
@@ -90,7 +99,9 @@ export const TransferForm = (entry: EntryProps) => {
       <StepperField form={form} name="ageDays" label={words.field("embryoAgeDays")} min={5} max={12} />
       {synchrony ? <SynchronyNotice {...synchrony} /> : <Notice tone="watch" text={t("unseen")} />}
       <RecordField form={form} name="foalOwnerId" entity="client" />
-      {!existing && tier !== NO_CHARGE && <RecordField optional form={form} name="payerId" entity="client" label={t("payer")} hint={t("payerHint")} />}
+      {!existing && tier !== NO_CHARGE && (
+        <RecordField optional form={form} name="payerId" entity="client" label={t("payer")} hint={t("payerHint")} />
+      )}
     </EntryFrame>
   );
 };

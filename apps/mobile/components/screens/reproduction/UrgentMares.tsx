@@ -33,7 +33,13 @@ export const UrgentMares = () => {
           <MareCard key={row.mare.id} row={row} />
         ))}
       {count > 0 && (
-        <ListRow tint="blush" icon="horse" iconTint="white" title={t("ovulating", { count })} onPress={() => openSection("Breeding")} />
+        <ListRow
+          tint="blush"
+          icon="horse"
+          iconTint="white"
+          title={t("ovulating", { count })}
+          onPress={() => openSection("Breeding")}
+        />
       )}
       {orders
         .filter(({ status, orderBy }) => status === "to_order" && dayOf(orderBy, clinic.timeZone) <= today)

@@ -13,7 +13,10 @@ export function itemForm<Name extends string, Item extends FieldValues, Values e
     ...form,
     values: item,
     set: (field, value) =>
-      form.set(name, form.values[name].map((old, at) => (at === index ? { ...old, [field]: value } : old)) as Values[Name]),
+      form.set(
+        name,
+        form.values[name].map((old, at) => (at === index ? { ...old, [field]: value } : old)) as Values[Name],
+      ),
     problemAt: (field) => (problem?.field === `${name}.${index}.${field}` ? problem : undefined),
   };
 }

@@ -4,7 +4,13 @@ import type { Stored } from "@equine/domain/model/entities";
 import type { Reader } from "@equine/domain/model/rules";
 import { breedingBoard, nextInRound } from "@equine/domain/reproduction/board";
 import type { ReproEvent } from "@equine/domain/reproduction/cycles";
-import { type Entry, openVisitOf, readMoment, recordEvent, type usualCharge } from "@equine/domain/reproduction/recording";
+import {
+  type Entry,
+  openVisitOf,
+  readMoment,
+  recordEvent,
+  type usualCharge,
+} from "@equine/domain/reproduction/recording";
 import { useClinic } from "@/context/clinic";
 import { type Destination, useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
@@ -52,7 +58,8 @@ export function useEntryForm<Own extends object>({ kind, horse, existing, usual 
   const { back, replace } = useNavigate();
   const inRound = !existing && (kind === "cycle" || kind === "pregnancyCheck");
   const next = useRecords(
-    async (read) => (inRound ? nextInRound(await breedingBoard(read, rightNow(), timeZone), horse, rightNow()) : undefined),
+    async (read) =>
+      inRound ? nextInRound(await breedingBoard(read, rightNow(), timeZone), horse, rightNow()) : undefined,
     [horse.id, inRound],
   );
   const shared: SharedValues = {

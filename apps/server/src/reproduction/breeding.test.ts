@@ -1,0 +1,28 @@
+import { expect, test } from "vitest";
+import { newVet } from "../../testing/client";
+import { useServer } from "../../testing/useServer";
+
+const server = useServer();
+
+test("events with only the basic fields make a pregnancy and a foal, which the mare's owner can follow", async () => {
+  const vet = await newVet(server);
+  const { horseId: mareId, clientId } = await vet.treatHorse({ horse: { name: "Zambra", sex: "mare" } });
+  const stallionId = await vet.create("horse", { name: "Hechicero", sex: "stallion" });
+  const event = (kind, day, more) => vet.create("reproEvent", { mareId, kind, at: `${day}T08:00:00Z`, ...more });
+  const phase = async (caller) => (await caller.all("mareStatus")).map(({ summary }) => summary.phase);
+
+  // Her status goes with her only event, and must be able to come back.
+  await vet.write("delete", "reproEvent", { id: await event("cycle", "2025-04-01", { result: "In heat" }) });
+  expect(await phase(vet)).toEqual([]);
+  await event("insemination", "2025-04-10", { method: "ai_chilled", stallionId, result: "Done" });
+  await event("pregnancyCheck", "2025-04-24", { result: "Pregnant, no twins" });
+  const owner = await vet.invite({ role: "owner", horseIds: [mareId], clientId });
+  expect(await phase(owner)).toEqual(["pregnant"]);
+  expect(await phase(await vet.invite({ role: "rider", horseIds: [mareId] }))).toEqual([]);
+
+  await event("foaling", "2026-03-16", { result: "Live colt" });
+  expect(await vet.attempt("create", "reproEvent", { mareId, kind: "foaling", at: "2026-03-17T08:00:00Z" })).toBe("already_foaled");
+  expect((await vet.all("horse")).filter(({ damId }) => damId)).toMatchObject([
+    { damId: mareId, sireId: stallionId, birthDate: "2026-03-16", clientId },
+  ]);
+});
