@@ -11,8 +11,16 @@ export const on = (day, time = "08:00") => instantAt(day, time, MADRID);
 
 export const scan = (day, left, more = {}) => ({ kind: "cycle", at: on(day), scan: { left, actions: [], ...more } });
 export const ovulation = (day) => scan(day, { follicles: [], structure: "ovulated" });
-export const check = (day, finding, more) => ({ kind: "pregnancyCheck", at: on(day), pregnancyCheck: { finding, ...more } });
-export const foaling = (day, foals = [{ alive: true }], more = {}) => ({ kind: "foaling", at: on(day, "03:00"), birth: { foals, ...more } });
+export const check = (day, finding, more) => ({
+  kind: "pregnancyCheck",
+  at: on(day),
+  pregnancyCheck: { finding, ...more },
+});
+export const foaling = (day, foals = [{ alive: true }], more = {}) => ({
+  kind: "foaling",
+  at: on(day, "03:00"),
+  birth: { foals, ...more },
+});
 
 /** A practice with a mare and a stallion, late enough that every example lies in its past. */
 export class Stud extends Practice {

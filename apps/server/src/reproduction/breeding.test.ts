@@ -21,7 +21,9 @@ test("events with only the basic fields make a pregnancy and a foal, which the m
   expect(await phase(await vet.invite({ role: "rider", horseIds: [mareId] }))).toEqual([]);
 
   await event("foaling", "2026-03-16", { result: "Live colt" });
-  expect(await vet.attempt("create", "reproEvent", { mareId, kind: "foaling", at: "2026-03-17T08:00:00Z" })).toBe("already_foaled");
+  expect(await vet.attempt("create", "reproEvent", { mareId, kind: "foaling", at: "2026-03-17T08:00:00Z" })).toBe(
+    "already_foaled",
+  );
   expect((await vet.all("horse")).filter(({ damId }) => damId)).toMatchObject([
     { damId: mareId, sireId: stallionId, birthDate: "2026-03-16", clientId },
   ]);

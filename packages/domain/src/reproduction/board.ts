@@ -4,7 +4,7 @@ import { addDays, addMinutes, type Day, dayOf, daysBetween, type Instant, instan
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
 import { type Cycle, dayZero, GESTATION, INDUCIBLE_MM, largestFollicle, type ReproEvent } from "./cycles";
-import { isHourCheck, type Step } from "./plan";
+import { isHourCheck, type Step, type Task } from "./plan";
 
 export type Phase = "resting" | "heat" | "induced" | "dioestrus" | "bred" | "pregnant" | "foaled" | "lost";
 export type BookedStep = Step & { open: boolean };
@@ -77,14 +77,15 @@ export function rowOf(mare: Stored<"horse">, summary: Summary, clock: ReturnType
   const days = daysBetween(summary.since, today);
   const cycling = ["heat", "induced", "dioestrus"].includes(summary.phase);
   const phase = days > (cycling ? STALE_AFTER_DAYS : 450) ? "resting" : summary.phase;
-  const open = summary.steps.filter(
-    ({ open, task, at }) => open && at >= (isHourCheck(task) ? addMinutes(now, -24 * 60) : forgotten),
-  );
+  // The start of the foaling window is a date to know, and cannot be late.
+  const lapsesAt = (task: Task) =>
+    isHourCheck(task) ? addMinutes(now, -24 * 60) : task === "foalingWatch" ? opens : forgotten;
+  const open = summary.steps.filter(({ open, task, at }) => open && at >= lapsesAt(task));
   const [next] = sortBy(open, ({ at }) => at);
-  const due = next !== undefined && next.at < closes;
-  const nearOvulation =
-    (summary.inducedAt && now < addMinutes(summary.inducedAt, 72 * 60)) ||
-    (due && phase === "heat" && largestFollicle(summary.last) >= INDUCIBLE_MM);
+  const induced = summary.inducedAt !== undefined && now < addMinutes(summary.inducedAt, 72 * 60);
+  // An induced mare is seen every day until she ovulates, whatever is booked.
+  const due = next !== undefined && (next.at < closes || (induced && summary.last.at < opens));
+  const nearOvulation = induced || (due && phase === "heat" && largestFollicle(summary.last) >= INDUCIBLE_MM);
   const urgency = open.some(({ task }) => task === "reduceTwins")
     ? "twins"
     : open.some(({ task }) => isHourCheck(task))

@@ -19,7 +19,17 @@ let stud;
 beforeEach(async () => void (stud = await Stud.open()));
 
 const inFoal = () => stud.send([stud.cover("2027-04-09"), ovulation("2027-04-10"), check("2027-04-24", "pregnant")]);
-const AFTER_FIRST_CHECK = ["2027-05-05", "2027-05-25", "2027-06-09", "2027-09-07", "2027-11-06", "2028-01-05", "2028-02-14", "2028-02-24", "2028-03-15"];
+const AFTER_FIRST_CHECK = [
+  "2027-05-05",
+  "2027-05-25",
+  "2027-06-09",
+  "2027-09-07",
+  "2027-11-06",
+  "2028-01-05",
+  "2028-02-14",
+  "2028-02-24",
+  "2028-03-15",
+];
 
 test("ovulation on 10 April books the first scan, and a positive one the rest", async () => {
   await stud.send([stud.cover("2027-04-09")]);
@@ -93,7 +103,10 @@ test("a foaling makes a linked foal with protocols and follow-ups, once", async 
   expect((await stud.list("protocol")).filter(({ horseId }) => horseId === foal.id)).not.toEqual([]);
   expect(await stud.agenda(foal)).toEqual(["2028-03-15", "2028-08-12"]);
   expect(await stud.agenda()).toEqual(["2028-03-23"]);
-  expect((await breedingBoard(stud, on("2028-03-15", "03:30"), MADRID))[0].next).toMatchObject({ task: "stood", at: on("2028-03-15", "04:00") });
+  expect((await breedingBoard(stud, on("2028-03-15", "03:30"), MADRID))[0].next).toMatchObject({
+    task: "stood",
+    at: on("2028-03-15", "04:00"),
+  });
   expect(await outcomeOf(stud.enter(foaling("2028-03-16"), { confirmed: true }))).toBe("already_foaled");
 
   await stud.save([update("horse", foal, { name: "Soleá" })]);
@@ -177,7 +190,8 @@ test("the impossible is refused with its reason", async () => {
     has_breeding_records: () => stud.save([update("horse", mare, { sex: "gelding" })]),
     method_does_not_fit: () => stud.send([stud.cover("2027-04-09", { method: "et_fresh" })]),
     future_date: () => stud.send([ovulation("2030-01-01")]),
-    progressive_above_total: () => stud.enter({ kind: "stallionCollection", at: on("2027-04-01"), ejaculate }, { horse: stallion }),
+    progressive_above_total: () =>
+      stud.enter({ kind: "stallionCollection", at: on("2027-04-01"), ejaculate }, { horse: stallion }),
   };
   for (const [code, attempt] of Object.entries(attempts)) expect(await outcomeOf(attempt)).toBe(code);
 });
@@ -198,7 +212,13 @@ test("events give the same agenda, state and foal in any order of entry", async 
     await stud.send(order.map((at) => story()[at]));
     const { phase, since } = (await stud.get("mareStatus", statusId(stud.mare.id))).summary;
     const foals = (await stud.foals()).map(({ birthDate, sireId }) => [birthDate, sireId === stud.stallion.id]);
-    return { phase, since, foals, agenda: await stud.agenda(), outcomes: (await stud.cycles()).map(({ outcome }) => outcome) };
+    return {
+      phase,
+      since,
+      foals,
+      agenda: await stud.agenda(),
+      outcomes: (await stud.cycles()).map(({ outcome }) => outcome),
+    };
   };
   const orders = fc.shuffledSubarray([0, 1, 2, 3, 4, 5, 6, 7], { minLength: 5 });
   await fc.assert(

@@ -1,9 +1,10 @@
 import { expect, test } from "vitest";
 import { outcomeOf } from "../../testing/practice";
-import { check, MADRID, on, scan, Stud } from "../../testing/stud";
+import { check, foaling, MADRID, on, scan, Stud } from "../../testing/stud";
 import { addDays } from "../common/time";
 import { horseGroup } from "../model/groups";
 import { breedingBoard } from "./board";
+import { certificateValues } from "./certificates";
 import { cyclesOf } from "./cycles";
 import { cyclesOfSeason, figuresBy, figuresOf, percentOf, quotientOf } from "./figures";
 import { withdrawEvent } from "./recording";
@@ -26,7 +27,9 @@ test("straws never go below zero, and a deleted insemination gives back its stra
   const frozen = stud.cover("2027-04-09", { method: "ai_frozen", semen: { lotId, straws: 4 } });
   const event = await stud.enter(frozen, { charge: { tier: 1, unitPrice: "90" } });
   expect(await strawsLeft(stud, lotId)).toBe(2);
-  expect(await outcomeOf(stud.add("strawMovement", { semenLotId: lotId, reason: "straws_shipped", qty: 3 }))).toBe("not_enough_straws");
+  expect(await outcomeOf(stud.add("strawMovement", { semenLotId: lotId, reason: "straws_shipped", qty: 3 }))).toBe(
+    "not_enough_straws",
+  );
   await stud.save(withdrawEvent(event, stud.mare));
   expect(await strawsLeft(stud, lotId)).toBe(6);
   expect(await stud.list("serviceLine", horseGroup(stud.mare.id))).toEqual([]);
@@ -63,15 +66,28 @@ test("10 mares and 17 cycles, 1 pending, 9 positive and 1 lost", async () => {
   await stud.send([stud.cover("2027-04-09"), { kind: "flush", at: on("2027-04-18"), embryosFound: 1 }]);
   const cycles = await cyclesOfSeason(stud, 2027);
   const figures = figuresOf(cycles);
-  expect(figures).toMatchObject({ perCycle: [9, 16], season: [8, 10], loss: [1, 9], firstCycle: [5, 10], recovery: [1, 1], pending: 1 });
-  expect([percentOf(figures.perCycle), percentOf(figures.loss), percentOf(figures.transfers)]).toEqual([56.3, 11.1, undefined]);
+  expect(figures).toMatchObject({
+    perCycle: [9, 16],
+    season: [8, 10],
+    loss: [1, 9],
+    firstCycle: [5, 10],
+    recovery: [1, 1],
+    pending: 1,
+  });
+  expect([percentOf(figures.perCycle), percentOf(figures.loss), percentOf(figures.transfers)]).toEqual([
+    56.3,
+    11.1,
+    undefined,
+  ]);
   expect(quotientOf(figures.cyclesPerPregnancy)).toBe(1.78);
   expect(figuresBy(cycles, "stallion")).toMatchObject([{ key: "Hechicero", figures: { perCycle: [9, 16] } }]);
   expect(await cyclesOfSeason(stud, 2028)).toEqual([]);
 });
 
 test("the scan opens on the growth expected, and proposes the next one", () => {
-  const [cycle] = cyclesOf([{ id: "a", ...scan("2027-04-20", { follicles: [30] }, { right: { follicles: [20] }, oedema: 2 }) }]);
+  const [cycle] = cyclesOf([
+    { id: "a", ...scan("2027-04-20", { follicles: [30] }, { right: { follicles: [20] }, oedema: 2 }) },
+  ]);
   const values = scanValues(undefined, cycle, on("2027-04-22"));
   expect([values.left.follicles, values.right.follicles]).toEqual([["36"], ["20"]]);
   expect(nextScanHours(values, cycle)).toBe(24);
@@ -81,7 +97,13 @@ test("the scan opens on the growth expected, and proposes the next one", () => {
 test("the report gives each season's records and the foaling date", async () => {
   const stud = await Stud.open();
   await stud.send([stud.cover("2027-04-10"), check("2027-04-24", "pregnant")]);
-  const paper = breedingReport(await stud.get("clinic", stud.clinicId), stud.mare, await stud.cycles(), "2027-05-01", "en");
+  const paper = breedingReport(
+    await stud.get("clinic", stud.clinicId),
+    stud.mare,
+    await stud.cycles(),
+    "2027-05-01",
+    "en",
+  );
   expect(JSON.stringify(paper.blocks)).toMatch(/15\/03\/2028.*Season 2027.*Pregnant · Hechicero.*Fresh semen/);
 });
 
@@ -97,4 +119,22 @@ test("the board reads no more with ten seasons than with one", async () => {
     return JSON.stringify(seen).length;
   };
   expect(await recordsRead(10)).toBe(await recordsRead(1));
+});
+
+test("certificates take their values from the mare's records", async () => {
+  const stud = await Stud.open();
+  await stud.send([stud.cover("2027-04-10"), foaling("2028-03-15", [{ name: "Soleá", sex: "mare" }])]);
+  const values = (templateKey) =>
+    certificateValues(stud, stud.mare.id, { templateKey, language: "es", timeZone: MADRID });
+  expect(await values("insemination_cert")).toEqual({
+    servedOn: "10/04/2027",
+    stallion: "Hechicero",
+    technique: "Semen fresco",
+  });
+  expect(await values("foaling_cert")).toEqual({
+    foaledOn: "15/03/2028",
+    foal: "Soleá · Potra",
+    stallion: "Hechicero",
+  });
+  expect(await values("consent")).toEqual({});
 });

@@ -74,7 +74,11 @@ export function* reproductionChapter(world: World): Iterable<SampleStep> {
       }),
       growing(ZAMBRA, -5, 24, 1),
       growing(ZAMBRA, -3, 30, 2),
-      growing(ZAMBRA, -1, 35, 3, 48),
+      event(ZAMBRA, -1, "11:00", {
+        kind: "cycle",
+        scan: { left: { follicles: [36] }, right: { follicles: [20] }, oedema: 3, actions: ["induction"] },
+        nextScanHours: 48,
+      }),
       growing(CANDELA, -1, 28, 2, 48),
       create("semenOrder", {
         id: world.id("semenOrder", 0),

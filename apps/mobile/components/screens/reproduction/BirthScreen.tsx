@@ -21,6 +21,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { rightNow } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { ActionChips } from "./ActionChips";
 import { useBreedingWords } from "./useBreeding";
 
 const TEXTS = {
@@ -77,7 +78,7 @@ const HourRow = ({ event, check }: { event: ReproEvent; check: HourCheck }) => {
 
 export const BirthScreen = ({ horseId, eventId }: { horseId: string; eventId: string }) => {
   const t = useTexts(TEXTS);
-  const { format, field } = useWords();
+  const { format, field, value } = useWords();
   const words = useBreedingWords();
   const { open } = useNavigate();
   const ringOf = useRings();
@@ -127,6 +128,9 @@ export const BirthScreen = ({ horseId, eventId }: { horseId: string; eventId: st
       {HOUR_CHECKS.filter((check) => foals.length > 0 || check === "placenta").map((check) => (
         <HourRow key={check} event={event} check={check} />
       ))}
+      <ActionChips
+        actions={[[value("foaling_cert"), ["DocumentForm", { horseId, template: "foaling_cert", refId: eventId }]]]}
+      />
     </Screen>
   );
 };

@@ -11,6 +11,7 @@ import { TickField } from "@/components/commons/forms/TickField";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { textsOf } from "@/utils/formValues";
+import { ActionChips } from "./ActionChips";
 import { EntryFrame } from "./EntryFrame";
 import { StallionFields, stallionValues } from "./StallionFields";
 import { numbered, useBreedingWords } from "./useBreeding";
@@ -103,6 +104,16 @@ export const InseminationForm = (entry: EntryProps) => {
         label={words.field("nextScanHours")}
         options={[...numbered([6, 12, 24, 48], " h"), { value: 0, label: t("none") }]}
       />
+      {existing && (
+        <ActionChips
+          actions={[
+            [
+              words.value("insemination_cert"),
+              ["DocumentForm", { horseId: entry.horse.id, template: "insemination_cert", refId: existing.id }],
+            ],
+          ]}
+        />
+      )}
     </EntryFrame>
   );
 };
