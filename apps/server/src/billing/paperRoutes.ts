@@ -1,9 +1,9 @@
+import { periodRequest } from "@equine/domain/billing/books";
 import { CLIENT_PAPERS, clientPaper } from "@equine/domain/billing/clientPapers";
 import { readInvoicePaper } from "@equine/domain/billing/invoicePaper";
 import { settingsId, settingsOf } from "@equine/domain/billing/taxes";
 import * as field from "@equine/domain/common/fields";
 import { refuse } from "@equine/domain/common/refusal";
-import { daysBetween } from "@equine/domain/common/time";
 import { fileNameOf } from "@equine/domain/documents/paper";
 import { LANGUAGES } from "@equine/domain/language/phrases";
 import { fill } from "@equine/domain/language/wording";
@@ -104,13 +104,11 @@ export const paperRoutes: Routes = (app, services) => {
       config: { access: ["billing"] },
       schema: {
         ...about("For the accountant: a period's spreadsheet and every invoice's PDF"),
-        querystring: z.object({ from: field.day, to: field.day, language: z.enum(LANGUAGES).default("es") }),
+        querystring: periodRequest.safeExtend({ language: z.enum(LANGUAGES).default("es") }),
       },
     },
     async (request, reply) => {
       const { from, to, language } = request.query;
-      if (to < from) refuse("ends_before_start", "to");
-      if (daysBetween(from, to) > 366) refuse("period_too_long", "to");
       const { read, clinic } = await deskOf(memberOf(request));
       const zip = await accountantZip(read, clinic, { from, to }, language);
       return reply

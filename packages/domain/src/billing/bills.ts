@@ -26,7 +26,7 @@ export interface BillDetail extends Bill {
   terms?: Terms;
 }
 
-function billOf(record: Stored<"invoice"> | Stored<"invoiceDraft">): Bill {
+export function billOf(record: Stored<"invoice"> | Stored<"invoiceDraft">): Bill {
   const { id, clientId } = record;
   return "number" in record
     ? { id, clientId, total: record.total, at: record.issuedAt, invoice: record }

@@ -1,16 +1,32 @@
 // A period's figures. The chart and the accountant's spreadsheet both come from here, so they cannot disagree.
+import { z } from "zod";
+import * as field from "../common/fields";
 import { groupBy, sortBy } from "../common/lists";
-import { type Money, sumMoney } from "../common/money";
-import { addDays, type Day, dayOf, monthOf, monthsSpanning } from "../common/time";
+import { type Money, subtractMoney, sumMoney } from "../common/money";
+import { addDays, addMonths, type Day, dayOf, daysBetween, monthOf, monthsSpanning } from "../common/time";
 import type { Stored } from "../model/entities";
 import { booksGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
-import { dueOf } from "./taxes";
+import { debtorsByAge } from "./debtors";
+import { unbilledWork } from "./drafts";
+import { OPEN_QUOTES } from "./fields";
+import { amountsOf, dueOf, termsFor } from "./taxes";
 import { negated, sumOf } from "./totals";
 
 export interface Period {
   from: Day;
   to: Day;
+}
+
+export const periodRequest = z
+  .object({ from: field.day, to: field.day })
+  .refine(({ from, to }) => from <= to, { path: ["to"], error: "ends_before_start" })
+  .refine(({ from, to }) => !(daysBetween(from, to) > 366), { path: ["to"], error: "period_too_long" });
+
+export function quarterOf(day: Day) {
+  const [year, number] = [day.slice(0, 4), Math.ceil(Number(day.slice(5, 7)) / 3)];
+  const from = addMonths(`${year}-01-01`, (number - 1) * 3);
+  return { year, number, from, to: addDays(addMonths(from, 3), -1) };
 }
 
 /** Money that changed hands. Spending credit is not among it, since that money came in earlier. */
@@ -74,4 +90,15 @@ export function incomeByService({ invoices }: Books): { name: string; amount: Mo
     ({ amount }) => Number(amount),
     "desc",
   );
+}
+
+/** What is still to come in, from the surest to the least sure. */
+export async function expectedMoney(read: Reader, today: Day) {
+  const { total: owed, overdue } = await debtorsByAge(read, today);
+  const payers = await Promise.all(
+    (await unbilledWork(read)).map(async ({ clientId, charges }) => dueOf(amountsOf(charges, await termsFor(read, clientId)))),
+  );
+  const quotes = (await read.list("quote", OPEN_QUOTES)).filter(({ status, workedAt }) => status === "approved" && !workedAt);
+  const [unbilled, quoted] = [sumMoney(payers), sumMoney(quotes.map(({ total }) => total))];
+  return { overdue, notDue: subtractMoney(owed, overdue), unbilled, quoted, total: sumMoney([owed, unbilled, quoted]) };
 }

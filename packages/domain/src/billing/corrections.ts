@@ -1,6 +1,8 @@
+import { z } from "zod";
+import { money } from "../common/fields";
 import { groupBy } from "../common/lists";
 import { exceeds, type Money, subtractMoney, sumMoney } from "../common/money";
-import { refuse } from "../common/refusal";
+import { parseOrRefuse, refuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
 import { accountGroup, horseGroup } from "../model/groups";
 import type { Reader, Rules } from "../model/rules";
@@ -34,6 +36,14 @@ export async function correctedInvoice(read: Reader, { clientId, invoiceId }: Co
   const invoice = await read.get("invoice", invoiceId, accountGroup(clientId));
   if (invoice?.clientId !== clientId) refuse("missing_reference", "invoiceId");
   return invoice.corrects || invoice.status === "cancelled" ? refuse("not_correctable") : invoice;
+}
+
+const typedAmounts = z.object({ reductions: z.array(z.object({ chargeId: z.string(), amount: money })) });
+
+/** Reads the amounts typed beside an invoice's lines. A blank or a zero leaves its line alone. */
+export function typedReductions(byCharge: Record<string, string>): { chargeId: string; amount: Money }[] {
+  const reductions = Object.entries(byCharge).map(([chargeId, typed]) => ({ chargeId, amount: typed.trim() || "0" }));
+  return parseOrRefuse(typedAmounts, { reductions }).reductions.filter(({ amount }) => amount !== "0.00");
 }
 
 const takingOff = ({ discount: _, ...line }: Line, amount: Money): Line => ({

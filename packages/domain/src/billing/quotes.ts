@@ -1,8 +1,10 @@
+import { z } from "zod";
 import { priceAt } from "../clinic/catalog";
+import { fraction, money, quantity } from "../common/fields";
 import { derivedId } from "../common/ids";
 import { unique } from "../common/lists";
 import type { Money } from "../common/money";
-import { refuse } from "../common/refusal";
+import { parseOrRefuse, refuse } from "../common/refusal";
 import type { Day, Instant, Time } from "../common/time";
 import type { Stored } from "../model/entities";
 import { accountGroup, horseGroup } from "../model/groups";
@@ -45,6 +47,14 @@ export const quotedLines = ({ lines }: Pick<Quote, "lines">): (QuotedLine & { ne
 
 /** People need something to call a quote by, and a device with no signal cannot hand out a serial. */
 export const quoteReference = ({ id }: Pick<Quote, "id">): string => `P-${id.slice(0, 6).toUpperCase()}`;
+
+const typedFigures = z.object({ tier: z.number(), unitPrice: money, qty: quantity, discount: fraction });
+
+/** A line with the figures that were typed for it. */
+export function typedQuoteLine({ discount: _, ...line }: QuotedLine, typed: z.input<typeof typedFigures>): QuotedLine {
+  const { discount, ...figures } = parseOrRefuse(typedFigures, typed);
+  return { ...line, ...figures, ...(discount !== "0" && { discount }) };
+}
 
 export async function completedLine(read: Reader, clientId: string, line: QuoteLine): Promise<QuotedLine> {
   const { catalogItemId, tier, qty, discount, note } = line;

@@ -1,10 +1,12 @@
 import Big from "big.js";
-import type { z } from "zod";
+import { z } from "zod";
+import { number } from "../common/fields";
 import { derivedId } from "../common/ids";
 import { type Money, subtractMoney, toMoney } from "../common/money";
-import { refuse } from "../common/refusal";
+import { parseOrRefuse, refuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
 import type { Reader, Rules } from "../model/rules";
+import { createOrUpdate, type Patch, update, type Write } from "../model/writes";
 import type { taxTerms } from "./fields";
 import { type Totals, totalsOf } from "./totals";
 
@@ -43,6 +45,27 @@ export function amountsOf(lines: readonly { net: Money; vatRate: string }[], ter
 /** What the customer hands over. */
 export const dueOf = ({ total, withheld = "0" }: Pick<Amounts, "total" | "withheld">): Money =>
   subtractMoney(total, withheld);
+
+const ORDINARY_RATE = "0.21";
+const typedRate = z.object({ localRate: number(2, 0, 21) });
+
+/** Saves the settings form, whose `localRate` is a percentage. The catalogue follows a change of tax. */
+export async function saveSettings(
+  read: Reader,
+  clinicId: string,
+  values: Patch<"billingSettings"> & Pick<BillingSettings, "taxName">,
+): Promise<Write[]> {
+  const id = settingsId(clinicId);
+  const stored = await read.get("billingSettings", id);
+  const localRate =
+    values.taxName === "iva" ? null : new Big(parseOrRefuse(typedRate, values).localRate).div(100).toFixed();
+  const [was, vatRate] = [stored?.localRate ?? ORDINARY_RATE, localRate ?? ORDINARY_RATE];
+  const items = (await read.list("catalogItem")).filter((item) => item.vatRate === was && was !== vatRate);
+  return [
+    createOrUpdate("billingSettings", stored, { ...values, id, localRate }),
+    ...items.map((item) => update("catalogItem", item, { vatRate })),
+  ];
+}
 
 export const billingSettingsRules: Rules<"billingSettings"> = {
   check({ id, taxName, localRate }, _, { clinic }) {

@@ -5,9 +5,12 @@ import { ListRow } from "@/components/commons/ListRow";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
 import { useNavigate } from "@/hooks/useNavigate";
-import { useWords } from "@/hooks/useWords";
+import { useTexts, useWords } from "@/hooks/useWords";
+
+const TEXTS = { cancelled: ["Anulada", "Cancelled"], corrective: ["Rectificativa", "Corrective"] } as const;
 
 const LOOKS = {
+  corrective: ["file-undo-outline", "blush"],
   draft: ["cloud-off-outline", "butter"],
   issued: ["file-document-outline", "powder"],
   partial: ["circle-half-full", "butter"],
@@ -22,18 +25,21 @@ export const BillRow = ({
   bill: Bill;
   clientName?: string;
 }) => {
+  const t = useTexts(TEXTS);
   const words = useWords();
   const dayName = useDayName();
   const { timeZone } = useClinic().clinic;
   const { open } = useNavigate();
-  const [icon, tint] = LOOKS[invoice?.status ?? "draft"];
+  const state = invoice?.corrects ? "corrective" : invoice?.status;
+  const stateName = state === "corrective" || state === "cancelled" ? t(state) : state && words.value(state);
+  const [icon, tint] = LOOKS[state ?? "draft"];
   const name = invoice?.number ?? words.entity("invoiceDraft");
   return (
     <ListRow
       icon={icon}
       iconTint={tint}
       title={clientName ?? name}
-      detail={dotted(clientName && name, dayName(dayOf(at, timeZone)), invoice && words.value(invoice.status))}
+      detail={dotted(clientName && name, dayName(dayOf(at, timeZone)), stateName)}
       amount={words.format.money(total)}
       onPress={() => open("Invoice", { clientId, invoiceId: id })}
     />

@@ -1,9 +1,14 @@
 import { type Bill, billsIn } from "@equine/domain/billing/bills";
 import { type PayerBalance, unbilledWork } from "@equine/domain/billing/drafts";
-import { byId } from "@equine/domain/common/lists";
+import { OPEN_QUOTES } from "@equine/domain/billing/fields";
+import { amountsOf, termsFor } from "@equine/domain/billing/taxes";
+import { byId, sortBy } from "@equine/domain/common/lists";
 import { monthOf } from "@equine/domain/common/time";
+import type { Stored } from "@equine/domain/model/entities";
 import { booksGroup, UNPAID } from "@equine/domain/model/groups";
+import type { Reader } from "@equine/domain/model/rules";
 import { useState } from "react";
+import { AddRow } from "@/components/commons/AddRow";
 import { Button } from "@/components/commons/Button";
 import { Choice } from "@/components/commons/Choice";
 import { EmptyState } from "@/components/commons/EmptyState";
@@ -18,7 +23,11 @@ import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { pastelOf } from "@/utils/pastel";
+import { TaxAlert } from "./agency/TaxAlert";
+import { BillingTools } from "./BillingTools";
 import { BillRow } from "./BillRow";
+import { ExtraPayments } from "./ExtraPayments";
+import { QuoteRow } from "./quotes/QuoteRow";
 
 const TEXTS = {
   unbilled: ["Sin facturar", "Unbilled"],
@@ -30,12 +39,28 @@ const TEXTS = {
   ],
   unpaidEmpty: ["Nadie te debe nada.", "Nobody owes you anything."],
   allEmpty: ["No hay facturas en este mes.", "There are no invoices in this month."],
+  quotes: ["Presupuestos", "Quotes"],
+  quotesEmpty: ["No hay presupuestos abiertos, ni de este mes.", "There are no open quotes, and none from this month."],
+  newQuote: ["Nuevo presupuesto", "New quote"],
+  invoiceAll: ["Facturar a todos", "Invoice everyone"],
   services_one: ["1 servicio", "1 service"],
   services_other: ["{{count}} servicios", "{{count}} services"],
   confirm: ["Confirmar", "Confirm"],
 } as const;
 
-const VIEWS = ["unbilled", "unpaid", "all"] as const;
+const VIEWS = ["unbilled", "unpaid", "all", "quotes"] as const;
+type View = (typeof VIEWS)[number];
+
+async function rowsOf(read: Reader, view: View, month: string): Promise<(PayerBalance | Bill | Stored<"quote">)[]> {
+  if (view === "unpaid" || view === "all") return billsIn(read, view === "all" ? booksGroup(month) : UNPAID);
+  if (view === "quotes") {
+    const quotes = [...(await read.list("quote", OPEN_QUOTES)), ...(await read.list("quote", booksGroup(month)))];
+    return sortBy(byId(quotes).values(), ({ at }) => at, "desc");
+  }
+  return Promise.all(
+    (await unbilledWork(read)).map(async (owed) => ({ ...owed, total: amountsOf(owed.charges, await termsFor(read, owed.clientId)).total })),
+  );
+}
 
 export const BillingScreen = () => {
   const t = useTexts(TEXTS);
@@ -43,12 +68,10 @@ export const BillingScreen = () => {
   const { clinic } = useClinic();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
-  const [view, setView] = useState<(typeof VIEWS)[number]>("unbilled");
+  const [view, setView] = useState<View>("unbilled");
   const [month, setMonth] = useState(`${monthOf(useToday())}-01`);
   const clients = useRecords(async (read) => byId(await read.list("client")));
-  const rows = useRecords<(PayerBalance | Bill)[]>(
-    (read) =>
-      view === "unbilled" ? unbilledWork(read) : billsIn(read, view === "unpaid" ? UNPAID : booksGroup(month)),
+  const rows = useRecords((read) => rowsOf(read, view, month),
     [view, month],
   );
 
@@ -59,13 +82,20 @@ export const BillingScreen = () => {
           {mayOpen("Numbering") && <Button kind="plain" label={t("confirm")} onPress={() => open("Numbering")} />}
         </Notice>
       )}
+      <ExtraPayments />
+      <TaxAlert />
+      <BillingTools />
       <Choice
         label={words.value("billing")}
         value={view}
         onChange={setView}
         options={VIEWS.map((value) => ({ value, label: t(value) }))}
       />
-      {view === "all" && <MonthStepper value={month} onChange={setMonth} />}
+      {view === "quotes" && <AddRow icon="file-edit-outline" label={t("newQuote")} onPress={() => open("QuoteForm", {})} />}
+      {(view === "all" || view === "quotes") && <MonthStepper value={month} onChange={setMonth} />}
+      {view === "unbilled" && (rows?.length ?? 0) > 1 && (
+        <Button kind="outline" icon="file-multiple-outline" label={t("invoiceAll")} onPress={() => open("InvoiceRun")} />
+      )}
     </>
   );
   return (
@@ -78,6 +108,7 @@ export const BillingScreen = () => {
         renderItem={(row) => {
           const { clientId } = row;
           const name = clients?.get(clientId)?.name ?? "";
+          if ("lines" in row) return <QuoteRow quote={row} title={name} />;
           if ("id" in row) return <BillRow bill={row} clientName={name} />;
           const detail = t("services", { count: row.charges.length });
           return (

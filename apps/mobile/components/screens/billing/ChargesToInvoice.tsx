@@ -1,6 +1,7 @@
 import { billsIn } from "@equine/domain/billing/bills";
 import { byPayer, draftInvoice, type PayerBalance } from "@equine/domain/billing/drafts";
 import { invoiceLines } from "@equine/domain/billing/issuing";
+import { amountsOf, termsFor } from "@equine/domain/billing/taxes";
 import { newId } from "@equine/domain/common/ids";
 import { mayWriteEntity } from "@equine/domain/model/access";
 import type { Stored } from "@equine/domain/model/entities";
@@ -30,6 +31,7 @@ const PayerCard = ({ balance: { clientId, charges: all }, leave }: { balance: Pa
       return {
         name: (await read.get("client", clientId))?.name,
         unbilled,
+        terms: await termsFor(read, clientId),
         lines: await invoiceLines(read, unbilled?.charges ?? []),
         bills: (await billsIn(read, accountGroup(clientId))).filter(({ id }) =>
           charges.some(({ invoiceId }) => invoiceId === id),
@@ -39,11 +41,11 @@ const PayerCard = ({ balance: { clientId, charges: all }, leave }: { balance: Pa
     all.map(({ id }) => id),
   );
   if (!shown) return null;
-  const { name, unbilled, lines, bills } = shown;
+  const { name, unbilled, lines, terms, bills } = shown;
 
   const invoice = async (charges: readonly Stored<"charge">[]) => {
     const invoiceId = newId();
-    await store.save([draftInvoice(clientId, charges, invoiceId)]);
+    await store.save([draftInvoice(clientId, charges, invoiceId, terms)]);
     (leave ? replace : open)("Invoice", { clientId, invoiceId });
   };
   return (
@@ -54,11 +56,11 @@ const PayerCard = ({ balance: { clientId, charges: all }, leave }: { balance: Pa
       {unbilled && (
         <Card>
           <Text variant="heading">{name}</Text>
-          <InvoiceLines lines={lines} />
+          <InvoiceLines lines={lines} terms={terms} />
           {mayWriteEntity(viewer, "invoiceDraft") && (
             <Button
               icon="file-document-outline"
-              label={t("invoice", { total: format.money(unbilled.total) })}
+              label={t("invoice", { total: format.money(amountsOf(lines, terms).total) })}
               onPress={() => invoice(unbilled.charges)}
             />
           )}

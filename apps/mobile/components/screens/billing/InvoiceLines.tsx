@@ -1,39 +1,54 @@
-import { totalsOf } from "@equine/domain/billing/totals";
+import { type ShownLine, totalRows } from "@equine/domain/billing/paperParts";
+import { type Amounts, amountsOf, type Terms } from "@equine/domain/billing/taxes";
+import { groupBy } from "@equine/domain/common/lists";
 import { dotted } from "@equine/domain/language/formats";
-import type { Stored } from "@equine/domain/model/entities";
+import { Fragment } from "react";
 import { View } from "react-native";
 import { Fact } from "@/components/commons/Fact";
 import { Text } from "@/components/commons/Text";
 import { useWords } from "@/hooks/useWords";
 
-/** What an invoice says, or would say: its lines, its taxes and its total. */
-export const InvoiceLines = ({ lines }: { lines: Stored<"invoice">["lines"] }) => {
-  const words = useWords();
-  const { format } = words;
-  const { base, taxes, total } = totalsOf(lines);
+export const TotalRows = ({ amounts, terms }: { amounts: Amounts; terms?: Terms }) =>
+  totalRows(amounts, terms, useWords().language).map((row) => <Fact key={row.label} {...row} />);
+
+/** What an invoice or a quote says: its lines by horse, its taxes and its total. An issued one brings its own amounts. */
+export const InvoiceLines = ({
+  lines,
+  terms,
+  amounts = amountsOf(lines, terms),
+}: {
+  lines: readonly ShownLine[];
+  terms?: Terms;
+  amounts?: Amounts;
+}) => {
+  const { format } = useWords();
   return (
     <>
-      {lines.map(({ chargeId, name, horseName, date, qty, unitPrice, percent, net }) => (
-        <View key={chargeId} className="flex-row items-center gap-3 border-b border-rule pb-2.5">
-          <View className="flex-1">
-            <Text variant="strong">{name}</Text>
-            <Text variant="caption">
-              {dotted(
-                horseName,
-                format.dayAndMonth(date),
-                qty !== 1 && `${format.number(qty)} × ${format.money(unitPrice)}`,
-                percent !== 100 && `${format.number(percent)} %`,
-              )}
-            </Text>
-          </View>
-          <Text variant="figure">{format.money(net)}</Text>
-        </View>
+      {Array.from(groupBy(lines, ({ horseId }) => horseId), ([horseId, ofHorse]) => (
+        <Fragment key={horseId}>
+          <Text variant="strong" colour="brand-deep">
+            {ofHorse[0]?.horseName}
+          </Text>
+          {ofHorse.map(({ name, date, qty, unitPrice, discount, percent = 100, net }, index) => {
+            const detail = dotted(
+              date && format.dayAndMonth(date),
+              qty !== 1 && `${format.number(qty)} × ${format.money(unitPrice)}`,
+              discount && `−${format.percent(discount)}`,
+              percent !== 100 && `${format.number(percent)} %`,
+            );
+            return (
+              <View key={index} className="flex-row items-center gap-3 border-b border-rule pb-2.5">
+                <View className="flex-1">
+                  <Text variant="strong">{name}</Text>
+                  {detail !== "" && <Text variant="caption">{detail}</Text>}
+                </View>
+                <Text variant="figure">{format.money(net)}</Text>
+              </View>
+            );
+          })}
+        </Fragment>
       ))}
-      <Fact label={words.field("base")} value={format.money(base)} />
-      {taxes.map(({ rate, tax }) => (
-        <Fact key={rate} label={`${words.field("vatRate")} ${format.percent(rate)}`} value={format.money(tax)} />
-      ))}
-      <Fact strong label={words.field("total")} value={format.money(total)} />
+      <TotalRows amounts={amounts} terms={terms} />
     </>
   );
 };

@@ -23,9 +23,9 @@ export const NumberingScreen = () => {
   const t = useTexts(TEXTS);
   const { clinic, caller, syncNow } = useClinic();
   const { back } = useNavigate();
-  const [full, simplified] = [seriesFor(clinic, "full"), seriesFor(clinic, "simplified")];
+  const [full, simplified, corrective] = [seriesFor(clinic, "full"), seriesFor(clinic, "simplified"), seriesFor(clinic, "corrective")];
   const form = useForm(
-    { lastFull: String(lastSerialOf(clinic, full)), lastSimplified: String(lastSerialOf(clinic, simplified)) },
+    { lastFull: String(lastSerialOf(clinic, full)), lastSimplified: String(lastSerialOf(clinic, simplified)), lastCorrective: String(lastSerialOf(clinic, corrective)) },
     async (values) => {
       await clinicCalls.confirmNumbering(caller, parseOrRefuse(numberingConfirmation, values));
       syncNow();
@@ -37,6 +37,7 @@ export const NumberingScreen = () => {
       <Notice text={t("why")} />
       <StepperField form={form} name="lastFull" hint={t("series", { series: full })} />
       <StepperField form={form} name="lastSimplified" hint={t("series", { series: simplified })} />
+      <StepperField form={form} name="lastCorrective" hint={t("series", { series: corrective })} />
     </FormScreen>
   );
 };

@@ -1,46 +1,76 @@
 import { type BillDetail, billDetail } from "@equine/domain/billing/bills";
+import { creditOf } from "@equine/domain/billing/credit";
+import { lesser } from "@equine/domain/billing/totals";
+import { exceeds, type Money } from "@equine/domain/common/money";
 import { dotted } from "@equine/domain/language/formats";
+import type { Stored } from "@equine/domain/model/entities";
 import { create } from "@equine/domain/model/writes";
+import { Button } from "@/components/commons/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
+import { TickField } from "@/components/commons/forms/TickField";
 import { Missing } from "@/components/commons/Missing";
+import { Notice } from "@/components/commons/Notice";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { typedAmount } from "./typedAmount";
 
 const TEXTS = {
   title: ["Cobrar", "Take payment"],
   save: ["Registrar el pago", "Record the payment"],
   owed: ["Queda por pagar: {{amount}}", "Left to pay: {{amount}}"],
+  credit: ["Tiene {{amount}} a su favor.", "They have {{amount}} in credit."],
+  use: ["Usarlo", "Use it"],
+  awaited: ["Aún no ha llegado", "It has not arrived yet"],
 } as const;
 const METHODS = ["cash", "card", "transfer"] as const;
 
-const PaymentForm = ({ bill: { id, clientId, customerName, invoice, payable } }: { bill: BillDetail }) => {
+const PaymentForm = ({ bill, credit }: { bill: BillDetail; credit: Money }) => {
+  const { id, clientId, customerName, invoice, payable } = bill;
   const t = useTexts(TEXTS);
   const { format, language } = useWords();
   const form = useRecordForm({
     draft: `payment/${id}`,
     initial: {
-      amount: language === "es" ? payable.replace(".", ",") : payable,
-      method: "cash" as (typeof METHODS)[number],
+      amount: typedAmount(payable, language),
+      method: "cash" as Stored<"payment">["method"],
+      providerRef: "",
+      awaited: false,
     },
-    act: (values) => [create("payment", { ...values, invoiceId: id, clientId })],
+    act: ({ awaited, ...values }) => {
+      const status = awaited && values.method === "transfer" ? "pending" : "confirmed";
+      return [create("payment", { ...values, status, invoiceId: id, clientId })];
+    },
     onSaved: useNavigate().back,
   });
+  const { method } = form.values;
+  const hasCredit = exceeds(credit, "0");
+  const spendCredit = () => {
+    form.set("method", "credit");
+    form.set("amount", typedAmount(lesser(credit, payable), language));
+  };
   return (
     <FormScreen form={form} title={t("title")} subtitle={dotted(customerName, invoice?.number)} submitLabel={t("save")}>
+      {hasCredit && (
+        <Notice tone="good" text={t("credit", { amount: format.money(credit) })}>
+          <Button kind="plain" label={t("use")} onPress={spendCredit} />
+        </Notice>
+      )}
       <TextField form={form} name="amount" kind="decimal" hint={t("owed", { amount: format.money(payable) })} />
-      <ChoiceField form={form} name="method" options={METHODS} />
+      <ChoiceField form={form} name="method" options={hasCredit ? [...METHODS, "credit"] : METHODS} />
+      {(method === "card" || method === "transfer") && <TextField form={form} name="providerRef" />}
+      {method === "transfer" && <TickField form={form} name="awaited" label={t("awaited")} />}
     </FormScreen>
   );
 };
 
 export const PaymentScreen = ({ clientId, invoiceId }: { clientId: string; invoiceId: string }) => {
   const found = useRecords(
-    async (read) => ({ bill: await billDetail(read, clientId, invoiceId) }),
+    async (read) => ({ bill: await billDetail(read, clientId, invoiceId), credit: await creditOf(read, clientId) }),
     [clientId, invoiceId],
   );
-  return found?.bill ? <PaymentForm bill={found.bill} /> : <Missing loaded={found} />;
+  return found?.bill ? <PaymentForm bill={found.bill} credit={found.credit} /> : <Missing loaded={found} />;
 };

@@ -1,21 +1,25 @@
+import { monthOf } from "@equine/domain/common/time";
 import { UNBILLED } from "@equine/domain/model/groups";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/Screen";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { ChargesToInvoice } from "./ChargesToInvoice";
+import { useMonthChoice } from "./useMonthChoice";
 
 const TEXTS = { title: ["Sin facturar", "Unbilled work"] } as const;
 
 export const UnbilledScreen = ({ clientId }: { clientId: string }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
+  const { month, choice } = useMonthChoice(clientId);
   const charges = useRecords(
-    async (read) => (await read.list("charge", UNBILLED)).filter((charge) => charge.clientId === clientId),
-    [clientId],
+    async (read) => (await read.list("charge", UNBILLED)).filter((charge) => charge.clientId === clientId && (!month || monthOf(charge.date) === month)),
+    [clientId, month],
   );
   return (
     <Screen title={t("title")}>
+      {choice}
       {charges?.length === 0 && <EmptyState hint={words.problem({ code: "nothing_to_invoice" })} />}
       <ChargesToInvoice leave charges={charges ?? []} />
     </Screen>

@@ -1,0 +1,119 @@
+import { billOf } from "@equine/domain/billing/bills";
+import { reminderText } from "@equine/domain/billing/clientPapers";
+import { creditOf } from "@equine/domain/billing/credit";
+import { debtOf } from "@equine/domain/billing/debtors";
+import { taxProfileId } from "@equine/domain/billing/taxes";
+import { negated } from "@equine/domain/billing/totals";
+import { sortBy } from "@equine/domain/common/lists";
+import { exceeds } from "@equine/domain/common/money";
+import { dayOf } from "@equine/domain/common/time";
+import { dotted } from "@equine/domain/language/formats";
+import { accountGroup } from "@equine/domain/model/groups";
+import { useState } from "react";
+import { AddRow } from "@/components/commons/AddRow";
+import { Button } from "@/components/commons/Button";
+import { Card } from "@/components/commons/Card";
+import { Fact } from "@/components/commons/Fact";
+import { Heading } from "@/components/commons/Heading";
+import { ListRow } from "@/components/commons/ListRow";
+import { Missing } from "@/components/commons/Missing";
+import { Row } from "@/components/commons/Row";
+import { Screen } from "@/components/commons/Screen";
+import { Sheet } from "@/components/commons/Sheet";
+import { Text } from "@/components/commons/Text";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { openWhatsApp } from "@/services/otherApps";
+import { BillRow } from "../BillRow";
+import { QuoteRow } from "../quotes/QuoteRow";
+import { MandateRow } from "../sepa/MandateRow";
+import { useClientPaper } from "../useClientPaper";
+
+const TEXTS = {
+  account: ["Cuenta", "Account"],
+  owes: ["Debe", "Owes"],
+  statement: ["Extracto", "Statement"],
+  remind: ["Recordar", "Remind"],
+  whatsApp: ["Enviar por WhatsApp", "Send by WhatsApp"],
+  receive: ["Cobro o entrega a cuenta", "Payment or deposit"],
+  refund: ["Devolver saldo", "Refund credit"],
+  quotes: ["Presupuestos", "Quotes"],
+  newQuote: ["Nuevo presupuesto", "New quote"],
+} as const;
+
+export const AccountScreen = ({ clientId }: { clientId: string }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { money, day } = words.format;
+  const { store, clinic } = useClinic();
+  const { open } = useNavigate();
+  const share = useClientPaper(clientId);
+  const [reminder, setReminder] = useState<string>();
+  const found = useRecords(
+    async (read) => ({
+      client: await read.get("client", clientId),
+      debt: await debtOf(read, clientId),
+      credit: await creditOf(read, clientId),
+      profile: await read.get("taxProfile", taxProfileId(clientId)),
+      credits: sortBy(await read.list("credit", accountGroup(clientId)), ({ at }) => at, "desc"),
+      quotes: sortBy(await read.list("quote", accountGroup(clientId)), ({ at }) => at, "desc"),
+    }),
+    [clientId],
+  );
+  if (!found?.client) return <Missing loaded={found} />;
+  const { client, debt, credit, profile, credits, quotes } = found;
+
+  return (
+    <Screen
+      title={client.name}
+      subtitle={t("account")}
+      footer={<Button icon="cash" label={t("receive")} onPress={() => open("LumpSum", { clientId })} />}
+    >
+      <Card>
+        <Fact strong label={t("owes")} value={money(debt.total)} />
+        {credit !== "0.00" && <Fact label={words.entity("credit")} value={money(credit)} />}
+        <Row>
+          <Button grow kind="outline" icon="tray-arrow-up" label={t("statement")} onPress={() => share("statement")} />
+          {debt.invoices.length > 0 && (
+            <Button grow kind="outline" icon="bell-outline" label={t("remind")} onPress={async () => setReminder(await reminderText(store, clinic, client))} />
+          )}
+        </Row>
+        {exceeds(credit, "0") && <Button kind="plain" label={t("refund")} onPress={() => open("LumpSum", { clientId, kind: "refund" })} />}
+      </Card>
+      {debt.invoices.map((invoice) => (
+        <BillRow key={invoice.id} bill={billOf(invoice)} />
+      ))}
+      <MandateRow clientId={clientId} />
+      <ListRow
+        icon="percent-outline"
+        iconTint="lilac"
+        title={words.entity("taxProfile")}
+        detail={dotted(words.value(profile?.taxTreatment ?? "ordinary"), profile?.withholds && words.field("withholds"))}
+        onPress={() => open("TaxProfile", { clientId })}
+      />
+      <Heading title={t("quotes")} />
+      <AddRow icon="file-edit-outline" label={t("newQuote")} onPress={() => open("QuoteForm", { clientId })} />
+      {quotes.map((quote) => (
+        <QuoteRow key={quote.id} quote={quote} />
+      ))}
+      {credits.length > 0 && <Heading title={words.entity("credit")} />}
+      {credits.map(({ id, kind, amount, method, providerRef, at }) => (
+        <ListRow
+          key={id}
+          title={words.value(kind)}
+          detail={dotted(day(dayOf(at, clinic.timeZone)), method && words.value(method), providerRef)}
+          amount={money(kind === "refund" ? negated(amount) : amount)}
+          onPress={kind !== "released" && (() => share("receipt", id))}
+        />
+      ))}
+      {reminder && (
+        <Sheet title={t("remind")} onClose={() => setReminder(undefined)}>
+          <Text selectable>{reminder}</Text>
+          <Button icon="whatsapp" label={t("whatsApp")} onPress={() => openWhatsApp(client.phone, reminder)} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,90 @@
+import { recordsOf } from "@equine/domain/billing/agency/records";
+import { dotted } from "@equine/domain/language/formats";
+import type { Stored } from "@equine/domain/model/entities";
+import { accountGroup } from "@equine/domain/model/groups";
+import { billingCalls } from "@/api/billingCalls";
+import { Button } from "@/components/commons/Button";
+import { ConfirmButton } from "@/components/commons/ConfirmButton";
+import { TextField } from "@/components/commons/forms/TextField";
+import { TickField } from "@/components/commons/forms/TickField";
+import { Heading } from "@/components/commons/Heading";
+import { ListRow } from "@/components/commons/ListRow";
+import { Notice } from "@/components/commons/Notice";
+import { Screen } from "@/components/commons/Screen";
+import { Text } from "@/components/commons/Text";
+import { WithRecord } from "@/components/commons/WithRecord";
+import { useClinic } from "@/context/clinic";
+import { useForm } from "@/hooks/useForm";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+
+const TEXTS = {
+  fix: ["Cómo corregirlo", "How to put it right"],
+  fixHint: [
+    "Si Hacienda no reconoce al cliente, escribe su nombre tal como figura en su NIF. Si lo que está mal es la factura, anúlala y emite otra.",
+    "If the agency does not recognise the client, enter their name as their tax id has it. If the invoice itself is wrong, cancel it and issue another.",
+  ],
+  amend: ["Enviar la subsanación", "Send the amendment"],
+  annul: ["Retirarla de Hacienda", "Withdraw it from the agency"],
+  annulHint: [
+    "Solo si esta factura nunca debió existir, como una de prueba. Se anulan su registro y los de sus rectificativas. Los números siguen usados.",
+    "Only if this invoice should never have existed, such as a trial. Its record and those of its correctives are annulled. The numbers stay used.",
+  ],
+} as const;
+
+type Invoice = Stored<"invoice">;
+
+const Amendment = ({ invoice: { id, customer } }: { invoice: Invoice }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { caller, syncNow } = useClinic();
+  const form = useForm({ name: customer.name, taxId: customer.taxId, unlisted: false }, (values) =>
+    billingCalls.amend(caller, id, values).then(syncNow),
+  );
+  return (
+    <>
+      <Heading title={t("fix")} />
+      <Text variant="caption">{t("fixHint")}</Text>
+      {customer.taxId && (
+        <>
+          <TextField form={form} name="name" kind="name" />
+          <TextField form={form} name="taxId" kind="code" />
+          <TickField form={form} name="unlisted" />
+        </>
+      )}
+      {form.problem && <Notice tone="alarm" text={words.problemWithField(form.problem)} />}
+      <Button label={t("amend")} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+};
+
+const Records = ({ invoice }: { invoice: Invoice }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { caller, viewer, syncNow } = useClinic();
+  const records = useRecords((read) => recordsOf(read, invoice), [invoice.id]);
+  const last = records?.at(-1);
+  const isFaulty = last?.delivery === "refused" || last?.delivery === "acceptedWithErrors";
+  const mayAnnul = isFaulty || (last?.delivery === "accepted" && last.kind !== "anulacion");
+  return (
+    <Screen title={words.entity("taxRecord")} subtitle={dotted(invoice.number, invoice.customer.name)}>
+      {records?.map(({ id, kind, delivery, generatedAt, agencyReply = {} }) => (
+        <ListRow
+          key={id}
+          title={dotted(words.value(kind), words.value(delivery))}
+          detail={dotted(words.format.day(generatedAt.slice(0, 10)), agencyReply.code, agencyReply.text, agencyReply.receipt)}
+        />
+      ))}
+      {isFaulty && last.kind !== "anulacion" && <Amendment invoice={invoice} />}
+      {mayAnnul && invoice.status === "cancelled" && viewer.role === "vet" && (
+        <ConfirmButton label={t("annul")} consequence={t("annulHint")} onConfirm={() => billingCalls.annul(caller, invoice.id).then(syncNow)} />
+      )}
+    </Screen>
+  );
+};
+
+export const TaxRecordScreen = ({ clientId, invoiceId }: { clientId: string; invoiceId: string }) => (
+  <WithRecord entity="invoice" id={invoiceId} group={accountGroup(clientId)}>
+    {(invoice) => invoice && <Records invoice={invoice} />}
+  </WithRecord>
+);

@@ -1,0 +1,154 @@
+import { booksOf, expectedMoney, flowByMonth, incomeByService } from "@equine/domain/billing/books";
+import { debtorsByAge } from "@equine/domain/billing/debtors";
+import { byId } from "@equine/domain/common/lists";
+import { addDays, addMonths, monthOf } from "@equine/domain/common/time";
+import { dotted } from "@equine/domain/language/formats";
+import { useState } from "react";
+import { View } from "react-native";
+import { Card } from "@/components/commons/Card";
+import { Fact } from "@/components/commons/Fact";
+import { Heading } from "@/components/commons/Heading";
+import { ListRow } from "@/components/commons/ListRow";
+import { LongList } from "@/components/commons/LongList";
+import { MonthStepper } from "@/components/commons/MonthStepper";
+import { Row } from "@/components/commons/Row";
+import { Screen } from "@/components/commons/Screen";
+import { Text } from "@/components/commons/Text";
+import { useClinic } from "@/context/clinic";
+import { useIsWide } from "@/hooks/useIsWide";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { pastelOf } from "@/utils/pastel";
+import { FLOW_COLOURS, FLOW_TEXTS, FlowChart, FLOWS } from "./FlowChart";
+
+const TEXTS = {
+  ...FLOW_TEXTS,
+  title: ["Tesorería", "Cash flow"],
+  expected: ["Por entrar", "Expected"],
+  overdue: ["Facturas vencidas", "Overdue invoices"],
+  notDue: ["Facturas en plazo", "Invoices not yet due"],
+  unbilled: ["Trabajo sin facturar", "Unbilled work"],
+  quoted: ["Presupuestos aprobados", "Approved quotes"],
+  services: ["Ingresos por servicio", "Income by service"],
+  beforeTax: ["{{month}}, sin impuestos", "{{month}}, before tax"],
+  debtors: ["Quién debe", "Who owes"],
+  band0: ["Hasta 30 días", "Up to 30 days"],
+  band1: ["De 31 a 60 días", "31 to 60 days"],
+  band2: ["De 61 a 90 días", "61 to 90 days"],
+  band3: ["Más de 90 días", "Over 90 days"],
+  invoices_one: ["1 factura", "1 invoice"],
+  invoices_other: ["{{count}} facturas", "{{count}} invoices"],
+  days_one: ["1 día", "1 day"],
+  days_other: ["{{count}} días", "{{count}} days"],
+} as const;
+
+const BANDS = ["band0", "band1", "band2", "band3"] as const;
+const EXPECTED = ["overdue", "notDue", "unbilled", "quoted"] as const;
+
+const monthsFrom = (first: string, count: number) => ({ from: first, to: addDays(addMonths(first, count), -1) });
+
+/** The chosen month, among its neighbours in the chart, and its income by service. */
+const Takings = () => {
+  const t = useTexts(TEXTS);
+  const { format } = useWords();
+  const { timeZone } = useClinic().clinic;
+  // As many as leave each month wide enough for a thumb.
+  const count = useIsWide() ? 6 : 5;
+  const current = `${monthOf(useToday())}-01`;
+  const [{ chosen, first }, setView] = useState({ chosen: current, first: addMonths(current, 1 - count) });
+  const period = monthsFrom(first, count);
+  const choose = (month: string) =>
+    setView({ chosen: month, first: month < first ? month : month > period.to ? addMonths(month, 1 - count) : first });
+  const months = useRecords(async (read) => flowByMonth(await booksOf(read, period, timeZone), period), [first, count]);
+  const services = useRecords(async (read) => incomeByService(await booksOf(read, monthsFrom(chosen, 1), timeZone)), [chosen]);
+  const flow = months?.find(({ month }) => month === monthOf(chosen));
+
+  return (
+    <>
+      <Card>
+        <MonthStepper value={chosen} onChange={choose} />
+        <Row>
+          {FLOWS.map((name) => (
+            <View key={name} className="flex-1 border-l-8 pl-2.5" style={{ borderColor: FLOW_COLOURS[name] }}>
+              <Text variant="caption">{t(name)}</Text>
+              <Text variant="heading">{flow ? format.money(flow[name]) : " "}</Text>
+            </View>
+          ))}
+        </Row>
+        {months && <FlowChart months={months} chosen={monthOf(chosen)} onChoose={(month) => choose(`${month}-01`)} />}
+      </Card>
+      {services?.[0] && (
+        <Card>
+          <Heading title={t("services")} />
+          <Text variant="caption">{t("beforeTax", { month: format.month(chosen) })}</Text>
+          {services.map(({ name, amount }) => (
+            <View key={name} className="gap-1">
+              <Fact label={name} value={format.money(amount)} />
+              <View
+                className="h-1.5 rounded-full bg-sky"
+                style={{ width: `${Math.max(0, Number(amount) / Math.max(1, Number(services[0]?.amount))) * 100}%` }}
+              />
+            </View>
+          ))}
+        </Card>
+      )}
+    </>
+  );
+};
+
+export const CashFlowScreen = () => {
+  const t = useTexts(TEXTS);
+  const { format } = useWords();
+  const { open } = useNavigate();
+  const today = useToday();
+  const owed = useRecords(
+    async (read) => ({
+      ...(await debtorsByAge(read, today)),
+      expected: await expectedMoney(read, today),
+      clients: byId(await read.list("client")),
+    }),
+    [today],
+  );
+  const header = (
+    <>
+      <Takings />
+      {owed && (
+        <Card>
+          <Fact strong label={t("expected")} value={format.money(owed.expected.total)} />
+          {EXPECTED.map((name) => (
+            <Fact key={name} label={t(name)} value={format.money(owed.expected[name])} />
+          ))}
+        </Card>
+      )}
+      {owed?.debtors[0] && (
+        <Card>
+          <Fact strong label={t("debtors")} value={format.money(owed.total)} />
+          {BANDS.map((band, index) => (
+            <Fact key={band} label={t(band)} value={format.money(owed.bands[index] ?? "0")} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+  return (
+    <Screen list title={t("title")}>
+      <LongList
+        header={header}
+        items={owed?.debtors}
+        keyOf={({ clientId }) => clientId}
+        renderItem={({ clientId, invoices, total, days }) => (
+          <ListRow
+            icon="account-outline"
+            iconTint={pastelOf(clientId)}
+            title={owed?.clients.get(clientId)?.name ?? ""}
+            detail={dotted(t("invoices", { count: invoices.length }), t("days", { count: days }))}
+            amount={format.money(total)}
+            onPress={() => open("ClientAccount", { clientId })}
+          />
+        )}
+      />
+    </Screen>
+  );
+};

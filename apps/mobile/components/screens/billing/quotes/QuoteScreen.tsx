@@ -1,0 +1,141 @@
+import { shownQuoteLines } from "@equine/domain/billing/clientPapers";
+import { bookingOf, convertQuote, quoteReference } from "@equine/domain/billing/quotes";
+import { newId } from "@equine/domain/common/ids";
+import { toInstant, wallClock } from "@equine/domain/common/time";
+import { dotted } from "@equine/domain/language/formats";
+import { mayWriteEntity } from "@equine/domain/model/access";
+import type { Stored } from "@equine/domain/model/entities";
+import { accountGroup } from "@equine/domain/model/groups";
+import { remove, update } from "@equine/domain/model/writes";
+import { useState } from "react";
+import { Button } from "@/components/commons/Button";
+import { Card } from "@/components/commons/Card";
+import { ConfirmButton } from "@/components/commons/ConfirmButton";
+import { Heading } from "@/components/commons/Heading";
+import { Notice } from "@/components/commons/Notice";
+import { Pill } from "@/components/commons/Pill";
+import { Row } from "@/components/commons/Row";
+import { Screen } from "@/components/commons/Screen";
+import { Text } from "@/components/commons/Text";
+import { WithRecord } from "@/components/commons/WithRecord";
+import { useClinic } from "@/context/clinic";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { InvoiceLines } from "../InvoiceLines";
+import { useClientPaper } from "../useClientPaper";
+import { BookQuoteSheet } from "./BookQuoteSheet";
+import { QUOTE_STATUSES } from "./QuoteRow";
+
+const TEXTS = {
+  send: ["Enviar", "Send"],
+  sendHint: [
+    "Al enviarlo ya no se puede cambiar. El cliente lo verá en su app, si la usa; si no, comparte el PDF.",
+    "Once sent it cannot change. The client sees it in their app, if they use it; if not, share the PDF.",
+  ],
+  edit: ["Editar", "Edit"],
+  approve: ["Aprobar", "Approve"],
+  reject: ["Rechazar", "Reject"],
+  rejectHint: ["No se puede deshacer.", "This cannot be undone."],
+  book: ["Citar", "Book"],
+  booked: ["Visita el {{day}} a las {{time}}. Empezará con estos servicios.", "Visit on {{day}} at {{time}}. It starts with these services."],
+  worked: [
+    "Sus servicios ya están anotados como trabajo hecho. Se facturarán tal como estén ahora.",
+    "Its services are recorded as work done. They are invoiced as they stand now.",
+  ],
+  convert: ["Facturar", "Invoice"],
+  seeInvoice: ["Ver la factura", "See the invoice"],
+  copy: ["Hacer una copia", "Make a copy"],
+  delete: ["Borrar el borrador", "Delete the draft"],
+} as const;
+
+const TONES = { draft: "info", sent: "watch", approved: "good", rejected: "alarm", invoiced: "dark" } as const;
+
+const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
+  const t = useTexts(TEXTS);
+  const statusName = useTexts(QUOTE_STATUSES);
+  const words = useWords();
+  const { store, viewer, clinic } = useClinic();
+  const { open, back } = useNavigate();
+  const isStaff = useMayOpen()("QuoteForm");
+  const { id: quoteId, clientId, status, invoiceId, workedAt } = quote;
+  const share = useClientPaper(clientId);
+  const [isBooking, setBooking] = useState(false);
+  const shown = useRecords(
+    async (read) => ({
+      name: (await read.get("client", clientId))?.name ?? "",
+      lines: await shownQuoteLines(read, quote),
+      booking: await bookingOf(read, quote),
+    }),
+    [JSON.stringify(quote)],
+  );
+  const mark = (next: typeof status) => store.save([update("quote", quote, { status: next })]);
+  async function convert() {
+    const id = newId();
+    await store.save((read) => convertQuote(read, quote, id, toInstant(Date.now())));
+    open("Invoice", { clientId, invoiceId: id });
+  }
+
+  const mayBook = !shown?.booking && !workedAt && mayWriteEntity(viewer, "appointment");
+  const actions = {
+    draft: (
+      <>
+        <Button grow kind="outline" label={t("edit")} onPress={() => open("QuoteForm", { clientId, quoteId })} />
+        <Button grow icon="send-outline" label={t("send")} onPress={() => mark("sent")} />
+      </>
+    ),
+    sent: <Button grow icon="thumb-up-outline" label={t("approve")} onPress={() => mark("approved")} />,
+    approved: isStaff && (
+      <>
+        {mayBook && <Button grow kind="outline" icon="calendar-plus" label={t("book")} onPress={() => setBooking(true)} />}
+        <Button grow icon="file-document-outline" label={t("convert")} onPress={convert} />
+      </>
+    ),
+    rejected: false,
+    invoiced: invoiceId && <Button grow label={t("seeInvoice")} onPress={() => open("Invoice", { clientId, invoiceId })} />,
+  }[status];
+  const when = shown?.booking && wallClock(shown.booking.start, clinic.timeZone);
+
+  return (
+    <Screen
+      title={words.entity("quote")}
+      subtitle={dotted(quoteReference(quote), words.format.day(wallClock(quote.at, clinic.timeZone).day))}
+      footer={actions && <Row>{actions}</Row>}
+    >
+      {status === "draft" && <Notice text={t("sendHint")} />}
+      {status === "approved" && workedAt && <Notice text={t("worked")} />}
+      {status === "approved" && !workedAt && when && (
+        <Notice tone="good" text={t("booked", { day: words.format.day(when.day), time: when.time })} />
+      )}
+      {shown && (
+        <Card>
+          <Heading title={shown.name}>
+            <Pill tone={TONES[status]} label={statusName(status)} />
+          </Heading>
+          <InvoiceLines lines={shown.lines} terms={quote.terms} />
+          {quote.note && <Text>{quote.note}</Text>}
+        </Card>
+      )}
+      <Button kind="outline" icon="tray-arrow-up" label="PDF" onPress={() => share("quote", quoteId)} />
+      {(status === "sent" || (status === "approved" && isStaff && !workedAt)) && (
+        <ConfirmButton label={t("reject")} consequence={t("rejectHint")} onConfirm={() => mark("rejected")} />
+      )}
+      {status === "draft" ? (
+        <ConfirmButton
+          label={t("delete")}
+          consequence={t("rejectHint")}
+          onConfirm={() => store.save([remove("quote", quote)]).then(back)}
+        />
+      ) : (
+        isStaff && <Button kind="plain" label={t("copy")} onPress={() => open("QuoteForm", { clientId, quoteId })} />
+      )}
+      {isBooking && <BookQuoteSheet quote={quote} onClose={() => setBooking(false)} />}
+    </Screen>
+  );
+};
+
+export const QuoteScreen = ({ clientId, quoteId }: { clientId: string; quoteId: string }) => (
+  <WithRecord entity="quote" id={quoteId} group={accountGroup(clientId)}>
+    {(quote) => quote && <QuoteDetail quote={quote} />}
+  </WithRecord>
+);

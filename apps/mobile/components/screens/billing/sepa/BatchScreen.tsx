@@ -1,0 +1,76 @@
+import { type Batch, markCollected, paymentsOfBatch } from "@equine/domain/billing/sepa/batches";
+import { applyReturns, batchFileName, debitFile } from "@equine/domain/billing/sepa/files";
+import { dotted } from "@equine/domain/language/formats";
+import { booksGroup } from "@equine/domain/model/groups";
+import { Button } from "@/components/commons/Button";
+import { LongList } from "@/components/commons/LongList";
+import { Missing } from "@/components/commons/Missing";
+import { Notice } from "@/components/commons/Notice";
+import { Screen } from "@/components/commons/Screen";
+import { useClinic } from "@/context/clinic";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { shareFile } from "@/services/localFiles";
+import { showDone } from "@/services/toasts";
+import { PaymentRow } from "../PaymentRow";
+import { pickFile } from "../pickFile";
+
+const TEXTS = {
+  how: [
+    "Sube el fichero a tu banca en línea. Cuando veas el ingreso, márcala como cobrada. Toca un adeudo para anotar su devolución.",
+    "Upload the file to your online banking. When you see the money, mark it as collected. Tap a debit to record its return.",
+  ],
+  file: ["Fichero para el banco", "File for the bank"],
+  collected: ["Marcar como cobrada", "Mark as collected"],
+  returns: ["Leer fichero de devoluciones", "Read a returns file"],
+  returned_one: ["1 devolución anotada.", "1 return recorded."],
+  returned_other: ["{{count}} devoluciones anotadas.", "{{count}} returns recorded."],
+} as const;
+
+const BatchDetail = ({ batch }: { batch: Batch }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { store, clinic } = useClinic();
+  const payments = useRecords((read) => paymentsOfBatch(read, batch), [batch.id]);
+  const titles = new Map(batch.debits.map(({ paymentId, debtorName, number }) => [paymentId, dotted(debtorName, number)]));
+  const toCollect = markCollected(payments ?? []);
+
+  const share = () =>
+    shareFile({ bytes: new TextEncoder().encode(debitFile(batch, clinic.timeZone)), type: "application/xml" }, batchFileName(batch));
+  async function readReturns() {
+    const file = await pickFile();
+    if (!file) return;
+    const writes = await applyReturns(store, batch, new TextDecoder().decode(file.bytes));
+    await store.save(writes);
+    showDone(t("returned", { count: writes.length }));
+  }
+
+  const footer = toCollect.length > 0 && (
+    <>
+      <Button icon="tray-arrow-up" label={t("file")} onPress={share} />
+      <Button kind="outline" icon="check" label={t("collected")} onPress={() => store.save(toCollect)} />
+    </>
+  );
+  return (
+    <Screen
+      list
+      title={words.entity("sepaBatch")}
+      subtitle={dotted(words.format.day(batch.collectionDate), words.format.money(batch.total))}
+      footer={footer}
+    >
+      <LongList
+        header={toCollect.length > 0 && <Notice text={t("how")} />}
+        items={payments}
+        keyOf={({ id }) => id}
+        renderItem={(payment) => <PaymentRow key={payment.id} payment={payment} title={titles.get(payment.id)} />}
+        footer={<Button kind="plain" label={t("returns")} onPress={readReturns} />}
+      />
+    </Screen>
+  );
+};
+
+export const BatchScreen = ({ month, batchId }: { month: string; batchId: string }) => {
+  // A new batch is made on the server, so for a moment it is on its way here and not missing.
+  const batch = useRecords((read) => read.get("sepaBatch", batchId, booksGroup(month)), [month, batchId]);
+  return batch ? <BatchDetail batch={batch} /> : <Missing loaded={batch} />;
+};

@@ -1,0 +1,79 @@
+import { paymentsOfBatch } from "@equine/domain/billing/sepa/batches";
+import { sortBy } from "@equine/domain/common/lists";
+import { addMonths, monthOf, monthsSpanning } from "@equine/domain/common/time";
+import { dotted } from "@equine/domain/language/formats";
+import { booksGroup } from "@equine/domain/model/groups";
+import { useState } from "react";
+import { Button } from "@/components/commons/Button";
+import { EmptyState } from "@/components/commons/EmptyState";
+import { ListRow } from "@/components/commons/ListRow";
+import { Screen } from "@/components/commons/Screen";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { SepaSetupNotice } from "./SepaSetupNotice";
+
+const TEXTS = {
+  title: ["Remesas", "Direct debits"],
+  since: ["Desde {{month}}", "Since {{month}}"],
+  add: ["Nueva remesa", "New batch"],
+  older: ["Ver anteriores", "Show earlier ones"],
+  empty: [
+    "Una remesa cobra de una vez las facturas de los clientes que han firmado su orden de domiciliación.",
+    "A batch collects in one go the invoices of the clients who have signed their mandate.",
+  ],
+  debits_one: ["1 adeudo", "1 debit"],
+  debits_other: ["{{count}} adeudos", "{{count}} debits"],
+  returned_one: ["1 devuelto", "1 returned"],
+  returned_other: ["{{count}} devueltos", "{{count}} returned"],
+} as const;
+
+/** Covers the eight weeks in which a client can claim a debit back. */
+const MONTHS_SHOWN = 3;
+
+export const BatchesScreen = () => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { open } = useNavigate();
+  const today = useToday();
+  const [since, setSince] = useState(addMonths(today, -MONTHS_SHOWN));
+  const batches = useRecords(
+    async (read) => {
+      const months = await Promise.all(monthsSpanning(since, today).map((month) => read.list("sepaBatch", booksGroup(month))));
+      return Promise.all(
+        sortBy(months.flat(), ({ at }) => at, "desc").map(async (batch) => ({
+          batch,
+          statuses: (await paymentsOfBatch(read, batch)).map(({ status }) => status),
+        })),
+      );
+    },
+    [since, today],
+  );
+  return (
+    <Screen
+      title={t("title")}
+      subtitle={t("since", { month: words.format.month(since) })}
+      footer={<Button icon="plus" label={t("add")} onPress={() => open("NewBatch", {})} />}
+    >
+      <SepaSetupNotice />
+      {batches?.length === 0 && <EmptyState hint={t("empty")} />}
+      {batches?.map(({ batch: { id, at, collectionDate, total }, statuses }) => {
+        const isPending = statuses.includes("pending");
+        const returned = statuses.filter((status) => status === "failed").length;
+        return (
+          <ListRow
+            key={id}
+            icon={isPending ? "clock-outline" : "bank-check"}
+            iconTint={isPending ? "butter" : "mint"}
+            title={words.format.day(collectionDate)}
+            detail={dotted(t("debits", { count: statuses.length }), isPending && words.value("pending"), returned > 0 && t("returned", { count: returned }))}
+            amount={words.format.money(total)}
+            onPress={() => open("DebitBatch", { month: monthOf(at), batchId: id })}
+          />
+        );
+      })}
+      <Button kind="plain" label={t("older")} onPress={() => setSince(addMonths(since, -12))} />
+    </Screen>
+  );
+};

@@ -1,0 +1,99 @@
+import { bankDayAfter, collectable } from "@equine/domain/billing/sepa/batches";
+import { sumOf } from "@equine/domain/billing/totals";
+import { newId } from "@equine/domain/common/ids";
+import { toggled } from "@equine/domain/common/lists";
+import { monthOf } from "@equine/domain/common/time";
+import { dotted } from "@equine/domain/language/formats";
+import { useState } from "react";
+import { billingCalls } from "@/api/billingCalls";
+import { Button } from "@/components/commons/Button";
+import { EmptyState } from "@/components/commons/EmptyState";
+import { DayField } from "@/components/commons/forms/DayField";
+import { Icon } from "@/components/commons/Icon";
+import { ListRow } from "@/components/commons/ListRow";
+import { LongList } from "@/components/commons/LongList";
+import { Notice } from "@/components/commons/Notice";
+import { Screen } from "@/components/commons/Screen";
+import { useClinic } from "@/context/clinic";
+import { useForm } from "@/hooks/useForm";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { SepaSetupNotice } from "./SepaSetupNotice";
+
+const TEXTS = {
+  title: ["Nueva remesa", "New batch"],
+  dateHint: [
+    "Avisa a tus clientes con 14 días, salvo que hayáis acordado otro plazo.",
+    "Give your clients 14 days' notice, unless you have agreed otherwise.",
+  ],
+  empty: [
+    "No hay facturas por cobrar de clientes con orden de domiciliación. Se firma en la cuenta de cada cliente.",
+    "No unpaid invoice belongs to a client with a mandate. It is signed in each client's account.",
+  ],
+  create: ["Crear la remesa · {{total}}", "Create the batch · {{total}}"],
+} as const;
+
+/** Banks want the file a day or two ahead. */
+const USUAL_LEAD = 3;
+
+export const NewBatchScreen = ({ invoiceId }: { invoiceId?: string }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { caller, syncNow } = useClinic();
+  const { replace } = useNavigate();
+  const today = useToday();
+  const [id] = useState(newId);
+  const [flipped, setFlipped] = useState<string[]>([]);
+  const offered = useRecords((read) => collectable(read, today), [today]);
+  const rows = offered?.map((row) => ({
+    ...row,
+    isTicked: (!invoiceId || row.invoice.id === invoiceId) !== flipped.includes(row.invoice.id),
+  }));
+  const ticked = rows?.filter(({ isTicked }) => isTicked) ?? [];
+  const form = useForm({ collectionDate: bankDayAfter(today, USUAL_LEAD) }, async (values) => {
+    const invoiceIds = ticked.map(({ invoice }) => invoice.id);
+    const { at } = await billingCalls.createBatch(caller, { id, invoiceIds, ...values });
+    syncNow();
+    replace("DebitBatch", { month: monthOf(at), batchId: id });
+  });
+
+  const header = (
+    <>
+      <SepaSetupNotice />
+      <DayField form={form} name="collectionDate" shortcuts={[7]} hint={t("dateHint")} />
+    </>
+  );
+  const footer = (
+    <>
+      {form.problem && <Notice tone="alarm" text={words.problemWithField(form.problem)} />}
+      <Button
+        disabled={ticked.length === 0}
+        label={t("create", { total: words.format.money(sumOf(ticked)) })}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </>
+  );
+  return (
+    <Screen list title={t("title")} footer={footer}>
+      <LongList
+        header={header}
+        items={rows}
+        keyOf={({ invoice }) => invoice.id}
+        empty={<EmptyState hint={t("empty")} />}
+        renderItem={({ invoice, amount, isTicked }) => (
+          <ListRow
+            start={<Icon name={isTicked ? "checkbox-marked" : "checkbox-blank-outline"} colour={isTicked ? "brand" : "edge"} size={30} />}
+            title={invoice.customer.name}
+            detail={dotted(invoice.number, words.format.day(invoice.date))}
+            amount={words.format.money(amount)}
+            checked={isTicked}
+            onPress={() => setFlipped(toggled(flipped, invoice.id))}
+          />
+        )}
+      />
+    </Screen>
+  );
+};

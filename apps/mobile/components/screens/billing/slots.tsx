@@ -1,0 +1,86 @@
+import { creditOf } from "@equine/domain/billing/credit";
+import { debtOf } from "@equine/domain/billing/debtors";
+import { OPEN_QUOTES } from "@equine/domain/billing/fields";
+import { bookingOf } from "@equine/domain/billing/quotes";
+import { settingsOf } from "@equine/domain/billing/taxes";
+import { dotted } from "@equine/domain/language/formats";
+import type { Stored } from "@equine/domain/model/entities";
+import { ListRow } from "@/components/commons/ListRow";
+import { useClinic } from "@/context/clinic";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { TaxAlert } from "./agency/TaxAlert";
+import { ExtraPayments } from "./ExtraPayments";
+import { QuoteRow } from "./quotes/QuoteRow";
+import { MandateRow } from "./sepa/MandateRow";
+
+const TEXTS = {
+  account: ["Cuenta y presupuestos", "Account and quotes"],
+  owes: ["Debe {{amount}}", "Owes {{amount}}"],
+  settled: ["No debe nada", "Owes nothing"],
+  credit: ["{{amount}} a su favor", "{{amount}} in credit"],
+  toApprove: ["Presupuesto por aprobar", "Quote to approve"],
+  toBook: ["{{name}} espera cita", "{{name}} is waiting for a visit"],
+} as const;
+
+/** Money taken twice, trouble with the tax agency, and approved quotes that nobody has booked. */
+export const BillingAttention = () => {
+  const t = useTexts(TEXTS);
+  const isBiller = useMayOpen()("QuoteForm");
+  const waiting = useRecords(async (read) => {
+    const approved = (await read.list("quote", OPEN_QUOTES)).filter((quote) => quote.status === "approved" && !quote.workedAt);
+    const found = await Promise.all(
+      approved.map(async (quote) =>
+        (await bookingOf(read, quote)) ? [] : [{ quote, name: (await read.get("client", quote.clientId))?.name }],
+      ),
+    );
+    return found.flat();
+  });
+  return (
+    isBiller && (
+      <>
+        <ExtraPayments />
+        <TaxAlert />
+        {waiting?.map(({ quote, name }) => <QuoteRow key={quote.id} quote={quote} title={t("toBook", { name })} />)}
+      </>
+    )
+  );
+};
+
+export const ClientBilling = ({ client: { id: clientId } }: { client: Stored<"client"> }) => {
+  const t = useTexts(TEXTS);
+  const { format } = useWords();
+  const { open } = useNavigate();
+  const isOffered = useMayOpen()("ClientAccount");
+  const sums = useRecords(
+    async (read) => ({ debt: (await debtOf(read, clientId)).total, credit: await creditOf(read, clientId) }),
+    [clientId],
+  );
+  if (!isOffered || !sums) return null;
+  const detail = dotted(
+    sums.debt === "0.00" ? t("settled") : t("owes", { amount: format.money(sums.debt) }),
+    sums.credit !== "0.00" && t("credit", { amount: format.money(sums.credit) }),
+  );
+  return (
+    <ListRow icon="wallet-outline" iconTint="mint" title={t("account")} detail={detail} onPress={() => open("ClientAccount", { clientId })} />
+  );
+};
+
+export const OwnerBilling = () => {
+  const t = useTexts(TEXTS);
+  const { clientId } = useClinic().viewer;
+  const shown = useRecords(async (read) => ({
+    quotes: await read.list("quote", OPEN_QUOTES),
+    takesDebits: Boolean((await settingsOf(read)).creditorId),
+  }));
+  if (!clientId || !shown) return null;
+  return (
+    <>
+      {shown.quotes.map((quote) => (
+        <QuoteRow key={quote.id} quote={quote} title={quote.status === "sent" ? t("toApprove") : undefined} />
+      ))}
+      {shown.takesDebits && <MandateRow clientId={clientId} />}
+    </>
+  );
+};

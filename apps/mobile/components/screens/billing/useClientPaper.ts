@@ -1,0 +1,18 @@
+import { type ClientPaper, clientPaper } from "@equine/domain/billing/clientPapers";
+import { settingsOf } from "@equine/domain/billing/taxes";
+import { refuse } from "@equine/domain/common/refusal";
+import { toInstant } from "@equine/domain/common/time";
+import { useClinic } from "@/context/clinic";
+import { sharePaper } from "@/services/papers";
+
+/** Shares one of a client's papers. While anything is unsent the server's copy could be out of date, so the device draws it. */
+export function useClientPaper(clientId: string) {
+  const { store, clinic, transport } = useClinic();
+  return async (kind: ClientPaper, id = clientId) => {
+    const client = (await store.get("client", clientId)) ?? refuse("not_found");
+    const desk = { read: store, clinic, client, settings: await settingsOf(store), now: toInstant(Date.now()) };
+    const isCurrent = store.state.queue.items.length === 0;
+    const path = isCurrent ? `/billing/clients/${clientId}/${kind}/${id}/pdf` : undefined;
+    await sharePaper(await clientPaper(kind, desk, id), transport, path);
+  };
+}

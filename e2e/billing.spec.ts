@@ -1,0 +1,224 @@
+import { randomUUID } from "node:crypto";
+import { settingsId } from "@equine/domain/billing/taxes";
+import { unzipSync } from "fflate";
+import { sendDueRecords } from "../apps/server/src/billing/agency/queue";
+import { startAgencyStandIn } from "../apps/server/src/billing/testing/agencyStandIn";
+import { CLINIC_IBAN, MANDATE } from "../apps/server/src/billing/testing/fixtures";
+import { CLIENT, newVet, sampleVet } from "../apps/server/testing/client";
+import { pdfText } from "../apps/server/testing/pdf";
+import { expect, TABLET, test } from "./support/fixtures";
+
+const visit = (device, path) => device.page.goto(`/app/${path}`);
+
+async function chooseFile(device, button, name, buffer) {
+  const [chooser] = await Promise.all([device.page.waitForEvent("filechooser"), device.tap(button)]);
+  await chooser.setFiles({ name, mimeType: "application/octet-stream", buffer });
+}
+
+async function pay(device, amount) {
+  await device.tap("Cobrar");
+  await device.fill({ Importe: amount });
+  await device.tap("Registrar el pago");
+}
+
+test("acceptance check 7: the owner approves a quote of 193.60, and with no signal it becomes the next invoice", async ({ server, newDevice }) => {
+  const account = await newVet(server, { nextInvoiceNo: 41 });
+  const clientId = await account.create("client", CLIENT);
+  const horseId = await account.create("horse", { name: "Faraón", clientId });
+  await account.create("catalogItem", { name: "Odontoplastia", prices: ["95", "80"] });
+  const [vet, owner] = await Promise.all([newDevice(account), newDevice(await account.invite({ role: "owner", clientId, horseIds: [horseId] }))]);
+
+  await vet.tap("Cobros", "Presupuestos", /Nuevo presupuesto/, /^Caballo: /, /Faraón/, /Añadir servicio/, /Odontoplastia/, "Tarifa 2");
+  await vet.fill({ Cantidad: "2" });
+  await vet.inspect("quote-line");
+  await vet.tap("Listo");
+  await vet.sees("193,60");
+  await vet.inspect("quote-form");
+  await vet.tap("Guardar", "Enviar");
+  await vet.sees("Enviado");
+  await vet.allSent();
+  expect(await pdfText((await vet.download("PDF")).bytes)).toMatch(/Presupuesto.*Odontoplastia.*193,60/);
+
+  await owner.page.reload();
+  await owner.tap(/Presupuesto por aprobar/, "Aprobar");
+  await owner.sees("Aprobado");
+  await owner.allSent();
+  await vet.page.reload();
+  await vet.sees("Aprobado");
+  await vet.inspect("quote", { axe: true });
+  await vet.goOffline();
+  await vet.tap("Facturar");
+  await vet.sees("Pendiente de número");
+  await vet.goOnline();
+  await vet.sees("Factura A-0041", "193,60");
+});
+
+test("acceptance check 8, a reversed payment, and a cancellation whose money carries over", async ({ server, newDevice }) => {
+  const account = await newVet(server);
+  await account.treatHorse({ line: { qty: 1, unitPrice: "100", vatRate: "0" } });
+  const vet = await newDevice(account);
+  await vet.tap("Cobros", /Marta Ruiz/, /Facturar 100,00/);
+  await vet.sees("Factura A-0001");
+  await pay(vet, "40");
+  await vet.sees("Pago parcial");
+  await pay(vet, "61");
+  await vet.sees("Es más de lo que queda por pagar: 60,00");
+  await vet.fill({ Importe: "60" });
+  await vet.tap("Registrar el pago");
+  await vet.sees("Pagada");
+  await expect(vet.control("Cobrar")).toHaveCount(0);
+  await vet.allSent();
+  const [{ id: invoiceId }] = await account.all("invoice");
+  expect(await account.attempt("create", "payment", { invoiceId, amount: "1", method: "cash" })).toBe("overpayment");
+
+  await vet.tap(/Efectivo.*60,00/);
+  expect(await pdfText((await vet.download("Recibo")).bytes)).toMatch(/Recibo.*A-0001.*60,00/);
+  await vet.tap("Anotado por error");
+  await vet.inspect("payment");
+  await vet.tap("Anular el pago");
+  await vet.sees("Pago parcial", "Fallido");
+
+  await vet.tap(/Rectificar o anular/);
+  await vet.fill({ Motivo: "Descuento acordado", "Nivelación · Faraón": "10" });
+  await vet.sees("-10,00");
+  await vet.inspect("correction");
+  await vet.tap("Emitir la rectificativa");
+  await vet.sees("A.R-0001", "50,00");
+  await vet.inspect("invoice-corrected");
+  await vet.tap(/Rectificar o anular/, "Anularla entera");
+  await vet.fill({ Motivo: "NIF equivocado" });
+  await vet.tap("Emitir la rectificativa");
+  await vet.sees("Anulada", "A.R-0002");
+  await vet.tap("Volver", /Marta Ruiz/, /Facturar 100,00/);
+  await vet.sees("Factura A-0002", "Saldo a favor", "Pago parcial");
+});
+
+test("co-owners are invoiced at once, and a direct debit is collected and then returned", async ({ server, newDevice }) => {
+  const account = await newVet(server);
+  await account.update("clinic", account.clinicId, { iban: CLINIC_IBAN });
+  const [marta, pablo] = [await account.create("client", CLIENT), await account.create("client", { ...CLIENT, name: "Pablo Muñoz" })];
+  const horseId = await account.create("horse", { name: "Faraón", clientId: marta });
+  for (const [clientId, percent] of [[marta, 66.65], [pablo, 33.35]]) {
+    await account.create("ownershipShare", { horseId, clientId, percent, from: "2020-01-01" });
+  }
+  await account.create("serviceLine", { horseId, name: "Consulta", unitPrice: "51", vatRate: "0" });
+  const vet = await newDevice(account);
+  await vet.tap("Cobros", "Facturar a todos");
+  await vet.sees("33,99", "17,01");
+  await vet.inspect("run");
+  await vet.tap(/Emitir 2 facturas · 51,00/);
+  await vet.sees("Hecho.");
+
+  await visit(vet, "billing/settings");
+  await vet.fill({ "Identificador de acreedor SEPA": "ES12000B12345674" });
+  await vet.tap("Guardar");
+  await vet.sees("No es un identificador de acreedor válido");
+  await vet.fill({ "Identificador de acreedor SEPA": "ES11000B12345674" });
+  await vet.inspect("billing-settings");
+  await vet.tap("Guardar");
+  await expect.poll(() => account.find("billingSettings", settingsId(account.clinicId))).toBeTruthy();
+  await account.create("mandate", { ...MANDATE, debtorName: "Marta Ruiz", clientId: marta });
+
+  await vet.tap("Cobros", "Por cobrar", /Pablo Muñoz/, /Pedir por SEPA/);
+  await vet.fill({ IBAN: "ES10 9999 0001 4100 0000 0003", "Lugar de la firma": "Sevilla" });
+  const pad = vet.page.locator("canvas");
+  await pad.hover({ position: { x: 30, y: 90 } });
+  await vet.page.mouse.down();
+  const { x, y } = await pad.boundingBox();
+  for (const step of [1, 2, 3, 4, 5]) await vet.page.mouse.move(x + 30 + step * 40, y + 40 + (step % 2) * 50, { steps: 4 });
+  await vet.page.mouse.up();
+  await vet.inspect("mandate");
+  await vet.tap("Firmar la orden");
+  await expect(vet.page.getByRole("alert").first()).toContainText("IBAN");
+  await vet.fill({ IBAN: MANDATE.iban });
+  await vet.tap("Firmar la orden");
+  await expect.poll(async () => (await account.all("mandate")).length).toBe(2);
+
+  await vet.tap("Volver", "Remesas", "Nueva remesa");
+  await vet.sees("51,00");
+  await vet.inspect("new-batch");
+  await vet.tap(/Crear la remesa · 51,00/);
+  const file = (await vet.download("Fichero para el banco")).bytes.toString();
+  expect(file).toMatch(/pain\.008\.001\.08.*<CtrlSum>51\.00<\/CtrlSum>.*Pablo Munoz/);
+  await vet.inspect("batch", { axe: true });
+  await vet.tap("Marcar como cobrada");
+  const [, debit] = /<EndToEndId>(\w+)<\/EndToEndId><\/PmtId><InstdAmt Ccy="EUR">17\.01/.exec(file);
+  const returned = `<Document><CstmrPmtStsRpt><OrgnlPmtInfAndSts><TxInfAndSts><OrgnlEndToEndId>${debit}</OrgnlEndToEndId><TxSts>RJCT</TxSts><StsRsnInf><Rsn><Cd>AM04</Cd></Rsn></StsRsnInf></TxInfAndSts></OrgnlPmtInfAndSts></CstmrPmtStsRpt></Document>`;
+  await chooseFile(vet, "Leer fichero de devoluciones", "devoluciones.xml", Buffer.from(returned));
+  await vet.sees("Sin fondos");
+  const statuses = async () => Object.fromEntries((await account.all("invoice")).map(({ total, status }) => [total, status]));
+  await expect.poll(statuses).toEqual({ 33.99: "paid", 17.01: "issued" });
+});
+
+test("cash taken twice with no signal is kept as the client's credit", async ({ server, newDevice }) => {
+  const account = await newVet(server);
+  const { request, clientId } = await account.treatHorse();
+  await account.ok("POST", "/invoices", request);
+  const vet = await newDevice(account);
+  await vet.tap("Cobros", "Por cobrar", /Marta Ruiz/);
+  await vet.goOffline();
+  await pay(vet, "100");
+  await account.create("payment", { id: randomUUID(), invoiceId: request.id, amount: "150", method: "cash" });
+  await vet.goOnline();
+  await vet.tap("Volver", "Dejarlo a su favor");
+  await expect.poll(() => account.all("credit")).toMatchObject([{ clientId, amount: "56.40" }]);
+  expect((await account.find("invoice", request.id)).status).toBe("paid");
+});
+
+test("on a tablet: the cash flow, a debtor's reminder and payment, and the accountant's zip", async ({ server, newDevice }) => {
+  const vet = await newDevice(await sampleVet(server), TABLET);
+  await vet.tap("Cobros", "Tesorería");
+  await vet.sees("Por entrar", "Quién debe");
+  await vet.inspect("cash-flow-tablet", { axe: true });
+  await vet.page.setViewportSize({ width: 390, height: 844 });
+  await vet.inspect("cash-flow");
+  await vet.tap(/1 factura · /, "Recordar");
+  await vet.sees("Le recordamos que tiene pendiente");
+  await vet.tap("Cerrar");
+  await vet.inspect("account");
+  await vet.tap("Cobro o entrega a cuenta", "Guardar");
+  await expect(vet.control("Recordar")).toHaveCount(0);
+
+  await visit(vet, "billing/accountant");
+  await vet.tap(/^T\d/);
+  await vet.inspect("accountant");
+  const files = Object.keys(unzipSync((await vet.download("Descargar el zip")).bytes));
+  expect(files[0]).toMatch(/\.xlsx$/);
+  expect(files[1]).toMatch(/^PDF\/Factura-EJ/);
+  await vet.tap("Volver", "Cobros");
+  await vet.inspect("billing");
+});
+
+test("a vet turns sending on, and sees what the agency refused and how to fix it", async ({ server, newDevice }) => {
+  const agency = await startAgencyStandIn();
+  try {
+    Object.assign(server.services.settings, agency.settings);
+    const account = await newVet(server);
+    const vet = await newDevice(account);
+    await visit(vet, "billing/tax-agency");
+    await vet.sees("No se está enviando nada a Hacienda");
+    await chooseFile(vet, "Añadir el certificado", "clinica.p12", Buffer.from(agency.upload.certificate, "base64"));
+    await vet.fill({ "Contraseña del certificado": agency.upload.certificatePassword });
+    await vet.tap("Guardar");
+    await vet.sees("válido hasta");
+    await vet.tap("Activar el envío");
+    await vet.fill({ "Código postal del domicilio fiscal": "41001" });
+    await vet.tap("Activar para siempre");
+    await vet.sees("se comunican a Hacienda desde");
+
+    const { request } = await account.treatHorse({ client: { ...CLIENT, name: "Desconocido" } });
+    await account.ok("POST", "/invoices", request);
+    await sendDueRecords(server.services);
+    await vet.page.reload();
+    await vet.tap("Comprobar");
+    await vet.sees("Todo cuadra", "1 registro por corregir");
+    await vet.inspect("tax-agency");
+    await vet.tap(/A-0001/);
+    await vet.fill({ Nombre: "Marta Ruiz" });
+    await vet.inspect("tax-record");
+    await vet.tap("Enviar la subsanación");
+    await vet.sees("Subsanación · Por enviar");
+  } finally {
+    agency.stop();
+  }
+});
