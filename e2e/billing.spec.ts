@@ -21,14 +21,29 @@ async function pay(device, amount) {
   await device.tap("Registrar el pago");
 }
 
-test("acceptance check 7: the owner approves a quote of 193.60, and with no signal it becomes the next invoice", async ({ server, newDevice }) => {
+test("acceptance check 7: the owner approves a quote of 193.60, and with no signal it becomes the next invoice", async ({
+  server,
+  newDevice,
+}) => {
   const account = await newVet(server, { nextInvoiceNo: 41 });
   const clientId = await account.create("client", CLIENT);
   const horseId = await account.create("horse", { name: "Faraón", clientId });
   await account.create("catalogItem", { name: "Odontoplastia", prices: ["95", "80"] });
-  const [vet, owner] = await Promise.all([newDevice(account), newDevice(await account.invite({ role: "owner", clientId, horseIds: [horseId] }))]);
+  const [vet, owner] = await Promise.all([
+    newDevice(account),
+    newDevice(await account.invite({ role: "owner", clientId, horseIds: [horseId] })),
+  ]);
 
-  await vet.tap("Cobros", "Presupuestos", /Nuevo presupuesto/, /^Caballo: /, /Faraón/, /Añadir servicio/, /Odontoplastia/, "Tarifa 2");
+  await vet.tap(
+    "Cobros",
+    "Presupuestos",
+    /Nuevo presupuesto/,
+    /^Caballo: /,
+    /Faraón/,
+    /Añadir servicio/,
+    /Odontoplastia/,
+    "Tarifa 2",
+  );
   await vet.fill({ Cantidad: "2" });
   await vet.inspect("quote-line");
   await vet.tap("Listo");
@@ -53,7 +68,10 @@ test("acceptance check 7: the owner approves a quote of 193.60, and with no sign
   await vet.sees("Factura A-0041", "193,60");
 });
 
-test("acceptance check 8, a reversed payment, and a cancellation whose money carries over", async ({ server, newDevice }) => {
+test("acceptance check 8, a reversed payment, and a cancellation whose money carries over", async ({
+  server,
+  newDevice,
+}) => {
   const account = await newVet(server);
   await account.treatHorse({ line: { qty: 1, unitPrice: "100", vatRate: "0" } });
   const vet = await newDevice(account);
@@ -93,12 +111,21 @@ test("acceptance check 8, a reversed payment, and a cancellation whose money car
   await vet.sees("Factura A-0002", "Saldo a favor", "Pago parcial");
 });
 
-test("co-owners are invoiced at once, and a direct debit is collected and then returned", async ({ server, newDevice }) => {
+test("co-owners are invoiced at once, and a direct debit is collected and then returned", async ({
+  server,
+  newDevice,
+}) => {
   const account = await newVet(server);
   await account.update("clinic", account.clinicId, { iban: CLINIC_IBAN });
-  const [marta, pablo] = [await account.create("client", CLIENT), await account.create("client", { ...CLIENT, name: "Pablo Muñoz" })];
+  const [marta, pablo] = [
+    await account.create("client", CLIENT),
+    await account.create("client", { ...CLIENT, name: "Pablo Muñoz" }),
+  ];
   const horseId = await account.create("horse", { name: "Faraón", clientId: marta });
-  for (const [clientId, percent] of [[marta, 66.65], [pablo, 33.35]]) {
+  for (const [clientId, percent] of [
+    [marta, 66.65],
+    [pablo, 33.35],
+  ]) {
     await account.create("ownershipShare", { horseId, clientId, percent, from: "2020-01-01" });
   }
   await account.create("serviceLine", { horseId, name: "Consulta", unitPrice: "51", vatRate: "0" });
@@ -125,7 +152,8 @@ test("co-owners are invoiced at once, and a direct debit is collected and then r
   await pad.hover({ position: { x: 30, y: 90 } });
   await vet.page.mouse.down();
   const { x, y } = await pad.boundingBox();
-  for (const step of [1, 2, 3, 4, 5]) await vet.page.mouse.move(x + 30 + step * 40, y + 40 + (step % 2) * 50, { steps: 4 });
+  for (const step of [1, 2, 3, 4, 5])
+    await vet.page.mouse.move(x + 30 + step * 40, y + 40 + (step % 2) * 50, { steps: 4 });
   await vet.page.mouse.up();
   await vet.inspect("mandate");
   await vet.tap("Firmar la orden");
@@ -146,7 +174,8 @@ test("co-owners are invoiced at once, and a direct debit is collected and then r
   const returned = `<Document><CstmrPmtStsRpt><OrgnlPmtInfAndSts><TxInfAndSts><OrgnlEndToEndId>${debit}</OrgnlEndToEndId><TxSts>RJCT</TxSts><StsRsnInf><Rsn><Cd>AM04</Cd></Rsn></StsRsnInf></TxInfAndSts></OrgnlPmtInfAndSts></CstmrPmtStsRpt></Document>`;
   await chooseFile(vet, "Leer fichero de devoluciones", "devoluciones.xml", Buffer.from(returned));
   await vet.sees("Sin fondos");
-  const statuses = async () => Object.fromEntries((await account.all("invoice")).map(({ total, status }) => [total, status]));
+  const statuses = async () =>
+    Object.fromEntries((await account.all("invoice")).map(({ total, status }) => [total, status]));
   await expect.poll(statuses).toEqual({ 33.99: "paid", 17.01: "issued" });
 });
 
@@ -165,7 +194,10 @@ test("cash taken twice with no signal is kept as the client's credit", async ({ 
   expect((await account.find("invoice", request.id)).status).toBe("paid");
 });
 
-test("on a tablet: the cash flow, a debtor's reminder and payment, and the accountant's zip", async ({ server, newDevice }) => {
+test("on a tablet: the cash flow, a debtor's reminder and payment, and the accountant's zip", async ({
+  server,
+  newDevice,
+}) => {
   const vet = await newDevice(await sampleVet(server), TABLET);
   await vet.tap("Cobros", "Tesorería");
   await vet.sees("Por entrar", "Quién debe");

@@ -96,9 +96,13 @@ export function incomeByService({ invoices }: Books): { name: string; amount: Mo
 export async function expectedMoney(read: Reader, today: Day) {
   const { total: owed, overdue } = await debtorsByAge(read, today);
   const payers = await Promise.all(
-    (await unbilledWork(read)).map(async ({ clientId, charges }) => dueOf(amountsOf(charges, await termsFor(read, clientId)))),
+    (await unbilledWork(read)).map(async ({ clientId, charges }) =>
+      dueOf(amountsOf(charges, await termsFor(read, clientId))),
+    ),
   );
-  const quotes = (await read.list("quote", OPEN_QUOTES)).filter(({ status, workedAt }) => status === "approved" && !workedAt);
+  const quotes = (await read.list("quote", OPEN_QUOTES)).filter(
+    ({ status, workedAt }) => status === "approved" && !workedAt,
+  );
   const [unbilled, quoted] = [sumMoney(payers), sumMoney(quotes.map(({ total }) => total))];
   return { overdue, notDue: subtractMoney(owed, overdue), unbilled, quoted, total: sumMoney([owed, unbilled, quoted]) };
 }

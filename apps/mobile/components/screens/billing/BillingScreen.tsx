@@ -58,7 +58,10 @@ async function rowsOf(read: Reader, view: View, month: string): Promise<(PayerBa
     return sortBy(byId(quotes).values(), ({ at }) => at, "desc");
   }
   return Promise.all(
-    (await unbilledWork(read)).map(async (owed) => ({ ...owed, total: amountsOf(owed.charges, await termsFor(read, owed.clientId)).total })),
+    (await unbilledWork(read)).map(async (owed) => ({
+      ...owed,
+      total: amountsOf(owed.charges, await termsFor(read, owed.clientId)).total,
+    })),
   );
 }
 
@@ -71,9 +74,7 @@ export const BillingScreen = () => {
   const [view, setView] = useState<View>("unbilled");
   const [month, setMonth] = useState(`${monthOf(useToday())}-01`);
   const clients = useRecords(async (read) => byId(await read.list("client")));
-  const rows = useRecords((read) => rowsOf(read, view, month),
-    [view, month],
-  );
+  const rows = useRecords((read) => rowsOf(read, view, month), [view, month]);
 
   const header = (
     <>
@@ -91,10 +92,17 @@ export const BillingScreen = () => {
         onChange={setView}
         options={VIEWS.map((value) => ({ value, label: t(value) }))}
       />
-      {view === "quotes" && <AddRow icon="file-edit-outline" label={t("newQuote")} onPress={() => open("QuoteForm", {})} />}
+      {view === "quotes" && (
+        <AddRow icon="file-edit-outline" label={t("newQuote")} onPress={() => open("QuoteForm", {})} />
+      )}
       {(view === "all" || view === "quotes") && <MonthStepper value={month} onChange={setMonth} />}
       {view === "unbilled" && (rows?.length ?? 0) > 1 && (
-        <Button kind="outline" icon="file-multiple-outline" label={t("invoiceAll")} onPress={() => open("InvoiceRun")} />
+        <Button
+          kind="outline"
+          icon="file-multiple-outline"
+          label={t("invoiceAll")}
+          onPress={() => open("InvoiceRun")}
+        />
       )}
     </>
   );

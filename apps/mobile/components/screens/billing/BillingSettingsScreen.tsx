@@ -20,7 +20,10 @@ import { pickPhoto } from "@/services/photos";
 
 const TEXTS = {
   taxHint: ["IGIC en Canarias; IPSI en Ceuta y Melilla.", "IGIC in the Canaries; IPSI in Ceuta and Melilla."],
-  rateHint: ["Confírmalo con tu gestoría. El catálogo pasa a este tipo.", "Confirm it with your accountant. The catalogue moves to this rate."],
+  rateHint: [
+    "Confírmalo con tu gestoría. El catálogo pasa a este tipo.",
+    "Confirm it with your accountant. The catalogue moves to this rate.",
+  ],
   none: ["Ninguna", "None"],
   withholdingHint: [
     "Solo si facturas como autónomo, y solo a los clientes que marques en su cuenta.",
@@ -30,7 +33,10 @@ const TEXTS = {
   pickLogo: ["Elegir logotipo", "Choose a logo"],
   removeLogo: ["Quitar el logotipo", "Remove the logo"],
   debits: ["Domiciliaciones", "Direct debits"],
-  creditorHint: ["Te lo da tu banco. Con tu NIF suele ser {{id}}.", "Your bank gives it to you. With your tax id it is usually {{id}}."],
+  creditorHint: [
+    "Te lo da tu banco. Con tu NIF suele ser {{id}}.",
+    "Your bank gives it to you. With your tax id it is usually {{id}}.",
+  ],
   versionHint: ["Usa el .02 solo si tu banco lo pide.", "Use .02 only if your bank asks for it."],
   noIban: ["Falta el IBAN de la clínica.", "The clinic's IBAN is missing."],
   add: ["Ponerlo", "Add it"],
@@ -65,10 +71,17 @@ const SettingsForm = ({ settings }: { settings: BillingSettings }) => {
     <FormScreen form={form} title={words.entity("billingSettings")}>
       <ChoiceField form={form} name="taxName" options={TAX_NAMES} hint={t("taxHint")} />
       {form.values.taxName !== "iva" && <TextField form={form} name="localRate" kind="decimal" hint={t("rateHint")} />}
-      <ChoiceField form={form} name="withholdingRate" options={[{ value: "", label: t("none") }, ...rates]} hint={t("withholdingHint")} />
+      <ChoiceField
+        form={form}
+        name="withholdingRate"
+        options={[{ value: "", label: t("none") }, ...rates]}
+        hint={t("withholdingHint")}
+      />
       <Heading title={t("paper")} />
       <Row>
-        {logo && <Image source={logo} alt={words.field("logo")} contentFit="contain" style={{ width: 72, height: 56 }} />}
+        {logo && (
+          <Image source={logo} alt={words.field("logo")} contentFit="contain" style={{ width: 72, height: 56 }} />
+        )}
         <Button
           grow
           kind="outline"
@@ -76,7 +89,9 @@ const SettingsForm = ({ settings }: { settings: BillingSettings }) => {
           label={t("pickLogo")}
           onPress={() => pickPhoto().then((photo) => photo && setLogo(photo.bytes))}
         />
-        {logo && <Button iconOnly kind="plain" icon="delete-outline" label={t("removeLogo")} onPress={() => setLogo(null)} />}
+        {logo && (
+          <Button iconOnly kind="plain" icon="delete-outline" label={t("removeLogo")} onPress={() => setLogo(null)} />
+        )}
       </Row>
       <StepperField form={form} name="paymentDays" step={15} min={0} max={365} />
       <TextField form={form} name="invoiceNote" kind="long" />
@@ -86,7 +101,12 @@ const SettingsForm = ({ settings }: { settings: BillingSettings }) => {
           <Button kind="plain" label={t("add")} onPress={() => open("ClinicDetails")} />
         </Notice>
       )}
-      <TextField form={form} name="creditorId" kind="code" hint={t("creditorHint", { id: creditorIdFor(clinic.taxId) })} />
+      <TextField
+        form={form}
+        name="creditorId"
+        kind="code"
+        hint={t("creditorHint", { id: creditorIdFor(clinic.taxId) })}
+      />
       <ChoiceField form={form} name="sepaVersion" options={SEPA_VERSIONS} hint={t("versionHint")} />
     </FormScreen>
   );

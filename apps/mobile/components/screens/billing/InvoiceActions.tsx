@@ -51,7 +51,9 @@ export const RelatedInvoices = ({ invoice }: { invoice: Invoice }) => {
       {related?.isWaiting && <Notice tone="watch" text={t("waiting")} />}
       {corrects && <Notice text={`${words.field("reason")}: ${corrects.reason}`} />}
       {Boolean(related?.invoices.length) && <Heading title={corrects ? words.field("corrects") : t("correctives")} />}
-      {related?.invoices.map((one) => <BillRow key={one.id} bill={billOf(one)} />)}
+      {related?.invoices.map((one) => (
+        <BillRow key={one.id} bill={billOf(one)} />
+      ))}
     </>
   );
 };

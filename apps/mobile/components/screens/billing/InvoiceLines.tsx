@@ -24,30 +24,33 @@ export const InvoiceLines = ({
   const { format } = useWords();
   return (
     <>
-      {Array.from(groupBy(lines, ({ horseId }) => horseId), ([horseId, ofHorse]) => (
-        <Fragment key={horseId}>
-          <Text variant="strong" colour="brand-deep">
-            {ofHorse[0]?.horseName}
-          </Text>
-          {ofHorse.map(({ name, date, qty, unitPrice, discount, percent = 100, net }, index) => {
-            const detail = dotted(
-              date && format.dayAndMonth(date),
-              qty !== 1 && `${format.number(qty)} × ${format.money(unitPrice)}`,
-              discount && `−${format.percent(discount)}`,
-              percent !== 100 && `${format.number(percent)} %`,
-            );
-            return (
-              <View key={index} className="flex-row items-center gap-3 border-b border-rule pb-2.5">
-                <View className="flex-1">
-                  <Text variant="strong">{name}</Text>
-                  {detail !== "" && <Text variant="caption">{detail}</Text>}
+      {Array.from(
+        groupBy(lines, ({ horseId }) => horseId),
+        ([horseId, ofHorse]) => (
+          <Fragment key={horseId}>
+            <Text variant="strong" colour="brand-deep">
+              {ofHorse[0]?.horseName}
+            </Text>
+            {ofHorse.map(({ name, date, qty, unitPrice, discount, percent = 100, net }, index) => {
+              const detail = dotted(
+                date && format.dayAndMonth(date),
+                qty !== 1 && `${format.number(qty)} × ${format.money(unitPrice)}`,
+                discount && `−${format.percent(discount)}`,
+                percent !== 100 && `${format.number(percent)} %`,
+              );
+              return (
+                <View key={index} className="flex-row items-center gap-3 border-b border-rule pb-2.5">
+                  <View className="flex-1">
+                    <Text variant="strong">{name}</Text>
+                    {detail !== "" && <Text variant="caption">{detail}</Text>}
+                  </View>
+                  <Text variant="figure">{format.money(net)}</Text>
                 </View>
-                <Text variant="figure">{format.money(net)}</Text>
-              </View>
-            );
-          })}
-        </Fragment>
-      ))}
+              );
+            })}
+          </Fragment>
+        ),
+      )}
       <TotalRows amounts={amounts} terms={terms} />
     </>
   );

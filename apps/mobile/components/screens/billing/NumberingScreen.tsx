@@ -23,9 +23,17 @@ export const NumberingScreen = () => {
   const t = useTexts(TEXTS);
   const { clinic, caller, syncNow } = useClinic();
   const { back } = useNavigate();
-  const [full, simplified, corrective] = [seriesFor(clinic, "full"), seriesFor(clinic, "simplified"), seriesFor(clinic, "corrective")];
+  const [full, simplified, corrective] = [
+    seriesFor(clinic, "full"),
+    seriesFor(clinic, "simplified"),
+    seriesFor(clinic, "corrective"),
+  ];
   const form = useForm(
-    { lastFull: String(lastSerialOf(clinic, full)), lastSimplified: String(lastSerialOf(clinic, simplified)), lastCorrective: String(lastSerialOf(clinic, corrective)) },
+    {
+      lastFull: String(lastSerialOf(clinic, full)),
+      lastSimplified: String(lastSerialOf(clinic, simplified)),
+      lastCorrective: String(lastSerialOf(clinic, corrective)),
+    },
     async (values) => {
       await clinicCalls.confirmNumbering(caller, parseOrRefuse(numberingConfirmation, values));
       syncNow();

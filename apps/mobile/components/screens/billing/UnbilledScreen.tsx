@@ -14,7 +14,10 @@ export const UnbilledScreen = ({ clientId }: { clientId: string }) => {
   const words = useWords();
   const { month, choice } = useMonthChoice(clientId);
   const charges = useRecords(
-    async (read) => (await read.list("charge", UNBILLED)).filter((charge) => charge.clientId === clientId && (!month || monthOf(charge.date) === month)),
+    async (read) =>
+      (await read.list("charge", UNBILLED)).filter(
+        (charge) => charge.clientId === clientId && (!month || monthOf(charge.date) === month),
+      ),
     [clientId, month],
   );
   return (

@@ -3,11 +3,26 @@ import { lazyScreen } from "@/utils/route";
 
 export const billingFeature: Feature = {
   settings: [
-    { label: ["Facturación e impuestos", "Invoicing and taxes"], icon: "percent-outline", tint: "mint", to: ["BillingSettings"] },
-    { label: ["Hacienda y VERI*FACTU", "Tax agency and VERI*FACTU"], icon: "shield-check-outline", tint: "lilac", to: ["TaxAgency"] },
+    {
+      label: ["Facturación e impuestos", "Invoicing and taxes"],
+      icon: "percent-outline",
+      tint: "mint",
+      to: ["BillingSettings"],
+    },
+    {
+      label: ["Hacienda y VERI*FACTU", "Tax agency and VERI*FACTU"],
+      icon: "shield-check-outline",
+      tint: "lilac",
+      to: ["TaxAgency"],
+    },
   ],
   horseActions: [
-    { label: ["Presupuesto", "Quote"], icon: "file-edit-outline", tint: "butter", to: (horseId) => ["QuoteForm", { horseId }] },
+    {
+      label: ["Presupuesto", "Quote"],
+      icon: "file-edit-outline",
+      tint: "butter",
+      to: (horseId) => ["QuoteForm", { horseId }],
+    },
   ],
   slots: {
     attention: lazyScreen(async () => (await import("./slots")).BillingAttention),

@@ -29,7 +29,9 @@ export const BillingAttention = () => {
   const t = useTexts(TEXTS);
   const isBiller = useMayOpen()("QuoteForm");
   const waiting = useRecords(async (read) => {
-    const approved = (await read.list("quote", OPEN_QUOTES)).filter((quote) => quote.status === "approved" && !quote.workedAt);
+    const approved = (await read.list("quote", OPEN_QUOTES)).filter(
+      (quote) => quote.status === "approved" && !quote.workedAt,
+    );
     const found = await Promise.all(
       approved.map(async (quote) =>
         (await bookingOf(read, quote)) ? [] : [{ quote, name: (await read.get("client", quote.clientId))?.name }],
@@ -42,7 +44,9 @@ export const BillingAttention = () => {
       <>
         <ExtraPayments />
         <TaxAlert />
-        {waiting?.map(({ quote, name }) => <QuoteRow key={quote.id} quote={quote} title={t("toBook", { name })} />)}
+        {waiting?.map(({ quote, name }) => (
+          <QuoteRow key={quote.id} quote={quote} title={t("toBook", { name })} />
+        ))}
       </>
     )
   );
@@ -63,7 +67,13 @@ export const ClientBilling = ({ client: { id: clientId } }: { client: Stored<"cl
     sums.credit !== "0.00" && t("credit", { amount: format.money(sums.credit) }),
   );
   return (
-    <ListRow icon="wallet-outline" iconTint="mint" title={t("account")} detail={detail} onPress={() => open("ClientAccount", { clientId })} />
+    <ListRow
+      icon="wallet-outline"
+      iconTint="mint"
+      title={t("account")}
+      detail={detail}
+      onPress={() => open("ClientAccount", { clientId })}
+    />
   );
 };
 

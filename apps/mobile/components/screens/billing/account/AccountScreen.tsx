@@ -77,10 +77,18 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
         <Row>
           <Button grow kind="outline" icon="tray-arrow-up" label={t("statement")} onPress={() => share("statement")} />
           {debt.invoices.length > 0 && (
-            <Button grow kind="outline" icon="bell-outline" label={t("remind")} onPress={async () => setReminder(await reminderText(store, clinic, client))} />
+            <Button
+              grow
+              kind="outline"
+              icon="bell-outline"
+              label={t("remind")}
+              onPress={async () => setReminder(await reminderText(store, clinic, client))}
+            />
           )}
         </Row>
-        {exceeds(credit, "0") && <Button kind="plain" label={t("refund")} onPress={() => open("LumpSum", { clientId, kind: "refund" })} />}
+        {exceeds(credit, "0") && (
+          <Button kind="plain" label={t("refund")} onPress={() => open("LumpSum", { clientId, kind: "refund" })} />
+        )}
       </Card>
       {debt.invoices.map((invoice) => (
         <BillRow key={invoice.id} bill={billOf(invoice)} />
@@ -90,7 +98,10 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
         icon="percent-outline"
         iconTint="lilac"
         title={words.entity("taxProfile")}
-        detail={dotted(words.value(profile?.taxTreatment ?? "ordinary"), profile?.withholds && words.field("withholds"))}
+        detail={dotted(
+          words.value(profile?.taxTreatment ?? "ordinary"),
+          profile?.withholds && words.field("withholds"),
+        )}
         onPress={() => open("TaxProfile", { clientId })}
       />
       <Heading title={t("quotes")} />

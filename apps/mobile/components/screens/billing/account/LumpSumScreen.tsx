@@ -48,16 +48,28 @@ const LumpSumForm = ({ clientId, kind, name, credit, payable }: Params & Account
       invoiceIds: payable.map(({ invoice }) => invoice.id),
     },
     act: ({ invoiceIds, ...money }) =>
-      kind ? [create("credit", { ...money, clientId, kind })] : (read) => spreadPayment(read, clientId, invoiceIds, money),
+      kind
+        ? [create("credit", { ...money, clientId, kind })]
+        : (read) => spreadPayment(read, clientId, invoiceIds, money),
     onSaved: useNavigate().back,
   });
-  const invoices = payable.map(({ invoice, amount }) => ({ value: invoice.id, label: dotted(invoice.number, format.money(amount)) }));
+  const invoices = payable.map(({ invoice, amount }) => ({
+    value: invoice.id,
+    label: dotted(invoice.number, format.money(amount)),
+  }));
   return (
     <FormScreen form={form} title={t(kind ?? "receive")} subtitle={name}>
-      <TextField form={form} name="amount" kind="decimal" hint={kind || invoices.length > 0 ? undefined : t("deposit")} />
+      <TextField
+        form={form}
+        name="amount"
+        kind="decimal"
+        hint={kind || invoices.length > 0 ? undefined : t("deposit")}
+      />
       <ChoiceField form={form} name="method" options={METHODS} />
       <TextField form={form} name="providerRef" />
-      {!kind && invoices.length > 0 && <ChoiceField form={form} name="invoiceIds" options={invoices} hint={t("spread")} />}
+      {!kind && invoices.length > 0 && (
+        <ChoiceField form={form} name="invoiceIds" options={invoices} hint={t("spread")} />
+      )}
     </FormScreen>
   );
 };

@@ -15,7 +15,10 @@ const TEXTS = {
     "El 10 % es solo para titulares de una explotación ganadera. Confírmalo con tu gestoría.",
     "10% is only for the holder of a livestock holding. Confirm it with your accountant.",
   ],
-  withholdsHint: ["Empresas y profesionales españoles. Se les descuenta el {{rate}}.", "Spanish businesses and professionals. {{rate}} comes off."],
+  withholdsHint: [
+    "Empresas y profesionales españoles. Se les descuenta el {{rate}}.",
+    "Spanish businesses and professionals. {{rate}} comes off.",
+  ],
   noRate: [
     "No se aplica hasta que elijas tu retención en Ajustes, en «Facturación e impuestos».",
     "It does not apply until you choose your rate in Settings, under “Invoicing and taxes”.",

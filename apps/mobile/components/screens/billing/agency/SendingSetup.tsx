@@ -81,7 +81,12 @@ export const SendingSetup = ({ ledger }: { ledger: Stored<"taxLedger"> | undefin
     <Card>
       <Heading title={words.field("certificate")} />
       <Text variant="caption">{until ? t("held", { holder, day: words.format.day(until) }) : t("none")}</Text>
-      <Button kind="outline" icon="certificate-outline" label={t(until ? "renew" : "add")} onPress={() => pickFile().then(setStep)} />
+      <Button
+        kind="outline"
+        icon="certificate-outline"
+        label={t(until ? "renew" : "add")}
+        onPress={() => pickFile().then(setStep)}
+      />
       {until && !sendingSince && <Button label={t("turnOn")} onPress={() => setStep("turnOn")} />}
       {step === "turnOn" ? <TurnOnSheet onDone={done} /> : step && <CertificateSheet file={step} onDone={done} />}
     </Card>

@@ -26,7 +26,10 @@ const TEXTS = {
     "No se está enviando nada a Hacienda, y tus facturas no llevan el código QR tributario.",
     "Nothing is being sent to the tax agency, and your invoices carry no tax QR code.",
   ],
-  on: ["Las facturas se comunican a Hacienda desde el {{day}}.", "Invoices have been reported to the tax agency since {{day}}."],
+  on: [
+    "Las facturas se comunican a Hacienda desde el {{day}}.",
+    "Invoices have been reported to the tax agency since {{day}}.",
+  ],
   retrying: [
     "Hacienda no responde ({{text}}). Sigue facturando: se reintenta al menos cada hora.",
     "The agency does not answer ({{text}}). Keep invoicing: it is retried at least hourly.",
@@ -42,7 +45,10 @@ const TEXTS = {
     "Each invoice carries the hash of the one before, so it shows if one changes or goes missing.",
   ],
   verify: ["Comprobar", "Verify"],
-  sound: ["Todo cuadra. Facturas: {{invoices}}. Registros: {{records}}.", "Everything agrees. Invoices: {{invoices}}. Records: {{records}}."],
+  sound: [
+    "Todo cuadra. Facturas: {{invoices}}. Registros: {{records}}.",
+    "Everything agrees. Invoices: {{invoices}}. Records: {{records}}.",
+  ],
 } as const;
 
 const MOST_FAULTS_SHOWN = 20;
@@ -59,7 +65,12 @@ const ChainCheck = () => {
       {report?.faults.slice(0, MOST_FAULTS_SHOWN).map(({ fault, number }) => (
         <Notice key={fault + number} tone="alarm" text={t(fault, { number })} />
       ))}
-      <Button kind="outline" icon="link-variant" label={t("verify")} onPress={() => billingCalls.verify(caller).then(setReport)} />
+      <Button
+        kind="outline"
+        icon="link-variant"
+        label={t("verify")}
+        onPress={() => billingCalls.verify(caller).then(setReport)}
+      />
     </Card>
   );
 };
@@ -82,11 +93,18 @@ export const TaxAgencyScreen = () => {
       )}
       {sendFault && (
         <Notice tone="alarm" text={t(sendFault.stopped ? "stopped" : "retrying", sendFault)}>
-          {sendFault.stopped && <Button kind="plain" label={t("retry")} onPress={() => billingCalls.resumeSending(caller).then(syncNow)} />}
+          {sendFault.stopped && (
+            <Button kind="plain" label={t("retry")} onPress={() => billingCalls.resumeSending(caller).then(syncNow)} />
+          )}
         </Notice>
       )}
       {faulty.length + queued.length > 0 && (
-        <Heading title={dotted(faulty.length > 0 && t("faulty", { count: faulty.length }), queued.length > 0 && t("unsent", { count: queued.length }))} />
+        <Heading
+          title={dotted(
+            faulty.length > 0 && t("faulty", { count: faulty.length }),
+            queued.length > 0 && t("unsent", { count: queued.length }),
+          )}
+        />
       )}
     </>
   );

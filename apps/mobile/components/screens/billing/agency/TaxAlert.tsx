@@ -31,5 +31,13 @@ export const TaxAlert = () => {
     faulty.length > 0 && t("faulty", { count: faulty.length }),
   );
   if (!detail) return null;
-  return <ListRow icon="alert-outline" iconTint="alarm-wash" title={words.entity("taxLedger")} detail={detail} onPress={() => open("TaxAgency")} />;
+  return (
+    <ListRow
+      icon="alert-outline"
+      iconTint="alarm-wash"
+      title={words.entity("taxLedger")}
+      detail={detail}
+      onPress={() => open("TaxAgency")}
+    />
+  );
 };

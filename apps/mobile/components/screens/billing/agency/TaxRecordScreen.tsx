@@ -72,12 +72,21 @@ const Records = ({ invoice }: { invoice: Invoice }) => {
         <ListRow
           key={id}
           title={dotted(words.value(kind), words.value(delivery))}
-          detail={dotted(words.format.day(generatedAt.slice(0, 10)), agencyReply.code, agencyReply.text, agencyReply.receipt)}
+          detail={dotted(
+            words.format.day(generatedAt.slice(0, 10)),
+            agencyReply.code,
+            agencyReply.text,
+            agencyReply.receipt,
+          )}
         />
       ))}
       {isFaulty && last.kind !== "anulacion" && <Amendment invoice={invoice} />}
       {mayAnnul && invoice.status === "cancelled" && viewer.role === "vet" && (
-        <ConfirmButton label={t("annul")} consequence={t("annulHint")} onConfirm={() => billingCalls.annul(caller, invoice.id).then(syncNow)} />
+        <ConfirmButton
+          label={t("annul")}
+          consequence={t("annulHint")}
+          onConfirm={() => billingCalls.annul(caller, invoice.id).then(syncNow)}
+        />
       )}
     </Screen>
   );

@@ -62,7 +62,10 @@ const Takings = () => {
   const choose = (month: string) =>
     setView({ chosen: month, first: month < first ? month : month > period.to ? addMonths(month, 1 - count) : first });
   const months = useRecords(async (read) => flowByMonth(await booksOf(read, period, timeZone), period), [first, count]);
-  const services = useRecords(async (read) => incomeByService(await booksOf(read, monthsFrom(chosen, 1), timeZone)), [chosen]);
+  const services = useRecords(
+    async (read) => incomeByService(await booksOf(read, monthsFrom(chosen, 1), timeZone)),
+    [chosen],
+  );
   const flow = months?.find(({ month }) => month === monthOf(chosen));
 
   return (

@@ -12,7 +12,15 @@ export const FLOWS = ["billed", "collected"] as const;
 const HEIGHT = 140;
 
 /** Two bars a month. Tapping a month chooses it. */
-export const FlowChart = ({ months, chosen, onChoose }: { months: MonthFlow[]; chosen: string; onChoose(month: string): void }) => {
+export const FlowChart = ({
+  months,
+  chosen,
+  onChoose,
+}: {
+  months: MonthFlow[];
+  chosen: string;
+  onChoose(month: string): void;
+}) => {
   const t = useTexts(FLOW_TEXTS);
   const { format } = useWords();
   const tallest = Math.max(1, ...months.flatMap((flow) => FLOWS.map((name) => Number(flow[name]))));
@@ -34,7 +42,10 @@ export const FlowChart = ({ months, chosen, onChoose }: { months: MonthFlow[]; c
                 <View
                   key={one}
                   className="w-4 rounded-t-md"
-                  style={{ height: Math.max(2, (Number(flow[one]) / tallest) * HEIGHT), backgroundColor: FLOW_COLOURS[one] }}
+                  style={{
+                    height: Math.max(2, (Number(flow[one]) / tallest) * HEIGHT),
+                    backgroundColor: FLOW_COLOURS[one],
+                  }}
                 />
               ))}
             </View>

@@ -50,7 +50,9 @@ const QuoteForm = ({ horses, items, source, ...params }: Params & Directory) => 
   const [id] = useState(edited?.id ?? newId);
   const [isPicking, setPicking] = useState(false);
   const [editing, setEditing] = useState<{ line: QuotedLine; index: number }>();
-  const theirs = params.clientId ? [...horses.values()].find(({ clientId }) => clientId === params.clientId) : undefined;
+  const theirs = params.clientId
+    ? [...horses.values()].find(({ clientId }) => clientId === params.clientId)
+    : undefined;
   const firstHorseId = params.horseId ?? source?.lines[0]?.horseId ?? theirs?.id ?? "";
   const payerOf = (values: { clientId: string; horseId: string; lines: QuotedLine[] }) =>
     values.clientId || (horses.get(values.lines[0]?.horseId ?? values.horseId)?.clientId ?? "");
@@ -63,7 +65,9 @@ const QuoteForm = ({ horses, items, source, ...params }: Params & Directory) => 
       lines: (source?.lines ?? []) as QuotedLine[],
       note: source?.note ?? "",
     },
-    act: (values) => [createOrUpdate("quote", edited, { id, clientId: payerOf(values), lines: values.lines, note: values.note })],
+    act: (values) => [
+      createOrUpdate("quote", edited, { id, clientId: payerOf(values), lines: values.lines, note: values.note }),
+    ],
     onSaved: (values) =>
       edited?.clientId === payerOf(values) ? back() : replace("Quote", { clientId: payerOf(values), quoteId: id }),
   });
@@ -93,7 +97,12 @@ const QuoteForm = ({ horses, items, source, ...params }: Params & Directory) => 
       summary={<Fact strong label={words.field("total")} value={format.money(amountsOf(priced, terms).total)} />}
     >
       <RecordField form={form} name="horseId" entity="horse" hint={t("horseHint")} />
-      <RecordField form={{ ...form, values: { ...form.values, clientId } }} name="clientId" entity="client" label={words.field("payers")} />
+      <RecordField
+        form={{ ...form, values: { ...form.values, clientId } }}
+        name="clientId"
+        entity="client"
+        label={words.field("payers")}
+      />
       {priced.map(({ net, ...line }, index) => (
         <ListRow
           key={index}

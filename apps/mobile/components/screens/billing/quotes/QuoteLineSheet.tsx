@@ -45,7 +45,11 @@ export const QuoteLineSheet = ({ line, item, onDone, onClose }: Props) => {
   const discounts = DISCOUNTS.map((value) => ({ value, label: format.percent(value) }));
   return (
     <Sheet title={line.name} onClose={onClose}>
-      <ChoiceField form={withPrice} name="tier" options={TIERS.map((value) => ({ value, label: t("tier", { tier: value }) }))} />
+      <ChoiceField
+        form={withPrice}
+        name="tier"
+        options={TIERS.map((value) => ({ value, label: t("tier", { tier: value }) }))}
+      />
       <TextField form={form} name="unitPrice" kind="decimal" />
       <StepperField form={form} name="qty" min={1} />
       <ChoiceField form={form} name="discount" options={[{ value: "0", label: t("none") }, ...discounts]} />

@@ -38,7 +38,10 @@ const TEXTS = {
   reject: ["Rechazar", "Reject"],
   rejectHint: ["No se puede deshacer.", "This cannot be undone."],
   book: ["Citar", "Book"],
-  booked: ["Visita el {{day}} a las {{time}}. Empezará con estos servicios.", "Visit on {{day}} at {{time}}. It starts with these services."],
+  booked: [
+    "Visita el {{day}} a las {{time}}. Empezará con estos servicios.",
+    "Visit on {{day}} at {{time}}. It starts with these services.",
+  ],
   worked: [
     "Sus servicios ya están anotados como trabajo hecho. Se facturarán tal como estén ahora.",
     "Its services are recorded as work done. They are invoiced as they stand now.",
@@ -87,12 +90,16 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
     sent: <Button grow icon="thumb-up-outline" label={t("approve")} onPress={() => mark("approved")} />,
     approved: isStaff && (
       <>
-        {mayBook && <Button grow kind="outline" icon="calendar-plus" label={t("book")} onPress={() => setBooking(true)} />}
+        {mayBook && (
+          <Button grow kind="outline" icon="calendar-plus" label={t("book")} onPress={() => setBooking(true)} />
+        )}
         <Button grow icon="file-document-outline" label={t("convert")} onPress={convert} />
       </>
     ),
     rejected: false,
-    invoiced: invoiceId && <Button grow label={t("seeInvoice")} onPress={() => open("Invoice", { clientId, invoiceId })} />,
+    invoiced: invoiceId && (
+      <Button grow label={t("seeInvoice")} onPress={() => open("Invoice", { clientId, invoiceId })} />
+    ),
   }[status];
   const when = shown?.booking && wallClock(shown.booking.start, clinic.timeZone);
 

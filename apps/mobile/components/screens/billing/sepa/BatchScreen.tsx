@@ -32,11 +32,16 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
   const words = useWords();
   const { store, clinic } = useClinic();
   const payments = useRecords((read) => paymentsOfBatch(read, batch), [batch.id]);
-  const titles = new Map(batch.debits.map(({ paymentId, debtorName, number }) => [paymentId, dotted(debtorName, number)]));
+  const titles = new Map(
+    batch.debits.map(({ paymentId, debtorName, number }) => [paymentId, dotted(debtorName, number)]),
+  );
   const toCollect = markCollected(payments ?? []);
 
   const share = () =>
-    shareFile({ bytes: new TextEncoder().encode(debitFile(batch, clinic.timeZone)), type: "application/xml" }, batchFileName(batch));
+    shareFile(
+      { bytes: new TextEncoder().encode(debitFile(batch, clinic.timeZone)), type: "application/xml" },
+      batchFileName(batch),
+    );
   async function readReturns() {
     const file = await pickFile();
     if (!file) return;

@@ -40,7 +40,9 @@ export const BatchesScreen = () => {
   const [since, setSince] = useState(addMonths(today, -MONTHS_SHOWN));
   const batches = useRecords(
     async (read) => {
-      const months = await Promise.all(monthsSpanning(since, today).map((month) => read.list("sepaBatch", booksGroup(month))));
+      const months = await Promise.all(
+        monthsSpanning(since, today).map((month) => read.list("sepaBatch", booksGroup(month))),
+      );
       return Promise.all(
         sortBy(months.flat(), ({ at }) => at, "desc").map(async (batch) => ({
           batch,
@@ -67,7 +69,11 @@ export const BatchesScreen = () => {
             icon={isPending ? "clock-outline" : "bank-check"}
             iconTint={isPending ? "butter" : "mint"}
             title={words.format.day(collectionDate)}
-            detail={dotted(t("debits", { count: statuses.length }), isPending && words.value("pending"), returned > 0 && t("returned", { count: returned }))}
+            detail={dotted(
+              t("debits", { count: statuses.length }),
+              isPending && words.value("pending"),
+              returned > 0 && t("returned", { count: returned }),
+            )}
             amount={words.format.money(total)}
             onPress={() => open("DebitBatch", { month: monthOf(at), batchId: id })}
           />

@@ -42,7 +42,13 @@ const MandateForm = ({ client, creditorId }: { client: Stored<"client">; credito
   const { id: clientId, name, iban, address = "" } = client;
   const form = useRecordForm({
     draft: `mandate/${clientId}`,
-    initial: { debtorName: name, iban: iban ? words.format.iban(iban) : "", address, signedPlace: "", signature: [] as Signature },
+    initial: {
+      debtorName: name,
+      iban: iban ? words.format.iban(iban) : "",
+      address,
+      signedPlace: "",
+      signature: [] as Signature,
+    },
     act: (values) => [create("mandate", { ...values, clientId })],
     onSaved: useNavigate().back,
   });
@@ -101,5 +107,9 @@ export const MandateScreen = ({ clientId }: { clientId: string }) => {
     [clientId, today],
   );
   if (!found?.client) return <Missing loaded={found} />;
-  return found.mandate ? <SignedMandate mandate={found.mandate} /> : <MandateForm client={found.client} creditorId={found.creditorId} />;
+  return found.mandate ? (
+    <SignedMandate mandate={found.mandate} />
+  ) : (
+    <MandateForm client={found.client} creditorId={found.creditorId} />
+  );
 };

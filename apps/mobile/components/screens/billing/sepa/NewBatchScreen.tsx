@@ -85,7 +85,13 @@ export const NewBatchScreen = ({ invoiceId }: { invoiceId?: string }) => {
         empty={<EmptyState hint={t("empty")} />}
         renderItem={({ invoice, amount, isTicked }) => (
           <ListRow
-            start={<Icon name={isTicked ? "checkbox-marked" : "checkbox-blank-outline"} colour={isTicked ? "brand" : "edge"} size={30} />}
+            start={
+              <Icon
+                name={isTicked ? "checkbox-marked" : "checkbox-blank-outline"}
+                colour={isTicked ? "brand" : "edge"}
+                size={30}
+              />
+            }
             title={invoice.customer.name}
             detail={dotted(invoice.number, words.format.day(invoice.date))}
             amount={words.format.money(amount)}

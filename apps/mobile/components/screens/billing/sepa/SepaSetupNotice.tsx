@@ -18,7 +18,11 @@ export const SepaSetupNotice = () => {
   return (
     <Notice tone="watch" text={words.problemWithField({ code: "sepa_not_set_up", field })}>
       {mayFix && (
-        <Button kind="plain" label={words.value("settings")} onPress={() => open(field === "iban" ? "ClinicDetails" : "BillingSettings")} />
+        <Button
+          kind="plain"
+          label={words.value("settings")}
+          onPress={() => open(field === "iban" ? "ClinicDetails" : "BillingSettings")}
+        />
       )}
     </Notice>
   );
