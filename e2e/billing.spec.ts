@@ -214,6 +214,8 @@ test("on a tablet: the cash flow, a debtor's reminder and payment, and the accou
   await visit(vet, "billing/accountant");
   await vet.tap(/^T\d/);
   await vet.inspect("accountant");
+  const daysAgo = (days) => new Date(Date.now() - days * 864e5).toISOString().slice(0, 10);
+  await vet.fill({ Desde: daysAgo(22), Hasta: daysAgo(0) });
   const files = Object.keys(unzipSync((await vet.download("Descargar el zip")).bytes));
   expect(files[0]).toMatch(/\.xlsx$/);
   expect(files[1]).toMatch(/^PDF\/Factura-EJ/);

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { CLIENT, newVet } from "../../testing/client";
+import { CLIENT, CLINIC, newVet } from "../../testing/client";
 import { pdfText } from "../../testing/pdf";
 import { useServer } from "../../testing/useServer";
 
@@ -48,4 +48,17 @@ test("the server keeps a horse's statusRing for API clients", async () => {
   expect((await vet.find("horse", horseId)).statusRing).toBe("green");
   await vet.create("labResult", { horseId, panel: "cbc", values: [{ analyte: "wbc", value: 14.2, low: 6, high: 12 }] });
   expect((await vet.find("horse", horseId)).statusRing).toBe("red");
+});
+
+test("two clinics of one account that share a tax id cannot issue in one series, and no number is used up", async () => {
+  const vet = await newVet(server);
+  await vet.ok("POST", "/invoices", (await vet.treatHorse()).request);
+  vet.clinicId = (await vet.ok("POST", "/clinics", { ...CLINIC, name: "Segunda" })).id;
+  const { request } = await vet.treatHorse();
+  expect((await vet.call("POST", "/invoices", request)).body.problems).toMatchObject([
+    { code: "series_taken", field: "invoiceSeries" },
+  ]);
+  await vet.update("clinic", vet.clinicId, { invoiceSeries: "B" });
+  expect((await vet.ok("POST", "/invoices", request)).number).toBe("B-0001");
+  expect(await vet.attempt("update", "clinic", { id: vet.clinicId, invoiceSeries: "A" })).toBe("series_taken");
 });

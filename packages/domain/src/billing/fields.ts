@@ -13,14 +13,16 @@ export const SEPA_VERSIONS = ["pain08", "pain02"] as const;
 export const OPEN_QUOTES = "quotes:open";
 
 /** How one customer is taxed by one clinic. Quotes and invoices keep their own copy. */
-export const taxTerms = z.strictObject({
-  taxName: z.enum(TAX_NAMES),
-  /** The most that any line is taxed at. */
-  topRate: field.fraction.optional(),
-  /** A service to a business abroad, which carries no Spanish tax. */
-  notSubject: z.boolean().optional(),
-  withholdingRate: field.fraction.optional(),
-});
+export const taxTerms = z
+  .strictObject({
+    taxName: z.enum(TAX_NAMES),
+    /** The most that any line is taxed at. */
+    topRate: field.fraction.optional(),
+    /** A service to a business abroad, which carries no Spanish tax. */
+    notSubject: z.boolean().optional(),
+    withholdingRate: field.fraction.optional(),
+  })
+  .refine(({ notSubject, topRate }) => !notSubject || topRate === "0", "invalid_value");
 
 /** A SEPA creditor id. The three characters after its check digits are the bank's choice and are not checked. */
 export function creditorIdFor(taxId: string, suffix = "000"): string {

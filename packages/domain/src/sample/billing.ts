@@ -46,7 +46,7 @@ export function* billingChapter(world: World): Iterable<SampleStep> {
 
   // A discount after the event, which leaves its client with some credit.
   yield {
-    at: world.at(-2, "18:00"),
+    at: world.at(-19, "18:00"),
     async act(read) {
       const invoice = await read.get("invoice", world.id("invoice", 0));
       const chargeId = invoice?.lines[0]?.chargeId;

@@ -57,10 +57,11 @@ const Takings = () => {
   // As many as leave each month wide enough for a thumb.
   const count = useIsWide() ? 6 : 5;
   const current = `${monthOf(useToday())}-01`;
-  const [{ chosen, first }, setView] = useState({ chosen: current, first: addMonths(current, 1 - count) });
+  const [{ chosen, last }, setView] = useState({ chosen: current, last: current });
+  const first = addMonths(last, 1 - count);
   const period = monthsFrom(first, count);
   const choose = (month: string) =>
-    setView({ chosen: month, first: month < first ? month : month > period.to ? addMonths(month, 1 - count) : first });
+    setView({ chosen: month, last: month > last ? month : month < first ? addMonths(month, count - 1) : last });
   const months = useRecords(async (read) => flowByMonth(await booksOf(read, period, timeZone), period), [first, count]);
   const services = useRecords(
     async (read) => incomeByService(await booksOf(read, monthsFrom(chosen, 1), timeZone)),
