@@ -19,6 +19,7 @@ test("it asks for DataMatrix, and prefers Android's raw text, which keeps the se
 test("a denied camera is explained, with the way to the settings", async () => {
   useCameraPermissions.mockReturnValue([{ granted: false }]);
   await render(<PackCamera onCode={jest.fn()} />);
+  await act(async () => undefined);
   expect(screen.getByText(/Sin permiso para la cámara/)).toBeTruthy();
   expect(screen.getByLabelText("Abrir ajustes")).toBeTruthy();
 });

@@ -1,0 +1,159 @@
+import { fileURLToPath } from "node:url";
+import { strFromU8, unzipSync } from "fflate";
+import { startServiceStandIn } from "../apps/server/src/kit/testing/serviceStandIn";
+import { stockedClinic } from "../apps/server/src/kit/testing/stockedClinic";
+import { newVet } from "../apps/server/testing/client";
+import { pdfText } from "../apps/server/testing/pdf";
+import { startTestServer } from "../apps/server/testing/server";
+import { cameraShowing } from "./support/fakeCamera";
+import { test as base, expect, TABLET } from "./support/fixtures";
+
+const test = base.extend({
+  launchOptions: [
+    async ({ launchOptions }, provide) => {
+      const camera = await cameraShowing("(01)09520001000010(10)L2345A(17)400630");
+      await provide({ ...launchOptions, args: [...launchOptions.args, ...camera] });
+    },
+    { scope: "worker" },
+  ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  service: async ({}, provide) => {
+    const service = await startServiceStandIn();
+    await provide(service);
+    service.stop();
+  },
+  server: async ({ service }, provide) => {
+    const webRoot = fileURLToPath(new URL("../dist/web", import.meta.url));
+    const server = await startTestServer({ webRoot, settings: { PRESCRIPTION_SERVICE_URL: service.url } });
+    await provide(server);
+    await server.stop();
+  },
+});
+
+test("with no signal, a DataMatrix fills batch and expiry, and a use of 3 from 2 is blocked", async ({
+  server,
+  newDevice,
+}) => {
+  const vet = await newVet(server);
+  await vet.create("horse", { name: "Faraón" });
+  const phone = await newDevice(vet, { permissions: ["camera"] });
+  await phone.tap("Botiquín");
+  await phone.sees("El botiquín está vacío");
+  await phone.goOffline();
+  await phone.tap("Escanear");
+  await expect(phone.field("Lote")).toHaveValue("L2345A");
+  await expect(phone.field("Caducidad")).toHaveValue("30/06/2040");
+  await phone.tap("Producto: Elegir");
+  await phone.fill({ Buscar: "meloxi" });
+  await phone.tap(/^Meloxicam/);
+  await phone.sees("no están verificados");
+  await phone.tap("dosis");
+  await phone.inspect("kit-product-form");
+  await phone.tap("Guardar el producto", "Cantidad: más");
+  await phone.inspect("kit-receive", { axe: true });
+  await phone.tap("Añadir al botiquín");
+  await phone.sees("Puedes escanear el siguiente");
+  await phone.inspect("kit-scan");
+  await phone.tap("Terminar", /^Meloxicam/, /^Lote L2345A/, "Dar a un caballo", /^Faraón/);
+  await phone.fill({ "Cantidad (dosis)": "3" });
+  await phone.tap("Guardar");
+  await phone.sees("No hay existencias suficientes de Meloxicam: quedan 2");
+  await phone.inspect("kit-short");
+  await phone.tap("Corregir el recuento", "Lo que hay en realidad: más", "Guardar el recuento");
+  await phone.doesNotSee("Solo quedan");
+  await phone.tap("Guardar");
+  await phone.sees("Administrado · Faraón");
+  await phone.inspect("kit-batch", { axe: true });
+
+  await phone.tap("Volver", "Volver", "Escanear");
+  await expect(phone.control("Producto: Meloxicam")).toBeVisible();
+  await phone.goOnline();
+  await phone.allSent();
+  expect(await vet.all("kitItem")).toMatchObject([{ gtin: "09520001000010", batch: "L2345A", qty: 0 }]);
+  expect(await vet.all("prescription")).toMatchObject([{ status: "draft", medicines: [{ batch: "L2345A", qty: 3 }] }]);
+});
+
+test("an antibiotic goes from the warning to a prescription that fails, is issued and is reported", async ({
+  server,
+  service,
+  newDevice,
+}) => {
+  const { vet, horseId, productId } = await stockedClinic(server, {
+    product: { name: "Penicilina", antibioticClass: "ema_d", competitionClass: "fei_controlled", strength: 300 },
+    horse: { competition: true, weightKg: 500 },
+    yard: { regaCode: null },
+  });
+  await vet.create("kitItem", { productId, batch: "VIEJO", expiry: "2020-01-31", qty: 50 });
+  const phone = await newDevice(vet);
+  await phone.tap("Botiquín");
+  await phone.sees("Caducado");
+  await phone.inspect("kit-list");
+  await phone.page.goto(`/app/horses/${horseId}?tab=treatments`);
+  await phone.tap("Dar medicamento", "Añadir medicamento", /^Penicilina/);
+  await phone.sees("Competición (Faraón): Penicilina es medicación controlada");
+  await phone.tap("Calcular la dosis");
+  await phone.fill({ "Dosis (mg/kg)": "15" });
+  await phone.sees("15 mg/kg × 500 kg = 7500 mg", "7500 mg ÷ 300 mg/ml = 25 ml");
+  await phone.tap("Usar 25 ml", /^Lote VIEJO/, "Guardar");
+  await phone.sees("caducó el 31/01/2020");
+  await phone.tap(/^Lote L1/);
+  await phone.fill({ Indicación: "Herida infectada" });
+  await phone.inspect("kit-give", { axe: true });
+  await phone.tap("Guardar");
+  await phone.sees("Espera para consumo: hasta el", "Espera para competir: sin dato");
+  await phone.inspect("kit-treatments");
+
+  await phone.tap(/^Penicilina/, /^Receta/);
+  await expect(phone.control("Enviar al servicio de recetas")).toBeDisabled();
+  await phone.inspect("kit-gaps", { axe: true });
+  await phone.tap(/Falta el código REGA/);
+  await phone.fill({ "Código REGA": "ES410000000001" });
+  service.mode = "fail";
+  await phone.tap("Guardar", "Enviar al servicio de recetas");
+  await phone.sees("El servicio no ha respondido");
+  Object.assign(service, { mode: "issue", delay: 1 });
+  await phone.tap("Reintentar el envío");
+  await phone.sees("PRUEBA-1");
+  expect(service.issued).toMatchObject([
+    { parties: { regaCode: "ES410000000001" }, medicines: [{ batch: "L1", qty: 25 }] },
+  ]);
+
+  const tablet = await newDevice(vet, TABLET);
+  await tablet.tap("Botiquín", "Informes");
+  await tablet.sees("PRUEBA-1", "ES410000000001");
+  await tablet.inspect("kit-report");
+  expect(await pdfText((await tablet.download("PDF")).bytes)).toMatch(/Penicilina.*PRUEBA-1/);
+  const sheet = unzipSync((await tablet.download("Hoja de cálculo")).bytes)["xl/worksheets/sheet1.xml"];
+  expect(strFromU8(sheet)).toContain("ES410000000001");
+  await tablet.tap("Marcar 1 receta como comunicada");
+  await expect.poll(async () => (await vet.all("prescription"))[0].reportedOn).toBeTruthy();
+});
+
+test("a denied camera leaves manual entry, and a prescription is printed to sign by hand", async ({
+  server,
+  newDevice,
+}) => {
+  const { vet, horseId } = await stockedClinic(server);
+  const phone = await newDevice(vet, { permissions: [] });
+  await phone.tap("Botiquín", "Escanear");
+  await phone.sees("Sin permiso para la cámara");
+  await phone.tap("Escribir a mano", "Producto: Elegir", /^Flunixino Flunixino/);
+  await phone.fill({ Lote: "A-MANO", Caducidad: "31/12/2090" });
+  await phone.tap("Añadir al botiquín", "Terminar");
+  await phone.sees("200 ml");
+
+  await phone.page.goto(`/app/horses/${horseId}?tab=treatments`);
+  await phone.tap("Recetar", "Producto: Elegir", /^Flunixino Flunixino/);
+  await phone.fill({ Dosis: "10 ml cada 24 horas", "Cantidad total (ml)": "30" });
+  await phone.inspect("kit-prescribe");
+  await phone.tap("Guardar", /Falta la indicación/);
+  await phone.fill({ Indicación: "Cojera" });
+  await phone.tap("Guardar", "Emitir en papel");
+  await phone.sees("Emitida para firmar a mano");
+  await expect.poll(async () => (await vet.all("prescription"))[0]?.status).toBe("issued");
+  await phone.allSent();
+  await phone.inspect("kit-issued");
+  expect(await pdfText((await phone.download("Imprimir las tres copias")).bytes)).toMatch(
+    /Receta veterinaria.*10 ml cada 24 horas/,
+  );
+});
