@@ -40,7 +40,7 @@ export const Input = ({
           setFocused(false);
           onBlur?.(event);
         }}
-        className={`w-0 min-w-target flex-1 px-3.5 text-ink ${figures ? "font-figure text-[22px]" : "font-body text-[17px]"} ${rest.multiline ? "min-h-32 py-3" : "min-h-target"} ${className}`}
+        className={`w-0 min-w-target flex-1 px-3.5 text-ink placeholder:text-muted ${figures ? "font-figure text-[22px]" : "font-body text-[17px]"} ${rest.multiline ? "min-h-32 py-3" : "min-h-target"} ${className}`}
         {...rest}
       />
       {after}
