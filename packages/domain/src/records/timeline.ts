@@ -21,7 +21,8 @@ const SOURCES = {
   examination: recordedAt,
   lifeEvent: ({ date, at }: Stored<"lifeEvent">, timeZone: string) =>
     dayOf(at, timeZone) === date ? at : instantAt(date, "12:00", timeZone),
-  treatment: ({ startDate }: Stored<"treatment">, timeZone: string) => instantAt(startDate, "00:00", timeZone),
+  // Midnight in UTC is early the same day throughout Spain, and asking the time zone for each of hundreds is slow.
+  treatment: ({ startDate }: Stored<"treatment">) => `${startDate}T00:00:00.000Z`,
 };
 
 export type TimelineEntity = keyof typeof SOURCES;

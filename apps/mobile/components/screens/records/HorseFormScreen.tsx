@@ -21,6 +21,7 @@ import { textsOf } from "@/utils/formValues";
 const TEXTS = {
   add: ["Nuevo caballo", "New horse"],
   owner: ["Propietario", "Owner"],
+  warnings: ["Avisos permanentes", "Standing warnings"],
   warningsHint: [
     "Alergias, «cocea»… Los ve todo el que abre la ficha.",
     "Allergies, “kicks”… Everyone who opens the record sees them.",
@@ -83,7 +84,7 @@ const HorseForm = ({ horse, clientId, chipNo }: Prefilled & { horse?: Stored<"ho
       <TextField form={form} name="breed" />
       <TextField form={form} name="coat" />
       <TextField form={form} name="weightKg" kind="decimal" />
-      <TextField form={form} name="warnings" hint={t("warningsHint")} />
+      <TextField form={form} name="warnings" label={t("warnings")} hint={t("warningsHint")} />
       <TextField form={form} name="ueln" kind="code" />
       <ChoiceField form={form} name="foodChain" options={["unknown", "included", "excluded"]} />
       <TickField form={form} name="competition" />

@@ -65,11 +65,7 @@ export const HorseHeader = ({ horse, onTab }: { horse: Stored<"horse">; onTab(na
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         {horse.warnings && <Pill tone="dark" icon="alert" label={horse.warnings} />}
-        <Pill
-          tone="info"
-          icon={horse.foodChain === "excluded" ? "food-off-outline" : "food-outline"}
-          label={t(horse.foodChain)}
-        />
+        <Pill tone="info" icon="silverware-fork-knife" label={t(horse.foodChain)} />
         <Slot name="horseBadges" horse={horse} />
       </View>
       <RingReasons horseId={horse.id} onTab={onTab} />

@@ -54,7 +54,12 @@ export const RingReasons = ({ horseId, onTab }: { horseId: string; onTab(name: H
               className={`grow basis-[45%] flex-row items-center gap-1.5 rounded-xl border px-2 py-0.5 ${isAlert ? "border-alarm bg-alarm" : "border-watch bg-butter"}`}
             >
               <Icon name={isAlert ? "alert-circle" : "clock-outline"} colour={colour} size={18} />
-              <Text variant="tiny" colour={colour} numberOfLines={3} className="flex-1">
+              <Text
+                variant={reasons.length === ofKind.length ? "strong" : "tiny"}
+                colour={colour}
+                numberOfLines={3}
+                className="flex-1"
+              >
                 {t(entity, { what: unique(ofKind.flatMap(causesOf)).join(", ") })}
               </Text>
             </Tappable>

@@ -33,7 +33,7 @@ function lookOf({ entity, record }: TimelineItem): Pick<ListRowProps, "icon" | "
     case "bodyMark":
       return { icon: "horse", iconTint: "butter", to: ["Mark", entry] };
     case "treatment":
-      return { icon: "pill", iconTint: "mint" };
+      return { icon: "pill", iconTint: "mint", to: ["Treatment", { horseId, treatmentId: id }] };
     case "dentalExam":
       return { icon: "tooth-outline", iconTint: "powder", to: ["DentalExam", entry] };
     case "imagingStudy":

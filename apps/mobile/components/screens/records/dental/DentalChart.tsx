@@ -1,7 +1,7 @@
 import type { Chart } from "@equine/domain/records/dental";
 import { placeOf, type Quadrant, QUADRANTS, teethOf } from "@equine/domain/records/teeth";
 import { View } from "react-native";
-import Svg, { G, Path, Rect, Text, TSpan } from "react-native-svg";
+import Svg, { G, Path, Rect, Text } from "react-native-svg";
 import { Tappable } from "@/components/commons/Tappable";
 import { COLOURS, FONTS } from "@/constants/theme";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -16,13 +16,13 @@ export const QUADRANT_TEXTS = {
 } as const;
 
 const [WIDTH, HEIGHT] = [360, 400];
-const LONGEST_LABEL = 17;
+const LONGEST_LABEL = 15;
 
 /** For positions 01 to 11 of an upper quadrant: x from the midline, y from the lips, rotation, and the label's x and y. */
 const PLACES = [
   [8, 26, 8, 2, 8],
-  [22, 31, 32, 27, 16],
-  [32, 42, 62, 46, 36],
+  [22, 31, 32, 27, 19],
+  [32, 42, 62, 46, 38],
   [29, 61, 0, 46, 60],
   [30, 77, 0, 50, 77],
   [33, 94, -8, 58, 95],
@@ -90,10 +90,14 @@ export const DentalChart = ({ chart, gone, selected, onSelect }: DentalChartProp
           const text = index === 0 ? "" : findings.map(words.value).join(", ");
           const short = text.length > LONGEST_LABEL ? `${text.slice(0, LONGEST_LABEL - 1)}…` : text;
           return (
-            <Text key={tooth} {...label} x={atX(x)} y={atY(y) + 4} fill={COLOURS.muted}>
-              <TSpan fill={COLOURS[findings.length > 0 ? "brand-deep" : "muted"]}>
-                {(side < 0 ? `${short} ${tooth}` : `${tooth} ${short}`).trim()}
-              </TSpan>
+            <Text
+              key={tooth}
+              {...label}
+              x={atX(x)}
+              y={atY(y) + 4}
+              fill={COLOURS[findings.length > 0 ? "brand-deep" : "muted"]}
+            >
+              {(side < 0 ? `${short} ${tooth}` : `${tooth} ${short}`).trim()}
             </Text>
           );
         })}

@@ -1,0 +1,283 @@
+import { randomUUID } from "node:crypto";
+import sharp from "sharp";
+import { CLIENT, newVet, op } from "../apps/server/testing/client";
+import { pdfText } from "../apps/server/testing/pdf";
+import { expect, TABLET, test } from "./support/fixtures";
+
+const RED = "rgb(198, 40, 40)";
+
+async function openHorse({ server, newDevice }, { horse = {}, options, prepare } = {}) {
+  const api = await newVet(server);
+  const clientId = await api.create("client", CLIENT);
+  const horseId = await api.create("horse", {
+    name: "Faraón",
+    clientId,
+    breed: "PRE",
+    chipNo: "999010110012345",
+    ...horse,
+  });
+  const prepared = await prepare?.({ api, horseId, clientId });
+  const vet = await newDevice(api, options);
+  await vet.tap("Caballos", /Faraón/);
+  return { api, vet, horseId, clientId, prepared };
+}
+
+const hasRing = (vet, name) => expect(vet.page.getByRole("img", { name, exact: true }).last()).toBeVisible();
+
+async function choose(vet, button, files) {
+  const [chooser] = await Promise.all([vet.page.waitForEvent("filechooser"), vet.tap(button)]);
+  await chooser.setFiles(files);
+}
+
+async function radiograph(name, width) {
+  const bone = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="800"><rect width="600" height="800"/><rect x="${300 - width}" y="60" width="${2 * width}" height="680" rx="70" fill="#ccc"/></svg>`;
+  return { name, mimeType: "image/png", buffer: await sharp(Buffer.from(bone)).png().toBuffer() };
+}
+
+test("a value above its range shows red and turns the ring red, until the alert is closed", async ({
+  server,
+  newDevice,
+}) => {
+  const { vet, api } = await openHorse(
+    { server, newDevice },
+    {
+      horse: { warnings: "Cocea", competition: true },
+      prepare: ({ api, horseId }) =>
+        api.create("labResult", {
+          horseId,
+          panel: "cbc",
+          at: "2020-03-01T10:00:00Z",
+          values: [{ analyte: "wbc", value: 8, low: 6, high: 12, unit: "10³/µL" }],
+        }),
+    },
+  );
+  await hasRing(vet, "Todo en orden");
+  await vet.tap("Analítica", "Nueva analítica");
+  await vet.fill({ Hematocrito: "48", Hemoglobina: "alta", Leucocitos: "14,2" });
+  await vet.tap("Guardar");
+  await vet.sees("Escribe un número, como 14,2 o <5.");
+  await vet.inspect("lab-form", { axe: true });
+  await vet.fill({ Hemoglobina: "" });
+  await vet.tap("SAA");
+  await vet.fill({ "Amiloide A sérico": "<5" });
+  await choose(vet, "Archivo", [
+    { name: "informe.pdf", mimeType: "application/pdf", buffer: Buffer.from("%PDF-1.4\n%%EOF") },
+    { name: "roto.pdf", mimeType: "application/pdf", buffer: Buffer.from("no es un PDF") },
+  ]);
+  await vet.sees("informe.pdf", "roto.pdf: No se puede leer este archivo");
+  await vet.tap("Guardar");
+
+  await expect(vet.text("Leucocitos 14,2 ▲")).toHaveCSS("color", RED);
+  await hasRing(vet, "Alerta");
+  await vet.inspect("horse-lab", { axe: true });
+  await vet.tap("Alerta: Leucocitos");
+  await vet.inspect("lab-result");
+  await vet.tap(/^Leucocitos/);
+  await vet.sees("01/03/2020");
+  await vet.inspect("lab-trend");
+  await vet.tap("Cerrar", "Cerrar la alerta");
+  await vet.sees(/Alerta cerrada el .* · Lucía Prueba/);
+  await vet.tap("Volver");
+  await hasRing(vet, "Todo en orden");
+  await expect.poll(async () => (await api.all("labResult")).filter(({ closedBy }) => closedBy)).toHaveLength(1);
+  expect((await api.all("labResult")).find(({ panel }) => panel === "saa").values).toMatchObject([
+    { value: 5, qualifier: "<", high: 20 },
+  ]);
+});
+
+test("a dental examination is kept and reported, and a severe mark turns the ring red", async ({
+  server,
+  newDevice,
+}) => {
+  const { vet } = await openHorse({ server, newDevice });
+  await vet.tap("Dental", "Nueva exploración dental", "106", /^106, Puntas/, "105", /^105, Diente/, /^105, No erup/);
+  await vet.tap("Inferior izquierda", "309", /^309: /, "Caries");
+  await vet.fill({ "Nota del diente": "Revisar en 6 meses" });
+  await vet.tap("Listo");
+  await vet.inspect("dental-form", { axe: true });
+  await vet.tap("Guardar", /^Exploración dental/);
+  await vet.inspect("dental-exam");
+  await vet.allSent();
+  const report = await pdfText((await vet.download("Informe para el propietario")).bytes);
+  expect(report).toMatch(/105 .*Extraído 106 .*Gancho 309 .*Caries.*Revisar en 6 meses/);
+  await vet.tap("Volver", "Nueva exploración dental");
+  await expect(vet.control("105, Ausente")).toBeVisible();
+  await expect(vet.control("106")).toBeVisible();
+
+  await vet.tap("Volver", "Cuerpo", "Frente");
+  await vet.page.getByRole("img", { name: "Caballo visto de frente" }).scrollIntoViewIfNeeded();
+  await vet.inspect("body-front");
+  await vet.tap("Derecha");
+  const drawing = vet.page.getByRole("img", { name: "Caballo visto por su derecha" });
+  const { width, height } = await drawing.boundingBox();
+  await drawing.click({ position: { x: width * 0.13, y: height * 0.74 } });
+  await vet.tap("3 · Grave");
+  await vet.inspect("mark-form", { axe: true });
+  await vet.tap("Guardar");
+  await hasRing(vet, "Alerta");
+  await vet.inspect("body");
+  await vet.tap("Lesión grave: Corvejón PD", "Marcar como resuelta", "Volver");
+  await hasRing(vet, "Todo en orden");
+});
+
+test("studies are added with no signal, and two images are compared under a slider", async ({ server, newDevice }) => {
+  const { vet, api } = await openHorse({ server, newDevice });
+  await vet.goOffline();
+  await vet.tap("Imagen");
+  for (const [day, name, width] of [
+    ["Ayer", "antes.png", 120],
+    ["Hoy", "despues.png", 80],
+  ]) {
+    await vet.tap("Nuevo estudio", "Menudillo", day);
+    await choose(vet, "Galería", [await radiograph(name, width)]);
+    await expect(vet.control(`Quitar ${name}`)).toBeVisible();
+    await vet.tap("Guardar");
+  }
+  await expect(vet.pendingMarks.first()).toBeVisible();
+  await vet.inspect("imaging");
+  await vet.tap("despues.png", "Acercar");
+  await expect
+    .poll(async () => (await vet.page.getByAltText("despues.png").last().boundingBox()).width)
+    .toBeGreaterThan(600);
+  await vet.tap("Volver", "Comparar dos imágenes", "despues.png", "antes.png");
+  await vet.sees("Antes y después");
+  const curtain = async () => Math.round((await vet.page.getByTestId("curtain").boundingBox()).width);
+  await expect.poll(curtain).toBe(195);
+  await vet.page.mouse.move(195, 400);
+  await vet.page.mouse.down();
+  await vet.page.mouse.move(260, 400, { steps: 5 });
+  await vet.page.mouse.up();
+  await expect.poll(curtain).toBe(260);
+  await vet.inspect("compare", { axe: true });
+  await vet.goOnline();
+  await vet.allSent();
+  for (const { fileUri } of await api.all("attachment")) expect((await api.call("GET", fileUri)).status).toBe(200);
+  expect(await api.all("attachment")).toHaveLength(2);
+});
+
+test("a buyer pays for the pre-purchase examination, and the sale leaves the seller their charges alone", async ({
+  server,
+  newDevice,
+}) => {
+  const { vet, api, clientId, prepared } = await openHorse(
+    { server, newDevice },
+    {
+      async prepare({ api, horseId, clientId }) {
+        await api.create("serviceLine", { horseId, name: "Consulta", unitPrice: "50", vatRate: "0.21" });
+        await api.create("client", { name: "Pablo Lara" });
+        return {
+          buyerId: await api.create("client", { name: "Ana Vidal" }),
+          seller: await api.invite({ role: "owner", horseIds: [horseId], clientId }),
+        };
+      },
+    },
+  );
+  const { buyerId, seller } = prepared;
+  await vet.tap(
+    "Añadir",
+    "Examen precompra",
+    /^Comprador/,
+    /Ana Vidal/,
+    "Pulso (lpm): más",
+    "Corazón: Con hallazgos",
+    "Riesgo moderado",
+  );
+  await vet.fill({ "Precio sin IVA": "250" });
+  await vet.inspect("pre-purchase", { axe: true });
+  await vet.tap("Guardar");
+  await vet.sees(/Pulso \(lpm\): 36 · Corazón: Con hallazgos/);
+  await expect.poll(() => api.all("examination")).toHaveLength(1);
+  expect(await seller.all("examination")).toEqual([]);
+
+  await vet.tap("Propiedad e historia", "Venta", "Añadir propietario", /Ana Vidal/, "Añadir propietario", /Pablo Lara/);
+  await vet.fill({ "Parte de Ana Vidal (%)": "60" });
+  await vet.tap("Guardar");
+  await vet.sees("Las partes tienen que sumar el 100 %.");
+  await vet.inspect("sale", { axe: true });
+  await vet.fill({ "Parte de Pablo Lara (%)": "40" });
+  await vet.tap("Guardar");
+  await vet.sees("Propietarios anteriores", "60 %");
+  await vet.inspect("life");
+  await expect.poll(() => seller.all("horse")).toEqual([]);
+  expect(await seller.all("charge")).toMatchObject([{ name: "Consulta", clientId }]);
+  expect((await api.all("charge")).filter((charge) => charge.clientId === buyerId)).toMatchObject([{ net: "250.00" }]);
+  await vet.allSent();
+  expect(await pdfText((await vet.download("Historia clínica en PDF")).bytes)).toMatch(/Ana Vidal.*Consulta.*Venta/);
+});
+
+test("a note is corrected and moved, a duplicate is merged, and a death shows in the list", async ({
+  server,
+  newDevice,
+}) => {
+  const { vet, api } = await openHorse(
+    { server, newDevice },
+    {
+      options: TABLET,
+      async prepare({ api, horseId }) {
+        for (const text of ["Tos seca", "Come bien", "Herrado", "Cojera AI"])
+          await api.create("timelineEntry", { horseId, text });
+        await api.create("horse", { name: "Copia", chipNo: "999010110012345" }).catch(() => undefined);
+      },
+    },
+  );
+  await vet.fill({ "Buscar en el historial": "cojera" });
+  await vet.doesNotSee("Tos seca");
+  await vet.inspect("horse-wide");
+  await vet.tap(/Cojera AI/, "Editar");
+  await vet.fill({ Texto: "Cojera AD" });
+  await vet.tap("Guardar");
+  await vet.sees("Cojera AD", "Versiones anteriores", "Cojera AI");
+  await vet.tap("Mover a otro caballo", /Copia/);
+  await vet.sees("Nada coincide");
+
+  await vet.tap("Hoy", /Copia parece estar dos veces/);
+  await vet.inspect("merge");
+  await vet.tap("Fusionar", /Faraón/);
+  await vet.sees("Cojera AD");
+  expect(await api.all("horse")).toMatchObject([{ name: "Faraón" }]);
+  await vet.tap("Propiedad e historia", "Fallecimiento", "Guardar");
+  await expect(vet.control(/Faraón.*Fallecido/)).toBeVisible();
+});
+
+// Timings are too noisy for a shared machine, so this runs on request.
+test("a horse with 2,000 entries opens in at most 1.5 times what one with 20 takes", async ({ server, newDevice }) => {
+  test.skip(!process.env.TIMINGS, "set TIMINGS=1 to run it");
+  test.setTimeout(180_000);
+  const api = await newVet(server);
+  const sizes = { Breve: 20, Larga: 2000 };
+  for (const [name, size] of Object.entries(sizes)) {
+    const horseId = await api.create("horse", { name });
+    const ops = Array.from({ length: size }, (_, index) => {
+      const at = new Date(Date.now() - index * 86_400_000).toISOString();
+      const [entity, fields] = [
+        ["timelineEntry", { at, text: `Anotación ${index}` }],
+        ["serviceLine", { at, name: "Consulta", unitPrice: "50", vatRate: "0.21" }],
+        ["labResult", { at, panel: "saa", values: [{ analyte: "saa", value: 5, high: 20 }] }],
+        ["treatment", { drug: "Flunixino", dose: "10 ml", startDate: at.slice(0, 10), endDate: at.slice(0, 10) }],
+      ][index % 4];
+      return op("create", entity, { id: randomUUID(), horseId, ...fields });
+    });
+    while (ops.length > 0) await api.push(...ops.splice(0, 500));
+  }
+  const vet = await newDevice(api);
+  const times = { Breve: [], Larga: [] };
+  await vet.tap("Caballos", /Larga/);
+  await vet.sees("Anotación 0");
+  for (let round = 0; round < 7; round++) {
+    for (const name of Object.keys(sizes)) {
+      // After a reload no history is in memory.
+      await vet.page.goto("/app/horses");
+      await vet.page.waitForTimeout(2500);
+      const took = await vet.control(new RegExp(name)).evaluate(async (row) => {
+        const start = performance.now();
+        row.click();
+        while (!document.body.textContent.includes("Anotación 0")) await new Promise(requestAnimationFrame);
+        return performance.now() - start;
+      });
+      times[name].push(took);
+    }
+  }
+  const [short, long] = Object.values(times).map((all) => Math.round(all.sort((a, b) => a - b)[3]));
+  process.stdout.write(`Median of 7: ${short} ms with 20 entries, ${long} ms with 2,000\n`);
+  expect(long / short).toBeLessThanOrEqual(1.5);
+});
