@@ -1,7 +1,7 @@
 import { Piscina } from "piscina";
 import type { PdfLayout } from "./pdfLayout";
 
-/** Drawing a PDF takes a core for tens of milliseconds, during which the main thread goes on answering devices. */
+/** Drawing a PDF holds a core for far longer than a sync does. Meanwhile the main thread goes on answering devices. */
 export const pdfPool = new Piscina<PdfLayout, Uint8Array>({
   filename: new URL("./pdfWorker.js", import.meta.url).href,
   minThreads: 0,
