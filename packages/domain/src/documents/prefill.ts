@@ -6,6 +6,7 @@ import { inLanguage, type Language } from "../language/phrases";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
+import { certificateValues } from "../reproduction/certificates";
 import type { BlankValues } from "./blanks";
 import type { Template } from "./templates";
 
@@ -66,5 +67,6 @@ export async function prefill(
     attendingVet: await vetName(read, userId),
     licence: clinic.licenceNo,
     ...(template.kind === "die" && (await lastMarkings(read, horseId))),
+    ...(await certificateValues(read, horseId, { ...occasion, templateKey: template.key, timeZone: clinic.timeZone })),
   };
 }

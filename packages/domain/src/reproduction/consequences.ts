@@ -20,6 +20,9 @@ import { isHourCheck, planOf, type Step } from "./plan";
 import { firstProtocols } from "../schedule/protocols";
 import { TERMS } from "./terms";
 
+/** A booking missed by more than this was skipped, and must not be shown as done. */
+const LATEST_FULFILMENT_DAYS = 7;
+
 interface Context extends Pick<RuleContext, "read" | "clinic"> {
   language: Language;
   /** The event just added, which fulfils the bookings that it makes needless. */
@@ -89,8 +92,8 @@ async function bookings(mare: Stored<"horse">, before: Step[], after: Step[], co
     const booked = await find(step);
     if (booked?.status !== "scheduled") continue;
     const early = cause && daysBetween(dayOf(cause.at, clinic.timeZone), dayOf(booked.start, clinic.timeZone));
-    const fulfilled =
-      early !== undefined && cause?.kind !== "loss" && early <= 0 && !/^ehv|^boost|^ident/.test(step.task);
+    const onTime = early !== undefined && early <= 0 && early >= -LATEST_FULFILMENT_DAYS;
+    const fulfilled = onTime && cause?.kind !== "loss" && !/^ehv|^boost|^ident/.test(step.task);
     writes.push(update("appointment", booked, { status: fulfilled ? "done" : "cancelled" }));
   }
   const steps: BookedStep[] = [];

@@ -154,7 +154,6 @@ export const MareSection = ({ mare }: { mare: Stored<"horse"> }) => {
   const report = () => sharePaper(breedingReport(clinic, mare, cycles, today, owner?.language ?? language), transport);
   return (
     <>
-      {row ? <Standing row={row} cycles={cycles} /> : <Notice text={t("nothing")} />}
       <ActionChips
         actions={
           isPregnant
@@ -166,6 +165,7 @@ export const MareSection = ({ mare }: { mare: Stored<"horse"> }) => {
               ]
         }
       />
+      {row ? <Standing row={row} cycles={cycles} /> : <Notice text={t("nothing")} />}
       {orders
         .filter(({ status }) => status !== "semen_used" && status !== "cancelled")
         .map((order) => (

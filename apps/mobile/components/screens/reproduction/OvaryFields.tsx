@@ -17,6 +17,7 @@ const TEXTS = {
   left: ["Ovario izquierdo", "Left ovary"],
   right: ["Ovario derecho", "Right ovary"],
   before: ["Antes: {{sizes}}", "Before: {{sizes}}"],
+  guessed: ["Antes: {{sizes}} · estimado", "Before: {{sizes}} · estimated"],
   less: ["menos", "less"],
   more: ["más", "more"],
   ovulated: ["Ovuló", "Ovulated"],
@@ -41,7 +42,8 @@ export const OvaryRow = ({
   onChange,
   previous,
   invalid,
-}: OvaryProps & { previous?: ReproEvent; invalid: boolean }) => {
+  isGuess,
+}: OvaryProps & { previous?: ReproEvent; invalid: boolean; isGuess: boolean }) => {
   const t = useTexts(TEXTS);
   const label = t(side);
   const [leading = "", ...others] = value.follicles;
@@ -53,7 +55,9 @@ export const OvaryRow = ({
     <View className="gap-1">
       <View className="flex-row items-baseline justify-between">
         <Text variant="strong">{`${label}, mm`}</Text>
-        {before ? <Text variant="caption">{t("before", { sizes: before })}</Text> : null}
+        {before ? (
+          <Text variant="caption">{t(isGuess && leading ? "guessed" : "before", { sizes: before })}</Text>
+        ) : null}
       </View>
       <Row>
         <Button iconOnly kind="outline" icon="minus" label={`${label}: ${t("less")}`} onPress={() => move(-1)} />

@@ -9,6 +9,8 @@ import {
   readScan,
   scanValues,
 } from "@equine/domain/reproduction/scanEntry";
+import { useState } from "react";
+import { View } from "react-native";
 import { Chip } from "@/components/commons/Chip";
 import { Choice } from "@/components/commons/Choice";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
@@ -55,8 +57,9 @@ export const ScanForm = (entry: EntryProps) => {
   const dayName = useDayName();
   const { timeZone } = useClinic().clinic;
   const cycle = cyclesOf(entry.earlier).at(-1);
+  const [opening] = useState(() => scanValues(entry.existing, cycle, rightNow()));
   const { form, next } = useEntryForm(entry, {
-    initial: { ...scanValues(entry.existing, cycle, rightNow()), inseminate: false },
+    initial: { ...opening, inseminate: false },
     read: (values) => readScan(values, cycle),
     then: ({ inseminate }) =>
       inseminate ? ["BreedingEntry", { horseId: entry.horse.id, kind: "insemination" }] : undefined,
@@ -106,15 +109,30 @@ export const ScanForm = (entry: EntryProps) => {
         ]}
       />
       {SIDES.map((side) => (
-        <OvaryRow key={side} {...ovary(side)} previous={previous} invalid={Boolean(form.problemAt(side))} />
+        <OvaryRow
+          key={side}
+          isGuess={!entry.existing && values[side].follicles[0] === opening[side].follicles[0]}
+          {...ovary(side)}
+          previous={previous}
+          invalid={Boolean(form.problemAt(side))}
+        />
       ))}
       {ovaryProblem && <Notice tone="alarm" text={words.problem(ovaryProblem)} />}
-      <ChoiceField
-        form={form}
-        name="oedema"
-        label={t("oedema") + oedemaBefore}
-        options={numbered([0, 1, 2, 3, 4, 5].slice(0, values.oedemaScale + 1))}
-      />
+      <Field label={t("oedema") + oedemaBefore} problem={form.problemAt("oedema")}>
+        {/* Closer than other chips, so that all six grades fit one line of a phone. */}
+        <View role="radiogroup" aria-label={t("oedema")} className="flex-row flex-wrap gap-1">
+          {Array.from({ length: values.oedemaScale + 1 }, (_, grade) => (
+            <Chip
+              key={grade}
+              grow
+              role="radio"
+              label={String(grade)}
+              selected={values.oedema === grade}
+              onPress={() => form.set("oedema", grade)}
+            />
+          ))}
+        </View>
+      </Field>
       <Row>
         <Chip
           grow
