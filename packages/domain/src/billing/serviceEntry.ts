@@ -13,14 +13,14 @@ type Line = Stored<"serviceLine">;
 
 const firstPrice = z.object({ unitPrice: money });
 
-function priced(item: Item, tier: number, typed: unknown): { unitPrice: Money; remembering: Write[] } {
+export function priceOfEntry(item: Item, tier: number, typed: unknown): { unitPrice: Money; remembering: Write[] } {
   const listed = priceAt(item, tier);
   const unitPrice = listed ?? parseOrRefuse(firstPrice, { unitPrice: typed }).unitPrice;
   return { unitPrice, remembering: listed ? [] : [rememberPrice(item, tier, unitPrice)] };
 }
 
 export function recordService(item: Item, entry: Patch<"serviceLine"> & { tier: number }): Write[] {
-  const { unitPrice, remembering } = priced(item, entry.tier, entry.unitPrice);
+  const { unitPrice, remembering } = priceOfEntry(item, entry.tier, entry.unitPrice);
   return [...remembering, create("serviceLine", { ...entry, catalogItemId: item.id, unitPrice })];
 }
 
@@ -31,7 +31,7 @@ export function amendService(
   { unitPrice: typed, ...changes }: Patch<"serviceLine"> & { tier?: number },
 ): Write[] {
   if (!item || changes.tier === undefined) return [update("serviceLine", line, changes)];
-  const { unitPrice, remembering } = priced(item, changes.tier, typed);
+  const { unitPrice, remembering } = priceOfEntry(item, changes.tier, typed);
   return [...remembering, update("serviceLine", line, { ...changes, unitPrice })];
 }
 

@@ -72,6 +72,8 @@ export const catalogItem = declareEntity(
       starterKey: field.text(40).optional(),
       /** The protocols for which this service counts as a dose. */
       fulfils: z.array(z.enum(PROTOCOL_KEYS)).max(PROTOCOL_KEYS.length).optional(),
+      /** What it takes from the kit for each horse. */
+      usualMedicines: z.array(z.strictObject({ productId: field.id, qty: field.quantity })).max(10).optional(),
       archived: z.boolean().optional(),
     },
   },

@@ -15,6 +15,7 @@ export const clinicWords = {
     workDays: ["Días de trabajo", "Working days"],
     protocolDefaults: ["Pautas por defecto", "Protocol defaults"],
     fulfils: ["Cumple estas pautas", "Fulfils these protocols"],
+    usualMedicines: ["Medicamentos habituales", "Usual medicines"],
     starterKey: ["Servicio de origen", "Starter service"],
   },
   value: {

@@ -1,24 +1,14 @@
-import { byId, sortBy } from "@equine/domain/common/lists";
-import { fold, matcher } from "@equine/domain/common/search";
-import { dotted } from "@equine/domain/language/formats";
-import type { Stored } from "@equine/domain/model/entities";
-import type { Reader } from "@equine/domain/model/rules";
 import { useState } from "react";
 import { View } from "react-native";
 import { AddRow } from "@/components/commons/AddRow";
 import { Choice } from "@/components/commons/Choice";
 import { EmptyState } from "@/components/commons/EmptyState";
-import { ListRow } from "@/components/commons/ListRow";
 import { LongList } from "@/components/commons/LongList";
-import { PendingMark } from "@/components/commons/PendingMark";
-import { SearchBox } from "@/components/commons/SearchBox";
 import { SectionScreen } from "@/components/commons/SectionScreen";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import type { Nameable } from "@/hooks/useRecordOptions";
-import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
-import { pastelOf } from "@/utils/pastel";
-import { HorseCard } from "./HorseCard";
+import { DIRECTORY_ICONS, DirectoryRow, DirectorySearchBox, NoMatch, useDirectory } from "../schedule/DirectorySearch";
 import { useRings } from "./useRings";
 
 const TEXTS = {
@@ -33,39 +23,11 @@ const TEXTS = {
     "Aún no hay nada aquí. Basta un nombre para empezar.",
     "There is nothing here yet. A name is enough to start.",
   ],
-  noMatch: ["Nada coincide con lo que has escrito.", "Nothing matches what you typed."],
 } as const;
 
-const KINDS = {
-  horse: { form: "HorseForm", icon: "horse-variant" },
-  client: { form: "ClientForm", icon: "account-outline" },
-  yard: { form: "YardForm", icon: "barn" },
-} as const;
+const FORMS = { horse: "HorseForm", client: "ClientForm", yard: "YardForm" } as const;
 
-interface Entry {
-  id: string;
-  name: string;
-  detail: string;
-  digits?: string;
-  horse?: Stored<"horse">;
-}
-
-async function entriesOf(read: Reader, kind: Nameable): Promise<Entry[]> {
-  if (kind !== "horse") {
-    return (await read.list(kind)).map(({ id, name, phone, address }) => ({
-      id,
-      name,
-      detail: dotted(phone, address),
-      digits: phone?.replace(/\D/g, ""),
-    }));
-  }
-  const [clients, yards] = [byId(await read.list("client")), byId(await read.list("yard"))];
-  return (await read.list("horse")).map((horse) => {
-    const { id, name, chipNo, clientId = "", yardId = "" } = horse;
-    return { id, name, horse, digits: chipNo, detail: dotted(clients.get(clientId)?.name, yards.get(yardId)?.name) };
-  });
-}
-
+/** Lists one kind at a time, and searches all three at once. */
 export const DirectoryScreen = () => {
   const t = useTexts(TEXTS);
   const { open } = useNavigate();
@@ -73,42 +35,30 @@ export const DirectoryScreen = () => {
   const ringOf = useRings();
   const [kind, setKind] = useState<Nameable>("horse");
   const [query, setQuery] = useState("");
-  const entries = useRecords(async (read) => sortBy(await entriesOf(read, kind), ({ name }) => fold(name)), [kind]);
-  const matches = matcher(query);
-  const { form, icon } = KINDS[kind];
-  const openEntry = (id: string) =>
-    kind === "client" ? open("Client", { clientId: id }) : mayOpen("YardForm") && open("YardForm", { yardId: id });
+  const isSearching = query.trim() !== "";
+  const entries = useDirectory(query);
+  const form = FORMS[kind];
   return (
     <SectionScreen list title={t(kind)}>
       <View className="gap-2.5 px-4 pb-2.5">
-        <SearchBox label={t("search")} value={query} onChange={setQuery} />
+        <DirectorySearchBox label={t("search")} value={query} onChange={setQuery} />
         <Choice
           label={t(kind)}
-          value={kind}
-          onChange={setKind}
+          value={isSearching ? undefined : kind}
+          onChange={(chosen: Nameable) => (setQuery(""), setKind(chosen))}
           options={(["horse", "client", "yard"] as const).map((value) => ({ value, label: t(value) }))}
         />
       </View>
       <LongList
         key={kind}
-        items={entries?.filter(({ name, detail, digits = "" }) => matches(`${name} ${detail} ${digits}`))}
+        items={isSearching ? entries : entries?.filter((entry) => entry.kind === kind)}
         keyOf={({ id }) => id}
-        header={mayOpen(form) && <AddRow icon={icon} label={t(`${kind}Add`)} onPress={() => open(form, {})} />}
-        empty={<EmptyState hint={t(query ? "noMatch" : "empty")} />}
-        renderItem={({ id, name, detail, horse }) =>
-          horse ? (
-            <HorseCard horse={horse} ring={ringOf(horse)} detail={detail} />
-          ) : (
-            <ListRow
-              icon={icon}
-              iconTint={pastelOf(id)}
-              title={name}
-              detail={detail}
-              end={<PendingMark entity={kind} id={id} />}
-              onPress={() => openEntry(id)}
-            />
-          )
+        header={
+          !isSearching &&
+          mayOpen(form) && <AddRow icon={DIRECTORY_ICONS[kind]} label={t(`${kind}Add`)} onPress={() => open(form, {})} />
         }
+        empty={isSearching ? <NoMatch query={query} /> : <EmptyState hint={t("empty")} />}
+        renderItem={(entry) => <DirectoryRow entry={entry} ringOf={ringOf} />}
       />
     </SectionScreen>
   );

@@ -1,45 +1,87 @@
-import { bookStop } from "@equine/domain/schedule/booking";
-import { addMinutes, wallClock } from "@equine/domain/common/time";
+import { unique } from "@equine/domain/common/lists";
+import { addMinutes, monthOf, wallClock } from "@equine/domain/common/time";
+import { saveStop } from "@equine/domain/schedule/booking";
+import { findStop, membersOf, type Stop } from "@equine/domain/schedule/stops";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
-import { RecordField } from "@/components/commons/forms/RecordField";
+import { PickerField } from "@/components/commons/forms/PickerField";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TimeField } from "@/components/commons/forms/TimeField";
+import { Missing } from "@/components/commons/Missing";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
+import { useRecords } from "@/hooks/useRecords";
 import { rightNow } from "@/hooks/useToday";
 import { useTexts } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
+import { useCatalogOptions } from "./CatalogSheet";
+import { HorsesField, horsesAt } from "./HorsesField";
+import { useVets } from "./useVets";
 
-const TEXTS = { title: ["Nueva cita", "New appointment"], booked: ["Cita guardada.", "Appointment saved."] } as const;
-const DURATIONS = [15, 30, 60, 120].map((value) => ({ value, label: String(value) }));
+const TEXTS = {
+  title: ["Nueva cita", "New appointment"],
+  edit: ["Cambiar la cita", "Change the appointment"],
+  booked: ["Cita guardada.", "Appointment saved."],
+  anyone: ["Cualquiera", "Anyone"],
+} as const;
+const DURATIONS = [15, 30, 60, 120, 240];
 
-export const AppointmentFormScreen = ({ horseId, day }: { horseId?: string; day?: string }) => {
+interface AppointmentFormProps {
+  draft: string;
+  stop: Stop | undefined;
+  horseIds: string[];
+  day: string | undefined;
+}
+
+const AppointmentForm = ({ draft, stop, horseIds, day }: AppointmentFormProps) => {
   const t = useTexts(TEXTS);
   const { timeZone } = useClinic().clinic;
   const { back } = useNavigate();
-  const soon = wallClock(addMinutes(rightNow(), 60), timeZone);
+  const vets = useVets();
+  const catalog = useCatalogOptions();
+  const members = stop ? membersOf(stop) : [];
+  const [first] = members;
+  const when = wallClock(stop?.start ?? addMinutes(rightNow(), 60), timeZone);
   const form = useRecordForm({
-    draft: `appointment/${horseId}`,
+    draft,
     initial: {
-      horseIds: horseId ? [horseId] : [],
-      day: day ?? soon.day,
-      time: `${soon.time.slice(0, 2)}:00`,
-      durationMin: 30,
-      type: "",
+      horseIds: stop ? unique(members.map(({ horseId }) => horseId)) : horseIds,
+      day: day ?? when.day,
+      time: stop ? when.time : `${when.time.slice(0, 2)}:00`,
+      durationMin: first?.durationMin ?? (horseIds.length > 2 ? 60 : 30),
+      type: first?.dueOn ? "" : (first?.type ?? ""),
+      plannedItemIds: unique(members.flatMap(({ plannedItemIds = [] }) => plannedItemIds)),
+      assigneeId: first?.assigneeId ?? "",
     },
-    act: (booking) => bookStop(booking, timeZone),
+    act: (booking, changed) => (read) => saveStop(read, stop, booking, changed, timeZone),
     onSaved: () => (showDone(t("booked")), back()),
   });
+  const durations = unique([...DURATIONS, form.values.durationMin]).sort((a, b) => a - b);
   return (
-    <FormScreen form={form} title={t("title")}>
-      <RecordField form={form} name="horseIds" entity="horse" />
+    <FormScreen form={form} title={t(stop ? "edit" : "title")}>
+      <HorsesField form={form} name="horseIds" />
       <DayField form={form} name="day" shortcuts={[0, 1, 7]} />
       <TimeField form={form} name="time" />
-      <ChoiceField form={form} name="durationMin" options={DURATIONS} />
+      <ChoiceField form={form} name="durationMin" options={durations.map((value) => ({ value, label: String(value) }))} />
+      <PickerField form={form} name="plannedItemIds" options={catalog} />
+      {vets.length > 0 && <ChoiceField form={form} name="assigneeId" options={[{ value: "", label: t("anyone") }, ...vets]} />}
       <TextField form={form} name="type" />
     </FormScreen>
   );
+};
+
+export type AppointmentParams = Partial<Record<"horseId" | "yardId" | "day" | "visitId" | "month", string>>;
+
+export const AppointmentFormScreen = ({ horseId, yardId, day, visitId, month = "" }: AppointmentParams) => {
+  const found = useRecords(
+    async (read) => ({
+      stop: visitId ? await findStop(read, visitId, monthOf(month)) : undefined,
+      horseIds: horseId ? [horseId] : await horsesAt(read, yardId),
+    }),
+    [horseId, yardId, visitId, month],
+  );
+  if (!found || (visitId && !found.stop)) return <Missing loaded={found} />;
+  return <AppointmentForm {...found} day={day} draft={`appointment/${visitId ?? horseId ?? yardId}`} />;
 };

@@ -1,14 +1,18 @@
 import { wallClock } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import type { Ring } from "@equine/domain/records/ring";
+import { spanOf } from "@equine/domain/schedule/stops";
 import { View } from "react-native";
 import { Button } from "@/components/commons/Button";
 import { PendingMark } from "@/components/commons/PendingMark";
+import { Pill } from "@/components/commons/Pill";
+import { Row } from "@/components/commons/Row";
 import { Tappable } from "@/components/commons/Tappable";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { HorseAvatar } from "../records/HorseAvatar";
+import { MoveChips } from "./MoveChips";
 import type { StopSummary } from "./stopSummary";
 import { useStartVisit } from "./useStartVisit";
 
@@ -16,45 +20,63 @@ const TEXTS = {
   start: ["Empezar", "Start"],
   resume: ["Continuar", "Continue"],
   horses: ["{{count}} caballos", "{{count}} horses"],
+  overlaps: ["Se solapa con otra cita", "Overlaps another appointment"],
+  automatic: ["Cita automática", "Booked automatically"],
 } as const;
 
 interface StopCardProps {
   stop: StopSummary;
   ring: Ring;
-  /** The stop to do now, which carries the button. */
+  /** The stop to do now, which carries the buttons. */
   isNext: boolean;
+  overlaps: boolean;
+  vetName: string | undefined;
+  onOpen(): void;
 }
 
-export const StopCard = ({ stop, ring, isNext }: StopCardProps) => {
+export const StopCard = ({ stop, ring, isNext, overlaps, vetName, onOpen }: StopCardProps) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { timeZone } = useClinic().clinic;
-  const { show, start } = useStartVisit();
-  const { status, horses, title, owner, yard, appointments } = stop;
+  const { start } = useStartVisit();
+  const { status, horses, title, owner, yard, appointments, reason } = stop;
   const what = dotted(
     status !== "scheduled" && words.value(status),
     horses.length > 1 && t("horses", { count: horses.length }),
-    appointments[0].type,
+    reason,
   );
-  const where = horses.length === 1 && dotted(owner?.name, yard?.name);
+  const where = dotted(owner?.name, horses.length === 1 && yard?.name, vetName);
+  const bar = { done: "bg-good", cancelled: "bg-rule", in_progress: "bg-brand", scheduled: "bg-sky" }[status];
   return (
     <View className="flex-row overflow-hidden rounded-2xl bg-white">
-      <View className={`w-1.5 ${status === "done" ? "bg-good" : status === "cancelled" ? "bg-rule" : "bg-sky"}`} />
+      <View className={`w-1.5 ${bar}`} />
       <View className="flex-1 gap-2.5 p-3">
-        <Tappable onPress={() => show(stop)} className="flex-row items-center gap-2.5">
-          <Text variant="figure">{wallClock(stop.start, timeZone).time}</Text>
+        <Tappable onPress={onOpen} className="flex-row items-center gap-2.5">
+          <View className="items-center">
+            <Text variant="figure">{wallClock(stop.start, timeZone).time}</Text>
+            <Text variant="tiny" colour="muted">
+              {wallClock(spanOf(stop).end, timeZone).time}
+            </Text>
+          </View>
           {horses[0] && <HorseAvatar horse={horses[0]} ring={ring} />}
-          <View className="flex-1 pl-1">
+          <View className="flex-1 items-start pl-1">
             <Text variant="heading" numberOfLines={2}>
               {title}
             </Text>
             {what ? <Text variant="caption">{what}</Text> : null}
             {where ? <Text variant="caption">{where}</Text> : null}
+            {overlaps && <Pill tone="watch" icon="alert-outline" label={t("overlaps")} />}
           </View>
+          {status === "scheduled" && appointments[0].dueOn && (
+            <Pill iconOnly tone="info" icon="calendar-sync" label={t("automatic")} />
+          )}
           <PendingMark entity="appointment" id={appointments[0].id} />
         </Tappable>
         {isNext && (
-          <Button icon="play" label={t(status === "scheduled" ? "start" : "resume")} onPress={() => start(stop)} />
+          <Row>
+            <Button grow icon="play" label={t(status === "scheduled" ? "start" : "resume")} onPress={() => start(stop)} />
+            {status === "scheduled" && <MoveChips stop={stop} />}
+          </Row>
         )}
       </View>
     </View>

@@ -1,14 +1,18 @@
-import { groupBy } from "@equine/domain/common/lists";
-import { dayOf } from "@equine/domain/common/time";
-import { stopsDuring } from "@equine/domain/schedule/stops";
-import { Fragment, useState } from "react";
+import { addDays, type Day, dayOf, readDay } from "@equine/domain/common/time";
+import { type Stop, stopsDuring } from "@equine/domain/schedule/stops";
+import { useState } from "react";
 import { View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { AddRow } from "@/components/commons/AddRow";
 import { Choice } from "@/components/commons/Choice";
+import { DayPicker } from "@/components/commons/DayPicker";
 import { EmptyState } from "@/components/commons/EmptyState";
-import { Heading } from "@/components/commons/Heading";
+import { Icon } from "@/components/commons/Icon";
+import { Row } from "@/components/commons/Row";
 import { SectionScreen } from "@/components/commons/SectionScreen";
 import { Slot } from "@/components/commons/Slot";
+import { Tappable } from "@/components/commons/Tappable";
+import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useGreeting } from "@/hooks/useGreeting";
 import { useIsWide } from "@/hooks/useIsWide";
@@ -16,15 +20,20 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { useRings } from "../records/useRings";
+import { Agenda } from "./Agenda";
+import { DirectorySearchBox, SearchResults } from "./DirectorySearch";
 import { QuickActions } from "./QuickActions";
-import { StopCard } from "./StopCard";
+import { RunningLate } from "./RunningLate";
 import { summarise } from "./stopSummary";
+import { useVets } from "./useVets";
 
 const TEXTS = {
+  search: ["Caballo, cliente o chip", "Horse, client or chip"],
   span: ["Días a la vista", "Days in view"],
   days_one: ["1 día", "1 day"],
   days_other: ["{{count}} días", "{{count}} days"],
+  goTo: ["Ir a otro día", "Go to another day"],
+  everyone: ["Todo el equipo", "Everyone"],
   free: ["Sin citas", "No appointments"],
   freeHint: [
     "Apunta una cita, o empieza una visita desde la ficha del caballo.",
@@ -41,57 +50,98 @@ const TEXTS = {
 
 const SPANS = [1, 3, 7];
 
-export const TodayScreen = () => {
+const isDismissed = ({ status, appointments }: Stop) => status === "cancelled" && appointments.every(({ dueOn }) => dueOn);
+
+const Days = () => {
   const t = useTexts(TEXTS);
-  const { format } = useWords();
+  const words = useWords();
   const { timeZone } = useClinic().clinic;
   const { open } = useNavigate();
-  const isWide = useIsWide();
   const today = useToday();
-  const ringOf = useRings();
+  const vets = useVets();
   const [span, setSpan] = useState(1);
+  const [vet, setVet] = useState("");
+  const [chosen, setChosen] = useState<Day>();
+  const [choosing, setChoosing] = useState(false);
+  const from = chosen ?? today;
   const hasHorses = useRecords(async (read) => (await read.list("horse")).length > 0);
   const stops = useRecords(
-    async (read) => Promise.all((await stopsDuring(read, today, span, timeZone)).map((stop) => summarise(read, stop))),
-    [today, span],
-  );
-  const days = groupBy(stops ?? [], ({ start }) => dayOf(start, timeZone));
-  const next = ["in_progress", "scheduled"].flatMap(
-    (status) => days.get(today)?.filter((stop) => stop.status === status) ?? [],
-  )[0];
+    async (read) => {
+      const found = (await stopsDuring(read, from, span, timeZone)).filter((stop) => !isDismissed(stop));
+      return Promise.all(found.map((stop) => summarise(read, stop, words)));
+    },
+    [from, span, words.language],
+  )?.filter(({ appointments: [{ assigneeId }] }) => !vet || !assigneeId || assigneeId === vet);
+  const upcoming = stops?.find(({ status, start }) => status === "scheduled" && dayOf(start, timeZone) === today);
   const spans = SPANS.map((count) => ({
     value: count,
     label: count === 1 ? t("days", { count }) : String(count),
     name: t("days", { count }),
   }));
+  const goTo = (typed: string) => {
+    const day = readDay(typed);
+    if (day) setChosen(day === today ? undefined : day);
+  };
 
   return (
-    <View className="flex-1">
+    <>
+      <Row>
+        <Tappable
+          aria-label={`${words.format.weekdayAndDay(from)}: ${t("goTo")}`}
+          aria-expanded={choosing}
+          onPress={() => setChoosing(!choosing)}
+          className="flex-1 flex-row items-center"
+        >
+          <Text variant="heading" colour={chosen ? "brand-deep" : "ink"} className="shrink">
+            {words.format.weekdayAndDay(from)}
+          </Text>
+          <Icon name={choosing ? "chevron-up" : "chevron-down"} />
+        </Tappable>
+        <Choice label={t("span")} options={spans} value={span} onChange={setSpan} />
+      </Row>
+      {choosing && <DayPicker label={t("goTo")} value={from} onChange={goTo} shortcuts={[0, 1, 7]} />}
+      {vets.length > 0 && (
+        <Choice
+          label={words.field("assigneeId")}
+          options={[{ value: "", label: t("everyone") }, ...vets]}
+          value={vet}
+          onChange={setVet}
+        />
+      )}
+      {stops && stops.length > 0 && (
+        <Agenda
+          days={Array.from({ length: span }, (_, ahead) => addDays(from, ahead))}
+          stops={stops}
+          vetNames={new Map(vets.map(({ value, label }) => [value, label]))}
+        />
+      )}
+      {stops?.length === 0 && hasHorses !== undefined && (
+        <EmptyState title={t(hasHorses ? "free" : "first")} hint={t(hasHorses ? "freeHint" : "firstHint")} />
+      )}
+      {upcoming && <RunningLate from={upcoming} />}
+      <Slot name="attention" />
+      {hasHorses && (
+        <AddRow icon="calendar-plus" label={t("book")} onPress={() => open("AppointmentForm", { day: chosen })} />
+      )}
+      {hasHorses === false && (
+        <AddRow icon="horse-variant" label={t("addHorse")} onPress={() => open("HorseForm", {})} />
+      )}
+    </>
+  );
+};
+
+export const TodayScreen = () => {
+  const t = useTexts(TEXTS);
+  const isWide = useIsWide();
+  const [query, setQuery] = useState("");
+  return (
+    <GestureHandlerRootView>
       <SectionScreen title={useGreeting()}>
-        <Heading title={format.weekdayAndDay(today)}>
-          <Choice label={t("span")} options={spans} value={span} onChange={setSpan} />
-        </Heading>
-        {[...days].map(([day, ofDay]) => (
-          <Fragment key={day}>
-            {day !== today && <Heading title={format.weekdayAndDay(day)} />}
-            {ofDay.map((stop) => {
-              const rings = stop.horses.map(ringOf);
-              const worst = rings.includes("red") ? "red" : rings.includes("yellow") ? "yellow" : "green";
-              return <StopCard key={stop.visitId} stop={stop} ring={worst} isNext={stop === next} />;
-            })}
-          </Fragment>
-        ))}
-        {stops?.length === 0 && hasHorses !== undefined && (
-          <EmptyState title={t(hasHorses ? "free" : "first")} hint={t(hasHorses ? "freeHint" : "firstHint")} />
-        )}
-        <Slot name="attention" />
-        {hasHorses && <AddRow icon="calendar-plus" label={t("book")} onPress={() => open("AppointmentForm", {})} />}
-        {hasHorses === false && (
-          <AddRow icon="horse-variant" label={t("addHorse")} onPress={() => open("HorseForm", {})} />
-        )}
+        <DirectorySearchBox label={t("search")} value={query} onChange={setQuery} />
+        {query.trim() ? <SearchResults query={query} /> : <Days />}
         <View className="h-16" />
       </SectionScreen>
       {!isWide && <QuickActions floating />}
-    </View>
+    </GestureHandlerRootView>
   );
 };

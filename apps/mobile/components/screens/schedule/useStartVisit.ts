@@ -1,6 +1,6 @@
 import { monthOf } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
-import { type Stop, stopsDuring } from "@equine/domain/schedule/stops";
+import { isOpen, membersOf, type Stop, stopsDuring } from "@equine/domain/schedule/stops";
 import { startUnbookedVisit, startVisit } from "@equine/domain/schedule/visits";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -18,20 +18,18 @@ export function useStartVisit() {
     show(stop);
   }
 
-  /** Takes up the horse's open stop of today, if it has one, so that the same visit is not made twice. */
-  async function startFor(horse: Stored<"horse">) {
+  /** Takes up an open stop of today with any of these horses, so that the same visit is not made twice. */
+  async function startAt(horses: readonly Stored<"horse">[]) {
     const stops = await stopsDuring(store, today, 1, clinic.timeZone);
     const booked = stops.find(
-      ({ status, appointments }) =>
-        (status === "scheduled" || status === "in_progress") &&
-        appointments.some(({ horseId }) => horseId === horse.id),
+      (stop) => isOpen(stop) && membersOf(stop).some(({ horseId }) => horses.some(({ id }) => id === horseId)),
     );
     if (booked) return start(booked);
     const now = rightNow();
-    const { visitId, writes } = startUnbookedVisit(horse, now);
+    const { visitId, writes } = startUnbookedVisit(horses, now);
     await store.save(writes);
     show({ visitId, start: now });
   }
 
-  return { show, start, startFor };
+  return { show, start, startAt, startFor: (horse: Stored<"horse">) => startAt([horse]) };
 }

@@ -1,0 +1,21 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+interface Habits {
+  /** How often each catalogue item has been picked. */
+  itemUses: Record<string, number>;
+  /** The users who agreed to a recogniser that sends their speech to the maker of the phone or browser. */
+  remoteDictationUserIds: string[];
+}
+
+/** What this device has learnt about how it is used. None of it is synced. */
+export const useHabits = create<Habits>()(
+  persist((): Habits => ({ itemUses: {}, remoteDictationUserIds: [] }), {
+    name: "equine-habits",
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export const countUse = (itemId: string): void =>
+  void useHabits.setState(({ itemUses }) => ({ itemUses: { ...itemUses, [itemId]: (itemUses[itemId] ?? 0) + 1 } }));

@@ -1,0 +1,107 @@
+// The work of a visit as it is being entered, and the one save that records all of it.
+import { z } from "zod";
+import { priceOfEntry } from "../billing/serviceEntry";
+import * as field from "../common/fields";
+import { groupBy, unique } from "../common/lists";
+import { parseOrRefuse, Refusal, refuse } from "../common/refusal";
+import { dayOf, type Instant } from "../common/time";
+import { giveMedicines, type MedicineUse } from "../kit/giving";
+import type { Stored } from "../model/entities";
+import type { Reader } from "../model/rules";
+import { create, type Write } from "../model/writes";
+import { protocolsStartedBy } from "./protocols";
+import { membersOf, type Stop } from "./stops";
+
+type Line = Stored<"serviceLine">;
+
+/** One service for some horses, as typed. */
+export interface WorkEntry {
+  itemId: string;
+  horseIds: string[];
+  tier: number;
+  qty: string;
+  /** Only for a tier that has no price yet. */
+  unitPrice: string;
+  note: string;
+  medicines: MedicineUse[];
+  /** It came from the booking, and nobody added it by hand. */
+  planned?: boolean;
+}
+
+export const newEntry = (itemId: string, horseIds: string[], medicines: MedicineUse[] = []): WorkEntry => ({
+  itemId,
+  horseIds,
+  medicines,
+  tier: 1,
+  qty: "1",
+  unitPrice: "",
+  note: "",
+});
+
+/** Each planned service with the horses that it was planned for. */
+export function plannedWork(stop: Stop): WorkEntry[] {
+  const plans = membersOf(stop).flatMap(({ horseId, plannedItemIds = [] }) =>
+    plannedItemIds.map((itemId) => ({ itemId, horseId })),
+  );
+  return Array.from(groupBy(plans, ({ itemId }) => itemId), ([itemId, wanted]) => ({
+    ...newEntry(itemId, unique(wanted.map(({ horseId }) => horseId))),
+    planned: true,
+  }));
+}
+
+/** A planned service that has meanwhile been recorded, here or on a colleague's phone, is not given twice. */
+export const stillToDo = (entries: readonly WorkEntry[], lines: readonly Line[]): WorkEntry[] =>
+  entries.flatMap((entry) => {
+    if (!entry.planned || entry.horseIds.length === 0) return entry;
+    const horseIds = entry.horseIds.filter(
+      (id) => !lines.some(({ horseId, catalogItemId }) => horseId === id && catalogItemId === entry.itemId),
+    );
+    return horseIds.length > 0 ? { ...entry, horseIds } : [];
+  });
+
+export interface Occasion {
+  visitId?: string | undefined;
+  at: Instant;
+  timeZone: string;
+  /** False for someone who may bill a service but not plan care. */
+  startsProtocols: boolean;
+}
+
+const amount = z.object({ qty: field.quantity });
+
+/** The charge, the stock movements, the treatments and the protocols of one service, for each of its horses. */
+export async function recordEntry(read: Reader, entry: WorkEntry, occasion: Occasion): Promise<Write[]> {
+  const { visitId, at, timeZone } = occasion;
+  const { horseIds, tier, note, medicines } = entry;
+  const item = (await read.get("catalogItem", entry.itemId)) ?? refuse("missing_reference", "catalogItemId");
+  if (horseIds.length === 0) refuse("no_horse_ticked", "horseIds", { service: item.name });
+  const { qty } = parseOrRefuse(amount, entry);
+  const { unitPrice, remembering } = priceOfEntry(item, tier, entry.unitPrice);
+  const keys = occasion.startsProtocols ? (item.fulfils ?? []) : [];
+  const protocols = await Promise.all(horseIds.map((id) => protocolsStartedBy(read, keys, id, dayOf(at, timeZone))));
+  const line = { catalogItemId: item.id, tier, qty, unitPrice, note: note || undefined, visitId, at };
+  return [
+    ...remembering,
+    ...horseIds.map((horseId) => create("serviceLine", { ...line, horseId })),
+    ...protocols.flat(),
+    ...(await giveMedicines(read, { horseIds, visitId, at, uses: medicines })),
+  ];
+}
+
+/** Files a refusal under `list.index.field`, so that a form with many entries shows it beside the right one. */
+export async function within<T>(list: string, index: number, work: () => Promise<T> | T): Promise<T> {
+  try {
+    return await work();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const [problem] = error.problems;
+    throw new Refusal({ ...problem, field: [list, index, problem.field ?? []].flat().join(".") });
+  }
+}
+
+export async function recordWork(read: Reader, entries: readonly WorkEntry[], occasion: Occasion): Promise<Write[]> {
+  const writes: Write[] = [];
+  for (const [index, entry] of entries.entries())
+    writes.push(...(await within("services", index, () => recordEntry(read, entry, occasion))));
+  return writes;
+}
