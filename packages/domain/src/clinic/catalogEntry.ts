@@ -26,11 +26,11 @@ export function saveItem(item: Item | undefined, entry: ItemEntry, changed: Part
   });
 }
 
-const change = z.object({ percent: field.number(2, -90, 500) });
+export const priceChange = z.object({ percent: field.number(2, -90, 500) });
 
 /** Every price in use, changed by a percentage and rounded to the cent. Recorded lines hold their own copy. */
 export function repriced(items: readonly Item[], typed: string): { item: Item; prices: Item["prices"] }[] {
-  const factor = new Big(parseOrRefuse(change, { percent: typed }).percent).div(100).plus(1);
+  const factor = new Big(parseOrRefuse(priceChange, { percent: typed }).percent).div(100).plus(1);
   return items
     .filter(({ archived, prices }) => !archived && prices.some(Boolean))
     .map((item) => ({ item, prices: item.prices.map((each) => each && toMoney(factor.times(each))) }));

@@ -4,6 +4,7 @@ import { TIME_ZONES } from "../common/time";
 import { declareEntity } from "../model/declaration";
 import { PROTOCOL_KEYS, protocolTiming } from "../schedule/protocolKinds";
 import { EVERY_ROLE } from "../team/roles";
+import { CATEGORIES } from "./categories";
 import { clinicFields } from "./requests";
 
 export const clinic = declareEntity(
@@ -51,20 +52,7 @@ export const catalogItem = declareEntity(
   {
     fields: {
       name: field.text(),
-      category: z
-        .enum([
-          "visit",
-          "prevention",
-          "identity",
-          "dental",
-          "lameness",
-          "imaging",
-          "laboratory",
-          "treatment",
-          "breeding",
-          "other",
-        ])
-        .default("other"),
+      category: z.enum(CATEGORIES).default("other"),
       /** By tier. Null, or past the end, where a tier has no price yet. */
       prices: z.array(field.money.nullable()).max(3).default([]),
       vatRate: field.fraction.default("0.21"),
@@ -73,7 +61,10 @@ export const catalogItem = declareEntity(
       /** The protocols for which this service counts as a dose. */
       fulfils: z.array(z.enum(PROTOCOL_KEYS)).max(PROTOCOL_KEYS.length).optional(),
       /** What it takes from the kit for each horse. */
-      usualMedicines: z.array(z.strictObject({ productId: field.id, qty: field.quantity })).max(10).optional(),
+      usualMedicines: z
+        .array(z.strictObject({ productId: field.id, qty: field.quantity }))
+        .max(10)
+        .optional(),
       archived: z.boolean().optional(),
     },
   },

@@ -1,7 +1,7 @@
 import { derivedId } from "../common/ids";
 import { groupBy, sortBy, unique } from "../common/lists";
 import { fold } from "../common/search";
-import { addDays, addMinutes, type Day, dayOf, instantAt } from "../common/time";
+import { addDays, addMinutes, type Day, dayOf } from "../common/time";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
@@ -34,15 +34,25 @@ async function isForKind(read: Reader, appointment: Appointment, kind: Stored<"p
   return items.some((item) => item?.fulfils?.some((key) => kindOfKey(key).kind === kind));
 }
 
-async function needsBooking(read: Reader, due: DueProtocol, dayStart: string): Promise<boolean> {
-  const appointments = await read.list("appointment", horseGroup(due.horse.id));
-  const id = bookingId(due);
-  if (appointments.some((appointment) => appointment.id === id)) return false;
-  for (const appointment of appointments) {
-    const isAhead = isOpen(appointment) && appointment.start >= dayStart;
-    if (isAhead && (await isForKind(read, appointment, due.protocol.kind))) return false;
+/** An appointment from today on that will deal with this kind of protocol. */
+export async function coveringAppointment(
+  read: Reader,
+  { horseId, kind }: Stored<"protocol">,
+  today: Day,
+  timeZone: string,
+): Promise<Appointment | undefined> {
+  for (const appointment of await read.list("appointment", horseGroup(horseId))) {
+    const isAhead = isOpen(appointment) && dayOf(appointment.start, timeZone) >= today;
+    if (isAhead && (await isForKind(read, appointment, kind))) return appointment;
   }
-  return true;
+  return undefined;
+}
+
+async function needsBooking(read: Reader, due: DueProtocol, today: Day, timeZone: string): Promise<boolean> {
+  const { protocol } = due;
+  if (due.due < addDays(today, -LONGEST_OVERDUE_DAYS) || due.due < (protocol.importedOn ?? "")) return false;
+  if (await read.get("appointment", bookingId(due), horseGroup(protocol.horseId))) return false;
+  return !(await coveringAppointment(read, protocol, today, timeZone));
 }
 
 /** The catalogue item that fulfils a protocol: one that has been priced, if there is a choice. */
@@ -67,11 +77,9 @@ async function automaticStopsByPlace(read: Reader, stops: readonly Stop[]): Prom
 /** Books what has come due, from tomorrow on: one stop for each yard, in the next free slot of the working hours. */
 export async function bookDueProtocols(read: Reader, clinic: Stored<"clinic">, today: Day): Promise<Write[]> {
   const { timeZone } = clinic;
-  const dayStart = instantAt(today, "00:00", timeZone);
   const waiting: DueProtocol[] = [];
-  const oldest = addDays(today, -LONGEST_OVERDUE_DAYS);
   for (const due of await dueProtocols(read, today))
-    if (due.due >= oldest && (await needsBooking(read, due, dayStart))) waiting.push(due);
+    if (await needsBooking(read, due, today, timeZone)) waiting.push(due);
   if (waiting.length === 0) return [];
 
   const tomorrow = addDays(today, 1);

@@ -4,6 +4,7 @@ import { declareEntity, horseAudience } from "../model/declaration";
 import { agendaGroup, horseGroup } from "../model/groups";
 import { CLINICAL_READERS, CLINICIANS, type Grant } from "../team/roles";
 import { courseGaps, DISEASES, gapInDays, noticeInDays } from "./protocolKinds";
+import { GUT_SOUNDS, MUCOSA_COLOURS } from "./vitalLists";
 
 const PLANNERS: readonly Grant[] = ["schedule", ...CLINICIANS];
 
@@ -77,6 +78,8 @@ export const protocol = declareEntity(
       courseDays: courseGaps.optional(),
       /** Nothing was given on `lastDone`, which only anchors the first gap. */
       unstarted: z.boolean().optional(),
+      /** What was already overdue when it was imported is listed, and not booked. */
+      importedOn: field.day.optional(),
     },
     derived: {
       /** The days after `lastDone` on which a service fulfilled it, in order. */
@@ -108,8 +111,8 @@ export const vitalSigns = declareEntity(
       breathRate: field.integer(1, 160).optional(),
       temperatureC: field.number(1, 30, 44).optional(),
       refillSeconds: field.number(1, 0, 10).optional(),
-      mucosa: z.enum(["mucosaPink", "mucosaPale", "mucosaCongested", "mucosaYellow", "mucosaBlue"]).optional(),
-      gutSounds: z.enum(["gutNormal", "gutIncreased", "gutReduced", "gutAbsent"]).optional(),
+      mucosa: z.enum(MUCOSA_COLOURS).optional(),
+      gutSounds: z.enum(GUT_SOUNDS).optional(),
     },
   },
   {

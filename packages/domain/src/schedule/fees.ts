@@ -55,7 +55,10 @@ export async function recordFees(
     const { unitPrice, remembering } = priceOfEntry(item, fee.tier, fee.unitPrice);
     const line = { catalogItemId: item.id, tier: fee.tier, visitId, at };
     if (parts.length === 1) return [...remembering, create("serviceLine", { ...line, ...parts[0], qty, unitPrice })];
-    const nets = splitMoney(lineNet({ qty, unitPrice }), parts.map(() => 1));
+    const nets = splitMoney(
+      lineNet({ qty, unitPrice }),
+      parts.map(() => 1),
+    );
     const name = `${item.name.slice(0, 108)} (1/${parts.length})`;
     return [
       ...remembering,

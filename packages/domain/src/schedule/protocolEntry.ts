@@ -6,7 +6,7 @@ import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
 import { createOrUpdate, update, type Write } from "../model/writes";
 import { gapInDays, kindOfKey, PROTOCOL_KEYS, type ProtocolKey, protocolTiming } from "./protocolKinds";
-import { intervalFor, protocolsOf, subjectOf, timingOf } from "./protocols";
+import { intervalFor, latestDose, markDone, protocolsOf, subjectOf, timingOf } from "./protocols";
 
 const application = z.object({
   horseIds: z.array(field.id).min(1),
@@ -44,6 +44,18 @@ export async function applyProtocol(
       });
     }),
   );
+}
+
+/** A later last date is one more dose, given by somebody else. An earlier one corrects a slip. */
+export function amendProtocol(
+  protocol: Stored<"protocol">,
+  { lastDone, ...timing }: { lastDone?: string; intervalDays?: string; leadDays?: string },
+): Write[] {
+  const retimed = update("protocol", protocol, timing);
+  if (lastDone === undefined) return [retimed];
+  const day = parseOrRefuse(z.object({ lastDone: field.day }), { lastDone }).lastDone;
+  const isAnotherDose = day > (latestDose(protocol) ?? "");
+  return [retimed, isAnotherDose ? markDone(protocol, day) : update("protocol", protocol, { lastDone: day })];
 }
 
 const firstDoseOn = (day: Day, from: Day, course: number[]) => ({

@@ -49,7 +49,10 @@ async function clinicalBlocks(read: Reader, horse: Horse, setting: Setting, medi
   const format = formats(language);
   const group = horseGroup(horse.id);
   const ofVisit = <T extends { visitId?: string; at: string }>(records: readonly T[]) =>
-    sortBy(records.filter((record) => record.visitId === visitId), ({ at }) => at);
+    sortBy(
+      records.filter((record) => record.visitId === visitId),
+      ({ at }) => at,
+    );
   const timeOf = ({ at }: { at: string }) => wallClock(at, clinic.timeZone).time;
   const fees = new Set((await read.list("catalogItem")).filter(isFee).map(({ id }) => id));
   const signs = ofVisit(await read.list("vitalSigns", group));
@@ -58,8 +61,16 @@ async function clinicalBlocks(read: Reader, horse: Horse, setting: Setting, medi
     ({ startDate, endDate }) => endDate >= medicinesSince && startDate <= addDays(setting.day, 1),
   );
   return [
-    ...table([words.time, words.signs], 1, signs.map((each) => [timeOf(each), describeVitalSigns(each, language)])),
-    ...table([words.time, words.work], 1, lines.map((line) => [timeOf(line), dotted(line.name, line.note)])),
+    ...table(
+      [words.time, words.signs],
+      1,
+      signs.map((each) => [timeOf(each), describeVitalSigns(each, language)]),
+    ),
+    ...table(
+      [words.time, words.work],
+      1,
+      lines.map((line) => [timeOf(line), dotted(line.name, line.note)]),
+    ),
     ...table(
       [words.drug, words.dose, words.days],
       0,
@@ -85,7 +96,13 @@ export async function visitReport(read: Reader, horses: readonly Horse[], settin
     blocks.push({ type: "heading", text: horse.name }, ...(await clinicalBlocks(read, horse, setting, day)));
     if (next.length > 0) blocks.push({ type: "paragraph", text: `${words.next}: ${dotted(...next)}` });
   }
-  return { language, letterhead: letterheadOf(clinic, language), title: words.report, reference: format.day(day), blocks };
+  return {
+    language,
+    letterhead: letterheadOf(clinic, language),
+    title: words.report,
+    reference: format.day(day),
+    blocks,
+  };
 }
 
 const RECENT_MEDICINES_DAYS = 30;
@@ -102,7 +119,11 @@ export async function referralSheet(
   const owner = await read.get("client", horse.clientId ?? "");
   const identity = [
     horse.name,
-    dotted(horse.sex && wordFor("value", horse.sex, language), horse.breed, horse.birthDate && format.day(horse.birthDate)) || undefined,
+    dotted(
+      horse.sex && wordFor("value", horse.sex, language),
+      horse.breed,
+      horse.birthDate && format.day(horse.birthDate),
+    ) || undefined,
     horse.weightKg ? `${format.number(horse.weightKg)} kg` : undefined,
     horse.chipNo && format.chip(horse.chipNo),
     `${words.foodChain}: ${wordFor("value", horse.foodChain, language)}`,

@@ -43,10 +43,13 @@ export function plannedWork(stop: Stop): WorkEntry[] {
   const plans = membersOf(stop).flatMap(({ horseId, plannedItemIds = [] }) =>
     plannedItemIds.map((itemId) => ({ itemId, horseId })),
   );
-  return Array.from(groupBy(plans, ({ itemId }) => itemId), ([itemId, wanted]) => ({
-    ...newEntry(itemId, unique(wanted.map(({ horseId }) => horseId))),
-    planned: true,
-  }));
+  return Array.from(
+    groupBy(plans, ({ itemId }) => itemId),
+    ([itemId, wanted]) => ({
+      ...newEntry(itemId, unique(wanted.map(({ horseId }) => horseId))),
+      planned: true,
+    }),
+  );
 }
 
 /** A planned service that has meanwhile been recorded, here or on a colleague's phone, is not given twice. */

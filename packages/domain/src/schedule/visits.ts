@@ -1,8 +1,11 @@
+import { z } from "zod";
+import { lineNet } from "../billing/totals";
 import { priceAt } from "../clinic/catalog";
 import { starterItemId } from "../clinic/starterCatalog";
 import { newId } from "../common/ids";
 import { unique } from "../common/lists";
-import { refuse } from "../common/refusal";
+import { type Money, sumMoney } from "../common/money";
+import { Refusal, refuse } from "../common/refusal";
 import { addDays, type Day, type Instant, wallClock, weekdayOf } from "../common/time";
 import type { Stored } from "../model/entities";
 import { agendaGroup, horseGroup } from "../model/groups";
@@ -29,11 +32,17 @@ export async function startVisit(read: Reader, stop: Stop, now: Instant): Promis
 export function startUnbookedVisit(
   horses: readonly Pick<Stored<"horse">, "id" | "yardId">[],
   now: Instant,
-  { visitId = newId(), isEmergency, ...details }: { visitId?: string; isEmergency?: true; type?: string; plannedItemIds?: string[] } = {},
+  {
+    visitId = newId(),
+    isEmergency,
+    ...details
+  }: { visitId?: string; isEmergency?: true; type?: string; plannedItemIds?: string[] } = {},
 ): { visitId: string; writes: Write[] } {
   const writes = [
     create("visit", { id: visitId, start: now, startedAt: now, yardId: horses[0]?.yardId, isEmergency }),
-    ...horses.map(({ id }) => create("appointment", { ...details, horseId: id, start: now, status: "in_progress", visitId })),
+    ...horses.map(({ id }) =>
+      create("appointment", { ...details, horseId: id, start: now, status: "in_progress", visitId }),
+    ),
   ];
   return { visitId, writes };
 }
@@ -82,7 +91,11 @@ export async function linesOfStop(read: Reader, stop: Stop): Promise<Stored<"ser
 }
 
 /** The fees that a visit starts with: the call-out, and the surcharge for an emergency out of hours. Only priced ones. */
-export async function usualFees(read: Reader, clinic: Stored<"clinic">, visit: Stored<"visit"> | undefined): Promise<FeeEntry[]> {
+export async function usualFees(
+  read: Reader,
+  clinic: Stored<"clinic">,
+  visit: Stored<"visit"> | undefined,
+): Promise<FeeEntry[]> {
   const { workStart, workEnd, workDays } = workingHoursOf(clinic);
   const began = visit?.isEmergency && wallClock(visit.startedAt, clinic.timeZone);
   const isLate = began && (!workDays.includes(weekdayOf(began.day)) || began.time < workStart || began.time >= workEnd);
@@ -100,7 +113,11 @@ export interface VisitSheet {
 }
 
 /** The horses that share the fees: those that had something done, or all when none did. */
-export function horsesSeen(stop: Stop, lines: readonly Stored<"serviceLine">[], services: readonly WorkEntry[]): string[] {
+export function horsesSeen(
+  stop: Stop,
+  lines: readonly Stored<"serviceLine">[],
+  services: readonly WorkEntry[],
+): string[] {
   const seen = unique([...lines.map(({ horseId }) => horseId), ...services.flatMap(({ horseIds }) => horseIds)]);
   return seen.length > 0 ? seen : unique(membersOf(stop).map(({ horseId }) => horseId));
 }
@@ -118,13 +135,37 @@ export async function completeVisit(read: Reader, stop: Stop, sheet: VisitSheet,
   ];
 }
 
+const pricedLine = z.object({ qty: z.number().default(1), unitPrice: z.string(), discount: z.string().optional() });
+
+/** What the visit would come to before tax if it ended now. Nothing while the sheet cannot be saved. */
+export async function netOfVisit(
+  read: Reader,
+  stop: Stop,
+  sheet: VisitSheet,
+  occasion: Occasion,
+): Promise<Money | undefined> {
+  try {
+    const added = (await completeVisit(read, stop, sheet, occasion)).filter(({ entity }) => entity === "serviceLine");
+    const lines = [...(await linesOfStop(read, stop)), ...added.map(({ payload }) => pricedLine.parse(payload))];
+    return sumMoney(lines.map(lineNet));
+  } catch (error) {
+    if (error instanceof Refusal) return undefined;
+    throw error;
+  }
+}
+
 const RECHECK_MINUTES = 30;
 
 /** The first free slot on or after a number of days from today. */
 export async function bookRecheck(
   read: Reader,
   clinic: Stored<"clinic">,
-  { horseIds, today, days, assigneeId }: { horseIds: string[]; today: Day; days: number; assigneeId?: string | undefined },
+  {
+    horseIds,
+    today,
+    days,
+    assigneeId,
+  }: { horseIds: string[]; today: Day; days: number; assigneeId?: string | undefined },
 ): Promise<{ start: Instant; writes: Write[] }> {
   const from = addDays(today, days);
   const busy = (await stopsDuring(read, from, 60, clinic.timeZone)).filter(isOpen).map(spanOf);

@@ -28,6 +28,7 @@ export const scheduleWords = {
     disease: ["Enfermedad", "Disease"],
     protocolKey: ["Pauta", "Protocol"],
     courseDays: ["Pauta inicial (días entre dosis)", "First course (days between doses)"],
+    importedOn: ["Importada el", "Imported on"],
     unstarted: ["Sin empezar", "Not started"],
     heartRate: ["Pulso (lpm)", "Pulse (bpm)"],
     breathRate: ["Respiraciones por minuto", "Breaths a minute"],

@@ -3,6 +3,7 @@ import type { FieldValues } from "react-hook-form";
 import { useTexts } from "@/hooks/useWords";
 import { Button } from "../Button";
 import { Input, type InputProps } from "../Input";
+import { DictatedInput } from "./DictatedInput";
 import { Field, type FieldProps, useField } from "./Field";
 
 const TEXTS = { show: ["Mostrar", "Show"], hide: ["Ocultar", "Hide"] } as const;
@@ -12,7 +13,7 @@ const LITERAL = { autoCorrect: false, autoCapitalize: "none" } as const;
 const KINDS = {
   text: {},
   name: { autoCapitalize: "words", autoCorrect: false },
-  long: { multiline: true },
+  long: {},
   email: { ...LITERAL, inputMode: "email", autoComplete: "email" },
   phone: { inputMode: "tel", figures: true },
   digits: { inputMode: "numeric", figures: true },
@@ -32,13 +33,20 @@ export const TextField = <Values extends FieldValues>({
   const [revealed, setRevealed] = useState(false);
   const isSecret = kind === "password" || kind === "newPassword";
   const { onChange, ...shown } = control;
+  if (kind === "long") {
+    return (
+      <Field {...frame}>
+        <DictatedInput {...shown} onChangeText={onChange} />
+      </Field>
+    );
+  }
   return (
     <Field {...frame}>
       <Input
         {...KINDS[kind]}
         {...shown}
         onChangeText={onChange}
-        onSubmitEditing={kind === "long" ? undefined : () => void field.form.submit()}
+        onSubmitEditing={() => void field.form.submit()}
         secureTextEntry={isSecret && !revealed}
         after={
           isSecret && (

@@ -55,7 +55,9 @@ export const DirectoryScreen = () => {
         keyOf={({ id }) => id}
         header={
           !isSearching &&
-          mayOpen(form) && <AddRow icon={DIRECTORY_ICONS[kind]} label={t(`${kind}Add`)} onPress={() => open(form, {})} />
+          mayOpen(form) && (
+            <AddRow icon={DIRECTORY_ICONS[kind]} label={t(`${kind}Add`)} onPress={() => open(form, {})} />
+          )
         }
         empty={isSearching ? <NoMatch query={query} /> : <EmptyState hint={t("empty")} />}
         renderItem={(entry) => <DirectoryRow entry={entry} ringOf={ringOf} />}

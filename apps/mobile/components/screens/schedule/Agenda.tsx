@@ -56,7 +56,8 @@ export const Agenda = ({ days, stops, vetNames }: AgendaProps) => {
   };
   const targetOf = (stop: StopSummary, day: Day, { by, y }: Pull) => {
     const isMeasured = tops.current.has(day);
-    const under = (isMeasured ? (days.findLast((each) => (tops.current.get(each) ?? Infinity) <= y) ?? days[0]) : day) ?? day;
+    const under =
+      (isMeasured ? (days.findLast((each) => (tops.current.get(each) ?? Infinity) <= y) ?? days[0]) : day) ?? day;
     if (under !== day) return onDay(stop.start, under, timeZone);
     return addMinutes(stop.start, Math.round(by / STEP_POINTS) * STEP_MINUTES);
   };

@@ -64,9 +64,15 @@ const AppointmentForm = ({ draft, stop, horseIds, day }: AppointmentFormProps) =
       <HorsesField form={form} name="horseIds" />
       <DayField form={form} name="day" shortcuts={[0, 1, 7]} />
       <TimeField form={form} name="time" />
-      <ChoiceField form={form} name="durationMin" options={durations.map((value) => ({ value, label: String(value) }))} />
+      <ChoiceField
+        form={form}
+        name="durationMin"
+        options={durations.map((value) => ({ value, label: String(value) }))}
+      />
       <PickerField form={form} name="plannedItemIds" options={catalog} />
-      {vets.length > 0 && <ChoiceField form={form} name="assigneeId" options={[{ value: "", label: t("anyone") }, ...vets]} />}
+      {vets.length > 0 && (
+        <ChoiceField form={form} name="assigneeId" options={[{ value: "", label: t("anyone") }, ...vets]} />
+      )}
       <TextField form={form} name="type" />
     </FormScreen>
   );

@@ -16,7 +16,11 @@ export function useCatalogOptions(): PickerOption[] | undefined {
   const byName = sortBy(items, ({ prices, name }) => `${prices.length > 0 ? 0 : 1}${fold(name)}`);
   return sortBy(byName, ({ id }) => uses[id] ?? 0, "desc").map((item) => {
     const price = priceAt(item, 1);
-    return { id: item.id, title: item.name, detail: dotted(words.value(item.category), price && words.format.money(price)) };
+    return {
+      id: item.id,
+      title: item.name,
+      detail: dotted(words.value(item.category), price && words.format.money(price)),
+    };
   });
 }
 

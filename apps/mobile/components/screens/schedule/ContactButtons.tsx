@@ -16,7 +16,9 @@ export const ContactButtons = ({ phone, address }: { phone?: string; address?: s
     <Row>
       {phone && <Button {...look} icon="phone-outline" label={t("call")} onPress={() => call(phone)} />}
       {phone && <Button {...look} icon="whatsapp" label="WhatsApp" onPress={() => openWhatsApp(phone)} />}
-      {address && <Button {...look} icon="directions" label={t("directions")} onPress={() => openDirections(address)} />}
+      {address && (
+        <Button {...look} icon="directions" label={t("directions")} onPress={() => openDirections(address)} />
+      )}
     </Row>
   );
 };

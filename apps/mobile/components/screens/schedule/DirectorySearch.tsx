@@ -20,7 +20,10 @@ import { UnknownChip } from "../sharing/chips/UnknownChip";
 const TEXTS = {
   clear: ["Borrar la búsqueda", "Clear the search"],
   noMatch: ["Nada coincide con lo que has escrito.", "Nothing matches what you typed."],
-  more: ["Hay {{count}} más. Sigue escribiendo para afinar.", "There are {{count}} more. Keep typing to narrow it down."],
+  more: [
+    "Hay {{count}} más. Sigue escribiendo para afinar.",
+    "There are {{count}} more. Keep typing to narrow it down.",
+  ],
 } as const;
 
 const MOST_SHOWN = 8;

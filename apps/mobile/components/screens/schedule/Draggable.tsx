@@ -56,7 +56,13 @@ export const Draggable = ({ onLift, describe, onDrop, children }: DraggableProps
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <Animated.View style={[following, { zIndex: isLifted ? 1 : 0, borderRadius: 16 }, isLifted && { boxShadow: "0 6px 16px #0004" }]}>
+      <Animated.View
+        style={[
+          following,
+          { zIndex: isLifted ? 1 : 0, borderRadius: 16 },
+          isLifted && { boxShadow: "0 6px 16px #0004" },
+        ]}
+      >
         {children}
         {isLifted && (
           <View pointerEvents="none" role="status" className="absolute -top-4 left-3">

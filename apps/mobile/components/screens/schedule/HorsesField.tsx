@@ -27,7 +27,9 @@ export const HorsesField = <Values extends FieldValues>(field: FieldProps<Values
   return (
     <>
       <RecordField {...field} entity="horse" />
-      {Boolean(yards?.length) && <Button kind="outline" icon="barn" label={t("yard")} onPress={() => setPicking(true)} />}
+      {Boolean(yards?.length) && (
+        <Button kind="outline" icon="barn" label={t("yard")} onPress={() => setPicking(true)} />
+      )}
       {picking && (
         <PickerSheet
           title={t("yard")}

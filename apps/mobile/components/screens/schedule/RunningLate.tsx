@@ -26,7 +26,12 @@ export const RunningLate = ({ from }: { from: Stop }) => {
           <Text colour="muted">{t("hint")}</Text>
           <Row>
             {[15, 30, 60, 90].map((minutes) => (
-              <Chip key={minutes} grow label={`${minutes} min`} onPress={() => (setAsking(false), late(from, minutes))} />
+              <Chip
+                key={minutes}
+                grow
+                label={`${minutes} min`}
+                onPress={() => (setAsking(false), late(from, minutes))}
+              />
             ))}
           </Row>
         </Sheet>

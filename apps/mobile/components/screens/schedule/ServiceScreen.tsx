@@ -1,12 +1,12 @@
-import { amendService, previewOfService, recordService } from "@equine/domain/billing/serviceEntry";
-import { priceAt, TIERS } from "@equine/domain/clinic/catalog";
+import { amendService, previewOfService } from "@equine/domain/billing/serviceEntry";
+import type { MedicineUse } from "@equine/domain/kit/giving";
 import { mayReadField } from "@equine/domain/model/access";
 import type { Stored } from "@equine/domain/model/entities";
 import { horseGroup } from "@equine/domain/model/groups";
 import { create, remove } from "@equine/domain/model/writes";
+import { recordEntry } from "@equine/domain/schedule/visitWork";
 import { Button } from "@/components/commons/Button";
 import { Fact } from "@/components/commons/Fact";
-import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
@@ -16,16 +16,17 @@ import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
+import { MedicinesField } from "../kit/MedicinesField";
+import { PriceFields } from "./PriceFields";
+import { RunOutNotice } from "./RunOutNotice";
+import { occasionNow, usualMedicines } from "./usualMedicines";
 
 const TEXTS = {
-  tier: ["Tarifa {{tier}}", "Tier {{tier}}"],
-  firstPrice: [
-    "Es la primera vez que usas esta tarifa. Se recordará el precio.",
-    "This is the first use of this tier. Its price will be remembered.",
-  ],
   total: ["Total con IVA", "Total with VAT"],
+  serviceTotal: ["Con IVA, sin medicamentos", "With VAT, before medicines"],
   invoiced: [
     "Ya está facturado, así que solo se puede cambiar la nota.",
     "It has been invoiced, so only the note can change.",
@@ -38,34 +39,35 @@ interface ServiceFormProps {
   horse: Stored<"horse">;
   item?: Stored<"catalogItem">;
   line?: Stored<"serviceLine">;
+  usual: MedicineUse[];
   visitId?: string;
 }
 
-const ServiceForm = ({ horse, item, line, visitId }: ServiceFormProps) => {
+const ServiceForm = ({ horse, item, line, usual, visitId }: ServiceFormProps) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
-  const { store, viewer } = useClinic();
+  const clinic = useClinic();
+  const { store, viewer } = clinic;
   const { back } = useNavigate();
   const form = useRecordForm({
     draft: `service/${line?.id ?? `${horse.id}/${item?.id}`}`,
-    initial: { tier: line?.tier ?? 1, unitPrice: "", qty: format.number(line?.qty ?? 1), note: line?.note ?? "" },
-    act: (values, changed) =>
-      line
-        ? amendService(line, item, changed)
-        : item
-          ? recordService(item, { ...values, horseId: horse.id, visitId })
-          : [],
+    initial: {
+      tier: line?.tier ?? 1,
+      unitPrice: "",
+      qty: format.number(line?.qty ?? 1),
+      note: line?.note ?? "",
+      medicines: usual,
+    },
+    act:
+      (values, { medicines: _medicines, ...changed }) =>
+      async (read) => {
+        if (line) return amendService(line, item, changed);
+        const entry = { ...values, itemId: item?.id ?? "", horseIds: [horse.id] };
+        return recordEntry(read, entry, occasionNow(clinic, visitId));
+      },
     onSaved: back,
   });
-  const { needsPrice, gross } = previewOfService(item, line, form.values);
-  const tiers = TIERS.map((tier) => {
-    const price = line?.tier === tier ? line.unitPrice : item && priceAt(item, tier);
-    return {
-      value: tier,
-      label: price ? format.money(price) : t("tier", { tier }),
-      name: `${t("tier", { tier })}${price ? `, ${format.money(price)}` : ""}`,
-    };
-  });
+  const { gross } = previewOfService(item, line, form.values);
   const removeLine = async (removed: Stored<"serviceLine">) => {
     back();
     await store.save([remove("serviceLine", removed)]);
@@ -76,18 +78,24 @@ const ServiceForm = ({ horse, item, line, visitId }: ServiceFormProps) => {
       form={form}
       title={line?.name ?? item?.name}
       subtitle={horse.name}
-      summary={<Fact label={t("total")} value={gross && format.money(gross)} />}
+      summary={
+        <Fact
+          label={t(form.values.medicines.length > 0 ? "serviceTotal" : "total")}
+          value={gross && format.money(gross)}
+        />
+      }
     >
       {line?.invoiceId ? (
         <Notice text={t("invoiced")} />
       ) : (
         <>
-          {item && <ChoiceField form={form} name="tier" options={tiers} />}
-          {needsPrice && <TextField form={form} name="unitPrice" kind="decimal" hint={t("firstPrice")} />}
+          {item && <PriceFields form={form} item={item} line={line} />}
           <StepperField form={form} name="qty" min={1} />
         </>
       )}
       {mayReadField(viewer, "serviceLine", "note") && <TextField form={form} name="note" kind="long" />}
+      {!line && item && <RunOutNotice item={item} />}
+      {!line && <MedicinesField form={form} name="medicines" horses={[horse]} />}
       {line && !line.invoiceId && <Button kind="danger" label={t("remove")} onPress={() => removeLine(line)} />}
     </FormScreen>
   );
@@ -104,6 +112,7 @@ export const ServiceScreen = ({
   itemId?: string;
   lineId?: string;
 }) => {
+  const today = useToday();
   const found = useRecords(
     async (read) => {
       const line = await read.get("serviceLine", lineId ?? "", horseGroup(horseId));
@@ -111,6 +120,7 @@ export const ServiceScreen = ({
         line,
         horse: await read.get("horse", horseId),
         item: await read.get("catalogItem", itemId ?? line?.catalogItemId ?? ""),
+        usual: line ? [] : await usualMedicines(read, itemId ?? "", today),
       };
     },
     [horseId, itemId, lineId],

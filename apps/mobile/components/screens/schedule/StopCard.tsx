@@ -74,7 +74,12 @@ export const StopCard = ({ stop, ring, isNext, overlaps, vetName, onOpen }: Stop
         </Tappable>
         {isNext && (
           <Row>
-            <Button grow icon="play" label={t(status === "scheduled" ? "start" : "resume")} onPress={() => start(stop)} />
+            <Button
+              grow
+              icon="play"
+              label={t(status === "scheduled" ? "start" : "resume")}
+              onPress={() => start(stop)}
+            />
             {status === "scheduled" && <MoveChips stop={stop} />}
           </Row>
         )}

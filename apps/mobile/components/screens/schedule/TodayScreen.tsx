@@ -50,7 +50,8 @@ const TEXTS = {
 
 const SPANS = [1, 3, 7];
 
-const isDismissed = ({ status, appointments }: Stop) => status === "cancelled" && appointments.every(({ dueOn }) => dueOn);
+const isDismissed = ({ status, appointments }: Stop) =>
+  status === "cancelled" && appointments.every(({ dueOn }) => dueOn);
 
 const Days = () => {
   const t = useTexts(TEXTS);

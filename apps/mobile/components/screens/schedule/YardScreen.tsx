@@ -25,7 +25,10 @@ const TEXTS = {
   protocol: ["Aplicar una pauta", "Apply a protocol"],
   horses_one: ["1 caballo", "1 horse"],
   horses_other: ["{{count}} caballos", "{{count}} horses"],
-  empty: ["Elige esta cuadra en la ficha de cada caballo que viva aquí.", "Choose this yard in the record of each horse that lives here."],
+  empty: [
+    "Elige esta cuadra en la ficha de cada caballo que viva aquí.",
+    "Choose this yard in the record of each horse that lives here.",
+  ],
 } as const;
 
 export const YardScreen = ({ yardId }: { yardId: string }) => {
@@ -59,7 +62,9 @@ export const YardScreen = ({ yardId }: { yardId: string }) => {
         <ContactButtons phone={yard.phone} address={yard.address} />
       </Card>
       {mayPlan && <AddRow icon="calendar-plus" label={t("book")} onPress={() => open("AppointmentForm", { yardId })} />}
-      {mayPlan && <AddRow icon="shield-check-outline" label={t("protocol")} onPress={() => open("ProtocolApply", { yardId })} />}
+      {mayPlan && (
+        <AddRow icon="shield-check-outline" label={t("protocol")} onPress={() => open("ProtocolApply", { yardId })} />
+      )}
       <Heading title={t("horses", { count: horses.length })} />
     </>
   );
@@ -69,7 +74,13 @@ export const YardScreen = ({ yardId }: { yardId: string }) => {
       title={words.entity("yard")}
       actions={
         mayOpen("YardForm") && (
-          <Button iconOnly kind="plain" icon="pencil-outline" label={t("edit")} onPress={() => open("YardForm", { yardId })} />
+          <Button
+            iconOnly
+            kind="plain"
+            icon="pencil-outline"
+            label={t("edit")}
+            onPress={() => open("YardForm", { yardId })}
+          />
         )
       }
       footer={mayPlan && <Button icon="play" label={t("visit")} onPress={() => startAt(horses)} />}

@@ -1,5 +1,29 @@
 import type { Feature } from "@/types/feature";
+import { lazyScreen } from "@/utils/route";
 
 export const scheduleFeature: Feature = {
-  actions: [{ label: ["Cita", "Appointment"], icon: "calendar-plus", tint: "powder", to: ["AppointmentForm", {}] }],
+  settings: [
+    { label: ["Catálogo y precios", "Catalogue and prices"], icon: "tag-multiple-outline", to: ["Catalog"] },
+    { label: ["Pautas por defecto", "Protocol defaults"], icon: "shield-check-outline", to: ["ProtocolDefaults"] },
+    { label: ["Horario de trabajo", "Working hours"], icon: "clock-outline", to: ["WorkingHours"] },
+  ],
+  actions: [
+    { label: ["Urgencia", "Emergency"], icon: "alarm-light-outline", tint: "alarm-wash", to: ["Emergency"] },
+    { label: ["Cita", "Appointment"], icon: "calendar-plus", tint: "powder", to: ["AppointmentForm", {}] },
+    { label: ["Pauta", "Protocol"], icon: "shield-check-outline", tint: "mint", to: ["ProtocolApply", {}] },
+  ],
+  horseActions: [
+    {
+      label: ["Constantes", "Vital signs"],
+      icon: "heart-pulse",
+      tint: "blush",
+      to: (horseId) => ["VitalSigns", { horseId }],
+    },
+  ],
+  horseTabs: { protocols: lazyScreen(async () => (await import("./protocols/ProtocolsTab")).ProtocolsTab) },
+  timeline: { vitalSigns: lazyScreen(async () => (await import("./VitalSignsRow")).VitalSignsRow) },
+  slots: {
+    attention: lazyScreen(async () => (await import("./Attention")).Attention),
+    background: lazyScreen(async () => (await import("./protocols/Planner")).Planner),
+  },
 };

@@ -1,8 +1,11 @@
-import { readersOf, writersOf } from "@/utils/access";
+import { holdersOf, readersOf, writersOf } from "@/utils/access";
 import { route } from "@/utils/route";
 
+const settlers = holdersOf("settings");
+const priceSetters = holdersOf("settings", "billing");
+
 export const scheduleRoutes = {
-  AppointmentForm: route<{ horseId?: string; day?: string }>(
+  AppointmentForm: route<{ horseId?: string; yardId?: string; day?: string; visitId?: string; month?: string }>(
     "new-appointment",
     async () => (await import("./AppointmentFormScreen")).AppointmentFormScreen,
     writersOf("appointment"),
@@ -16,5 +19,65 @@ export const scheduleRoutes = {
     "horses/:horseId/service",
     async () => (await import("./ServiceScreen")).ServiceScreen,
     writersOf("serviceLine"),
+  ),
+  Yard: route<{ yardId: string }>(
+    "yards/:yardId",
+    async () => (await import("./YardScreen")).YardScreen,
+    readersOf("yard"),
+  ),
+  Emergency: route(
+    "emergency",
+    async () => (await import("./EmergencyScreen")).EmergencyScreen,
+    writersOf("vitalSigns"),
+  ),
+  VitalSigns: route<{ horseId: string; visitId?: string; signsId?: string }>(
+    "horses/:horseId/vital-signs",
+    async () => (await import("./VitalSignsScreen")).VitalSignsScreen,
+    writersOf("vitalSigns"),
+  ),
+  Referral: route<{ horseId: string; visitId: string }>(
+    "horses/:horseId/referral/:visitId",
+    async () => (await import("./ReferralScreen")).ReferralScreen,
+    writersOf("timelineEntry"),
+  ),
+  DueProtocols: route(
+    "protocols",
+    async () => (await import("./protocols/DueScreen")).DueScreen,
+    writersOf("protocol"),
+  ),
+  ProtocolApply: route<{ horseId?: string; yardId?: string }>(
+    "protocols/apply",
+    async () => (await import("./protocols/ApplyScreen")).ApplyScreen,
+    writersOf("protocol"),
+  ),
+  Protocol: route<{ horseId: string; protocolId: string }>(
+    "horses/:horseId/protocols/:protocolId",
+    async () => (await import("./protocols/ProtocolScreen")).ProtocolScreen,
+    writersOf("protocol"),
+  ),
+  ProtocolDefaults: route(
+    "settings/protocols",
+    async () => (await import("./protocols/DefaultsScreen")).DefaultsScreen,
+    settlers,
+  ),
+  WorkingHours: route(
+    "settings/hours",
+    async () => (await import("../clinic/WorkingHoursScreen")).WorkingHoursScreen,
+    settlers,
+  ),
+  Catalog: route(
+    "settings/catalogue",
+    async () => (await import("../clinic/CatalogScreen")).CatalogScreen,
+    priceSetters,
+  ),
+  CatalogItem: route<{ itemId?: string }>(
+    "settings/catalogue/item",
+    async () => (await import("../clinic/CatalogItemScreen")).CatalogItemScreen,
+    priceSetters,
+  ),
+  Reprice: route(
+    "settings/catalogue/prices",
+    async () => (await import("../clinic/RepriceScreen")).RepriceScreen,
+    priceSetters,
   ),
 };

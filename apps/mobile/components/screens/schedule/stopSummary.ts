@@ -32,7 +32,10 @@ async function reasonOf(read: Reader, appointment: Stored<"appointment">, words:
 export async function summarise(read: Reader, stop: Stop, words: Words): Promise<StopSummary> {
   const members = membersOf(stop);
   const found = await Promise.all(unique(members.map(({ horseId }) => horseId)).map((id) => read.get("horse", id)));
-  const horses = sortBy(found.filter((horse) => horse !== undefined), ({ name }) => fold(name));
+  const horses = sortBy(
+    found.filter((horse) => horse !== undefined),
+    ({ name }) => fold(name),
+  );
   const shared = (ids: (string | undefined)[]) => (unique(ids).length === 1 && ids[0]) || "";
   const yard = await read.get("yard", shared(horses.map(({ yardId }) => yardId)));
   const visit = await read.get("visit", stop.visitId, agendaGroup(stop.start));

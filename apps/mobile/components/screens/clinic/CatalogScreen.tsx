@@ -1,0 +1,76 @@
+import { sortBy } from "@equine/domain/common/lists";
+import { fold, matcher } from "@equine/domain/common/search";
+import { dotted } from "@equine/domain/language/formats";
+import { useState } from "react";
+import { View } from "react-native";
+import { AddRow } from "@/components/commons/AddRow";
+import { EmptyState } from "@/components/commons/EmptyState";
+import { ListRow } from "@/components/commons/ListRow";
+import { LongList } from "@/components/commons/LongList";
+import { Screen } from "@/components/commons/Screen";
+import { SearchBox } from "@/components/commons/SearchBox";
+import { Text } from "@/components/commons/Text";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+
+const TEXTS = {
+  title: ["Catálogo y precios", "Catalogue and prices"],
+  beforeVat: ["Precios sin IVA", "Prices before VAT"],
+  search: ["Buscar", "Search"],
+  add: ["Añadir servicio", "Add service"],
+  reprice: ["Cambiar todos los precios", "Change all prices"],
+  unpriced: ["sin precio", "no price"],
+  nothing: ["No hay nada con ese nombre.", "Nothing has that name."],
+} as const;
+
+export const CatalogScreen = () => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { open } = useNavigate();
+  const [query, setQuery] = useState("");
+  const items = useRecords(async (read) =>
+    sortBy(
+      await read.list("catalogItem"),
+      ({ archived, prices, name }) => `${archived ? 2 : prices.length > 0 ? 0 : 1}${fold(name)}`,
+    ),
+  );
+  const matches = matcher(query);
+  const header = (
+    <>
+      <AddRow icon="tag-outline" label={t("add")} onPress={() => open("CatalogItem", {})} />
+      <ListRow icon="percent-outline" iconTint="butter" title={t("reprice")} onPress={() => open("Reprice")} />
+    </>
+  );
+  return (
+    <Screen list title={t("title")} subtitle={t("beforeVat")}>
+      <View className="px-4 pb-2.5">
+        <SearchBox label={t("search")} value={query} onChange={setQuery} />
+      </View>
+      <LongList
+        header={header}
+        items={items?.filter(({ name, category }) => matches(`${name} ${words.value(category)}`))}
+        keyOf={({ id }) => id}
+        empty={<EmptyState hint={t("nothing")} />}
+        renderItem={({ id, name, category, prices, archived }) => (
+          <ListRow
+            title={name}
+            titleColour={archived ? "muted" : "ink"}
+            detail={dotted(
+              words.value(category),
+              archived && words.field("archived"),
+              prices.length === 0 && t("unpriced"),
+            )}
+            onPress={() => open("CatalogItem", { itemId: id })}
+          >
+            {prices.length > 0 && (
+              <Text variant="figure">
+                {prices.map((price) => (price ? words.format.money(price) : "–")).join("  /  ")}
+              </Text>
+            )}
+          </ListRow>
+        )}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,95 @@
+import type { Stored } from "@equine/domain/model/entities";
+import { create, remove, update } from "@equine/domain/model/writes";
+import { latestDose, markDone, subjectOf } from "@equine/domain/schedule/protocols";
+import { amendProtocol } from "@equine/domain/schedule/protocolEntry";
+import { Button } from "@/components/commons/Button";
+import { DayField } from "@/components/commons/forms/DayField";
+import { FormScreen } from "@/components/commons/forms/FormScreen";
+import { StepperField } from "@/components/commons/forms/StepperField";
+import { Row } from "@/components/commons/Row";
+import { WithRecord } from "@/components/commons/WithRecord";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecordForm } from "@/hooks/useRecordForm";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { showDone } from "@/services/toasts";
+import { DuePill } from "./DuePill";
+
+const TEXTS = {
+  done: ["Hecha hoy", "Done today"],
+  book: ["Dar cita", "Book"],
+  hint: [
+    "Los servicios que cumplen la pauta cuentan solos. Anota aquí lo que haya hecho otra persona.",
+    "Services that fulfil the protocol count by themselves. Enter here what somebody else did.",
+  ],
+  saved: ["Pauta al día.", "Protocol up to date."],
+  remove: ["Quitar esta pauta", "Remove this protocol"],
+  removed: ["Pauta quitada.", "Protocol removed."],
+} as const;
+
+const ProtocolForm = ({ protocol }: { protocol: Stored<"protocol"> }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { store } = useClinic();
+  const { back, replace } = useNavigate();
+  const today = useToday();
+  const { id, horseId, lastDone, courseDays, unstarted } = protocol;
+  const form = useRecordForm({
+    draft: `protocol/${id}`,
+    initial: {
+      lastDone: latestDose(protocol) ?? "",
+      intervalDays: String(protocol.intervalDays),
+      leadDays: String(protocol.leadDays),
+    },
+    act: (_, changed) => amendProtocol(protocol, changed),
+    onSaved: back,
+  });
+  const doneToday = async () => {
+    await store.save([markDone(protocol, today)]);
+    back();
+    showDone(t("saved"), () =>
+      store.save(async (read) => {
+        const current = await read.get("protocol", id);
+        return current ? [update("protocol", current, { lastDone, courseDays, unstarted })] : [];
+      }),
+    );
+  };
+  const removeIt = async () => {
+    back();
+    await store.save([remove("protocol", protocol)]);
+    showDone(t("removed"), () => store.save([create("protocol", { ...protocol, id: undefined })]));
+  };
+  return (
+    <FormScreen form={form} title={words.value(subjectOf(protocol))}>
+      <DuePill protocol={protocol} />
+      <Row>
+        <Button
+          grow
+          kind="outline"
+          icon="check"
+          label={t("done")}
+          disabled={latestDose(protocol) === today}
+          onPress={doneToday}
+        />
+        <Button
+          grow
+          kind="outline"
+          icon="calendar-plus"
+          label={t("book")}
+          onPress={() => replace("AppointmentForm", { horseId })}
+        />
+      </Row>
+      <DayField form={form} name="lastDone" hint={t("hint")} />
+      <StepperField form={form} name="intervalDays" min={1} step={7} />
+      <StepperField form={form} name="leadDays" />
+      <Button kind="danger" label={t("remove")} onPress={removeIt} />
+    </FormScreen>
+  );
+};
+
+export const ProtocolScreen = ({ protocolId }: { protocolId: string }) => (
+  <WithRecord entity="protocol" id={protocolId}>
+    {(protocol) => protocol && <ProtocolForm protocol={protocol} />}
+  </WithRecord>
+);

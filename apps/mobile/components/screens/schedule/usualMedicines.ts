@@ -1,0 +1,28 @@
+import type { Day } from "@equine/domain/common/time";
+import type { MedicineUse } from "@equine/domain/kit/giving";
+import { shelvesOf } from "@equine/domain/kit/stock";
+import { mayWriteEntity } from "@equine/domain/model/access";
+import type { Occasion } from "@equine/domain/schedule/visitWork";
+import type { ClinicStore } from "@equine/sync/clinicStore";
+import type { ReadyClinic } from "@/context/clinic";
+import { rightNow } from "@/hooks/useToday";
+import { prescriptionSeries } from "@/services/prescriptionSeries";
+import { newUse } from "../kit/MedicinesField";
+
+/** A service's usual medicines, each from the batch that expires first. Those that have run out are left off. */
+export async function usualMedicines(store: ClinicStore, itemId: string, today: Day): Promise<MedicineUse[]> {
+  const usual = (await store.get("catalogItem", itemId))?.usualMedicines ?? [];
+  if (usual.length === 0 || !mayWriteEntity(store.viewer, "treatment")) return [];
+  const [shelves, series] = [await shelvesOf(store, today), await prescriptionSeries(store.viewer.userId)];
+  return usual.flatMap(({ productId, qty }) => {
+    const shelf = shelves.find(({ key }) => key === productId);
+    return shelf?.proposed ? { ...newUse(shelf.proposed.id, shelf.medicine, series), qty: String(qty) } : [];
+  });
+}
+
+export const occasionNow = ({ clinic, viewer }: ReadyClinic, visitId: string | undefined): Occasion => ({
+  visitId,
+  at: rightNow(),
+  timeZone: clinic.timeZone,
+  startsProtocols: mayWriteEntity(viewer, "protocol"),
+});
