@@ -13,7 +13,11 @@ const HORSES =
 /** A clinic with one yard of horses, shared among six owners. */
 async function clinicWithYard(server, count) {
   const vet = await newVet(server);
-  const yardId = await vet.create("yard", { name: "Hípica Los Olivos", address: "Camino Inventado 1", phone: "500 000 099" });
+  const yardId = await vet.create("yard", {
+    name: "Hípica Los Olivos",
+    address: "Camino Inventado 1",
+    phone: "500 000 099",
+  });
   const owners = OWNERS.map((name, at) => ({ id: randomUUID(), name, phone: `500 000 00${at}` }));
   const horses = HORSES.slice(0, count).map((name, at) => ({
     id: randomUUID(),
@@ -22,13 +26,20 @@ async function clinicWithYard(server, count) {
     clientId: owners[at % 6].id,
     chipNo: `9990101100123${10 + at}`,
   }));
-  await vet.push(...owners.map((each) => op("create", "client", each)), ...horses.map((each) => op("create", "horse", each)));
+  await vet.push(
+    ...owners.map((each) => op("create", "client", each)),
+    ...horses.map((each) => op("create", "horse", each)),
+  );
   const price = async (key, fields) => vet.update("catalogItem", starterItemId(vet.clinicId, key), fields);
-  const book = (horse, time, fields) => vet.create("appointment", { horseId: horse.id, start: instantAt(day(0), time, ZONE), ...fields });
+  const book = (horse, time, fields) =>
+    vet.create("appointment", { horseId: horse.id, start: instantAt(day(0), time, ZONE), ...fields });
   return { vet, horses, price, book };
 }
 
-test("acceptance check 3: 350 days into 365 books itself, and a dismissed booking stays dismissed", async ({ server, newDevice }) => {
+test("acceptance check 3: 350 days into 365 books itself, and a dismissed booking stays dismissed", async ({
+  server,
+  newDevice,
+}) => {
   const { vet, horses } = await clinicWithYard(server, 1);
   await vet.create("protocol", { horseId: horses[0].id, kind: "vaccination", intervalDays: 365, lastDone: day(-350) });
   const phone = await newDevice(vet);
@@ -57,12 +68,24 @@ test("acceptance check 3: 350 days into 365 books itself, and a dismissed bookin
   await phone.inspect("protocols-tab");
 });
 
-test("a yard of 14 horses, with no signal, from Today to six invoices in under 10 taps", async ({ server, newDevice }) => {
+test("a yard of 14 horses, with no signal, from Today to six invoices in under 10 taps", async ({
+  server,
+  newDevice,
+}) => {
   const { vet, horses, price, book } = await clinicWithYard(server, 14);
   const productId = await vet.create("product", { name: "Vacuna de prueba", unit: "doses" });
-  const kitItemId = await vet.create("kitItem", { productId, drug: "Vacuna de prueba", batch: "K901", expiry: day(400), qty: 20 });
+  const kitItemId = await vet.create("kitItem", {
+    productId,
+    drug: "Vacuna de prueba",
+    batch: "K901",
+    expiry: day(400),
+    qty: 20,
+  });
   await price("callOut", { prices: ["40.00"] });
-  const itemId = await price("fluTetanus", { prices: ["45.00", "38.00", "32.00"], usualMedicines: [{ productId, qty: 1 }] });
+  const itemId = await price("fluTetanus", {
+    prices: ["45.00", "38.00", "32.00"],
+    usualMedicines: [{ productId, qty: 1 }],
+  });
   const visitId = randomUUID();
   for (const horse of horses) await book(horse, "09:00", { visitId, plannedItemIds: [itemId] });
   const phone = await newDevice(vet);
@@ -90,25 +113,36 @@ test("a yard of 14 horses, with no signal, from Today to six invoices in under 1
   expect(invoices.reduce((cents, { base }) => cents + Math.round(base * 100), 0)).toBe(53_400);
   expect((await vet.find("kitItem", kitItemId)).qty).toBe(7);
   expect((await vet.all("treatment")).map(({ batch }) => batch)).toEqual(Array(13).fill("K901"));
+  expect(await vet.all("prescription")).toHaveLength(13);
   const flu = (await vet.all("protocol")).filter(({ disease }) => disease === "influenza");
   expect(flu.map(({ doses }) => doses)).toEqual(Array(13).fill([day(0)]));
 });
 
-test("chips and a drag reschedule with undo, and a booked visit is three taps to its invoice", async ({ server, newDevice }) => {
+test("chips and a drag reschedule with undo, and a booked visit is three taps to its invoice", async ({
+  server,
+  newDevice,
+}) => {
   const { vet, horses, price, book } = await clinicWithYard(server, 3);
   const itemId = await price("consultation", { prices: ["50.00"] });
   const first = await book(horses[0], "09:00", { plannedItemIds: [itemId] });
   const second = await book(horses[1], "10:00");
   const third = await book(horses[2], "16:00");
   const isAt = (id, fromToday, time) =>
-    expect.poll(async () => wallClock((await vet.find("appointment", id)).start, ZONE)).toEqual({ day: day(fromToday), time });
+    expect
+      .poll(async () => wallClock((await vet.find("appointment", id)).start, ZONE))
+      .toEqual({ day: day(fromToday), time });
   const phone = await newDevice(vet);
   const { mouse } = phone.page;
   const drag = async (name, toY) => {
     const { x, y, height } = await phone.control(name).first().boundingBox();
     await mouse.move(x + 100, y + height / 2);
     await mouse.down();
-    await expect(phone.page.getByRole("status").filter({ hasText: /, \d\d:\d\d/ }).filter({ hasNotText: "movida" })).toBeVisible();
+    await expect(
+      phone.page
+        .getByRole("status")
+        .filter({ hasText: /, \d\d:\d\d/ })
+        .filter({ hasNotText: "movida" }),
+    ).toBeVisible();
     await mouse.move(x + 100, toY(y + height / 2), { steps: 8 });
     await phone.inspect("dragging");
     await mouse.up();
@@ -139,14 +173,17 @@ test("chips and a drag reschedule with undo, and a booked visit is three taps to
   await phone.sees("Total sin IVA");
   await phone.inspect("routine-visit");
   await phone.tap("Terminar visita", /Facturar 60,50/);
-  await phone.sees("Factura A-0001");
+  await phone.sees("Emitida");
   await phone.tap("Volver", "7 días");
   await phone.sees("Revisión: ");
   await phone.tap(/Informe de la visita/);
   await expect(phone.page.locator("#printed-page")).toHaveAttribute("srcdoc", /Alondra[^]*Consulta/);
 });
 
-test("an emergency starts with only a name and no signal, and is charged once it has an owner", async ({ server, newDevice }) => {
+test("an emergency starts with only a name and no signal, and is charged once it has an owner", async ({
+  server,
+  newDevice,
+}) => {
   const { vet, price } = await clinicWithYard(server, 1);
   await price("emergency", { prices: ["110.00"] });
   const phone = await newDevice(vet);
@@ -167,21 +204,33 @@ test("an emergency starts with only a name and no signal, and is charged once it
   await phone.tap("Hoja de derivación");
   await phone.fill({ Hospital: "Hospital de Prueba", "Motivo y hallazgos": "Dolor <b>que no cede</b>" });
   await phone.tap("Guardar y compartir");
-  await expect(phone.page.locator("#printed-page")).toHaveAttribute("srcdoc", /Hospital de Prueba[^]*&lt;b&gt;que no cede[^]*FC 48[^]*FC 52/);
+  await expect(phone.page.locator("#printed-page")).toHaveAttribute(
+    "srcdoc",
+    /Hospital de Prueba[^]*&lt;b&gt;que no cede[^]*FC 48[^]*FC 52/,
+  );
   await phone.tap("Volver", "Terminar visita", "Añadir propietario", /^Cliente:/, /Marta Ruiz/, "Guardar");
   await phone.sees("Facturar 133,10");
   await phone.goOnline();
   await expect.poll(() => vet.all("vitalSigns")).toHaveLength(2);
 });
 
-test("one box finds horses, clients, yards, phones and chips with no signal; bad input is refused in place", async ({ server, newDevice }) => {
+test("one box finds horses, clients, yards, phones and chips with no signal; bad input is refused in place", async ({
+  server,
+  newDevice,
+}) => {
   const { vet, horses, price } = await clinicWithYard(server, 14);
   await vet.update("horse", horses[13].id, { status: "dead" });
   await price("consultation", { prices: ["50.00"] });
   const tablet = await newDevice(vet, TABLET);
   await tablet.sees("Sin citas");
   await tablet.goOffline();
-  for (const [typed, found] of [["FARAON", "Faraón"], ["inigo", "Íñigo Lara"], ["500 000 002", "Ana Vidal"], ["0012 319", "Lucero"], ["olivos", "Hípica Los Olivos"]]) {
+  for (const [typed, found] of [
+    ["FARAON", "Faraón"],
+    ["inigo", "Íñigo Lara"],
+    ["500 000 002", "Ana Vidal"],
+    ["0012 319", "Lucero"],
+    ["olivos", "Hípica Los Olivos"],
+  ]) {
     await tablet.fill({ "Caballo, cliente o chip": typed });
     await expect(tablet.control(new RegExp(`^(Todo en orden )?${found}`)).first()).toBeVisible();
     await expect(tablet.control(/Zafiro/)).toHaveCount(0);
@@ -194,7 +243,13 @@ test("one box finds horses, clients, yards, phones and chips with no signal; bad
   await tablet.tap(/Zafiro/, "Listo", "Guardar");
   await tablet.sees("Zafiro ha fallecido");
 
-  await tablet.tap("Volver", "Empezar visita de cuadra", "Añadir servicio", /^Consulta/, "Cantidad, nota y medicamentos");
+  await tablet.tap(
+    "Volver",
+    "Empezar visita de cuadra",
+    "Añadir servicio",
+    /^Consulta/,
+    "Cantidad, nota y medicamentos",
+  );
   await tablet.fill({ Cantidad: "0" });
   await tablet.tap("Guardar y seguir");
   await expect(tablet.field("Cantidad")).toHaveAttribute("aria-invalid", "true");
@@ -222,10 +277,16 @@ test("one box finds horses, clients, yards, phones and chips with no signal; bad
   await tablet.goOnline();
   await expect.poll(() => vet.all("clinic")).toMatchObject([{ workEnd: "15:00" }]);
   expect(await vet.all("serviceLine")).toMatchObject([{ unitPrice: "50.00", vatRate: "0.21" }]);
-  expect(await vet.find("catalogItem", starterItemId(vet.clinicId, "consultation"))).toMatchObject({ prices: ["51.75", "42.50"], vatRate: "0.1" });
+  expect(await vet.find("catalogItem", starterItemId(vet.clinicId, "consultation"))).toMatchObject({
+    prices: ["51.75", "42.50"],
+    vatRate: "0.1",
+  });
 });
 
-test("dictation asks before speech leaves the device, adds to the text, and explains a denied microphone", async ({ server, newDevice }) => {
+test("dictation asks before speech leaves the device, adds to the text, and explains a denied microphone", async ({
+  server,
+  newDevice,
+}) => {
   const { vet } = await clinicWithYard(server, 1);
   const phone = await newDevice(vet);
   // A recogniser that cannot work on the device. It hears one phrase, and is denied the next time.

@@ -28,9 +28,14 @@ function keyOf(record: { name: string } | undefined): string {
   return key;
 }
 
+// A store hands out the same lists until something changes, so the index is built once and not for each search.
+const indexes = new WeakMap<object, { clients: object; yards: object; entries: DirectoryEntry[] }>();
+
 /** Every horse, client and yard, by name. */
 export async function directoryOf(read: Reader): Promise<DirectoryEntry[]> {
   const [horses, clients, yards] = await Promise.all([read.list("horse"), read.list("client"), read.list("yard")]);
+  const kept = indexes.get(horses);
+  if (kept?.clients === clients && kept.yards === yards) return kept.entries;
   const [clientOf, yardOf] = [byId(clients), byId(yards)];
   const contact = (kind: "client" | "yard") => (record: Stored<"client"> | Stored<"yard">) => {
     const { id, name, phone, address } = record;
@@ -55,7 +60,9 @@ export async function directoryOf(read: Reader): Promise<DirectoryEntry[]> {
     ...clients.map(contact("client")),
     ...yards.map(contact("yard")),
   ];
-  return sortBy(entries, ({ key }) => key);
+  const sorted = sortBy(entries, ({ key }) => key);
+  indexes.set(horses, { clients, yards, entries: sorted });
+  return sorted;
 }
 
 /** Names that start with the query come first, then names that hold it, then those found by their owner or yard. */

@@ -1,16 +1,13 @@
-import { z } from "zod";
-import { priceOfEntry } from "../billing/serviceEntry";
 import { lineNet } from "../billing/totals";
-import * as field from "../common/fields";
 import { sortBy } from "../common/lists";
 import { splitMoney } from "../common/money";
-import { parseOrRefuse, refuse } from "../common/refusal";
+import { refuse } from "../common/refusal";
 import { dayOf } from "../common/time";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
 import { create, type Write } from "../model/writes";
 import { type Payer, payersOn } from "../records/ownership";
-import { type Occasion, within, type WorkEntry } from "./visitWork";
+import { type Occasion, readEntry, within, type WorkEntry } from "./visitWork";
 
 /** What a stop costs, whichever horses are seen. */
 export const FEE_KEYS = ["callOut", "mileage", "outOfHours"] as const;
@@ -40,8 +37,6 @@ export async function partsOf(read: Reader, horseIds: readonly string[], by: Sha
   return sortBy(parts, ([key]) => key).map(([, part]) => part);
 }
 
-const amount = z.object({ qty: field.quantity });
-
 /** Each fee as one line for each owner or horse. The lines add up to the fee exactly. */
 export async function recordFees(
   read: Reader,
@@ -50,9 +45,7 @@ export async function recordFees(
 ): Promise<Write[]> {
   const parts = await partsOf(read, horseIds, sharing, dayOf(at, timeZone));
   const linesOf = async (fee: FeeEntry) => {
-    const item = (await read.get("catalogItem", fee.itemId)) ?? refuse("missing_reference", "catalogItemId");
-    const { qty } = parseOrRefuse(amount, fee);
-    const { unitPrice, remembering } = priceOfEntry(item, fee.tier, fee.unitPrice);
+    const { item, qty, unitPrice, remembering } = await readEntry(read, fee);
     const line = { catalogItemId: item.id, tier: fee.tier, visitId, at };
     if (parts.length === 1) return [...remembering, create("serviceLine", { ...line, ...parts[0], qty, unitPrice })];
     const nets = splitMoney(

@@ -33,7 +33,12 @@ async function setUp(daysAgo = 355) {
   };
 }
 
-test.each([[349, 0], [350, 1], [400, 1], [700, 0]])("%i days into 365 makes %i bookings, however often it is asked", async (ago, count) => {
+test.each([
+  [349, 0],
+  [350, 1],
+  [400, 1],
+  [700, 0],
+])("%i days into 365 makes %i bookings, however often it is asked", async (ago, count) => {
   const { plan, bookings } = await setUp(ago);
   await plan();
   await plan();
@@ -45,13 +50,29 @@ test("horses due together at a yard are one stop, in the first free slot of the 
   await addHorse({}, 360);
   await addHorse({ yardId: undefined }, 351);
   await addHorse({}, 349);
-  await practice.add("appointment", { horseId: horse.id, start: "2027-04-26T07:00:00Z", durationMin: 60, type: "Cojera" });
+  await practice.add("appointment", {
+    horseId: horse.id,
+    start: "2027-04-26T07:00:00Z",
+    durationMin: 60,
+    type: "Cojera",
+  });
   await plan();
   const agenda = async () =>
-    (await stopsDuring(practice, "2027-04-26", 1, ZONE)).map(({ start, appointments }) => [wallClock(start, ZONE).time, appointments.length]);
-  expect(await agenda()).toEqual([["09:00", 1], ["10:00", 2], ["10:40", 1]]);
+    (await stopsDuring(practice, "2027-04-26", 1, ZONE)).map(({ start, appointments }) => [
+      wallClock(start, ZONE).time,
+      appointments.length,
+    ]);
+  expect(await agenda()).toEqual([
+    ["09:00", 1],
+    ["10:00", 2],
+    ["10:40", 1],
+  ]);
   await plan("2027-04-25");
-  expect(await agenda()).toEqual([["09:00", 1], ["10:00", 3], ["10:40", 1]]);
+  expect(await agenda()).toEqual([
+    ["09:00", 1],
+    ["10:00", 3],
+    ["10:40", 1],
+  ]);
   expect((await stopsDuring(practice, TODAY, 7, ZONE))[1].appointments[0].plannedItemIds).toEqual([vaccine.id]);
 });
 
@@ -138,7 +159,10 @@ test("a foal's first course runs from dose to dose, whoever gives them, and then
 
 test("one protocol for many horses: sooner for one that competes, and never a second copy", async () => {
   const { practice, clinic } = await setUp();
-  const horses = [await practice.add("horse", { name: "A" }), await practice.add("horse", { name: "B", competition: true })];
+  const horses = [
+    await practice.add("horse", { name: "A" }),
+    await practice.add("horse", { name: "B", competition: true }),
+  ];
   const input = { horseIds: horses.map(({ id }) => id), protocolKey: "influenza", stage: "upToDate", intervalDays: "" };
   const apply = (day) => practice.save(applyProtocol(practice, clinic, { ...input, day }, TODAY));
   await apply("2027-01-01");

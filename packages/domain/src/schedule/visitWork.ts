@@ -1,14 +1,17 @@
 // The work of a visit as it is being entered, and the one save that records all of it.
 import { z } from "zod";
 import { priceOfEntry } from "../billing/serviceEntry";
+import { priceAt } from "../clinic/catalog";
 import * as field from "../common/fields";
+import { newId } from "../common/ids";
 import { groupBy, unique } from "../common/lists";
 import { parseOrRefuse, Refusal, refuse } from "../common/refusal";
 import { dayOf, type Instant } from "../common/time";
 import { giveMedicines, type MedicineUse } from "../kit/giving";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
-import { create, type Write } from "../model/writes";
+import { create, isBlank, type Write } from "../model/writes";
+import { attachmentWrites, type FileRef } from "../records/entries";
 import { protocolsStartedBy } from "./protocols";
 import { membersOf, type Stop } from "./stops";
 
@@ -24,6 +27,7 @@ export interface WorkEntry {
   unitPrice: string;
   note: string;
   medicines: MedicineUse[];
+  files?: FileRef[];
   /** It came from the booking, and nobody added it by hand. */
   planned?: boolean;
 }
@@ -72,20 +76,29 @@ export interface Occasion {
 
 const amount = z.object({ qty: field.quantity });
 
+/** Reads an entry's item, quantity and price. `remembering` gives the catalogue a price typed for the first time. */
+export async function readEntry(read: Reader, entry: Pick<WorkEntry, "itemId" | "tier" | "qty" | "unitPrice">) {
+  const item = (await read.get("catalogItem", entry.itemId)) ?? refuse("missing_reference", "catalogItemId");
+  const { qty } = parseOrRefuse(amount, entry);
+  if (!priceAt(item, entry.tier) && isBlank(entry.unitPrice)) refuse("tier_without_price", "unitPrice");
+  return { item, qty, ...priceOfEntry(item, entry.tier, entry.unitPrice) };
+}
+
 /** The charge, the stock movements, the treatments and the protocols of one service, for each of its horses. */
 export async function recordEntry(read: Reader, entry: WorkEntry, occasion: Occasion): Promise<Write[]> {
   const { visitId, at, timeZone } = occasion;
   const { horseIds, tier, note, medicines } = entry;
-  const item = (await read.get("catalogItem", entry.itemId)) ?? refuse("missing_reference", "catalogItemId");
+  const { item, qty, unitPrice, remembering } = await readEntry(read, entry);
   if (horseIds.length === 0) refuse("no_horse_ticked", "horseIds", { service: item.name });
-  const { qty } = parseOrRefuse(amount, entry);
-  const { unitPrice, remembering } = priceOfEntry(item, tier, entry.unitPrice);
   const keys = occasion.startsProtocols ? (item.fulfils ?? []) : [];
   const protocols = await Promise.all(horseIds.map((id) => protocolsStartedBy(read, keys, id, dayOf(at, timeZone))));
   const line = { catalogItemId: item.id, tier, qty, unitPrice, note: note || undefined, visitId, at };
   return [
     ...remembering,
-    ...horseIds.map((horseId) => create("serviceLine", { ...line, horseId })),
+    ...horseIds.flatMap((horseId) => {
+      const work = { id: newId(), horseId };
+      return [create("serviceLine", { ...line, ...work }), ...attachmentWrites(work, [], entry.files ?? [])];
+    }),
     ...protocols.flat(),
     ...(await giveMedicines(read, { horseIds, visitId, at, uses: medicines })),
   ];

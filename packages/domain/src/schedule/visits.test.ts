@@ -43,12 +43,17 @@ test("a 40.00 call-out over six owners is four of 6.67 and two of 6.66, however 
 
 test("a fee's parts add up to it, by owner or by horse", () =>
   fc.assert(
-    fc.asyncProperty(fc.array(fc.nat(5), { minLength: 1, maxLength: 9 }), fc.nat(50_000), fc.constantFrom("byOwner", "byHorse"), async (owners, cents, sharing) => {
-      const { finish, nets } = await yardVisit(owners, toMoney(cents / 100));
-      await finish({ sharing });
-      expect(await nets()).toHaveLength(sharing === "byHorse" ? owners.length : new Set(owners).size);
-      expect(sumMoney(await nets())).toBe(toMoney(cents / 100));
-    }),
+    fc.asyncProperty(
+      fc.array(fc.nat(5), { minLength: 1, maxLength: 9 }),
+      fc.nat(50_000),
+      fc.constantFrom("byOwner", "byHorse"),
+      async (owners, cents, sharing) => {
+        const { finish, nets } = await yardVisit(owners, toMoney(cents / 100));
+        await finish({ sharing });
+        expect(await nets()).toHaveLength(sharing === "byHorse" ? owners.length : new Set(owners).size);
+        expect(sumMoney(await nets())).toBe(toMoney(cents / 100));
+      },
+    ),
     { numRuns: 25 },
   ));
 
@@ -82,10 +87,26 @@ test.each(["Europe/Madrid", "Atlantic/Canary"])("in %s a stop keeps its hour whe
 });
 
 test("running late and overlaps concern one vet's stops", () => {
-  const at = (id, time, assigneeId, status = "scheduled") => ({ id, start: `2027-04-24T${time}:00.000Z`, durationMin: 60, assigneeId, status });
-  const day = stopsOf([at("a", "08:00", "x", "done"), at("b", "09:00", "x"), at("c", "09:00", "y"), at("d", "09:30", "x"), at("e", "10:30", "x")]);
+  const at = (id, time, assigneeId, status = "scheduled") => ({
+    id,
+    start: `2027-04-24T${time}:00.000Z`,
+    durationMin: 60,
+    assigneeId,
+    status,
+  });
+  const day = stopsOf([
+    at("a", "08:00", "x", "done"),
+    at("b", "09:00", "x"),
+    at("c", "09:00", "y"),
+    at("d", "09:30", "x"),
+    at("e", "10:30", "x"),
+  ]);
   expect([...overlapping(day)]).toEqual(["b", "d"]);
-  expect(runningLate(day, day[1], 15).map(({ stop, start }) => stop.visitId + start.slice(11, 16))).toEqual(["b09:15", "d09:45", "e10:45"]);
+  expect(runningLate(day, day[1], 15).map(({ stop, start }) => stop.visitId + start.slice(11, 16))).toEqual([
+    "b09:15",
+    "d09:45",
+    "e10:45",
+  ]);
 });
 
 test("a free slot is within working hours and clear of every other stop", () => {

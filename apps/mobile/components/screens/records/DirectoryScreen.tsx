@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { AddRow } from "@/components/commons/AddRow";
+import { Button } from "@/components/commons/Button";
 import { Choice } from "@/components/commons/Choice";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { LongList } from "@/components/commons/LongList";
@@ -19,6 +20,7 @@ const TEXTS = {
   horseAdd: ["Añadir caballo", "Add horse"],
   clientAdd: ["Añadir cliente", "Add client"],
   yardAdd: ["Añadir cuadra", "Add yard"],
+  import: ["Importar desde una hoja de cálculo", "Import from a spreadsheet"],
   empty: [
     "Aún no hay nada aquí. Basta un nombre para empezar.",
     "There is nothing here yet. A name is enough to start.",
@@ -60,6 +62,13 @@ export const DirectoryScreen = () => {
           )
         }
         empty={isSearching ? <NoMatch query={query} /> : <EmptyState hint={t("empty")} />}
+        footer={
+          entries?.length === 0 &&
+          !isSearching &&
+          mayOpen("Import") && (
+            <Button kind="outline" icon="file-import-outline" label={t("import")} onPress={() => open("Import")} />
+          )
+        }
         renderItem={(entry) => <DirectoryRow entry={entry} ringOf={ringOf} />}
       />
     </SectionScreen>

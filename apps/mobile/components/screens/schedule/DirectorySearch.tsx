@@ -2,12 +2,14 @@ import type { Ring } from "@equine/domain/records/ring";
 import type { Stored } from "@equine/domain/model/entities";
 import { type DirectoryEntry, directoryOf, searchDirectory } from "@equine/domain/schedule/directorySearch";
 import { readChip } from "@equine/domain/sharing/chips/frames";
+import { useEffect } from "react";
 import { Button } from "@/components/commons/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { ListRow } from "@/components/commons/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { SearchBox } from "@/components/commons/SearchBox";
 import { Text } from "@/components/commons/Text";
+import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
@@ -26,12 +28,19 @@ const TEXTS = {
   ],
 } as const;
 
-const MOST_SHOWN = 8;
+const MOST_SHOWN = 6;
+const INDEX_AFTER_MS = 1500;
 
 export const DIRECTORY_ICONS = { horse: "horse-variant", client: "account-outline", yard: "barn" } as const;
 
 export const DirectorySearchBox = (box: { label: string; value: string; onChange(text: string): void }) => {
   const t = useTexts(TEXTS);
+  const { store } = useClinic();
+  // Built while the vet reads the screen, so that the first letter does not wait for it. A search reports any failure.
+  useEffect(() => {
+    const timer = setTimeout(() => void directoryOf(store).catch(() => undefined), INDEX_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [store]);
   const clear = <Button iconOnly kind="plain" icon="close" label={t("clear")} onPress={() => box.onChange("")} />;
   return <SearchBox {...box} after={box.value ? clear : <ReaderButton />} />;
 };

@@ -1,10 +1,12 @@
 import { amendService, previewOfService } from "@equine/domain/billing/serviceEntry";
 import type { MedicineUse } from "@equine/domain/kit/giving";
-import { mayReadField } from "@equine/domain/model/access";
+import { mayReadField, mayWriteEntity } from "@equine/domain/model/access";
 import type { Stored } from "@equine/domain/model/entities";
 import { horseGroup } from "@equine/domain/model/groups";
 import { create, remove } from "@equine/domain/model/writes";
+import { attachmentWrites, partsOf } from "@equine/domain/records/entries";
 import { recordEntry } from "@equine/domain/schedule/visitWork";
+import { useState } from "react";
 import { Button } from "@/components/commons/Button";
 import { Fact } from "@/components/commons/Fact";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
@@ -20,6 +22,9 @@ import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
 import { MedicinesField } from "../kit/MedicinesField";
+import { Attachments } from "../records/entries/Attachments";
+import { FilesField } from "../records/entries/FilesField";
+import { EntryTools } from "../records/EntryTools";
 import { PriceFields } from "./PriceFields";
 import { RunOutNotice } from "./RunOutNotice";
 import { occasionNow, usualMedicines } from "./usualMedicines";
@@ -40,15 +45,18 @@ interface ServiceFormProps {
   item?: Stored<"catalogItem">;
   line?: Stored<"serviceLine">;
   usual: MedicineUse[];
+  attachments: Stored<"attachment">[];
   visitId?: string;
 }
 
-const ServiceForm = ({ horse, item, line, usual, visitId }: ServiceFormProps) => {
+const ServiceForm = ({ horse, item, line, usual, attachments, visitId }: ServiceFormProps) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
   const clinic = useClinic();
   const { store, viewer } = clinic;
   const { back } = useNavigate();
+  // Only what the form began with can be taken out by it.
+  const [shown] = useState(attachments);
   const form = useRecordForm({
     draft: `service/${line?.id ?? `${horse.id}/${item?.id}`}`,
     initial: {
@@ -57,11 +65,12 @@ const ServiceForm = ({ horse, item, line, usual, visitId }: ServiceFormProps) =>
       qty: format.number(line?.qty ?? 1),
       note: line?.note ?? "",
       medicines: usual,
+      files: attachments.map(({ fileUri, name, fileType }) => ({ fileUri, name, fileType })),
     },
     act:
-      (values, { medicines: _medicines, ...changed }) =>
+      (values, { medicines: _medicines, files, ...changed }) =>
       async (read) => {
-        if (line) return amendService(line, item, changed);
+        if (line) return [...amendService(line, item, changed), ...(files ? attachmentWrites(line, shown, files) : [])];
         const entry = { ...values, itemId: item?.id ?? "", horseIds: [horse.id] };
         return recordEntry(read, entry, occasionNow(clinic, visitId));
       },
@@ -96,6 +105,9 @@ const ServiceForm = ({ horse, item, line, usual, visitId }: ServiceFormProps) =>
       {mayReadField(viewer, "serviceLine", "note") && <TextField form={form} name="note" kind="long" />}
       {!line && item && <RunOutNotice item={item} />}
       {!line && <MedicinesField form={form} name="medicines" horses={[horse]} />}
+      <Attachments files={attachments} />
+      {mayWriteEntity(viewer, "attachment") && <FilesField form={form} name="files" />}
+      {line && <EntryTools entity="serviceLine" record={line} onDone={back} />}
       {line && !line.invoiceId && <Button kind="danger" label={t("remove")} onPress={() => removeLine(line)} />}
     </FormScreen>
   );
@@ -120,6 +132,7 @@ export const ServiceScreen = ({
         line,
         horse: await read.get("horse", horseId),
         item: await read.get("catalogItem", itemId ?? line?.catalogItemId ?? ""),
+        attachments: line ? await partsOf(read, "attachment", line) : [],
         usual: line ? [] : await usualMedicines(read, itemId ?? "", today),
       };
     },
