@@ -208,7 +208,7 @@ test("an emergency starts with only a name and no signal, and is charged once it
     "srcdoc",
     /Hospital de Prueba[^]*&lt;b&gt;que no cede[^]*FC 48[^]*FC 52/,
   );
-  await phone.tap("Volver", "Terminar visita", "Añadir propietario", /^Cliente:/, /Marta Ruiz/, "Guardar");
+  await phone.tap("Volver", "Terminar visita", "Añadir propietario", /^Propietario:/, /Marta Ruiz/, "Guardar");
   await phone.sees("Facturar 133,10");
   await phone.goOnline();
   await expect.poll(() => vet.all("vitalSigns")).toHaveLength(2);
@@ -257,7 +257,7 @@ test("one box finds horses, clients, yards, phones and chips with no signal; bad
   await tablet.tap("Tarifa 3", "Guardar y seguir");
   await expect(tablet.field("Precio sin IVA")).toHaveAttribute("aria-invalid", "true");
   await tablet.inspect("wide-yard-visit");
-  await tablet.tap(/Tarifa 1, 50,00/, "Ninguno", /Canela/, "Guardar y seguir");
+  await tablet.tap(/Tarifa 1, 50,00/, "Ninguno", /Romero/, "Guardar y seguir");
   await tablet.sees("60,50");
 
   await tablet.tap("Ajustes", "Catálogo y precios", "Cambiar todos los precios");
