@@ -2,6 +2,7 @@ import { newClinic } from "@equine/domain/clinic/requests";
 import { parseOrRefuse } from "@equine/domain/common/refusal";
 import { TIME_ZONES } from "@equine/domain/common/time";
 import { clinicCalls } from "@/api/clinicCalls";
+import { Button } from "@/components/commons/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
@@ -25,6 +26,7 @@ const TEXTS = {
     "Datos inventados, aparte de los tuyos. Se puede borrar.",
     "Invented data, apart from yours. It can be deleted.",
   ],
+  privacy: ["Privacidad y tus datos", "Privacy and your data"],
   invited: ["Tengo una invitación", "I have an invitation"],
 } as const;
 
@@ -62,6 +64,7 @@ export const CreateClinicScreen = () => {
       <TextField form={form} name="address" />
       <TextField form={form} name="invoiceSeries" kind="code" />
       <ChoiceField form={form} name="timeZone" options={TIME_ZONES} />
+      {isFirst && <Button kind="plain" label={t("privacy")} onPress={() => open("Privacy")} />}
       {isFirst && <SignOutButton />}
     </FormScreen>
   );
