@@ -30,13 +30,11 @@ const PHRASES = {
   hash: ["Huella", "Hash"],
 } as const;
 
-/** The tax agency fixes these words, in Spanish. */
-const taxQr = (text: string): Block => ({
-  type: "qr",
-  text,
-  title: "QR tributario:",
-  lines: ["Factura verificable en la sede electrónica de la AEAT", "VERI*FACTU"],
-});
+/** The tax agency fixes these words, in Spanish, and puts one line above the code and the other below. */
+const taxQr = (text: string): Block[] => [
+  { type: "qr", text, title: "QR tributario:" },
+  { type: "paragraph", text: "Factura verificable en la sede electrónica de la AEAT · VERI*FACTU" },
+];
 
 export function invoicePaper(
   invoice: Stored<"invoice">,
@@ -63,7 +61,7 @@ export function invoicePaper(
     reference: invoice.number,
     footnote: `${words.hash} ${invoice.hashChain}`,
     blocks: [
-      ...(checkUrl ? [taxQr(checkUrl)] : []),
+      ...(checkUrl ? taxQr(checkUrl) : []),
       ...(invoice.status === "cancelled" ? [{ type: "notice", text: words.cancelled } as const] : []),
       {
         type: "facts",
