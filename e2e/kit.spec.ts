@@ -87,7 +87,7 @@ test("an antibiotic goes from the warning to a prescription that fails, is issue
   const phone = await newDevice(vet);
   await phone.tap("Botiquín");
   await phone.sees("Caducado");
-  await phone.inspect("kit-list");
+  await phone.inspect("kit-list", { axe: true });
   await phone.page.goto(`/app/horses/${horseId}?tab=treatments`);
   await phone.tap("Dar medicamento", "Añadir medicamento", /^Penicilina/);
   await phone.sees("Competición (Faraón): Penicilina es medicación controlada");
@@ -121,7 +121,7 @@ test("an antibiotic goes from the warning to a prescription that fails, is issue
   const tablet = await newDevice(vet, TABLET);
   await tablet.tap("Botiquín", "Informes");
   await tablet.sees("PRUEBA-1", "ES410000000001");
-  await tablet.inspect("kit-report");
+  await tablet.inspect("kit-report", { axe: true });
   expect(await pdfText((await tablet.download("PDF")).bytes)).toMatch(/Penicilina.*PRUEBA-1/);
   const sheet = unzipSync((await tablet.download("Hoja de cálculo")).bytes)["xl/worksheets/sheet1.xml"];
   expect(strFromU8(sheet)).toContain("ES410000000001");

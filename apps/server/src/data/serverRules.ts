@@ -1,7 +1,5 @@
-import { kitServerRules } from "../kit/rules";
 import { billingServerRules } from "../billing/rules";
 import { documentsServerRules } from "../documents/rules";
-import { sharingServerRules } from "../sharing/rules";
 import { transferServerRules } from "../transfer/rules";
 import { issuingRules } from "@equine/domain/billing/issuing";
 import { sharedRules } from "@equine/domain/model/rulebook";
@@ -11,9 +9,7 @@ import type { RuleBook } from "@equine/domain/model/rules";
 export const serverRules: readonly RuleBook[] = [
   ...sharedRules,
   issuingRules,
-  kitServerRules,
   billingServerRules,
   documentsServerRules,
-  sharingServerRules,
   transferServerRules,
 ];

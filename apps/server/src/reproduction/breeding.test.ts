@@ -28,3 +28,15 @@ test("events with only the basic fields make a pregnancy and a foal, which the m
     { damId: mareId, sireId: stallionId, birthDate: "2026-03-16", clientId },
   ]);
 });
+
+test("a foaling sent twice makes one foal, and what the second sender saw differently is listed for review", async () => {
+  const vet = await newVet(server);
+  const { horseId: mareId } = await vet.treatHorse({ horse: { name: "Zambra", sex: "mare" } });
+  const foaling = { mareId, kind: "foaling", at: "2026-03-16T08:00:00Z", result: "Live colt" };
+  const id = await vet.create("reproEvent", foaling);
+  expect(await vet.attempt("create", "reproEvent", { ...foaling, id })).toBe("sent");
+  expect(await vet.attempt("create", "reproEvent", { ...foaling, id, result: "Live colt, weak" })).toBe(
+    "recorded_twice",
+  );
+  expect((await vet.all("horse")).filter(({ damId }) => damId)).toHaveLength(1);
+});

@@ -57,6 +57,10 @@ export const commonWords = {
       "It depends on a record that does not exist or has not been accepted yet.",
     ],
     already_exists: ["Ya hay un registro con este identificador.", "A record with this id already exists."],
+    recorded_twice: [
+      "Otra persona ya lo había registrado con otro valor, que es el que vale.",
+      "Someone else had already recorded it with another value, which stands.",
+    ],
     unchangeable: ["Esto no se puede cambiar una vez guardado.", "This cannot be changed once saved."],
     in_use: ["No se puede borrar porque tiene otros registros.", "It cannot be deleted because it has other records."],
     unknown_entity: ["El servidor no conoce este tipo de registro.", "The server does not know this kind of record."],

@@ -102,8 +102,13 @@ async function applyAsUser(write: Write, context: Run, reconcile: Reconcile = (_
     if ((value !== null || op === "update") && !mayReadField(viewer, entity, field)) refuse("forbidden", field);
   }
   if (op === "create" && previous) {
-    const isRepeat = Object.entries(given).every(([field, value]) => value === null || dequal(value, previous[field]));
-    return declaration.idempotent || isRepeat ? undefined : refuse("already_exists");
+    const differing = Object.keys(given).filter(
+      (field) => given[field] !== null && !dequal(given[field], previous[field]),
+    );
+    if (differing.length > 0 && !declaration.idempotent) refuse("already_exists");
+    if (declaration.idempotent === "reviewed")
+      for (const field of differing) context.flag({ code: "recorded_twice", field });
+    return;
   }
 
   if (op === "update" && !previous) refuse("not_found");

@@ -38,8 +38,9 @@ interface Policy<Stored, Field extends string> {
   /** The fields that may change, each merged on its own. All by default; none makes the entity append-only. */
   editable?: readonly Field[];
   deletable?: true;
-  /** Its id is derived from its content, so creating it again is the same act and the first one stands. */
-  idempotent?: true;
+  /** Its id is derived from its content, so creating it again is the same act and the first one stands.
+   * With "reviewed", what the second sender entered differently is listed for them, since a person observed it. */
+  idempotent?: true | "reviewed";
   audited?: true;
   /** Fields that hold the id of another record of the same clinic. */
   references?: Partial<Record<Field, string>>;

@@ -45,7 +45,7 @@ export const reproEvent = declareEntity(
     write: BREEDERS,
     deletable: true,
     // A foaling derives its id, so two offline phones make one foal.
-    idempotent: true,
+    idempotent: "reviewed",
     references: { mareId: "horse", stallionId: "horse", foalOwnerId: "client" },
     audience: ({ mareId, stallionId }) => ({ horseId: mareId ?? stallionId }),
     groups: ({ mareId, stallionId, at }) => [

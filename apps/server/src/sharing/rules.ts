@@ -1,3 +1,0 @@
-import type { RuleBook } from "@equine/domain/model/rules";
-
-export const sharingServerRules: RuleBook = {};
