@@ -221,3 +221,25 @@ test("a lapse makes the clinic read-only, and renewing sends the work that was w
   await groom.sees("Último cambio", "1 kg");
   await groom.doesNotSee("ha vencido");
 });
+
+test("a reader in keyboard mode works in the search box, and a read ticks the horse during a yard visit", async ({
+  server,
+  newDevice,
+}) => {
+  const phone = await newDevice(await sampleVet(server));
+  const reader = await withReader(phone);
+  await phone.fill({ "Caballo, cliente o chip": "LA 724 000000000777" });
+  await expect(phone.control("Crear caballo con este chip")).toBeVisible();
+  await phone.fill({ "Caballo, cliente o chip": "LA 999 010110012604" });
+  await phone.sees("Zambra");
+  await phone.tap("Borrar la búsqueda", "Lector de chips", "Buscar lector");
+  await phone.sees("Conectado");
+
+  // The sample's first stop is a vaccination of four horses, Canela among them.
+  await phone.tap("Volver", /^Empezar/, "Ninguno");
+  const box = (name) => phone.page.getByRole("checkbox", { name });
+  await expect(box(/Canela/)).not.toBeChecked();
+  await reader.send("999010110012456\r\n");
+  await expect(box(/Canela/)).toBeChecked();
+  await expect(box(/Lucero/)).not.toBeChecked();
+});

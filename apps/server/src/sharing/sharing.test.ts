@@ -82,6 +82,7 @@ describe("the subscription", () => {
     expect((await vet.call("POST", "/invoices", request)).body.code).toBe("subscription_lapsed");
     expect((await vet.upload("photo")).status).toBe(402);
     expect(await groom.all("horse")).toHaveLength(1);
+    expect((await vet.call("GET", "/export")).status).toBe(200);
 
     await buy(groom);
     expect(await pushing(vet), "only a vet's subscription counts").toBe(402);
