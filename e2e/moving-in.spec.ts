@@ -1,0 +1,80 @@
+import iconv from "iconv-lite";
+import { unzipped } from "../apps/server/src/transfer/testing/files";
+import { newVet, PASSWORD } from "../apps/server/testing/client";
+import { expect, TABLET, test } from "./support/fixtures";
+
+const UNTIDY = [
+  "Caballos de la consulta;;;;;;;",
+  ";;;;;;;",
+  "NOMBRE;Nº chip;Sexo;F. nacimiento;Dueño/a;Hípica;Última vacuna;Pelaje y marcas",
+  "Faraón;724098100012345;Entero;3-abr-15;Marta Núñez;El Peñón;14/09/2020;Tordo",
+  ";;;;;;;",
+  "Lúa;7,2401E+14;YEGUA;25.12.2018;MARTA NUÑEZ;el peñón;;Castaña",
+  "Trueno;;castrado;2012;Íñigo Sáez;;;",
+].join("\r\n");
+
+async function choose(device, label) {
+  const [chooser] = await Promise.all([device.page.waitForEvent("filechooser"), device.tap(label)]);
+  await chooser.setFiles({ name: "caballos.csv", mimeType: "text/csv", buffer: iconv.encode(UNTIDY, "windows-1252") });
+}
+
+test("an untidy spreadsheet is previewed, corrected and imported once, and its horses are found offline", async ({ server, newDevice }) => {
+  const vet = await newVet(server);
+  const phone = await newDevice(vet);
+  await phone.tap("Ajustes", /Importar datos/);
+  await phone.sees("Trae tu hoja de cálculo");
+  await phone.inspect("import-start", { axe: true });
+  expect((await phone.download("Descargar plantilla")).name).toBe("plantilla.xlsx");
+
+  await choose(phone, "Elegir archivo");
+  await phone.sees("3 caballos", "2 clientes", "1 cuadra", "Fila 6 · Nº chip «7,2401E+14»: La hoja de cálculo ha redondeado");
+  await phone.inspect("import-preview", { axe: true });
+  expect(await vet.all("horse")).toEqual([]);
+  await phone.tap(/Pelaje y marcas/, "Capa");
+  await phone.doesNotSee("No se importa");
+  await phone.inspect("import-columns");
+  await phone.tap("Importar");
+  await phone.sees("Importación terminada.");
+  await phone.inspect("import-done");
+  expect(await vet.all("horse")).toContainEqual(expect.objectContaining({ name: "Faraón", coat: "Tordo", birthDate: "2015-04-03", sex: "stallion" }));
+
+  await choose(phone, "Elegir otro archivo");
+  await phone.sees("No hay nada nuevo en este archivo.");
+  await phone.tap("Volver", "Caballos");
+  await phone.sees("Trueno");
+  await phone.goOffline();
+  await phone.page.reload();
+  await phone.page.getByRole("searchbox").last().fill("12345");
+  await phone.doesNotSee("Trueno");
+  await phone.tap(/Faraón/);
+  await phone.sees("Marta Núñez");
+  expect(await vet.all("appointment"), "a vaccination years overdue is not booked").toEqual([]);
+});
+
+test("a vet exports the clinic, answers a client's requests, and deletes their own account", async ({ server, newDevice }) => {
+  const vet = await newVet(server);
+  const { clientId, request } = await vet.treatHorse();
+  await vet.ok("POST", "/invoices", request);
+  const tablet = await newDevice(vet, TABLET);
+  await tablet.tap("Ajustes", /Exportar la clínica/);
+  const archive = unzipped((await tablet.download("Descargar todo")).bytes);
+  expect(Object.keys(archive)).toEqual(expect.arrayContaining(["spreadsheets/horse.xlsx", `pdf/invoice/A-0001_${request.id}.pdf`]));
+  await tablet.inspect("export", { axe: true });
+
+  await tablet.page.goto(`/app/personal-data/${clientId}`);
+  expect(unzipped((await tablet.download("Descargar sus datos")).bytes)["json/client.json"].toString()).toContain("Marta Ruiz");
+  await tablet.inspect("client-data");
+  await tablet.tap("Suprimir sus datos");
+  await tablet.sees("no se podrán recuperar");
+  await tablet.tap("Suprimir sus datos");
+  await tablet.sees("Sus datos se han suprimido.", "Cliente suprimido");
+
+  await tablet.page.goto("/app/privacy");
+  expect((await tablet.download("Descargar los datos de mi cuenta")).bytes.toString()).toContain(vet.email);
+  await tablet.inspect("privacy");
+  await tablet.tap("Borrar mi cuenta");
+  await tablet.fill({ Contraseña: PASSWORD });
+  await tablet.tap("Borrar para siempre");
+  await tablet.sees("Ya tengo cuenta");
+  expect((await vet.call("GET", "/me")).status).toBe(401);
+});
