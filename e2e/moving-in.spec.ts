@@ -18,7 +18,10 @@ async function choose(device, label) {
   await chooser.setFiles({ name: "caballos.csv", mimeType: "text/csv", buffer: iconv.encode(UNTIDY, "windows-1252") });
 }
 
-test("an untidy spreadsheet is previewed, corrected and imported once, and its horses are found offline", async ({ server, newDevice }) => {
+test("an untidy spreadsheet is previewed, corrected and imported once, and its horses are found offline", async ({
+  server,
+  newDevice,
+}) => {
   const vet = await newVet(server);
   const phone = await newDevice(vet);
   await phone.tap("Ajustes", /Importar datos/);
@@ -27,7 +30,12 @@ test("an untidy spreadsheet is previewed, corrected and imported once, and its h
   expect((await phone.download("Descargar plantilla")).name).toBe("plantilla.xlsx");
 
   await choose(phone, "Elegir archivo");
-  await phone.sees("3 caballos", "2 clientes", "1 cuadra", "Fila 6 · Nº chip «7,2401E+14»: La hoja de cálculo ha redondeado");
+  await phone.sees(
+    "3 caballos",
+    "2 clientes",
+    "1 cuadra",
+    "Fila 6 · Nº chip «7,2401E+14»: La hoja de cálculo ha redondeado",
+  );
   await phone.inspect("import-preview", { axe: true });
   expect(await vet.all("horse")).toEqual([]);
   await phone.tap(/Pelaje y marcas/, "Capa");
@@ -36,7 +44,9 @@ test("an untidy spreadsheet is previewed, corrected and imported once, and its h
   await phone.tap("Importar");
   await phone.sees("Importación terminada.");
   await phone.inspect("import-done");
-  expect(await vet.all("horse")).toContainEqual(expect.objectContaining({ name: "Faraón", coat: "Tordo", birthDate: "2015-04-03", sex: "stallion" }));
+  expect(await vet.all("horse")).toContainEqual(
+    expect.objectContaining({ name: "Faraón", coat: "Tordo", birthDate: "2015-04-03", sex: "stallion" }),
+  );
 
   await choose(phone, "Elegir otro archivo");
   await phone.sees("No hay nada nuevo en este archivo.");
@@ -51,18 +61,25 @@ test("an untidy spreadsheet is previewed, corrected and imported once, and its h
   expect(await vet.all("appointment"), "a vaccination years overdue is not booked").toEqual([]);
 });
 
-test("a vet exports the clinic, answers a client's requests, and deletes their own account", async ({ server, newDevice }) => {
+test("a vet exports the clinic, answers a client's requests, and deletes their own account", async ({
+  server,
+  newDevice,
+}) => {
   const vet = await newVet(server);
   const { clientId, request } = await vet.treatHorse();
   await vet.ok("POST", "/invoices", request);
   const tablet = await newDevice(vet, TABLET);
   await tablet.tap("Ajustes", /Exportar la clínica/);
   const archive = unzipped((await tablet.download("Descargar todo")).bytes);
-  expect(Object.keys(archive)).toEqual(expect.arrayContaining(["spreadsheets/horse.xlsx", `pdf/invoice/A-0001_${request.id}.pdf`]));
+  expect(Object.keys(archive)).toEqual(
+    expect.arrayContaining(["spreadsheets/horse.xlsx", `pdf/invoice/A-0001_${request.id}.pdf`]),
+  );
   await tablet.inspect("export", { axe: true });
 
   await tablet.page.goto(`/app/personal-data/${clientId}`);
-  expect(unzipped((await tablet.download("Descargar sus datos")).bytes)["json/client.json"].toString()).toContain("Marta Ruiz");
+  expect(unzipped((await tablet.download("Descargar sus datos")).bytes)["json/client.json"].toString()).toContain(
+    "Marta Ruiz",
+  );
   await tablet.inspect("client-data");
   await tablet.tap("Suprimir sus datos");
   await tablet.sees("no se podrán recuperar");

@@ -22,7 +22,10 @@ await vet.create("protocol", { horseId, kind: "dental", intervalDays: 365, lastD
 const phone = await Phone.of(vet);
 await phone.save(create("timelineEntry", { horseId, text: "Sent" }));
 await phone.sync();
-await phone.save(create("timelineEntry", { horseId, text: "Unsent" }), update("client", await phone.store.get("client", clientId), { phone: "600123456" }));
+await phone.save(
+  create("timelineEntry", { horseId, text: "Unsent" }),
+  update("client", await phone.store.get("client", clientId), { phone: "600123456" }),
+);
 await server.stop();
 
 const folder = new URL(`formats/${manifest.version}/`, import.meta.url);

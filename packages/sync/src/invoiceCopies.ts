@@ -8,6 +8,8 @@ import type { Replica } from "./replica";
 export type Resent = Pick<QueuedOp, "op" | "group">;
 
 const COPIED_DAYS = 92;
+/** Each becomes the invoice of the same id. */
+const ISSUING = ["invoiceDraft", "correction"];
 
 /**
  * The logged ops, with a sealed copy of each recent invoice in place of the draft that asked for it. A copy goes
@@ -33,7 +35,7 @@ export async function withInvoiceCopies(replica: Replica, logged: readonly Resen
       if (waiting.has(id)) ordered.push(waiting.get(id)!);
       waiting.delete(id);
     }
-    if (entity !== "invoiceDraft" || !copied.has(payload.id)) ordered.push(sent);
+    if (!ISSUING.includes(entity) || !copied.has(payload.id)) ordered.push(sent);
   }
   return [...ordered, ...waiting.values()];
 }

@@ -209,3 +209,26 @@ test.skipIf(ON_POSTGRES)(
     expect(await restoreBackup(settings, join(folder, names[2]))).toMatchObject({ clinics: 1 });
   },
 );
+
+test("an invoice that was cancelled after the backup is cancelled again, and its work is free to bill", async () => {
+  const environment = await installation();
+  const file = join(environment.DATA_DIR, "backup.zip");
+  const vet = await newVet(await serve(environment));
+  const { clientId, request } = await vet.treatHorse();
+  await vet.ok("POST", "/invoices", request);
+  await command.run(environment, "backup", file);
+  const desk = await Phone.of(vet);
+  await desk.save(create("correction", { clientId, invoiceId: request.id, reason: "Cliente equivocado" }));
+  await desk.sync();
+  const books = async () =>
+    Object.fromEntries(Object.entries(byKey(await vet.pull())).filter(([key]) => /^(invoice|charge) /.test(key)));
+  const corrected = await books();
+  expect(corrected[`invoice ${request.id}`].status).toBe("cancelled");
+
+  await vet.server.stop();
+  await restoreBackup(readSettings(environment), file, { force: true });
+  vet.server = await serve(environment);
+  await desk.sync();
+  expect([desk.review, await books()]).toEqual([[], corrected]);
+  await vet.server.stop();
+});

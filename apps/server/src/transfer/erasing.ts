@@ -5,7 +5,7 @@ import { type EntityName, groupsOf, isEntityName } from "@equine/domain/model/en
 import { accountGroup } from "@equine/domain/model/groups";
 import { create, patched } from "@equine/domain/model/writes";
 import type { Account } from "@equine/domain/team/requests";
-import { ERASED, KEPT_BY_LAW, withoutValues } from "@equine/domain/transfer/retention";
+import { ERASED, KEPT_BY_LAW, mustBeKept, withoutValues } from "@equine/domain/transfer/retention";
 import { sql } from "kysely";
 import { asServer } from "../data/asServer";
 import type { ClinicTransaction } from "../data/clinicTransaction";
@@ -78,7 +78,7 @@ export async function eraseClient(transaction: ClinicTransaction, id: string): P
   );
   await scrubAudit(transaction, id);
   for (const { entity, record } of await mentioning(transaction, id))
-    if (entity !== "client" && !KEPT_BY_LAW.includes(entity))
+    if (entity !== "client" && !mustBeKept(entity, record))
       rewrite(transaction, entity, record, withoutValues(record, personal));
   for (const yard of await read.list("yard")) {
     if (yard.contactName === client.name)
@@ -97,6 +97,24 @@ export async function eraseClient(transaction: ClinicTransaction, id: string): P
       .execute();
   }
   await recordErasure(transaction, { id, clientId: id });
+}
+
+/** By entity: the field that names a user, and what goes with their account. The horse keeps a ride's figures. */
+const TRACES: Partial<Record<EntityName, [field: string, patch: Record<string, unknown>]>> = {
+  auditLog: ["userId", { userName: "—" }],
+  route: ["riderId", { points: [] }],
+  routeSummary: ["riderId", { riderName: null }],
+  feedingBoard: ["updatedBy", { updatedByName: null }],
+};
+
+async function forgetTraces(transaction: ClinicTransaction): Promise<void> {
+  const { id } = transaction.user;
+  for (const field of unique(Object.values(TRACES).map(([name]) => name))) {
+    for (const { entity, record } of await mentioning(transaction, `"${field}":"${id}"`)) {
+      const [name, patch] = TRACES[entity] ?? [];
+      if (patch && name === field && record[name] === id) rewrite(transaction, entity, record, patched(record, patch));
+    }
+  }
 }
 
 /** True when the clinic should go too: nobody is left in it, and it holds nothing that must be kept. */
@@ -126,9 +144,7 @@ async function leaveClinic(transaction: ClinicTransaction): Promise<boolean> {
     .where("user_id", "=", user.id)
     .execute();
   for (const id of unique(held.map(({ membership_id }) => membership_id))) await scrubAudit(transaction, id);
-  for (const { entity, record } of await mentioning(transaction, `"userId":"${user.id}"`))
-    if (entity === "auditLog" && record.userId === user.id)
-      rewrite(transaction, entity, record, { ...record, userName: "—" });
+  await forgetTraces(transaction);
   await recordErasure(transaction, { id: user.id });
   return false;
 }

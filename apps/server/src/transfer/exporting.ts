@@ -38,7 +38,7 @@ export interface Export {
   viewer: Viewer;
   language: Language;
   /** How to get a record's PDF, for the entities that have one. */
-  papers: Partial<Record<EntityName, (id: string) => Promise<Buffer | undefined>>>;
+  papers: Partial<Record<EntityName, (record: Row) => Promise<Buffer | undefined>>>;
 }
 
 class ArchiveWriter {
@@ -121,9 +121,10 @@ class ArchiveWriter {
   private async addPapers(entity: EntityName, records: Row[]): Promise<void> {
     const pdfOf = this.scope.papers[entity];
     if (!pdfOf) return;
-    for (const { id, number } of records) {
+    for (const record of records) {
+      const { id, number } = record;
       const prefix = typeof number === "string" ? `${number.replace(/[^\w.-]/g, "_")}_` : "";
-      await this.addIfThere(`pdf/${entity}/${prefix}${id}.pdf`, await pdfOf(id));
+      await this.addIfThere(`pdf/${entity}/${prefix}${id}.pdf`, await pdfOf(record));
     }
   }
 

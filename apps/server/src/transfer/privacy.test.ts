@@ -51,6 +51,10 @@ test("a clinic's export holds every record, file and paper, and its cells stay t
   );
   for (const { id, number } of await vet.all("invoice"))
     expect(archive[`pdf/invoice/${number}_${id}.pdf`].toString("latin1", 0, 4)).toBe("%PDF");
+  for (const kind of ["quote", "prescription", "document"])
+    expect(Object.keys(archive).filter((name) => name.startsWith(`pdf/${kind}/`))).toHaveLength(
+      (await vet.all(kind)).length,
+    );
   expect(archive["README.txt"].toString()).not.toContain("No se han podido");
   const [{ data: rows }] = await readXlsxFile(archive["spreadsheets/horse.xlsx"]);
   expect(rows.find((row) => row.includes("=1+1"))).toContain("004098100012346");

@@ -1,5 +1,6 @@
 import { refuse } from "@equine/domain/common/refusal";
 import { LANGUAGES } from "@equine/domain/language/phrases";
+import type { Row } from "@equine/domain/model/declaration";
 import type { EntityName } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/team/roles";
 import { accountErasure, IMPORT_LIMITS, sheetChoices } from "@equine/domain/transfer/requests";
@@ -21,7 +22,12 @@ const vets = { access: ["vet"] } as const;
 const inLanguage = z.object({ language: z.enum(LANGUAGES).default("es") });
 
 /** Where each entity's PDF is served. The export asks these routes, so its papers are the ones that users get. */
-const PAPER_PATHS: Partial<Record<EntityName, string>> = { invoice: "/invoices" };
+const PAPER_PATHS: Partial<Record<EntityName, (record: Row) => string>> = {
+  invoice: () => "/invoices",
+  quote: ({ clientId }) => `/billing/clients/${String(clientId)}/quote`,
+  prescription: () => "/prescriptions",
+  document: () => "/documents",
+};
 
 function parsedOrAsIs(text: string): unknown {
   try {
@@ -73,8 +79,8 @@ export const transferRoutes: Routes = (app, services) => {
     const headers = { authorization: request.headers.authorization, "x-clinic-id": clinicId };
     const papers = Object.entries(PAPER_PATHS).map(([entity, path]) => [
       entity,
-      async (id: string) => {
-        const { statusCode, rawPayload } = await app.inject({ url: `${path}/${id}/pdf`, headers });
+      async (record: Row) => {
+        const { statusCode, rawPayload } = await app.inject({ url: `${path(record)}/${record.id}/pdf`, headers });
         return statusCode === 200 ? rawPayload : undefined;
       },
     ]);

@@ -1,9 +1,11 @@
 // Takes back the invoices that were issued after the backup, from the sealed copies that devices hold.
+import { freeWork } from "@equine/domain/billing/corrections";
 import { lastSerialOf } from "@equine/domain/billing/issuing";
+import { exceeds } from "@equine/domain/common/money";
 import { refuse } from "@equine/domain/common/refusal";
 import type { Stored } from "@equine/domain/model/entities";
 import { booksGroup } from "@equine/domain/model/groups";
-import type { RuleBook, RuleContext } from "@equine/domain/model/rules";
+import type { Reader, RuleBook, RuleContext } from "@equine/domain/model/rules";
 import { create, type Patch, remove, update, type Write } from "@equine/domain/model/writes";
 import { sealMatches } from "./seals";
 
@@ -27,22 +29,33 @@ async function countersAfter(invoice: Invoice, { clinic, read, today }: RuleCont
   };
 }
 
+/** An invoice that the backup holds may have been corrected since. Corrections only add up, so an old copy undoes none. */
+async function correctionsSince(held: Invoice, copy: Invoice, read: Reader): Promise<Write[]> {
+  if (!exceeds(copy.reducedBy ?? "0", held.reducedBy ?? "0")) return [];
+  const { reducedBy, status, paid } = copy;
+  return [
+    update("invoice", held, { reducedBy, status, paid }),
+    ...(status === "cancelled" ? await freeWork(read, held) : []),
+  ];
+}
+
 async function reinstate(copy: Stored<"invoiceCopy">, context: RuleContext): Promise<Write[]> {
   const { read, clinic } = context;
   const invoice = invoiceIn(copy);
-  if (await read.get("invoice", invoice.id)) return [remove("invoiceCopy", copy)];
-  const wanted = invoice.lines.flatMap(({ chargeId }) => chargeId ?? []);
+  const held = await read.get("invoice", invoice.id);
+  if (held) return [...(await correctionsSince(held, invoice, read)), remove("invoiceCopy", copy)];
+  // A cancelled invoice has freed its work, and a corrective one only repeats the lines of another.
+  const wanted =
+    invoice.status === "cancelled" || invoice.corrects ? [] : invoice.lines.map(({ chargeId }) => chargeId);
   const charges = (await Promise.all(wanted.map((id) => read.get("charge", id)))).filter(
     (charge) => charge !== undefined,
   );
   const chargeIds = wanted.filter((id) => !charges.some((charge) => charge.id === id));
   return [
     create("invoice", invoice),
-    ...(invoice.status === "cancelled" ? [] : charges).map((charge) =>
-      update("charge", charge, { invoiceId: invoice.id }),
-    ),
+    ...charges.map((charge) => update("charge", charge, { invoiceId: invoice.id })),
     update("clinic", clinic, await countersAfter(invoice, context)),
-    chargeIds.length > 0 && invoice.status !== "cancelled"
+    chargeIds.length > 0
       ? update("invoiceCopy", copy, { invoiceId: invoice.id, chargeIds })
       : remove("invoiceCopy", copy),
   ];
