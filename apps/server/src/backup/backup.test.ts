@@ -100,6 +100,9 @@ test("a backup taken during writes restores every record and file, from either d
       ),
     };
     expected[`clinic ${vet.clinicId}`].invoicingHeld = true;
+    const ledger = Object.keys(before).find((key) => key.startsWith("taxLedger"));
+    const another = expect.not.stringMatching(before[ledger].installation);
+    expected[ledger] = { ...before[ledger], head: undefined, serial: 0, installation: another };
     expect(Object.fromEntries(Object.entries(restored).filter(([key]) => !key.startsWith("restoration")))).toEqual(
       expected,
     );

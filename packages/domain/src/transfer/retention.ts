@@ -1,5 +1,6 @@
+import { isFinalised } from "../documents/signing";
 import type { Language } from "../language/phrases";
-import type { EntityName } from "../model/entities";
+import type { EntityName, Stored } from "../model/entities";
 
 export const ERASED: Record<Language, string> = { es: "Cliente suprimido", en: "Erased client" };
 
@@ -18,7 +19,7 @@ export const KEPT_BY_LAW: readonly EntityName[] = [
 ];
 
 export const mustBeKept = (entity: EntityName, record: Record<string, unknown>): boolean =>
-  entity === "document" ? Boolean(record.signedAt) : KEPT_BY_LAW.includes(entity);
+  entity === "document" ? isFinalised(record as Stored<"document">) : KEPT_BY_LAW.includes(entity);
 
 /** A shorter text, such as "Ana", could be part of an unrelated word. */
 const SHORTEST_SOUGHT = 8;
