@@ -37,8 +37,8 @@ export interface Export {
   /** The archive holds what this viewer may see. */
   viewer: Viewer;
   language: Language;
-  /** How to get a record's PDF, for the entities that have one. */
-  papers: Partial<Record<EntityName, (record: Row) => Promise<Buffer | undefined>>>;
+  /** How to get a record's PDF, for the entities that have one. Some records have none, such as a draft prescription. */
+  papers: Partial<Record<EntityName, (record: Row) => Promise<Buffer | "none" | undefined>>>;
 }
 
 class ArchiveWriter {
@@ -124,7 +124,8 @@ class ArchiveWriter {
     for (const record of records) {
       const { id, number } = record;
       const prefix = typeof number === "string" ? `${number.replace(/[^\w.-]/g, "_")}_` : "";
-      await this.addIfThere(`pdf/${entity}/${prefix}${id}.pdf`, await pdfOf(record));
+      const pdf = await pdfOf(record);
+      if (pdf !== "none") await this.addIfThere(`pdf/${entity}/${prefix}${id}.pdf`, pdf);
     }
   }
 

@@ -59,7 +59,7 @@ test("a clinic's export holds every record, file and paper, and its cells stay t
     expect(archive[`pdf/invoice/${number}_${id}.pdf`].toString("latin1", 0, 4)).toBe("%PDF");
   expect(archive["README.txt"].toString()).not.toContain("No se han podido");
   const kinds = Object.keys(archive).flatMap((name) => /^pdf\/(\w+)/.exec(name)?.[1] ?? []);
-  expect(kinds.sort()).toEqual(["document", "invoice", "prescription", "quote"]);
+  expect(kinds.sort(), "a draft prescription has no paper").toEqual(["document", "invoice", "quote"]);
   const [{ data: rows }] = await readXlsxFile(archive["spreadsheets/horse.xlsx"]);
   expect(rows.find((row) => row.includes("=1+1"))).toContain("004098100012346");
 });

@@ -81,6 +81,7 @@ export const transferRoutes: Routes = (app, services) => {
       entity,
       async (record: Row) => {
         const { statusCode, rawPayload } = await app.inject({ url: `${path(record)}/${record.id}/pdf`, headers });
+        if (statusCode === 400) return "none";
         return statusCode === 200 ? rawPayload : undefined;
       },
     ]);
