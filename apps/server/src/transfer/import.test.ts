@@ -103,7 +103,7 @@ test("files as people save them give the same records as a clean one", async () 
         "horse",
         { name: "Faraón", chipNo: "724098100012345", sex: "stallion", birthDate: "2015-04-03", weightKg: 512.5 },
       ],
-      ["protocol", { kind: "vaccination", lastDone: "2020-09-14" }],
+      ["protocol", { kind: "vaccination", lastDone: "2020-09-14", importedOn: expect.any(String) }],
       ["horse", { name: "Lúa", chipNo: "004098100012346" }],
     ],
   });

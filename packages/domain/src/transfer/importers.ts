@@ -101,7 +101,8 @@ function importHorse(row: RowReader, registers: Registers): void {
     const held = protocol.settle(
       row.place,
       { horseId, kind, lastDone },
-      kind === "vaccination" ? { intervalDays: VACCINATION_DAYS } : {},
+      // What was already overdue in the old spreadsheet is then listed, and never booked.
+      { importedOn: row.today, ...(kind === "vaccination" && { intervalDays: VACCINATION_DAYS }) },
     );
     if (lastDone > String(held.lastDone)) protocol.amend(row.place, held, { lastDone });
   }

@@ -30,6 +30,10 @@ export class RowReader {
     this.place = { line: row.line, sheet: reading.sheet };
   }
 
+  get today(): Day {
+    return this.reading.today;
+  }
+
   cell(column: ColumnName): TableCell | undefined {
     const cell = this.row.cells[this.reading.columns.indexOf(column)] ?? "";
     return cell === "" || NO_VALUE.test(String(cell)) ? undefined : cell;
