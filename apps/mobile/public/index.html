@@ -21,6 +21,11 @@
       #root {
         display: flex;
       }
+      /* The style reset makes an empty field too pale to read in the sun. */
+      input:placeholder-shown,
+      textarea:placeholder-shown {
+        color: #4d5c61 !important;
+      }
       :focus-visible {
         outline: 2px solid #292929;
         outline-offset: -2px;

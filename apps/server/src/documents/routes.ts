@@ -14,8 +14,8 @@ const documentOp = z.object({ entity: z.literal("document"), payload: z.object({
 
 function documentsPushed({ routeOptions, body }: FastifyRequest): string[] {
   if (routeOptions.url !== "/sync/push") return [];
-  const { ops } = body as { ops: { entity?: unknown }[] };
-  return unique(ops.flatMap((op) => (op.entity === "document" && documentOp.safeParse(op).data?.payload.id) || []));
+  const { ops } = body as { ops: ({ entity?: unknown } | null)[] };
+  return unique(ops.flatMap((op) => (op?.entity === "document" && documentOp.safeParse(op).data?.payload.id) || []));
 }
 
 /** Seals what a push signed after its reply has gone, so no device waits for a PDF and no lock is held during one. */
