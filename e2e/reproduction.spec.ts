@@ -159,7 +159,8 @@ test("an embryo's foal has the donor as dam and the recipient as carrier", async
   await save(phone);
   await openBreedingOf(phone, carrierId);
   await phone.sees("Cubierta · día 8");
-  await phone.tap("Parto", "Guardar");
+  // Events are timed to the minute, and this one must fall after the transfer.
+  await phone.tap("Parto", "15 minutos después", "Guardar");
   await phone.sees("Serían 8 días de gestación");
   await phone.tap("Es correcto", "Guardar", /Cría de Azahara/);
   await phone.allSent();

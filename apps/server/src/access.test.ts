@@ -108,10 +108,16 @@ describe.each(MEMBERS)("%s", (_, rights) => {
         ),
       ).values(),
     ];
-    const { cursor } = await member.pull();
+    let { cursor } = await member.pull();
     const replies = [JSON.stringify(pulled.changes)];
     while (shelves.length > 0) {
-      const verified = await member.ok("POST", "/sync/verify", { cursor, shelves: shelves.splice(0, 50) });
+      const batch = shelves.splice(0, 50);
+      let verified;
+      // The server's own background work, such as sealing a document, can move the clinic past the cursor.
+      for (let attempt = 0; attempt < 10 && !verified?.compared; attempt++) {
+        if (verified) ({ cursor } = await member.pull(cursor));
+        verified = await member.ok("POST", "/sync/verify", { cursor, shelves: batch });
+      }
       expect(verified.compared).toBe(true);
       replies.push(JSON.stringify(verified.repairs));
     }
