@@ -1,3 +1,4 @@
+import { EventEmitter } from "node:events";
 import { constants } from "node:fs";
 import { access, mkdir } from "node:fs/promises";
 import type { AddressInfo } from "node:net";
@@ -50,6 +51,7 @@ export async function openServices(settings: Settings, overrides: Partial<Servic
     time: Date.now,
     publicUrl: () => settings.PUBLIC_URL ?? addressOf(settings.HOST, settings.PORT),
     passwordCost: PASSWORD_COST,
+    events: new EventEmitter(),
     ...overrides,
   };
 }

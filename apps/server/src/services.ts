@@ -1,4 +1,6 @@
+import type { EventEmitter } from "node:events";
 import { type Instant, toInstant } from "@equine/domain/common/time";
+import type { StagedChange } from "@equine/domain/model/staging";
 import type { Database } from "./database/tables";
 import type { Mailer } from "./mail/mailer";
 import type { FileStore } from "./media/fileStore";
@@ -16,6 +18,8 @@ export interface Services {
   publicUrl(): string;
   /** scrypt's N. */
   passwordCost: number;
+  /** For slow work that follows a change and must not hold the clinic's lock. Only the server that made the change hears. */
+  events: EventEmitter<{ committed: [clinicId: string, changes: readonly StagedChange[]] }>;
 }
 
 export const nowOf = (services: Services, plusMs = 0): Instant => toInstant(services.time() + plusMs);

@@ -110,17 +110,19 @@ export async function lockClinic(db: Database, clinicId: string): Promise<Tables
  * Runs `work` under the clinic's lock, with the rights that the user holds at that moment, or with `as` for someone
  * who is not a member yet. Inside, use only `transaction.db` and make no network calls.
  */
-export function changeClinic<T>(
+export async function changeClinic<T>(
   services: Services,
   { clinicId, user, as }: Actor & { as?: Viewer },
   work: (transaction: ClinicTransaction) => Promise<T>,
 ): Promise<T> {
-  return services.db.transaction().execute(async (db) => {
+  const { result, changes } = await services.db.transaction().execute(async (db) => {
     const counter = await lockClinic(db, clinicId);
     const viewer = as ?? (await currentGrant(db, clinicId, user.id))?.viewer ?? refuse("not_a_member");
     const transaction = new ClinicTransaction(db, counter, user, viewer, nowOf(services));
     const result = await work(transaction);
     await transaction.finish();
-    return result;
+    return { result, changes: transaction.read.changes };
   });
+  services.events.emit("committed", clinicId, changes);
+  return result;
 }
