@@ -1,7 +1,7 @@
 import { groupBy, sortBy } from "../common/lists";
-import { addDays, addMinutes, type Day, type Instant, instantAt, monthsSpanning } from "../common/time";
+import { addDays, addMinutes, type Day, DAY_MS, type Instant, instantAt, monthsSpanning } from "../common/time";
 import type { Stored } from "../model/entities";
-import { agendaGroup } from "../model/groups";
+import { agendaGroup, horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import type { Span } from "./workingHours";
 
@@ -54,4 +54,12 @@ export async function stopsDuring(read: Reader, from: Day, days: number, timeZon
 export async function findStop(read: Reader, visitId: string, month: string): Promise<Stop | undefined> {
   const appointments = await read.list("appointment", agendaGroup(month));
   return stopsOf(appointments.filter((appointment) => visitIdOf(appointment) === visitId))[0];
+}
+
+/** The visit that work done to a horse at this moment belongs to. One left unfinished on another day takes none. */
+export async function openVisitOf(read: Reader, horseId: string, at: Instant): Promise<string | undefined> {
+  const open = (await read.list("appointment", horseGroup(horseId))).find(
+    ({ status, start }) => status === "in_progress" && Math.abs(Date.parse(at) - Date.parse(start)) < DAY_MS,
+  );
+  return open && visitIdOf(open);
 }
