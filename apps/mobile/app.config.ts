@@ -20,6 +20,8 @@ const config: ExpoConfig = {
   ios: {
     supportsTablet: true,
     bundleIdentifier: "org.equineclinic.app",
+    // Lets a newborn foal's checks ring through a Focus such as Sleep.
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
     // The plugins keep a text that is already here. English serves the languages that have no file of their own.
     infoPlist: { CFBundleAllowMixedLocalizations: true, ...english.ios },
   },
@@ -28,8 +30,8 @@ const config: ExpoConfig = {
     // Clinical records must not be copied into the phone maker's cloud.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/icon-foreground.png", backgroundColor: ROSE },
-    // expo-task-manager's jobs persist across restarts, which Android allows only with this.
-    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    // expo-task-manager's jobs persist across restarts, and urgent reminders ring on the minute.
+    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED", "android.permission.SCHEDULE_EXACT_ALARM"],
     // expo-sensors asks for it for the pedometer, which the app does not use.
     blockedPermissions: ["android.permission.ACTIVITY_RECOGNITION"],
   },

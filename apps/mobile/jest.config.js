@@ -3,6 +3,7 @@ const preset = require("jest-expo/jest-preset");
 const ES_MODULES = [
   "@shopify/flash-list",
   "@gorhom",
+  "@notifee",
   "@noble",
   "uuid",
   "p-limit",

@@ -1,37 +1,71 @@
-import notifee from "@notifee/react-native";
-import { setReminders } from "./reminders";
+import { NativeModules } from "react-native";
+import { keepRemindersOf, setReminders } from "./reminders";
+import { useReminderObstacles } from "./reminderTypes";
 
-jest.mock("@notifee/react-native", () => ({
-  __esModule: true,
-  AuthorizationStatus: { DENIED: 0, AUTHORIZED: 1 },
-  TriggerType: { TIMESTAMP: 0 },
-  default: {
-    getTriggerNotificationIds: jest.fn(async () => ["a/old", "b/old"]),
-    cancelTriggerNotifications: jest.fn(),
-    getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 0 })),
-    requestPermission: jest.fn(async () => ({ authorizationStatus: 1 })),
-    createChannel: jest.fn(async ({ id }) => id),
-    createTriggerNotification: jest.fn(),
-  },
+// Android has the channels and the alarms, and Notifee checks their arguments only there.
+jest.mock("@notifee/react-native/dist/utils", () => ({
+  ...jest.requireActual("@notifee/react-native/dist/utils"),
+  isAndroid: true,
+  isIOS: false,
 }));
 
-const reminder = { at: "2199-01-01T08:00:00.000Z", title: "Hoy toca", body: "Faraón: Gripe", channel: "Pautas" };
+const system = NativeModules.NotifeeApiModule;
+const PROTOCOLS = { id: "protocols" };
+const FOALING = { id: "foaling", urgent: true };
+const [INEXACT, EXACT] = [1, 3];
 
-beforeEach(() => jest.clearAllMocks());
+const at = (hour: number, body: string) => ({ at: `2199-01-01T0${hour}:00:00.000Z`, title: "T", body, channel: "C" });
+const pending = () => [...system.pending.values()];
+const bodies = () => pending().map(({ body }) => body);
 
-test("replaces one clinic's reminders, leaves another's, and does nothing when nothing changed", async () => {
-  await setReminders("a", [reminder]);
-  await setReminders("a", [reminder]);
-  expect(notifee.cancelTriggerNotifications.mock.calls).toEqual([[["a/old"]]]);
-  expect(notifee.createTriggerNotification.mock.calls).toEqual([
-    [expect.objectContaining({ body: "Faraón: Gripe" }), { type: 0, timestamp: Date.parse(reminder.at) }],
-  ]);
+beforeEach(async () => {
+  await keepRemindersOf([]);
+  Object.assign(system.settings, { authorizationStatus: 1, android: { alarm: 1 } });
+  jest.clearAllMocks();
 });
 
-test("asks for permission only when there is something to say, and takes no for an answer", async () => {
-  await setReminders("c", []);
-  expect(notifee.requestPermission).not.toHaveBeenCalled();
-  notifee.requestPermission.mockResolvedValueOnce({ authorizationStatus: 0 });
-  await setReminders("c", [reminder]);
-  expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+test("an urgent reminder has a sound and an exact alarm, and two at one time both ring", async () => {
+  await setReminders("a", [at(1, "Luna"), at(1, "Brisa"), { ...at(1, "past"), at: "2001-01-01T00:00:00Z" }], FOALING);
+  expect(bodies()).toEqual(["Luna", "Brisa"]);
+  expect(pending()[0].trigger).toMatchObject({ timestamp: Date.parse(at(1, "").at), alarmManager: { type: EXACT } });
+  expect(system.createChannel).toHaveBeenCalledWith(expect.objectContaining({ sound: "default", importance: 4 }));
+});
+
+test("what is done is withdrawn, also when the lists come at once, and other topics and clinics stay", async () => {
+  await Promise.all([
+    setReminders("a", [at(8, "vaccine")], PROTOCOLS),
+    setReminders("b", [at(1, "other foal")], FOALING),
+    setReminders("a", [at(1, "stands"), at(2, "sucks")], FOALING),
+    setReminders("a", [at(2, "sucks")], FOALING),
+  ]);
+  expect(bodies()).toEqual(["vaccine", "other foal", "sucks"]);
+  await keepRemindersOf(["b"]);
+  expect(bodies()).toEqual(["other foal"]);
+});
+
+test("an unchanged list is not set again, unless setting it failed", async () => {
+  system.createTriggerNotification.mockRejectedValueOnce(new Error("busy"));
+  await expect(setReminders("a", [at(1, "stands")], FOALING)).rejects.toThrow("busy");
+  await setReminders("a", [at(1, "stands")], FOALING);
+  await setReminders("a", [at(1, "stands")], FOALING);
+  expect(system.createTriggerNotification).toHaveBeenCalledTimes(2);
+});
+
+test("a missing permission is reported, asked for once, and takes effect when it is given", async () => {
+  const set = () => setReminders("a", [at(1, "stands")], FOALING);
+  const state = () => [useReminderObstacles.getState()["a/foaling/"], pending()[0]?.trigger.alarmManager.type];
+  Object.assign(system.settings, { authorizationStatus: 0, android: { alarm: 0 } });
+  await setReminders("a", [], FOALING);
+  expect(system.requestPermission).not.toHaveBeenCalled();
+  await set();
+  await set();
+  expect(system.requestPermission).toHaveBeenCalledTimes(1);
+  expect(state()).toEqual(["notifications", undefined]);
+
+  system.settings.authorizationStatus = 1;
+  await set();
+  expect(state()).toEqual(["alarms", INEXACT]);
+  system.settings.android.alarm = 1;
+  await set();
+  expect(state()).toEqual([undefined, EXACT]);
 });

@@ -3,12 +3,15 @@ import { whenTokenIsRefused } from "@/api/http";
 import { usePreferences } from "@/context/preferences";
 import { useSession } from "@/context/session";
 import { closeClinics, openClinics } from "./clinics";
+import { keepRemindersOf } from "./reminders";
 import { tokenVault } from "./tokenVault";
 
 async function leave({ expired }: { expired: boolean }): Promise<void> {
   const { caller } = useSession.getState();
   const userId = usePreferences.getState().account?.id;
   await closeClinics({ erase: !expired });
+  // A token that expires at night must not silence a foal's checks.
+  if (!expired) await keepRemindersOf([]);
   // Another tab may have signed in again already.
   if (userId && (await tokenVault.read(userId)) === caller?.token) await tokenVault.forget(userId);
   useSession.setState({ phase: "signedOut", expired, caller: undefined, clinics: {}, statuses: {} });
@@ -16,6 +19,12 @@ async function leave({ expired }: { expired: boolean }): Promise<void> {
 
 whenTokenIsRefused((token) => {
   if (useSession.getState().caller?.token === token) void leave({ expired: true });
+});
+
+// A clinic that the user has left, or that was another user's, leaves no reminder behind.
+usePreferences.subscribe(({ clinics }, before) => {
+  const kept = clinics.map(({ clinicId }) => clinicId);
+  if (before.clinics.some(({ clinicId }) => !kept.includes(clinicId))) void keepRemindersOf(kept);
 });
 
 /** Picks up where the last run left off, with no network. */

@@ -2,6 +2,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+require("react-native").NativeModules.NotifeeApiModule = require("./notifee");
 
 // expo-sqlite's calls, answered by a real SQLite in memory.
 jest.mock("expo-sqlite", () => ({

@@ -1,0 +1,50 @@
+import type { Instant } from "@equine/domain/common/time";
+import type { Language } from "@equine/domain/language/phrases";
+import type { Reader } from "@equine/domain/model/rules";
+import type { Reminder } from "@equine/domain/schedule/reminders";
+import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
+import { useClinic } from "@/context/clinic";
+import { problemOf } from "@/services/clinicSync";
+import { setReminders } from "@/services/reminders";
+import type { ReminderTopic } from "@/services/reminderTypes";
+import { showProblem } from "@/services/toasts";
+import { rightNow, useToday } from "./useToday";
+import { useLanguage } from "./useWords";
+
+/** Lets a burst of saves end, and is over before the phone is back in a pocket. */
+const SETTLE_MS = 300;
+
+/**
+ * Keeps the phone's pending reminders of a topic equal to what `load` gives, so one that is no longer listed is
+ * withdrawn. For a subject's `background` slot. Unmounting withdraws nothing, since closing the app unmounts too.
+ */
+export function useReminders(
+  { id, urgent }: ReminderTopic,
+  load: (read: Reader, now: Instant, language: Language) => Promise<readonly Reminder[]>,
+): void {
+  const { store, clinic } = useClinic();
+  const today = useToday();
+  const language = useLanguage();
+  const handOver = useEffectEvent(async () =>
+    setReminders(clinic.id, await load(store, rightNow(), language), { id, urgent }),
+  );
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const now = () => void handOver().catch((error: unknown) => showProblem(problemOf(error)));
+    const soon = () => {
+      clearTimeout(timer);
+      timer = setTimeout(now, SETTLE_MS);
+    };
+    soon();
+    const unsubscribe = store.state.subscribe(soon);
+    // Timers stop when the app leaves the screen, and a permission may have been given by the time it returns.
+    const appState = AppState.addEventListener("change", now);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+      appState.remove();
+    };
+  }, [store, today, language]);
+}
