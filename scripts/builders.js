@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
-import { APP, EXPO_ENV, install, ROOT, run, whenStale } from "./tasks.js";
+import { APP, install, ROOT, whenStale } from "./tasks.js";
 
 const WEB = join(ROOT, "dist/web");
 
@@ -31,16 +31,13 @@ async function bundleServer() {
   await (await import("esbuild")).build(serverBundle());
 }
 
-async function exportWebApp() {
-  // The web app talks to the server that serves it, whatever address a phone build has been given.
-  const env = { ...EXPO_ENV, CI: "1", EXPO_NO_DOTENV: "1", EXPO_PUBLIC_SERVER_URL: "" };
-  await run("npx", ["expo", "export", "--platform", "web", "--output-dir", WEB], { cwd: APP, env });
+async function bundleWebApp() {
+  await (await import("vite")).build({ root: APP, build: { outDir: WEB, emptyOutDir: true } });
   const { generateSW } = await import("workbox-build");
   const { warnings } = await generateSW({
     globDirectory: WEB,
     globPatterns: ["**/*.{js,css,html,ttf,png,wasm}", "manifest.json"],
-    // Fonts are exported under a folder called node_modules, which is left out by default.
-    globIgnores: [],
+    dontCacheBustURLsMatching: /^assets\//,
     swDest: join(WEB, "sw.js"),
     inlineWorkboxRuntime: true,
     sourcemap: false,
@@ -66,6 +63,6 @@ export async function buildAll() {
   );
   await whenStale(
     { title: "Building the web app", stamp: "dist/.web-built", inputs: ["apps/mobile", ...shared] },
-    exportWebApp,
+    bundleWebApp,
   );
 }

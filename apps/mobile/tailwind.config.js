@@ -1,7 +1,7 @@
 const { COLOURS, FONTS, TARGET } = require("./constants/theme");
 
 module.exports = {
-  content: ["./{app,components}/**/*.{ts,tsx}"],
+  content: { relative: true, files: ["./{app,components}/**/*.{ts,tsx}"] },
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {

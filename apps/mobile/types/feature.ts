@@ -34,6 +34,8 @@ export interface Shortcut<To> {
 
 /** The parts that a subject draws inside other subjects' screens. */
 export interface Slots {
+  /** Rows under each horse of a booked or open visit. */
+  visitHorse: { appointment: Stored<"appointment"> };
   /** Rows on Today for what needs attention. */
   attention: object;
   /** Pills in a horse's header. */

@@ -33,6 +33,8 @@ export class ClinicTransaction {
   readonly read: Staging;
   /** New field stamps, by record key. */
   readonly stamps = new Map<string, Stamps>();
+  /** Set by work that commits in many steps, and has the horses' rings refreshed once, at its end. */
+  leavesRings = false;
 
   constructor(
     readonly db: Database,
@@ -75,9 +77,9 @@ export class ClinicTransaction {
   async finish(): Promise<void> {
     await endSellersAccess(this);
     const sources: readonly string[] = RING_SOURCES;
-    if (this.counter.refresh_at <= this.now || this.read.changes.some(({ entity }) => sources.includes(entity))) {
-      this.counter.refresh_at = await refreshRings(this);
-    }
+    const isStale =
+      this.counter.refresh_at <= this.now || this.read.changes.some(({ entity }) => sources.includes(entity));
+    if (isStale && !this.leavesRings) this.counter.refresh_at = await refreshRings(this);
     const version = await storeChanges(this.db, this.stored, this.counter.version, this.read.changes, this.stamps);
     await this.db
       .updateTable("clinics")

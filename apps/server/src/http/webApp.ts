@@ -5,7 +5,7 @@ import type { App } from "./guards";
 
 /** The web app keeps its screens under /app, clear of every API route. */
 const SCREEN_URL = /^\/(app(\/.*)?)?(\?.*)?$/;
-const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}\./;
+const NAMED_BY_CONTENT = /[\\/]assets[\\/][^\\/]+$/;
 
 export async function serveWebApp(app: App, root: string | undefined): Promise<void> {
   const isBuilt = root !== undefined && existsSync(root);

@@ -39,5 +39,6 @@
   <body>
     <noscript>Esta aplicación necesita JavaScript. This app needs JavaScript.</noscript>
     <div id="root"></div>
+    <script type="module" src="/index.ts"></script>
   </body>
 </html>
