@@ -1,6 +1,7 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from "@react-navigation/native";
 import { type ReactNode, useContext } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ClinicContext } from "@/context/clinic";
 import { useIsWide } from "@/hooks/useIsWide";
 import { InListPane } from "@/hooks/useNavigate";
@@ -17,11 +18,12 @@ interface PanesProps {
 export const Panes = ({ state, children }: PanesProps) => {
   const open = useContext(ClinicContext);
   const isWide = useIsWide();
+  const { left, right } = useSafeAreaInsets();
   const sections = open?.clinic && isWide ? sectionsFor(open.viewer) : [];
   const focused = state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0]);
   const [name, section] = sections.find(([candidate]) => candidate === focused) ?? sections[0] ?? [];
   return (
-    <View className="flex-1 flex-row bg-ground">
+    <View className="flex-1 flex-row bg-ground" style={{ paddingLeft: left, paddingRight: right }}>
       {name && section && (
         <InListPane value>
           <Rail active={name} />

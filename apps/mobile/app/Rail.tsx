@@ -19,7 +19,7 @@ export const Rail = ({ active }: { active: SectionName }) => {
   const { viewer } = useClinic();
   return (
     <View className="w-52 bg-white">
-      <SafeAreaView edges={["top", "bottom", "left"]} style={{ flex: 1 }}>
+      <SafeAreaView edges={["top", "bottom"]} style={{ flex: 1 }}>
         <ScrollView contentContainerClassName="grow gap-3 p-4">
           <ClinicSwitch inRail />
           <QuickActions />

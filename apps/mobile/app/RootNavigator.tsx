@@ -70,7 +70,8 @@ export const RootNavigator = () => {
         <OfferedScreens value={routes.map(([name]) => name)}>
           <SheetHost>
             <Stack.Navigator
-              screenOptions={{ headerShown: false }}
+              // On iOS, a stroke of a signature or a slider would otherwise swipe the screen away.
+              screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
               layout={({ state, children }) => <Panes state={state}>{children}</Panes>}
               screenLayout={({ children }) => <WhileStageLasts stageKey={stageKey}>{children}</WhileStageLasts>}
             >

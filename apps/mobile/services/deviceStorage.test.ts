@@ -1,7 +1,7 @@
 import { openStorage } from "./deviceStorage";
 
 test("keeps text and bytes, and lists a prefix in key order", async () => {
-  const storage = await openStorage("test");
+  const storage = await openStorage("listing");
   await storage.write({
     put: [
       ["q/2", "007"],
@@ -20,7 +20,7 @@ test("keeps text and bytes, and lists a prefix in key order", async () => {
 });
 
 test("a batch is all or nothing, and a stale guard stops it", async () => {
-  const storage = await openStorage("test");
+  const storage = await openStorage("batches");
   expect(await storage.write({ guard: ["meta", undefined], put: [["meta", "1"]] })).toBe(true);
   expect(await storage.write({ guard: ["meta", undefined], put: [["meta", "2"]] })).toBe(false);
   await expect(
@@ -33,4 +33,11 @@ test("a batch is all or nothing, and a stale guard stops it", async () => {
     }),
   ).rejects.toBeDefined();
   expect(await storage.entries("")).toEqual([["meta", "1"]]);
+});
+
+test("a store that is opened again shares its queue of calls, and takes a page of any size", async () => {
+  const storage = await openStorage("large");
+  expect(await openStorage("large")).toBe(storage);
+  await storage.write({ put: Array.from({ length: 450 }, (_, at) => [`g/${at}`, String(at)]) });
+  expect(await storage.keys("g/")).toHaveLength(450);
 });

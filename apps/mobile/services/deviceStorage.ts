@@ -1,9 +1,12 @@
+import { chunks } from "@equine/domain/common/lists";
 import { endOfPrefix, type Storage, type Value } from "@equine/sync/storage";
 import { openDatabaseAsync } from "expo-sqlite";
 import pLimit from "p-limit";
 
-/** One SQLite file per store. */
-export async function openStorage(name: string): Promise<Storage> {
+/** Each statement crosses to native code three times, so a page of a download is written in a few. */
+const ROWS_PER_STATEMENT = 200;
+
+async function open(name: string): Promise<Storage> {
   const db = await openDatabaseAsync(`${name}.db`);
   await db.execAsync(`
     PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
@@ -36,10 +39,24 @@ export async function openStorage(name: string): Promise<Storage> {
               "DELETE FROM entries WHERE key IN (SELECT value FROM json_each(?))",
               JSON.stringify(remove),
             );
-          for (const [key, value] of put)
-            await db.runAsync("INSERT OR REPLACE INTO entries (key, value) VALUES (?, ?)", key, value);
+          for (const rows of chunks(put, ROWS_PER_STATEMENT)) {
+            const places = rows.map(() => "(?, ?)").join();
+            await db.runAsync(`INSERT OR REPLACE INTO entries (key, value) VALUES ${places}`, ...rows.flat());
+          }
         });
+        // Until then, the log would still hold what was erased.
+        if (remove.length > 0) await db.execAsync("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => undefined);
         return true;
       }),
   };
+}
+
+const opened = new Map<string, Promise<Storage>>();
+
+/** One SQLite file per store. It is opened once: a second handle shares the connection, and closes it when collected. */
+export function openStorage(name: string): Promise<Storage> {
+  const storage = opened.get(name) ?? open(name);
+  opened.set(name, storage);
+  storage.catch(() => opened.delete(name));
+  return storage;
 }

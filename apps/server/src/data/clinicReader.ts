@@ -2,8 +2,9 @@ import { chunks, groupBy } from "@equine/domain/common/lists";
 import type { Row } from "@equine/domain/model/declaration";
 import { type EntityName, keyOf, type Stored } from "@equine/domain/model/entities";
 import type { Reader } from "@equine/domain/model/rules";
+import { sql } from "kysely";
 import { ROWS_PER_STATEMENT } from "../database/connect";
-import type { Database } from "../database/tables";
+import type { Database, Tables } from "../database/tables";
 
 export interface Held {
   /** Absent for a deleted record. */
@@ -12,7 +13,7 @@ export interface Held {
   past: string | null;
 }
 
-const HELD_COLUMNS = ["records.entity", "records.id", "data", "stamps", "past"] as const;
+type HeldRow = Pick<Tables["records"], "id" | "data" | "stamps" | "past">;
 
 /** Every read of records goes through here, and so never without a clinic. It remembers what it read. */
 export class ClinicReader implements Reader {
@@ -40,12 +41,10 @@ export class ClinicReader implements Reader {
     for (const [entity, keys] of groupBy(missing, (key) => key.entity)) {
       for (const batch of chunks(keys, ROWS_PER_STATEMENT)) {
         const ids = batch.map(({ id }) => id);
-        const rows = await this.db
-          .selectFrom("records")
-          .select(HELD_COLUMNS)
-          .where((is) => is.and([is("clinic_id", "=", this.clinicId), is("entity", "=", entity), is("id", "in", ids)]))
-          .execute();
-        for (const row of rows) this.hold(row);
+        // Rules ask for single records by the thousand, and the query builder would cost more than the read.
+        const { rows } = await sql<HeldRow>`select id, data, stamps, past from records
+          where clinic_id = ${this.clinicId} and entity = ${entity} and id in (${sql.join(ids)})`.execute(this.db);
+        for (const row of rows) this.hold(entity, row);
         for (const id of ids) if (!this.held.has(keyOf(entity, id))) this.held.set(keyOf(entity, id), undefined);
       }
     }
@@ -81,13 +80,7 @@ export class ClinicReader implements Reader {
       .where("name", "=", name);
   }
 
-  private hold({
-    entity,
-    id,
-    data,
-    stamps,
-    past,
-  }: { entity: string; id: string; data: string | null } & Omit<Held, "record">): void {
+  private hold(entity: EntityName, { id, data, stamps, past }: HeldRow): void {
     if (this.held.has(keyOf(entity, id))) return;
     this.held.set(keyOf(entity, id), { record: data ? (JSON.parse(data) as Row) : undefined, stamps, past });
   }

@@ -1,6 +1,8 @@
+import { setImmediate } from "node:timers/promises";
 import Sqlite from "better-sqlite3";
-import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from "kysely";
+import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
 import pg from "pg";
+import { LruMap } from "toad-cache";
 import type { Database, Tables } from "./tables";
 
 /** SQLite can roll schema changes back, so a migration cut short by a crash leaves nothing half made. */
@@ -10,19 +12,43 @@ class TransactionalSqliteAdapter extends SqliteAdapter {
   }
 }
 
-class EmbeddedDialect extends SqliteDialect {
-  override createAdapter() {
-    return new TransactionalSqliteAdapter();
+/** SQLite answers without waiting, so one long job would keep every other request from even being read. */
+class YieldingSqliteDriver extends SqliteDriver {
+  override async acquireConnection() {
+    await setImmediate();
+    return super.acquireConnection();
   }
 }
 
-export function openSqlite(path: string): Database {
-  const database = new Sqlite(path, { timeout: 10_000 });
+const PRAGMAS = [
+  "journal_mode = WAL",
   // In WAL mode the default is NORMAL, under which a power cut can lose an issued invoice.
-  for (const pragma of ["journal_mode = WAL", "synchronous = FULL", "fullfsync = ON", "foreign_keys = ON"])
-    database.pragma(pragma);
-  if (database.pragma("synchronous", { simple: true }) !== 2) throw new Error("SQLite refused synchronous=FULL");
-  return new Kysely<Tables>({ dialect: new EmbeddedDialect({ database }) });
+  "synchronous = FULL",
+  "fullfsync = ON",
+  "foreign_keys = ON",
+  // A large push touches thousands of pages. With less room, it would write them twice before its reply.
+  "cache_size = -48000",
+  "wal_autocheckpoint = 12000",
+];
+const STATEMENTS_KEPT = 200;
+
+export function openSqlite(path: string): Database {
+  const file = new Sqlite(path, { timeout: 10_000 });
+  for (const pragma of PRAGMAS) file.pragma(pragma);
+  if (file.pragma("synchronous", { simple: true }) !== 2) throw new Error("SQLite refused synchronous=FULL");
+
+  const statements = new LruMap<Sqlite.Statement>(STATEMENTS_KEPT);
+  function prepare(sql: string) {
+    const statement = statements.get(sql) ?? file.prepare(sql);
+    statements.set(sql, statement);
+    return statement;
+  }
+  const config = { database: { prepare, close: () => void file.close(), get inTransaction() { return file.inTransaction; } } };
+  const dialect = Object.assign(new SqliteDialect(config), {
+    createAdapter: () => new TransactionalSqliteAdapter(),
+    createDriver: () => new YieldingSqliteDriver(config),
+  });
+  return new Kysely<Tables>({ dialect });
 }
 
 export function openPostgres(connectionString: string): Database {
@@ -35,4 +61,4 @@ export function openPostgres(connectionString: string): Database {
 }
 
 /** Rows per statement, well inside both databases' limits on parameters. */
-export const ROWS_PER_STATEMENT = 500;
+export const ROWS_PER_STATEMENT = 200;

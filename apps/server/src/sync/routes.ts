@@ -1,4 +1,5 @@
 import { MOST_OPS_PER_PUSH, MOST_SHELVES_PER_CHECK, shelfSchema } from "@equine/sync/protocol";
+import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import { describe, memberOf, type Routes } from "../http/guards";
 import { MOST_ROWS_PER_PAGE, pull } from "./pull";
@@ -21,6 +22,9 @@ const pullReply = z.looseObject({
   more: z.boolean(),
 });
 
+/** Text goes out as it is. Checking thousands of our own rows against the reply's schema would only take time. */
+const sendJson = (reply: FastifyReply, json: string) => reply.type("application/json").send(json);
+
 export const syncRoutes: Routes = (app, services) => {
   app.post(
     "/sync/push",
@@ -39,9 +43,9 @@ export const syncRoutes: Routes = (app, services) => {
         response: { 200: pushReply },
       },
     },
-    async (request) => {
-      const verdicts = await push(services, memberOf(request), request.body, (err) => request.log.error({ err }));
-      return { results: verdicts.map((verdict) => ({ ...verdict })) };
+    async (request, reply) => {
+      const results = await push(services, memberOf(request), request.body, (err) => request.log.error({ err }));
+      return sendJson(reply, JSON.stringify({ results }));
     },
   );
 
@@ -58,11 +62,8 @@ export const syncRoutes: Routes = (app, services) => {
         response: { 200: pullReply },
       },
     },
-    async (request, reply) => {
-      const json = await pull(services, memberOf(request), request.query.since, request.query.limit);
-      // Already JSON, which Fastify sends as it is.
-      return reply.type("application/json").send(json as never);
-    },
+    async (request, reply) =>
+      sendJson(reply, await pull(services, memberOf(request), request.query.since, request.query.limit)),
   );
 
   app.post(

@@ -54,6 +54,8 @@ export function changedFields(
   previous: Record<string, unknown>,
   next: Record<string, unknown>,
 ): Record<string, unknown> {
-  const fields = Object.keys({ ...previous, ...next }).filter((field) => !dequal(previous[field], next[field]));
-  return Object.fromEntries(fields.map((field) => [field, next[field] ?? null]));
+  const changed = filterKeys(next, (field, value) => !dequal(previous[field], value));
+  for (const field of Object.keys(previous))
+    if (next[field] === undefined && previous[field] !== undefined) changed[field] = null;
+  return changed;
 }
