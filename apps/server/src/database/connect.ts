@@ -43,7 +43,15 @@ export function openSqlite(path: string): Database {
     statements.set(sql, statement);
     return statement;
   }
-  const config = { database: { prepare, close: () => void file.close(), get inTransaction() { return file.inTransaction; } } };
+  const config = {
+    database: {
+      prepare,
+      close: () => void file.close(),
+      get inTransaction() {
+        return file.inTransaction;
+      },
+    },
+  };
   const dialect = Object.assign(new SqliteDialect(config), {
     createAdapter: () => new TransactionalSqliteAdapter(),
     createDriver: () => new YieldingSqliteDriver(config),

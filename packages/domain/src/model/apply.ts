@@ -59,7 +59,8 @@ async function run(base: Reader, at: Circumstances, work: (run: Run) => Promise<
       return dayOf(now, clinic.timeZone);
     },
     flag: (problem) => void flags.push(problem),
-    rulesOf: (entity) => at.rules.map((book) => book[entity] as AnyRules | undefined).filter((rules) => rules !== undefined),
+    rulesOf: (entity) =>
+      at.rules.map((book) => book[entity] as AnyRules | undefined).filter((rules) => rules !== undefined),
   });
   return { changes: read.changes, flags };
 }

@@ -47,6 +47,8 @@ export function groupsOf(entity: EntityName, record: Row): string[] {
 export const homeOf = (entity: EntityName, record: Row): string => groupsOf(entity, record)[0] ?? entity;
 
 export const mediaOf = (entity: EntityName, record: Record<string, unknown>): string[] =>
-  declarationOf(entity).media?.flatMap((field) => record[field]).filter((uri) => typeof uri === "string") ?? [];
+  declarationOf(entity)
+    .media?.flatMap((field) => record[field])
+    .filter((uri) => typeof uri === "string") ?? [];
 
 export const keyOf = (entity: string, id: string): string => `${entity}/${id}`;
