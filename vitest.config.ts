@@ -1,14 +1,17 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
-const patient = { testTimeout: 180_000, hookTimeout: 60_000 };
-const server = { ...patient, include: ["apps/server/**/*.test.ts"] };
+// No test mocks a module or changes a global, so a worker loads the code once for all its files.
+const shared = { testTimeout: 180_000, hookTimeout: 60_000, isolate: false };
+const server = { ...shared, include: ["apps/server/**/*.test.ts"] };
 
 export default defineConfig({
   test: {
+    maxWorkers: availableParallelism(),
     projects: [
       {
         test: {
-          ...patient,
+          ...shared,
           name: "rules",
           include: ["packages/**/*.test.ts"],
           setupFiles: ["packages/domain/testing/seeded.ts"],

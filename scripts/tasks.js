@@ -1,6 +1,7 @@
 // Shared by the scripts. They run before anything is installed, so they are plain JavaScript on Node alone.
 import { execFileSync, spawn } from "node:child_process";
 import { createHash } from "node:crypto";
+import { once } from "node:events";
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
@@ -15,12 +16,17 @@ export function launch(command, args, { cwd = ROOT, env } = {}) {
   return spawn(command, args, { cwd, stdio: "inherit", shell, env: { ...process.env, ...env } });
 }
 
-/** Runs a command, and ends this script if it fails. */
+const running = new Set();
+
+/** Runs a command. If it fails, this script ends, and so do the commands that were running beside it. */
 export async function run(command, args, options) {
-  const code = await new Promise((resolve, reject) =>
-    launch(command, args, options).on("error", reject).on("exit", resolve),
-  );
-  if (code !== 0) process.exit(code ?? 1);
+  const child = launch(command, args, options);
+  running.add(child);
+  const [code] = await once(child, "exit");
+  running.delete(child);
+  if (code === 0) return;
+  for (const other of running) other.kill();
+  process.exit(code ?? 1);
 }
 
 const SKIPPED = /^(node_modules|testing|ios|android|\.expo)$|\.test\.tsx?$|\.tsbuildinfo$/;

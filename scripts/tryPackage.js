@@ -10,7 +10,9 @@ import { pathToFileURL } from "node:url";
 import { ROOT } from "./tasks.js";
 
 const scratch = mkdtempSync(join(tmpdir(), "equine-package-"));
-const env = { ...process.env, PORT: "0", DATA_DIR: join(scratch, "data"), DATABASE_URL: "" };
+// The install still compiles SQLite, but optimising it would take ten times as long and prove nothing more.
+const compiler = { CFLAGS: "-O0", CXXFLAGS: "-O0" };
+const env = { ...process.env, ...compiler, PORT: "0", DATA_DIR: join(scratch, "data"), DATABASE_URL: "" };
 const inScratch = (command, ...args) => execFileSync(command, args, { cwd: scratch, env, encoding: "utf8" }).trim();
 
 function source() {

@@ -6,13 +6,18 @@ import { build } from "esbuild";
 import { afterAll, beforeAll } from "vitest";
 import { serverBundle } from "../../../scripts/builders.js";
 
+/** Loading their hundreds of files is a quarter of each start, and these tests start the command some eighty times. */
+const INLINED = ["kysely", "zod", "fastify-type-provider-zod"];
+
 /** Runs the real command in its own process. It is bundled afresh, so these tests never see a stale build. */
 export function useCommand() {
   const outdir = fileURLToPath(
     new URL(`../../../node_modules/.cache/server-${process.pid}-${Date.now()}`, import.meta.url),
   );
   const children = [];
-  beforeAll(() => build({ ...serverBundle(), outdir, outExtension: { ".js": ".mjs" } }));
+  const bundle = serverBundle();
+  const external = bundle.external.filter((name) => !INLINED.includes(name));
+  beforeAll(() => build({ ...bundle, external, outdir, outExtension: { ".js": ".mjs" } }));
   afterAll(() => {
     for (const child of children) child.kill("SIGKILL");
     rmSync(outdir, { recursive: true });

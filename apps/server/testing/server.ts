@@ -20,16 +20,16 @@ async function administer(statement) {
 }
 
 /** The settings of an empty installation, and the way to remove it. */
-export async function scratchInstallation() {
+export async function scratchInstallation(onPostgres = ON_POSTGRES) {
   const environment = { DATA_DIR: mkdtempSync(join(tmpdir(), "equine-")), PORT: "0", LOG_LEVEL: "error" };
   const name = `test_${randomUUID().replaceAll("-", "")}`;
-  if (ON_POSTGRES) {
+  if (onPostgres) {
     await administer(`create database ${name}`);
     environment.DATABASE_URL = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
   }
   async function remove() {
     rmSync(environment.DATA_DIR, { recursive: true, force: true });
-    if (ON_POSTGRES) await administer(`drop database ${name} with (force)`);
+    if (onPostgres) await administer(`drop database ${name} with (force)`);
   }
   return { environment, remove };
 }

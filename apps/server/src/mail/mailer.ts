@@ -1,4 +1,4 @@
-import { createTransport, type SendMailOptions } from "nodemailer";
+import type { SendMailOptions } from "nodemailer";
 import type { Settings } from "../settings";
 
 export interface Mailer {
@@ -7,6 +7,7 @@ export interface Mailer {
 
 export function mailerFor({ SMTP_URL, MAIL_FROM }: Settings): Mailer | undefined {
   if (!SMTP_URL) return undefined;
-  const transport = createTransport(SMTP_URL, { from: MAIL_FROM, disableFileAccess: true, disableUrlAccess: true });
-  return { send: (message) => transport.sendMail(message) };
+  const defaults = { from: MAIL_FROM, disableFileAccess: true, disableUrlAccess: true };
+  const transport = import("nodemailer").then(({ createTransport }) => createTransport(SMTP_URL, defaults));
+  return { send: async (message) => (await transport).sendMail(message) };
 }

@@ -7,7 +7,6 @@ import { ClinicReader } from "../data/clinicReader";
 import { describe, idParams, memberOf, type Routes } from "../http/guards";
 import { nowOf } from "../services";
 import { findMedia, mayReadFile, mayUpload } from "./access";
-import { cleanFile } from "./cleaning";
 import { uploadedFile } from "./upload";
 
 const fileKey = (clinicId: string, id: string, isThumbnail = false) =>
@@ -41,6 +40,8 @@ export const mediaRoutes: Routes = (app, services) => {
       const existing = await findMedia(db, clinicId, uri);
       if (existing) return existing.uploaded_by === viewer.userId ? { uri } : refuse("already_exists");
 
+      // Loaded when first used, so that the server starts without the image libraries.
+      const { cleanFile } = await import("./cleaning");
       const { type, bytes, thumbnail } = await cleanFile(upload.bytes);
       await files.put(fileKey(clinicId, id), bytes);
       if (thumbnail) await files.put(fileKey(clinicId, id, true), thumbnail);
