@@ -4,13 +4,14 @@ import { recoveryLink } from "./accounts/passwords";
 import { keepBackingUp } from "./backup/automatic";
 import { addBackupCommands } from "./backup/commands";
 import { addBillingCommands } from "./billing/commands";
+import { requireInstalled } from "./installation";
 import { openServices, startServer } from "./server";
 import type { Services } from "./services";
 import { readSettings, StartupError } from "./settings";
 import { markRestored } from "./sync/restore";
 
 async function withServices(work: (services: Services) => Promise<void>): Promise<void> {
-  const services = await openServices(readSettings(process.env));
+  const services = await openServices(requireInstalled(readSettings(process.env)));
   await work(services).finally(() => services.db.destroy());
 }
 

@@ -1,7 +1,7 @@
 import { newId } from "@equine/domain/common/ids";
 import { sortBy } from "@equine/domain/common/lists";
 import { addDays, type Instant, monthsSpanning } from "@equine/domain/common/time";
-import { booksGroup } from "@equine/domain/model/groups";
+import { accountGroup, booksGroup } from "@equine/domain/model/groups";
 import type { QueuedOp } from "./queuedOp";
 import type { Replica } from "./replica";
 
@@ -12,8 +12,8 @@ const COPIED_DAYS = 92;
 const ISSUING = ["invoiceDraft", "correction"];
 
 /**
- * The logged ops, with a sealed copy of each recent invoice in place of the draft that asked for it. A copy goes
- * after the work that it bills and before its payments.
+ * The logged ops, with a sealed copy of each recent invoice and its tax records in place of the draft that asked for
+ * it. A copy goes after the work that it bills and before its payments.
  */
 export async function withInvoiceCopies(replica: Replica, logged: readonly Resent[], now: Instant): Promise<Resent[]> {
   const today = now.slice(0, 10);
@@ -21,7 +21,10 @@ export async function withInvoiceCopies(replica: Replica, logged: readonly Resen
   for (const group of monthsSpanning(addDays(today, -COPIED_DAYS), addDays(today, 1)).map(booksGroup)) {
     const seals = await replica.shelf("invoiceSeal", group);
     for (const [id, invoice] of await replica.shelf("invoice", group)) {
-      const payload = { id: newId(), invoiceJson: JSON.stringify(invoice), seal: seals.get(id)?.seal };
+      const taxRecords = [...(await replica.shelf("taxRecord", accountGroup(String(invoice.clientId)))).values()]
+        .filter((record) => record.invoiceId === id && seals.has(record.id))
+        .map((record) => ({ json: JSON.stringify(record), seal: seals.get(record.id)?.seal }));
+      const payload = { id: newId(), invoiceJson: JSON.stringify(invoice), seal: seals.get(id)?.seal, taxRecords };
       const op = { id: newId(), entity: "invoiceCopy", op: "create", payload, queuedAt: now } as const;
       if (payload.seal) copies.push({ id, issuedAt: String(invoice.issuedAt), resent: { op, group: op.entity } });
     }

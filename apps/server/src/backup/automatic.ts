@@ -1,4 +1,5 @@
-// The embedded database's own backups. They leave out the files, which are never changed and lie beside them.
+// The embedded database's own backups. They leave out the files, which are never changed and lie beside them, and the
+// certificates' key, which would protect nothing if it lay beside the database.
 import { mkdir, readdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { MINUTE_MS } from "@equine/domain/common/time";

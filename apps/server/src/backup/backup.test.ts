@@ -13,6 +13,7 @@ import { Phone } from "../../testing/phone";
 import { useCommand } from "../../testing/processes";
 import { startS3StandIn } from "../../testing/s3StandIn";
 import { ON_POSTGRES, scratchInstallation } from "../../testing/server";
+import { verifyClinic } from "../billing/verify";
 import { openSqlite } from "../database/connect";
 import { migrateInside } from "../database/migrate";
 import { openServices, startServer } from "../server";
@@ -48,7 +49,7 @@ const picture = () =>
     .png()
     .toBuffer();
 
-test("a backup taken during writes restores every record and file, from either database to either", async () => {
+test("a backup taken during writes restores every record, file and key, from either database to either", async () => {
   const directions = ON_POSTGRES
     ? [
         [embedded, installation],
@@ -56,7 +57,7 @@ test("a backup taken during writes restores every record and file, from either d
       ]
     : [[embedded, embedded]];
   for (const [from, to] of directions) {
-    const source = await from();
+    const source = { ...(await from()), CERTIFICATE_KEY: randomUUID() };
     const target = { ...(await to()), ...(to === embedded && (await startS3StandIn()).settings) };
     const file = join(source.DATA_DIR, "backup.zip");
     const server = await serve(source);
@@ -84,8 +85,9 @@ test("a backup taken during writes restores every record and file, from either d
 
     expect(await command.run(target, "restore", file)).toMatchObject({
       code: 0,
-      stdout: expect.stringMatching(/^Restored 1 clinic/),
+      stdout: expect.stringMatching(/^Restored 1 clinic.*set CERTIFICATE_KEY/s),
     });
+    expect(readFileSync(join(target.DATA_DIR, "certificate-key.txt"), "utf8")).toBe(source.CERTIFICATE_KEY);
     vet.server = await serve(target);
     const restored = byKey(await vet.pull());
     const written = pairs.filter(([client]) => restored[client]).length;
@@ -143,12 +145,12 @@ test("a restore changes nothing when there is data, or when the backup is damage
   await server.stop();
 });
 
-test("after a restore, devices give back the invoices that the backup lacks, unchanged", async () => {
+test("after a restore, devices give back the invoices and tax records that the backup lacks, unchanged", async () => {
   const environment = await installation();
   const file = join(environment.DATA_DIR, "backup.zip");
   const vet = await newVet(await serve(environment));
   const { clientId, horseId, catalogItemId, request } = await vet.treatHorse();
-  await command.run(environment, "backup", file);
+  await writeBackup(file, vet.server.services.db);
 
   // One device does the work and another invoices it, so their resent ops come in the wrong order.
   const [field, desk] = [await Phone.of(vet), await Phone.of(vet)];
@@ -162,17 +164,25 @@ test("after a restore, devices give back the invoices that the backup lacks, unc
   await desk.save(create("payment", { invoiceId: draft.payload.id, clientId, amount: "10.00", method: "cash" }));
   await desk.sync();
   const kept = async () =>
-    Object.entries(byKey(await vet.pull())).filter(([key]) => /^(invoice|charge|invoiceCopy|payment) /.test(key));
+    Object.entries(byKey(await vet.pull())).filter(([key]) =>
+      /^(invoice|charge|invoiceCopy|payment|taxRecord) /.test(key),
+    );
   const issued = Object.fromEntries(await kept());
   const [invoice] = await vet.all("invoice");
   const { seal } = await vet.find("invoiceSeal", invoice.id);
+  const record = (await vet.all("taxRecord")).find(({ invoiceId }) => invoiceId === invoice.id);
+  const { seal: recordSeal } = await vet.find("invoiceSeal", record.id);
 
   await vet.server.stop();
   await restoreBackup(readSettings(environment), file, { force: true });
   vet.server = await serve(environment);
-  expect(
-    await vet.attempt("create", "invoiceCopy", { invoiceJson: JSON.stringify({ ...invoice, total: "1.00" }), seal }),
-  ).toBe("broken_seal");
+  const genuine = { invoiceJson: JSON.stringify(invoice), seal };
+  for (const forged of [
+    { ...genuine, invoiceJson: JSON.stringify({ ...invoice, total: "1.00" }) },
+    { ...genuine, taxRecords: [{ json: JSON.stringify({ ...record, total: "1.00" }), seal: recordSeal }] },
+    { invoiceJson: JSON.stringify(record), seal: recordSeal },
+  ])
+    expect(await vet.attempt("create", "invoiceCopy", forged)).toBe("broken_seal");
   expect(await vet.all("invoice")).toEqual([]);
   for (const phone of [desk, field]) await phone.sync();
   expect([desk.review, field.review]).toEqual([[], []]);
@@ -187,6 +197,11 @@ test("after a restore, devices give back the invoices that the backup lacks, unc
   expect(await vet.ok("POST", "/invoices", next)).toMatchObject({
     number: "A-0003",
     prevHash: issued[`invoice ${draft.payload.id}`].hashChain,
+  });
+  expect(await verifyClinic(vet.server.services.db, vet.clinicId)).toMatchObject({
+    invoices: 3,
+    records: 3,
+    faults: [],
   });
   await vet.server.stop();
 });
@@ -219,7 +234,7 @@ test("an invoice that was cancelled after the backup is cancelled again, and its
   const vet = await newVet(await serve(environment));
   const { clientId, request } = await vet.treatHorse();
   await vet.ok("POST", "/invoices", request);
-  await command.run(environment, "backup", file);
+  await writeBackup(file, vet.server.services.db);
   const desk = await Phone.of(vet);
   await desk.save(create("correction", { clientId, invoiceId: request.id, reason: "Cliente equivocado" }));
   await desk.sync();

@@ -2,13 +2,13 @@ import { createHash } from "node:crypto";
 import { createWriteStream } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { pipeline } from "node:stream/promises";
-import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Database } from "../database/tables";
 import type { FileStore } from "../media/fileStore";
 import { StartupError } from "../settings";
+import { giveWay } from "../transfer/pacing";
 import { type AddToZip, zipStream } from "../transfer/zipFiles";
 import { dataTablesOf, isEmbedded, migrationsRun, rowsOf } from "./catalogue";
-import { FILES, MANIFEST, type Manifest, TABLES } from "./format";
+import { CERTIFICATE_KEY, FILES, MANIFEST, type Manifest, TABLES } from "./format";
 
 const CHUNK_LENGTH = 256_000;
 
@@ -20,14 +20,19 @@ async function* linesOf(db: Database, table: string, done: (sha256: string) => v
     hash.update(chunk);
     yield chunk;
     chunk = "";
-    // SQLite never waits, and the server's own backups must leave room for requests.
-    await nextTurn();
+    await giveWay();
   }
   done(hash.update(chunk).digest("hex"));
   yield chunk;
 }
 
-async function addEverything(add: AddToZip, db: Database, files: FileStore | undefined): Promise<void> {
+/** What an installation keeps outside its database. */
+interface Belongings {
+  files?: FileStore;
+  certificateKey?: string;
+}
+
+async function addEverything(add: AddToZip, db: Database, { files, certificateKey }: Belongings): Promise<void> {
   const sha256: Manifest["sha256"] = {};
   const createdAt = new Date().toISOString();
   // One read transaction sees one moment, and holds no writer up on either database.
@@ -42,23 +47,26 @@ async function addEverything(add: AddToZip, db: Database, files: FileStore | und
       );
     return last;
   });
+  const addWhole = (name: string, bytes: Buffer) => {
+    sha256[name] = createHash("sha256").update(bytes).digest("hex");
+    return add(name, bytes);
+  };
   // A file is stored before the row that names it and never changes, so listing them last misses none.
   for await (const key of files?.list() ?? []) {
     const bytes = await files!.get(key);
-    if (!bytes) continue;
-    sha256[FILES + key] = createHash("sha256").update(bytes).digest("hex");
-    await add(FILES + key, bytes);
+    if (bytes) await addWhole(FILES + key, bytes);
   }
+  if (certificateKey) await addWhole(CERTIFICATE_KEY, Buffer.from(certificateKey));
   const manifest: Manifest = { format: "equine-clinic-backup-1", createdAt, migration, sha256 };
   await add(MANIFEST, Buffer.from(JSON.stringify(manifest)));
 }
 
 /** Writes the backup under another name first, so that a failure never leaves half of one or spoils an earlier one. */
-export async function writeBackup(path: string, db: Database, files?: FileStore): Promise<void> {
+export async function writeBackup(path: string, db: Database, belongings: Belongings = {}): Promise<void> {
   const partial = `${path}.${process.pid}.partial`;
   try {
     await pipeline(
-      zipStream((add) => addEverything(add, db, files)),
+      zipStream((add) => addEverything(add, db, belongings)),
       createWriteStream(partial, { mode: 0o600, flush: true }),
     );
     await rename(partial, path);

@@ -1,15 +1,16 @@
 import { createHash } from "node:crypto";
-import { buffer, json } from "node:stream/consumers";
+import { buffer, json, text } from "node:stream/consumers";
 import { MIGRATION_NAMES } from "../database/migrate";
 import { StartupError } from "../settings";
 import { openZip, type OpenZip } from "../transfer/zipFiles";
 import type { AnyRow } from "./catalogue";
-import { FILES, MANIFEST, type Manifest, manifestSchema, TABLES } from "./format";
+import { CERTIFICATE_KEY, FILES, MANIFEST, type Manifest, manifestSchema, TABLES } from "./format";
 
 const LARGEST_MANIFEST = 256 * 1024 * 1024;
 
 export interface BackupFile {
   manifest: Manifest;
+  certificateKey: string | undefined;
   rows(table: string): AsyncGenerator<AnyRow>;
   files(): AsyncGenerator<[key: string, bytes: Buffer]>;
   close(): void;
@@ -44,10 +45,13 @@ export async function openBackup(path: string): Promise<BackupFile> {
   const manifest = await checkedManifest(zip).catch(damaged);
   if (!MIGRATION_NAMES.includes(manifest.migration))
     throw new StartupError(`${path} was made by a newer version. Upgrade this one first. Nothing was changed.`);
+  const named = (name: string) => zip.entries.find(({ fileName }) => fileName === name);
+  const key = named(CERTIFICATE_KEY);
   return {
     manifest,
+    certificateKey: key && (await text(await zip.read(key))),
     async *rows(table) {
-      const entry = zip.entries.find(({ fileName }) => fileName === TABLES + table);
+      const entry = named(TABLES + table);
       if (!entry) throw new Error(`the backup lacks the table ${table}`);
       // Lines end only at \n: some versions of readline also split at separators that JSON leaves unescaped.
       let rest = "";

@@ -1,10 +1,10 @@
-import { existsSync } from "node:fs";
 import { resolve } from "node:path";
 import type { Command } from "commander";
-import { openPostgres, openSqlite } from "../database/connect";
+import { openConfigured, requireInstalled } from "../installation";
 import { fileStoreFor } from "../media/fileStore";
 import { embeddedPathOf, readSettings, reasonOf, StartupError } from "../settings";
 import { writeBackup } from "./backup";
+import { holdsCertificates } from "./certificateKey";
 import { restoreBackup } from "./restore";
 
 const failsAs = (what: string) => (error: unknown) => {
@@ -13,23 +13,29 @@ const failsAs = (what: string) => (error: unknown) => {
 
 /** It runs no migration, so it is safe beside a server of an earlier version. */
 async function backUp(file: string): Promise<void> {
-  const settings = readSettings(process.env);
-  const { DATABASE_URL, DATA_DIR } = settings;
-  if (!DATABASE_URL && !existsSync(embeddedPathOf(settings)))
-    throw new StartupError(`There is no database in ${DATA_DIR}. Set DATA_DIR or DATABASE_URL as the server has them.`);
+  const settings = requireInstalled(readSettings(process.env));
+  const { CERTIFICATE_KEY: certificateKey } = settings;
   if (resolve(file).startsWith(embeddedPathOf(settings)))
     throw new StartupError("That is the database itself. Choose another file.");
-  const db = DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(embeddedPathOf(settings));
-  await writeBackup(file, db, await fileStoreFor(settings)).finally(() => db.destroy());
+  const db = openConfigured(settings);
+  try {
+    await writeBackup(file, db, { files: await fileStoreFor(settings), certificateKey });
+    if (!certificateKey && (await holdsCertificates(db)))
+      console.error("CERTIFICATE_KEY is not set, so this backup cannot open the clinics' tax certificates.");
+  } finally {
+    await db.destroy();
+  }
   console.log(`Backed up to ${file}. It holds every clinic's data and the server's keys, so keep it private.`);
 }
 
 async function restore(file: string, options: { force?: boolean }): Promise<void> {
-  const { clinics, setAside } = await restoreBackup(readSettings(process.env), file, options);
+  const { clinics, setAside, keyFile } = await restoreBackup(readSettings(process.env), file, options);
   console.log(
     `Restored ${clinics === 1 ? "1 clinic" : `${clinics} clinics`}. Devices will resend their recent work, and each vet must confirm the last invoice number.`,
   );
   if (setAside) console.log(`The database that it replaced is at ${setAside}.`);
+  if (keyFile)
+    console.log(`Before starting the server, set CERTIFICATE_KEY to the text in ${keyFile}, and delete that file.`);
 }
 
 export function addBackupCommands(program: Command): void {

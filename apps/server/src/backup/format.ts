@@ -1,9 +1,10 @@
-// A backup is a zip: `tables/NAME` with a row of JSON per line, `files/KEY`, and a manifest of their checksums.
+// A backup is a zip: `tables/NAME` with a row of JSON per line, `files/KEY`, a key, and a manifest of checksums.
 import { z } from "zod";
 
 export const MANIFEST = "manifest.json";
 export const TABLES = "tables/";
 export const FILES = "files/";
+export const CERTIFICATE_KEY = "certificate-key.txt";
 
 export const manifestSchema = z.object({
   format: z.literal("equine-clinic-backup-1"),

@@ -2,14 +2,16 @@ import { existsSync } from "node:fs";
 import { mkdir, rename, rm } from "node:fs/promises";
 import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
-import { openPostgres, openSqlite, ROWS_PER_STATEMENT } from "../database/connect";
+import { openSqlite, ROWS_PER_STATEMENT } from "../database/connect";
 import { migrateInside } from "../database/migrate";
 import type { Database } from "../database/tables";
 import { fileStoreFor } from "../media/fileStore";
+import { openConfigured } from "../installation";
 import { embeddedPathOf, type Settings, StartupError } from "../settings";
 import { markClinicsRestored } from "../sync/restore";
 import { type BackupFile, openBackup } from "./backupFile";
 import { type AnyRow, dataTablesOf, isEmbedded, tablesOf, untyped } from "./catalogue";
+import { handOverKey } from "./certificateKey";
 
 const BATCH_LENGTH = 4_000_000;
 
@@ -86,6 +88,8 @@ export interface Restored {
   clinics: number;
   /** Where the embedded database that was replaced now is. */
   setAside?: string;
+  /** Where the backup's `CERTIFICATE_KEY` now is, if the settings have another or none. */
+  keyFile?: string;
 }
 
 /** Builds the new database beside the old one, which may be too damaged to open, and then swaps them. */
@@ -119,16 +123,19 @@ async function restoreEmbedded(settings: Settings, backup: BackupFile, force: bo
   }
 }
 
+const restorePostgres = (settings: Settings, backup: BackupFile, force: boolean): Promise<Restored> =>
+  using(openConfigured(settings), async (db) => {
+    if (!force && (await holdsData(db))) throw refuseOverwrite("at DATABASE_URL");
+    await restoreFiles(settings, backup);
+    return { clinics: await replaceContents(db, backup) };
+  });
+
 /** Replaces the installation's data with a backup's, whichever database either uses. */
 export async function restoreBackup(settings: Settings, path: string, { force = false } = {}): Promise<Restored> {
   const backup = await openBackup(path);
   try {
-    if (!settings.DATABASE_URL) return await restoreEmbedded(settings, backup, force);
-    return await using(openPostgres(settings.DATABASE_URL), async (db) => {
-      if (!force && (await holdsData(db))) throw refuseOverwrite("at DATABASE_URL");
-      await restoreFiles(settings, backup);
-      return { clinics: await replaceContents(db, backup) };
-    });
+    const restored = await (settings.DATABASE_URL ? restorePostgres : restoreEmbedded)(settings, backup, force);
+    return { ...restored, keyFile: await handOverKey(settings, backup.certificateKey) };
   } finally {
     backup.close();
   }

@@ -16,6 +16,8 @@ export function s3Store({
   S3_ACCESS_KEY_ID = "",
   S3_SECRET_ACCESS_KEY = "",
 }: Settings): FileStore {
+  // The pinned SDK runs on Node 20. Its warning is about later releases, and there is nothing for an operator to do.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = "true";
   const client = new S3Client({
     region: S3_REGION,
     endpoint: S3_ENDPOINT,

@@ -1,4 +1,4 @@
-// Takes back the invoices that were issued after the backup, from the sealed copies that devices hold.
+// Takes back the invoices and tax records that were made after the backup, from the sealed copies that devices hold.
 import { freeWork } from "@equine/domain/billing/corrections";
 import { lastSerialOf } from "@equine/domain/billing/issuing";
 import { exceeds } from "@equine/domain/common/money";
@@ -7,7 +7,7 @@ import type { Stored } from "@equine/domain/model/entities";
 import { booksGroup } from "@equine/domain/model/groups";
 import type { Reader, RuleBook, RuleContext } from "@equine/domain/model/rules";
 import { create, type Patch, remove, update, type Write } from "@equine/domain/model/writes";
-import { sealMatches } from "./seals";
+import { type Sealed, sealMatches } from "./seals";
 
 type Invoice = Stored<"invoice">;
 
@@ -39,6 +39,22 @@ async function correctionsSince(held: Invoice, copy: Invoice, read: Reader): Pro
   ];
 }
 
+/** They go back into the old installation's chain. One that the backup holds only learns how its delivery ended. */
+async function reinstateTaxRecords({ taxRecords = [] }: Stored<"invoiceCopy">, read: Reader): Promise<Write[]> {
+  const writes: Write[] = [];
+  for (const { json } of taxRecords) {
+    const copy = JSON.parse(json) as Stored<"taxRecord">;
+    const { delivery, agencyReply, replaced } = copy;
+    const held = await read.get("taxRecord", copy.id);
+    if (!held) writes.push(create("taxRecord", copy));
+    else {
+      const answer = held.delivery === "queued" && delivery !== "notSent" && { delivery, agencyReply };
+      writes.push(update("taxRecord", held, { ...answer, ...(replaced && { replaced }) }));
+    }
+  }
+  return writes;
+}
+
 async function reinstate(copy: Stored<"invoiceCopy">, context: RuleContext): Promise<Write[]> {
   const { read, clinic } = context;
   const invoice = invoiceIn(copy);
@@ -64,12 +80,16 @@ async function reinstate(copy: Stored<"invoiceCopy">, context: RuleContext): Pro
 export const transferServerRules: RuleBook = {
   invoiceCopy: {
     async check(copy, _, { read, clinic }) {
-      const isSealed = (await read.list("restoration")).some(({ sealKey }) =>
-        sealMatches(copy.invoiceJson, copy.seal, sealKey),
-      );
-      const invoice = isSealed ? invoiceIn(copy) : refuse("broken_seal");
+      const restorations = await read.list("restoration");
+      const opened = <E extends Sealed>(entity: E, json: string, seal: string) =>
+        restorations.some(({ sealKey }) => sealMatches(entity, json, seal, sealKey))
+          ? (JSON.parse(json) as Stored<E>)
+          : refuse("broken_seal");
+      const invoice = opened("invoice", copy.invoiceJson, copy.seal);
       if (invoice.clinicId !== clinic.id) refuse("wrong_clinic");
-      const reissued = (await read.list("restoration")).map(({ at }) => booksGroup(at));
+      for (const { json, seal } of copy.taxRecords ?? [])
+        if (opened("taxRecord", json, seal).invoiceId !== invoice.id) refuse("broken_seal");
+      const reissued = restorations.map(({ at }) => booksGroup(at));
       for (const group of new Set([booksGroup(invoice.date), ...reissued])) {
         if (
           (await read.list("invoice", group)).some(({ id, number }) => number === invoice.number && id !== invoice.id)
@@ -77,7 +97,10 @@ export const transferServerRules: RuleBook = {
           refuse("number_reissued", undefined, { number: invoice.number });
       }
     },
-    follow: ({ previous, next }, context) => (next && !previous ? reinstate(next, context) : []),
+    async follow({ previous, next }, context) {
+      if (previous || !next) return [];
+      return [...(await reinstate(next, context)), ...(await reinstateTaxRecords(next, context.read))];
+    },
   },
   charge: {
     // The work may be resent later, from another device. It must not look unbilled.

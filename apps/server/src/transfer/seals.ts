@@ -1,4 +1,4 @@
-// Devices hold a signature of each invoice, so that a restored server can trust the copies that they give back.
+// Devices hold a signature of each invoice and tax record, so that a restored server can trust the copies that they give back.
 import { createPrivateKey, createPublicKey, type JsonWebKey, sign, verify } from "node:crypto";
 import type { Row } from "@equine/domain/model/declaration";
 import type { StagedChange } from "@equine/domain/model/staging";
@@ -17,29 +17,34 @@ const sealKey = async (db: Database) =>
 
 export const publicSealKey = async (db: Database): Promise<string> => (await sealKey(db)).x!;
 
-export const sealMatches = (json: string, seal: string, x: string): boolean =>
+/** What is signed ahead of each entity's JSON, so that one cannot pass for the other. */
+const PREFIXES = { invoice: "", taxRecord: "taxRecord" };
+export type Sealed = keyof typeof PREFIXES;
+
+export const sealMatches = (entity: Sealed, json: string, seal: string, x: string): boolean =>
   verify(
     null,
-    Buffer.from(json),
+    Buffer.from(PREFIXES[entity] + json),
     createPublicKey({ key: { kty: "OKP", crv: "Ed25519", x }, format: "jwk" }),
     Buffer.from(seal, "base64"),
   );
 
-/** A fresh seal for each invoice among these changes. */
+/** A fresh seal for each invoice and tax record among these changes. */
 export async function sealsFor(
   db: Database,
   stored: ClinicReader,
   changes: readonly StagedChange[],
 ): Promise<StagedChange[]> {
-  const invoices = changes.flatMap(({ entity, next }) => (entity === "invoice" && next ? [next] : []));
-  if (invoices.length === 0) return [];
+  const sealed = changes.filter(({ entity, next }) => entity in PREFIXES && next);
+  if (sealed.length === 0) return [];
   const key = createPrivateKey({ key: await sealKey(db), format: "jwk" });
   const entity = "invoiceSeal";
-  await stored.prefetch(invoices.map(({ id }) => ({ entity, id })));
+  await stored.prefetch(sealed.map(({ id }) => ({ entity, id })));
   return Promise.all(
-    invoices.map(async (invoice) => {
-      const { id, clinicId, authorId, date } = invoice;
-      const seal = sign(null, Buffer.from(JSON.stringify(invoice)), key).toString("base64");
+    sealed.map(async (change) => {
+      const { id, clinicId, authorId, date } = change.next!;
+      const signed = Buffer.from(PREFIXES[change.entity as Sealed] + JSON.stringify(change.next));
+      const seal = sign(null, signed, key).toString("base64");
       const next: Row = { id, clinicId, authorId, date, seal };
       return { entity, id, previous: await stored.get(entity, id), next };
     }),

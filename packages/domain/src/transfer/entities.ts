@@ -16,7 +16,7 @@ export const erasure = declareEntity(
   { read: ["staff"], write: "server", editable: [], audience: clientAudience },
 );
 
-/** The server's signature of the invoice with the same id, as it now stands. */
+/** The server's signature of the invoice or tax record with the same id, as it now stands. */
 export const invoiceSeal = declareEntity(
   { fields: { date: field.day, seal: field.text(200) } },
   { read: ["billing"], write: "server", groups: ({ date }) => [booksGroup(date)] },
@@ -31,7 +31,14 @@ export const restoration = declareEntity(
 /** A sealed invoice that a device gives back to a restored server. It stays only while some charge of it is missing. */
 export const invoiceCopy = declareEntity(
   {
-    fields: { invoiceJson: z.string().max(1_900_000), seal: field.text(200) },
+    fields: {
+      invoiceJson: z.string().max(1_900_000),
+      seal: field.text(200),
+      taxRecords: z
+        .array(z.object({ json: z.string().max(20_000), seal: field.text(200) }))
+        .max(100)
+        .optional(),
+    },
     derived: { invoiceId: field.id.optional(), chargeIds: z.array(field.id).optional() },
   },
   { read: ["billing"], write: ["billing"], editable: [] },

@@ -12,6 +12,7 @@ export const transferWords = {
     seal: ["Sello", "Seal"],
     sealKey: ["Clave del sello", "Seal key"],
     invoiceJson: ["Contenido de la factura", "Invoice content"],
+    taxRecords: ["Registros de facturación", "Tax records"],
   },
   value: {},
   refusal: {
