@@ -3,6 +3,7 @@ import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
 import { afterAll, expect, test } from "vitest";
 import { Caller, newVet, PASSWORD, signUp } from "../../testing/client";
+import { startTestServer } from "../../testing/server";
 import { useServer } from "../../testing/useServer";
 
 const inbox = [];
@@ -89,4 +90,22 @@ test("recovery answers alike for anyone, and mails a link that lasts an hour", a
   await expect.poll(() => inbox.length, { timeout: 20_000 }).toBe(2);
   expect((await confirm(inbox[1])).status).toBe(200);
   expect((await signIn(user.email, "recovered password")).status).toBe(200);
+});
+
+test("a closed server takes its first account and invited ones, and no other", async ({ onTestFinished }) => {
+  const closed = await startTestServer({ settings: { SIGN_UPS: "closed" } });
+  onTestFinished(closed.stop);
+  const { code } = await (await newVet(closed)).ok("POST", "/invitations", { role: "rider", horseIds: [] });
+  const register = (invitationCode) =>
+    new Caller(closed).call("POST", "/auth/register", {
+      displayName: "Ana",
+      email: "ana@example.com",
+      password: PASSWORD,
+      invitationCode,
+    });
+  expect([(await register()).body.code, (await register("WRONG")).body.code, (await register(code)).status]).toEqual([
+    "sign_ups_closed",
+    "sign_ups_closed",
+    200,
+  ]);
 });

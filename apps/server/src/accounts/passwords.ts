@@ -2,9 +2,10 @@ import { refuse } from "@equine/domain/common/refusal";
 import { MINUTE_MS } from "@equine/domain/common/time";
 import type { Language } from "@equine/domain/language/phrases";
 import { fill } from "@equine/domain/language/wording";
+import type { Account } from "@equine/domain/team/requests";
 import { nowOf, type Services } from "../services";
 import { fingerprint, hashPassword, newToken, passwordMatches } from "./secrets";
-import { countAttempt } from "./throttle";
+import { countAttempt, limitFailures } from "./throttle";
 
 const RESET_MINUTES = 60;
 
@@ -26,6 +27,12 @@ export async function authenticate(services: Services, email: string, password: 
   await hashPassword(password, services.passwordCost);
   return undefined;
 }
+
+/** For acts that a borrowed or stolen phone must not be enough for. `field` is the one to blame. */
+export const confirmPassword = (services: Services, user: Account, password: string, field: string): Promise<void> =>
+  limitFailures(services, { [`password of ${user.id}`]: 10 }, async () => {
+    if (!(await authenticate(services, user.email, password))) refuse("wrong_password", field);
+  });
 
 /** Also signs out every other device and voids any recovery link: whoever knew the old password is shut out. */
 export async function setPassword(

@@ -4,7 +4,7 @@ import * as requests from "@equine/domain/team/requests";
 import { z } from "zod";
 import { describe, idParams, type Routes, sessionOf } from "../http/guards";
 import { nowOf } from "../services";
-import { authenticate, mailRecoveryLink, redeemRecovery, setPassword } from "./passwords";
+import { authenticate, confirmPassword, mailRecoveryLink, redeemRecovery, setPassword } from "./passwords";
 import { hashPassword } from "./secrets";
 import { closeSession, deviceLabel, openSession } from "./sessions";
 import { requireWelcome } from "./signUps";
@@ -113,14 +113,11 @@ export const accountRoutes: Routes = (app, services) => {
       config: signedIn,
       schema: { ...about("Change the password and sign out every other device"), body: requests.passwordChange },
     },
-    (request) => {
+    async (request) => {
       const { user, sessionId } = sessionOf(request);
-      return limitFailures(services, { [`password of ${user.id}`]: 10 }, async () => {
-        if (!(await authenticate(services, user.email, request.body.currentPassword)))
-          refuse("wrong_password", "currentPassword");
-        await setPassword(services, user.id, request.body.password, sessionId);
-        return {};
-      });
+      await confirmPassword(services, user, request.body.currentPassword, "currentPassword");
+      await setPassword(services, user.id, request.body.password, sessionId);
+      return {};
     },
   );
 

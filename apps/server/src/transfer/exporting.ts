@@ -1,5 +1,6 @@
 // The archive follows the declarations: a new entity or field is exported as soon as it is declared.
 import type { Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
 import { MEDIA_PATH } from "@equine/domain/common/fields";
 import { chunks, unique } from "@equine/domain/common/lists";
 import type { Language } from "@equine/domain/language/phrases";
@@ -9,7 +10,7 @@ import type { Row } from "@equine/domain/model/declaration";
 import { ENTITY_NAMES, type EntityName, mediaOf } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/team/roles";
 import { recordSheet } from "@equine/domain/transfer/recordSheet";
-import { workbookOf } from "@equine/domain/transfer/spreadsheet";
+import { workbookParts } from "@equine/domain/transfer/spreadsheet";
 import { ClinicReader } from "../data/clinicReader";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Services } from "../services";
@@ -65,7 +66,10 @@ class ArchiveWriter {
     const addWorkbook = async () => {
       const sheet = recordSheet(entity, held, this.scope.language, this.names);
       [held, characters] = [[], 0];
-      await this.add(`spreadsheets/${entity}${++part > 1 ? `-${part}` : ""}.xlsx`, await workbookOf([sheet]));
+      const workbook = zipStream(async (add) => {
+        for (const [path, pieces] of workbookParts([sheet])) await add(path, pieces);
+      });
+      await this.add(`spreadsheets/${entity}${++part > 1 ? `-${part}` : ""}.xlsx`, await buffer(workbook));
     };
     for await (const page of this.pages(entity)) {
       held.push(...page);

@@ -1,50 +1,23 @@
-import { sortBy } from "@equine/domain/common/lists";
-import { Refusal } from "@equine/domain/common/refusal";
+import { chunks, sortBy } from "@equine/domain/common/lists";
+import { refuse } from "@equine/domain/common/refusal";
 import { dayOf } from "@equine/domain/common/time";
-import type { EntityName } from "@equine/domain/model/entities";
 import { type ImportPlan, planImport } from "@equine/domain/transfer/importPlan";
-import { describeProblem } from "@equine/domain/transfer/problems";
 import type { Table } from "@equine/domain/transfer/layout";
+import { describeProblem } from "@equine/domain/transfer/problems";
 import type { ImportReport, SheetChoice } from "@equine/domain/transfer/requests";
-import { changeClinic, ClinicTransaction } from "../data/clinicTransaction";
+import { ClinicReader } from "../data/clinicReader";
 import type { Member } from "../http/guards";
 import { nowOf, type Services } from "../services";
-
-/** The plan has checked these against indexes. Their own rules search every horse for each one, which is quadratic. */
-const CHECKED_BY_THE_PLAN: readonly EntityName[] = ["horse", "protocol"];
+import { ImportSteps, WRITES_PER_STEP } from "./importSteps";
+import { giveWay } from "./pacing";
 
 interface ImportOptions {
   dryRun: boolean;
   choices?: (SheetChoice | null)[];
   /** How many rows and problems the report lists. Its counts are always whole. */
   limit?: number;
-}
-
-async function stageImport(
-  transaction: ClinicTransaction,
-  tables: Table[],
-  choices: ImportOptions["choices"],
-): Promise<ImportPlan> {
-  const { clinicId, stored, now } = transaction;
-  const today = dayOf(now, (await transaction.clinic()).timeZone);
-  const plan = await planImport(stored, tables, { clinicId, today, choices });
-  await stored.prefetch(plan.writes.map(({ entity, data }) => ({ entity, id: data.id })));
-  const writes: ImportPlan["writes"] = [];
-  const refused = new Set<unknown>();
-  for (const planned of plan.writes) {
-    const { entity, op, data: payload, line, sheet } = planned;
-    try {
-      if (Object.values(payload).some((value) => refused.has(value))) throw new Refusal({ code: "missing_reference" });
-      if (CHECKED_BY_THE_PLAN.includes(entity)) await transaction.writeTrusted([{ entity, op, payload }]);
-      else await transaction.write({ entity, op, payload });
-      writes.push(planned);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      if (op === "create") refused.add(payload.id);
-      plan.problems.push({ ...error.problems[0], line, sheet, skipped: true });
-    }
-  }
-  return { ...plan, writes };
+  /** From 0 to 1. It is awaited between steps, when no lock is held. */
+  onProgress?(done: number): unknown;
 }
 
 function reportOf({ sheets, writes, problems }: ImportPlan, limit?: number): ImportReport {
@@ -63,16 +36,25 @@ function reportOf({ sheets, writes, problems }: ImportPlan, limit?: number): Imp
   };
 }
 
-/** Stores all of a file's readable rows or none. A dry run stages the same writes and drops them. */
+/** Stores a file's readable rows. A dry run puts them through the same rules and stores nothing. */
 export async function importTables(
   services: Services,
   member: Member,
   tables: Table[],
-  { dryRun, choices, limit }: ImportOptions,
+  { dryRun, choices, limit, onProgress }: ImportOptions,
 ): Promise<ImportReport> {
-  const stage = (transaction: ClinicTransaction) => stageImport(transaction, tables, choices);
-  const plan = dryRun
-    ? await stage(new ClinicTransaction(services.db, member.counter, member.user, member.viewer, nowOf(services)))
-    : await changeClinic(services, member, stage);
-  return reportOf(plan, limit);
+  const { clinicId } = member;
+  const read = new ClinicReader(services.db, clinicId);
+  const { timeZone } = (await read.get("clinic", clinicId)) ?? refuse("not_found");
+  const today = dayOf(nowOf(services), timeZone);
+  const { sheets, writes, problems } = await planImport(read, tables, { clinicId, today, choices, pause: giveWay });
+
+  const steps = new ImportSteps(services, member, dryRun);
+  const batches = chunks(writes, WRITES_PER_STEP);
+  for (const [at, batch] of batches.entries()) {
+    await onProgress?.(at / batches.length);
+    await steps.write(batch);
+  }
+  if (!dryRun) await steps.refreshRings(today);
+  return reportOf({ sheets, writes: steps.taken, problems: problems.concat(steps.problems) }, limit);
 }

@@ -1,13 +1,16 @@
+import { DAY_MS } from "@equine/domain/common/time";
+import { labelOf } from "@equine/domain/kit/giving";
 import { update } from "@equine/domain/model/writes";
 import readXlsxFile from "read-excel-file/node";
 import sharp from "sharp";
 import { expect, test } from "vitest";
-import { Caller, newVet, PASSWORD } from "../../testing/client";
+import { newVet, PASSWORD } from "../../testing/client";
+import { pdfText } from "../../testing/pdf";
 import { Phone } from "../../testing/phone";
-import { startTestServer } from "../../testing/server";
 import { useServer } from "../../testing/useServer";
 import { dataTablesOf } from "../backup/catalogue";
 import { signDocument } from "../documents/testing/papers";
+import { stockedClinic } from "../kit/testing/stockedClinic";
 import { unzipped } from "./testing/files";
 
 const server = useServer();
@@ -31,8 +34,12 @@ async function placesHolding(text) {
   return [...new Set(places)].sort();
 }
 
-test("a clinic's export holds every record, file and paper, and its cells stay text", async () => {
-  const vet = await newVet(server);
+test("a clinic's export holds every record, file and paper, also when lapsed, and its cells stay text", async () => {
+  const { vet, horseId: treatedId, productId } = await stockedClinic(server, { product: { withdrawalDays: 0 } });
+  const medicines = [{ ...labelOf(await vet.find("product", productId)), dose: "10 ml", days: 3, qty: 30 }];
+  const issued = { horseId: treatedId, supply: "from_kit", indication: "Cólico", medicines };
+  const prescriptionId = await vet.create("prescription", issued);
+  await vet.update("prescription", prescriptionId, { status: "issued" });
   const { clientId, horseId, catalogItemId, request } = await vet.treatHorse();
   await vet.ok("POST", "/invoices", request);
   await vet.create("quote", { clientId, lines: [{ horseId, catalogItemId }] });
@@ -43,6 +50,8 @@ test("a clinic's export holds every record, file and paper, and its cells stay t
     .toBuffer();
   const { uri } = (await vet.upload(photo)).body;
   await vet.create("horse", { name: "=1+1", chipNo: "004098100012346", photoUri: uri });
+  server.clock.offset += 15 * DAY_MS;
+  expect((await vet.upload(photo)).body.code).toBe("subscription_lapsed");
   const { changes } = await vet.pull();
   const archive = unzipped((await vet.call("GET", "/export")).bytes);
 
@@ -59,7 +68,10 @@ test("a clinic's export holds every record, file and paper, and its cells stay t
     expect(archive[`pdf/invoice/${number}_${id}.pdf`].toString("latin1", 0, 4)).toBe("%PDF");
   expect(archive["README.txt"].toString()).not.toContain("No se han podido");
   const kinds = Object.keys(archive).flatMap((name) => /^pdf\/(\w+)/.exec(name)?.[1] ?? []);
-  expect(kinds.sort(), "a draft prescription has no paper").toEqual(["document", "invoice", "quote"]);
+  expect(kinds.sort(), "a draft prescription has no paper").toEqual(["document", "invoice", "prescription", "quote"]);
+  expect(await pdfText(archive[Object.keys(archive).find((name) => name.endsWith(`${prescriptionId}.pdf`))])).toContain(
+    "Cólico",
+  );
   const [{ data: rows }] = await readXlsxFile(archive["spreadsheets/horse.xlsx"]);
   expect(rows.find((row) => row.includes("=1+1"))).toContain("004098100012346");
 });
@@ -134,20 +146,24 @@ test("deleting an account needs its password, and takes its name out of the clin
   expect(await placesHolding(vet.clinicId)).toContain("invoice");
 });
 
-test("a closed server takes its first account and invited ones, and no other", async ({ onTestFinished }) => {
-  const closed = await startTestServer({ settings: { SIGN_UPS: "closed" } });
-  onTestFinished(closed.stop);
-  const { code } = await (await newVet(closed)).ok("POST", "/invitations", { role: "rider", horseIds: [] });
-  const register = (invitationCode) =>
-    new Caller(closed).call("POST", "/auth/register", {
-      displayName: "Ana",
-      email: "ana@example.com",
-      password: PASSWORD,
-      invitationCode,
-    });
-  expect([(await register()).body.code, (await register("WRONG")).body.code, (await register(code)).status]).toEqual([
-    "sign_ups_closed",
-    "sign_ups_closed",
-    200,
-  ]);
+test("a rider's account takes its tracks with it, and the horse keeps the rides' figures", async () => {
+  const vet = await newVet(server);
+  const horseId = await vet.create("horse", { name: "Luna" });
+  const ride = async (displayName, lat) => {
+    const rider = await vet.invite({ role: "rider", horseIds: [horseId] }, displayName);
+    const points = [{ lat, lng: -6, t: "2020-01-01T10:00:00.000Z", speed: 1.2, gait: "walk" }];
+    await rider.create("route", { horseId, points, distanceM: 900, gaitSeconds: { walk: 600, trot: 0, canter: 0 } });
+    return rider;
+  };
+  const leaving = await ride("Jinete Fugaz", 37.98765);
+  await ride("Jinete Fiel", 37.12345);
+  const phone = await Phone.of(vet);
+  expect(phone.storage.text).toContain("37.98765");
+
+  await leaving.ok("POST", "/me/erasure", { password: PASSWORD });
+  await phone.sync();
+  for (const text of ["37.98765", "Fugaz"])
+    expect([await placesHolding(text), phone.storage.text.includes(text)]).toEqual([[], false]);
+  expect(await placesHolding("37.12345")).toEqual(["route"]);
+  expect(await vet.all("routeSummary")).toMatchObject([{ distanceM: 900 }, { distanceM: 900 }]);
 });

@@ -1,4 +1,3 @@
-import { refuse } from "@equine/domain/common/refusal";
 import { LANGUAGES } from "@equine/domain/language/phrases";
 import type { Row } from "@equine/domain/model/declaration";
 import type { EntityName } from "@equine/domain/model/entities";
@@ -6,8 +5,7 @@ import type { Viewer } from "@equine/domain/team/roles";
 import { accountErasure, IMPORT_LIMITS, sheetChoices } from "@equine/domain/transfer/requests";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
-import { authenticate } from "../accounts/passwords";
-import { limitFailures } from "../accounts/throttle";
+import { confirmPassword } from "../accounts/passwords";
 import { changeClinic } from "../data/clinicTransaction";
 import { visibleRecord } from "../data/visibleRecord";
 import { describe, idParams, memberOf, type Routes, sessionOf } from "../http/guards";
@@ -16,6 +14,7 @@ import { nowOf } from "../services";
 import { membershipsOf } from "../team/memberships";
 import { eraseAccount, eraseClient } from "./erasing";
 import { type Export, exportArchive, viewerOfClient } from "./exporting";
+import { replyWithProgress } from "./progress";
 
 const about = (summary: string) => describe("Import, export and erasure", summary);
 const vets = { access: ["vet"] } as const;
@@ -46,6 +45,7 @@ const importOptions = z.object({
     .optional()
     .describe("JSON: a {kind, columns?} for each sheet, in place of what was detected"),
   limit: z.coerce.number().int().min(0).optional().describe("List at most this many rows and problems"),
+  progress: z.stringbool().default(false).describe("Begin the reply with a space for each percent, as it is done"),
 });
 
 export const transferRoutes: Routes = (app, services) => {
@@ -53,6 +53,8 @@ export const transferRoutes: Routes = (app, services) => {
     "/imports",
     {
       config: vets,
+      // Compressing would hold the progress back.
+      compress: false,
       schema: {
         ...about(
           `Import a CSV or xlsx file of up to ${IMPORT_LIMITS.megabytes} MB, sent as the multipart field "file"`,
@@ -61,11 +63,15 @@ export const transferRoutes: Routes = (app, services) => {
         querystring: importOptions,
       },
     },
-    async (request) => {
+    async (request, reply) => {
       const upload = await uploadedFile(request, IMPORT_LIMITS.megabytes);
       // Loaded when first used, so that the server starts without the spreadsheet readers.
       const [{ tablesIn }, { importTables }] = await Promise.all([import("./tableFile"), import("./importing")]);
-      return importTables(services, memberOf(request), await tablesIn(upload), request.query);
+      const tables = await tablesIn(upload);
+      const work = (onProgress?: (done: number) => void) =>
+        importTables(services, memberOf(request), tables, { ...request.query, onProgress });
+      if (!request.query.progress) return work();
+      return reply.type("application/json").header("x-accel-buffering", "no").send(replyWithProgress(work));
     },
   );
 
@@ -156,9 +162,7 @@ export const transferRoutes: Routes = (app, services) => {
     { config: { access: "account" }, schema: { ...about("Delete this account"), body: accountErasure } },
     async (request) => {
       const { user } = sessionOf(request);
-      await limitFailures(services, { [`password of ${user.id}`]: 10 }, async () => {
-        if (!(await authenticate(services, user.email, request.body.password))) refuse("wrong_password", "password");
-      });
+      await confirmPassword(services, user, request.body.password, "password");
       await eraseAccount(services, user);
       return {};
     },

@@ -1,24 +1,23 @@
 // Turns an uploaded CSV or xlsx file into tables.
 import { isUtf8 } from "node:buffer";
+import { createRequire } from "node:module";
 import { text as textOf } from "node:stream/consumers";
+import { pipeline } from "node:stream/promises";
 import { sortBy } from "@equine/domain/common/lists";
 import { Refusal, refuse } from "@equine/domain/common/refusal";
-import {
-  bestHeader,
-  ROWS_BEFORE_HEADER,
-  type Table,
-  type TableCell,
-  type TableRow,
-} from "@equine/domain/transfer/layout";
+import { bestHeader, type Table, type TableCell, type TableRow } from "@equine/domain/transfer/layout";
 import { IMPORT_LIMITS } from "@equine/domain/transfer/requests";
 import { detect } from "chardet";
-import { parse } from "csv-parse/sync";
+import { parse } from "csv-parse";
 import iconv from "iconv-lite";
-import readXlsxFile from "read-excel-file/universal";
+import { Piscina } from "piscina";
+import type readXlsxFile from "read-excel-file/universal";
+import { giveWay } from "./pacing";
 import { openZip } from "./zipFiles";
 
 const DELIMITERS = [";", "\t", ",", "|"];
 const HEAD_LENGTH = 64_000;
+const SLICE_BYTES = 16_384;
 /** A spreadsheet's own limit, which the empty rows of a file count against. */
 const MOST_LINES = 1_048_576;
 const MOST_CELLS = 12_000_000;
@@ -43,19 +42,26 @@ function addRow(rows: TableRow[], line: number, values: readonly unknown[]): voi
   if (cells.some((cell) => cell !== "") && rows.push({ line, cells }) > IMPORT_LIMITS.rows) tooLarge();
 }
 
-function csvRows(text: string, delimiter: string, isSample = false): TableRow[] {
+async function* slicesOf(bytes: Buffer): AsyncGenerator<Buffer> {
+  for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+    await giveWay();
+    yield bytes.subarray(at, at + SLICE_BYTES);
+  }
+}
+
+async function csvRows(text: string, delimiter: string, isSample = false): Promise<TableRow[]> {
   const rows: TableRow[] = [];
   let line = 0;
+  const parser = parse({
+    delimiter,
+    record_delimiter: ["\r\n", "\n", "\r"],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: true,
+    on_record: (values: string[]) => void addRow(rows, ++line, values),
+  });
   try {
-    parse(text, {
-      delimiter,
-      record_delimiter: ["\r\n", "\n", "\r"],
-      relax_column_count: true,
-      relax_quotes: true,
-      ltrim: true,
-      to_line: isSample ? 2 * ROWS_BEFORE_HEADER : undefined,
-      on_record: (values: string[]) => void addRow(rows, ++line, values),
-    });
+    await pipeline(slicesOf(Buffer.from(text)), parser.resume());
   } catch (error) {
     if (isSample) return rows;
     throw error instanceof Refusal ? error : new Refusal({ code: "unclosed_quote", params: { line: line + 1 } });
@@ -63,24 +69,36 @@ function csvRows(text: string, delimiter: string, isSample = false): TableRow[] 
   return rows;
 }
 
-function csvTable(bytes: Buffer, name: string): Table {
+async function csvTable(bytes: Buffer, name: string): Promise<Table> {
   // Statistical guesses between 8-bit encodings go wrong on short files, and Excel in Spain writes this one.
   const wide = bytes.includes(0) ? detect(bytes.subarray(0, HEAD_LENGTH)) : undefined;
   const text = iconv.decode(bytes, wide?.startsWith("UTF") ? wide : isUtf8(bytes) ? "utf8" : "windows-1252");
   if (text.includes("\0") || text.startsWith("%PDF") || /^\s*<[!?a-z]/i.test(text)) refuse("unreadable_table");
   if (!/[^\s;,|"]/.test(text)) refuse("empty_table");
   // The separator is the one under which a header appears, or failing that the most cells.
-  const fitOf = (delimiter: string) => {
-    const rows = csvRows(text.slice(0, HEAD_LENGTH), delimiter, true);
-    return (bestHeader({ name, rows })?.score ?? 0) + (rows[0]?.cells.length ?? 0) / (IMPORT_LIMITS.columns + 1);
-  };
-  return { name, rows: csvRows(text, sortBy(DELIMITERS, fitOf, "desc")[0]!) };
+  const fits = [];
+  for (const delimiter of DELIMITERS) {
+    const rows = await csvRows(text.slice(0, HEAD_LENGTH), delimiter, true);
+    const width = (rows[0]?.cells.length ?? 0) / (IMPORT_LIMITS.columns + 1);
+    fits.push({ delimiter, fit: (bestHeader({ name, rows })?.score ?? 0) + width });
+  }
+  return { name, rows: await csvRows(text, sortBy(fits, ({ fit }) => fit, "desc")[0]!.delimiter) };
 }
 
+/** The library's own function, run in a worker thread, since it cannot pause. */
+const workbookReader = new Piscina<ArrayBuffer, Awaited<ReturnType<typeof readXlsxFile>>>({
+  filename: createRequire(import.meta.url).resolve("read-excel-file/universal"),
+  minThreads: 0,
+  maxThreads: 2,
+  idleTimeout: 10_000,
+  execArgv: [],
+});
+
 /** The reader fills a sheet's whole rectangle, so one far-off cell in a tiny file would take all the memory. */
-function cellsSpanned(xml: string): number {
+async function cellsSpanned(xml: string): Promise<number> {
   let [rows, columns] = [0, 0];
   for (const [, letters = "", digits, rest] of xml.matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)["']([^<>]{0,500})/g)) {
+    await giveWay();
     rows = Math.max(rows, Number(digits));
     if (!rest!.endsWith("/"))
       columns = Math.max(
@@ -98,17 +116,22 @@ async function requireModestWorkbook(bytes: Buffer): Promise<void> {
   let cells = 0;
   // Reading also fails for a part that is larger than it claims.
   for (const entry of zip.entries.filter(({ fileName }) => /\.(xml|rels)$/i.test(fileName)))
-    if ((cells += cellsSpanned(await textOf(await zip.read(entry)))) > MOST_CELLS) tooLarge();
+    if ((cells += await cellsSpanned(await textOf(await zip.read(entry)))) > MOST_CELLS) tooLarge();
 }
 
 async function workbookTables(bytes: Buffer): Promise<Table[]> {
   try {
     await requireModestWorkbook(bytes);
-    return (await readXlsxFile(new Uint8Array(bytes).buffer)).map(({ sheet, data }) => {
+    const tables: Table[] = [];
+    for (const { sheet, data } of await workbookReader.run(new Uint8Array(bytes).buffer)) {
       const rows: TableRow[] = [];
-      data.forEach((values, at) => addRow(rows, at + 1, values));
-      return { name: sheet, rows };
-    });
+      for (const [at, values] of data.entries()) {
+        await giveWay();
+        addRow(rows, at + 1, values);
+      }
+      tables.push({ name: sheet, rows });
+    }
+    return tables;
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal({ code: "unreadable_table" });
   }
@@ -116,7 +139,9 @@ async function workbookTables(bytes: Buffer): Promise<Table[]> {
 
 export async function tablesIn({ bytes, name }: { bytes: Buffer; name: string }): Promise<Table[]> {
   const isZip = bytes.toString("latin1", 0, 4) === "PK\x03\x04";
-  const tables = (isZip ? await workbookTables(bytes) : [csvTable(bytes, name)]).filter(({ rows }) => rows.length > 0);
+  const tables = (isZip ? await workbookTables(bytes) : [await csvTable(bytes, name)]).filter(
+    ({ rows }) => rows.length > 0,
+  );
   if (
     tables.length > IMPORT_LIMITS.sheets ||
     tables.reduce((sum, { rows }) => sum + rows.length, 0) > IMPORT_LIMITS.rows

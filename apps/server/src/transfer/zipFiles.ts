@@ -4,7 +4,7 @@ import { promisify } from "node:util";
 import yauzl from "yauzl";
 import yazl from "yazl";
 
-type Content = Uint8Array | AsyncIterable<string | Uint8Array>;
+type Content = Uint8Array | Iterable<string> | AsyncIterable<string>;
 
 /** Resolves once the entry has been written, so that only one is in memory at a time. */
 export type AddToZip = (name: string, content: Content) => Promise<void>;

@@ -23,13 +23,20 @@ const IDENTITIES = {
 
 export type Registers = Record<keyof typeof IDENTITIES, Register>;
 
-export async function openRegisters(read: Reader, clinicId: string): Promise<Registers> {
+/** Awaited between rows, so that the caller can attend to other things. */
+export type Pause = () => Promise<void>;
+
+export async function openRegisters(read: Reader, clinicId: string, pause: Pause): Promise<Registers> {
   const erased = new Set((await read.list("erasure")).map(({ id }) => id));
-  const registers = Object.entries(IDENTITIES).map(async ([name, identity]) => {
-    const entity = name as keyof Registers;
-    return [entity, new Register(clinicId, entity, identity, await read.list(entity), erased)];
-  });
-  return Object.fromEntries(await Promise.all(registers)) as Registers;
+  const registers = {} as Registers;
+  for (const entity of Object.keys(IDENTITIES) as (keyof Registers)[]) {
+    registers[entity] = new Register(clinicId, entity, IDENTITIES[entity], erased);
+    for (const record of await read.list(entity)) {
+      registers[entity].enter({ ...record });
+      await pause();
+    }
+  }
+  return registers;
 }
 
 /** The other kinds take the clinic's own intervals. A vaccination that names no disease has none. */

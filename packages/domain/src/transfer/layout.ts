@@ -26,7 +26,7 @@ export interface Layout {
   body: TableRow[];
 }
 
-export const ROWS_BEFORE_HEADER = 30;
+const ROWS_BEFORE_HEADER = 30;
 
 const headingsOf = ({ cells }: TableRow) => cells.map(String);
 

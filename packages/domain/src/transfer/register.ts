@@ -43,15 +43,20 @@ export class Register {
     private readonly clinicId: string,
     private readonly entity: EntityName,
     private readonly identity: Identity,
-    existing: readonly Entry[],
     /** Records that are recognised but never written to. */
-    private readonly closed: ReadonlySet<string> = new Set(),
-  ) {
-    for (const record of existing) this.enter({ ...record });
-  }
+    private readonly closed: ReadonlySet<string>,
+  ) {}
 
   get planned(): PlannedWrite[] {
     return [...this.writes.values()];
+  }
+
+  /** Makes a record known, with no write. */
+  enter(record: Entry): Entry {
+    this.byId.set(record.id, record);
+    addTo(this.byName, this.nameOf(record), record);
+    this.index(record);
+    return record;
   }
 
   holderOf(name: string, fields: Fields): Entry | undefined {
@@ -113,13 +118,6 @@ export class Register {
     const { unique = [], distinct = [] } = this.identity;
     const marks = [...unique, ...distinct].map((name) => spelling(fields, name));
     return derivedId(this.clinicId, "import", this.entity, this.nameOf(fields), ...marks);
-  }
-
-  private enter(record: Entry): Entry {
-    this.byId.set(record.id, record);
-    addTo(this.byName, this.nameOf(record), record);
-    this.index(record);
-    return record;
   }
 
   private index(record: Entry): void {

@@ -1,6 +1,7 @@
 // The xlsx libraries need a Blob made of bytes and a worker. React Native has neither, so the few parts are written here.
 import escapeHtml from "escape-html";
 import { strToU8, zipSync } from "fflate";
+import { chunks } from "../common/lists";
 
 export const XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
@@ -16,6 +17,8 @@ export interface Sheet {
 const SCHEMAS = "http://schemas.openxmlformats.org";
 const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
 const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
+const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
+const ROWS_PER_PIECE = 200;
 const LONGEST_CELL = 32_767;
 const STYLE = { text: 1, header: 2 };
 
@@ -37,7 +40,7 @@ function cellXml(cell: Cell, column: number, row: number): string {
   return `<c ${place} s="${row === 0 ? STYLE.header : STYLE.text}" t="inlineStr"><is><t xml:space="preserve">${text}</t></is></c>`;
 }
 
-function sheetXml({ rows }: Sheet): string {
+function* sheetXml({ rows }: Sheet): Iterable<string> {
   const widths: number[] = [];
   for (const row of rows.slice(0, 200))
     row.forEach((cell, at) => (widths[at] = Math.max(widths[at] ?? 14, Math.min(String(cell ?? "").length + 2, 50))));
@@ -46,10 +49,12 @@ function sheetXml({ rows }: Sheet): string {
     (width, at) =>
       `<col min="${at + 1}" max="${at + 1}" width="${width}" customWidth="1"${isText(rows, at) ? ` style="${STYLE.text}"` : ""}/>`,
   );
-  const data = rows.map(
-    (row, at) => `<row r="${at + 1}">${row.map((cell, column) => cellXml(cell, column, at)).join("")}</row>`,
-  );
-  return `<worksheet ${MAIN}>${columns.length > 0 ? `<cols>${columns.join("")}</cols>` : ""}<sheetData>${data.join("")}</sheetData></worksheet>`;
+  yield `${PROLOGUE}<worksheet ${MAIN}>${columns.length > 0 ? `<cols>${columns.join("")}</cols>` : ""}<sheetData>`;
+  const rowXml = (row: readonly Cell[], at: number) =>
+    `<row r="${at + 1}">${row.map((cell, column) => cellXml(cell, column, at)).join("")}</row>`;
+  for (const [piece, some] of chunks(rows, ROWS_PER_PIECE).entries())
+    yield some.map((row, at) => rowXml(row, piece * ROWS_PER_PIECE + at)).join("");
+  yield "</sheetData></worksheet>";
 }
 
 const isText = (rows: Sheet["rows"], column: number) => !rows.some((row) => typeof row[column] === "number");
@@ -62,8 +67,8 @@ const relations = (targets: [type: string, target: string][]) =>
 const contentType = (part: string, type: string) =>
   `<Override PartName="/xl/${part}" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.${type}+xml"/>`;
 
-/** An xlsx file of these sheets. */
-export function workbookOf(sheets: readonly Sheet[]): Promise<Uint8Array> {
+/** The files that are zipped into an xlsx, each made a piece at a time. */
+export function workbookParts(sheets: readonly Sheet[]): (readonly [path: string, pieces: Iterable<string>])[] {
   const paths = sheets.map((_, at) => `worksheets/sheet${at + 1}.xml`);
   const listed = sheets.map(
     ({ name }, at) =>
@@ -86,10 +91,15 @@ export function workbookOf(sheets: readonly Sheet[]): Promise<Uint8Array> {
       relations([...paths.map((path): [string, string] => ["worksheet", path]), ["styles", "styles.xml"]]),
     ],
     ["xl/styles.xml", STYLES],
-    ...sheets.map((sheet, at): [string, string] => [`xl/${paths[at]}`, sheetXml(sheet)]),
   ];
-  const files = parts.map(
-    ([path, xml]) => [path, strToU8(`<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n${xml}`)] as const,
-  );
+  return [
+    ...parts.map(([path, xml]) => [path, [PROLOGUE + xml]] as const),
+    ...sheets.map((sheet, at) => [`xl/${paths[at]}`, sheetXml(sheet)] as const),
+  ];
+}
+
+/** An xlsx file of these sheets. */
+export function workbookOf(sheets: readonly Sheet[]): Promise<Uint8Array> {
+  const files = workbookParts(sheets).map(([path, pieces]) => [path, strToU8([...pieces].join(""))] as const);
   return Promise.resolve(zipSync(Object.fromEntries(files), { level: 3 }));
 }

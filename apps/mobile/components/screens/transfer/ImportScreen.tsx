@@ -28,8 +28,8 @@ const TEXTS = {
   template: ["Descargar plantilla", "Download a template"],
   templateName: ["plantilla.xlsx", "template.xlsx"],
   sending: ["Enviando el archivo: {{percent}} %", "Sending the file: {{percent}}%"],
-  checking: ["Revisando las filas…", "Checking the rows…"],
-  saving: ["Guardando…", "Saving…"],
+  checking: ["Revisando las filas: {{percent}} %", "Checking the rows: {{percent}}%"],
+  saving: ["Guardando: {{percent}} %", "Saving: {{percent}}%"],
   import: ["Importar", "Import"],
   done: ["Listo", "Done"],
 } as const;
@@ -42,15 +42,10 @@ export const ImportScreen = () => {
   const report = reading?.report;
   const saveTemplate = async () =>
     shareFile({ bytes: await importTemplate(words.language), type: XLSX_TYPE }, t("templateName"));
-  const status =
-    progress &&
-    (progress.sent < 1
-      ? t("sending", { percent: Math.floor(progress.sent * 100) })
-      : t(progress.dryRun ? "checking" : "saving"));
 
   const footer = (
     <>
-      {status && <Notice text={status} />}
+      {progress && <Notice text={t(progress.stage, { percent: progress.percent })} />}
       {problem && <Notice tone="alarm" text={words.problem(problem)} />}
       {!reading && <Button icon="file-table-outline" label={t("choose")} onPress={pick} />}
       {reading?.isSaved && <Button label={t("done")} onPress={back} />}

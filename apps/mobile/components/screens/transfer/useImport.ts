@@ -2,7 +2,7 @@ import { type Problem, refuse } from "@equine/domain/common/refusal";
 import { IMPORT_LIMITS, type ImportReport, type SheetChoice } from "@equine/domain/transfer/requests";
 import { getDocumentAsync } from "expo-document-picker";
 import { useState } from "react";
-import { type PickedFile, transferCalls } from "@/api/transferCalls";
+import { type ImportProgress, type PickedFile, transferCalls } from "@/api/transferCalls";
 import { useClinic } from "@/context/clinic";
 import { problemOf } from "@/services/clinicSync";
 import { readLocalFile } from "@/services/localFiles";
@@ -18,21 +18,22 @@ interface Reading {
 export function useImport() {
   const { caller, syncNow } = useClinic();
   const [reading, setReading] = useState<Reading>();
-  const [progress, setProgress] = useState<{ sent: number; dryRun: boolean }>();
+  const [progress, setProgress] = useState<ImportProgress>();
   const [problem, setProblem] = useState<Problem>();
 
   async function submit({ file, choices }: Pick<Reading, "file" | "choices">, dryRun: boolean) {
-    const onProgress = (sent: number) => setProgress((last) => last && { sent, dryRun });
+    const onProgress = (next: ImportProgress) => setProgress((last) => last && next);
     setProblem(undefined);
-    setProgress({ sent: 0, dryRun });
+    setProgress({ stage: "sending", percent: 0 });
     try {
       const report = await transferCalls.importFile(caller, { file, choices, dryRun, onProgress });
       setReading({ file, choices, report, isSaved: !dryRun });
-      if (!dryRun) syncNow();
     } catch (error) {
       setProblem(problemOf(error));
     } finally {
       setProgress(undefined);
+      // An import that was cut short has stored some rows too.
+      if (!dryRun) syncNow();
     }
   }
 
