@@ -31,6 +31,11 @@ export async function ledger({ client: fields = {}, settings, profile, clinic } 
     now: ({ id }) => practice.get("invoice", id),
     pay: ({ id }, amount, more) => practice.add("payment", { invoiceId: id, amount, method: "card", ...more }),
     all: (entity) => practice.list(entity, accountGroup(clientId)),
+    async raise({ id: invoiceId, lines }, amount) {
+      const increases = [{ chargeId: lines[0].chargeId, amount }];
+      const { id } = await practice.add("correction", { clientId, invoiceId, reason: "Error", increases });
+      return practice.get("invoice", id);
+    },
     async correct({ id: invoiceId, clientId }, reductions) {
       const { id } = await practice.add("correction", { clientId, invoiceId, reason: "Error", reductions });
       return practice.get("invoice", id);

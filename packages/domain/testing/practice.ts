@@ -22,6 +22,7 @@ export class Practice extends Staging {
       clinicId: id,
       name: "Equinos de Prueba",
       taxId: "B12345674",
+      address: "Calle Inventada 1, Sevilla",
       sample: false,
       ...clinic,
     });

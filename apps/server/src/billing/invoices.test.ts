@@ -62,3 +62,46 @@ test("two clinics of one account that share a tax id cannot issue in one series,
   expect((await vet.ok("POST", "/invoices", request)).number).toBe("B-0001");
   expect(await vet.attempt("update", "clinic", { id: vet.clinicId, invoiceSeries: "A" })).toBe("series_taken");
 });
+
+test("a quote and payments with only the published fields go from approval to paid", async () => {
+  const vet = await newVet(server);
+  const { clinicId } = vet;
+  const client = {
+    clinicId,
+    name: "Marta",
+    taxId: "12345678Z",
+    iban: null,
+    sepaMandateId: null,
+    email: "m@example.com",
+  };
+  const clientId = await vet.create("client", client);
+  const horseId = await vet.create("horse", { name: "Faraón", clientId });
+  const catalogItemId = await vet.create("catalogItem", {
+    name: "Nivelación",
+    prices: ["95.00", "80.00"],
+    vatRate: "0.21",
+  });
+  const line = {
+    id: randomUUID(),
+    horseId,
+    catalogItemId,
+    tier: 2,
+    qty: 2,
+    unitPrice: "80.00",
+    note: "",
+    invoiceId: null,
+  };
+  const quoteId = await vet.create("quote", { clinicId, clientId, lines: [line], status: "draft", total: "1.00" });
+  const request = { id: randomUUID(), quoteId };
+  expect((await vet.call("POST", "/invoices", request)).body.code).toBe("quote_not_approved");
+  await vet.update("quote", quoteId, { status: "approved" });
+  expect(await vet.ok("POST", "/invoices", request)).toMatchObject({ clientId, total: "193.60", status: "issued" });
+  expect((await vet.call("POST", "/invoices", { id: randomUUID(), quoteId })).body.code).toBe("already_invoiced");
+
+  const payment = { invoiceId: request.id, amount: "193.60", method: "sepa", providerRef: null, status: "pending" };
+  const paymentId = await vet.create("payment", payment);
+  expect(await vet.attempt("create", "payment", { ...payment, amount: "0.01" })).toBe("overpayment");
+  await vet.update("payment", paymentId, { status: "confirmed" });
+  expect(await vet.find("invoice", request.id)).toMatchObject({ paid: "193.60", status: "paid" });
+  expect(await vet.find("quote", quoteId)).toMatchObject({ total: "193.60", status: "invoiced" });
+});

@@ -1,14 +1,14 @@
 import { periodRequest } from "@equine/domain/billing/books";
 import { CLIENT_PAPERS, clientPaper } from "@equine/domain/billing/clientPapers";
 import { readInvoicePaper } from "@equine/domain/billing/invoicePaper";
-import { settingsId, settingsOf } from "@equine/domain/billing/taxes";
+import { stationeryOf } from "@equine/domain/billing/paperParts";
+import { settingsId } from "@equine/domain/billing/taxes";
 import * as field from "@equine/domain/common/fields";
 import { refuse } from "@equine/domain/common/refusal";
 import { fileNameOf } from "@equine/domain/documents/paper";
 import { LANGUAGES } from "@equine/domain/language/phrases";
 import { fill } from "@equine/domain/language/wording";
 import { createOrUpdate } from "@equine/domain/model/writes";
-import sharp from "sharp";
 import { z } from "zod";
 import { ClinicReader } from "../data/clinicReader";
 import { changeClinic } from "../data/clinicTransaction";
@@ -28,6 +28,7 @@ const MAIL_TEXT = [
 
 async function shrunkLogo(base64: string): Promise<string> {
   const picture = (await cleanFile(Buffer.from(base64, "base64"))).thumbnail ?? refuse("unsupported_file");
+  const { default: sharp } = await import("sharp");
   const png = await sharp(picture)
     .resize(288, 224, { fit: "inside", withoutEnlargement: true })
     .png({ palette: true })
@@ -92,9 +93,9 @@ export const paperRoutes: Routes = (app, services) => {
       const client = await visibleRecord(services, member, "client", clientId);
       // An owner does not see their quote while it is a draft.
       if (kind === "quote") await visibleRecord(services, member, "quote", id);
-      const desk = await deskOf(member);
-      const settings = await settingsOf(desk.read);
-      return sendPdf(reply, await clientPaper(kind, { ...desk, settings, client, now: nowOf(services) }, id));
+      const { read, clinic } = await deskOf(member);
+      const desk = { ...(await stationeryOf(read, clinic)), read, client, now: nowOf(services) };
+      return sendPdf(reply, await clientPaper(kind, desk, id));
     },
   );
 

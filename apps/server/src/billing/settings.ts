@@ -4,7 +4,7 @@ import { z } from "zod";
 /** Sending to the tax agency is off unless the operator sets all of the first four. None has a default. */
 export const billingSettings = {
   TAX_AGENCY_URL: z.url({ protocol: /^https$/ }).optional(),
-  /** Encrypts clinics' certificates. It is kept out of the database, and so out of its backups. */
+  /** Encrypts clinics' certificates. It is kept out of the database. */
   CERTIFICATE_KEY: z.string().min(32).optional(),
   PRODUCER_NAME: z.string().max(120).optional(),
   PRODUCER_TAX_ID: spanishTaxId.optional(),

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { giveMedicines, labelOf } from "@equine/domain/kit/giving";
+import { giveMedicines } from "@equine/domain/kit/giving";
+import { labelOf } from "@equine/domain/kit/label";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { newVet, op } from "../../testing/client";
 import { pdfText } from "../../testing/pdf";
@@ -33,11 +34,15 @@ describe("with no service", () => {
     expect(await use({ qty: 0.5, userId: randomUUID() })).toBe("sent");
     expect((await vet.find("kitItem", kitItemId)).qty).toBe(1.5);
     expect((await vet.all("auditLog")).filter(({ entity }) => entity === "kitMovement")).toHaveLength(2);
+    expect(await vet.all("prescription")).toMatchObject([
+      { supply: "from_kit", medicines: [{ batch: "L1", qty: 0.5 }] },
+    ]);
     const reply = await vet.ok("POST", "/prescriptions", { horseId, drug: "Penicilina", dose: "20 ml", duration: 5 });
     expect(await vet.ok("GET", `/prescriptions/${reply.id}`)).toMatchObject({
       status: "draft",
-      medicines: [{ days: 5 }],
+      medicines: [{ days: 5, antibioticClass: "ema_unchecked" }],
     });
+    expect((await vet.ok("POST", "/prescriptions", { treatmentId: reply.treatmentId })).id).toBe(reply.id);
     expect(
       await vet.attempt("create", "prescription", { horseId, treatmentId: reply.treatmentId, status: "draft" }),
     ).toBe("sent");
@@ -121,6 +126,12 @@ describe("with a service", () => {
     await Promise.all([send(), send()]);
     expect(await send()).toMatchObject({ status: "issued", externalRef: "PRUEBA-1" });
     expect(service.issued).toHaveLength(1);
+  });
+
+  test("a script's prescription takes its label from the product of that name", async () => {
+    const { vet, horseId } = await stockedClinic(server);
+    const request = { horseId, drug: "flunixino", dose: "10 ml", duration: 3, qty: 30, indication: "Cólico" };
+    expect(await vet.ok("POST", "/prescriptions", request)).toMatchObject({ status: "issued" });
   });
 
   test("an incomplete or narcotic prescription is not sent", async () => {

@@ -1,21 +1,24 @@
 import * as field from "@equine/domain/common/fields";
+import { stationeryOf } from "@equine/domain/billing/paperParts";
 import { newId } from "@equine/domain/common/ids";
 import { refuse } from "@equine/domain/common/refusal";
 import { dayOf } from "@equine/domain/common/time";
 import { KIT_USERS } from "@equine/domain/kit/listed";
+import { medicineNamed } from "@equine/domain/kit/medicine";
 import { prescribe } from "@equine/domain/kit/prescribing";
 import { prescriptionPaper } from "@equine/domain/kit/prescriptionPaper";
 import { partiesForIssue } from "@equine/domain/kit/prescriptionRules";
 import { isOpen } from "@equine/domain/kit/prescriptions";
 import { REPORTS } from "@equine/domain/kit/reports/byKind";
 import { REPORT_KINDS, reportPaper, reportQuery } from "@equine/domain/kit/reports/report";
-import { create, update, type Write } from "@equine/domain/model/writes";
+import { label } from "@equine/domain/kit/shapes";
+import { create, patched, update, type Write } from "@equine/domain/model/writes";
 import { z } from "zod";
 import { ClinicReader } from "../data/clinicReader";
 import { changeClinic, type ClinicTransaction } from "../data/clinicTransaction";
 import { visibleRecord } from "../data/visibleRecord";
 import { sendPdf } from "../documents/pdf";
-import { describe, idParams, memberOf, type Routes } from "../http/guards";
+import { describe, idParams, type Member, memberOf, type Routes } from "../http/guards";
 import { followUp, relay } from "./relay";
 
 const about = (summary: string) => describe("Kit", summary);
@@ -29,12 +32,16 @@ const prescriptionRequest = z.object({
   drug: field.text().optional(),
   dose: field.text().optional(),
   duration: field.integer(1, 3650).default(1),
+  /** What Annex III asks for besides, where the product does not say it. */
+  qty: field.quantity.optional(),
+  route: label.route,
+  withdrawalDays: label.withdrawalDays,
   indication: field.text(300).optional(),
 });
 
 async function draftOf(transaction: ClinicTransaction, id: string, body: z.output<typeof prescriptionRequest>) {
   const { read } = transaction;
-  const { treatmentId, drug, dose, duration: days } = body;
+  const { treatmentId, drug, dose, duration: days, qty, route, withdrawalDays } = body;
   if (treatmentId) {
     const { horseId } = (await read.get("treatment", treatmentId)) ?? refuse("missing_reference", "treatmentId");
     return [create("prescription", { id, horseId, treatmentId })];
@@ -45,13 +52,18 @@ async function draftOf(transaction: ClinicTransaction, id: string, body: z.outpu
     horse: horse ?? refuse("missing_reference", "horseId"),
     prescriptionId: id,
     today,
-    product: (await read.list("product")).find(({ name }) => name === drug),
-    typed: { drug, dose, days },
+    product: await medicineNamed(read, drug ?? ""),
+    typed: patched({ drug, dose, days }, { qty, route, withdrawalDays }),
   });
 }
 
 export const kitRoutes: Routes = (app, services) => {
   const relaysFor = ({ sample }: { sample: boolean }) => Boolean(services.settings.PRESCRIPTION_SERVICE_URL) && !sample;
+  const stationeryFor = async (member: Member) =>
+    stationeryOf(
+      new ClinicReader(services.db, member.clinicId),
+      await visibleRecord(services, member, "clinic", member.clinicId),
+    );
 
   app.get(
     "/prescriptions/service",
@@ -73,9 +85,15 @@ export const kitRoutes: Routes = (app, services) => {
     },
     async (request) => {
       const member = memberOf(request);
-      const { id = newId(), indication } = request.body;
+      const { treatmentId = "", indication } = request.body;
       const prescription = await changeClinic(services, member, async (transaction) => {
         const { read } = transaction;
+        // A treatment has one prescription. A second would be reported as a second course.
+        const earlier = await read.get(
+          "prescription",
+          (await read.get("treatment", treatmentId))?.prescriptionId ?? "",
+        );
+        const id = earlier?.id ?? request.body.id ?? newId();
         const current = async () => (await read.get("prescription", id)) ?? refuse("not_found");
         const writes: Write[] = (await read.get("prescription", id))
           ? []
@@ -110,8 +128,7 @@ export const kitRoutes: Routes = (app, services) => {
     async (request, reply) => {
       const member = memberOf(request);
       const prescription = await visibleRecord(services, member, "prescription", request.params.id);
-      const clinic = await visibleRecord(services, member, "clinic", member.clinicId);
-      return sendPdf(reply, prescriptionPaper(prescription, clinic));
+      return sendPdf(reply, prescriptionPaper(prescription, await stationeryFor(member)));
     },
   );
 
@@ -128,8 +145,7 @@ export const kitRoutes: Routes = (app, services) => {
     async (request, reply) => {
       const member = memberOf(request);
       const report = await REPORTS[request.params.kind](new ClinicReader(services.db, member.clinicId), request.query);
-      const clinic = await visibleRecord(services, member, "clinic", member.clinicId);
-      return sendPdf(reply, reportPaper(report, clinic, request.query.language));
+      return sendPdf(reply, reportPaper(report, await stationeryFor(member), request.query.language));
     },
   );
 };

@@ -102,6 +102,11 @@ export const quote = declareEntity(
   },
 );
 
+const lineChanges = z
+  .array(z.strictObject({ chargeId: field.id, amount: field.positiveMoney }))
+  .min(1, "nothing_to_correct")
+  .max(MOST_INVOICE_LINES);
+
 /** The order for a corrective invoice, which the server issues with the same id. */
 export const correction = declareEntity(
   {
@@ -109,12 +114,9 @@ export const correction = declareEntity(
       clientId: field.id,
       invoiceId: field.id,
       reason: field.text(300),
-      /** What comes off each line, before tax. Absent to cancel the whole invoice. */
-      reductions: z
-        .array(z.strictObject({ chargeId: field.id, amount: field.positiveMoney }))
-        .min(1, "nothing_to_correct")
-        .max(MOST_INVOICE_LINES)
-        .optional(),
+      /** What comes off each line and what is added to it, before tax. With neither, the invoice is cancelled. */
+      reductions: lineChanges.optional(),
+      increases: lineChanges.optional(),
     },
   },
   {

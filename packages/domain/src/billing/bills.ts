@@ -1,13 +1,14 @@
 // A bill is an invoice, or the draft that is waiting to become one. Screens treat the two alike.
 import { sortBy } from "../common/lists";
 import type { Money } from "../common/money";
-import type { Instant } from "../common/time";
+import { refuse } from "../common/refusal";
+import { dayOf, type Instant } from "../common/time";
 import type { Stored } from "../model/entities";
 import { accountGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
-import { invoiceLines } from "./issuing";
+import { linesOf } from "./lines";
 import { findBill, owedOn, paymentsOf, stillPayable } from "./payments";
-import { type Terms, underTerms } from "./taxes";
+import type { Terms } from "./taxes";
 
 export interface Bill {
   id: string;
@@ -41,17 +42,23 @@ export async function billsIn(read: Reader, group: string): Promise<Bill[]> {
   return sortBy(bills.values(), ({ at, invoice }) => at + (invoice?.number ?? ""), "desc");
 }
 
+/** A charge may have gone since, in which case the server will refuse the draft. */
+async function draftedLines(read: Reader, draft: Stored<"invoiceDraft">) {
+  const [clinic] = await read.list("clinic");
+  const charges = await Promise.all(draft.chargeIds.map((id) => read.get("charge", id, accountGroup(draft.clientId))));
+  const held = charges.filter((charge) => charge !== undefined);
+  return linesOf(read, draft, held, dayOf(draft.at, (clinic ?? refuse("not_found")).timeZone));
+}
+
 export async function billDetail(read: Reader, clientId: string, id: string): Promise<BillDetail | undefined> {
   const record = await findBill(read, clientId, id);
   if (!record) return undefined;
   const bill = billOf(record);
   const payments = sortBy(await paymentsOf(read, clientId, id), ({ at }) => at);
-  const drafted = async () =>
-    (await read.list("charge", accountGroup(clientId))).filter(({ invoiceId }) => invoiceId === id);
   return {
     ...bill,
     customerName: bill.invoice?.customer.name ?? (await read.get("client", clientId))?.name ?? "",
-    lines: bill.invoice?.lines ?? underTerms(await invoiceLines(read, await drafted()), record.terms),
+    lines: "number" in record ? record.lines : await draftedLines(read, record),
     terms: record.terms,
     payments,
     payable: stillPayable(owedOn(record), payments),

@@ -10,7 +10,7 @@ import type { Reader } from "../model/rules";
 import { debtorsByAge } from "./debtors";
 import { unbilledWork } from "./drafts";
 import { OPEN_QUOTES } from "./fields";
-import { amountsOf, dueOf, termsFor } from "./taxes";
+import { dueOf } from "./taxes";
 import { negated, sumOf } from "./totals";
 
 export interface Period {
@@ -95,11 +95,7 @@ export function incomeByService({ invoices }: Books): { name: string; amount: Mo
 /** What is still to come in, from the surest to the least sure. */
 export async function expectedMoney(read: Reader, today: Day) {
   const { total: owed, overdue } = await debtorsByAge(read, today);
-  const payers = await Promise.all(
-    (await unbilledWork(read)).map(async ({ clientId, charges }) =>
-      dueOf(amountsOf(charges, await termsFor(read, clientId))),
-    ),
-  );
+  const payers = (await unbilledWork(read)).map(({ due }) => due);
   const quotes = (await read.list("quote", OPEN_QUOTES)).filter(
     ({ status, workedAt }) => status === "approved" && !workedAt,
   );

@@ -70,11 +70,15 @@ function opening(desk: Desk, at: Instant, ...more: { label: string; lines: strin
   return { type: "facts" as const, facts: [customerFact(client, language), date, ...more] };
 }
 
-const own = async <E extends "quote" | "payment" | "credit" | "mandate">(
+async function own<E extends "quote" | "payment" | "credit" | "mandate">(
   { read, client }: Desk,
   entity: E,
   id: string,
-) => (await read.list(entity, accountGroup(client.id))).find((record) => record.id === id);
+) {
+  const record = await read.get(entity, id, accountGroup(client.id));
+  // The server finds a record by its id alone.
+  return record?.clientId === client.id ? record : undefined;
+}
 
 async function quotePaper(desk: Desk, id: string): Promise<Paper> {
   const quote = (await own(desk, "quote", id)) ?? refuse("not_found");

@@ -4,6 +4,7 @@ import { ledger } from "../../testing/ledger";
 import { outcomeOf } from "../../testing/practice";
 import { splitMoney, sumMoney } from "../common/money";
 import { update } from "../model/writes";
+import { isCorrectedSince } from "./corrections";
 import { creditOf } from "./credit";
 import { unbilledWork } from "./drafts";
 import { outstandingOn } from "./payments";
@@ -81,13 +82,15 @@ test("a cancellation frees the work, and its payments carry over to the next inv
     expect(await outcomeOf(pay(closed, "1"))).toBe("overpayment");
   }
   await practice.save([update("serviceLine", line, { unitPrice: "80" })]);
-  expect(await invoice()).toMatchObject({ number: "A-0002", total: "96.80", paid: "96.80", status: "paid" });
+  const second = await invoice();
+  expect(second).toMatchObject({ number: "A-0002", total: "96.80", paid: "96.80", status: "paid" });
   expect(await creditOf(practice, clientId)).toBe("24.20");
   await practice.save([update("payment", payment, { status: "failed" })]);
   expect(await outcomeOf(practice.add("credit", { clientId, kind: "refund", amount: "1", method: "cash" }))).toBe(
     "not_enough_credit",
   );
-  expect(await creditOf(practice, clientId)).toBe("-96.80");
+  expect(await creditOf(practice, clientId)).toBe("0.00");
+  expect(outstandingOn(await now(second))).toBe("96.80");
 });
 
 test("cancelling one co-owner's invoice leaves the line frozen for the other", async () => {
@@ -119,4 +122,31 @@ test("verification finds an altered, a missing and a lost last invoice", async (
       records.filter(({ serial }) => serial !== 2),
     ),
   ).toEqual(["record"]);
+});
+
+test("a corrective raises a price, which reopens a paid invoice, and a cancellation still comes to zero", async () => {
+  const { bill, pay, raise, correct, now, all } = await ledger();
+  const original = await bill("100");
+  await pay(original, "121");
+  expect(await raise(original, "10.05")).toMatchObject({ number: "A.R-0001", base: "10.05", total: "12.16" });
+  const raised = await now(original);
+  expect([raised.status, outstandingOn(raised)]).toEqual(["partial", "12.16"]);
+  expect([isCorrectedSince(raised, original), isCorrectedSince(original, raised)]).toEqual([true, false]);
+  await correct(original);
+  expect(sumMoney((await all("invoice")).map(({ total }) => total))).toBe("0.00");
+});
+
+test("a simplified invoice cannot be raised past its limit", async () => {
+  const { bill, raise } = await ledger({ client: { taxId: null } });
+  expect(await outcomeOf(raise(await bill("300"), "31"))).toBe("simplified_too_large");
+});
+
+test("when part of the money behind a carried payment is returned, only that part is owed again", async () => {
+  const { practice, clientId, bill, invoice, correct, now, pay } = await ledger();
+  const original = await bill("100");
+  const [returned] = [await pay(original, "21"), await pay(original, "100")];
+  await correct(original);
+  const second = await invoice();
+  await practice.save([update("payment", returned, { status: "failed" })]);
+  expect([outstandingOn(await now(second)), await creditOf(practice, clientId)]).toEqual(["21.00", "0.00"]);
 });

@@ -2,8 +2,9 @@ import { groupBy, sortBy } from "../common/lists";
 import { type Money, sumMoney } from "../common/money";
 import { type Day, daysBetween } from "../common/time";
 import type { Stored } from "../model/entities";
-import { UNPAID } from "../model/groups";
+import { accountGroup, UNPAID } from "../model/groups";
 import type { Reader } from "../model/rules";
+import { isUnpaid } from "./fields";
 import { outstandingOn } from "./payments";
 
 type Invoice = Stored<"invoice">;
@@ -24,7 +25,7 @@ const debtIn = (invoices: readonly Invoice[]): Debt => ({
 
 /** What a client owes, after withholding, corrections and confirmed payments. */
 export const debtOf = async (read: Reader, clientId: string): Promise<Debt> =>
-  debtIn((await read.list("invoice", UNPAID)).filter((invoice) => invoice.clientId === clientId));
+  debtIn((await read.list("invoice", accountGroup(clientId))).filter(isUnpaid));
 
 export async function debtorsByAge(read: Reader, today: Day) {
   const unpaid = await read.list("invoice", UNPAID);

@@ -1,18 +1,21 @@
+import { dequal } from "dequal";
 import { groupBy, sortBy, unique } from "../common/lists";
 import { exceeds, type Money } from "../common/money";
-import { refuse } from "../common/refusal";
+import { type Problem, Refusal, refuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
 import { accountGroup, horseGroup, UNBILLED } from "../model/groups";
 import type { Reader, Rules } from "../model/rules";
 import { create, update, type Write } from "../model/writes";
+import { deductionsFrom, openAdvances } from "./advances";
+import { taxablesOf } from "./lines";
 import { amountsOf, dueOf, type Terms, termsFor } from "./taxes";
-import { totalsOf } from "./totals";
+import { type Taxable, totalsOf } from "./totals";
 
 type Charge = Stored<"charge">;
 type Draft = Stored<"invoiceDraft">;
 
 /** The most that an invoice may come to, tax included, without the customer's tax id and address. */
-const SIMPLIFIED_LIMIT = "400.00";
+export const SIMPLIFIED_LIMIT = "400.00";
 
 export interface PayerBalance {
   clientId: string;
@@ -26,8 +29,23 @@ export const byPayer = (charges: readonly Charge[]): PayerBalance[] =>
     ([clientId, owed]) => ({ clientId, charges: sortBy(owed, ({ at, id }) => at + id), total: totalsOf(owed).total }),
   );
 
-export const unbilledWork = async (read: Reader): Promise<PayerBalance[]> =>
-  byPayer(await read.list("charge", UNBILLED));
+/** What an invoice of this work would say today: the client's terms, the advances that it deducts, and its amounts. */
+export async function proposalFor(read: Reader, clientId: string, work: readonly Taxable[], given?: Terms) {
+  const terms = given ?? (await termsFor(read, clientId));
+  const proposal = { clientId, terms, deductions: deductionsFrom(await openAdvances(read, clientId), work, terms) };
+  return { ...proposal, amounts: amountsOf(taxablesOf(proposal, work), terms) };
+}
+
+/** Each payer's part of some work, with the total that its invoice would have and what they would hand over. */
+export const balancesOf = (read: Reader, charges: readonly Charge[]): Promise<(PayerBalance & { due: Money })[]> =>
+  Promise.all(
+    byPayer(charges).map(async (payer) => {
+      const { amounts } = await proposalFor(read, payer.clientId, payer.charges);
+      return { ...payer, total: amounts.total, due: dueOf(amounts) };
+    }),
+  );
+
+export const unbilledWork = async (read: Reader) => balancesOf(read, await read.list("charge", UNBILLED));
 
 /** With no `terms`, the client's present ones apply. */
 export const draftInvoice = (
@@ -43,6 +61,9 @@ export const draftInvoice = (
     chargeIds: charges.map((charge) => charge.id),
     total: totalsOf(charges).total,
   });
+
+export const draftAdvance = (clientId: string, advance: Money, id: string): Write =>
+  create("invoiceDraft", { id, clientId, advance, chargeIds: [], total: "0.00" });
 
 export const chargesOfDraft = (
   read: Reader,
@@ -65,31 +86,50 @@ export async function quotesOfCharges(read: Reader, charges: readonly Charge[]):
   return quotes.filter((quote) => quote !== undefined);
 }
 
-export function invoiceKind(client: Stored<"client">, total: Money): "full" | "simplified" {
-  if (client.taxId && client.address) return "full";
-  if (!exceeds(total, SIMPLIFIED_LIMIT)) return "simplified";
-  return refuse("fiscal_data_missing", client.taxId ? "address" : "taxId", {
-    client: client.name,
-    amount: SIMPLIFIED_LIMIT,
-  });
+export const invoiceKind = ({ taxId, address }: Stored<"client">): "full" | "simplified" =>
+  taxId && address ? "full" : "simplified";
+
+/** What the law wants on an invoice of this total, and one of the parties lacks. */
+export function fiscalProblem(clinic: Stored<"clinic">, client: Stored<"client">, total: Money): Problem | undefined {
+  if (invoiceKind(client) === "full") return clinic.address ? undefined : { code: "clinic_address_missing" };
+  if (!exceeds(total, SIMPLIFIED_LIMIT)) return undefined;
+  const params = { client: client.name, amount: SIMPLIFIED_LIMIT };
+  return { code: "fiscal_data_missing", field: client.taxId ? "address" : "taxId", params };
+}
+
+/** Refuses a draft whose work has changed, or whose advances a colleague has deducted, since the user saw it. */
+async function requireAsSeen(read: Reader, draft: Draft): Promise<void> {
+  const { clientId, terms, deductions = [] } = draft;
+  const charges = await chargesOfDraft(read, draft);
+  if (charges.some(({ invoiceId }) => invoiceId)) refuse("already_invoiced");
+  const open = deductions.length > 0 ? await openAdvances(read, clientId) : [];
+  const named = unique(deductions.map(({ advanceId }) => advanceId)).flatMap((id) =>
+    open.filter(({ advanceId }) => advanceId === id),
+  );
+  if (totalsOf(charges).total !== draft.total || !dequal(deductionsFrom(named, charges, terms), deductions))
+    refuse("total_changed", undefined, { amount: (await proposalFor(read, clientId, charges, terms)).amounts.total });
 }
 
 export const invoiceDraftRules: Rules<"invoiceDraft"> = {
-  async defaults({ clientId, chargeIds, terms: given }, { read, now }) {
+  async defaults({ id, clientId, chargeIds, advance, ...given }, { read, now }) {
     if (!clientId || !chargeIds) return { at: now };
-    const terms = given ?? (await termsFor(read, clientId));
-    const amounts = amountsOf(await chargesOfDraft(read, { clientId, chargeIds }), terms);
-    return { at: now, terms, gross: amounts.total, due: dueOf(amounts) };
+    const charges = await chargesOfDraft(read, { clientId, chargeIds });
+    const terms = given.terms ?? (await termsFor(read, clientId));
+    const deductions = given.deductions ?? (await proposalFor(read, clientId, charges, terms)).deductions;
+    const amounts = amountsOf(taxablesOf({ id, clientId, terms, advance, deductions }, charges), terms);
+    return { at: now, terms, deductions, gross: amounts.total, due: dueOf(amounts) };
   },
 
   async check(draft, _, { read, clinic }) {
+    const { id, clientId, chargeIds, advance, gross } = draft;
+    if (chargeIds.length === 0 && !advance) refuse("nothing_to_invoice", "chargeIds");
+    if (chargeIds.length > 0 && advance) refuse("invalid_value", "advance");
     if (clinic.invoicingHeld) refuse("invoicing_held");
-    if (await read.get("invoice", draft.id, accountGroup(draft.clientId))) refuse("already_exists");
-    const charges = await chargesOfDraft(read, draft);
-    if (charges.some(({ invoiceId }) => invoiceId)) refuse("already_invoiced");
-    const { total } = totalsOf(charges);
-    if (total !== draft.total) refuse("total_changed", undefined, { amount: total });
-    invoiceKind((await read.get("client", draft.clientId)) ?? refuse("missing_reference", "clientId"), draft.gross);
+    if (await read.get("invoice", id, accountGroup(clientId))) refuse("already_exists");
+    await requireAsSeen(read, draft);
+    const client = (await read.get("client", clientId)) ?? refuse("missing_reference", "clientId");
+    const problem = fiscalProblem(clinic, client, gross);
+    if (problem) throw new Refusal(problem);
   },
 
   async follow({ next }, { read }) {

@@ -4,7 +4,7 @@ import { LANGUAGES } from "../language/phrases";
 import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
 import { accountGroup, booksGroup, horseGroup, UNBILLED, UNPAID } from "../model/groups";
 import { CLINICIANS, type Grant } from "../team/roles";
-import { METHODS, MONEY_READERS, MOST_INVOICE_LINES, taxTerms } from "./fields";
+import { isUnpaid, METHODS, MONEY_READERS, MOST_INVOICE_LINES, OPEN_ADVANCES, taxTerms } from "./fields";
 
 export { billingSettings, taxProfile, quote, correction, credit } from "./accountEntities";
 export { mandate, sepaBatch } from "./sepa/entities";
@@ -92,12 +92,21 @@ export const charge = declareEntity(
   },
 );
 
+const advanceFigures = { vatRate: field.fraction, net: field.money, tax: field.money };
+
 /** An invoice waiting for its number. The server replaces it with the invoice of the same id. */
 export const invoiceDraft = declareEntity(
   {
     fields: {
       clientId: field.id,
-      chargeIds: z.array(field.id).min(1, "nothing_to_invoice").max(MOST_INVOICE_LINES),
+      chargeIds: z.array(field.id).max(MOST_INVOICE_LINES),
+      /** In place of charges: what the client handed over before the work, tax included. */
+      advance: field.positiveMoney.optional(),
+      /** What earlier advances take off this work. */
+      deductions: z
+        .array(z.strictObject({ advanceId: field.id, ...advanceFigures }))
+        .max(MOST_INVOICE_LINES)
+        .optional(),
       /** The work at its own rates, as the user saw it. The server issues no invoice if that has changed. */
       total: field.money,
       terms: taxTerms.optional(),
@@ -121,6 +130,16 @@ const party = z.object({
   country: z.string().optional(),
 });
 
+const invoiceLine = z.object({
+  ...chargedWork,
+  serviceLineId: field.id.optional(),
+  horseId: field.id.optional(),
+  horseName: z.string(),
+  /** On a line about an advance, the id of the advance's invoice. */
+  chargeId: field.id,
+  advance: z.object({ tax: z.string(), number: z.string().optional() }).optional(),
+});
+
 export const invoice = declareEntity(
   {
     fields: {
@@ -134,7 +153,7 @@ export const invoice = declareEntity(
       language: z.enum(LANGUAGES),
       issuer: party,
       customer: party,
-      lines: z.array(z.object({ ...chargedWork, chargeId: field.id, horseName: z.string() })),
+      lines: z.array(invoiceLine),
       taxes: z.array(z.object({ rate: z.string(), base: z.string(), tax: z.string() })),
       base: z.string(),
       total: z.string(),
@@ -144,8 +163,11 @@ export const invoice = declareEntity(
       dueDate: field.day.optional(),
       /** On a corrective invoice, whose amounts are the differences. */
       corrects: z.object({ id: field.id, number: z.string(), date: field.day, reason: z.string() }).optional(),
-      /** What its corrective invoices have taken off the amount to pay. */
+      /** What its corrective invoices have taken off the amount to pay. Below zero when they have raised it. */
       reducedBy: z.string().optional(),
+      timesCorrected: z.number().optional(),
+      /** On an advance's invoice, what later ones have still to deduct. */
+      advanceLeft: z.object({ vatRate: z.string(), net: z.string(), tax: z.string() }).optional(),
       /** The tax agency's address for checking it. Only on invoices issued while their records are being sent. */
       checkUrl: z.string().optional(),
       paid: z.string(),
@@ -160,12 +182,13 @@ export const invoice = declareEntity(
     audited: true,
     references: { clientId: "client" },
     audience: clientAudience,
-    groups: ({ clientId, date, status }) => [
+    groups: ({ clientId, date, status, advanceLeft }) => [
       accountGroup(clientId),
       booksGroup(date),
-      (status === "issued" || status === "partial") && UNPAID,
+      isUnpaid({ status }) && UNPAID,
+      Number(advanceLeft?.net) > 0 && OPEN_ADVANCES,
     ],
-    urgent: ({ status }) => status === "issued" || status === "partial",
+    urgent: ({ status, advanceLeft }) => isUnpaid({ status }) || Number(advanceLeft?.net) > 0,
   },
 );
 
@@ -186,7 +209,7 @@ export const payment = declareEntity(
   {
     read: MONEY_READERS,
     write: ["billing"],
-    editable: ["status", "providerRef", "failureReason"],
+    editable: ["status", "providerRef", "failureReason", "at"],
     audited: true,
     references: { invoiceId: "invoice", clientId: "client" },
     audience: clientAudience,

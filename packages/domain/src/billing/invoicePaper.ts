@@ -4,6 +4,7 @@ import { formats } from "../language/formats";
 import { inLanguage, say } from "../language/phrases";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
+import { isUnpaid } from "./fields";
 import { customerFact, headed, linesTable, paragraphs, type Stationery, totalRows } from "./paperParts";
 import { outstandingOn, paymentsOf } from "./payments";
 import { settingsOf } from "./taxes";
@@ -90,7 +91,7 @@ export function invoicePaper(
 
 /** The same with the clinic's logo and note, and with the day of a direct debit that is under way. */
 export async function readInvoicePaper(read: Reader, invoice: Stored<"invoice">, clinic: Stored<"clinic">) {
-  const payments = await paymentsOf(read, invoice.clientId, invoice.id);
+  const payments = isUnpaid(invoice) ? await paymentsOf(read, invoice.clientId, invoice.id) : [];
   const debit = payments.find(({ method, status }) => method === "sepa" && status === "pending");
   const debitOn = debit && dayOf(debit.at, clinic.timeZone);
   return invoicePaper(invoice, clinic, { settings: await settingsOf(read), debitOn });

@@ -1,20 +1,21 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { derivedId } from "../common/ids";
-import { sortBy } from "../common/lists";
 import { exceeds, subtractMoney } from "../common/money";
 import { addDays } from "../common/time";
 import { refuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
-import type { Reader, RuleBook, RuleContext } from "../model/rules";
+import type { RuleBook, RuleContext } from "../model/rules";
 import { create, type Patch, remove, update, type Write } from "../model/writes";
+import { advanceLeftRules } from "./advances";
 import { newChainAfterRestore, registerInvoice } from "./agency/records";
-import { correctedInvoice, differenceOf, freeWork } from "./corrections";
+import { correctedInvoice, differenceOf, freeWork, isCancellation } from "./corrections";
 import { creditOf } from "./credit";
 import { chargesOfDraft, invoiceKind } from "./drafts";
+import { linesOf } from "./lines";
 import { settle, settlement } from "./payments";
 import type { NumberingConfirmation } from "./requests";
-import { amountsOf, dueOf, settingsOf, underTerms } from "./taxes";
+import { amountsOf, dueOf, settingsOf } from "./taxes";
 import { lesser } from "./totals";
 
 type Invoice = Stored<"invoice">;
@@ -62,31 +63,6 @@ export function confirmedNumbering(clinic: Clinic, confirmation: NumberingConfir
   return update("clinic", clinic, { ...withSerials(clinic, used), invoicingHeld: null });
 }
 
-/** The lines that an invoice of these charges has: by horse, then in the order of the work. */
-export async function invoiceLines(read: Reader, charges: readonly Stored<"charge">[]): Promise<Invoice["lines"]> {
-  const lines = await Promise.all(
-    sortBy(charges, ({ at, name }) => at + name).map(async (charge) => {
-      const { id, serviceLineId, horseId, name, qty, unitPrice, discount, percent, net, vatRate, date } = charge;
-      const horseName = (await read.get("horse", horseId))?.name ?? "";
-      const line = {
-        chargeId: id,
-        serviceLineId,
-        horseId,
-        horseName,
-        name,
-        qty,
-        unitPrice,
-        percent,
-        net,
-        vatRate,
-        date,
-      };
-      return discount ? { ...line, discount } : line;
-    }),
-  );
-  return sortBy(lines, ({ horseName, horseId }) => horseName + horseId);
-}
-
 type Content = Pick<
   Invoice,
   "id" | "clientId" | "kind" | "language" | "customer" | "lines" | "taxes" | "base" | "total" | "paid" | "status"
@@ -120,13 +96,13 @@ async function issue(draft: Stored<"invoiceDraft">, context: RuleContext): Promi
   const client = (await read.get("client", draft.clientId)) ?? refuse("missing_reference", "clientId");
   const charges = await chargesOfDraft(read, draft);
   const { terms } = draft;
-  const lines = underTerms(await invoiceLines(read, charges), terms);
+  const lines = await linesOf(read, draft, charges, today);
   const amounts = amountsOf(lines, terms);
   const due = dueOf(amounts);
   const content = {
     id: draft.id,
     clientId: client.id,
-    kind: invoiceKind(client, amounts.total),
+    kind: invoiceKind(client),
     language: client.language,
     customer: { name: client.name, taxId: client.taxId, address: client.address, country: client.country },
     dueDate: addDays(today, (await settingsOf(read)).paymentDays),
@@ -157,11 +133,15 @@ async function issueCorrective(correction: Stored<"correction">, context: RuleCo
     ...settlement("0.00", []),
   };
   const reducedBy = subtractMoney(original.reducedBy ?? "0", dueOf(difference));
-  const isCancelled = !correction.reductions;
+  const isCancelled = isCancellation(correction);
   const standing = { ...original, reducedBy, status: isCancelled ? "cancelled" : original.status } as const;
   return [
     ...(await numbered(content, context, original)),
-    update("invoice", original, { reducedBy, status: standing.status }),
+    update("invoice", original, {
+      reducedBy,
+      status: standing.status,
+      timesCorrected: (original.timesCorrected ?? 0) + 1,
+    }),
     ...(await settle(read, standing)),
     ...(isCancelled ? await freeWork(read, original) : []),
   ];
@@ -170,6 +150,7 @@ async function issueCorrective(correction: Stored<"correction">, context: RuleCo
 /** Only the server runs these, inside the clinic's lock, which is what keeps each series gapless. */
 export const issuingRules: RuleBook = {
   clinic: newChainAfterRestore,
+  invoice: advanceLeftRules,
   invoiceDraft: { follow: ({ next }, context) => (next ? issue(next, context) : []) },
   correction: { follow: ({ next }, context) => (next ? issueCorrective(next, context) : []) },
 };

@@ -6,7 +6,8 @@ import { type Block, letterheadOf, type Paper } from "../documents/paper";
 import { dotted, formats } from "../language/formats";
 import { inLanguage, type Language, say } from "../language/phrases";
 import type { Stored } from "../model/entities";
-import { type Amounts, type BillingSettings, dueOf, type Terms } from "./taxes";
+import type { Reader } from "../model/rules";
+import { type Amounts, type BillingSettings, dueOf, settingsOf, type Terms } from "./taxes";
 import { negated, type Priced } from "./totals";
 import { billingWords } from "./words";
 
@@ -20,6 +21,7 @@ const PHRASES = {
   amount: ["Importe", "Amount"],
   discount: ["descuento", "discount"],
   share: ["su parte:", "your share:"],
+  advances: ["Anticipos ya facturados", "Advances already invoiced"],
   base: ["Base imponible", "Taxable amount"],
   on: ["sobre", "on"],
   total: ["Total", "Total"],
@@ -32,6 +34,11 @@ export interface Stationery {
   clinic: Stored<"clinic">;
   settings?: BillingSettings;
 }
+
+export const stationeryOf = async (read: Reader, clinic: Stored<"clinic">): Promise<Stationery> => ({
+  clinic,
+  settings: await settingsOf(read),
+});
 
 export const headed = (
   { clinic, settings }: Stationery,
@@ -48,13 +55,21 @@ export function customerFact({ name, taxId, address, country }: Stored<"invoice"
 }
 
 export interface ShownLine extends Priced {
-  horseId: string;
+  horseId?: string;
   horseName: string;
   name: string;
   net: Money;
   vatRate: string;
+  advance?: { tax: Money; number?: string };
   date?: Day;
   percent?: number;
+}
+
+/** Lines under their horse's name. Advances belong to no horse, and have a heading only when they follow some work. */
+export function sectionsOf<Line extends ShownLine>(lines: readonly Line[], language: Language) {
+  const sections = groupBy(lines, ({ horseId }) => horseId);
+  const otherwise = sections.size > 1 ? say(PHRASES.advances, language) : undefined;
+  return Array.from(sections, ([horseId, own]) => ({ heading: horseId ? own[0]?.horseName : otherwise, lines: own }));
 }
 
 const taxLabel = (terms: Terms | undefined, language: Language) =>
@@ -63,12 +78,13 @@ const taxLabel = (terms: Terms | undefined, language: Language) =>
 export function linesTable(lines: readonly ShownLine[], terms: Terms | undefined, language: Language): Block {
   const words = inLanguage(PHRASES, language);
   const format = formats(language);
-  const sections = Array.from(groupBy(lines, ({ horseId }) => horseId).values(), (ofHorse) => ({
-    heading: ofHorse[0]?.horseName,
-    rows: ofHorse.map(({ date, name, discount, percent = 100, qty, unitPrice, vatRate, net }) => [
+  const sections = sectionsOf(lines, language).map((section) => ({
+    heading: section.heading,
+    rows: section.lines.map(({ date, name, advance, discount, percent = 100, qty, unitPrice, vatRate, net }) => [
       ...(date ? [format.day(date)] : []),
       dotted(
         name,
+        advance?.number,
         discount && `${words.discount} ${format.percent(discount)}`,
         percent !== 100 && `${words.share} ${format.number(percent)}\u00a0%`,
       ),

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { ledger } from "../../testing/ledger";
 import { outcomeOf } from "../../testing/practice";
+import { newId } from "../common/ids";
 import { paperHtml } from "../documents/paperHtml";
 import { update } from "../model/writes";
 import { accountantSheets } from "./accountantSheets";
@@ -8,9 +9,10 @@ import { booksOf, flowByMonth, incomeByService } from "./books";
 import { reminderText } from "./clientPapers";
 import { creditOf } from "./credit";
 import { debtorsByAge } from "./debtors";
+import { unbilledWork } from "./drafts";
 import { invoicePaper } from "./invoicePaper";
 import { planRun } from "./invoiceRun";
-import { settleExtra, spreadPayment } from "./payments";
+import { markCollected, settleExtra, spreadPayment } from "./payments";
 
 test.each([
   [
@@ -126,4 +128,32 @@ test("a month's run leaves out other months, and names the client who lacks fisc
     { name: "Marta", total: "24.20" },
     { name: "Pablo", drafts: [], problem: { code: "fiscal_data_missing", field: "taxId" } },
   ]);
+});
+
+test("cash for an invoice that a colleague issued first pays that colleague's invoice", async () => {
+  const { practice, clientId, bill, now } = await ledger();
+  const theirs = await bill("100");
+  await practice.save(
+    settleExtra(practice, { clientId, invoiceId: newId(), amount: "121.00", method: "cash" }, "kept"),
+  );
+  expect((await now(theirs)).status).toBe("paid");
+});
+
+test("an awaited transfer counts in the month in which it arrives, and its date is then fixed", async () => {
+  const { practice, bill, pay, all } = await ledger();
+  const awaited = await pay(await bill("100"), "121", { method: "transfer", status: "pending" });
+  await practice.save(markCollected([awaited], "2027-05-02T08:00:00.000Z"));
+  const [arrived] = await all("payment");
+  expect(arrived.at).toBe("2027-05-02T08:00:00.000Z");
+  expect(await outcomeOf(practice.save([update("payment", arrived, { at: practice.now })]))).toBe("unchangeable");
+});
+
+test("unbilled work is added up as its invoice will be, and a full invoice needs the clinic's address", async () => {
+  const { practice, work, invoice } = await ledger({
+    profile: { taxTreatment: "farm" },
+    clinic: { address: undefined },
+  });
+  await work("100");
+  expect(await unbilledWork(practice)).toMatchObject([{ total: "110.00" }]);
+  expect(await outcomeOf(invoice())).toBe("clinic_address_missing");
 });

@@ -1,14 +1,17 @@
 import { z } from "zod";
 import * as field from "../common/fields";
-import { derivedId } from "../common/ids";
-import { sortBy } from "../common/lists";
-import { exceeds, type Money, subtractMoney } from "../common/money";
+import { derivedId, newId } from "../common/ids";
+import { groupBy, sortBy } from "../common/lists";
+import { exceeds, type Money, subtractMoney, sumMoney } from "../common/money";
 import { parseOrRefuse, refuse } from "../common/refusal";
+import type { Instant } from "../common/time";
 import type { Stored } from "../model/entities";
 import { accountGroup } from "../model/groups";
 import type { Reader, Rules } from "../model/rules";
 import { create, createOrUpdate, type Patch, remove, update, type Write } from "../model/writes";
 import { requireCashAllowed, requireCredit } from "./credit";
+import { draftAdvance } from "./drafts";
+import { isUnpaid } from "./fields";
 import { dueOf } from "./taxes";
 import { lesser, sumOf } from "./totals";
 
@@ -64,26 +67,35 @@ export async function settle(read: Reader, invoice: Invoice): Promise<Write[]> {
 
 /** A client's invoices that can still take money, oldest first. */
 export async function payableInvoices(read: Reader, clientId: string): Promise<{ invoice: Invoice; amount: Money }[]> {
-  const invoices = await read.list("invoice", accountGroup(clientId));
-  const open = invoices.filter(({ status }) => status === "issued" || status === "partial");
-  const payable = await Promise.all(
-    sortBy(open, ({ issuedAt, number }) => issuedAt + number).map(async (invoice) => ({
-      invoice,
-      amount: stillPayable(owedOn(invoice), await paymentsOf(read, clientId, invoice.id)),
-    })),
-  );
-  return payable.filter(({ amount }) => amount !== "0.00");
+  const open = (await read.list("invoice", accountGroup(clientId))).filter(isUnpaid);
+  const payments = groupBy(await read.list("payment", accountGroup(clientId)), ({ invoiceId }) => invoiceId);
+  return sortBy(open, ({ issuedAt, number }) => issuedAt + number)
+    .map((invoice) => ({ invoice, amount: stillPayable(owedOn(invoice), payments.get(invoice.id) ?? []) }))
+    .filter(({ amount }) => amount !== "0.00");
 }
+
+/** Marks pending payments as collected. A debit keeps its collection date, and a transfer takes the day it arrived. */
+export const markCollected = (payments: readonly Payment[], now: Instant): Write[] =>
+  payments
+    .filter(({ status }) => status === "pending")
+    .map((payment) =>
+      update("payment", payment, { status: "confirmed", at: payment.method === "sepa" ? payment.at : now }),
+    );
+
+/** The payment stays on record, and its invoice is owed again. */
+export const markFailed = (payment: Payment, failureReason: string): Write =>
+  update("payment", payment, { status: "failed", failureReason });
 
 const lumpSum = z.object({ amount: field.positiveMoney });
 type Received = Pick<Patch<"credit">, "amount" | "method" | "providerRef" | "at">;
 
-/** One sum settles these invoices, oldest first, and the rest is kept as credit. */
+/** One sum settles these invoices, oldest first, and the rest is kept as credit or invoiced as an advance. */
 export async function spreadPayment(
   read: Reader,
   clientId: string,
   invoiceIds: readonly string[],
   received: Received,
+  rest: "credit" | "advance" = "credit",
 ): Promise<Write[]> {
   let left = parseOrRefuse(lumpSum, received).amount;
   const writes: Write[] = [];
@@ -93,7 +105,11 @@ export async function spreadPayment(
     writes.push(create("payment", { ...received, clientId, invoiceId: invoice.id, amount }));
     left = subtractMoney(left, amount);
   }
-  return left === "0.00" ? writes : [...writes, create("credit", { ...received, clientId, amount: left })];
+  if (left === "0.00") return writes;
+  const [remainder, invoiceId] = [{ ...received, clientId, amount: left }, newId()];
+  return rest === "credit"
+    ? [...writes, create("credit", remainder)]
+    : [...writes, draftAdvance(clientId, left, invoiceId), create("payment", { ...remainder, invoiceId })];
 }
 
 /** Money that was taken twice with no signal: what the invoice cannot take is kept as credit, or handed back. */
@@ -103,10 +119,22 @@ export async function settleExtra(
   outcome: "kept" | "returned",
 ): Promise<Write[]> {
   if (method === "credit") return [];
-  const writes = await spreadPayment(read, clientId, [invoiceId], { amount, method, providerRef, at });
+  // Its invoice may never have been issued, because a colleague invoiced the same work first.
+  const invoiceIds = (await findBill(read, clientId, invoiceId))
+    ? [invoiceId]
+    : (await payableInvoices(read, clientId)).map(({ invoice }) => invoice.id);
+  const writes = await spreadPayment(read, clientId, invoiceIds, { amount, method, providerRef, at });
   const extra = outcome === "returned" && writes.find(({ entity }) => entity === "credit");
   const refund = extra && create("credit", { clientId, kind: "refund", method, amount: String(extra.payload.amount) });
   return refund ? [...writes, refund] : writes;
+}
+
+/** What the cash limit is about: the whole job, with its corrections and the advances that were paid on it. */
+function sizeOf(bill: Invoice | Stored<"invoiceDraft">): Money {
+  if (!("number" in bill))
+    return sumMoney([bill.gross, ...(bill.deductions ?? []).flatMap(({ net, tax }) => [net, tax])]);
+  const deducted = bill.lines.flatMap(({ net, advance }) => (advance?.number ? [net, advance.tax] : []));
+  return subtractMoney(bill.total, sumMoney([...deducted, bill.reducedBy ?? "0"]));
 }
 
 export const paymentRules: Rules<"payment"> = {
@@ -125,12 +153,14 @@ export const paymentRules: Rules<"payment"> = {
     if (previous) {
       const goesBack = previous.status === "failed" || status === "pending";
       if (status !== previous.status && goesBack) refuse("unchangeable", "status");
+      if (payment.at !== previous.at && (previous.status !== "pending" || method === "sepa"))
+        refuse("unchangeable", "at");
       return;
     }
     if (status === "failed") return;
     const payable = stillPayable(owedOn(bill), await paymentsOf(read, clientId, bill.id));
     if (exceeds(amount, payable)) refuse("overpayment", "amount", { amount: payable });
-    if (method === "cash") await requireCashAllowed(read, clientId, "gross" in bill ? bill.gross : bill.total);
+    if (method === "cash") await requireCashAllowed(read, clientId, sizeOf(bill));
     if (method === "credit") await requireCredit(read, clientId, amount);
   },
 

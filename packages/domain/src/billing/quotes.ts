@@ -86,13 +86,15 @@ async function priced(read: Reader, clientId: string, given: readonly QuoteLine[
 /** The same ids on every path, so that converting a quote and invoicing its visit consume the same charges. */
 const workId = (quote: Quote, index: number) => derivedId("quoted", quote.id, String(index));
 
+const chargesOfQuote = async (read: Reader, { id, clientId }: Quote) =>
+  (await read.list("charge", accountGroup(clientId))).filter(({ quoteId }) => quoteId === id);
+
 /** Invoices an approved quote: the work of its visit if that has begun, or else its own lines. */
 export async function convertQuote(read: Reader, quote: Quote, invoiceId: string, now: Instant): Promise<Write[]> {
   const { clientId, status, terms } = quote;
   if (status !== "approved") refuse(status === "invoiced" ? "already_invoiced" : "quote_not_approved");
   if (quote.workedAt) {
-    const charges = await read.list("charge", accountGroup(clientId));
-    const unbilled = charges.filter((charge) => charge.quoteId === quote.id && !charge.invoiceId);
+    const unbilled = (await chargesOfQuote(read, quote)).filter((charge) => !charge.invoiceId);
     return [draftInvoice(clientId, unbilled, invoiceId)];
   }
   const charges = quotedLines(quote).map((line, index) => ({ ...line, id: chargeId(workId(quote, index), clientId) }));
@@ -124,9 +126,10 @@ export const quoteRules: Rules<"quote"> = {
     const isAnswer = previous?.status === "sent" && changed.every((field) => field === "status");
     if (changed.length > 0 && !holds(viewer, ["billing"]) && !isAnswer) refuse("forbidden");
     const was = previous?.status ?? "draft";
-    if (next.status !== was && (!NEXT[was].includes(next.status) || previous?.workedAt)) {
-      refuse("quote_closed", "status");
-    }
+    const isAnswered = next.status !== was;
+    if (isAnswered && !NEXT[was].includes(next.status)) refuse("quote_closed", "status");
+    // Once worked it can be closed only if all its work has since been deleted.
+    if (isAnswered && previous?.workedAt && (await chargesOfQuote(read, previous)).length > 0) refuse("quote_worked");
     const isPlanned = changed.includes("workedAt") || changed.includes("visitId");
     if (isPlanned && next.status !== "approved") refuse(was === "invoiced" ? "already_invoiced" : "quote_not_approved");
     if (previous?.workedAt && !next.workedAt) refuse("unchangeable", "workedAt");

@@ -2,13 +2,13 @@ import Big from "big.js";
 import { z } from "zod";
 import { number } from "../common/fields";
 import { derivedId } from "../common/ids";
-import { type Money, subtractMoney, toMoney } from "../common/money";
+import { type Money, subtractMoney } from "../common/money";
 import { parseOrRefuse, refuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
 import type { Reader, Rules } from "../model/rules";
 import { createOrUpdate, type Patch, update, type Write } from "../model/writes";
-import type { taxTerms } from "./fields";
-import { type Totals, totalsOf } from "./totals";
+import { ORDINARY_RATE, type taxTerms } from "./fields";
+import { type Taxable, taxOn, type Totals, totalsOf } from "./totals";
 
 export type Terms = z.output<typeof taxTerms>;
 export type Amounts = Totals & { withheld?: Money };
@@ -36,17 +36,16 @@ export const underTerms = <Line extends { vatRate: string }>(lines: readonly Lin
     terms?.topRate && new Big(line.vatRate).gt(terms.topRate) ? { ...line, vatRate: terms.topRate } : line,
   );
 
-export function amountsOf(lines: readonly { net: Money; vatRate: string }[], terms?: Terms): Amounts {
+export function amountsOf(lines: readonly Taxable[], terms?: Terms): Amounts {
   const totals = totalsOf(underTerms(lines, terms));
   const rate = terms?.withholdingRate;
-  return rate ? { ...totals, withheld: toMoney(new Big(totals.base).times(rate)) } : totals;
+  return rate ? { ...totals, withheld: taxOn(totals.base, rate) } : totals;
 }
 
 /** What the customer hands over. */
 export const dueOf = ({ total, withheld = "0" }: Pick<Amounts, "total" | "withheld">): Money =>
   subtractMoney(total, withheld);
 
-const ORDINARY_RATE = "0.21";
 const typedRate = z.object({ localRate: number(2, 0, 21) });
 
 /** Saves the settings form, whose `localRate` is a percentage. The catalogue follows a change of tax. */

@@ -1,4 +1,4 @@
-// Every amount on a screen, a PDF or a report comes from these two functions.
+// Every amount on a screen, a PDF or a report comes from these functions.
 import Big from "big.js";
 import { groupBy, sortBy } from "../common/lists";
 import { exceeds, type Money, sumMoney, toMoney } from "../common/money";
@@ -7,6 +7,13 @@ export interface Priced {
   qty: number;
   unitPrice: Money;
   discount?: string | undefined;
+}
+
+export interface Taxable {
+  net: Money;
+  vatRate: string;
+  /** An advance keeps the tax that it was invoiced with. */
+  advance?: { tax: Money } | undefined;
 }
 
 export interface Totals {
@@ -24,12 +31,15 @@ export const sumOf = (records: readonly { amount: Money }[]): Money => sumMoney(
 export const lineNet = ({ qty, unitPrice, discount = "0" }: Priced): Money =>
   toMoney(new Big(unitPrice).times(qty).times(new Big(1).minus(discount)));
 
+export const taxOn = (base: Money, rate: string): Money => toMoney(new Big(base).times(rate));
+
 /** The tax is rounded once per rate, as the tax agency's record holds it. */
-export function totalsOf(lines: readonly { net: Money; vatRate: string }[]): Totals {
+export function totalsOf(lines: readonly Taxable[]): Totals {
   const byRate = groupBy(lines, ({ vatRate }) => vatRate);
   const taxes = sortBy(byRate, ([rate]) => Number(rate), "desc").map(([rate, rated]) => {
-    const base = sumMoney(rated.map(({ net }) => net));
-    return { rate, base, tax: toMoney(new Big(base).times(rate)) };
+    const work = sumMoney(rated.flatMap(({ net, advance }) => (advance ? [] : net)));
+    const tax = sumMoney([taxOn(work, rate), ...rated.flatMap(({ advance }) => advance?.tax ?? [])]);
+    return { rate, base: sumMoney(rated.map(({ net }) => net)), tax };
   });
   const base = sumMoney(taxes.map((tax) => tax.base));
   return { taxes, base, total: sumMoney([base, ...taxes.map(({ tax }) => tax)]) };

@@ -58,6 +58,11 @@ export const billingWords = {
     corrects: ["Rectifica a", "Corrects"],
     reducedBy: ["Rectificado", "Corrected"],
     reductions: ["Importes que se restan", "Amounts taken off"],
+    increases: ["Importes que se suman", "Amounts added"],
+    timesCorrected: ["Veces rectificada", "Times corrected"],
+    advance: ["Anticipo", "Advance"],
+    advanceLeft: ["Anticipo por descontar", "Advance still to deduct"],
+    deductions: ["Anticipos descontados", "Advances deducted"],
     checkUrl: ["Dirección de cotejo", "Address for checking"],
     taxName: ["Impuesto", "Tax"],
     localRate: ["Tipo del impuesto (%)", "Tax rate (%)"],
@@ -150,6 +155,10 @@ export const billingWords = {
       "Falta en la ficha de {{client}}, y una factura de más de {{amount}} lo necesita.",
       "It is missing from the card of {{client}}, and an invoice over {{amount}} needs it.",
     ],
+    clinic_address_missing: [
+      "Una factura tiene que llevar la dirección de la clínica. Ponla en Ajustes, en los datos de la clínica.",
+      "An invoice must carry the clinic's address. Enter it in Settings, in the clinic's details.",
+    ],
     invoicing_held: [
       "El servidor se ha restaurado. Confirma en Cobros el último número de factura antes de emitir más.",
       "The server was restored. Confirm the last invoice number in Billing before issuing more.",
@@ -166,8 +175,12 @@ export const billingWords = {
       "A quote that was sent cannot change. Make a copy.",
     ],
     quote_closed: ["Este presupuesto ya tiene respuesta.", "This quote has already been answered."],
+    quote_worked: [
+      "Sus servicios están anotados como trabajo hecho. Si no se hicieron, bórralos antes de la historia del caballo.",
+      "Its services are recorded as work done. If they were not done, first delete them from the horse's history.",
+    ],
     quote_not_approved: ["Antes hay que aprobar el presupuesto.", "The quote has to be approved first."],
-    nothing_to_correct: ["Escribe cuánto se resta de alguna línea.", "Enter how much comes off a line."],
+    nothing_to_correct: ["Escribe cuánto cambia alguna línea.", "Enter how much a line changes by."],
     not_correctable: [
       "Una factura anulada o rectificativa no se puede rectificar.",
       "A cancelled or corrective invoice cannot be corrected.",
@@ -175,6 +188,19 @@ export const billingWords = {
     reduction_too_large: [
       "De «{{name}}» se puede restar como mucho {{amount}}.",
       "At most {{amount}} can come off “{{name}}”.",
+    ],
+    simplified_too_large: [
+      "Una factura simplificada no puede pasar de {{amount}}. Anúlala, completa la ficha del cliente y factura de nuevo.",
+      "A simplified invoice cannot exceed {{amount}}. Cancel it, complete the client's card and invoice again.",
+    ],
+    advance_deducted: [
+      "Este anticipo ya se ha descontado en otra factura. Rebaja lo que quede de él, o anula antes esa factura.",
+      "Another invoice has deducted this advance. Take off what is left of it, or cancel that invoice first.",
+    ],
+    advance_not_raised: ["Para subir un anticipo, cobra otro.", "To raise an advance, take another."],
+    advance_exceeds_work: [
+      "El trabajo quedaría por debajo del anticipo descontado. Anula la factura, cambia el trabajo y factura de nuevo.",
+      "The work would come to less than the advance deducted. Cancel the invoice, change the work and invoice again.",
     ],
     correction_waiting: [
       "Esta factura ya tiene una rectificación esperando cobertura.",

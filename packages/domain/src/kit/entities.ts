@@ -1,5 +1,6 @@
 import { z } from "zod";
 import * as field from "../common/fields";
+import { ORDINARY_RATE } from "../billing/fields";
 import { monthsSpanning } from "../common/time";
 import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
 import { horseGroup, treatingGroup } from "../model/groups";
@@ -21,7 +22,8 @@ export const product = declareEntity(
       foodClass: z.enum(listed.FOOD_CLASSES).default("food_allowed"),
       unitPrice: field.money.optional(),
       packCost: field.money.optional(),
-      vatRate: field.fraction.default("0.1"),
+      /** A medicine that the vet gives or hands over is taxed as the service is, not at the reduced rate. */
+      vatRate: field.fraction.default(ORDINARY_RATE),
       minStock: amount.optional(),
       archived: z.boolean().optional(),
     },
@@ -45,6 +47,8 @@ export const kitItem = declareEntity(
       /** The main kit, when absent. */
       vehicle: field.text(40).optional(),
     },
+    /** The latest of its movements, by which a report skips the batches that ran out before its period. */
+    derived: { movedAt: field.instant.optional() },
   },
   {
     read: KIT_USERS,
@@ -136,6 +140,8 @@ export const prescription = declareEntity(
       horseId: field.id,
       treatmentId: field.id.optional(),
       clientId: field.id.optional(),
+      /** The holding at the time, which a horse may leave before the prescription is issued or reported. */
+      yardId: field.id.optional(),
       status: z.enum(["draft", "sent", "issued", "failed"]).default("draft"),
       /** The number given by a prescription platform, or printed on the official narcotics pad. */
       externalRef: field.text().optional(),
@@ -164,7 +170,7 @@ export const prescription = declareEntity(
           vetName: known,
           vetPhone: known,
           vetEmail: known,
-          vetTaxId: known,
+          vetId: known,
           licenceNo: known,
         })
         .optional(),
@@ -180,6 +186,7 @@ export const prescription = declareEntity(
       "status",
       "externalRef",
       "treatmentId",
+      "yardId",
       "supply",
       "longTerm",
       "indication",

@@ -7,8 +7,9 @@ import { update } from "../model/writes";
 import { prescribedGroup } from "./groups";
 import { doseFor } from "./medicine";
 import { amendMedicine, prescribe } from "./prescribing";
-import { packsOf, validUntil } from "./prescriptions";
+import { packsOf, prescriberId, validUntil } from "./prescriptions";
 import { REPORTS } from "./reports/byKind";
+import { undoMovement } from "./stock";
 import { amendTreatment, undoDose, waitsOf } from "./treatments";
 
 const issue = async ({ practice, ofHorse }, more) =>
@@ -27,6 +28,7 @@ test("one save writes the movement, treatment, charge and prescription of each h
   const charges = await practice.list("charge", accountGroup(home.clientId));
   // What is handed over is a fifth of a 33.00 pack.
   expect(charges.map(({ net }) => net)).toEqual(["15.75", "6.60", "15.75", "6.60"]);
+  expect(charges[0].vatRate).toBe("0.21");
   expect(await practice.list("prescription", prescribedGroup("2027-04"))).toMatchObject([
     { number: "K7-2704-001", status: "draft", supply: "from_kit", medicines: [{ qty: 10.5 }, { days: 3 }] },
     { number: "K7-2704-002", horseId: second.id },
@@ -87,6 +89,16 @@ describe("prescriptions", () => {
     expect(await outcomeOf(issue(kit, { indication: "Otra" }))).toBe("prescription_closed");
   });
 
+  test("a number that a phone repeats is replaced at sync, and the prescription is kept", async () => {
+    const { practice, give, ofHorse, horseId } = await practiceWithKit();
+    await give({});
+    const repeat = () => practice.add("prescription", { horseId, series: "K7", number: "K7-2704-001" });
+    expect(await outcomeOf(repeat())).toBe("prescription_number_taken");
+    practice.moment = "sync";
+    await repeat();
+    expect((await ofHorse("prescription")).map(({ number }) => number)).toEqual(["K7-2704-001", "K7-2704-002"]);
+  });
+
   test("a narcotic takes the pad's number, and only a prescriber issues", async () => {
     const kit = await practiceWithKit({ product: { narcotic: true } });
     await kit.give({});
@@ -134,10 +146,35 @@ describe("reports", () => {
     for (const kind of ["antibiotics", "register"]) expect(await run(kit, kind, "2027-04-25")).toEqual([]);
   });
 
+  test("a dose is reported under the holding where it was given, and the vet who issued it", async () => {
+    const kit = await practiceWithKit({ product: { antibioticClass: "ema_d" } });
+    const { practice } = kit;
+    const vet = practice.viewer;
+    const { userId } = vet;
+    await practice.add("prescriber", { id: prescriberId(practice.clinicId, userId), userId, taxId: "12345678Z" });
+    practice.viewer = { ...vet, userId: newId(), role: "staff", permissions: ["records"] };
+    await kit.give({});
+    practice.viewer = vet;
+    const { id: yardId } = await practice.add("yard", { name: "Otra", regaCode: "ES410000000002" });
+    await practice.save([update("horse", await practice.get("horse", kit.horseId), { yardId })]);
+    await issue(kit);
+    expect(await run(kit, "antibiotics")).toMatchObject([{ REGA: "ES410000000001", DNI: "12345678Z" }]);
+    expect(JSON.stringify(await kit.ofHorse("prescription"))).not.toContain("12345678Z");
+  });
+
+  test("an antibiotic sent as a bare movement is reported, until it is undone", async () => {
+    const kit = await practiceWithKit({ product: { antibioticClass: "ema_d" } });
+    const movement = await kit.move("use", 25, { horseId: kit.horseId });
+    expect(await run(kit, "antibiotics")).toMatchObject([{ Horse: "Faraón", Batch: "L1", "% of pack": 25 }]);
+    await kit.practice.save([undoMovement(movement)]);
+    expect(await run(kit, "antibiotics")).toEqual([]);
+  });
+
   test("the narcotics balance runs on from before the period", async () => {
     const kit = await practiceWithKit({ product: { narcotic: true } });
+    await kit.move("transfer_out", 100, { vehicle: "Furgoneta" });
     kit.practice.now = "2027-04-26T08:00:00.000Z";
-    await kit.give({ qty: "0,3" });
+    await kit.give({ qty: "0,3", kitItemId: (await kit.practice.list("kitItem")).find(({ vehicle }) => vehicle).id });
     expect((await run(kit, "narcotics", "2027-04-25")).map(({ Balance }) => Balance)).toEqual([100, 99.7]);
   });
 

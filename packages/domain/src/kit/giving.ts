@@ -7,16 +7,15 @@ import { groupBy } from "../common/lists";
 import { toMoney } from "../common/money";
 import { type Problem, Refusal, refuse } from "../common/refusal";
 import { addDays, type Day, dayOf, type Instant } from "../common/time";
-import { formats } from "../language/formats";
 import { wordFor } from "../language/wording";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
 import { create, update, type Write } from "../model/writes";
-import { LAW } from "./law";
+import { amountInWords, labelOf } from "./label";
 import { ANTIBIOTIC_USES } from "./listed";
 import { clinicalProblem, type Medicine, needsExclusion, readMedicine } from "./medicine";
 import type { PrescribedMedicine } from "./prescriptions";
-import { batchProblem, shortage, sumOf } from "./stock";
+import { batchProblem, shortage, sumQty } from "./stock";
 import { readTyped } from "./typed";
 
 /** A form's values for one medicine, as typed. Quantities are for each horse. */
@@ -66,13 +65,6 @@ type Dose = z.output<typeof typedUse> & { item: Stored<"kitItem">; medicine: Med
 export const movementIdOf = (treatmentId: string): string => derivedId("dose", treatmentId);
 export const lineIdOf = (treatmentId: string): string => derivedId("medicine-line", treatmentId);
 
-/** Written in Spanish, as the prescription must be. */
-export const amountInWords = (qty: number, unit: string): string =>
-  `${formats("es").number(qty)} ${wordFor("value", unit, "es")}`;
-
-export const labelWithdrawal = ({ withdrawalDays, foodClass }: Medicine): number | undefined =>
-  withdrawalDays ?? (foodClass === "food_essential" ? LAW.essentialWithdrawalDays : undefined);
-
 async function readDose(read: Reader, use: MedicineUse): Promise<Dose> {
   const parsed = readTyped(typedUse, use);
   const item = (await read.get("kitItem", parsed.kitItemId)) ?? refuse("missing_reference", "kitItemId");
@@ -81,7 +73,9 @@ async function readDose(read: Reader, use: MedicineUse): Promise<Dose> {
 
 function problemOf(doses: Dose[], horses: Horse[], day: Day): Problem | undefined {
   const ofDose = ({ item, medicine, justification, exclusionSigned }: Dose) => {
-    const taken = sumOf(doses.filter((other) => other.item.id === item.id).flatMap(({ qty }) => horses.map(() => qty)));
+    const taken = sumQty(
+      doses.filter((other) => other.item.id === item.id).flatMap(({ qty }) => horses.map(() => qty)),
+    );
     const asTreated = horses.map((horse): Horse => (exclusionSigned ? { ...horse, foodChain: "excluded" } : horse));
     return [
       batchProblem(item, medicine, day),
@@ -98,24 +92,6 @@ export function priceOf(medicine: Medicine, qty: number, handedOver: boolean) {
   if (!handedOver) return unitPrice ? { qty, unitPrice, vatRate } : undefined;
   if (!packCost || !packSize) return undefined;
   return { qty: 1, unitPrice: toMoney(new Big(packCost).times(qty).div(packSize)), vatRate };
-}
-
-/** The part of a product that a prescription repeats. */
-export function labelOf(medicine: Medicine) {
-  const { name, substance, pharmaForm, strength, unit, packSize, antibioticClass, narcotic, route } = medicine;
-  const withdrawalDays = labelWithdrawal(medicine);
-  return {
-    drug: name,
-    substance,
-    pharmaForm,
-    strength,
-    unit,
-    packSize,
-    antibioticClass,
-    narcotic,
-    route,
-    withdrawalDays,
-  };
 }
 
 interface Occasion {

@@ -1,7 +1,10 @@
 import Big from "big.js";
+import { ORDINARY_RATE } from "../billing/fields";
 import type { Problem } from "../common/refusal";
+import { fold } from "../common/search";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
+import { STOCKED } from "./groups";
 
 export type Medicine = Omit<Stored<"product">, "id" | "clinicId" | "authorId"> & { id?: string };
 
@@ -15,13 +18,20 @@ export function medicineOf(item: Stored<"kitItem">, product: Stored<"product"> |
       competitionClass: item.fedProhibited ? "fei_controlled" : "fei_unchecked",
       foodClass: "food_allowed",
       narcotic: false,
-      vatRate: "0.1",
+      vatRate: ORDINARY_RATE,
     }
   );
 }
 
 export const readMedicine = async (read: Reader, item: Stored<"kitItem">): Promise<Medicine> =>
   medicineOf(item, item.productId ? await read.get("product", item.productId) : undefined);
+
+/** What the kit knows about a drug that a script gives only by its name. */
+export async function medicineNamed(read: Reader, drug: string): Promise<Medicine | undefined> {
+  const product = (await read.list("product")).find(({ name }) => fold(name) === fold(drug));
+  const item = (await read.list("kitItem", STOCKED)).find((each) => fold(each.drug) === fold(drug));
+  return product ?? (item && readMedicine(read, item));
+}
 
 export const isProhibited = ({ competitionClass }: { competitionClass?: string }): boolean =>
   competitionClass === "fei_banned" || competitionClass === "fei_controlled";

@@ -6,7 +6,7 @@ import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { create, update, type Write } from "../model/writes";
-import { labelOf } from "./giving";
+import { LABEL_FIELDS, labelOf } from "./label";
 import { clinicalProblem, type Medicine, needsExclusion } from "./medicine";
 import type { PrescribedMedicine, Prescription } from "./prescriptions";
 import { prescribedMedicine } from "./shapes";
@@ -62,8 +62,6 @@ export async function prescribe(read: Reader, prescribing: Prescribing): Promise
       : create("prescription", { id: prescriptionId, horseId: horse.id, treatmentId, series, medicines: [medicine] }),
   ];
 }
-
-const LABEL_FIELDS = ["substance", "pharmaForm", "strength", "packSize", "route", "withdrawalDays"] as const;
 
 /** Changes one medicine of a draft and its treatment. The product learns what it lacked, so it is typed once. */
 export async function amendMedicine(read: Reader, draft: Prescription, index: number, typed: object): Promise<Write[]> {

@@ -1,10 +1,10 @@
 // The three-part prescription of Annex III of Real Decreto 666/2023. The law wants it in Spanish.
+import { headed, type Stationery } from "../billing/paperParts";
 import { refuse } from "../common/refusal";
-import { type Block, letterheadOf, type Paper } from "../documents/paper";
+import type { Block, Paper } from "../documents/paper";
 import { dotted, formats } from "../language/formats";
 import { wordFor } from "../language/wording";
-import type { Stored } from "../model/entities";
-import { amountInWords } from "./giving";
+import { amountInWords } from "./label";
 import { isAntibiotic } from "./listed";
 import { isForHandSigning, packsOf, type PrescribedMedicine, type Prescription, validUntil } from "./prescriptions";
 
@@ -82,11 +82,10 @@ function partBlocks(prescription: Prescription): Block[] {
   ];
 }
 
-export function prescriptionPaper(prescription: Prescription, clinic: Stored<"clinic">): Paper {
+export function prescriptionPaper(prescription: Prescription, stationery: Stationery): Paper {
   if (!isForHandSigning(prescription)) refuse("prescription_not_printable");
   return {
-    language: "es",
-    letterhead: letterheadOf(clinic, "es"),
+    ...headed(stationery, "es"),
     title: "Receta veterinaria",
     reference: prescription.number,
     footnote: "Sin validez hasta que la firme a mano el veterinario. Consérvese cinco años.",

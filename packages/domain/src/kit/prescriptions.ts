@@ -2,7 +2,9 @@ import { derivedId } from "../common/ids";
 import type { Problem } from "../common/refusal";
 import { addDays, addMonths, type Day } from "../common/time";
 import type { Stored } from "../model/entities";
+import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
+import { prescribedGroup } from "./groups";
 import { LAW } from "./law";
 import { isAntibiotic } from "./listed";
 
@@ -33,12 +35,21 @@ export function packsOf({ qty, packSize }: PrescribedMedicine): { packs: number;
   return { packs, percent: Number(((100 * qty) / (packs * packSize)).toFixed(2)) };
 }
 
+/** Looked for among its month's first, so that a report opens no horse's history. */
+export async function prescriptionOf(read: Reader, { prescriptionId: id, startDate, horseId }: Stored<"treatment">) {
+  if (!id) return undefined;
+  return (
+    (await read.get("prescription", id, prescribedGroup(startDate))) ??
+    read.get("prescription", id, horseGroup(horseId))
+  );
+}
+
 /** The parties as they stand now, with `vetId` as the prescriber. */
 export async function currentParties(read: Reader, prescription: Prescription, vetId: string): Promise<Parties> {
   const clinic = await read.get("clinic", prescription.clinicId);
   const horse = await read.get("horse", prescription.horseId);
   const owner = await read.get("client", prescription.clientId ?? horse?.clientId ?? "");
-  const yard = await read.get("yard", horse?.yardId ?? "");
+  const yard = await read.get("yard", prescription.yardId ?? horse?.yardId ?? "");
   const vet = await read.get("prescriber", prescriberId(prescription.clinicId, vetId));
   const member = (await read.list("membership")).find(({ userId }) => userId === vetId);
   return {
@@ -48,10 +59,10 @@ export async function currentParties(read: Reader, prescription: Prescription, v
     regaCode: yard?.regaCode,
     horseName: horse?.name,
     animalCode: horse?.ueln ?? horse?.chipNo,
+    vetId,
     vetName: vet?.displayName ?? member?.displayName,
     vetPhone: vet?.phone ?? clinic?.phone,
     vetEmail: vet?.email ?? clinic?.email,
-    vetTaxId: vet?.taxId,
     licenceNo: vet?.licenceNo ?? clinic?.licenceNo,
   };
 }

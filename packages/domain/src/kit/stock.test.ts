@@ -5,7 +5,7 @@ import { outcomeOf } from "../../testing/practice";
 import { remove, update } from "../model/writes";
 import { batchGroup } from "./groups";
 import { productOfCode, receivePacks } from "./receiving";
-import { correctCount, shelvesOf, signedQty, sumOf, undoMovement } from "./stock";
+import { correctCount, shelvesOf, signedQty, sumQty, undoMovement } from "./stock";
 
 test("receiving 10, 20 and 5 and undoing the 5 leaves 30, by one reversing movement", async () => {
   const { practice, move, stock, movements } = await practiceWithKit({ item: { qty: 0 } });
@@ -89,11 +89,11 @@ test("stock always equals its movements and is never negative", () => {
         const transfers = [];
         for (const item of await practice.list("kitItem")) {
           const ledger = await practice.list("kitMovement", batchGroup(item.id));
-          expect(item.qty).toBe(sumOf(ledger.map(signedQty)));
+          expect(item.qty).toBe(sumQty(ledger.map(signedQty)));
           expect(item.qty).toBeGreaterThanOrEqual(0);
           transfers.push(...ledger.filter((movement) => movement.reason.startsWith("transfer")));
         }
-        expect(sumOf(transfers.map(signedQty))).toBe(0);
+        expect(sumQty(transfers.map(signedQty))).toBe(0);
       }
     }),
     { numRuns: 40 },

@@ -16,7 +16,7 @@ type Movement = Stored<"kitMovement">;
 
 export const NEAR_EXPIRY_DAYS = 60;
 
-export const sumOf = (amounts: readonly number[]): number =>
+export const sumQty = (amounts: readonly number[]): number =>
   amounts.reduce((sum, amount) => sum.plus(amount), new Big(0)).toNumber();
 
 export const signedQty = ({ reason, qty }: Pick<Movement, "reason" | "qty">): number =>
@@ -40,10 +40,6 @@ export function batchProblem(item: Item, medicine: Medicine, day: Day): Problem 
   return isAntibiotic(medicine) && !item.batch ? { code: "antibiotic_needs_batch", params } : undefined;
 }
 
-/** Two phones that receive the same batch into the same place make one record. */
-export const batchId = (item: Partial<Item>): string =>
-  derivedId("batch", JSON.stringify([item.productId ?? item.id, item.batch, item.expiry, fold(item.vehicle ?? "")]));
-
 export const undoId = (movementId: string): string => derivedId("undo", movementId);
 
 /** A transfer is undone by transferring back, and an undo stands. */
@@ -61,7 +57,7 @@ export const undoMovement = (movement: Movement): Write =>
 
 /** The movement that brings a batch to what was counted. */
 export function correctCount(item: Item, counted: number, note?: string): Write[] {
-  const difference = sumOf([counted, -item.qty]);
+  const difference = sumQty([counted, -item.qty]);
   if (difference === 0) return [];
   const reason = difference > 0 ? "count_up" : "count_down";
   return [create("kitMovement", { kitItemId: item.id, qty: Math.abs(difference), reason, note })];
@@ -86,7 +82,7 @@ export async function shelvesOf(read: Reader, today: Day): Promise<Shelf[]> {
   const stocked = groupBy(items, (item) => item.productId ?? `drug:${item.drug}`);
   const shelf = (key: string, medicine: Medicine, batches: Item[]): Shelf => {
     const inDate = batches.filter((item) => !isExpired(item, today));
-    const usable = sumOf(inDate.map(({ qty }) => qty));
+    const usable = sumQty(inDate.map(({ qty }) => qty));
     const low = !medicine.archived && usable <= (medicine.minStock ?? 0);
     const expiring = batches.some((item) => expiresSoon(item, today));
     return { key, medicine, batches, usable, proposed: inDate[0], low, expiring };

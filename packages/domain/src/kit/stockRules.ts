@@ -1,13 +1,17 @@
+import { dequal } from "dequal";
 import { derivedId } from "../common/ids";
 import { type Problem, Refusal, refuse } from "../common/refusal";
 import { dayOf } from "../common/time";
 import type { Stored } from "../model/entities";
 import type { Reader, Rules } from "../model/rules";
 import { create, update, type Write } from "../model/writes";
+import { batchAt, batchesOf, placeOf } from "./batches";
+import { relabelDoses, renumberDoses } from "./corrections";
 import { batchGroup } from "./groups";
 import { isAntibiotic } from "./listed";
+import { paperworkOf } from "./loneDoses";
 import { isProhibited, readMedicine } from "./medicine";
-import { batchId, batchProblem, isGiving, isReversible, shortage, signedQty, sumOf, undoId } from "./stock";
+import { batchProblem, isGiving, isReversible, shortage, signedQty, sumQty, undoId } from "./stock";
 
 type Item = Stored<"kitItem">;
 type Movement = Stored<"kitMovement">;
@@ -23,8 +27,11 @@ const copiedFrom = (product: Stored<"product">) => ({
 export const productRules: Rules<"product"> = {
   async follow({ previous, next }, { read }) {
     if (!previous || !next) return [];
-    const batches = (await read.list("kitItem")).filter(({ productId }) => productId === next.id);
-    return batches.map((item) => update("kitItem", item, copiedFrom(next)));
+    const copies = dequal(copiedFrom(previous), copiedFrom(next)) ? [] : await batchesOf(read, next.id);
+    return [
+      ...copies.map((item) => update("kitItem", item, copiedFrom(next))),
+      ...(await relabelDoses(read, previous, next)),
+    ];
   },
 };
 
@@ -33,10 +40,13 @@ export const kitItemRules: Rules<"kitItem"> = {
     const product = productId && (await read.get("product", productId));
     return product ? copiedFrom(product) : {};
   },
-  follow: ({ id, previous, next }) =>
-    !previous && next && next.qty > 0
+  async follow({ id, previous, next }, { read }) {
+    if (!next) return [];
+    if (previous) return renumberDoses(read, previous, next);
+    return next.qty > 0
       ? [create("kitMovement", { id: openingId(id), kitItemId: id, qty: next.qty, reason: "in" })]
-      : [],
+      : [];
+  },
 };
 
 async function checkUndo(undo: Movement, read: Reader): Promise<void> {
@@ -49,9 +59,9 @@ async function checkUndo(undo: Movement, read: Reader): Promise<void> {
 
 async function arrival(movement: Movement, item: Item, read: Reader): Promise<Write[]> {
   const there = { ...item, vehicle: movement.vehicle };
-  const id = batchId(there);
+  const { id, held } = await batchAt(read, there);
   return [
-    ...((await read.get("kitItem", id)) ? [] : [create("kitItem", { ...there, id, qty: 0 })]),
+    ...(held ? [] : [create("kitItem", { ...there, id, qty: 0 })]),
     create("kitMovement", {
       id: derivedId("arrival", movement.id),
       kitItemId: id,
@@ -74,7 +84,7 @@ export const kitMovementRules: Rules<"kitMovement"> = {
     if (previous) return;
     const item = (await read.get("kitItem", next.kitItemId)) ?? refuse("missing_reference", "kitItemId");
     if (next.reason === "transfer_in" || next.id === openingId(item.id)) refuse("invalid_value", "reason");
-    if (next.reason === "transfer_out" && batchId({ ...item, vehicle: next.vehicle }) === batchId(item))
+    if (next.reason === "transfer_out" && placeOf({ ...item, vehicle: next.vehicle }) === placeOf(item))
       refuse("same_vehicle", "vehicle");
     if (next.reversesId || next.reason.startsWith("undo_")) await checkUndo(next, read);
     if (isGiving(next)) {
@@ -87,9 +97,11 @@ export const kitMovementRules: Rules<"kitMovement"> = {
 
   async follow({ previous, next }, { read }) {
     const item = next && (await read.get("kitItem", next.kitItemId));
-    if (previous || !next || !item || next.id === openingId(item.id)) return [];
+    if (previous || !next || !item) return [];
+    const qty = next.id === openingId(item.id) ? item.qty : sumQty([item.qty, signedQty(next)]);
     return [
-      update("kitItem", item, { qty: sumOf([item.qty, signedQty(next)]) }),
+      update("kitItem", item, { qty, movedAt: next.at > (item.movedAt ?? "") ? next.at : item.movedAt }),
+      ...(await paperworkOf(read, next, item)),
       ...(next.reason === "transfer_out" ? await arrival(next, item, read) : []),
     ];
   },

@@ -8,7 +8,7 @@ import { type Patch, remove, update, type Write } from "../model/writes";
 import { lineIdOf, movementIdOf } from "./giving";
 import { LAW } from "./law";
 import { isProhibited } from "./medicine";
-import { isOpen } from "./prescriptions";
+import { isOpen, prescriptionOf } from "./prescriptions";
 import { undoId, undoMovement } from "./stock";
 
 type Treatment = Stored<"treatment">;
@@ -46,9 +46,6 @@ export const waitsOf = (horse: Stored<"horse">, treatments: readonly Treatment[]
   food: horse.foodChain === "excluded" ? undefined : longest(treatments, foodWait, today),
   competition: horse.competition ? longest(treatments, competitionWait, today) : undefined,
 });
-
-const prescriptionOf = (read: Reader, { prescriptionId = "", horseId }: Treatment) =>
-  read.get("prescription", prescriptionId, horseGroup(horseId));
 
 /** A withdrawal period that is filled in later reaches the prescription too, while that can still change. */
 export async function amendTreatment(read: Reader, treatment: Treatment, changes: Patch<"treatment">) {

@@ -29,6 +29,7 @@ export const kitWords = {
     antibiotic: ["Antibiótico", "Antibiotic"],
     fedProhibited: ["Prohibido en competición", "Prohibited in competition"],
     vehicle: ["Vehículo", "Vehicle"],
+    movedAt: ["Último movimiento", "Latest movement"],
     kitItemId: ["Lote", "Batch"],
     reason: ["Motivo", "Reason"],
     supplier: ["Proveedor", "Supplier"],
@@ -151,6 +152,10 @@ export const kitWords = {
       "The prescription has been sent or issued and cannot change.",
     ],
     prescription_number_taken: ["Ya hay una receta con este número.", "Another prescription has this number."],
+    prescription_renumbered: [
+      "Su número ya estaba usado, y ahora es {{number}}. Si la imprimiste, imprímela otra vez.",
+      "Its number was taken, and is now {{number}}. If you printed it, print it again.",
+    ],
     prescription_not_printable: [
       "Solo se imprimen las recetas emitidas para firmar a mano.",
       "Only prescriptions issued for signing by hand are printed.",

@@ -1,4 +1,6 @@
 import type { Bill } from "@equine/domain/billing/bills";
+import { isUnpaid } from "@equine/domain/billing/fields";
+import { outstandingOn } from "@equine/domain/billing/payments";
 import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import { ListRow } from "@/components/commons/ListRow";
@@ -7,7 +9,11 @@ import { useDayName } from "@/hooks/useDayName";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 
-const TEXTS = { cancelled: ["Anulada", "Cancelled"], corrective: ["Rectificativa", "Corrective"] } as const;
+const TEXTS = {
+  cancelled: ["Anulada", "Cancelled"],
+  corrective: ["Rectificativa", "Corrective"],
+  left: ["quedan {{amount}}", "{{amount}} left"],
+} as const;
 
 const LOOKS = {
   corrective: ["file-undo-outline", "blush"],
@@ -21,9 +27,11 @@ const LOOKS = {
 export const BillRow = ({
   bill: { id, clientId, total, at, invoice },
   clientName,
+  opens = "Invoice",
 }: {
   bill: Bill;
-  clientName?: string;
+  clientName?: string | undefined;
+  opens?: "Invoice" | "Payment";
 }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
@@ -34,14 +42,16 @@ export const BillRow = ({
   const stateName = state === "corrective" || state === "cancelled" ? t(state) : state && words.value(state);
   const [icon, tint] = LOOKS[state ?? "draft"];
   const name = invoice?.number ?? words.entity("invoiceDraft");
+  const owed = invoice && isUnpaid(invoice) ? outstandingOn(invoice) : total;
+  const left = owed !== total && t("left", { amount: words.format.money(owed) });
   return (
     <ListRow
       icon={icon}
       iconTint={tint}
       title={clientName ?? name}
-      detail={dotted(clientName && name, dayName(dayOf(at, timeZone)), stateName)}
+      detail={dotted(clientName && name, dayName(dayOf(at, timeZone)), left || stateName)}
       amount={words.format.money(total)}
-      onPress={() => open("Invoice", { clientId, invoiceId: id })}
+      onPress={() => open(opens, { clientId, invoiceId: id })}
     />
   );
 };

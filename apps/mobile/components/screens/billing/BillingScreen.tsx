@@ -1,7 +1,6 @@
 import { type Bill, billsIn } from "@equine/domain/billing/bills";
 import { type PayerBalance, unbilledWork } from "@equine/domain/billing/drafts";
 import { OPEN_QUOTES } from "@equine/domain/billing/fields";
-import { amountsOf, termsFor } from "@equine/domain/billing/taxes";
 import { byId, sortBy } from "@equine/domain/common/lists";
 import { monthOf } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
@@ -57,12 +56,7 @@ async function rowsOf(read: Reader, view: View, month: string): Promise<(PayerBa
     const quotes = [...(await read.list("quote", OPEN_QUOTES)), ...(await read.list("quote", booksGroup(month)))];
     return sortBy(byId(quotes).values(), ({ at }) => at, "desc");
   }
-  return Promise.all(
-    (await unbilledWork(read)).map(async (owed) => ({
-      ...owed,
-      total: amountsOf(owed.charges, await termsFor(read, owed.clientId)).total,
-    })),
-  );
+  return unbilledWork(read);
 }
 
 export const BillingScreen = () => {

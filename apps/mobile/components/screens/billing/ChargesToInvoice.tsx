@@ -1,8 +1,9 @@
-import { billsIn } from "@equine/domain/billing/bills";
-import { byPayer, draftInvoice, type PayerBalance } from "@equine/domain/billing/drafts";
-import { invoiceLines } from "@equine/domain/billing/issuing";
-import { amountsOf, termsFor } from "@equine/domain/billing/taxes";
+import { billOf } from "@equine/domain/billing/bills";
+import { draftInvoice, fiscalProblem, proposalFor } from "@equine/domain/billing/drafts";
+import { linesOf } from "@equine/domain/billing/lines";
+import { findBill } from "@equine/domain/billing/payments";
 import { newId } from "@equine/domain/common/ids";
+import { groupBy, unique } from "@equine/domain/common/lists";
 import { mayWriteEntity } from "@equine/domain/model/access";
 import type { Stored } from "@equine/domain/model/entities";
 import { accountGroup } from "@equine/domain/model/groups";
@@ -12,58 +13,61 @@ import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { BillRow } from "./BillRow";
+import { FiscalNotice } from "./FiscalNotice";
 import { InvoiceLines } from "./InvoiceLines";
 
 const TEXTS = { invoice: ["Facturar {{total}}", "Invoice {{total}}"] } as const;
 
-const PayerCard = ({ balance: { clientId, charges: all }, leave }: { balance: PayerBalance; leave: boolean }) => {
+const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds: string[]; leave: boolean }) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
-  const { store, viewer } = useClinic();
+  const { store, viewer, clinic } = useClinic();
   const { open, replace } = useNavigate();
-  const shown = useRecords(
-    async (read) => {
-      const ids = new Set(all.map(({ id }) => id));
-      const charges = (await read.list("charge", accountGroup(clientId))).filter(({ id }) => ids.has(id));
-      const [unbilled] = byPayer(charges.filter(({ invoiceId }) => !invoiceId));
-      return {
-        name: (await read.get("client", clientId))?.name,
-        unbilled,
-        terms: await termsFor(read, clientId),
-        lines: await invoiceLines(read, unbilled?.charges ?? []),
-        bills: (await billsIn(read, accountGroup(clientId))).filter(({ id }) =>
-          charges.some(({ invoiceId }) => invoiceId === id),
-        ),
-      };
-    },
-    all.map(({ id }) => id),
-  );
-  if (!shown) return null;
-  const { name, unbilled, lines, terms, bills } = shown;
+  const today = useToday();
+  const shown = useRecords(async (read) => {
+    const found = await Promise.all(chargeIds.map((id) => read.get("charge", id, accountGroup(clientId))));
+    const charges = found.filter((charge) => charge !== undefined);
+    const unbilled = charges.filter(({ invoiceId }) => !invoiceId);
+    const invoiceIds = unique(charges.flatMap(({ invoiceId }) => invoiceId ?? []));
+    const proposal = await proposalFor(read, clientId, unbilled);
+    return {
+      client: await read.get("client", clientId),
+      unbilled,
+      proposal,
+      lines: await linesOf(read, proposal, unbilled, today),
+      bills: await Promise.all(invoiceIds.map((id) => findBill(read, clientId, id))),
+    };
+  }, chargeIds);
+  if (!shown?.client) return null;
+  const { client, unbilled, lines, proposal, bills } = shown;
+  const { terms, amounts } = proposal;
+  const problem = fiscalProblem(clinic, client, amounts.total);
 
-  const invoice = async (charges: readonly Stored<"charge">[]) => {
+  const invoice = async () => {
     const invoiceId = newId();
-    await store.save([draftInvoice(clientId, charges, invoiceId, terms)]);
+    await store.save([draftInvoice(clientId, unbilled, invoiceId, terms)]);
     (leave ? replace : open)("Invoice", { clientId, invoiceId });
   };
+  const action = problem ? (
+    <FiscalNotice problem={problem} clientId={clientId} />
+  ) : (
+    <Button
+      icon="file-document-outline"
+      label={t("invoice", { total: format.money(amounts.total) })}
+      onPress={invoice}
+    />
+  );
   return (
     <>
-      {bills.map((bill) => (
-        <BillRow key={bill.id} bill={bill} clientName={name} />
-      ))}
-      {unbilled && (
+      {bills.map((bill) => bill && <BillRow key={bill.id} bill={billOf(bill)} clientName={client.name} />)}
+      {unbilled.length > 0 && (
         <Card>
-          <Text variant="heading">{name}</Text>
+          <Text variant="heading">{client.name}</Text>
           <InvoiceLines lines={lines} terms={terms} />
-          {mayWriteEntity(viewer, "invoiceDraft") && (
-            <Button
-              icon="file-document-outline"
-              label={t("invoice", { total: format.money(amountsOf(lines, terms).total) })}
-              onPress={() => invoice(unbilled.charges)}
-            />
-          )}
+          {mayWriteEntity(viewer, "invoiceDraft") && action}
         </Card>
       )}
     </>
@@ -77,4 +81,10 @@ export const ChargesToInvoice = ({
 }: {
   charges: readonly Stored<"charge">[];
   leave?: boolean;
-}) => byPayer(charges).map((balance) => <PayerCard key={balance.clientId} balance={balance} leave={leave} />);
+}) =>
+  Array.from(
+    groupBy(charges, ({ clientId }) => clientId),
+    ([clientId, own]) => (
+      <PayerCard key={clientId} clientId={clientId} chargeIds={own.map(({ id }) => id)} leave={leave} />
+    ),
+  );

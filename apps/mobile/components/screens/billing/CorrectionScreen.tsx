@@ -1,4 +1,5 @@
-import { differenceOf, standingLines, typedReductions } from "@equine/domain/billing/corrections";
+import { differenceOf, reducibleOf, standingLines, typedChanges } from "@equine/domain/billing/corrections";
+import type { InvoiceLine } from "@equine/domain/billing/lines";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { accountGroup } from "@equine/domain/model/groups";
@@ -19,40 +20,53 @@ import { useTexts, useWords } from "@/hooks/useWords";
 const TEXTS = {
   title: ["Rectificar o anular", "Correct or cancel"],
   what: ["Qué hay que hacer", "What has to be done"],
-  reduce: ["Rebajar importes", "Lower amounts"],
-  cancel: ["Anularla entera", "Cancel all of it"],
-  reduceHint: [
-    "Escribe cuánto se resta de cada línea, sin impuestos. Para subir un precio o cambiar datos, anúlala y factura de nuevo.",
-    "Enter how much comes off each line, before tax. To raise a price or change details, cancel it and invoice again.",
+  reductions: ["Rebajar importes", "Lower amounts"],
+  increases: ["Subir importes", "Raise amounts"],
+  cancellation: ["Anularla entera", "Cancel all of it"],
+  reductionsHint: [
+    "Escribe cuánto se resta de cada línea, sin impuestos. Para cambiar datos, anúlala y factura de nuevo.",
+    "Enter how much comes off each line, before tax. To change details, cancel it and invoice again.",
   ],
-  cancelHint: [
+  increasesHint: [
+    "Escribe cuánto se suma a cada línea, sin impuestos. Un servicio olvidado se anota y se factura aparte.",
+    "Enter how much is added to each line, before tax. A forgotten service is recorded and invoiced on its own.",
+  ],
+  cancellationHint: [
     "El trabajo vuelve a «Sin facturar», y lo ya pagado pasará a su nueva factura.",
     "The work goes back to “Unbilled”, and what was paid carries over to its new invoice.",
   ],
   most: ["Hasta {{amount}}", "Up to {{amount}}"],
+  now: ["Ahora {{amount}}", "Now {{amount}}"],
   issue: ["Emitir la rectificativa", "Issue the corrective invoice"],
 } as const;
+
+const KINDS = ["reductions", "increases", "cancellation"] as const;
 
 const CorrectionForm = ({ invoice }: { invoice: Stored<"invoice"> }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { id: invoiceId, clientId } = invoice;
-  const asked = (values: { whole: boolean; reductions: Record<string, string> }) =>
-    values.whole ? undefined : typedReductions(values.reductions);
   const form = useRecordForm({
     draft: `correction/${invoiceId}`,
-    initial: { whole: false, reason: "", reductions: {} as Record<string, string> },
-    act: (values) => [create("correction", { clientId, invoiceId, reason: values.reason, reductions: asked(values) })],
+    initial: { kind: "reductions" as (typeof KINDS)[number], reason: "", amounts: {} as Record<string, string> },
+    act: ({ kind, reason, amounts }) => [
+      create("correction", { clientId, invoiceId, reason, ...typedChanges(kind, amounts) }),
+    ],
     onSaved: useNavigate().back,
   });
-  const { whole, reductions } = form.values;
+  const { kind, amounts } = form.values;
   const lines = useRecords((read) => standingLines(read, invoice), [invoiceId]);
   // What is half typed has no total yet. Saving says why.
   const difference = useRecords(
-    (read) => (async () => differenceOf(read, invoice, { reductions: asked(form.values) }))().catch(() => undefined),
-    [invoiceId, whole, JSON.stringify(reductions)],
+    (read) => (async () => differenceOf(read, invoice, typedChanges(kind, amounts)))().catch(() => undefined),
+    [invoiceId, kind, JSON.stringify(amounts)],
   );
-  const problem = form.problemAt("reductions");
+  const problem = form.problemAt("amounts");
+  const changeable = lines?.filter(({ advance }) => !advance || invoice.advanceLeft) ?? [];
+  const limitOf = (line: InvoiceLine) =>
+    kind === "reductions"
+      ? t("most", { amount: words.format.money(reducibleOf(invoice, line)) })
+      : t("now", { amount: words.format.money(line.net) });
 
   return (
     <FormScreen
@@ -64,32 +78,28 @@ const CorrectionForm = ({ invoice }: { invoice: Stored<"invoice"> }) => {
     >
       <ChoiceField
         form={form}
-        name="whole"
+        name="kind"
         label={t("what")}
-        options={[
-          { value: false, label: t("reduce") },
-          { value: true, label: t("cancel") },
-        ]}
+        options={KINDS.map((value) => ({ value, label: t(value) }))}
       />
-      <Notice text={t(whole ? "cancelHint" : "reduceHint")} />
+      <Notice text={t(`${kind}Hint`)} />
       <TextField form={form} name="reason" />
       {problem && <Notice tone="alarm" text={words.problem(problem)} />}
-      {!whole &&
-        lines?.map(({ chargeId, name, horseName, date, net }) => (
-          <Field
-            key={chargeId}
-            label={dotted(name, horseName)}
-            hint={dotted(words.format.dayAndMonth(date), t("most", { amount: words.format.money(net) }))}
-          >
-            <Input
-              figures
-              inputMode="decimal"
-              label={dotted(name, horseName)}
-              value={reductions[chargeId] ?? ""}
-              onChangeText={(typed) => form.set("reductions", { ...reductions, [chargeId]: typed })}
-            />
-          </Field>
-        ))}
+      {kind !== "cancellation" &&
+        changeable.map((line) => {
+          const label = dotted(line.name, line.horseName);
+          return (
+            <Field key={line.chargeId} label={label} hint={dotted(words.format.dayAndMonth(line.date), limitOf(line))}>
+              <Input
+                figures
+                inputMode="decimal"
+                label={label}
+                value={amounts[line.chargeId] ?? ""}
+                onChangeText={(typed) => form.set("amounts", { ...amounts, [line.chargeId]: typed })}
+              />
+            </Field>
+          );
+        })}
     </FormScreen>
   );
 };

@@ -1,7 +1,6 @@
 import { settleExtra } from "@equine/domain/billing/payments";
 import type { Stored } from "@equine/domain/model/entities";
 import type { ReviewItem } from "@equine/sync/queuedOp";
-import { dismiss } from "@equine/sync/review";
 import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
 import { Row } from "@/components/commons/Row";
@@ -20,7 +19,7 @@ const TEXTS = {
 } as const;
 
 /** The invoice was paid elsewhere meanwhile, or was never issued because its work had changed. */
-const isExtra = ({ op, applied, problems }: ReviewItem) =>
+export const isExtraPayment = ({ op, applied, problems }: ReviewItem): boolean =>
   op.entity === "payment" &&
   op.op === "create" &&
   op.payload.status === "confirmed" &&
@@ -28,31 +27,28 @@ const isExtra = ({ op, applied, problems }: ReviewItem) =>
   !applied &&
   problems.some(({ code, field }) => code === "overpayment" || (code === "missing_reference" && field === "invoiceId"));
 
-const paymentIn = ({ op }: ReviewItem) => op.payload as Stored<"payment">;
-
 /** Money that was taken with no signal and that the server could not put on its invoice. */
-export const ExtraPayments = () => {
+export const ExtraPayment = ({ item }: { item: ReviewItem }) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
   const { store } = useClinic();
-  const extras = useRecords((read) =>
-    Promise.all(
-      read.state.review.items
-        .filter(isExtra)
-        .map(async (item) => ({ item, name: (await read.get("client", paymentIn(item).clientId))?.name })),
-    ),
-  );
-  async function settle(item: ReviewItem, outcome: "kept" | "returned") {
-    await store.save((read) => settleExtra(read, paymentIn(item), outcome));
-    await dismiss(store, item);
-  }
-  return extras?.map(({ item, name }) => (
-    <Card key={item.op.id} tint="butter">
-      <Text>{t("what", { name, amount: format.money(paymentIn(item).amount) })}</Text>
+  const payment = item.op.payload as Stored<"payment">;
+  const client = useRecords((read) => read.get("client", payment.clientId), [payment.clientId]);
+  // One transaction, or a crash between the two could count the money twice.
+  const settle = (outcome: "kept" | "returned") =>
+    store.save((read) => settleExtra(read, payment, outcome), [store.state.review.change({ drop: [item] })]);
+  return (
+    <Card tint="butter">
+      <Text>{t("what", { name: client?.name ?? "", amount: format.money(payment.amount) })}</Text>
       <Row>
-        <Button grow kind="outline" label={t("returned")} onPress={() => settle(item, "returned")} />
-        <Button grow label={t("kept")} onPress={() => settle(item, "kept")} />
+        <Button grow kind="outline" label={t("returned")} onPress={() => settle("returned")} />
+        <Button grow label={t("kept")} onPress={() => settle("kept")} />
       </Row>
     </Card>
-  ));
+  );
 };
+
+export const ExtraPayments = () =>
+  useRecords(async ({ state }) => state.review.items.filter(isExtraPayment))?.map((item) => (
+    <ExtraPayment key={item.op.id} item={item} />
+  ));

@@ -13,6 +13,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { pastelOf } from "@/utils/pastel";
+import { fixOfFiscal } from "./FiscalNotice";
 import { useMonthChoice } from "./useMonthChoice";
 
 const TEXTS = {
@@ -75,7 +76,7 @@ export const InvoiceRunScreen = () => {
             title={name}
             detail={problem && words.problemWithField(problem)}
             amount={words.format.money(total)}
-            onPress={() => open(problem ? "ClientForm" : "Unbilled", { clientId })}
+            onPress={() => (problem ? open(...fixOfFiscal(problem, clientId)) : open("Unbilled", { clientId }))}
           />
         )}
       />

@@ -1,4 +1,6 @@
-import { markCollected, markFailed, RETURN_REASONS } from "@equine/domain/billing/sepa/batches";
+import { CREDIT_GONE } from "@equine/domain/billing/credit";
+import { markCollected, markFailed } from "@equine/domain/billing/payments";
+import { BATCH_WITHDRAWN, RETURN_REASONS } from "@equine/domain/billing/sepa/batches";
 import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import { inLanguage } from "@equine/domain/language/phrases";
@@ -14,6 +16,7 @@ import { Sheet } from "@/components/commons/Sheet";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
+import { rightNow } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { useClientPaper } from "./useClientPaper";
 
@@ -34,6 +37,12 @@ const MISTAKES = {
   refunded: ["Devuelto al cliente", "Handed back"],
 } as const;
 
+/** Reasons that the rules give, and nobody chooses. */
+const OWN_REASONS = {
+  [CREDIT_GONE]: ["El saldo ya no existe", "The credit is no longer there"],
+  [BATCH_WITHDRAWN]: ["Remesa anulada", "Batch withdrawn"],
+} as const;
+
 const LOOKS = {
   confirmed: ["cash-check", "mint"],
   pending: ["clock-outline", "butter"],
@@ -51,6 +60,7 @@ export const PaymentRow = ({ payment, title }: { payment: Stored<"payment">; tit
   const [isOpen, setOpen] = useState(false);
   const [reason, setReason] = useState<string>();
   const reasons: Record<string, string> = inLanguage(method === "sepa" ? RETURN_REASONS : MISTAKES, words.language);
+  const known: Record<string, string> = { ...reasons, ...inLanguage(OWN_REASONS, words.language) };
   const mayChange = mayWriteEntity(viewer, "payment");
   const [icon, tint] = LOOKS[status];
   const save = (writes: Write[]) => store.save(writes).then(() => setOpen(false));
@@ -65,7 +75,7 @@ export const PaymentRow = ({ payment, title }: { payment: Stored<"payment">; tit
           dayName(dayOf(at, clinic.timeZone)),
           providerRef,
           status !== "confirmed" && words.value(status),
-          failureReason && (Object.hasOwn(reasons, failureReason) ? reasons[failureReason] : failureReason),
+          failureReason && (Object.hasOwn(known, failureReason) ? known[failureReason] : failureReason),
         )}
         amount={words.format.money(amount)}
         end={<PendingMark entity="payment" id={id} />}
@@ -76,7 +86,7 @@ export const PaymentRow = ({ payment, title }: { payment: Stored<"payment">; tit
           {status === "confirmed" ? (
             <Button icon="tray-arrow-up" label={t("receipt")} onPress={() => share("receipt", id)} />
           ) : (
-            <Button icon="check" label={t("confirm")} onPress={() => save(markCollected([payment]))} />
+            <Button icon="check" label={t("confirm")} onPress={() => save(markCollected([payment], rightNow()))} />
           )}
           {mayChange && (
             <>

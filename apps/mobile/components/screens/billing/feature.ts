@@ -16,6 +16,7 @@ export const billingFeature: Feature = {
       to: ["TaxAgency"],
     },
   ],
+  actions: [{ label: ["Cobrar", "Take a payment"], icon: "cash", tint: "mint", to: ["Collect"] }],
   horseActions: [
     {
       label: ["Presupuesto", "Quote"],

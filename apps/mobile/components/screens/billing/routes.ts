@@ -19,6 +19,7 @@ export const billingRoutes = {
     async () => (await import("./PaymentScreen")).PaymentScreen,
     writersOf("payment"),
   ),
+  Collect: route("billing/collect", async () => (await import("./CollectScreen")).CollectScreen, writersOf("payment")),
   Correction: route<OfInvoice>(
     "clients/:clientId/invoices/:invoiceId/correction",
     async () => (await import("./CorrectionScreen")).CorrectionScreen,
@@ -49,7 +50,7 @@ export const billingRoutes = {
     async () => (await import("./account/AccountScreen")).AccountScreen,
     holdersOf("billing"),
   ),
-  LumpSum: route<{ clientId: string; kind?: "refund" }>(
+  LumpSum: route<{ clientId: string; kind?: "refund" | "advance" }>(
     "clients/:clientId/account/money",
     async () => (await import("./account/LumpSumScreen")).LumpSumScreen,
     writersOf("credit"),

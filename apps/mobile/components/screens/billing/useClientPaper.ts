@@ -1,8 +1,8 @@
 import { type ClientPaper, clientPaper } from "@equine/domain/billing/clientPapers";
-import { settingsOf } from "@equine/domain/billing/taxes";
+import { stationeryOf } from "@equine/domain/billing/paperParts";
 import { refuse } from "@equine/domain/common/refusal";
-import { toInstant } from "@equine/domain/common/time";
 import { useClinic } from "@/context/clinic";
+import { rightNow } from "@/hooks/useToday";
 import { sharePaper } from "@/services/papers";
 
 /** Shares one of a client's papers. While anything is unsent the server's copy could be out of date, so the device draws it. */
@@ -10,7 +10,7 @@ export function useClientPaper(clientId: string) {
   const { store, clinic, transport } = useClinic();
   return async (kind: ClientPaper, id = clientId) => {
     const client = (await store.get("client", clientId)) ?? refuse("not_found");
-    const desk = { read: store, clinic, client, settings: await settingsOf(store), now: toInstant(Date.now()) };
+    const desk = { ...(await stationeryOf(store, clinic)), read: store, client, now: rightNow() };
     const isCurrent = store.state.queue.items.length === 0;
     const path = isCurrent ? `/billing/clients/${clientId}/${kind}/${id}/pdf` : undefined;
     await sharePaper(await clientPaper(kind, desk, id), transport, path);

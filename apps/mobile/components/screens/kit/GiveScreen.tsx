@@ -1,10 +1,9 @@
-import { day } from "@equine/domain/common/fields";
-import { parseOrRefuse, refuse } from "@equine/domain/common/refusal";
-import { instantAt } from "@equine/domain/common/time";
+import { refuse } from "@equine/domain/common/refusal";
 import { giveMedicines, type MedicineUse } from "@equine/domain/kit/giving";
 import { readMedicine } from "@equine/domain/kit/medicine";
 import type { Stored } from "@equine/domain/model/entities";
-import { z } from "zod";
+import { momentOn } from "@equine/domain/records/entries";
+import { openVisitOf } from "@equine/domain/schedule/stops";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { Missing } from "@/components/commons/Missing";
@@ -23,8 +22,6 @@ const TEXTS = {
   saved: ["Anotado. La receta queda en borrador.", "Recorded. Its prescription is drafted."],
 } as const;
 
-const dated = z.object({ date: day });
-
 interface GiveFormProps {
   horse: Stored<"horse">;
   medicines: MedicineUse[];
@@ -39,12 +36,11 @@ const GiveForm = ({ horse, medicines, visitId }: GiveFormProps) => {
   const form = useRecordForm({
     draft: `give/${horse.id}/${medicines[0]?.kitItemId ?? ""}`,
     initial: { medicines, date: today },
-    act: (values) => (read) => {
-      const { date } = parseOrRefuse(dated, values);
-      if (date > today) refuse("future_date", "date");
+    act: (values) => async (read) => {
       if (values.medicines.length === 0) refuse("missing_medicines", "medicines");
-      const at = date === today ? rightNow() : instantAt(date, "12:00", timeZone);
-      return giveMedicines(read, { horseIds: [horse.id], visitId, at, uses: values.medicines });
+      const at = momentOn(values.date, rightNow(), today, timeZone);
+      const during = visitId ?? (await openVisitOf(read, horse.id, at));
+      return giveMedicines(read, { horseIds: [horse.id], visitId: during, at, uses: values.medicines });
     },
     onSaved() {
       back();

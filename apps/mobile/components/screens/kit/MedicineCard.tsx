@@ -2,7 +2,7 @@ import { quantity } from "@equine/domain/common/fields";
 import { type MedicineUse, priceOf } from "@equine/domain/kit/giving";
 import { ANTIBIOTIC_USES, isAntibiotic } from "@equine/domain/kit/listed";
 import { isProhibited, type Medicine, needsExclusion, needsJustification } from "@equine/domain/kit/medicine";
-import { shortage, sumOf } from "@equine/domain/kit/stock";
+import { shortage, sumQty } from "@equine/domain/kit/stock";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { useState } from "react";
@@ -89,7 +89,7 @@ export const MedicineCard = ({ use, item, medicine, batches, horses, onChange, o
         label={t(horses.length > 1 ? "qtyEach" : "qty", { unit: words.value(medicine.unit) })}
         hint={priceOf(medicine, qty, Boolean(use.handedOver)) ? undefined : t("noPrice")}
       />
-      {shortage(item, sumOf(horses.map(() => qty))) && (
+      {shortage(item, sumQty(horses.map(() => qty))) && (
         <>
           <Notice tone="watch" text={t("short", { amount: left })} />
           <Button kind="outline" label={t("correct")} onPress={() => setCounting(true)} />

@@ -1,4 +1,5 @@
-import { labelWithdrawal, type MedicineUse } from "@equine/domain/kit/giving";
+import type { MedicineUse } from "@equine/domain/kit/giving";
+import { labelOf } from "@equine/domain/kit/label";
 import { type Medicine, readMedicine } from "@equine/domain/kit/medicine";
 import { shelvesOf } from "@equine/domain/kit/stock";
 import { dotted } from "@equine/domain/language/formats";
@@ -40,7 +41,7 @@ export const newUse = (kitItemId: string, medicine: Medicine, series: string): R
   route: medicine.route ?? "",
   days: "1",
   indication: "",
-  withdrawalDays: String(labelWithdrawal(medicine) ?? ""),
+  withdrawalDays: String(labelOf(medicine).withdrawalDays ?? ""),
   clearanceDays: String(medicine.clearanceDays ?? ""),
   handedOver: false,
   offLabel: false,

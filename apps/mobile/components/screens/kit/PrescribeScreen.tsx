@@ -1,7 +1,7 @@
 import { newId } from "@equine/domain/common/ids";
 import { filterKeys } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
-import { labelOf } from "@equine/domain/kit/giving";
+import { labelOf } from "@equine/domain/kit/label";
 import { ANTIBIOTIC_USES, isAntibiotic } from "@equine/domain/kit/listed";
 import { needsExclusion, needsJustification } from "@equine/domain/kit/medicine";
 import { amendMedicine, prescribe } from "@equine/domain/kit/prescribing";

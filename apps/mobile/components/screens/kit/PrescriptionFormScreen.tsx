@@ -3,6 +3,7 @@ import { horseGroup } from "@equine/domain/model/groups";
 import { update } from "@equine/domain/model/writes";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
+import { RecordField } from "@/components/commons/forms/RecordField";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
 import { WithRecord } from "@/components/commons/WithRecord";
@@ -17,10 +18,10 @@ const TEXTS = {
 const PrescriptionForm = ({ prescription }: { prescription: Prescription }) => {
   const t = useTexts(TEXTS);
   const { entity } = useWords();
-  const { indication = "", warnings = "", supply, longTerm } = prescription;
+  const { indication = "", warnings = "", yardId = "", supply, longTerm } = prescription;
   const form = useRecordForm({
     draft: `prescription/${prescription.id}`,
-    initial: { indication, warnings, supply, longTerm },
+    initial: { indication, warnings, yardId, supply, longTerm },
     act: (_, changed) => [update("prescription", prescription, changed)],
     onSaved: useNavigate().back,
   });
@@ -32,6 +33,7 @@ const PrescriptionForm = ({ prescription }: { prescription: Prescription }) => {
     >
       <TextField form={form} name="indication" />
       <TextField form={form} name="warnings" kind="long" />
+      <RecordField form={form} name="yardId" entity="yard" />
       {supply !== "from_kit" && (
         <>
           <ChoiceField form={form} name="supply" options={["from_pharmacy", "from_leftovers"]} />

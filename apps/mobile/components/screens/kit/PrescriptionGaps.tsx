@@ -8,9 +8,10 @@ import { useWords } from "@/hooks/useWords";
 
 function fixOf({ code, params }: Problem, prescription: Prescription, horse: Stored<"horse">): Destination {
   const here = { horseId: horse.id, prescriptionId: prescription.id };
+  const yardId = prescription.yardId ?? horse.yardId;
   switch (code) {
     case "missing_rega":
-      return horse.yardId ? ["YardForm", { yardId: horse.yardId }] : ["HorseForm", { horseId: horse.id }];
+      return yardId ? ["YardForm", { yardId }] : ["HorseForm", { horseId: horse.id }];
     case "missing_owner_phone":
       return ["ClientForm", { clientId: prescription.clientId ?? horse.clientId }];
     case "missing_licence":

@@ -1,3 +1,4 @@
+import { stationeryOf } from "@equine/domain/billing/paperParts";
 import { prescriptionPaper } from "@equine/domain/kit/prescriptionPaper";
 import {
   currentParties,
@@ -74,10 +75,10 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
   const isNarcotic = hasNarcotic(prescription);
   const gaps = editable && mayIssue && !isNarcotic ? gapsOf(prescription, now) : [];
   const parties = editable ? now : prescription.parties;
-  const print = () => {
+  const print = async () => {
     // The server has no PDF of it until it knows that it was issued.
     const path = store.isPending("prescription", prescriptionId) ? undefined : `/prescriptions/${prescriptionId}/pdf`;
-    return sharePaper(prescriptionPaper(prescription, clinic), transport, path);
+    return sharePaper(prescriptionPaper(prescription, await stationeryOf(store, clinic)), transport, path);
   };
   const footer =
     status === "issued"

@@ -1,3 +1,4 @@
+import { ORDINARY_RATE } from "@equine/domain/billing/fields";
 import { ANTIBIOTIC_CLASSES, COMPETITION_CLASSES, FOOD_CLASSES, UNITS } from "@equine/domain/kit/listed";
 import { STARTER_PRODUCTS } from "@equine/domain/kit/starterProducts";
 import { say } from "@equine/domain/language/phrases";
@@ -31,6 +32,10 @@ const TEXTS = {
     "Tu criterio: el tiempo de detección más un margen. Vacío si no tienes el dato.",
     "Your judgement: the detection time plus a margin. Empty if you have no figure.",
   ],
+  vat: [
+    "Lo que administras o cedes lleva el IVA del servicio, no el reducido de la farmacia.",
+    "What you give or hand over carries the service's VAT, not the pharmacy's reduced rate.",
+  ],
   cost: ["Para cobrar a precio de coste lo que cedas.", "For billing at cost what you hand over."],
 } as const;
 
@@ -47,7 +52,7 @@ const TYPED = [
   "packCost",
   "minStock",
 ] as const;
-const VAT_RATES = ["0.1", "0.21", "0.04", "0"];
+const VAT_RATES = [ORDINARY_RATE, "0.1", "0.04", "0"];
 
 interface ProductParams {
   productId: string;
@@ -76,7 +81,7 @@ const ProductForm = ({ product, productId, starter, name }: ProductParams & { pr
       competitionClass: known.competitionClass ?? "fei_unchecked",
       foodClass: known.foodClass ?? "food_allowed",
       narcotic: known.narcotic ?? false,
-      vatRate: known.vatRate ?? "0.1",
+      vatRate: known.vatRate ?? ORDINARY_RATE,
       archived: known.archived ?? false,
     },
     act: (values, changed) => [
@@ -109,6 +114,7 @@ const ProductForm = ({ product, productId, starter, name }: ProductParams & { pr
       <ChoiceField
         form={form}
         name="vatRate"
+        hint={t("vat")}
         options={VAT_RATES.map((value) => ({ value, label: format.percent(value) }))}
       />
       <TextField form={form} name="minStock" kind="decimal" />

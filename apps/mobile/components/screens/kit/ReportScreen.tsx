@@ -1,3 +1,4 @@
+import { stationeryOf } from "@equine/domain/billing/paperParts";
 import { addDays } from "@equine/domain/common/time";
 import { LAW } from "@equine/domain/kit/law";
 import { antibioticsIn } from "@equine/domain/kit/reports/antibiotics";
@@ -6,7 +7,7 @@ import { periodOf, type ReportKind, reportPaper, reportQuery } from "@equine/dom
 import { readTyped } from "@equine/domain/kit/typed";
 import { mayWriteEntity } from "@equine/domain/model/access";
 import { update } from "@equine/domain/model/writes";
-import { fileNameOf } from "@equine/domain/documents/paper";
+import { safeFileName } from "@equine/domain/documents/paper";
 import { Refusal } from "@equine/domain/common/refusal";
 import { workbookOf, XLSX_TYPE } from "@equine/domain/transfer/spreadsheet";
 import { useState } from "react";
@@ -77,19 +78,19 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
     [kind, language, params.kitItemId, ...Object.values(values)],
   );
   const { report, query = {}, unreported = [], problem } = found ?? {};
-  const paper = () => reportPaper(report!, clinic, language);
-  const sharePdf = () => {
+  const paper = async () => reportPaper(report!, await stationeryOf(store, clinic), language);
+  const sharePdf = async () => {
     const search = Object.entries<string>(query).map((pair) => pair.join("="));
     // The server's copy would lack what has not reached it yet.
     return sharePaper(
-      paper(),
+      await paper(),
       transport,
       store.state.unsent.length > 0 ? undefined : `/kit/reports/${kind}?${search.join("&")}`,
     );
   };
   const shareSheet = async () => {
     const bytes = await workbookOf([{ name: report!.title, rows: [report!.columns, ...report!.rows] }]);
-    await shareFile({ bytes, type: XLSX_TYPE }, fileNameOf(paper()).replace(/pdf$/, "xlsx"));
+    await shareFile({ bytes, type: XLSX_TYPE }, safeFileName(`${report!.title} ${report!.subject}`, "xlsx"));
   };
   const mark = async () => {
     await store.save(unreported.map((each) => update("prescription", each, { reportedOn: today })));

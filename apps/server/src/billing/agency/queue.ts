@@ -108,12 +108,15 @@ async function sendFor(services: Services, agency: Agency, sender: Sender, stop?
         .execute();
       return;
     }
+    // A restored database does not know which of the old installation's records went out.
+    const mayHaveGoneOut = ({ id, installation }: TaxRecord) =>
+      sentBefore.includes(id) || installation !== ledger.installation;
     const lines = new Map(reply.lines.map((line) => [line.number, line]));
     await transaction.stored.prefetch(entries.map(({ record }) => ({ entity: "taxRecord", id: record.id })));
     await transaction.writeTrusted([
       update("taxLedger", ledger, { sendFault: null }),
       ...entries.map(({ record }) =>
-        verdictOn(record, lines.get(record.number), sentBefore.includes(record.id), reply.receipt),
+        verdictOn(record, lines.get(record.number), mayHaveGoneOut(record), reply.receipt),
       ),
     ]);
     // The agency sets the wait, and waives it for a full message.

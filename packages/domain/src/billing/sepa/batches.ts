@@ -7,9 +7,9 @@ import { refuse } from "../../common/refusal";
 import { addDays, type Day, dayOf, type Instant, instantAt, weekdayOf } from "../../common/time";
 import type { Phrase } from "../../language/phrases";
 import type { Stored } from "../../model/entities";
-import { accountGroup, UNPAID } from "../../model/groups";
+import { booksGroup, UNPAID } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { create, update, type Write } from "../../model/writes";
+import { create, type Write } from "../../model/writes";
 import { owedOn, payableInvoices, paymentsOf, stillPayable } from "../payments";
 import { settingsOf } from "../taxes";
 import { sumOf } from "../totals";
@@ -34,6 +34,9 @@ export const RETURN_REASONS = {
   MS02: ["Rechazado por el titular", "Refused by the holder"],
   MS03: ["Sin motivo", "No reason given"],
 } as const satisfies Record<string, Phrase>;
+
+/** Why the debits of a file that never reached the bank fail. */
+export const BATCH_WITHDRAWN = "batch_withdrawn";
 
 /** Gauss's rule, in the form that holds from 1900 to 2099. */
 function easterOf(year: number): Day {
@@ -106,18 +109,10 @@ export async function createBatch(
   ];
 }
 
-export async function paymentsOfBatch(read: Reader, { debits }: Batch): Promise<Payment[]> {
+/** They are dated on the collection day, so one month's group holds them all. */
+export async function paymentsOfBatch(read: Reader, { debits, collectionDate }: Batch): Promise<Payment[]> {
   const payments = await Promise.all(
-    debits.map(({ paymentId, clientId }) => read.get("payment", paymentId, accountGroup(clientId))),
+    debits.map(({ paymentId }) => read.get("payment", paymentId, booksGroup(collectionDate))),
   );
   return payments.filter((payment) => payment !== undefined);
 }
-
-export const markCollected = (payments: readonly Payment[]): Write[] =>
-  payments
-    .filter(({ status }) => status === "pending")
-    .map((payment) => update("payment", payment, { status: "confirmed" }));
-
-/** The payment stays on record, and its invoice is owed again. */
-export const markFailed = (payment: Payment, failureReason: string): Write =>
-  update("payment", payment, { status: "failed", failureReason });

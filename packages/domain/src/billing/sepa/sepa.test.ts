@@ -5,7 +5,8 @@ import { newId } from "../../common/ids";
 import { applyTrusted } from "../../model/apply";
 import { update } from "../../model/writes";
 import { creditorId } from "../fields";
-import { bankDayAfter, collectable, createBatch, markCollected, paymentsOfBatch } from "./batches";
+import { markCollected } from "../payments";
+import { bankDayAfter, collectable, createBatch, paymentsOfBatch } from "./batches";
 import { applyReturns, debitFile } from "./files";
 import { bankReference, mandateInForce } from "./mandates";
 
@@ -64,7 +65,7 @@ test("the control sum is exact, names are in the bank's characters, and no invoi
 test("a pain.002 reopens the returned invoice alone, or all of a rejected file", async () => {
   const { practice, batch, invoices, now } = await debiting();
   const made = await batch();
-  await practice.save(markCollected(await paymentsOfBatch(practice, made)));
+  await practice.save(markCollected(await paymentsOfBatch(practice, made), practice.now));
   const statuses = async () => (await Promise.all(invoices.map(now))).map(({ status }) => status);
   const one = report(
     `<OrgnlPmtInfAndSts><TxInfAndSts><OrgnlEndToEndId>${bankReference(made.debits[1].paymentId)}</OrgnlEndToEndId><TxSts>RJCT</TxSts><StsRsnInf><Rsn><Cd>AM04</Cd></Rsn></StsRsnInf></TxInfAndSts></OrgnlPmtInfAndSts>`,

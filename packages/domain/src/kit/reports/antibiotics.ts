@@ -13,6 +13,7 @@ import {
   packsOf,
   type Parties,
   type PrescribedMedicine,
+  prescriberId,
   type Prescription,
 } from "../prescriptions";
 import { type Columns, listMonths, type Period, periodOf, type Report, type ReportQuery, tabulate } from "./report";
@@ -35,7 +36,7 @@ export async function antibioticsIn(read: Reader, period: Period): Promise<Presc
   return inOrder(prescriptions.filter(({ date }) => period.from <= date && date <= period.to));
 }
 
-type Entry = { prescription: Prescription; medicine: PrescribedMedicine; parties: Parties };
+type Entry = { prescription: Prescription; medicine: PrescribedMedicine; parties: Parties; dni: string | undefined };
 
 /** The fields of Annex IV.2, then the horse, the batch and the state of the report. */
 export async function antibioticReport(read: Reader, query: ReportQuery): Promise<Report> {
@@ -45,12 +46,12 @@ export async function antibioticReport(read: Reader, query: ReportQuery): Promis
   const period = periodOf(query);
   const entries: Entry[] = [];
   for (const prescription of await antibioticsIn(read, period)) {
-    const current = await currentParties(read, prescription, prescription.authorId);
-    // The DNI is not on the prescription, so it may have been given since.
-    const parties = { ...current, ...prescription.parties };
-    entries.push(
-      ...prescription.medicines.filter(isAntibiotic).map((medicine) => ({ prescription, medicine, parties })),
-    );
+    const vetId = prescription.parties?.vetId ?? prescription.authorId;
+    const parties = { ...(await currentParties(read, prescription, vetId)), ...prescription.parties };
+    // The DNI is not kept on the prescription, which the horse's owner can read.
+    const dni = (await read.get("prescriber", prescriberId(prescription.clinicId, vetId)))?.taxId;
+    for (const medicine of prescription.medicines.filter(isAntibiotic))
+      entries.push({ prescription, medicine, parties, dni });
   }
   const columns: Columns<Entry> = [
     [["Medicamento", "Product"], ({ medicine }) => medicine.drug],
@@ -66,7 +67,7 @@ export async function antibioticReport(read: Reader, query: ReportQuery): Promis
     [["REGA", "REGA"], ({ parties }) => parties.regaCode],
     [["Especie", "Species"], () => say(["Équidos", "Equids"], language)],
     [["Veterinario", "Vet"], ({ parties }) => parties.vetName],
-    [["DNI", "DNI"], ({ parties }) => parties.vetTaxId],
+    [["DNI", "DNI"], ({ dni }) => dni],
     [["N.º de colegiado", "Licence no."], ({ parties }) => parties.licenceNo],
     [
       ["Clase", "Class"],

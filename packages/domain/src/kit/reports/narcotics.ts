@@ -4,10 +4,11 @@ import { dotted, formats } from "../../language/formats";
 import { say } from "../../language/phrases";
 import { wordFor } from "../../language/wording";
 import type { Stored } from "../../model/entities";
-import { horseGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { signedQty, sumOf } from "../stock";
-import { movementsOf } from "./register";
+import { batchesOf, movementsOf } from "../batches";
+import { batchGroup } from "../groups";
+import { prescriptionOf } from "../prescriptions";
+import { signedQty, sumQty } from "../stock";
 import { type Columns, periodOf, type Report, type ReportQuery, tabulate } from "./report";
 
 interface Entry {
@@ -31,8 +32,8 @@ const COLUMNS: Columns<Entry> = [
 async function detailOf(read: Reader, movement: Stored<"kitMovement">): Promise<string> {
   const horse = await read.get("horse", movement.horseId ?? "");
   if (!horse) return dotted(movement.supplier, movement.deliveryNote, movement.note);
-  const treatment = await read.get("treatment", movement.treatmentId ?? "", horseGroup(horse.id));
-  const prescription = await read.get("prescription", treatment?.prescriptionId ?? "", horseGroup(horse.id));
+  const treatment = await read.get("treatment", movement.treatmentId ?? "", batchGroup(movement.kitItemId));
+  const prescription = treatment && (await prescriptionOf(read, treatment));
   return dotted(horse.name, prescription?.externalRef);
 }
 
@@ -45,11 +46,12 @@ export async function narcoticsBalance(read: Reader, query: ReportQuery): Promis
   const entries: Entry[] = [];
   for (const { id, name, unit } of (await read.list("product")).filter(({ narcotic }) => narcotic)) {
     const product = `${name} (${wordFor("value", unit, language)})`;
-    const batches = (await read.list("kitItem")).filter(({ productId }) => productId === id);
-    const movements = (await movementsOf(read, batches))
-      .filter(({ reason }) => !reason.startsWith("transfer_"))
-      .map((movement) => ({ ...movement, day: dayOf(movement.at, timeZone) }));
-    let balance = sumOf(movements.filter(({ day }) => day < period.from).map(signedQty));
+    // A batch that ran out before the period adds nothing to it or to its opening balance.
+    const batches = (await batchesOf(read, id)).filter(
+      ({ qty, movedAt }) => qty > 0 || !movedAt || dayOf(movedAt, timeZone) >= period.from,
+    );
+    const movements = (await movementsOf(read, batches)).map((one) => ({ ...one, day: dayOf(one.at, timeZone) }));
+    let balance = sumQty(movements.filter(({ day }) => day < period.from).map(signedQty));
     entries.push({
       product,
       date: format.day(period.from),
@@ -57,8 +59,9 @@ export async function narcoticsBalance(read: Reader, query: ReportQuery): Promis
       balance,
     });
     for (const movement of movements.filter(({ day }) => period.from <= day && day <= period.to)) {
+      if (movement.reason.startsWith("transfer_")) continue;
       const change = signedQty(movement);
-      balance = sumOf([balance, change]);
+      balance = sumQty([balance, change]);
       const what = wordFor("value", movement.reason, language);
       entries.push({
         product,

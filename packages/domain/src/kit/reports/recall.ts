@@ -4,9 +4,8 @@ import { dayOf } from "../../common/time";
 import { dotted, formats } from "../../language/formats";
 import { say } from "../../language/phrases";
 import type { Reader } from "../../model/rules";
-import { batchGroup } from "../groups";
+import { movementsOf, treatmentsWith, twinsOf } from "../batches";
 import { isGiving } from "../stock";
-import { movementsOf, twinsOf } from "./register";
 import { type Cell, type Report, type ReportQuery } from "./report";
 
 const COLUMNS = [
@@ -24,7 +23,7 @@ export async function recallReport(read: Reader, { kitItemId, language }: Report
   const { timeZone } = (await read.list("clinic"))[0] ?? refuse("not_found");
   const twins = await twinsOf(read, item);
   // A treatment is kept even when its movement waits for review, and a movement sent through the API may have none.
-  const treatments = (await Promise.all(twins.map(({ id }) => read.list("treatment", batchGroup(id))))).flat();
+  const treatments = await treatmentsWith(read, twins);
   const movements = await movementsOf(read, twins);
   const accounted = new Set([
     ...treatments.map(({ id }) => id),

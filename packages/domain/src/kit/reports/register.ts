@@ -5,40 +5,36 @@ import { dotted, formats } from "../../language/formats";
 import { say } from "../../language/phrases";
 import { wordFor } from "../../language/wording";
 import type { Stored } from "../../model/entities";
-import { horseGroup, treatingGroup } from "../../model/groups";
+import { treatingGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { batchGroup } from "../groups";
-import { currentParties } from "../prescriptions";
+import { movementsOf, twinsOf } from "../batches";
+import { currentParties, prescriptionOf } from "../prescriptions";
 import { type Columns, listMonths, periodOf, type Report, type ReportQuery, tabulate } from "./report";
 
-/** The same batch in every vehicle. */
-export async function twinsOf(read: Reader, item: Stored<"kitItem">): Promise<Stored<"kitItem">[]> {
-  const isTwin = (other: Stored<"kitItem">) =>
-    other.batch === item.batch && (item.productId ? other.productId === item.productId : other.drug === item.drug);
-  return item.batch ? (await read.list("kitItem")).filter(isTwin) : [item];
-}
+type Source = Partial<Record<"supplier" | "deliveryNote", string>>;
 
-export async function movementsOf(read: Reader, items: readonly Stored<"kitItem">[]): Promise<Stored<"kitMovement">[]> {
-  const lists = await Promise.all(items.map(({ id }) => read.list("kitMovement", batchGroup(id))));
-  return sortBy(lists.flat(), ({ at }) => at);
+/** Where each batch was bought, worked out once however many horses received it. */
+async function sourcesOf(read: Reader, treatments: readonly Stored<"treatment">[]): Promise<Map<string, Source>> {
+  const sources = new Map<string, Source>();
+  for (const id of unique(treatments.flatMap(({ kitItemId }) => kitItemId ?? []))) {
+    const item = await read.get("kitItem", id);
+    const twins = item ? await twinsOf(read, item) : [];
+    const receipts = (await movementsOf(read, twins)).filter(({ reason }) => reason === "in");
+    const all = (name: keyof Source) =>
+      unique(receipts.flatMap((receipt) => receipt[name] ?? [])).join(", ") || undefined;
+    sources.set(id, { supplier: all("supplier"), deliveryNote: all("deliveryNote") });
+  }
+  return sources;
 }
 
 async function entryOf(read: Reader, treatment: Stored<"treatment">, horse: Stored<"horse">) {
-  const item = await read.get("kitItem", treatment.kitItemId ?? "");
-  const receipts = item
-    ? (await movementsOf(read, await twinsOf(read, item))).filter(({ reason }) => reason === "in")
-    : [];
-  const all = (name: "supplier" | "deliveryNote") =>
-    unique(receipts.flatMap((receipt) => receipt[name] ?? [])).join(", ");
-  const prescription = await read.get("prescription", treatment.prescriptionId ?? "", horseGroup(horse.id));
+  const prescription = await prescriptionOf(read, treatment);
   const parties =
     prescription && (prescription.parties ?? (await currentParties(read, prescription, treatment.authorId)));
   const author = (await read.list("membership")).find(({ userId }) => userId === treatment.authorId);
   return {
     ...treatment,
     horse,
-    supplier: all("supplier") || undefined,
-    deliveryNote: all("deliveryNote") || undefined,
     vet: parties?.vetName ?? author?.displayName,
     number: prescription?.externalRef ?? prescription?.number,
   };
@@ -62,7 +58,9 @@ export async function treatmentRegister(read: Reader, query: ReportQuery): Promi
     if (horse && isInPeriod && (treatment.yardId ?? horse.yardId) === yard.id)
       entries.push(await entryOf(read, treatment, horse));
   }
-  const columns: Columns<Entry> = [
+  const sources = await sourcesOf(read, entries);
+  const rows = entries.map((entry) => ({ ...entry, ...sources.get(entry.kitItemId ?? "") }));
+  const columns: Columns<Entry & Source> = [
     [["Medicamento", "Product"], ({ drug }) => drug],
     [["Primera dosis", "First dose"], ({ startDate }) => format.day(startDate)],
     [["Caballo", "Horse"], ({ horse }) => horse.name],
@@ -83,6 +81,6 @@ export async function treatmentRegister(read: Reader, query: ReportQuery): Promi
     title: say(["Registro de tratamientos", "Treatment register"], language),
     subject: period.inWords,
     note: dotted(yard.name, yard.regaCode && `REGA ${yard.regaCode}`),
-    ...tabulate(columns, entries, language),
+    ...tabulate(columns, rows, language),
   };
 }

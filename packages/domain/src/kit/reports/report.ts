@@ -1,10 +1,11 @@
 // The one shape of the kit's reports. The screen, the PDF and the spreadsheet all draw it.
 import { z } from "zod";
 import * as field from "../../common/fields";
+import { headed, type Stationery } from "../../billing/paperParts";
 import { chunks } from "../../common/lists";
 import { refuse } from "../../common/refusal";
 import { type Day, monthsBetween, monthsSpanning } from "../../common/time";
-import { type Block, letterheadOf, type Paper } from "../../documents/paper";
+import type { Block, Paper } from "../../documents/paper";
 import { formats } from "../../language/formats";
 import { type Language, LANGUAGES, type Phrase, say } from "../../language/phrases";
 import type { EntityName, Stored } from "../../model/entities";
@@ -74,7 +75,7 @@ export const cellText = (cell: Cell, language: Language): string =>
 const MOST_TABLE_COLUMNS = 7;
 const FACTS_PER_LINE = 4;
 
-export function reportPaper(report: Report, clinic: Stored<"clinic">, language: Language): Paper {
+export function reportPaper(report: Report, stationery: Stationery, language: Language): Paper {
   const { title, subject, note, columns } = report;
   const rows = report.rows.map((row) => row.map((cell) => cellText(cell, language)));
   const asTable: Block = {
@@ -91,8 +92,7 @@ export function reportPaper(report: Report, clinic: Stored<"clinic">, language: 
     ).map((facts): Block => ({ type: "facts", facts })),
   ];
   return {
-    language,
-    letterhead: letterheadOf(clinic, language),
+    ...headed(stationery, language),
     title,
     reference: subject,
     blocks: [

@@ -1,3 +1,4 @@
+import { openAdvances } from "@equine/domain/billing/advances";
 import { billOf } from "@equine/domain/billing/bills";
 import { reminderText } from "@equine/domain/billing/clientPapers";
 import { creditOf } from "@equine/domain/billing/credit";
@@ -5,7 +6,7 @@ import { debtOf } from "@equine/domain/billing/debtors";
 import { taxProfileId } from "@equine/domain/billing/taxes";
 import { negated } from "@equine/domain/billing/totals";
 import { sortBy } from "@equine/domain/common/lists";
-import { exceeds } from "@equine/domain/common/money";
+import { exceeds, sumMoney } from "@equine/domain/common/money";
 import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import { accountGroup } from "@equine/domain/model/groups";
@@ -56,6 +57,7 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
       client: await read.get("client", clientId),
       debt: await debtOf(read, clientId),
       credit: await creditOf(read, clientId),
+      advances: await openAdvances(read, clientId),
       profile: await read.get("taxProfile", taxProfileId(clientId)),
       credits: sortBy(await read.list("credit", accountGroup(clientId)), ({ at }) => at, "desc"),
       quotes: sortBy(await read.list("quote", accountGroup(clientId)), ({ at }) => at, "desc"),
@@ -63,7 +65,7 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
     [clientId],
   );
   if (!found?.client) return <Missing loaded={found} />;
-  const { client, debt, credit, profile, credits, quotes } = found;
+  const { client, debt, credit, advances, profile, credits, quotes } = found;
 
   return (
     <Screen
@@ -74,6 +76,12 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
       <Card>
         <Fact strong label={t("owes")} value={money(debt.total)} />
         {credit !== "0.00" && <Fact label={words.entity("credit")} value={money(credit)} />}
+        {advances.length > 0 && (
+          <Fact
+            label={words.field("advanceLeft")}
+            value={money(sumMoney(advances.flatMap(({ net, tax }) => [net, tax])))}
+          />
+        )}
         <Row>
           <Button grow kind="outline" icon="tray-arrow-up" label={t("statement")} onPress={() => share("statement")} />
           {debt.invoices.length > 0 && (

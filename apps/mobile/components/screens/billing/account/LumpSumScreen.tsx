@@ -1,33 +1,49 @@
 import { creditOf } from "@equine/domain/billing/credit";
 import { payableInvoices, spreadPayment } from "@equine/domain/billing/payments";
 import { sumOf } from "@equine/domain/billing/totals";
-import type { Money } from "@equine/domain/common/money";
+import { money } from "@equine/domain/common/fields";
+import { exceeds, type Money } from "@equine/domain/common/money";
 import { dotted } from "@equine/domain/language/formats";
 import { create } from "@equine/domain/model/writes";
+import { momentOn } from "@equine/domain/records/entries";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
+import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
 import { Missing } from "@/components/commons/Missing";
+import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
+import { rightNow, useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { typedAmount } from "../typedAmount";
 
 const TEXTS = {
   receive: ["Cobro o entrega a cuenta", "Payment or deposit"],
   refund: ["Devolver saldo", "Refund credit"],
+  advance: ["Cobrar un anticipo", "Take an advance"],
   spread: [
-    "Paga las facturas marcadas, de la más antigua a la más nueva. Lo que sobre queda a su favor.",
-    "It pays the ticked invoices, oldest first. What is left over is their credit.",
+    "Paga las facturas marcadas, de la más antigua a la más nueva.",
+    "It pays the ticked invoices, oldest first.",
   ],
-  deposit: ["Queda a su favor, para sus próximas facturas.", "It is their credit, for their next invoices."],
+  rest: ["Lo que no paga ninguna factura es", "What pays no invoice is"],
+  asAdvance: ["Un anticipo, con su factura", "An advance, with its invoice"],
+  asCredit: ["Saldo a su favor", "Their credit"],
+  advanceHint: [
+    "Un pago por trabajo futuro se factura al cobrarlo. Su próxima factura lo descontará.",
+    "A payment for future work is invoiced when it is taken. Their next invoice will deduct it.",
+  ],
+  creditHint: [
+    "Para lo pagado de más. Se puede devolver, o usar al cobrar otra factura.",
+    "For money paid in excess. It can be refunded, or used when another invoice is paid.",
+  ],
 } as const;
 const METHODS = ["transfer", "card", "cash"] as const;
 
 interface Params {
   clientId: string;
-  kind?: "refund";
+  kind?: "refund" | "advance";
 }
 interface Account {
   name: string | undefined;
@@ -38,38 +54,53 @@ interface Account {
 const LumpSumForm = ({ clientId, kind, name, credit, payable }: Params & Account) => {
   const t = useTexts(TEXTS);
   const { format, language } = useWords();
-  const suggested = kind ? credit : sumOf(payable);
+  const { timeZone } = useClinic().clinic;
+  const today = useToday();
+  const suggested = kind === "refund" ? credit : sumOf(payable);
   const form = useRecordForm({
     draft: `lumpSum/${clientId}/${kind}`,
     initial: {
       amount: suggested === "0.00" ? "" : typedAmount(suggested, language),
       method: "transfer" as (typeof METHODS)[number],
       providerRef: "",
+      date: today,
       invoiceIds: payable.map(({ invoice }) => invoice.id),
+      rest: (payable.length > 0 ? "credit" : "advance") as "credit" | "advance",
     },
-    act: ({ invoiceIds, ...money }) =>
-      kind
-        ? [create("credit", { ...money, clientId, kind })]
-        : (read) => spreadPayment(read, clientId, invoiceIds, money),
+    act({ invoiceIds, rest, date, ...typed }) {
+      const received = { ...typed, at: momentOn(date, rightNow(), today, timeZone) };
+      return kind === "refund"
+        ? [create("credit", { ...received, clientId, kind })]
+        : (read) => spreadPayment(read, clientId, invoiceIds, received, rest);
+    },
     onSaved: useNavigate().back,
   });
+  const { amount: typed, invoiceIds, rest } = form.values;
+  const ticked = sumOf(payable.filter(({ invoice }) => invoiceIds.includes(invoice.id)));
+  const hasRest = ticked === "0.00" || exceeds(money.safeParse(typed).data ?? "0", ticked);
   const invoices = payable.map(({ invoice, amount }) => ({
     value: invoice.id,
     label: dotted(invoice.number, format.money(amount)),
   }));
   return (
     <FormScreen form={form} title={t(kind ?? "receive")} subtitle={name}>
-      <TextField
-        form={form}
-        name="amount"
-        kind="decimal"
-        hint={kind || invoices.length > 0 ? undefined : t("deposit")}
-      />
+      <TextField form={form} name="amount" kind="decimal" hint={kind === "advance" ? t("advanceHint") : undefined} />
       <ChoiceField form={form} name="method" options={METHODS} />
-      <TextField form={form} name="providerRef" />
-      {!kind && invoices.length > 0 && (
-        <ChoiceField form={form} name="invoiceIds" options={invoices} hint={t("spread")} />
+      {invoices.length > 0 && <ChoiceField form={form} name="invoiceIds" options={invoices} hint={t("spread")} />}
+      {!kind && hasRest && (
+        <ChoiceField
+          form={form}
+          name="rest"
+          label={t("rest")}
+          hint={t(`${rest}Hint`)}
+          options={[
+            { value: "advance", label: t("asAdvance") },
+            { value: "credit", label: t("asCredit") },
+          ]}
+        />
       )}
+      <TextField form={form} name="providerRef" />
+      <DayField form={form} name="date" shortcuts={[-1, 0]} />
     </FormScreen>
   );
 };
@@ -79,10 +110,12 @@ export const LumpSumScreen = ({ clientId, kind }: Params) => {
     async (read) => ({
       name: (await read.get("client", clientId))?.name,
       credit: await creditOf(read, clientId),
-      payable: await payableInvoices(read, clientId),
+      payable: kind ? [] : await payableInvoices(read, clientId),
     }),
-    [clientId],
+    [clientId, kind],
   );
   if (!account) return <Missing loaded={account} />;
-  return <LumpSumForm clientId={clientId} kind={kind === "refund" ? kind : undefined} {...account} />;
+  return (
+    <LumpSumForm clientId={clientId} kind={kind === "refund" || kind === "advance" ? kind : undefined} {...account} />
+  );
 };

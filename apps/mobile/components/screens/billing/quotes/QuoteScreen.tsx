@@ -1,7 +1,7 @@
 import { shownQuoteLines } from "@equine/domain/billing/clientPapers";
 import { bookingOf, convertQuote, quoteReference } from "@equine/domain/billing/quotes";
 import { newId } from "@equine/domain/common/ids";
-import { toInstant, wallClock } from "@equine/domain/common/time";
+import { wallClock } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import { mayWriteEntity } from "@equine/domain/model/access";
 import type { Stored } from "@equine/domain/model/entities";
@@ -21,6 +21,7 @@ import { WithRecord } from "@/components/commons/WithRecord";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
+import { rightNow } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { InvoiceLines } from "../InvoiceLines";
 import { useClientPaper } from "../useClientPaper";
@@ -47,6 +48,7 @@ const TEXTS = {
     "Its services are recorded as work done. They are invoiced as they stand now.",
   ],
   convert: ["Facturar", "Invoice"],
+  advance: ["Cobrar un anticipo", "Take an advance"],
   seeInvoice: ["Ver la factura", "See the invoice"],
   copy: ["Hacer una copia", "Make a copy"],
   delete: ["Borrar el borrador", "Delete the draft"],
@@ -75,7 +77,7 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
   const mark = (next: typeof status) => store.save([update("quote", quote, { status: next })]);
   async function convert() {
     const id = newId();
-    await store.save((read) => convertQuote(read, quote, id, toInstant(Date.now())));
+    await store.save((read) => convertQuote(read, quote, id, rightNow()));
     open("Invoice", { clientId, invoiceId: id });
   }
 
@@ -124,7 +126,15 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
         </Card>
       )}
       <Button kind="outline" icon="tray-arrow-up" label="PDF" onPress={() => share("quote", quoteId)} />
-      {(status === "sent" || (status === "approved" && isStaff && !workedAt)) && (
+      {status === "approved" && isStaff && (
+        <Button
+          kind="outline"
+          icon="cash"
+          label={t("advance")}
+          onPress={() => open("LumpSum", { clientId, kind: "advance" })}
+        />
+      )}
+      {(status === "sent" || (status === "approved" && isStaff)) && (
         <ConfirmButton label={t("reject")} consequence={t("rejectHint")} onConfirm={() => mark("rejected")} />
       )}
       {status === "draft" ? (

@@ -1,14 +1,17 @@
-import { type Batch, markCollected, paymentsOfBatch } from "@equine/domain/billing/sepa/batches";
+import { markCollected, markFailed } from "@equine/domain/billing/payments";
+import { type Batch, BATCH_WITHDRAWN, paymentsOfBatch } from "@equine/domain/billing/sepa/batches";
 import { applyReturns, batchFileName, debitFile } from "@equine/domain/billing/sepa/files";
 import { dotted } from "@equine/domain/language/formats";
 import { booksGroup } from "@equine/domain/model/groups";
 import { Button } from "@/components/commons/Button";
+import { ConfirmButton } from "@/components/commons/ConfirmButton";
 import { LongList } from "@/components/commons/LongList";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { Screen } from "@/components/commons/Screen";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
+import { rightNow } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { shareFile } from "@/services/localFiles";
 import { showDone } from "@/services/toasts";
@@ -23,6 +26,11 @@ const TEXTS = {
   file: ["Fichero para el banco", "File for the bank"],
   collected: ["Marcar como cobrada", "Mark as collected"],
   returns: ["Leer fichero de devoluciones", "Read a returns file"],
+  withdraw: ["Anular la remesa", "Withdraw the batch"],
+  withdrawHint: [
+    "Solo si el banco no tiene el fichero. Sus facturas podrán cobrarse de otra forma o en otra remesa.",
+    "Only if the bank does not have the file. Its invoices can then be collected another way or in another batch.",
+  ],
   returned_one: ["1 devolución anotada.", "1 return recorded."],
   returned_other: ["{{count}} devoluciones anotadas.", "{{count}} returns recorded."],
 } as const;
@@ -35,7 +43,7 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
   const titles = new Map(
     batch.debits.map(({ paymentId, debtorName, number }) => [paymentId, dotted(debtorName, number)]),
   );
-  const toCollect = markCollected(payments ?? []);
+  const pending = payments?.filter(({ status }) => status === "pending") ?? [];
 
   const share = () =>
     shareFile(
@@ -50,10 +58,15 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
     showDone(t("returned", { count: writes.length }));
   }
 
-  const footer = toCollect.length > 0 && (
+  const footer = pending.length > 0 && (
     <>
       <Button icon="tray-arrow-up" label={t("file")} onPress={share} />
-      <Button kind="outline" icon="check" label={t("collected")} onPress={() => store.save(toCollect)} />
+      <Button
+        kind="outline"
+        icon="check"
+        label={t("collected")}
+        onPress={() => store.save(markCollected(pending, rightNow()))}
+      />
     </>
   );
   return (
@@ -64,11 +77,22 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
       footer={footer}
     >
       <LongList
-        header={toCollect.length > 0 && <Notice text={t("how")} />}
+        header={pending.length > 0 && <Notice text={t("how")} />}
         items={payments}
         keyOf={({ id }) => id}
         renderItem={(payment) => <PaymentRow key={payment.id} payment={payment} title={titles.get(payment.id)} />}
-        footer={<Button kind="plain" label={t("returns")} onPress={readReturns} />}
+        footer={
+          <>
+            <Button kind="plain" label={t("returns")} onPress={readReturns} />
+            {pending.length > 0 && (
+              <ConfirmButton
+                label={t("withdraw")}
+                consequence={t("withdrawHint")}
+                onConfirm={() => store.save(pending.map((payment) => markFailed(payment, BATCH_WITHDRAWN)))}
+              />
+            )}
+          </>
+        }
       />
     </Screen>
   );

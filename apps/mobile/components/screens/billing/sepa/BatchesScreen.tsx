@@ -1,4 +1,4 @@
-import { paymentsOfBatch } from "@equine/domain/billing/sepa/batches";
+import { BATCH_WITHDRAWN, paymentsOfBatch } from "@equine/domain/billing/sepa/batches";
 import { sortBy } from "@equine/domain/common/lists";
 import { addMonths, monthOf, monthsSpanning } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
@@ -23,6 +23,7 @@ const TEXTS = {
     "Una remesa cobra de una vez las facturas de los clientes que han firmado su orden de domiciliación.",
     "A batch collects in one go the invoices of the clients who have signed their mandate.",
   ],
+  withdrawn: ["Anulada", "Withdrawn"],
   debits_one: ["1 adeudo", "1 debit"],
   debits_other: ["{{count}} adeudos", "{{count}} debits"],
   returned_one: ["1 devuelto", "1 returned"],
@@ -46,7 +47,7 @@ export const BatchesScreen = () => {
       return Promise.all(
         sortBy(months.flat(), ({ at }) => at, "desc").map(async (batch) => ({
           batch,
-          statuses: (await paymentsOfBatch(read, batch)).map(({ status }) => status),
+          payments: await paymentsOfBatch(read, batch),
         })),
       );
     },
@@ -60,9 +61,10 @@ export const BatchesScreen = () => {
     >
       <SepaSetupNotice />
       {batches?.length === 0 && <EmptyState hint={t("empty")} />}
-      {batches?.map(({ batch: { id, at, collectionDate, total }, statuses }) => {
-        const isPending = statuses.includes("pending");
-        const returned = statuses.filter((status) => status === "failed").length;
+      {batches?.map(({ batch: { id, at, collectionDate, total }, payments }) => {
+        const isPending = payments.some(({ status }) => status === "pending");
+        const isWithdrawn = payments.some(({ failureReason }) => failureReason === BATCH_WITHDRAWN);
+        const returned = payments.filter(({ status }) => status === "failed").length;
         return (
           <ListRow
             key={id}
@@ -70,9 +72,9 @@ export const BatchesScreen = () => {
             iconTint={isPending ? "butter" : "mint"}
             title={words.format.day(collectionDate)}
             detail={dotted(
-              t("debits", { count: statuses.length }),
+              t("debits", { count: payments.length }),
               isPending && words.value("pending"),
-              returned > 0 && t("returned", { count: returned }),
+              isWithdrawn ? t("withdrawn") : returned > 0 && t("returned", { count: returned }),
             )}
             amount={words.format.money(total)}
             onPress={() => open("DebitBatch", { month: monthOf(at), batchId: id })}
