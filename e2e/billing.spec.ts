@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { settingsId } from "@equine/domain/billing/taxes";
 import { unzipSync } from "fflate";
+import sharp from "sharp";
 import { sendDueRecords } from "../apps/server/src/billing/agency/queue";
 import { startAgencyStandIn } from "../apps/server/src/billing/testing/agencyStandIn";
 import { CLINIC_IBAN, MANDATE } from "../apps/server/src/billing/testing/fixtures";
@@ -10,9 +11,9 @@ import { expect, TABLET, test } from "./support/fixtures";
 
 const visit = (device, path) => device.page.goto(`/app/${path}`);
 
-async function chooseFile(device, button, name, buffer) {
+async function chooseFile(device, button, name, buffer, mimeType = "application/octet-stream") {
   const [chooser] = await Promise.all([device.page.waitForEvent("filechooser"), device.tap(button)]);
-  await chooser.setFiles({ name, mimeType: "application/octet-stream", buffer });
+  await chooser.setFiles({ name, mimeType, buffer });
 }
 
 async function pay(device, amount) {
@@ -21,14 +22,14 @@ async function pay(device, amount) {
   await device.tap("Registrar el pago");
 }
 
-test("acceptance check 7: the owner approves a quote of 193.60, and with no signal it becomes the next invoice", async ({
+test("Acceptance 7: a quote of 2 × 80 at tier 2 and 21 % VAT is 193.60, and once approved becomes the next invoice", async ({
   server,
   newDevice,
 }) => {
   const account = await newVet(server, { nextInvoiceNo: 41 });
   const clientId = await account.create("client", CLIENT);
   const horseId = await account.create("horse", { name: "Faraón", clientId });
-  await account.create("catalogItem", { name: "Odontoplastia", prices: ["95", "80"] });
+  await account.create("catalogItem", { name: "Odontoplastia", prices: ["95", "80"], vatRate: "0.21" });
   const [vet, owner] = await Promise.all([
     newDevice(account),
     newDevice(await account.invite({ role: "owner", clientId, horseIds: [horseId] })),
@@ -66,9 +67,10 @@ test("acceptance check 7: the owner approves a quote of 193.60, and with no sign
   await vet.sees("Pendiente de número");
   await vet.goOnline();
   await vet.sees("Factura A-0041", "193,60");
+  expect(await account.all("invoice")).toMatchObject([{ number: "A-0041", total: "193.60" }]);
 });
 
-test("acceptance check 8, a reversed payment, and a cancellation whose money carries over", async ({
+test("Acceptance 8: of 100, paying 40 is partial, 60 more is paid and 1 more is rejected; then it is corrected", async ({
   server,
   newDevice,
 }) => {
@@ -79,13 +81,17 @@ test("acceptance check 8, a reversed payment, and a cancellation whose money car
   await vet.sees("Factura A-0001");
   await pay(vet, "40");
   await vet.sees("Pago parcial");
-  await pay(vet, "61");
-  await vet.sees("Es más de lo que queda por pagar: 60,00");
-  await vet.fill({ Importe: "60" });
-  await vet.tap("Registrar el pago");
+  await pay(vet, "60");
   await vet.sees("Pagada");
   await expect(vet.control("Cobrar")).toHaveCount(0);
   await vet.allSent();
+  const invoiceUrl = vet.page.url();
+  await vet.page.goto(`${invoiceUrl}/payment`);
+  await vet.fill({ Importe: "1" });
+  await vet.tap("Registrar el pago");
+  await vet.sees("Es más de lo que queda por pagar: 0,00");
+  await vet.inspect("payment-form");
+  await vet.page.goto(invoiceUrl);
   const [{ id: invoiceId }] = await account.all("invoice");
   expect(await account.attempt("create", "payment", { invoiceId, amount: "1", method: "cash" })).toBe("overpayment");
 
@@ -103,11 +109,15 @@ test("acceptance check 8, a reversed payment, and a cancellation whose money car
   await vet.tap("Emitir la rectificativa");
   await vet.sees("A.R-0001", "50,00");
   await vet.inspect("invoice-corrected");
+  await vet.tap(/Rectificar o anular/, "Subir importes");
+  await vet.fill({ Motivo: "Precio equivocado", "Nivelación · Faraón": "25" });
+  await vet.tap("Emitir la rectificativa");
+  await vet.sees("A.R-0002", "75,00");
   await vet.tap(/Rectificar o anular/, "Anularla entera");
   await vet.fill({ Motivo: "NIF equivocado" });
   await vet.tap("Emitir la rectificativa");
-  await vet.sees("Anulada", "A.R-0002");
-  await vet.tap("Volver", /Marta Ruiz/, /Facturar 100,00/);
+  await vet.sees("Anulada", "A.R-0003");
+  await vet.tap("Volver", "Cobros", /Marta Ruiz/, /Facturar 100,00/);
   await vet.sees("Factura A-0002", "Saldo a favor", "Pago parcial");
 });
 
@@ -141,9 +151,16 @@ test("co-owners are invoiced at once, and a direct debit is collected and then r
   await vet.tap("Guardar");
   await vet.sees("No es un identificador de acreedor válido");
   await vet.fill({ "Identificador de acreedor SEPA": "ES11000B12345674" });
+  const logo = await sharp({ create: { width: 90, height: 70, channels: 3, background: "#36c" } })
+    .png()
+    .toBuffer();
+  await chooseFile(vet, "Elegir logotipo", "logo.png", logo, "image/png");
+  await expect(vet.page.getByRole("img", { name: "Logotipo" })).toBeVisible();
   await vet.inspect("billing-settings");
   await vet.tap("Guardar");
-  await expect.poll(() => account.find("billingSettings", settingsId(account.clinicId))).toBeTruthy();
+  await expect
+    .poll(() => account.find("billingSettings", settingsId(account.clinicId)))
+    .toMatchObject({ creditorId: "ES11000B12345674", logo: expect.stringMatching(/^data:image\/png/) });
   await account.create("mandate", { ...MANDATE, debtorName: "Marta Ruiz", clientId: marta });
 
   await vet.tap("Cobros", "Por cobrar", /Pablo Muñoz/, /Pedir por SEPA/);
@@ -179,19 +196,40 @@ test("co-owners are invoiced at once, and a direct debit is collected and then r
   await expect.poll(statuses).toEqual({ 33.99: "paid", 17.01: "issued" });
 });
 
-test("cash taken twice with no signal is kept as the client's credit", async ({ server, newDevice }) => {
+test("cash taken twice with no signal is kept as credit, and an advance is invoiced and then deducted", async ({
+  server,
+  newDevice,
+}) => {
   const account = await newVet(server);
-  const { request, clientId } = await account.treatHorse();
+  const { request, clientId, horseId } = await account.treatHorse();
   await account.ok("POST", "/invoices", request);
   const vet = await newDevice(account);
-  await vet.tap("Cobros", "Por cobrar", /Marta Ruiz/);
+  await vet.tap("Nuevo", "Cobrar");
+  await vet.sees("Marta Ruiz");
+  await vet.inspect("collect");
   await vet.goOffline();
-  await pay(vet, "100");
+  await vet.tap(/Marta Ruiz/);
+  await vet.fill({ Importe: "100" });
+  await vet.tap("Registrar el pago");
   await account.create("payment", { id: randomUUID(), invoiceId: request.id, amount: "150", method: "cash" });
   await vet.goOnline();
   await vet.tap("Volver", "Dejarlo a su favor");
   await expect.poll(() => account.all("credit")).toMatchObject([{ clientId, amount: "56.40" }]);
   expect((await account.find("invoice", request.id)).status).toBe("paid");
+
+  await visit(vet, `clients/${clientId}/account`);
+  await vet.tap("Cobro o entrega a cuenta");
+  await vet.fill({ Importe: "100" });
+  await vet.inspect("advance", { axe: true });
+  await vet.tap("Guardar");
+  await vet.sees("Anticipo por descontar");
+  await vet.allSent();
+  await account.create("serviceLine", { horseId, name: "Castración", unitPrice: "200", vatRate: "0.21" });
+  await visit(vet, `clients/${clientId}/unbilled`);
+  await vet.tap(/Facturar 142,00/);
+  await vet.sees("Factura A-0003", "Anticipos ya facturados");
+  await vet.inspect("invoice-with-advance");
+  expect(await pdfText((await vet.download("PDF")).bytes)).toMatch(/Castración.*Anticipo.*A-0002.*-82,64.*142,00/);
 });
 
 test("on a tablet: the cash flow, a debtor's reminder and payment, and the accountant's zip", async ({

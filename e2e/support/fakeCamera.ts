@@ -6,9 +6,9 @@ import sharp from "sharp";
 
 const [WIDTH, HEIGHT] = [640, 480];
 
-/** The Chromium arguments that make its camera show a GS1 DataMatrix of this bracketed text. */
-export async function cameraShowing(text) {
-  const code = await bwip.toBuffer({ bcid: "gs1datamatrix", text, scale: 6, backgroundcolor: "FFFFFF", padding: 4 });
+/** The Chromium arguments that make its camera show this text as a GS1 DataMatrix, or as another of bwip's symbols. */
+export async function cameraShowing(text, bcid = "gs1datamatrix") {
+  const code = await bwip.toBuffer({ bcid, text, scale: 6, backgroundcolor: "FFFFFF", padding: 4 });
   const frame = await sharp({ create: { width: WIDTH, height: HEIGHT, channels: 3, background: "#ddd" } })
     .composite([{ input: code }])
     .png()

@@ -17,7 +17,7 @@ async function invoiced(client) {
   return { vet, ...work, invoice: await vet.ok("POST", "/invoices", work.request) };
 }
 
-test("acceptance check 7 by the API, with the owner approving and seeing no draft", async () => {
+test("a quote is approved by its owner, who sees no draft, and is invoiced through the API", async () => {
   const vet = await newVet(server);
   const { clientId, horseId, catalogItemId } = await vet.treatHorse();
   const owner = await vet.invite({ role: "owner", clientId });

@@ -59,16 +59,16 @@ const typedUse = z.object({
 });
 
 type Horse = Stored<"horse">;
-type Dose = z.output<typeof typedUse> & { item: Stored<"kitItem">; medicine: Medicine };
+type Dose = z.output<typeof typedUse> & { index: number; item: Stored<"kitItem">; medicine: Medicine };
 
 /** A dose and its charge are found from their treatment. */
 export const movementIdOf = (treatmentId: string): string => derivedId("dose", treatmentId);
 export const lineIdOf = (treatmentId: string): string => derivedId("medicine-line", treatmentId);
 
-async function readDose(read: Reader, use: MedicineUse): Promise<Dose> {
+async function readDose(read: Reader, use: MedicineUse, index: number): Promise<Dose> {
   const parsed = readTyped(typedUse, use);
   const item = (await read.get("kitItem", parsed.kitItemId)) ?? refuse("missing_reference", "kitItemId");
-  return { ...parsed, item, medicine: await readMedicine(read, item) };
+  return { ...parsed, index, item, medicine: await readMedicine(read, item) };
 }
 
 function problemOf(doses: Dose[], horses: Horse[], day: Day): Problem | undefined {
@@ -99,11 +99,12 @@ interface Occasion {
   at: Instant;
   day: Day;
   visitId: string | undefined;
+  key: string;
 }
 
-function writesOfDose(dose: Dose, { horse, at, day, visitId }: Occasion, prescriptionId: string) {
+function writesOfDose(dose: Dose, { horse, at, day, visitId, key }: Occasion, prescriptionId: string) {
   const { item, medicine, qty, days, handedOver, justification, offLabel, antibioticUse } = dose;
-  const treatmentId = newId();
+  const treatmentId = derivedId("given", key, horse.id, String(dose.index));
   const label = labelOf(medicine);
   const amount = amountInWords(qty, medicine.unit);
   const given = {
@@ -153,7 +154,7 @@ function writesOfDose(dose: Dose, { horse, at, day, visitId }: Occasion, prescri
 }
 
 function writesOfPrescription(doses: Dose[], occasion: Occasion): Write[] {
-  const id = newId();
+  const id = derivedId("prescribed", occasion.key, occasion.horse.id, String(doses[0]?.index));
   const given = doses.map((dose) => writesOfDose(dose, occasion, id));
   const indications = new Set(doses.flatMap(({ indication }) => indication ?? []));
   return [
@@ -176,12 +177,15 @@ export interface Giving {
   visitId?: string | undefined;
   at: Instant;
   uses: readonly MedicineUse[];
+  /** Names the act, so that two phones that both record it give one set of doses. */
+  key?: string | undefined;
 }
 
 /** A refusal about the medicines is filed under the field `medicines`. */
-export async function giveMedicines(read: Reader, { horseIds, visitId, at, uses }: Giving): Promise<Write[]> {
+export async function giveMedicines(read: Reader, giving: Giving): Promise<Write[]> {
+  const { horseIds, visitId, at, uses, key = newId() } = giving;
   if (uses.length === 0) return [];
-  const doses = await Promise.all(uses.map((use) => readDose(read, use))).catch((error: unknown) => {
+  const doses = await Promise.all(uses.map((use, index) => readDose(read, use, index))).catch((error: unknown) => {
     if (!(error instanceof Refusal)) throw error;
     const [problem] = error.problems;
     throw new Refusal({ ...problem, field: `medicines.${problem.field}` });
@@ -200,6 +204,6 @@ export async function giveMedicines(read: Reader, { horseIds, visitId, at, uses 
     ...(doses.some(({ medicine }) => needsExclusion(medicine, horse))
       ? [update("horse", horse, { foodChain: "excluded" })]
       : []),
-    ...bundles.flatMap((bundle) => writesOfPrescription(bundle, { horse, at, day, visitId })),
+    ...bundles.flatMap((bundle) => writesOfPrescription(bundle, { horse, at, day, visitId, key })),
   ]);
 }

@@ -80,7 +80,12 @@ const SettingsForm = ({ settings }: { settings: BillingSettings }) => {
       <Heading title={t("paper")} />
       <Row>
         {logo && (
-          <Image source={logo} alt={words.field("logo")} contentFit="contain" style={{ width: 72, height: 56 }} />
+          <Image
+            source={logo}
+            accessibilityLabel={words.field("logo")}
+            contentFit="contain"
+            style={{ width: 72, height: 56 }}
+          />
         )}
         <Button
           grow

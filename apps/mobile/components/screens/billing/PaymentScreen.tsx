@@ -37,7 +37,7 @@ const TEXTS = {
 const METHODS = ["cash", "card", "transfer"] as const;
 
 const PaymentForm = ({ bill, credit }: { bill: BillDetail; credit: Money }) => {
-  const { id, clientId, customerName, invoice, payable } = bill;
+  const { id, clientId, customerName, invoice, payable, payments } = bill;
   const t = useTexts(TEXTS);
   const { format, language } = useWords();
   const { timeZone } = useClinic().clinic;
@@ -66,7 +66,9 @@ const PaymentForm = ({ bill, credit }: { bill: BillDetail; credit: Money }) => {
   };
   return (
     <FormScreen form={form} title={t("title")} subtitle={dotted(customerName, invoice?.number)} submitLabel={t("save")}>
-      {payable === "0.00" && <Notice tone="watch" text={t("held")} />}
+      {payable === "0.00" && payments.some(({ status }) => status === "pending") && (
+        <Notice tone="watch" text={t("held")} />
+      )}
       {hasCredit && (
         <Notice tone="good" text={t("credit", { amount: format.money(credit) })}>
           <Button kind="plain" label={t("use")} onPress={spendCredit} />

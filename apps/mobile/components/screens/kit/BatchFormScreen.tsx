@@ -1,3 +1,4 @@
+import { readMedicine } from "@equine/domain/kit/medicine";
 import type { Stored } from "@equine/domain/model/entities";
 import { create, update } from "@equine/domain/model/writes";
 import { Button } from "@/components/commons/Button";
@@ -8,6 +9,7 @@ import { TextField } from "@/components/commons/forms/TextField";
 import { WithRecord } from "@/components/commons/WithRecord";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
+import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { useKitWording } from "./kitWording";
 import { VehicleField } from "./VehicleField";
@@ -21,6 +23,8 @@ export const BATCH_ACTIONS = {
 const TEXTS = {
   ...BATCH_ACTIONS,
   to: ["A qué vehículo", "To which vehicle"],
+  qty: ["Cantidad ({{unit}})", "Quantity ({{unit}})"],
+  left: ["Quedan {{amount}}", "{{amount}} left"],
   all: ["Todo lo que queda", "All that is left"],
 } as const;
 
@@ -28,9 +32,10 @@ export type BatchAction = keyof typeof BATCH_ACTIONS;
 
 const BatchForm = ({ item, action }: { item: Stored<"kitItem">; action: BatchAction }) => {
   const t = useTexts(TEXTS);
-  const { format } = useWords();
+  const { format, value, field } = useWords();
   const wording = useKitWording();
   const { back } = useNavigate();
+  const { unit = "units" } = useRecords((read) => readMedicine(read, item), [item.id]) ?? {};
   const form = useRecordForm({
     draft: `batch/${item.id}/${action}`,
     initial: { qty: "", vehicle: "", note: "", batch: item.batch ?? "", expiry: item.expiry ?? "" },
@@ -50,9 +55,19 @@ const BatchForm = ({ item, action }: { item: Stored<"kitItem">; action: BatchAct
         </>
       ) : (
         <>
-          <StepperField form={form} name="qty" max={item.qty} />
+          <StepperField
+            form={form}
+            name="qty"
+            max={item.qty}
+            label={t("qty", { unit: value(unit) })}
+            hint={t("left", { amount: wording.amount(item.qty, unit) })}
+          />
           <Button kind="plain" label={t("all")} onPress={() => form.set("qty", format.number(item.qty))} />
-          {action === "waste" ? <TextField form={form} name="note" /> : <VehicleField form={form} label={t("to")} />}
+          {action === "waste" ? (
+            <TextField form={form} name="note" label={field("reason")} />
+          ) : (
+            <VehicleField form={form} label={t("to")} />
+          )}
         </>
       )}
     </FormScreen>
