@@ -8,20 +8,18 @@ import { ClinicContext, useActiveClinic } from "@/context/clinic";
 import { useSession } from "@/context/session";
 import { navigationRef, OfferedScreens } from "@/hooks/useNavigate";
 import type { Route } from "@/utils/route";
-import { FEATURES } from "./features";
 import { linking } from "./linking";
 import { Panes } from "./Panes";
-import { ROUTES, STAGES } from "./routes";
+import { STAGES } from "./routes";
 import { ScreenBoundary } from "./ScreenBoundary";
-import { SECTIONS } from "./sections";
 import { SectionTabs } from "./SectionTabs";
+import { useWarmUp } from "./useWarmUp";
 
 const Stack = createNativeStackNavigator();
 const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: COLOURS.brand, background: COLOURS.ground },
 };
-const PRELOAD_AFTER_MS = 1000;
 
 /** A screen belongs to the clinic and the stage in which it was opened, and shows nothing once they have passed. */
 const WhileStageLasts = ({ stageKey, children }: { stageKey: string; children: ReactNode }) => {
@@ -35,6 +33,7 @@ const WhileStageLasts = ({ stageKey, children }: { stageKey: string; children: R
 
 export const RootNavigator = () => {
   const isSignedIn = useSession(({ phase }) => phase === "signedIn");
+  const isWarm = useWarmUp();
   const active = useActiveClinic();
   const open = isSignedIn ? active : undefined;
   const stage = !isSignedIn ? "signedOut" : !open ? "noClinic" : open.clinic ? "clinic" : "waiting";
@@ -50,19 +49,6 @@ export const RootNavigator = () => {
     const timer = setTimeout(() => navigationRef.navigate("Join", { code: invitationCode }));
     return () => clearTimeout(timer);
   }, [invitationCode, stage]);
-
-  // Fetched once the first screen is up, so that no later tap waits for code.
-  useEffect(() => {
-    const screens = [
-      ...Object.values(SECTIONS),
-      ...Object.values(ROUTES),
-      ...FEATURES.flatMap(({ horseTabs, timeline, slots }) =>
-        [horseTabs, timeline, slots].flatMap((parts) => Object.values(parts ?? {})),
-      ),
-    ];
-    const timer = setTimeout(() => void Promise.allSettled(screens.map(({ preload }) => preload())), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <ClinicContext value={open}>
@@ -84,7 +70,7 @@ export const RootNavigator = () => {
                 ))}
               </Stack.Group>
             </Stack.Navigator>
-            {stage === "clinic" && <Slot key={stageKey} name="background" />}
+            {stage === "clinic" && isWarm && <Slot key={stageKey} name="background" />}
           </SheetHost>
         </OfferedScreens>
       </NavigationContainer>
