@@ -1,4 +1,5 @@
 import type { ClinicStore } from "@equine/sync/clinicStore";
+import { dequal } from "dequal";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useClinic } from "@/context/clinic";
 
@@ -19,7 +20,8 @@ export function useRecords<T>(load: (store: ClinicStore) => Promise<T>, keys: re
     const refresh = () => {
       const turn = ++latest;
       loadLatest().then(
-        (value) => turn === latest && setAnswer({ key, value }),
+        // Most changes are no concern of most screens, and drawing costs far more than reading.
+        (value) => turn === latest && setAnswer((shown) => (dequal(shown, { key, value }) ? shown : { key, value })),
         // Thrown while rendering, so that the screen's error boundary shows it.
         (error: unknown) =>
           setAnswer(() => {
