@@ -1,5 +1,7 @@
 // The released web app. Metro builds for phones and for development, but on the web it loads all the code that any
 // two screens share before the first screen.
+import { readdirSync, readFileSync } from "node:fs";
+import { basename, join } from "node:path";
 import { fileURLToPath } from "node:url";
 import tailwind from "tailwindcss";
 import { defineConfig, normalizePath } from "vite";
@@ -8,14 +10,20 @@ import { drawings, iconsUsedIn, worklets } from "./vite.plugins.mjs";
 const root = normalizePath(fileURLToPath(new URL(".", import.meta.url)));
 const EXTENSIONS = [".tsx", ".ts", ".mjs", ".js"];
 
-/** The screens that a start can show, and the rows that the subjects add to Today. */
-const FIRST_SCREENS =
-  /\/(WelcomeScreen|TodayScreen|\w*Attention|slots|UnsignedRows|MergeOffers|UrgentMares|Reminders)\.tsx$/;
+const SCREENS = `${root}components/screens`;
+/** The rows that the subjects add to Today. */
+const attentionRows = readdirSync(SCREENS, { recursive: true })
+  .filter((file) => basename(file) === "feature.ts")
+  .flatMap((file) => {
+    const [, path] = /attention:[^"]*"([^"]+)"/.exec(readFileSync(join(SCREENS, file), "utf8")) ?? [];
+    return path ? normalizePath(join(SCREENS, file, "..", `${path}.tsx`)) : [];
+  });
+const isFirstScreen = (path) => /\/(Welcome|Today)Screen\.tsx$/.test(path) || attentionRows.includes(path);
 
 // Few files, since a browser stores them for offline use one after another. Each takes what it imports with it.
 const groups = [
   { name: "start", tags: ["$initial"] },
-  { name: "today", test: FIRST_SCREENS },
+  { name: "today", test: (id) => isFirstScreen(normalizePath(id)) },
   { name: "screens", test: (id) => normalizePath(id).startsWith(root) },
 ];
 

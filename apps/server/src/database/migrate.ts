@@ -5,6 +5,7 @@ import * as documents from "./migrations/0003-documents";
 import * as sharing from "./migrations/0004-sharing";
 import * as transfer from "./migrations/0005-transfer";
 import * as kit from "./migrations/0006-kit";
+import * as indexes from "./migrations/0007-indexes";
 import type { Database } from "./tables";
 
 /** They run in the order of their names. A released one is never edited. */
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "0004-sharing": sharing,
   "0005-transfer": transfer,
   "0006-kit": kit,
+  "0007-indexes": indexes,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS).sort();

@@ -22,6 +22,8 @@ const LARGE_RECORD = 16_000;
 
 type Candidate = Pick<Tables["records"], "entity" | "id" | "data" | "past">;
 
+const areGuests = (viewers: readonly Viewer[]) => viewers.every(({ role }) => isFreeRole(role));
+
 /** The rows that may matter to any of these viewers. */
 function candidates(db: Database, clinicId: string, viewers: readonly Viewer[]) {
   const readable = ENTITY_NAMES.filter((entity) => viewers.some((viewer) => mayReadEntity(viewer, entity)));
@@ -31,10 +33,7 @@ function candidates(db: Database, clinicId: string, viewers: readonly Viewer[]) 
       .where("clinic_id", "=", clinicId)
       // The concatenation stops SQLite from choosing the entity index and sorting the whole clinic.
       .$if(readable.length < ENTITY_NAMES.length, (query) => query.where(sql`entity || ''`, "in", readable))
-      .$if(
-        viewers.every(({ role }) => isFreeRole(role)),
-        (query) => query.where("reach", "in", unique(viewers.flatMap(reachesOf))),
-      )
+      .$if(areGuests(viewers), (query) => query.where("reach", "in", unique(viewers.flatMap(reachesOf))))
   );
 }
 
@@ -89,10 +88,12 @@ export async function pull(
   }
 
   const { download } = cursor;
+  // A guest's few rows are quicker found by their reach and then sorted, which the concatenation makes SQLite do.
+  const place = areGuests(viewers) ? sql`place || ''` : sql`place`;
   const ordered = download
     ? rows
-        .where(sql<boolean>`(place, version) > (${download.place}, ${download.version})`)
-        .orderBy("place")
+        .where(sql<boolean>`(${place}, version) > (${download.place}, ${download.version})`)
+        .orderBy(place)
         .orderBy("version")
     : rows.where("version", ">", cursor.version).orderBy("version");
   const found = await ordered

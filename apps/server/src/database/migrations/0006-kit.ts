@@ -1,3 +1,2 @@
-import type { Kysely } from "kysely";
-
-export const up = (_db: Kysely<unknown>): Promise<void> => Promise.resolve();
+/** It changes nothing, and stays because databases list it as run. */
+export const up = (): Promise<void> => Promise.resolve();
