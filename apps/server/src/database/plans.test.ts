@@ -28,7 +28,13 @@ test.skipIf(ON_POSTGRES)("no query reads other clinics' rows, and an owner's dow
     const { clientId, horseId, request } = await vet.treatHorse();
     await vet.ok("POST", "/invoices", request);
     await vet.pull((await vet.pull()).cursor);
-    for (const url of ["/export", `/clients/${clientId}/export`, "/billing/verification", "/invitations", "/me/devices"])
+    for (const url of [
+      "/export",
+      `/clients/${clientId}/export`,
+      "/billing/verification",
+      "/invitations",
+      "/me/devices",
+    ])
       await vet.ok("GET", url);
     owner = await vet.invite({ role: "owner", horseIds: [horseId], clientId });
     await vet.ok("POST", "/auth/login", { email: vet.email, password: PASSWORD });
