@@ -1,4 +1,5 @@
 import { chargeId } from "@equine/domain/billing/serviceLines";
+import { taxProfileId } from "@equine/domain/billing/taxes";
 import { refuse } from "@equine/domain/common/refusal";
 import type { Row } from "@equine/domain/model/declaration";
 import type { EntityName, Stored } from "@equine/domain/model/entities";
@@ -54,6 +55,10 @@ export async function mergeRecords(
     if (await read.get("charge", id)) refuse("merge_of_co_payers");
     ids.set(charge.id, id);
   }
+
+  // So is a tax profile's. The kept client's stands, if they have one.
+  if (entity === "client" && !(await read.get("taxProfile", taxProfileId(keptId))))
+    ids.set(taxProfileId(mergedId), taxProfileId(keptId));
 
   // Two sets of shares would add up to 200 %. The duplicate's stay in the record of the merge.
   const shares = entity === "horse" ? await read.list("ownershipShare") : [];

@@ -8,6 +8,7 @@ import { horseGroup } from "../model/groups";
 import type { Reader, RuleContext } from "../model/rules";
 import { create, remove, update, type Write } from "../model/writes";
 import { payersOn } from "./ownership";
+import { examinationChargedBy } from "./prePurchase";
 
 export const ENTRY_ENTITIES = [
   "timelineEntry",
@@ -99,7 +100,7 @@ export async function followEntry(
   return writes;
 }
 
-/** For an entry made on the wrong horse. A service goes to the other horse's owners, unless it is invoiced. */
+/** For an entry made on the wrong horse. A service goes to the other horse's owners, unless it is invoiced or a buyer's. */
 export async function moveEntry<E extends EntryEntity>(
   read: Reader,
   entity: E,
@@ -108,6 +109,8 @@ export async function moveEntry<E extends EntryEntity>(
   timeZone: string,
 ): Promise<Write[]> {
   if (entity !== "serviceLine") return [update<EntryEntity>(entity, record, { horseId })];
+  const examination = await examinationChargedBy(read, record as Stored<"serviceLine">);
+  if (examination) return [update("examination", examination, { horseId })];
   const horse = (await read.get("horse", horseId)) ?? refuse("not_found");
   const payers = payersOn(horse, await read.list("ownershipShare"), dayOf(record.at, timeZone));
   return [update("serviceLine", record as Stored<"serviceLine">, { horseId, payers })];

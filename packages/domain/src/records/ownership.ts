@@ -1,7 +1,9 @@
 import Big from "big.js";
 import { sortBy } from "../common/lists";
+import { fold } from "../common/search";
 import type { Day } from "../common/time";
 import type { Stored } from "../model/entities";
+import type { Reader } from "../model/rules";
 
 export interface Payer {
   clientId: string;
@@ -11,13 +13,26 @@ export interface Payer {
 export const makeWhole = (payers: readonly Payer[]): boolean =>
   payers.reduce((sum, { percent }) => sum.plus(percent), new Big(0)).eq(100);
 
+const isHeldOn = ({ from, to }: Stored<"ownershipShare">, day: Day) => from <= day && (!to || day <= to);
+
 /** Who pays for a horse on a day: its co-owners when their shares make a whole, or else its main owner. */
 export function payersOn(horse: Stored<"horse">, shares: readonly Stored<"ownershipShare">[], day: Day): Payer[] {
-  const held = shares.filter(({ horseId, from, to }) => horseId === horse.id && from <= day && (!to || day <= to));
+  const held = shares.filter((share) => share.horseId === horse.id && isHeldOn(share, day));
   if (!makeWhole(held)) return horse.clientId ? [{ clientId: horse.clientId, percent: 100 }] : [];
   const percents = new Map<string, number>();
   for (const { clientId, percent } of sortBy(held, (share) => share.clientId)) {
     percents.set(clientId, new Big(percents.get(clientId) ?? 0).plus(percent).toNumber());
   }
   return Array.from(percents, ([clientId, percent]) => ({ clientId, percent }));
+}
+
+/** The horses of which a client is the main owner or holds a share on that day, by name. */
+export async function horsesOwnedBy(read: Reader, clientId: string, day: Day): Promise<Stored<"horse">[]> {
+  const shares = (await read.list("ownershipShare")).filter(
+    (share) => share.clientId === clientId && isHeldOn(share, day),
+  );
+  const horses = (await read.list("horse")).filter(
+    (horse) => horse.clientId === clientId || shares.some(({ horseId }) => horseId === horse.id),
+  );
+  return sortBy(horses, ({ name }) => fold(name));
 }

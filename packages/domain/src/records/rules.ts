@@ -8,6 +8,7 @@ import type { RuleBook, RuleContext } from "../model/rules";
 import type { LabValue } from "./alerts";
 import { attachmentDefaults, followEntry } from "./entries";
 import { lifeEventRules } from "./life";
+import { prePurchaseRules } from "./prePurchase";
 
 const LONGEST_TREATMENT_DAYS = 3660;
 
@@ -82,11 +83,11 @@ export const recordsRules: RuleBook = {
   imagingStudy: entryRules,
   examination: {
     ...entryRules,
-    check({ kind, clientId }, previous) {
-      if (previous && kind !== previous.kind) refuse("unchangeable", "kind");
-      // The buyer is what hides the report from the seller.
-      if (kind === "prePurchaseExam" && !clientId) refuse("required", "clientId");
-    },
+    ...prePurchaseRules,
+    follow: async (change, context) => [
+      ...(await followEntry(change, context)),
+      ...(await prePurchaseRules.follow(change, context)),
+    ],
   },
   treatment: {
     check({ startDate, endDate }) {

@@ -1,7 +1,7 @@
 import { filterKeys } from "@equine/domain/common/lists";
 import type { Stored } from "@equine/domain/model/entities";
-import { billBuyer, prePurchaseItem } from "@equine/domain/records/examinations";
 import * as lists from "@equine/domain/records/examLists";
+import { billBuyer, prePurchaseItem } from "@equine/domain/records/prePurchase";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { RecordField } from "@/components/commons/forms/RecordField";
@@ -63,13 +63,15 @@ const ExaminationForm = ({
     variant: kind,
     initial: { unitPrice: usualPrice, ...valuesOf(record) },
     fieldsOf: (values) => [{ ...filterKeys(values, (field) => field in valuesOf(undefined)), kind }],
-    alongWith: async ({ at }, { clientId, unitPrice }, read) =>
-      bills && clientId ? [await billBuyer(read, horse, { clientId, unitPrice, at }, words.language)] : [],
+    alongWith: async ({ id, at }, { clientId, unitPrice }, read) =>
+      bills && clientId ? [await billBuyer(read, horse, { id, at, clientId, unitPrice }, words.language)] : [],
   });
   const chips = retractable(form);
   return (
     <FormScreen form={form} title={words.value(kind)} subtitle={horse.name}>
-      {bills && <RecordField form={form} name="clientId" entity="client" label={t("buyer")} hint={t("buyerHint")} />}
+      {isPrePurchase && (
+        <RecordField form={form} name="clientId" entity="client" label={t("buyer")} hint={t("buyerHint")} />
+      )}
       {bills && <TextField form={form} name="unitPrice" kind="decimal" label={t("price")} />}
       {isPrePurchase && <TextField form={form} name="intendedUse" />}
       {kind !== "lamenessExam" && (
