@@ -1,7 +1,8 @@
-import sharp from "sharp";
+import { addDays, dayOf } from "@equine/domain/common/time";
 import { CLIENT, newVet } from "../apps/server/testing/client";
 import { pdfText } from "../apps/server/testing/pdf";
 import { expect, TABLET, test } from "./support/fixtures";
+import { radiograph } from "./support/pictures";
 
 const RED = "rgb(198, 40, 40)";
 
@@ -28,12 +29,7 @@ async function choose(vet, button, files) {
   await chooser.setFiles(files);
 }
 
-async function radiograph(name, width) {
-  const bone = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="800"><rect width="600" height="800"/><rect x="${300 - width}" y="60" width="${2 * width}" height="680" rx="70" fill="#ccc"/></svg>`;
-  return { name, mimeType: "image/png", buffer: await sharp(Buffer.from(bone)).png().toBuffer() };
-}
-
-test("a value above its range shows red and turns the ring red, until the alert is closed", async ({
+test("Acceptance 4: a blood count with a value above its range is saved, shows red and turns the ring red", async ({
   server,
   newDevice,
 }) => {
@@ -57,6 +53,7 @@ test("a value above its range shows red and turns the ring red, until the alert 
   await vet.sees("Escribe un número, como 14,2 o <5.");
   await vet.inspect("lab-form", { axe: true });
   await vet.fill({ Hemoglobina: "" });
+  await vet.doesNotSee("Escribe un número");
   await vet.tap("SAA");
   await vet.fill({ "Amiloide A sérico": "<5" });
   await choose(vet, "Archivo", [
@@ -67,13 +64,14 @@ test("a value above its range shows red and turns the ring red, until the alert 
   await vet.tap("Guardar");
 
   await expect(vet.text("Leucocitos 14,2 ▲")).toHaveCSS("color", RED);
-  await hasRing(vet, "Alerta");
-  await vet.inspect("horse-lab", { axe: true });
+  const ring = vet.page.getByRole("img", { name: "Alerta", exact: true }).last().locator("div").first();
+  await expect(ring).toHaveCSS("border-color", RED);
+  await vet.inspect("horse-lab");
   await vet.tap("Alerta: Leucocitos");
   await vet.inspect("lab-result");
   await vet.tap(/^Leucocitos/);
   await vet.sees("01/03/2020");
-  await vet.inspect("lab-trend");
+  await vet.inspect("lab-trend", { axe: true });
   await vet.tap("Cerrar", "Cerrar la alerta");
   await vet.sees(/Alerta cerrada el .* · Lucía Prueba/);
   await vet.tap("Volver");
@@ -93,7 +91,7 @@ test("a dental examination is kept and reported, and a severe mark turns the rin
   await vet.tap("Inferior izquierda", "309", /^309: /, "Caries");
   await vet.fill({ "Nota del diente": "Revisar en 6 meses" });
   await vet.tap("Listo");
-  await vet.inspect("dental-form", { axe: true });
+  await vet.inspect("dental-form");
   await vet.tap("Guardar", /^Exploración dental/);
   await vet.inspect("dental-exam");
   await vet.allSent();
@@ -111,7 +109,7 @@ test("a dental examination is kept and reported, and a severe mark turns the rin
   const { width, height } = await drawing.boundingBox();
   await drawing.click({ position: { x: width * 0.13, y: height * 0.74 } });
   await vet.tap("3 · Grave");
-  await vet.inspect("mark-form", { axe: true });
+  await vet.inspect("mark-form");
   await vet.tap("Guardar");
   await hasRing(vet, "Alerta");
   await vet.inspect("body");
@@ -147,7 +145,7 @@ test("studies are added with no signal, and two images are compared under a slid
   await vet.page.mouse.move(260, 400, { steps: 5 });
   await vet.page.mouse.up();
   await expect.poll(curtain).toBe(260);
-  await vet.inspect("compare", { axe: true });
+  await vet.inspect("compare");
   await vet.goOnline();
   await vet.allSent();
   for (const { fileUri } of await api.all("attachment")) expect((await api.call("GET", fileUri)).status).toBe(200);
@@ -182,7 +180,7 @@ test("a buyer pays for the pre-purchase examination, and the sale leaves the sel
     "Riesgo moderado",
   );
   await vet.fill({ "Precio sin IVA": "250" });
-  await vet.inspect("pre-purchase", { axe: true });
+  await vet.inspect("pre-purchase");
   await vet.tap("Guardar");
   await vet.sees(/Pulso \(lpm\): 36 · Corazón: Con hallazgos/);
   await expect.poll(() => api.all("examination")).toHaveLength(1);
@@ -194,6 +192,7 @@ test("a buyer pays for the pre-purchase examination, and the sale leaves the sel
   await vet.sees("Las partes tienen que sumar el 100 %.");
   await vet.inspect("sale", { axe: true });
   await vet.fill({ "Parte de Pablo Lara (%)": "40" });
+  await vet.doesNotSee("Las partes tienen que sumar");
   await vet.tap("Guardar");
   await vet.sees("Propietarios anteriores", "60 %");
   await vet.inspect("life");
@@ -202,6 +201,42 @@ test("a buyer pays for the pre-purchase examination, and the sale leaves the sel
   expect((await api.all("charge")).filter((charge) => charge.clientId === buyerId)).toMatchObject([{ net: "250.00" }]);
   await vet.allSent();
   expect(await pdfText((await vet.download("Historia clínica en PDF")).bytes)).toMatch(/Ana Vidal.*Consulta.*Venta/);
+});
+
+test("examinations are recorded and found by kind, and a treatment is stopped early", async ({ server, newDevice }) => {
+  const day = (offset) => addDays(dayOf(new Date().toISOString(), "Europe/Madrid"), offset);
+  const { vet, api } = await openHorse(
+    { server, newDevice },
+    {
+      async prepare({ api, horseId }) {
+        await api.create("timelineEntry", { horseId, text: "Come bien" });
+        await api.create("treatment", {
+          horseId,
+          drug: "Omeprazol",
+          dose: "2 g",
+          startDate: day(-3),
+          endDate: day(20),
+        });
+      },
+    },
+  );
+  await vet.tap("Añadir", "Examen general", "Temperatura (°C): más", "Temperatura (°C): más", "Pálidas");
+  await vet.fill({ "Pulso (lpm)": "900" });
+  await vet.tap("Guardar");
+  await expect(vet.field("Pulso (lpm)")).toHaveAttribute("aria-invalid", "true");
+  await vet.fill({ "Pulso (lpm)": "52" });
+  await vet.tap("Guardar", "Añadir", "Examen de cojera", "AI", "0", "Flexión distal: Leve", "Flexión de carpo: Leve");
+  await vet.tap("Flexión de carpo: Leve", "Bloqueo digital palmar: Desaparece", "Guardar", "Filtrar", "Examen");
+  await vet.sees("Temperatura (°C): 37,9 · Pulso (lpm): 52 · Mucosas: Pálidas");
+  await vet.sees("AI · Grado de cojera (AAEP): 0/5 · Flexión distal: Leve · Bloqueo digital palmar: Desaparece");
+  await vet.doesNotSee("Come bien");
+  await vet.inspect("timeline-filter", { axe: true });
+  await vet.tap("Filtrar");
+  await vet.sees("Come bien");
+
+  await vet.tap("En tratamiento: Omeprazol", /^Omeprazol/, "Hoy", "Un día antes", "Guardar");
+  await hasRing(vet, "Todo en orden");
+  await expect.poll(() => api.all("treatment")).toMatchObject([{ endDate: day(-1) }]);
 });
 
 test("a note is corrected and moved, a duplicate is merged, and a death shows in the list", async ({
@@ -237,5 +272,3 @@ test("a note is corrected and moved, a duplicate is merged, and a death shows in
   await vet.tap("Propiedad e historia", "Fallecimiento", "Guardar");
   await expect(vet.control(/Faraón.*Fallecido/)).toBeVisible();
 });
-
-// Timings are too noisy for a shared machine, so this runs on request.

@@ -2,19 +2,20 @@ import { type Problem, Refusal } from "@equine/domain/common/refusal";
 import { dequal } from "dequal";
 import { useRef, useState } from "react";
 import { type DefaultValues, type FieldValues, type Path, useForm as useHookForm, useWatch } from "react-hook-form";
-import { showProblem } from "@/services/toasts";
 
 export interface Form<Values extends FieldValues> {
   values: Values;
   set<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
   problemAt(name: keyof Values & string): Problem | undefined;
-  /** A problem that belongs to none of the fields. */
+  /** To show by the button: a problem that belongs to none of the fields, or to one that may be out of sight. */
   problem: Problem | undefined;
   busy: boolean;
   submit(): Promise<void>;
   /** Set while the form shows something typed earlier and not saved. */
   discardDraft?: () => void;
 }
+
+const FIELDS_IN_SIGHT = 4;
 
 /** The values that the user changed. An edit saves only these, so it cannot undo what a colleague changed meanwhile. */
 export const changedValues = <Values extends FieldValues>(initial: Values, values: Values) =>
@@ -34,6 +35,7 @@ export function useForm<Values extends FieldValues>(
   const [busy, setBusy] = useState(false);
   const submitting = useRef(false);
   const fieldOf = ({ field }: Problem) => field?.split(".")[0] ?? "";
+  const placeOf = (problem: Problem) => Object.keys(first).indexOf(fieldOf(problem));
 
   return {
     initial: first,
@@ -41,10 +43,13 @@ export function useForm<Values extends FieldValues>(
     busy,
     set(name, value) {
       form.setValue(name as string as Path<Values>, value);
-      setProblems((shown) => shown.filter((problem) => fieldOf(problem) !== name));
+      // Any field may be the one that mends a problem of the whole form.
+      setProblems((shown) => shown.filter((problem) => placeOf(problem) >= 0 && fieldOf(problem) !== name));
     },
     problemAt: (name) => problems.find((problem) => fieldOf(problem) === name),
-    problem: problems.find((problem) => !(fieldOf(problem) in first)),
+    problem:
+      problems.find((problem) => placeOf(problem) < 0) ??
+      problems.find((problem) => placeOf(problem) >= FIELDS_IN_SIGHT),
     async submit() {
       if (submitting.current) return;
       submitting.current = true;
@@ -53,10 +58,7 @@ export function useForm<Values extends FieldValues>(
       try {
         await onSubmit(form.getValues(), changedValues(first, form.getValues()));
       } catch (error) {
-        const found: Problem[] = error instanceof Refusal ? error.problems : [{ code: "unexpected" }];
-        setProblems(found);
-        // In a long form the field may be out of sight.
-        if (found[0] && Object.keys(first).indexOf(fieldOf(found[0])) > 3) showProblem(found[0]);
+        setProblems(error instanceof Refusal ? error.problems : [{ code: "unexpected" }]);
       } finally {
         submitting.current = false;
         setBusy(false);

@@ -6,11 +6,13 @@ import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
 const KINDS = {
-  filled: ["border-brand bg-brand", "white"],
-  outline: ["border-brand bg-white", "brand"],
-  danger: ["border-alarm bg-white", "alarm"],
-  plain: ["border-transparent", "brand-deep"],
-  disabled: ["border-rule bg-rule", "muted"],
+  filled: ["border-2 border-brand bg-brand", "white"],
+  outline: ["border-2 border-brand bg-white", "brand"],
+  danger: ["bg-alarm-wash", "alarm-deep"],
+  plain: ["", "brand-deep"],
+  /** Part of a field, such as a stepper's, which must not compete with the screen's actions. */
+  field: ["border border-edge bg-white", "ink"],
+  disabled: ["bg-rule", "muted"],
 } as const satisfies Record<string, [string, Colour]>;
 
 interface ButtonProps {
@@ -37,7 +39,7 @@ export const Button = ({ label, onPress, kind = "filled", icon, iconOnly, grow, 
       aria-busy={isBusy}
       disabled={disabled}
       onPress={() => isBusy || void action.run(onPress)}
-      className={`flex-row items-center justify-center gap-2 rounded-2xl border-2 ${look} ${iconOnly ? "" : "px-3 py-1"} ${grow ? "flex-1" : ""}`}
+      className={`flex-row items-center justify-center gap-2 rounded-2xl ${look} ${iconOnly ? "" : "px-3 py-1"} ${grow ? "flex-1" : ""}`}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={COLOURS[colour]} />

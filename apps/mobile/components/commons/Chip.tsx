@@ -10,9 +10,10 @@ interface ChipProps {
   selected?: boolean;
   role?: "button" | "radio" | "checkbox";
   grow?: boolean;
+  minWidth?: number;
 }
 
-export const Chip = ({ label, onPress, name, selected = false, role = "button", grow }: ChipProps) => {
+export const Chip = ({ label, onPress, name, selected = false, role = "button", grow, minWidth }: ChipProps) => {
   const { run } = useAction();
   return (
     <Tappable
@@ -20,6 +21,7 @@ export const Chip = ({ label, onPress, name, selected = false, role = "button", 
       aria-label={name}
       aria-checked={role === "button" ? undefined : selected}
       onPress={() => void run(onPress)}
+      style={minWidth ? { minWidth } : undefined}
       className={`max-w-full items-center justify-center rounded-2xl border px-3 ${selected ? "border-brand bg-brand" : "border-edge bg-white"} ${grow ? "grow" : ""}`}
     >
       <Text variant="strong" colour={selected ? "white" : "ink"} className="text-center">

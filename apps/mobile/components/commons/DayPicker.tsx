@@ -57,7 +57,7 @@ export const DayPicker = ({ label, value, onChange, shortcuts, invalid }: DayPic
         {options && (
           <Button
             iconOnly
-            kind="outline"
+            kind="field"
             icon="chevron-left"
             label={t("earlier")}
             onPress={() => choose(addDays(day ?? today, -1))}
@@ -79,7 +79,7 @@ export const DayPicker = ({ label, value, onChange, shortcuts, invalid }: DayPic
         {options && (
           <Button
             iconOnly
-            kind="outline"
+            kind="field"
             icon="chevron-right"
             label={t("later")}
             onPress={() => choose(addDays(day ?? today, 1))}
@@ -88,7 +88,7 @@ export const DayPicker = ({ label, value, onChange, shortcuts, invalid }: DayPic
         {isWide && (
           <Button
             iconOnly
-            kind="outline"
+            kind="field"
             icon="calendar-month"
             label={t("calendar")}
             onPress={() => setCalendarOpen(true)}

@@ -7,7 +7,7 @@ export const EmptyState = ({ title, hint }: { title?: string; hint: string }) =>
   <View className="items-center gap-1.5 px-6 py-6">
     <Paddock aria-hidden width={180} height={105} />
     {title && (
-      <Text variant="heading" className="text-center">
+      <Text variant="heading" role="heading" className="text-center">
         {title}
       </Text>
     )}

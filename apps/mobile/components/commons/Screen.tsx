@@ -43,7 +43,7 @@ export const Screen = ({ title, subtitle, header, actions, footer, list, aboveTa
           {header ?? (
             <View className="flex-row items-center gap-1 py-2 pl-1 pr-3">
               <Button iconOnly kind="plain" icon="chevron-left" label={t("back")} onPress={back} />
-              <View className="flex-1">
+              <View className="flex-1 py-0.5">
                 {title ? (
                   <Text variant="heading" role="heading" numberOfLines={2}>
                     {title}

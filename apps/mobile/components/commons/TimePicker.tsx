@@ -24,7 +24,7 @@ export const TimePicker = ({ label, value, onChange, invalid }: TimePickerProps)
     onChange(addMinutes(`2000-01-01T${readTime(value) ?? "09:00"}:00Z`, minutes).slice(11, 16));
   return (
     <Row>
-      <Button iconOnly kind="outline" icon="minus" label={t("earlier")} onPress={() => move(-15)} />
+      <Button iconOnly kind="field" icon="minus" label={t("earlier")} onPress={() => move(-15)} />
       <View className="flex-1">
         <Input
           figures
@@ -38,7 +38,7 @@ export const TimePicker = ({ label, value, onChange, invalid }: TimePickerProps)
           invalid={invalid}
         />
       </View>
-      <Button iconOnly kind="outline" icon="plus" label={t("later")} onPress={() => move(15)} />
+      <Button iconOnly kind="field" icon="plus" label={t("later")} onPress={() => move(15)} />
       <Chip label="+1 h" onPress={() => move(60)} />
     </Row>
   );

@@ -50,7 +50,7 @@ export const Field = ({
 }) => {
   const words = useWords();
   return (
-    <View className="gap-1.5">
+    <View className="gap-1.5 pb-1">
       <Text variant="strong" aria-hidden>
         {label}
       </Text>

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import type { Form } from "@/hooks/useForm";
-import { useTexts, useWords } from "@/hooks/useWords";
+import { useTexts } from "@/hooks/useWords";
 import { Button } from "../Button";
 import { Notice } from "../Notice";
 import { Screen, type ScreenProps } from "../Screen";
+import { SubmitButton } from "./SubmitButton";
 
 const TEXTS = {
-  save: ["Guardar", "Save"],
   restored: ["Sigue aquí lo que dejaste a medias.", "What you left half done is still here."],
   discard: ["Descartar", "Discard"],
 } as const;
@@ -27,13 +27,10 @@ export const FormScreen = <Values extends FieldValues>({
   ...screen
 }: FormScreenProps<Values>) => {
   const t = useTexts(TEXTS);
-  const words = useWords();
   const footer = (
-    <>
-      {form.problem && <Notice tone="alarm" text={words.problemWithField(form.problem)} />}
+    <SubmitButton form={form} label={submitLabel}>
       {summary}
-      <Button label={submitLabel ?? t("save")} busy={form.busy} onPress={form.submit} />
-    </>
+    </SubmitButton>
   );
   return (
     <Screen {...screen} footer={footer}>

@@ -36,7 +36,9 @@ export const DevicesScreen = () => {
               <Pill tone="good" label={t("current")} />
             ) : (
               <Button
-                kind="plain"
+                iconOnly
+                kind="danger"
+                icon="logout"
                 label={t("revoke")}
                 onPress={() => accountCalls.signOutDevice(caller, id).then(devices.reload)}
               />

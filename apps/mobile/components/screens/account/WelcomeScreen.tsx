@@ -9,7 +9,7 @@ import { usePreferences } from "@/context/preferences";
 import { useSession } from "@/context/session";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { SignInScreen } from "./SignInScreen";
+import { entryRoutes } from "./routes";
 
 const TEXTS = {
   pitch: [
@@ -30,7 +30,7 @@ export const WelcomeScreen = () => {
   const { language } = useWords();
   const { open } = useNavigate();
   const { expired, invitationCode } = useSession();
-  if (expired) return <SignInScreen />;
+  if (expired) return <entryRoutes.SignIn.Screen />;
   const header = (
     <View className="items-end p-2">
       <Button

@@ -1,6 +1,7 @@
 import { billsIn } from "@equine/domain/billing/bills";
 import { dotted } from "@equine/domain/language/formats";
 import { accountGroup } from "@equine/domain/model/groups";
+import { horsesOwnedBy } from "@equine/domain/records/ownership";
 import { AddRow } from "@/components/commons/AddRow";
 import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
@@ -14,10 +15,12 @@ import { Slot } from "@/components/commons/Slot";
 import { Text } from "@/components/commons/Text";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { call, openWhatsApp } from "@/services/otherApps";
 import { BillRow } from "../billing/BillRow";
 import { HorseCard } from "./HorseCard";
+import { MergeButton } from "./life/MergeButton";
 import { useRings } from "./useRings";
 
 const TEXTS = {
@@ -34,14 +37,15 @@ export const ClientScreen = ({ clientId }: { clientId: string }) => {
   const words = useWords();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
+  const today = useToday();
   const ringOf = useRings();
   const found = useRecords(
     async (read) => ({
       client: await read.get("client", clientId),
-      horses: (await read.list("horse")).filter((horse) => horse.clientId === clientId),
+      horses: await horsesOwnedBy(read, clientId, today),
       bills: await billsIn(read, accountGroup(clientId)),
     }),
-    [clientId],
+    [clientId, today],
   );
   if (!found?.client) return <Missing loaded={found} />;
   const { client, horses, bills } = found;
@@ -96,7 +100,13 @@ export const ClientScreen = ({ clientId }: { clientId: string }) => {
   );
   return (
     <Screen list title={words.entity("client")} actions={edit}>
-      <LongList header={header} items={bills} keyOf={({ id }) => id} renderItem={(bill) => <BillRow bill={bill} />} />
+      <LongList
+        header={header}
+        footer={<MergeButton entity="client" id={clientId} />}
+        items={bills}
+        keyOf={({ id }) => id}
+        renderItem={(bill) => <BillRow bill={bill} />}
+      />
     </Screen>
   );
 };

@@ -2,8 +2,8 @@ import { say } from "@equine/domain/language/phrases";
 import type { Stored } from "@equine/domain/model/entities";
 import { useState } from "react";
 import { FEATURES } from "@/app/features";
+import { ActionGrid } from "@/components/commons/ActionGrid";
 import { Button } from "@/components/commons/Button";
-import { ListRow } from "@/components/commons/ListRow";
 import { Row } from "@/components/commons/Row";
 import { Sheet } from "@/components/commons/Sheet";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
@@ -55,15 +55,13 @@ export const HorseFooter = ({ horse }: { horse: Stored<"horse"> }) => {
       {actions.length > 0 && <Button {...beside} icon="plus" label={t("add")} onPress={() => setAdding(true)} />}
       {adding && (
         <Sheet title={horse.name} onClose={() => setAdding(false)}>
-          {actions.map(({ label, icon, tint, to }) => (
-            <ListRow
-              key={label[1]}
-              icon={icon}
-              iconTint={tint}
-              title={say(label, words.language)}
-              onPress={() => (setAdding(false), open(...to))}
-            />
-          ))}
+          <ActionGrid
+            actions={actions.map(({ label, to, ...look }) => ({
+              ...look,
+              label: say(label, words.language),
+              onPress: () => (setAdding(false), open(...to)),
+            }))}
+          />
         </Sheet>
       )}
     </Row>

@@ -10,9 +10,11 @@ import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { RecordField } from "@/components/commons/forms/RecordField";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
+import { Icon } from "@/components/commons/Icon";
+import { ListRow } from "@/components/commons/ListRow";
 import { WithRecord } from "@/components/commons/WithRecord";
 import { useClinic } from "@/context/clinic";
-import { useNavigate } from "@/hooks/useNavigate";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useTexts } from "@/hooks/useWords";
 import { pickPhoto } from "@/services/photos";
@@ -21,6 +23,7 @@ import { textsOf } from "@/utils/formValues";
 const TEXTS = {
   add: ["Nuevo caballo", "New horse"],
   owner: ["Propietario", "Owner"],
+  changeOwner: ["Venta o cambio de propietario", "Sale or change of owner"],
   warnings: ["Avisos permanentes", "Standing warnings"],
   warningsHint: [
     "Alergias, «cocea»… Los ve todo el que abre la ficha.",
@@ -38,7 +41,8 @@ interface Prefilled {
 const HorseForm = ({ horse, clientId, chipNo }: Prefilled & { horse?: Stored<"horse"> }) => {
   const t = useTexts(TEXTS);
   const { store } = useClinic();
-  const { back, replace } = useNavigate();
+  const { back, open, replace } = useNavigate();
+  const mayOpen = useMayOpen();
   const [id] = useState(newId);
   const [photo, setPhoto] = useState<ReturnType<typeof attachFile>>();
   const withPhoto = photo && { photoUri: photo.uri };
@@ -76,7 +80,19 @@ const HorseForm = ({ horse, clientId, chipNo }: Prefilled & { horse?: Stored<"ho
   return (
     <FormScreen form={form} title={horse?.name ?? t("add")}>
       <TextField form={form} name="name" kind="name" />
-      <RecordField form={form} name="clientId" entity="client" label={t("owner")} />
+      {/* Swapping the owner here would leave the old one their access and the co-owners their bills. */}
+      {horse?.clientId ? (
+        mayOpen("LifeEventForm") && (
+          <ListRow
+            icon="handshake-outline"
+            title={t("changeOwner")}
+            end={<Icon name="chevron-right" />}
+            onPress={() => open("Life", { horseId: horse.id })}
+          />
+        )
+      ) : (
+        <RecordField form={form} name="clientId" entity="client" label={t("owner")} />
+      )}
       <RecordField optional form={form} name="yardId" entity="yard" />
       <TextField form={form} name="chipNo" kind="digits" />
       <ChoiceField form={form} name="sex" options={["mare", "stallion", "gelding"]} />

@@ -34,9 +34,9 @@ export const HorseHeader = ({ horse, onTab }: { horse: Stored<"horse">; onTab(na
   return (
     <Card tint={pastelOf(horse.id)}>
       <View className="flex-row items-center gap-3">
-        <HorseAvatar horse={horse} ring={ring} size={78} />
+        <HorseAvatar horse={horse} ring={ring} size={72} />
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center gap-x-2">
+          <View className="flex-row flex-wrap items-center gap-x-2 pr-8">
             <Text variant="title" role="heading" className="shrink">
               {horse.name}
             </Text>
@@ -46,13 +46,13 @@ export const HorseHeader = ({ horse, onTab }: { horse: Stored<"horse">; onTab(na
           </View>
           {facts ? <Text variant="caption">{facts}</Text> : null}
           {horse.chipNo && (
-            <Text variant="figure" colour="muted">
+            <Text variant="figure" colour="muted" selectable>
               {words.format.chip(horse.chipNo)}
             </Text>
           )}
         </View>
         {mayOpen("Life") && (
-          <View className="-mx-3">
+          <View className="absolute -right-3.5 -top-3.5">
             <Button
               iconOnly
               kind="plain"

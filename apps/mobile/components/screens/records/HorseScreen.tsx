@@ -7,7 +7,7 @@ import { Screen } from "@/components/commons/Screen";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
-import { useTexts, useWords } from "@/hooks/useWords";
+import { useTexts } from "@/hooks/useWords";
 import { call } from "@/services/otherApps";
 import type { HorseTabName } from "@/types/feature";
 import type { RootParams } from "@/types/navigation";
@@ -21,7 +21,6 @@ const TEXTS = { call: ["Llamar a {{name}}", "Call {{name}}"], edit: ["Editar", "
 
 export const HorseScreen = ({ horseId, tab }: { horseId: string; tab?: HorseTabName }) => {
   const t = useTexts(TEXTS);
-  const words = useWords();
   const { viewer } = useClinic();
   const { open } = useNavigate();
   const navigation = useNavigation<NavigationProp<RootParams, "Horse">>();
@@ -79,7 +78,7 @@ export const HorseScreen = ({ horseId, tab }: { horseId: string; tab?: HorseTabN
   return (
     <Screen
       list
-      title={words.entity("horse")}
+      title={horse.name}
       subtitle={dotted(owner?.name, yard?.name)}
       actions={actions}
       footer={hasFooter && <HorseFooter horse={horse} />}

@@ -1,3 +1,4 @@
+import { groupBy, unique } from "@equine/domain/common/lists";
 import { outOfRange } from "@equine/domain/records/alerts";
 import type { RingReason } from "@equine/domain/records/ring";
 import { analyteName } from "@equine/domain/records/analytes";
@@ -6,7 +7,6 @@ import { View } from "react-native";
 import { Icon } from "@/components/commons/Icon";
 import { Tappable } from "@/components/commons/Tappable";
 import { Text } from "@/components/commons/Text";
-import { groupBy, unique } from "@equine/domain/common/lists";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 import type { HorseTabName } from "@/types/feature";
@@ -46,22 +46,19 @@ export const RingReasons = ({ horseId, onTab }: { horseId: string; onTab(name: H
         groupBy(reasons, ({ entity }) => entity),
         ([entity, ofKind]) => {
           const isAlert = entity === "labResult" || entity === "bodyMark";
-          const colour = isAlert ? "white" : "watch-deep";
+          const isAlone = reasons.length === ofKind.length;
+          const colour = isAlert ? "alarm" : "watch-deep";
           return (
             <Tappable
               key={entity}
               onPress={() => show(ofKind)}
-              className={`grow basis-[45%] flex-row items-center gap-1.5 rounded-xl border px-2 py-0.5 ${isAlert ? "border-alarm bg-alarm" : "border-watch bg-butter"}`}
+              className={`grow basis-[45%] flex-row items-center gap-2 rounded-xl border-l-4 bg-white px-2.5 py-1 ${isAlert ? "border-alarm" : "border-watch"}`}
             >
-              <Icon name={isAlert ? "alert-circle" : "clock-outline"} colour={colour} size={18} />
-              <Text
-                variant={reasons.length === ofKind.length ? "strong" : "tiny"}
-                colour={colour}
-                numberOfLines={3}
-                className="flex-1"
-              >
+              <Icon name={isAlert ? "alert-circle" : "clock-outline"} colour={colour} size={22} />
+              <Text variant={isAlone ? "strong" : "tiny"} colour={colour} numberOfLines={3} className="flex-1">
                 {t(entity, { what: unique(ofKind.flatMap(causesOf)).join(", ") })}
               </Text>
+              {isAlone && <Icon name="chevron-right" colour={colour} />}
             </Tappable>
           );
         },

@@ -1,15 +1,12 @@
-import { sortBy, unique } from "@equine/domain/common/lists";
+import { unique } from "@equine/domain/common/lists";
 import { matcher } from "@equine/domain/common/search";
 import type { EntityName } from "@equine/domain/model/entities";
 import { searchableText, timelineOf } from "@equine/domain/records/timeline";
 import { useMemo, useState } from "react";
-import { ScrollView } from "react-native";
 import { FEATURES } from "@/app/features";
-import { Chip } from "@/components/commons/Chip";
 import { EmptyState } from "@/components/commons/EmptyState";
+import { Finder, type Search } from "@/components/commons/Finder";
 import { LongList } from "@/components/commons/LongList";
-import { SearchBox } from "@/components/commons/SearchBox";
-import { Button } from "@/components/commons/Button";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -28,7 +25,6 @@ const TEXTS = {
     "Nothing matches. Try another word or clear the filter.",
   ],
   search: ["Buscar en el historial", "Search the history"],
-  filter: ["Filtrar", "Filter"],
 } as const;
 
 /** A history this short is taken in at a glance. */
@@ -42,47 +38,23 @@ export const TimelineTab = ({ horse, header }: HorseTabProps) => {
   const words = useWords();
   const { timeZone } = useClinic().clinic;
   const [rows] = useState(rowsOfOtherSubjects);
-  const [query, setQuery] = useState("");
-  const [filter, setFilter] = useState<{ only?: EntityName }>();
+  const [search, setSearch] = useState<Search<EntityName>>({ query: "" });
   const all = useRecords((read) => timelineOf(read, horse.id, timeZone, Object.keys(rows) as EntityName[]), [horse.id]);
   const items = useMemo(() => {
-    if (!filter?.only && !query.trim()) return all;
+    const { query, kind } = search;
+    if (!kind && !query.trim()) return all;
     const matches = matcher(query);
-    return all?.filter(
-      (item) => (!filter?.only || item.entity === filter.only) && matches(searchableText(item, words.language)),
-    );
-  }, [all, filter, query, words]);
+    return all?.filter((item) => (!kind || item.entity === kind) && matches(searchableText(item, words.language)));
+  }, [all, search, words]);
 
-  const finder = all && all.length >= SEARCH_FROM && (
-    <>
-      <SearchBox
-        label={t("search")}
-        value={query}
-        onChange={setQuery}
-        after={
-          <Button
-            iconOnly
-            kind="plain"
-            icon={filter ? "filter-off-outline" : "filter-outline"}
-            label={t("filter")}
-            onPress={() => setFilter(filter ? undefined : {})}
-          />
-        }
-      />
-      {filter && (
-        <ScrollView horizontal contentContainerClassName="gap-2">
-          {sortBy(unique(all.map(({ entity }) => entity)), words.entity).map((entity) => (
-            <Chip
-              key={entity}
-              role="checkbox"
-              label={words.entity(entity)}
-              selected={filter.only === entity}
-              onPress={() => setFilter({ only: filter.only === entity ? undefined : entity })}
-            />
-          ))}
-        </ScrollView>
-      )}
-    </>
+  // A search stays in sight while it holds anything back, though the history has shrunk.
+  const finder = all && (all.length >= SEARCH_FROM || items !== all) && (
+    <Finder
+      label={t("search")}
+      kinds={unique(all.map(({ entity }) => entity)).map((value) => ({ value, label: words.entity(value) }))}
+      value={search}
+      onChange={setSearch}
+    />
   );
   return (
     <LongList

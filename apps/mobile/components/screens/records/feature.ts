@@ -48,7 +48,6 @@ export const recordsFeature: Feature = {
     },
   ],
   slots: {
-    attention: lazyScreen(async () => (await import("./life/MergeOffers")).DuplicateHorses),
-    client: lazyScreen(async () => (await import("./life/MergeOffers")).MergeClientButton),
+    attention: lazyScreen(async () => (await import("./life/DuplicateHorses")).DuplicateHorses),
   },
 };

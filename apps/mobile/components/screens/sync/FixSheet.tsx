@@ -2,16 +2,15 @@ import { declarationOf } from "@equine/domain/model/entities";
 import { listedValuesOf } from "@equine/domain/model/description";
 import type { ReviewItem } from "@equine/sync/queuedOp";
 import { resend, valuesAtStake } from "@equine/sync/review";
-import { Button } from "@/components/commons/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { RecordField } from "@/components/commons/forms/RecordField";
+import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { TextField } from "@/components/commons/forms/TextField";
-import { Notice } from "@/components/commons/Notice";
 import { Sheet } from "@/components/commons/Sheet";
 import { useClinic } from "@/context/clinic";
 import { useForm } from "@/hooks/useForm";
 import type { Nameable } from "@/hooks/useRecordOptions";
-import { useTexts, useWords } from "@/hooks/useWords";
+import { useTexts } from "@/hooks/useWords";
 import { textsOf } from "@/utils/formValues";
 
 const TEXTS = { title: ["Corregir y reenviar", "Fix and send again"], send: ["Reenviar", "Send again"] } as const;
@@ -33,7 +32,6 @@ export const fixableFields = (item: ReviewItem): string[] =>
 /** One form for an op of any entity, built from its declaration. */
 export const FixSheet = ({ item, onClose }: { item: ReviewItem; onClose(): void }) => {
   const t = useTexts(TEXTS);
-  const words = useWords();
   const { store } = useClinic();
   const fields = fixableFields(item);
   const form = useForm(textsOf(valuesAtStake(item), fields), (_, changed) =>
@@ -49,8 +47,7 @@ export const FixSheet = ({ item, onClose }: { item: ReviewItem; onClose(): void 
           <TextField key={name} form={form} name={name} kind={name === "text" || name === "note" ? "long" : "text"} />
         );
       })}
-      {form.problem && <Notice tone="alarm" text={words.problemWithField(form.problem)} />}
-      <Button label={t("send")} busy={form.busy} onPress={form.submit} />
+      <SubmitButton form={form} label={t("send")} />
     </Sheet>
   );
 };

@@ -11,6 +11,7 @@ import { Text } from "@/components/commons/Text";
 import { useClinic, useSyncStatus } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { ExtraPayment, isExtraPayment } from "../billing/ExtraPayments";
 import { LapsedNotice } from "../sharing/subscription/LapsedNotice";
 import { ReviewCard } from "./ReviewCard";
 
@@ -82,7 +83,13 @@ export const ReviewScreen = () => {
         header={header}
         items={lists?.items}
         keyOf={({ op }) => op.id}
-        renderItem={(item) => <ReviewCard key={item.op.id} item={item} />}
+        renderItem={(item) =>
+          isExtraPayment(item) ? (
+            <ExtraPayment key={item.op.id} item={item} />
+          ) : (
+            <ReviewCard key={item.op.id} item={item} />
+          )
+        }
         empty={refusedFiles.length > 0 ? undefined : <EmptyState title={t("nothing")} hint={t("nothingHint")} />}
       />
     </Screen>

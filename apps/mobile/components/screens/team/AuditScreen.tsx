@@ -3,16 +3,15 @@ import { matcher } from "@equine/domain/common/search";
 import { addMonths, monthOf, wallClock } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import { compareFields } from "@equine/domain/model/description";
-import { declarationOf, ENTITY_NAMES, isEntityName, type Stored } from "@equine/domain/model/entities";
+import { ENTITY_NAMES, isEntityName, type Stored } from "@equine/domain/model/entities";
 import { auditGroup } from "@equine/domain/model/groups";
 import { useState } from "react";
-import { Choice } from "@/components/commons/Choice";
 import { EmptyState } from "@/components/commons/EmptyState";
+import { Finder, type Search } from "@/components/commons/Finder";
 import { ListRow } from "@/components/commons/ListRow";
 import { LongList } from "@/components/commons/LongList";
 import { MonthStepper } from "@/components/commons/MonthStepper";
 import { Screen } from "@/components/commons/Screen";
-import { SearchBox } from "@/components/commons/SearchBox";
 import { Sheet } from "@/components/commons/Sheet";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
@@ -24,14 +23,12 @@ import { Comparison } from "../sync/Comparison";
 const TEXTS = {
   title: ["Auditoría", "Audit log"],
   search: ["Persona, número o nombre", "Person, number or name"],
-  all: ["Todo", "All"],
   nothing: [
     "No hay cambios así en este mes. Prueba con otro mes u otro filtro.",
     "There are no such changes in this month. Try another month or filter.",
   ],
 } as const;
 
-const AUDITED = ENTITY_NAMES.filter((entity) => declarationOf(entity).audited);
 const ICONS = { create: "plus", update: "pencil-outline", delete: "minus" } as const;
 
 type Entry = Stored<"auditLog">;
@@ -59,8 +56,7 @@ export const AuditScreen = () => {
   const words = useWords();
   const { timeZone } = useClinic().clinic;
   const [first, setFirst] = useState(`${monthOf(useToday())}-01`);
-  const [kind, setKind] = useState("");
-  const [query, setQuery] = useState("");
+  const [search, setSearch] = useState<Search<string>>({ query: "" });
   const [opened, setOpened] = useState<{ entry: Entry; title: string; detail: string }>();
 
   const rows = useRecords(
@@ -83,19 +79,21 @@ export const AuditScreen = () => {
     },
     [first, words.language],
   );
+  const { query, kind } = search;
   const matches = matcher(query);
-  const kinds = [
-    { value: "", label: t("all") },
-    ...AUDITED.map((entity) => ({ value: entity as string, label: words.entity(entity) })),
-  ];
+  const kinds = ENTITY_NAMES.filter((entity) => entity === kind || rows?.some(({ entry }) => entry.entity === entity));
   return (
     <Screen list title={t("title")}>
       <LongList
         header={
           <>
             <MonthStepper value={first} onChange={setFirst} />
-            <SearchBox label={t("search")} value={query} onChange={setQuery} />
-            <Choice label={words.field("entity")} options={kinds} value={kind} onChange={setKind} />
+            <Finder
+              label={t("search")}
+              kinds={kinds.map((value) => ({ value, label: words.entity(value) }))}
+              value={search}
+              onChange={setSearch}
+            />
           </>
         }
         items={rows?.filter(

@@ -1,4 +1,5 @@
 import type { Stored } from "@equine/domain/model/entities";
+import { horsesOwnedBy } from "@equine/domain/records/ownership";
 import type { NewInvitation } from "@equine/domain/team/requests";
 import { setStringAsync } from "expo-clipboard";
 import { useState } from "react";
@@ -12,6 +13,7 @@ import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useForm } from "@/hooks/useForm";
 import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
 import { useTexts } from "@/hooks/useWords";
 import { openWhatsApp } from "@/services/otherApps";
 import { showDone } from "@/services/toasts";
@@ -80,11 +82,12 @@ const InviteForm = ({ client, horseIds }: { client?: Stored<"client">; horseIds:
 
 /** From a client's card it starts as an owner's invitation to that client's horses. */
 export const InviteScreen = ({ clientId }: { clientId?: string }) => {
+  const today = useToday();
   const start = useRecords(
     async (read) => ({
       client: clientId ? await read.get("client", clientId) : undefined,
-      horseIds: (await read.list("horse")).flatMap((horse) =>
-        clientId && horse.clientId === clientId ? horse.id : [],
+      horseIds: (await horsesOwnedBy(read, clientId ?? "", today)).flatMap(({ id, status }) =>
+        status === "sold" ? [] : id,
       ),
     }),
     [clientId],

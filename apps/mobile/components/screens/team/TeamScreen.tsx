@@ -3,6 +3,7 @@ import { dayOf } from "@equine/domain/common/time";
 import { mayGrant, ROLES } from "@equine/domain/team/roles";
 import { clinicCalls } from "@/api/clinicCalls";
 import { Button } from "@/components/commons/Button";
+import { EmptyState } from "@/components/commons/EmptyState";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/ListRow";
 import { LongList } from "@/components/commons/LongList";
@@ -19,6 +20,10 @@ import { describeRights } from "./rightsForm";
 const TEXTS = {
   title: ["Equipo y accesos", "Team and access"],
   invite: ["Invitar", "Invite"],
+  alone: [
+    "Invita a tu personal, o a propietarios, mozos y jinetes. Cada uno ve solo lo que tú decidas.",
+    "Invite your staff, or owners, grooms and riders. Each sees only what you decide.",
+  ],
   open: ["Invitaciones sin usar", "Unused invitations"],
   expires: ["Caduca el {{day}}", "Expires on {{day}}"],
   withdraw: ["Retirar", "Withdraw"],
@@ -35,6 +40,7 @@ export const TeamScreen = () => {
   const invitations = useRemote(() => clinicCalls.invitations(caller));
   const unused = (
     <>
+      {members?.length === 1 && invitations.value?.length === 0 && <EmptyState hint={t("alone")} />}
       <RemoteState remote={invitations} />
       {Boolean(invitations.value?.length) && <Heading title={t("open")} />}
       {invitations.value?.map((invitation) => (

@@ -21,8 +21,8 @@ const LONGEST_LABEL = 15;
 /** For positions 01 to 11 of an upper quadrant: x from the midline, y from the lips, rotation, and the label's x and y. */
 const PLACES = [
   [8, 26, 8, 2, 8],
-  [22, 31, 32, 27, 19],
-  [32, 42, 62, 46, 38],
+  [22, 31, 32, 32, 22],
+  [32, 42, 62, 46, 40],
   [29, 61, 0, 46, 60],
   [30, 77, 0, 50, 77],
   [33, 94, -8, 58, 95],

@@ -4,10 +4,17 @@ import { View } from "react-native";
 import Svg from "react-native-svg";
 import { Tappable } from "@/components/commons/Tappable";
 import { Text } from "@/components/commons/Text";
+import { TARGET } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
 import { ToothShape } from "./ToothShape";
 
-const FRONT_TEETH = 5;
+/** The front teeth, the premolars and the molars. A row wraps only between them. */
+const GROUPS = [
+  [0, 5],
+  [5, 8],
+  [8, 11],
+] as const;
+const GAP = 4;
 
 interface QuadrantTeethProps {
   quadrant: Quadrant;
@@ -17,30 +24,35 @@ interface QuadrantTeethProps {
   onTap(tooth: number): void;
 }
 
-/** One quadrant, enlarged for a gloved thumb: the front teeth in one row and the cheek teeth in another. */
+/** One quadrant, enlarged for a gloved thumb. */
 export const QuadrantTeeth = ({ quadrant, chart, gone, current, onTap }: QuadrantTeethProps) => {
   const words = useWords();
   const teeth = teethOf(quadrant);
-  return [teeth.slice(0, FRONT_TEETH), teeth.slice(FRONT_TEETH)].map((row) => (
-    <View key={row[0]} className="flex-row flex-wrap gap-1">
-      {row.map((tooth) => {
-        const findings = chart[tooth]?.findings ?? [];
-        const wasGone = gone.includes(tooth);
-        const state = wasGone ? [words.value("missing")] : findings.map(words.value);
-        return (
-          <Tappable
-            key={tooth}
-            aria-label={[tooth, ...state].join(", ")}
-            onPress={() => onTap(tooth)}
-            className={`grow basis-target items-center rounded-xl border-2 bg-white py-0.5 ${tooth === current ? "border-brand" : "border-rule"}`}
-          >
-            <Svg viewBox="-14 -14 28 28" width={36} height={36}>
-              <ToothShape tooth={tooth} findings={findings} wasGone={wasGone} />
-            </Svg>
-            <Text variant="figure">{tooth}</Text>
-          </Tappable>
-        );
-      })}
+  const tile = (tooth: number) => {
+    const findings = chart[tooth]?.findings ?? [];
+    const wasGone = gone.includes(tooth);
+    const state = wasGone ? [words.value("missing")] : findings.map(words.value);
+    return (
+      <Tappable
+        key={tooth}
+        aria-label={[tooth, ...state].join(", ")}
+        onPress={() => onTap(tooth)}
+        className={`flex-1 items-center rounded-xl border-2 bg-white py-0.5 ${tooth === current ? "border-brand" : "border-rule"}`}
+      >
+        <Svg viewBox="-14 -14 28 28" width={36} height={36}>
+          <ToothShape tooth={tooth} findings={findings} wasGone={wasGone} />
+        </Svg>
+        <Text variant="figure">{tooth}</Text>
+      </Tappable>
+    );
+  };
+  return (
+    <View className="flex-row flex-wrap gap-1">
+      {GROUPS.map(([from, to]) => (
+        <View key={from} className="grow flex-row gap-1" style={{ flexBasis: (to - from) * (TARGET + GAP) - GAP }}>
+          {teeth.slice(from, to).map(tile)}
+        </View>
+      ))}
     </View>
-  ));
+  );
 };

@@ -1,4 +1,3 @@
-import { dotted } from "@equine/domain/language/formats";
 import { mayWriteEntity } from "@equine/domain/model/access";
 import type { Stored } from "@equine/domain/model/entities";
 import { remove } from "@equine/domain/model/writes";
@@ -23,6 +22,10 @@ import { type EntryParams, type Loaded, WithEntry } from "./WithEntry";
 const TEXTS = {
   edit: ["Editar", "Edit"],
   remove: ["Borrar", "Delete"],
+  charged: [
+    "Se borra con sus archivos y con el cargo al comprador, y no se puede recuperar.",
+    "It is deleted with its files and the buyer's charge, and cannot be recovered.",
+  ],
   consequence: [
     "Se borra con sus archivos y no se puede recuperar.",
     "It is deleted with its files and cannot be recovered.",
@@ -65,10 +68,11 @@ const Entry = <E extends Shown>({
   return (
     <Screen
       title={title}
-      subtitle={dotted(horse.name, signature(record.at, record.authorId))}
+      subtitle={horse.name}
       actions={mayWrite && <Button iconOnly kind="plain" icon="pencil-outline" label={t("edit")} onPress={edit} />}
       footer={footer?.(record)}
     >
+      <Text variant="caption">{signature(record.at, record.authorId)}</Text>
       {children?.(record, horse)}
       {text && (
         <Card>
@@ -80,7 +84,7 @@ const Entry = <E extends Shown>({
       {mayWrite && entity !== "timelineEntry" && (
         <ConfirmButton
           label={t("remove")}
-          consequence={t("consequence")}
+          consequence={t("clientId" in record ? "charged" : "consequence")}
           onConfirm={() => store.save([remove(entity, record)]).then(back)}
         />
       )}

@@ -69,9 +69,9 @@ export const FilesField = <Values extends FieldValues>({
         ))}
       </FileTiles>
       <Row>
-        <Button iconOnly kind="outline" icon="camera-outline" label={t("camera")} onPress={() => add(takePhoto)} />
-        <Button grow kind="outline" icon="image-outline" label={t("gallery")} onPress={() => add(pickPhotos)} />
-        <Button grow kind="outline" icon="paperclip" label={t("file")} onPress={() => add(pickDocuments)} />
+        <Button iconOnly kind="field" icon="camera-outline" label={t("camera")} onPress={() => add(takePhoto)} />
+        <Button grow kind="field" icon="image-outline" label={t("gallery")} onPress={() => add(pickPhotos)} />
+        <Button grow kind="field" icon="paperclip" label={t("file")} onPress={() => add(pickDocuments)} />
       </Row>
       {isDenied && <PermissionNotice permission="camera" />}
       {failures.length > 0 && <Notice tone="alarm" text={failures.join("\n")} />}

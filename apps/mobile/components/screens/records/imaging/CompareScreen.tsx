@@ -1,5 +1,4 @@
 import { dayOf } from "@equine/domain/common/time";
-import { dotted } from "@equine/domain/language/formats";
 import { beforeAndAfter, studiesOf } from "@equine/domain/records/imaging";
 import { useState } from "react";
 import { View } from "react-native";
@@ -63,7 +62,7 @@ export const CompareScreen = ({ horseId, first, second }: { horseId: string; fir
         <View key={index} className={`flex-1 ${index === 0 ? "" : "items-end"}`}>
           <Text variant="strong">{t(index === 0 ? "before" : "after")}</Text>
           <Text variant="caption" numberOfLines={2} className={index === 0 ? "" : "text-right"}>
-            {dotted(format.day(dayOf(study.at, timeZone)), study.region)}
+            {`${format.day(dayOf(study.at, timeZone))}\n${study.region}`}
           </Text>
         </View>
       ))}

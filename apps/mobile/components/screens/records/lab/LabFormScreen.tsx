@@ -41,6 +41,13 @@ const LabForm = (loaded: Loaded<"labResult">) => {
   });
   const { values } = form.values;
   const problem = form.problemAt("values");
+  // The value that was refused may be in a panel that is out of sight.
+  const markOf = (panel: Panel) =>
+    problem && ranges(panel).some(({ analyte }) => problem.field === `values.${analyte}`)
+      ? " ⚠"
+      : isFilled(panel, values)
+        ? " ✓"
+        : "";
   return (
     <FormScreen
       form={{ ...form, problem: form.problem ?? problem }}
@@ -53,7 +60,7 @@ const LabForm = (loaded: Loaded<"labResult">) => {
           options={PANELS.map((value) => ({
             value,
             name: words.value(value),
-            label: words.value(value) + (isFilled(value, values) ? " ✓" : ""),
+            label: words.value(value) + markOf(value),
           }))}
           value={shown}
           onChange={setShown}

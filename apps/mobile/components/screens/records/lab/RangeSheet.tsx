@@ -1,6 +1,6 @@
 import { analyteName } from "@equine/domain/records/analytes";
 import { type Range, setRange } from "@equine/domain/records/lab";
-import { Button } from "@/components/commons/Button";
+import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { TextField } from "@/components/commons/forms/TextField";
 import { Sheet } from "@/components/commons/Sheet";
 import { Text } from "@/components/commons/Text";
@@ -30,7 +30,7 @@ export const RangeSheet = ({ range, onClose }: { range: Range; onClose(): void }
       <TextField form={form} name="high" kind="decimal" />
       <TextField form={form} name="unit" kind="literal" />
       <Text variant="caption">{t("scope")}</Text>
-      <Button label={t("save")} busy={form.busy} onPress={form.submit} />
+      <SubmitButton form={form} label={t("save")} />
     </Sheet>
   );
 };

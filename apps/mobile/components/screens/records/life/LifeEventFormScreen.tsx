@@ -49,7 +49,8 @@ const LifeEventForm = ({ horse, kind, owners }: { horse: Stored<"horse">; kind: 
   });
   const isSale = kind === "horseSold";
   return (
-    <FormScreen form={form} title={words.value(kind)} subtitle={horse.name} summary={<Notice text={t(kind)} />}>
+    <FormScreen form={form} title={words.value(kind)} subtitle={horse.name}>
+      <Notice tone={kind === "horseMoved" ? "info" : "watch"} text={t(kind)} />
       {changesOwners({ kind }) && (
         <OwnersField form={form} name="owners" {...(isSale && { label: t("buyers"), hint: t("outsider") })} />
       )}

@@ -19,6 +19,7 @@ import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { PaperButton } from "../entries/PaperButton";
+import { MergeButton } from "./MergeButton";
 
 const TEXTS = {
   title: ["Propiedad e historia", "Ownership and history"],
@@ -28,7 +29,6 @@ const TEXTS = {
   to: ["hasta el {{day}}", "until {{day}}"],
   record: ["Registrar un cambio", "Record a change"],
   reactivate: ["Reactivar", "Make active"],
-  merge: ["Fusionar con otra ficha", "Merge with another record"],
 } as const;
 
 const EVENTS = [
@@ -44,7 +44,7 @@ export const LifeScreen = ({ horseId }: { horseId: string }) => {
   const today = useToday();
   const { store, viewer } = useClinic();
   const { open } = useNavigate();
-  const mayOpen = useMayOpen();
+  const mayRecord = useMayOpen()("LifeEventForm");
   const found = useRecords(
     async (read) => ({
       horse: await read.get("horse", horseId),
@@ -58,7 +58,6 @@ export const LifeScreen = ({ horseId }: { horseId: string }) => {
   if (!found?.horse) return <Missing loaded={found} />;
   const { horse, clients, yards, shares, events } = found;
   const { format } = words;
-  const mayRecord = mayOpen("LifeEventForm");
   const ownerRow = (share: { clientId: string; percent: number; from?: string; to?: string }) => {
     const client = clients.get(share.clientId);
     const { from, to } = share;
@@ -133,14 +132,7 @@ export const LifeScreen = ({ horseId }: { horseId: string }) => {
           ))}
         </>
       )}
-      {mayOpen("Merge") && (
-        <Button
-          kind="plain"
-          icon="call-merge"
-          label={t("merge")}
-          onPress={() => open("Merge", { entity: "horse", id: horseId })}
-        />
-      )}
+      <MergeButton entity="horse" id={horseId} />
     </Screen>
   );
 };

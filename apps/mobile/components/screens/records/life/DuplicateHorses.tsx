@@ -1,9 +1,7 @@
-import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
-import { Button } from "@/components/commons/Button";
 import { ListRow } from "@/components/commons/ListRow";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
-import type { Slots } from "@/types/feature";
 
 const TEXTS = {
   twice: ["{{name}} parece estar dos veces", "{{name}} seems to be here twice"],
@@ -11,7 +9,6 @@ const TEXTS = {
     "Dos fichas llegaron con el mismo microchip. Toca para fusionarlas.",
     "Two records came with one microchip. Tap to merge them.",
   ],
-  merge: ["Fusionar con otra ficha", "Merge with another record"],
 } as const;
 
 /** The horses that two offline phones both created. */
@@ -34,20 +31,5 @@ export const DuplicateHorses = () => {
         onPress={() => open("Merge", { entity: "horse", id })}
       />
     ))
-  );
-};
-
-export const MergeClientButton = ({ client }: Slots["client"]) => {
-  const t = useTexts(TEXTS);
-  const { open } = useNavigate();
-  return (
-    useMayOpen()("Merge") && (
-      <Button
-        kind="plain"
-        icon="call-merge"
-        label={t("merge")}
-        onPress={() => open("Merge", { entity: "client", id: client.id })}
-      />
-    )
   );
 };
