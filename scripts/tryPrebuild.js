@@ -16,6 +16,8 @@ const ANDROID_PERMISSIONS = [
   "FOREGROUND_SERVICE_LOCATION",
   "BLUETOOTH_SCAN",
   "BLUETOOTH_CONNECT",
+  "SCHEDULE_EXACT_ALARM",
+  "HIGH_SAMPLING_RATE_SENSORS",
 ];
 
 function generated(ending) {
@@ -47,6 +49,7 @@ try {
     for (const key of keys) assert.ok(texts.includes(key), `${key} has no text in "${language}"`);
   }
   assert.match(plist, /<string>location<\/string>/, "iOS would stop recording a route once locked");
+  assert.match(generated("/AppDelegate.swift"), /isExcludedFromBackup/, "iOS would copy the records to iCloud");
   const manifest = generated("src/main/AndroidManifest.xml");
   for (const name of ANDROID_PERMISSIONS) assert.ok(manifest.includes(`permission.${name}"`), `Android lacks ${name}`);
   assert.match(generated("gradle.properties"), /@notifee\/react-native\/android\/libs/);

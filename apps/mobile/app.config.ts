@@ -1,5 +1,6 @@
 import { dirname, join } from "node:path";
 import type { ExpoConfig } from "expo/config";
+import { withAppDelegate } from "expo/config-plugins";
 import english from "./assets/permissions/en.json";
 
 const ROSE = "#C23C64";
@@ -30,8 +31,13 @@ const config: ExpoConfig = {
     // Clinical records must not be copied into the phone maker's cloud.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/icon-foreground.png", backgroundColor: ROSE },
-    // expo-task-manager's jobs persist across restarts, and urgent reminders ring on the minute.
-    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED", "android.permission.SCHEDULE_EXACT_ALARM"],
+    permissions: [
+      // expo-task-manager's jobs and the reminders outlast a restart.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+      "android.permission.SCHEDULE_EXACT_ALARM",
+      // Without it expo-sensors gives five samples a second, too few to tell a trot from a canter.
+      "android.permission.HIGH_SAMPLING_RATE_SENSORS",
+    ],
     // expo-sensors asks for it for the pedometer, which the app does not use.
     blockedPermissions: ["android.permission.ACTIVITY_RECOGNITION"],
   },
@@ -53,4 +59,20 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+const START_OF_APP = "return super.application(application, didFinishLaunchingWithOptions: launchOptions)";
+
+/** What `allowBackup` does on Android. iOS has no setting for it, only a mark on the folder of the databases. */
+const KEEP_OUT_OF_ICLOUD = `var stores = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("SQLite", isDirectory: true)
+    var storeValues = URLResourceValues()
+    storeValues.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: stores, withIntermediateDirectories: true)
+    try? stores.setResourceValues(storeValues)
+    `;
+
+export default withAppDelegate(config, (project) => {
+  const { modResults: source } = project;
+  if (!source.contents.includes(KEEP_OUT_OF_ICLOUD))
+    source.contents = source.contents.replace(START_OF_APP, KEEP_OUT_OF_ICLOUD + START_OF_APP);
+  return project;
+});

@@ -1,5 +1,8 @@
 const preset = require("jest-expo/jest-preset");
 
+const SOURCE = "\\.[jt]sx?$";
+const [transformer, babel] = preset.transform[SOURCE];
+
 const ES_MODULES = [
   "@shopify/flash-list",
   "@gorhom",
@@ -16,7 +19,12 @@ module.exports = {
   preset: "jest-expo",
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup", "./testing/setup.js"],
-  moduleNameMapper: { "\\.(css|svg)$": "<rootDir>/testing/drawing.js", "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: {
+    // As Metro does. The worklets in its compiled files would capture the whole of React Native.
+    "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+"\\.(css|svg)$": "<rootDir>/testing/drawing.js", "^@/(.*)$": "<rootDir>/$1" },
+  // Screens load with import(), which Metro handles in the app and Jest does not.
+  transform: { [SOURCE]: [transformer, { ...babel, plugins: ["@babel/plugin-transform-dynamic-import"] }] },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace("(?!(", `(?!(${ES_MODULES.join("|")}|`),
   ),

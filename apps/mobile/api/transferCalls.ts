@@ -27,7 +27,7 @@ async function importFile(caller: Caller, { file, choices, dryRun, onProgress }:
   const address = addressOf(content, "import");
   const stage = dryRun ? "checking" : "saving";
   const form = new FormData();
-  form.append("file", formPartOf(content, address), file.name);
+  form.append("file", formPartOf(content, address, file.name), file.name);
   return send<ImportReport>("POST", "/imports", caller, form, {
     ...PATIENT,
     params: { dryRun, choices: JSON.stringify(choices), limit: LISTED, progress: true },

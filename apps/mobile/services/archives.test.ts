@@ -7,7 +7,7 @@ jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
   File: Object.assign(
     function (...parts) {
-      return { uri: parts.join("/") };
+      return { uri: parts.join("/"), create() {} };
     },
     { downloadFileAsync: jest.fn(async (_, file) => file) },
   ),
@@ -22,7 +22,7 @@ test("an archive is downloaded to a file as its caller, then shared", async () =
     "X-Clinic-Id": "clinic",
   });
   expect(shareAsync).toHaveBeenCalledWith(
-    "file:///cache/clinic.zip",
+    "file:///cache/Shared/clinic.zip",
     expect.objectContaining({ mimeType: "application/zip" }),
   );
 });

@@ -1,4 +1,5 @@
 import { ExpoSpeechRecognitionModule as recogniser } from "expo-speech-recognition";
+import { Platform } from "react-native";
 import { listen } from "./dictation";
 
 jest.mock("expo-speech-recognition", () => {
@@ -12,6 +13,8 @@ jest.mock("expo-speech-recognition", () => {
       addListener: (name, listener) => ((listeners[name] = listener), { remove: () => delete listeners[name] }),
       emit: (name, event) => listeners[name]?.(event),
       start: jest.fn(),
+      stop: jest.fn(),
+      androidTriggerOfflineModelDownload: jest.fn(async () => ({})),
     },
   };
 });
@@ -39,6 +42,19 @@ test("recognises on the device and passes on finished phrases only", async () =>
   expect(session.onEnd.mock.calls).toEqual([[undefined]]);
 });
 
+test("a second microphone ends the first, and each field gets only its own words", async () => {
+  const [first, second] = [listening(), listening()];
+  const say = (transcript) => {
+    recogniser.emit("result", { isFinal: true, results: [{ transcript }] });
+    recogniser.emit("end");
+  };
+  await listen(first);
+  recogniser.stop.mockImplementationOnce(() => setTimeout(say, 0, "cojera"));
+  await listen(second);
+  say("reposo");
+  expect([first.onPhrase.mock.calls, second.onPhrase.mock.calls]).toEqual([[["cojera"]], [["reposo"]]]);
+});
+
 test("a denied microphone starts nothing", async () => {
   recogniser.requestMicrophonePermissionsAsync.mockResolvedValueOnce({ granted: false });
   const session = listening();
@@ -47,7 +63,8 @@ test("a denied microphone starts nothing", async () => {
   expect(recogniser.start).not.toHaveBeenCalled();
 });
 
-test("speech leaves the device only after the user has agreed", async () => {
+test("speech leaves the device only after the user has agreed, and Android fetches the language", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
   const session = listening({ locale: "en-GB" });
   await listen(session);
   recogniser.emit("error", { error: "language-not-supported" });
@@ -56,4 +73,5 @@ test("speech leaves the device only after the user has agreed", async () => {
   expect(session.onEnd.mock.calls).toEqual([["needsConsent"], ["needsConsent"]]);
   await listen({ ...session, mayLeaveDevice: true });
   expect(recogniser.start.mock.calls.map(([options]) => options.requiresOnDeviceRecognition)).toEqual([true, false]);
+  expect(recogniser.androidTriggerOfflineModelDownload.mock.calls).toEqual([[{ locale: "en-GB" }]]);
 });

@@ -5,6 +5,9 @@ const DOWNLOAD_GRACE_MS = 60_000;
 
 export const formPartOf = ({ bytes, type }: FileContent): Blob => new Blob([bytes as BlobPart], { type });
 
+/** A page keeps no copies. */
+export const eraseCopies: typeof phone.eraseCopies = () => Promise.resolve();
+
 export const readLocalFile: typeof phone.readLocalFile = async (uri) =>
   new Uint8Array(await (await fetch(uri)).arrayBuffer());
 

@@ -26,7 +26,7 @@ beforeEach(() => jest.clearAllMocks());
 test("shares the server's PDF under a safe name", async () => {
   await sharePaper(paper, { download: async () => ({ bytes: new Uint8Array(), type: "application/pdf" }) }, "/pdf");
   expect(shareAsync).toHaveBeenCalledWith(
-    "file:///cache/Factura-A-1.pdf",
+    "file:///cache/Shared/Factura-A-1.pdf",
     expect.objectContaining({ mimeType: "application/pdf" }),
   );
   expect(printToFileAsync).not.toHaveBeenCalled();

@@ -1,6 +1,6 @@
 import { refuse } from "@equine/domain/common/refusal";
 import { typeOfFile } from "@equine/domain/records/fileKinds";
-import { LARGEST_FILE_MB } from "@equine/sync/protocol";
+import { FILE_TYPES, LARGEST_FILE_MB } from "@equine/sync/protocol";
 import type { FileContent } from "@equine/sync/transport";
 import { getDocumentAsync } from "expo-document-picker";
 import * as pictures from "expo-image-picker";
@@ -46,7 +46,7 @@ export async function takePhoto(): Promise<ChosenFile[] | "denied"> {
   return granted ? picturesOf(pictures.launchCameraAsync(PICTURES)) : "denied";
 }
 
-export async function pickDocuments(): Promise<ChosenFile[]> {
-  const { assets } = await getDocumentAsync({ type: ["application/pdf", "image/*"], multiple: true, base64: false });
+export async function pickDocuments({ multiple = true } = {}): Promise<ChosenFile[]> {
+  const { assets } = await getDocumentAsync({ type: FILE_TYPES, multiple, base64: false });
   return (assets ?? []).map(({ uri, name, size }) => chosen(uri, name, size));
 }

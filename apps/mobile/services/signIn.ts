@@ -3,6 +3,7 @@ import { whenTokenIsRefused } from "@/api/http";
 import { usePreferences } from "@/context/preferences";
 import { useSession } from "@/context/session";
 import { closeClinics, openClinics } from "./clinics";
+import { eraseCopies } from "./localFiles";
 import { keepRemindersOf } from "./reminders";
 import { tokenVault } from "./tokenVault";
 
@@ -10,8 +11,8 @@ async function leave({ expired }: { expired: boolean }): Promise<void> {
   const { caller } = useSession.getState();
   const userId = usePreferences.getState().account?.id;
   await closeClinics({ erase: !expired });
-  // A token that expires at night must not silence a foal's checks.
-  if (!expired) await keepRemindersOf([]);
+  // Not on expiry, which at night would silence a foal's checks. A failure here must not keep the user signed in.
+  if (!expired) await Promise.allSettled([keepRemindersOf([]), eraseCopies()]);
   // Another tab may have signed in again already.
   if (userId && (await tokenVault.read(userId)) === caller?.token) await tokenVault.forget(userId);
   useSession.setState({ phase: "signedOut", expired, caller: undefined, clinics: {}, statuses: {} });

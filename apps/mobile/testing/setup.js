@@ -1,8 +1,14 @@
+// The native halves that jest-expo does not stand in for. The libraries' own JavaScript runs.
+const { NativeModules } = require("react-native");
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
-require("react-native").NativeModules.NotifeeApiModule = require("./notifee");
+NativeModules.NotifeeApiModule = require("./notifee");
+
+// The app loads its fonts before the first screen. Otherwise each icon would load its own, and redraw.
+jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
 // expo-sqlite's calls, answered by a real SQLite in memory.
 jest.mock("expo-sqlite", () => ({

@@ -6,10 +6,12 @@ import {
   BottomSheetView,
 } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useRef } from "react";
-import { BackHandler, useWindowDimensions, View } from "react-native";
+import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLOURS } from "@/constants/theme";
+import { InPortal } from "@/hooks/useEchoedText";
+import { useKeyboardHeight } from "@/hooks/useKeyboardHeight";
 import { SheetBody, type SheetProps } from "./SheetBody";
 
 const Backdrop = (props: BottomSheetBackdropProps) => (
@@ -29,11 +31,24 @@ export const Sheet = (props: SheetProps) => {
   const sheet = useRef<BottomSheetModal>(null);
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  useEffect(() => sheet.current?.present(), []);
+  const keyboard = useKeyboardHeight();
+  const paddingBottom = keyboard || bottom;
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    Keyboard.dismiss();
+    sheet.current?.present();
+    return () => void (isOpen.current = false);
+  }, []);
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => (onClose(), true));
     return () => subscription.remove();
   }, [onClose]);
+  const body = (
+    <InPortal value>
+      <SheetBody {...props} />
+    </InPortal>
+  );
   return (
     <BottomSheetModal
       ref={sheet}
@@ -46,15 +61,14 @@ export const Sheet = (props: SheetProps) => {
       accessible={false}
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: COLOURS.ground }}
-      onDismiss={onClose}
+      // It also comes when a removed sheet has slid away, by which time another may have taken its place.
+      onDismiss={() => isOpen.current && onClose()}
     >
       {tall ? (
-        <View className="flex-1" style={{ paddingBottom: bottom }}>
-          <SheetBody {...props} />
+        <View className="flex-1" style={{ paddingBottom }}>{body}
         </View>
       ) : (
-        <BottomSheetView style={{ paddingBottom: bottom, maxHeight: height * 0.85 }}>
-          <SheetBody {...props} />
+        <BottomSheetView style={{ paddingBottom, maxHeight: height * 0.85 }}>{body}
         </BottomSheetView>
       )}
     </BottomSheetModal>

@@ -1,6 +1,8 @@
 import { type Signature, SIGNATURE_INK, signatureFrom, strokesOf } from "@equine/domain/documents/signature";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
+import { View } from "react-native";
 import SignatureView, { type SignatureViewRef } from "react-native-signature-canvas";
+import { useScrollLock } from "@/context/scrollLock";
 
 export interface SignatureCanvasProps {
   /** Drawn when the canvas appears. It is mounted anew to clear it. */
@@ -10,6 +12,9 @@ export interface SignatureCanvasProps {
 
 const FILL_THE_VIEW = `html, body, .m-signature-pad { width: 100%; height: 100%; margin: 0; border: 0; box-shadow: none }
 .m-signature-pad--body { border: 0 } .m-signature-pad--footer { display: none }`;
+
+const lock = () => useScrollLock.setState(true);
+const unlock = () => useScrollLock.setState(false);
 
 export const SignatureCanvas = ({ initial, onChange }: SignatureCanvasProps) => {
   const view = useRef<SignatureViewRef>(null);
@@ -23,7 +28,8 @@ export const SignatureCanvas = ({ initial, onChange }: SignatureCanvasProps) => 
     }));
     if (groups.length > 0) view.current?.fromData(groups);
   };
-  return (
+  useEffect(() => unlock, []);
+  return (<View className="flex-1" onTouchStart={lock} onTouchEnd={unlock} onTouchCancel={unlock}>
     <SignatureView
       ref={view}
       // Without it, Android hands a vertical stroke to the scroll view around the canvas.
@@ -35,6 +41,6 @@ export const SignatureCanvas = ({ initial, onChange }: SignatureCanvasProps) => 
       onLoadEnd={restore}
       onEnd={() => view.current?.getData()}
       onGetData={(json) => onChange(signatureFrom(JSON.parse(json) as Parameters<typeof signatureFrom>[0]))}
-    />
+    /></View>
   );
 };

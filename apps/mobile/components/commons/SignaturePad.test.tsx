@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
+import { useScrollLock } from "@/context/scrollLock";
 import { SignaturePad } from "./SignaturePad";
 
 // The real library runs, down to its web view.
@@ -25,6 +26,10 @@ test("a finished stroke is fetched from the page and reported as plain numbers, 
     return <SignaturePad value={value} onChange={setValue} />;
   };
   render(<Form />);
+  fireEvent(screen.getByTestId("page"), "touchStart");
+  expect(useScrollLock.getState()).toBe(true);
+  fireEvent(screen.getByTestId("page"), "touchEnd");
+  expect(useScrollLock.getState()).toBe(false);
   post("END");
   expect(mockInjected.at(-1)).toBe("getData();true;");
   post(

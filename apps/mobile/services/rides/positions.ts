@@ -21,7 +21,10 @@ defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data
 // Started from the screen, the updates go on with the phone locked under the "while in use" permission alone.
 export const positions: Positions = {
   async askPermission() {
-    if (!(await Location.requestForegroundPermissionsAsync()).granted) refuse("permission_denied");
+    const { granted, android, ios } = await Location.requestForegroundPermissionsAsync();
+    if (!granted) refuse("permission_denied");
+    // An approximate location is off by kilometres, so every fix of the ride would be dropped.
+    if (android?.accuracy === "coarse" || ios?.accuracy === "reduced") refuse("location_approximate");
     if (!(await Location.hasServicesEnabledAsync())) refuse("location_off");
   },
   start: ({ title, body }) =>
@@ -35,6 +38,6 @@ export const positions: Positions = {
       showsBackgroundLocationIndicator: true,
       foregroundService: { notificationTitle: title, notificationBody: body, notificationColor: COLOURS.brand },
     }),
-  // It rejects when the task is not running. Asking first is no way out: on Android that needs the "always" permission.
+  // It rejects when the task is not running.
   stop: () => Location.stopLocationUpdatesAsync(TASK).catch(() => undefined),
 };

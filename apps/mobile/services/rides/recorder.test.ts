@@ -9,7 +9,7 @@ jest.mock("expo-task-manager", () => ({ defineTask: (_, task) => (mockPhone.task
 jest.mock("expo-location", () => ({
   Accuracy: {},
   ActivityType: {},
-  requestForegroundPermissionsAsync: async () => ({ granted: mockPhone.granted }),
+  requestForegroundPermissionsAsync: async () => ({ granted: mockPhone.granted, ...mockPhone.precision }),
   hasServicesEnabledAsync: async () => mockPhone.gpsOn,
   startLocationUpdatesAsync: async (_, options) => void (mockPhone.updates = options),
   stopLocationUpdatesAsync: async () => void (mockPhone.updates = undefined),
@@ -116,3 +116,12 @@ test("signing out stops the GPS and keeps what was recorded", async () => {
   expect(mockPhone.updates).toBeUndefined();
   expect(app.useJournal.getState().recording.endedAt).toBe(START + 60_000);
 });
+
+test.each([{ android: { accuracy: "coarse" } }, { ios: { accuracy: "reduced" } }])(
+  "an approximate location is refused before the ride, not found useless after it: %j",
+  async (precision) => {
+    mockPhone.precision = precision;
+    await expect(launch().startRecording(store, "horse")).rejects.toThrow("location_approximate");
+    expect(mockPhone.updates).toBeUndefined();
+  },
+);

@@ -57,6 +57,10 @@ export const sharingWords = {
       "La ubicación del dispositivo está apagada. Enciéndela y vuelve a intentarlo.",
       "This device's location is switched off. Switch it on and try again.",
     ],
+    location_approximate: [
+      "Con la ubicación aproximada no se puede grabar la ruta. Activa la ubicación exacta en los ajustes del móvil.",
+      "An approximate location cannot record a route. Turn on precise location in the phone's settings.",
+    ],
     not_iso_chip: [
       "El lector ha enviado algo que no es un chip de 15 dígitos. Vuelve a pasarlo.",
       "The reader sent something that is not a 15-digit chip. Scan again.",

@@ -7,7 +7,7 @@ jest.mock("expo-camera", () => ({ CameraView: jest.fn(() => null), useCameraPerm
 test("it asks for DataMatrix, and prefers Android's raw text, which keeps the separators", async () => {
   useCameraPermissions.mockReturnValue([{ granted: true }]);
   const onCode = jest.fn();
-  await render(<PackCamera onCode={onCode} />);
+  render(<PackCamera onCode={onCode} />);
   await act(async () => undefined);
   const [camera] = CameraView.mock.lastCall;
   expect(camera.barcodeScannerSettings.barcodeTypes).toEqual(expect.arrayContaining(["datamatrix", "qr", "ean13"]));
@@ -18,7 +18,7 @@ test("it asks for DataMatrix, and prefers Android's raw text, which keeps the se
 
 test("a denied camera is explained, with the way to the settings", async () => {
   useCameraPermissions.mockReturnValue([{ granted: false }]);
-  await render(<PackCamera onCode={jest.fn()} />);
+  render(<PackCamera onCode={jest.fn()} />);
   await act(async () => undefined);
   expect(screen.getByText(/Sin permiso para la cámara/)).toBeTruthy();
   expect(screen.getByLabelText("Abrir ajustes")).toBeTruthy();
