@@ -19,7 +19,7 @@ async function importFile(device, name, content) {
   await chooser.setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(content) });
 }
 
-test("an invited owner sees only their horses and how to pay, and reads the board that the groom edits", async ({
+test("Acceptance 11: an owner sees only the shared horses, and the board that the groom edits is read-only", async ({
   server,
   newDevice,
 }) => {
@@ -29,6 +29,7 @@ test("an invited owner sees only their horses and how to pay, and reads the boar
   await vet.update("clinic", vet.clinicId, { iban: "ES9121000418450200051332" });
   await vet.ok("POST", "/invoices", request);
   await vet.create("payment", { invoiceId: request.id, amount: "40.00", method: "cash" });
+  await vet.create("payment", { invoiceId: request.id, amount: "50.00", method: "sepa", status: "pending" });
   await vet.create("appointment", {
     horseId,
     start: new Date(Date.now() + 3 * DAY_MS).toISOString(),
@@ -62,7 +63,14 @@ test("an invited owner sees only their horses and how to pay, and reads the boar
     Contraseña: PASSWORD,
   });
   await owner.tap("Crear cuenta", "Aceptar la invitación");
-  await owner.sees("Hola, Marta", "Faraón", "Pendiente de pago", "153,60", "ES91 2100 0418 4502 0005 1332");
+  await owner.sees(
+    "Hola, Marta",
+    "Faraón",
+    "Pendiente de pago",
+    "103,60",
+    /50,00.*en proceso de cobro/,
+    "ES91 2100 0418 4502 0005 1332",
+  );
   await owner.doesNotSee("Ajeno");
   await owner.inspect("owner-home", { axe: true });
   await owner.tap("Calendario");
@@ -77,7 +85,7 @@ test("an invited owner sees only their horses and how to pay, and reads the boar
   await expect(owner.control(/Añadir alimento|Heno/)).toHaveCount(0);
 });
 
-test("a rider records ten minutes through a reload, and the gaits sum to the duration", async ({
+test("Acceptance 12: a ten-minute route shows its distance, and gait times that sum to the duration", async ({
   server,
   newDevice,
 }) => {
@@ -150,11 +158,12 @@ test("with the location denied, the route is entered by hand", async ({ server, 
   await groom.inspect("route-tablet");
 });
 
-test("a paired reader opens a known horse, offers to create an unknown one, and ignores a garbled frame", async ({
+test("Acceptance 10: a paired reader opens a known horse, and offers to create an unknown one with its chip", async ({
   server,
   newDevice,
 }) => {
   const { vet } = await clinicWithHorses(server);
+  await vet.create("horse", { name: "Potro de Duquesa" });
   const phone = await newDevice(vet);
   const reader = await withReader(phone);
   await phone.page.goto("/app/chip-reader");
@@ -183,6 +192,13 @@ test("a paired reader opens a known horse, offers to create an unknown one, and 
   await phone.inspect("chip-unknown");
   await phone.tap("Crear caballo con este chip");
   await expect(phone.field("Microchip")).toHaveValue("724000000000777");
+
+  await reader.send("724000000000888\r\n");
+  await phone.tap("Es de un caballo que ya tiene ficha");
+  await phone.doesNotSee("Faraón");
+  await phone.inspect("chip-assign");
+  await phone.tap("Potro de Duquesa");
+  await phone.sees("Chip anotado a Potro de Duquesa", "724 0000 0000 0888");
 });
 
 test("a lapse makes the clinic read-only, and renewing sends the work that was waiting", async ({

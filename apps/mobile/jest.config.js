@@ -1,8 +1,5 @@
 const preset = require("jest-expo/jest-preset");
 
-const SOURCE = "\\.[jt]sx?$";
-const [transformer, babel] = preset.transform[SOURCE];
-
 const ES_MODULES = [
   "@shopify/flash-list",
   "@gorhom",
@@ -22,9 +19,10 @@ module.exports = {
   moduleNameMapper: {
     // As Metro does. The worklets in its compiled files would capture the whole of React Native.
     "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
-"\\.(css|svg)$": "<rootDir>/testing/drawing.js", "^@/(.*)$": "<rootDir>/$1" },
-  // Screens load with import(), which Metro handles in the app and Jest does not.
-  transform: { [SOURCE]: [transformer, { ...babel, plugins: ["@babel/plugin-transform-dynamic-import"] }] },
+    "\\.(css|svg)$": "<rootDir>/testing/drawing.js",
+    "^@/(.*)$": "<rootDir>/$1",
+  },
+  transform: { "\\.[jt]sx?$": "./testing/transform.js" },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace("(?!(", `(?!(${ES_MODULES.join("|")}|`),
   ),

@@ -31,7 +31,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 
 /** The entity that a parameter names, where it is not the parameter less its "Id". */
 const ENTITIES = { eventId: "reproEvent", lotId: "semenLot", batchId: "debitBatch", visitId: "appointment" };
-const WORDS = { kind: "cycle", action: "in", chipNo: "724000000000777" };
+const WORDS = { kind: "cycle", entity: "horse", action: "in", chipNo: "724000000000777" };
 
 let clinic;
 let complaints;
@@ -44,6 +44,7 @@ function paramsOf({ path }) {
   const known = {
     ...WORDS,
     horseId: record.horseId ?? record.mareId ?? clinic.all("horse")[0].id,
+    id: clinic.all("horse")[0].id,
     clientId: record.clientId,
     month: (record.start ?? record.at ?? "2027-01").slice(0, 7),
     [last]: record[last] ?? record.id,
@@ -72,7 +73,10 @@ async function faultsOn(destinations) {
     await settle();
     const found = [
       ...complaints.mock.calls.map((parts) => parts.join(" ").slice(0, 400)),
-      ...[screen.toJSON()].flat().flatMap(bareTextIn).map((text) => `"${text}" is outside any <Text>`),
+      ...[screen.toJSON()]
+        .flat()
+        .flatMap(bareTextIn)
+        .map((text) => `"${text}" is outside any <Text>`),
       ...(screen.UNSAFE_queryAllByType("Text").length > 0 ? [] : ["It is blank"]),
     ];
     if (found.length > 0) faults[`${name} ${JSON.stringify(params)}`] = found;

@@ -65,11 +65,11 @@ export const Sheet = (props: SheetProps) => {
       onDismiss={() => isOpen.current && onClose()}
     >
       {tall ? (
-        <View className="flex-1" style={{ paddingBottom }}>{body}
+        <View className="flex-1" style={{ paddingBottom }}>
+          {body}
         </View>
       ) : (
-        <BottomSheetView style={{ paddingBottom, maxHeight: height * 0.85 }}>{body}
-        </BottomSheetView>
+        <BottomSheetView style={{ paddingBottom, maxHeight: height * 0.85 }}>{body}</BottomSheetView>
       )}
     </BottomSheetModal>
   );

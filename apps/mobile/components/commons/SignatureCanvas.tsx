@@ -29,18 +29,20 @@ export const SignatureCanvas = ({ initial, onChange }: SignatureCanvasProps) => 
     if (groups.length > 0) view.current?.fromData(groups);
   };
   useEffect(() => unlock, []);
-  return (<View className="flex-1" onTouchStart={lock} onTouchEnd={unlock} onTouchCancel={unlock}>
-    <SignatureView
-      ref={view}
-      // Without it, Android hands a vertical stroke to the scroll view around the canvas.
-      nestedScrollEnabled
-      penColor={SIGNATURE_INK}
-      minWidth={1}
-      maxWidth={3}
-      webStyle={FILL_THE_VIEW}
-      onLoadEnd={restore}
-      onEnd={() => view.current?.getData()}
-      onGetData={(json) => onChange(signatureFrom(JSON.parse(json) as Parameters<typeof signatureFrom>[0]))}
-    /></View>
+  return (
+    <View className="flex-1" onTouchStart={lock} onTouchEnd={unlock} onTouchCancel={unlock}>
+      <SignatureView
+        ref={view}
+        // Without it, Android hands a vertical stroke to the scroll view around the canvas.
+        nestedScrollEnabled
+        penColor={SIGNATURE_INK}
+        minWidth={1}
+        maxWidth={3}
+        webStyle={FILL_THE_VIEW}
+        onLoadEnd={restore}
+        onEnd={() => view.current?.getData()}
+        onGetData={(json) => onChange(signatureFrom(JSON.parse(json) as Parameters<typeof signatureFrom>[0]))}
+      />
+    </View>
   );
 };

@@ -1,4 +1,5 @@
 // The ride being recorded, written to the device as it happens so that a killed app loses none of it.
+import { LONGEST_ROUTE_S } from "@equine/domain/sharing/rides/limits";
 import type { MotionReading } from "@equine/domain/sharing/rides/motion";
 import type { Fix } from "@equine/domain/sharing/rides/track";
 import { sortableNumber, type Storage } from "@equine/sync/storage";
@@ -25,17 +26,21 @@ interface Journal {
   isDenied?: boolean;
 }
 
-const HEAD = "recording";
-const SAMPLES = "s/";
-const prefixOf = (kind: "fixes" | "motion") => `${SAMPLES}${kind}/`;
+/** Whose ride the positions belong to when the system starts the app with no screen. */
+const RIDER = "rider";
+
+/** Each user has their own journal, so an unsaved ride outlasts someone else's turn on the device. */
+let rider = "";
+const headKey = () => `${rider}/recording`;
+const prefixOf = (kind: "fixes" | "motion") => `${rider}/${kind}/`;
 
 export const useJournal = create<Journal>(() => ({ isLoaded: false, fixes: [], motion: [] }));
 
-async function load(): Promise<Storage> {
-  const storage = await openStorage("equine-ride");
+async function load(storage: Storage, userId: string): Promise<Storage> {
+  rider = userId;
   const samples = async <T>(prefix: string) =>
     (await storage.entries(prefix)).map(([, json]) => JSON.parse(json as string) as T);
-  const head = (await storage.read(HEAD)) as string | undefined;
+  const head = (await storage.read(headKey())) as string | undefined;
   useJournal.setState({
     isLoaded: true,
     recording: head ? (JSON.parse(head) as Recording) : undefined,
@@ -46,20 +51,37 @@ async function load(): Promise<Storage> {
 }
 
 let opened: Promise<Storage> | undefined;
-export const openJournal = (): Promise<Storage> => (opened ??= load());
+
+/** With no user, the journal that was last in use. */
+export function openJournal(userId?: string): Promise<Storage> {
+  opened ??= openStorage("equine-ride").then(async (storage) =>
+    load(storage, String((await storage.read(RIDER)) ?? "")),
+  );
+  if (userId) opened = opened.then((storage) => (userId === rider ? storage : load(storage, userId)));
+  return opened;
+}
 
 /** Empties the journal, and starts it on a new recording if one is given. */
 export async function resetJournal(recording?: Recording): Promise<void> {
-  const storage = await openJournal();
-  const remove = [HEAD, ...(await storage.keys(SAMPLES))];
-  await storage.write({ remove, put: recording ? [[HEAD, JSON.stringify(recording)]] : [] });
+  const storage = await openJournal(recording?.userId);
+  await storage.write({
+    remove: [RIDER, ...(await storage.keys(`${rider}/`))],
+    put: recording && [
+      [RIDER, rider],
+      [headKey(), JSON.stringify(recording)],
+    ],
+  });
   useJournal.setState({ recording, fixes: [], motion: [], isDenied: false });
 }
+
+/** Where a ride ends if it is stopped at `at`. One that was forgotten does not go on for ever. */
+export const endOf = ({ startedAt, endedAt }: Recording, at: number): number =>
+  endedAt ?? Math.min(at, startedAt + LONGEST_ROUTE_S * 1000);
 
 export async function endJournal(recording: Recording, endedAt: number): Promise<void> {
   const ended = { ...recording, endedAt };
   useJournal.setState({ recording: ended });
-  await (await openJournal()).write({ put: [[HEAD, JSON.stringify(ended)]] });
+  await (await openJournal()).write({ put: [[headKey(), JSON.stringify(ended)]] });
 }
 
 /** False when nothing is being recorded. */
@@ -69,7 +91,8 @@ export async function addSamples<Kind extends "fixes" | "motion">(
 ): Promise<boolean> {
   const storage = await openJournal();
   const { recording, [kind]: earlier } = useJournal.getState();
-  if (!recording || recording.endedAt) return false;
+  const now = Date.now();
+  if (!recording || recording.endedAt || endOf(recording, now) < now) return false;
   useJournal.setState({ [kind]: [...earlier, ...samples] });
   const keyOf = (t: number) => prefixOf(kind) + sortableNumber(Math.round(t));
   // On a full device the ride goes on in memory, and saving it reports the problem.

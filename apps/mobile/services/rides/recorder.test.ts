@@ -117,6 +117,32 @@ test("signing out stops the GPS and keeps what was recorded", async () => {
   expect(app.useJournal.getState().recording.endedAt).toBe(START + 60_000);
 });
 
+test("an unsaved ride outlasts another user's ride on the same phone", async () => {
+  let app = launch();
+  await app.startRecording(store, "horse");
+  await deliver(fixes.slice(0, 301));
+  app.useSession.setState({ phase: "signedOut" });
+  await jest.advanceTimersByTimeAsync(0);
+  await app.resumeRecording("luis");
+  await app.startRecording({ ...store, viewer: { userId: "luis" } }, "other");
+  await deliver(fixes.slice(301, 400));
+  await app.finish();
+  app = launch();
+  await app.resumeRecording("ana");
+  await app.finish();
+  expect(saved()).toMatchObject({ horseId: "horse", durationS: 300, distanceM: 450 });
+});
+
+test("a forgotten ride stops the GPS after two days, and can still be saved", async () => {
+  const app = launch();
+  await app.startRecording(store, "horse");
+  await deliver(fixes.slice(0, 301));
+  await deliver([{ ...fixes[300], t: START + 3 * 86_400_000 }]);
+  expect(mockPhone.updates).toBeUndefined();
+  await app.finish();
+  expect(saved()).toMatchObject({ durationS: 2 * 86_400, distanceM: 450 });
+});
+
 test.each([{ android: { accuracy: "coarse" } }, { ios: { accuracy: "reduced" } }])(
   "an approximate location is refused before the ride, not found useless after it: %j",
   async (precision) => {

@@ -2,14 +2,13 @@ import { newId } from "@equine/domain/common/ids";
 import { MINUTE_MS } from "@equine/domain/common/time";
 import { say } from "@equine/domain/language/phrases";
 import { create } from "@equine/domain/model/writes";
-import { LONGEST_ROUTE_S } from "@equine/domain/sharing/rides/limits";
 import { motionReader } from "@equine/domain/sharing/rides/motion";
 import { summarise } from "@equine/domain/sharing/rides/summary";
 import type { ClinicStore } from "@equine/sync/clinicStore";
 import { usePreferences } from "@/context/preferences";
 import { useSession } from "@/context/session";
 import { watchJolts } from "./jolts";
-import { addSamples, endJournal, openJournal, type Recording, resetJournal, useJournal } from "./journal";
+import { addSamples, endJournal, endOf, openJournal, type Recording, resetJournal, useJournal } from "./journal";
 import { positions } from "./positions";
 
 /** An app that was dead for longer than this was not recording a ride, whatever its journal says. */
@@ -39,8 +38,7 @@ async function stopSensors(): Promise<void> {
 async function stopRecording(at: number): Promise<void> {
   const { recording } = useJournal.getState();
   await stopSensors();
-  if (recording && !recording.endedAt)
-    await endJournal(recording, Math.min(at, recording.startedAt + LONGEST_ROUTE_S * 1000));
+  if (recording && !recording.endedAt) await endJournal(recording, endOf(recording, at));
 }
 
 export async function discardRecording(): Promise<void> {
@@ -61,9 +59,9 @@ export async function startRecording({ clinicId, viewer }: ClinicStore, horseId:
 
 /** Takes up a recording that a killed app left. After a long break it ends at its last sample, and waits to be saved. */
 export async function resumeRecording(userId: string): Promise<void> {
-  await openJournal();
+  await openJournal(userId);
   const { recording, fixes, motion } = useJournal.getState();
-  if (recording?.userId !== userId || recording.endedAt || stopJolts) return;
+  if (!recording || recording.endedAt || stopJolts) return;
   const lastSign = Math.max(recording.startedAt, fixes.at(-1)?.t ?? 0, motion.at(-1)?.t ?? 0);
   if (Date.now() - lastSign > LONGEST_BREAK_MS) await stopRecording(lastSign);
   else await startSensors().catch(() => stopRecording(lastSign));

@@ -39,6 +39,24 @@ describe("the feeding board and routes", () => {
     expect(phones[1].review[0].op.payload.rows).toEqual([{ ...HAY, amount: "2 kg" }]);
   });
 
+  test("a sale hides the earlier routes from the buyer, and the clinic keeps them", async () => {
+    const vet = await newVet(server);
+    const horseId = await vet.create("horse", { name: "Faraón" });
+    const clientId = await vet.create("client", { name: "Ana Vidal" });
+    const buyer = await Phone.of(await vet.invite({ role: "owner", horseIds: [horseId], clientId }));
+    await vet.create("route", { horseId, durationS: 600 });
+    await buyer.sync();
+    const owners = [{ clientId, percent: 100 }];
+    await vet.create("lifeEvent", { horseId, kind: "horseSold", date: "2020-01-01", owners });
+    const later = await vet.create("route", { horseId, durationS: 900 });
+    await buyer.sync();
+    await buyer.expectToEqualServer();
+    for (const entity of ["route", "routeSummary"]) {
+      expect(await buyer.caller.all(entity)).toMatchObject([{ id: later }]);
+      expect(await vet.all(entity)).toHaveLength(2);
+    }
+  });
+
   test("a rider's route, with just the specification's fields, reaches those who share the horse", async () => {
     const vet = await newVet(server);
     const [horseId, otherId] = [

@@ -44,6 +44,10 @@ const figures = {
   topSpeed: speed.optional(),
 };
 
+/** A track shows where the horse lived and who rode it, which is not for its next owners to know. */
+const derived = { beforeSale: z.literal(true).optional() };
+const rideAudience = (ride: { horseId: string; beforeSale?: true }) => (ride.beforeSale ? {} : horseAudience(ride));
+
 const point = z.strictObject({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
@@ -55,26 +59,26 @@ const point = z.strictObject({
 
 /** A track can weigh a megabyte, so each is a group of its own, read only when it is opened. */
 export const route = declareEntity(
-  { fields: { ...figures, points: z.array(point).max(MOST_POINTS).default([]) } },
+  { fields: { ...figures, points: z.array(point).max(MOST_POINTS).default([]) }, derived },
   {
     read: RIDERS,
     write: RIDERS,
     editable: ["horseId"],
     deletable: true,
     references: { horseId: "horse" },
-    audience: horseAudience,
+    audience: rideAudience,
     groups: ({ id }) => [routeGroup(id)],
   },
 );
 
 /** A route without its track, for lists. It has the route's id. */
 export const routeSummary = declareEntity(
-  { fields: { ...figures, riderName: field.text().optional() } },
+  { fields: { ...figures, riderName: field.text().optional() }, derived },
   {
     read: RIDERS,
     write: "server",
     references: { horseId: "horse" },
-    audience: horseAudience,
+    audience: rideAudience,
     groups: ({ horseId }) => [horseGroup(horseId)],
   },
 );

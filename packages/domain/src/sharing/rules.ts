@@ -1,5 +1,5 @@
 import type { RuleBook } from "../model/rules";
 import { feedingRules } from "./feeding/rules";
-import { routeRules } from "./rides/rules";
+import { routeRules, saleRules } from "./rides/rules";
 
-export const sharingRules: RuleBook = { feedingBoard: feedingRules, route: routeRules };
+export const sharingRules: RuleBook = { feedingBoard: feedingRules, route: routeRules, lifeEvent: saleRules };

@@ -7,6 +7,7 @@ import { create, type Write } from "../../model/writes";
 import { isFreeRole, type Viewer } from "../../team/roles";
 import { memberName } from "../members";
 import { totalOf } from "./gaits";
+import { routeGroup } from "./limits";
 import { epochOf } from "./track";
 
 /** Owners, grooms and riders answer for their own routes alone. */
@@ -33,10 +34,20 @@ export const routeRules: Rules<"route"> = {
   async follow({ id, previous, next }, { read }): Promise<Write[]> {
     if (previous) {
       const op = next ? "update" : "delete";
-      const payload = { id, horseId: next?.horseId };
+      const payload = { id, horseId: next?.horseId, beforeSale: next?.beforeSale };
       return [{ entity: "routeSummary", op, payload, group: horseGroup(previous.horseId) }];
     }
     const { points: _, ...figures } = next!;
     return [create("routeSummary", { ...figures, riderName: await memberName(read, figures.riderId) })];
+  },
+};
+
+export const saleRules: Rules<"lifeEvent"> = {
+  async follow({ previous, next }, { read, moment }): Promise<Write[]> {
+    // Left to the server, since a device would have to read every track for a change that it does not show.
+    if (previous || next?.kind !== "horseSold" || moment !== "sync") return [];
+    return (await read.list("routeSummary", horseGroup(next.horseId)))
+      .filter(({ beforeSale }) => !beforeSale)
+      .map(({ id }) => ({ entity: "route", op: "update", payload: { id, beforeSale: true }, group: routeGroup(id) }));
   },
 };

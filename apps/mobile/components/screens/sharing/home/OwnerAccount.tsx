@@ -1,12 +1,13 @@
 import { billsIn } from "@equine/domain/billing/bills";
-import { debtOf } from "@equine/domain/billing/debtors";
 import { exceeds } from "@equine/domain/common/money";
 import { accountGroup } from "@equine/domain/model/groups";
+import { leftToPay } from "@equine/domain/sharing/leftToPay";
 import { useState } from "react";
 import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
 import { Fact } from "@/components/commons/Fact";
 import { Heading } from "@/components/commons/Heading";
+import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
@@ -17,6 +18,10 @@ const TEXTS = {
   invoices: ["Tus facturas", "Your invoices"],
   owed: ["Pendiente de pago", "Left to pay"],
   transfer: ["Paga por transferencia a {{name}}:", "Pay by bank transfer to {{name}}:"],
+  underWay: [
+    "Hay {{amount}} en proceso de cobro. No tienes que pagarlos.",
+    "{{amount}} is being collected. You need not pay it.",
+  ],
   reference: ["Concepto", "Reference"],
   askHow: ["Pregunta a la clínica cómo pagar.", "Ask the clinic how to pay."],
   all: ["Ver las {{count}} facturas", "See all {{count}} invoices"],
@@ -31,10 +36,10 @@ export const OwnerAccount = ({ clientId }: { clientId: string }) => {
   const { clinic } = useClinic();
   const [showsAll, setShowsAll] = useState(false);
   const bills = useRecords((read) => billsIn(read, accountGroup(clientId)), [clientId]) ?? [];
-  const debt = useRecords((read) => debtOf(read, clientId), [clientId]);
+  const debt = useRecords((read) => leftToPay(read, clientId), [clientId]);
   if (!debt || bills.length === 0) return null;
 
-  const { invoices: unpaid, total: owed } = debt;
+  const { invoices: unpaid, total: owed, underWay } = debt;
   const shown = bills.filter((bill, at) => showsAll || at < RECENT || unpaid.some(({ id }) => id === bill.id));
   return (
     <>
@@ -53,6 +58,7 @@ export const OwnerAccount = ({ clientId }: { clientId: string }) => {
           )}
         </Card>
       )}
+      {exceeds(underWay, "0") && <Notice text={t("underWay", { amount: format.money(underWay) })} />}
       {shown.map((bill) => (
         <BillRow key={bill.id} bill={bill} />
       ))}

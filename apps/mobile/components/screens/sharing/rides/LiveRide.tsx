@@ -6,7 +6,7 @@ import { Text } from "@/components/commons/Text";
 import { COLOURS } from "@/constants/theme";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { isInForeground } from "@/services/connectivity";
-import { type Recording, useJournal } from "@/services/rides/journal";
+import { endOf, type Recording, useJournal } from "@/services/rides/journal";
 import { Figures } from "./Figures";
 import { GAIT_COLOURS } from "./look";
 
@@ -17,9 +17,9 @@ const TEXTS = {
 
 const REFRESH_MS = 1000;
 
-function asItStands({ startedAt, endedAt = Date.now() }: Recording) {
+function asItStands(recording: Recording) {
   const { fixes, motion } = useJournal.getState();
-  const ride = { startedAt, endedAt, fixes, motion };
+  const ride = { startedAt: recording.startedAt, endedAt: endOf(recording, Date.now()), fixes, motion };
   const figures = summarise(ride);
   return { figures, gait: currentGait(ride, figures) };
 }

@@ -30,7 +30,7 @@ export const RouteFormScreen = ({ horseId }: { horseId: string }) => {
     <FormScreen form={form} title={t("title")} subtitle={horse?.name}>
       <TextField form={form} name="minutes" kind="digits" label={t("minutes")} />
       <TextField form={form} name="kilometres" kind="decimal" label={t("kilometres")} />
-      <DayField form={form} name="date" />
+      <DayField form={form} name="date" shortcuts={[-1, 0]} />
     </FormScreen>
   );
 };

@@ -23,7 +23,10 @@ const TEXTS = {
   left_other: ["Quedan {{count}} días", "{{count}} days left"],
   until: ["Hasta el {{day}}", "Until {{day}}"],
   since: ["Desde el {{day}}", "Since {{day}}"],
-  startsItself: ["Empieza sola al crear tu primera clínica.", "It starts by itself when you create your first clinic."],
+  startsItself: [
+    "No hace falta empezarla aún: lo hará sola cuando crees tu primera clínica real.",
+    "There is no need to start it yet: it does so by itself when you create your first real clinic.",
+  ],
   covers: [
     "Una suscripción cubre todas tus clínicas. Tu personal, los propietarios, los mozos y los jinetes no pagan.",
     "One subscription covers all your clinics. Your staff, owners, grooms and riders pay nothing.",
