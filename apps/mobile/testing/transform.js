@@ -1,16 +1,18 @@
-// Babel needs over a minute for the app's own files on a cold cache, and esbuild a few seconds.
+// On a cold cache Babel needs over a minute for the whole app, so esbuild takes the files that it can.
 const { createHash } = require("node:crypto");
 const { transformSync, version } = require("esbuild");
 const preset = require("jest-expo/jest-preset");
 
 const babel = require("babel-jest").createTransformer(preset.transform["\\.[jt]sx?$"][1]);
 
-/** Libraries are written in Flow, and only Babel can hoist a mock or make a worklet. */
-const needsBabel = (source, path) => path.includes("node_modules") || /jest\.mock|react-native-reanimated/.test(source);
+/** Only Babel can read Flow, hoist a mock, make a worklet or work out a native component. */
+const needsBabel = (source, path) =>
+  /node_modules.@?react-native[\\/]/.test(path) || /@flow|jest\.mock|worklet["']|react-native-reanimated|codegenNativeCom/.test(source);
 
 const OPTIONS = {
   format: "cjs",
   jsx: "automatic",
+  define: { "process.env.EXPO_OS": '"ios"' },
   target: "es2022",
   sourcemap: "inline",
   // Screens load with import(), which Metro handles in the app and Jest does not.
