@@ -29,18 +29,28 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
-/** The entity that a parameter names, where it is not the parameter less its "Id". */
-const ENTITIES = { eventId: "reproEvent", lotId: "semenLot", batchId: "debitBatch", visitId: "appointment" };
+/** The entity behind a screen's last parameter, where that is not the parameter less its "Id". */
+const ENTITIES = {
+  Note: "timelineEntry",
+  LabResult: "labResult",
+  Mark: "bodyMark",
+  DentalExam: "dentalExam",
+  Study: "imagingStudy",
+  Examination: "examination",
+  SemenLot: "semenLot",
+  DebitBatch: "sepaBatch",
+  Visit: "appointment",
+};
 const WORDS = { kind: "cycle", entity: "horse", action: "in", chipNo: "724000000000777" };
 
 let clinic;
 let complaints;
 
 /** The parameters that a screen's path requires, from one record of the sample and those that it belongs to. */
-function paramsOf({ path }) {
-  const names = (path.match(/:\w+\b(?!\?)/g) ?? []).map((name) => name.slice(1));
+function paramsOf(screenName) {
+  const names = (ROUTES[screenName].path.match(/:\w+\b(?!\?)/g) ?? []).map((name) => name.slice(1));
   const last = names.findLast((name) => name.endsWith("Id")) ?? "";
-  const record = clinic.all(ENTITIES[last] ?? last.slice(0, -2)).at(0) ?? {};
+  const record = clinic.all(ENTITIES[screenName] ?? last.slice(0, -2)).at(0) ?? {};
   const known = {
     ...WORDS,
     horseId: record.horseId ?? record.mareId ?? clinic.all("horse")[0].id,
@@ -84,7 +94,7 @@ async function faultsOn(destinations) {
   return faults;
 }
 
-const screensOf = (routes) => Object.keys(routes).map((name) => [name, paramsOf(ROUTES[name])]);
+const screensOf = (routes) => Object.keys(routes).map((name) => [name, paramsOf(name)]);
 const sectionsOf = (viewer) => sectionsFor(viewer).map(([name]) => ["Sections", { screen: name }]);
 
 async function signInAs(viewer) {
@@ -101,6 +111,7 @@ async function signInAs(viewer) {
 }
 
 beforeAll(async () => {
+  process.env.EXPO_PUBLIC_SERVER_URL = "https://clinic.example.com";
   clinic = await sampleClinic();
   jest.useFakeTimers();
   complaints = jest.spyOn(console, "error").mockImplementation();
@@ -126,6 +137,8 @@ test("a vet's sections, every screen, and each part of a horse's record", async 
     await faultsOn([
       ...sectionsOf(clinic.viewer),
       ...screensOf(Object.fromEntries(routes)),
+      ...clinic.all("document").map(({ id, horseId }) => ["Document", { horseId, documentId: id }]),
+      ["Service", { horseId: horses[0], itemId: clinic.all("catalogItem")[0].id }],
       ...horses.flatMap((horseId) => tabs.map((tab) => ["Horse", { horseId, tab }])),
     ]),
   ).toEqual({});

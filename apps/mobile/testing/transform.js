@@ -7,7 +7,8 @@ const babel = require("babel-jest").createTransformer(preset.transform["\\.[jt]s
 
 /** Only Babel can read Flow, hoist a mock, make a worklet or work out a native component. */
 const needsBabel = (source, path) =>
-  /node_modules.@?react-native[\\/]/.test(path) || /@flow|jest\.mock|worklet["']|react-native-reanimated|codegenNativeCom/.test(source);
+  /node_modules.@?react-native[\\/]/.test(path) ||
+  /@flow|jest\.mock|worklet["']|react-native-reanimated|codegenNativeCom/.test(source);
 
 const OPTIONS = {
   format: "cjs",

@@ -27,7 +27,9 @@ export const AssignChip = ({ chipNo, onAssigned, onClose }: AssignChipProps) => 
   async function assign(horseId: string) {
     const horse = unchipped!.get(horseId)!;
     await store.save([update("horse", horse, { chipNo })]);
-    showDone(t("done", { name: horse.name }), () => store.save([update("horse", { ...horse, chipNo }, { chipNo: null })]));
+    showDone(t("done", { name: horse.name }), () =>
+      store.save([update("horse", { ...horse, chipNo }, { chipNo: null })]),
+    );
     onAssigned(horseId);
   }
   return (
