@@ -86,8 +86,13 @@ test("a vet exports the clinic, answers a client's requests, and deletes their o
   await tablet.tap("Suprimir sus datos");
   await tablet.sees("Sus datos se han suprimido.", "Cliente suprimido");
 
-  await tablet.page.goto("/app/privacy");
-  expect((await tablet.download("Descargar los datos de mi cuenta")).bytes.toString()).toContain(vet.email);
+  await tablet.tap("Ajustes", /Mi nombre y correo/);
+  await tablet.fill({ "Correo electrónico": "lucia@example.com", Contraseña: PASSWORD });
+  await tablet.inspect("my-details");
+  await tablet.tap("Guardar");
+  await tablet.sees("Tus datos se han guardado.");
+  await tablet.tap(/Privacidad y tus datos/);
+  expect((await tablet.download("Descargar los datos de mi cuenta")).bytes.toString()).toContain("lucia@example.com");
   await tablet.inspect("privacy");
   await tablet.tap("Borrar mi cuenta");
   await tablet.fill({ Contraseña: PASSWORD });

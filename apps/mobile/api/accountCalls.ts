@@ -12,6 +12,7 @@ export const accountCalls = {
   resetPassword: (reset: object) => send<Token>("POST", "/auth/recovery/confirm", undefined, reset),
   changePassword: (caller: Caller, change: object) => send("POST", "/me/password", caller, change),
   account: (caller: Caller) => send<Account>("GET", "/me", caller),
+  correctDetails: (caller: Caller, details: object) => send("PUT", "/me", caller, details),
   memberships: (caller: Caller) => send<MembershipSummary[]>("GET", "/me/memberships", caller),
   devices: (caller: Caller) => send<SignedInDevice[]>("GET", "/me/devices", caller),
   signOutDevice: (caller: Caller, id: string) => send("DELETE", `/me/devices/${id}`, caller),

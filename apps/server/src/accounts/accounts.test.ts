@@ -5,6 +5,7 @@ import { afterAll, expect, test } from "vitest";
 import { Caller, newVet, PASSWORD, signUp } from "../../testing/client";
 import { startTestServer } from "../../testing/server";
 import { useServer } from "../../testing/useServer";
+import { recoveryLink } from "./passwords";
 
 const inbox = [];
 const logs = [];
@@ -108,4 +109,21 @@ test("a closed server takes its first account and invited ones, and no other", a
     "sign_ups_closed",
     200,
   ]);
+});
+
+test("a user corrects their name and email with their password, and their clinic shows both", async () => {
+  const [vet, other] = [await newVet(server), await signUp(server)];
+  const oldLink = await recoveryLink(server.services, vet.email);
+  const details = { displayName: "Lucía Corregida", email: `new.${vet.email}` };
+  const correct = async (changes) =>
+    (await vet.call("PUT", "/me", { ...details, password: PASSWORD, ...changes })).body.code;
+  expect([await correct({ password: "a guess" }), await correct({ email: other.email }), await correct()]).toEqual([
+    "wrong_password",
+    "email_taken",
+    undefined,
+  ]);
+  expect(await vet.all("membership")).toMatchObject([details]);
+  const signIn = async (email) => (await vet.call("POST", "/auth/login", { email, password: PASSWORD })).status;
+  expect([await signIn(vet.email), await signIn(details.email)]).toEqual([401, 200]);
+  expect((await vet.call("POST", "/auth/recovery/confirm", { code: oldLink, password: PASSWORD })).status).toBe(404);
 });

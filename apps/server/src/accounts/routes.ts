@@ -4,6 +4,7 @@ import * as requests from "@equine/domain/team/requests";
 import { z } from "zod";
 import { describe, idParams, type Routes, sessionOf } from "../http/guards";
 import { nowOf } from "../services";
+import { correctDetails } from "./details";
 import { authenticate, confirmPassword, mailRecoveryLink, redeemRecovery, setPassword } from "./passwords";
 import { hashPassword } from "./secrets";
 import { closeSession, deviceLabel, openSession } from "./sessions";
@@ -105,6 +106,18 @@ export const accountRoutes: Routes = (app, services) => {
     "/me",
     { config: signedIn, schema: { ...about("Who is signed in"), response: { 200: requests.account } } },
     (request) => sessionOf(request).user,
+  );
+
+  app.put(
+    "/me",
+    { config: signedIn, schema: { ...about("Correct the name or the email"), body: requests.detailsChange } },
+    async (request) => {
+      const { user } = sessionOf(request);
+      const { password, ...details } = request.body;
+      await confirmPassword(services, user, password, "password");
+      await correctDetails(services, { ...user, ...details });
+      return {};
+    },
   );
 
   app.post(

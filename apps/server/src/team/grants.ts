@@ -22,3 +22,9 @@ export const viewersSince = async (
   version: number,
 ): Promise<Viewer[]> =>
   (await grantsOf(db, clinicId, userId).where("version", ">=", version).execute()).map(viewerOfGrant);
+
+/** Those that the user has left too. They come in a fixed order, so that two callers who lock them all cannot deadlock. */
+export async function clinicsEverOf(db: Database, userId: string): Promise<string[]> {
+  const grants = db.selectFrom("grants").select("clinic_id").distinct().where("user_id", "=", userId);
+  return (await grants.orderBy("clinic_id").execute()).map(({ clinic_id }) => clinic_id);
+}

@@ -1,5 +1,6 @@
 import { DAY_MS } from "@equine/domain/common/time";
 import { labelOf } from "@equine/domain/kit/giving";
+import { prescriberId } from "@equine/domain/kit/prescriptions";
 import { update } from "@equine/domain/model/writes";
 import readXlsxFile from "read-excel-file/node";
 import sharp from "sharp";
@@ -121,13 +122,16 @@ test("erasing a client leaves their details on the invoice alone, on the server 
 
 test("deleting an account needs its password, and takes its name out of the clinics that stay", async () => {
   const vet = await newVet(server);
-  const staff = await vet.invite({ role: "staff", permissions: ["billing", "records"], horseIds: [] }, "Efímero Pérez");
+  const staff = await vet.invite({ role: "staff", permissions: ["billing", "records", "prescribing"], horseIds: [] }, "Efímero Pérez");
+  const { id: userId } = await staff.ok("GET", "/me");
+  await staff.create("prescriber", { id: prescriberId(vet.clinicId, userId), userId, phone: "655444333" });
   await staff.ok("POST", "/invoices", (await vet.treatHorse()).request);
   const phone = await Phone.of(vet);
   const erase = (caller, password = PASSWORD) => caller.call("POST", "/me/erasure", { password });
   expect(await staff.ok("GET", "/me/export")).toMatchObject({
     account: { email: staff.email },
     memberships: [{ role: "staff" }],
+    prescriberDetails: [{ phone: "655444333" }],
   });
   expect([(await erase(staff, "a guess")).body.code, (await erase(vet)).body.code]).toEqual([
     "wrong_password",
@@ -136,7 +140,7 @@ test("deleting an account needs its password, and takes its name out of the clin
 
   expect((await erase(staff)).status).toBe(200);
   await phone.sync();
-  for (const text of ["Efímero", staff.email])
+  for (const text of ["Efímero", staff.email, "655444333"])
     expect([await placesHolding(text), phone.storage.text.includes(text)]).toEqual([[], false]);
   expect((await staff.call("GET", "/me")).status).toBe(401);
 
@@ -160,6 +164,7 @@ test("a rider's account takes its tracks with it, and the horse keeps the rides'
   const phone = await Phone.of(vet);
   expect(phone.storage.text).toContain("37.98765");
 
+  expect((await leaving.ok("GET", "/me/export")).rides).toMatchObject([{ points: [{ lat: 37.98765 }] }]);
   await leaving.ok("POST", "/me/erasure", { password: PASSWORD });
   await phone.sync();
   for (const text of ["37.98765", "Fugaz"])

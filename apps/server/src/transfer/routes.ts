@@ -11,8 +11,9 @@ import { visibleRecord } from "../data/visibleRecord";
 import { describe, idParams, memberOf, type Routes, sessionOf } from "../http/guards";
 import { uploadedFile } from "../media/upload";
 import { nowOf } from "../services";
-import { membershipsOf } from "../team/memberships";
-import { eraseAccount, eraseClient } from "./erasing";
+import { accountData } from "./accountData";
+import { eraseAccount } from "./accountErasure";
+import { eraseClient } from "./clientErasure";
 import { type Export, exportArchive, viewerOfClient } from "./exporting";
 import { replyWithProgress } from "./progress";
 
@@ -138,23 +139,7 @@ export const transferRoutes: Routes = (app, services) => {
   app.get(
     "/me/export",
     { config: { access: "account" }, schema: about("What the server holds about this account") },
-    async (request) => {
-      const { db } = services;
-      const { id } = sessionOf(request).user;
-      return {
-        account: await db
-          .selectFrom("users")
-          .select(["id", "email", "display_name as displayName", "phone", "created_at as createdAt"])
-          .where("id", "=", id)
-          .executeTakeFirst(),
-        devices: await db
-          .selectFrom("sessions")
-          .select(["label", "last_seen_at as lastSeenAt"])
-          .where("user_id", "=", id)
-          .execute(),
-        memberships: await membershipsOf(db, id),
-      };
-    },
+    (request) => accountData(services.db, sessionOf(request).user.id),
   );
 
   app.post(

@@ -16,6 +16,7 @@ export const registration = z.object({
   phone: field.phone.optional(),
 });
 export const credentials = z.object({ email: field.email, password: anyPassword });
+export const detailsChange = credentials.extend({ displayName: field.text() });
 export const passwordChange = z.object({ currentPassword: anyPassword, password: newPassword });
 export const recoveryRequest = z.object({ email: field.email, language: z.enum(LANGUAGES).default("es") });
 export const passwordReset = z.object({ code, password: newPassword });

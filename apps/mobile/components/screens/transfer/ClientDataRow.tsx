@@ -1,4 +1,4 @@
-import { Button } from "@/components/commons/Button";
+import { ListRow } from "@/components/commons/ListRow";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useTexts } from "@/hooks/useWords";
 import type { Slots } from "@/types/feature";
@@ -11,10 +11,9 @@ export const ClientDataRow = ({ client }: Slots["client"]) => {
   const mayOpen = useMayOpen();
   return (
     mayOpen("ClientData") && (
-      <Button
-        kind="plain"
+      <ListRow
         icon="shield-account-outline"
-        label={t("title")}
+        title={t("title")}
         onPress={() => open("ClientData", { clientId: client.id })}
       />
     )

@@ -1,0 +1,54 @@
+// What erasing a client and erasing an account have in common.
+import { unique } from "@equine/domain/common/lists";
+import type { Row } from "@equine/domain/model/declaration";
+import { type EntityName, groupsOf, isEntityName } from "@equine/domain/model/entities";
+import { create, patched } from "@equine/domain/model/writes";
+import { sql } from "kysely";
+import type { ClinicTransaction } from "../data/clinicTransaction";
+
+export const holding = (column: string, text: string) =>
+  sql<boolean>`replace(${sql.ref(column)}, ${text}, '') <> ${sql.ref(column)}`;
+
+/** The records that hold this text anywhere, those staged by this transaction included. */
+export async function mentioning({ db, clinicId, read, stored }: ClinicTransaction, text: string) {
+  const rows = await db
+    .selectFrom("records")
+    .select(["entity", "id"])
+    .where("clinic_id", "=", clinicId)
+    .where(holding("data", text))
+    .execute();
+  const keys = rows.flatMap(({ entity, id }) => (isEntityName(entity) ? [{ entity, id }] : []));
+  await stored.prefetch(keys);
+  const staged = read.changes.filter(({ previous, next }) => !previous && JSON.stringify(next ?? {}).includes(text));
+  const found: { entity: EntityName; record: Row }[] = [];
+  for (const { entity, id } of [...keys, ...staged]) {
+    const record = (await read.get(entity, id)) as Row | undefined;
+    if (record) found.push({ entity, record });
+  }
+  return found;
+}
+
+/** Bypasses the rules and the audit log, which would keep a snapshot of what is being erased. */
+export function rewrite({ read }: ClinicTransaction, entity: EntityName, previous: Row, next: Row): void {
+  if (JSON.stringify(previous) !== JSON.stringify(next)) read.stage({ entity, id: previous.id, previous, next });
+}
+
+export async function scrubAudit(transaction: ClinicTransaction, entityId: string): Promise<void> {
+  for (const { entity, record } of await mentioning(transaction, `"entityId":"${entityId}"`))
+    if (entity === "auditLog")
+      rewrite(transaction, entity, record, patched(record, { title: null, before: null, after: null }));
+}
+
+/** The last write of an erasure. Devices see it after the rewritten records, and then drop their earlier copies. */
+export async function recordErasure(
+  transaction: ClinicTransaction,
+  subject: { id: string; clientId?: string },
+): Promise<void> {
+  const groups = transaction.read.changes.flatMap(({ entity, previous }) =>
+    previous ? groupsOf(entity, previous) : [],
+  );
+  await transaction.writeTrusted([
+    create("erasure", { ...subject, at: transaction.now, rewrittenGroups: unique(groups) }),
+  ]);
+}
+
