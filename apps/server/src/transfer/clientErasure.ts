@@ -48,4 +48,3 @@ export async function eraseClient(transaction: ClinicTransaction, id: string): P
   }
   await recordErasure(transaction, { id, clientId: id });
 }
-

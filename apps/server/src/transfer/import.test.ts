@@ -84,6 +84,7 @@ const UNTIDY = [
     "14-sept-20",
   ],
   ["", "", "", "", "", "", "", "", "", "", ""],
+  ["* * *"],
   ["Lúa", "'004098100012346", "YEGUA", "25.12.18", "430", "MARTA NUÑEZ", "", "8001", "Barcelona", "el peñon", "-"],
 ];
 const csv = (rows, separator = ";") =>
@@ -222,6 +223,17 @@ test("the template, once filled in, brings in every kind of sheet", async () => 
   expect(await vet.all("kitItem")).toMatchObject([{ batch: "0012", expiry: "2040-02-29", qty: 2.5, antibiotic: true }]);
   expect((await importFile(vet, await workbookOf(sheets))).body.rows).toEqual([]);
   expect(await vet.all("kitMovement")).toMatchObject([{ qty: 2.5, reason: "in" }]);
+});
+
+test("nothing is dropped or misread in silence", async () => {
+  const vet = await newVet(server);
+  const preview = (file) => importFile(vet, file, "?dryRun=true");
+  expect(problemsOf(await preview("Caballo;Propietario;Móvil\nLuna;;600111222"))).toEqual(["2 owner_without_name"]);
+  for (const [header, columns] of [
+    ["Servicio;Precio (IVA incluido);Precio (€)", ["service", null, "price1"]],
+    ["Caballo;Vacuna (próxima);Peso (lbs);Vacuna (gripe)", ["horse", null, null, "vaccination"]],
+  ])
+    expect((await preview(header)).body.sheets[0].columns.map(({ column }) => column)).toEqual(columns);
 });
 
 test("columns that are not recognised can be chosen", async () => {

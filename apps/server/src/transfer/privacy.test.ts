@@ -122,7 +122,10 @@ test("erasing a client leaves their details on the invoice alone, on the server 
 
 test("deleting an account needs its password, and takes its name out of the clinics that stay", async () => {
   const vet = await newVet(server);
-  const staff = await vet.invite({ role: "staff", permissions: ["billing", "records", "prescribing"], horseIds: [] }, "Efímero Pérez");
+  const staff = await vet.invite(
+    { role: "staff", permissions: ["billing", "records", "prescribing"], horseIds: [] },
+    "Efímero Pérez",
+  );
   const { id: userId } = await staff.ok("GET", "/me");
   await staff.create("prescriber", { id: prescriberId(vet.clinicId, userId), userId, phone: "655444333" });
   await staff.ok("POST", "/invoices", (await vet.treatHorse()).request);

@@ -1,7 +1,7 @@
 // Takes back the invoices and tax records that were made after the backup, from the sealed copies that devices hold.
-import { freeWork } from "@equine/domain/billing/corrections";
+import { freeWork, isCorrectedSince } from "@equine/domain/billing/corrections";
 import { lastSerialOf } from "@equine/domain/billing/issuing";
-import { exceeds } from "@equine/domain/common/money";
+import { chargeIdsOf } from "@equine/domain/billing/lines";
 import { refuse } from "@equine/domain/common/refusal";
 import type { Stored } from "@equine/domain/model/entities";
 import { booksGroup } from "@equine/domain/model/groups";
@@ -31,10 +31,10 @@ async function countersAfter(invoice: Invoice, { clinic, read, today }: RuleCont
 
 /** An invoice that the backup holds may have been corrected since. Corrections only add up, so an old copy undoes none. */
 async function correctionsSince(held: Invoice, copy: Invoice, read: Reader): Promise<Write[]> {
-  if (!exceeds(copy.reducedBy ?? "0", held.reducedBy ?? "0")) return [];
-  const { reducedBy, status, paid } = copy;
+  if (!isCorrectedSince(copy, held)) return [];
+  const { reducedBy, timesCorrected, status, paid } = copy;
   return [
-    update("invoice", held, { reducedBy, status, paid }),
+    update("invoice", held, { reducedBy, timesCorrected, status, paid }),
     ...(status === "cancelled" ? await freeWork(read, held) : []),
   ];
 }
@@ -60,9 +60,7 @@ async function reinstate(copy: Stored<"invoiceCopy">, context: RuleContext): Pro
   const invoice = invoiceIn(copy);
   const held = await read.get("invoice", invoice.id);
   if (held) return [...(await correctionsSince(held, invoice, read)), remove("invoiceCopy", copy)];
-  // A cancelled invoice has freed its work, and a corrective one only repeats the lines of another.
-  const wanted =
-    invoice.status === "cancelled" || invoice.corrects ? [] : invoice.lines.map(({ chargeId }) => chargeId);
+  const wanted = chargeIdsOf(invoice);
   const charges = (await Promise.all(wanted.map((id) => read.get("charge", id)))).filter(
     (charge) => charge !== undefined,
   );

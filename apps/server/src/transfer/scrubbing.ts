@@ -51,4 +51,3 @@ export async function recordErasure(
     create("erasure", { ...subject, at: transaction.now, rewrittenGroups: unique(groups) }),
   ]);
 }
-

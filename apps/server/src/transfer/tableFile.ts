@@ -39,7 +39,9 @@ function addRow(rows: TableRow[], line: number, values: readonly unknown[]): voi
   const width = values.findLastIndex((value) => value !== "" && value !== null) + 1;
   if (width > IMPORT_LIMITS.columns || line > MOST_LINES) tooLarge();
   const cells = values.slice(0, IMPORT_LIMITS.columns).map(cellOf);
-  if (cells.some((cell) => cell !== "") && rows.push({ line, cells }) > IMPORT_LIMITS.rows) tooLarge();
+  // A row of dashes or stars only divides the sheet.
+  if (cells.some((cell) => /[\p{L}\p{N}]/u.test(String(cell))) && rows.push({ line, cells }) > IMPORT_LIMITS.rows)
+    tooLarge();
 }
 
 async function* slicesOf(bytes: Buffer): AsyncGenerator<Buffer> {

@@ -121,6 +121,8 @@ export const KIND_LABELS: Record<SheetKind, Phrase> = {
 const FILLER =
   /\b(de|del|la|el|y|en|of|the|in|s|n|no|num|numero|number|fecha|f|date|ultim[ao]|ult|last|kg|eur|euros)\b/g;
 const OF_THE_OWNER = /\b(propietari[oa]|duen[oa]|cliente|owner|client)\b/;
+/** A remark in brackets is dropped, unless it changes what the column means: "Precio (IVA incluido)" is not our price. */
+const IDLE_REMARK = /\((?!.*(incl|inc\b|con iva|with vat|pr[oó]x|next|due|\blbs?\b)).*\)|\/a$/gi;
 const PLAIN_NAME = ["nombre", "name", "first name", "nom"];
 
 /** "Nº de microchip" and "MICROCHIP (15 cifras)" both become "microchip". */
@@ -129,7 +131,7 @@ function gist(heading: string): string {
     heading
       .slice(0, 100)
       .replace(/([a-z])([A-Z])/g, "$1 $2")
-      .replace(/\(.*\)|\/a$/gi, ""),
+      .replace(IDLE_REMARK, ""),
   );
   return words
     .replace(/[^a-z0-9]+/g, " ")

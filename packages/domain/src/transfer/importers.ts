@@ -58,7 +58,11 @@ function addressOf(row: RowReader, isSpanish: boolean): string | undefined {
 
 function importClient(row: RowReader, { client }: Registers): Entry | undefined {
   const name = row.field("client", "client", "name", (cell) => joined([cell, row.text("surname")], " "));
-  if (!name) return undefined;
+  if (!name) {
+    const stray = (["phone", "email", "taxId", "iban"] as const).find((column) => row.cell(column));
+    if (stray && !row.cell("client")) row.report({ code: "owner_without_name" }, stray);
+    return undefined;
+  }
   const country = row.field("country", "client", "country", cells.readCountry);
   const isSpanish = (country ?? "ES") === "ES";
   const readTaxId = (typed: string) =>

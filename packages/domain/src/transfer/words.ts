@@ -34,6 +34,10 @@ export const transferWords = {
       "There is no name column. Choose it, or add a row of headings.",
     ],
     row_without_name: ["Falta el nombre.", "The name is missing."],
+    owner_without_name: [
+      "Falta el nombre del propietario, así que sus datos no se importan.",
+      "The owner's name is missing, so their details are not imported.",
+    ],
     too_many_cells: [
       "Tiene más celdas que encabezados: puede que un valor lleve una coma sin comillas.",
       "It has more cells than headings: a value may hold a separator outside quotation marks.",
