@@ -1,5 +1,5 @@
 import { DAY_MS } from "@equine/domain/common/time";
-import { labelOf } from "@equine/domain/kit/giving";
+import { labelOf } from "@equine/domain/kit/label";
 import { prescriberId } from "@equine/domain/kit/prescriptions";
 import { update } from "@equine/domain/model/writes";
 import readXlsxFile from "read-excel-file/node";
