@@ -2,7 +2,9 @@ import { CLIENT, newVet, PASSWORD, signUp } from "../apps/server/testing/client"
 import { pdfText } from "../apps/server/testing/pdf";
 import { expect, TABLET, test } from "./support/fixtures";
 
-test("acceptance check 1, then a first visit with no signal up to a paid invoice of 193.60", async ({ newDevice }) => {
+test("Acceptance 1: a new vet's first horse has a green ring and an empty timeline; then a visit to a paid invoice", async ({
+  newDevice,
+}) => {
   const vet = await newDevice();
   await vet.sees("Equine Veterinary Clinic");
   await vet.inspect("welcome", { axe: true });
@@ -105,7 +107,7 @@ test("acceptance check 1, then a first visit with no signal up to a paid invoice
   await expect(vet.control(/Tarifa 2, 80,00/)).toBeVisible();
 });
 
-test("acceptance check 2: work done offline survives a reload, then reaches a second browser", async ({
+test("Acceptance 2: work done offline survives a reload, then reaches a second browser", async ({
   server,
   newDevice,
 }) => {

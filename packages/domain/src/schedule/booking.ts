@@ -1,12 +1,15 @@
 import { z } from "zod";
+import { starterItemId } from "../clinic/starterCatalog";
 import * as field from "../common/fields";
 import { newId } from "../common/ids";
 import { parseOrRefuse, refuse } from "../common/refusal";
-import { instantAt } from "../common/time";
+import { addDays, type Day, instantAt, wallClock } from "../common/time";
 import type { Stored } from "../model/entities";
+import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { create, type Patch, update, type Write } from "../model/writes";
-import type { Stop } from "./stops";
+import { isOpen, membersOf, spanOf, type Stop, stopsDuring, stopsOf } from "./stops";
+import { nextFreeSlot } from "./workingHours";
 
 const when = z.object({ horseIds: z.array(field.id).min(1), day: field.day, time: field.time });
 
@@ -16,6 +19,9 @@ export function requireAlive(horse: Stored<"horse"> | undefined, fieldName: stri
   if (horse?.status === "dead") refuse("horse_is_dead", fieldName, { horse: horse.name });
 }
 
+export const withStatus = (stop: Stop, status: Stop["status"]): Write[] =>
+  membersOf(stop).map((appointment) => update("appointment", appointment, { status }));
+
 /** One stop for these horses, at a time on the clinic's clock. */
 export function bookStop({ horseIds, day, time, ...details }: Booking, timeZone: string): Write[] {
   const booking = parseOrRefuse(when, { horseIds, day, time });
@@ -23,7 +29,13 @@ export function bookStop({ horseIds, day, time, ...details }: Booking, timeZone:
   return booking.horseIds.map((horseId) => create("appointment", { ...stop, horseId }));
 }
 
-/** Books a stop or changes one. Of an existing appointment only `changed` is written, so each horse keeps its own plan. */
+/** What the form added to the stop's plan, or took from it, applied to one horse's own. */
+function replanned(stop: Stop, own: readonly string[] = [], wanted: readonly string[]): string[] {
+  const before = membersOf(stop).flatMap(({ plannedItemIds = [] }) => plannedItemIds);
+  return wanted.filter((id) => own.includes(id) || !before.includes(id));
+}
+
+/** Books a stop or changes one. Only `changed` is written, so each horse keeps its own plan, and a colleague's edit stays. */
 export async function saveStop(
   read: Reader,
   stop: Stop | undefined,
@@ -34,19 +46,66 @@ export async function saveStop(
   const { horseIds, day, time } = parseOrRefuse(when, booking);
   for (const id of horseIds) requireAlive(await read.get("horse", id), "horseIds");
   if (!stop) return bookStop(booking, timeZone);
+  if (stop.status !== "scheduled") refuse("no_longer_booked");
 
-  const { horseIds: _horses, day: _day, time: _time, ...details } = changed;
-  const start = instantAt(day, time, timeZone);
-  const added = horseIds.filter((id) => !stop.appointments.some(({ horseId }) => horseId === id));
+  const { horseIds: newHorses, day: newDay, time: newTime, plannedItemIds: newPlan, ...details } = changed;
+  const start = newDay || newTime ? instantAt(day, time, timeZone) : stop.start;
+  const added = (newHorses ?? []).filter((id) => !stop.appointments.some(({ horseId }) => horseId === id));
+  const joining = { ...booking, ...wallClock(start, timeZone), horseIds: added, visitId: stop.visitId };
   return [
     ...stop.appointments.map((appointment) =>
       update("appointment", appointment, {
         ...details,
         start,
+        ...(newPlan && { plannedItemIds: replanned(stop, appointment.plannedItemIds, newPlan) }),
         // Cancelled and not deleted, so that an automatic booking does not come back.
-        status: horseIds.includes(appointment.horseId) ? "scheduled" : "cancelled",
+        ...(newHorses && { status: horseIds.includes(appointment.horseId) ? "scheduled" : "cancelled" }),
       }),
     ),
-    ...(added.length > 0 ? bookStop({ ...booking, horseIds: added, visitId: stop.visitId }, timeZone) : []),
+    ...(added.length > 0 ? bookStop(joining, timeZone) : []),
   ];
+}
+
+export const cancelStop = (stop: Stop): Write[] => withStatus(stop, "cancelled");
+
+/** A horse that has died since stays off it. */
+export async function reinstateStop(read: Reader, stop: Stop): Promise<Write[]> {
+  const horses = await Promise.all(stop.appointments.map(({ horseId }) => read.get("horse", horseId)));
+  const living = stop.appointments.filter((_, at) => horses[at]?.status !== "dead");
+  if (living.length === 0) requireAlive(horses[0], "horseId");
+  return living.map((appointment) => update("appointment", appointment, { status: "scheduled" }));
+}
+
+export const horsesAt = async (read: Reader, yardId: string): Promise<Stored<"horse">[]> =>
+  (await read.list("horse")).filter((horse) => horse.yardId === yardId && horse.status === "active");
+
+export const horseIdsAt = async (read: Reader, yardId: string | undefined): Promise<string[]> =>
+  yardId ? (await horsesAt(read, yardId)).map(({ id }) => id) : [];
+
+const RECHECK_MINUTES = 30;
+
+/** The first free slot on or after a number of days from today. */
+export async function bookRecheck(
+  read: Reader,
+  clinic: Stored<"clinic">,
+  {
+    horseIds,
+    today,
+    days,
+    assigneeId,
+  }: { horseIds: string[]; today: Day; days: number; assigneeId?: string | undefined },
+): Promise<Write[]> {
+  const from = addDays(today, days);
+  const busy = (await stopsDuring(read, from, 60, clinic.timeZone)).filter(isOpen).map(spanOf);
+  const start = nextFreeSlot(clinic, from, RECHECK_MINUTES, busy) ?? refuse("not_found");
+  const item = await read.get("catalogItem", starterItemId(clinic.id, "recheck"));
+  const plannedItemIds = item && !item.archived ? [item.id] : undefined;
+  const details = { horseIds, assigneeId, plannedItemIds, isRecheck: true, durationMin: RECHECK_MINUTES };
+  return bookStop({ ...details, ...wallClock(start, clinic.timeZone) }, clinic.timeZone);
+}
+
+/** The recheck that is waiting for one of these horses. */
+export async function recheckOf(read: Reader, horseIds: readonly string[]): Promise<Stop | undefined> {
+  const histories = await Promise.all(horseIds.map((id) => read.list("appointment", horseGroup(id))));
+  return stopsOf(histories.flat().filter(({ isRecheck, status }) => isRecheck && status === "scheduled"))[0];
 }

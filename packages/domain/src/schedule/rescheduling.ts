@@ -2,7 +2,7 @@ import { addDays, addMinutes, type Day, type Instant, instantAt, wallClock } fro
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { update, type Write } from "../model/writes";
-import { spanOf, type Stop } from "./stops";
+import { fallsTo, spanOf, type Stop } from "./stops";
 import { overlap } from "./workingHours";
 
 export interface Move {
@@ -34,10 +34,10 @@ export const movesBack = (moves: readonly Move[]): Move[] => moves.map(({ stop }
 
 const vetOf = (stop: Stop) => stop.appointments[0].assigneeId;
 
-/** Running late at one stop delays it and the rest of that vet's day. */
-export const runningLate = (day: readonly Stop[], from: Stop, minutes: number): Move[] =>
+/** Running late at one stop delays it and the rest of that vet's day. A stop with no vet is taken to be the user's. */
+export const runningLate = (day: readonly Stop[], from: Stop, minutes: number, userId: string): Move[] =>
   day
-    .filter((stop) => stop.status === "scheduled" && stop.start >= from.start && vetOf(stop) === vetOf(from))
+    .filter((stop) => stop.status === "scheduled" && stop.start >= from.start && fallsTo(stop, vetOf(from) ?? userId))
     .map((stop) => ({ stop, start: addMinutes(stop.start, minutes) }));
 
 /** The ids of the stops that clash with another of the same vet. One with no vet may fall to any of them. */

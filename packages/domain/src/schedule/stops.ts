@@ -23,6 +23,10 @@ export const isOpen = ({ status }: Pick<Stop, "status">): boolean => status === 
 export const membersOf = ({ appointments, status }: Stop): Appointment[] =>
   appointments.filter((appointment) => status === "cancelled" || appointment.status !== "cancelled");
 
+/** A stop with no vet may fall to any of them. */
+export const fallsTo = ({ appointments: [{ assigneeId }] }: Stop, userId: string): boolean =>
+  (assigneeId ?? userId) === userId;
+
 export const spanOf = (stop: Stop): Span => ({
   start: stop.start,
   end: addMinutes(stop.start, Math.max(...membersOf(stop).map(({ durationMin }) => durationMin))),
@@ -56,10 +60,19 @@ export async function findStop(read: Reader, visitId: string, month: string): Pr
   return stopsOf(appointments.filter((appointment) => visitIdOf(appointment) === visitId))[0];
 }
 
-/** The visit that work done to a horse at this moment belongs to. One left unfinished on another day takes none. */
+/** Nothing until the stop has begun. */
+export const visitOf = (read: Reader, stop: Stop) => read.get("visit", stop.visitId, agendaGroup(stop.start));
+
+/** Finds a stop wherever it has been moved to. It holds this horse's appointments alone. */
+export const stopOfHorse = async (read: Reader, visitId: string, horseId: string): Promise<Stop | undefined> =>
+  stopsOf(await read.list("appointment", horseGroup(horseId))).find((stop) => stop.visitId === visitId);
+
+/** Begun, and not so long ago that it must have been left unfinished. */
+export const isUnderWay = ({ status, start }: Pick<Stop, "status" | "start">, at: Instant): boolean =>
+  status === "in_progress" && Math.abs(Date.parse(at) - Date.parse(start)) < DAY_MS;
+
+/** The visit that work done to a horse at this moment belongs to. */
 export async function openVisitOf(read: Reader, horseId: string, at: Instant): Promise<string | undefined> {
-  const open = (await read.list("appointment", horseGroup(horseId))).find(
-    ({ status, start }) => status === "in_progress" && Math.abs(Date.parse(at) - Date.parse(start)) < DAY_MS,
-  );
+  const open = (await read.list("appointment", horseGroup(horseId))).find((each) => isUnderWay(each, at));
   return open && visitIdOf(open);
 }

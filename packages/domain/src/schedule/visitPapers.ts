@@ -83,6 +83,12 @@ async function clinicalBlocks(read: Reader, horse: Horse, setting: Setting, medi
   ];
 }
 
+/** Not when somebody else ordered all of the horse's work, as a buyer does. Its owner then gets no report. */
+export function isForOwner({ id, clientId }: Horse, lines: readonly Stored<"serviceLine">[]): boolean {
+  const payers = lines.filter(({ horseId }) => horseId === id).flatMap((line) => line.payers);
+  return payers.length === 0 || payers.some((payer) => payer.clientId === clientId);
+}
+
 /** For one owner, so give it only that owner's horses. */
 export async function visitReport(read: Reader, horses: readonly Horse[], setting: Setting): Promise<Paper> {
   const { clinic, day, language } = setting;

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { priceOfEntry } from "../billing/serviceEntry";
 import { priceAt } from "../clinic/catalog";
 import * as field from "../common/fields";
-import { newId } from "../common/ids";
+import { derivedId, newId } from "../common/ids";
 import { groupBy, unique } from "../common/lists";
 import { parseOrRefuse, Refusal, refuse } from "../common/refusal";
 import { dayOf, type Instant } from "../common/time";
@@ -92,15 +92,17 @@ export async function recordEntry(read: Reader, entry: WorkEntry, occasion: Occa
   if (horseIds.length === 0) refuse("no_horse_ticked", "horseIds", { service: item.name });
   const keys = occasion.startsProtocols ? (item.fulfils ?? []) : [];
   const protocols = await Promise.all(horseIds.map((id) => protocolsStartedBy(read, keys, id, dayOf(at, timeZone))));
+  // As with fees, a planned service that two offline phones record is one line and one dose.
+  const key = entry.planned && visitId ? derivedId("planned", visitId, item.id) : undefined;
   const line = { catalogItemId: item.id, tier, qty, unitPrice, note: note || undefined, visitId, at };
   return [
     ...remembering,
     ...horseIds.flatMap((horseId) => {
-      const work = { id: newId(), horseId };
+      const work = { id: key ? derivedId(key, horseId) : newId(), horseId };
       return [create("serviceLine", { ...line, ...work }), ...attachmentWrites(work, [], entry.files ?? [])];
     }),
     ...protocols.flat(),
-    ...(await giveMedicines(read, { horseIds, visitId, at, uses: medicines })),
+    ...(await giveMedicines(read, { horseIds, visitId, at, key, uses: medicines })),
   ];
 }
 

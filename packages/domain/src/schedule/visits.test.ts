@@ -9,7 +9,8 @@ import { UNBILLED } from "../model/groups";
 import { withPhrase } from "./dictatedText";
 import { daysLater, onDay, overlapping, runningLate } from "./rescheduling";
 import { findStop, stopsOf } from "./stops";
-import { completeVisit, startUnbookedVisit } from "./visits";
+import { startUnbookedVisit } from "./starting";
+import { completeVisit, momentOfWork } from "./visits";
 import { newEntry } from "./visitWork";
 import { nextFreeSlot, overlap } from "./workingHours";
 
@@ -29,7 +30,8 @@ async function yardVisit(ownerOfHorse, fee = "40.00") {
   const occasion = { visitId, at: practice.now, timeZone: "Europe/Madrid", startsProtocols: true };
   const sheet = { services: [], fees: [newEntry(callOut.id, [])], sharing: "byOwner" };
   return {
-    ...{ practice, horses },
+    ...{ practice, horses, visitId },
+    writesOf: (changes) => completeVisit(practice, stop, { ...sheet, ...changes }, occasion),
     finish: (changes) => practice.save(completeVisit(practice, stop, { ...sheet, ...changes }, occasion)),
     nets: async () => (await practice.list("charge", UNBILLED)).map(({ net }) => net).sort(),
   };
@@ -66,6 +68,42 @@ test("an owner whose horse was not seen pays no call-out, and finishing twice ch
   expect(await nets()).toEqual(["40.00", "50.00"]);
 });
 
+test.each(["byOwner", "byHorse"])("a buyer who pays for the only work pays the call-out too, %s", async (sharing) => {
+  const { practice, horses, visitId, finish } = await yardVisit([0]);
+  const buyer = await practice.add("client", { name: "Compradora" });
+  const payers = [{ clientId: buyer.id, percent: 100 }];
+  await practice.add("serviceLine", {
+    horseId: horses[0].id,
+    name: "Examen",
+    unitPrice: "250",
+    vatRate: "0.21",
+    visitId,
+    payers,
+  });
+  await finish({ sharing });
+  expect((await practice.list("charge", UNBILLED)).map(({ clientId }) => clientId)).toEqual([buyer.id, buyer.id]);
+});
+
+test("two phones that finish one visit apart make the same lines, so nothing is charged twice", async () => {
+  const { practice, horses, writesOf } = await yardVisit([0, 1]);
+  const item = await practice.add("catalogItem", { name: "Consulta", prices: ["50"] });
+  const services = [{ ...newEntry(item.id, [horses[0].id, horses[1].id]), planned: true }];
+  const lineIds = async () =>
+    (await writesOf({ services })).filter(({ entity }) => entity === "serviceLine").map(({ payload }) => payload.id);
+  expect(new Set([...(await lineIds()), ...(await lineIds())]).size).toBe(4);
+});
+
+test.each([
+  ["later the same day", {}, "2027-04-27T21:00", "2027-04-27T21:00"],
+  ["just past midnight", { startedAt: "2027-04-27T21:30:00.000Z" }, "2027-04-27T22:30", "2027-04-27T22:30"],
+  ["the next morning", {}, "2027-04-28T07:00", "2027-04-27T07:00"],
+  ["days after it ended", { finishedAt: "2027-04-27T08:00:00.000Z" }, "2027-04-30T07:00", "2027-04-27T08:00"],
+  ["in an emergency that is still open", { isEmergency: true }, "2027-04-28T07:00", "2027-04-28T07:00"],
+])("the date of work entered %s", (_, visit, now, dated) => {
+  const begun = { startedAt: "2027-04-27T07:00:00.000Z", ...visit };
+  expect(momentOfWork(begun, `${now}:00.000Z`, "Europe/Madrid")).toBe(`${dated}:00.000Z`);
+});
+
 test.each([
   [{ qty: "0" }, "must_be_positive"],
   [{ qty: "-1" }, "must_be_positive"],
@@ -100,12 +138,14 @@ test("running late and overlaps concern one vet's stops", () => {
     at("c", "09:00", "y"),
     at("d", "09:30", "x"),
     at("e", "10:30", "x"),
+    at("f", "12:00"),
   ]);
   expect([...overlapping(day)]).toEqual(["b", "d"]);
-  expect(runningLate(day, day[1], 15).map(({ stop, start }) => stop.visitId + start.slice(11, 16))).toEqual([
+  expect(runningLate(day, day[1], 15, "y").map(({ stop, start }) => stop.visitId + start.slice(11, 16))).toEqual([
     "b09:15",
     "d09:45",
     "e10:45",
+    "f12:15",
   ]);
 });
 

@@ -1,87 +1,40 @@
+import { dequal } from "dequal";
 import { z } from "zod";
 import { lineNet } from "../billing/totals";
 import { priceAt } from "../clinic/catalog";
 import { starterItemId } from "../clinic/starterCatalog";
-import { newId } from "../common/ids";
 import { unique } from "../common/lists";
 import { type Money, sumMoney } from "../common/money";
 import { Refusal, refuse } from "../common/refusal";
-import { addDays, type Day, type Instant, wallClock, weekdayOf } from "../common/time";
+import { addMinutes, type Day, dayOf, type Instant, wallClock, weekdayOf } from "../common/time";
 import type { Stored } from "../model/entities";
-import { agendaGroup, horseGroup } from "../model/groups";
+import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
-import { create, isBlank, update, type Write } from "../model/writes";
-import { bookStop, requireAlive } from "./booking";
+import { update, type Write } from "../model/writes";
+import { type Payer, payersOn } from "../records/ownership";
+import { withStatus } from "./booking";
 import { type FeeEntry, recordFees, type Sharing } from "./fees";
-import { isOpen, membersOf, spanOf, type Stop, stopsDuring } from "./stops";
+import { membersOf, type Stop, visitOf } from "./stops";
 import { type Occasion, recordWork, stillToDo, type WorkEntry } from "./visitWork";
-import { nextFreeSlot, workingHoursOf } from "./workingHours";
+import { workingHoursOf } from "./workingHours";
 
-const withStatus = (stop: Stop, status: Stop["status"]): Write[] =>
-  membersOf(stop).map((appointment) => update("appointment", appointment, { status }));
+const LONGEST_VISIT_MINUTES = 6 * 60;
 
-export async function startVisit(read: Reader, stop: Stop, now: Instant): Promise<Write[]> {
-  const horse = await read.get("horse", stop.appointments[0].horseId);
-  return [
-    create("visit", { id: stop.visitId, start: stop.start, startedAt: now, yardId: horse?.yardId }),
-    ...withStatus(stop, "in_progress"),
-  ];
+/**
+ * When work that is entered now was done. A visit that is written up on a later day keeps its own date, on which due
+ * dates, withdrawal periods and the payer all depend. An emergency goes on for as long as it is open.
+ */
+export function momentOfWork(visit: Stored<"visit"> | undefined, now: Instant, timeZone: string): Instant {
+  if (!visit || (visit.isEmergency && !visit.finishedAt)) return now;
+  const last = visit.finishedAt ?? visit.startedAt;
+  const isLate = dayOf(last, timeZone) < dayOf(now, timeZone) && addMinutes(last, LONGEST_VISIT_MINUTES) < now;
+  return isLate ? last : now;
 }
 
-/** A visit with no booking still gets its appointments, so that the agenda tells the whole day. */
-export function startUnbookedVisit(
-  horses: readonly Pick<Stored<"horse">, "id" | "yardId">[],
-  now: Instant,
-  {
-    visitId = newId(),
-    isEmergency,
-    ...details
-  }: { visitId?: string; isEmergency?: true; type?: string; plannedItemIds?: string[] } = {},
-): { visitId: string; writes: Write[] } {
-  const writes = [
-    create("visit", { id: visitId, start: now, startedAt: now, yardId: horses[0]?.yardId, isEmergency }),
-    ...horses.map(({ id }) =>
-      create("appointment", { ...details, horseId: id, start: now, status: "in_progress", visitId }),
-    ),
-  ];
-  return { visitId, writes };
+async function finishVisit(read: Reader, stop: Stop, finishedAt: Instant): Promise<Write[]> {
+  const visit = await visitOf(read, stop);
+  return [...(visit ? [update("visit", visit, { finishedAt })] : []), ...withStatus(stop, "done")];
 }
-
-/** A horse that the clinic has never seen needs only a name. Its charges wait until it has an owner. */
-export async function startEmergency(
-  read: Reader,
-  clinicId: string,
-  { horseId, name, type, visitId }: { horseId: string; name: string; type: string; visitId: string },
-  now: Instant,
-): Promise<Write[]> {
-  if (!horseId && isBlank(name)) refuse("required", "name");
-  const known = horseId ? ((await read.get("horse", horseId)) ?? refuse("missing_reference", "horseId")) : undefined;
-  requireAlive(known, "horseId");
-  const horse = known ?? { id: newId() };
-  const fee = await read.get("catalogItem", starterItemId(clinicId, "emergency"));
-  const plannedItemIds = fee && !fee.archived && priceAt(fee, 1) ? [fee.id] : undefined;
-  return [
-    ...(known ? [] : [create("horse", { id: horse.id, name })]),
-    ...startUnbookedVisit([horse], now, { visitId, isEmergency: true, type, plannedItemIds }).writes,
-  ];
-}
-
-/** "While you are here…" */
-export function addHorseToStop(stop: Stop, horseId: string): Write[] {
-  if (membersOf(stop).some((member) => member.horseId === horseId)) return [];
-  const { visitId, start, status } = stop;
-  const { durationMin, assigneeId } = stop.appointments[0];
-  return [create("appointment", { horseId, visitId, start, status, durationMin, assigneeId })];
-}
-
-export async function finishVisit(read: Reader, stop: Stop, now: Instant): Promise<Write[]> {
-  const visit = await read.get("visit", stop.visitId, agendaGroup(stop.start));
-  return [...(visit ? [update("visit", visit, { finishedAt: now })] : []), ...withStatus(stop, "done")];
-}
-
-export const cancelStop = (stop: Stop): Write[] => withStatus(stop, "cancelled");
-
-export const reinstateStop = (stop: Stop): Write[] => withStatus(stop, "scheduled");
 
 export async function linesOfStop(read: Reader, stop: Stop): Promise<Stored<"serviceLine">[]> {
   const histories = await Promise.all(
@@ -122,16 +75,36 @@ export function horsesSeen(
   return seen.length > 0 ? seen : unique(membersOf(stop).map(({ horseId }) => horseId));
 }
 
+/** Whoever pays for all of a horse's work, such as a buyer, also pays for getting there. Otherwise its owners do. */
+async function payersOfVisit(
+  read: Reader,
+  horseId: string,
+  { lines, services }: { lines: readonly Stored<"serviceLine">[]; services: readonly WorkEntry[] },
+  day: Day,
+): Promise<Payer[]> {
+  const [first, ...others] = lines.filter((line) => line.horseId === horseId).map(({ payers }) => payers);
+  const isAllRecorded = !services.some(({ horseIds }) => horseIds.includes(horseId));
+  if (first && isAllRecorded && others.every((payers) => dequal(payers, first))) return first;
+  const horse = (await read.get("horse", horseId)) ?? refuse("missing_reference", "horseId");
+  return payersOn(horse, await read.list("ownershipShare"), day);
+}
+
 /** Records what is still on the sheet, shares out the fees and closes the visit, all in one save. */
 export async function completeVisit(read: Reader, stop: Stop, sheet: VisitSheet, occasion: Occasion): Promise<Write[]> {
   const lines = await linesOfStop(read, stop);
   const services = stillToDo(sheet.services, lines);
   const fees = sheet.fees.filter(({ itemId }) => !lines.some(({ catalogItemId }) => catalogItemId === itemId));
+  const seen = await Promise.all(
+    horsesSeen(stop, lines, services).map(async (horseId) => ({
+      horseId,
+      payers: await payersOfVisit(read, horseId, { lines, services }, dayOf(occasion.at, occasion.timeZone)),
+    })),
+  );
   return [
     // First, since a dose withdraws the bookings that are still only scheduled.
     ...(await finishVisit(read, stop, occasion.at)),
     ...(await recordWork(read, services, occasion)),
-    ...(await recordFees(read, { ...sheet, fees, horseIds: horsesSeen(stop, lines, services) }, occasion)),
+    ...(await recordFees(read, { ...sheet, fees, seen }, occasion)),
   ];
 }
 
@@ -152,26 +125,4 @@ export async function netOfVisit(
     if (error instanceof Refusal) return undefined;
     throw error;
   }
-}
-
-const RECHECK_MINUTES = 30;
-
-/** The first free slot on or after a number of days from today. */
-export async function bookRecheck(
-  read: Reader,
-  clinic: Stored<"clinic">,
-  {
-    horseIds,
-    today,
-    days,
-    assigneeId,
-  }: { horseIds: string[]; today: Day; days: number; assigneeId?: string | undefined },
-): Promise<{ start: Instant; writes: Write[] }> {
-  const from = addDays(today, days);
-  const busy = (await stopsDuring(read, from, 60, clinic.timeZone)).filter(isOpen).map(spanOf);
-  const start = nextFreeSlot(clinic, from, RECHECK_MINUTES, busy) ?? refuse("not_found");
-  const item = await read.get("catalogItem", starterItemId(clinic.id, "recheck"));
-  const plannedItemIds = item && !item.archived ? [item.id] : undefined;
-  const details = { horseIds, assigneeId, plannedItemIds, isRecheck: true, durationMin: RECHECK_MINUTES };
-  return { start, writes: bookStop({ ...details, ...wallClock(start, clinic.timeZone) }, clinic.timeZone) };
 }

@@ -2,18 +2,19 @@ import { dotted, formats } from "../language/formats";
 import { type Language, type Phrase, say } from "../language/phrases";
 import { wordFor } from "../language/wording";
 import type { Stored } from "../model/entities";
+import { RESTING } from "../records/examinations";
 
-/** `low` and `high` are those of an adult at rest. `usual` is where a stepper starts. */
+/** `resting` is an adult's range. `usual` is where a stepper starts. */
 export const VITAL_SIGNS = [
-  { name: "heartRate", short: ["FC", "HR"], unit: "", low: 28, high: 44, usual: 40, step: 4 },
-  { name: "breathRate", short: ["FR", "RR"], unit: "", low: 8, high: 16, usual: 12, step: 2 },
-  { name: "temperatureC", short: ["T", "T"], unit: " °C", low: 37.2, high: 38.3, usual: 37.8, step: 0.1 },
-  { name: "refillSeconds", short: ["TRC", "CRT"], unit: " s", low: 0, high: 2, usual: 2, step: 0.5 },
+  { name: "heartRate", short: ["FC", "HR"], unit: "", resting: RESTING.pulse, usual: 40, step: 4 },
+  { name: "breathRate", short: ["FR", "RR"], unit: "", resting: RESTING.breaths, usual: 12, step: 2 },
+  { name: "temperatureC", short: ["T", "T"], unit: " °C", resting: RESTING.temperature, usual: 37.8, step: 0.1 },
+  { name: "refillSeconds", short: ["TRC", "CRT"], unit: " s", resting: [0, 2], usual: 2, step: 0.5 },
 ] as const satisfies ({ short: Phrase } & Record<string, unknown>)[];
 
 /** "FC 60 ▲ · T 38 °C · Mucosas: Pálidas". */
 export function describeVitalSigns(signs: Stored<"vitalSigns">, language: Language): string {
-  const measured = VITAL_SIGNS.map(({ name, short, unit, low, high }) => {
+  const measured = VITAL_SIGNS.map(({ name, short, unit, resting: [low, high] }) => {
     const value = signs[name];
     if (value === undefined) return undefined;
     const arrow = value > high ? " ▲" : value < low ? " ▼" : "";

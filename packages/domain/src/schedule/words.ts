@@ -64,6 +64,11 @@ export const scheduleWords = {
       "{{horse}} ha fallecido, así que no se le puede dar cita.",
       "{{horse}} has died, so cannot be booked.",
     ],
+    no_longer_booked: [
+      "Esta cita ya se ha empezado o anulado, así que no se puede cambiar.",
+      "This appointment has been started or cancelled, so it cannot be changed.",
+    ],
+    empty_yard: ["En esa cuadra no vive ningún caballo.", "No horse lives at that yard."],
     cancel_instead: ["Una cita automática no se borra: anúlala.", "An automatic booking is not deleted: cancel it."],
     nothing_measured: ["Anota al menos una constante.", "Enter at least one vital sign."],
     no_horse_ticked: ["Marca al menos un caballo para {{service}}.", "Tick at least one horse for {{service}}."],

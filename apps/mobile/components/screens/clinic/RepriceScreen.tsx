@@ -1,4 +1,5 @@
 import { priceChange, repriced, setPrices } from "@equine/domain/clinic/catalogEntry";
+import { unique } from "@equine/domain/common/lists";
 import { update } from "@equine/domain/model/writes";
 import { Card } from "@/components/commons/Card";
 import { Fact } from "@/components/commons/Fact";
@@ -44,14 +45,8 @@ export const RepriceScreen = () => {
       {preview.length > 0 && (
         <Card>
           {preview.map(({ item, prices }) => {
-            const [before, after] = [item.prices.find(Boolean), prices.find(Boolean)];
-            return (
-              <Fact
-                key={item.id}
-                label={item.name}
-                value={before && after ? `${format.money(before)} → ${format.money(after)}` : undefined}
-              />
-            );
+            const steps = unique([item.prices, prices].flatMap((each) => each.find(Boolean) ?? []));
+            return <Fact key={item.id} label={item.name} value={steps.map(format.money).join("\u00a0→\u00a0")} />;
           })}
         </Card>
       )}

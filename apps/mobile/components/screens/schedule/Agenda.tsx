@@ -7,7 +7,6 @@ import { Heading } from "@/components/commons/Heading";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useAction } from "@/hooks/useAction";
-import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { useRings } from "../records/useRings";
 import { Draggable, type Pull } from "./Draggable";
@@ -26,15 +25,16 @@ const CLICK_AFTER_DROP_MS = 150;
 interface AgendaProps {
   days: Day[];
   stops: StopSummary[];
+  /** The stop to do now. */
+  next: StopSummary | undefined;
   vetNames: ReadonlyMap<string, string>;
 }
 
 /** Dragging a card within its day changes its time. Dropping it on another day changes only the day. */
-export const Agenda = ({ days, stops, vetNames }: AgendaProps) => {
+export const Agenda = ({ days, stops, next, vetNames }: AgendaProps) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
   const { timeZone } = useClinic().clinic;
-  const today = useToday();
   const ringOf = useRings();
   const { show } = useStartVisit();
   const reschedule = useReschedule();
@@ -45,9 +45,6 @@ export const Agenda = ({ days, stops, vetNames }: AgendaProps) => {
 
   const byDay = groupBy(stops, ({ start }) => dayOf(start, timeZone));
   const clashing = new Set([...byDay.values()].flatMap((ofDay) => [...overlapping(ofDay)]));
-  const [next] = ["in_progress", "scheduled"].flatMap(
-    (status) => byDay.get(today)?.filter((stop) => stop.status === status) ?? [],
-  );
 
   const lift = (day: Day) => {
     setLiftedDay(day);

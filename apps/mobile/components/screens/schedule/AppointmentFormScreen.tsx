@@ -1,6 +1,6 @@
 import { unique } from "@equine/domain/common/lists";
 import { addMinutes, monthOf, wallClock } from "@equine/domain/common/time";
-import { saveStop } from "@equine/domain/schedule/booking";
+import { horseIdsAt, saveStop } from "@equine/domain/schedule/booking";
 import { findStop, membersOf, type Stop } from "@equine/domain/schedule/stops";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";
@@ -17,7 +17,7 @@ import { rightNow } from "@/hooks/useToday";
 import { useTexts } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
 import { useCatalogOptions } from "./CatalogSheet";
-import { HorsesField, horsesAt } from "./HorsesField";
+import { HorsesField } from "./HorsesField";
 import { useVets } from "./useVets";
 
 const TEXTS = {
@@ -40,8 +40,9 @@ const AppointmentForm = ({ draft, stop, horseIds, day }: AppointmentFormProps) =
   const { timeZone } = useClinic().clinic;
   const { back } = useNavigate();
   const vets = useVets();
-  const catalog = useCatalogOptions();
   const members = stop ? membersOf(stop) : [];
+  const planned = unique(members.flatMap(({ plannedItemIds = [] }) => plannedItemIds));
+  const catalog = useCatalogOptions(planned);
   const [first] = members;
   const when = wallClock(stop?.start ?? addMinutes(rightNow(), 60), timeZone);
   const form = useRecordForm({
@@ -52,7 +53,7 @@ const AppointmentForm = ({ draft, stop, horseIds, day }: AppointmentFormProps) =
       time: stop ? when.time : `${when.time.slice(0, 2)}:00`,
       durationMin: first?.durationMin ?? (horseIds.length > 2 ? 60 : 30),
       type: first?.dueOn ? "" : (first?.type ?? ""),
-      plannedItemIds: unique(members.flatMap(({ plannedItemIds = [] }) => plannedItemIds)),
+      plannedItemIds: planned,
       assigneeId: first?.assigneeId ?? "",
     },
     act: (booking, changed) => (read) => saveStop(read, stop, booking, changed, timeZone),
@@ -84,10 +85,10 @@ export const AppointmentFormScreen = ({ horseId, yardId, day, visitId, month = "
   const found = useRecords(
     async (read) => ({
       stop: visitId ? await findStop(read, visitId, monthOf(month)) : undefined,
-      horseIds: horseId ? [horseId] : await horsesAt(read, yardId),
+      horseIds: horseId ? [horseId] : await horseIdsAt(read, yardId),
     }),
     [horseId, yardId, visitId, month],
   );
   if (!found || (visitId && !found.stop)) return <Missing loaded={found} />;
-  return <AppointmentForm {...found} day={day} draft={`appointment/${visitId ?? horseId ?? yardId}`} />;
+  return <AppointmentForm {...found} day={day} draft={`appointment/${visitId ?? horseId ?? yardId ?? day}`} />;
 };

@@ -1,10 +1,11 @@
 import { unbilledWork } from "@equine/domain/billing/drafts";
-import { unique } from "@equine/domain/common/lists";
+import { sortBy, unique } from "@equine/domain/common/lists";
 import { sumMoney } from "@equine/domain/common/money";
 import { addDays, dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import { dueProtocols } from "@equine/domain/schedule/protocols";
 import { isOpen, stopsDuring } from "@equine/domain/schedule/stops";
+import { ownerlessAt } from "@equine/domain/schedule/unknownOwners";
 import { Icon } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/ListRow";
 import { useClinic, useSyncStatus } from "@/context/clinic";
@@ -13,6 +14,7 @@ import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { OwnerNotice } from "./HorseNotices";
 import { summarise } from "./stopSummary";
 import { useStartVisit } from "./useStartVisit";
 
@@ -46,7 +48,11 @@ export const Attention = () => {
   const conflicts = useSyncStatus()?.toReview ?? 0;
   const found = useRecords(
     async (read) => {
-      const left = (await stopsDuring(read, addDays(today, -DAYS_BACK), DAYS_BACK, timeZone)).filter(isOpen).reverse();
+      const recent = (await stopsDuring(read, addDays(today, -DAYS_BACK), DAYS_BACK + 1, timeZone)).reverse();
+      const left = sortBy(
+        recent.filter((stop) => isOpen(stop) && dayOf(stop.start, timeZone) < today),
+        ({ status }) => Number(status === "scheduled"),
+      );
       const rechecks = (await stopsDuring(read, addDays(today, 1), RECHECK_DAYS_AHEAD, timeZone)).filter(
         (stop) => isOpen(stop) && stop.appointments[0].isRecheck,
       );
@@ -54,6 +60,7 @@ export const Attention = () => {
         stops: await Promise.all(
           [...left, ...rechecks].slice(0, MOST_STOPS).map((stop) => summarise(read, stop, words)),
         ),
+        ownerless: await ownerlessAt(read, recent),
         due: unique((await dueProtocols(read, today)).map(({ horse }) => horse.id)).length,
         unbilled: await unbilledWork(read),
       };
@@ -61,7 +68,7 @@ export const Attention = () => {
     [today, words.language],
   );
   if (!found) return null;
-  const { stops, due, unbilled } = found;
+  const { stops, ownerless, due, unbilled } = found;
   const end = <Icon name="chevron-right" />;
   return (
     <>
@@ -85,12 +92,15 @@ export const Attention = () => {
             icon="calendar-alert"
             iconTint="white"
             title={t(kind)}
-            detail={dotted(stop.title, dayName(day))}
+            detail={dotted(stop.title, dayName(day), kind !== "recheck" && stop.reason)}
             end={end}
             onPress={() => show(stop)}
           />
         );
       })}
+      {ownerless.slice(0, MOST_STOPS).map((horse) => (
+        <OwnerNotice key={horse.id} horse={horse} />
+      ))}
       {due > 0 && mayOpen("DueProtocols") && (
         <ListRow
           tint="butter"

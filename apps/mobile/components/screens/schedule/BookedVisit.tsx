@@ -1,5 +1,7 @@
-import { monthOf } from "@equine/domain/common/time";
-import { cancelStop, reinstateStop, startVisit } from "@equine/domain/schedule/visits";
+import { addDays, dayOf, type Instant, monthOf } from "@equine/domain/common/time";
+import { cancelStop, reinstateStop } from "@equine/domain/schedule/booking";
+import { onDay } from "@equine/domain/schedule/rescheduling";
+import { startVisit } from "@equine/domain/schedule/starting";
 import { plannedWork } from "@equine/domain/schedule/visitWork";
 import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
@@ -9,17 +11,21 @@ import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
-import { rightNow } from "@/hooks/useToday";
+import { rightNow, useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { ContactButtons } from "./ContactButtons";
 import { MoveChips } from "./MoveChips";
 import { RunningLate } from "./RunningLate";
+import { useReschedule } from "./useReschedule";
 import { VisitFrame } from "./VisitFrame";
 import { VisitHorses } from "./VisitHorses";
 import type { VisitView } from "./visitView";
 
 const TEXTS = {
   start: ["Empezar visita", "Start visit"],
+  startToday: ["Empezarla hoy", "Start it today"],
+  writeUp: ["Se hizo ese día: anotarla", "It was done that day: write it up"],
+  tomorrow: ["Pasarla a mañana", "Move it to tomorrow"],
   edit: ["Cambiar", "Change"],
   cancel: ["Anular la cita", "Cancel the appointment"],
   reinstate: ["Recuperar la cita", "Reinstate the appointment"],
@@ -29,7 +35,9 @@ const TEXTS = {
 export const BookedVisit = ({ view }: { view: VisitView }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
-  const { store } = useClinic();
+  const { store, clinic } = useClinic();
+  const reschedule = useReschedule();
+  const today = useToday();
   const { open } = useNavigate();
   const { stop, items } = view;
   const { owner, yard, visitId } = stop;
@@ -38,25 +46,39 @@ export const BookedVisit = ({ view }: { view: VisitView }) => {
     return (
       <VisitFrame
         stop={stop}
-        footer={<Button kind="outline" label={t("reinstate")} onPress={() => store.save(reinstateStop(stop))} />}
+        footer={
+          <Button
+            kind="outline"
+            label={t("reinstate")}
+            onPress={() => store.save((read) => reinstateStop(read, stop))}
+          />
+        }
       >
         <VisitHorses view={view} />
       </VisitFrame>
     );
   }
+  const day = dayOf(stop.start, clinic.timeZone);
+  const startAt = (at: Instant) => store.save((read) => startVisit(read, stop, at, clinic.timeZone));
+  const footer = (
+    <>
+      {day < today && <Button kind="outline" label={t("writeUp")} onPress={() => startAt(stop.start)} />}
+      <Button icon="play" label={t(day === today ? "start" : "startToday")} onPress={() => startAt(rightNow())} />
+    </>
+  );
   return (
-    <VisitFrame
-      stop={stop}
-      footer={
-        <Button
-          icon="play"
-          label={t("start")}
-          onPress={() => store.save((read) => startVisit(read, stop, rightNow()))}
-        />
-      }
-    >
+    <VisitFrame stop={stop} footer={footer}>
+      {stop.horses.length === 1 && <VisitHorses view={view} />}
       <Row>
-        <MoveChips grow stop={stop} />
+        {day < today ? (
+          <Chip
+            grow
+            label={t("tomorrow")}
+            onPress={() => reschedule.to(stop, onDay(stop.start, addDays(today, 1), clinic.timeZone))}
+          />
+        ) : (
+          <MoveChips grow stop={stop} />
+        )}
         <Chip grow label={t("edit")} onPress={() => open("AppointmentForm", { visitId, month: monthOf(stop.start) })} />
       </Row>
       <ContactButtons phone={owner?.phone ?? yard?.phone} address={yard ? yard.address : owner?.address} />
@@ -68,8 +90,8 @@ export const BookedVisit = ({ view }: { view: VisitView }) => {
           ))}
         </Card>
       )}
-      <VisitHorses view={view} />
-      <RunningLate from={stop} />
+      {stop.horses.length > 1 && <VisitHorses view={view} />}
+      {day === today && <RunningLate from={stop} />}
       <Button kind="plain" label={t("cancel")} onPress={() => store.save(cancelStop(stop))} />
     </VisitFrame>
   );

@@ -7,11 +7,16 @@ import { countUse, useHabits } from "@/context/habits";
 import { useRecords } from "@/hooks/useRecords";
 import { useWords } from "@/hooks/useWords";
 
-/** The items picked most on this device come first, then those with a price, which somebody has used. */
-export function useCatalogOptions(): PickerOption[] | undefined {
+/**
+ * The items picked most on this device come first, then those with a price, which somebody has used. An archived one
+ * is left out unless it is `alreadyChosen`, when it must show so that it can be taken off.
+ */
+export function useCatalogOptions(alreadyChosen: readonly string[] = []): PickerOption[] | undefined {
   const words = useWords();
   const uses = useHabits((habits) => habits.itemUses);
-  const items = useRecords(async (read) => (await read.list("catalogItem")).filter(({ archived }) => !archived));
+  const items = useRecords((read) => read.list("catalogItem"))?.filter(
+    ({ id, archived }) => !archived || alreadyChosen.includes(id),
+  );
   if (!items) return undefined;
   const byName = sortBy(items, ({ prices, name }) => `${prices.length > 0 ? 0 : 1}${fold(name)}`);
   return sortBy(byName, ({ id }) => uses[id] ?? 0, "desc").map((item) => {

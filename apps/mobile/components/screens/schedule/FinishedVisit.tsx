@@ -1,47 +1,39 @@
-import { byPayer, draftInvoice } from "@equine/domain/billing/drafts";
+import { balancesOf, draftInvoice } from "@equine/domain/billing/drafts";
 import { chargesOfLine } from "@equine/domain/billing/serviceLines";
-import { groupBy } from "@equine/domain/common/lists";
+import { groupBy, sortBy } from "@equine/domain/common/lists";
 import { sumMoney } from "@equine/domain/common/money";
+import { fold } from "@equine/domain/common/search";
 import { dayOf } from "@equine/domain/common/time";
 import { mayWriteEntity } from "@equine/domain/model/access";
 import type { Stored } from "@equine/domain/model/entities";
-import { agendaGroup } from "@equine/domain/model/groups";
-import { visitReport } from "@equine/domain/schedule/visitPapers";
-import { bookRecheck, horsesSeen, linesOfStop } from "@equine/domain/schedule/visits";
+import { isForOwner, visitReport } from "@equine/domain/schedule/visitPapers";
+import { horsesSeen, linesOfStop } from "@equine/domain/schedule/visits";
 import { useState } from "react";
 import { AddRow } from "@/components/commons/AddRow";
 import { Button } from "@/components/commons/Button";
-import { Chip } from "@/components/commons/Chip";
 import { Heading } from "@/components/commons/Heading";
 import { Icon } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/ListRow";
-import { Row } from "@/components/commons/Row";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
-import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { sharePaper } from "@/services/papers";
-import { showDone } from "@/services/toasts";
 import { ChargesToInvoice } from "../billing/ChargesToInvoice";
 import { CatalogSheet } from "./CatalogSheet";
-import { EmergencyPanel } from "./EmergencyPanel";
-import { useReschedule } from "./useReschedule";
+import { Findings } from "./Findings";
+import { DeathNotice, OwnerNotice } from "./HorseNotices";
+import { Recheck } from "./Recheck";
 import { VisitFrame } from "./VisitFrame";
 import { VisitHorses } from "./VisitHorses";
 import type { VisitView } from "./visitView";
 
 const TEXTS = {
   invoiceAll: ["Facturar a los {{count}} clientes · {{total}}", "Invoice all {{count}} clients · {{total}}"],
-  recheck: ["Volver a ver en", "Recheck in"],
-  days: ["{{count}} días", "{{count}} days"],
-  booked: ["Revisión: {{when}}.", "Recheck: {{when}}."],
   report: ["Informe de la visita", "Visit report"],
   work: ["Trabajo realizado", "Work done"],
   add: ["Añadir servicio", "Add service"],
 } as const;
-
-const RECHECK_DAYS = [2, 7, 14, 30];
 
 /** What each owner owes, and what may follow a visit: the invoice, a recheck and a report. */
 export const FinishedVisit = ({ view }: { view: VisitView }) => {
@@ -50,18 +42,29 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
   const { store, clinic, viewer, transport } = useClinic();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
-  const { describe } = useReschedule();
-  const today = useToday();
-  const { stop, lines, clients } = view;
+  const { stop, lines, items, clients } = view;
   const { visitId } = stop;
   const [addingTo, setAddingTo] = useState<string>();
-  const charges =
+  const { charges = [], owing = [] } =
     useRecords(async (read) => {
       const current = await linesOfStop(read, stop);
-      return (await Promise.all(current.map((line) => chargesOfLine(read, line)))).flat();
-    }) ?? [];
-  const owing = byPayer(charges.filter(({ invoiceId }) => !invoiceId));
-  const seen = horsesSeen(stop, lines, []);
+      const all = (await Promise.all(current.map((line) => chargesOfLine(read, line)))).flat();
+      return {
+        charges: all,
+        owing: await balancesOf(
+          read,
+          all.filter(({ invoiceId }) => !invoiceId),
+        ),
+      };
+    }) ?? {};
+  const seenIds = horsesSeen(stop, lines, []);
+  const seen = stop.horses.filter(({ id }) => seenIds.includes(id));
+  const putDown = seen.filter(({ id }) =>
+    lines.some(
+      ({ horseId, catalogItemId = "" }) => horseId === id && items.get(catalogItemId)?.starterKey === "euthanasia",
+    ),
+  );
+  const living = seen.filter((horse) => horse.status !== "dead" && !putDown.includes(horse));
 
   // One at a time, so that a client whose tax details are missing holds up nobody else's invoice.
   const invoiceAll = async () => {
@@ -70,21 +73,6 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
     );
     const failure = results.find((result) => result.status === "rejected");
     if (failure) throw failure.reason;
-  };
-  const recheck = async (days: number) => {
-    const { assigneeId } = stop.appointments[0];
-    const { start, writes } = await bookRecheck(store, clinic, { horseIds: seen, today, days, assigneeId });
-    await store.save(writes);
-    showDone(t("booked", { when: describe(start) }), () =>
-      store.save(
-        writes.map(({ entity, payload }) => ({
-          entity,
-          op: "delete",
-          payload: { id: payload.id },
-          group: agendaGroup(start),
-        })),
-      ),
-    );
   };
   const report = async (horses: Stored<"horse">[], owner: Stored<"client"> | undefined) => {
     const day = dayOf(stop.visit?.startedAt ?? stop.start, clinic.timeZone);
@@ -103,18 +91,19 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
     />
   );
   const byOwner = groupBy(
-    stop.horses.filter(({ id }) => seen.includes(id)),
+    seen.filter((horse) => isForOwner(horse, lines)),
     ({ id, clientId }) => clientId ?? id,
   );
   return (
     <VisitFrame stop={stop} footer={footer}>
-      <ChargesToInvoice charges={charges} />
-      <Heading title={t("recheck")} />
-      <Row>
-        {RECHECK_DAYS.map((count) => (
-          <Chip key={count} grow label={t("days", { count })} onPress={() => recheck(count)} />
-        ))}
-      </Row>
+      {seen.map((horse) => (
+        <OwnerNotice key={horse.id} horse={horse} />
+      ))}
+      {putDown.map((horse) => (
+        <DeathNotice key={horse.id} horse={horse} />
+      ))}
+      <ChargesToInvoice charges={sortBy(charges, ({ clientId }) => fold(clients.get(clientId)?.name ?? ""))} />
+      <Recheck horseIds={living.map(({ id }) => id)} assigneeId={stop.appointments[0].assigneeId} />
       {mayOpen("Service") &&
         Array.from(byOwner, ([key, horses]) => (
           <ListRow
@@ -132,7 +121,7 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
         view={view}
         below={(horse) => (
           <>
-            {stop.visit?.isEmergency && <EmergencyPanel stop={stop} horse={horse} />}
+            {stop.horses.length === 1 && <Findings stop={stop} horse={horse} />}
             {mayOpen("Service") && <AddRow icon="stethoscope" label={t("add")} onPress={() => setAddingTo(horse.id)} />}
           </>
         )}

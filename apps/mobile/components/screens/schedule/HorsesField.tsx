@@ -1,5 +1,5 @@
 import { unique } from "@equine/domain/common/lists";
-import type { Reader } from "@equine/domain/model/rules";
+import { horseIdsAt } from "@equine/domain/schedule/booking";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { Button } from "@/components/commons/Button";
@@ -11,11 +11,6 @@ import { useRecordOptions } from "@/hooks/useRecordOptions";
 import { useTexts } from "@/hooks/useWords";
 
 const TEXTS = { yard: ["Toda una cuadra", "A whole yard"] } as const;
-
-export async function horsesAt(read: Reader, yardId: string | undefined): Promise<string[]> {
-  const horses = yardId ? await read.list("horse") : [];
-  return horses.filter((horse) => horse.yardId === yardId && horse.status === "active").map(({ id }) => id);
-}
 
 /** Picks horses one by one, or a yard's all at once. */
 export const HorsesField = <Values extends FieldValues>(field: FieldProps<Values>) => {
@@ -34,7 +29,7 @@ export const HorsesField = <Values extends FieldValues>(field: FieldProps<Values
         <PickerSheet
           title={t("yard")}
           options={yards}
-          onPick={async (yardId) => onChange(unique([...value, ...(await horsesAt(store, yardId))]))}
+          onPick={async (yardId) => onChange(unique([...value, ...(await horseIdsAt(store, yardId))]))}
           onClose={() => setPicking(false)}
         />
       )}

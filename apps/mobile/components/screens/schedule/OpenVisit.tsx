@@ -1,16 +1,9 @@
 import { unique } from "@equine/domain/common/lists";
 import { mayWriteEntity } from "@equine/domain/model/access";
-import { requireAlive } from "@equine/domain/schedule/booking";
+import { cancelStop, requireAlive } from "@equine/domain/schedule/booking";
 import { dueProtocols, fulfils } from "@equine/domain/schedule/protocols";
-import {
-  addHorseToStop,
-  cancelStop,
-  completeVisit,
-  linesOfStop,
-  netOfVisit,
-  usualFees,
-  type VisitSheet,
-} from "@equine/domain/schedule/visits";
+import { addHorsesToStop } from "@equine/domain/schedule/starting";
+import { completeVisit, linesOfStop, netOfVisit, usualFees, type VisitSheet } from "@equine/domain/schedule/visits";
 import { newEntry, plannedWork, recordWork, stillToDo } from "@equine/domain/schedule/visitWork";
 import { useRef, useState } from "react";
 import { AddRow } from "@/components/commons/AddRow";
@@ -31,10 +24,11 @@ import { useAction } from "@/hooks/useAction";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { CatalogSheet } from "./CatalogSheet";
-import { EmergencyPanel } from "./EmergencyPanel";
 import { entryForm, ofEntry } from "./entryForm";
 import { FeesCard } from "./FeesCard";
-import { occasionNow, usualMedicines } from "./usualMedicines";
+import { Findings } from "./Findings";
+import { LateNotice } from "./LateNotice";
+import { occasionOf, usualMedicines } from "./usualMedicines";
 import { VisitFrame } from "./VisitFrame";
 import { VisitHorses } from "./VisitHorses";
 import type { VisitView } from "./visitView";
@@ -70,13 +64,14 @@ const Sheet = ({ view, initial }: { view: VisitView; initial: VisitSheet }) => {
   const [sheet, setSheet] = useState<"service" | "horse">();
   const [chosen, setChosen] = useState(0);
   const finishing = useRef(true);
+  const occasion = () => occasionOf(clinic, visitId, stop.visit);
   const form = useRecordForm({
     draft: `visit/${visitId}`,
     initial,
     act: (values) => async (read) =>
       finishing.current
-        ? completeVisit(read, stop, values, occasionNow(clinic, visitId))
-        : recordWork(read, stillToDo(values.services, await linesOfStop(read, stop)), occasionNow(clinic, visitId)),
+        ? completeVisit(read, stop, values, occasion())
+        : recordWork(read, stillToDo(values.services, await linesOfStop(read, stop)), occasion()),
     onSaved: () => finishing.current || carryOn(),
   });
   function carryOn() {
@@ -92,10 +87,7 @@ const Sheet = ({ view, initial }: { view: VisitView; initial: VisitSheet }) => {
   const allIds = horses.map(({ id }) => id);
   const isYard = horses.length > 1;
   const mayRecord = mayWriteEntity(viewer, "serviceLine");
-  const net = useRecords(
-    (read) => netOfVisit(read, stop, form.values, occasionNow(clinic, visitId)),
-    [JSON.stringify(form.values)],
-  );
+  const net = useRecords((read) => netOfVisit(read, stop, form.values, occasion()), [JSON.stringify(form.values)]);
 
   const addService = async (itemId: string) => {
     if (!isYard && allIds[0]) return open("Service", { horseId: allIds[0], visitId, itemId });
@@ -105,7 +97,7 @@ const Sheet = ({ view, initial }: { view: VisitView; initial: VisitSheet }) => {
   };
   const addHorse = async (horseId: string) => {
     requireAlive(await store.get("horse", horseId), "horseId");
-    await store.save(addHorseToStop(stop, horseId));
+    await store.save(addHorsesToStop(stop, [horseId]));
     active?.set("horseIds", unique([...active.values.horseIds, horseId]));
   };
   useScannedHorse(({ id }) => void run(() => addHorse(id)));
@@ -141,6 +133,7 @@ const Sheet = ({ view, initial }: { view: VisitView; initial: VisitSheet }) => {
 
   return (
     <VisitFrame stop={stop} footer={footer}>
+      <LateNotice visit={stop.visit} />
       {isYard && cards}
       {isYard && addRow}
       {isYard && (
@@ -163,7 +156,7 @@ const Sheet = ({ view, initial }: { view: VisitView; initial: VisitSheet }) => {
             ? { horseIds: active.values.horseIds, onChange: (ids) => active.set("horseIds", ids) }
             : undefined
         }
-        below={(horse) => !isYard && <EmergencyPanel stop={stop} horse={horse} />}
+        below={(horse) => !isYard && <Findings stop={stop} horse={horse} />}
       />
       {!isYard && cards}
       {!isYard && addRow}
@@ -175,7 +168,9 @@ const Sheet = ({ view, initial }: { view: VisitView; initial: VisitSheet }) => {
           items={[...items.values()].filter(({ id }) => !lines.some((line) => line.catalogItemId === id))}
         />
       )}
-      {lines.length === 0 && <Button kind="plain" label={t("cancel")} onPress={() => store.save(cancelStop(stop))} />}
+      {lines.length + view.treatments.length === 0 && (
+        <Button kind="plain" label={t("cancel")} onPress={() => store.save(cancelStop(stop))} />
+      )}
       {sheet === "service" && <CatalogSheet onPick={addService} onClose={() => setSheet(undefined)} />}
       {sheet === "horse" && <AnotherHorse onPick={addHorse} onClose={() => setSheet(undefined)} />}
     </VisitFrame>

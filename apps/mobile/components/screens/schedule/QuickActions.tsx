@@ -1,23 +1,44 @@
+import { sortBy } from "@equine/domain/common/lists";
 import { say } from "@equine/domain/language/phrases";
 import { vocabulary } from "@equine/domain/language/vocabulary";
+import { horsesAt, requireAlive } from "@equine/domain/schedule/booking";
 import { useState } from "react";
 import { View } from "react-native";
 import { FEATURES } from "@/app/features";
 import { Button } from "@/components/commons/Button";
 import { Icon } from "@/components/commons/Icon";
-import { IconTile } from "@/components/commons/IconTile";
 import { PickerSheet } from "@/components/commons/PickerSheet";
 import { Sheet } from "@/components/commons/Sheet";
 import { Tappable } from "@/components/commons/Tappable";
-import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { type Destination, useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecordOptions } from "@/hooks/useRecordOptions";
 import { useLanguage, useTexts } from "@/hooks/useWords";
 import type { Shortcut } from "@/types/feature";
+import { ActionTile } from "./ActionTile";
 import { useStartVisit } from "./useStartVisit";
 
-const TEXTS = { add: ["Nuevo", "New"], which: ["¿Qué caballo?", "Which horse?"] } as const;
+const TEXTS = {
+  add: ["Nuevo", "New"],
+  which: ["¿Qué caballo?", "Which horse?"],
+  where: ["¿Qué caballo o cuadra?", "Which horse or yard?"],
+  wholeYard: ["Toda la cuadra", "The whole yard"],
+} as const;
+
+/** The actions of a working day come first, so that a phone shows them without scrolling. */
+const FIRST: Destination[0][] = [
+  "Visit",
+  "Emergency",
+  "NoteForm",
+  "ScanMedicine",
+  "ChipReader",
+  "GiveMedicine",
+  "Prescribe",
+  "AppointmentForm",
+  "DocumentForm",
+  "QuoteForm",
+];
+const rankOf = ({ needs }: Action) => (FIRST.includes(needs) ? FIRST.indexOf(needs) : FIRST.length);
 
 type ForHorse = (horseId: string) => unknown;
 
@@ -39,25 +60,40 @@ const HorseSheet = ({ onPick, onClose }: { onPick: ForHorse; onClose(): void }) 
   <PickerSheet title={useTexts(TEXTS)("which")} {...useRecordOptions("horse")} onPick={onPick} onClose={onClose} />
 );
 
+const VisitSheet = ({ onClose }: { onClose(): void }) => {
+  const t = useTexts(TEXTS);
+  const { store } = useClinic();
+  const { startAt } = useStartVisit();
+  const horses = useRecordOptions("horse").options;
+  const yards = useRecordOptions("yard").options?.map((yard) => ({ ...yard, detail: t("wholeYard") }));
+  const start = async (id: string) => {
+    const horse = await store.get("horse", id);
+    requireAlive(horse, "horseId");
+    await startAt(horse ? [horse] : await horsesAt(store, id));
+  };
+  return (
+    <PickerSheet
+      title={t("where")}
+      options={horses && yards && [...yards, ...horses]}
+      onPick={start}
+      onClose={onClose}
+    />
+  );
+};
+
 /** The large "+": floating on a phone, at the top of the rail on a wide screen. */
 export const QuickActions = ({ floating }: { floating?: boolean }) => {
   const t = useTexts(TEXTS);
   const language = useLanguage();
-  const { store } = useClinic();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
-  const { startFor } = useStartVisit();
-  const [sheet, setSheet] = useState<"actions" | { onPick: ForHorse }>();
+  const [sheet, setSheet] = useState<"actions" | "visit" | { onPick: ForHorse }>();
   const close = () => setSheet(undefined);
   const forHorse = (onPick: ForHorse) => () => setSheet({ onPick });
-  const visit = async (horseId: string) => {
-    const horse = await store.get("horse", horseId);
-    if (horse) await startFor(horse);
-  };
 
   const opening = ({ to, ...look }: Shortcut<Destination>) => ({ ...look, needs: to[0], to: () => open(...to) });
   const offered: Action[] = [
-    { label: vocabulary.entity.visit, icon: "stethoscope", tint: "ice", needs: "NoteForm", to: forHorse(visit) },
+    { label: vocabulary.entity.visit, icon: "stethoscope", tint: "ice", needs: "Visit", to: () => setSheet("visit") },
     ...FEATURES.flatMap(({ actions = [] }) => actions).map(opening),
     ...[NOTE, ...FEATURES.flatMap(({ horseActions = [] }) => horseActions)].map(({ to, ...look }) => ({
       ...look,
@@ -67,9 +103,10 @@ export const QuickActions = ({ floating }: { floating?: boolean }) => {
     ...DIRECTORY.map(opening),
   ];
   // A subject may offer one action both with and without a horse. The first is kept.
-  const actions = offered.filter(
+  const allowed = offered.filter(
     ({ label, needs }, at) => mayOpen(needs) && offered.findIndex((other) => other.label[0] === label[0]) === at,
   );
+  const actions = sortBy(allowed, rankOf);
   if (actions.length === 0) return null;
 
   return (
@@ -89,20 +126,18 @@ export const QuickActions = ({ floating }: { floating?: boolean }) => {
         <Sheet title={t("add")} onClose={close}>
           <View className="flex-row flex-wrap gap-2">
             {actions.map(({ label, icon, tint, to }) => (
-              <Tappable
+              <ActionTile
                 key={label[0]}
+                icon={icon}
+                tint={tint}
+                label={say(label, language)}
                 onPress={() => (close(), to())}
-                className="grow basis-[30%] items-center gap-1 rounded-2xl bg-white px-1 py-2.5"
-              >
-                <IconTile icon={icon} tint={tint} />
-                <Text variant="tiny" className="text-center">
-                  {say(label, language)}
-                </Text>
-              </Tappable>
+              />
             ))}
           </View>
         </Sheet>
       )}
+      {sheet === "visit" && <VisitSheet onClose={close} />}
       {typeof sheet === "object" && <HorseSheet onPick={sheet.onPick} onClose={close} />}
     </>
   );

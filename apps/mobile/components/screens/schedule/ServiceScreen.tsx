@@ -5,6 +5,7 @@ import type { Stored } from "@equine/domain/model/entities";
 import { horseGroup } from "@equine/domain/model/groups";
 import { create, remove } from "@equine/domain/model/writes";
 import { attachmentWrites, partsOf } from "@equine/domain/records/entries";
+import { stopOfHorse, visitOf } from "@equine/domain/schedule/stops";
 import { recordEntry } from "@equine/domain/schedule/visitWork";
 import { useState } from "react";
 import { Button } from "@/components/commons/Button";
@@ -25,9 +26,10 @@ import { MedicinesField } from "../kit/MedicinesField";
 import { Attachments } from "../records/entries/Attachments";
 import { FilesField } from "../records/entries/FilesField";
 import { EntryTools } from "../records/EntryTools";
+import { LateNotice } from "./LateNotice";
 import { PriceFields } from "./PriceFields";
 import { RunOutNotice } from "./RunOutNotice";
-import { occasionNow, usualMedicines } from "./usualMedicines";
+import { occasionOf, usualMedicines } from "./usualMedicines";
 
 const TEXTS = {
   total: ["Total con IVA", "Total with VAT"],
@@ -47,9 +49,10 @@ interface ServiceFormProps {
   usual: MedicineUse[];
   attachments: Stored<"attachment">[];
   visitId?: string;
+  visit?: Stored<"visit">;
 }
 
-const ServiceForm = ({ horse, item, line, usual, attachments, visitId }: ServiceFormProps) => {
+const ServiceForm = ({ horse, item, line, usual, attachments, visitId, visit }: ServiceFormProps) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
   const clinic = useClinic();
@@ -72,7 +75,7 @@ const ServiceForm = ({ horse, item, line, usual, attachments, visitId }: Service
       async (read) => {
         if (line) return [...amendService(line, item, changed), ...(files ? attachmentWrites(line, shown, files) : [])];
         const entry = { ...values, itemId: item?.id ?? "", horseIds: [horse.id] };
-        return recordEntry(read, entry, occasionNow(clinic, visitId));
+        return recordEntry(read, entry, occasionOf(clinic, visitId, visit));
       },
     onSaved: back,
   });
@@ -94,6 +97,7 @@ const ServiceForm = ({ horse, item, line, usual, attachments, visitId }: Service
         />
       }
     >
+      <LateNotice visit={visit} />
       {line?.invoiceId ? (
         <Notice text={t("invoiced")} />
       ) : (
@@ -128,15 +132,17 @@ export const ServiceScreen = ({
   const found = useRecords(
     async (read) => {
       const line = await read.get("serviceLine", lineId ?? "", horseGroup(horseId));
+      const stop = visitId ? await stopOfHorse(read, visitId, horseId) : undefined;
       return {
         line,
+        visit: stop && (await visitOf(read, stop)),
         horse: await read.get("horse", horseId),
         item: await read.get("catalogItem", itemId ?? line?.catalogItemId ?? ""),
         attachments: line ? await partsOf(read, "attachment", line) : [],
         usual: line ? [] : await usualMedicines(read, itemId ?? "", today),
       };
     },
-    [horseId, itemId, lineId],
+    [horseId, visitId, itemId, lineId],
   );
   if (!found?.horse || !(found.line ?? found.item)) return <Missing loaded={found} />;
   return <ServiceForm {...found} horse={found.horse} visitId={visitId} />;

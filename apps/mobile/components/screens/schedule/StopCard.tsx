@@ -20,7 +20,7 @@ const TEXTS = {
   start: ["Empezar", "Start"],
   resume: ["Continuar", "Continue"],
   horses: ["{{count}} caballos", "{{count}} horses"],
-  overlaps: ["Se solapa con otra cita", "Overlaps another appointment"],
+  overlaps: ["Se solapa", "Overlaps"],
   automatic: ["Cita automática", "Booked automatically"],
 } as const;
 
@@ -45,7 +45,7 @@ export const StopCard = ({ stop, ring, isNext, overlaps, vetName, onOpen }: Stop
     horses.length > 1 && t("horses", { count: horses.length }),
     reason,
   );
-  const where = dotted(owner?.name, horses.length === 1 && yard?.name, vetName);
+  const where = dotted(vetName, horses.length === 1 && yard?.name, owner?.name);
   const bar = { done: "bg-good", cancelled: "bg-rule", in_progress: "bg-brand", scheduled: "bg-sky" }[status];
   return (
     <View className="flex-row overflow-hidden rounded-2xl bg-white">
@@ -59,13 +59,25 @@ export const StopCard = ({ stop, ring, isNext, overlaps, vetName, onOpen }: Stop
             </Text>
           </View>
           {horses[0] && <HorseAvatar horse={horses[0]} ring={ring} />}
-          <View className="flex-1 items-start pl-1">
+          <View className="flex-1 pl-1">
             <Text variant="heading" numberOfLines={2}>
               {title}
             </Text>
-            {what ? <Text variant="caption">{what}</Text> : null}
-            {where ? <Text variant="caption">{where}</Text> : null}
-            {overlaps && <Pill tone="watch" icon="alert-outline" label={t("overlaps")} />}
+            {what ? (
+              <Text variant="caption" numberOfLines={2}>
+                {what}
+              </Text>
+            ) : null}
+            {where ? (
+              <Text variant="caption" numberOfLines={1}>
+                {where}
+              </Text>
+            ) : null}
+            {overlaps && (
+              <Row>
+                <Pill tone="watch" icon="alert-outline" label={t("overlaps")} />
+              </Row>
+            )}
           </View>
           {status === "scheduled" && appointments[0].dueOn && (
             <Pill iconOnly tone="info" icon="calendar-sync" label={t("automatic")} />

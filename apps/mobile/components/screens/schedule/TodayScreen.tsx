@@ -1,5 +1,5 @@
 import { addDays, type Day, dayOf, readDay } from "@equine/domain/common/time";
-import { type Stop, stopsDuring } from "@equine/domain/schedule/stops";
+import { fallsTo, type Stop, stopsDuring } from "@equine/domain/schedule/stops";
 import { useState } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -16,7 +16,7 @@ import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useGreeting } from "@/hooks/useGreeting";
 import { useIsWide } from "@/hooks/useIsWide";
-import { useNavigate } from "@/hooks/useNavigate";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -33,7 +33,7 @@ const TEXTS = {
   days_one: ["1 día", "1 day"],
   days_other: ["{{count}} días", "{{count}} days"],
   goTo: ["Ir a otro día", "Go to another day"],
-  everyone: ["Todo el equipo", "Everyone"],
+  everyone: ["Todos", "Everyone"],
   free: ["Sin citas", "No appointments"],
   freeHint: [
     "Apunta una cita, o empieza una visita desde la ficha del caballo.",
@@ -45,6 +45,7 @@ const TEXTS = {
     "Its name is enough. The rest can be filled in later.",
   ],
   addHorse: ["Añadir caballo", "Add horse"],
+  import: ["Importar una hoja de cálculo", "Import a spreadsheet"],
   book: ["Nueva cita", "New appointment"],
 } as const;
 
@@ -56,7 +57,9 @@ const isDismissed = ({ status, appointments }: Stop) =>
 const Days = () => {
   const t = useTexts(TEXTS);
   const words = useWords();
-  const { timeZone } = useClinic().clinic;
+  const { clinic, viewer } = useClinic();
+  const { timeZone } = clinic;
+  const mayOpen = useMayOpen();
   const { open } = useNavigate();
   const today = useToday();
   const vets = useVets();
@@ -66,14 +69,20 @@ const Days = () => {
   const [choosing, setChoosing] = useState(false);
   const from = chosen ?? today;
   const hasHorses = useRecords(async (read) => (await read.list("horse")).length > 0);
-  const stops = useRecords(
+  const everyones = useRecords(
     async (read) => {
       const found = (await stopsDuring(read, from, span, timeZone)).filter((stop) => !isDismissed(stop));
       return Promise.all(found.map((stop) => summarise(read, stop, words)));
     },
     [from, span, words.language],
-  )?.filter(({ appointments: [{ assigneeId }] }) => !vet || !assigneeId || assigneeId === vet);
-  const upcoming = stops?.find(({ status, start }) => status === "scheduled" && dayOf(start, timeZone) === today);
+  );
+  const stops = everyones?.filter((stop) => !vet || fallsTo(stop, vet));
+  // On a day with only the user's own stops, the filter would take room and change nothing.
+  const isShared = vet !== "" || everyones?.some((stop) => !fallsTo(stop, viewer.userId));
+  // With everyone in view, the buttons are for the user's own day and never a colleague's.
+  const own = stops?.filter((stop) => fallsTo(stop, vet || viewer.userId) && dayOf(stop.start, timeZone) === today);
+  const upcoming = own?.find(({ status }) => status === "scheduled");
+  const next = own?.find(({ status }) => status === "in_progress") ?? upcoming;
   const spans = SPANS.map((count) => ({
     value: count,
     label: count === 1 ? t("days", { count }) : String(count),
@@ -101,7 +110,7 @@ const Days = () => {
         <Choice label={t("span")} options={spans} value={span} onChange={setSpan} />
       </Row>
       {choosing && <DayPicker label={t("goTo")} value={from} onChange={goTo} shortcuts={[0, 1, 7]} />}
-      {vets.length > 0 && (
+      {isShared && (
         <Choice
           label={words.field("assigneeId")}
           options={[{ value: "", label: t("everyone") }, ...vets]}
@@ -113,7 +122,8 @@ const Days = () => {
         <Agenda
           days={Array.from({ length: span }, (_, ahead) => addDays(from, ahead))}
           stops={stops}
-          vetNames={new Map(vets.map(({ value, label }) => [value, label]))}
+          next={next}
+          vetNames={new Map(isShared ? vets.map(({ value, label }) => [value, label]) : [])}
         />
       )}
       {stops?.length === 0 && hasHorses !== undefined && (
@@ -121,11 +131,14 @@ const Days = () => {
       )}
       {upcoming && <RunningLate from={upcoming} />}
       <Slot name="attention" />
-      {hasHorses && (
+      {hasHorses && mayOpen("AppointmentForm") && (
         <AddRow icon="calendar-plus" label={t("book")} onPress={() => open("AppointmentForm", { day: chosen })} />
       )}
-      {hasHorses === false && (
+      {hasHorses === false && mayOpen("HorseForm") && (
         <AddRow icon="horse-variant" label={t("addHorse")} onPress={() => open("HorseForm", {})} />
+      )}
+      {hasHorses === false && mayOpen("Import") && (
+        <AddRow icon="file-import-outline" label={t("import")} onPress={() => open("Import")} />
       )}
     </>
   );

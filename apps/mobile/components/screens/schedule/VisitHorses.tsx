@@ -1,23 +1,15 @@
 import { toggled } from "@equine/domain/common/lists";
+import { lineIdOf } from "@equine/domain/kit/giving";
 import type { Stored } from "@equine/domain/model/entities";
+import { membersOf } from "@equine/domain/schedule/stops";
 import { Fragment, type ReactNode } from "react";
-import { Button } from "@/components/commons/Button";
 import { Icon } from "@/components/commons/Icon";
-import { Notice } from "@/components/commons/Notice";
-import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
-import { useTexts } from "@/hooks/useWords";
+import { Slot } from "@/components/commons/Slot";
 import { HorseCard } from "../records/HorseCard";
 import { TimelineRow } from "../records/TimelineRow";
 import { useRings } from "../records/useRings";
+import { OwnerNotice } from "./HorseNotices";
 import type { VisitView } from "./visitView";
-
-const TEXTS = {
-  noOwner: [
-    "{{name}} aún no tiene propietario. Sus servicios se cobrarán cuando lo tenga.",
-    "{{name}} has no owner yet. The services will be charged once there is one.",
-  ],
-  setOwner: ["Añadir propietario", "Add the owner"],
-} as const;
 
 interface VisitHorsesProps {
   view: VisitView;
@@ -27,11 +19,8 @@ interface VisitHorsesProps {
 }
 
 /** Each horse of a stop, with what has been recorded for it. */
-export const VisitHorses = ({ view: { stop, lines, clients }, ticks, below }: VisitHorsesProps) => {
-  const t = useTexts(TEXTS);
+export const VisitHorses = ({ view: { stop, lines, treatments, clients }, ticks, below }: VisitHorsesProps) => {
   const ringOf = useRings();
-  const { open } = useNavigate();
-  const mayOpen = useMayOpen();
   return stop.horses.map((horse) => {
     const checked = ticks?.horseIds.includes(horse.id);
     const asTickBox = ticks && {
@@ -48,21 +37,22 @@ export const VisitHorses = ({ view: { stop, lines, clients }, ticks, below }: Vi
     return (
       <Fragment key={horse.id}>
         <HorseCard horse={horse} ring={ringOf(horse)} detail={clients.get(horse.clientId ?? "")?.name} {...asTickBox} />
-        {!horse.clientId && mayOpen("HorseForm") && (
-          <Notice tone="watch" text={t("noOwner", { name: horse.name })}>
-            <Button
-              iconOnly
-              kind="plain"
-              icon="account-plus-outline"
-              label={t("setOwner")}
-              onPress={() => open("HorseForm", { horseId: horse.id })}
-            />
-          </Notice>
-        )}
+        {stop.status !== "done" && <OwnerNotice horse={horse} />}
         {lines
           .filter(({ horseId }) => horseId === horse.id)
           .map((line) => (
             <TimelineRow key={line.id} item={{ entity: "serviceLine", record: line, at: line.at }} />
+          ))}
+        {treatments
+          // One that is charged for shows as its line.
+          .filter(({ horseId, id }) => horseId === horse.id && !lines.some((line) => line.id === lineIdOf(id)))
+          .map((record) => (
+            <TimelineRow key={record.id} item={{ entity: "treatment", record, at: stop.start }} />
+          ))}
+        {membersOf(stop)
+          .filter(({ horseId }) => horseId === horse.id)
+          .map((appointment) => (
+            <Slot key={appointment.id} name="visitHorse" appointment={appointment} />
           ))}
         {below?.(horse)}
       </Fragment>

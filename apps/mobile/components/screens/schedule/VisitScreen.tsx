@@ -1,6 +1,5 @@
 import { monthOf } from "@equine/domain/common/time";
-import { horseGroup } from "@equine/domain/model/groups";
-import { visitIdOf } from "@equine/domain/schedule/stops";
+import { stopOfHorse } from "@equine/domain/schedule/stops";
 import { useRef } from "react";
 import { Missing } from "@/components/commons/Missing";
 import { useRecords } from "@/hooks/useRecords";
@@ -18,9 +17,8 @@ export const VisitScreen = ({ month, visitId }: { month: string; visitId: string
   const found = useRecords(
     async (read) => {
       // The stop may be moved to another month while it is on screen. Its horse's history still finds it.
-      const history = horseId.current ? await read.list("appointment", horseGroup(horseId.current)) : [];
-      const start = history.find((appointment) => visitIdOf(appointment) === visitId)?.start;
-      const view = await readVisit(read, visitId, start ? monthOf(start) : month, words);
+      const moved = horseId.current ? await stopOfHorse(read, visitId, horseId.current) : undefined;
+      const view = await readVisit(read, visitId, moved ? monthOf(moved.start) : month, words);
       horseId.current = view?.stop.appointments[0].horseId;
       return { view };
     },

@@ -59,7 +59,7 @@ const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
   });
   return (
     <FormScreen form={form} title={words.entity("vitalSigns")} subtitle={horse.name}>
-      {VITAL_SIGNS.map(({ name, low, high, usual, step }) => {
+      {VITAL_SIGNS.map(({ name, resting: [low, high], usual, step }) => {
         const [label, value, before] = [words.field(name), form.values[name], previous?.[name]];
         // A sign stays blank until it is touched, so that nothing unmeasured is recorded. The first tap takes the last reading.
         const move = (by: number) => {

@@ -1,6 +1,7 @@
 import { sortBy } from "@equine/domain/common/lists";
 import { fold } from "@equine/domain/common/search";
 import { dotted } from "@equine/domain/language/formats";
+import { horsesAt } from "@equine/domain/schedule/booking";
 import { AddRow } from "@/components/commons/AddRow";
 import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
@@ -41,10 +42,7 @@ export const YardScreen = ({ yardId }: { yardId: string }) => {
   const found = useRecords(
     async (read) => ({
       yard: await read.get("yard", yardId),
-      horses: sortBy(
-        (await read.list("horse")).filter((horse) => horse.yardId === yardId && horse.status === "active"),
-        ({ name }) => fold(name),
-      ),
+      horses: sortBy(await horsesAt(read, yardId), ({ name }) => fold(name)),
     }),
     [yardId],
   );

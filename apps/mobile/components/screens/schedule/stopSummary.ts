@@ -2,10 +2,9 @@ import { sortBy, unique } from "@equine/domain/common/lists";
 import { fold } from "@equine/domain/common/search";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { agendaGroup } from "@equine/domain/model/groups";
 import type { Reader } from "@equine/domain/model/rules";
 import { subjectOf } from "@equine/domain/schedule/protocols";
-import { membersOf, type Stop } from "@equine/domain/schedule/stops";
+import { membersOf, type Stop, visitOf } from "@equine/domain/schedule/stops";
 import type { Words } from "@/hooks/useWords";
 
 export interface StopSummary extends Stop {
@@ -38,7 +37,7 @@ export async function summarise(read: Reader, stop: Stop, words: Words): Promise
   );
   const shared = (ids: (string | undefined)[]) => (unique(ids).length === 1 && ids[0]) || "";
   const yard = await read.get("yard", shared(horses.map(({ yardId }) => yardId)));
-  const visit = await read.get("visit", stop.visitId, agendaGroup(stop.start));
+  const visit = await visitOf(read, stop);
   const reasons = await Promise.all(members.map((member) => reasonOf(read, member, words)));
   return {
     ...stop,

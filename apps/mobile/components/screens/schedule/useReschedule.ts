@@ -14,7 +14,7 @@ const TEXTS = {
 export function useReschedule() {
   const t = useTexts(TEXTS);
   const { format } = useWords();
-  const { store, clinic } = useClinic();
+  const { store, clinic, viewer } = useClinic();
   const { timeZone } = clinic;
   const describe = (start: Instant) => {
     const { day, time } = wallClock(start, timeZone);
@@ -34,7 +34,7 @@ export function useReschedule() {
     aDayLater: (stop: Stop) => move([{ stop, start: daysLater(stop.start, 1, timeZone) }]),
     async late(stop: Stop, minutes: number) {
       const day = await stopsDuring(store, wallClock(stop.start, timeZone).day, 1, timeZone);
-      await move(runningLate(day, stop, minutes));
+      await move(runningLate(day, stop, minutes, viewer.userId));
     },
   };
 }

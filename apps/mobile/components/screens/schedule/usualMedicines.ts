@@ -2,6 +2,8 @@ import type { Day } from "@equine/domain/common/time";
 import type { MedicineUse } from "@equine/domain/kit/giving";
 import { shelvesOf } from "@equine/domain/kit/stock";
 import { mayWriteEntity } from "@equine/domain/model/access";
+import type { Stored } from "@equine/domain/model/entities";
+import { momentOfWork } from "@equine/domain/schedule/visits";
 import type { Occasion } from "@equine/domain/schedule/visitWork";
 import type { ClinicStore } from "@equine/sync/clinicStore";
 import type { ReadyClinic } from "@/context/clinic";
@@ -20,9 +22,9 @@ export async function usualMedicines(store: ClinicStore, itemId: string, today: 
   });
 }
 
-export const occasionNow = ({ clinic, viewer }: ReadyClinic, visitId: string | undefined): Occasion => ({
+export const occasionOf = ({ clinic, viewer }: ReadyClinic, visitId?: string, visit?: Stored<"visit">): Occasion => ({
   visitId,
-  at: rightNow(),
+  at: momentOfWork(visit, rightNow(), clinic.timeZone),
   timeZone: clinic.timeZone,
   startsProtocols: mayWriteEntity(viewer, "protocol"),
 });

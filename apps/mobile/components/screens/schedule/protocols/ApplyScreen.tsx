@@ -1,3 +1,4 @@
+import { horseIdsAt } from "@equine/domain/schedule/booking";
 import { applyProtocol } from "@equine/domain/schedule/protocolEntry";
 import { PROTOCOL_KEYS, type ProtocolKey } from "@equine/domain/schedule/protocolKinds";
 import { timingOf } from "@equine/domain/schedule/protocols";
@@ -12,7 +13,7 @@ import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
-import { horsesAt, HorsesField } from "../HorsesField";
+import { HorsesField } from "../HorsesField";
 
 const TEXTS = {
   title: ["Aplicar una pauta", "Apply a protocol"],
@@ -76,6 +77,9 @@ const ApplyForm = ({ draft, horseIds }: { draft: string; horseIds: string[] }) =
 };
 
 export const ApplyScreen = ({ horseId, yardId }: { horseId?: string; yardId?: string }) => {
-  const horseIds = useRecords(async (read) => (horseId ? [horseId] : await horsesAt(read, yardId)), [horseId, yardId]);
+  const horseIds = useRecords(
+    async (read) => (horseId ? [horseId] : await horseIdsAt(read, yardId)),
+    [horseId, yardId],
+  );
   return horseIds ? <ApplyForm draft={`apply-protocol/${horseId ?? yardId}`} horseIds={horseIds} /> : null;
 };

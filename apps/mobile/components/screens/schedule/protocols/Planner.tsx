@@ -4,10 +4,9 @@ import { bookDueProtocols } from "@equine/domain/schedule/autoBooking";
 import { upcomingReminders } from "@equine/domain/schedule/reminders";
 import { useEffect } from "react";
 import { useClinic, useSyncStatus } from "@/context/clinic";
-import { rightNow, useToday } from "@/hooks/useToday";
-import { useLanguage } from "@/hooks/useWords";
+import { useReminders } from "@/hooks/useReminders";
+import { useToday } from "@/hooks/useToday";
 import { problemOf } from "@/services/clinicSync";
-import { setReminders } from "@/services/reminders";
 import { showProblem } from "@/services/toasts";
 
 /** Long enough for a burst of saves, or a pull of several pages, to end. */
@@ -17,9 +16,12 @@ const SETTLE_MS = 800;
 export const Planner = () => {
   const { store, clinic, viewer } = useClinic();
   const today = useToday();
-  const language = useLanguage();
+  const isPlanner = mayWriteEntity(viewer, "appointment");
   // Half a download may hold a protocol but not the appointment that already covers it.
-  const mayPlan = useSyncStatus()?.progress === undefined && mayWriteEntity(viewer, "appointment");
+  const mayPlan = useSyncStatus()?.progress === undefined && isPlanner;
+  useReminders({ id: "protocols" }, async (read, now, language) =>
+    isPlanner ? upcomingReminders(read, clinic, now, language) : [],
+  );
 
   useEffect(() => {
     if (!mayPlan) return;
@@ -28,7 +30,6 @@ export const Planner = () => {
       // An empty save would still announce a change, and so never settle.
       if ((await bookDueProtocols(store, clinic, today)).length > 0)
         await store.save((read) => bookDueProtocols(read, clinic, today));
-      await setReminders(clinic.id, await upcomingReminders(store, clinic, rightNow(), language));
     };
     // A refusal means that the clinic is read-only just now. What is due is still listed on Today.
     const report = (error: unknown) => error instanceof Refusal || showProblem(problemOf(error));
@@ -42,9 +43,6 @@ export const Planner = () => {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [store, clinic, today, language, mayPlan]);
-
-  // Leaving the clinic, or signing out, leaves no reminder of it behind.
-  useEffect(() => () => void setReminders(clinic.id, []).catch(() => undefined), [clinic.id]);
+  }, [store, clinic, today, mayPlan]);
   return null;
 };
