@@ -44,17 +44,19 @@ export class Stud extends Practice {
     return { kind: "insemination", method: "ai_fresh", stallionId: this.stallion.id, at: on(day, "18:00"), ...more };
   }
 
-  /** As a form saves it. */
+  /** As a form saves it, on the spot unless `enteredAt` says otherwise. */
   async enter(fields, entry = {}) {
     const horse = entry.horse ?? this.mare;
-    const writes = await recordEvent(this, { horse, fields, ...entry }, MADRID);
+    const writes = await recordEvent(this, { horse, fields: { enteredAt: fields.at, ...fields }, ...entry }, MADRID);
     await this.save(writes);
     return this.get("reproEvent", writes[0].payload.id);
   }
 
   /** As a script sends them. */
   send(events, mare = this.mare) {
-    return this.save(events.map((fields) => create("reproEvent", { mareId: mare.id, ...fields })));
+    return this.save(
+      events.map((fields) => create("reproEvent", { mareId: mare.id, enteredAt: fields.at, ...fields })),
+    );
   }
 
   /** The days of the horse's bookings, in order. */

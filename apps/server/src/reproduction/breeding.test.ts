@@ -40,3 +40,19 @@ test("a foaling sent twice makes one foal, and what the second sender saw differ
   );
   expect((await vet.all("horse")).filter(({ damId }) => damId)).toHaveLength(1);
 });
+
+test("two records of one mare, once merged, have one status and one set of bookings", async () => {
+  const vet = await newVet(server);
+  const [keptId, mergedId] = [
+    await vet.create("horse", { name: "Zambra", sex: "mare" }),
+    await vet.create("horse", { name: "La torda", sex: "mare" }),
+  ];
+  const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
+  await vet.create("reproEvent", { mareId: keptId, kind: "insemination", stallionName: "Almirante", at: daysAgo(14) });
+  await vet.create("reproEvent", { mareId: mergedId, kind: "pregnancyCheck", result: "Positive", at: daysAgo(0) });
+  await vet.ok("POST", "/merges", { entity: "horse", keptId, mergedId });
+  expect(await vet.all("mareStatus")).toMatchObject([{ horseId: keptId, summary: { phase: "pregnant" } }]);
+  const booked = (await vet.all("appointment")).filter(({ status }) => status === "scheduled");
+  expect(booked.filter(({ type }) => type === "Parto previsto")).toHaveLength(1);
+  expect(booked).toHaveLength(9);
+});

@@ -37,6 +37,7 @@ export const BLANKS = {
   foaledOn: { label: ["Fecha del parto", "Date of foaling"] },
   foal: { label: ["Potro (nombre, sexo y capa)", "Foal (name, sex and coat)"] },
   geneticDam: { label: ["Madre genética, si es otra", "Genetic dam, if another"] },
+  fromSeason: { label: ["Desde la temporada", "From the season"] },
   attendingVet: { label: ["Veterinario", "Vet"] },
   licence: { label: ["N.º de colegiado", "Licence number"] },
 } as const satisfies Record<string, Blank>;

@@ -9,6 +9,7 @@ import { wordFor } from "../language/wording";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
 import { isBlank, type Patch } from "../model/writes";
+import { reportWording } from "../reproduction/report";
 import { blankOf, BLANKS, type BlankName, type BlankValues } from "./blanks";
 import { fillPlaceholders } from "./placeholders";
 import type { ClinicDocument } from "./signing";
@@ -121,14 +122,16 @@ async function wordingOf(
     language,
   }: Omit<Composition, "template"> & { template: Pick<Template, "kind" | "wording"> },
   entries: Entry[],
-  vet: string | undefined,
+  typed: BlankValues,
 ): Promise<Wording> {
+  const { timeZone } = clinic;
+  const fromSeason = Number(typed.fromSeason ?? 0);
   const words = inLanguage(PHRASES, language);
   const { facts, ownerName } = await identityOf(read, horse, language);
   const names = {
     horse: horse.name,
     owner: ownerName ?? words.theOwner,
-    vet: vet ?? words.theVet,
+    vet: typed.attendingVet ?? words.theVet,
     clinic: clinic.name,
   };
   // Split first, so that nothing in a name can start a heading.
@@ -139,14 +142,18 @@ async function wordingOf(
   return [
     { type: "facts", facts },
     ...entryBlocks(entries),
-    ...(template.kind === "health_cert" ? await vaccinationBlocks(read, horse.id, clinic.timeZone, language) : []),
+    ...(template.kind === "health_cert" ? await vaccinationBlocks(read, horse.id, timeZone, language) : []),
+    ...(template.kind === "breeding_report"
+      ? await reportWording(read, horse.id, { fromSeason, language, timeZone })
+      : []),
     ...clauses,
   ];
 }
 
 function checkedBlanks({ blanks, required }: Template, typed: BlankValues): BlankValues {
   const shape = blanks.map((name) => {
-    const schema = blankOf(name).long ? field.longText : field.text(LONGEST_LINE);
+    const text = blankOf(name).long ? field.longText : field.text(LONGEST_LINE);
+    const schema = name === "fromSeason" ? field.matching("invalid_value", /^\d{4}$/) : text;
     return [name, required.includes(name) ? schema : schema.optional()] as const;
   });
   const given = blanks.filter((name) => !isBlank(typed[name])).map((name) => [name, typed[name]] as const);
@@ -173,7 +180,7 @@ export async function compose(read: Reader, composition: Composition, typed: Bla
     signers: template.signers,
     language,
     fields,
-    wording: await wordingOf(read, composition, entries, fields.attendingVet),
+    wording: await wordingOf(read, composition, entries, fields),
   };
 }
 
@@ -191,5 +198,5 @@ export async function wordingFromFields(
     const label = Object.hasOwn(BLANKS, name) ? say(blankOf(name as BlankName).label, language) : name;
     return { label, text, long: text.length > LONGEST_LINE };
   });
-  return wordingOf(read, { clinic, horse, language, template: { kind, wording: ["", ""] } }, entries, undefined);
+  return wordingOf(read, { clinic, horse, language, template: { kind, wording: ["", ""] } }, entries, {});
 }

@@ -24,6 +24,7 @@ const NOTICES: Partial<Record<ClinicDocument["template"], Phrase>> = {
   health_cert: NOT_OFFICIAL,
   insemination_cert: NOT_THE_STUDBOOK,
   foaling_cert: NOT_THE_STUDBOOK,
+  breeding_report: NOT_THE_STUDBOOK,
 };
 
 const PHRASES = {

@@ -28,7 +28,7 @@ const wordingBlock = z.discriminatedUnion("type", [
         .array(z.strictObject({ title: line, grow: z.boolean().optional() }))
         .min(1)
         .max(4),
-      sections: z.array(z.strictObject({ rows: z.array(z.array(line)).max(200) })).length(1),
+      sections: z.array(z.strictObject({ rows: z.array(z.array(z.string())).max(200) })).length(1),
     })
     .refine(
       ({ columns, sections }) => sections.every(({ rows }) => rows.every((row) => row.length === columns.length)),
@@ -42,7 +42,15 @@ export const document = declareEntity(
       horseId: field.id,
       /** Whose paper it is: the horse's main owner when it was drawn up. */
       clientId: field.id.optional(),
-      template: z.enum(["die", "tme", "health_cert", "consent", "insemination_cert", "foaling_cert"]),
+      template: z.enum([
+        "die",
+        "tme",
+        "health_cert",
+        "consent",
+        "insemination_cert",
+        "foaling_cert",
+        "breeding_report",
+      ]),
       /** The built-in template's key, or the id of the clinic's own. */
       templateKey: field.text(40).optional(),
       name: field.text().optional(),

@@ -32,7 +32,7 @@ function checkRevocation(next: ClinicDocument, previous: ClinicDocument, changed
 }
 
 function requireSignatures(document: ClinicDocument): void {
-  // A picture stands for every signature. The server looks for ink in it before it stores a PDF.
+  // A picture stands for every signature. The server has looked for ink in it by now.
   if (document.signatureUri) return;
   const problems: Problem[] = [];
   if (ownerSigns(document)) {
@@ -105,7 +105,7 @@ export const documentsRules: RuleBook = {
   document: {
     defaults: async ({ horseId, template, signedAt, signature, signatureUri }, { read, now }) => ({
       at: signedAt ?? now,
-      signers: template?.endsWith("_cert") ? "vet" : "owner",
+      signers: /_(cert|report)$/.test(template ?? "") ? "vet" : "owner",
       status: (signedAt ?? signature ?? signatureUri) ? "signed" : "draft",
       clientId: horseId && (await read.get("horse", horseId))?.clientId,
     }),

@@ -133,6 +133,19 @@ Yo, {veterinario}, certifico que la yegua {caballo} parió el potro descrito en 
 I, {vet}, certify that the mare {horse} gave birth to the foal described on the date stated. The parentage is that in the records of {clinic}, and does not replace any DNA test that the studbook requires.`,
     ],
   }),
+  attested("breeding_report", {
+    title: ["Informe reproductivo", "Breeding report"],
+    signers: "vet",
+    blanks: ["fromSeason"],
+    required: [],
+    needs: [],
+    wording: [
+      `# Declaración del veterinario
+Yo, {veterinario}, declaro que este informe recoge los registros de cría de la yegua {caballo} que constan hoy en {clinica}. Las fechas previstas son estimaciones, y no garantiza su fertilidad ni que una gestación llegue a término.`,
+      `# Vet's declaration
+I, {vet}, declare that this report gives the breeding records of the mare {horse} that {clinic} holds today. Expected dates are estimates, and it does not guarantee her fertility or that a pregnancy will go to term.`,
+    ],
+  }),
 ];
 
 function reworded(own: Stored<"documentTemplate">, base: Template | undefined): Template {

@@ -41,6 +41,7 @@ export const documentsWords = {
     consent: ["Consentimiento informado", "Informed consent"],
     insemination_cert: ["Certificado de inseminación", "Insemination certificate"],
     foaling_cert: ["Certificado de parto", "Foaling certificate"],
+    breeding_report: ["Informe reproductivo", "Breeding report"],
     owner_and_vet: ["Propietario y veterinario", "Owner and vet"],
     representative: ["Representante", "Representative"],
     draft: ["Borrador", "Draft"],
@@ -52,6 +53,10 @@ export const documentsWords = {
     signature_required: [
       "Falta la firma. Un punto o un trazo mínimo no valen.",
       "The signature is missing. A dot or a tiny stroke does not count.",
+    ],
+    blank_signature_picture: [
+      "La imagen está en blanco, es un punto o aún no se ha subido. Sube antes una firma con POST /media.",
+      "The picture is blank, is a dot or has not been uploaded. Upload a signature with POST /media first.",
     ],
     only_a_vet_signs: ["Esta firma solo la puede poner un veterinario.", "Only a vet can give this signature."],
     invalid_verify_code: ["El código tiene 16 letras o cifras.", "The code has 16 letters or digits."],

@@ -1,58 +1,25 @@
 // The work list: who is next, and why.
-import { byId, groupBy, sortBy } from "../common/lists";
+import { groupBy, sortBy } from "../common/lists";
+import { fold } from "../common/search";
 import { addDays, addMinutes, type Day, dayOf, daysBetween, type Instant, instantAt } from "../common/time";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
-import { type Cycle, dayZero, GESTATION, INDUCIBLE_MM, largestFollicle, type ReproEvent } from "./cycles";
-import { isHourCheck, type Step, type Task } from "./plan";
+import { largestFollicle, LONGEST_CYCLE_DAYS, type ReproEvent } from "./cycles";
+import { isHourCheck, WATCH_MINUTES } from "./firstHours";
+import { isPregnancyCheck, type Step, type Task } from "./plan";
+import type { Phase, Summary } from "./status";
+import { INDUCIBLE_MM, LAST_DAY_TO_FIND_TWINS, synchronyOf } from "./timings";
 
-export type Phase = "resting" | "heat" | "induced" | "dioestrus" | "bred" | "pregnant" | "foaled" | "lost";
-export type BookedStep = Step & { open: boolean };
+/** The most pressing first. */
+const URGENCIES = ["twins", "newbornWatch", "ovulating", "lateFirstCheck", "overdue"] as const;
+export type Urgency = (typeof URGENCIES)[number];
 
-export interface Summary {
-  phase: Phase;
-  /** The day from which the phase is counted. */
-  since: Day;
-  estimated?: boolean;
-  /** Only while she has yet to ovulate. */
-  inducedAt?: Instant;
-  twins?: boolean;
-  twoOvulations?: boolean;
-  last: Pick<ReproEvent, "id" | "kind" | "at" | "method" | "scan" | "pregnancyCheck" | "embryosFound">;
-  steps: BookedStep[];
-}
-
-function phaseOf({ outcome, ovulations, inducedAt, heatFrom }: Cycle): Phase {
-  if (outcome === "empty" || outcome === "flushed") return "resting";
-  if (outcome !== "unbred") return outcome;
-  return ovulations.length > 0 ? "dioestrus" : inducedAt ? "induced" : heatFrom ? "heat" : "resting";
-}
-
-export function summaryOf(cycles: readonly Cycle[], steps: BookedStep[], timeZone: string): Summary | undefined {
-  const cycle = cycles.at(-1);
-  const latest = cycle?.events.at(-1);
-  if (!cycle || !latest) return undefined;
-  const zero = cycle.end ? undefined : dayZero(cycle, timeZone);
-  const { id, kind, at, method, scan, pregnancyCheck, embryosFound } = latest;
-  const summary: Summary = {
-    phase: phaseOf(cycle),
-    since: zero?.day ?? dayOf(cycle.end?.at ?? cycle.heatFrom ?? at, timeZone),
-    estimated: zero?.estimated,
-    inducedAt: cycle.ovulations.length === 0 && !cycle.end && !cycle.diagnosis ? cycle.inducedAt : undefined,
-    twins: cycle.outcome === "pregnant" && cycle.twins,
-    twoOvulations: cycle.outcome === "bred" && cycle.ovulations.length > 1,
-    last: { id, kind, at, method, scan, pregnancyCheck, embryosFound },
-    steps,
-  };
-  // As it will be after storage, which drops what is undefined, so that an unchanged summary compares equal.
-  return JSON.parse(JSON.stringify(summary)) as Summary;
-}
-
-export type Urgency = "twins" | "newbornWatch" | "ovulating" | "overdue";
-const URGENCIES: (Urgency | undefined)[] = ["twins", "newbornWatch", "ovulating", "overdue", undefined];
 /** A heat or a dioestrus says nothing about the mare once a whole cycle has passed unseen. */
 const STALE_AFTER_DAYS = 25;
 const FORGOTTEN_AFTER_DAYS = 30;
+const INDUCED_FOR_MINUTES = 72 * 60;
+/** A mare seen this recently is not offered again in the same round. */
+const ROUND_MINUTES = 180;
 
 export interface BoardRow {
   mare: Stored<"horse">;
@@ -60,6 +27,8 @@ export interface BoardRow {
   phase: Phase;
   /** Of heat from 1; of dioestrus, pregnancy and foaling from 0. */
   day: number;
+  /** What is still to be done, in order. */
+  steps: Step[];
   next?: Step;
   due: boolean;
   urgency?: Urgency;
@@ -76,51 +45,88 @@ export function rowOf(mare: Stored<"horse">, summary: Summary, clock: ReturnType
   const { now, today, opens, closes, forgotten } = clock;
   const days = daysBetween(summary.since, today);
   const cycling = ["heat", "induced", "dioestrus"].includes(summary.phase);
-  const phase = days > (cycling ? STALE_AFTER_DAYS : 450) ? "resting" : summary.phase;
+  const phase = days > (cycling ? STALE_AFTER_DAYS : LONGEST_CYCLE_DAYS) ? "resting" : summary.phase;
   // The start of the foaling window is a date to know, and cannot be late.
   const lapsesAt = (task: Task) =>
-    isHourCheck(task) ? addMinutes(now, -24 * 60) : task === "foalingWatch" ? opens : forgotten;
-  const open = summary.steps.filter(({ open, task, at }) => open && at >= lapsesAt(task));
-  const [next] = sortBy(open, ({ at }) => at);
-  const induced = summary.inducedAt !== undefined && now < addMinutes(summary.inducedAt, 72 * 60);
+    isHourCheck(task) ? addMinutes(now, -WATCH_MINUTES) : task === "foalingWatch" ? opens : forgotten;
+  const steps = sortBy(
+    summary.steps.filter(({ open, task, at }) => open && at >= lapsesAt(task)),
+    ({ at }) => at,
+  );
+  const [next] = steps;
+  const induced = summary.inducedAt !== undefined && now < addMinutes(summary.inducedAt, INDUCED_FOR_MINUTES);
   // An induced mare is seen every day until she ovulates, whatever is booked.
   const due = next !== undefined && (next.at < closes || (induced && summary.last.at < opens));
-  const nearOvulation = induced || (due && phase === "heat" && largestFollicle(summary.last) >= INDUCIBLE_MM);
-  const urgency = open.some(({ task }) => task === "reduceTwins")
-    ? "twins"
-    : open.some(({ task }) => isHourCheck(task))
-      ? "newbornWatch"
-      : nearOvulation
-        ? "ovulating"
-        : next && next.at < opens
-          ? "overdue"
-          : undefined;
-  return { mare, summary, phase, day: phase === "heat" || phase === "induced" ? days + 1 : days, next, due, urgency };
+  const applies: Record<Urgency, boolean> = {
+    twins: steps.some(({ task }) => task === "reduceTwins"),
+    newbornWatch: steps.some(({ task }) => isHourCheck(task)),
+    ovulating: induced || (due && phase === "heat" && largestFollicle(summary.last) >= INDUCIBLE_MM),
+    lateFirstCheck: steps.some(
+      ({ task, at }) => task === "check14" && daysBetween(summary.since, at.slice(0, 10)) > LAST_DAY_TO_FIND_TWINS,
+    ),
+    overdue: next !== undefined && next.at < opens,
+  };
+  const day = phase === "heat" || phase === "induced" ? days + 1 : days;
+  return { mare, summary, phase, day, steps, next, due, urgency: URGENCIES.find((urgency) => applies[urgency]) };
 }
 
-const rank = ({ urgency }: BoardRow) => URGENCIES.indexOf(urgency);
+const rank = ({ urgency }: BoardRow) => (urgency ? URGENCIES.indexOf(urgency) : URGENCIES.length);
+const yardByYard = (rows: readonly BoardRow[]) => [...groupBy(rows, ({ mare }) => mare.yardId).values()].flat();
 
-/** Every active mare with breeding records: those due today first, yard by yard, the most urgent yard leading. */
+/** Every active mare with breeding records. It reads one small record for each, however many seasons she has had. */
 export async function breedingBoard(read: Reader, now: Instant, timeZone: string): Promise<BoardRow[]> {
   const clock = boardClock(now, timeZone);
-  const horses = byId(await read.list("horse"));
-  const rows = (await read.list("mareStatus")).flatMap(({ horseId, summary }) => {
-    const mare = horses.get(horseId);
-    return mare?.status === "active" ? [rowOf(mare, summary, clock)] : [];
-  });
-  const sorted = sortBy(rows, (row) => `${Number(!row.due)}${rank(row)}${row.next?.at ?? "9"}${row.mare.name}`);
-  return [...groupBy(sorted, ({ due, mare }) => `${due}${mare.yardId}`).values()].flat();
+  const statuses = await read.list("mareStatus");
+  const mares = await Promise.all(statuses.map(({ horseId }) => read.get("horse", horseId)));
+  return statuses.flatMap(({ summary }, at) =>
+    mares[at]?.status === "active" ? rowOf(mares[at], summary, clock) : [],
+  );
 }
 
-export const foalingsDue = (rows: readonly BoardRow[]): BoardRow[] =>
-  sortBy(
-    rows.filter(({ phase }) => phase === "pregnant"),
-    ({ day }) => GESTATION.expected - day,
+/** The three ways to read the board. */
+export const BOARD_VIEWS = {
+  /** The most urgent yard leads. */
+  due: (rows) =>
+    yardByYard(
+      sortBy(
+        rows.filter(({ due }) => due),
+        (row) => `${rank(row)}${row.next?.at}${row.mare.name}`,
+      ),
+    ),
+  all: (rows) => yardByYard(sortBy(rows, ({ mare }) => fold(mare.name))),
+  foalings: (rows) =>
+    sortBy(
+      rows.filter(({ phase }) => phase === "pregnant"),
+      ({ day }) => -day,
+    ),
+} satisfies Record<string, (rows: readonly BoardRow[]) => BoardRow[]>;
+
+/** The kind of record that does a step. A vaccine, say, has none. */
+export function eventKindOf(task: Task, phase: Phase): ReproEvent["kind"] | undefined {
+  if (isPregnancyCheck(task)) return "pregnancyCheck";
+  if (task === "flushDue") return "flush";
+  if (task === "nextScan" || task === "foalHeat") return phase === "pregnant" ? "pregnancyCheck" : "cycle";
+}
+
+/** The next mare to examine: at the same yard, and not one that has just been seen. */
+export const nextInRound = (rows: readonly BoardRow[], after: Stored<"horse">, now: Instant): BoardRow | undefined =>
+  BOARD_VIEWS.due(rows).find(
+    ({ mare, summary, next, phase }) =>
+      mare.id !== after.id &&
+      mare.yardId === after.yardId &&
+      next &&
+      eventKindOf(next.task, phase) &&
+      summary.last.at < addMinutes(now, -ROUND_MINUTES),
   );
 
-/** The next mare of the round: at the same yard, and not one that has just been seen. */
-export const nextInRound = (rows: readonly BoardRow[], after: Stored<"horse">, now: Instant): BoardRow | undefined =>
-  rows.find(
-    ({ due, mare, summary }) =>
-      due && mare.id !== after.id && mare.yardId === after.yardId && summary.last.at < addMinutes(now, -180),
-  );
+/** The open mares that could take this embryo today, the best matched first. Prostaglandin rules one out. */
+export function recipientsFor(rows: readonly BoardRow[], embryo: Stored<"embryo">, today: Day) {
+  const zero = addDays(today, -embryo.embryoAgeDays);
+  const fitting = rows
+    .filter(
+      ({ phase, mare, summary }) => phase === "dioestrus" && !summary.prostaglandinOn && mare.id !== embryo.horseId,
+    )
+    .map(({ mare, summary }) => ({ mare, ...synchronyOf(summary.since, zero) }))
+    .filter(({ fit }) => fit !== "unfit");
+  return sortBy(fitting, ({ days }) => Math.abs(days - 1));
+}

@@ -1,10 +1,13 @@
+// What a mare's records give for the blanks of her certificates and her report.
+import { unique } from "../common/lists";
 import { dayOf } from "../common/time";
+import type { BlankValues } from "../documents/blanks";
 import { dotted, formats } from "../language/formats";
 import type { Language } from "../language/phrases";
 import type { Reader } from "../model/rules";
-import { cyclesOf, eventsOfMare, siringOf } from "./cycles";
+import { cyclesOf, eventsOfMare, type ReproEvent, seasonOf } from "./cycles";
 import { breedingWords } from "./describe";
-import { liveFoalsOf } from "./foals";
+import { foalRecordsOf } from "./foals";
 
 interface Wanted {
   templateKey: string;
@@ -14,32 +17,40 @@ interface Wanted {
   timeZone: string;
 }
 
-/** What a mare's records give for the blanks of an insemination or a foaling certificate. */
-export async function certificateValues(
-  read: Reader,
-  mareId: string,
-  { templateKey, refId, language, timeZone }: Wanted,
-) {
-  const kind = templateKey === "insemination_cert" ? "insemination" : templateKey === "foaling_cert" && "foaling";
-  const events = kind ? await eventsOfMare(read, mareId) : [];
-  const event = events.findLast((each) => each.kind === kind && each.id === (refId ?? each.id));
-  if (!event) return {};
+const KINDS: Record<string, ReproEvent["kind"] | undefined> = {
+  insemination_cert: "insemination",
+  foaling_cert: "foaling",
+};
+
+export async function certificateValues(read: Reader, mareId: string, wanted: Wanted): Promise<BlankValues> {
+  const { templateKey, refId, language, timeZone } = wanted;
+  const cycles = cyclesOf(await eventsOfMare(read, mareId));
+  const latest = cycles.at(-1);
+  if (templateKey === "breeding_report") return { fromSeason: latest && String(seasonOf(latest)) };
+  const isWanted = ({ kind, id }: ReproEvent) => kind === KINDS[templateKey] && id === (refId ?? id);
+  const cycle = cycles.findLast(({ events }) => events.some(isWanted));
+  if (!cycle) return {};
+
   const words = breedingWords(language);
-  const day = formats(language).day(dayOf(event.at, timeZone));
-  if (kind === "insemination") {
-    const technique = words.findings({ method: event.method, semen: event.semen });
-    return { servedOn: day, stallion: event.stallionName, technique };
+  const dayIn = ({ at }: ReproEvent) => formats(language).day(dayOf(at, timeZone));
+  const { breedings, end } = cycle;
+  if (templateKey === "insemination_cert" || !end) {
+    // Any insemination of the cycle may be the one that held, so the certificate leaves none out.
+    return {
+      servedOn: unique(breedings.map(dayIn)).join(", "),
+      stallion: words.sire(cycle),
+      technique: unique(breedings.map(({ method, semen }) => words.findings({ method, semen }))).join("; "),
+    };
   }
-  const cycle = cyclesOf(events).find(({ end }) => end === event);
-  const foals = (await Promise.all(liveFoalsOf(event).map(({ id }) => read.get("horse", id)))).filter((foal) => !!foal);
-  const described = foals.map(({ name, sex, coat }) =>
+  const foals = (await foalRecordsOf(read, end)).map(({ name, sex, coat }) =>
     dotted(name, sex && words.t(sex === "mare" ? "filly" : "colt"), coat),
   );
-  const donor = await read.get("horse", cycle?.breedings.at(-1)?.embryoTransfer?.donorId ?? mareId);
+  const transfer = breedings.findLast(({ kind }) => kind === "transfer");
+  const { donorId = "", donorName } = transfer?.embryoTransfer ?? {};
   return {
-    foaledOn: day,
-    foal: described.join("; ") || words.t("stillbirth"),
-    stallion: event.stallionName ?? (cycle && siringOf(cycle)?.stallionName),
-    geneticDam: donor?.id === mareId ? undefined : donor?.name,
+    foaledOn: dayIn(end),
+    foal: foals.join("; ") || words.t("stillbirth"),
+    stallion: end.stallionName ?? words.sire(cycle),
+    geneticDam: transfer && ((await read.get("horse", donorId))?.name ?? donorName ?? words.t("unknownDonor")),
   };
 }

@@ -1,165 +1,63 @@
 // What follows from a change to a mare's events: the difference between what they implied before and imply now.
-import { dequal } from "dequal";
-import { derivedId } from "../common/ids";
 import { byId } from "../common/lists";
-import { refuse } from "../common/refusal";
-import { dayOf, daysBetween } from "../common/time";
-import type { Language } from "../language/phrases";
-import { fill } from "../language/wording";
-import { requireUnused } from "../model/dependents";
-import type { Stored } from "../model/entities";
-import { horseGroup } from "../model/groups";
 import type { RuleContext, Rules, Transition } from "../model/rules";
-import { Staging } from "../model/staging";
-import { changedFields, create, createOrUpdate, remove, update, type Write } from "../model/writes";
-import { type BookedStep, summaryOf } from "./board";
-import { cyclesOf, eventsOfMare, type ReproEvent } from "./cycles";
-import { type FoalFacts, foalsOf } from "./foals";
+import { createOrUpdate, remove, type Write } from "../model/writes";
+import { rebook, type Replanning } from "./bookings";
+import { type Cycle, cyclesOf, eventsOfMare } from "./cycles";
+import { embryoWrites, flushesOf } from "./embryos";
+import { foalWrites } from "./foalRecords";
+import { foalsOf } from "./foals";
 import { statusId } from "./ids";
-import { isHourCheck, planOf, type Step } from "./plan";
-import { firstProtocols } from "../schedule/protocols";
-import { TERMS } from "./terms";
+import { planOf } from "./plan";
+import { summaryOf } from "./status";
 
-/** A booking missed by more than this was skipped, and must not be shown as done. */
-const LATEST_FULFILMENT_DAYS = 7;
-
-interface Context extends Pick<RuleContext, "read" | "clinic"> {
-  language: Language;
-  /** The event just added, which fulfils the bookings that it makes needless. */
-  cause: ReproEvent | undefined;
+/** Her status, then her bookings. */
+async function replan(cycles: readonly Cycle[], replanning: Replanning, context: RuleContext): Promise<Write[]> {
+  const horseId = replanning.mare.id;
+  const status = await context.read.get("mareStatus", statusId(horseId));
+  const { steps, writes } = await rebook(replanning, context);
+  const summary = summaryOf(cycles, steps, context.clinic.timeZone);
+  if (summary) return [createOrUpdate("mareStatus", status, { id: statusId(horseId), horseId, summary }), ...writes];
+  return status ? [remove("mareStatus", status), ...writes] : writes;
 }
 
-/** Takes back a foal that was recorded by mistake, unless someone has since recorded anything about it. */
-async function withdrawFoal(foal: Stored<"horse">, { read }: Context): Promise<Write[]> {
-  const rest = new Staging(read);
-  const automatic = [
-    ...(await read.list("appointment", horseGroup(foal.id)))
-      .filter(({ status }) => status !== "in_progress")
-      .map((record) => ["appointment", record] as const),
-    ...(await read.list("protocol"))
-      .filter(({ horseId }) => horseId === foal.id)
-      .map((record) => ["protocol", record] as const),
-  ];
-  for (const [entity, previous] of automatic) rest.stage({ entity, id: previous.id, previous, next: undefined });
-  await requireUnused(rest, "horse", foal.id, horseGroup(foal.id)).catch(() =>
-    refuse("foal_has_records", undefined, { horse: foal.name }),
-  );
-  return [...automatic.map(([entity, record]) => remove(entity, record)), remove("horse", foal)];
-}
+const stepsOnBoard = async ({ read }: RuleContext, mareId: string) =>
+  (await read.get("mareStatus", statusId(mareId)))?.summary.steps ?? [];
 
-async function foalWrites(mare: Stored<"horse">, before: FoalFacts[], after: FoalFacts[], context: Context) {
-  const { read, language } = context;
-  const [earlier, later] = [byId(before), byId(after)];
-  const complete = async (facts: FoalFacts) => {
-    const dam = (facts.damId && (await read.get("horse", facts.damId))) || mare;
-    const name = fill(TERMS.foalOf, language, { dam: dam.name.slice(0, 90), year: facts.birthDate.slice(0, 4) });
-    const isSecond = after.find(({ birthDate }) => birthDate === facts.birthDate)?.id !== facts.id;
-    return {
-      ...facts,
-      name: facts.name ?? (isSecond ? `${name} (2)` : name),
-      clientId: facts.clientId ?? dam.clientId,
-    };
-  };
-  const writes: Write[] = [];
-  for (const { id } of before.filter((facts) => !later.has(facts.id))) {
-    const foal = await read.get("horse", id);
-    if (foal) writes.push(...(await withdrawFoal(foal, context)));
-  }
-  for (const facts of after) {
-    const known = earlier.get(facts.id);
-    if (dequal(known, facts)) continue;
-    const [foal, wanted] = [await read.get("horse", facts.id), await complete(facts)];
-    if (!known && !foal) {
-      writes.push(create("horse", { ...wanted, yardId: mare.yardId }), ...firstProtocols(facts.id, facts.birthDate));
-    } else if (known && foal) {
-      // Only what the correction changes, and never over what someone has since typed on the foal's own record.
-      const implied: Record<string, unknown> = await complete(known);
-      const corrected = Object.entries(changedFields(implied, wanted)).filter(
-        ([field]) => field === "birthDate" || (foal as Record<string, unknown>)[field] === implied[field],
-      );
-      writes.push(update("horse", foal, Object.fromEntries(corrected)));
-    }
-  }
-  return writes;
-}
-
-async function bookings(mare: Stored<"horse">, before: Step[], after: Step[], context: Context) {
-  const { read, clinic, language, cause } = context;
-  const [earlier, later] = [byId(before), byId(after)];
-  const find = ({ id, horseId }: Step) => read.get("appointment", id, horseGroup(horseId));
-  const writes: Write[] = [];
-  for (const step of before.filter(({ id }) => !later.has(id))) {
-    const booked = await find(step);
-    if (booked?.status !== "scheduled") continue;
-    const early = cause && daysBetween(dayOf(cause.at, clinic.timeZone), dayOf(booked.start, clinic.timeZone));
-    const onTime = early !== undefined && early <= 0 && early >= -LATEST_FULFILMENT_DAYS;
-    const fulfilled = onTime && cause?.kind !== "loss" && !/^ehv|^boost|^ident/.test(step.task);
-    writes.push(update("appointment", booked, { status: fulfilled ? "done" : "cancelled" }));
-  }
-  const steps: BookedStep[] = [];
-  for (const step of after) {
-    const [known, booked] = [earlier.get(step.id), await find(step)];
-    // A booking that the vet moved or closed by hand stays so, until the dates behind it change.
-    const stands = known?.at === step.at || (known && booked && booked.status !== "scheduled");
-    if (stands || isHourCheck(step.task)) {
-      steps.push(isHourCheck(step.task) ? { ...step, open: true } : asBooked(step, booked));
-      continue;
-    }
-    steps.push({ ...step, open: true });
-    writes.push(
-      createOrUpdate("appointment", booked, {
-        id: step.id,
-        horseId: step.horseId,
-        start: step.at,
-        durationMin: 15,
-        status: "scheduled",
-        type: fill(TERMS[step.task], language),
-        visitId: derivedId("breeding-round", mare.yardId ?? mare.id, step.at),
-      }),
-    );
-  }
-  return { writes, steps };
-}
-
-const asBooked = (step: Step, booked: Stored<"appointment"> | undefined): BookedStep => ({
-  ...step,
-  at: booked?.start ?? step.at,
-  open: booked?.status === "scheduled" || booked?.status === "in_progress",
-});
-
-export async function mareConsequences({ id, previous, next }: Transition<"reproEvent">, rules: RuleContext) {
-  const { read, clinic } = rules;
-  const context = { read, clinic, language: (next ?? previous)?.language ?? "es", cause: previous ? undefined : next };
-  const { timeZone } = clinic;
-  const mareId = (next ?? previous)?.mareId;
-  const mare = mareId ? await read.get("horse", mareId) : undefined;
+export async function mareConsequences(change: Transition<"reproEvent">, context: RuleContext): Promise<Write[]> {
+  const { id, previous, next } = change;
+  const { read } = context;
+  const { timeZone } = context.clinic;
+  const { mareId, kind, language = "es" } = next ?? previous ?? {};
+  const mare = mareId && kind !== "stallionCollection" ? await read.get("horse", mareId) : undefined;
   if (!mare) return [];
   const events = await eventsOfMare(read, mare.id);
   const before = cyclesOf([...events.filter((event) => event.id !== id), ...(previous ? [previous] : [])]);
   const after = cyclesOf(events);
-  const foals = await foalWrites(mare, foalsOf(mare.id, before, timeZone), foalsOf(mare.id, after, timeZone), context);
-  const booked = await bookings(mare, planOf(mare.id, before, timeZone), planOf(mare.id, after, timeZone), context);
-  const status = await read.get("mareStatus", statusId(mare.id));
-  const summary = summaryOf(after, booked.steps, timeZone);
-  const standing = summary
-    ? [createOrUpdate("mareStatus", status, { id: statusId(mare.id), horseId: mare.id, summary })]
-    : status
-      ? [remove("mareStatus", status)]
-      : [];
-  return [...standing, ...foals, ...booked.writes];
+  const both = <T>(implied: (cycles: Cycle[]) => T) => [implied(before), implied(after)] as const;
+  const foals = both((cycles) => foalsOf(mare.id, cycles, timeZone));
+  const plans = both((cycles) => planOf(mare.id, cycles, timeZone));
+  const standing = await stepsOnBoard(context, mare.id);
+  return [
+    ...(await foalWrites(read, mare, foals, language)),
+    ...(await embryoWrites(read, mare.id, both(flushesOf))),
+    ...(await replan(after, { mare, plans, standing, cause: previous ? undefined : next, language }, context)),
+  ];
 }
 
-/** The board follows the agenda when a booking is moved, finished or cancelled there. */
-export const boardFollowsAgenda: Rules<"appointment"> = {
-  async follow({ id, previous, next }, { read }) {
-    if (!previous) return [];
-    const horse = await read.get("horse", previous.horseId);
-    for (const mareId of [previous.horseId, horse?.carrierId ?? horse?.damId]) {
-      const status = mareId ? await read.get("mareStatus", statusId(mareId)) : undefined;
-      if (!status?.summary.steps.some((step) => step.id === id)) continue;
-      const steps = status.summary.steps.map((step) => (step.id === id ? asBooked(step, next) : step));
-      return [update("mareStatus", status, { summary: { ...status.summary, steps } })];
-    }
-    return [];
+/** Two records of one mare have become one history, which needs one status and one set of bookings. */
+export const mergedMares: Rules<"recordMerge"> = {
+  async follow({ previous, next }, context) {
+    const { read, clinic } = context;
+    const stray = next && !previous ? await read.get("mareStatus", statusId(next.mergedId)) : undefined;
+    const mare = stray && (await read.get("horse", stray.horseId));
+    if (!stray || !mare) return [];
+    const events = await eventsOfMare(read, mare.id);
+    const cycles = cyclesOf(events);
+    const plan = planOf(mare.id, cycles, clinic.timeZone);
+    const standing = [...(await stepsOnBoard(context, mare.id)), ...stray.summary.steps];
+    const plans = [standing.map((step) => byId(plan).get(step.id) ?? step), plan] as const;
+    const language = events.at(-1)?.language ?? "es";
+    return [remove("mareStatus", stray), ...(await replan(cycles, { mare, plans, standing, language }, context))];
   },
 };

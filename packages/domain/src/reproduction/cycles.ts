@@ -1,10 +1,11 @@
 // A mare's cycles and pregnancies, worked out from her events in order of time, whatever order they were entered in.
 import { sortBy, unique } from "../common/lists";
-import { addDays, addMinutes, type Day, DAY_MS, dayOf, daysBetween, type Instant } from "../common/time";
+import { addDays, type Day, DAY_MS, dayOf, daysBetween, type Instant } from "../common/time";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { EVENT_KINDS, SIDES } from "./details";
+import { FIRST_CHECK_DAY, INDUCIBLE_MM, USUAL_EMBRYO_AGE_DAYS } from "./timings";
 
 export type ReproEvent = Stored<"reproEvent">;
 export type Side = (typeof SIDES)[number];
@@ -15,6 +16,8 @@ export interface Ovulation {
   /** The last scan that still showed the follicle. */
   after?: Instant;
   seenAt: Instant;
+  /** Only its corpus luteum was seen, so it may be days old. */
+  inferred?: true;
 }
 
 export interface Cycle {
@@ -22,6 +25,8 @@ export interface Cycle {
   outcome: Outcome;
   heatFrom?: Instant;
   inducedAt?: Instant;
+  /** The latest dose since she ovulated. */
+  prostaglandinAt?: Instant;
   ovulations: Ovulation[];
   breedings: ReproEvent[];
   /** The first check that found her pregnant. */
@@ -31,14 +36,12 @@ export interface Cycle {
   end?: ReproEvent;
 }
 
-export const GESTATION = { earliest: 320, expected: 340, latest: 370, viable: 300, embryonic: 40 };
-export const INDUCIBLE_MM = 35;
-const CYCLE_DAYS = 21;
-const DIOESTRUS_DAYS = 15;
+/** No gestation lasts this long, so a later event is about something else. */
+export const LONGEST_CYCLE_DAYS = 450;
+const OVULATORY_MM = 30;
 const SECOND_OVULATION_DAYS = 4;
 const LONGEST_GAP_IN_HEAT_DAYS = 10;
-const FIRST_CHECK_DAY = 14;
-/** Before this day an empty scan proves nothing. */
+/** Before this day neither an empty scan nor a sign of heat proves that she is open. */
 const EARLIEST_DIAGNOSIS_DAY = 10;
 
 export const inOrder = (events: readonly ReproEvent[]): ReproEvent[] =>
@@ -48,7 +51,11 @@ export const inOrder = (events: readonly ReproEvent[]): ReproEvent[] =>
   );
 
 export const eventsOfMare = async (read: Reader, mareId: string): Promise<ReproEvent[]> =>
-  inOrder((await read.list("reproEvent", horseGroup(mareId))).filter((event) => event.mareId === mareId));
+  inOrder(
+    (await read.list("reproEvent", horseGroup(mareId))).filter(
+      (event) => event.mareId === mareId && event.kind !== "stallionCollection",
+    ),
+  );
 
 export const largestFollicle = ({ scan }: Pick<ReproEvent, "scan">): number =>
   Math.max(0, ...SIDES.flatMap((side) => scan?.[side]?.follicles ?? []));
@@ -74,12 +81,15 @@ function startsNewCycle(cycle: Cycle, event: ReproEvent): boolean {
   // A positive check overrules an earlier negative one, but an end after that stands.
   if (cycle.end) return !(cycle.outcome === "empty" && isPositive(event));
   const age = elapsedDays((cycle.breedings.at(-1) ?? cycle.events[0]).at, event.at);
-  if (age > 450) return true;
+  if (age > LONGEST_CYCLE_DAYS) return true;
   if (cycle.outcome === "pregnant") return isBreeding(event);
   if (event.kind === "transfer") return cycle.breedings.length > 0 && age > SECOND_OVULATION_DAYS;
   if (!isActive(event)) return false;
   const [ovulation] = cycle.ovulations;
-  if (ovulation) return elapsedDays(ovulation.seenAt, event.at) > SECOND_OVULATION_DAYS;
+  // Oedema or a large follicle in a bred mare's first days must not cancel her pregnancy check.
+  const mayHold = cycle.outcome === "bred" && event.kind === "cycle" && !cycle.prostaglandinAt;
+  const quietDays = mayHold ? EARLIEST_DIAGNOSIS_DAY : SECOND_OVULATION_DAYS;
+  if (ovulation) return elapsedDays(ovulation.seenAt, event.at) > quietDays;
   return elapsedDays((cycle.events.findLast(isActive) ?? cycle.events[0]).at, event.at) > LONGEST_GAP_IN_HEAT_DAYS;
 }
 
@@ -89,14 +99,21 @@ function close(cycle: Cycle, outcome: Outcome, end: ReproEvent) {
 
 function takeScan(cycle: Cycle, event: ReproEvent) {
   if (event.scan?.actions.includes("induction")) cycle.inducedAt ??= event.at;
-  const after = cycle.events.findLast((other) => other.scan && other !== event)?.at;
+  const previous = cycle.events.findLast((other) => other.scan && other !== event);
+  const after = previous?.at;
   for (const side of SIDES) {
     // The same fresh ovulation may be noted on two days running.
     const known = cycle.ovulations.filter((ovulation) => ovulation.side === side).length;
     for (let count = known; count < ovulationsOn(event, side); count++) {
       cycle.ovulations.push({ side, after, seenAt: event.at });
     }
+    const [was, is] = [previous?.scan?.[side], event.scan?.[side]];
+    const hadFollicle = !was?.structure && was?.follicles.some((size) => size >= OVULATORY_MM);
+    if (known === 0 && cycle.heatFrom && hadFollicle && is?.structure === "corpusLuteum") {
+      cycle.ovulations.push({ side, after, seenAt: event.at, inferred: true });
+    }
   }
+  if (cycle.ovulations.length > 0 && event.scan?.actions.includes("prostaglandin")) cycle.prostaglandinAt = event.at;
 }
 
 function takeCheck(cycle: Cycle, event: ReproEvent) {
@@ -144,9 +161,14 @@ export function dayZero(cycle: Cycle, timeZone: string): { day: Day; estimated: 
     estimated,
   });
   const bred = cycle.breedings.at(-1);
-  if (bred?.kind === "transfer") return before(bred.at, bred.embryoTransfer?.ageDays ?? 8, false);
-  if (cycle.ovulations[0]) return before(cycle.ovulations[0].seenAt, 0, false);
+  if (bred?.kind === "transfer") return before(bred.at, bred.embryoTransfer?.ageDays ?? USUAL_EMBRYO_AGE_DAYS, false);
+  const [ovulation] = cycle.ovulations;
+  if (ovulation && !ovulation.inferred) return before(ovulation.seenAt, 0, false);
   if (bred) return before(bred.at, 0, true);
+  if (ovulation) {
+    const { after, seenAt } = ovulation;
+    return before(seenAt, Math.round(elapsedDays(after ?? seenAt, seenAt) / 2), true);
+  }
   const { diagnosis } = cycle;
   return diagnosis && before(diagnosis.at, diagnosis.pregnancyCheck?.daysPregnant ?? FIRST_CHECK_DAY, true);
 }
@@ -156,23 +178,6 @@ export function lengthOf(cycle: Cycle, timeZone: string): number | undefined {
   const zero = dayZero(cycle, timeZone);
   return zero && cycle.end && daysBetween(zero.day, dayOf(cycle.end.at, timeZone));
 }
-
-export const foalingWindow = (zero: Day) => ({
-  from: addDays(zero, GESTATION.earliest),
-  expected: addDays(zero, GESTATION.expected),
-  to: addDays(zero, GESTATION.latest),
-});
-
-export const nextHeat = (ovulation: Day) => ({
-  heat: addDays(ovulation, DIOESTRUS_DAYS),
-  ovulation: addDays(ovulation, CYCLE_DAYS),
-});
-
-/** In elapsed hours, which is not the same as on the clock when it changes in March. */
-export const ovulationWindow = (inducedAt: Instant) => ({
-  from: addMinutes(inducedAt, 36 * 60),
-  to: addMinutes(inducedAt, 48 * 60),
-});
 
 export const stallionKey = (event: Pick<ReproEvent, "stallionId" | "stallionName">): string | undefined =>
   event.stallionId || event.stallionName?.trim().toLowerCase();
@@ -184,8 +189,10 @@ export const siringOf = ({ breedings }: Cycle): ReproEvent | undefined =>
 /** The year of breeding, to which a foal is credited. */
 export const seasonOf = (cycle: Cycle): number => Number((cycle.breedings[0] ?? cycle.events[0]).at.slice(0, 4));
 
-/** Days by which the recipient ovulated after the donor. */
-export function synchronyOf(recipientOvulation: Day, embryoDayZero: Day) {
-  const days = daysBetween(embryoDayZero, recipientOvulation);
-  return { days, fit: days >= 0 && days <= 2 ? "ideal" : days === -1 || days === 3 ? "usable" : "unfit" } as const;
-}
+/** She was inseminated to give an embryo, and has not turned out to be carrying it herself. */
+export const isDonorCycle = ({ outcome, breedings, diagnosis }: Cycle): boolean =>
+  outcome === "flushed" || (!diagnosis && outcome !== "foaled" && breedings.some(({ semen }) => semen?.forFlush));
+
+/** Whoever pays for a transfer goes on paying for that pregnancy. */
+export const payerOf = (cycle: Cycle | undefined): string | undefined =>
+  cycle?.end ? undefined : cycle?.breedings.at(-1)?.payerId;

@@ -1,20 +1,25 @@
 // Breeding records in a line of words, for screens and papers alike.
+import { unique } from "../common/lists";
 import { dotted, formats } from "../language/formats";
 import type { Language } from "../language/phrases";
 import { translator, wordFor } from "../language/wording";
 import type { Stored } from "../model/entities";
 import type { BoardRow } from "./board";
-import { type Cycle, GESTATION, lengthOf, type ReproEvent, siringOf } from "./cycles";
+import { type Cycle, lengthOf, type ReproEvent, siringOf } from "./cycles";
 import { SIDES } from "./details";
 import { iggVerdict } from "./foals";
 import { DOSE_TARGETS, dosesOf } from "./semen";
 import { TERMS } from "./terms";
+import { GESTATION } from "./timings";
 
 export function breedingWords(language: Language) {
   const t = translator(TERMS, language);
   const { number } = formats(language);
   const listed = (value: string | undefined) => value && wordFor("value", value, language);
   const amount = (value: number | undefined, unit: string) => value !== undefined && `${number(value)} ${unit}`;
+  /** Kept on one line, since "1 / 3 / 2" means nothing in pieces. */
+  const place = (tankPlace: string | undefined) => tankPlace && t("inTank", { tankPlace }).replaceAll(" ", "\u00a0");
+  const iggOf = (igg: number) => `${t(iggVerdict(igg))} (${igg} mg/dL)`;
 
   function ovaries(scan: NonNullable<ReproEvent["scan"]>) {
     return SIDES.map((side) => {
@@ -45,6 +50,7 @@ export function breedingWords(language: Language) {
       amount(semen?.progressive, "%"),
       semen?.deepHorn && t("deepHorn"),
       embryosFound !== undefined && t("embryos", { count: embryosFound }),
+      embryoTransfer?.donorName && t("donorOf", embryoTransfer),
       embryoTransfer && t("embryoOfDays", { days: embryoTransfer.ageDays }),
       check && t(check.finding),
       amount(check?.vesicleMm, "mm"),
@@ -53,7 +59,7 @@ export function breedingWords(language: Language) {
       birth?.ease && t(birth.ease),
       ...(birth?.foals ?? []).flatMap(({ alive, sex, igg }) => [
         t(!alive ? "stillbirth" : sex === "mare" ? "filly" : sex ? "colt" : "liveborn"),
-        igg !== undefined && `${t(iggVerdict(igg))} (${igg} mg/dL)`,
+        igg !== undefined && iggOf(igg),
       ]),
       amount(ejaculate?.volumeMl, "mL"),
       ejaculate &&
@@ -64,13 +70,20 @@ export function breedingWords(language: Language) {
     );
   }
 
+  function sire(cycle: Cycle): string | undefined {
+    const names = unique(cycle.breedings.map(({ stallionName }) => stallionName ?? "?"));
+    return names.length === 0 || siringOf(cycle)
+      ? siringOf(cycle)?.stallionName
+      : `${names.join(" / ")} (${t("sireUncertain")})`;
+  }
+
   function outcome(cycle: Cycle, timeZone: string): string {
     const days = lengthOf(cycle, timeZone);
-    const loss =
-      (days ?? 0) < GESTATION.embryonic ? "embryoLoss" : days! < GESTATION.viable ? "abortion" : "stillbirth";
+    const reached = (day: number) => days !== undefined && days >= day;
+    const loss = reached(GESTATION.viable) ? "stillbirth" : reached(GESTATION.embryonic) ? "abortion" : "embryoLoss";
     return dotted(
       t(cycle.outcome === "lost" ? loss : `outcome_${cycle.outcome}`),
-      cycle.breedings.length > 0 && (siringOf(cycle) ? siringOf(cycle)?.stallionName : t("sireUncertain")),
+      sire(cycle),
       days !== undefined && ["lost", "foaled"].includes(cycle.outcome) && t("gestation", { days }),
     );
   }
@@ -79,6 +92,9 @@ export function breedingWords(language: Language) {
     t,
     findings,
     outcome,
+    sire,
+    place,
+    igg: iggOf,
     kind: ({ kind }: Pick<ReproEvent, "kind">) =>
       (kind === "transfer" ? wordFor("field", "embryoTransfer", language) : listed(kind)) ?? kind,
     state: ({ phase, day, summary }: BoardRow) =>
@@ -90,7 +106,7 @@ export function breedingWords(language: Language) {
         listed(embryo.embryoStage),
         embryo.embryoGrade !== undefined && t("gradeOf", { grade: embryo.embryoGrade }),
         embryo.embryoOrigin === "icsi" && listed("icsi"),
-        embryo.tankPlace,
+        place(embryo.tankPlace),
       ),
   };
 }

@@ -1,6 +1,7 @@
 // What each kind of breeding event records. Forms parse with these, so a problem lands on its own field.
 import { z } from "zod";
 import * as field from "../common/fields";
+import { USUAL_EMBRYO_AGE_DAYS } from "./timings";
 
 export const COVER_METHODS = ["natural", "ai_fresh", "ai_chilled", "ai_frozen"] as const;
 export const TRANSFER_METHODS = ["et_fresh", "et_chilled", "et_frozen"] as const;
@@ -30,10 +31,13 @@ export const STRAW_REASONS = ["straws_in", "straws_used", "straws_shipped", "str
 export const DISEASES = ["viral_arteritis", "contagious_metritis", "infectious_anaemia"] as const;
 
 export const percentage = field.number(1, 0, 100);
+export const EMBRYO_AGES = { min: 5, max: 12 };
+export const embryoAge = field.integer(EMBRYO_AGES.min, EMBRYO_AGES.max);
+export const MOST_FOLLICLES = 6;
 const flag = z.boolean().optional();
 
 const ovary = z.strictObject({
-  follicles: z.array(field.integer(1, 120)).max(6).default([]),
+  follicles: z.array(field.integer(1, 120)).max(MOST_FOLLICLES).default([]),
   soft: flag,
   structure: z.enum(STRUCTURES).optional(),
 });
@@ -66,8 +70,10 @@ export const semenDetails = z.strictObject({
 
 export const transferDetails = z.strictObject({
   donorId: field.id.optional(),
+  /** All that is known of a donor who is not a patient, or whom the reader cannot see. */
+  donorName: field.text().optional(),
   embryoId: field.id.optional(),
-  ageDays: field.integer(5, 12).default(8),
+  ageDays: embryoAge.default(USUAL_EMBRYO_AGE_DAYS),
 });
 
 export const checkDetails = z.strictObject({
@@ -97,6 +103,8 @@ export const birthDetails = z.strictObject({
   stood: field.integer(0, 4320).optional(),
   suckled: field.integer(0, 4320).optional(),
   placenta: field.integer(0, 4320).optional(),
+  /** The checks that were met, with no exact time. */
+  inTime: z.array(z.enum(HOUR_CHECKS)).max(HOUR_CHECKS.length).optional(),
   placentaIncomplete: flag,
   meconium: flag,
   navel: flag,

@@ -4,9 +4,9 @@ import { LANGUAGES } from "../language/phrases";
 import { declareEntity, horseAudience } from "../model/declaration";
 import { horseGroup } from "../model/groups";
 import { CLINICAL_READERS, type Grant } from "../team/roles";
-import type { Summary } from "./board";
 import * as details from "./details";
-import { EMBRYO_BANK, OPEN_ORDERS, seasonGroup, strawGroup } from "./groups";
+import { EMBRYO_BANK, isOpenOrder, OPEN_ORDERS, seasonGroup, strawGroup } from "./groups";
+import type { Summary } from "./status";
 
 const BREEDERS: readonly Grant[] = ["breeding"];
 
@@ -23,6 +23,8 @@ export const reproEvent = declareEntity(
       method: z.enum([...details.COVER_METHODS, ...details.TRANSFER_METHODS]).optional(),
       ...stallion,
       at: field.instant,
+      /** When it was typed in. Steps that were already past by then are not put in the agenda. */
+      enteredAt: field.instant.optional(),
       result: field.longText.optional(),
       /** Of the bookings and the provisional foal's name that follow from it. */
       language: z.enum(LANGUAGES).optional(),
@@ -30,6 +32,8 @@ export const reproEvent = declareEntity(
       enteredInError: z.boolean().optional(),
       nextScanHours: field.integer(1, 2400).optional(),
       foalOwnerId: field.id.optional(),
+      /** Who pays for a transfer and its pregnancy, in place of the recipient's owners. */
+      payerId: field.id.optional(),
       scan: details.scanDetails.optional(),
       semen: details.semenDetails.optional(),
       embryosFound: field.integer(0, 6).optional(),
@@ -41,12 +45,12 @@ export const reproEvent = declareEntity(
   },
   {
     read: CLINICAL_READERS,
-    restricted: { foalOwnerId: ["staff"] },
+    restricted: { foalOwnerId: ["staff"], payerId: ["staff"] },
     write: BREEDERS,
     deletable: true,
     // A foaling derives its id, so two offline phones make one foal.
     idempotent: "reviewed",
-    references: { mareId: "horse", stallionId: "horse", foalOwnerId: "client" },
+    references: { mareId: "horse", stallionId: "horse", foalOwnerId: "client", payerId: "client" },
     audience: ({ mareId, stallionId }) => ({ horseId: mareId ?? stallionId }),
     groups: ({ mareId, stallionId, at }) => [
       mareId && horseGroup(mareId),
@@ -71,7 +75,7 @@ export const embryo = declareEntity(
       flushId: field.id.optional(),
       at: field.instant,
       embryoOrigin: z.enum(["flush", "icsi"]).default("flush"),
-      embryoAgeDays: field.integer(5, 12),
+      embryoAgeDays: details.embryoAge,
       embryoStage: z.enum(details.EMBRYO_STAGES).optional(),
       embryoGrade: field.integer(1, 4).optional(),
       sizeMicrons: field.integer(50, 5000).optional(),
@@ -79,7 +83,7 @@ export const embryo = declareEntity(
       tankPlace: field.text().optional(),
       embryoDiscarded: z.boolean().optional(),
     },
-    derived: { transferId: field.id.optional() },
+    derived: { transferId: field.id.optional(), recipientId: field.id.optional() },
   },
   {
     read: CLINICAL_READERS,
@@ -110,10 +114,7 @@ export const semenOrder = declareEntity(
     deletable: true,
     references: { horseId: "horse", stallionId: "horse" },
     audience: horseAudience,
-    groups: ({ horseId, status }) => [
-      horseGroup(horseId),
-      status !== "semen_used" && status !== "cancelled" && OPEN_ORDERS,
-    ],
+    groups: (order) => [horseGroup(order.horseId), isOpenOrder(order) && OPEN_ORDERS],
   },
 );
 

@@ -1,7 +1,8 @@
 // A season's results. Cycles are counted, not inseminations, and twins are one pregnancy.
 import { byId, groupBy, sortBy, unique } from "../common/lists";
+import { addMonths, type Day } from "../common/time";
 import type { Reader } from "../model/rules";
-import { type Cycle, cyclesOf, seasonOf, siringOf } from "./cycles";
+import { type Cycle, cyclesOf, isDonorCycle, seasonOf, siringOf, stallionKey } from "./cycles";
 import { liveFoalsOf } from "./foals";
 import { seasonGroup } from "./groups";
 
@@ -17,12 +18,10 @@ const share = <T>(items: readonly T[], counts: (item: T) => unknown): Ratio => [
   items.length,
 ];
 const isTransfer = ({ breedings }: Cycle) => breedings[0]?.kind === "transfer";
-const isForFlush = ({ outcome, breedings }: Cycle) =>
-  outcome === "flushed" || (outcome === "bred" && breedings[0]?.semen?.forFlush);
 const held = ({ diagnosis, outcome }: Cycle) => Boolean(diagnosis) || outcome === "foaled" || outcome === "lost";
 
 export function figuresOf(cycles: readonly SeasonCycle[]) {
-  const bred = cycles.filter((cycle) => cycle.breedings.length > 0 && !isForFlush(cycle));
+  const bred = cycles.filter((cycle) => cycle.breedings.length > 0 && !isDonorCycle(cycle));
   const known = bred.filter(({ outcome }) => outcome !== "bred");
   const pregnancies = known.filter(held);
   const mares = [...groupBy(bred, ({ mareId }) => mareId).values()];
@@ -49,6 +48,9 @@ export const percentOf = ([part, whole]: Ratio): number | undefined =>
 export const quotientOf = ([part, whole]: Ratio): number | undefined =>
   whole === 0 ? undefined : Math.round((part * 100) / whole) / 100;
 
+/** Breeding starts in February, so in January the season of interest is the last one. */
+export const currentSeason = (today: Day): number => Number(addMonths(today, -1).slice(0, 4));
+
 /** The cycles bred in one year. Their outcomes may lie in the next. */
 export async function cyclesOfSeason(read: Reader, year: number): Promise<SeasonCycle[]> {
   const horses = byId(await read.list("horse"));
@@ -63,7 +65,7 @@ export async function cyclesOfSeason(read: Reader, year: number): Promise<Season
 }
 
 export const BREAKDOWNS = {
-  stallion: (cycle: SeasonCycle) => siringOf(cycle)?.stallionName,
+  stallion: (cycle: SeasonCycle) => stallionKey(siringOf(cycle) ?? {}),
   method: ({ breedings }: SeasonCycle) => breedings.at(-1)?.method,
   yard: ({ yardId }: SeasonCycle) => yardId,
 };
@@ -71,6 +73,7 @@ export const BREAKDOWNS = {
 export function figuresBy(cycles: readonly SeasonCycle[], breakdown: keyof typeof BREAKDOWNS) {
   const groups = Array.from(groupBy<SeasonCycle, string | undefined>(cycles, BREAKDOWNS[breakdown]), ([key, own]) => ({
     key,
+    stallionName: own[0] && siringOf(own[0])?.stallionName,
     mares: unique(own.map(({ mareId }) => mareId)).length,
     figures: figuresOf(own),
   }));

@@ -1,6 +1,7 @@
 import { derivedId } from "../common/ids";
 import { type Day, dayOf } from "../common/time";
 import type { Stored } from "../model/entities";
+import type { Reader } from "../model/rules";
 import { type Cycle, type ReproEvent, siringOf } from "./cycles";
 
 export const liveFoalsOf = (foaling: ReproEvent) =>
@@ -8,7 +9,18 @@ export const liveFoalsOf = (foaling: ReproEvent) =>
     .map((foal, index) => ({ ...foal, id: derivedId("foal", foaling.id, String(index)) }))
     .filter(({ alive }) => alive);
 
-export type FoalFacts = Partial<Stored<"horse">> & { id: string; birthDate: Day };
+export async function foalRecordsOf(read: Reader, foaling: ReproEvent): Promise<Stored<"horse">[]> {
+  const foals = await Promise.all(liveFoalsOf(foaling).map(({ id }) => read.get("horse", id)));
+  return foals.filter((foal) => foal !== undefined);
+}
+
+export type FoalFacts = Partial<Stored<"horse">> & { id: string; birthDate: Day; outsideDam?: string };
+
+/** The name of a donor who is not a patient. */
+export function outsideDonorOf({ breedings }: Cycle): string | undefined {
+  const { donorId, donorName } = breedings.at(-1)?.embryoTransfer ?? {};
+  return donorId ? undefined : donorName;
+}
 
 /** What the mare's events say about each of her live foals. */
 export function foalsOf(mareId: string, cycles: readonly Cycle[], timeZone: string): FoalFacts[] {
@@ -18,6 +30,7 @@ export function foalsOf(mareId: string, cycles: readonly Cycle[], timeZone: stri
     const transfer = cycle.breedings.findLast(({ kind }) => kind === "transfer");
     const parents = {
       damId: transfer ? transfer.embryoTransfer?.donorId : mareId,
+      outsideDam: outsideDonorOf(cycle),
       carrierId: transfer && mareId,
       sireId: foaling.stallionId ?? (foaling.stallionName ? undefined : siringOf(cycle)?.stallionId),
       clientId: foaling.foalOwnerId ?? transfer?.foalOwnerId,

@@ -5,3 +5,4 @@ export const strawGroup = (lotId: string) => `straws:${lotId}`;
 export const EMBRYO_BANK = "embryo-bank";
 /** Chilled semen not yet used or cancelled. */
 export const OPEN_ORDERS = "semen-orders";
+export const isOpenOrder = ({ status }: { status: string }) => status !== "semen_used" && status !== "cancelled";

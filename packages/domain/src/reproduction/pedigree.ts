@@ -2,22 +2,25 @@ import { refuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
 import type { Reader, Rules } from "../model/rules";
 import { cyclesOf, eventsOfMare, siringOf } from "./cycles";
-import { liveFoalsOf } from "./foals";
+import { liveFoalsOf, outsideDonorOf } from "./foals";
 
 type Horse = Stored<"horse">;
-const PARENTS = ["damId", "sireId", "carrierId"] as const;
+export const PARENTS = ["sireId", "damId", "carrierId"] as const;
 
 export const offspringOf = (horses: readonly Horse[], id: string): Horse[] =>
   horses.filter((horse) => PARENTS.some((field) => horse[field] === id));
 
-/** A sire who is not a patient is known only by his name, in the records of the mare who gave birth. */
-export async function outsideSireOf(read: Reader, foal: Horse): Promise<string | undefined> {
+/** A parent who is not a patient is known only by name, in the records of the mare who gave birth. */
+export async function outsideParentsOf(read: Reader, foal: Horse): Promise<{ sireId?: string; damId?: string }> {
   const mareId = foal.carrierId ?? foal.damId;
-  if (foal.sireId || !mareId) return undefined;
-  const cycle = cyclesOf(await eventsOfMare(read, mareId)).find(
+  const cycle = cyclesOf(mareId ? await eventsOfMare(read, mareId) : []).find(
     ({ end }) => end && liveFoalsOf(end).some(({ id }) => id === foal.id),
   );
-  return cycle && (cycle.end?.stallionName ?? siringOf(cycle)?.stallionName);
+  if (!cycle) return {};
+  return {
+    sireId: foal.sireId ? undefined : (cycle.end?.stallionName ?? siringOf(cycle)?.stallionName),
+    damId: foal.damId ? undefined : outsideDonorOf(cycle),
+  };
 }
 
 async function descendsFrom(read: Reader, horse: Horse, ancestorId: string): Promise<boolean> {

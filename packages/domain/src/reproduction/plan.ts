@@ -1,13 +1,15 @@
 // What is still to be done for a mare. It depends on her events alone, so correcting one moves everything after it.
+import type { StarterKey } from "../clinic/starterCatalog";
 import { derivedId } from "../common/ids";
 import { addDays, addMinutes, type Day, dayOf, daysBetween, type Instant, instantAt } from "../common/time";
-import { type Cycle, dayZero, GESTATION, type ReproEvent } from "./cycles";
-import { HOUR_CHECKS } from "./details";
+import { type Cycle, dayZero, isDonorCycle, type ReproEvent } from "./cycles";
+import { type HourCheck, hourChecksOf } from "./firstHours";
 import { liveFoalsOf } from "./foals";
+import { FIRST_CHECK_DAY, GESTATION } from "./timings";
 
 /** Each with its day, and for a check the first day on which one counts as it. */
 const PREGNANCY_TASKS = [
-  ["check14", 14, 12],
+  ["check14", FIRST_CHECK_DAY, 12],
   ["check25", 25, 23],
   ["check45", 45, 40],
   ["check60", 60, 55],
@@ -19,7 +21,6 @@ const PREGNANCY_TASKS = [
   ["foalingDue", GESTATION.expected],
 ] as const;
 
-export type HourCheck = (typeof HOUR_CHECKS)[number];
 export type Task =
   | (typeof PREGNANCY_TASKS)[number][0]
   | HourCheck
@@ -42,10 +43,20 @@ export interface Step {
 
 /** Whole-day steps share an hour, so that the mares of a yard make one stop. */
 const ROUND_TIME = "09:00";
-const VACCINE_GRACE_DAYS = 30;
+export const VACCINE_GRACE_DAYS = 30;
 
-export const isHourCheck = (task: Task): task is HourCheck => (HOUR_CHECKS as readonly Task[]).includes(task);
-export const isPregnancyCheck = (task: Task): boolean => /^check|twin|^recheck/i.test(task);
+/** The steps that are done by giving one of the catalogue's services, and not by a breeding record. */
+export const SERVICE_OF_TASK: Partial<Record<Task, StarterKey>> = {
+  ehv5: "herpesvirus",
+  ehv7: "herpesvirus",
+  ehv9: "herpesvirus",
+  boosters: "fluTetanus",
+  newborn: "newbornCheck",
+  identification: "microchip",
+};
+
+export const isPregnancyCheck = (task: Task): boolean =>
+  task.startsWith("check") || ["recheck", "reduceTwins", "twinRecheck"].includes(task);
 
 const stepOf = (task: Task, horseId: string, cause: ReproEvent, at: Instant): Step => ({
   id: derivedId("breeding", task, horseId, cause.id),
@@ -71,28 +82,20 @@ function pregnancySteps(mareId: string, cycle: Cycle, timeZone: string): Step[] 
   const steps = PREGNANCY_TASKS.slice(0, cycle.diagnosis ? undefined : 1)
     .filter(([task, day, from = day + VACCINE_GRACE_DAYS]) => checkedOn < from || task === "foalingDue")
     .map(([task, day]) => stepOf(task, mareId, cause, roundOn(addDays(zero, day), timeZone)));
-  if (cause.semen?.forFlush && !check) return [stepOf("flushDue", mareId, cause, roundOn(addDays(zero, 7), timeZone))];
+  if (isDonorCycle(cycle) && !check) return [stepOf("flushDue", mareId, cause, roundOn(addDays(zero, 7), timeZone))];
   if (!check) return steps;
   const inTwoDays = roundOn(addDays(dayOf(check.at, timeZone), 2), timeZone);
   const { finding, reduced } = check.pregnancyCheck ?? {};
   if (finding === "twins" && !reduced) steps.push(stepOf("reduceTwins", mareId, check, check.at));
-  if (finding === "twins") steps.push(stepOf("twinRecheck", mareId, check, inTwoDays));
+  if (finding === "twins" || reduced) steps.push(stepOf("twinRecheck", mareId, check, inTwoDays));
   if (finding === "doubtful" || steps.length === 0) steps.push(stepOf("recheck", mareId, check, inTwoDays));
   return steps;
 }
 
-function birthSteps(mareId: string, foaling: ReproEvent, timeZone: string): Step[] {
-  const alive = liveFoalsOf(foaling).length > 0;
-  const pending = HOUR_CHECKS.filter(
-    (check) => foaling.birth?.[check] === undefined && (alive || check === "placenta"),
-  );
-  return [
-    ...pending.map((check) =>
-      stepOf(check, mareId, foaling, addMinutes(foaling.at, 60 * (HOUR_CHECKS.indexOf(check) + 1))),
-    ),
-    stepOf("foalHeat", mareId, foaling, roundOn(addDays(dayOf(foaling.at, timeZone), 8), timeZone)),
-  ];
-}
+const birthSteps = (mareId: string, foaling: ReproEvent, timeZone: string): Step[] => [
+  ...hourChecksOf(foaling).flatMap(({ check, dueAt, done }) => (done ? [] : stepOf(check, mareId, foaling, dueAt))),
+  stepOf("foalHeat", mareId, foaling, roundOn(addDays(dayOf(foaling.at, timeZone), 8), timeZone)),
+];
 
 const foalSteps = (foaling: ReproEvent, timeZone: string): Step[] =>
   liveFoalsOf(foaling).flatMap(({ id, igg }) => [

@@ -7,13 +7,14 @@ import { wallClock } from "../common/time";
 import { horseGroup } from "../model/groups";
 import { update } from "../model/writes";
 import { breedingBoard } from "./board";
-import { dayZero, foalingWindow, nextHeat, ovulationWindow, synchronyOf } from "./cycles";
+import { dayZero } from "./cycles";
 import { iggVerdict } from "./foals";
 import { EMBRYO_BANK } from "./groups";
 import { statusId } from "./ids";
-import { outsideSireOf } from "./pedigree";
+import { outsideParentsOf } from "./pedigree";
 import { nextScanAt } from "./plan";
 import { withdrawEvent } from "./recording";
+import { foalingWindow, nextHeat, ovulationWindow, synchronyOf } from "./timings";
 
 let stud;
 beforeEach(async () => void (stud = await Stud.open()));
@@ -82,6 +83,7 @@ test.each([check("2027-05-05", "empty"), { kind: "loss", at: on("2027-08-01") }]
     const event = await stud.enter(end);
     expect(await stud.agenda()).toEqual([]);
     expect((await stud.cycles())[0].outcome).toBe("lost");
+    stud.now = on("2027-05-05");
     await stud.save(withdrawEvent(event, stud.mare));
     expect(await stud.agenda()).toEqual(AFTER_FIRST_CHECK);
   },
@@ -131,7 +133,7 @@ test("a foaling needs no pregnancy on record, and a late insemination names the 
   await stud.send([{ kind: "foaling", at: on("2028-03-15"), result: "Healthy colt" }]);
   expect((await stud.foals())[0].sireId).toBeUndefined();
   await stud.send([stud.cover("2027-04-09", { stallionId: undefined, stallionName: "Almirante" })]);
-  expect(await outsideSireOf(stud, (await stud.foals())[0])).toBe("Almirante");
+  expect(await outsideParentsOf(stud, (await stud.foals())[0])).toEqual({ sireId: "Almirante" });
 });
 
 test("a day-8 embryo transferred on 18 April is scanned on the 24th, and its dam is the donor", async () => {

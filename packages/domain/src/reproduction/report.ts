@@ -1,61 +1,50 @@
-import { groupBy } from "../common/lists";
-import { type Day, wallClock } from "../common/time";
-import { type Block, letterheadOf, type Paper } from "../documents/paper";
+import { wallClock } from "../common/time";
+import type { Wording } from "../documents/composing";
 import { dotted, formats } from "../language/formats";
 import { inLanguage, type Language } from "../language/phrases";
-import type { Stored } from "../model/entities";
-import { type Cycle, dayZero, foalingWindow, seasonOf } from "./cycles";
+import type { Reader } from "../model/rules";
+import { type Cycle, cyclesOf, dayZero, eventsOfMare, seasonOf } from "./cycles";
 import { breedingWords } from "./describe";
+import { foalingWindow } from "./timings";
 
 const PHRASES = {
-  title: ["Informe reproductivo", "Breeding report"],
-  mare: ["Yegua", "Mare"],
-  issued: ["Emitido", "Issued"],
   due: ["Parto previsto", "Foaling due"],
-  season: ["Temporada", "Season"],
+  window: ["Ventana de parto", "Foaling window"],
   when: ["Fecha", "Date"],
   what: ["Registro", "Record"],
   found: ["Hallazgos", "Findings"],
+  nothing: ["No consta ningún registro de cría en ese periodo.", "No breeding record is held for that period."],
 } as const;
 
-export function breedingReport(
-  clinic: Stored<"clinic">,
-  mare: Stored<"horse">,
-  cycles: readonly Cycle[],
-  today: Day,
-  language: Language,
-): Paper {
-  const { timeZone } = clinic;
+/** The body of a mare's breeding report: her foaling date if she is in foal, then each cycle since a season. */
+export async function reportWording(
+  read: Reader,
+  mareId: string,
+  { fromSeason, language, timeZone }: { fromSeason: number; language: Language; timeZone: string },
+): Promise<Wording> {
   const [phrases, words, format] = [inLanguage(PHRASES, language), breedingWords(language), formats(language)];
-  const latest = cycles.at(-1);
+  const all = cyclesOf(await eventsOfMare(read, mareId));
+  const latest = all.at(-1);
   const zero = latest?.outcome === "pregnant" ? dayZero(latest, timeZone) : undefined;
   const due = zero && foalingWindow(zero.day);
-  const seasons = [...groupBy(cycles, seasonOf)].reverse().flatMap(([season, own]): Block[] => [
-    { type: "heading", text: `${phrases.season} ${season}` },
-    {
-      type: "table",
-      columns: [{ title: phrases.when }, { title: phrases.what }, { title: phrases.found, grow: true }],
-      sections: own.map((cycle) => ({
-        heading: words.outcome(cycle, timeZone),
-        rows: cycle.events.map((event) => {
-          const { day, time } = wallClock(event.at, timeZone);
-          return [`${format.day(day)} ${time}`, words.kind(event), dotted(words.findings(event), event.result)];
-        }),
-      })),
-    },
-  ]);
-  const facts = [
-    { label: phrases.mare, lines: [mare.name, mare.chipNo && format.chip(mare.chipNo), mare.ueln] },
-    ...(due
-      ? [{ label: phrases.due, lines: [format.day(due.expected), `${format.day(due.from)} – ${format.day(due.to)}`] }]
-      : []),
-    { label: phrases.issued, lines: [format.day(today)] },
+  const facts = due && [
+    { label: phrases.due, lines: [dotted(format.day(due.expected), zero.estimated && words.t("estimated"))] },
+    { label: phrases.window, lines: [`${format.day(due.from)} – ${format.day(due.to)}`] },
   ];
-  return {
-    language,
-    letterhead: letterheadOf(clinic, language),
-    title: phrases.title,
-    reference: mare.name,
-    blocks: [{ type: "facts", facts }, ...seasons],
+  const blocksOf = (cycle: Cycle): Wording => {
+    const rows = cycle.events.map((event) => {
+      const { day, time } = wallClock(event.at, timeZone);
+      return [`${format.day(day)} ${time}`, words.kind(event), dotted(words.findings(event), event.result)];
+    });
+    const columns = [{ title: phrases.when }, { title: phrases.what }, { title: phrases.found, grow: true }];
+    return [
+      { type: "heading", text: `${seasonOf(cycle)}: ${words.outcome(cycle, timeZone)}` },
+      { type: "table", columns, sections: [{ rows }] },
+    ];
   };
+  const cycles = all.filter((cycle) => seasonOf(cycle) >= fromSeason).flatMap(blocksOf);
+  return [
+    ...(facts ? [{ type: "facts" as const, facts }] : []),
+    ...(cycles.length > 0 ? cycles : [{ type: "paragraph" as const, text: phrases.nothing }]),
+  ];
 }

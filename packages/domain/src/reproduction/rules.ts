@@ -4,11 +4,13 @@ import { addMinutes, dayOf, daysBetween } from "../common/time";
 import { horseGroup } from "../model/groups";
 import type { RuleBook, RuleContext, Transition } from "../model/rules";
 import { remove, update, type Write } from "../model/writes";
-import { boardFollowsAgenda, mareConsequences } from "./consequences";
+import { boardFollowsAgenda, servicesCloseSteps } from "./bookings";
+import { mareConsequences, mergedMares } from "./consequences";
 import { cyclesOf, eventsOfMare, isBreeding, type ReproEvent } from "./cycles";
 import { TRANSFER_METHODS } from "./details";
+import { bankWrites, embryoOf, transferFollowsEmbryo } from "./embryos";
 import { pedigreeRules, requireMale, requireMare } from "./pedigree";
-import { chargeLineId } from "./ids";
+import { chargeLineId, EXTRAS } from "./ids";
 import { strawsLeft } from "./semen";
 
 /** Two foalings closer than this are one. */
@@ -65,25 +67,15 @@ async function checkAgainstHistory(event: ReproEvent, previous: ReproEvent | und
   context.flag(problem);
 }
 
-const embryoOf = ({ read }: RuleContext, event?: ReproEvent) => {
-  const { embryoId, donorId } = event?.embryoTransfer ?? {};
-  return embryoId && donorId ? read.get("embryo", embryoId, horseGroup(donorId)) : undefined;
-};
-
-/** The embryo, the charge and the flush's embryos follow the event that they belong to. */
-async function belongings({ id, previous, next }: Transition<"reproEvent">, context: RuleContext): Promise<Write[]> {
-  const { read } = context;
-  const [released, taken] = [await embryoOf(context, previous), await embryoOf(context, next)];
-  const writes = [
-    ...(released && released.id !== taken?.id ? [update("embryo", released, { transferId: null })] : []),
-    ...(taken ? [update("embryo", taken, { transferId: id })] : []),
-  ];
+/** An event's charges go with it, and move with it, for as long as they are not invoiced. */
+async function chargesFollow({ id, previous, next }: Transition<"reproEvent">, { read }: RuleContext) {
   const horseId = previous?.mareId ?? previous?.stallionId;
-  if ((next && !next.enteredInError) || !horseId) return writes;
-  const line = await read.get("serviceLine", chargeLineId(id), horseGroup(horseId));
-  if (line && !line.invoiceId) writes.push(remove("serviceLine", line));
-  for (const embryo of await read.list("embryo", horseGroup(horseId))) {
-    if (embryo.flushId === id) writes.push(embryo.transferId ? refuse("in_use") : remove("embryo", embryo));
+  const at = next && !next.enteredInError ? next.at : undefined;
+  if (!horseId || at === previous?.at) return [];
+  const writes: Write[] = [];
+  for (const extra of [undefined, ...EXTRAS]) {
+    const line = await read.get("serviceLine", chargeLineId(id, extra), horseGroup(horseId));
+    if (line && !line.invoiceId) writes.push(at ? update("serviceLine", line, { at }) : remove("serviceLine", line));
   }
   return writes;
 }
@@ -102,10 +94,13 @@ async function checkStallion(
 export const reproductionRules: RuleBook = {
   horse: pedigreeRules,
   appointment: boardFollowsAgenda,
+  serviceLine: servicesCloseSteps,
+  recordMerge: mergedMares,
   reproEvent: {
     async defaults({ kind, result, stallionId }, { now, read }) {
       return {
         at: now,
+        enteredAt: now,
         // Copied, because the mare's owner cannot see the stallion's record.
         stallionName: stallionId && (await read.get("horse", stallionId))?.name,
         pregnancyCheck: kind === "pregnancyCheck" ? { finding: findingIn(result) } : undefined,
@@ -129,17 +124,16 @@ export const reproductionRules: RuleBook = {
         refuse("progressive_above_total", "progressive");
       }
       if (scan && (scan.oedema ?? 0) > scan.oedemaScale) refuse("too_large", "oedema", { limit: scan.oedemaScale });
-      const embryo = await embryoOf(context, next);
+      const embryo = await embryoOf(context.read, next);
       if (embryo && (embryo.embryoDiscarded || (embryo.transferId ?? next.id) !== next.id))
         refuse("embryo_gone", "embryoId");
       await checkAgainstHistory(next, previous, context);
       if (next.stallionId && next.stallionId !== previous?.stallionId) return checkStallion(next, previous, context);
     },
     follow: async (transition, context) => [
-      ...(await belongings(transition, context)),
-      ...((transition.next ?? transition.previous)?.kind === "stallionCollection"
-        ? []
-        : await mareConsequences(transition, context)),
+      ...(await bankWrites(context.read, transition)),
+      ...(await chargesFollow(transition, context)),
+      ...(await mareConsequences(transition, context)),
     ],
   },
   embryo: {
@@ -148,6 +142,7 @@ export const reproductionRules: RuleBook = {
       requireMare(await horseOf(next.horseId, "horseId", context), "horseId");
       if (next.stallionId) return checkStallion(next, previous, context);
     },
+    follow: transferFollowsEmbryo,
   },
   semenOrder: {
     async check(next, previous, context) {

@@ -1,8 +1,9 @@
 // The scan form's values. It opens on what the last scan predicts, so that a routine scan needs few corrections.
 import { DAY_MS, type Instant } from "../common/time";
-import { type Cycle, INDUCIBLE_MM, largestFollicle, type ReproEvent, type Side } from "./cycles";
+import { type Cycle, cyclesOf, largestFollicle, type ReproEvent, type Side } from "./cycles";
 import { scanDetails, type STRUCTURES } from "./details";
-import { readTyped } from "./recording";
+import { INDUCIBLE_MM } from "./timings";
+import { readTyped } from "./typed";
 
 const GROWTH_MM_A_DAY = 3;
 const RECENT_DAYS = 5;
@@ -22,8 +23,9 @@ function ovaryValues(event: ReproEvent | undefined, side: Side, growth: number):
   return { follicles: follicles.length > 0 ? follicles.map((size) => String(grown(size))) : [""], soft, structure };
 }
 
-export function scanValues(existing: ReproEvent | undefined, cycle: Cycle | undefined, now: Instant) {
-  const previous = cycle?.events.findLast(({ scan }) => scan);
+export function scanValues(existing: ReproEvent | undefined, earlier: readonly ReproEvent[], now: Instant) {
+  const cycle = cyclesOf(earlier).at(-1);
+  const previous = earlier.findLast(({ scan }) => scan);
   const days = previous ? (Date.parse(now) - Date.parse(previous.at)) / DAY_MS : Infinity;
   const growing = days <= RECENT_DAYS && cycle?.ovulations.length === 0 && !cycle.end;
   const ovary = (side: Side): OvaryValues =>
@@ -66,8 +68,9 @@ export function nextScanHours(values: ScanValues, cycle: Cycle | undefined): num
   if (values.nextScanHours !== "") return values.nextScanHours;
   const bred = cycle?.outcome === "bred" || cycle?.outcome === "pregnant";
   if (values.actions.includes("prostaglandin")) return 96;
+  // A bred mare who has ovulated needs no scan before her pregnancy check. An open one is seen at her next heat.
   if (hasOvulated(values) || (bred && cycle.ovulations.length > 0) || cycle?.outcome === "pregnant")
-    return bred ? 0 : 384;
+    return bred ? 0 : 16 * 24;
   if (cycle?.inducedAt && cycle.ovulations.length === 0 && !cycle.end) return 12;
   const size = leadingFollicle(values);
   return values.actions.includes("induction") || size >= INDUCIBLE_MM ? 24 : size >= 25 ? 48 : 96;

@@ -1,14 +1,15 @@
 import { expect, test } from "vitest";
-import { outcomeOf } from "../../testing/practice";
+import { outcomeOf, Practice } from "../../testing/practice";
 import { check, foaling, MADRID, on, scan, Stud } from "../../testing/stud";
 import { addDays } from "../common/time";
 import { horseGroup } from "../model/groups";
+import { breedingSeasons } from "../sample/breedingSeasons";
 import { breedingBoard } from "./board";
 import { certificateValues } from "./certificates";
-import { cyclesOf } from "./cycles";
+import { cyclesOf, eventsOfMare } from "./cycles";
 import { cyclesOfSeason, figuresBy, figuresOf, percentOf, quotientOf } from "./figures";
 import { withdrawEvent } from "./recording";
-import { breedingReport } from "./report";
+import { reportWording } from "./report";
 import { nextScanHours, scanValues } from "./scanEntry";
 import { dosesOf, missingStudTests, strawsLeft, strawsPerDose } from "./semen";
 
@@ -42,9 +43,10 @@ test("a stallion needs arteritis once and metritis twice, a week apart, in three
     { studDisease: "contagious_metritis", date: "2027-01-10" },
     { studDisease: "contagious_metritis", date: second },
   ];
-  expect(missingStudTests(tests("2027-01-17"), "2027-03-01")).toEqual([]);
-  expect(missingStudTests(tests("2027-01-16"), "2027-03-01")).toEqual(["contagious_metritis"]);
-  expect(missingStudTests(tests("2027-01-17"), "2027-05-01")).toHaveLength(2);
+  const covers = [{ method: "natural", at: on("2027-03-01") }];
+  expect(missingStudTests(tests("2027-01-17"), covers, "2027-05-01")).toEqual([]);
+  expect(missingStudTests(tests("2027-01-16"), covers, "2027-05-01")).toEqual(["contagious_metritis"]);
+  expect(missingStudTests(tests("2027-01-17"), [], "2027-05-01")).toHaveLength(2);
 });
 
 test("10 mares and 17 cycles, 1 pending, 9 positive and 1 lost", async () => {
@@ -80,7 +82,7 @@ test("10 mares and 17 cycles, 1 pending, 9 positive and 1 lost", async () => {
     undefined,
   ]);
   expect(quotientOf(figures.cyclesPerPregnancy)).toBe(1.78);
-  expect(figuresBy(cycles, "stallion")).toMatchObject([{ key: "Hechicero", figures: { perCycle: [9, 16] } }]);
+  expect(figuresBy(cycles, "stallion")).toMatchObject([{ stallionName: "Hechicero", figures: { perCycle: [9, 16] } }]);
   expect(await cyclesOfSeason(stud, 2028)).toEqual([]);
 });
 
@@ -88,37 +90,48 @@ test("the scan opens on the growth expected, and proposes the next one", () => {
   const [cycle] = cyclesOf([
     { id: "a", ...scan("2027-04-20", { follicles: [30] }, { right: { follicles: [20] }, oedema: 2 }) },
   ]);
-  const values = scanValues(undefined, cycle, on("2027-04-22"));
+  const values = scanValues(undefined, cycle.events, on("2027-04-22"));
   expect([values.left.follicles, values.right.follicles]).toEqual([["36"], ["20"]]);
   expect(nextScanHours(values, cycle)).toBe(24);
-  expect(scanValues(undefined, cycle, on("2027-05-22")).left.follicles).toEqual([""]);
+  expect(scanValues(undefined, cycle.events, on("2027-05-22")).left.follicles).toEqual([""]);
 });
 
 test("the report gives each season's records and the foaling date", async () => {
   const stud = await Stud.open();
   await stud.send([stud.cover("2027-04-10"), check("2027-04-24", "pregnant")]);
-  const paper = breedingReport(
-    await stud.get("clinic", stud.clinicId),
-    stud.mare,
-    await stud.cycles(),
-    "2027-05-01",
-    "en",
-  );
-  expect(JSON.stringify(paper.blocks)).toMatch(/15\/03\/2028.*Season 2027.*Pregnant · Hechicero.*Fresh semen/);
+  const report = async (fromSeason) =>
+    JSON.stringify(await reportWording(stud, stud.mare.id, { fromSeason, language: "en", timeZone: MADRID }));
+  expect(await report(2027)).toMatch(/15\/03\/2028.*2027: Pregnant · Hechicero.*Fresh semen/);
+  expect(await report(2028)).toMatch(/15\/03\/2028.*No breeding record/);
 });
 
-test("the board reads no more with ten seasons than with one", async () => {
-  const recordsRead = async (seasons) => {
-    const stud = await Stud.open();
-    for (let year = 2028 - seasons; year < 2028; year++) {
-      await stud.send([stud.cover(`${year}-04-09`), check(`${year}-04-24`, "empty")]);
-    }
+test("the board shows the same mares, and reads no more, with three seasons than with one", async () => {
+  const boardWith = async (seasons) => {
+    const stud = new Practice();
+    const options = {
+      clinicId: stud.clinicId,
+      language: "es",
+      today: "2027-04-24",
+      timeZone: MADRID,
+      mares: 8,
+      seasons,
+    };
+    for (const { at, act } of breedingSeasons(options)) await Object.assign(stud, { now: at }).save(act(stud));
     const seen = [];
-    const list = async (...query) => seen[seen.push(await stud.list(...query)) - 1];
-    await breedingBoard({ list }, on("2027-05-01"), MADRID);
-    return JSON.stringify(seen).length;
+    const counted =
+      (method) =>
+      async (...query) =>
+        seen[seen.push(await stud[method](...query)) - 1];
+    const rows = await breedingBoard({ get: counted("get"), list: counted("list") }, on("2027-04-24"), MADRID);
+    return {
+      events: (await Promise.all(rows.map(({ mare }) => eventsOfMare(stud, mare.id)))).flat().length,
+      read: seen.flat().length,
+      states: rows.map(({ mare, phase, day }) => `${mare.name} ${phase} ${day}`).sort(),
+    };
   };
-  expect(await recordsRead(10)).toBe(await recordsRead(1));
+  const [one, three] = [await boardWith(1), await boardWith(3)];
+  expect(three.events).toBeGreaterThan(one.events + 100);
+  expect(three).toMatchObject({ read: one.read, states: one.states });
 });
 
 test("certificates take their values from the mare's records", async () => {
@@ -137,4 +150,8 @@ test("certificates take their values from the mare's records", async () => {
     stallion: "Hechicero",
   });
   expect(await values("consent")).toEqual({});
+  await stud.send([stud.cover("2027-04-11", { stallionId: undefined, stallionName: "Almirante" })]);
+  const stallion = "Hechicero / Almirante (padre por confirmar con ADN)";
+  expect(await values("insemination_cert")).toMatchObject({ servedOn: "10/04/2027, 11/04/2027", stallion });
+  expect(await values("foaling_cert")).toMatchObject({ stallion });
 });

@@ -2,6 +2,7 @@ import Big from "big.js";
 import { addMonths, type Day, daysBetween } from "../common/time";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
+import type { ReproEvent } from "./cycles";
 import { strawGroup } from "./groups";
 
 /** Millions of progressively motile sperm in one dose. */
@@ -42,13 +43,18 @@ export const strawsLeft = async (read: Reader, lotId: string): Promise<number> =
 export const lotsInStock = async (read: Reader) =>
   Promise.all((await read.list("semenLot")).map(async (lot) => ({ lot, left: await strawsLeft(read, lot.id) })));
 
-/** What a stallion lacks, in the three months before the year's first cover: arteritis once, metritis twice a week apart. */
-export function missingStudTests(tests: readonly Stored<"studTest">[], firstCover: Day) {
+/**
+ * What a stallion lacks since three months before the year's first cover: arteritis once, metritis twice a week apart.
+ * A test done late counts, or nothing could clear the warning until the next year.
+ */
+export function missingStudTests(tests: readonly Stored<"studTest">[], events: readonly ReproEvent[], today: Day) {
+  const cover = events.find(({ method, at }) => method === "natural" && at.startsWith(today.slice(0, 4)));
+  const firstCover = cover?.at.slice(0, 10) ?? today;
   const clear = (disease: Stored<"studTest">["studDisease"]) =>
     tests
       .filter((test) => test.studDisease === disease && !test.testPositive)
       .map(({ date }) => date)
-      .filter((date) => date <= firstCover && date >= addMonths(firstCover, -3));
+      .filter((date) => date >= addMonths(firstCover, -3));
   const swabs = clear("contagious_metritis");
   return [
     ...(clear("viral_arteritis").length > 0 ? [] : (["viral_arteritis"] as const)),

@@ -17,8 +17,10 @@ export const reproductionWords = {
     result: ["Resultado", "Result"],
     reason: ["Motivo", "Reason"],
     enteredInError: ["Anotado por error", "Entered in error"],
+    enteredAt: ["Anotado el", "Entered on"],
     nextScanHours: ["Próxima ecografía", "Next scan"],
     foalOwnerId: ["Propietario del potro", "Foal's owner"],
+    payerId: ["Quién paga", "Who pays"],
     scan: ["Ecografía", "Scan"],
     semen: ["Semen", "Semen"],
     embryosFound: ["Embriones recuperados", "Embryos found"],
@@ -115,6 +117,10 @@ export const reproductionWords = {
     unusual_second_stallion: [
       "En este ciclo ya se usó otro semental: hará falta una prueba de ADN.",
       "Another stallion was used in this cycle: a DNA test will be needed.",
+    ],
+    unusual_positive_stallion: [
+      "La última prueba sanitaria de este semental dio positivo.",
+      "This stallion's latest health test was positive.",
     ],
     unusual_synchrony: [
       "La receptora no está sincronizada: debería ovular entre 1 día antes y 3 después que la donante.",

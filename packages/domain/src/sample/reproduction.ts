@@ -51,7 +51,6 @@ export function* reproductionChapter(world: World): Iterable<SampleStep> {
       }),
       straws("straws_in", 24, -90),
       straws("straws_used", 4, -19),
-      // The check comes first so that no booking is made, and then cancelled, for a day long past.
       checked(MARISMA, -20, "pregnant"),
       ...bred(MARISMA, -325, { method: "natural", ...stallion }),
       checked(ALONDRA, -4, "pregnant"),

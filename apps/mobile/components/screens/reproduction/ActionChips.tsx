@@ -2,8 +2,10 @@ import { View } from "react-native";
 import { Chip } from "@/components/commons/Chip";
 import { type Destination, useMayOpen, useNavigate } from "@/hooks/useNavigate";
 
+export type Action = [label: string, to: Destination] | false;
+
 /** Leaves out the screens that the user does not get. */
-export const ActionChips = ({ actions }: { actions: ([label: string, to: Destination] | false)[] }) => {
+export const ActionChips = ({ actions }: { actions: Action[] }) => {
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
   return (

@@ -1,7 +1,7 @@
 import { byId } from "@equine/domain/common/lists";
 import { matcher } from "@equine/domain/common/search";
-import { type BoardRow, foalingsDue } from "@equine/domain/reproduction/board";
-import { foalingWindow } from "@equine/domain/reproduction/cycles";
+import { BOARD_VIEWS, type BoardRow } from "@equine/domain/reproduction/board";
+import { foalingWindow } from "@equine/domain/reproduction/timings";
 import { OPEN_ORDERS } from "@equine/domain/reproduction/groups";
 import { useState } from "react";
 import { View } from "react-native";
@@ -35,9 +35,9 @@ const TEXTS = {
   open: ["Vacías", "Open"],
   foaled: ["Paridas", "Foaled"],
   search: ["Buscar yegua", "Find a mare"],
-  scan: ["Ecografiar una yegua", "Scan a mare"],
+  scan: ["Ecografiar", "Scan"],
   figures: ["Resultados", "Results"],
-  tank: ["Semen y embriones", "Semen and embryos"],
+  tank: ["Tanque", "Tank"],
   orders: ["Pedidos de semen", "Semen orders"],
   noYard: ["Sin cuadra", "No yard"],
   window: ["Parto el {{expected}} ({{from}} – {{to}})", "Due {{expected}} ({{from}} – {{to}})"],
@@ -95,11 +95,7 @@ export const BoardScreen = () => {
   const yards = useRecords(async (read) => byId(await read.list("yard")));
   const orders = useRecords((read) => read.list("semenOrder", OPEN_ORDERS)) ?? [];
   const matches = matcher(query);
-  const shown =
-    rows &&
-    (view === "foalings"
-      ? foalingsDue(rows)
-      : rows.filter(({ due, mare }) => (view === "due" ? due : matches(mare.name))));
+  const shown = rows && BOARD_VIEWS[view](rows).filter(({ mare }) => view !== "all" || matches(mare.name));
   const items = shown?.flatMap((row, at): (BoardRow | { key: string; yard: string })[] =>
     view === "foalings" || (at > 0 && shown[at - 1]?.mare.yardId === row.mare.yardId)
       ? [row]
@@ -119,12 +115,12 @@ export const BoardScreen = () => {
         options={VIEWS.map((value) => ({ value, label: t(value) }))}
         onChange={setView}
       />
-      {view === "all" && <SearchBox label={t("search")} value={query} onChange={setQuery} />}
       <Row>
-        <Button grow kind="outline" icon="plus" label={t("scan")} onPress={() => setPicking(true)} />
-        <Button iconOnly kind="outline" icon="chart-bar" label={t("figures")} onPress={() => open("SeasonFigures")} />
-        <Button iconOnly kind="outline" icon="snowflake" label={t("tank")} onPress={() => open("Tank")} />
+        <Button grow kind="outline" label={t("scan")} onPress={() => setPicking(true)} />
+        <Button grow kind="outline" label={t("figures")} onPress={() => open("SeasonFigures")} />
+        <Button kind="outline" label={t("tank")} onPress={() => open("Tank")} />
       </Row>
+      {view === "all" && <SearchBox label={t("search")} value={query} onChange={setQuery} />}
     </>
   );
   const footer = orders.length > 0 && view === "due" && (

@@ -1,6 +1,7 @@
+import { extrasOf } from "@equine/domain/reproduction/charging";
 import { cyclesOf } from "@equine/domain/reproduction/cycles";
 import { checkDetails, FINDINGS, SIDES } from "@equine/domain/reproduction/details";
-import { readTyped } from "@equine/domain/reproduction/recording";
+import { readTyped } from "@equine/domain/reproduction/typed";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
@@ -9,6 +10,7 @@ import { Notice } from "@/components/commons/Notice";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { textsOf } from "@/utils/formValues";
 import { EntryFrame } from "./EntryFrame";
+import { NextScanField } from "./NextScanField";
 import { useBreedingWords } from "./useBreeding";
 import { type EntryProps, useEntryForm } from "./useEntryForm";
 
@@ -20,14 +22,9 @@ const TEXTS = {
     "No consta la cubrición: con esto se calcula el parto.",
     "No breeding is on record: this dates the foaling.",
   ],
-  twoOvulations: ["Hubo dos ovulaciones: busca gemelos.", "She ovulated twice: look for twins."],
   twins: [
     "Conviene reducir antes del día 16. Se cita la reducción para hoy, si no está hecha, y una revisión en 2 días.",
     "Reduce before day 16. Unless done, the reduction is booked for today, with a recheck in 2 days.",
-  ],
-  cancels: [
-    "Se anularán las revisiones, las vacunas y el parto que quedan en la agenda.",
-    "The checks, vaccines and foaling left in the agenda will be cancelled.",
   ],
 } as const;
 
@@ -47,32 +44,40 @@ export const CheckForm = (entry: EntryProps) => {
       nextScanHours: entry.existing?.nextScanHours ?? 0,
     },
     read: (values) => ({
-      pregnancyCheck: readTyped(checkDetails, values.finding === "empty" ? { finding: "empty" } : values),
+      pregnancyCheck: readTyped(
+        checkDetails,
+        ["pregnant", "twins"].includes(values.finding) ? values : { finding: values.finding },
+      ),
       nextScanHours: values.finding === "empty" ? values.nextScanHours || undefined : undefined,
     }),
   });
-  const { finding } = form.values;
+  const { finding, nextScanHours } = form.values;
   const isPositive = finding === "pregnant" || finding === "twins";
   return (
     <EntryFrame
       entry={entry}
       form={form}
       next={next}
+      extras={isPositive ? extrasOf(form.values) : []}
       more={<ChoiceField form={form} name="side" label={t("side")} options={SIDES} />}
     >
-      {cycle?.outcome === "bred" && cycle.ovulations.length > 1 && <Notice tone="watch" text={t("twoOvulations")} />}
+      {cycle?.outcome === "bred" && cycle.ovulations.length > 1 && (
+        <Notice tone="watch" text={breeding.t("lookForTwins")} />
+      )}
       {cysts && <Notice text={`${breeding.t("cysts")}: ${cysts}`} />}
       <ChoiceField form={form} name="finding" label={words.field("result")} options={breeding.options(FINDINGS)} />
       {finding === "twins" && <Notice tone="alarm" text={t("twins")} />}
       {(finding === "twins" || (isPositive && cycle?.twins)) && (
         <TickField form={form} name="reduced" label={breeding.t("reduced")} />
       )}
-      {finding === "empty" && cycle?.outcome === "pregnant" && <Notice tone="watch" text={t("cancels")} />}
+      {finding === "empty" && cycle?.outcome === "pregnant" && (
+        <Notice tone="watch" text={breeding.t("cancelsTheRest")} />
+      )}
       {finding === "empty" && (
-        <ChoiceField
-          form={form}
-          name="nextScanHours"
-          options={[48, 96, 0].map((value) => ({ value, label: value ? `${value / 24} d` : words.value("false") }))}
+        <NextScanField
+          value={nextScanHours}
+          offered={[24, 48, 96]}
+          onChange={(hours) => form.set("nextScanHours", hours)}
         />
       )}
       {isPositive && (
@@ -84,16 +89,6 @@ export const CheckForm = (entry: EntryProps) => {
           <TickField form={form} name="heartbeat" label={breeding.t("heartbeat")} />
         </>
       )}
-    </EntryFrame>
-  );
-};
-
-export const LossForm = (entry: EntryProps) => {
-  const t = useTexts(TEXTS);
-  const { form } = useEntryForm(entry, { initial: {}, read: () => ({}) });
-  return (
-    <EntryFrame entry={entry} form={form}>
-      <Notice tone="watch" text={t("cancels")} />
     </EntryFrame>
   );
 };

@@ -1,6 +1,6 @@
 import { readDecimal } from "@equine/domain/common/money";
 import { collectionDetails } from "@equine/domain/reproduction/details";
-import { readTyped } from "@equine/domain/reproduction/recording";
+import { readTyped } from "@equine/domain/reproduction/typed";
 import { DOSE_TARGETS, dosesOf, strawsPerDose } from "@equine/domain/reproduction/semen";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";

@@ -5,7 +5,7 @@ import { TextField } from "@/components/commons/forms/TextField";
 import type { Form } from "@/hooks/useForm";
 import { useTexts } from "@/hooks/useWords";
 import { textsOf } from "@/utils/formValues";
-import { numbered } from "./useBreeding";
+import { numbered } from "./formParts";
 
 const TEXTS = { frozen: ["Solo si se vitrifica.", "Only if it is vitrified."] } as const;
 

@@ -1,6 +1,8 @@
 import type { Stored } from "@equine/domain/model/entities";
 import { horseGroup } from "@equine/domain/model/groups";
 import { create, type Patch, update } from "@equine/domain/model/writes";
+import { stallionValues } from "@equine/domain/reproduction/breedingEntry";
+import { EMBRYO_AGES } from "@equine/domain/reproduction/details";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { StepperField } from "@/components/commons/forms/StepperField";
@@ -13,7 +15,7 @@ import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useWords } from "@/hooks/useWords";
 import { EmbryoFields, type EmbryoValues, embryoValues } from "./EmbryoFields";
-import { StallionFields, stallionValues } from "./StallionFields";
+import { StallionFields } from "./StallionFields";
 import { Recipients } from "./Synchrony";
 
 const EmbryoForm = ({ horseId, embryo }: { horseId: string; embryo?: Stored<"embryo"> }) => {
@@ -46,7 +48,7 @@ const EmbryoForm = ({ horseId, embryo }: { horseId: string; embryo?: Stored<"emb
       )}
       <StallionFields form={form} />
       <ChoiceField form={form} name="embryoOrigin" options={["flush", "icsi"]} />
-      <StepperField form={form} name="embryoAgeDays" min={5} max={12} />
+      <StepperField form={form} name="embryoAgeDays" {...EMBRYO_AGES} />
       <EmbryoFields form={form as unknown as Form<EmbryoValues>} />
       {available && <TickField form={form} name="embryoDiscarded" />}
     </FormScreen>

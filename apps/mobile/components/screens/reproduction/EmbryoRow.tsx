@@ -8,7 +8,8 @@ import { useBreedingWords } from "./useBreeding";
 
 const TEXTS = {
   of: ["Embrión de {{name}}", "{{name}}'s embryo"],
-  transferred: ["Transferido", "Transferred"],
+  transferred: ["Transferido a {{name}}", "Transferred to {{name}}"],
+  recipient: ["una receptora", "a recipient"],
 } as const;
 
 export const EmbryoRow = ({ embryo }: { embryo: Stored<"embryo"> }) => {
@@ -16,15 +17,16 @@ export const EmbryoRow = ({ embryo }: { embryo: Stored<"embryo"> }) => {
   const words = useWords();
   const breeding = useBreedingWords();
   const { open } = useNavigate();
-  const { horseId, id, transferId, embryoDiscarded, tankPlace } = embryo;
+  const { horseId, id, transferId, recipientId = "", embryoDiscarded, tankPlace } = embryo;
   const donor = useRecords((read) => read.get("horse", horseId), [horseId]);
+  const recipient = useRecords((read) => read.get("horse", recipientId), [recipientId]);
   return (
     <ListRow
-      icon={tankPlace ? "snowflake" : "egg-outline"}
+      icon={tankPlace && !transferId ? "snowflake" : "egg-outline"}
       iconTint="lilac"
       title={t("of", { name: donor?.name ?? "" })}
       detail={dotted(
-        transferId && t("transferred"),
+        transferId && t("transferred", { name: recipient?.name ?? t("recipient") }),
         embryoDiscarded && words.field("embryoDiscarded"),
         breeding.embryo(embryo),
       )}

@@ -1,14 +1,19 @@
 import { horseGroup } from "@equine/domain/model/groups";
-import { eventsOfMare, type ReproEvent } from "@equine/domain/reproduction/cycles";
-import { usualCharge } from "@equine/domain/reproduction/recording";
+import { usualCharge } from "@equine/domain/reproduction/charging";
+import { cyclesOf, eventsOfMare, payerOf, type ReproEvent } from "@equine/domain/reproduction/cycles";
+import { embryoBank } from "@equine/domain/reproduction/embryos";
+import { ordersAtHand } from "@equine/domain/reproduction/orders";
 import type { ComponentType } from "react";
 import { Missing } from "@/components/commons/Missing";
 import { useRecords } from "@/hooks/useRecords";
-import { CheckForm, LossForm } from "./CheckForm";
+import { useToday } from "@/hooks/useToday";
+import { CheckForm } from "./CheckForm";
 import { CollectionForm } from "./CollectionForm";
 import { FlushForm } from "./FlushForm";
 import { FoalingForm } from "./FoalingForm";
 import { InseminationForm } from "./InseminationForm";
+import { LossForm } from "./LossForm";
+import type { BreedingEntryParams } from "./routes";
 import { ScanForm } from "./ScanForm";
 import { TransferForm } from "./TransferForm";
 import type { EntryProps } from "./useEntryForm";
@@ -24,22 +29,22 @@ const FORMS: Record<ReproEvent["kind"], ComponentType<EntryProps>> = {
   stallionCollection: CollectionForm,
 };
 
-export const EntryScreen = ({
-  horseId,
-  kind,
-  eventId,
-}: {
-  horseId: string;
-  kind: ReproEvent["kind"];
-  eventId?: string;
-}) => {
+export const EntryScreen = ({ horseId, kind, eventId, embryoId }: BreedingEntryParams) => {
+  const today = useToday();
   const found = useRecords(
     async (read) => {
       const horse = await read.get("horse", horseId);
       const existing = eventId ? await read.get("reproEvent", eventId, horseGroup(horseId)) : undefined;
       if (!horse || !Object.hasOwn(FORMS, kind) || (eventId && existing?.kind !== kind)) return {};
       const earlier = (await eventsOfMare(read, horseId)).filter(({ at }) => !existing || at < existing.at);
-      return { entry: { kind, horse, existing, earlier, usual: await usualCharge(read, horse, kind) } };
+      const entry: EntryProps = {
+        ...{ kind, horse, existing, earlier, embryoId },
+        usual: await usualCharge(read, horse, kind),
+        payerId: payerOf(cyclesOf(earlier).at(-1)),
+        order: (await ordersAtHand(read, horseId, today))[0],
+        bank: kind === "transfer" ? await embryoBank(read) : [],
+      };
+      return { entry };
     },
     [horseId, kind, eventId],
   );

@@ -1,6 +1,7 @@
 import { byId } from "@equine/domain/common/lists";
 import { wordFor } from "@equine/domain/language/wording";
 import {
+  currentSeason,
   cyclesOfSeason,
   figuresBy,
   figuresOf,
@@ -81,13 +82,12 @@ export const FiguresScreen = () => {
   const { language } = useWords();
   const today = useToday();
   const thisYear = Number(today.slice(0, 4));
-  // Breeding starts in February, so in January the season of interest is the last one.
-  const [year, setYear] = useState(today.slice(5, 7) === "01" ? thisYear - 1 : thisYear);
+  const [year, setYear] = useState(currentSeason(today));
   const [view, setView] = useState<(typeof VIEWS)[number]>("stallion");
   const cycles = useRecords((read) => cyclesOfSeason(read, year), [year]);
   const yards = useRecords(async (read) => byId(await read.list("yard")));
-  const nameOf = (key = "") =>
-    (view === "yard" ? yards?.get(key)?.name : view === "method" ? wordFor("value", key, language) : key) ||
+  const nameOf = ({ key = "", stallionName }: ReturnType<typeof figuresBy>[number]) =>
+    (view === "yard" ? yards?.get(key)?.name : view === "method" ? wordFor("value", key, language) : stallionName) ||
     t("unknown");
   return (
     <Screen title={t("title")}>
@@ -115,8 +115,8 @@ export const FiguresScreen = () => {
             options={VIEWS.map((value) => ({ value, label: t(value) }))}
             onChange={setView}
           />
-          {figuresBy(cycles, view).map(({ key, figures }) => (
-            <Figures key={key ?? ""} title={nameOf(key)} figures={figures} />
+          {figuresBy(cycles, view).map((group) => (
+            <Figures key={group.key ?? ""} title={nameOf(group)} figures={group.figures} />
           ))}
         </>
       )}

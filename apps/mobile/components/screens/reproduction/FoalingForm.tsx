@@ -1,7 +1,8 @@
 import { filterKeys } from "@equine/domain/common/lists";
-import { cyclesOf, type ReproEvent } from "@equine/domain/reproduction/cycles";
+import { cyclesOf, type ReproEvent, siringOf } from "@equine/domain/reproduction/cycles";
 import { birthDetails, EASES, HOUR_CHECKS } from "@equine/domain/reproduction/details";
-import { readTyped } from "@equine/domain/reproduction/recording";
+import { readTyped } from "@equine/domain/reproduction/typed";
+import { stallionValues } from "@equine/domain/reproduction/breedingEntry";
 import { AddRow } from "@/components/commons/AddRow";
 import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
@@ -10,12 +11,12 @@ import { RecordField } from "@/components/commons/forms/RecordField";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
+import { entryForm } from "@/components/screens/schedule/entryForm";
 import type { Form } from "@/hooks/useForm";
 import { useTexts } from "@/hooks/useWords";
 import { textsOf } from "@/utils/formValues";
 import { EntryFrame } from "./EntryFrame";
-import { itemForm } from "./formParts";
-import { StallionFields, stallionValues } from "./StallionFields";
+import { StallionFields } from "./StallionFields";
 import { useBreedingWords } from "./useBreeding";
 import { type EntryProps, useEntryForm } from "./useEntryForm";
 
@@ -26,6 +27,8 @@ const TEXTS = {
   twin: ["Añadir un gemelo", "Add a twin"],
   noTwin: ["Quitar el gemelo", "Remove the twin"],
   igg: ["IgG (mg/dL)", "IgG (mg/dL)"],
+  iggHint: ["Entre las 12 y las 24 horas de vida.", "At 12 to 24 hours old."],
+  inTime: ["Ya se ha visto", "Already seen"],
   stood: ["Minutos hasta ponerse en pie", "Minutes to stand"],
   suckled: ["Minutos hasta mamar", "Minutes to suckle"],
   placenta: ["Minutos hasta expulsar la placenta", "Minutes to pass the placenta"],
@@ -46,7 +49,7 @@ const foalValues = (foal?: NonNullable<ReproEvent["birth"]>["foals"][number]) =>
   ...textsOf(foal, ["name", "sex", "coat", "weightKg", "igg"]),
 });
 
-const FoalFields = ({ form, isNew }: { form: Form<ReturnType<typeof foalValues>>; isNew: boolean }) => {
+const FoalFields = ({ form }: { form: Form<ReturnType<typeof foalValues>> }) => {
   const t = useTexts(TEXTS);
   const { t: term } = useBreedingWords();
   const states = [
@@ -66,7 +69,7 @@ const FoalFields = ({ form, isNew }: { form: Form<ReturnType<typeof foalValues>>
           <TextField form={form} name="name" kind="name" hint={t("nameHint")} />
           <TextField form={form} name="coat" />
           <TextField form={form} name="weightKg" kind="decimal" />
-          {!isNew && <TextField form={form} name="igg" kind="digits" label={t("igg")} />}
+          <TextField form={form} name="igg" kind="digits" label={t("igg")} hint={t("iggHint")} />
         </>
       )}
     </Card>
@@ -79,7 +82,7 @@ export const FoalingForm = (entry: EntryProps) => {
   const { existing, horse } = entry;
   const birth = existing?.birth;
   const cycle = cyclesOf(entry.earlier).at(-1);
-  const knowsSire = cycle && !cycle.end && cycle.breedings.length === 1;
+  const knowsSire = cycle && !cycle.end && siringOf(cycle)?.stallionName;
   const { form } = useEntryForm(entry, {
     initial: {
       ease: birth?.ease ?? "normal",
@@ -87,6 +90,7 @@ export const FoalingForm = (entry: EntryProps) => {
       foalOwnerId: existing?.foalOwnerId ?? "",
       ...textsOf(birth, [...HOUR_CHECKS, "brix"]),
       foals: (birth?.foals ?? [undefined]).map(foalValues),
+      inTime: birth?.inTime ?? [],
       placentaIncomplete: birth?.placentaIncomplete ?? false,
       meconium: birth?.meconium ?? false,
       navel: birth?.navel ?? false,
@@ -106,8 +110,8 @@ export const FoalingForm = (entry: EntryProps) => {
   return (
     <EntryFrame entry={entry} form={form}>
       <ChoiceField form={form} name="ease" label={t("ease")} options={breeding.options(EASES)} />
-      {foals.map((foal, index) => (
-        <FoalFields key={index} form={itemForm(form, "foals", foal, index)} isNew={!existing} />
+      {foals.map((_, index) => (
+        <FoalFields key={index} form={entryForm(form, "foals", index)} />
       ))}
       {foals.length === 1 ? (
         <AddRow icon="horse-variant" label={t("twin")} onPress={() => form.set("foals", [...foals, foalValues()])} />
@@ -116,6 +120,7 @@ export const FoalingForm = (entry: EntryProps) => {
       )}
       {(!knowsSire || existing) && <StallionFields form={form} />}
       <RecordField optional form={form} name="foalOwnerId" entity="client" hint={t("ownerHint")} />
+      <ChoiceField form={form} name="inTime" label={t("inTime")} options={breeding.options(HOUR_CHECKS)} />
       {existing &&
         HOUR_CHECKS.map((name) => <StepperField key={name} form={form} name={name} label={t(name)} step={15} />)}
       {TICKS.map((name) => (

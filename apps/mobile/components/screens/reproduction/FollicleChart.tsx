@@ -1,4 +1,4 @@
-import { INDUCIBLE_MM } from "@equine/domain/reproduction/cycles";
+import { INDUCIBLE_MM } from "@equine/domain/reproduction/timings";
 import { Fragment, useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Line, Polyline, Text as SvgText } from "react-native-svg";

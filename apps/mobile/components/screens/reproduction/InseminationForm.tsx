@@ -1,8 +1,7 @@
-import { refuse } from "@equine/domain/common/refusal";
 import { dotted } from "@equine/domain/language/formats";
-import { COVER_METHODS, semenDetails } from "@equine/domain/reproduction/details";
-import { readTyped } from "@equine/domain/reproduction/recording";
+import { COVER_METHODS } from "@equine/domain/reproduction/details";
 import { lotsInStock } from "@equine/domain/reproduction/semen";
+import { expectedSemen, lotValues, readInsemination } from "@equine/domain/reproduction/breedingEntry";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { PickerField } from "@/components/commons/forms/PickerField";
 import { StepperField } from "@/components/commons/forms/StepperField";
@@ -13,8 +12,10 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { textsOf } from "@/utils/formValues";
 import { ActionChips } from "./ActionChips";
 import { EntryFrame } from "./EntryFrame";
-import { StallionFields, stallionValues } from "./StallionFields";
-import { numbered, useBreedingWords } from "./useBreeding";
+import { fillingIn } from "./formParts";
+import { NextScanField } from "./NextScanField";
+import { StallionFields } from "./StallionFields";
+import { useBreedingWords } from "./useBreeding";
 import { type EntryProps, useEntryForm } from "./useEntryForm";
 
 const TEXTS = {
@@ -33,56 +34,31 @@ export const InseminationForm = (entry: EntryProps) => {
   const words = useWords();
   const breeding = useBreedingWords();
   const { existing } = entry;
-  const model = existing ?? entry.earlier.findLast(({ kind }) => kind === "insemination");
   const lots = useRecords(lotsInStock);
-  const { form } = useEntryForm(entry, {
+  const { form, next } = useEntryForm(entry, {
     initial: {
-      method: model?.method ?? "ai_chilled",
-      ...stallionValues(model),
+      ...(existing ? expectedSemen([existing], undefined) : expectedSemen(entry.earlier, entry.order)),
       ...textsOf(existing?.semen, ["lotId", "batch", "straws", "volumeMl", "progressive"]),
       deepHorn: existing?.semen?.deepHorn ?? false,
-      forFlush: model?.semen?.forFlush ?? false,
       nextScanHours: existing ? (existing.nextScanHours ?? 0) : 24,
     },
-    read({ method, stallionId, stallionName, nextScanHours, ...dose }) {
-      if (!stallionId && !stallionName.trim()) refuse("required", "stallionName");
-      if (method === "ai_frozen" && dose.lotId && !dose.straws) refuse("required", "straws");
-      const { forFlush } = dose;
-      const given =
-        method === "natural"
-          ? { forFlush }
-          : { ...dose, ...(method === "ai_frozen" ? { volumeMl: "" } : { lotId: "", straws: "" }) };
-      return {
-        method,
-        stallionId,
-        stallionName,
-        nextScanHours: nextScanHours || undefined,
-        semen: readTyped(semenDetails, given),
-      };
-    },
+    read: (values) => ({ ...readInsemination(values), nextScanHours: values.nextScanHours || undefined }),
   });
-  const { method, lotId } = form.values;
+  const { method, lotId, nextScanHours } = form.values;
   const fromTank = method === "ai_frozen" && lotId !== "";
-  const pickLot: typeof form.set = (_, id) => {
-    const lot = lots?.find((each) => each.lot.id === id)?.lot;
-    form.set("lotId", lot?.id ?? "");
-    form.set("batch", lot?.name ?? "");
-    form.set("straws", String(lot?.strawsPerDose ?? ""));
-    form.set("stallionId", lot?.stallionId ?? "");
-    form.set("stallionName", lot?.stallionName ?? "");
-  };
+  const pickingLot = fillingIn(form, (id) => lotValues(lots?.find(({ lot }) => lot.id === id)?.lot));
   const inStock = lots
     ?.filter(({ lot, left }) => left > 0 || lot.id === lotId)
     .map(({ lot, left }) => ({
       id: lot.id,
       title: dotted(lot.stallionName, lot.name),
-      detail: dotted(breeding.t("straws", { count: left }), lot.tankPlace),
+      detail: dotted(breeding.t("straws", { count: left }), breeding.place(lot.tankPlace)),
     }));
   return (
-    <EntryFrame entry={entry} form={form}>
+    <EntryFrame entry={entry} form={form} next={next}>
       <ChoiceField form={form} name="method" label={t("method")} options={COVER_METHODS} />
       {method === "ai_frozen" && (
-        <PickerField optional form={{ ...form, set: pickLot }} name="lotId" label={t("fromTank")} options={inStock} />
+        <PickerField optional form={pickingLot} name="lotId" label={t("fromTank")} options={inStock} />
       )}
       {!fromTank && <StallionFields form={form} />}
       {method !== "natural" && (
@@ -98,11 +74,11 @@ export const InseminationForm = (entry: EntryProps) => {
         </>
       )}
       <TickField form={form} name="forFlush" label={t("forFlush")} />
-      <ChoiceField
-        form={form}
-        name="nextScanHours"
-        label={words.field("nextScanHours")}
-        options={[...numbered([6, 12, 24, 48], " h"), { value: 0, label: t("none") }]}
+      <NextScanField
+        value={nextScanHours}
+        offered={[6, 12, 24, 48]}
+        noneLabel={t("none")}
+        onChange={(hours) => form.set("nextScanHours", hours)}
       />
       {existing && (
         <ActionChips

@@ -21,8 +21,12 @@ export const LotRow = ({ lot, left, editing }: { lot: Stored<"semenLot">; left: 
       icon={editing ? "pencil-outline" : "snowflake"}
       iconTint="ice"
       title={dotted(lot.stallionName, lot.name)}
-      detail={dotted(t("doses", { count: Math.floor(left / lot.strawsPerDose) }), owner?.name, lot.tankPlace)}
-      amount={words.t("straws", { count: left })}
+      detail={dotted(
+        words.t("straws", { count: left }),
+        t("doses", { count: Math.floor(left / lot.strawsPerDose) }),
+        owner?.name,
+        words.place(lot.tankPlace),
+      )}
       onPress={() => open(editing ? "SemenLotForm" : "SemenLot", { lotId: lot.id })}
     />
   );

@@ -1,12 +1,10 @@
 import type { ReproEvent, Side } from "@equine/domain/reproduction/cycles";
-import { STRUCTURES } from "@equine/domain/reproduction/details";
+import { MOST_FOLLICLES, STRUCTURES } from "@equine/domain/reproduction/details";
 import type { OvaryValues } from "@equine/domain/reproduction/scanEntry";
 import { View } from "react-native";
-import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
 import { Chip } from "@/components/commons/Chip";
 import { Choice } from "@/components/commons/Choice";
-import { Input } from "@/components/commons/Input";
 import { Row } from "@/components/commons/Row";
 import { Stepper } from "@/components/commons/Stepper";
 import { Text } from "@/components/commons/Text";
@@ -18,8 +16,6 @@ const TEXTS = {
   right: ["Ovario derecho", "Right ovary"],
   before: ["Antes: {{sizes}}", "Before: {{sizes}}"],
   guessed: ["Antes: {{sizes}} · estimado", "Before: {{sizes}} · estimated"],
-  less: ["menos", "less"],
-  more: ["más", "more"],
   ovulated: ["Ovuló", "Ovulated"],
   another: ["Otro folículo", "Another follicle"],
   follicle: ["folículo {{number}}", "follicle {{number}}"],
@@ -28,7 +24,6 @@ const TEXTS = {
 
 /** An empty stepper starts from a follicle worth measuring. */
 const FIRST_MM = 25;
-const MOST_FOLLICLES = 6;
 
 interface OvaryProps {
   side: Side;
@@ -48,7 +43,6 @@ export const OvaryRow = ({
   const label = t(side);
   const [leading = "", ...others] = value.follicles;
   const setLeading = (size: string) => onChange({ ...value, follicles: [size, ...others] });
-  const move = (by: number) => setLeading(String(Number(leading) ? Math.max(0, Number(leading) + by) : FIRST_MM));
   const ovulated = value.structure.startsWith("ovulated");
   const before = previous?.scan?.[side]?.follicles.join(", ");
   return (
@@ -60,20 +54,9 @@ export const OvaryRow = ({
         ) : null}
       </View>
       <Row>
-        <Button iconOnly kind="outline" icon="minus" label={`${label}: ${t("less")}`} onPress={() => move(-1)} />
         <View className="flex-1">
-          <Input
-            figures
-            selectTextOnFocus
-            inputMode="numeric"
-            className="text-center"
-            label={label}
-            value={leading}
-            invalid={invalid}
-            onChangeText={setLeading}
-          />
+          <Stepper label={label} value={leading} start={FIRST_MM} invalid={invalid} onChange={setLeading} />
         </View>
-        <Button iconOnly kind="outline" icon="plus" label={`${label}: ${t("more")}`} onPress={() => move(1)} />
         <Chip
           role="checkbox"
           label={t("ovulated")}

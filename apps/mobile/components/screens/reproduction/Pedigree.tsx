@@ -1,7 +1,7 @@
 import { byId, sortBy } from "@equine/domain/common/lists";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { offspringOf, outsideSireOf } from "@equine/domain/reproduction/pedigree";
+import { offspringOf, outsideParentsOf, PARENTS } from "@equine/domain/reproduction/pedigree";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/ListRow";
 import { Notice } from "@/components/commons/Notice";
@@ -24,7 +24,7 @@ export const Pedigree = ({ horse }: { horse: Stored<"horse"> }) => {
   const { field, format } = useWords();
   const ringOf = useRings();
   const found = useRecords(
-    async (read) => ({ all: await read.list("horse"), outsideSire: await outsideSireOf(read, horse) }),
+    async (read) => ({ all: await read.list("horse"), outside: await outsideParentsOf(read, horse) }),
     [horse.id],
   );
   if (!found) return null;
@@ -34,19 +34,30 @@ export const Pedigree = ({ horse }: { horse: Stored<"horse"> }) => {
       horses.has(sireId) && t("by", { ...horses.get(sireId) }),
       horses.has(damId) && t("outOf", { ...horses.get(damId) }),
     );
-  const parents = (["sireId", "damId", "carrierId"] as const).flatMap((role) => {
+  const parents = PARENTS.flatMap((role) => {
     const parent = horses.get(horse[role] ?? "");
     return parent ? [{ role, parent }] : [];
+  });
+  const outside = (["sireId", "damId"] as const).flatMap((role) => {
+    const name = found.outside[role];
+    return name ? [{ role, name }] : [];
   });
   const offspring = sortBy(offspringOf(found.all, horse.id), ({ birthDate = "" }) => birthDate, "desc");
   return (
     <>
       <Heading title={t("pedigree")} />
-      {found.outsideSire && <ListRow icon="gender-male" title={found.outsideSire} detail={field("sireId")} />}
+      {outside.map(({ role, name }) => (
+        <ListRow
+          key={role}
+          icon={role === "sireId" ? "gender-male" : "gender-female"}
+          title={name}
+          detail={field(role)}
+        />
+      ))}
       {parents.map(({ role, parent }) => (
         <HorseCard key={role} horse={parent} ring={ringOf(parent)} detail={dotted(field(role), parentage(parent))} />
       ))}
-      {parents.length === 0 && !found.outsideSire && <Notice text={t("unknown")} />}
+      {parents.length + outside.length === 0 && <Notice text={t("unknown")} />}
       {offspring.length > 0 && <Heading title={t("offspring")} />}
       {offspring.map((foal) => (
         <HorseCard

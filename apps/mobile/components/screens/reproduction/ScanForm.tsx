@@ -1,6 +1,7 @@
-import { sortBy, toggled, unique } from "@equine/domain/common/lists";
+import { toggled } from "@equine/domain/common/lists";
 import { dayOf, instantAt, readDay, readTime } from "@equine/domain/common/time";
-import { cyclesOf, largestFollicle, ovulationWindow } from "@equine/domain/reproduction/cycles";
+import { extrasOf } from "@equine/domain/reproduction/charging";
+import { cyclesOf, largestFollicle } from "@equine/domain/reproduction/cycles";
 import { CERVIX_STATES, SCAN_ACTIONS, SIDES, TEASING, TONES } from "@equine/domain/reproduction/details";
 import {
   isFluidWorrying,
@@ -12,7 +13,6 @@ import {
 import { useState } from "react";
 import { View } from "react-native";
 import { Chip } from "@/components/commons/Chip";
-import { Choice } from "@/components/commons/Choice";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { Field } from "@/components/commons/forms/Field";
 import { StepperField } from "@/components/commons/forms/StepperField";
@@ -20,15 +20,18 @@ import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
 import { Notice } from "@/components/commons/Notice";
 import { Row } from "@/components/commons/Row";
+import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
 import { rightNow } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { EntryFrame } from "./EntryFrame";
 import { FollicleChart } from "./FollicleChart";
+import { numbered } from "./formParts";
+import { NextScanField } from "./NextScanField";
 import { OvaryDetails, OvaryRow } from "./OvaryFields";
 import { OvulationNotice } from "./OvulationNotice";
-import { numbered, useBreedingWords } from "./useBreeding";
+import { useBreedingWords } from "./useBreeding";
 import { type EntryProps, useEntryForm } from "./useEntryForm";
 
 const TEXTS = {
@@ -36,13 +39,14 @@ const TEXTS = {
   oedema: ["Edema uterino", "Uterine oedema"],
   before: ["antes {{oedema}}", "before: {{oedema}}"],
   scale: ["Escala de edema: de 0 a", "Oedema scale: from 0 to"],
-  inseminate: ["Inseminar", "Inseminate"],
   done: ["Hecho hoy", "Done today"],
-  none: ["Ninguna", "None"],
-  days: ["{{days}} d", "{{days}} d"],
+  previous: ["Anterior, {{when}}: {{findings}}", "Previous, {{when}}: {{findings}}"],
   fluid: ["Líquido uterino, mm", "Uterine fluid, mm"],
   fluidWarning: ["Hay más líquido del normal en esta fase.", "There is more fluid than is normal at this stage."],
 } as const;
+
+/** The forms that a scan can lead straight on to. */
+type Afterwards = "inseminate" | "orderSemen";
 
 const GRADED = [
   ["tone", TONES],
@@ -56,13 +60,16 @@ export const ScanForm = (entry: EntryProps) => {
   const breeding = useBreedingWords();
   const dayName = useDayName();
   const { timeZone } = useClinic().clinic;
+  const horseId = entry.horse.id;
   const cycle = cyclesOf(entry.earlier).at(-1);
-  const [opening] = useState(() => scanValues(entry.existing, cycle, rightNow()));
+  const [opening] = useState(() => scanValues(entry.existing, entry.earlier, rightNow()));
   const { form, next } = useEntryForm(entry, {
-    initial: { ...opening, inseminate: false },
+    initial: { ...opening, afterwards: "" as Afterwards | "" },
     read: (values) => readScan(values, cycle),
-    then: ({ inseminate }) =>
-      inseminate ? ["BreedingEntry", { horseId: entry.horse.id, kind: "insemination" }] : undefined,
+    then({ afterwards }) {
+      if (afterwards === "inseminate") return ["BreedingEntry", { horseId, kind: "insemination" }];
+      if (afterwards === "orderSemen") return ["SemenOrderForm", { horseId }];
+    },
   });
   const { values } = form;
   const scans = cycle && !cycle.end && cycle.ovulations.length === 0 ? cycle.events.filter(({ scan }) => scan) : [];
@@ -71,11 +78,6 @@ export const ScanForm = (entry: EntryProps) => {
   const inducing = values.actions.includes("induction");
   const inducedAt =
     (scans.length > 0 && cycle?.inducedAt) || (inducing && day && time && instantAt(day, time, timeZone));
-  const hours = nextScanHours(values, cycle);
-  const offered = sortBy(
-    unique([...(inducing ? [24, 36, 48] : [6, 12, 24, 48, 96]), hours, 0]),
-    (each) => each || Infinity,
-  );
   const ovary = (side: "left" | "right") => ({
     side,
     value: values[side],
@@ -86,6 +88,11 @@ export const ScanForm = (entry: EntryProps) => {
 
   const more = (
     <>
+      {previous && (
+        <Text variant="caption">
+          {t("previous", { when: breeding.when(previous.at), findings: breeding.findings(previous) })}
+        </Text>
+      )}
       {SIDES.map((side) => (
         <OvaryDetails key={side} {...ovary(side)} />
       ))}
@@ -101,7 +108,13 @@ export const ScanForm = (entry: EntryProps) => {
     </>
   );
   return (
-    <EntryFrame entry={entry} form={form} next={values.inseminate ? undefined : next} more={more}>
+    <EntryFrame
+      entry={entry}
+      form={form}
+      next={values.afterwards ? undefined : next}
+      extras={extrasOf(values)}
+      more={more}
+    >
       <FollicleChart
         points={[
           ...scans.map((scan) => ({ label: dayName(dayOf(scan.at, timeZone)), size: largestFollicle(scan) })),
@@ -141,28 +154,24 @@ export const ScanForm = (entry: EntryProps) => {
           selected={inducing}
           onPress={() => form.set("actions", toggled(values.actions, "induction"))}
         />
-        {!entry.existing && (
-          <Chip
-            grow
-            role="checkbox"
-            label={t("inseminate")}
-            selected={values.inseminate}
-            onPress={() => form.set("inseminate", !values.inseminate)}
-          />
-        )}
+        {!entry.existing &&
+          (["inseminate", "orderSemen"] as const).map((name) => (
+            <Chip
+              key={name}
+              grow
+              role="checkbox"
+              label={breeding.t(name)}
+              selected={values.afterwards === name}
+              onPress={() => form.set("afterwards", values.afterwards === name ? "" : name)}
+            />
+          ))}
       </Row>
-      {inducedAt && <OvulationNotice window={ovulationWindow(inducedAt)} />}
-      <Field label={words.field("nextScanHours")}>
-        <Choice
-          label={words.field("nextScanHours")}
-          value={hours}
-          options={offered.map((value) => ({
-            value,
-            label: value === 0 ? t("none") : value > 48 ? t("days", { days: Math.round(value / 24) }) : `${value} h`,
-          }))}
-          onChange={(value) => form.set("nextScanHours", value)}
-        />
-      </Field>
+      {inducedAt && <OvulationNotice inducedAt={inducedAt} />}
+      <NextScanField
+        value={nextScanHours(values, cycle)}
+        offered={inducing ? [24, 36, 48] : [6, 12, 24, 48, 96]}
+        onChange={(hours) => form.set("nextScanHours", hours)}
+      />
     </EntryFrame>
   );
 };

@@ -1,5 +1,6 @@
 import type { Stored } from "@equine/domain/model/entities";
 import { create, isBlank, update } from "@equine/domain/model/writes";
+import { stallionValues } from "@equine/domain/reproduction/breedingEntry";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { RecordField } from "@/components/commons/forms/RecordField";
@@ -10,7 +11,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { textsOf } from "@/utils/formValues";
-import { StallionFields, stallionValues } from "./StallionFields";
+import { StallionFields } from "./StallionFields";
 
 const TEXTS = {
   name: ["Lote", "Lot"],

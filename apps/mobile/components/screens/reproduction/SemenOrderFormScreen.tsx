@@ -1,24 +1,33 @@
+import { sortBy } from "@equine/domain/common/lists";
 import { addDays, wallClock } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
 import { horseGroup } from "@equine/domain/model/groups";
 import { createOrUpdate } from "@equine/domain/model/writes";
 import { ORDER_STATES } from "@equine/domain/reproduction/details";
-import { readMoment } from "@equine/domain/reproduction/recording";
+import { readMoment } from "@equine/domain/reproduction/typed";
+import { stallionValues } from "@equine/domain/reproduction/breedingEntry";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TimeField } from "@/components/commons/forms/TimeField";
-import { WithRecord } from "@/components/commons/WithRecord";
+import { Missing } from "@/components/commons/Missing";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useWords } from "@/hooks/useWords";
-import { StallionFields, stallionValues } from "./StallionFields";
+import { StallionFields } from "./StallionFields";
 
-const SemenOrderForm = ({ horseId, order }: { horseId: string; order?: Stored<"semenOrder"> }) => {
+interface SemenOrderFormProps {
+  horseId: string;
+  order?: Stored<"semenOrder">;
+  /** The order itself, or the mare's last one, whose stallion and centre a new one repeats. */
+  model?: Stored<"semenOrder">;
+}
+
+const SemenOrderForm = ({ horseId, order, model }: SemenOrderFormProps) => {
   const words = useWords();
   const { timeZone } = useClinic().clinic;
   const today = useToday();
@@ -27,8 +36,8 @@ const SemenOrderForm = ({ horseId, order }: { horseId: string; order?: Stored<"s
     draft: `semenOrder/${order?.id ?? horseId}`,
     initial: {
       status: order?.status ?? "to_order",
-      ...stallionValues(order),
-      semenCentre: order?.semenCentre ?? "",
+      ...stallionValues(model),
+      semenCentre: model?.semenCentre ?? "",
       ...(order ? wallClock(order.orderBy, timeZone) : { day: today, time: "10:00" }),
       arrivesOn: order?.arrivesOn ?? addDays(today, 1),
     },
@@ -49,8 +58,10 @@ const SemenOrderForm = ({ horseId, order }: { horseId: string; order?: Stored<"s
   );
 };
 
-export const SemenOrderFormScreen = ({ horseId, orderId }: { horseId: string; orderId?: string }) => (
-  <WithRecord entity="semenOrder" id={orderId} group={horseGroup(horseId)}>
-    {(order) => <SemenOrderForm horseId={horseId} order={order} />}
-  </WithRecord>
-);
+export const SemenOrderFormScreen = ({ horseId, orderId }: { horseId: string; orderId?: string }) => {
+  const orders = useRecords((read) => read.list("semenOrder", horseGroup(horseId)), [horseId]);
+  const order = orders?.find(({ id }) => id === orderId);
+  if (!orders || (orderId && !order)) return <Missing loaded={orders} />;
+  const model = order ?? sortBy(orders, ({ arrivesOn }) => arrivesOn).at(-1);
+  return <SemenOrderForm horseId={horseId} order={order} model={model} />;
+};

@@ -1,10 +1,12 @@
 import { sortBy } from "@equine/domain/common/lists";
 import { fold } from "@equine/domain/common/search";
+import type { StallionValues } from "@equine/domain/reproduction/breedingEntry";
 import { PickerField } from "@/components/commons/forms/PickerField";
 import { TextField } from "@/components/commons/forms/TextField";
 import type { Form } from "@/hooks/useForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
+import { fillingIn } from "./formParts";
 
 const TEXTS = {
   outside: ["O un semental de fuera", "Or an outside stallion"],
@@ -22,25 +24,18 @@ export const useHorseOptions = (sex: "mare" | "stallion") =>
     [sex],
   );
 
-type StallionValues = { stallionId: string; stallionName: string };
-
-export const stallionValues = (record: Partial<StallionValues> | undefined): StallionValues => ({
-  stallionId: record?.stallionId ?? "",
-  stallionName: record?.stallionName ?? "",
-});
-
 export const StallionFields = <Values extends StallionValues>(props: { form: Form<Values> }) => {
   const form = props.form as unknown as Form<StallionValues>;
   const t = useTexts(TEXTS);
   const options = useHorseOptions("stallion");
   // The name follows the pick, so that clearing a patient does not leave him behind as an outside stallion.
-  const set: typeof form.set = (_, id) => {
-    form.set("stallionId", id);
-    form.set("stallionName", options?.find((option) => option.id === id)?.title ?? "");
-  };
+  const picking = fillingIn(form, (stallionId) => ({
+    stallionId,
+    stallionName: options?.find(({ id }) => id === stallionId)?.title ?? "",
+  }));
   return (
     <>
-      <PickerField optional form={{ ...form, set }} name="stallionId" options={options} />
+      <PickerField optional form={picking} name="stallionId" options={options} />
       {!form.values.stallionId && (
         <TextField form={form} name="stallionName" kind="name" label={t("outside")} hint={t("outsideHint")} />
       )}

@@ -48,9 +48,7 @@ export const StallionSection = ({ stallion }: { stallion: Stored<"horse"> }) => 
   if (!found) return null;
   const { events, tests, lots } = found;
   const isEntire = stallion.sex === "stallion";
-  const firstCover = events.find(({ method, at }) => method === "natural" && at.slice(0, 4) === today.slice(0, 4));
-  const missing =
-    isEntire && events.length + tests.length > 0 ? missingStudTests(tests, firstCover?.at.slice(0, 10) ?? today) : [];
+  const missing = isEntire && events.length + tests.length > 0 ? missingStudTests(tests, events, today) : [];
   const lists = {
     collections: events.filter(({ kind }) => kind === "stallionCollection"),
     bred: events.filter(isBreeding),

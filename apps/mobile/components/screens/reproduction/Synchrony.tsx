@@ -1,7 +1,6 @@
-import { sortBy } from "@equine/domain/common/lists";
-import { addDays } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
-import { synchronyOf } from "@equine/domain/reproduction/cycles";
+import { recipientsFor } from "@equine/domain/reproduction/board";
+import type { Synchrony } from "@equine/domain/reproduction/timings";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/ListRow";
 import { Notice } from "@/components/commons/Notice";
@@ -23,7 +22,6 @@ const TEXTS = {
   none: ["Ninguna yegua vacía ha ovulado en los días adecuados.", "No open mare ovulated on the right days."],
 } as const;
 
-type Synchrony = ReturnType<typeof synchronyOf>;
 const TONES = { ideal: "good", usable: "watch", unfit: "alarm" } as const;
 
 function useSynchronyText() {
@@ -36,28 +34,23 @@ export const SynchronyNotice = (synchrony: Synchrony) => (
   <Notice tone={TONES[synchrony.fit]} text={useSynchronyText()(synchrony)} />
 );
 
-/** The open mares that could take this embryo today, the best matched first. */
 export const Recipients = ({ embryo }: { embryo: Stored<"embryo"> }) => {
   const t = useTexts(TEXTS);
   const describe = useSynchronyText();
   const { replace } = useNavigate();
-  const zero = addDays(useToday(), -embryo.embryoAgeDays);
-  const fitting = (useBoard() ?? [])
-    .filter(({ phase, mare }) => phase === "dioestrus" && mare.id !== embryo.horseId)
-    .map(({ mare, summary }) => ({ mare, ...synchronyOf(summary.since, zero) }))
-    .filter(({ fit }) => fit !== "unfit");
+  const fitting = recipientsFor(useBoard() ?? [], embryo, useToday());
   return (
     <>
       <Heading title={t("recipients")} />
       {fitting.length === 0 && <Notice text={t("none")} />}
-      {sortBy(fitting, ({ days }) => Math.abs(days - 1)).map(({ mare, ...synchrony }) => (
+      {fitting.map(({ mare, ...synchrony }) => (
         <ListRow
           key={mare.id}
           icon="swap-horizontal"
           iconTint={synchrony.fit === "ideal" ? "mint" : "butter"}
           title={mare.name}
           detail={describe(synchrony)}
-          onPress={() => replace("BreedingEntry", { horseId: mare.id, kind: "transfer" })}
+          onPress={() => replace("BreedingEntry", { horseId: mare.id, kind: "transfer", embryoId: embryo.id })}
         />
       ))}
     </>

@@ -1,32 +1,31 @@
-import { byId } from "@equine/domain/common/lists";
-import { refuse } from "@equine/domain/common/refusal";
-import { dayOf, daysBetween, instantAt, readDay } from "@equine/domain/common/time";
-import { TRANSFER_METHODS, transferDetails } from "@equine/domain/reproduction/details";
-import { EMBRYO_BANK } from "@equine/domain/reproduction/groups";
-import { readTyped, synchronyFor } from "@equine/domain/reproduction/recording";
+import { instantAt, readDay } from "@equine/domain/common/time";
+import { embryoChoice, readTransfer, stallionValues } from "@equine/domain/reproduction/breedingEntry";
+import { EMBRYO_AGES, embryoAge, TRANSFER_METHODS } from "@equine/domain/reproduction/details";
+import { synchronyFor } from "@equine/domain/reproduction/doubts";
+import { USUAL_EMBRYO_AGE_DAYS } from "@equine/domain/reproduction/timings";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { PickerField } from "@/components/commons/forms/PickerField";
 import { RecordField } from "@/components/commons/forms/RecordField";
 import { StepperField } from "@/components/commons/forms/StepperField";
+import { TextField } from "@/components/commons/forms/TextField";
 import { Notice } from "@/components/commons/Notice";
 import { useClinic } from "@/context/clinic";
-import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { textsOf } from "@/utils/formValues";
 import { EntryFrame } from "./EntryFrame";
-import { StallionFields, stallionValues, useHorseOptions } from "./StallionFields";
+import { fillingIn } from "./formParts";
+import { StallionFields, useHorseOptions } from "./StallionFields";
 import { SynchronyNotice } from "./Synchrony";
 import { useBreedingWords } from "./useBreeding";
-import { type EntryProps, NO_CHARGE, useEntryForm } from "./useEntryForm";
+import { type EntryProps, useEntryForm } from "./useEntryForm";
 
 const TEXTS = {
   embryo: ["Embrión", "Embryo"],
   embryoHint: ["Déjalo vacío si viene de fuera.", "Leave it empty if it comes from elsewhere."],
   donor: ["Donante", "Donor"],
+  outsideDonor: ["O una donante de fuera", "Or an outside donor"],
   method: ["Método", "Method"],
-  payer: ["Quién paga", "Who pays"],
-  payerHint: ["Si lo dejas vacío, el propietario de la receptora.", "The recipient's owner, if left empty."],
   unseen: ["No consta la ovulación de la receptora.", "The recipient's ovulation is not on record."],
 } as const;
 
@@ -36,72 +35,55 @@ export const TransferForm = (entry: EntryProps) => {
   const breeding = useBreedingWords();
   const { timeZone } = useClinic().clinic;
   const today = useToday();
-  const { existing, horse } = entry;
+  const { existing, horse, bank } = entry;
   const mares = useHorseOptions("mare")?.filter(({ id }) => id !== horse.id);
-  const bank = useRecords(async (read) => {
-    const horses = byId(await read.list("horse"));
-    return (await read.list("embryo", EMBRYO_BANK)).map((embryo) => ({ embryo, donor: horses.get(embryo.horseId) }));
-  });
+  const choiceOf = (id: string | undefined) => {
+    const banked = bank.find(({ embryo }) => embryo.id === id);
+    return banked && embryoChoice(banked, today, timeZone);
+  };
   const { form } = useEntryForm(entry, {
-    initial: {
+    initial: choiceOf(entry.embryoId) ?? {
       method: existing?.method ?? "et_fresh",
       ...stallionValues(existing),
-      ...textsOf(existing?.embryoTransfer, ["donorId", "embryoId"]),
-      ageDays: String(existing?.embryoTransfer?.ageDays ?? 8),
-      foalOwnerId: existing?.foalOwnerId ?? "",
+      ...textsOf(existing, ["foalOwnerId", "payerId"]),
+      ...textsOf(existing?.embryoTransfer, ["donorId", "donorName", "embryoId"]),
+      ageDays: String(existing?.embryoTransfer?.ageDays ?? USUAL_EMBRYO_AGE_DAYS),
     },
-    read: ({ method, stallionId, stallionName, foalOwnerId, ...embryo }) => ({
-      method,
-      stallionId,
-      stallionName,
-      foalOwnerId: foalOwnerId || refuse("required", "foalOwnerId"),
-      embryoTransfer: readTyped(transferDetails, embryo),
-    }),
+    read: readTransfer,
   });
-  const { embryoId, ageDays, day, tier } = form.values;
-  const pickEmbryo: typeof form.set = (_, id) => {
-    const { embryo, donor } = bank?.find((each) => each.embryo.id === id) ?? {};
-    form.set("embryoId", embryo?.id ?? "");
-    if (!embryo) return;
-    const waited = daysBetween(dayOf(embryo.at, timeZone), today);
-    form.set("method", embryo.tankPlace ? "et_frozen" : waited > 0 ? "et_chilled" : "et_fresh");
-    form.set("donorId", embryo.horseId);
-    form.set("ageDays", String(embryo.embryoAgeDays));
-    form.set("stallionId", embryo.stallionId ?? "");
-    form.set("stallionName", embryo.stallionName ?? "");
-    form.set("foalOwnerId", donor?.clientId ?? "");
-    form.set("payerId", donor?.clientId ?? "");
-  };
+  const { embryoId, donorId, ageDays, day } = form.values;
   const embryos = bank
-    ?.filter(({ embryo }) => embryo.horseId !== horse.id)
+    .filter(({ embryo }) => embryo.horseId !== horse.id)
     .map(({ embryo, donor }) => ({ id: embryo.id, title: donor?.name ?? "", detail: breeding.embryo(embryo) }));
-  const at = instantAt(readDay(day) ?? today, "23:59", timeZone);
-  const synchrony = synchronyFor(entry.earlier, at, Math.trunc(Number(ageDays)) % 100 || 0, timeZone);
+  const pickingDonor = fillingIn(form, (id) => ({
+    donorId: id,
+    donorName: mares?.find((mare) => mare.id === id)?.title ?? "",
+  }));
+  const age = embryoAge.safeParse(ageDays).data ?? USUAL_EMBRYO_AGE_DAYS;
+  const synchrony = synchronyFor(entry.earlier, instantAt(readDay(day) ?? today, "23:59", timeZone), age, timeZone);
   return (
     <EntryFrame entry={entry} form={form}>
+      {synchrony ? <SynchronyNotice {...synchrony} /> : <Notice tone="watch" text={t("unseen")} />}
       {!existing && (
         <PickerField
           optional
-          form={{ ...form, set: pickEmbryo }}
+          form={fillingIn(form, (id) => choiceOf(id) ?? { embryoId: "" })}
           name="embryoId"
           label={t("embryo")}
-          hint={t("embryoHint")}
+          hint={embryoId ? undefined : t("embryoHint")}
           options={embryos}
         />
       )}
       {!embryoId && (
         <>
-          <PickerField optional form={form} name="donorId" label={t("donor")} options={mares} />
+          <PickerField optional form={pickingDonor} name="donorId" label={t("donor")} options={mares} />
+          {!donorId && <TextField form={form} name="donorName" kind="name" label={t("outsideDonor")} />}
           <StallionFields form={form} />
         </>
       )}
       <ChoiceField form={form} name="method" label={t("method")} options={TRANSFER_METHODS} />
-      <StepperField form={form} name="ageDays" label={words.field("embryoAgeDays")} min={5} max={12} />
-      {synchrony ? <SynchronyNotice {...synchrony} /> : <Notice tone="watch" text={t("unseen")} />}
+      <StepperField form={form} name="ageDays" label={words.field("embryoAgeDays")} {...EMBRYO_AGES} />
       <RecordField form={form} name="foalOwnerId" entity="client" />
-      {!existing && tier !== NO_CHARGE && (
-        <RecordField optional form={form} name="payerId" entity="client" label={t("payer")} hint={t("payerHint")} />
-      )}
     </EntryFrame>
   );
 };

@@ -7,5 +7,7 @@ export const reproductionFeature: Feature = {
   slots: {
     attention: lazyScreen(async () => (await import("./UrgentMares")).UrgentMares),
     horseBadges: lazyScreen(async () => (await import("./MareBadge")).MareBadge),
+    visitHorse: lazyScreen(async () => (await import("./VisitStep")).VisitStep),
+    background: lazyScreen(async () => (await import("./BreedingAlarms")).BreedingAlarms),
   },
 };

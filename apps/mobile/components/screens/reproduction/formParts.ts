@@ -1,22 +1,16 @@
 import type { FieldValues } from "react-hook-form";
 import type { Form } from "@/hooks/useForm";
 
-/** One item of a list that a form holds, as a form of its own. */
-export function itemForm<Name extends string, Item extends FieldValues, Values extends Record<Name, Item[]>>(
+/** The form for a picker whose choice fills in several fields. */
+export const fillingIn = <Values extends FieldValues>(
   form: Form<Values>,
-  name: Name,
-  item: Item,
-  index: number,
-): Form<Item> {
-  const problem = form.problemAt(name);
-  return {
-    ...form,
-    values: item,
-    set: (field, value) =>
-      form.set(
-        name,
-        form.values[name].map((old, at) => (at === index ? { ...old, [field]: value } : old)) as Values[Name],
-      ),
-    problemAt: (field) => (problem?.field === `${name}.${index}.${field}` ? problem : undefined),
-  };
-}
+  valuesFor: (pickedId: string) => Partial<Values>,
+): Form<Values> => ({
+  ...form,
+  set(_, pickedId) {
+    for (const [name, value] of Object.entries(valuesFor(pickedId))) form.set(name, value);
+  },
+});
+
+export const numbered = (values: readonly number[], unit = "") =>
+  values.map((value) => ({ value, label: `${value}${unit}` }));

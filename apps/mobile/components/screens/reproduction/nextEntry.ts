@@ -1,19 +1,20 @@
-import type { BoardRow } from "@equine/domain/reproduction/board";
-import { isHourCheck, isPregnancyCheck } from "@equine/domain/reproduction/plan";
+import { starterItemId } from "@equine/domain/clinic/starterCatalog";
+import { type BoardRow, eventKindOf } from "@equine/domain/reproduction/board";
+import { isHourCheck } from "@equine/domain/reproduction/firstHours";
+import { SERVICE_OF_TASK, type Step } from "@equine/domain/reproduction/plan";
 import type { Destination } from "@/hooks/useNavigate";
 
-/** The screen on which a mare's next step is done. */
-export function nextEntry({ mare, next, due, phase, summary }: BoardRow): Destination {
-  const horseId = mare.id;
-  const task = due ? next?.task : undefined;
-  if (!task) return ["Horse", { horseId, tab: "reproduction" }];
+/** The screen on which a step is done. */
+export function entryFor({ mare, phase, summary }: BoardRow, { task, horseId }: Step): Destination {
   if (summary.last.kind === "foaling" && (isHourCheck(task) || task === "newborn")) {
-    return ["Birth", { horseId, eventId: summary.last.id }];
+    return ["Birth", { horseId: mare.id, eventId: summary.last.id }];
   }
-  if (isPregnancyCheck(task)) return ["BreedingEntry", { horseId, kind: "pregnancyCheck" }];
-  if (task === "flushDue") return ["BreedingEntry", { horseId, kind: "flush" }];
-  if (task === "nextScan" || task === "foalHeat") {
-    return ["BreedingEntry", { horseId, kind: phase === "pregnant" ? "pregnancyCheck" : "cycle" }];
-  }
-  return ["Horse", { horseId: next?.horseId ?? horseId, tab: "reproduction" }];
+  const [kind, service] = [eventKindOf(task, phase), SERVICE_OF_TASK[task]];
+  if (kind) return ["BreedingEntry", { horseId, kind }];
+  if (service) return ["Service", { horseId, itemId: starterItemId(mare.clinicId, service) }];
+  return ["Horse", { horseId, tab: "reproduction" }];
 }
+
+/** Her next step if it is due, and otherwise her record. */
+export const nextEntry = (row: BoardRow): Destination =>
+  row.due && row.next ? entryFor(row, row.next) : ["Horse", { horseId: row.mare.id, tab: "reproduction" }];

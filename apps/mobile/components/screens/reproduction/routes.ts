@@ -2,10 +2,19 @@ import type { ReproEvent } from "@equine/domain/reproduction/cycles";
 import { holdersOf } from "@/utils/access";
 import { route } from "@/utils/route";
 
+export interface BreedingEntryParams {
+  horseId: string;
+  kind: ReproEvent["kind"];
+  /** The event being corrected. */
+  eventId?: string;
+  /** The embryo to transfer. */
+  embryoId?: string;
+}
+
 const breeders = holdersOf("breeding");
 
 export const reproductionRoutes = {
-  BreedingEntry: route<{ horseId: string; kind: ReproEvent["kind"]; eventId?: string }>(
+  BreedingEntry: route<BreedingEntryParams>(
     "horses/:horseId/breeding/:kind",
     async () => (await import("./EntryScreen")).EntryScreen,
     breeders,

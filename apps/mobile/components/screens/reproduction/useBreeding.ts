@@ -36,6 +36,3 @@ export function useMareRow(mare: Stored<"horse">) {
   const status = useRecords((read) => read.get("mareStatus", statusId(mare.id)), [mare.id]);
   return status && rowOf(mare, status.summary, boardClock(rightNow(), timeZone));
 }
-
-export const numbered = (values: readonly number[], unit = "") =>
-  values.map((value) => ({ value, label: `${value}${unit}` }));

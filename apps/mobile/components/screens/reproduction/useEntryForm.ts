@@ -1,16 +1,13 @@
 import { wallClock } from "@equine/domain/common/time";
 import { giveMedicines, type MedicineUse } from "@equine/domain/kit/giving";
 import type { Stored } from "@equine/domain/model/entities";
-import type { Reader } from "@equine/domain/model/rules";
 import { breedingBoard, nextInRound } from "@equine/domain/reproduction/board";
+import type { usualCharge } from "@equine/domain/reproduction/charging";
 import type { ReproEvent } from "@equine/domain/reproduction/cycles";
-import {
-  type Entry,
-  openVisitOf,
-  readMoment,
-  recordEvent,
-  type usualCharge,
-} from "@equine/domain/reproduction/recording";
+import type { BankedEmbryo } from "@equine/domain/reproduction/embryos";
+import { type Entry, recordEvent } from "@equine/domain/reproduction/recording";
+import { readMoment } from "@equine/domain/reproduction/typed";
+import { openVisitOf } from "@equine/domain/schedule/stops";
 import { useClinic } from "@/context/clinic";
 import { type Destination, useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
@@ -27,6 +24,13 @@ export interface EntryProps {
   /** The mare's events before this one, in order. */
   earlier: ReproEvent[];
   usual: Awaited<ReturnType<typeof usualCharge>>;
+  /** Who took on this pregnancy's bills at its transfer. */
+  payerId?: string;
+  /** The chilled semen that is waiting for her. */
+  order?: Stored<"semenOrder">;
+  /** The embryos that can be transferred, and the one already chosen. */
+  bank: BankedEmbryo[];
+  embryoId?: string;
 }
 
 export const NO_CHARGE = 0;
@@ -44,7 +48,7 @@ export type SharedValues = {
 
 interface Options<Own> {
   initial: Own & Partial<SharedValues>;
-  read(values: Own, read: Reader): Details | Promise<Details>;
+  read(values: Own): Details;
   /** Where to go after saving, in place of the next mare. */
   then?(values: Own, eventId: string): Destination | undefined;
 }
@@ -52,11 +56,12 @@ interface Options<Own> {
 type Details = Partial<ReproEvent> & Pick<Entry, "embryos">;
 
 /** A breeding form. Its one save records the event, charges it and gives the medicines, then moves on in the round. */
-export function useEntryForm<Own extends object>({ kind, horse, existing, usual }: EntryProps, options: Options<Own>) {
+export function useEntryForm<Own extends object>(entry: EntryProps, options: Options<Own>) {
+  const { kind, horse, existing, usual } = entry;
   const { timeZone } = useClinic().clinic;
   const language = useLanguage();
   const { back, replace } = useNavigate();
-  const inRound = !existing && (kind === "cycle" || kind === "pregnancyCheck");
+  const inRound = !existing && ["cycle", "insemination", "pregnancyCheck"].includes(kind);
   const next = useRecords(
     async (read) =>
       inRound ? nextInRound(await breedingBoard(read, rightNow(), timeZone), horse, rightNow()) : undefined,
@@ -67,23 +72,23 @@ export function useEntryForm<Own extends object>({ kind, horse, existing, usual 
     result: existing?.result ?? "",
     tier: usual && !usual.item.archived && kind !== "loss" ? usual.tier : NO_CHARGE,
     unitPrice: "",
-    payerId: "",
+    payerId: entry.payerId ?? "",
     medicines: [],
     confirmed: false,
   };
   let savedId = "";
   const form = useRecordForm<Own & SharedValues>({
-    draft: `breeding/${kind}/${existing?.id ?? horse.id}`,
-    initial: { ...options.initial, ...shared },
+    draft: `breeding/${kind}/${existing?.id ?? horse.id}${entry.embryoId ?? ""}`,
+    initial: { ...options.initial, ...shared, payerId: options.initial.payerId ?? shared.payerId },
     act: (values, changed) => async (read) => {
       const { tier, unitPrice, payerId, confirmed, medicines: uses } = values;
       const at = existing && !changed.day && !changed.time ? existing.at : readMoment(values, timeZone);
-      const { embryos, ...details } = await options.read(values, read);
+      const { embryos, ...details } = options.read(values);
       const fields = { ...details, kind, at, result: values.result, language: existing?.language ?? language };
       const charge = tier === NO_CHARGE ? undefined : { tier, unitPrice, payerId };
       const writes = await recordEvent(read, { horse, existing, fields, charge, confirmed, embryos }, timeZone);
       savedId = writes[0]?.payload.id ?? "";
-      const visitId = await openVisitOf(read, horse.id);
+      const visitId = await openVisitOf(read, horse.id, at);
       return [...writes, ...(await giveMedicines(read, { horseIds: [horse.id], visitId, at, uses }))];
     },
     onSaved(values) {
