@@ -10,7 +10,7 @@ async function startDocument(device, template) {
   await device.tap("Caballos", /Faraón/, "Añadir", "Documento para firmar", template);
 }
 
-test("check 9: Finalise waits for a signature, and the PDF's QR opens the verify page signed out", async ({
+test("Acceptance 9: a consent with no signature cannot be finalised; once signed, its PDF's QR opens the verify view", async ({
   server,
   newDevice,
 }) => {

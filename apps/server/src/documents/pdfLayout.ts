@@ -108,7 +108,7 @@ function blockContent(block: Block): Content {
         marginTop: 12,
         columnGap: GAP,
         columns: block.facts.map(({ label, lines }) => ({
-          stack: [{ text: label, ...small }, ...labelledLines(lines)],
+          stack: [{ text: printable(label), ...small }, ...labelledLines(lines)],
         })),
       };
     case "table": {

@@ -15,6 +15,8 @@ const fonts = {
   Raleway: family("raleway", "Raleway"),
   Afacad: family("afacad-flux", "AfacadFlux"),
   Noto: family("noto-sans", "NotoSans"),
+  Arabic: family("noto-sans-arabic", "NotoSansArabic"),
+  Emoji: family("noto-emoji", "NotoEmoji"),
 };
 const fontFiles = Object.values(fonts).flatMap(Object.values);
 

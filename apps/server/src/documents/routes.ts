@@ -1,42 +1,38 @@
-import { unique } from "@equine/domain/common/lists";
+import type { ClinicDocument } from "@equine/domain/documents/signing";
 import { verifyUrlOf } from "@equine/domain/documents/verifyCode";
-import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import { ClinicReader } from "../data/clinicReader";
 import { visibleRecord } from "../data/visibleRecord";
 import { describe, idParams, memberOf, type Routes } from "../http/guards";
 import { renderPdf, sendPdfBytes } from "./pdf";
-import { paperOf, sealed, storedPdf, verifyAddressOf } from "./sealing";
+import { awaitsSeal, paperOf, sealed, storedPdf, verifyAddressOf } from "./sealing";
 import { verifyRoutes } from "./verifyRoutes";
 
 const about = (summary: string) => describe("Documents", summary);
-const documentOp = z.object({ entity: z.literal("document"), payload: z.object({ id: z.guid().toLowerCase() }) });
 
-function documentsPushed({ routeOptions, body }: FastifyRequest): string[] {
-  if (routeOptions.url !== "/sync/push") return [];
-  const { ops } = body as { ops: ({ entity?: unknown } | null)[] };
-  return unique(ops.flatMap((op) => (op?.entity === "document" && documentOp.safeParse(op).data?.payload.id) || []));
-}
-
-/** Seals what a push signed after its reply has gone, so no device waits for a PDF and no lock is held during one. */
-const sealAfterPushes: Routes = (app, services) => {
+/** Seals each document once its signing is committed, so no device waits for a PDF and no lock is held during one. */
+const sealAfterCommits: Routes = (app, services) => {
   const working = new Set<Promise<void>>();
   let closing = false;
   async function sealEach(clinicId: string, ids: string[]) {
     for (const id of ids) {
+      // Read again, since a request for its PDF may have sealed it while it waited here.
       const document = closing ? undefined : await new ClinicReader(services.db, clinicId).get("document", id);
       if (document) await sealed(services, document);
     }
   }
-  app.addHook("onResponse", (request, reply, done) => {
-    const ids = reply.statusCode === 200 ? documentsPushed(request) : [];
-    if (ids.length > 0) {
-      const work = sealEach(memberOf(request).clinicId, ids)
-        .catch((error: unknown) => request.log.error({ err: error }))
-        .finally(() => working.delete(work));
-      working.add(work);
-    }
-    done();
+  services.events.on("committed", (clinicId, changes) => {
+    const signed = changes.filter(
+      ({ entity, next }) => entity === "document" && next && awaitsSeal(next as ClinicDocument),
+    );
+    if (signed.length === 0) return;
+    const work = sealEach(
+      clinicId,
+      signed.map(({ id }) => id),
+    )
+      .catch((err: unknown) => app.log.error({ err }))
+      .finally(() => working.delete(work));
+    working.add(work);
   });
   app.addHook("onClose", async () => {
     closing = true;
@@ -45,7 +41,7 @@ const sealAfterPushes: Routes = (app, services) => {
 };
 
 export const documentsRoutes: Routes = (app, services) => {
-  sealAfterPushes(app, services);
+  sealAfterCommits(app, services);
   verifyRoutes(app, services);
 
   app.get(

@@ -9,12 +9,10 @@ import { newVerifyCode, type VerifyAddress, verifyUrlOf } from "@equine/domain/d
 import { type Patch, update } from "@equine/domain/model/writes";
 import { ClinicReader } from "../data/clinicReader";
 import { changeClinic } from "../data/clinicTransaction";
-import { findMedia, mayReadFile } from "../media/access";
 import type { Services } from "../services";
-import { currentGrant } from "../team/grants";
 import { documentWithCode } from "./codes";
 import { renderPdf } from "./pdf";
-import { inkIn } from "./signaturePicture";
+import { signaturePicture } from "./signaturePicture";
 
 const sha256Of = (bytes: Buffer) => createHash("sha256").update(bytes).digest("hex");
 /** Named by its content, so two servers that seal one document at once cannot overwrite each other. */
@@ -25,28 +23,16 @@ export const verifyAddressOf = (services: Services): VerifyAddress => ({
   localOnly: !services.settings.PUBLIC_URL,
 });
 
-/** The picture that an API client uploaded as the signature, once it has arrived. */
-async function signatureFile({ db, files }: Services, { clinicId, signatureUri, finalisedBy }: ClinicDocument) {
-  const media = signatureUri ? await findMedia(db, clinicId, signatureUri) : undefined;
-  if (!media || !signatureUri) return undefined;
-  // Otherwise naming a file here would be a way to read it.
-  const signer = (await currentGrant(db, clinicId, finalisedBy ?? ""))?.viewer;
-  const isTheirs =
-    media.uploaded_by === finalisedBy ||
-    (signer && (await mayReadFile(new ClinicReader(db, clinicId), signer, signatureUri, media)));
-  return isTheirs ? files.get(`${clinicId}/${media.id}`) : undefined;
-}
-
 /** The document as it would be printed today: the same wording and code, with today's address and standing. */
 export async function paperOf(services: Services, document: ClinicDocument): Promise<Paper> {
-  const read = new ClinicReader(services.db, document.clinicId);
-  const clinic = (await read.get("clinic", document.clinicId)) ?? refuse("not_found");
-  const picture = await signatureFile(services, document);
+  const { clinicId, finalisedBy = "", signatureUri } = document;
+  const read = new ClinicReader(services.db, clinicId);
+  const clinic = (await read.get("clinic", clinicId)) ?? refuse("not_found");
   return documentPaper(document, {
     clinic,
     address: verifyAddressOf(services),
     logo: (await settingsOf(read)).logo,
-    signatureImage: picture && (await inkIn(picture)),
+    signatureImage: signatureUri && (await signaturePicture(services, clinicId, finalisedBy, signatureUri)),
   });
 }
 
@@ -61,22 +47,8 @@ function amend(services: Services, { id, clinicId, authorId }: ClinicDocument, p
   });
 }
 
-const NEVER_SIGNED: Patch<"document"> = {
-  status: "draft",
-  signatureUri: null,
-  signedAt: null,
-  verifyCode: null,
-  receivedAt: null,
-  revokedAt: null,
-};
-
 async function seal(services: Services, given: ClinicDocument): Promise<ClinicDocument> {
   let document = given;
-  if (document.signatureUri) {
-    const picture = await signatureFile(services, document);
-    if (!picture) return document;
-    if (!(await inkIn(picture))) return amend(services, document, NEVER_SIGNED);
-  }
   const holder = await documentWithCode(services.db, document.verifyCode ?? "");
   if (holder?.id !== document.id || holder.clinicId !== document.clinicId) {
     document = await amend(services, document, { verifyCode: newVerifyCode() });
@@ -92,11 +64,13 @@ async function seal(services: Services, given: ClinicDocument): Promise<ClinicDo
   });
 }
 
+export const awaitsSeal = (document: ClinicDocument): boolean => isFinalised(document) && !document.pdfSha256;
+
 const underWay = new Map<string, Promise<ClinicDocument>>();
 
-/** The document with its stored PDF, which is made now if a crash or a late upload left it without one. */
+/** The document with its stored PDF, which is made now if a crash left it without one. */
 export function sealed(services: Services, document: ClinicDocument): Promise<ClinicDocument> {
-  if (!isFinalised(document) || document.pdfSha256) return Promise.resolve(document);
+  if (!awaitsSeal(document)) return Promise.resolve(document);
   const key = `${document.clinicId}/${document.id}`;
   const sealing = underWay.get(key) ?? seal(services, document).finally(() => underWay.delete(key));
   underWay.set(key, sealing);

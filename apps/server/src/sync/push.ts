@@ -10,6 +10,7 @@ import { type Merge, mergeFields, stampOf, type Stamps } from "@equine/sync/merg
 import { type Fields, LARGEST_OP, type Op, opSchema, type Verdict } from "@equine/sync/protocol";
 import { type Actor, changeClinic, type ClinicTransaction } from "../data/clinicTransaction";
 import { ROWS_PER_STATEMENT } from "../database/connect";
+import { requireInkedSignature } from "../documents/signaturePicture";
 import type { Services } from "../services";
 import { isFromBeforeRestore, readCursor } from "./cursor";
 
@@ -67,20 +68,23 @@ async function applyOp(transaction: ClinicTransaction, op: KnownOp): Promise<Rul
 }
 
 /** Applies a batch in one transaction. Each op gets its own verdict, which is stored with it and given again on a replay. */
-export function push(
+export async function push(
   services: Services,
   actor: Actor,
   { ops, cursor }: { ops: unknown[]; cursor?: string },
   report: (error: unknown) => void,
 ): Promise<Verdict[]> {
-  const read = ops.map((raw): KnownOp | Verdict => {
+  const read: (KnownOp | Verdict)[] = [];
+  for (const raw of ops) {
     try {
-      return readOp(raw);
+      const op = readOp(raw);
+      if (op.entity === "document") await requireInkedSignature(services, actor, op.payload);
+      read.push(op);
     } catch (error) {
       const id = (raw as { id?: unknown } | null)?.id;
-      return { id: typeof id === "string" ? id.slice(0, 200) : "", ...rulingOn(error, report) };
+      read.push({ id: typeof id === "string" ? id.slice(0, 200) : "", ...rulingOn(error, report) });
     }
-  });
+  }
   const valid = read.filter((op) => "payload" in op);
 
   return changeClinic(services, actor, async (transaction) => {

@@ -8,7 +8,7 @@ import { compose } from "./composing";
 import { documentPaper } from "./documentPaper";
 import { paperHtml } from "./paperHtml";
 import { isRealSignature, signatureField, signatureFrom } from "./signature";
-import { finalise, mayFinalise, revoke, sendToOwner, withdrawFromOwner } from "./signing";
+import { finalise as finaliseAs, mayFinalise, revoke, sendToOwner, withdrawFromOwner } from "./signing";
 import { BUILT_IN_TEMPLATES, templatesOf } from "./templates";
 import { vaccinationsOf } from "./vaccinations";
 import { newVerifyCode } from "./verifyCode";
@@ -37,10 +37,12 @@ async function composed(key, typed = TYPED) {
   return compose(practice, { clinic, template, horse, language: "es" }, typed);
 }
 const draftOf = async (key = "sedation", typed) => practice.add("document", await composed(key, typed));
-const attempt = (write) => outcomeOf(practice.save([write]));
-async function after(write) {
-  await practice.save([write]);
-  return practice.get("document", write.payload.id);
+const finalise = (document, signing) => finaliseAs(document, signing, newId());
+const attempt = (writes) => outcomeOf(practice.save([writes].flat()));
+async function after(given) {
+  const writes = [given].flat();
+  await practice.save(writes);
+  return practice.get("document", writes[0].payload.id);
 }
 
 describe("a signature", () => {
@@ -138,7 +140,7 @@ test("a signed document keeps its wording and letterhead, and can only be revoke
 test("an owner may sign what was sent to them, and nothing more", async () => {
   const [draft, sent] = [await draftOf(), await after(sendToOwner(await draftOf(), SIGNING))];
   practice.viewer = owner;
-  const signing = finalise(sent, SIGNING);
+  const [signing] = finalise(sent, SIGNING);
   for (const write of [
     finalise(draft, SIGNING),
     create("document", { ...(await composed("sedation")), ...SIGNING, vetSignature: undefined }),
@@ -159,6 +161,18 @@ test("a signature given with no signal never lands on a text that changed meanwh
   await practice.save([sendToOwner(edited, SIGNING)]);
   practice.viewer = owner;
   expect(await attempt(late)).toBe("wording_changed");
+});
+
+test.each([
+  ["reworded", async (draft) => update("document", draft, await composed("sedation", { ...TYPED, procedure: "Otro" }))],
+  ["deleted", (draft) => remove("document", draft)],
+  ["signed", (draft) => finalise(draft, { ...SIGNING, signerName: "Otra" })],
+])("a draft signed with no signal stands as it was read, though a colleague %s it meanwhile", async (_, meddle) => {
+  const draft = await draftOf();
+  const late = finalise(draft, SIGNING);
+  await after(await meddle(draft));
+  expect(await after(late)).toMatchObject({ status: "signed", signerName: "Marta Ruiz", wording: draft.wording });
+  expect(await practice.get("document", draft.id)).toBeUndefined();
 });
 
 test("only a vet gives the vet's signature, and withdrawing the document drops it", async () => {
@@ -190,7 +204,7 @@ test("the vaccination history holds what was given and what was entered, but not
   const protocol = { horseId, kind: "vaccination", intervalDays: 365 };
   await practice.add("protocol", { ...protocol, disease: "tetanus", lastDone: "2026-03-01" });
   await practice.add("protocol", { ...protocol, disease: "westNile", lastDone: "2026-04-01", unstarted: true });
-  for (const name of ["Vacuna de la rabia", "Sutura"]) {
+  for (const name of ["Vacuna de la rabia", "Sutura", "Certificado de vacunación"]) {
     await practice.add("serviceLine", { horseId, name, unitPrice: "10", vatRate: "0.21" });
   }
   expect(await vaccinationsOf(practice, horseId, "Europe/Madrid", "es")).toEqual([

@@ -15,7 +15,8 @@ h1, h2, h3, p { margin: 0 } h1 { color: ${accent}; font-size: 19pt } h2 { font-s
 .facts { display: flex; gap: 24pt; margin-top: 14pt } .facts div { flex: 1 }
 table { border-collapse: collapse; width: 100%; margin-top: 14pt } tr { break-inside: avoid }
 th, td { padding: 4pt 6pt; text-align: left; vertical-align: top; white-space: nowrap } td { border-bottom: 0.5pt solid ${rule} }
-th { background: ${wash} } .grow { width: 100%; white-space: normal } .section { color: ${accent}; font-weight: 600 }
+th { background: ${wash} } .grow { width: 100%; white-space: pre-line } .section { color: ${accent}; font-weight: 600 }
+table:has(th.grow + th.grow) { table-layout: fixed } table:has(th.grow + th.grow) .grow { width: auto }
 .notice { background: ${wash}; font-weight: 600; padding: 6pt 8pt; margin-top: 12pt } h3 { break-after: avoid }
 .logo { max-width: 90pt; max-height: 56pt; object-fit: contain } .sender { flex: 1 }
 .break { break-after: page } .facts .seal { flex: none; margin-left: auto }

@@ -2,7 +2,8 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import type { Stored } from "../model/entities";
-import { update, type Write } from "../model/writes";
+import { senderFields } from "../model/validation";
+import { create, remove, update, type Write } from "../model/writes";
 import { isRealSignature, type Signature } from "./signature";
 
 export type ClinicDocument = Stored<"document">;
@@ -33,15 +34,22 @@ export const mayFinalise = (document: ClinicDocument, signing: Signing): boolean
 const vetPart = (document: ClinicDocument, { vetSignature }: Signing) =>
   vetSigns(document) && !document.vetSignature ? { vetSignature } : {};
 
-/** The rules add the time and the code, on the device, so the paper can be handed over at once. */
-export function finalise(document: ClinicDocument, signing: Signing): Write {
+/**
+ * The rules add the time and the code, on the device, so the paper can be handed over at once. A draft is replaced by
+ * a new record, `signedId`, that holds the text as it was read: the signature then stands even if a colleague edited,
+ * deleted or signed the draft while this device had no signal.
+ */
+export function finalise(document: ClinicDocument, signing: Signing, signedId: string): Write[] {
   const { signerName, signerTaxId, signerCapacity, signature } = signing;
-  return update("document", document, {
+  const signed = {
     ...(ownerSigns(document) && { signerName, signerTaxId, signerCapacity, signature }),
     ...vetPart(document, signing),
-    status: "signed",
+    status: "signed" as const,
     wordingHash: wordingHashOf(document),
-  });
+  };
+  if (document.status !== "draft") return [update("document", document, signed)];
+  const copy = { ...senderFields("document", document), ...signed, id: signedId, at: null };
+  return [create("document", copy), remove("document", document)];
 }
 
 export const sendToOwner = (document: ClinicDocument, signing: Signing): Write =>

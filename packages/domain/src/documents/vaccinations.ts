@@ -5,9 +5,10 @@ import { type Language, say } from "../language/phrases";
 import { wordFor } from "../language/wording";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
+import { kindOfKey } from "../schedule/protocolKinds";
 
-const STARTER_VACCINES = ["fluTetanus", "herpesvirus", "westNile"];
-const VACCINE_NAME = /vacun|vaccin/i;
+/** For a service that no protocol knows. A certificate of vaccination is not one. */
+const VACCINE_NAME = /^(?!.*(certific|informe|report|pasaporte|passport)).*(vacun|vaccin)/i;
 const MOST_SHOWN = 40;
 const FROM_PROTOCOL = ["según su pauta", "according to its protocol"] as const;
 
@@ -24,8 +25,8 @@ export async function vaccinationsOf(
   language: Language,
 ): Promise<Vaccination[]> {
   const group = horseGroup(horseId);
-  const items = (await read.list("catalogItem")).filter(({ starterKey }) =>
-    STARTER_VACCINES.includes(starterKey ?? ""),
+  const items = (await read.list("catalogItem")).filter(({ fulfils = [] }) =>
+    fulfils.some((key) => kindOfKey(key).kind === "vaccination"),
   );
   const given = (await read.list("serviceLine", group))
     .filter(({ name, catalogItemId }) => VACCINE_NAME.test(name) || items.some(({ id }) => id === catalogItemId))

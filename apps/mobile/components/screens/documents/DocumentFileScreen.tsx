@@ -73,14 +73,8 @@ const FileForm = ({ horseId, documentId, file }: Target & { file: Stored<"docume
         <Button kind="outline" icon="tray-arrow-up" label={t("open")} onPress={() => shareAttachment(clinic, file)} />
       ) : (
         <Row>
-          <Button
-            grow
-            kind="outline"
-            icon="camera-outline"
-            label={t("scan")}
-            onPress={() => photographPaper().then(take)}
-          />
-          <Button grow kind="outline" icon="paperclip" label={t("pick")} onPress={() => pickOutsideFile().then(take)} />
+          <Button grow kind="outline" label={t("scan")} onPress={() => photographPaper().then(take)} />
+          <Button grow kind="outline" label={t("pick")} onPress={() => pickOutsideFile().then(take)} />
         </Row>
       )}
       {denied && <PermissionNotice permission="camera" />}

@@ -35,9 +35,10 @@ interface DocumentFormProps {
   language: Language;
   draft: ClinicDocument | undefined;
   replacesId: string | undefined;
+  refId: string | undefined;
 }
 
-export const DocumentForm = ({ horse, template, typed, language, draft, replacesId }: DocumentFormProps) => {
+export const DocumentForm = ({ horse, template, typed, language, draft, replacesId, refId }: DocumentFormProps) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { clinic } = useClinic();
@@ -47,7 +48,7 @@ export const DocumentForm = ({ horse, template, typed, language, draft, replaces
   const [id] = useState(newId);
   const horseId = horse.id;
   const form = useRecordForm({
-    draft: `document/${draft?.id ?? replacesId ?? horseId}/${template.key}`,
+    draft: `document/${draft?.id ?? replacesId ?? refId ?? horseId}/${template.key}`,
     initial: { ...textsOf(typed, template.blanks), language },
     act: (values) => async (read) => {
       const composed = await compose(read, { clinic, template, horse, language: values.language }, values);

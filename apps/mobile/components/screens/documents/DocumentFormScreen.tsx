@@ -35,7 +35,7 @@ export const DocumentFormScreen = (params: DocumentFormParams) => {
   if (!found?.horse) return <Missing loaded={found} />;
   const { horse, template, typed, language, draft } = found;
   if (template && typed)
-    return <DocumentForm key={template.key} {...{ horse, template, typed, language, draft, replacesId }} />;
+    return <DocumentForm key={template.key} {...{ horse, template, typed, language, draft, replacesId, refId }} />;
   return (
     <Screen title={t("title")} subtitle={horse.name}>
       <TemplateList

@@ -23,6 +23,8 @@ const ICONS: Record<string, IconName | undefined> = {
   health_cert: "heart-pulse",
   die: "passport",
   tme: "truck-outline",
+  foaling_cert: "horse",
+  breeding_report: "chart-timeline-variant",
 };
 
 export const TemplateList = ({ templates, onPick }: { templates: Template[]; onPick(key: string): void }) => {

@@ -1,3 +1,4 @@
+import { newId } from "@equine/domain/common/ids";
 import { titleOfDocument } from "@equine/domain/documents/documentPaper";
 import {
   type ClinicDocument,
@@ -10,6 +11,7 @@ import {
 } from "@equine/domain/documents/signing";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
+import { useState } from "react";
 import { Button } from "@/components/commons/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { Field } from "@/components/commons/forms/Field";
@@ -19,7 +21,7 @@ import { Screen } from "@/components/commons/Screen";
 import { SignaturePad } from "@/components/commons/SignaturePad";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
-import { useMayOpen } from "@/hooks/useNavigate";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { DocumentText } from "./DocumentText";
@@ -45,12 +47,15 @@ export const UnsignedDocument = ({ document, owner, horseName }: UnsignedDocumen
   const words = useWords();
   const { viewer } = useClinic();
   const isStaff = useMayOpen()("DocumentForm");
+  const { replace } = useNavigate();
+  const [signedId] = useState(newId);
   const asOwner = { signerName: owner?.name ?? "", signerTaxId: owner?.taxId ?? "" };
   const form = useRecordForm<Signing>({
     draft: `signing/${document.id}/${wordingHashOf(document)}`,
     initial: { signerCapacity: "owner", ...asOwner, signature: [], vetSignature: [] },
-    act: (signing) => [finalise(document, signing)],
-    onSaved: () => undefined,
+    act: (signing) => finalise(document, signing, signedId),
+    onSaved: () =>
+      document.status === "draft" && replace("Document", { horseId: document.horseId, documentId: signedId }),
   });
   // A representative must not sign under the owner's name and id just because they were filled in.
   const capacityForm: typeof form = {
