@@ -116,7 +116,8 @@ const withStep = (status: Stored<"mareStatus">, step: BookedStep): Write =>
 /** The board follows the agenda when a booking is moved, finished or cancelled there. */
 export const boardFollowsAgenda: Rules<"appointment"> = {
   async follow({ id, previous, next }, { read }) {
-    if (!previous || previous.protocolId || (previous.start === next?.start && previous.status === next.status)) return [];
+    if (!previous || previous.protocolId || (previous.start === next?.start && previous.status === next.status))
+      return [];
     const found = await findStep(read, previous.horseId, (step) => step.id === id);
     return found ? [withStep(found.status, asBooked(found.step, next))] : [];
   },
