@@ -27,3 +27,19 @@ test("a wall-clock time survives the round trip on any day", () => {
 test("months are spanned across a year's end", () => {
   expect(monthsSpanning("2026-11-30", "2027-01-01")).toEqual(["2026-11", "2026-12", "2027-01"]);
 });
+
+test("the wall clock agrees with the platform's at any moment, around each clock change too", () => {
+  const changes = ["2027-03-28T01:00Z", "2027-10-31T01:00Z", "1974-04-13T22:00Z"].map(Date.parse);
+  const nearChange = fc.tuple(fc.constantFrom(...changes), fc.integer({ min: -300, max: 300 }));
+  const moments = fc.oneof(
+    nearChange.map(([change, halfHours]) => change + halfHours * 1_800_000),
+    fc.integer({ min: Date.parse("1950-01-01"), max: Date.parse("2100-01-01") }),
+  );
+  fc.assert(
+    fc.property(moments, fc.constantFrom(...TIME_ZONES), (ms, timeZone) => {
+      const { day, time } = wallClock(new Date(ms).toISOString(), timeZone);
+      expect(`${day} ${time}`).toBe(new Date(ms).toLocaleString("sv-SE", { timeZone }).slice(0, 16));
+    }),
+    { numRuns: 500 },
+  );
+});

@@ -33,19 +33,35 @@ export function monthsSpanning(from: Day, to: Day): string[] {
   return Array.from({ length: monthsBetween(first, to) + 1 }, (_, step) => monthOf(addMonths(first, step)));
 }
 
-// dayjs's time-zone plugin builds a formatter on each call, which is too slow for lists.
-const zoneClocks = new Map<string, Intl.DateTimeFormat>();
+const WEEK_MS = 7 * DAY_MS;
+
+/** How far ahead of UTC a zone's clocks are at a moment. dayjs's plugin builds a formatter on each call, too slow for lists. */
+function offsetsIn(timeZone: string): (epochMs: number) => number {
+  const two = "2-digit";
+  const shape = { year: "numeric", month: two, day: two, hour: two, minute: two, hourCycle: "h23" } as const;
+  const clock = new Intl.DateTimeFormat("en-GB", { ...shape, timeZone });
+  const ask = (epochMs: number) => {
+    const part = Object.fromEntries(clock.formatToParts(epochMs).map(({ type, value }) => [type, value]));
+    const wall = Date.parse(`${part.year}-${part.month}-${part.day}T${part.hour}:${part.minute}Z`);
+    return wall - Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
+  };
+  // Asking is slow too, above all on a phone, and clocks never change twice in a week.
+  const weekly: Record<number, number> = {};
+  const atStartOf = (week: number) => (weekly[week] ??= ask(week * WEEK_MS));
+  return (epochMs) => {
+    const week = Math.floor(epochMs / WEEK_MS);
+    return atStartOf(week) === atStartOf(week + 1) ? atStartOf(week) : ask(epochMs);
+  };
+}
+
+const zones: Record<string, (epochMs: number) => number> = {};
+const offsetAt = (epochMs: number, timeZone: string) => (zones[timeZone] ??= offsetsIn(timeZone))(epochMs);
 
 /** What the calendar and the clock on the wall show at a moment. */
 export function wallClock(at: Instant, timeZone: string): { day: Day; time: Time } {
-  let clock = zoneClocks.get(timeZone);
-  if (!clock) {
-    const two = "2-digit";
-    const shape = { year: "numeric", month: two, day: two, hour: two, minute: two, hourCycle: "h23" } as const;
-    zoneClocks.set(timeZone, (clock = new Intl.DateTimeFormat("en-GB", { ...shape, timeZone })));
-  }
-  const part = Object.fromEntries(clock.formatToParts(new Date(at)).map(({ type, value }) => [type, value]));
-  return { day: `${part.year}-${part.month}-${part.day}`, time: `${part.hour}:${part.minute}` };
+  const epochMs = Date.parse(at);
+  const wall = toInstant(epochMs + offsetAt(epochMs, timeZone));
+  return { day: wall.slice(0, 10), time: wall.slice(11, 16) };
 }
 
 export const dayOf = (at: Instant, timeZone: string): Day => wallClock(at, timeZone).day;
@@ -53,11 +69,7 @@ export const dayOf = (at: Instant, timeZone: string): Day => wallClock(at, timeZ
 /** The moment at which the wall clock shows this day and time. A time that the spring change skips falls an hour later. */
 export function instantAt(day: Day, time: Time, timeZone: string): Instant {
   const asUtc = Date.parse(`${day}T${time}:00Z`);
-  const offsetAt = (epochMs: number) => {
-    const wall = wallClock(toInstant(epochMs), timeZone);
-    return Date.parse(`${wall.day}T${wall.time}:00Z`) - epochMs;
-  };
-  return toInstant(asUtc - offsetAt(asUtc - offsetAt(asUtc)));
+  return toInstant(asUtc - offsetAt(asUtc - offsetAt(asUtc, timeZone), timeZone));
 }
 
 /** Reads a day typed day-first with any separator ("3/4/27", "03-04-2027", "03042027"), or in ISO order. */
