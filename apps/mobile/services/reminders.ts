@@ -78,11 +78,8 @@ async function replace(key: string, { id, urgent }: ReminderTopic, reminders: re
 }
 
 /** Replaces a topic's pending reminders in one clinic. They ring with the app closed, or open in another clinic. */
-export const setReminders = (
-  clinicId: string,
-  reminders: readonly Reminder[],
-  topic: ReminderTopic = { id: "protocols" },
-): Promise<void> => inTurn(() => replace(`${clinicId}/${topic.id}/`, topic, reminders));
+export const setReminders = (clinicId: string, reminders: readonly Reminder[], topic: ReminderTopic): Promise<void> =>
+  inTurn(() => replace(`${clinicId}/${topic.id}/`, topic, reminders));
 
 /** Withdraws the reminders of every other clinic. */
 export const keepRemindersOf = (clinicIds: readonly string[]): Promise<void> =>

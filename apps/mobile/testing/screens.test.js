@@ -4,6 +4,7 @@ import "@/services/polyfills";
 import { newId } from "@equine/domain/common/ids";
 import { ApiError } from "@equine/sync/transport";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { send } from "@/api/http";
 import { App } from "@/app/App";
 import { FEATURES } from "@/app/features";
@@ -165,4 +166,10 @@ test("an owner's sections", async () => {
   const owner = { userId: newId(), role: "owner", permissions: [], horseIds: [id], clientId };
   await signInAs(owner);
   expect(await faultsOn(sectionsOf(owner))).toEqual({});
+});
+
+test("a tablet's panes", async () => {
+  act(() => Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } }));
+  await signInAs({ ...clinic.viewer, userId: newId() });
+  expect(await faultsOn(sectionsOf(clinic.viewer))).toEqual({});
 });
