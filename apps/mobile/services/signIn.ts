@@ -7,12 +7,15 @@ import { eraseCopies } from "./localFiles";
 import { keepRemindersOf } from "./reminders";
 import { tokenVault } from "./tokenVault";
 
+/** Clears what the system holds for the other clinics. A failure must not keep the user signed in. */
+const forgetAllBut = (clinicIds: readonly string[]) => Promise.allSettled([keepRemindersOf(clinicIds), eraseCopies()]);
+
 async function leave({ expired }: { expired: boolean }): Promise<void> {
   const { caller } = useSession.getState();
   const userId = usePreferences.getState().account?.id;
   await closeClinics({ erase: !expired });
-  // Not on expiry, which at night would silence a foal's checks. A failure here must not keep the user signed in.
-  if (!expired) await Promise.allSettled([keepRemindersOf([]), eraseCopies()]);
+  // Not on expiry, which at night would silence a foal's checks.
+  if (!expired) await forgetAllBut([]);
   // Another tab may have signed in again already.
   if (userId && (await tokenVault.read(userId)) === caller?.token) await tokenVault.forget(userId);
   useSession.setState({ phase: "signedOut", expired, caller: undefined, clinics: {}, statuses: {} });
@@ -22,10 +25,10 @@ whenTokenIsRefused((token) => {
   if (useSession.getState().caller?.token === token) void leave({ expired: true });
 });
 
-// A clinic that the user has left, or that was another user's, leaves no reminder behind.
+// A clinic that the user has left, or that was another user's, leaves nothing behind.
 usePreferences.subscribe(({ clinics }, before) => {
   const kept = clinics.map(({ clinicId }) => clinicId);
-  if (before.clinics.some(({ clinicId }) => !kept.includes(clinicId))) void keepRemindersOf(kept);
+  if (before.clinics.some(({ clinicId }) => !kept.includes(clinicId))) void forgetAllBut(kept);
 });
 
 /** Picks up where the last run left off, with no network. */

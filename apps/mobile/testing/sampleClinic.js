@@ -1,4 +1,5 @@
 import { dayOf } from "@equine/domain/common/time";
+import { applyTrusted } from "@equine/domain/model/apply";
 import { SCHEMA_VERSION } from "@equine/domain/model/entities";
 import { sampleSteps, SMALL_SAMPLE } from "@equine/domain/sample/sampleClinic";
 import { starterCatalog } from "@equine/domain/clinic/starterCatalog";
@@ -13,7 +14,7 @@ export async function sampleClinic() {
   await practice.save(starterCatalog(clinicId, "es"));
   for (const { at, act } of sampleSteps({ ...SMALL_SAMPLE, visits: 10, clinicId, language: "es", timeZone, today })) {
     practice.now = at;
-    await practice.save(act(practice));
+    for (const change of (await applyTrusted(practice, await act(practice), practice)).changes) practice.stage(change);
   }
   const changes = practice.changes.flatMap(({ entity, id, next }) => (next ? [{ entity, id, data: next }] : []));
   return {
