@@ -100,7 +100,7 @@ test("Acceptance 8: of 100, paying 40 is partial, 60 more is paid and 1 more is 
   await vet.tap("Anotado por error");
   await vet.inspect("payment");
   await vet.tap("Anular el pago");
-  await vet.sees("Pago parcial", "Fallido");
+  await vet.sees("Pago parcial", "Anulado · Anotado por error");
 
   await vet.tap(/Rectificar o anular/);
   await vet.fill({ Motivo: "Descuento acordado", "Nivelación · Faraón": "10" });

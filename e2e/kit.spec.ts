@@ -1,4 +1,5 @@
 import { fileURLToPath } from "node:url";
+import { labelOf } from "@equine/domain/kit/label";
 import { strFromU8, unzipSync } from "fflate";
 import { startServiceStandIn } from "../apps/server/src/kit/testing/serviceStandIn";
 import { stockedClinic } from "../apps/server/src/kit/testing/stockedClinic";
@@ -167,11 +168,11 @@ test("an antibiotic goes from the warning to a prescription that fails, is issue
   await expect.poll(async () => (await vet.all("prescription"))[0].reportedOn).toBeTruthy();
 });
 
-test("a denied camera leaves manual entry, and a prescription is printed to sign by hand", async ({
+test("a denied camera leaves manual entry, and prescriptions are printed to sign by hand, singly or together", async ({
   server,
   newDevice,
 }) => {
-  const { vet, horseId } = await stockedClinic(server);
+  const { vet, horseId, productId } = await stockedClinic(server);
   const phone = await newDevice(vet, { permissions: [] });
   await phone.tap("Botiquín", "Escanear");
   await phone.sees("Sin permiso para la cámara");
@@ -194,4 +195,13 @@ test("a denied camera leaves manual entry, and a prescription is printed to sign
   expect(await pdfText((await phone.download("Imprimir las tres copias")).bytes)).toMatch(
     /Receta veterinaria.*10 ml cada 24 horas/,
   );
+
+  const medicines = [{ ...labelOf(await vet.find("product", productId)), dose: "10 ml", days: 1, qty: 10 }];
+  for (const date of ["2026-01-15", "2026-02-15"])
+    await vet.create("prescription", { horseId, date, medicines, indication: "Cólico" });
+  await phone.page.goto("/app/prescriptions");
+  await phone.sees("15/01/2026");
+  await phone.inspect("kit-prescriptions");
+  await phone.tap("Emitir en papel las 2 completas", "Emitir e imprimir");
+  await expect(phone.page.locator("#printed-page")).toHaveAttribute("srcdoc", /RX-2601-001[^]*RX-2602-001/);
 });

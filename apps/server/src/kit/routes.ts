@@ -3,12 +3,11 @@ import { stationeryOf } from "@equine/domain/billing/paperParts";
 import { newId } from "@equine/domain/common/ids";
 import { refuse } from "@equine/domain/common/refusal";
 import { dayOf } from "@equine/domain/common/time";
-import { KIT_USERS } from "@equine/domain/kit/listed";
+import { isOpen, KIT_USERS } from "@equine/domain/kit/listed";
 import { medicineNamed } from "@equine/domain/kit/medicine";
 import { prescribe } from "@equine/domain/kit/prescribing";
 import { prescriptionPaper } from "@equine/domain/kit/prescriptionPaper";
 import { partiesForIssue } from "@equine/domain/kit/prescriptionRules";
-import { isOpen } from "@equine/domain/kit/prescriptions";
 import { REPORTS } from "@equine/domain/kit/reports/byKind";
 import { REPORT_KINDS, reportPaper, reportQuery } from "@equine/domain/kit/reports/report";
 import { label } from "@equine/domain/kit/shapes";
@@ -128,7 +127,7 @@ export const kitRoutes: Routes = (app, services) => {
     async (request, reply) => {
       const member = memberOf(request);
       const prescription = await visibleRecord(services, member, "prescription", request.params.id);
-      return sendPdf(reply, prescriptionPaper(prescription, await stationeryFor(member)));
+      return sendPdf(reply, prescriptionPaper([prescription], await stationeryFor(member)));
     },
   );
 

@@ -9,11 +9,11 @@ import type { Reader, Rules } from "../model/rules";
 import { update, type Write } from "../model/writes";
 import { taxOnPart } from "./advances";
 import { quotesOfCharges, SIMPLIFIED_LIMIT } from "./drafts";
-import { type InvoiceLine, unsigned } from "./lines";
+import type { InvoiceLine } from "./lines";
 import { paymentsOf } from "./payments";
 import { chargesOfLine } from "./serviceLines";
 import { type Amounts, amountsOf } from "./taxes";
-import { negated, sumOf } from "./totals";
+import { negated, sumOf, unsigned } from "./totals";
 
 type Invoice = Stored<"invoice">;
 type Correction = Stored<"correction">;

@@ -1,6 +1,5 @@
 // The lines of an invoice, and of the draft that shows what it will say.
 import { sortBy } from "../common/lists";
-import type { Money } from "../common/money";
 import type { Day } from "../common/time";
 import { say } from "../language/phrases";
 import type { Stored } from "../model/entities";
@@ -8,7 +7,7 @@ import { accountGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { advanceOf, type AdvancePart } from "./advances";
 import { underTerms } from "./taxes";
-import { negated, type Taxable } from "./totals";
+import { negated, type Taxable, unsigned } from "./totals";
 
 export type InvoiceLine = Stored<"invoice">["lines"][number];
 type Charge = Stored<"charge">;
@@ -27,8 +26,6 @@ export const taxablesOf = (proposal: Proposal, charges: readonly Taxable[]): Tax
   ...charges,
   ...advancesOn(proposal).map(({ net, vatRate, tax }) => ({ net, vatRate, advance: { tax } })),
 ];
-
-export const unsigned = (amount: Money): Money => amount.replace("-", "");
 
 async function workLine(read: Reader, charge: Charge): Promise<InvoiceLine> {
   const { id, serviceLineId, horseId, name, qty, unitPrice, discount, percent, net, vatRate, date } = charge;

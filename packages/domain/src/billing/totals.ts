@@ -26,6 +26,8 @@ export const lesser = (one: Money, other: Money): Money => (exceeds(one, other) 
 
 export const negated = (amount: Money): Money => toMoney(new Big(amount).neg());
 
+export const unsigned = (amount: Money): Money => amount.replace("-", "");
+
 export const sumOf = (records: readonly { amount: Money }[]): Money => sumMoney(records.map(({ amount }) => amount));
 
 export const lineNet = ({ qty, unitPrice, discount = "0" }: Priced): Money =>

@@ -5,7 +5,8 @@ import type { Reader } from "../model/rules";
 import { changedFields, patched, update, type Write } from "../model/writes";
 import { batchesOf, treatmentsWith, twinsOf } from "./batches";
 import { LABEL_FIELDS, labelOf } from "./label";
-import { isOpen, type PrescribedMedicine, prescriptionOf } from "./prescriptions";
+import { isOpen } from "./listed";
+import { type PrescribedMedicine, prescriptionOf } from "./prescriptions";
 
 type Treatment = Stored<"treatment">;
 

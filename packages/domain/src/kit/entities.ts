@@ -5,7 +5,7 @@ import { monthsSpanning } from "../common/time";
 import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
 import { horseGroup, treatingGroup } from "../model/groups";
 import { CLINICAL_READERS, CLINICIANS } from "../team/roles";
-import { batchGroup, prescribedGroup, STOCKED, UNREPORTED } from "./groups";
+import { batchGroup, prescribedGroup, STOCKED, UNISSUED, UNREPORTED } from "./groups";
 import * as listed from "./listed";
 import { amount, days, label, prescribedMedicine } from "./shapes";
 
@@ -198,9 +198,10 @@ export const prescription = declareEntity(
     audited: true,
     references: { horseId: "horse", clientId: "client" },
     audience: clientAudience,
-    groups: ({ horseId, date, medicines, reportedOn }) => [
+    groups: ({ horseId, date, medicines, reportedOn, status }) => [
       horseGroup(horseId),
       prescribedGroup(date),
+      listed.isOpen({ status }) && UNISSUED,
       !reportedOn && medicines.some(listed.isAntibiotic) && UNREPORTED,
     ],
   },

@@ -4,6 +4,8 @@ import { monthOf } from "../common/time";
 export const STOCKED = "stocked";
 /** Antibiotic prescriptions not yet marked as reported. */
 export const UNREPORTED = "unreported";
+/** Prescriptions that are drafts, or that failed. */
+export const UNISSUED = "unissued";
 /** One batch's movements and treatments. */
 export const batchGroup = (kitItemId: string) => `batch:${kitItemId}`;
 /** The prescriptions dated in one month. */

@@ -24,3 +24,6 @@ export const MOVEMENT_REASONS = [
 
 export const isAntibiotic = ({ antibioticClass }: { antibioticClass: string }): boolean =>
   antibioticClass !== "not_antibiotic";
+
+/** Whether a prescription can still change. */
+export const isOpen = ({ status }: { status: string }): boolean => status === "draft" || status === "failed";

@@ -5,9 +5,8 @@ import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { create, remove, type Write } from "../model/writes";
 import { amountInWords, labelOf } from "./label";
-import { isAntibiotic } from "./listed";
+import { isAntibiotic, isOpen } from "./listed";
 import { readMedicine } from "./medicine";
-import { isOpen } from "./prescriptions";
 import { isGiving } from "./stock";
 
 const draftIdOf = (movementId: string) => derivedId("lone-dose", movementId);

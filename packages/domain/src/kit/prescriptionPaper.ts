@@ -82,17 +82,20 @@ function partBlocks(prescription: Prescription): Block[] {
   ];
 }
 
-export function prescriptionPaper(prescription: Prescription, stationery: Stationery): Paper {
-  if (!isForHandSigning(prescription)) refuse("prescription_not_printable");
-  return {
-    ...headed(stationery, "es"),
-    title: "Receta veterinaria",
-    reference: prescription.number,
-    footnote: "Sin validez hasta que la firme a mano el veterinario. Consérvese cinco años.",
-    blocks: PARTS.flatMap((part, at): Block[] => [
-      ...(at > 0 ? [{ type: "pageBreak" } as const] : []),
+/** Three pages for each prescription. */
+export function prescriptionPaper(prescriptions: readonly Prescription[], stationery: Stationery): Paper {
+  if (!prescriptions.every(isForHandSigning)) refuse("prescription_not_printable");
+  const pages = prescriptions.flatMap((prescription) =>
+    PARTS.map((part): Block[] => [
       { type: "heading", text: `${part} · ${prescription.number}` },
       ...partBlocks(prescription),
     ]),
+  );
+  return {
+    ...headed(stationery, "es"),
+    title: "Receta veterinaria",
+    reference: prescriptions.length === 1 ? prescriptions[0]?.number : undefined,
+    footnote: "Sin validez hasta que la firme a mano el veterinario. Consérvese cinco años.",
+    blocks: pages.flatMap((page, at): Block[] => (at > 0 ? [{ type: "pageBreak" }, ...page] : page)),
   };
 }

@@ -7,9 +7,9 @@ import { changedFields, patched, update } from "../model/writes";
 import { holds } from "../team/roles";
 import { prescribedGroup } from "./groups";
 import { labelOf } from "./label";
-import { isAntibiotic } from "./listed";
+import { isAntibiotic, isOpen } from "./listed";
 import { medicineNamed } from "./medicine";
-import { currentParties, gapsOf, hasNarcotic, isOpen, type Parties, type Prescription } from "./prescriptions";
+import { currentParties, gapsOf, hasNarcotic, type Parties, type Prescription } from "./prescriptions";
 
 /** For prescriptions that reach the server with no device's series. */
 const SERVER_SERIES = "RX";

@@ -1,10 +1,12 @@
 import { derivedId } from "../common/ids";
+import { sortBy } from "../common/lists";
 import type { Problem } from "../common/refusal";
 import { addDays, addMonths, type Day } from "../common/time";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
-import { prescribedGroup } from "./groups";
+import { update, type Write } from "../model/writes";
+import { prescribedGroup, UNISSUED } from "./groups";
 import { LAW } from "./law";
 import { isAntibiotic } from "./listed";
 
@@ -15,8 +17,6 @@ export type Parties = NonNullable<Prescription["parties"]>;
 export const prescriberId = (clinicId: string, userId: string): string => derivedId("prescriber", clinicId, userId);
 
 export const hasNarcotic = ({ medicines }: Prescription): boolean => medicines.some(({ narcotic }) => narcotic);
-
-export const isOpen = ({ status }: Prescription): boolean => status === "draft" || status === "failed";
 
 /** Only these are printed as a prescription. A platform's or a pad's number belongs to a paper made elsewhere. */
 export const isForHandSigning = ({ status, externalRef }: Prescription): boolean => status === "issued" && !externalRef;
@@ -88,4 +88,16 @@ export function gapsOf(prescription: Prescription, parties: Parties): Problem[] 
   for (const [index, medicine] of prescription.medicines.entries())
     if (missingFrom(medicine).length > 0) gaps.push({ code: "missing_label", params: { drug: medicine.drug, index } });
   return gaps;
+}
+
+export const issueByHand = (draft: Prescription): Write => update("prescription", draft, { status: "issued" });
+
+/** The drafts that this vet could print as they are. A failed one may yet be issued by the service. */
+export async function readyToIssue(read: Reader, vetId: string): Promise<Prescription[]> {
+  const ready: Prescription[] = [];
+  for (const draft of sortBy(await read.list("prescription", UNISSUED), ({ date, number }) => date + number)) {
+    if (draft.status !== "draft" || hasNarcotic(draft)) continue;
+    if (gapsOf(draft, await currentParties(read, draft, vetId)).length === 0) ready.push(draft);
+  }
+  return ready;
 }

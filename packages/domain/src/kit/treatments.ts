@@ -7,8 +7,9 @@ import { parseFields } from "../model/validation";
 import { type Patch, remove, update, type Write } from "../model/writes";
 import { lineIdOf, movementIdOf } from "./giving";
 import { LAW } from "./law";
+import { isOpen } from "./listed";
 import { isProhibited } from "./medicine";
-import { isOpen, prescriptionOf } from "./prescriptions";
+import { prescriptionOf } from "./prescriptions";
 import { undoId, undoMovement } from "./stock";
 
 type Treatment = Stored<"treatment">;

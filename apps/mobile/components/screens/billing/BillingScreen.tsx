@@ -7,6 +7,7 @@ import type { Stored } from "@equine/domain/model/entities";
 import { booksGroup, UNPAID } from "@equine/domain/model/groups";
 import type { Reader } from "@equine/domain/model/rules";
 import { useState } from "react";
+import { View } from "react-native";
 import { AddRow } from "@/components/commons/AddRow";
 import { Button } from "@/components/commons/Button";
 import { Choice } from "@/components/commons/Choice";
@@ -48,9 +49,9 @@ const TEXTS = {
 } as const;
 
 const VIEWS = ["unbilled", "unpaid", "all", "quotes"] as const;
-type View = (typeof VIEWS)[number];
+type Listing = (typeof VIEWS)[number];
 
-async function rowsOf(read: Reader, view: View, month: string): Promise<(PayerBalance | Bill | Stored<"quote">)[]> {
+async function rowsOf(read: Reader, view: Listing, month: string): Promise<(PayerBalance | Bill | Stored<"quote">)[]> {
   if (view === "unpaid" || view === "all") return billsIn(read, view === "all" ? booksGroup(month) : UNPAID);
   if (view === "quotes") {
     const quotes = [...(await read.list("quote", OPEN_QUOTES)), ...(await read.list("quote", booksGroup(month)))];
@@ -65,7 +66,7 @@ export const BillingScreen = () => {
   const { clinic } = useClinic();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
-  const [view, setView] = useState<View>("unbilled");
+  const [view, setView] = useState<Listing>("unbilled");
   const [month, setMonth] = useState(`${monthOf(useToday())}-01`);
   const clients = useRecords(async (read) => byId(await read.list("client")));
   const rows = useRecords((read) => rowsOf(read, view, month), [view, month]);
@@ -90,14 +91,6 @@ export const BillingScreen = () => {
         <AddRow icon="file-edit-outline" label={t("newQuote")} onPress={() => open("QuoteForm", {})} />
       )}
       {(view === "all" || view === "quotes") && <MonthStepper value={month} onChange={setMonth} />}
-      {view === "unbilled" && (rows?.length ?? 0) > 1 && (
-        <Button
-          kind="outline"
-          icon="file-multiple-outline"
-          label={t("invoiceAll")}
-          onPress={() => open("InvoiceRun")}
-        />
-      )}
     </>
   );
   return (
@@ -125,6 +118,11 @@ export const BillingScreen = () => {
           );
         }}
       />
+      {view === "unbilled" && (rows?.length ?? 0) > 1 && (
+        <View className="px-4 py-2">
+          <Button icon="file-multiple-outline" label={t("invoiceAll")} onPress={() => open("InvoiceRun")} />
+        </View>
+      )}
     </SectionScreen>
   );
 };

@@ -1,6 +1,6 @@
 import { CREDIT_GONE } from "@equine/domain/billing/credit";
 import { markCollected, markFailed } from "@equine/domain/billing/payments";
-import { BATCH_WITHDRAWN, RETURN_REASONS } from "@equine/domain/billing/sepa/batches";
+import { type Batch, BATCH_WITHDRAWN, RETURN_REASONS } from "@equine/domain/billing/sepa/batches";
 import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import { inLanguage } from "@equine/domain/language/phrases";
@@ -25,6 +25,8 @@ const TEXTS = {
   confirm: ["Marcar como cobrado", "Mark as collected"],
   reverse: ["Anular el pago", "Reverse the payment"],
   returned: ["Marcar como devuelto", "Mark as returned"],
+  bounced: ["Devuelto", "Returned"],
+  void: ["Anulado", "Reversed"],
   why: [
     "Si no se ha cobrado, elige el motivo. El pago queda anotado y la factura vuelve a deberse.",
     "If it was not collected, choose the reason. The payment stays on record and the invoice is owed again.",
@@ -50,7 +52,7 @@ const LOOKS = {
 } as const;
 
 /** A payment, which opens its receipt and the ways to confirm or reverse it. */
-export const PaymentRow = ({ payment, title }: { payment: Stored<"payment">; title?: string }) => {
+export const PaymentRow = ({ payment, debit }: { payment: Stored<"payment">; debit?: Batch["debits"][number] }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { clinic, store, viewer } = useClinic();
@@ -70,11 +72,12 @@ export const PaymentRow = ({ payment, title }: { payment: Stored<"payment">; tit
       <ListRow
         icon={icon}
         iconTint={tint}
-        title={title ?? words.value(method)}
+        title={debit?.debtorName ?? words.value(method)}
         detail={dotted(
-          dayName(dayOf(at, clinic.timeZone)),
+          debit?.number ?? dayName(dayOf(at, clinic.timeZone)),
           providerRef,
-          status !== "confirmed" && words.value(status),
+          status === "pending" && words.value(status),
+          status === "failed" && t(method === "sepa" && failureReason !== BATCH_WITHDRAWN ? "bounced" : "void"),
           failureReason && (Object.hasOwn(known, failureReason) ? known[failureReason] : failureReason),
         )}
         amount={words.format.money(amount)}

@@ -3,15 +3,20 @@ import { UNBILLED } from "@equine/domain/model/groups";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/Screen";
 import { useRecords } from "@/hooks/useRecords";
-import { useTexts, useWords } from "@/hooks/useWords";
+import { useTexts } from "@/hooks/useWords";
 import { ChargesToInvoice } from "./ChargesToInvoice";
 import { useMonthChoice } from "./useMonthChoice";
 
-const TEXTS = { title: ["Sin facturar", "Unbilled work"] } as const;
+const TEXTS = {
+  title: ["Sin facturar", "Unbilled work"],
+  empty: [
+    "Todo su trabajo está facturado. Sus facturas están en Cobros.",
+    "All their work is invoiced. Their invoices are in Billing.",
+  ],
+} as const;
 
 export const UnbilledScreen = ({ clientId }: { clientId: string }) => {
   const t = useTexts(TEXTS);
-  const words = useWords();
   const { month, choice } = useMonthChoice(clientId);
   const charges = useRecords(
     async (read) =>
@@ -23,7 +28,7 @@ export const UnbilledScreen = ({ clientId }: { clientId: string }) => {
   return (
     <Screen title={t("title")}>
       {choice}
-      {charges?.length === 0 && <EmptyState hint={words.problem({ code: "nothing_to_invoice" })} />}
+      {charges?.length === 0 && <EmptyState hint={t("empty")} />}
       <ChargesToInvoice leave charges={charges ?? []} />
     </Screen>
   );

@@ -3,6 +3,8 @@ import { debtOf } from "@equine/domain/billing/debtors";
 import { OPEN_QUOTES } from "@equine/domain/billing/fields";
 import { bookingOf } from "@equine/domain/billing/quotes";
 import { settingsOf } from "@equine/domain/billing/taxes";
+import { unsigned } from "@equine/domain/billing/totals";
+import { exceeds } from "@equine/domain/common/money";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { ListRow } from "@/components/commons/ListRow";
@@ -20,6 +22,7 @@ const TEXTS = {
   owes: ["Debe {{amount}}", "Owes {{amount}}"],
   settled: ["No debe nada", "Owes nothing"],
   credit: ["{{amount}} a su favor", "{{amount}} in credit"],
+  overdrawn: ["{{amount}} devueltos de más", "{{amount}} refunded in excess"],
   toApprove: ["Presupuesto por aprobar", "Quote to approve"],
   toBook: ["{{name}} espera cita", "{{name}} is waiting for a visit"],
 } as const;
@@ -64,7 +67,8 @@ export const ClientBilling = ({ client: { id: clientId } }: { client: Stored<"cl
   if (!isOffered || !sums) return null;
   const detail = dotted(
     sums.debt === "0.00" ? t("settled") : t("owes", { amount: format.money(sums.debt) }),
-    sums.credit !== "0.00" && t("credit", { amount: format.money(sums.credit) }),
+    sums.credit !== "0.00" &&
+      t(exceeds(sums.credit, "0") ? "credit" : "overdrawn", { amount: format.money(unsigned(sums.credit)) }),
   );
   return (
     <ListRow

@@ -4,11 +4,16 @@ import { View } from "react-native";
 import { Button } from "@/components/commons/Button";
 import { Notice } from "@/components/commons/Notice";
 import { PermissionNotice } from "@/components/commons/PermissionNotice";
+import { Text } from "@/components/commons/Text";
 import { useTexts } from "@/hooks/useWords";
 import { prepareDecoder } from "@/services/codeDecoder";
 
 const TEXTS = {
   camera: ["Vista de la cámara", "Camera view"],
+  aim: [
+    "Apunta al cuadrado pequeño que hay junto al lote, o al código de barras.",
+    "Point at the small square beside the batch number, or at the barcode.",
+  ],
   torch: ["Linterna", "Torch"],
   broken: [
     "No se puede usar la cámara. Escribe los datos a mano.",
@@ -38,26 +43,29 @@ export const PackCamera = ({ onCode }: { onCode(code: string): void }) => {
   // Android's `data` is a display value, which may have lost the separators.
   const scanned = ({ raw, data }: BarcodeScanningResult) => listener.current(raw || data);
   return (
-    <View role="group" aria-label={t("camera")} className="h-80 overflow-hidden rounded-2xl bg-ink">
-      {permission && state === "ready" && (
-        <CameraView
-          style={{ flex: 1 }}
-          facing="back"
-          enableTorch={torch}
-          barcodeScannerSettings={{ barcodeTypes: ["datamatrix", "qr", "ean13", "ean8", "code128"] }}
-          onBarcodeScanned={scanned}
-          onMountError={() => setState("broken")}
-        />
-      )}
-      <View className="absolute bottom-2 right-2">
-        <Button
-          iconOnly
-          kind={torch ? "filled" : "outline"}
-          icon="flashlight"
-          label={t("torch")}
-          onPress={() => setTorch(!torch)}
-        />
+    <>
+      <View role="group" aria-label={t("camera")} className="h-80 overflow-hidden rounded-2xl bg-ink">
+        {permission && state === "ready" && (
+          <CameraView
+            style={{ flex: 1 }}
+            facing="back"
+            enableTorch={torch}
+            barcodeScannerSettings={{ barcodeTypes: ["datamatrix", "qr", "ean13", "ean8", "code128"] }}
+            onBarcodeScanned={scanned}
+            onMountError={() => setState("broken")}
+          />
+        )}
+        <View className="absolute bottom-2 right-2">
+          <Button
+            iconOnly
+            kind={torch ? "filled" : "outline"}
+            icon="flashlight"
+            label={t("torch")}
+            onPress={() => setTorch(!torch)}
+          />
+        </View>
       </View>
-    </View>
+      <Text colour="muted">{t("aim")}</Text>
+    </>
   );
 };

@@ -16,6 +16,7 @@ import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
 import { Missing } from "@/components/commons/Missing";
+import { Notice } from "@/components/commons/Notice";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
@@ -32,6 +33,10 @@ import { typedValues } from "./typedValues";
 
 const TEXTS = {
   title: ["Recetar", "Prescribe"],
+  start: [
+    "Elige el producto que el propietario comprará o ya tiene. Para lo que sale de tu botiquín, usa «Dar medicamento».",
+    "Choose the product that the owner will buy or already has. For what comes from your kit, use “Give a medicine”.",
+  ],
   dose: ["Por ejemplo: 10 ml cada 12 horas.", "For example: 10 ml cada 12 horas. It is printed as written."],
   total: ["Cantidad total ({{unit}})", "Total quantity ({{unit}})"],
   label: [
@@ -94,6 +99,7 @@ const PrescribeForm = ({ horse, draft, index }: PrescribeFormProps) => {
   return (
     <FormScreen form={form} title={existing?.drug ?? t("title")} subtitle={horse.name}>
       {!existing && <ProductField form={form} />}
+      {!label && <Notice text={t("start")} />}
       {product && <CompetitionWarning medicine={product} horses={[horse]} />}
       {product && needsExclusion(product, horse) && <ExclusionField form={form} horses={[horse]} />}
       {label && (

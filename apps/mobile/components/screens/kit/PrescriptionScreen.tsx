@@ -1,13 +1,7 @@
 import { stationeryOf } from "@equine/domain/billing/paperParts";
+import { isOpen } from "@equine/domain/kit/listed";
 import { prescriptionPaper } from "@equine/domain/kit/prescriptionPaper";
-import {
-  currentParties,
-  gapsOf,
-  hasNarcotic,
-  isForHandSigning,
-  isOpen,
-  validUntil,
-} from "@equine/domain/kit/prescriptions";
+import { currentParties, gapsOf, hasNarcotic, isForHandSigning, validUntil } from "@equine/domain/kit/prescriptions";
 import { dotted } from "@equine/domain/language/formats";
 import { horseGroup } from "@equine/domain/model/groups";
 import { holds } from "@equine/domain/team/roles";
@@ -78,7 +72,7 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
   const print = async () => {
     // The server has no PDF of it until it knows that it was issued.
     const path = store.isPending("prescription", prescriptionId) ? undefined : `/prescriptions/${prescriptionId}/pdf`;
-    return sharePaper(prescriptionPaper(prescription, await stationeryOf(store, clinic)), transport, path);
+    return sharePaper(prescriptionPaper([prescription], await stationeryOf(store, clinic)), transport, path);
   };
   const footer =
     status === "issued"

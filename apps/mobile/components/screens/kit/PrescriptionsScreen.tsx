@@ -1,15 +1,18 @@
 import { byId, sortBy } from "@equine/domain/common/lists";
 import { monthOf } from "@equine/domain/common/time";
-import { prescribedGroup } from "@equine/domain/kit/groups";
-import { isOpen } from "@equine/domain/kit/prescriptions";
+import { prescribedGroup, UNISSUED } from "@equine/domain/kit/groups";
+import { type Prescription, readyToIssue } from "@equine/domain/kit/prescriptions";
+import { holds } from "@equine/domain/team/roles";
 import { useState } from "react";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { LongList } from "@/components/commons/LongList";
 import { MonthStepper } from "@/components/commons/MonthStepper";
 import { Screen } from "@/components/commons/Screen";
+import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts } from "@/hooks/useWords";
+import { IssueAll } from "./IssueAll";
 import { PrescriptionRow } from "./PrescriptionRow";
 
 const TEXTS = {
@@ -22,18 +25,26 @@ const TEXTS = {
 
 export const PrescriptionsScreen = () => {
   const t = useTexts(TEXTS);
+  const { viewer } = useClinic();
   const [month, setMonth] = useState(`${monthOf(useToday())}-01`);
   const found = useRecords(
     async (read) => {
-      const all = await read.list("prescription", prescribedGroup(month));
-      // Those that still need the vet come first.
-      const prescriptions = sortBy(all, (each) => `${isOpen(each) ? 1 : 0}${each.at}`, "desc");
-      return { prescriptions, horses: byId(await read.list("horse")) };
+      const newestFirst = (list: readonly Prescription[]) => sortBy(list, ({ at }) => at, "desc");
+      // Those that still need the vet come first, whatever their month.
+      const all = [
+        ...newestFirst(await read.list("prescription", UNISSUED)),
+        ...newestFirst(await read.list("prescription", prescribedGroup(month))),
+      ];
+      return {
+        prescriptions: [...byId(all).values()],
+        ready: holds(viewer, ["prescribing"]) ? await readyToIssue(read, viewer.userId) : [],
+        horses: byId(await read.list("horse")),
+      };
     },
     [month],
   );
   return (
-    <Screen list title={t("title")}>
+    <Screen list title={t("title")} footer={found && found.ready.length > 1 && <IssueAll drafts={found.ready} />}>
       <LongList
         items={found?.prescriptions}
         keyOf={({ id }) => id}

@@ -1,11 +1,25 @@
+import type { Prescription } from "@equine/domain/kit/prescriptions";
 import { type Cell, cellText } from "@equine/domain/kit/reports/report";
 import { View } from "react-native";
+import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
 import { Text } from "@/components/commons/Text";
-import { useLanguage } from "@/hooks/useWords";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useLanguage, useTexts } from "@/hooks/useWords";
+
+const TEXTS = { open: ["Abrir la receta", "Open the prescription"] } as const;
+
+interface ReportEntryProps {
+  columns: readonly string[];
+  cells: readonly Cell[];
+  /** Where what the row lacks is filled in. */
+  prescription: Prescription | undefined;
+}
 
 /** One row of a report as a card, since its columns would not fit across a phone. */
-export const ReportEntry = ({ columns, cells }: { columns: readonly string[]; cells: readonly Cell[] }) => {
+export const ReportEntry = ({ columns, cells, prescription }: ReportEntryProps) => {
+  const t = useTexts(TEXTS);
+  const { open } = useNavigate();
   const language = useLanguage();
   const [name, ...rest] = cells.map((cell) => cellText(cell, language));
   return (
@@ -21,6 +35,13 @@ export const ReportEntry = ({ columns, cells }: { columns: readonly string[]; ce
           </View>
         ))}
       </View>
+      {prescription && (
+        <Button
+          kind="plain"
+          label={t("open")}
+          onPress={() => open("Prescription", { horseId: prescription.horseId, prescriptionId: prescription.id })}
+        />
+      )}
     </Card>
   );
 };

@@ -1,9 +1,10 @@
 import { stationeryOf } from "@equine/domain/billing/paperParts";
+import { unique } from "@equine/domain/common/lists";
 import { addDays } from "@equine/domain/common/time";
 import { LAW } from "@equine/domain/kit/law";
-import { antibioticsIn } from "@equine/domain/kit/reports/antibiotics";
+import { prescriberId } from "@equine/domain/kit/prescriptions";
 import { REPORTS } from "@equine/domain/kit/reports/byKind";
-import { periodOf, type ReportKind, reportPaper, reportQuery } from "@equine/domain/kit/reports/report";
+import { type ReportKind, reportPaper, reportQuery } from "@equine/domain/kit/reports/report";
 import { readTyped } from "@equine/domain/kit/typed";
 import { mayWriteEntity } from "@equine/domain/model/access";
 import { update } from "@equine/domain/model/writes";
@@ -21,6 +22,7 @@ import { Notice } from "@/components/commons/Notice";
 import { Row } from "@/components/commons/Row";
 import { Screen } from "@/components/commons/Screen";
 import { useClinic } from "@/context/clinic";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecordOptions } from "@/hooks/useRecordOptions";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
@@ -36,7 +38,13 @@ const TEXTS = {
   antibiotics: ["Antibióticos", "Antibiotics"],
   register: ["Cuadra", "Yard"],
   narcotics: ["Estupefac.", "Narcotics"],
-  empty: ["No hay nada que mostrar.", "There is nothing to show."],
+  empty: [
+    "No hay nada en estas fechas. Prueba con un periodo más largo.",
+    "There is nothing in these dates. Try a longer period.",
+  ],
+  nobody: ["Ningún caballo ha recibido este lote.", "No horse has received this batch."],
+  noDni: ["PRESVET pide tu DNI.", "PRESVET asks for your DNI."],
+  add: ["Ponerlo", "Add it"],
   noYard: ["Elige una cuadra para ver su registro de tratamientos.", "Choose a yard to see its treatment register."],
   sheet: ["Hoja de cálculo", "Spreadsheet"],
   mark_one: ["Marcar 1 receta como comunicada", "Mark 1 prescription as reported"],
@@ -51,6 +59,8 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
   const words = useWords();
   const { language } = words;
   const { store, clinic, viewer, transport } = useClinic();
+  const { open } = useNavigate();
+  const mayOpen = useMayOpen();
   const today = useToday();
   const { options: yards } = useRecordOptions("yard");
   const [kind, setKind] = useState(params.kind ?? "antibiotics");
@@ -64,12 +74,7 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
     async (read) => {
       try {
         const query = readTyped(reportQuery, { ...values, kitItemId: params.kitItemId, language });
-        const listed = kind === "antibiotics" ? await antibioticsIn(read, periodOf(query)) : [];
-        return {
-          query,
-          report: await REPORTS[kind](read, query),
-          unreported: listed.filter(({ reportedOn }) => !reportedOn),
-        };
+        return { query, report: await REPORTS[kind](read, query) };
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         return { problem: error.problems[0] };
@@ -77,7 +82,11 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
     },
     [kind, language, params.kitItemId, ...Object.values(values)],
   );
-  const { report, query = {}, unreported = [], problem } = found ?? {};
+  const { report, query = {}, problem } = found ?? {};
+  const unreported = unique(report?.prescriptions ?? []).filter(({ reportedOn }) => !reportedOn);
+  const lacksDni = useRecords(
+    async (read) => !(await read.get("prescriber", prescriberId(clinic.id, viewer.userId)))?.taxId,
+  );
   const paper = async () => reportPaper(report!, await stationeryOf(store, clinic), language);
   const sharePdf = async () => {
     const search = Object.entries<string>(query).map((pair) => pair.join("="));
@@ -118,13 +127,18 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
         <Notice tone="watch" text={problem.field === "yardId" ? t("noYard") : words.problemWithField(problem)} />
       )}
       {report && <Notice text={report.note} />}
+      {unreported.length > 0 && lacksDni && mayOpen("Prescriber") && (
+        <Notice tone="watch" text={t("noDni")}>
+          <Button kind="plain" label={t("add")} onPress={() => open("Prescriber")} />
+        </Notice>
+      )}
     </>
   );
   const footer = report && report.rows.length > 0 && (
     <>
       <Row>
         <Button grow kind="outline" icon="file-pdf-box" label="PDF" onPress={sharePdf} />
-        <Button grow kind="outline" icon="table" label={t("sheet")} onPress={shareSheet} />
+        <Button grow kind="outline" label={t("sheet")} onPress={shareSheet} />
       </Row>
       {unreported.length > 0 && mayWriteEntity(viewer, "prescription") && (
         <Button label={t("mark", { count: unreported.length })} onPress={mark} />
@@ -134,11 +148,17 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
   return (
     <Screen list title={report?.title ?? t("title")} subtitle={report?.subject} footer={footer}>
       <LongList
-        items={report?.rows.map((cells, at) => ({ cells, key: `${kind}${at}` }))}
+        items={report?.rows.map((cells, at) => ({
+          cells,
+          prescription: report.prescriptions?.[at],
+          key: `${kind}${at}`,
+        }))}
         keyOf={({ key }) => key}
         header={header}
-        renderItem={({ cells }) => <ReportEntry columns={report?.columns ?? []} cells={cells} />}
-        empty={<EmptyState hint={t("empty")} />}
+        renderItem={({ cells, prescription }) => (
+          <ReportEntry columns={report?.columns ?? []} cells={cells} prescription={prescription} />
+        )}
+        empty={<EmptyState hint={t(kind === "recall" ? "nobody" : "empty")} />}
       />
     </Screen>
   );

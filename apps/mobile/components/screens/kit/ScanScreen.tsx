@@ -5,7 +5,6 @@ import { useRef, useState } from "react";
 import { Button } from "@/components/commons/Button";
 import { Notice } from "@/components/commons/Notice";
 import { Screen } from "@/components/commons/Screen";
-import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useToday } from "@/hooks/useToday";
@@ -16,10 +15,6 @@ import { type Delivery, type Pack, ReceiveForm } from "./ReceiveForm";
 
 const TEXTS = {
   title: ["Escanear medicamento", "Scan a medicine"],
-  aim: [
-    "Apunta al cuadrado pequeño que hay junto al lote, o al código de barras.",
-    "Point at the small square beside the batch number, or at the barcode.",
-  ],
   byHand: ["Escribir a mano", "Enter by hand"],
   added_one: ["Guardado. Puedes escanear el siguiente.", "Saved. You can scan the next one."],
   added_other: [
@@ -66,7 +61,7 @@ export const ScanScreen = ({ productId }: { productId?: string }) => {
   return (
     <Screen title={t("title")} footer={footer}>
       <PackCamera onCode={(code) => void read(code).catch((error: unknown) => setProblem(problemOf(error)))} />
-      {problem ? <Notice tone="alarm" text={words.problem(problem)} /> : <Text colour="muted">{t("aim")}</Text>}
+      {problem && <Notice tone="alarm" text={words.problem(problem)} />}
       {saved.count > 0 && <Notice tone="good" text={t("added", { count: saved.count })} />}
       {saved.pack && <Button kind="plain" icon="plus" label={t("again")} onPress={() => setPack(saved.pack)} />}
     </Screen>

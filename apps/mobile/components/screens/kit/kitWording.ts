@@ -6,7 +6,7 @@ import { useTexts, useWords } from "@/hooks/useWords";
 const TEXTS = {
   batch: ["Lote {{batch}}", "Batch {{batch}}"],
   noBatch: ["Sin lote", "No batch"],
-  expires: ["cad. {{day}}", "exp. {{day}}"],
+  expires: ["cad.\u00a0{{day}}", "exp.\u00a0{{day}}"],
 } as const;
 
 /** How amounts and batches are written on every screen of the kit. */

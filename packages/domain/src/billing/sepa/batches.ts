@@ -58,11 +58,19 @@ export function bankDayAfter(day: Day, count = 1): Day {
   return isBankDay(next) && count === 1 ? next : bankDayAfter(next, isBankDay(next) ? count - 1 : count);
 }
 
+const debtorIds = async (read: Reader) => unique((await read.list("invoice", UNPAID)).map(({ clientId }) => clientId));
+
+export async function debtorsWithNoMandate(read: Reader): Promise<Stored<"client">[]> {
+  const clients = await Promise.all((await debtorIds(read)).map((id) => read.get("client", id)));
+  return clients.flatMap((client) => (client && !client.sepaMandateId ? client : []));
+}
+
 /** The unpaid invoices of clients who have a mandate, and that no live batch holds. */
 export async function collectable(read: Reader, today: Day): Promise<{ invoice: Stored<"invoice">; amount: Money }[]> {
-  const clientIds = unique((await read.list("invoice", UNPAID)).map(({ clientId }) => clientId));
   const found = await Promise.all(
-    clientIds.map(async (id) => ((await mandateInForce(read, id, today)) ? payableInvoices(read, id) : [])),
+    (await debtorIds(read)).map(async (id) =>
+      (await mandateInForce(read, id, today)) ? payableInvoices(read, id) : [],
+    ),
   );
   return found.flat();
 }

@@ -6,10 +6,9 @@ import { wordFor } from "../../language/wording";
 import type { Reader } from "../../model/rules";
 import { prescribedGroup, UNREPORTED } from "../groups";
 import { LAW } from "../law";
-import { isAntibiotic } from "../listed";
+import { isAntibiotic, isOpen } from "../listed";
 import {
   currentParties,
-  isOpen,
   packsOf,
   type Parties,
   type PrescribedMedicine,
@@ -31,14 +30,14 @@ const inOrder = (prescriptions: readonly Prescription[]) =>
 export const unreportedAntibiotics = async (read: Reader): Promise<Prescription[]> =>
   inOrder(await read.list("prescription", UNREPORTED));
 
-export async function antibioticsIn(read: Reader, period: Period): Promise<Prescription[]> {
+async function antibioticsIn(read: Reader, period: Period): Promise<Prescription[]> {
   const prescriptions = await listMonths(read, "prescription", prescribedGroup, period);
   return inOrder(prescriptions.filter(({ date }) => period.from <= date && date <= period.to));
 }
 
 type Entry = { prescription: Prescription; medicine: PrescribedMedicine; parties: Parties; dni: string | undefined };
 
-/** The fields of Annex IV.2, then the horse, the batch and the state of the report. */
+/** The fields of Annex IV.2, with the horse, the batch and the state of the report. */
 export async function antibioticReport(read: Reader, query: ReportQuery): Promise<Report> {
   const { language } = query;
   const { day } = formats(language);
@@ -55,26 +54,6 @@ export async function antibioticReport(read: Reader, query: ReportQuery): Promis
   }
   const columns: Columns<Entry> = [
     [["Medicamento", "Product"], ({ medicine }) => medicine.drug],
-    [["N.º de receta", "Prescription no."], ({ prescription }) => prescription.externalRef ?? prescription.number],
-    [["Fecha", "Date"], ({ prescription }) => day(prescription.date)],
-    [["Caballo", "Horse"], ({ parties }) => parties.horseName],
-    [["Comunicar antes del", "Report by"], ({ prescription }) => day(reportDueOn(prescription))],
-    [
-      ["Marcada como comunicada", "Marked as reported"],
-      ({ prescription: { reportedOn } }) => reportedOn && day(reportedOn),
-    ],
-    [["Lote", "Batch"], ({ medicine }) => medicine.batch],
-    [["REGA", "REGA"], ({ parties }) => parties.regaCode],
-    [["Especie", "Species"], () => say(["Équidos", "Equids"], language)],
-    [["Veterinario", "Vet"], ({ parties }) => parties.vetName],
-    [["DNI", "DNI"], ({ dni }) => dni],
-    [["N.º de colegiado", "Licence no."], ({ parties }) => parties.licenceNo],
-    [
-      ["Clase", "Class"],
-      ({ medicine }) => say(medicine.offLabel ? ["Excepcional", "Exceptional"] : ["Ordinaria", "Ordinary"], language),
-    ],
-    [["Uso", "Use"], ({ medicine }) => word(medicine.antibioticUse)],
-    [["Dispensación", "Supply"], ({ prescription }) => word(prescription.supply)],
     [["Principio activo", "Active substance"], ({ medicine }) => medicine.substance],
     [["Forma", "Form"], ({ medicine }) => medicine.pharmaForm],
     [
@@ -83,7 +62,27 @@ export async function antibioticReport(read: Reader, query: ReportQuery): Promis
     ],
     [["Envases", "Packs"], ({ medicine }) => packsOf(medicine)?.packs],
     [["% del envase", "% of pack"], ({ medicine }) => packsOf(medicine)?.percent],
+    [["Lote", "Batch"], ({ medicine }) => medicine.batch],
+    [["Caballo", "Horse"], ({ parties }) => parties.horseName],
+    [["REGA", "REGA"], ({ parties }) => parties.regaCode],
+    [["Especie", "Species"], () => say(["Équidos", "Equids"], language)],
+    [["Veterinario", "Vet"], ({ parties }) => parties.vetName],
+    [["DNI", "DNI"], ({ dni }) => dni],
+    [["N.º de colegiado", "Licence no."], ({ parties }) => parties.licenceNo],
     [["Duración (días)", "Duration (days)"], ({ medicine }) => medicine.days],
+    [["N.º de receta", "Prescription no."], ({ prescription }) => prescription.externalRef ?? prescription.number],
+    [["Fecha", "Date"], ({ prescription }) => day(prescription.date)],
+    [
+      ["Clase", "Class"],
+      ({ medicine }) => say(medicine.offLabel ? ["Excepcional", "Exceptional"] : ["Ordinaria", "Ordinary"], language),
+    ],
+    [["Uso", "Use"], ({ medicine }) => word(medicine.antibioticUse)],
+    [["Dispensación", "Supply"], ({ prescription }) => word(prescription.supply)],
+    [["Comunicar antes del", "Report by"], ({ prescription }) => day(reportDueOn(prescription))],
+    [
+      ["Marcada como comunicada", "Marked as reported"],
+      ({ prescription: { reportedOn } }) => reportedOn && day(reportedOn),
+    ],
   ];
   return {
     title: say(["Antibióticos", "Antibiotics"], language),
@@ -96,5 +95,6 @@ export async function antibioticReport(read: Reader, query: ReportQuery): Promis
       language,
     ),
     ...tabulate(columns, entries, language),
+    prescriptions: entries.map(({ prescription }) => prescription),
   };
 }

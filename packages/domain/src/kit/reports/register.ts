@@ -49,10 +49,7 @@ export async function treatmentRegister(read: Reader, query: ReportQuery): Promi
   const period = periodOf(query);
   const yard = (await read.get("yard", query.yardId ?? refuse("required", "yardId"))) ?? refuse("not_found");
   const entries: Entry[] = [];
-  for (const treatment of sortBy(
-    await listMonths(read, "treatment", treatingGroup, period),
-    (each) => each.startDate,
-  )) {
+  for (const treatment of await listMonths(read, "treatment", treatingGroup, period)) {
     const horse = await read.get("horse", treatment.horseId);
     const isInPeriod = period.from <= treatment.startDate && treatment.startDate <= period.to;
     if (horse && isInPeriod && (treatment.yardId ?? horse.yardId) === yard.id)
@@ -62,18 +59,18 @@ export async function treatmentRegister(read: Reader, query: ReportQuery): Promi
   const rows = entries.map((entry) => ({ ...entry, ...sources.get(entry.kitItemId ?? "") }));
   const columns: Columns<Entry & Source> = [
     [["Medicamento", "Product"], ({ drug }) => drug],
+    [["Lote", "Batch"], ({ batch }) => batch],
+    [["Proveedor", "Supplier"], ({ supplier }) => supplier],
+    [["Albarán", "Delivery note"], ({ deliveryNote }) => deliveryNote],
     [["Primera dosis", "First dose"], ({ startDate }) => format.day(startDate)],
-    [["Caballo", "Horse"], ({ horse }) => horse.name],
-    [["Identificación", "Identification"], ({ horse }) => horse.ueln ?? horse.chipNo],
     [
       ["Cantidad", "Quantity"],
       ({ qty, unit, dose }) => (qty && unit ? `${format.number(qty)} ${wordFor("value", unit, language)}` : dose),
     ],
     [["Duración (días)", "Duration (days)"], ({ startDate, endDate }) => daysBetween(startDate, endDate) + 1],
     [["Tiempo de espera (días)", "Withdrawal (days)"], ({ withdrawalDays }) => withdrawalDays],
-    [["Lote", "Batch"], ({ batch }) => batch],
-    [["Proveedor", "Supplier"], ({ supplier }) => supplier],
-    [["Albarán", "Delivery note"], ({ deliveryNote }) => deliveryNote],
+    [["Caballo", "Horse"], ({ horse }) => horse.name],
+    [["Identificación", "Identification"], ({ horse }) => horse.ueln ?? horse.chipNo],
     [["Veterinario", "Vet"], ({ vet }) => vet],
     [["N.º de receta", "Prescription no."], ({ number }) => number],
   ];
@@ -81,6 +78,10 @@ export async function treatmentRegister(read: Reader, query: ReportQuery): Promi
     title: say(["Registro de tratamientos", "Treatment register"], language),
     subject: period.inWords,
     note: dotted(yard.name, yard.regaCode && `REGA ${yard.regaCode}`),
-    ...tabulate(columns, rows, language),
+    ...tabulate(
+      columns,
+      sortBy(rows, ({ startDate, number }) => startDate + number),
+      language,
+    ),
   };
 }

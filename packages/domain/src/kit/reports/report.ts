@@ -32,6 +32,8 @@ export interface Report {
   columns: string[];
   /** The first cell names the row. */
   rows: Cell[][];
+  /** The prescription behind each row, where there is one. */
+  prescriptions?: Stored<"prescription">[];
 }
 
 export type Columns<Source> = readonly (readonly [title: Phrase, cell: (source: Source) => Cell])[];
@@ -73,31 +75,35 @@ export const cellText = (cell: Cell, language: Language): string =>
   typeof cell === "number" ? formats(language).number(cell) : (cell ?? "—");
 
 const MOST_TABLE_COLUMNS = 7;
-const FACTS_PER_LINE = 4;
+const STACKS = 3;
+
+function plainTable({ columns, rows }: Report, language: Language): Block {
+  const isNumeric = (at: number) => rows.some((row) => typeof row[at] === "number");
+  return {
+    type: "table",
+    columns: columns.map((title, at) => ({ title, grow: at === 0, numeric: isNumeric(at) })),
+    sections: [{ rows: rows.map((row) => row.map((cell) => cellText(cell, language))) }],
+  };
+}
+
+/** More columns than a page can hold are stacked in three, each under the title of its first. */
+function stackedTable({ columns, rows }: Report, language: Language): Block {
+  const height = Math.ceil(columns.length / STACKS);
+  const labelled = (cell: Cell, at: number) =>
+    `${at % height === 0 ? "" : `${columns[at]}: `}${cellText(cell, language)}`;
+  return {
+    type: "table",
+    columns: chunks(columns, height).map(([title = ""]) => ({ title, grow: true })),
+    sections: [{ rows: rows.map((row) => chunks(row.map(labelled), height).map((lines) => lines.join("\n"))) }],
+  };
+}
 
 export function reportPaper(report: Report, stationery: Stationery, language: Language): Paper {
-  const { title, subject, note, columns } = report;
-  const rows = report.rows.map((row) => row.map((cell) => cellText(cell, language)));
-  const asTable: Block = {
-    type: "table",
-    columns: columns.map((name, at) => ({ title: name, grow: at === 0 })),
-    sections: [{ rows }],
-  };
-  // More columns than a page can hold become one labelled entry for each row.
-  const asEntry = ([name = "", ...cells]: string[]): Block[] => [
-    { type: "heading", text: name },
-    ...chunks(
-      cells.map((cell, at) => ({ label: columns[at + 1] ?? "", lines: [cell] })),
-      FACTS_PER_LINE,
-    ).map((facts): Block => ({ type: "facts", facts })),
-  ];
+  const table = report.columns.length > MOST_TABLE_COLUMNS ? stackedTable : plainTable;
   return {
     ...headed(stationery, language),
-    title,
-    reference: subject,
-    blocks: [
-      { type: "paragraph", text: note },
-      ...(columns.length > MOST_TABLE_COLUMNS ? rows.flatMap(asEntry) : [asTable]),
-    ],
+    title: report.title,
+    reference: report.subject,
+    blocks: [{ type: "paragraph", text: report.note }, table(report, language)],
   };
 }

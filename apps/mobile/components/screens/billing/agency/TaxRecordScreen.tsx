@@ -19,6 +19,10 @@ import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 
 const TEXTS = {
+  what: [
+    "El resumen de esta factura para Hacienda, encadenado con el anterior. Solo se envía si activas VERI*FACTU.",
+    "This invoice's summary for the tax agency, chained to the one before. It is sent only if you turn VERI*FACTU on.",
+  ],
   fix: ["Cómo corregirlo", "How to put it right"],
   fixHint: [
     "Si Hacienda no reconoce al cliente, escribe su nombre tal como figura en su NIF. Si lo que está mal es la factura, anúlala y emite otra.",
@@ -31,6 +35,8 @@ const TEXTS = {
     "Only if this invoice should never have existed, such as a trial. Its record and those of its correctives are annulled. The numbers stay used.",
   ],
 } as const;
+
+const HASH_SHOWN = 16;
 
 type Invoice = Stored<"invoice">;
 
@@ -68,7 +74,8 @@ const Records = ({ invoice }: { invoice: Invoice }) => {
   const mayAnnul = isFaulty || (last?.delivery === "accepted" && last.kind !== "anulacion");
   return (
     <Screen title={words.entity("taxRecord")} subtitle={dotted(invoice.number, invoice.customer.name)}>
-      {records?.map(({ id, kind, delivery, generatedAt, agencyReply = {} }) => (
+      <Notice text={t("what")} />
+      {records?.map(({ id, kind, delivery, generatedAt, hash, agencyReply = {} }) => (
         <ListRow
           key={id}
           title={dotted(words.value(kind), words.value(delivery))}
@@ -78,7 +85,9 @@ const Records = ({ invoice }: { invoice: Invoice }) => {
             agencyReply.text,
             agencyReply.receipt,
           )}
-        />
+        >
+          <Text variant="tiny" colour="muted">{`${words.field("hash")} ${hash.slice(0, HASH_SHOWN)}…`}</Text>
+        </ListRow>
       ))}
       {isFaulty && last.kind !== "anulacion" && <Amendment invoice={invoice} />}
       {mayAnnul && invoice.status === "cancelled" && viewer.role === "vet" && (

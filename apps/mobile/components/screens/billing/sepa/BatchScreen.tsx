@@ -40,9 +40,7 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
   const words = useWords();
   const { store, clinic } = useClinic();
   const payments = useRecords((read) => paymentsOfBatch(read, batch), [batch.id]);
-  const titles = new Map(
-    batch.debits.map(({ paymentId, debtorName, number }) => [paymentId, dotted(debtorName, number)]),
-  );
+  const debits = new Map(batch.debits.map((debit) => [debit.paymentId, debit]));
   const pending = payments?.filter(({ status }) => status === "pending") ?? [];
 
   const share = () =>
@@ -80,7 +78,7 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
         header={pending.length > 0 && <Notice text={t("how")} />}
         items={payments}
         keyOf={({ id }) => id}
-        renderItem={(payment) => <PaymentRow key={payment.id} payment={payment} title={titles.get(payment.id)} />}
+        renderItem={(payment) => <PaymentRow key={payment.id} payment={payment} debit={debits.get(payment.id)} />}
         footer={
           <>
             <Button kind="plain" label={t("returns")} onPress={readReturns} />

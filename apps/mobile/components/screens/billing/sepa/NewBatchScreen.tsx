@@ -1,4 +1,4 @@
-import { bankDayAfter, collectable } from "@equine/domain/billing/sepa/batches";
+import { bankDayAfter, collectable, debtorsWithNoMandate } from "@equine/domain/billing/sepa/batches";
 import { sumOf } from "@equine/domain/billing/totals";
 import { newId } from "@equine/domain/common/ids";
 import { toggled } from "@equine/domain/common/lists";
@@ -32,21 +32,24 @@ const TEXTS = {
     "No hay facturas por cobrar de clientes con orden de domiciliación. Se firma en la cuenta de cada cliente.",
     "No unpaid invoice belongs to a client with a mandate. It is signed in each client's account.",
   ],
+  sign: ["Firmar su orden de domiciliación", "Sign their mandate"],
   create: ["Crear la remesa · {{total}}", "Create the batch · {{total}}"],
 } as const;
 
 /** Banks want the file a day or two ahead. */
 const USUAL_LEAD = 3;
+const MOST_OFFERED = 20;
 
 export const NewBatchScreen = ({ invoiceId }: { invoiceId?: string }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { caller, syncNow } = useClinic();
-  const { replace } = useNavigate();
+  const { open, replace } = useNavigate();
   const today = useToday();
   const [id] = useState(newId);
   const [flipped, setFlipped] = useState<string[]>([]);
   const offered = useRecords((read) => collectable(read, today), [today]);
+  const unsigned = useRecords(debtorsWithNoMandate);
   const rows = offered?.map((row) => ({
     ...row,
     isTicked: (!invoiceId || row.invoice.id === invoiceId) !== flipped.includes(row.invoice.id),
@@ -80,6 +83,21 @@ export const NewBatchScreen = ({ invoiceId }: { invoiceId?: string }) => {
     <Screen list title={t("title")} footer={footer}>
       <LongList
         header={header}
+        footer={
+          rows?.length === 0 &&
+          unsigned
+            ?.slice(0, MOST_OFFERED)
+            .map(({ id: clientId, name }) => (
+              <ListRow
+                key={clientId}
+                icon="bank-outline"
+                iconTint="ice"
+                title={name}
+                detail={t("sign")}
+                onPress={() => open("Mandate", { clientId })}
+              />
+            ))
+        }
         items={rows}
         keyOf={({ invoice }) => invoice.id}
         empty={<EmptyState hint={t("empty")} />}
