@@ -48,3 +48,12 @@ export const outcomeOf = (work) =>
     () => "accepted",
     (error) => error.problems?.[0].code ?? Promise.reject(error),
   );
+
+/** Collects the groups that a device would have to load from now on. They stand in for time, which is too noisy to test. */
+export function groupsReadFrom(practice) {
+  const groups = new Set();
+  const [get, list] = [practice.get.bind(practice), practice.list.bind(practice)];
+  practice.get = (entity, id, group = entity) => (groups.add(group), get(entity, id, group));
+  practice.list = (entity, group = entity) => (groups.add(group), list(entity, group));
+  return groups;
+}

@@ -100,10 +100,17 @@ export const kitRoutes: Routes = (app, services) => {
         for (const write of writes) await transaction.write(write);
         if (!isOpen(await current())) return current();
         if (indication) await transaction.write(update("prescription", await current(), { indication }));
-        if (relaysFor(await transaction.clinic())) {
+        const clinic = await transaction.clinic();
+        if (relaysFor(clinic)) {
           const draft = await current();
           const parties = await partiesForIssue(read, draft, member.user.id);
-          await transaction.writeTrusted([update("prescription", draft, { status: "sent", parties, failure: null })]);
+          const sent = {
+            status: "sent",
+            parties,
+            failure: null,
+            issuedOn: dayOf(transaction.now, clinic.timeZone),
+          } as const;
+          await transaction.writeTrusted([update("prescription", draft, sent)]);
         }
         return current();
       });

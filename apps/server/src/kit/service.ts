@@ -1,6 +1,6 @@
 // The protocol spoken to a prescription service. docs/kit.md describes it.
 import { text } from "@equine/domain/common/fields";
-import { type Prescription, validUntil } from "@equine/domain/kit/prescriptions";
+import { dateOf, type Prescription, validUntil } from "@equine/domain/kit/prescriptions";
 import { z } from "zod";
 import type { Settings } from "../settings";
 
@@ -36,8 +36,17 @@ async function call(settings: Settings, { clinicId, id }: Prescription, body?: o
 }
 
 export function submit(settings: Settings, prescription: Prescription): Promise<Answer> {
-  const { number, date, supply, indication, warnings, parties, medicines } = prescription;
-  const body = { number, date, validUntil: validUntil(prescription), supply, indication, warnings, parties, medicines };
+  const { number, supply, indication, warnings, parties, medicines } = prescription;
+  const body = {
+    number,
+    date: dateOf(prescription),
+    validUntil: validUntil(prescription),
+    supply,
+    indication,
+    warnings,
+    parties,
+    medicines,
+  };
   return call(settings, prescription, body);
 }
 

@@ -8,7 +8,7 @@ import { create } from "../model/writes";
 import { openAdvances } from "./advances";
 import { creditOf } from "./credit";
 import { draftInvoice, proposalFor, unbilledWork } from "./drafts";
-import { spreadPayment } from "./payments";
+import { spreadPayment } from "./lumpSums";
 import { amountsOf, dueOf } from "./taxes";
 import { verifyChains } from "./verification";
 

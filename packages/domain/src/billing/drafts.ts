@@ -5,7 +5,7 @@ import { type Problem, Refusal, refuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
 import { accountGroup, horseGroup, UNBILLED } from "../model/groups";
 import type { Reader, Rules } from "../model/rules";
-import { create, update, type Write } from "../model/writes";
+import { create, type Patch, update, type Write } from "../model/writes";
 import { deductionsFrom, openAdvances } from "./advances";
 import { taxablesOf } from "./lines";
 import { amountsOf, dueOf, type Terms, termsFor } from "./taxes";
@@ -20,14 +20,11 @@ export const SIMPLIFIED_LIMIT = "400.00";
 export interface PayerBalance {
   clientId: string;
   charges: Charge[];
+  /** As its invoice would say. */
   total: Money;
+  /** What they would hand over, after withholding. */
+  due: Money;
 }
-
-export const byPayer = (charges: readonly Charge[]): PayerBalance[] =>
-  Array.from(
-    groupBy(charges, ({ clientId }) => clientId),
-    ([clientId, owed]) => ({ clientId, charges: sortBy(owed, ({ at, id }) => at + id), total: totalsOf(owed).total }),
-  );
 
 /** What an invoice of this work would say today: the client's terms, the advances that it deducts, and its amounts. */
 export async function proposalFor(read: Reader, clientId: string, work: readonly Taxable[], given?: Terms) {
@@ -36,13 +33,15 @@ export async function proposalFor(read: Reader, clientId: string, work: readonly
   return { ...proposal, amounts: amountsOf(taxablesOf(proposal, work), terms) };
 }
 
-/** Each payer's part of some work, with the total that its invoice would have and what they would hand over. */
-export const balancesOf = (read: Reader, charges: readonly Charge[]): Promise<(PayerBalance & { due: Money })[]> =>
+export const balancesOf = (read: Reader, charges: readonly Charge[]): Promise<PayerBalance[]> =>
   Promise.all(
-    byPayer(charges).map(async (payer) => {
-      const { amounts } = await proposalFor(read, payer.clientId, payer.charges);
-      return { ...payer, total: amounts.total, due: dueOf(amounts) };
-    }),
+    Array.from(
+      groupBy(charges, ({ clientId }) => clientId),
+      async ([clientId, owed]) => {
+        const { amounts } = await proposalFor(read, clientId, owed);
+        return { clientId, charges: sortBy(owed, ({ at, id }) => at + id), total: amounts.total, due: dueOf(amounts) };
+      },
+    ),
   );
 
 export const unbilledWork = async (read: Reader) => balancesOf(read, await read.list("charge", UNBILLED));
@@ -62,8 +61,8 @@ export const draftInvoice = (
     total: totalsOf(charges).total,
   });
 
-export const draftAdvance = (clientId: string, advance: Money, id: string): Write =>
-  create("invoiceDraft", { id, clientId, advance, chargeIds: [], total: "0.00" });
+export const draftAdvance = (id: string, { clientId, amount, at }: Patch<"credit">): Write =>
+  create("invoiceDraft", { id, clientId, at, advance: amount, chargeIds: [], total: "0.00" });
 
 export const chargesOfDraft = (
   read: Reader,

@@ -2,15 +2,16 @@ import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { derivedId } from "../common/ids";
 import { exceeds, subtractMoney } from "../common/money";
-import { addDays } from "../common/time";
+import { addDays, dayOf } from "../common/time";
 import { refuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
 import type { RuleBook, RuleContext } from "../model/rules";
 import { create, type Patch, remove, update, type Write } from "../model/writes";
 import { advanceLeftRules } from "./advances";
 import { newChainAfterRestore, registerInvoice } from "./agency/records";
-import { correctedInvoice, differenceOf, freeWork, isCancellation } from "./corrections";
+import { correctedInvoice, freeWork } from "./corrections";
 import { creditOf } from "./credit";
+import { differenceOf, isCancellation } from "./differences";
 import { chargesOfDraft, invoiceKind } from "./drafts";
 import { linesOf } from "./lines";
 import { settle, settlement } from "./payments";
@@ -96,7 +97,9 @@ async function issue(draft: Stored<"invoiceDraft">, context: RuleContext): Promi
   const client = (await read.get("client", draft.clientId)) ?? refuse("missing_reference", "clientId");
   const charges = await chargesOfDraft(read, draft);
   const { terms } = draft;
-  const lines = await linesOf(read, draft, charges, today);
+  // Tax on an advance falls due on the day that it was paid, which may be before there was signal.
+  const paidOn = draft.advance && draft.at < context.now ? dayOf(draft.at, context.clinic.timeZone) : today;
+  const lines = await linesOf(read, draft, charges, paidOn);
   const amounts = amountsOf(lines, terms);
   const due = dueOf(amounts);
   const content = {

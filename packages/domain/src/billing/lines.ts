@@ -34,13 +34,13 @@ async function workLine(read: Reader, charge: Charge): Promise<InvoiceLine> {
   return { chargeId: id, serviceLineId, horseId, horseName, name, date, ...figures };
 }
 
-/** The work by horse and in its order, at the rates that the customer pays, and then the advances. */
-export async function linesOf(read: Reader, proposal: Proposal, charges: readonly Charge[], today: Day) {
+/** The work by horse and in its order, at the rates that the customer pays, and then the advances. `paidOn` dates a new one. */
+export async function linesOf(read: Reader, proposal: Proposal, charges: readonly Charge[], paidOn: Day) {
   const { clientId, terms } = proposal;
   const work = await Promise.all(sortBy(charges, ({ at, name }) => at + name).map((one) => workLine(read, one)));
   const name = say(ADVANCE, (await read.get("client", clientId))?.language ?? "es");
   const advances = advancesOn(proposal).map(async ({ advanceId, net, tax, vatRate }): Promise<InvoiceLine> => {
-    const { number, date = today } = (await read.get("invoice", advanceId, accountGroup(clientId))) ?? {};
+    const { number, date = paidOn } = (await read.get("invoice", advanceId, accountGroup(clientId))) ?? {};
     const figures = { qty: 1, unitPrice: unsigned(net), percent: 100, net, vatRate };
     return { chargeId: advanceId, horseName: "", name, date, ...figures, advance: { tax, ...(number && { number }) } };
   });

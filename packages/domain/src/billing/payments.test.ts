@@ -1,18 +1,20 @@
 import { expect, test } from "vitest";
 import { ledger } from "../../testing/ledger";
-import { outcomeOf } from "../../testing/practice";
+import { groupsReadFrom, outcomeOf } from "../../testing/practice";
 import { newId } from "../common/ids";
 import { paperHtml } from "../documents/paperHtml";
 import { update } from "../model/writes";
 import { accountantSheets } from "./accountantSheets";
-import { booksOf, flowByMonth, incomeByService } from "./books";
+import { booksOf, expectedMoney, flowByMonth, incomeByService, quarterOf } from "./books";
 import { reminderText } from "./clientPapers";
 import { creditOf } from "./credit";
 import { debtorsByAge } from "./debtors";
 import { unbilledWork } from "./drafts";
 import { invoicePaper } from "./invoicePaper";
 import { planRun } from "./invoiceRun";
-import { markCollected, settleExtra, spreadPayment } from "./payments";
+import { settleExtra, spreadPayment } from "./lumpSums";
+import { markCollected } from "./payments";
+import { collectable } from "./sepa/batches";
 
 test.each([
   [
@@ -156,4 +158,15 @@ test("unbilled work is added up as its invoice will be, and a full invoice needs
   await work("100");
   expect(await unbilledWork(practice)).toMatchObject([{ total: "110.00" }]);
   expect(await outcomeOf(invoice())).toBe("clinic_address_missing");
+});
+
+test("the screens that span clients open nobody's account", async () => {
+  const { practice, bill, work } = await ledger();
+  await bill("100");
+  await work("50");
+  const groups = groupsReadFrom(practice);
+  const today = "2027-04-24";
+  await Promise.all([planRun(practice), expectedMoney(practice, today), collectable(practice, today)]);
+  await booksOf(practice, quarterOf(today), "Europe/Madrid");
+  expect([...groups].filter((name) => /^(account|horse):/.test(name))).toEqual([]);
 });

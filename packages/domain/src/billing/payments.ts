@@ -1,16 +1,13 @@
-import { z } from "zod";
-import * as field from "../common/fields";
-import { derivedId, newId } from "../common/ids";
+import { derivedId } from "../common/ids";
 import { groupBy, sortBy } from "../common/lists";
 import { exceeds, type Money, subtractMoney, sumMoney } from "../common/money";
-import { parseOrRefuse, refuse } from "../common/refusal";
+import { refuse } from "../common/refusal";
 import type { Instant } from "../common/time";
 import type { Stored } from "../model/entities";
 import { accountGroup } from "../model/groups";
 import type { Reader, Rules } from "../model/rules";
-import { create, createOrUpdate, type Patch, remove, update, type Write } from "../model/writes";
+import { createOrUpdate, remove, update, type Write } from "../model/writes";
 import { requireCashAllowed, requireCredit } from "./credit";
-import { draftAdvance } from "./drafts";
 import { isUnpaid } from "./fields";
 import { dueOf } from "./taxes";
 import { lesser, sumOf } from "./totals";
@@ -85,49 +82,6 @@ export const markCollected = (payments: readonly Payment[], now: Instant): Write
 /** The payment stays on record, and its invoice is owed again. */
 export const markFailed = (payment: Payment, failureReason: string): Write =>
   update("payment", payment, { status: "failed", failureReason });
-
-const lumpSum = z.object({ amount: field.positiveMoney });
-type Received = Pick<Patch<"credit">, "amount" | "method" | "providerRef" | "at">;
-
-/** One sum settles these invoices, oldest first, and the rest is kept as credit or invoiced as an advance. */
-export async function spreadPayment(
-  read: Reader,
-  clientId: string,
-  invoiceIds: readonly string[],
-  received: Received,
-  rest: "credit" | "advance" = "credit",
-): Promise<Write[]> {
-  let left = parseOrRefuse(lumpSum, received).amount;
-  const writes: Write[] = [];
-  for (const { invoice, amount: payable } of await payableInvoices(read, clientId)) {
-    const amount = lesser(left, payable);
-    if (!invoiceIds.includes(invoice.id) || amount === "0.00") continue;
-    writes.push(create("payment", { ...received, clientId, invoiceId: invoice.id, amount }));
-    left = subtractMoney(left, amount);
-  }
-  if (left === "0.00") return writes;
-  const [remainder, invoiceId] = [{ ...received, clientId, amount: left }, newId()];
-  return rest === "credit"
-    ? [...writes, create("credit", remainder)]
-    : [...writes, draftAdvance(clientId, left, invoiceId), create("payment", { ...remainder, invoiceId })];
-}
-
-/** Money that was taken twice with no signal: what the invoice cannot take is kept as credit, or handed back. */
-export async function settleExtra(
-  read: Reader,
-  { clientId, invoiceId, amount, method, providerRef, at }: Payment,
-  outcome: "kept" | "returned",
-): Promise<Write[]> {
-  if (method === "credit") return [];
-  // Its invoice may never have been issued, because a colleague invoiced the same work first.
-  const invoiceIds = (await findBill(read, clientId, invoiceId))
-    ? [invoiceId]
-    : (await payableInvoices(read, clientId)).map(({ invoice }) => invoice.id);
-  const writes = await spreadPayment(read, clientId, invoiceIds, { amount, method, providerRef, at });
-  const extra = outcome === "returned" && writes.find(({ entity }) => entity === "credit");
-  const refund = extra && create("credit", { clientId, kind: "refund", method, amount: String(extra.payload.amount) });
-  return refund ? [...writes, refund] : writes;
-}
 
 /** What the cash limit is about: the whole job, with its corrections and the advances that were paid on it. */
 function sizeOf(bill: Invoice | Stored<"invoiceDraft">): Money {

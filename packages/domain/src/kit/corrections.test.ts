@@ -5,7 +5,7 @@ import { remove, update } from "../model/writes";
 import { prescribedGroup } from "./groups";
 import { amendMedicine } from "./prescribing";
 import { receivePacks } from "./receiving";
-import { unreportedAntibiotics } from "./reports/antibiotics";
+import { unreportedAntibiotics } from "./reports/unreported";
 
 const change = async ({ practice }, entity, id, patch) =>
   practice.save([update(entity, await practice.get(entity, id), patch)]);

@@ -155,6 +155,7 @@ export const prescription = declareEntity(
       indication: field.text(300).optional(),
       warnings: field.text(600).optional(),
       medicines: z.array(prescribedMedicine).max(20),
+      issuedOn: field.day.optional(),
       reportedOn: field.day.optional(),
     },
     derived: {
@@ -192,6 +193,7 @@ export const prescription = declareEntity(
       "indication",
       "warnings",
       "medicines",
+      "issuedOn",
       "reportedOn",
     ],
     deletable: true,

@@ -1,9 +1,10 @@
 import { describe, expect, test } from "vitest";
 import { LABEL, practiceWithKit } from "../../testing/kit";
-import { outcomeOf } from "../../testing/practice";
+import { groupsReadFrom, outcomeOf } from "../../testing/practice";
 import { newId } from "../common/ids";
 import { accountGroup } from "../model/groups";
 import { update } from "../model/writes";
+import { giveMedicines } from "./giving";
 import { prescribedGroup } from "./groups";
 import { doseFor } from "./medicine";
 import { amendMedicine, prescribe } from "./prescribing";
@@ -33,6 +34,14 @@ test("one save writes the movement, treatment, charge and prescription of each h
     { number: "K7-2704-001", status: "draft", supply: "from_kit", medicines: [{ qty: 10.5 }, { days: 3 }] },
     { number: "K7-2704-002", horseId: second.id },
   ]);
+});
+
+test("two phones that record one act under its key give one dose", async () => {
+  const { practice, stock, horseId, kitItemId } = await practiceWithKit();
+  const giving = { horseIds: [horseId], at: practice.now, key: "visit", uses: [{ kitItemId, qty: "10" }] };
+  for (const writes of [await giveMedicines(practice, giving), await giveMedicines(practice, giving)])
+    await practice.save(writes);
+  expect(await stock()).toBe(90);
 });
 
 test("undoing a dose returns the stock and removes its charge and draft", async () => {
@@ -110,7 +119,7 @@ describe("prescriptions", () => {
     expect(await outcomeOf(issue(kit, { externalRef: "T-1" }))).toBe("accepted");
   });
 
-  test("several medicines go on one, and an antibiotic cuts its validity to five days", async () => {
+  test("several medicines go on one, and an antibiotic cuts its validity to five days from its issue", async () => {
     const { practice, horseId, productId, ofHorse } = await practiceWithKit();
     const base = { horse: await practice.get("horse", horseId), prescriptionId: newId(), today: "2027-04-24" };
     const add = async (product) => {
@@ -123,6 +132,9 @@ describe("prescriptions", () => {
     expect(validUntil(both)).toBe("2027-04-29");
     expect(both.medicines.map(packsOf)).toEqual(Array(2).fill({ packs: 2, percent: 75 }));
     expect(await outcomeOf(practice.save([update("prescription", both, { longTerm: true })]))).toBe("not_long_term");
+    practice.now = "2027-05-02T08:00:00.000Z";
+    await issue({ practice, ofHorse }, { indication: "Herida" });
+    expect(validUntil((await ofHorse("prescription"))[0])).toBe("2027-05-07");
   });
 });
 
@@ -176,6 +188,17 @@ describe("reports", () => {
     kit.practice.now = "2027-04-26T08:00:00.000Z";
     await kit.give({ qty: "0,3", kitItemId: (await kit.practice.list("kitItem")).find(({ vehicle }) => vehicle).id });
     expect((await run(kit, "narcotics", "2027-04-25")).map(({ Balance }) => Balance)).toEqual([100, 99.7]);
+  });
+
+  test("no report opens a horse's history, or a narcotic's batch that ran out before its period", async () => {
+    const kit = await practiceWithKit({ product: { narcotic: true, antibioticClass: "ema_d" } });
+    const { practice, productId } = kit;
+    const old = await practice.add("kitItem", { productId, batch: "L0" });
+    for (const reason of ["in", "waste"]) await kit.move(reason, 5, { kitItemId: old.id, at: "2026-01-10T10:00:00Z" });
+    await kit.give({});
+    const groups = groupsReadFrom(practice);
+    for (const kind of Object.keys(REPORTS)) expect(await run(kit, kind)).not.toEqual([]);
+    expect([...groups].filter((name) => name.startsWith("horse:") || name.includes(old.id))).toEqual([]);
   });
 
   test("a recall follows the batch into other vehicles, and leaves out undone doses", async () => {

@@ -6,7 +6,14 @@ import { dotted, formats } from "../language/formats";
 import { wordFor } from "../language/wording";
 import { amountInWords } from "./label";
 import { isAntibiotic } from "./listed";
-import { isForHandSigning, packsOf, type PrescribedMedicine, type Prescription, validUntil } from "./prescriptions";
+import {
+  dateOf,
+  isForHandSigning,
+  packsOf,
+  type PrescribedMedicine,
+  type Prescription,
+  validUntil,
+} from "./prescriptions";
 
 const PARTS = ["Original para el centro dispensador", "Copia para el titular del animal", "Copia para el veterinario"];
 const PRUDENT_USE = "Respete la dosis, la duración y el tiempo de espera. Lea el prospecto.";
@@ -65,7 +72,7 @@ function partBlocks(prescription: Prescription): Block[] {
       type: "facts",
       facts: [
         fact("Tipo de dispensación", word(prescription.supply)),
-        fact("Fecha de prescripción", format.day(prescription.date)),
+        fact("Fecha de prescripción", format.day(dateOf(prescription))),
         fact("Válida hasta", format.day(validUntil(prescription))),
       ],
     },

@@ -49,7 +49,7 @@ async function freeNumber({ number, series, date }: Prescription, { read, moment
   return { number: free };
 }
 
-async function issued(prescription: Prescription, { read, viewer }: RuleContext) {
+async function issued(prescription: Prescription, { read, viewer, today }: RuleContext) {
   if (prescription.status !== "issued") refuse("unchangeable", "status");
   if (!holds(viewer, ["prescribing"])) refuse("forbidden", "status");
   // With a number from elsewhere, the complete prescription is the one on that platform or pad.
@@ -58,7 +58,7 @@ async function issued(prescription: Prescription, { read, viewer }: RuleContext)
     prescription,
     viewer.userId,
   );
-  return { parties, failure: null };
+  return { parties, failure: null, issuedOn: prescription.issuedOn ?? today };
 }
 
 export const prescriptionRules: Rules<"prescription"> = {

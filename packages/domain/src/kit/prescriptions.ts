@@ -21,8 +21,13 @@ export const hasNarcotic = ({ medicines }: Prescription): boolean => medicines.s
 /** Only these are printed as a prescription. A platform's or a pad's number belongs to a paper made elsewhere. */
 export const isForHandSigning = ({ status, externalRef }: Prescription): boolean => status === "issued" && !externalRef;
 
+/** The date that the paper bears. A draft left for a week must not be printed already out of date. */
+export const dateOf = ({ supply, date, issuedOn = date }: Prescription): Day =>
+  supply === "from_kit" ? date : issuedOn;
+
 export function validUntil(prescription: Prescription): Day {
-  const { date, medicines, longTerm } = prescription;
+  const { medicines, longTerm } = prescription;
+  const date = dateOf(prescription);
   if (medicines.some(isAntibiotic)) return addDays(date, LAW.validity.antibioticDays);
   if (hasNarcotic(prescription)) return addDays(date, LAW.narcoticValidityDays);
   return addMonths(date, longTerm ? LAW.validity.longTermMonths : LAW.validity.months);

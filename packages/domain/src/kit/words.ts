@@ -44,6 +44,7 @@ export const kitWords = {
     indication: ["Indicación", "Indication"],
     warnings: ["Advertencias", "Warnings"],
     medicines: ["Medicamentos", "Medicines"],
+    issuedOn: ["Emitida el", "Issued on"],
     reportedOn: ["Comunicada el", "Reported on"],
     days: ["Duración (días)", "Duration (days)"],
     offLabel: ["Prescripción excepcional", "Off-label (cascade)"],

@@ -1,4 +1,4 @@
-import { differenceOf, reducibleOf, standingLines, typedChanges } from "@equine/domain/billing/corrections";
+import { differenceOf, reducibleOf, standingLines, typedChanges } from "@equine/domain/billing/differences";
 import type { InvoiceLine } from "@equine/domain/billing/lines";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";

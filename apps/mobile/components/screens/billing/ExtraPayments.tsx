@@ -1,4 +1,4 @@
-import { settleExtra } from "@equine/domain/billing/payments";
+import { settleExtra } from "@equine/domain/billing/lumpSums";
 import type { Stored } from "@equine/domain/model/entities";
 import type { ReviewItem } from "@equine/sync/queuedOp";
 import { Button } from "@/components/commons/Button";

@@ -1,6 +1,7 @@
 import { recordsOf } from "@equine/domain/billing/agency/records";
 import { billOf } from "@equine/domain/billing/bills";
-import { correctivesOf, waitingCorrections } from "@equine/domain/billing/corrections";
+import { waitingCorrections } from "@equine/domain/billing/corrections";
+import { correctivesOf } from "@equine/domain/billing/differences";
 import { mandateInForce } from "@equine/domain/billing/sepa/mandates";
 import type { Money } from "@equine/domain/common/money";
 import type { Stored } from "@equine/domain/model/entities";

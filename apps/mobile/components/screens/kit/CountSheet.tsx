@@ -3,8 +3,8 @@ import { parseOrRefuse } from "@equine/domain/common/refusal";
 import { correctCount } from "@equine/domain/kit/stock";
 import type { Stored } from "@equine/domain/model/entities";
 import { z } from "zod";
-import { Button } from "@/components/commons/Button";
 import { StepperField } from "@/components/commons/forms/StepperField";
+import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { Sheet } from "@/components/commons/Sheet";
 import { useClinic } from "@/context/clinic";
 import { useForm } from "@/hooks/useForm";
@@ -29,7 +29,7 @@ export const CountSheet = ({ item, onClose }: { item: Stored<"kitItem">; onClose
   return (
     <Sheet title={t("correct")} onClose={onClose}>
       <StepperField form={form} name="qty" label={t("counted")} hint={item.drug} />
-      <Button label={t("save")} busy={form.busy} onPress={form.submit} />
+      <SubmitButton form={form} label={t("save")} />
     </Sheet>
   );
 };

@@ -3,6 +3,7 @@ import { hasNarcotic, type Prescription } from "@equine/domain/kit/prescriptions
 import { update } from "@equine/domain/model/writes";
 import { useState } from "react";
 import { Button } from "@/components/commons/Button";
+import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { TextField } from "@/components/commons/forms/TextField";
 import { Row } from "@/components/commons/Row";
 import { Sheet } from "@/components/commons/Sheet";
@@ -64,7 +65,7 @@ export const IssueActions = ({ prescription, complete }: { prescription: Prescri
       {numbering && (
         <Sheet title={t("number")} onClose={() => setNumbering(false)}>
           <TextField form={form} name="externalRef" kind="code" hint={isNarcotic ? undefined : t("platform")} />
-          <Button label={t("save")} busy={form.busy} onPress={form.submit} />
+          <SubmitButton form={form} label={t("save")} />
         </Sheet>
       )}
     </>

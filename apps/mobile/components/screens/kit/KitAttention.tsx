@@ -1,4 +1,4 @@
-import { reportDueOn, unreportedAntibiotics } from "@equine/domain/kit/reports/antibiotics";
+import { reportDueOn, unreportedAntibiotics } from "@equine/domain/kit/reports/unreported";
 import { ListRow } from "@/components/commons/ListRow";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";

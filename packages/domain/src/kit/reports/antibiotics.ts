@@ -1,14 +1,12 @@
-import { sortBy } from "../../common/lists";
-import { addDays, type Day } from "../../common/time";
 import { formats } from "../../language/formats";
 import { say } from "../../language/phrases";
 import { wordFor } from "../../language/wording";
 import type { Reader } from "../../model/rules";
-import { prescribedGroup, UNREPORTED } from "../groups";
-import { LAW } from "../law";
-import { isAntibiotic, isOpen } from "../listed";
+import { prescribedGroup } from "../groups";
+import { isAntibiotic } from "../listed";
 import {
   currentParties,
+  dateOf,
   packsOf,
   type Parties,
   type PrescribedMedicine,
@@ -16,23 +14,11 @@ import {
   type Prescription,
 } from "../prescriptions";
 import { type Columns, listMonths, type Period, periodOf, type Report, type ReportQuery, tabulate } from "./report";
-
-export const reportDueOn = ({ date }: Prescription): Day => addDays(date, LAW.reportWithinDays);
-
-/** A dose from the kit was given whatever the state of its paper. Anything else counts once it leaves the draft. */
-const isReportable = (prescription: Prescription) =>
-  prescription.medicines.some(isAntibiotic) && (prescription.supply === "from_kit" || !isOpen(prescription));
-
-const inOrder = (prescriptions: readonly Prescription[]) =>
-  sortBy(prescriptions.filter(isReportable), ({ date, number }) => date + number);
-
-/** Oldest first. */
-export const unreportedAntibiotics = async (read: Reader): Promise<Prescription[]> =>
-  inOrder(await read.list("prescription", UNREPORTED));
+import { reportableAmong, reportDueOn } from "./unreported";
 
 async function antibioticsIn(read: Reader, period: Period): Promise<Prescription[]> {
   const prescriptions = await listMonths(read, "prescription", prescribedGroup, period);
-  return inOrder(prescriptions.filter(({ date }) => period.from <= date && date <= period.to));
+  return reportableAmong(prescriptions.filter(({ date }) => period.from <= date && date <= period.to));
 }
 
 type Entry = { prescription: Prescription; medicine: PrescribedMedicine; parties: Parties; dni: string | undefined };
@@ -71,7 +57,7 @@ export async function antibioticReport(read: Reader, query: ReportQuery): Promis
     [["N.º de colegiado", "Licence no."], ({ parties }) => parties.licenceNo],
     [["Duración (días)", "Duration (days)"], ({ medicine }) => medicine.days],
     [["N.º de receta", "Prescription no."], ({ prescription }) => prescription.externalRef ?? prescription.number],
-    [["Fecha", "Date"], ({ prescription }) => day(prescription.date)],
+    [["Fecha", "Date"], ({ prescription }) => day(dateOf(prescription))],
     [
       ["Clase", "Class"],
       ({ medicine }) => say(medicine.offLabel ? ["Excepcional", "Exceptional"] : ["Ordinaria", "Ordinary"], language),

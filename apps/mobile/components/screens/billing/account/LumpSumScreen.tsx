@@ -1,5 +1,6 @@
 import { creditOf } from "@equine/domain/billing/credit";
-import { payableInvoices, spreadPayment } from "@equine/domain/billing/payments";
+import { spreadPayment } from "@equine/domain/billing/lumpSums";
+import { payableInvoices } from "@equine/domain/billing/payments";
 import { sumOf } from "@equine/domain/billing/totals";
 import { money } from "@equine/domain/common/fields";
 import { exceeds, type Money } from "@equine/domain/common/money";

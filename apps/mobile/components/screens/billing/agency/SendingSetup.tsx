@@ -5,6 +5,7 @@ import { useState } from "react";
 import { billingCalls } from "@/api/billingCalls";
 import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
+import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { TextField } from "@/components/commons/forms/TextField";
 import { Heading } from "@/components/commons/Heading";
 import { Notice } from "@/components/commons/Notice";
@@ -36,7 +37,6 @@ type Picked = NonNullable<Awaited<ReturnType<typeof pickFile>>>;
 
 const CertificateSheet = ({ file, onDone }: { file: Picked; onDone(): void }) => {
   const t = useTexts(TEXTS);
-  const words = useWords();
   const { caller } = useClinic();
   const form = useForm({ certificatePassword: "" }, ({ certificatePassword }) =>
     billingCalls.setCertificate(caller, file.bytes, certificatePassword).then(onDone),
@@ -44,8 +44,7 @@ const CertificateSheet = ({ file, onDone }: { file: Picked; onDone(): void }) =>
   return (
     <Sheet title={file.name} onClose={onDone}>
       <TextField form={form} name="certificatePassword" kind="password" />
-      {form.problem && <Notice tone="alarm" text={words.problemWithField(form.problem)} />}
-      <Button label={t("save")} busy={form.busy} onPress={form.submit} />
+      <SubmitButton form={form} label={t("save")} />
     </Sheet>
   );
 };

@@ -3,8 +3,8 @@ import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { accountGroup } from "@equine/domain/model/groups";
 import { billingCalls } from "@/api/billingCalls";
-import { Button } from "@/components/commons/Button";
 import { ConfirmButton } from "@/components/commons/ConfirmButton";
+import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
 import { Heading } from "@/components/commons/Heading";
@@ -42,7 +42,6 @@ type Invoice = Stored<"invoice">;
 
 const Amendment = ({ invoice: { id, customer } }: { invoice: Invoice }) => {
   const t = useTexts(TEXTS);
-  const words = useWords();
   const { caller, syncNow } = useClinic();
   const form = useForm({ name: customer.name, taxId: customer.taxId, unlisted: false }, (values) =>
     billingCalls.amend(caller, id, values).then(syncNow),
@@ -58,8 +57,7 @@ const Amendment = ({ invoice: { id, customer } }: { invoice: Invoice }) => {
           <TickField form={form} name="unlisted" />
         </>
       )}
-      {form.problem && <Notice tone="alarm" text={words.problemWithField(form.problem)} />}
-      <Button label={t("amend")} busy={form.busy} onPress={form.submit} />
+      <SubmitButton form={form} label={t("amend")} />
     </>
   );
 };

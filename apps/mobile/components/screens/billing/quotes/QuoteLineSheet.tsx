@@ -4,8 +4,8 @@ import type { Stored } from "@equine/domain/model/entities";
 import { Button } from "@/components/commons/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { StepperField } from "@/components/commons/forms/StepperField";
+import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { TextField } from "@/components/commons/forms/TextField";
-import { Row } from "@/components/commons/Row";
 import { Sheet } from "@/components/commons/Sheet";
 import { useForm } from "@/hooks/useForm";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -53,10 +53,8 @@ export const QuoteLineSheet = ({ line, item, onDone, onClose }: Props) => {
       <TextField form={form} name="unitPrice" kind="decimal" />
       <StepperField form={form} name="qty" min={1} />
       <ChoiceField form={form} name="discount" options={[{ value: "0", label: t("none") }, ...discounts]} />
-      <Row>
-        <Button grow kind="danger" label={t("remove")} onPress={() => onDone()} />
-        <Button grow label={t("done")} onPress={form.submit} />
-      </Row>
+      <SubmitButton form={form} label={t("done")} />
+      <Button kind="danger" label={t("remove")} onPress={() => onDone()} />
     </Sheet>
   );
 };

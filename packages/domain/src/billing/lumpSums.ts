@@ -1,0 +1,55 @@
+// Money that does not belong to exactly one invoice.
+import { z } from "zod";
+import * as field from "../common/fields";
+import { newId } from "../common/ids";
+import { subtractMoney } from "../common/money";
+import { parseOrRefuse } from "../common/refusal";
+import type { Stored } from "../model/entities";
+import type { Reader } from "../model/rules";
+import { create, type Patch, type Write } from "../model/writes";
+import { draftAdvance } from "./drafts";
+import { findBill, payableInvoices } from "./payments";
+import { lesser } from "./totals";
+
+const lumpSum = z.object({ amount: field.positiveMoney });
+type Received = Pick<Patch<"credit">, "amount" | "method" | "providerRef" | "at">;
+
+/** One sum settles these invoices, oldest first, and the rest is kept as credit or invoiced as an advance. */
+export async function spreadPayment(
+  read: Reader,
+  clientId: string,
+  invoiceIds: readonly string[],
+  received: Received,
+  rest: "credit" | "advance" = "credit",
+): Promise<Write[]> {
+  let left = parseOrRefuse(lumpSum, received).amount;
+  const writes: Write[] = [];
+  for (const { invoice, amount: payable } of await payableInvoices(read, clientId)) {
+    const amount = lesser(left, payable);
+    if (!invoiceIds.includes(invoice.id) || amount === "0.00") continue;
+    writes.push(create("payment", { ...received, clientId, invoiceId: invoice.id, amount }));
+    left = subtractMoney(left, amount);
+  }
+  if (left === "0.00") return writes;
+  const [remainder, invoiceId] = [{ ...received, clientId, amount: left }, newId()];
+  return rest === "credit"
+    ? [...writes, create("credit", remainder)]
+    : [...writes, draftAdvance(invoiceId, remainder), create("payment", { ...remainder, invoiceId })];
+}
+
+/** Money that was taken twice with no signal: what the invoice cannot take is kept as credit, or handed back. */
+export async function settleExtra(
+  read: Reader,
+  { clientId, invoiceId, amount, method, providerRef, at }: Stored<"payment">,
+  outcome: "kept" | "returned",
+): Promise<Write[]> {
+  if (method === "credit") return [];
+  // Its invoice may never have been issued, because a colleague invoiced the same work first.
+  const invoiceIds = (await findBill(read, clientId, invoiceId))
+    ? [invoiceId]
+    : (await payableInvoices(read, clientId)).map(({ invoice }) => invoice.id);
+  const writes = await spreadPayment(read, clientId, invoiceIds, { amount, method, providerRef, at });
+  const extra = outcome === "returned" && writes.find(({ entity }) => entity === "credit");
+  const refund = extra && create("credit", { clientId, kind: "refund", method, amount: String(extra.payload.amount) });
+  return refund ? [...writes, refund] : writes;
+}
