@@ -34,12 +34,13 @@ test("an untidy spreadsheet is previewed, corrected and imported once, and its h
     "3 caballos",
     "2 clientes",
     "1 cuadra",
+    "más abajo: Pelaje y marcas.",
     "Fila 6 · Nº chip «7,2401E+14»: La hoja de cálculo ha redondeado",
   );
   await phone.inspect("import-preview", { axe: true });
   expect(await vet.all("horse")).toEqual([]);
   await phone.tap(/Pelaje y marcas/, "Capa");
-  await phone.doesNotSee("No se importa");
+  await phone.doesNotSee("No se importa", "se quedan fuera");
   await phone.inspect("import-columns");
   await phone.tap("Importar");
   await phone.sees("Importación terminada.");

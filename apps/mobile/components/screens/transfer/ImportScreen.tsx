@@ -9,7 +9,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { shareFile } from "@/services/localFiles";
 import { ImportCounts, ImportProblems } from "./ImportOutcome";
-import { SheetColumns } from "./SheetColumns";
+import { SheetColumns, UnusedColumns } from "./SheetColumns";
 import { useImport } from "./useImport";
 
 const TEXTS = {
@@ -66,6 +66,7 @@ export const ImportScreen = () => {
       {report ? (
         <>
           <ImportCounts report={report} isSaved={reading.isSaved} />
+          {!reading.isSaved && <UnusedColumns sheets={report.sheets} />}
           <ImportProblems report={report} />
           {!reading.isSaved &&
             report.sheets.map((sheet, at) => (

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { Choice } from "@/components/commons/Choice";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/ListRow";
+import { Notice } from "@/components/commons/Notice";
 import { PickerSheet } from "@/components/commons/PickerSheet";
 import { Pill } from "@/components/commons/Pill";
 import { useLanguage, useTexts } from "@/hooks/useWords";
@@ -14,6 +15,10 @@ const TEXTS = {
   columnsOf: ["Columnas de «{{name}}»", "Columns of “{{name}}”"],
   holds: ["La hoja contiene", "The sheet holds"],
   unused: ["No se importa", "Not imported"],
+  leftOut: [
+    "Estas columnas se quedan fuera, salvo que las asignes más abajo: {{headings}}.",
+    "These columns are left out, unless you assign them below: {{headings}}.",
+  ],
   untitled: ["Columna {{place}}", "Column {{place}}"],
 } as const;
 
@@ -22,6 +27,17 @@ interface Props {
   isAlone: boolean;
   onChange(choice: SheetChoice): unknown;
 }
+
+/** The list of columns is far down the screen, and the button that imports is always in sight. */
+export const UnusedColumns = ({ sheets }: { sheets: SheetReport[] }) => {
+  const t = useTexts(TEXTS);
+  const headings = sheets.flatMap(({ columns }) =>
+    columns.flatMap(({ heading, example, column }, at) =>
+      column || !example ? [] : heading || t("untitled", { place: at + 1 }),
+    ),
+  );
+  return headings.length > 0 && <Notice tone="watch" text={t("leftOut", { headings: headings.join(", ") })} />;
+};
 
 /** What each column of a sheet was taken for. A tap changes it. */
 export const SheetColumns = ({ sheet: { name, kind, columns }, isAlone, onChange }: Props) => {
