@@ -14,7 +14,7 @@ import { workbookParts } from "@equine/domain/transfer/spreadsheet";
 import { ClinicReader } from "../data/clinicReader";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Services } from "../services";
-import { recordPages } from "./recordPages";
+import { type PagesOf, recordsInReach } from "./recordPages";
 import { type AddToZip, zipStream } from "./zipFiles";
 
 const TEXTS = {
@@ -50,6 +50,7 @@ class ArchiveWriter {
   constructor(
     private readonly services: Services,
     private readonly scope: Export,
+    private readonly stored: PagesOf,
     private readonly add: AddToZip,
   ) {}
 
@@ -82,9 +83,9 @@ class ArchiveWriter {
   }
 
   private async *pages(entity: EntityName): AsyncGenerator<Row[]> {
-    const { clinicId, viewer } = this.scope;
+    const { viewer } = this.scope;
     if (!mayReadEntity(viewer, entity)) return;
-    for await (const page of recordPages(this.services.db, clinicId, entity)) {
+    for await (const page of this.stored(entity)) {
       const visible = page.flatMap((record) => visibleTo(viewer, entity, record) ?? []);
       if (visible.length > 0) yield visible;
     }
@@ -142,7 +143,8 @@ class ArchiveWriter {
 /** A zip of records, spreadsheets, files and PDFs, made as it is read. */
 export const exportArchive = (services: Services, scope: Export): Readable =>
   zipStream(async (add) => {
-    const writer = new ArchiveWriter(services, scope, add);
+    const stored = await recordsInReach(services.db, scope.clinicId, scope.viewer);
+    const writer = new ArchiveWriter(services, scope, stored, add);
     await writer.learnNames();
     for (const entity of ENTITY_NAMES) await writer.addEntity(entity);
     const t = translator(TEXTS, scope.language);

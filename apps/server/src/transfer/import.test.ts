@@ -186,11 +186,16 @@ test("others can write while an import runs, and a chip that they take meanwhile
   const counter = await server.services.db.selectFrom("clinics").selectAll().where("id", "=", clinicId).execute();
   const member = { clinicId, user: await vet.ok("GET", "/me"), counter: counter[0] };
   const tables = await tablesIn({ bytes: Buffer.from(horseRows(250)), name: "" });
-  const chipNo = String(tables[0].rows.at(-1).cells[1]);
-  let holderId;
-  const onProgress = async (done) => done > 0 && (holderId ??= await vet.create("horse", { name: "Otro", chipNo }));
+  let row, chipNo, holderId;
+  async function onProgress(done) {
+    if (done === 0 || row) return;
+    const stored = (await vet.all("horse")).map(({ name }) => name);
+    row = tables[0].rows.findLast(({ cells }) => !stored.includes(cells[0]));
+    chipNo = row.cells[1];
+    holderId = await vet.create("horse", { name: "Otro", chipNo });
+  }
   const report = await importTables(server.services, member, tables, { dryRun: false, onProgress });
-  expect(report.problems).toMatchObject([{ line: 251, code: "stored_without_chip" }]);
+  expect(report.problems).toMatchObject([{ line: row.line, code: "stored_without_chip" }]);
   expect((await vet.all("horse")).filter((horse) => horse.chipNo === chipNo)).toMatchObject([{ id: holderId }]);
 });
 

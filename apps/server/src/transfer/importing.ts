@@ -1,4 +1,4 @@
-import { chunks, sortBy } from "@equine/domain/common/lists";
+import { chunks, groupBy, sortBy } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
 import { dayOf } from "@equine/domain/common/time";
 import { type ImportPlan, planImport } from "@equine/domain/transfer/importPlan";
@@ -50,7 +50,11 @@ export async function importTables(
   const { sheets, writes, problems } = await planImport(read, tables, { clinicId, today, choices, pause: giveWay });
 
   const steps = new ImportSteps(services, member, dryRun);
-  const batches = chunks(writes, WRITES_PER_STEP);
+  // In the order of the database's keys, a step rewrites a few pages of each index and not one for every record.
+  const inKeyOrder = [...groupBy(writes, ({ entity }) => entity).values()].flatMap((ofEntity) =>
+    sortBy(ofEntity, ({ data }) => data.id),
+  );
+  const batches = chunks(inKeyOrder, WRITES_PER_STEP);
   for (const [at, batch] of batches.entries()) {
     await onProgress?.(at / batches.length);
     await steps.write(batch);
