@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from "../common/lists";
+import { groupBy } from "../common/lists";
 import { refuse } from "../common/refusal";
 import { dayOf, type Instant } from "../common/time";
 import { type Block, letterheadOf, type Paper } from "../documents/paper";
@@ -7,15 +7,11 @@ import { inLanguage, type Language } from "../language/phrases";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
-import { analyteName } from "./analytes";
-import { chartOf, dentalSessions, teethGoneBefore } from "./dental";
-import { partsOf } from "./entries";
+import { dentalSessions, teethGoneBefore } from "./dental";
 import { examinationFacts } from "./examinations";
-import { writtenRange, writtenValue } from "./lab";
+import { historyEntries } from "./history";
 import { named } from "./naming";
-import { summaryOf } from "./summaries";
-import { kindOfTooth } from "./teeth";
-import { type TimelineItem, timelineOf } from "./timeline";
+import { toothRows } from "./toothWords";
 
 const PHRASES = {
   history: ["Historia clínica", "Clinical history"],
@@ -38,15 +34,7 @@ const PHRASES = {
     "Informe confidencial para el comprador. Describe al caballo el día del examen y no es una garantía.",
     "A confidential report for the buyer. It describes the horse on the day of the examination and is no warranty.",
   ],
-  incisor: ["incisivo", "incisor"],
-  canine: ["colmillo", "canine"],
-  wolf: ["diente de lobo", "wolf tooth"],
-  premolar: ["premolar", "premolar"],
-  molar: ["molar", "molar"],
 } as const;
-
-export const toothName = (tooth: number, language: Language): string =>
-  dotted(String(tooth), inLanguage(PHRASES, language)[kindOfTooth(tooth)]);
 
 export const RECORD_PAPERS = ["history", "dental", "examination"] as const;
 
@@ -73,39 +61,14 @@ const remarks = (text: string | undefined, language: Language): Block[] =>
       ]
     : [];
 
-const toothRows = (findings: readonly Stored<"dentalFinding">[], language: Language): string[][] =>
-  Object.entries(chartOf(findings)).map(([tooth, state]) => [
-    toothName(Number(tooth), language),
-    dotted(state?.findings.map(named(language).value).join(", "), state?.note),
-  ]);
-
-/** A history is handed to owners, insurers and other vets, so it leaves out what is not theirs to read. */
-const isPrivate = ({ entity, record }: TimelineItem) =>
-  (entity === "timelineEntry" && record.vetOnly) || (entity === "examination" && record.clientId);
-
 async function history({ read, horseId, timeZone, language }: Context): Promise<Body> {
   const phrases = inLanguage(PHRASES, language);
   const words = named(language);
-  const items = sortBy(await timelineOf(read, horseId, timeZone), ({ at }) => at).filter((item) => !isPrivate(item));
-  const rows: string[][] = [];
-  for (const item of items) {
-    const { title, facts, text } = summaryOf(item, language);
-    const lines =
-      item.entity === "labResult"
-        ? item.record.values.map(
-            (v) => `${analyteName(v.analyte, language)} ${writtenValue(v, language)} (${writtenRange(v, language)})`,
-          )
-        : item.entity === "dentalExam"
-          ? toothRows(await partsOf(read, "dentalFinding", item.record), language).map((row) => row.join(": "))
-          : [];
+  const rows = (await historyEntries(read, horseId, timeZone, language)).map(({ at, lines }) => [
+    formats(language).day(dayOf(at, timeZone)),
     // The fonts of a PDF have no triangles.
-    const detail = [title, facts, ...lines, text]
-      .filter(Boolean)
-      .join("\n")
-      .replaceAll("▲", "(+)")
-      .replaceAll("▼", "(−)");
-    rows.push([formats(language).day(dayOf(item.at, timeZone)), detail]);
-  }
+    lines.filter(Boolean).join("\n").replaceAll("▲", "(+)").replaceAll("▼", "(−)"),
+  ]);
   const sections = Array.from(
     groupBy(rows, ([day]) => day?.slice(-4)),
     ([heading, ofYear]) => ({ heading, rows: ofYear }),

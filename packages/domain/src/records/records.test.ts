@@ -8,6 +8,7 @@ import { outOfRange } from "./alerts";
 import { chartOf, dentalSessions, findingWrites, teethGoneBefore } from "./dental";
 import { moveEntry, partsOf } from "./entries";
 import { typeOfFile } from "./fileKinds";
+import { historyEntries } from "./history";
 import { measuredValues, rangesOf, readLabValue, setRange, trendOf } from "./lab";
 import { horsesOwnedBy, payersOn } from "./ownership";
 import { billBuyer } from "./prePurchase";
@@ -134,6 +135,20 @@ describe("entries", () => {
     const line = await practice.add("serviceLine", { horseId, ...service });
     await practice.save(moveEntry(practice, "serviceLine", line, other.id, "Europe/Madrid"));
     expect(await practice.list("charge", UNBILLED)).toMatchObject([{ clientId: clients[1], horseId: other.id }]);
+  });
+
+  test("a mare's printed history has her vital signs and breeding, and the stallion's has none of hers", async () => {
+    const { practice, horseId: stallionId } = await stable();
+    const { id: mareId } = await practice.add("horse", { name: "Duquesa", sex: "mare" });
+    await practice.add("vitalSigns", { horseId: mareId, heartRate: 60, at: "2027-04-01T08:00:00.000Z" });
+    await practice.add("timelineEntry", { horseId: mareId, text: "Reservada", vetOnly: true });
+    await practice.add("reproEvent", { mareId, stallionId, kind: "insemination", result: "Sin incidencias" });
+    const history = (horseId) => historyEntries(practice, horseId, "Europe/Madrid", "es");
+    expect((await history(mareId)).map(({ lines }) => lines.join(" "))).toEqual([
+      "Constantes FC 60 ▲",
+      expect.stringMatching(/^Inseminación .*Sin incidencias$/),
+    ]);
+    expect(await history(stallionId)).toEqual([]);
   });
 
   test("a file is judged by its content", async () => {

@@ -65,9 +65,7 @@ export const DirectoryScreen = () => {
         footer={
           entries?.length === 0 &&
           !isSearching &&
-          mayOpen("Import") && (
-            <Button kind="outline" icon="file-import-outline" label={t("import")} onPress={() => open("Import")} />
-          )
+          mayOpen("Import") && <Button kind="outline" label={t("import")} onPress={() => open("Import")} />
         }
         renderItem={(entry) => <DirectoryRow entry={entry} ringOf={ringOf} />}
       />

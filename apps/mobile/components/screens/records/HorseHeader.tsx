@@ -24,6 +24,8 @@ const TEXTS = {
   unknown: ["Consumo sin comprobar", "Food chain not checked"],
 } as const;
 
+const SHORT_NAME = 14;
+
 export const HorseHeader = ({ horse, onTab }: { horse: Stored<"horse">; onTab(name: HorseTabName): void }) => {
   const t = useTexts(TEXTS);
   const { open } = useNavigate();
@@ -37,7 +39,7 @@ export const HorseHeader = ({ horse, onTab }: { horse: Stored<"horse">; onTab(na
         <HorseAvatar horse={horse} ring={ring} size={72} />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2 pr-8">
-            <Text variant="title" role="heading" className="shrink">
+            <Text variant={horse.name.length > SHORT_NAME ? "heading" : "title"} role="heading" className="shrink">
               {horse.name}
             </Text>
             {horse.sex && <Icon name={SEX_ICONS[horse.sex]} />}

@@ -9,7 +9,11 @@ import { BodyDiagram } from "./BodyDiagram";
 export const MarkScreen = (params: Required<EntryParams>) => {
   const words = useWords();
   return (
-    <EntryScreen entity="bodyMark" {...params} footer={(mark) => <Closing entity="bodyMark" record={mark} />}>
+    <EntryScreen
+      entity="bodyMark"
+      {...params}
+      footer={(mark, mayWrite) => (mayWrite || mark.closedAt) && <Closing entity="bodyMark" record={mark} />}
+    >
       {(mark) => (
         <Card>
           <BodyDiagram view={mark.view} marks={[mark]} />

@@ -7,7 +7,7 @@ import {
   teethGoneBefore,
   type ToothState,
 } from "@equine/domain/records/dental";
-import { toothName } from "@equine/domain/records/papers";
+import { toothName } from "@equine/domain/records/toothWords";
 import { cycled, MOUTH_FINDINGS, type Quadrant, TOOTH_FINDINGS } from "@equine/domain/records/teeth";
 import { useState } from "react";
 import { Button } from "@/components/commons/Button";

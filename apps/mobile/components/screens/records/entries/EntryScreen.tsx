@@ -45,7 +45,7 @@ type Shown = keyof typeof FORMS;
 
 interface Parts<E extends Shown> {
   children?(record: Stored<E>, horse: Stored<"horse">): ReactNode;
-  footer?(record: Stored<E>): ReactNode;
+  footer?(record: Stored<E>, mayWrite: boolean): ReactNode;
 }
 
 const Entry = <E extends Shown>({
@@ -70,7 +70,7 @@ const Entry = <E extends Shown>({
       title={title}
       subtitle={horse.name}
       actions={mayWrite && <Button iconOnly kind="plain" icon="pencil-outline" label={t("edit")} onPress={edit} />}
-      footer={footer?.(record)}
+      footer={footer?.(record, mayWrite)}
     >
       <Text variant="caption">{signature(record.at, record.authorId)}</Text>
       {children?.(record, horse)}

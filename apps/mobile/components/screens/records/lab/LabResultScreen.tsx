@@ -49,7 +49,10 @@ export const LabResultScreen = (params: Required<EntryParams>) => {
     <EntryScreen
       entity="labResult"
       {...params}
-      footer={(result) => result.values.some(outOfRange) && <Closing entity="labResult" record={result} />}
+      footer={(result, mayWrite) =>
+        result.values.some(outOfRange) &&
+        (mayWrite || result.closedAt) && <Closing entity="labResult" record={result} />
+      }
     >
       {({ values, at }, horse) => (
         <>
