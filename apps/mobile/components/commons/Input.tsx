@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { COLOURS } from "@/constants/theme";
+import { useEchoedText } from "@/hooks/useEchoedText";
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -25,6 +26,7 @@ export const Input = ({
   ...rest
 }: InputProps) => {
   const [focused, setFocused] = useState(false);
+  const typed = useEchoedText(rest);
   const border = invalid ? "border-alarm" : focused ? "border-ink" : quiet ? "border-white" : "border-edge";
   return (
     <View className={`flex-row items-center rounded-xl border bg-white ${border}`}>
@@ -42,6 +44,7 @@ export const Input = ({
         }}
         className={`w-0 min-w-target flex-1 px-3.5 text-ink placeholder:text-muted ${figures ? "font-figure text-[22px]" : "font-body text-[17px]"} ${rest.multiline ? "min-h-32 py-3" : "min-h-target"} ${className}`}
         {...rest}
+        {...typed}
       />
       {after}
     </View>

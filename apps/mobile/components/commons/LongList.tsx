@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect, useRef } from "react";
 import { View, type ViewProps } from "react-native";
 
-interface LongListProps<T> {
+export interface LongListProps<T> {
   /** Undefined while loading, which is not the same as empty. */
   items: readonly T[] | undefined;
   keyOf(item: T): string;

@@ -1,12 +1,13 @@
 import { matcher } from "@equine/domain/common/search";
 import { useState } from "react";
 import { useTexts } from "@/hooks/useWords";
+import { lazyScreen } from "@/utils/route";
 import { AddRow } from "./AddRow";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
-import { LongList } from "./LongList";
+import type { LongListProps } from "./LongList";
 import { SearchBox } from "./SearchBox";
 import { Sheet } from "./Sheet";
 
@@ -23,6 +24,11 @@ export interface PickerOption {
   title: string;
   detail?: string;
 }
+
+// Today can open a picker, and the list's code is too large to load before the first screen.
+const { Screen: OptionList } = lazyScreen<LongListProps<PickerOption>>(
+  async () => (await import("./LongList")).LongList,
+);
 
 export interface PickerSheetProps {
   title: string;
@@ -54,7 +60,7 @@ export const PickerSheet = ({ title, options, selected = [], many, onPick, onCre
   return (
     <Sheet tall title={title} onClose={onClose}>
       <SearchBox label={t("search")} value={query} onChange={setQuery} />
-      <LongList
+      <OptionList
         flush
         items={options?.filter((option) => matches(`${option.title} ${option.detail ?? ""}`))}
         keyOf={({ id }) => id}

@@ -26,7 +26,7 @@ export const Pill = ({ label, tone, icon, iconOnly }: PillProps) => {
   return (
     <View
       {...(iconOnly && { role: "img", "aria-label": label, accessible: true })}
-      className="max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1"
+      className="max-w-full flex-row items-center gap-1 rounded-full border border-white/80 px-2.5 py-[3px]"
       style={{ backgroundColor: COLOURS[background] }}
     >
       {icon && <Icon name={icon} size={16} colour={colour} />}

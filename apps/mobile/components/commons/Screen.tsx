@@ -1,9 +1,10 @@
 import { type ReactNode, useContext } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SampleBanner } from "@/components/screens/clinic/SampleBanner";
 import { SyncBadge } from "@/components/screens/sync/SyncBadge";
 import { ClinicContext } from "@/context/clinic";
+import { useScrollLock } from "@/context/scrollLock";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts } from "@/hooks/useWords";
@@ -34,6 +35,7 @@ export const Screen = ({ title, subtitle, header, actions, footer, list, aboveTa
   const { top, bottom } = useSafeAreaInsets();
   const open = useContext(ClinicContext);
   const isWide = useIsWide();
+  const isLocked = useScrollLock();
   const column = `w-full self-center ${open?.clinic ? "max-w-[860px]" : "max-w-[480px]"}`;
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -62,7 +64,13 @@ export const Screen = ({ title, subtitle, header, actions, footer, list, aboveTa
           {list ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-3 px-4 pb-6">
+            <ScrollView
+              scrollEnabled={!isLocked}
+              // The number pads of iOS have no key that closes them.
+              keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="grow gap-3 px-4 pb-6"
+            >
               {children}
             </ScrollView>
           )}

@@ -25,7 +25,8 @@ export const Text = ({
 }: TextProps) => (
   // Raleway's digits are old-style unless asked otherwise, and the class for that is dropped from phone builds.
   <NativeText
-    className={`${VARIANTS[variant]} ${className}`}
+    // A browser shrinks text in a row by itself; a phone would let it run off the screen.
+    className={`shrink ${VARIANTS[variant]} ${className}`}
     style={{ color: COLOURS[colour], fontVariant: ["lining-nums"] }}
     {...rest}
   />

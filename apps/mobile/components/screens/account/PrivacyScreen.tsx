@@ -61,16 +61,14 @@ export const PrivacyScreen = () => {
         </Fragment>
       ))}
       {caller && (
-        <>
-          <Button
-            kind="outline"
-            icon="download"
-            label={t("download")}
-            onPress={() => transferCalls.accountData(caller).then(share)}
-          />
-          <Button kind="danger" label={t("erase")} onPress={() => open("EraseAccount")} />
-        </>
+        <Button
+          kind="outline"
+          icon="download"
+          label={t("download")}
+          onPress={() => transferCalls.accountData(caller).then(share)}
+        />
       )}
+      <Button kind="danger" label={t("erase")} onPress={() => open("EraseAccount")} />
     </Screen>
   );
 };

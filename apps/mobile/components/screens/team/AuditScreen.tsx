@@ -22,7 +22,7 @@ import { Comparison } from "../sync/Comparison";
 
 const TEXTS = {
   title: ["Auditoría", "Audit log"],
-  search: ["Persona, número o nombre", "Person, number or name"],
+  search: ["Nombre o número", "Name or number"],
   nothing: [
     "No hay cambios así en este mes. Prueba con otro mes u otro filtro.",
     "There are no such changes in this month. Try another month or filter.",
