@@ -15,8 +15,7 @@ const under = (prefix: string) => IDBKeyRange.bound(prefix, endOfPrefix(prefix))
 /** One IndexedDB database per store. */
 export const openStorage: typeof phone.openStorage = async (name) => {
   const db = await openDB<Schema>(name, 1, { upgrade: (fresh) => void fresh.createObjectStore("entries") });
-  // Unless asked, a browser that is short of space may evict the store, unsent work and all.
-  void navigator.storage?.persist?.();
+  let persisting: Promise<boolean> | undefined;
 
   return {
     read: (key) => db.get("entries", key),
@@ -26,8 +25,10 @@ export const openStorage: typeof phone.openStorage = async (name) => {
       const [keys, values] = await Promise.all([store.getAllKeys(under(prefix)), store.getAll(under(prefix))]);
       return keys.map((key, at) => [key, values[at]!]);
     },
-    async write({ put = [], remove = [], guard }) {
-      const transaction = db.transaction("entries", "readwrite", { durability: "strict" });
+    async write({ put = [], remove = [], guard, repeatable }) {
+      // Unless asked, a browser that is short of space may evict the store, unsent work and all.
+      persisting ??= navigator.storage?.persist?.();
+      const transaction = db.transaction("entries", "readwrite", { durability: repeatable ? "relaxed" : "strict" });
       const { store, done } = transaction;
       // Failures reach the caller through `done`, once.
       const quietly = (request: Promise<unknown>) => void request.catch(() => undefined);

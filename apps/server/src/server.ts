@@ -5,14 +5,14 @@ import type { AddressInfo } from "node:net";
 import { PASSWORD_COST } from "./accounts/secrets";
 import { backUpBeforeUpgrade } from "./backup/automatic";
 import { refileOutdatedClinics } from "./data/refile";
-import { openPostgres, openSqlite } from "./database/connect";
 import { migrate } from "./database/migrate";
 import type { Database } from "./database/tables";
 import { type AppOptions, buildApp } from "./http/app";
+import { openConfigured } from "./installation";
 import { mailerFor } from "./mail/mailer";
 import { fileStoreFor } from "./media/fileStore";
 import type { Services } from "./services";
-import { embeddedPathOf, reasonOf, type Settings, StartupError } from "./settings";
+import { reasonOf, type Settings, StartupError } from "./settings";
 
 function addressOf(host: string, port: number): string {
   if (host === "0.0.0.0" || host === "::") return `http://localhost:${port}`;
@@ -30,7 +30,7 @@ async function openDatabase(settings: Settings, given?: Database): Promise<Datab
     );
   }
   try {
-    const db = given ?? (DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(embeddedPathOf(settings)));
+    const db = given ?? openConfigured(settings);
     if (!DATABASE_URL) await backUpBeforeUpgrade(settings, db);
     await migrate(db);
     await refileOutdatedClinics(db);

@@ -6,7 +6,7 @@ import { LogicalClock } from "./clock";
 import { Overlay } from "./overlay";
 import type { QueuedOp, ReviewItem } from "./queuedOp";
 import { Replica } from "./replica";
-import { joinBatches, sortableNumber, type Step, type Storage, StoredList } from "./storage";
+import { type Batch, joinBatches, sortableNumber, type Step, type Storage, StoredList } from "./storage";
 
 export interface Meta {
   schema: number;
@@ -95,8 +95,10 @@ export class DeviceState {
   reload(): Promise<void> {
     return this.inTurn(async () => {
       // The queue is read first: an op leaves it in the same write that brings its record, so neither can be missed.
-      const lists = await Promise.all([this.queue.reload(), this.review.reload(), this.uploads.reload()]);
-      const stored = (await this.storage.read(META_KEY)) as string | undefined;
+      const reloading = Promise.all([this.queue.reload(), this.review.reload(), this.uploads.reload()]);
+      const readMeta = () => this.storage.read(META_KEY) as Promise<string | undefined>;
+      const [lists, early] = await Promise.all([reloading, readMeta()]);
+      const stored = lists.includes(true) ? await readMeta() : early;
       const moved = stored !== this.storedMeta;
       if (moved && stored) {
         this.meta = JSON.parse((this.storedMeta = stored)) as Meta;
@@ -108,11 +110,11 @@ export class DeviceState {
   }
 
   /** Stores the steps in one transaction. Call it inside `inTurn`. With `meta`, it throws if another tab got there first. */
-  async commit(steps: Step[], meta?: Meta): Promise<void> {
+  async commit(steps: Step[], meta?: Meta, { repeatable }: Batch = {}): Promise<void> {
     const json = meta && JSON.stringify(meta);
     const batch = joinBatches(...steps, json ? { put: [[META_KEY, json]] } : {});
     const written = await this.storage
-      .write({ ...batch, guard: meta && [META_KEY, this.storedMeta] })
+      .write({ ...batch, repeatable, guard: meta && [META_KEY, this.storedMeta] })
       .catch((cause: unknown) => {
         throw Object.assign(new Refusal({ code: "storage_failed" }), { cause });
       });

@@ -52,7 +52,7 @@ async function storePage(
   if (rightsChanged && page.viewer.role !== "vet") steps.push(await clearSentLog(state));
   if (rightsChanged && since !== undefined && page.more) next.sweepBefore = next.sequence;
   else if (rightsChanged && since !== undefined) steps.push(await replica.sweep(next.sequence));
-  await state.commit(steps, next);
+  await state.commit(steps, next, { repeatable: true });
   if (withdrawn.length > 0) await compact(state, unique(withdrawn.flatMap(({ left = [] }) => left)));
   const erasures = page.changes.flatMap(({ entity, data }) => (entity === "erasure" && data ? [data] : []));
   if (erasures.length > 0) await forgetErased(state, erasures as Stored<"erasure">[]);

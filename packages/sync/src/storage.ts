@@ -5,6 +5,8 @@ export interface Batch {
   remove?: string[];
   /** Writes nothing unless the key still holds this text. It is how two tabs share one store. */
   guard?: [key: string, expected: string | undefined];
+  /** A power cut may undo it, whole, since the server would send it again. It then need not wait for the disk. */
+  repeatable?: boolean;
 }
 
 /** An ordered key-value store: IndexedDB on the web, SQLite on phones. Keys are ASCII. */

@@ -1,4 +1,4 @@
-import { newId } from "@equine/domain/common/ids";
+import { orderedId } from "@equine/domain/common/ids";
 import type { Instant } from "@equine/domain/common/time";
 import { declarationOf, type Stored } from "@equine/domain/model/entities";
 import type { StagedChange } from "@equine/domain/model/staging";
@@ -11,7 +11,7 @@ export function auditOf({ entity, id, previous, next }: StagedChange, user: Acco
   const record = next ?? previous;
   if (!record || !declarationOf(entity).audited) return [];
   const entry: Stored<"auditLog"> = {
-    id: newId(),
+    id: orderedId(Date.parse(at)),
     clinicId: record.clinicId,
     authorId: user.id,
     userId: user.id,
