@@ -50,7 +50,15 @@ export function queuedOpFor(write: Write, changes: StagedChange[], moment: Momen
   const seen = (change: StagedChange) => (row: Row | undefined) => row && visibleTo(moment.viewer, change.entity, row);
   return {
     order: moment.order,
-    op: { id: orderedId(moment.deviceTime), entity, op, payload, was, stamp: moment.stamp, queuedAt: toInstant(moment.deviceTime) },
+    op: {
+      id: orderedId(moment.deviceTime),
+      entity,
+      op,
+      payload,
+      was,
+      stamp: moment.stamp,
+      queuedAt: toInstant(moment.deviceTime),
+    },
     group: homeOf(entity, own.previous ?? record),
     changes: changes
       .map((change) => ({ ...change, previous: seen(change)(change.previous), next: seen(change)(change.next) }))
