@@ -1,7 +1,11 @@
 import { defineConfig } from "@playwright/test";
 
+const LONG = /(season-week|every-screen)\.spec/;
+
 export default defineConfig({
   testDir: "e2e",
+  // Tests start in this order. A long one started last would run on with the other worker idle.
+  projects: [{ testMatch: LONG }, { testIgnore: LONG }],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: Number(process.env.E2E_WORKERS ?? 2),

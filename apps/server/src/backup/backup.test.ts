@@ -62,6 +62,9 @@ test("a backup taken during writes restores every record, file and key, from eit
     const file = join(source.DATA_DIR, "backup.zip");
     const server = await serve(source);
     const vet = await sampleVet(server);
+    // The server would otherwise seal the sample's signed documents in the middle of the comparison.
+    for (const { id, verifyCode } of await vet.all("document"))
+      if (verifyCode) await vet.ok("GET", `/documents/${id}/pdf`);
     const { uri } = (await vet.upload(await picture())).body;
     await vet.create("horse", { name: "Con foto \u2028 ñ", photoUri: uri });
     const before = byKey(await vet.pull());
