@@ -212,11 +212,19 @@ test("an embryo's foal has the donor as dam and the recipient as carrier, and it
   await phone.sees("Cubierta · día 8");
   // Events are timed to the minute, and this one must fall after the transfer.
   await phone.page.clock.setSystemTime(Date.now() + 61_000);
-  await phone.tap("Parto", "Guardar");
+  await phone.tap("Parto", "Añadir un gemelo", "Mortinato", "Guardar");
   await phone.sees(/Serían \d días de gestación/);
-  await phone.tap("Es correcto", "Guardar", /Cría de Azahara/);
+  await phone.tap("Es correcto", "Guardar");
+  await phone.sees("Parto anotado");
+  await phone.page.clock.setSystemTime(Date.now() + 150 * 60_000);
+  await phone.tap("Placenta en 3 h: Ya");
+  await phone.sees("No consta que haya mamado");
+  await phone.inspect("breeding-late-checks", { axe: true });
+  await phone.tap("En pie en 1 h: Fue a tiempo", "Mama en 2 h: Ahora");
+  await phone.doesNotSee("No consta que");
   await phone.allSent();
-  const [foal] = (await vet.all("horse")).filter(({ damId }) => damId);
+  const [foal, ...others] = (await vet.all("horse")).filter(({ damId }) => damId);
+  expect(others).toEqual([]);
   expect(foal).toMatchObject({ damId: donorId, carrierId, sireId: stallionId, clientId });
   // The flush, both transfers and the foaling: the recipients' owner pays for none.
   expect((await vet.all("charge")).map((charge) => charge.clientId)).toEqual(Array(4).fill(clientId));
@@ -239,9 +247,9 @@ test("twins are urgent, a loss clears the agenda, and a stallion gets a collecti
   ]);
   expect(await booked(losing)).toHaveLength(6);
   const phone = await newDevice(vet);
-  await phone.tap("Cría", /^Triana/, "Gemelos");
+  await phone.tap(/Triana.*Eco de gestación/, "Eco de gestación · día 14", "Gemelos");
   await save(phone);
-  await phone.tap("Hoy");
+  await phone.tap("Volver");
   await phone.sees("Urgente: reducción gemelar");
 
   await openBreedingOf(phone, losing);
@@ -303,6 +311,14 @@ test("on a tablet: foalings due, the tank, an order and the season's figures", a
   await tablet.tap(/^Guardar/, "Cría");
   await tablet.sees("Para hoy");
   await tablet.doesNotSee("Zambra × Almirante");
+  await tablet.tap("Todas", /^Candela/, "Inseminación", "Semen congelado", "Lote del tanque: Elegir");
+  await tablet.tap(/^Almirante · AL-01/, /^Guardar/, "Tanque");
+  await tablet.sees("8 pajuelas");
+  await tablet.tap(/^Marisma/);
+  await tablet.sees("Refuerzos preparto");
+  await tablet.inspect("breeding-due-step", { axe: true });
+  await tablet.tap(/^Refuerzos preparto.*: Omitir/);
+  await tablet.doesNotSee("Refuerzos preparto");
   await tablet.tap("Partos", "Resultados");
   await tablet.sees("Temporada 20");
   await tablet.inspect("breeding-tablet", { axe: true });

@@ -7,6 +7,7 @@ import { scribble } from "../sample/documents";
 import { compose } from "./composing";
 import { documentPaper } from "./documentPaper";
 import { paperHtml } from "./paperHtml";
+import { prefill } from "./prefill";
 import { isRealSignature, signatureField, signatureFrom } from "./signature";
 import { finalise as finaliseAs, mayFinalise, revoke, sendToOwner, withdrawFromOwner } from "./signing";
 import { BUILT_IN_TEMPLATES, templatesOf } from "./templates";
@@ -183,6 +184,18 @@ test("only a vet gives the vet's signature, and withdrawing the document drops i
   expect(await attempt(finalise(draft, both))).toBe("only_a_vet_signs");
   practice.viewer = vet;
   expect((await after(withdrawFromOwner(await after(sendToOwner(draft, both))))).vetSignature).toBeUndefined();
+});
+
+test("a certificate carries the licence number of the vet who makes it", async () => {
+  const clinic = { ...(await practice.get("clinic", practice.clinicId)), licenceNo: "4100000" };
+  const put = (entity, next) => practice.stage({ entity, id: next.userId, next: { id: next.userId, ...next } });
+  put("membership", { userId: "first", role: "vet", displayName: "Lucía" });
+  put("membership", { userId: "second", role: "vet", displayName: "Andrés" });
+  put("prescriber", { userId: "second", licenceNo: "1100001" });
+  const valuesFor = (userId) =>
+    prefill(practice, { kind: "health_cert" }, horse.id, { clinic, userId, today: "2027-04-24", language: "es" });
+  expect(await valuesFor("first")).toMatchObject({ attendingVet: "Lucía", licence: "4100000" });
+  expect(await valuesFor("second")).toMatchObject({ attendingVet: "Andrés", licence: "1100001" });
 });
 
 test("a template with a misspelt placeholder is refused", async () => {

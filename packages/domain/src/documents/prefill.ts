@@ -37,9 +37,12 @@ export async function visitOf(read: Reader, horseId: string, { clinic, today }: 
   };
 }
 
-async function vetName(read: Reader, userId: string): Promise<string | undefined> {
+/** The user or, for an assistant, the first vet. A vet with a licence number of their own does not sign under the clinic's. */
+async function attendingVet(read: Reader, { clinic, userId }: Occasion): Promise<BlankValues> {
   const vets = (await read.list("membership")).filter(({ role }) => role === "vet");
-  return (vets.find((vet) => vet.userId === userId) ?? vets[0])?.displayName;
+  const vet = vets.find((each) => each.userId === userId) ?? vets[0];
+  const own = (await read.list("prescriber")).find((each) => each.userId === vet?.userId);
+  return { attendingVet: own?.displayName ?? vet?.displayName, licence: own?.licenceNo ?? clinic.licenceNo };
 }
 
 /** A horse's markings do not change, so its last identification sheet is the best start for the next. */
@@ -59,13 +62,12 @@ export async function prefill(
   horseId: string,
   occasion: Occasion,
 ): Promise<BlankValues> {
-  const { clinic, userId, today, language } = occasion;
+  const { clinic, today, language } = occasion;
   return {
     ...inLanguage(USUAL, language),
     procedure: (await visitOf(read, horseId, occasion)).work,
     examinedOn: formats(language).day(today),
-    attendingVet: await vetName(read, userId),
-    licence: clinic.licenceNo,
+    ...(await attendingVet(read, occasion)),
     ...(template.kind === "die" && (await lastMarkings(read, horseId))),
     ...(await certificateValues(read, horseId, { ...occasion, templateKey: template.key, timeZone: clinic.timeZone })),
   };

@@ -5,6 +5,7 @@ import { horseGroup } from "../model/groups";
 import { update } from "../model/writes";
 import { spanOf, stopsDuring } from "../schedule/stops";
 import { breedingBoard, nextInRound } from "./board";
+import { skipStep } from "./bookings";
 import { tickHourCheck } from "./firstHours";
 import { breedingReminders } from "./reminders";
 
@@ -25,6 +26,13 @@ test("a pregnancy entered late books only what lies ahead, and the board shows w
   expect(await rowOn("2027-09-17")).toMatchObject({ urgency: "overdue", next: { task: "ehv5" } });
   await give("herpesvirus", "2027-09-17");
   await stud.send([scan("2027-09-17", { follicles: [] })]);
+  expect(await rowOn("2027-09-17")).toMatchObject({ due: false, next: { task: "ehv7" } });
+});
+
+test.each(["2027-04-24", "2027-09-17"])("a skipped step stays skipped, in a pregnancy entered on %s", async (day) => {
+  await stud.send(pregnancy().map((event) => ({ ...event, enteredAt: on(day) })));
+  await stud.save(skipStep(stud, (await rowOn("2027-09-17")).next, "es"));
+  await stud.send([check("2027-09-17", "pregnant")]);
   expect(await rowOn("2027-09-17")).toMatchObject({ due: false, next: { task: "ehv7" } });
 });
 

@@ -8,7 +8,7 @@ import { fill } from "../language/wording";
 import type { Stored } from "../model/entities";
 import { agendaGroup, horseGroup } from "../model/groups";
 import type { Reader, RuleContext, Rules } from "../model/rules";
-import { createOrUpdate, update, type Write } from "../model/writes";
+import { create, createOrUpdate, update, type Write } from "../model/writes";
 import { isOpen } from "../schedule/stops";
 import type { ReproEvent } from "./cycles";
 import { isHourCheck } from "./firstHours";
@@ -113,12 +113,28 @@ const withStep = (status: Stored<"mareStatus">, step: BookedStep): Write =>
     summary: { ...status.summary, steps: status.summary.steps.map((old) => (old.id === step.id ? step : old)) },
   });
 
+/** Drops a step that will not be done, or was done elsewhere. It is kept as a cancelled booking, and can be reinstated. */
+export async function skipStep(read: Reader, step: Step, language: Language): Promise<Write[]> {
+  const { id, horseId, at: start, task } = step;
+  const booked = await bookingOf(read, step);
+  const status = "cancelled";
+  return [
+    booked
+      ? update("appointment", booked, { status })
+      : create("appointment", { id, horseId, start, status, type: fill(TERMS[task], language) }),
+  ];
+}
+
 /** The board follows the agenda when a booking is moved, finished or cancelled there. */
 export const boardFollowsAgenda: Rules<"appointment"> = {
   async follow({ id, previous, next }, { read }) {
-    if (!previous || previous.protocolId || (previous.start === next?.start && previous.status === next.status))
-      return [];
-    const found = await findStep(read, previous.horseId, (step) => step.id === id);
+    // A new booking is the plan's own doing, unless it is made cancelled in order to skip a step.
+    const changed = previous
+      ? previous.start !== next?.start || previous.status !== next.status
+      : next?.status === "cancelled";
+    const booking = previous ?? next;
+    if (!changed || !booking || booking.protocolId) return [];
+    const found = await findStep(read, booking.horseId, (step) => step.id === id);
     return found ? [withStep(found.status, asBooked(found.step, next))] : [];
   },
 };

@@ -47,7 +47,7 @@ const EARLIEST_DIAGNOSIS_DAY = 10;
 export const inOrder = (events: readonly ReproEvent[]): ReproEvent[] =>
   sortBy(
     events.filter(({ enteredInError }) => !enteredInError),
-    ({ at, kind, id }) => `${at}${EVENT_KINDS.indexOf(kind)}${id}`,
+    ({ at, kind, enteredAt = at, id }) => `${at}${EVENT_KINDS.indexOf(kind)}${enteredAt}${id}`,
   );
 
 export const eventsOfMare = async (read: Reader, mareId: string): Promise<ReproEvent[]> =>

@@ -39,6 +39,7 @@ export function figuresOf(cycles: readonly SeasonCycle[]) {
     transfers: share(known.filter(isTransfer), held),
     cyclesPerPregnancy: [known.length, pregnancies.length] as Ratio,
     pending: bred.length - known.length,
+    carrying: bred.filter(({ outcome }) => outcome === "pregnant").length,
   };
 }
 

@@ -31,7 +31,7 @@ const IGG_TONES = { iggAdequate: "good", iggPartial: "watch", iggFailure: "alarm
 export const BirthScreen = ({ horseId, eventId }: { horseId: string; eventId: string }) => {
   const t = useTexts(TEXTS);
   const { format, field, value } = useWords();
-  const words = useBreedingWords();
+  const breeding = useBreedingWords();
   const { open } = useNavigate();
   const ringOf = useRings();
   const found = useRecords(
@@ -43,7 +43,7 @@ export const BirthScreen = ({ horseId, eventId }: { horseId: string; eventId: st
   );
   if (!found?.event?.birth) return <Missing loaded={found} />;
   const { event, mare, foals } = found;
-  const heading = { title: mare?.name, subtitle: dotted(words.kind(event), words.when(event.at)) };
+  const heading = { title: mare?.name, subtitle: dotted(breeding.kind(event), breeding.when(event.at)) };
   if (event.enteredInError) {
     return (
       <Screen {...heading}>
@@ -60,14 +60,14 @@ export const BirthScreen = ({ horseId, eventId }: { horseId: string; eventId: st
       {foals.length > 0 ? (
         <EmptyState title={t("born")} hint={t("bornHint")} />
       ) : (
-        <Notice text={words.findings(event)} />
+        <Notice text={breeding.findings(event)} />
       )}
       {foals.map((foal) => (
         <HorseCard key={foal.id} horse={foal} ring={ringOf(foal)} />
       ))}
       {liveFoalsOf(event).map(
         ({ id, igg }) =>
-          igg !== undefined && <Notice key={id} tone={IGG_TONES[iggVerdict(igg)]} text={words.igg(igg)} />,
+          igg !== undefined && <Notice key={id} tone={IGG_TONES[iggVerdict(igg)]} text={breeding.igg(igg)} />,
       )}
       {placentaIncomplete && <Notice tone="alarm" text={t("incomplete")} />}
       {brix !== undefined && brix < GOOD_COLOSTRUM_BRIX && (

@@ -1,7 +1,7 @@
 import { byId } from "@equine/domain/common/lists";
 import { matcher } from "@equine/domain/common/search";
 import { BOARD_VIEWS, type BoardRow } from "@equine/domain/reproduction/board";
-import { foalingWindow } from "@equine/domain/reproduction/timings";
+import { foalingWindow, GESTATION } from "@equine/domain/reproduction/timings";
 import { OPEN_ORDERS } from "@equine/domain/reproduction/groups";
 import { useState } from "react";
 import { View } from "react-native";
@@ -15,10 +15,11 @@ import { Row } from "@/components/commons/Row";
 import { SearchBox } from "@/components/commons/SearchBox";
 import { SectionScreen } from "@/components/commons/SectionScreen";
 import { Text } from "@/components/commons/Text";
-import { useNavigate } from "@/hooks/useNavigate";
+import { type Destination, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { MareCard } from "./MareCard";
+import { breedingTabOf } from "./nextEntry";
 import { OrderRow } from "./OrderRow";
 import { useHorseOptions } from "./StallionFields";
 import { useBoard } from "./useBreeding";
@@ -54,6 +55,12 @@ const GLANCE = {
   foaled: ["foaled"],
   open: ["resting", "dioestrus", "lost"],
 } satisfies Record<string, BoardRow["phase"][]>;
+
+/** The day's list opens a mare's next step. Among the foalings, one who is near term opens her foaling. */
+function destinationIn(view: (typeof VIEWS)[number], { mare, day }: BoardRow): Destination | undefined {
+  if (view === "foalings" && day >= GESTATION.viable) return ["BreedingEntry", { horseId: mare.id, kind: "foaling" }];
+  return view === "due" ? undefined : breedingTabOf(mare.id);
+}
 
 const Glance = ({ rows }: { rows: BoardRow[] }) => {
   const t = useTexts(TEXTS);
@@ -142,7 +149,11 @@ export const BoardScreen = () => {
           "yard" in item ? (
             <Heading title={item.yard} />
           ) : (
-            <MareCard row={item} note={view === "foalings" ? windowOf(item) : undefined} />
+            <MareCard
+              row={item}
+              to={destinationIn(view, item)}
+              note={view === "foalings" ? windowOf(item) : undefined}
+            />
           )
         }
         empty={<EmptyState hint={t(rows?.length ? `no_${view}` : "no_all")} />}

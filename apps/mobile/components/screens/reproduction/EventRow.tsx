@@ -21,7 +21,7 @@ export const EVENT_ICONS = {
 } as const satisfies Record<ReproEvent["kind"], IconName>;
 
 export const EventRow = ({ record }: { record: ReproEvent }) => {
-  const words = useBreedingWords();
+  const breeding = useBreedingWords();
   const { field } = useWords();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
@@ -35,8 +35,8 @@ export const EventRow = ({ record }: { record: ReproEvent }) => {
     <ListRow
       icon={EVENT_ICONS[kind]}
       iconTint="blush"
-      title={dotted(words.kind(record), mare?.name)}
-      detail={dotted(words.when(record.at), enteredInError ? field("enteredInError") : words.findings(record))}
+      title={dotted(breeding.kind(record), mare?.name)}
+      detail={dotted(breeding.when(record.at), enteredInError ? field("enteredInError") : breeding.findings(record))}
       end={<PendingMark entity="reproEvent" id={eventId} />}
       onPress={!enteredInError && mayOpen("BreedingEntry") && edit}
     >

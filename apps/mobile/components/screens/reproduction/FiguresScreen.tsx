@@ -43,6 +43,7 @@ const TEXTS = {
   transfers: ["Transferencias logradas", "Transfers that held"],
   cyclesPerPregnancy: ["Ciclos por gestación", "Cycles per pregnancy"],
   pending: ["Ciclos sin diagnóstico", "Cycles awaiting diagnosis"],
+  carrying: ["Aún sin parir", "Still to foal"],
   empty: ["No hay cubriciones en esta temporada. Prueba con otra.", "No mare was bred this season. Try another."],
 } as const;
 
@@ -72,7 +73,9 @@ const Figures = ({
         label={t("cyclesPerPregnancy")}
         value={written(quotientOf(figures.cyclesPerPregnancy), "", figures.cyclesPerPregnancy)}
       />
-      <Fact label={t("pending")} value={figures.pending > 0 ? String(figures.pending) : undefined} />
+      {(["pending", "carrying"] as const).map(
+        (count) => figures[count] > 0 && <Fact key={count} label={t(count)} value={String(figures[count])} />,
+      )}
     </Card>
   );
 };

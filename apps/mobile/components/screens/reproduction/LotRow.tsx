@@ -13,7 +13,7 @@ const TEXTS = {
 
 export const LotRow = ({ lot, left, editing }: { lot: Stored<"semenLot">; left: number; editing?: boolean }) => {
   const t = useTexts(TEXTS);
-  const words = useBreedingWords();
+  const breeding = useBreedingWords();
   const { open } = useNavigate();
   const owner = useRecords((read) => read.get("client", lot.clientId ?? ""), [lot.clientId]);
   return (
@@ -22,10 +22,10 @@ export const LotRow = ({ lot, left, editing }: { lot: Stored<"semenLot">; left: 
       iconTint="ice"
       title={dotted(lot.stallionName, lot.name)}
       detail={dotted(
-        words.t("straws", { count: left }),
+        breeding.t("straws", { count: left }),
         t("doses", { count: Math.floor(left / lot.strawsPerDose) }),
         owner?.name,
-        words.place(lot.tankPlace),
+        breeding.place(lot.tankPlace),
       )}
       onPress={() => open(editing ? "SemenLotForm" : "SemenLot", { lotId: lot.id })}
     />

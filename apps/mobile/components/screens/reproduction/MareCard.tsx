@@ -5,10 +5,10 @@ import { ListRow } from "@/components/commons/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { Pill } from "@/components/commons/Pill";
 import { Text } from "@/components/commons/Text";
-import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
+import { type Destination, useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useTexts } from "@/hooks/useWords";
 import { pastelOf } from "@/utils/pastel";
-import { nextEntry } from "./nextEntry";
+import { breedingTabOf, nextEntry } from "./nextEntry";
 import { useBreedingWords } from "./useBreeding";
 
 const TEXTS = {
@@ -19,23 +19,29 @@ const TEXTS = {
   overdue: ["Con retraso", "Overdue"],
 } as const;
 
-export const MareCard = ({ row, note }: { row: BoardRow; note?: string }) => {
+interface MareCardProps {
+  row: BoardRow;
+  /** In place of her last finding. */
+  note?: string;
+  to?: Destination;
+}
+
+export const MareCard = ({ row, note, to = nextEntry(row) }: MareCardProps) => {
   const t = useTexts(TEXTS);
-  const words = useBreedingWords();
+  const breeding = useBreedingWords();
   const { open } = useNavigate();
   const { mare, summary, next, urgency } = row;
   const { last } = summary;
-  const to = nextEntry(row);
   const mayOpen = useMayOpen();
   return (
     <ListRow
       title={mare.name}
       tint={pastelOf(mare.id)}
       end={<PendingMark entity="reproEvent" id={last.id} />}
-      onPress={() => (mayOpen(to[0]) ? open(...to) : open("Horse", { horseId: mare.id, tab: "reproduction" }))}
+      onPress={() => open(...(mayOpen(to[0]) ? to : breedingTabOf(mare.id)))}
     >
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <Text variant="figure">{words.state(row)}</Text>
+        <Text variant="figure">{breeding.state(row)}</Text>
         {urgency && (
           <Pill
             label={t(urgency)}
@@ -45,11 +51,11 @@ export const MareCard = ({ row, note }: { row: BoardRow; note?: string }) => {
         )}
       </View>
       <Text variant="caption" numberOfLines={2}>
-        {note ?? dotted(words.when(last.at), words.findings(last, true) || words.kind(last))}
+        {note ?? dotted(breeding.when(last.at), breeding.findings(last, true) || breeding.kind(last))}
       </Text>
       {next && (
         <Text variant="caption" colour="ink">
-          {`${words.when(next.at)}: ${words.t(next.task)}`}
+          {`${breeding.when(next.at)}: ${breeding.t(next.task)}`}
         </Text>
       )}
     </ListRow>

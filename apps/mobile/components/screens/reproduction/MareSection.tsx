@@ -8,8 +8,9 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { type Action, ActionChips } from "./ActionChips";
 import { EmbryoRow } from "./EmbryoRow";
 import { MareHistory } from "./MareHistory";
-import { MareStanding, StepsAhead } from "./MareStanding";
+import { MareStanding } from "./MareStanding";
 import { OrderRow } from "./OrderRow";
+import { StepsAhead } from "./StepsAhead";
 import { useBreedingWords, useMareRow } from "./useBreeding";
 
 const TEXTS = {

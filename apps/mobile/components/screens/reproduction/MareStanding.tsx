@@ -1,7 +1,5 @@
-import { dayOf } from "@equine/domain/common/time";
 import type { BoardRow } from "@equine/domain/reproduction/board";
 import { type Cycle, lengthOf } from "@equine/domain/reproduction/cycles";
-import { isHourCheck } from "@equine/domain/reproduction/firstHours";
 import { foalingWindow, nextHeat } from "@equine/domain/reproduction/timings";
 import { Card } from "@/components/commons/Card";
 import { Fact } from "@/components/commons/Fact";
@@ -52,22 +50,6 @@ export const MareStanding = ({ row, cycles }: { row: BoardRow; cycles: Cycle[] }
       {summary.inducedAt && urgency === "ovulating" && <OvulationNotice inducedAt={summary.inducedAt} />}
       {summary.twoOvulations && <Notice tone="watch" text={breeding.t("lookForTwins")} />}
       {urgency === "lateFirstCheck" && <Notice tone="watch" text={t("lateFirstCheck")} />}
-    </Card>
-  );
-};
-
-/** Her foaling is in the card above, and its first hours have a screen of their own. */
-export const StepsAhead = ({ row }: { row: BoardRow }) => {
-  const breeding = useBreedingWords();
-  const dayName = useDayName();
-  const { timeZone } = useClinic().clinic;
-  const steps = row.steps.filter(({ task }) => !isHourCheck(task) && !task.startsWith("foaling"));
-  if (steps.length === 0) return null;
-  return (
-    <Card>
-      {steps.map(({ id, task, at }) => (
-        <Fact key={id} label={breeding.t(task)} value={dayName(dayOf(at, timeZone))} />
-      ))}
     </Card>
   );
 };
