@@ -15,6 +15,9 @@ const KINDS = {
   disabled: ["bg-rule", "muted"],
 } as const satisfies Record<string, [string, Colour]>;
 
+/** Buttons share rows, where a word that grew any more would break in two. */
+const LARGEST_LABEL = 1.15;
+
 interface ButtonProps {
   label: string;
   /** While a returned promise is pending the button spins and takes no taps. If it fails, the reason is shown. */
@@ -47,7 +50,7 @@ export const Button = ({ label, onPress, kind = "filled", icon, iconOnly, grow, 
         icon && <Icon name={icon} colour={colour} size={iconOnly ? 26 : 22} />
       )}
       {!iconOnly && (
-        <Text variant="strong" colour={colour} className="shrink text-center">
+        <Text variant="strong" colour={colour} maxFontSizeMultiplier={LARGEST_LABEL} className="text-center">
           {label}
         </Text>
       )}

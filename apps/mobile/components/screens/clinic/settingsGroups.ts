@@ -28,7 +28,7 @@ const GROUPS: { title: Phrase; tint: Colour; screens: Destination[0][] }[] = [
   {
     title: ["Tu cuenta", "Your account"],
     tint: "butter",
-    screens: ["Subscription", "ChangePassword", "Devices", "Privacy"],
+    screens: ["MyDetails", "Subscription", "ChangePassword", "Devices", "Privacy"],
   },
 ];
 

@@ -8,12 +8,6 @@ import { TARGET } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
 import { ToothShape } from "./ToothShape";
 
-/** The front teeth, the premolars and the molars. A row wraps only between them. */
-const GROUPS = [
-  [0, 5],
-  [5, 8],
-  [8, 11],
-] as const;
 const GAP = 4;
 
 interface QuadrantTeethProps {
@@ -46,13 +40,20 @@ export const QuadrantTeeth = ({ quadrant, chart, gone, current, onTap }: Quadran
       </Tappable>
     );
   };
+  const widthOf = (count: number) => ({ flexBasis: count * (TARGET + GAP) - GAP });
+  const row = (from: number, to: number) => (
+    <View className="grow flex-row gap-1" style={widthOf(to - from)}>
+      {teeth.slice(from, to).map(tile)}
+    </View>
+  );
+  // The cheek teeth go under the front teeth, and the molars under the premolars, only when there is no room.
   return (
     <View className="flex-row flex-wrap gap-1">
-      {GROUPS.map(([from, to]) => (
-        <View key={from} className="grow flex-row gap-1" style={{ flexBasis: (to - from) * (TARGET + GAP) - GAP }}>
-          {teeth.slice(from, to).map(tile)}
-        </View>
-      ))}
+      {row(0, 5)}
+      <View className="max-w-full grow flex-row flex-wrap gap-1" style={widthOf(6)}>
+        {row(5, 8)}
+        {row(8, 11)}
+      </View>
     </View>
   );
 };
