@@ -8,7 +8,7 @@ import type { Database } from "../database/tables";
 const PAGE = { rows: 2000, characters: 2_000_000 };
 
 /** Every record of an entity, a bounded page at a time and with nothing remembered. */
-async function* recordPages(db: Database, clinic_id: string, entity: EntityName): AsyncGenerator<Row[]> {
+export async function* recordPages(db: Database, clinic_id: string, entity: EntityName): AsyncGenerator<Row[]> {
   for (let after = ""; ;) {
     const rest = db
       .selectFrom("records")
