@@ -24,7 +24,9 @@ test("Acceptance 3: a vaccination 350 days into 365 books itself within 14 days,
   await phone.page.reload();
   await phone.tap(/le toca una pauta/);
   await phone.sees("sin cita");
-  await phone.tap(/Alondra · Vacunación/, "Hecha hoy");
+  await phone.tap(/Alondra · Vacunación/, "Dar cita");
+  await expect(phone.control("Servicios previstos: Vacunación gripe-tétanos")).toBeVisible();
+  await phone.tap("Volver", /Alondra · Vacunación/, "Hecha hoy");
   await phone.sees("No toca nada");
   await phone.allSent();
   expect((await vet.all("appointment")).map(({ status }) => status)).toEqual(["cancelled"]);
@@ -171,7 +173,9 @@ test("an emergency with no signal: vital signs, a referral sheet, and a reminder
   await phone.sees("FC 48 ▲ · T 37,8 °C · Motilidad: ausente", "FC 52 ▲", "aún no tiene propietario");
   await phone.inspect("emergency", { axe: true });
 
-  await phone.tap("Hoja de derivación");
+  await phone.tap(/FC 52/, "Quitar esta toma");
+  await phone.doesNotSee("FC 52");
+  await phone.tap("Deshacer", "Hoja de derivación");
   await phone.fill({ Hospital: "Hospital de Prueba", "Motivo y hallazgos": "Dolor <b>que no cede</b>" });
   await phone.tap("Guardar y compartir");
   await expect(phone.page.locator("#printed-page")).toHaveAttribute(

@@ -7,7 +7,7 @@ import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { create, update, type Write } from "../model/writes";
 import { kindOfKey } from "./protocolKinds";
-import { type DueProtocol, dueProtocols, fulfils } from "./protocols";
+import { type DueProtocol, dueProtocols, fulfils, subjectOf } from "./protocols";
 import { isOpen, spanOf, type Stop, stopsDuring } from "./stops";
 import { scheduleWords } from "./words";
 import { nextFreeSlot } from "./workingHours";
@@ -26,24 +26,28 @@ export const bookingId = ({ protocol, due }: Pick<DueProtocol, "protocol" | "due
 
 const NAMES_OF_KINDS = { ...scheduleWords.value, dental: ["Dental", "Dental"] };
 
-async function isForKind(read: Reader, appointment: Appointment, kind: Stored<"protocol">["kind"]): Promise<boolean> {
-  const { protocolId, plannedItemIds = [], type = "" } = appointment;
-  if ([kind, ...NAMES_OF_KINDS[kind]].some((name) => fold(type).includes(fold(name)))) return true;
-  if (protocolId && (await read.get("protocol", protocolId))?.kind === kind) return true;
+/** One that says which vaccine it is for covers no other. Otherwise a reason such as "vaccination" is enough. */
+async function covers(read: Reader, appointment: Appointment, protocol: Stored<"protocol">): Promise<boolean> {
+  const { protocolId = "", plannedItemIds = [], type = "" } = appointment;
+  const { kind } = protocol;
+  const linked = await read.get("protocol", protocolId);
   const items = await Promise.all(plannedItemIds.map((id) => read.get("catalogItem", id)));
-  return items.some((item) => item?.fulfils?.some((key) => kindOfKey(key).kind === kind));
+  const keys = [...items.flatMap((item) => item?.fulfils ?? []), ...(linked?.disease ? [linked.disease] : [])];
+  if (fulfils(keys, protocol) || (linked && subjectOf(linked) === subjectOf(protocol))) return true;
+  if (linked?.kind === kind || keys.some((key) => kindOfKey(key).kind === kind)) return false;
+  return [kind, ...NAMES_OF_KINDS[kind]].some((name) => fold(type).includes(fold(name)));
 }
 
-/** An appointment from today on that will deal with this kind of protocol. */
+/** An appointment from today on that will deal with this protocol. */
 export async function coveringAppointment(
   read: Reader,
-  { horseId, kind }: Stored<"protocol">,
+  protocol: Stored<"protocol">,
   today: Day,
   timeZone: string,
 ): Promise<Appointment | undefined> {
-  for (const appointment of await read.list("appointment", horseGroup(horseId))) {
+  for (const appointment of await read.list("appointment", horseGroup(protocol.horseId))) {
     const isAhead = isOpen(appointment) && dayOf(appointment.start, timeZone) >= today;
-    if (isAhead && (await isForKind(read, appointment, kind))) return appointment;
+    if (isAhead && (await covers(read, appointment, protocol))) return appointment;
   }
   return undefined;
 }

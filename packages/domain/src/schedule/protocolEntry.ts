@@ -55,6 +55,7 @@ export function amendProtocol(
   if (lastDone === undefined) return [retimed];
   const day = parseOrRefuse(z.object({ lastDone: field.day }), { lastDone }).lastDone;
   const isAnotherDose = day > (latestDose(protocol) ?? "");
+  if (!isAnotherDose && protocol.doses?.length) refuse("dose_is_a_service", "lastDone");
   return [retimed, isAnotherDose ? markDone(protocol, day) : update("protocol", protocol, { lastDone: day })];
 }
 

@@ -4,7 +4,7 @@ import { addDays, wallClock } from "../common/time";
 import { horseGroup } from "../model/groups";
 import { remove, update } from "../model/writes";
 import { bookDueProtocols } from "./autoBooking";
-import { applyProtocol } from "./protocolEntry";
+import { amendProtocol, applyProtocol } from "./protocolEntry";
 import { dueDate, firstProtocols, markDone, protocolsOf, subjectOf } from "./protocols";
 import { upcomingReminders } from "./reminders";
 import { stopsDuring } from "./stops";
@@ -89,6 +89,24 @@ test("two devices that plan on different days make one booking", async () => {
   practice.moment = "sync";
   await practice.save(planned.flat());
   expect(await bookings()).toHaveLength(1);
+});
+
+test("another vaccine, booked or given, does not stand for the yearly one", async () => {
+  const { practice, horse, plan, bookings, due } = await setUp();
+  const { id } = await practice.add("catalogItem", { name: "Rino", prices: ["30"], fulfils: ["herpesvirus"] });
+  const booking = { horseId: horse.id, start: "2027-09-01T07:00:00Z", type: "Vacunación", plannedItemIds: [id] };
+  await practice.add("appointment", booking);
+  await practice.add("serviceLine", { horseId: horse.id, catalogItemId: id });
+  await plan();
+  expect(await due()).toBe(addDays(TODAY, 10));
+  expect(await bookings()).toHaveLength(2);
+});
+
+test("a date that a service set is not silently kept when an earlier one is typed", async () => {
+  const { practice, protocol, vaccinate } = await setUp();
+  await vaccinate();
+  const dosed = await practice.get("protocol", protocol.id);
+  expect(await outcomeOf(() => amendProtocol(dosed, { lastDone: addDays(TODAY, -3) }))).toBe("dose_is_a_service");
 });
 
 test("a dismissed booking stays dismissed", async () => {

@@ -37,9 +37,11 @@ export function dueDate(protocol: Protocol): Day {
 export const isDue = (protocol: Protocol, today: Day): boolean =>
   Date.parse(dueDate(protocol)) - Date.parse(today) <= (protocol.leadDays + 1) * 86_400_000;
 
-/** A vaccination that names no disease is met by any vaccine. */
+/** A vaccination that names no disease is the routine one, for influenza and tetanus. No other vaccine stands for it. */
 export const fulfils = (keys: readonly ProtocolKey[] = [], protocol: Protocol): boolean =>
-  keys.some((key) => key === subjectOf(protocol) || kindOfKey(key).kind === subjectOf(protocol));
+  subjectOf(protocol) === "vaccination"
+    ? keys.includes("influenza") || keys.includes("tetanus")
+    : keys.some((key) => key === subjectOf(protocol));
 
 export const timingOf = (clinic: Clinic, key: ProtocolKey): ProtocolTiming =>
   clinic.protocolDefaults?.[key] ?? STANDARD_TIMINGS[key];

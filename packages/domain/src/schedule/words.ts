@@ -69,6 +69,10 @@ export const scheduleWords = {
       "This appointment has been started or cancelled, so it cannot be changed.",
     ],
     empty_yard: ["En esa cuadra no vive ningún caballo.", "No horse lives at that yard."],
+    dose_is_a_service: [
+      "La última vez es la de un servicio anotado. Para adelantarla, quita ese servicio del historial.",
+      "The last time is that of a recorded service. To make it earlier, remove that service from the history.",
+    ],
     cancel_instead: ["Una cita automática no se borra: anúlala.", "An automatic booking is not deleted: cancel it."],
     nothing_measured: ["Anota al menos una constante.", "Enter at least one vital sign."],
     no_horse_ticked: ["Marca al menos un caballo para {{service}}.", "Tick at least one horse for {{service}}."],

@@ -1,5 +1,7 @@
 import { unique } from "@equine/domain/common/lists";
 import { addMinutes, monthOf, wallClock } from "@equine/domain/common/time";
+import type { Stored } from "@equine/domain/model/entities";
+import { itemFor } from "@equine/domain/schedule/autoBooking";
 import { horseIdsAt, saveStop } from "@equine/domain/schedule/booking";
 import { findStop, membersOf, type Stop } from "@equine/domain/schedule/stops";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
@@ -14,7 +16,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { rightNow } from "@/hooks/useToday";
-import { useTexts } from "@/hooks/useWords";
+import { useTexts, useWords } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
 import { useCatalogOptions } from "./CatalogSheet";
 import { HorsesField } from "./HorsesField";
@@ -33,10 +35,13 @@ interface AppointmentFormProps {
   stop: Stop | undefined;
   horseIds: string[];
   day: string | undefined;
+  /** The protocol that a new appointment is for, and the service that fulfils it. */
+  purpose?: { kind: Stored<"protocol">["kind"]; itemId?: string };
 }
 
-const AppointmentForm = ({ draft, stop, horseIds, day }: AppointmentFormProps) => {
+const AppointmentForm = ({ draft, stop, horseIds, day, purpose }: AppointmentFormProps) => {
   const t = useTexts(TEXTS);
+  const words = useWords();
   const { timeZone } = useClinic().clinic;
   const { back } = useNavigate();
   const vets = useVets();
@@ -52,8 +57,8 @@ const AppointmentForm = ({ draft, stop, horseIds, day }: AppointmentFormProps) =
       day: day ?? when.day,
       time: stop ? when.time : `${when.time.slice(0, 2)}:00`,
       durationMin: first?.durationMin ?? (horseIds.length > 2 ? 60 : 30),
-      type: first?.dueOn ? "" : (first?.type ?? ""),
-      plannedItemIds: planned,
+      type: first?.dueOn ? "" : (first?.type ?? (purpose && !purpose.itemId ? words.value(purpose.kind) : "")),
+      plannedItemIds: purpose?.itemId ? [purpose.itemId] : planned,
       assigneeId: first?.assigneeId ?? "",
     },
     act: (booking, changed) => (read) => saveStop(read, stop, booking, changed, timeZone),
@@ -79,16 +84,23 @@ const AppointmentForm = ({ draft, stop, horseIds, day }: AppointmentFormProps) =
   );
 };
 
-export type AppointmentParams = Partial<Record<"horseId" | "yardId" | "day" | "visitId" | "month", string>>;
+export type AppointmentParams = Partial<
+  Record<"horseId" | "yardId" | "protocolId" | "day" | "visitId" | "month", string>
+>;
 
-export const AppointmentFormScreen = ({ horseId, yardId, day, visitId, month = "" }: AppointmentParams) => {
+export const AppointmentFormScreen = ({ horseId, yardId, protocolId, day, visitId, month = "" }: AppointmentParams) => {
   const found = useRecords(
-    async (read) => ({
-      stop: visitId ? await findStop(read, visitId, monthOf(month)) : undefined,
-      horseIds: horseId ? [horseId] : await horseIdsAt(read, yardId),
-    }),
-    [horseId, yardId, visitId, month],
+    async (read) => {
+      const protocol = await read.get("protocol", protocolId ?? "");
+      return {
+        stop: visitId ? await findStop(read, visitId, monthOf(month)) : undefined,
+        horseIds: horseId ? [horseId] : await horseIdsAt(read, yardId),
+        purpose: protocol && { kind: protocol.kind, itemId: itemFor(await read.list("catalogItem"), protocol)?.id },
+      };
+    },
+    [horseId, yardId, protocolId, visitId, month],
   );
   if (!found || (visitId && !found.stop)) return <Missing loaded={found} />;
-  return <AppointmentForm {...found} day={day} draft={`appointment/${visitId ?? horseId ?? yardId ?? day}`} />;
+  const draft = `appointment/${visitId ?? protocolId ?? horseId ?? yardId ?? day}`;
+  return <AppointmentForm {...found} day={day} draft={draft} />;
 };

@@ -2,14 +2,13 @@ import { sortBy } from "@equine/domain/common/lists";
 import { say } from "@equine/domain/language/phrases";
 import type { Stored } from "@equine/domain/model/entities";
 import { horseGroup } from "@equine/domain/model/groups";
-import { View } from "react-native";
+import { ActionGrid } from "@/components/commons/ActionGrid";
 import { type Destination, useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useLanguage } from "@/hooks/useWords";
 import type { Shortcut } from "@/types/feature";
 import { DocumentRow } from "../documents/DocumentRow";
 import { TimelineRow } from "../records/TimelineRow";
-import { ActionTile } from "./ActionTile";
 import type { StopSummary } from "./stopSummary";
 import { VitalSignsRow } from "./VitalSignsRow";
 
@@ -75,11 +74,13 @@ export const Findings = ({ stop, horse: { id: horseId } }: { stop: StopSummary; 
       {documents.map((record) => (
         <DocumentRow key={record.id} record={record} />
       ))}
-      <View className="flex-row flex-wrap gap-2">
-        {tools.map(({ label, to, ...look }) => (
-          <ActionTile key={to[0]} {...look} label={say(label, language)} onPress={() => open(...to)} />
-        ))}
-      </View>
+      <ActionGrid
+        actions={tools.map(({ label, to, ...look }) => ({
+          ...look,
+          label: say(label, language),
+          onPress: () => open(...to),
+        }))}
+      />
     </>
   );
 };

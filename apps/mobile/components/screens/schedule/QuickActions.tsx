@@ -3,8 +3,8 @@ import { say } from "@equine/domain/language/phrases";
 import { vocabulary } from "@equine/domain/language/vocabulary";
 import { horsesAt, requireAlive } from "@equine/domain/schedule/booking";
 import { useState } from "react";
-import { View } from "react-native";
 import { FEATURES } from "@/app/features";
+import { ActionGrid } from "@/components/commons/ActionGrid";
 import { Button } from "@/components/commons/Button";
 import { Icon } from "@/components/commons/Icon";
 import { PickerSheet } from "@/components/commons/PickerSheet";
@@ -15,7 +15,6 @@ import { type Destination, useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecordOptions } from "@/hooks/useRecordOptions";
 import { useLanguage, useTexts } from "@/hooks/useWords";
 import type { Shortcut } from "@/types/feature";
-import { ActionTile } from "./ActionTile";
 import { useStartVisit } from "./useStartVisit";
 
 const TEXTS = {
@@ -124,17 +123,14 @@ export const QuickActions = ({ floating }: { floating?: boolean }) => {
       )}
       {sheet === "actions" && (
         <Sheet title={t("add")} onClose={close}>
-          <View className="flex-row flex-wrap gap-2">
-            {actions.map(({ label, icon, tint, to }) => (
-              <ActionTile
-                key={label[0]}
-                icon={icon}
-                tint={tint}
-                label={say(label, language)}
-                onPress={() => (close(), to())}
-              />
-            ))}
-          </View>
+          <ActionGrid
+            actions={actions.map(({ label, icon, tint, to }) => ({
+              label: say(label, language),
+              icon,
+              tint,
+              onPress: () => (close(), to()),
+            }))}
+          />
         </Sheet>
       )}
       {sheet === "visit" && <VisitSheet onClose={close} />}

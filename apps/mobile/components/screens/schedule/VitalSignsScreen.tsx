@@ -2,8 +2,9 @@ import { sortBy } from "@equine/domain/common/lists";
 import { readDecimal } from "@equine/domain/common/money";
 import type { Stored } from "@equine/domain/model/entities";
 import { horseGroup } from "@equine/domain/model/groups";
-import { createOrUpdate, type Patch } from "@equine/domain/model/writes";
+import { create, createOrUpdate, type Patch, remove } from "@equine/domain/model/writes";
 import { GUT_SOUNDS, MUCOSA_COLOURS } from "@equine/domain/schedule/vitalLists";
+import { openVisitOf } from "@equine/domain/schedule/stops";
 import { VITAL_SIGNS } from "@equine/domain/schedule/vitalSigns";
 import { Button } from "@/components/commons/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
@@ -13,14 +14,19 @@ import { Input } from "@/components/commons/Input";
 import { Missing } from "@/components/commons/Missing";
 import { Row } from "@/components/commons/Row";
 import { View } from "react-native";
+import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
+import { rightNow } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { showDone } from "@/services/toasts";
 
 const TEXTS = {
   before: ["Antes: {{value}}", "Before: {{value}}"],
   normal: ["Adulto en reposo: {{low}}–{{high}}", "Adult at rest: {{low}}–{{high}}"],
+  remove: ["Quitar esta toma", "Remove this reading"],
+  removed: ["Toma quitada.", "Reading removed."],
   less: ["{{label}}: menos", "{{label}}: less"],
   more: ["{{label}}: más", "{{label}}: more"],
 } as const;
@@ -37,6 +43,8 @@ interface SignsFormProps {
 const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
   const t = useTexts(TEXTS);
   const words = useWords();
+  const { store } = useClinic();
+  const { back } = useNavigate();
   const { number } = words.format;
   const typed = (value: number | undefined) => (value === undefined ? "" : number(value));
   const form = useRecordForm({
@@ -55,8 +63,13 @@ const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
         ...(!signs && { horseId: horse.id, visitId }),
       }),
     ],
-    onSaved: useNavigate().back,
+    onSaved: back,
   });
+  const removeReading = async (reading: Signs) => {
+    back();
+    await store.save([remove("vitalSigns", reading)]);
+    showDone(t("removed"), () => store.save([create("vitalSigns", { ...reading, id: undefined })]));
+  };
   return (
     <FormScreen form={form} title={words.entity("vitalSigns")} subtitle={horse.name}>
       {VITAL_SIGNS.map(({ name, resting: [low, high], usual, step }) => {
@@ -91,6 +104,7 @@ const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
       })}
       <ChoiceField form={form} name="mucosa" options={MUCOSA_COLOURS} />
       <ChoiceField form={form} name="gutSounds" options={GUT_SOUNDS} />
+      {signs && <Button kind="danger" label={t("remove")} onPress={() => removeReading(signs)} />}
     </FormScreen>
   );
 };
@@ -107,14 +121,16 @@ export const VitalSignsScreen = ({
   const found = useRecords(
     async (read) => {
       const all = sortBy(await read.list("vitalSigns", horseGroup(horseId)), ({ at }) => at);
+      const during = visitId ?? (await openVisitOf(read, horseId, rightNow()));
       return {
+        visitId: during,
         horse: await read.get("horse", horseId),
         signs: all.find(({ id }) => id === signsId),
-        previous: visitId ? all.findLast((signs) => signs.visitId === visitId) : undefined,
+        previous: during && !signsId ? all.findLast((signs) => signs.visitId === during) : undefined,
       };
     },
     [horseId, visitId, signsId],
   );
   if (!found?.horse || (signsId && !found.signs)) return <Missing loaded={found} />;
-  return <SignsForm {...found} horse={found.horse} visitId={visitId} />;
+  return <SignsForm {...found} horse={found.horse} />;
 };

@@ -1,11 +1,12 @@
 import { holdersOf, readersOf, writersOf } from "@/utils/access";
 import { route } from "@/utils/route";
+import type { AppointmentParams } from "./AppointmentFormScreen";
 
 const settlers = holdersOf("settings");
 const priceSetters = holdersOf("settings", "billing");
 
 export const scheduleRoutes = {
-  AppointmentForm: route<{ horseId?: string; yardId?: string; day?: string; visitId?: string; month?: string }>(
+  AppointmentForm: route<AppointmentParams>(
     "new-appointment",
     async () => (await import("./AppointmentFormScreen")).AppointmentFormScreen,
     writersOf("appointment"),

@@ -1,7 +1,10 @@
+import { monthOf } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
 import { create, remove, update } from "@equine/domain/model/writes";
 import { latestDose, markDone, subjectOf } from "@equine/domain/schedule/protocols";
+import { coveringAppointment } from "@equine/domain/schedule/autoBooking";
 import { amendProtocol } from "@equine/domain/schedule/protocolEntry";
+import { visitIdOf } from "@equine/domain/schedule/stops";
 import { Button } from "@/components/commons/Button";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
@@ -11,6 +14,7 @@ import { WithRecord } from "@/components/commons/WithRecord";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
+import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
@@ -19,6 +23,7 @@ import { DuePill } from "./DuePill";
 const TEXTS = {
   done: ["Hecha hoy", "Done today"],
   book: ["Dar cita", "Book"],
+  booked: ["Ver la cita", "See booking"],
   hint: [
     "Los servicios que cumplen la pauta cuentan solos. Anota aquí lo que haya hecho otra persona.",
     "Services that fulfil the protocol count by themselves. Enter here what somebody else did.",
@@ -31,10 +36,18 @@ const TEXTS = {
 const ProtocolForm = ({ protocol }: { protocol: Stored<"protocol"> }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
-  const { store } = useClinic();
+  const { store, clinic } = useClinic();
   const { back, replace } = useNavigate();
   const today = useToday();
   const { id, horseId, lastDone, courseDays, unstarted } = protocol;
+  const { horse, booking } =
+    useRecords(
+      async (read) => ({
+        horse: await read.get("horse", horseId),
+        booking: await coveringAppointment(read, protocol, today, clinic.timeZone),
+      }),
+      [id, today],
+    ) ?? {};
   const form = useRecordForm({
     draft: `protocol/${id}`,
     initial: {
@@ -61,7 +74,7 @@ const ProtocolForm = ({ protocol }: { protocol: Stored<"protocol"> }) => {
     showDone(t("removed"), () => store.save([create("protocol", { ...protocol, id: undefined })]));
   };
   return (
-    <FormScreen form={form} title={words.value(subjectOf(protocol))}>
+    <FormScreen form={form} title={words.value(subjectOf(protocol))} subtitle={horse?.name}>
       <DuePill protocol={protocol} />
       <Row>
         <Button
@@ -76,8 +89,12 @@ const ProtocolForm = ({ protocol }: { protocol: Stored<"protocol"> }) => {
           grow
           kind="outline"
           icon="calendar-plus"
-          label={t("book")}
-          onPress={() => replace("AppointmentForm", { horseId })}
+          label={t(booking ? "booked" : "book")}
+          onPress={() =>
+            booking
+              ? replace("Visit", { month: monthOf(booking.start), visitId: visitIdOf(booking) })
+              : replace("AppointmentForm", { horseId, protocolId: id })
+          }
         />
       </Row>
       <DayField form={form} name="lastDone" hint={t("hint")} />
