@@ -16,6 +16,10 @@ export function zipStream(fill: (add: AddToZip) => Promise<void>): Readable {
   const fail = (error: unknown) => void output.destroy(error as Error);
   zip.on("error", fail).outputStream.pipe(output);
 
+  // yazl keeps what it is given until the zip ends, which for a stream or a closure would be every file's bytes.
+  const waiting: Readable[] = [];
+  const handOver = (take: (error: null, source: Readable) => void) => take(null, waiting.shift()!);
+
   const add: AddToZip = (name, content) =>
     new Promise((resolve, reject) => {
       const isFile = content instanceof Uint8Array;
@@ -24,8 +28,9 @@ export function zipStream(fill: (add: AddToZip) => Promise<void>): Readable {
       source.once("error", reject).once("end", () => resolve(void output.off("close", abandon)));
       if (output.destroyed) return void abandon();
       output.once("close", abandon);
+      waiting.push(source);
       // Pictures, PDFs and workbooks are compressed already.
-      zip.addReadStream(source, name, { compress: !isFile });
+      zip.addReadStreamLazy(name, { compress: !isFile }, handOver);
     });
 
   fill(add).then(() => zip.end(), fail);
