@@ -37,10 +37,17 @@ const axeOnce = (language) => (place) => (language === "en" ? [] : place.route i
 /** Drawing is dear with no graphics card, and no check reads a pixel. */
 const FEW_PIXELS = { deviceScaleFactor: 0.25 };
 
+/**
+ * Crossing from one pane to three costs more than opening a screen. So the tours share the widths out, and each width
+ * meets each language, and a full and an empty clinic.
+ */
+const WIDTHS = { "vet-es": [360, 820], "vet-en": [1280], "empty-es": [1280], "empty-en": [360, 820] };
+
 async function startTour(newDevice, user, name, language) {
   const tour = new Tour(await newDevice(user, process.env.TOUR_SCREENSHOTS ? {} : FEW_PIXELS), {
     name: `${name}-${language}`,
     language,
+    widths: process.env.TOUR_SCREENSHOTS || !user ? undefined : (WIDTHS[`${name}-${language}`] ?? [360]),
   });
   if (!user) await tour.device.sees("Ya tengo cuenta");
   if (language === "es") return tour;
@@ -80,7 +87,8 @@ for (const language of LANGUAGES) {
     const { vet, horse } = await fullClinic(server, language);
     const faults = [];
     const reached = [];
-    for (const role of ["vet", ...FREE_ROLES]) {
+    // In English the owner stands for the free roles, since grooms and riders see no words that the others do not.
+    for (const role of ["vet", ...(language === "es" ? FREE_ROLES : ["owner"])]) {
       const rights = {
         role,
         permissions: [],

@@ -74,7 +74,19 @@ const SERIOUS_RULES = axe._audit.rules
 
 export async function accessFaults(page) {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
-  return page.evaluate(async (runOnly) => {
+  return page.evaluate(async (rules) => {
+    // Contrast is the dearest rule by far, so it runs only when the page shows a text on a ground not yet seen.
+    const seen = (window.seenColours ??= new Set());
+    const before = seen.size;
+    const groundOf = (element) => {
+      const colour = getComputedStyle(element).backgroundColor;
+      return colour === "rgba(0, 0, 0, 0)" && element.parentElement ? groundOf(element.parentElement) : colour;
+    };
+    for (const text of document.querySelectorAll("[dir=auto]:not([aria-hidden])")) {
+      const { color, fontSize } = getComputedStyle(text);
+      if (text.checkVisibility()) seen.add(`${color} ${fontSize} ${groundOf(text)}`);
+    }
+    const runOnly = rules.filter((rule) => rule !== "color-contrast" || seen.size > before);
     const { violations } = await window.axe.run({ runOnly, resultTypes: ["violations"], selectors: false });
     return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
   }, SERIOUS_RULES);

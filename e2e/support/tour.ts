@@ -45,15 +45,15 @@ function atRest(frames) {
   });
 }
 
-/** Walks a device through screens without reloading the app, and gathers what is wrong with each at every size. */
+/** Walks a device through screens without reloading the app, and gathers what is wrong with each. */
 export class Tour {
   faults = [];
   reached = new Set();
-  // The next screen starts at the size that the last one ended on, which saves a third of the resizing.
-  #sizes = [...SIZES];
 
-  constructor(device, { name, language }) {
-    Object.assign(this, { device, page: device.page, name, language });
+  /** Sections and sheets are seen at every width, and other screens at `widths`. */
+  constructor(device, { name, language, widths }) {
+    const sizes = SIZES.filter(({ width }) => widths?.includes(width) ?? true);
+    Object.assign(this, { device, page: device.page, name, language, sizes });
   }
 
   async go({ route, parameters }) {
@@ -67,7 +67,8 @@ export class Tour {
   async visit(places, axeAt = () => []) {
     for (const place of places) {
       await this.go(place);
-      await this.#look(place.name, axeAt(place), this.#sizes.reverse());
+      // A screen starts at the size that the last one ended on, which saves resizing.
+      await this.#look(place.name, axeAt(place), place.route in SECTIONS ? SIZES : this.sizes.reverse());
       this.reached.add(place.route);
     }
   }
@@ -97,7 +98,8 @@ export class Tour {
       await this.#resize(size);
       const found = await Promise.all([
         layoutFaults(page),
-        ...(size === SIZES[0] ? [clippedWords(page), wordingFaults(page, this.language)] : []),
+        size.width === 820 ? [] : clippedWords(page),
+        size === sizes[0] ? wordingFaults(page, this.language) : [],
         axeAt.includes(size.width) ? accessFaults(page) : [],
       ]);
       this.faults.push(...new Set(found.flat().map((fault) => `${name} at ${size.width}: ${fault}`)));

@@ -1,4 +1,5 @@
 // A pre-purchase examination is charged to its buyer, by a service that goes wherever the examination goes.
+import { ORDINARY_RATE } from "../billing/fields";
 import { starterItemId } from "../clinic/starterCatalog";
 import { derivedId } from "../common/ids";
 import { refuse } from "../common/refusal";
@@ -11,8 +12,6 @@ import { openVisitOf } from "../schedule/stops";
 import { named } from "./naming";
 
 type Examination = Stored<"examination">;
-
-const GENERAL_VAT = "0.21";
 
 const serviceIdOf = (examinationId: string) => derivedId("prePurchase", examinationId);
 const serviceOf = (read: Reader, { id, horseId }: Examination) =>
@@ -37,7 +36,7 @@ export async function billBuyer(
     horseId: horse.id,
     catalogItemId: item?.id,
     name: item?.name ?? named(language).value("prePurchaseExam"),
-    vatRate: item?.vatRate ?? GENERAL_VAT,
+    vatRate: item?.vatRate ?? ORDINARY_RATE,
     unitPrice: unitPrice.trim() || refuse("required", "unitPrice"),
     payers: [{ clientId, percent: 100 }],
     visitId: await openVisitOf(read, horse.id, at),
