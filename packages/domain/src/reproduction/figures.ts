@@ -65,7 +65,7 @@ export async function cyclesOfSeason(read: Reader, year: number): Promise<Season
   );
 }
 
-export const BREAKDOWNS = {
+const BREAKDOWNS = {
   stallion: (cycle: SeasonCycle) => stallionKey(siringOf(cycle) ?? {}),
   method: ({ breedings }: SeasonCycle) => breedings.at(-1)?.method,
   yard: ({ yardId }: SeasonCycle) => yardId,

@@ -2,9 +2,10 @@ import { beforeEach, expect, test } from "vitest";
 import { outcomeOf } from "../../testing/practice";
 import { check, foaling, MADRID, on, scan, Stud } from "../../testing/stud";
 import { starterItemId } from "../clinic/starterCatalog";
+import { newId } from "../common/ids";
 import { horseGroup } from "../model/groups";
 import { update } from "../model/writes";
-import { embryoChoice, readTransfer } from "./breedingEntry";
+import { embryoChoice, readInsemination, readTransfer } from "./breedingEntry";
 import { certificateValues } from "./certificates";
 import { payerOf } from "./cycles";
 import { embryoBank } from "./embryos";
@@ -41,6 +42,13 @@ test.each([
   const { id } = await stud.add("semenOrder", { ...order, horseId: stud.mare.id });
   await stud.enter(stud.cover("2027-04-09", { method: "ai_chilled", stallionId: undefined, stallionName }));
   expect((await stud.get("semenOrder", id)).status).toBe(after);
+});
+
+test("a dose typed for one method is dropped under another, so a cover takes no straws", () => {
+  const lotId = newId();
+  const typed = { stallionId: "", stallionName: "Almirante", lotId, straws: "4", volumeMl: "20", forFlush: false };
+  const doses = ["natural", "ai_fresh", "ai_frozen"].map((method) => readInsemination({ ...typed, method }).semen);
+  expect(doses).toEqual([{}, { volumeMl: 20 }, { lotId, straws: 4 }]);
 });
 
 test("a stallion whose latest test was positive is questioned", async () => {

@@ -2,9 +2,9 @@ import { addMinutes, wallClock } from "@equine/domain/common/time";
 import { horseGroup } from "@equine/domain/model/groups";
 import type { ReproEvent } from "@equine/domain/reproduction/cycles";
 import { type hourChecksOf, tickHourCheck, WATCH_MINUTES } from "@equine/domain/reproduction/firstHours";
+import { View } from "react-native";
 import { Chip } from "@/components/commons/Chip";
 import { ListRow } from "@/components/commons/ListRow";
-import { Row } from "@/components/commons/Row";
 import { useClinic } from "@/context/clinic";
 import { rightNow } from "@/hooks/useToday";
 import { useTexts } from "@/hooks/useWords";
@@ -46,10 +46,10 @@ export const HourRow = ({ foaling, check, dueAt, minutes, done, slow }: HourRowP
   if (rightNow() > addMinutes(dueAt, WATCH_MINUTES)) return <ListRow {...row} detail={t("unrecorded")} />;
   return (
     <ListRow {...row} tint="alarm-wash" detail={breeding.t(`late_${check}`)}>
-      <Row>
+      <View className="flex-row gap-2 pt-2">
         {tick("inTime")}
         {tick("justNow")}
-      </Row>
+      </View>
     </ListRow>
   );
 };

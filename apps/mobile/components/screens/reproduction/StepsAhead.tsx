@@ -4,11 +4,11 @@ import type { BoardRow } from "@equine/domain/reproduction/board";
 import { skipStep } from "@equine/domain/reproduction/bookings";
 import { isHourCheck } from "@equine/domain/reproduction/firstHours";
 import type { Step } from "@equine/domain/reproduction/plan";
+import { View } from "react-native";
 import { Card } from "@/components/commons/Card";
 import { Chip } from "@/components/commons/Chip";
 import { Fact } from "@/components/commons/Fact";
 import { ListRow } from "@/components/commons/ListRow";
-import { Row } from "@/components/commons/Row";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
@@ -42,11 +42,11 @@ export const StepsAhead = ({ row }: { row: BoardRow }) => {
         const to = entryFor(row, step);
         return (
           <ListRow key={step.id} tint="butter" title={breeding.t(step.task)} detail={dayName(dayIn(step))}>
-            <Row>
+            <View className="flex-row gap-2 pt-2">
               {mayOpen(to[0]) && chip(step, "record", () => open(...to))}
               {mayWriteEntity(viewer, "appointment") &&
                 chip(step, "skip", () => store.save((read) => skipStep(read, step, language)))}
-            </Row>
+            </View>
           </ListRow>
         );
       })}
