@@ -11,15 +11,12 @@ import {
   scanValues,
 } from "@equine/domain/reproduction/scanEntry";
 import { useState } from "react";
-import { View } from "react-native";
-import { Chip } from "@/components/commons/Chip";
+import { Choice } from "@/components/commons/Choice";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
-import { Field } from "@/components/commons/forms/Field";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
 import { Notice } from "@/components/commons/Notice";
-import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
@@ -46,7 +43,7 @@ const TEXTS = {
 } as const;
 
 /** The forms that a scan can lead straight on to. */
-type Afterwards = "inseminate" | "orderSemen";
+const AFTERWARDS = ["inseminate", "orderSemen"] as const;
 
 const GRADED = [
   ["tone", TONES],
@@ -64,7 +61,7 @@ export const ScanForm = (entry: EntryProps) => {
   const cycle = cyclesOf(entry.earlier).at(-1);
   const [opening] = useState(() => scanValues(entry.existing, entry.earlier, rightNow()));
   const { form, next } = useEntryForm(entry, {
-    initial: { ...opening, afterwards: "" as Afterwards | "" },
+    initial: { ...opening, afterwards: "" as (typeof AFTERWARDS)[number] | "" },
     read: (values) => readScan(values, cycle),
     then({ afterwards }) {
       if (afterwards === "inseminate") return ["BreedingEntry", { horseId, kind: "insemination" }];
@@ -84,6 +81,7 @@ export const ScanForm = (entry: EntryProps) => {
     onChange: (value: typeof values.left) => form.set(side, value),
   });
   const ovaryProblem = form.problemAt("left") ?? form.problemAt("right");
+  const grades = Array.from({ length: values.oedemaScale + 1 }, (_, grade) => grade);
   const oedemaBefore = previous?.scan?.oedema !== undefined ? ` (${t("before", previous.scan)})` : "";
 
   const more = (
@@ -131,41 +129,17 @@ export const ScanForm = (entry: EntryProps) => {
         />
       ))}
       {ovaryProblem && <Notice tone="alarm" text={words.problem(ovaryProblem)} />}
-      <Field label={t("oedema") + oedemaBefore} problem={form.problemAt("oedema")}>
-        {/* Closer than other chips, so that all six grades fit one line of a phone. */}
-        <View role="radiogroup" aria-label={t("oedema")} className="flex-row flex-wrap gap-1">
-          {Array.from({ length: values.oedemaScale + 1 }, (_, grade) => (
-            <Chip
-              key={grade}
-              grow
-              role="radio"
-              label={String(grade)}
-              selected={values.oedema === grade}
-              onPress={() => form.set("oedema", grade)}
-            />
-          ))}
-        </View>
-      </Field>
-      <Row>
-        <Chip
-          grow
-          role="checkbox"
-          label={breeding.t("induction")}
-          selected={inducing}
-          onPress={() => form.set("actions", toggled(values.actions, "induction"))}
-        />
-        {!entry.existing &&
-          (["inseminate", "orderSemen"] as const).map((name) => (
-            <Chip
-              key={name}
-              grow
-              role="checkbox"
-              label={breeding.t(name)}
-              selected={values.afterwards === name}
-              onPress={() => form.set("afterwards", values.afterwards === name ? "" : name)}
-            />
-          ))}
-      </Row>
+      <ChoiceField form={form} name="oedema" label={t("oedema") + oedemaBefore} options={numbered(grades)} />
+      <Choice
+        label={t("done")}
+        value={[inducing ? "induction" : "", values.afterwards]}
+        options={breeding.options(entry.existing ? ["induction"] : ["induction", ...AFTERWARDS])}
+        onChange={(tapped) =>
+          tapped === "induction"
+            ? form.set("actions", toggled(values.actions, tapped))
+            : form.set("afterwards", values.afterwards === tapped ? "" : tapped)
+        }
+      />
       {inducedAt && <OvulationNotice inducedAt={inducedAt} />}
       <NextScanField
         value={nextScanHours(values, cycle)}
