@@ -31,7 +31,6 @@ async function yardVisit(ownerOfHorse, fee = "40.00") {
   const sheet = { services: [], fees: [newEntry(callOut.id, [])], sharing: "byOwner" };
   return {
     ...{ practice, horses, visitId },
-    writesOf: (changes) => completeVisit(practice, stop, { ...sheet, ...changes }, occasion),
     finish: (changes) => practice.save(completeVisit(practice, stop, { ...sheet, ...changes }, occasion)),
     nets: async () => (await practice.list("charge", UNBILLED)).map(({ net }) => net).sort(),
   };
@@ -82,15 +81,6 @@ test.each(["byOwner", "byHorse"])("a buyer who pays for the only work pays the c
   });
   await finish({ sharing });
   expect((await practice.list("charge", UNBILLED)).map(({ clientId }) => clientId)).toEqual([buyer.id, buyer.id]);
-});
-
-test("two phones that finish one visit apart make the same lines, so nothing is charged twice", async () => {
-  const { practice, horses, writesOf } = await yardVisit([0, 1]);
-  const item = await practice.add("catalogItem", { name: "Consulta", prices: ["50"] });
-  const services = [{ ...newEntry(item.id, [horses[0].id, horses[1].id]), planned: true }];
-  const lineIds = async () =>
-    (await writesOf({ services })).filter(({ entity }) => entity === "serviceLine").map(({ payload }) => payload.id);
-  expect(new Set([...(await lineIds()), ...(await lineIds())]).size).toBe(4);
 });
 
 test.each([

@@ -49,13 +49,8 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
     useRecords(async (read) => {
       const current = await linesOfStop(read, stop);
       const all = (await Promise.all(current.map((line) => chargesOfLine(read, line)))).flat();
-      return {
-        charges: all,
-        owing: await balancesOf(
-          read,
-          all.filter(({ invoiceId }) => !invoiceId),
-        ),
-      };
+      const unbilled = all.filter(({ invoiceId }) => !invoiceId);
+      return { charges: all, owing: await balancesOf(read, unbilled) };
     }) ?? {};
   const seenIds = horsesSeen(stop, lines, []);
   const seen = stop.horses.filter(({ id }) => seenIds.includes(id));
