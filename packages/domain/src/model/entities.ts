@@ -11,7 +11,7 @@ import * as team from "../team/entities";
 import type { Declaration, Row } from "./declaration";
 
 /** Raise it when a release adds a field or an entity, or changes any `groups`: stores then file their records anew. */
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 const entities = {
   ...clinic,
