@@ -4,7 +4,6 @@ import { applyTrusted, applyWrite, type Circumstances, type Outcome, type Reconc
 import type { Stored } from "@equine/domain/model/entities";
 import { Staging } from "@equine/domain/model/staging";
 import type { Write } from "@equine/domain/model/writes";
-import { RING_SOURCES } from "@equine/domain/records/ring";
 import type { Account } from "@equine/domain/team/requests";
 import type { Viewer } from "@equine/domain/team/roles";
 import type { Stamps } from "@equine/sync/merge";
@@ -33,8 +32,6 @@ export class ClinicTransaction {
   readonly read: Staging;
   /** New field stamps, by record key. */
   readonly stamps = new Map<string, Stamps>();
-  /** Set by work that commits in many steps, and has the horses' rings refreshed once, at its end. */
-  leavesRings = false;
 
   constructor(
     readonly db: Database,
@@ -76,10 +73,7 @@ export class ClinicTransaction {
 
   async finish(): Promise<void> {
     await endSellersAccess(this);
-    const sources: readonly string[] = RING_SOURCES;
-    const isStale =
-      this.counter.refresh_at <= this.now || this.read.changes.some(({ entity }) => sources.includes(entity));
-    if (isStale && !this.leavesRings) this.counter.refresh_at = await refreshRings(this);
+    await refreshRings(this);
     const version = await storeChanges(this.db, this.stored, this.counter.version, this.read.changes, this.stamps);
     await this.db
       .updateTable("clinics")

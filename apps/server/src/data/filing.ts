@@ -38,10 +38,14 @@ export function placeOf(entity: EntityName, record: Row | undefined): string {
 
 const ANYONE = "*";
 
+const reachOfAudience = ({ everyone, userId, clientId, horseId }: Audience) =>
+  everyone || userId ? ANYONE : (clientId ?? horseId);
+
+/** The client or horse through which guests see the record, or once saw it and must hear that it has gone. */
 export function reachOf(entity: EntityName, record: Row | undefined, past: Past): string {
-  if (!record || past.audiences.length > 0) return ANYONE;
-  const { everyone, userId, clientId, horseId } = audienceOf(entity, record);
-  return everyone || userId ? ANYONE : (clientId ?? horseId ?? "");
+  const audiences = record ? [audienceOf(entity, record), ...past.audiences] : past.audiences;
+  const reaches = unique(audiences.flatMap((audience) => reachOfAudience(audience) ?? []));
+  return reaches.length > 1 ? ANYONE : (reaches[0] ?? "");
 }
 
 export const reachesOf = ({ clientId, horseIds }: Viewer): string[] => [

@@ -3,7 +3,7 @@ import type { Day } from "../common/time";
 import type { Stored } from "../model/entities";
 import { ALERTS, treatingGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
-import { dueDate } from "../schedule/protocols";
+import { dueDate, protocolsOf } from "../schedule/protocols";
 
 export type Ring = Stored<"horse">["statusRing"];
 
@@ -12,14 +12,18 @@ export type RingReason = Reason<"labResult"> | Reason<"bodyMark"> | Reason<"prot
 
 export const RING_SOURCES = ["labResult", "bodyMark", "protocol", "treatment"] as const;
 
-/** Why each horse is not green. It reads three small groups, never a history. */
-export async function ringReasons(read: Reader, today: Day): Promise<Map<string, RingReason[]>> {
+/** Why each horse is not green. It reads small groups, never a history. Given `some`, it answers only for those. */
+export async function ringReasons(
+  read: Reader,
+  today: Day,
+  some?: readonly Stored<"horse">[],
+): Promise<Map<string, RingReason[]>> {
   const [results, marks, protocols, treatments, horses] = await Promise.all([
     read.list("labResult", ALERTS),
     read.list("bodyMark", ALERTS),
-    read.list("protocol"),
+    some ? Promise.all(some.map(({ id }) => protocolsOf(read, id))).then((lists) => lists.flat()) : read.list("protocol"),
     read.list("treatment", treatingGroup(today)),
-    read.list("horse"),
+    some ?? read.list("horse"),
   ]);
   // Nothing falls due for a horse that has died or left the clinic.
   const gone = new Set(horses.filter(({ status }) => status !== "active").map(({ id }) => id));
