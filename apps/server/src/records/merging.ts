@@ -7,7 +7,6 @@ import { create } from "@equine/domain/model/writes";
 import { mergedHorse, mergedRecord, type mergeRequest, withIdsReplaced } from "@equine/domain/records/merging";
 import type { z } from "zod";
 import type { ClinicTransaction } from "../data/clinicTransaction";
-import { refreshRings } from "./rings";
 import { reviseRights } from "./sharedHorses";
 
 /** The log says what was, and a membership changes together with its grant. */
@@ -85,5 +84,4 @@ export async function mergeRecords(
   await transaction.writeTrusted([
     create("recordMerge", { name: duplicate.name, keptId, mergedId, mergedRecord: asItWas, at: transaction.now }),
   ]);
-  await refreshRings(transaction);
 }

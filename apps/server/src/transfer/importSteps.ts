@@ -1,13 +1,8 @@
 // An import is stored in short transactions, so that others can write in between. Repeating one that was cut short is safe.
-import { chunks } from "@equine/domain/common/lists";
 import { Refusal, refuse } from "@equine/domain/common/refusal";
-import type { Day } from "@equine/domain/common/time";
 import type { EntityName } from "@equine/domain/model/entities";
-import { update } from "@equine/domain/model/writes";
-import { RING_SOURCES, ringOf, ringReasons } from "@equine/domain/records/ring";
 import type { PlannedWrite } from "@equine/domain/transfer/register";
 import type { ImportProblem } from "@equine/domain/transfer/requests";
-import { ClinicReader } from "../data/clinicReader";
 import { changeClinic, ClinicTransaction } from "../data/clinicTransaction";
 import type { Member } from "../http/guards";
 import { nowOf, type Services } from "../services";
@@ -51,32 +46,10 @@ export class ImportSteps {
     });
   }
 
-  /** The steps leave the horses' rings alone, since working them out reads every horse. This does it once. */
-  async refreshRings(today: Day): Promise<void> {
-    await this.step((transaction) => this.changesSinceLastStep(transaction));
-    const read = new ClinicReader(this.services.db, this.member.clinicId);
-    const reasons = await ringReasons(read, today);
-    const stale = (await read.list("horse")).filter(({ id, statusRing }) => statusRing !== ringOf(reasons.get(id)));
-    const sources: readonly string[] = RING_SOURCES;
-    for (const horses of chunks(stale, WRITES_PER_STEP)) {
-      const isOvertaken = await this.step(async (transaction) => {
-        // Whoever made such a change has refreshed every ring, and knew better.
-        if ((await this.changesSinceLastStep(transaction)).some(({ entity }) => sources.includes(entity))) return true;
-        await transaction.stored.prefetch(horses.map(({ id }) => ({ entity: "horse", id })));
-        await transaction.writeTrusted(
-          horses.map((horse) => update("horse", horse, { statusRing: ringOf(reasons.get(horse.id)) })),
-        );
-        return false;
-      });
-      if (isOvertaken) return;
-    }
-  }
-
   private step<T>(work: (transaction: ClinicTransaction) => Promise<T>): Promise<T> {
     if (this.rehearsal) return work(this.rehearsal);
     return changeClinic(this.services, this.member, (transaction) => {
       if (transaction.viewer.role !== "vet") refuse("forbidden");
-      transaction.leavesRings = true;
       return work(transaction);
     });
   }

@@ -59,6 +59,5 @@ export async function importTables(
     await onProgress?.(at / batches.length);
     await steps.write(batch);
   }
-  if (!dryRun) await steps.refreshRings(today);
   return reportOf({ sheets, writes: steps.taken, problems: problems.concat(steps.problems) }, limit);
 }

@@ -21,7 +21,9 @@ export async function ringReasons(
   const [results, marks, protocols, treatments, horses] = await Promise.all([
     read.list("labResult", ALERTS),
     read.list("bodyMark", ALERTS),
-    some ? Promise.all(some.map(({ id }) => protocolsOf(read, id))).then((lists) => lists.flat()) : read.list("protocol"),
+    some
+      ? Promise.all(some.map(({ id }) => protocolsOf(read, id))).then((lists) => lists.flat())
+      : read.list("protocol"),
     read.list("treatment", treatingGroup(today)),
     some ?? read.list("horse"),
   ]);
