@@ -17,7 +17,8 @@ function navigate([route, params, isSection]) {
     fibers.push(...[child, sibling].filter(Boolean));
   }
   const navigator = fibers[0].memoizedProps.value;
-  if (isSection) return navigator.navigate("Sections", { screen: route }, { pop: true });
+  // Afresh, since the tabs opened earlier would stay in the page and slow every later screen.
+  if (isSection) return navigator.resetRoot({ routes: [{ name: "Sections", state: { routes: [{ name: route }] } }] });
   const [first] = navigator.getRootState().routes;
   navigator.resetRoot({ index: 1, routes: [first, { name: route, params }] });
 }
