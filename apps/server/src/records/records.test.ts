@@ -1,3 +1,4 @@
+import { taxProfileId } from "@equine/domain/billing/taxes";
 import { expect, test } from "vitest";
 import { newVet } from "../../testing/client";
 import { pdfText } from "../../testing/pdf";
@@ -87,6 +88,7 @@ test("merging two clients leaves an invoice as issued, and its service is not ch
   const { clientId: mergedId, lineId, request } = await vet.treatHorse();
   const { id, hashChain, customer } = await vet.ok("POST", "/invoices", request);
   const keptId = await vet.create("client", { name: "Marta Ruiz Lara" });
+  await vet.create("taxProfile", { id: taxProfileId(mergedId), clientId: mergedId, withholds: true });
 
   await vet.ok("POST", "/merges", { entity: "client", keptId, mergedId });
   await vet.update("serviceLine", lineId, { note: "Corregida" });
@@ -97,6 +99,7 @@ test("merging two clients leaves an invoice as issued, and its service is not ch
     { clientId: keptId, hashChain, customer, lines: [{ chargeId: charges[0].id }] },
   ]);
   expect(await vet.all("client")).toMatchObject([{ name: "Marta Ruiz Lara", taxId: "12345678Z" }]);
+  expect(await vet.all("taxProfile")).toMatchObject([{ id: taxProfileId(keptId), withholds: true }]);
   expect((await vet.call("POST", "/merges", { entity: "client", keptId, mergedId: keptId })).body.code).toBe(
     "merge_with_itself",
   );
