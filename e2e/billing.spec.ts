@@ -182,7 +182,10 @@ test("co-owners are invoiced at once, and a direct debit is collected and then r
   await vet.tap("Volver", "Remesas", "Nueva remesa");
   await vet.sees("51,00");
   await vet.inspect("new-batch");
-  await vet.tap(/Crear la remesa · 51,00/);
+  await vet.tap(/Crear la remesa · 51,00/, "Anular la remesa", "Anular la remesa");
+  await vet.sees("Remesa anulada");
+  await vet.allSent();
+  await vet.tap("Volver", "Nueva remesa", /Crear la remesa · 51,00/);
   const file = (await vet.download("Fichero para el banco")).bytes.toString();
   expect(file).toMatch(/pain\.008\.001\.08.*<CtrlSum>51\.00<\/CtrlSum>.*Pablo Munoz/);
   await vet.inspect("batch", { axe: true });
@@ -230,6 +233,9 @@ test("cash taken twice with no signal is kept as credit, and an advance is invoi
   await vet.sees("Factura A-0003", "Anticipos ya facturados");
   await vet.inspect("invoice-with-advance");
   expect(await pdfText((await vet.download("PDF")).bytes)).toMatch(/Castración.*Anticipo.*A-0002.*-82,64.*142,00/);
+  await visit(vet, `clients/${clientId}/account`);
+  await vet.tap("Pagar con su saldo");
+  await vet.sees("quedan 85,60");
 });
 
 test("on a tablet: the cash flow, a debtor's reminder and payment, and the accountant's zip", async ({

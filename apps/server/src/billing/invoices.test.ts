@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { CLIENT, CLINIC, newVet } from "../../testing/client";
 import { pdfText } from "../../testing/pdf";
 import { useServer } from "../../testing/useServer";
+import { verifyClinic } from "./verify";
 
 const server = useServer();
 
@@ -104,4 +105,20 @@ test("a quote and payments with only the published fields go from approval to pa
   await vet.update("payment", paymentId, { status: "confirmed" });
   expect(await vet.find("invoice", request.id)).toMatchObject({ paid: "193.60", status: "paid" });
   expect(await vet.find("quote", quoteId)).toMatchObject({ total: "193.60", status: "invoiced" });
+});
+
+test("an invoice issued while the chains are being verified is not taken for a break", async () => {
+  const vet = await newVet(server);
+  await vet.ok("POST", "/invoices", (await vet.treatHorse()).request);
+  const { request } = await vet.treatHorse();
+  let issuing;
+  // Issues it once the heads have been read, and holds the first page of invoices back until then.
+  const db = server.services.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      if (result.rows[0]?.size) await (issuing ??= vet.ok("POST", "/invoices", request));
+      return result;
+    },
+  });
+  expect(await verifyClinic(db, vet.clinicId)).toMatchObject({ invoices: 2, records: 2, faults: [] });
 });

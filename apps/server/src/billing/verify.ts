@@ -1,31 +1,42 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { ledgerOf } from "@equine/domain/billing/agency/records";
-import { type ChainReport, verifyChains } from "@equine/domain/billing/verification";
+import { type ChainReport, invoiceLink, recordLink, verifyChains } from "@equine/domain/billing/verification";
+import { chunks } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
-import type { Stored } from "@equine/domain/model/entities";
+import type { EntityName, Stored } from "@equine/domain/model/entities";
 import { ClinicReader } from "../data/clinicReader";
 import type { Database } from "../database/tables";
+import { recordPages } from "../transfer/recordPages";
 
-async function everyRecord<E extends "invoice" | "taxRecord">(db: Database, clinicId: string, entity: E) {
-  const rows = await db
-    .selectFrom("records")
-    .select("data")
-    .where("clinic_id", "=", clinicId)
-    .where("entity", "=", entity)
-    .execute();
-  return rows.flatMap(({ data }) => (data ? (JSON.parse(data) as Stored<E>) : []));
+const HASHES_PER_TURN = 200;
+
+async function linksOf<E extends EntityName, Link>(
+  db: Database,
+  clinicId: string,
+  entity: E,
+  linkOf: (record: Stored<E>) => Link,
+) {
+  const links: Link[] = [];
+  for await (const page of recordPages(db, clinicId, entity)) {
+    for (const some of chunks(page as Stored<E>[], HASHES_PER_TURN)) {
+      links.push(...some.map(linkOf));
+      await letOthersRun();
+    }
+  }
+  return links;
 }
 
-/** Reads under the clinic's lock, so that an invoice issued meanwhile is not taken for a break. */
-export async function verifyClinic(database: Database, clinicId: string): Promise<ChainReport & { name: string }> {
-  const held = await database.transaction().execute(async (db) => {
-    await db.updateTable("clinics").set({ id: clinicId }).where("id", "=", clinicId).execute();
-    const read = new ClinicReader(db, clinicId);
-    const clinic = (await read.get("clinic", clinicId)) ?? refuse("not_found");
-    const [invoices, records] = [
-      await everyRecord(db, clinicId, "invoice"),
-      await everyRecord(db, clinicId, "taxRecord"),
-    ];
-    return [clinic, await ledgerOf(read), invoices, records] as const;
-  });
-  return { name: held[0].name, ...verifyChains(...held) };
+async function headsOf(db: Database, clinicId: string) {
+  const read = new ClinicReader(db, clinicId);
+  const [clinic, ledger] = [(await read.get("clinic", clinicId)) ?? refuse("not_found"), await ledgerOf(read)];
+  return { clinic, ledger, mark: `${clinic.lastInvoiceHash} ${ledger?.head?.hash}` };
+}
+
+/** It takes no lock. An invoice issued meanwhile looks like a break, so faults count only if neither chain has moved. */
+export async function verifyClinic(db: Database, clinicId: string): Promise<ChainReport & { name: string }> {
+  const { clinic, ledger, mark } = await headsOf(db, clinicId);
+  const invoices = await linksOf(db, clinicId, "invoice", invoiceLink);
+  const report = verifyChains(clinic, ledger, invoices, await linksOf(db, clinicId, "taxRecord", recordLink));
+  const isInDoubt = report.faults.length > 0 && (await headsOf(db, clinicId)).mark !== mark;
+  return isInDoubt ? verifyClinic(db, clinicId) : { name: clinic.name, ...report };
 }

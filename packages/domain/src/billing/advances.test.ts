@@ -10,7 +10,7 @@ import { creditOf } from "./credit";
 import { draftInvoice, proposalFor, unbilledWork } from "./drafts";
 import { spreadPayment } from "./lumpSums";
 import { amountsOf, dueOf } from "./taxes";
-import { verifyChains } from "./verification";
+import { invoiceLink, recordLink, verifyChains } from "./verification";
 
 async function withAdvance(amount, options, method = "card") {
   const books = await ledger(options);
@@ -31,7 +31,8 @@ test("an advance of 100.00 is invoiced to the cent, and work of 242.00 then leav
   });
   expect(await left()).toEqual([]);
   const clinic = await practice.get("clinic", practice.clinicId);
-  expect(verifyChains(clinic, undefined, await all("invoice"), await all("taxRecord")).faults).toEqual([]);
+  const links = [(await all("invoice")).map(invoiceLink), (await all("taxRecord")).map(recordLink)];
+  expect(verifyChains(clinic, undefined, ...links).faults).toEqual([]);
 });
 
 test("whatever the advance, the terms and the work, no invoice is negative and cancelling all comes to zero", async () => {

@@ -1,4 +1,5 @@
 // The papers about a client's money that are not invoices.
+import { exceeds } from "../common/money";
 import { refuse } from "../common/refusal";
 import { dayOf, type Instant } from "../common/time";
 import type { Paper } from "../documents/paper";
@@ -175,10 +176,11 @@ export const clientPaper = (kind: ClientPaper, desk: Desk, id: string): Promise<
 export async function reminderText(read: Reader, clinic: Stored<"clinic">, client: Client): Promise<string> {
   const { language, name } = client;
   const { money, day } = formats(language);
-  const { invoices, total } = await debtOf(read, client.id);
+  const [{ invoices, total }, credit] = await Promise.all([debtOf(read, client.id), creditOf(read, client.id)]);
   return [
     fill(PHRASES.reminder, language, { name, amount: money(total), clinic: clinic.name }),
     ...invoices.map((invoice) => `- ${dotted(invoice.number, day(invoice.date), money(outstandingOn(invoice)))}`),
+    exceeds(credit, "0") && `${say(PHRASES.credit, language)}: ${money(credit)}`,
     transferLine(clinic, client),
     say(PHRASES.thanks, language),
   ]

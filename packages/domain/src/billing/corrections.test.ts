@@ -8,7 +8,7 @@ import { isCorrectedSince } from "./corrections";
 import { creditOf } from "./credit";
 import { unbilledWork } from "./drafts";
 import { outstandingOn } from "./payments";
-import { verifyChains } from "./verification";
+import { invoiceLink, recordLink, verifyChains } from "./verification";
 
 const euros = (cents) => (cents / 100).toFixed(2);
 
@@ -110,7 +110,8 @@ test("verification finds an altered, a missing and a lost last invoice", async (
   const last = await correct(first);
   const [invoices, records] = [await all("invoice"), await all("taxRecord")];
   const [clinic, [head]] = [await practice.get("clinic", practice.clinicId), await practice.list("taxLedger")];
-  const faults = (held, kept = records) => verifyChains(clinic, head, held, kept).faults.map(({ fault }) => fault);
+  const faults = (held, kept = records) =>
+    verifyChains(clinic, head, held.map(invoiceLink), kept.map(recordLink)).faults.map(({ fault }) => fault);
   const without = ({ id }) => invoices.filter((one) => one.id !== id);
   expect(faults(invoices)).toEqual([]);
   expect(faults([...without(second), { ...second, total: "1.00" }])).toEqual(["altered", "record"]);

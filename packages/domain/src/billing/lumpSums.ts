@@ -2,17 +2,30 @@
 import { z } from "zod";
 import * as field from "../common/fields";
 import { newId } from "../common/ids";
-import { subtractMoney } from "../common/money";
+import { exceeds, type Money, subtractMoney } from "../common/money";
 import { parseOrRefuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
 import { create, type Patch, type Write } from "../model/writes";
+import { creditOf } from "./credit";
 import { draftAdvance } from "./drafts";
 import { findBill, payableInvoices } from "./payments";
 import { lesser } from "./totals";
 
 const lumpSum = z.object({ amount: field.positiveMoney });
 type Received = Pick<Patch<"credit">, "amount" | "method" | "providerRef" | "at">;
+
+function sharedOut(sum: Money, payable: readonly { invoice: Stored<"invoice">; amount: Money }[]) {
+  let left = sum;
+  const shares: { invoiceId: string; amount: Money }[] = [];
+  for (const { invoice, amount: most } of payable) {
+    if (!exceeds(left, "0")) break;
+    const amount = lesser(left, most);
+    shares.push({ invoiceId: invoice.id, amount });
+    left = subtractMoney(left, amount);
+  }
+  return { shares, left };
+}
 
 /** One sum settles these invoices, oldest first, and the rest is kept as credit or invoiced as an advance. */
 export async function spreadPayment(
@@ -22,19 +35,20 @@ export async function spreadPayment(
   received: Received,
   rest: "credit" | "advance" = "credit",
 ): Promise<Write[]> {
-  let left = parseOrRefuse(lumpSum, received).amount;
-  const writes: Write[] = [];
-  for (const { invoice, amount: payable } of await payableInvoices(read, clientId)) {
-    const amount = lesser(left, payable);
-    if (!invoiceIds.includes(invoice.id) || amount === "0.00") continue;
-    writes.push(create("payment", { ...received, clientId, invoiceId: invoice.id, amount }));
-    left = subtractMoney(left, amount);
-  }
+  const ticked = (await payableInvoices(read, clientId)).filter(({ invoice }) => invoiceIds.includes(invoice.id));
+  const { shares, left } = sharedOut(parseOrRefuse(lumpSum, received).amount, ticked);
+  const writes = shares.map((share) => create("payment", { ...received, ...share, clientId }));
   if (left === "0.00") return writes;
   const [remainder, invoiceId] = [{ ...received, clientId, amount: left }, newId()];
   return rest === "credit"
     ? [...writes, create("credit", remainder)]
     : [...writes, draftAdvance(invoiceId, remainder), create("payment", { ...remainder, invoiceId })];
+}
+
+/** Pays the client's open invoices from their credit, as far as it goes. */
+export async function spendCredit(read: Reader, clientId: string): Promise<Write[]> {
+  const { shares } = sharedOut(await creditOf(read, clientId), await payableInvoices(read, clientId));
+  return shares.map((share) => create("payment", { ...share, clientId, method: "credit" }));
 }
 
 /** Money that was taken twice with no signal: what the invoice cannot take is kept as credit, or handed back. */

@@ -12,7 +12,7 @@ import { debtorsByAge } from "./debtors";
 import { unbilledWork } from "./drafts";
 import { invoicePaper } from "./invoicePaper";
 import { planRun } from "./invoiceRun";
-import { settleExtra, spreadPayment } from "./lumpSums";
+import { settleExtra, spendCredit, spreadPayment } from "./lumpSums";
 import { markCollected } from "./payments";
 import { collectable } from "./sepa/batches";
 
@@ -169,4 +169,13 @@ test("the screens that span clients open nobody's account", async () => {
   await Promise.all([planRun(practice), expectedMoney(practice, today), collectable(practice, today)]);
   await booksOf(practice, quarterOf(today), "Europe/Madrid");
   expect([...groups].filter((name) => /^(account|horse):/.test(name))).toEqual([]);
+});
+
+test("credit pays the oldest invoices first, as far as it goes", async () => {
+  const { practice, clientId, bill, now } = await ledger();
+  const [first, second] = [await bill("100"), await bill("100")];
+  await practice.add("credit", { clientId, amount: "130", method: "card" });
+  await practice.save(spendCredit(practice, clientId));
+  expect([(await now(first)).paid, (await now(second)).paid]).toEqual(["121.00", "9.00"]);
+  expect(await spendCredit(practice, clientId)).toEqual([]);
 });

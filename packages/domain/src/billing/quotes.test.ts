@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { ledger } from "../../testing/ledger";
 import { outcomeOf } from "../../testing/practice";
 import { newId } from "../common/ids";
+import { horseGroup } from "../model/groups";
 import { remove, update } from "../model/writes";
 import { bookingOf, bookQuote, convertQuote } from "./quotes";
 
@@ -60,4 +61,14 @@ test("its visit starts prefilled, and invoicing the visit consumes the quote unt
   await correct(first);
   expect(await convert()).toBe("accepted");
   expect(await all("charge")).toHaveLength(1);
+});
+
+test("a quote whose work was recorded can be closed only once that work is deleted", async () => {
+  const { practice, clientId, horse, all } = await ledger();
+  const lines = [{ horseId: horse.id, name: "Castración", unitPrice: "400", vatRate: "0.21" }];
+  await practice.add("quote", { clientId, lines, status: "approved", workedAt: practice.now });
+  const reject = async () => practice.save([update("quote", (await all("quote"))[0], { status: "rejected" })]);
+  expect(await outcomeOf(reject())).toBe("quote_worked");
+  await practice.save([remove("serviceLine", (await practice.list("serviceLine", horseGroup(horse.id)))[0])]);
+  expect(await outcomeOf(reject())).toBe("accepted");
 });

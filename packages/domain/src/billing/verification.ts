@@ -18,13 +18,29 @@ export interface ChainReport {
   faults: ChainFault[];
 }
 
-function* invoiceFaults(invoices: readonly Invoice[], lastHash = ""): Iterable<ChainFault> {
+/** What is kept of each record once its own hash is checked, so that a long history can be read a page at a time. */
+export function invoiceLink(invoice: Invoice) {
+  const { id, number, series, serial, prevHash, hashChain, base, total, lines, taxes } = invoice;
+  const addsUp = sumMoney([...lines.map(({ net }) => net), ...taxes.map(({ tax }) => tax)]) === total;
+  const isIntact = addsUp && chainHash(invoice) === hashChain;
+  return { id, number, series, serial, prevHash, hashChain, total, taxTotal: subtractMoney(total, base), isIntact };
+}
+
+export function recordLink(record: TaxRecord) {
+  const { invoiceId, number, installation, serial, hash, total, taxTotal } = record;
+  const [prevHash, isIntact] = [record.previousLink?.hash, recordHash(record) === hash];
+  return { invoiceId, number, installation, serial, prevHash, hash, total, taxTotal, isIntact };
+}
+
+type InvoiceLink = ReturnType<typeof invoiceLink>;
+type RecordLink = ReturnType<typeof recordLink>;
+
+function* invoiceFaults(invoices: readonly InvoiceLink[], lastHash = ""): Iterable<ChainFault> {
   const hashes = new Set(["", ...invoices.map(({ hashChain }) => hashChain)]);
   const followers = groupBy(invoices, ({ prevHash }) => prevHash);
   for (const invoice of invoices) {
-    const { number, prevHash, lines, taxes, total } = invoice;
-    const addsUp = sumMoney([...lines.map(({ net }) => net), ...taxes.map(({ tax }) => tax)]) === total;
-    if (chainHash(invoice) !== invoice.hashChain || !addsUp) yield { fault: "altered", number };
+    const { number, prevHash } = invoice;
+    if (!invoice.isIntact) yield { fault: "altered", number };
     if (!hashes.has(prevHash) || followers.get(prevHash)?.[0] !== invoice) yield { fault: "unlinked", number };
   }
   if (!hashes.has(lastHash) || followers.has(lastHash)) yield { fault: "head", number: "" };
@@ -36,29 +52,29 @@ function* invoiceFaults(invoices: readonly Invoice[], lastHash = ""): Iterable<C
   }
 }
 
-function* recordFaults(records: readonly TaxRecord[], invoices: readonly Invoice[]): Iterable<ChainFault> {
+function* recordFaults(records: readonly RecordLink[], invoices: readonly InvoiceLink[]): Iterable<ChainFault> {
   const issued = byId(invoices);
   for (const chain of groupBy(records, ({ installation }) => installation).values()) {
     const ordered = sortBy(chain, ({ serial }) => serial);
     for (const [index, record] of ordered.entries()) {
       const invoice = issued.get(record.invoiceId);
       const isSound =
-        recordHash(record) === record.hash &&
-        record.previousLink?.hash === ordered[index - 1]?.hash &&
+        record.isIntact &&
+        record.prevHash === ordered[index - 1]?.hash &&
         invoice?.total === record.total &&
         invoice.number === record.number &&
-        subtractMoney(invoice.total, invoice.base) === record.taxTotal;
+        invoice.taxTotal === record.taxTotal;
       if (!isSound) yield { fault: "record", number: record.number };
     }
   }
 }
 
-/** Recomputes both chains from every invoice and tax record of a clinic. */
+/** Follows both chains through every invoice and tax record of a clinic. */
 export function verifyChains(
   clinic: Stored<"clinic">,
   ledger: Stored<"taxLedger"> | undefined,
-  invoices: readonly Invoice[],
-  records: readonly TaxRecord[],
+  invoices: readonly InvoiceLink[],
+  records: readonly RecordLink[],
 ): ChainReport {
   const faults = [...invoiceFaults(invoices, clinic.lastInvoiceHash), ...recordFaults(records, invoices)];
   const head = ledger?.head;

@@ -6,6 +6,7 @@ import { prescribedGroup } from "./groups";
 import { amendMedicine } from "./prescribing";
 import { receivePacks } from "./receiving";
 import { unreportedAntibiotics } from "./reports/unreported";
+import { correctCount } from "./stock";
 
 const change = async ({ practice }, entity, id, patch) =>
   practice.save([update(entity, await practice.get(entity, id), patch)]);
@@ -46,4 +47,13 @@ test("a corrected batch number reaches other vehicles and doses, and the old num
   expect(await stock()).toEqual(["L1  100", "T1  100", "T7  160", "T7 Furgoneta 30"]);
   expect(await ofHorse("treatment")).toMatchObject([{ batch: "T7" }]);
   expect(await ofHorse("prescription")).toMatchObject([{ medicines: [{ batch: "T7" }] }]);
+});
+
+test("two phones that find the same difference in a count apply it once", async () => {
+  const { practice, kitItemId, stock } = await practiceWithKit();
+  const seen = await practice.get("kitItem", kitItemId);
+  await practice.save(correctCount(seen, 120));
+  expect(await outcomeOf(practice.save(correctCount(seen, 120)))).toBe("counted_meanwhile");
+  await practice.save(correctCount(await practice.get("kitItem", kitItemId), 110));
+  expect(await stock()).toBe(110);
 });

@@ -47,8 +47,11 @@ export const kitItem = declareEntity(
       /** The main kit, when absent. */
       vehicle: field.text(40).optional(),
     },
-    /** The latest of its movements, by which a report skips the batches that ran out before its period. */
-    derived: { movedAt: field.instant.optional() },
+    derived: {
+      /** The latest of its movements, by which a report skips the batches that ran out before its period. */
+      movedAt: field.instant.optional(),
+      timesCounted: z.number().optional(),
+    },
   },
   {
     read: KIT_USERS,
@@ -74,6 +77,8 @@ export const kitMovement = declareEntity(
       /** The other end of a transfer. The main kit, when absent. */
       vehicle: field.text(40).optional(),
       reversesId: field.id.optional(),
+      /** On a count, how many its sender knew of. Two phones that find the same difference must not both apply it. */
+      timesCounted: field.integer(0, 1_000_000).optional(),
       treatmentId: field.id.optional(),
       note: field.text(300).optional(),
     },

@@ -56,11 +56,12 @@ export const undoMovement = (movement: Movement): Write =>
   });
 
 /** The movement that brings a batch to what was counted. */
-export function correctCount(item: Item, counted: number, note?: string): Write[] {
+export function correctCount(item: Item, counted: number): Write[] {
   const difference = sumQty([counted, -item.qty]);
   if (difference === 0) return [];
   const reason = difference > 0 ? "count_up" : "count_down";
-  return [create("kitMovement", { kitItemId: item.id, qty: Math.abs(difference), reason, note })];
+  const { id: kitItemId, timesCounted = 0 } = item;
+  return [create("kitMovement", { kitItemId, qty: Math.abs(difference), reason, timesCounted })];
 }
 
 export interface Shelf {

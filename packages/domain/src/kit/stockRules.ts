@@ -58,7 +58,8 @@ async function checkUndo(undo: Movement, read: Reader): Promise<void> {
 }
 
 async function arrival(movement: Movement, item: Item, read: Reader): Promise<Write[]> {
-  const there = { ...item, vehicle: movement.vehicle };
+  const { movedAt: _, timesCounted: __, ...pack } = item;
+  const there = { ...pack, vehicle: movement.vehicle };
   const { id, held } = await batchAt(read, there);
   return [
     ...(held ? [] : [create("kitItem", { ...there, id, qty: 0 })]),
@@ -86,6 +87,8 @@ export const kitMovementRules: Rules<"kitMovement"> = {
     if (next.reason === "transfer_in" || next.id === openingId(item.id)) refuse("invalid_value", "reason");
     if (next.reason === "transfer_out" && placeOf({ ...item, vehicle: next.vehicle }) === placeOf(item))
       refuse("same_vehicle", "vehicle");
+    if (next.timesCounted !== undefined && next.timesCounted !== (item.timesCounted ?? 0))
+      refuse("counted_meanwhile", undefined, { drug: item.drug, left: item.qty });
     if (next.reversesId || next.reason.startsWith("undo_")) await checkUndo(next, read);
     if (isGiving(next)) {
       const medicine = await readMedicine(read, item);
@@ -99,8 +102,10 @@ export const kitMovementRules: Rules<"kitMovement"> = {
     const item = next && (await read.get("kitItem", next.kitItemId));
     if (previous || !next || !item) return [];
     const qty = next.id === openingId(item.id) ? item.qty : sumQty([item.qty, signedQty(next)]);
+    const movedAt = next.at > (item.movedAt ?? "") ? next.at : item.movedAt;
+    const timesCounted = next.reason.startsWith("count_") ? (item.timesCounted ?? 0) + 1 : item.timesCounted;
     return [
-      update("kitItem", item, { qty, movedAt: next.at > (item.movedAt ?? "") ? next.at : item.movedAt }),
+      update("kitItem", item, { qty, movedAt, timesCounted }),
       ...(await paperworkOf(read, next, item)),
       ...(next.reason === "transfer_out" ? await arrival(next, item, read) : []),
     ];

@@ -30,6 +30,7 @@ export const kitWords = {
     fedProhibited: ["Prohibido en competición", "Prohibited in competition"],
     vehicle: ["Vehículo", "Vehicle"],
     movedAt: ["Último movimiento", "Latest movement"],
+    timesCounted: ["Recuentos anteriores", "Earlier counts"],
     kitItemId: ["Lote", "Batch"],
     reason: ["Motivo", "Reason"],
     supplier: ["Proveedor", "Supplier"],
@@ -113,6 +114,10 @@ export const kitWords = {
     exclusion_first: [
       "Antes de dar {{drug}} hay que excluir a {{horse}} del consumo humano en su pasaporte.",
       "Before {{drug}} is given, {{horse}} must be excluded from the food chain in the passport.",
+    ],
+    counted_meanwhile: [
+      "Otra persona ha corregido este recuento de {{drug}}, y ahora quedan {{left}}. Si no es así, cuéntalo otra vez.",
+      "Someone else has corrected this count of {{drug}}, and {{left}} are now left. If that is wrong, count it again.",
     ],
     same_vehicle: ["El lote ya está ahí. Elige otro vehículo.", "The batch is already there. Choose another vehicle."],
     bad_check_digit: [

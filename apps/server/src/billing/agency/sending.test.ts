@@ -102,6 +102,18 @@ test("a lost reply is sent again as an incident and makes no duplicate; a fault 
   expect(await deliveries(vet)).toEqual(["accepted", "accepted"]);
 });
 
+test("an advance, the invoice that deducts it and a corrective that raises that are accepted", async () => {
+  const vet = await sendingVet();
+  const { request, clientId } = await vet.treatHorse();
+  await vet.create("invoiceDraft", { clientId, advance: "100.00", chargeIds: [], total: "0.00" });
+  const { id: invoiceId, lines } = await vet.ok("POST", "/invoices", request);
+  const increases = [{ chargeId: lines[0].chargeId, amount: "10" }];
+  await vet.create("correction", { clientId, invoiceId, reason: "Precio", increases });
+  await after(0);
+  expect(await deliveries(vet)).toEqual(Array(3).fill("accepted"));
+  expect(agency.messages[0].records.map(({ ImporteTotal }) => ImporteTotal)).toEqual(["100.00", "93.60", "12.10"]);
+});
+
 test("every kind of invoice and record is accepted", async () => {
   const vet = await sendingVet();
   await vet.create("billingSettings", { id: settingsId(vet.clinicId), taxName: "igic", localRate: "0.03" });

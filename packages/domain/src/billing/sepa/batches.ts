@@ -2,7 +2,7 @@ import { z } from "zod";
 import * as field from "../../common/fields";
 import { derivedId } from "../../common/ids";
 import { unique } from "../../common/lists";
-import type { Money } from "../../common/money";
+import { exceeds } from "../../common/money";
 import { refuse } from "../../common/refusal";
 import { addDays, type Day, dayOf, type Instant, instantAt, weekdayOf } from "../../common/time";
 import type { Phrase } from "../../language/phrases";
@@ -10,6 +10,7 @@ import type { Stored } from "../../model/entities";
 import { booksGroup, UNPAID } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import { create, type Write } from "../../model/writes";
+import { creditOf } from "../credit";
 import { owedOn, payableInvoices, paymentsOf, stillPayable } from "../payments";
 import { settingsOf } from "../taxes";
 import { sumOf } from "../totals";
@@ -66,13 +67,14 @@ export async function debtorsWithNoMandate(read: Reader): Promise<Stored<"client
 }
 
 /** The unpaid invoices of clients who have a mandate, and that no live batch holds. */
-export async function collectable(read: Reader, today: Day): Promise<{ invoice: Stored<"invoice">; amount: Money }[]> {
-  const found = await Promise.all(
-    (await debtorIds(read)).map(async (id) =>
-      (await mandateInForce(read, id, today)) ? payableInvoices(read, id) : [],
-    ),
-  );
-  return found.flat();
+export async function collectable(read: Reader, today: Day) {
+  const found = (await debtorIds(read)).map(async (id) => {
+    if (!(await mandateInForce(read, id, today))) return [];
+    // Debiting a client whose money the clinic already holds is seldom meant.
+    const hasCredit = exceeds(await creditOf(read, id), "0");
+    return (await payableInvoices(read, id)).map((payable) => ({ ...payable, hasCredit }));
+  });
+  return (await Promise.all(found)).flat();
 }
 
 /** Each debit is a pending payment, which holds its amount: that keeps an invoice out of a second batch. */

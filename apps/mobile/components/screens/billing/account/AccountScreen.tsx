@@ -3,6 +3,7 @@ import { billOf } from "@equine/domain/billing/bills";
 import { reminderText } from "@equine/domain/billing/clientPapers";
 import { creditOf } from "@equine/domain/billing/credit";
 import { debtOf } from "@equine/domain/billing/debtors";
+import { spendCredit } from "@equine/domain/billing/lumpSums";
 import { taxProfileId } from "@equine/domain/billing/taxes";
 import { negated } from "@equine/domain/billing/totals";
 import { sortBy } from "@equine/domain/common/lists";
@@ -39,6 +40,7 @@ const TEXTS = {
   remind: ["Recordar", "Remind"],
   whatsApp: ["Enviar por WhatsApp", "Send by WhatsApp"],
   receive: ["Cobro o entrega a cuenta", "Payment or deposit"],
+  spend: ["Pagar con su saldo", "Pay from their credit"],
   refund: ["Devolver saldo", "Refund credit"],
   quotes: ["Presupuestos", "Quotes"],
   newQuote: ["Nuevo presupuesto", "New quote"],
@@ -94,6 +96,9 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
             />
           )}
         </Row>
+        {exceeds(credit, "0") && debt.invoices.length > 0 && (
+          <Button kind="outline" label={t("spend")} onPress={() => store.save((read) => spendCredit(read, clientId))} />
+        )}
         {exceeds(credit, "0") && (
           <Button kind="plain" label={t("refund")} onPress={() => open("LumpSum", { clientId, kind: "refund" })} />
         )}

@@ -32,6 +32,7 @@ const TEXTS = {
     "No hay facturas por cobrar de clientes con orden de domiciliación. Se firma en la cuenta de cada cliente.",
     "No unpaid invoice belongs to a client with a mandate. It is signed in each client's account.",
   ],
+  hasCredit: ["tiene saldo a favor", "has credit"],
   sign: ["Firmar su orden de domiciliación", "Sign their mandate"],
   create: ["Crear la remesa · {{total}}", "Create the batch · {{total}}"],
 } as const;
@@ -52,7 +53,7 @@ export const NewBatchScreen = ({ invoiceId }: { invoiceId?: string }) => {
   const unsigned = useRecords(debtorsWithNoMandate);
   const rows = offered?.map((row) => ({
     ...row,
-    isTicked: (!invoiceId || row.invoice.id === invoiceId) !== flipped.includes(row.invoice.id),
+    isTicked: (invoiceId ? row.invoice.id === invoiceId : !row.hasCredit) !== flipped.includes(row.invoice.id),
   }));
   const ticked = rows?.filter(({ isTicked }) => isTicked) ?? [];
   const form = useForm({ collectionDate: bankDayAfter(today, USUAL_LEAD) }, async (values) => {
@@ -101,7 +102,7 @@ export const NewBatchScreen = ({ invoiceId }: { invoiceId?: string }) => {
         items={rows}
         keyOf={({ invoice }) => invoice.id}
         empty={<EmptyState hint={t("empty")} />}
-        renderItem={({ invoice, amount, isTicked }) => (
+        renderItem={({ invoice, amount, isTicked, hasCredit }) => (
           <ListRow
             start={
               <Icon
@@ -111,7 +112,7 @@ export const NewBatchScreen = ({ invoiceId }: { invoiceId?: string }) => {
               />
             }
             title={invoice.customer.name}
-            detail={dotted(invoice.number, words.format.day(invoice.date))}
+            detail={dotted(invoice.number, words.format.day(invoice.date), hasCredit && t("hasCredit"))}
             amount={words.format.money(amount)}
             checked={isTicked}
             onPress={() => setFlipped(toggled(flipped, invoice.id))}
