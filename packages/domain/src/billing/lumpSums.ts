@@ -5,11 +5,12 @@ import { newId } from "../common/ids";
 import { exceeds, type Money, subtractMoney } from "../common/money";
 import { parseOrRefuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
+import { accountGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { create, type Patch, type Write } from "../model/writes";
 import { creditOf } from "./credit";
 import { draftAdvance } from "./drafts";
-import { findBill, payableInvoices } from "./payments";
+import { payableInvoices } from "./payments";
 import { lesser } from "./totals";
 
 const lumpSum = z.object({ amount: field.positiveMoney });
@@ -51,17 +52,19 @@ export async function spendCredit(read: Reader, clientId: string): Promise<Write
   return shares.map((share) => create("payment", { ...share, clientId, method: "credit" }));
 }
 
-/** Money that was taken twice with no signal: what the invoice cannot take is kept as credit, or handed back. */
+/**
+ * Money that was taken twice with no signal: what the invoice cannot take is kept as credit, or handed back. If its
+ * draft was refused because a colleague invoiced the same work first, `chargeIds` lead to that colleague's invoice.
+ */
 export async function settleExtra(
   read: Reader,
   { clientId, invoiceId, amount, method, providerRef, at }: Stored<"payment">,
   outcome: "kept" | "returned",
+  chargeIds: readonly string[] = [],
 ): Promise<Write[]> {
   if (method === "credit") return [];
-  // Its invoice may never have been issued, because a colleague invoiced the same work first.
-  const invoiceIds = (await findBill(read, clientId, invoiceId))
-    ? [invoiceId]
-    : (await payableInvoices(read, clientId)).map(({ invoice }) => invoice.id);
+  const charges = await Promise.all(chargeIds.map((id) => read.get("charge", id, accountGroup(clientId))));
+  const invoiceIds = [invoiceId, ...charges.flatMap((charge) => charge?.invoiceId ?? [])];
   const writes = await spreadPayment(read, clientId, invoiceIds, { amount, method, providerRef, at });
   const extra = outcome === "returned" && writes.find(({ entity }) => entity === "credit");
   const refund = extra && create("credit", { clientId, kind: "refund", method, amount: String(extra.payload.amount) });

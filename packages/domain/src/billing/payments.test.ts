@@ -132,13 +132,12 @@ test("a month's run leaves out other months, and names the client who lacks fisc
   ]);
 });
 
-test("cash for an invoice that a colleague issued first pays that colleague's invoice", async () => {
+test("cash for work that a colleague invoiced first pays that invoice, and no older one", async () => {
   const { practice, clientId, bill, now } = await ledger();
-  const theirs = await bill("100");
-  await practice.save(
-    settleExtra(practice, { clientId, invoiceId: newId(), amount: "121.00", method: "cash" }, "kept"),
-  );
-  expect((await now(theirs)).status).toBe("paid");
+  const [older, theirs] = [await bill("100"), await bill("100")];
+  const cash = { clientId, invoiceId: newId(), amount: "121.00", method: "cash" };
+  await practice.save(settleExtra(practice, cash, "kept", [theirs.lines[0].chargeId]));
+  expect([(await now(older)).status, (await now(theirs)).status]).toEqual(["issued", "paid"]);
 });
 
 test("an awaited transfer counts in the month in which it arrives, and its date is then fixed", async () => {

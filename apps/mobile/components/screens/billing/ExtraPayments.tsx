@@ -34,9 +34,11 @@ export const ExtraPayment = ({ item }: { item: ReviewItem }) => {
   const { store } = useClinic();
   const payment = item.op.payload as Stored<"payment">;
   const client = useRecords((read) => read.get("client", payment.clientId), [payment.clientId]);
+  const draft = store.state.review.items.find(({ op }) => op.payload.id === payment.invoiceId)?.op.payload;
+  const chargeIds = draft?.chargeIds as string[] | undefined;
   // One transaction, or a crash between the two could count the money twice.
   const settle = (outcome: "kept" | "returned") =>
-    store.save((read) => settleExtra(read, payment, outcome), [store.state.review.change({ drop: [item] })]);
+    store.save((read) => settleExtra(read, payment, outcome, chargeIds), [store.state.review.change({ drop: [item] })]);
   return (
     <Card tint="butter">
       <Text>{t("what", { name: client?.name ?? "", amount: format.money(payment.amount) })}</Text>
