@@ -1,8 +1,11 @@
 import { createHash, randomUUID } from "node:crypto";
+import { draftInvoice } from "@equine/domain/billing/drafts";
+import { chargeId } from "@equine/domain/billing/serviceLines";
 import { expect, test } from "vitest";
 import { CLIENT, CLINIC, newVet } from "../../testing/client";
 import { pdfText } from "../../testing/pdf";
 import { useServer } from "../../testing/useServer";
+import { changeClinic } from "../data/clinicTransaction";
 import { verifyClinic } from "./verify";
 
 const server = useServer();
@@ -110,15 +113,11 @@ test("a quote and payments with only the published fields go from approval to pa
 test("an invoice issued while the chains are being verified is not taken for a break", async () => {
   const vet = await newVet(server);
   await vet.ok("POST", "/invoices", (await vet.treatHorse()).request);
-  const { request } = await vet.treatHorse();
-  let issuing;
-  // Issues it once the heads have been read, and holds the first page of invoices back until then.
-  const db = server.services.db.withPlugin({
-    transformQuery: ({ node }) => node,
-    async transformResult({ result }) {
-      if (result.rows[0]?.size) await (issuing ??= vet.ok("POST", "/invoices", request));
-      return result;
-    },
-  });
-  expect(await verifyClinic(db, vet.clinicId)).toMatchObject({ invoices: 2, records: 2, faults: [] });
+  const { clientId, lineId } = await vet.treatHorse();
+  const draft = draftInvoice(clientId, [{ id: chargeId(lineId, clientId), net: "160.00", vatRate: "0.21" }]);
+  const actor = { clinicId: vet.clinicId, user: await vet.ok("GET", "/me") };
+  const verifying = verifyClinic(server.services.db, vet.clinicId);
+  // With no socket in between, it lands while the verification is giving way.
+  await changeClinic(server.services, actor, (transaction) => transaction.write(draft));
+  expect((await verifying).faults).toEqual([]);
 });
