@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { settingsId } from "@equine/domain/billing/taxes";
+import { DAY_MS } from "@equine/domain/common/time";
 import { unzipSync } from "fflate";
 import sharp from "sharp";
 import { sendDueRecords } from "../apps/server/src/billing/agency/queue";
@@ -138,13 +139,20 @@ test("co-owners are invoiced at once, and a direct debit is collected and then r
   ]) {
     await account.create("ownershipShare", { horseId, clientId, percent, from: "2020-01-01" });
   }
-  await account.create("serviceLine", { horseId, name: "Consulta", unitPrice: "51", vatRate: "0" });
+  const work = { horseId, name: "Consulta", vatRate: "0" };
+  await account.create("serviceLine", {
+    ...work,
+    unitPrice: "51",
+    at: new Date(Date.now() - 40 * DAY_MS).toISOString(),
+  });
+  await account.create("serviceLine", { ...work, unitPrice: "80" });
   const vet = await newDevice(account);
   await vet.tap("Cobros", "Facturar a todos");
-  await vet.sees("33,99", "17,01");
+  await vet.sees("33,99", "17,01", "solo puede agrupar el trabajo de un mes");
   await vet.inspect("run");
   await vet.tap(/Emitir 2 facturas · 51,00/);
   await vet.sees("Hecho.");
+  await vet.doesNotSee("Emitir");
 
   await visit(vet, "billing/settings");
   await vet.fill({ "Identificador de acreedor SEPA": "ES12000B12345674" });

@@ -1,5 +1,5 @@
 // Invoicing everyone at once.
-import { chunks } from "../common/lists";
+import { chunks, unique } from "../common/lists";
 import type { Money } from "../common/money";
 import type { Problem } from "../common/refusal";
 import { monthOf } from "../common/time";
@@ -18,9 +18,20 @@ export interface PlannedInvoice {
   problem: Problem | undefined;
 }
 
-/** What a run would issue for the unbilled work of one month (YYYY-MM), or of all time. */
-export async function planRun(read: Reader, month?: string): Promise<PlannedInvoice[]> {
-  const unbilled = (await read.list("charge", UNBILLED)).filter(({ date }) => !month || monthOf(date) === month);
+const unbilledOf = async (read: Reader, clientId?: string) =>
+  (await read.list("charge", UNBILLED)).filter((charge) => !clientId || charge.clientId === clientId);
+
+/** The months (YYYY-MM) that have work to invoice, oldest first. */
+export const unbilledMonths = async (read: Reader, clientId?: string): Promise<string[]> =>
+  unique((await unbilledOf(read, clientId)).map(({ date }) => monthOf(date))).sort();
+
+/** Separate jobs may share an invoice only if they are of one calendar month. */
+export const unbilledIn = async (read: Reader, month: string, clientId?: string) =>
+  (await unbilledOf(read, clientId)).filter(({ date }) => monthOf(date) === month);
+
+/** What a run would issue for the unbilled work of one month. */
+export async function planRun(read: Reader, month: string): Promise<PlannedInvoice[]> {
+  const unbilled = await unbilledIn(read, month);
   const [clinic] = await read.list("clinic");
   const plan: PlannedInvoice[] = [];
   for (const { clientId, charges, total } of await balancesOf(read, unbilled)) {

@@ -11,7 +11,7 @@ import { creditOf } from "./credit";
 import { debtorsByAge } from "./debtors";
 import { unbilledWork } from "./drafts";
 import { invoicePaper } from "./invoicePaper";
-import { planRun } from "./invoiceRun";
+import { planRun, unbilledMonths } from "./invoiceRun";
 import { settleExtra, spendCredit, spreadPayment } from "./lumpSums";
 import { markCollected } from "./payments";
 import { collectable } from "./sepa/batches";
@@ -126,6 +126,8 @@ test("a month's run leaves out other months, and names the client who lacks fisc
   await work("10", { at: "2027-03-31T10:00:00Z" });
   await work("20");
   await work("500", { payers: [{ clientId, percent: 100 }] });
+  expect(await unbilledMonths(practice)).toEqual(["2027-03", "2027-04"]);
+  expect(await unbilledMonths(practice, clientId)).toEqual(["2027-04"]);
   expect(await planRun(practice, "2027-04")).toMatchObject([
     { name: "Marta", total: "24.20" },
     { name: "Pablo", drafts: [], problem: { code: "fiscal_data_missing", field: "taxId" } },
@@ -165,7 +167,11 @@ test("the screens that span clients open nobody's account", async () => {
   await work("50");
   const groups = groupsReadFrom(practice);
   const today = "2027-04-24";
-  await Promise.all([planRun(practice), expectedMoney(practice, today), collectable(practice, today)]);
+  await Promise.all([
+    planRun(practice, today.slice(0, 7)),
+    expectedMoney(practice, today),
+    collectable(practice, today),
+  ]);
   await booksOf(practice, quarterOf(today), "Europe/Madrid");
   expect([...groups].filter((name) => /^(account|horse):/.test(name))).toEqual([]);
 });

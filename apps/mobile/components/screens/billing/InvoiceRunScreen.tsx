@@ -34,13 +34,18 @@ export const InvoiceRunScreen = () => {
   const { store } = useClinic();
   const { open } = useNavigate();
   const { unsent = 0 } = useSyncStatus() ?? {};
-  const { month, choice } = useMonthChoice();
+  const { month, choose, choice } = useMonthChoice();
   const [run, setRun] = useState<{ done: number; count: number }>();
   const isRunning = run && run.done < run.count;
-  const plan = useRecords(async (read) => (isRunning ? undefined : planRun(read, month)), [month, isRunning]);
+  const plan = useRecords(
+    async (read) => (isRunning || month === undefined ? undefined : planRun(read, month)),
+    [month, isRunning],
+  );
   const ready = plan?.filter(({ problem }) => !problem) ?? [];
 
   async function issue() {
+    // Otherwise the next month would slide under the same button.
+    choose(month);
     const drafts = ready.flatMap((planned) => planned.drafts);
     let done = 0;
     try {

@@ -1,5 +1,4 @@
-import { monthOf } from "@equine/domain/common/time";
-import { UNBILLED } from "@equine/domain/model/groups";
+import { unbilledIn } from "@equine/domain/billing/invoiceRun";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/Screen";
 import { useRecords } from "@/hooks/useRecords";
@@ -19,10 +18,7 @@ export const UnbilledScreen = ({ clientId }: { clientId: string }) => {
   const t = useTexts(TEXTS);
   const { month, choice } = useMonthChoice(clientId);
   const charges = useRecords(
-    async (read) =>
-      (await read.list("charge", UNBILLED)).filter(
-        (charge) => charge.clientId === clientId && (!month || monthOf(charge.date) === month),
-      ),
+    async (read) => (month === undefined ? undefined : unbilledIn(read, month, clientId)),
     [clientId, month],
   );
   return (

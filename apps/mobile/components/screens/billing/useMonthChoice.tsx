@@ -1,30 +1,30 @@
-import { sortBy, unique } from "@equine/domain/common/lists";
-import { monthOf } from "@equine/domain/common/time";
-import { UNBILLED } from "@equine/domain/model/groups";
+import { unbilledMonths } from "@equine/domain/billing/invoiceRun";
+import { unique } from "@equine/domain/common/lists";
 import { useState } from "react";
 import { Choice } from "@/components/commons/Choice";
+import { Field } from "@/components/commons/forms/Field";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 
-const TEXTS = { label: ["Mes", "Month"], all: ["Todo", "Everything"] } as const;
+const TEXTS = {
+  label: ["Mes", "Month"],
+  why: ["Una factura solo puede agrupar el trabajo de un mes.", "One invoice may only group one month's work."],
+} as const;
 
-/** Narrows unbilled work to one month, when there is more than one. */
+/** The month of unbilled work to invoice: the oldest, until another is chosen. Empty when there is none, undefined while loading. */
 export function useMonthChoice(clientId?: string) {
   const t = useTexts(TEXTS);
   const { format } = useWords();
-  const [chosen, choose] = useState("");
-  const months = useRecords(
-    async (read) => {
-      const charges = (await read.list("charge", UNBILLED)).filter((one) => !clientId || one.clientId === clientId);
-      return unique(charges.map(({ date }) => monthOf(date)));
-    },
-    [clientId],
+  const [chosen, choose] = useState<string>();
+  const months = useRecords((read) => unbilledMonths(read, clientId), [clientId]);
+  const month = chosen ?? (months && (months[0] ?? ""));
+  const options = unique([...(months ?? []), ...(chosen ? [chosen] : [])])
+    .sort()
+    .map((value) => ({ value, label: format.month(`${value}-01`) }));
+  const choice = options.length > 1 && (
+    <Field label={t("label")} hint={t("why")}>
+      <Choice label={t("label")} value={month} onChange={choose} options={options} />
+    </Field>
   );
-  const offered = sortBy(unique([...(months ?? []), chosen, ""]), (month) => month);
-  const options = offered.map((value) => ({ value, label: value ? format.month(`${value}-01`) : t("all") }));
-  const isShown = options.length > 2 || chosen !== "";
-  return {
-    month: chosen || undefined,
-    choice: isShown && <Choice label={t("label")} value={chosen} onChange={choose} options={options} />,
-  };
+  return { month, choose, choice };
 }
