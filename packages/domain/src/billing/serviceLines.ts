@@ -5,7 +5,7 @@ import { splitMoney } from "../common/money";
 import { refuse } from "../common/refusal";
 import { dayOf } from "../common/time";
 import type { Stored } from "../model/entities";
-import { accountGroup, horseGroup } from "../model/groups";
+import { accountGroup, horseGroup, UNBILLED } from "../model/groups";
 import type { Reader, RuleContext, Rules } from "../model/rules";
 import { changedFields, createOrUpdate, remove, update } from "../model/writes";
 import { makeWhole, payersOn } from "../records/ownership";
@@ -16,9 +16,13 @@ type Line = Stored<"serviceLine">;
 export const chargeId = (serviceLineId: string, clientId: string): string =>
   derivedId("charge", serviceLineId, clientId);
 
+/** Looked for among the unbilled first, which spares reading a client's whole account at the end of each visit. */
+export const findCharge = async (read: Reader, clientId: string, id: string) =>
+  (await read.get("charge", id, UNBILLED)) ?? read.get("charge", id, accountGroup(clientId));
+
 export async function chargesOfLine(read: Reader, line: Line): Promise<Stored<"charge">[]> {
   const charges = await Promise.all(
-    line.payers.map(({ clientId }) => read.get("charge", chargeId(line.id, clientId), accountGroup(clientId))),
+    line.payers.map(({ clientId }) => findCharge(read, clientId, chargeId(line.id, clientId))),
   );
   return charges.filter((charge) => charge !== undefined);
 }

@@ -2,11 +2,11 @@ import { billOf } from "@equine/domain/billing/bills";
 import { draftInvoice, fiscalProblem, proposalFor } from "@equine/domain/billing/drafts";
 import { linesOf } from "@equine/domain/billing/lines";
 import { findBill } from "@equine/domain/billing/payments";
+import { findCharge } from "@equine/domain/billing/serviceLines";
 import { newId } from "@equine/domain/common/ids";
 import { groupBy, unique } from "@equine/domain/common/lists";
 import { mayWriteEntity } from "@equine/domain/model/access";
 import type { Stored } from "@equine/domain/model/entities";
-import { accountGroup } from "@equine/domain/model/groups";
 import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
 import { Text } from "@/components/commons/Text";
@@ -28,7 +28,7 @@ const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds
   const { open, replace } = useNavigate();
   const today = useToday();
   const shown = useRecords(async (read) => {
-    const found = await Promise.all(chargeIds.map((id) => read.get("charge", id, accountGroup(clientId))));
+    const found = await Promise.all(chargeIds.map((id) => findCharge(read, clientId, id)));
     const charges = found.filter((charge) => charge !== undefined);
     const unbilled = charges.filter(({ invoiceId }) => !invoiceId);
     const invoiceIds = unique(charges.flatMap(({ invoiceId }) => invoiceId ?? []));
