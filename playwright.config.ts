@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 
 const LONG = /(season-week|every-screen)\.spec/;
@@ -8,7 +9,7 @@ export default defineConfig({
   projects: [{ testMatch: LONG }, { testIgnore: LONG }],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: Number(process.env.E2E_WORKERS ?? 2),
+  workers: Number(process.env.E2E_WORKERS ?? Math.min(Math.max(availableParallelism() - 1, 2), 4)),
   timeout: 120_000,
   expect: { timeout: Number(process.env.E2E_PATIENCE ?? 15_000) },
   reporter: "list",
