@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
-import { APP, install, ROOT, whenStale } from "./tasks.js";
+import { APP, install, ROOT, run, whenStale } from "./tasks.js";
 
 const WEB = join(ROOT, "dist/web");
 
@@ -32,7 +32,8 @@ async function bundleServer() {
 }
 
 async function bundleWebApp() {
-  await (await import("vite")).build({ root: APP, build: { outDir: WEB, emptyOutDir: true } });
+  // In a process of its own, since Vite sets NODE_ENV, which the tests that follow would inherit.
+  await run("npx", ["vite", "build", "--outDir", WEB, "--emptyOutDir"], { cwd: APP });
   const { generateSW } = await import("workbox-build");
   const { warnings } = await generateSW({
     globDirectory: WEB,
