@@ -97,7 +97,8 @@ export class Device {
   /** Checks the screen as it now stands. every-screen.spec.ts runs axe on each as it opens, so ask for it on a sheet or an error. */
   async inspect(name, { axe = false } = {}) {
     await this.photograph(name);
-    expect(await layoutFaults(this.page), name).toEqual([]);
+    // The app lays itself out a moment after the window changes size.
+    await expect.poll(() => layoutFaults(this.page), { message: name }).toEqual([]);
     if (axe) expect(await accessFaults(this.page), name).toEqual([]);
   }
 }
