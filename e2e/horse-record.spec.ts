@@ -266,7 +266,10 @@ test("a note is corrected and moved, a duplicate is merged, and a death shows in
 
   await vet.tap("Hoy", /Copia parece estar dos veces/);
   await vet.inspect("merge");
-  await vet.tap("Fusionar", /Faraón/);
+  await vet.tap("Fusionar");
+  await vet.sees("Fichas fusionadas");
+  await vet.doesNotSee("Fusionar fichas");
+  await vet.tap(/Faraón/);
   await vet.sees("Cojera AD");
   expect(await api.all("horse")).toMatchObject([{ name: "Faraón" }]);
   await vet.tap("Propiedad e historia", "Fallecimiento", "Guardar");
