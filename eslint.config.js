@@ -58,6 +58,21 @@ export default typescript.config(
     "**/mobile/**",
     "@equine/mobile/*",
   ]),
+  {
+    files: ["apps/server/src/{data,sync}/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            "^\\.\\./(?!(data|database|sync)/|http/guards$|services$)",
+            "^@equine/(?!sync/|domain/((common|model|language|engine|registry)/|team/(roles|requests)$))",
+          ].map((regex) => ({ regex, message: "data and sync name no subject. Declare a step of ServerSubject." })),
+        },
+      ],
+    },
+  },
   forbidImports(["apps/mobile/**"], "The apps share code only through the packages.", [
     "**/server/**",
     "@equine/server/*",

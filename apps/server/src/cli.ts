@@ -8,7 +8,7 @@ import { requireInstalled } from "./installation";
 import { openServices, startServer } from "./server";
 import type { Services } from "./services";
 import { readSettings, StartupError } from "./settings";
-import { markRestored } from "./sync/restore";
+import { markRestored } from "./backup/markRestored";
 
 async function withServices(work: (services: Services) => Promise<void>): Promise<void> {
   const services = await openServices(requireInstalled(readSettings(process.env)));

@@ -13,6 +13,7 @@ import { mailerFor } from "./mail/mailer";
 import { fileStoreFor } from "./media/fileStore";
 import type { Services } from "./services";
 import { reasonOf, type Settings, StartupError } from "./settings";
+import { SERVER_SUBJECTS } from "./subjects";
 
 function addressOf(host: string, port: number): string {
   if (host === "0.0.0.0" || host === "::") return `http://localhost:${port}`;
@@ -46,6 +47,7 @@ export async function openServices(settings: Settings, overrides: Partial<Servic
   return {
     settings,
     db: await openDatabase(settings, overrides.db),
+    subjects: SERVER_SUBJECTS,
     files: await fileStoreFor(settings),
     mailer: mailerFor(settings),
     time: Date.now,

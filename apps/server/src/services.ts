@@ -1,15 +1,17 @@
 import type { EventEmitter } from "node:events";
 import { type Instant, toInstant } from "@equine/domain/common/time";
 import type { StagedChange } from "@equine/domain/model/staging";
+import type { ServerSubject } from "./data/serverSubject";
 import type { Database } from "./database/tables";
 import type { Mailer } from "./mail/mailer";
 import type { FileStore } from "./media/fileStore";
 import type { Settings } from "./settings";
 
-/** Everything outside the process. A server keeps no other state, so several can share one database. */
+/** What the server is put together from. A server keeps no other state, so several can share one database. */
 export interface Services {
   settings: Settings;
   db: Database;
+  subjects: readonly ServerSubject[];
   files: FileStore;
   /** Absent until SMTP is configured. */
   mailer: Mailer | undefined;
@@ -22,4 +24,4 @@ export interface Services {
   events: EventEmitter<{ committed: [clinicId: string, changes: readonly StagedChange[]] }>;
 }
 
-export const nowOf = (services: Services, plusMs = 0): Instant => toInstant(services.time() + plusMs);
+export const nowOf = (services: Pick<Services, "time">, plusMs = 0): Instant => toInstant(services.time() + plusMs);

@@ -2,8 +2,8 @@ import { refuse } from "@equine/domain/common/refusal";
 import { update } from "@equine/domain/model/writes";
 import type { Account } from "@equine/domain/team/requests";
 import { asServer } from "../data/asServer";
-import { nowOf, type Services } from "../services";
-import { clinicsEverOf } from "../team/grants";
+import type { Services } from "../services";
+import { clinicsEverOf } from "../data/grants";
 
 /** Corrects a user's name and email, in each of their clinics too. Papers that were signed keep the name they had. */
 export const correctDetails = (services: Services, user: Account): Promise<void> =>
@@ -15,7 +15,7 @@ export const correctDetails = (services: Services, user: Account): Promise<void>
     // A link that went to a mistyped address must not open the account.
     await db.deleteFrom("password_resets").where("user_id", "=", id).execute();
     for (const clinicId of await clinicsEverOf(db, id)) {
-      await asServer(db, { clinicId, user }, nowOf(services), async (transaction) => {
+      await asServer(services, db, { clinicId, user }, async (transaction) => {
         const own = (await transaction.read.list("membership")).find(({ userId }) => userId === id);
         if (own) await transaction.writeTrusted([update("membership", own, { displayName, email })]);
       });

@@ -8,10 +8,11 @@ import type { Database } from "../database/tables";
 import { fileStoreFor } from "../media/fileStore";
 import { openConfigured } from "../installation";
 import { embeddedPathOf, type Settings, StartupError } from "../settings";
-import { markClinicsRestored } from "../sync/restore";
+import { SERVER_SUBJECTS } from "../subjects";
 import { type BackupFile, openBackup } from "./backupFile";
 import { type AnyRow, dataTablesOf, isEmbedded, tablesOf, untyped } from "./catalogue";
 import { handOverKey } from "./certificateKey";
+import { markClinicsRestored } from "./markRestored";
 
 const BATCH_LENGTH = 4_000_000;
 
@@ -40,7 +41,7 @@ const replaceContents = (pool: Database, backup: BackupFile): Promise<number> =>
       await migrateInside(db, backup.manifest.migration);
       for (const table of await dataTablesOf(db)) await loadTable(db, table, backup.rows(table));
       await migrateInside(db);
-      const clinics = await markClinicsRestored(db, new Date().toISOString());
+      const clinics = await markClinicsRestored({ subjects: SERVER_SUBJECTS, time: Date.now }, db);
       if (!isEmbedded(db)) await sql`analyze`.execute(db);
       await sql`commit`.execute(db);
       return clinics;

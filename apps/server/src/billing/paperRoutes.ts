@@ -10,9 +10,9 @@ import { LANGUAGES } from "@equine/domain/language/phrases";
 import { fill } from "@equine/domain/language/wording";
 import { createOrUpdate } from "@equine/domain/model/writes";
 import { z } from "zod";
-import { ClinicReader } from "../data/clinicReader";
 import { changeClinic } from "../data/clinicTransaction";
-import { visibleRecord } from "../data/visibleRecord";
+import { readerFor } from "../data/clinicReader";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
 import { renderPdf, sendPdf } from "../documents/pdf";
 import { describe, idParams, type Member, memberOf, type Routes } from "../http/guards";
 import { cleanFile } from "../media/cleaning";
@@ -37,14 +37,14 @@ async function shrunkLogo(base64: string): Promise<string> {
 }
 
 export const paperRoutes: Routes = (app, services) => {
-  const deskOf = async (member: Member) => ({
-    read: new ClinicReader(services.db, member.clinicId),
-    clinic: await visibleRecord(services, member, "clinic", member.clinicId),
-  });
+  const deskOf = async (member: Member) => {
+    const read = readerFor(services, member);
+    return { read, clinic: await read.clinic() };
+  };
 
   async function invoiceWithPaper(member: Member, id: string) {
-    const invoice = await visibleRecord(services, member, "invoice", id);
     const { read, clinic } = await deskOf(member);
+    const invoice = await read.require("invoice", id);
     return { invoice, clinic, paper: await readInvoicePaper(read, invoice, clinic) };
   }
 
@@ -62,7 +62,7 @@ export const paperRoutes: Routes = (app, services) => {
       const { invoice, clinic, paper } = await invoiceWithPaper(member, request.params.id);
       if (clinic.sample) refuse("sample_never_sends");
       const mailer = services.mailer ?? refuse("mail_not_set_up");
-      const { name, email } = await visibleRecord(services, member, "client", invoice.clientId);
+      const { name, email } = await readerFor(services, member).require("client", invoice.clientId);
       const message = {
         to: email ?? refuse("client_has_no_email", "email"),
         replyTo: clinic.email,
@@ -90,12 +90,16 @@ export const paperRoutes: Routes = (app, services) => {
     async (request, reply) => {
       const member = memberOf(request);
       const { clientId, kind, id } = request.params;
-      const client = await visibleRecord(services, member, "client", clientId);
-      // An owner does not see their quote while it is a draft.
-      if (kind === "quote") await visibleRecord(services, member, "quote", id);
       const { read, clinic } = await deskOf(member);
+      const client = await read.require("client", clientId);
       const desk = { ...(await stationeryOf(read, clinic)), read, client, now: nowOf(services) };
-      return sendPdf(reply, await clientPaper(kind, desk, id));
+      if (kind !== "quote") return sendPdf(reply, await clientPaper(kind, desk, id));
+
+      // An owner does not see their quote while it is a draft.
+      await read.require("quote", id);
+      const reason = "A buyer's quote names horses that are not shared with them";
+      const unrestricted = new UnrestrictedReader(services.db, member.clinicId, reason);
+      return sendPdf(reply, await clientPaper(kind, { ...desk, read: unrestricted }, id));
     },
   );
 

@@ -48,7 +48,7 @@ export const billingRoutes: Routes = (app, services) => {
         if (!(await transaction.read.get("invoice", id))) {
           for (const write of await invoicing(transaction, request.body)) await transaction.write(write);
         }
-        return transaction.read.get("invoice", id);
+        return transaction.visible.require("invoice", id);
       }),
   );
 

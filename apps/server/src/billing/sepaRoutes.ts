@@ -1,7 +1,7 @@
 import { batchRequest, createBatch } from "@equine/domain/billing/sepa/batches";
 import { batchFileName, debitFile } from "@equine/domain/billing/sepa/files";
 import { changeClinic } from "../data/clinicTransaction";
-import { visibleRecord } from "../data/visibleRecord";
+import { readerFor } from "../data/clinicReader";
 import { describe, idParams, memberOf, type Routes } from "../http/guards";
 
 export const sepaRoutes: Routes = (app, services) => {
@@ -23,7 +23,7 @@ export const sepaRoutes: Routes = (app, services) => {
         if (!(await read.get("sepaBatch", request.body.id))) {
           await transaction.writeTrusted(await createBatch(read, request.body, await transaction.clinic(), now));
         }
-        return read.get("sepaBatch", request.body.id);
+        return transaction.visible.require("sepaBatch", request.body.id);
       }),
   );
 
@@ -32,8 +32,8 @@ export const sepaRoutes: Routes = (app, services) => {
     { config, schema: { ...describe("Billing", "A batch's pain.008 file for the bank"), params: idParams } },
     async (request, reply) => {
       const member = memberOf(request);
-      const batch = await visibleRecord(services, member, "sepaBatch", request.params.id);
-      const { timeZone } = await visibleRecord(services, member, "clinic", member.clinicId);
+      const batch = await readerFor(services, member).require("sepaBatch", request.params.id);
+      const { timeZone } = await readerFor(services, member).clinic();
       return reply
         .type("application/xml")
         .header("content-disposition", `attachment; filename="${batchFileName(batch)}"`)

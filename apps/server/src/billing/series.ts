@@ -1,7 +1,7 @@
 import { refuse } from "@equine/domain/common/refusal";
 import type { Stored } from "@equine/domain/model/entities";
 import type { StagedChange } from "@equine/domain/model/staging";
-import { ClinicReader } from "../data/clinicReader";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
 import type { Database, Tables } from "../database/tables";
 
 /** One taxpayer may not use a number twice, so the first of an account's clinics to issue in a series keeps it. */
@@ -25,7 +25,10 @@ export async function requireOwnSeries(
     .where("id", "!=", counter.id)
     .execute();
   for (const { id } of siblings) {
-    const other = await new ClinicReader(db, id).get("clinic", id);
+    const other = await new UnrestrictedReader(db, id, "Compares series with the founder's other clinics").get(
+      "clinic",
+      id,
+    );
     if (other && !other.sample && other.taxId === next.taxId && wanted.some((series) => other.lastSerials?.[series])) {
       refuse("series_taken", "invoiceSeries", { name: other.name });
     }

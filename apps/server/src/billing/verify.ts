@@ -4,7 +4,7 @@ import { type ChainReport, invoiceLink, recordLink, verifyChains } from "@equine
 import { chunks } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
 import type { EntityName, Stored } from "@equine/domain/model/entities";
-import { ClinicReader } from "../data/clinicReader";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
 import type { Database } from "../database/tables";
 import { recordPages } from "../transfer/recordPages";
 
@@ -27,7 +27,7 @@ async function linksOf<E extends EntityName, Link>(
 }
 
 async function headsOf(db: Database, clinicId: string) {
-  const read = new ClinicReader(db, clinicId);
+  const read = new UnrestrictedReader(db, clinicId, "The chains are checked whole, and only the faults are reported");
   const [clinic, ledger] = [(await read.get("clinic", clinicId)) ?? refuse("not_found"), await ledgerOf(read)];
   return { clinic, ledger, mark: `${clinic.lastInvoiceHash} ${ledger?.head?.hash}` };
 }

@@ -8,7 +8,7 @@ import { parseRecord } from "@equine/domain/model/validation";
 import { sampleClinicFields, type SampleSize, sampleSteps } from "@equine/domain/sample/sampleClinic";
 import type { Account } from "@equine/domain/team/requests";
 import { tidyRights } from "@equine/domain/team/roles";
-import { ClinicReader } from "../data/clinicReader";
+import { type Caller, readerFor } from "../data/clinicReader";
 import { changeClinic, ClinicTransaction } from "../data/clinicTransaction";
 import { nowOf, type Services } from "../services";
 import { startTrial } from "../sharing/subscriptions";
@@ -40,7 +40,14 @@ export function createClinic(
     if (owned.length > MOST_CLINICS) refuse("too_many_clinics", undefined, { limit: MOST_CLINICS });
     if (!sample) await startTrial(db, user.id, now);
 
-    const transaction = new ClinicTransaction(db, counter, user, { userId: user.id, ...rights }, now);
+    const transaction = new ClinicTransaction(
+      db,
+      services.subjects,
+      counter,
+      user,
+      { userId: user.id, ...rights },
+      now,
+    );
     const clinic = parseRecord("clinic", { ...fields, id, clinicId: id, authorId: user.id, createdAt: now, sample });
     transaction.read.stage({ entity: "clinic", id, previous: undefined, next: clinic });
     await addMember(transaction, user, rights);
@@ -75,8 +82,9 @@ export async function createSampleClinic(
 }
 
 /** A real clinic holds invoices that the law makes its owner keep, so only a sample can go. */
-export async function deleteSampleClinic({ db, files }: Services, clinicId: string): Promise<void> {
-  if (!(await new ClinicReader(db, clinicId).get("clinic", clinicId))?.sample) refuse("not_a_sample");
+export async function deleteSampleClinic({ db, files }: Services, caller: Caller): Promise<void> {
+  const { clinicId } = caller;
+  if (!(await readerFor({ db }, caller).clinic()).sample) refuse("not_a_sample");
   await db.deleteFrom("clinics").where("id", "=", clinicId).execute();
   await files.removeFolder(clinicId);
 }

@@ -37,7 +37,7 @@ export const clinicRoutes: Routes = (app, services) => {
     { config: { access: ["vet"] }, schema: { ...about("Delete a sample clinic"), params: idParams } },
     async (request) => {
       if (request.params.id !== memberOf(request).clinicId) refuse("wrong_clinic");
-      await deleteSampleClinic(services, request.params.id);
+      await deleteSampleClinic(services, memberOf(request));
       return {};
     },
   );

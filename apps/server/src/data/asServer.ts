@@ -1,17 +1,18 @@
-import type { Instant } from "@equine/domain/common/time";
 import { tidyRights } from "@equine/domain/team/roles";
 import type { Database } from "../database/tables";
+import { nowOf, type Services } from "../services";
 import { type Actor, ClinicTransaction, lockClinic } from "./clinicTransaction";
 
 /** Changes a clinic with a vet's rights, inside a database transaction that the caller holds and may share between clinics. */
 export async function asServer<T>(
+  services: Pick<Services, "subjects" | "time">,
   db: Database,
   { clinicId, user }: Actor,
-  now: Instant,
   work: (transaction: ClinicTransaction) => Promise<T>,
 ): Promise<T> {
   const viewer = { userId: user.id, ...tidyRights({ role: "vet", permissions: [], horseIds: [] }) };
-  const transaction = new ClinicTransaction(db, await lockClinic(db, clinicId), user, viewer, now);
+  const counter = await lockClinic(db, clinicId);
+  const transaction = new ClinicTransaction(db, services.subjects, counter, user, viewer, nowOf(services));
   const result = await work(transaction);
   await transaction.finish();
   return result;

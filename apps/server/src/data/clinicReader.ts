@@ -1,87 +1,51 @@
-import { chunks, groupBy } from "@equine/domain/common/lists";
+import { refuse } from "@equine/domain/common/refusal";
+import { mayReadEntity, visibleTo } from "@equine/domain/model/access";
 import type { Row } from "@equine/domain/model/declaration";
-import { type EntityName, keyOf, type Stored } from "@equine/domain/model/entities";
+import type { EntityName, Stored } from "@equine/domain/model/entities";
 import type { Reader } from "@equine/domain/model/rules";
-import { sql } from "kysely";
-import { ROWS_PER_STATEMENT } from "../database/connect";
-import type { Database, Tables } from "../database/tables";
+import type { Viewer } from "@equine/domain/team/roles";
+import type { Services } from "../services";
+import { UnrestrictedReader } from "./unrestrictedReader";
 
-export interface Held {
-  /** Absent for a deleted record. */
-  record: Row | undefined;
-  stamps: string | null;
-  past: string | null;
+export interface Caller {
+  clinicId: string;
+  viewer: Viewer;
 }
 
-type HeldRow = Pick<Tables["records"], "id" | "data" | "stamps" | "past">;
-
-/** Every read of records goes through here, and so never without a clinic. It remembers what it read. */
+/**
+ * A clinic's records as the caller's own device would hold them. A record that the caller may not see is absent, and
+ * so is each restricted field that they may not read.
+ */
 export class ClinicReader implements Reader {
-  /** Undefined where the record is known never to have existed. */
-  private readonly held = new Map<string, Held | undefined>();
-  private readonly lists = new Map<string, readonly Row[]>();
-
   constructor(
-    private readonly db: Database,
-    readonly clinicId: string,
+    private readonly unrestricted: Reader,
+    private readonly caller: Caller,
   ) {}
 
-  async get<E extends EntityName>(entity: E, id: string): Promise<Stored<E> | undefined> {
-    return (await this.find(entity, id))?.record as Stored<E> | undefined;
+  async get<E extends EntityName>(entity: E, id: string, group?: string): Promise<Stored<E> | undefined> {
+    return this.visiblePart(entity, await this.unrestricted.get(entity, id, group));
   }
 
-  async find(entity: EntityName, id: string): Promise<Held | undefined> {
-    if (!this.held.has(keyOf(entity, id))) await this.prefetch([{ entity, id }]);
-    return this.held.get(keyOf(entity, id));
+  async list<E extends EntityName>(entity: E, group?: string): Promise<readonly Stored<E>[]> {
+    if (!mayReadEntity(this.caller.viewer, entity)) return [];
+    const records = await this.unrestricted.list(entity, group);
+    return records.map((record) => this.visiblePart(entity, record)).filter((record) => record !== undefined);
   }
 
-  /** Reads many records in a few statements, ahead of code that will ask for them one by one. */
-  async prefetch(wanted: readonly { entity: EntityName; id: string }[]): Promise<void> {
-    const missing = wanted.filter(({ entity, id }) => !this.held.has(keyOf(entity, id)));
-    for (const [entity, keys] of groupBy(missing, (key) => key.entity)) {
-      for (const batch of chunks(keys, ROWS_PER_STATEMENT)) {
-        const ids = batch.map(({ id }) => id);
-        // Rules ask for single records by the thousand, and the query builder would cost more than the read.
-        const { rows } = await sql<HeldRow>`select id, data, stamps, past from records
-          where clinic_id = ${this.clinicId} and entity = ${entity} and id in (${sql.join(ids)})`.execute(this.db);
-        for (const row of rows) this.hold(entity, row);
-        for (const id of ids) if (!this.held.has(keyOf(entity, id))) this.held.set(keyOf(entity, id), undefined);
-      }
-    }
+  /** Refuses a hidden record as "not found", so that the reply does not reveal whether it exists. */
+  async require<E extends EntityName>(entity: E, id: string): Promise<Stored<E>> {
+    return (await this.get(entity, id)) ?? refuse("not_found");
   }
 
-  async list<E extends EntityName>(entity: E, group: string = entity): Promise<readonly Stored<E>[]> {
-    let records = this.lists.get(keyOf(entity, group));
-    if (!records) {
-      // Two steps, since SQLite would otherwise choose to scan every record of the entity.
-      const keys = await this.filedUnder(group).where("entity", "=", entity).execute();
-      await this.prefetch(keys.map(({ id }) => ({ entity, id })));
-      records = keys.flatMap(({ id }) => this.held.get(keyOf(entity, id))?.record ?? []);
-      this.lists.set(keyOf(entity, group), records);
-    }
-    return records as readonly Stored<E>[];
+  clinic(): Promise<Stored<"clinic">> {
+    return this.require("clinic", this.caller.clinicId);
   }
 
-  /** The records of any entity that show this file. */
-  async showing(uri: string): Promise<{ entity: EntityName; record: Row }[]> {
-    const keys = (await this.filedUnder(uri).execute()) as { entity: EntityName; id: string }[];
-    await this.prefetch(keys);
-    return keys.flatMap(({ entity, id }) => {
-      const record = this.held.get(keyOf(entity, id))?.record;
-      return record ? [{ entity, record }] : [];
-    });
-  }
-
-  private filedUnder(name: string) {
-    return this.db
-      .selectFrom("record_groups")
-      .select(["entity", "id"])
-      .where("clinic_id", "=", this.clinicId)
-      .where("name", "=", name);
-  }
-
-  private hold(entity: EntityName, { id, data, stamps, past }: HeldRow): void {
-    if (this.held.has(keyOf(entity, id))) return;
-    this.held.set(keyOf(entity, id), { record: data ? (JSON.parse(data) as Row) : undefined, stamps, past });
+  private visiblePart<E extends EntityName>(entity: E, record: Stored<E> | undefined) {
+    return (record && visibleTo(this.caller.viewer, entity, record as Row)) as Stored<E> | undefined;
   }
 }
+
+/** The reader for a route. It remembers what it has read, so take a new one to see the result of a change. */
+export const readerFor = ({ db }: Pick<Services, "db">, caller: Caller): ClinicReader =>
+  new ClinicReader(new UnrestrictedReader(db, caller.clinicId, "ClinicReader applies the caller's rights"), caller);

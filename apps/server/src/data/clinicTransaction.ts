@@ -2,21 +2,20 @@ import { refuse } from "@equine/domain/common/refusal";
 import type { Instant } from "@equine/domain/common/time";
 import { applyTrusted, applyWrite, type Circumstances, type Outcome, type Reconcile } from "@equine/domain/model/apply";
 import type { Stored } from "@equine/domain/model/entities";
+import { sharedRules } from "@equine/domain/model/rulebook";
+import type { RuleBook } from "@equine/domain/model/rules";
 import { Staging } from "@equine/domain/model/staging";
 import type { Write } from "@equine/domain/model/writes";
 import type { Account } from "@equine/domain/team/requests";
 import type { Viewer } from "@equine/domain/team/roles";
 import type { Stamps } from "@equine/sync/merge";
-import { requireOwnSeries } from "../billing/series";
 import type { Database, Tables } from "../database/tables";
-import { requireReadableFiles } from "../media/access";
-import { refreshRings } from "../records/rings";
-import { endSellersAccess } from "../records/sharedHorses";
 import { nowOf, type Services } from "../services";
-import { currentGrant } from "../team/grants";
+import { currentGrant } from "./grants";
 import { auditOf } from "./audit";
+import { UnrestrictedReader } from "./unrestrictedReader";
 import { ClinicReader } from "./clinicReader";
-import { serverRules } from "./serverRules";
+import { recordsBeside, type ServerSubject } from "./serverSubject";
 import { storeChanges } from "./storeChanges";
 
 export interface Actor {
@@ -27,21 +26,27 @@ export interface Actor {
 /** The only way in which a clinic's records change. Writes are staged in memory, audited, and stored together. */
 export class ClinicTransaction {
   /** The records as they were when the transaction began. */
-  readonly stored: ClinicReader;
-  /** The records with this transaction's writes. */
+  readonly stored: UnrestrictedReader;
+  /** Every record, with this transaction's writes, for working out a change. It ignores the user's rights. */
   readonly read: Staging;
+  /** The same as the user may see them. Whatever goes into a reply is read from here. */
+  readonly visible: ClinicReader;
   /** New field stamps, by record key. */
   readonly stamps = new Map<string, Stamps>();
+  private readonly rules: readonly RuleBook[];
 
   constructor(
     readonly db: Database,
+    private readonly subjects: readonly ServerSubject[],
     readonly counter: Tables["clinics"],
     readonly user: Account,
     readonly viewer: Viewer,
     readonly now: Instant,
   ) {
-    this.stored = new ClinicReader(db, counter.id);
+    this.stored = new UnrestrictedReader(db, counter.id, "Rules must see every record");
     this.read = new Staging(this.stored);
+    this.visible = new ClinicReader(this.read, { clinicId: counter.id, viewer });
+    this.rules = [...sharedRules, ...subjects.flatMap(({ rules = [] }) => rules)];
   }
 
   get clinicId(): string {
@@ -55,8 +60,7 @@ export class ClinicTransaction {
   /** A write by the user, checked against their rights and the rules. If it is refused, nothing of it is staged. */
   async write(write: Write, reconcile?: Reconcile): Promise<Outcome> {
     const outcome = await applyWrite(this.read, write, this.circumstances(this.now), reconcile);
-    if (outcome.changes[0]) await requireReadableFiles(this.db, this.stored, this.viewer, outcome.changes[0]);
-    await requireOwnSeries(this.db, this.counter, outcome.changes);
+    for (const subject of this.subjects) await subject.checkWrite?.(outcome.changes, this);
     this.stage(outcome, this.now);
     return outcome;
   }
@@ -66,15 +70,16 @@ export class ClinicTransaction {
     this.stage(await applyTrusted(this.read, writes, this.circumstances(at)), at);
   }
 
-  /** Takes a version for a change that is not a record. */
+  /** Takes the next number of the clinic's counter for a change that is not a record, such as a member's new rights. */
   nextVersion(): number {
     return ++this.counter.version;
   }
 
   async finish(): Promise<void> {
-    await endSellersAccess(this);
-    await refreshRings(this);
-    const version = await storeChanges(this.db, this.stored, this.counter.version, this.read.changes, this.stamps);
+    for (const subject of this.subjects) await subject.beforeStoring?.(this);
+    const staged = this.read.changes;
+    const changes = [...staged, ...(await recordsBeside(this.subjects, staged, this.db, this.stored))];
+    const version = await storeChanges(this.db, this.stored, this.counter.version, changes, this.stamps);
     await this.db
       .updateTable("clinics")
       .set({ version, refresh_at: this.counter.refresh_at })
@@ -83,7 +88,7 @@ export class ClinicTransaction {
   }
 
   private circumstances(now: Instant): Circumstances {
-    return { clinicId: this.clinicId, viewer: this.viewer, now, moment: "sync", rules: serverRules };
+    return { clinicId: this.clinicId, viewer: this.viewer, now, moment: "sync", rules: this.rules };
   }
 
   private stage({ changes }: Outcome, at: Instant): void {
@@ -91,7 +96,10 @@ export class ClinicTransaction {
   }
 }
 
-/** Raises the clinic's counter. As the first statement of a transaction it makes writers take turns, on any server. */
+/**
+ * Raises the clinic's counter, which locks its row until the transaction ends. Every writer does this first, so a
+ * clinic's changes are committed in the order of their versions, even by several servers.
+ */
 export async function lockClinic(db: Database, clinicId: string): Promise<Tables["clinics"]> {
   const counter = await db
     .updateTable("clinics")
@@ -114,7 +122,7 @@ export async function changeClinic<T>(
   const { result, changes } = await services.db.transaction().execute(async (db) => {
     const counter = await lockClinic(db, clinicId);
     const viewer = as ?? (await currentGrant(db, clinicId, user.id))?.viewer ?? refuse("not_a_member");
-    const transaction = new ClinicTransaction(db, counter, user, viewer, nowOf(services));
+    const transaction = new ClinicTransaction(db, services.subjects, counter, user, viewer, nowOf(services));
     const result = await work(transaction);
     await transaction.finish();
     return { result, changes: transaction.read.changes };

@@ -1,4 +1,4 @@
-// How a record is filed in the database, as its declaration dictates.
+// What the database keeps beside a record so that it can be found: its groups, its download order and its reach.
 import { unique } from "@equine/domain/common/lists";
 import { audienceOf } from "@equine/domain/model/access";
 import type { Audience, Row } from "@equine/domain/model/declaration";
@@ -6,7 +6,7 @@ import { declarationOf, type EntityName, groupsOf, homeOf, mediaOf } from "@equi
 import type { Viewer } from "@equine/domain/team/roles";
 import { dequal } from "dequal";
 
-/** Where a record used to be filed and who used to see it, so that devices which still hold it there can be told. */
+/** The groups that a record has left and those who used to see it, so that devices which still hold it can be told. */
 export interface Past {
   groups: string[];
   audiences: Audience[];
@@ -25,11 +25,15 @@ export function pastAfter(entity: EntityName, past: Past, previous: Row | undefi
   return { groups, audiences: isNew ? [...past.audiences, was] : past.audiences };
 }
 
-/** The server also files a record under each file that it shows, which is how it knows who may read the file. */
+/** On the server each file that a record shows counts as one more group, so that the file's readers can be found. */
 export const indexNamesOf = (entity: EntityName, record: Row | undefined): string[] =>
   record ? unique([...groupsOf(entity, record), ...mediaOf(entity, record)]) : [];
 
-export function placeOf(entity: EntityName, record: Row | undefined): string {
+/**
+ * A full download is sorted by this key: the clinic, the entities that are one group, urgent records, the rest, and
+ * last the deleted ones. Within each, records that share their first group come together.
+ */
+export function downloadOrderOf(entity: EntityName, record: Row | undefined): string {
   if (!record) return "9";
   if (entity === "clinic") return "0";
   const { groups, urgent } = declarationOf(entity);
@@ -41,13 +45,17 @@ const ANYONE = "*";
 const reachOfAudience = ({ everyone, userId, clientId, horseId }: Audience) =>
   everyone || userId ? ANYONE : (clientId ?? horseId);
 
-/** The client or horse through which guests see the record, or once saw it and must hear that it has gone. */
+/**
+ * The id of the client or horse through which guests see the record, or once saw it and must be told that it has gone.
+ * It is `ANYONE` if no single id covers them, and empty if no guest has ever seen it.
+ */
 export function reachOf(entity: EntityName, record: Row | undefined, past: Past): string {
   const audiences = record ? [audienceOf(entity, record), ...past.audiences] : past.audiences;
   const reaches = unique(audiences.flatMap((audience) => reachOfAudience(audience) ?? []));
   return reaches.length > 1 ? ANYONE : (reaches[0] ?? "");
 }
 
+/** The values of `reach` among which a guest's records are found. */
 export const reachesOf = ({ clientId, horseIds }: Viewer): string[] => [
   ANYONE,
   ...(clientId ? [clientId] : []),

@@ -4,27 +4,26 @@ import type { StagedChange } from "@equine/domain/model/staging";
 import type { Stamps } from "@equine/sync/merge";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Database, Tables } from "../database/tables";
-import { sealsFor } from "../transfer/seals";
-import type { ClinicReader } from "./clinicReader";
-import { indexNamesOf, pastAfter, placeOf, reachOf, readPast } from "./filing";
+import type { UnrestrictedReader } from "./unrestrictedReader";
+import { indexNamesOf, pastAfter, downloadOrderOf, reachOf, readPast } from "./filing";
 
 const REWRITTEN = ["version", "data", "size", "stamps", "past", "place", "reach"] as const;
 
 /** Writes the changes, each under the next version after `head`, and returns the new head. */
 export async function storeChanges(
   db: Database,
-  stored: ClinicReader,
+  stored: UnrestrictedReader,
   head: number,
   changes: readonly StagedChange[],
   stamps: ReadonlyMap<string, Stamps>,
 ): Promise<number> {
   const clinic_id = stored.clinicId;
   const rows: Tables["records"][] = [];
-  const filed: Tables["record_groups"][] = [];
-  const unfiled: Tables["record_groups"][] = [];
+  const joined: Tables["record_groups"][] = [];
+  const left: Tables["record_groups"][] = [];
   await stored.prefetch(changes);
 
-  for (const { entity, id, previous, next } of [...changes, ...(await sealsFor(db, stored, changes))]) {
+  for (const { entity, id, previous, next } of changes) {
     const held = await stored.find(entity, id);
     const past = pastAfter(entity, readPast(held?.past), previous, next);
     const data = next ? JSON.stringify(next) : null;
@@ -38,12 +37,12 @@ export async function storeChanges(
       size: data?.length ?? 0,
       stamps: edited ? JSON.stringify(edited) : (held?.stamps ?? null),
       past: past.groups.length + past.audiences.length > 0 ? JSON.stringify(past) : null,
-      place: placeOf(entity, next),
+      place: downloadOrderOf(entity, next),
       reach: reachOf(entity, next, past),
     });
     const [before, after] = [indexNamesOf(entity, previous), indexNamesOf(entity, next)];
-    for (const name of after) if (!before.includes(name)) filed.push({ clinic_id, name, entity, id });
-    for (const name of before) if (!after.includes(name)) unfiled.push({ clinic_id, name, entity, id });
+    for (const name of after) if (!before.includes(name)) joined.push({ clinic_id, name, entity, id });
+    for (const name of before) if (!after.includes(name)) left.push({ clinic_id, name, entity, id });
   }
 
   for (const batch of chunks(rows, ROWS_PER_STATEMENT)) {
@@ -57,9 +56,9 @@ export async function storeChanges(
       )
       .execute();
   }
-  for (const batch of chunks(filed, ROWS_PER_STATEMENT)) await db.insertInto("record_groups").values(batch).execute();
-  for (const shelf of groupBy(unfiled, ({ entity, name }) => keyOf(entity, name)).values()) {
-    for (const batch of chunks(shelf, ROWS_PER_STATEMENT)) {
+  for (const batch of chunks(joined, ROWS_PER_STATEMENT)) await db.insertInto("record_groups").values(batch).execute();
+  for (const fromOneGroup of groupBy(left, ({ entity, name }) => keyOf(entity, name)).values()) {
+    for (const batch of chunks(fromOneGroup, ROWS_PER_STATEMENT)) {
       const { name, entity } = batch[0]!;
       const ids = batch.map(({ id }) => id);
       await db

@@ -19,9 +19,9 @@ export interface Tables {
     version: number;
     /** Changes when the database is restored, which voids every cursor. */
     epoch: string;
-    /** The `SCHEMA_VERSION` under which its records are filed. */
+    /** The `SCHEMA_VERSION` whose declarations gave its records their shape, groups, reach and download order. */
     filed_under: number;
-    /** When what is worked out from today's date goes stale. */
+    /** When the stored values that depend on today's date must next be worked out. */
     refresh_at: string;
     created_by: string;
   };
@@ -50,11 +50,13 @@ export interface Tables {
     /** Null once deleted. The row stays for ever, so a device of any age learns of it. */
     data: string | null;
     size: number;
+    /** As JSON, when each field was last edited. */
     stamps: string | null;
+    /** As JSON, the groups and audiences that the record has had and no longer has. */
     past: string | null;
-    /** The order of a full download: urgent records first, then group by group. */
+    /** The record's download order, from `downloadOrderOf`. */
     place: string;
-    /** Narrows a free user's pull. The declarations still decide. */
+    /** From `reachOf`. It only narrows the rows read for a guest: the declarations still decide what they may see. */
     reach: string;
   };
   record_groups: { clinic_id: string; name: string; entity: string; id: string };

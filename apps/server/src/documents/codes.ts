@@ -3,7 +3,7 @@ import { type ClinicDocument, isFinalised } from "@equine/domain/documents/signi
 import { documentCodeId } from "@equine/domain/documents/verifyCode";
 import type { Stored } from "@equine/domain/model/entities";
 import { sql } from "kysely";
-import { ClinicReader } from "../data/clinicReader";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
 import type { Database } from "../database/tables";
 
 /** The one read that crosses clinics. If a second clinic copies a code from someone's paper, the first keeps it. */
@@ -17,6 +17,11 @@ export async function documentWithCode(db: Database, code: string): Promise<Clin
     .execute();
   const claims = rows.flatMap(({ data }) => (data ? [JSON.parse(data) as Stored<"documentCode">] : []));
   const [first] = sortBy(claims, ({ at }) => at);
-  const document = first && (await new ClinicReader(db, first.clinicId).get("document", first.documentId));
+  const document =
+    first &&
+    (await new UnrestrictedReader(db, first.clinicId, "Whoever holds the code may verify the document").get(
+      "document",
+      first.documentId,
+    ));
   return document && isFinalised(document) && document.verifyCode === code ? document : undefined;
 }

@@ -1,8 +1,8 @@
 import type { ClinicDocument } from "@equine/domain/documents/signing";
 import { verifyUrlOf } from "@equine/domain/documents/verifyCode";
 import { z } from "zod";
-import { ClinicReader } from "../data/clinicReader";
-import { visibleRecord } from "../data/visibleRecord";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
+import { readerFor } from "../data/clinicReader";
 import { describe, idParams, memberOf, type Routes } from "../http/guards";
 import { renderPdf, sendPdfBytes } from "./pdf";
 import { awaitsSeal, paperOf, sealed, storedPdf, verifyAddressOf } from "./sealing";
@@ -17,7 +17,9 @@ const sealAfterCommits: Routes = (app, services) => {
   async function sealEach(clinicId: string, ids: string[]) {
     for (const id of ids) {
       // Read again, since a request for its PDF may have sealed it while it waited here.
-      const document = closing ? undefined : await new ClinicReader(services.db, clinicId).get("document", id);
+      const document = closing
+        ? undefined
+        : await new UnrestrictedReader(services.db, clinicId, "The server seals with no caller").get("document", id);
       if (document) await sealed(services, document);
     }
   }
@@ -74,7 +76,7 @@ export const documentsRoutes: Routes = (app, services) => {
     async (request, reply) => {
       const document = await sealed(
         services,
-        await visibleRecord(services, memberOf(request), "document", request.params.id),
+        await readerFor(services, memberOf(request)).require("document", request.params.id),
       );
       const { pdfVerifyUrl, verifyCode = "", revokedAt } = document;
       const isCurrent = !revokedAt && pdfVerifyUrl === verifyUrlOf(verifyAddressOf(services), verifyCode);

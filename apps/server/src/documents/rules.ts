@@ -4,8 +4,10 @@ import { documentCodeId } from "@equine/domain/documents/verifyCode";
 import type { RuleBook } from "@equine/domain/model/rules";
 import { create } from "@equine/domain/model/writes";
 import { dequal } from "dequal";
+import type { ServerSubject } from "../data/serverSubject";
+import { requireInkedSignature } from "./signaturePicture";
 
-export const documentsServerRules: RuleBook = {
+const documentsServerRules: RuleBook = {
   document: {
     async check(next, previous, { read, clinic }) {
       const holder = next.verifyCode ? await read.get("documentCode", documentCodeId(next.verifyCode)) : undefined;
@@ -21,4 +23,11 @@ export const documentsServerRules: RuleBook = {
       return [create("documentCode", { id, documentId: next.id, horseId: next.horseId, at: now })];
     },
   },
+};
+
+export const documentsSubject: ServerSubject = {
+  async checkOp({ entity, payload }, services, actor) {
+    if (entity === "document") await requireInkedSignature(services, actor, payload);
+  },
+  rules: [documentsServerRules],
 };

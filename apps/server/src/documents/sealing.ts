@@ -7,7 +7,7 @@ import type { Paper } from "@equine/domain/documents/paper";
 import { type ClinicDocument, isFinalised } from "@equine/domain/documents/signing";
 import { newVerifyCode, type VerifyAddress, verifyUrlOf } from "@equine/domain/documents/verifyCode";
 import { type Patch, update } from "@equine/domain/model/writes";
-import { ClinicReader } from "../data/clinicReader";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
 import { changeClinic } from "../data/clinicTransaction";
 import type { Services } from "../services";
 import { documentWithCode } from "./codes";
@@ -26,7 +26,7 @@ export const verifyAddressOf = (services: Services): VerifyAddress => ({
 /** The document as it would be printed today: the same wording and code, with today's address and standing. */
 export async function paperOf(services: Services, document: ClinicDocument): Promise<Paper> {
   const { clinicId, finalisedBy = "", signatureUri } = document;
-  const read = new ClinicReader(services.db, clinicId);
+  const read = new UnrestrictedReader(services.db, clinicId, "A signed document's PDF is the same for everyone");
   const clinic = (await read.get("clinic", clinicId)) ?? refuse("not_found");
   return documentPaper(document, {
     clinic,

@@ -2,11 +2,10 @@
 import { refuse } from "@equine/domain/common/refusal";
 import { LEAST_SPAN } from "@equine/domain/documents/signature";
 import type { Fields } from "@equine/sync/protocol";
-import { ClinicReader } from "../data/clinicReader";
 import type { Actor } from "../data/clinicTransaction";
 import { findMedia, mayReadFile } from "../media/access";
 import type { Services } from "../services";
-import { currentGrant } from "../team/grants";
+import { currentGrant } from "../data/grants";
 
 /** sharp throws when asked to trim a picture with a shorter side. */
 const SMALLEST_TRIMMABLE = 3;
@@ -29,9 +28,7 @@ export async function signaturePicture({ db, files }: Services, clinicId: string
   const media = await findMedia(db, clinicId, uri);
   if (!media?.type.startsWith("image/")) return undefined;
   const signer = (await currentGrant(db, clinicId, signerId))?.viewer;
-  const isTheirs =
-    media.uploaded_by === signerId ||
-    (signer && (await mayReadFile(new ClinicReader(db, clinicId), signer, uri, media)));
+  const isTheirs = media.uploaded_by === signerId || (signer && (await mayReadFile(db, clinicId, signer, uri, media)));
   const file = isTheirs ? await files.get(`${clinicId}/${media.id}`) : undefined;
   return file && inkIn(file);
 }

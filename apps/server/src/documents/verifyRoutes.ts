@@ -5,7 +5,7 @@ import type { Language } from "@equine/domain/language/phrases";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import { limitFailures } from "../accounts/throttle";
-import { ClinicReader } from "../data/clinicReader";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
 import { describe, type Routes } from "../http/guards";
 import { documentWithCode } from "./codes";
 import { renderPdf, sendPdfBytes } from "./pdf";
@@ -68,7 +68,11 @@ export const verifyRoutes: Routes = (app, services) => {
     "/verify/:code",
     { ...verdict, schema: { ...verdict.schema, params } },
     withDocument(async (document, reply) => {
-      const clinic = await new ClinicReader(services.db, document.clinicId).get("clinic", document.clinicId);
+      const clinic = await new UnrestrictedReader(
+        services.db,
+        document.clinicId,
+        "The public page names the issuer",
+      ).get("clinic", document.clinicId);
       return sendPage(reply, verdictPage(document, clinic ?? refuse("not_found")));
     }),
   );

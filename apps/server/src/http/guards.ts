@@ -14,8 +14,8 @@ import { z } from "zod";
 import { findSession, type Session } from "../accounts/sessions";
 import type { Tables } from "../database/tables";
 import type { Services } from "../services";
-import { hasLapsed } from "../sharing/subscriptions";
-import { currentGrant, viewersSince } from "../team/grants";
+import { areWritesSuspended } from "../data/serverSubject";
+import { currentGrant, viewersSince } from "../data/grants";
 
 export type App = FastifyInstance<
   RawServerDefault,
@@ -92,6 +92,7 @@ export function guardRoutes(app: App, services: Services): void {
     const caller = (request.caller = await identify(services, request, access));
     // A DELETE goes through, so that a vet can always take away someone's access.
     const writes = (request.method === "POST" || request.method === "PUT") && !whileLapsed;
-    if (writes && "counter" in caller && (await hasLapsed(services, caller.counter))) refuse("subscription_lapsed");
+    if (writes && "counter" in caller && (await areWritesSuspended(services, caller.counter)))
+      refuse("subscription_lapsed");
   });
 }

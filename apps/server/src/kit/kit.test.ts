@@ -5,7 +5,7 @@ import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { newVet, op } from "../../testing/client";
 import { pdfText } from "../../testing/pdf";
 import { useServer } from "../../testing/useServer";
-import { ClinicReader } from "../data/clinicReader";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
 import { startServiceStandIn } from "./testing/serviceStandIn";
 import { stockedClinic } from "./testing/stockedClinic";
 
@@ -50,7 +50,7 @@ describe("with no service", () => {
 
   test("when two offline phones use the last dose, only the later movement waits", async () => {
     const { vet, horseId, kitItemId } = await stockedClinic(server, { item: { qty: 1 } });
-    const read = new ClinicReader(server.services.db, vet.clinicId);
+    const read = new UnrestrictedReader(server.services.db, vet.clinicId, "A test");
     const offline = (series) =>
       giveMedicines(read, {
         horseIds: [horseId],

@@ -13,26 +13,24 @@ function outcomeOf(answer: Answer): Patch<"prescription"> | undefined {
 }
 
 /** The service is called outside the clinic's lock, so the prescription is read again before its answer is stored. */
-async function settle(services: Services, actor: Actor, sent: Prescription, answer: Answer): Promise<Prescription> {
+async function settle(services: Services, actor: Actor, sent: Prescription, answer: Answer): Promise<void> {
   const outcome = outcomeOf(answer);
-  if (!outcome) return sent;
-  return changeClinic(services, actor, async (transaction) => {
-    const current = async () => (await transaction.read.get("prescription", sent.id)) ?? refuse("not_found");
-    const held = await current();
+  if (!outcome) return;
+  await changeClinic(services, actor, async (transaction) => {
+    const held = (await transaction.read.get("prescription", sent.id)) ?? refuse("not_found");
     // A late "issued" outranks a failure that a parallel attempt stored.
     if (held.status === "sent" || (held.status === "failed" && answer.status === "issued"))
       await transaction.writeTrusted([update("prescription", held, outcome)]);
-    return current();
   });
 }
 
 /** Every attempt names the same prescription, so the service issues it once however often it is sent. */
-export const relay = async (services: Services, actor: Actor, sent: Prescription): Promise<Prescription> =>
+export const relay = async (services: Services, actor: Actor, sent: Prescription): Promise<void> =>
   settle(services, actor, sent, await submit(services.settings, sent));
 
 /** Asks about a prescription that is waiting. No reply changes nothing, since the service may yet issue it. */
-export async function followUp(services: Services, actor: Actor, sent: Prescription): Promise<Prescription> {
+export async function followUp(services: Services, actor: Actor, sent: Prescription): Promise<void> {
   const answer = await enquire(services.settings, sent);
   if (answer.status === "unknown") return relay(services, actor, sent);
-  return answer.status === "silent" ? sent : settle(services, actor, sent, answer);
+  if (answer.status !== "silent") await settle(services, actor, sent, answer);
 }

@@ -13,9 +13,8 @@ import { REPORT_KINDS, reportPaper, reportQuery } from "@equine/domain/kit/repor
 import { label } from "@equine/domain/kit/shapes";
 import { create, patched, update, type Write } from "@equine/domain/model/writes";
 import { z } from "zod";
-import { ClinicReader } from "../data/clinicReader";
 import { changeClinic, type ClinicTransaction } from "../data/clinicTransaction";
-import { visibleRecord } from "../data/visibleRecord";
+import { readerFor } from "../data/clinicReader";
 import { sendPdf } from "../documents/pdf";
 import { describe, idParams, type Member, memberOf, type Routes } from "../http/guards";
 import { followUp, relay } from "./relay";
@@ -58,18 +57,17 @@ async function draftOf(transaction: ClinicTransaction, id: string, body: z.outpu
 
 export const kitRoutes: Routes = (app, services) => {
   const relaysFor = ({ sample }: { sample: boolean }) => Boolean(services.settings.PRESCRIPTION_SERVICE_URL) && !sample;
-  const stationeryFor = async (member: Member) =>
-    stationeryOf(
-      new ClinicReader(services.db, member.clinicId),
-      await visibleRecord(services, member, "clinic", member.clinicId),
-    );
+  const stationeryFor = async (member: Member) => {
+    const read = readerFor(services, member);
+    return stationeryOf(read, await read.clinic());
+  };
 
   app.get(
     "/prescriptions/service",
     { config: { access: KIT_USERS }, schema: about("Whether this clinic's prescriptions go to a service") },
     async (request) => {
       const member = memberOf(request);
-      return { configured: relaysFor(await visibleRecord(services, member, "clinic", member.clinicId)) };
+      return { configured: relaysFor(await readerFor(services, member).clinic()) };
     },
   );
 
@@ -114,7 +112,8 @@ export const kitRoutes: Routes = (app, services) => {
         }
         return current();
       });
-      return prescription.status === "sent" ? relay(services, member, prescription) : prescription;
+      if (prescription.status === "sent") await relay(services, member, prescription);
+      return readerFor(services, member).require("prescription", prescription.id);
     },
   );
 
@@ -123,8 +122,9 @@ export const kitRoutes: Routes = (app, services) => {
     { config: { access: READERS }, schema: { ...about("A prescription, with its latest status"), params: idParams } },
     async (request) => {
       const member = memberOf(request);
-      const prescription = await visibleRecord(services, member, "prescription", request.params.id);
-      return prescription.status === "sent" ? followUp(services, member, prescription) : prescription;
+      const prescription = await readerFor(services, member).require("prescription", request.params.id);
+      if (prescription.status === "sent") await followUp(services, member, prescription);
+      return readerFor(services, member).require("prescription", prescription.id);
     },
   );
 
@@ -133,7 +133,7 @@ export const kitRoutes: Routes = (app, services) => {
     { config: { access: READERS }, schema: { ...about("The three parts to sign by hand"), params: idParams } },
     async (request, reply) => {
       const member = memberOf(request);
-      const prescription = await visibleRecord(services, member, "prescription", request.params.id);
+      const prescription = await readerFor(services, member).require("prescription", request.params.id);
       return sendPdf(reply, prescriptionPaper([prescription], await stationeryFor(member)));
     },
   );
@@ -150,7 +150,7 @@ export const kitRoutes: Routes = (app, services) => {
     },
     async (request, reply) => {
       const member = memberOf(request);
-      const report = await REPORTS[request.params.kind](new ClinicReader(services.db, member.clinicId), request.query);
+      const report = await REPORTS[request.params.kind](readerFor(services, member), request.query);
       return sendPdf(reply, reportPaper(report, await stationeryFor(member), request.query.language));
     },
   );

@@ -4,7 +4,7 @@ import { mayWriteEntity, visibleTo } from "@equine/domain/model/access";
 import { declarationOf, ENTITY_NAMES, mediaOf } from "@equine/domain/model/entities";
 import type { StagedChange } from "@equine/domain/model/staging";
 import type { Viewer } from "@equine/domain/team/roles";
-import type { ClinicReader } from "../data/clinicReader";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
 import type { Database, Tables } from "../database/tables";
 
 export const findMedia = (db: Database, clinicId: string, uri: string): Promise<Tables["media"] | undefined> =>
@@ -16,7 +16,8 @@ export const findMedia = (db: Database, clinicId: string, uri: string): Promise<
     .executeTakeFirst();
 
 /** The entities of the records in which the viewer sees this file; nothing at all if no record shows it. */
-async function seenIn(reader: ClinicReader, viewer: Viewer, uri: string) {
+async function seenIn(db: Database, clinicId: string, viewer: Viewer, uri: string) {
+  const reader = new UnrestrictedReader(db, clinicId, "A file in a hidden record must not pass for an unused one");
   const showing = await reader.showing(uri);
   const seen = showing.filter(({ entity, record }) =>
     mediaOf(entity, visibleTo(viewer, entity, record) ?? {}).includes(uri),
@@ -26,31 +27,33 @@ async function seenIn(reader: ClinicReader, viewer: Viewer, uri: string) {
 
 /** A file is read through a record. Until one shows it, it is its uploader's alone. */
 export async function mayReadFile(
-  reader: ClinicReader,
+  db: Database,
+  clinicId: string,
   viewer: Viewer,
   uri: string,
   media: Tables["media"] | undefined,
 ): Promise<boolean> {
-  const entities = await seenIn(reader, viewer, uri);
+  const entities = await seenIn(db, clinicId, viewer, uri);
   return entities ? entities.length > 0 : !media || media.uploaded_by === viewer.userId;
 }
 
 /** A record often arrives before its file. Only someone who could have written that record may then supply it. */
-export async function mayUpload(reader: ClinicReader, viewer: Viewer, uri: string): Promise<boolean> {
-  const entities = (await seenIn(reader, viewer, uri)) ?? ENTITY_NAMES.filter((entity) => declarationOf(entity).media);
+export async function mayUpload(db: Database, clinicId: string, viewer: Viewer, uri: string): Promise<boolean> {
+  const entities =
+    (await seenIn(db, clinicId, viewer, uri)) ?? ENTITY_NAMES.filter((entity) => declarationOf(entity).media);
   return entities.some((entity) => mayWriteEntity(viewer, entity));
 }
 
 /** Otherwise anyone could read a file by naming it in a record of their own. */
 export async function requireReadableFiles(
   db: Database,
-  reader: ClinicReader,
+  clinicId: string,
   viewer: Viewer,
   { entity, previous, next }: StagedChange,
 ): Promise<void> {
   if (viewer.role === "vet") return;
   const before = mediaOf(entity, previous ?? {});
   for (const uri of mediaOf(entity, next ?? {}).filter((named) => !before.includes(named))) {
-    if (!(await mayReadFile(reader, viewer, uri, await findMedia(db, reader.clinicId, uri)))) refuse("forbidden");
+    if (!(await mayReadFile(db, clinicId, viewer, uri, await findMedia(db, clinicId, uri)))) refuse("forbidden");
   }
 }

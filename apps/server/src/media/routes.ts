@@ -3,7 +3,6 @@ import { newId } from "@equine/domain/common/ids";
 import { refuse } from "@equine/domain/common/refusal";
 import { LARGEST_FILE_MB } from "@equine/sync/protocol";
 import { z } from "zod";
-import { ClinicReader } from "../data/clinicReader";
 import { describe, idParams, memberOf, type Routes } from "../http/guards";
 import { nowOf } from "../services";
 import { findMedia, mayReadFile, mayUpload } from "./access";
@@ -35,7 +34,7 @@ export const mediaRoutes: Routes = (app, services) => {
       const { clinicId, viewer } = memberOf(request);
       const { id = newId() } = request.query;
       const uri = field.MEDIA_PATH + id;
-      if (!(await mayUpload(new ClinicReader(db, clinicId), viewer, uri))) refuse("forbidden");
+      if (!(await mayUpload(db, clinicId, viewer, uri))) refuse("forbidden");
       const upload = await uploadedFile(request, LARGEST_FILE_MB);
       const existing = await findMedia(db, clinicId, uri);
       if (existing) return existing.uploaded_by === viewer.userId ? { uri } : refuse("already_exists");
@@ -75,7 +74,7 @@ export const mediaRoutes: Routes = (app, services) => {
       const { clinicId, viewer } = memberOf(request);
       const uri = field.MEDIA_PATH + request.params.id;
       const media = await findMedia(db, clinicId, uri);
-      if (!media || !(await mayReadFile(new ClinicReader(db, clinicId), viewer, uri, media))) refuse("not_found");
+      if (!media || !(await mayReadFile(db, clinicId, viewer, uri, media))) refuse("not_found");
       const isThumbnail = request.query.size === "thumbnail" && media.type.startsWith("image/");
       const bytes = (await files.get(fileKey(clinicId, media.id, isThumbnail))) ?? refuse("not_found");
       return reply

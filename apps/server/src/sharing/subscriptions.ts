@@ -1,10 +1,10 @@
 // The simulated subscription. It is kept here and not on a device, so that it binds every device and script alike.
 import type { Instant } from "@equine/domain/common/time";
 import { type Plan, purchased, type Term, trialFrom } from "@equine/domain/sharing/subscription/billing";
-import { ClinicReader } from "../data/clinicReader";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
 import type { Database, Tables } from "../database/tables";
 import { nowOf, type Services } from "../services";
-import { viewerOfGrant } from "../team/grants";
+import { viewerOfGrant } from "../data/grants";
 
 declare module "../database/tables" {
   interface Tables {
@@ -37,7 +37,8 @@ export async function hasLapsed(services: Services, { id, created_by }: Tables["
   const now = nowOf(services);
   const term = await termOf(db, created_by);
   if (!term || term.endsAt > now) return false;
-  if ((await new ClinicReader(db, id).get("clinic", id))?.sample) return false;
+  if ((await new UnrestrictedReader(db, id, "Only asks whether the clinic is a sample").get("clinic", id))?.sample)
+    return false;
   const subscribers = await db
     .selectFrom("grants")
     .innerJoin("subscriptions", "subscriptions.user_id", "grants.user_id")

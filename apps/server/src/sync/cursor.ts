@@ -28,6 +28,9 @@ export function readCursor(text: string): Cursor {
   }
 }
 
-/** A cursor ahead of the clinic also gives away a database that was put back by hand. */
+/**
+ * A restore changes the epoch. A database file that was copied back by hand keeps its epoch, and is recognised because
+ * the cursor names a version that the clinic has not reached.
+ */
 export const isFromBeforeRestore = (cursor: Cursor, clinic: Tables["clinics"]): boolean =>
   cursor.epoch !== clinic.epoch || cursor.version > clinic.version;

@@ -10,7 +10,7 @@ import { expect, test } from "vitest";
 import { Caller, newVet, op } from "../../testing/client";
 import { Phone } from "../../testing/phone";
 import { useServer } from "../../testing/useServer";
-import { markRestored } from "./restore";
+import { markRestored } from "../backup/markRestored";
 
 const server = useServer();
 

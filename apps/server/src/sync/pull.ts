@@ -10,8 +10,8 @@ import { reachesOf, readPast } from "../data/filing";
 import type { Database, Tables } from "../database/tables";
 import type { Member } from "../http/guards";
 import { nowOf, type Services } from "../services";
-import { hasLapsed } from "../sharing/subscriptions";
-import { viewersSince } from "../team/grants";
+import { areWritesSuspended } from "../data/serverSubject";
+import { viewersSince } from "../data/grants";
 import { type Cursor, isFromBeforeRestore, readCursor, writeCursor } from "./cursor";
 
 export const MOST_ROWS_PER_PAGE = 5000;
@@ -31,13 +31,16 @@ function candidates(db: Database, clinicId: string, viewers: readonly Viewer[]) 
     db
       .selectFrom("records")
       .where("clinic_id", "=", clinicId)
-      // The concatenation stops SQLite from choosing the entity index and sorting the whole clinic.
+      // SQLite uses no index for an expression, so `|| ''` keeps it from searching by entity and then sorting the clinic.
       .$if(readable.length < ENTITY_NAMES.length, (query) => query.where(sql`entity || ''`, "in", readable))
       .$if(areGuests(viewers), (query) => query.where("reach", "in", unique(viewers.flatMap(reachesOf))))
   );
 }
 
-/** A row as one `Change` in JSON, or nothing if it is no concern of the viewer's. `holders` may have left it on the device. */
+/**
+ * A row as one `Change` in JSON. `holders` are the sets of rights under which the device has pulled. A record that the
+ * viewer cannot see is sent as a removal if one of them could see it, and otherwise not at all.
+ */
 function changeJson(
   { entity, id, data, past }: Candidate,
   viewer: Viewer,
@@ -69,7 +72,7 @@ export async function pull(
   const { db } = services;
   const { clinicId, viewer, grantVersion } = member;
   const clinic = member.counter;
-  // An empty transaction brings up to date what depends on the date.
+  // Some stored values depend on today's date. An empty transaction runs the subjects' steps, which refresh them.
   if (clinic.refresh_at <= nowOf(services)) await changeClinic(services, member, () => Promise.resolve());
 
   const given = since ? readCursor(since) : undefined;
@@ -88,7 +91,7 @@ export async function pull(
   }
 
   const { download } = cursor;
-  // A guest's few rows are quicker found by their reach and then sorted, which the concatenation makes SQLite do.
+  // A guest has few rows, so it is quicker to find them by reach and sort them. `|| ''` rules out the index on `place`.
   const place = areGuests(viewers) ? sql`place || ''` : sql`place`;
   const ordered = download
     ? rows
@@ -126,7 +129,7 @@ export async function pull(
   if (download && more && last)
     cursor.download = { ...download, place: last.place, version: last.version, done: download.done + taken };
   else if (download) [cursor.download, more] = [undefined, cursor.version < clinic.version];
-  // A clinic's writers take turns, so no version below one that has been seen can still be on its way.
+  // The cursor may skip ahead: writers commit in the order of their versions, so no lower one can appear later.
   else cursor.version = Math.max(last?.version ?? 0, more ? 0 : clinic.version);
   if (!more) cursor.heldSince = undefined;
 
@@ -135,7 +138,7 @@ export async function pull(
     more,
     restored: restored || undefined,
     progress: cursor.download && Math.min(cursor.download.done / cursor.download.total, 1),
-    lapsed: (await hasLapsed(services, clinic)) || undefined,
+    lapsed: (await areWritesSuspended(services, clinic)) || undefined,
     viewer,
     serverTime: services.time(),
     schema: SCHEMA_VERSION,

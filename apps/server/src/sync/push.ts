@@ -10,7 +10,6 @@ import { type Merge, mergeFields, stampOf, type Stamps } from "@equine/sync/merg
 import { type Fields, LARGEST_OP, type Op, opSchema, type Verdict } from "@equine/sync/protocol";
 import { type Actor, changeClinic, type ClinicTransaction } from "../data/clinicTransaction";
 import { ROWS_PER_STATEMENT } from "../database/connect";
-import { requireInkedSignature } from "../documents/signaturePicture";
 import type { Services } from "../services";
 import { isFromBeforeRestore, readCursor } from "./cursor";
 
@@ -25,7 +24,10 @@ const conflict = (problems: Problem[]): Ruling => ({
   problems,
 });
 
-/** Database failures are thrown on, to be retried. Anything that the op itself causes must not hold up its batch. */
+/**
+ * Turns an error that the op itself caused into its verdict, so that the rest of the batch goes on. Any other error,
+ * such as a database failure, is thrown again: the whole call then fails, and the device retries it.
+ */
 function rulingOn(error: unknown, report: (error: unknown) => void): Ruling {
   if (error instanceof Refusal) return conflict(error.problems);
   if (!(error instanceof TypeError || error instanceof RangeError)) throw error;
@@ -51,7 +53,7 @@ async function applyOp(transaction: ClinicTransaction, op: KnownOp): Promise<Rul
   let merge: Merge | undefined;
   const reconcile: Reconcile = (current, { id: _, ...values }) => {
     if (op.op === "delete") {
-      // A delete must not take with it an edit that its sender never saw.
+      // A delete is refused if someone edited the record after its sender last saw it, since that edit would be lost.
       const seen = senderFields(entity, visibleTo(transaction.viewer, entity, current) ?? {});
       return was && someOf(changedFields(was, seen)) ? refuse("newer_value_stands") : {};
     }
@@ -78,7 +80,7 @@ export async function push(
   for (const raw of ops) {
     try {
       const op = readOp(raw);
-      if (op.entity === "document") await requireInkedSignature(services, actor, op.payload);
+      for (const subject of services.subjects) await subject.checkOp?.(op, services, actor);
       read.push(op);
     } catch (error) {
       const id = (raw as { id?: unknown } | null)?.id;
@@ -89,7 +91,8 @@ export async function push(
 
   return changeClinic(services, actor, async (transaction) => {
     const { db } = transaction;
-    // The counter has just been raised, which a cursor from before a restore must not hide behind.
+    // A cursor ahead of the clinic's counter shows that the database was restored. Taking the lock raised the counter
+    // by one, so the earlier value is compared: otherwise a cursor that is ahead by exactly one would pass.
     const counter = { ...transaction.counter, version: transaction.counter.version - 1 };
     if (cursor && isFromBeforeRestore(readCursor(cursor), counter)) refuse("server_restored");
 

@@ -22,7 +22,7 @@ const pullReply = z.looseObject({
   more: z.boolean(),
 });
 
-/** Text goes out as it is. Checking thousands of our own rows against the reply's schema would only take time. */
+/** Sends ready-made JSON, which Fastify does not check against the reply's schema. For thousands of rows that is slow. */
 const sendJson = (reply: FastifyReply, json: string) => reply.type("application/json").send(json);
 
 export const syncRoutes: Routes = (app, services) => {

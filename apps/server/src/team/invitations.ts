@@ -8,7 +8,7 @@ import { isFreeRole, mayGrant, type Rights } from "@equine/domain/team/roles";
 import { fingerprint } from "../accounts/secrets";
 import { type Actor, changeClinic } from "../data/clinicTransaction";
 import { nowOf, type Services } from "../services";
-import { currentGrant } from "./grants";
+import { currentGrant } from "../data/grants";
 import { addMember, grantable, setRights } from "./memberships";
 
 const VALID_DAYS = 7;

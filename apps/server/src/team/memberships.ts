@@ -5,10 +5,10 @@ import type { Stored } from "@equine/domain/model/entities";
 import { create, remove, update } from "@equine/domain/model/writes";
 import type { Account, MembershipSummary } from "@equine/domain/team/requests";
 import { mayGrant, type Rights, tidyRights } from "@equine/domain/team/roles";
-import { ClinicReader } from "../data/clinicReader";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
 import type { ClinicTransaction } from "../data/clinicTransaction";
 import type { Database } from "../database/tables";
-import { viewerOfGrant } from "./grants";
+import { viewerOfGrant } from "../data/grants";
 
 type Membership = Stored<"membership">;
 
@@ -21,7 +21,11 @@ export async function membershipsOf(db: Database, userId: string): Promise<Membe
     .execute();
   const found = await Promise.all(
     grants.map(async (grant) => {
-      const clinic = await new ClinicReader(db, grant.clinic_id).get("clinic", grant.clinic_id);
+      const clinic = await new UnrestrictedReader(
+        db,
+        grant.clinic_id,
+        "Lists the names of the caller's own clinics",
+      ).get("clinic", grant.clinic_id);
       const rights = tidyRights(viewerOfGrant(grant));
       return clinic
         ? [{ id: grant.membership_id, clinicId: clinic.id, clinicName: clinic.name, sample: clinic.sample, ...rights }]

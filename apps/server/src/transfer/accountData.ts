@@ -1,7 +1,7 @@
 import type { Row } from "@equine/domain/model/declaration";
 import type { Database } from "../database/tables";
 import { termOf } from "../sharing/subscriptions";
-import { clinicsEverOf } from "../team/grants";
+import { clinicsEverOf } from "../data/grants";
 import { membershipsOf } from "../team/memberships";
 import { holding } from "./scrubbing";
 

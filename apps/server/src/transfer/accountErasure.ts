@@ -5,8 +5,8 @@ import type { Account } from "@equine/domain/team/requests";
 import { KEPT_BY_LAW } from "@equine/domain/transfer/retention";
 import { asServer } from "../data/asServer";
 import type { ClinicTransaction } from "../data/clinicTransaction";
-import { nowOf, type Services } from "../services";
-import { clinicsEverOf } from "../team/grants";
+import type { Services } from "../services";
+import { clinicsEverOf } from "../data/grants";
 import { removeMember } from "../team/memberships";
 import { mentioning, recordErasure, rewrite, scrubAudit } from "./scrubbing";
 
@@ -66,7 +66,7 @@ export async function eraseAccount(services: Services, user: Account): Promise<v
   const emptied = await services.db.transaction().execute(async (db) => {
     const gone: string[] = [];
     for (const clinicId of await clinicsEverOf(db, user.id)) {
-      if (!(await asServer(db, { clinicId, user }, nowOf(services), leaveClinic))) continue;
+      if (!(await asServer(services, db, { clinicId, user }, leaveClinic))) continue;
       await db.deleteFrom("clinics").where("id", "=", clinicId).execute();
       gone.push(clinicId);
     }

@@ -11,7 +11,7 @@ import { ENTITY_NAMES, type EntityName, mediaOf } from "@equine/domain/model/ent
 import type { Viewer } from "@equine/domain/team/roles";
 import { recordSheet } from "@equine/domain/transfer/recordSheet";
 import { workbookParts } from "@equine/domain/transfer/spreadsheet";
-import { ClinicReader } from "../data/clinicReader";
+import type { ClinicReader } from "../data/clinicReader";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Services } from "../services";
 import { type PagesOf, recordsInReach } from "./recordPages";
@@ -153,13 +153,7 @@ export const exportArchive = (services: Services, scope: Export): Readable =>
   });
 
 /** A client as the viewer of their own data: their details and account, and the horses that they own or share. */
-export async function viewerOfClient(
-  { db }: Services,
-  clinicId: string,
-  clientId: string,
-  today: string,
-): Promise<Viewer> {
-  const read = new ClinicReader(db, clinicId);
+export async function viewerOfClient(read: ClinicReader, clientId: string, today: string): Promise<Viewer> {
   const owned = (await read.list("horse")).filter((horse) => horse.clientId === clientId);
   const shares = (await read.list("ownershipShare")).filter(
     (share) => share.clientId === clientId && (share.to ?? today) >= today,

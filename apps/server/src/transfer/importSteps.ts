@@ -30,7 +30,8 @@ export class ImportSteps {
   ) {
     const { counter, user, viewer } = member;
     this.seenVersion = counter.version;
-    if (dryRun) this.rehearsal = new ClinicTransaction(services.db, counter, user, viewer, nowOf(services));
+    if (dryRun)
+      this.rehearsal = new ClinicTransaction(services.db, services.subjects, counter, user, viewer, nowOf(services));
   }
 
   write(batch: readonly PlannedWrite[]): Promise<void> {

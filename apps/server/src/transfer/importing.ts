@@ -1,11 +1,10 @@
 import { chunks, groupBy, sortBy } from "@equine/domain/common/lists";
-import { refuse } from "@equine/domain/common/refusal";
 import { dayOf } from "@equine/domain/common/time";
 import { type ImportPlan, planImport } from "@equine/domain/transfer/importPlan";
 import type { Table } from "@equine/domain/transfer/layout";
 import { describeProblem } from "@equine/domain/transfer/problems";
 import type { ImportReport, SheetChoice } from "@equine/domain/transfer/requests";
-import { ClinicReader } from "../data/clinicReader";
+import { readerFor } from "../data/clinicReader";
 import type { Member } from "../http/guards";
 import { nowOf, type Services } from "../services";
 import { ImportSteps, WRITES_PER_STEP } from "./importSteps";
@@ -44,8 +43,8 @@ export async function importTables(
   { dryRun, choices, limit, onProgress }: ImportOptions,
 ): Promise<ImportReport> {
   const { clinicId } = member;
-  const read = new ClinicReader(services.db, clinicId);
-  const { timeZone } = (await read.get("clinic", clinicId)) ?? refuse("not_found");
+  const read = readerFor(services, member);
+  const { timeZone } = await read.clinic();
   const today = dayOf(nowOf(services), timeZone);
   const { sheets, writes, problems } = await planImport(read, tables, { clinicId, today, choices, pause: giveWay });
 

@@ -7,7 +7,7 @@ import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import { confirmPassword } from "../accounts/passwords";
 import { changeClinic } from "../data/clinicTransaction";
-import { visibleRecord } from "../data/visibleRecord";
+import { readerFor } from "../data/clinicReader";
 import { describe, idParams, memberOf, type Routes, sessionOf } from "../http/guards";
 import { uploadedFile } from "../media/upload";
 import { nowOf } from "../services";
@@ -115,8 +115,8 @@ export const transferRoutes: Routes = (app, services) => {
     },
     async (request, reply) => {
       const member = memberOf(request);
-      const { id, language } = await visibleRecord(services, member, "client", request.params.id);
-      const viewer = await viewerOfClient(services, member.clinicId, id, nowOf(services).slice(0, 10));
+      const { id, language } = await readerFor(services, member).require("client", request.params.id);
+      const viewer = await viewerOfClient(readerFor(services, member), id, nowOf(services).slice(0, 10));
       return sendArchive(request, reply, { language, viewer }, "client");
     },
   );

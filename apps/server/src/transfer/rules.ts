@@ -7,7 +7,8 @@ import type { Stored } from "@equine/domain/model/entities";
 import { booksGroup } from "@equine/domain/model/groups";
 import type { Reader, RuleBook, RuleContext } from "@equine/domain/model/rules";
 import { create, type Patch, remove, update, type Write } from "@equine/domain/model/writes";
-import { type Sealed, sealMatches } from "./seals";
+import type { ServerSubject } from "../data/serverSubject";
+import { type Sealed, sealMatches, sealsFor } from "./seals";
 
 type Invoice = Stored<"invoice">;
 
@@ -75,7 +76,7 @@ async function reinstate(copy: Stored<"invoiceCopy">, context: RuleContext): Pro
   ];
 }
 
-export const transferServerRules: RuleBook = {
+const transferServerRules: RuleBook = {
   invoiceCopy: {
     async check(copy, _, { read, clinic }) {
       const restorations = await read.list("restoration");
@@ -114,3 +115,5 @@ export const transferServerRules: RuleBook = {
     },
   },
 };
+
+export const transferSubject: ServerSubject = { rules: [transferServerRules], storedBeside: sealsFor };

@@ -2,7 +2,7 @@
 import { createPrivateKey, createPublicKey, type JsonWebKey, sign, verify } from "node:crypto";
 import type { Row } from "@equine/domain/model/declaration";
 import type { StagedChange } from "@equine/domain/model/staging";
-import type { ClinicReader } from "../data/clinicReader";
+import type { UnrestrictedReader } from "../data/unrestrictedReader";
 import type { Database } from "../database/tables";
 
 declare module "../database/tables" {
@@ -31,9 +31,9 @@ export const sealMatches = (entity: Sealed, json: string, seal: string, x: strin
 
 /** A fresh seal for each invoice and tax record among these changes. */
 export async function sealsFor(
-  db: Database,
-  stored: ClinicReader,
   changes: readonly StagedChange[],
+  db: Database,
+  stored: UnrestrictedReader,
 ): Promise<StagedChange[]> {
   const sealed = changes.filter(({ entity, next }) => entity in PREFIXES && next);
   if (sealed.length === 0) return [];

@@ -14,7 +14,7 @@ import { MINUTE_MS } from "@equine/domain/common/time";
 import { update, type Write } from "@equine/domain/model/writes";
 import type { Account } from "@equine/domain/team/requests";
 import manifest from "../../../../../package.json" with { type: "json" };
-import { ClinicReader } from "../../data/clinicReader";
+import { UnrestrictedReader } from "../../data/unrestrictedReader";
 import { changeClinic } from "../../data/clinicTransaction";
 import type { Tables } from "../../database/tables";
 import { nowOf, type Services } from "../../services";
@@ -47,7 +47,7 @@ const MOST_FAILURES = 24 * 30;
 
 const retryDelay = (failures: number) => Math.min(2 ** (failures - 1), 60) * MINUTE_MS;
 
-async function queuedEntries(read: ClinicReader): Promise<{ entries: Entry[]; waiting: number }> {
+async function queuedEntries(read: UnrestrictedReader): Promise<{ entries: Entry[]; waiting: number }> {
   const bySerial = sortBy(await read.list("taxRecord", TAX_QUEUE), ({ serial }) => serial);
   const records = sortBy(bySerial, ({ generatedAt }) => Date.parse(generatedAt)).slice(0, MOST_RECORDS_PER_MESSAGE);
   await read.prefetch(records.map(({ invoiceId }) => ({ entity: "invoice", id: invoiceId })));
@@ -70,7 +70,7 @@ function verdictOn(record: TaxRecord, line: LineResult | undefined, wasSentBefor
 async function sendFor(services: Services, agency: Agency, sender: Sender, stop?: AbortSignal): Promise<void> {
   const { db } = services;
   const { clinic_id: clinicId } = sender;
-  const read = new ClinicReader(db, clinicId);
+  const read = new UnrestrictedReader(db, clinicId, "The server sends tax records with no caller");
   const clinic = (await read.get("clinic", clinicId)) ?? refuse("not_found");
   const { entries, waiting } = await queuedEntries(read);
   if (clinic.sample || !entries[0]) return;
@@ -81,7 +81,11 @@ async function sendFor(services: Services, agency: Agency, sender: Sender, stop?
 
   const founder = db.selectFrom("clinics").select("created_by").where("id", "=", clinicId);
   const siblings = await db.selectFrom("clinics").select("id").where("created_by", "=", founder).execute();
-  const clinics = await Promise.all(siblings.map(({ id }) => new ClinicReader(db, id).get("clinic", id)));
+  const clinics = await Promise.all(
+    siblings.map(({ id }) =>
+      new UnrestrictedReader(db, id, "The agency asks whether the founder has several clinics").get("clinic", id),
+    ),
+  );
   const severalTaxpayers = clinics.filter((one) => one && !one.sample).length > 1;
   const producer = { ...agency.producer, version: manifest.version, severalTaxpayers };
   const isLate = sender.failures > 0 || services.time() - Date.parse(entries[0].record.generatedAt) > LATE_MS;

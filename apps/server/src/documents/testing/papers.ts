@@ -1,7 +1,7 @@
 import { compose } from "@equine/domain/documents/composing";
 import { templatesOf } from "@equine/domain/documents/templates";
 import { scribble } from "@equine/domain/sample/documents";
-import { ClinicReader } from "../../data/clinicReader";
+import { UnrestrictedReader } from "../../data/unrestrictedReader";
 
 export const OWNER_SIGNS = {
   status: "signed",
@@ -13,7 +13,7 @@ export const OWNER_SIGNS = {
 
 /** A draft's fields as the app composes them, with every required blank filled. */
 export async function draftFields({ server, clinicId }, horseId, { key = "sedation", language = "es", typed } = {}) {
-  const read = new ClinicReader(server.services.db, clinicId);
+  const read = new UnrestrictedReader(server.services.db, clinicId, "A test");
   const template = (await templatesOf(read)).find((each) => each.key === key);
   const [clinic, horse] = [await read.get("clinic", clinicId), await read.get("horse", horseId)];
   const filled = Object.fromEntries(template.required.map((name) => [name, `Dato de ${name}`]));
@@ -29,5 +29,5 @@ export async function signDocument(vet, horseId, options) {
     ...(draft.signers !== "owner" && { vetSignature: scribble(4) }),
     ...options?.fields,
   });
-  return new ClinicReader(vet.server.services.db, vet.clinicId).get("document", id);
+  return new UnrestrictedReader(vet.server.services.db, vet.clinicId, "A test").get("document", id);
 }

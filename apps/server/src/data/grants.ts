@@ -14,7 +14,7 @@ export async function currentGrant(db: Database, clinicId: string, userId: strin
   return grant && { viewer: viewerOfGrant(grant), version: grant.version, membershipId: grant.membership_id };
 }
 
-/** The user as they have been since that version. */
+/** Every set of rights that the user was given at or after that version of the clinic's counter. */
 export const viewersSince = async (
   db: Database,
   clinicId: string,
@@ -23,7 +23,7 @@ export const viewersSince = async (
 ): Promise<Viewer[]> =>
   (await grantsOf(db, clinicId, userId).where("version", ">=", version).execute()).map(viewerOfGrant);
 
-/** Those that the user has left too. They come in a fixed order, so that two callers who lock them all cannot deadlock. */
+/** The user's clinics, past and present, in a fixed order so that two callers who lock them all cannot deadlock. */
 export async function clinicsEverOf(db: Database, userId: string): Promise<string[]> {
   const grants = db.selectFrom("grants").select("clinic_id").distinct().where("user_id", "=", userId);
   return (await grants.orderBy("clinic_id").execute()).map(({ clinic_id }) => clinic_id);

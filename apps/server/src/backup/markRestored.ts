@@ -1,20 +1,23 @@
 import { newId } from "@equine/domain/common/ids";
-import type { Instant } from "@equine/domain/common/time";
 import { create, update } from "@equine/domain/model/writes";
 import { asServer } from "../data/asServer";
 import type { Database } from "../database/tables";
 import { nowOf, type Services } from "../services";
 import { publicSealKey } from "../transfer/seals";
 
-/** The same, inside a transaction that the caller holds. */
-export async function markClinicsRestored(db: Database, at: Instant): Promise<number> {
+/** Does the work of `markRestored` inside a transaction that the caller holds. */
+export async function markClinicsRestored(
+  services: Pick<Services, "subjects" | "time">,
+  db: Database,
+): Promise<number> {
   const clinics = await db.selectFrom("clinics").select(["id", "created_by"]).orderBy("id").execute();
+  const at = nowOf(services);
   const sealKey = await publicSealKey(db);
   for (const { id, created_by } of clinics) {
     await asServer(
+      services,
       db,
       { clinicId: id, user: { id: created_by, displayName: "—", email: "" } },
-      at,
       async (transaction) => {
         await db.updateTable("clinics").set({ epoch: newId() }).where("id", "=", id).execute();
         await transaction.writeTrusted([
@@ -32,4 +35,4 @@ export async function markClinicsRestored(db: Database, at: Instant): Promise<nu
  * afresh, and no clinic issues an invoice until its vet has confirmed the last number.
  */
 export const markRestored = (services: Services): Promise<number> =>
-  services.db.transaction().execute((db) => markClinicsRestored(db, nowOf(services)));
+  services.db.transaction().execute((db) => markClinicsRestored(services, db));
