@@ -1,14 +1,21 @@
-import { APP, EXPO_ENV, install, launch } from "./tasks.js";
+import { join } from "node:path";
+import { APP, install, launch, ROOT } from "./tasks.js";
 
-const APP_PORT = "8081";
-const { PORT = "3000", EXPO_PUBLIC_SERVER_URL = `http://127.0.0.1:${PORT}` } = process.env;
+const { PORT = "3000", APP_PORT = "5173", EXPO_PUBLIC_SERVER_URL = `http://127.0.0.1:${PORT}` } = process.env;
 
 await install();
-const appOrigins = [`http://localhost:${APP_PORT}`, `http://127.0.0.1:${APP_PORT}`];
+const appOrigins = [`http://127.0.0.1:${APP_PORT}`, `http://localhost:${APP_PORT}`];
+// They are started without npx, which would not pass on the signal that stops them.
+const start = (bin, args, options) => launch(process.execPath, [join(ROOT, "node_modules", bin), ...args], options);
 const children = [
-  launch("npx", ["tsx", "watch", "apps/server/src/main.ts", "serve"], {
+  start("tsx/dist/cli.mjs", ["watch", "--clear-screen=false", "apps/server/src/main.ts", "serve"], {
     env: { PORT, CORS_ORIGINS: appOrigins.join(), PUBLIC_URL: appOrigins[0] },
   }),
-  launch("npx", ["expo", "start", "--port", APP_PORT], { cwd: APP, env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL } }),
+  start("vite/bin/vite.js", ["--host", "127.0.0.1", "--port", APP_PORT, "--strictPort"], {
+    cwd: APP,
+    env: { EXPO_PUBLIC_SERVER_URL },
+  }),
 ];
-for (const child of children) child.on("exit", () => children.forEach((other) => other.kill()));
+const stop = () => children.forEach((child) => child.kill());
+process.on("SIGTERM", stop);
+for (const child of children) child.on("exit", stop);

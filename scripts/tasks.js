@@ -8,7 +8,6 @@ import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 export const APP = join(ROOT, "apps/mobile");
-export const EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 export function launch(command, args, { cwd = ROOT, env } = {}) {
   // On Windows, npm and npx are batch files, which only a shell can start.

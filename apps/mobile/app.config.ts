@@ -16,6 +16,8 @@ const config: ExpoConfig = {
   slug: "equine-clinic",
   scheme: "equineclinic",
   version: "0.1.0",
+  // Vite builds the web app.
+  platforms: ["ios", "android"],
   icon: "./assets/icon.png",
   userInterfaceStyle: "light",
   ios: {
@@ -41,7 +43,6 @@ const config: ExpoConfig = {
     // expo-sensors asks for it for the pedometer, which the app does not use.
     blockedPermissions: ["android.permission.ACTIVITY_RECOGNITION"],
   },
-  web: { output: "single", bundler: "metro" },
   locales: { es: "./assets/permissions/es.json", en: "./assets/permissions/en.json" },
   plugins: [
     ["expo-splash-screen", { image: "./assets/icon-foreground.png", imageWidth: 220, backgroundColor: ROSE }],

@@ -7,7 +7,6 @@ const config = getDefaultConfig(__dirname);
 config.transformer.babelTransformerPath = require.resolve("react-native-svg-transformer/expo");
 config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== "svg");
 config.resolver.sourceExts.push("svg");
-config.resolver.assetExts.push("wasm");
 
 // zod ships its messages in fifty languages. Ours come from the vocabulary, so they would only slow the start.
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -1,55 +1,58 @@
-// The released web app. Metro builds for phones and for development, but on the web it loads all the code that any
-// two screens share before the first screen.
-import { readdirSync, readFileSync } from "node:fs";
-import { basename, join } from "node:path";
+// Builds the web app, and serves it for `npm run dev`. Metro builds for phones only, because on the web it loads all
+// the code that any two screens share before the first screen.
 import { fileURLToPath } from "node:url";
+import react from "@vitejs/plugin-react";
 import tailwind from "tailwindcss";
 import { defineConfig, normalizePath } from "vite";
-import { drawings, iconsUsedIn, worklets } from "./vite.plugins.mjs";
+import { drawings, expoGlobalTypes, iconsUsedIn, worklets } from "./vite.plugins.mjs";
 
 const root = normalizePath(fileURLToPath(new URL(".", import.meta.url)));
-const EXTENSIONS = [".tsx", ".ts", ".mjs", ".js"];
 
-const SCREENS = `${root}components/screens`;
-/** The rows that the subjects add to Today. */
-const attentionRows = readdirSync(SCREENS, { recursive: true })
-  .filter((file) => basename(file) === "feature.ts")
-  .flatMap((file) => {
-    const [, path] = /attention:[^"]*"([^"]+)"/.exec(readFileSync(join(SCREENS, file), "utf8")) ?? [];
-    return path ? normalizePath(join(SCREENS, file, "..", `${path}.tsx`)) : [];
-  });
-const isFirstScreen = (path) => /\/(Welcome|Today)Screen\.tsx$/.test(path) || attentionRows.includes(path);
+const EXTENSIONS = [".tsx", ".ts", ".mjs", ".js"];
+const extensions = [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, ".json"];
+
+/** React Native's libraries ship JSX in .js files. */
+const moduleTypes = { ".js": "jsx" };
+
+/** The first screens, and the rows that the subjects add to Today. ESLint checks that those files are named so. */
+const FIRST_SCREENS = /(\/WelcomeScreen|\/TodayScreen|Attention)\.tsx$/;
 
 // Few files, since a browser stores them for offline use one after another. Each takes what it imports with it.
 const groups = [
   { name: "start", tags: ["$initial"] },
-  { name: "today", test: (id) => isFirstScreen(normalizePath(id)) },
+  { name: "today", test: (id) => FIRST_SCREENS.test(normalizePath(id)) },
   { name: "screens", test: (id) => normalizePath(id).startsWith(root) },
 ];
 
-export default defineConfig({
-  logLevel: "error",
-  plugins: [drawings, iconsUsedIn(root, ["app", "components", "constants", "hooks", "utils"]), worklets],
-  resolve: {
-    extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, ".json"],
-    alias: [
-      { find: /^@\//, replacement: root },
-      { find: "react-native", replacement: "react-native-web" },
-      { find: /\.wasm$/, replacement: ".wasm?url" },
+export default defineConfig(({ command }) => {
+  const isDev = command === "serve";
+  // The released app has no server address, so it talks to the server that serves it.
+  const server = isDev && { EXPO_PUBLIC_SERVER_URL: process.env.EXPO_PUBLIC_SERVER_URL };
+  return {
+    logLevel: isDev ? "info" : "error",
+    clearScreen: false,
+    plugins: [
+      react({ jsxImportSource: "nativewind" }),
+      drawings,
+      expoGlobalTypes,
+      worklets,
+      iconsUsedIn(root, ["app", "components", "constants", "hooks", "utils"]),
     ],
-  },
-  // With no server address, the web app talks to the server that serves it.
-  define: { __DEV__: false, global: "globalThis", "process.env": { EXPO_OS: "web" } },
-  oxc: { jsx: { runtime: "automatic", importSource: "nativewind" } },
-  css: { postcss: { plugins: [tailwind(`${root}tailwind.config.js`)] } },
-  build: {
-    assetsInlineLimit: 0,
-    reportCompressedSize: false,
-    rolldownOptions: {
-      // React Native's libraries ship JSX in .js files, and Expo's import types as if they were values.
-      moduleTypes: { ".js": "jsx" },
-      shimMissingExports: true,
-      output: { codeSplitting: { groups } },
+    resolve: {
+      extensions,
+      alias: [
+        { find: /^@\//, replacement: root },
+        { find: "react-native", replacement: "react-native-web" },
+      ],
     },
-  },
+    define: { __DEV__: isDev, global: "globalThis", "process.env": { EXPO_OS: "web", ...server } },
+    css: { postcss: { plugins: [tailwind(`${root}tailwind.config.js`)] } },
+    // The development server bundles the libraries apart from the app, so it needs the same settings again.
+    optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions }, plugins: [expoGlobalTypes] } },
+    build: {
+      assetsInlineLimit: 0,
+      reportCompressedSize: false,
+      rolldownOptions: { moduleTypes, output: { codeSplitting: { groups } } },
+    },
+  };
 });

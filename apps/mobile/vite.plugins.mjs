@@ -3,6 +3,7 @@ import { basename, join } from "node:path";
 import { transformAsync } from "@babel/core";
 import { transform as svgToJsx } from "@svgr/core";
 import subsetFont from "subset-font";
+import { transformWithOxc } from "vite";
 
 /** Reanimated learns from this transform which values an animated style depends on. */
 export const worklets = {
@@ -22,9 +23,18 @@ export const drawings = {
     filter: { id: /\.svg$/ },
     async handler(path) {
       const options = { native: true, plugins: ["@svgr/plugin-jsx"] };
-      return { code: await svgToJsx(readFileSync(path, "utf8"), options), moduleType: "jsx" };
+      const jsx = await svgToJsx(readFileSync(path, "utf8"), options);
+      const { code } = await transformWithOxc(jsx, path, { lang: "jsx", jsx: { importSource: "nativewind" } });
+      return { code, moduleType: "js" };
     },
   },
+};
+
+/** This file of Expo's holds only types, but imports four of them as if they were values, which fails the build. */
+export const expoGlobalTypes = {
+  name: "expo-global-types",
+  enforce: "pre",
+  load: { filter: { id: /expo-modules-core\/src\/ts-declarations\/global\.ts$/ }, handler: () => "export {};" },
 };
 
 /** Cuts the seven thousand icons, and their font, down to those whose name stands whole and in quotes in the source. */
@@ -35,6 +45,7 @@ export function iconsUsedIn(root, folders) {
   const quoted = new Set(source.join().match(/(?<=")[a-z0-9-]+(?=")/g));
   return {
     name: "icons",
+    apply: "build",
     enforce: "pre",
     load: {
       filter: { id: /MaterialCommunityIcons\.(json|ttf)$/ },

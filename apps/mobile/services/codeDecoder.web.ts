@@ -1,4 +1,4 @@
-import decoderUrl from "zxing-wasm/reader/zxing_reader.wasm";
+import decoderUrl from "zxing-wasm/reader/zxing_reader.wasm?url";
 import type * as phone from "./codeDecoder";
 
 const OVERRIDES = { locateFile: () => decoderUrl };

@@ -1,4 +1,4 @@
-declare module "*.wasm" {
+declare module "*.wasm?url" {
   const url: string;
   export default url;
 }
