@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
-import { APP, install, ROOT, run, whenStale } from "./tasks.js";
+import { APP, compileSqlite, ROOT, run, unpack, whenStale } from "./tasks.js";
 
 const WEB = join(ROOT, "dist/web");
 
@@ -54,9 +54,8 @@ async function bundleWebApp() {
   }
 }
 
-/** Installs, then builds whatever is stale. */
-export async function buildAll() {
-  await install();
+/** Bundles the server and the web app, where their sources have changed. */
+export async function bundleAll() {
   const shared = ["packages", "package-lock.json", "package.json", "scripts/builders.js"];
   await whenStale(
     { title: "Building the server", stamp: "dist/.server-built", inputs: ["apps/server", ...shared] },
@@ -66,4 +65,10 @@ export async function buildAll() {
     { title: "Building the web app", stamp: "dist/.web-built", inputs: ["apps/mobile", ...shared] },
     bundleWebApp,
   );
+}
+
+/** Installs, then builds whatever is stale. */
+export async function buildAll() {
+  await unpack();
+  await Promise.all([compileSqlite(), bundleAll()]);
 }

@@ -1,9 +1,10 @@
 import { join } from "node:path";
-import { APP, install, launch, ROOT } from "./tasks.js";
+import { APP, compileSqlite, launch, ROOT, unpack } from "./tasks.js";
 
 const { PORT = "3000", APP_PORT = "5173", EXPO_PUBLIC_SERVER_URL = `http://127.0.0.1:${PORT}` } = process.env;
 
-await install();
+await unpack();
+await compileSqlite();
 const appOrigins = [`http://127.0.0.1:${APP_PORT}`, `http://localhost:${APP_PORT}`];
 // They are started without npx, which would not pass on the signal that stops them.
 const start = (bin, args, options) => launch(process.execPath, [join(ROOT, "node_modules", bin), ...args], options);

@@ -9,5 +9,5 @@ const { INIT_CWD = ROOT, npm_command: command } = process.env;
 const isInCheckout = (realpathSync(INIT_CWD) + sep).startsWith(ROOT);
 
 if (!isInCheckout || command === "pack" || command === "publish") await buildAll();
-// Otherwise the next build would install again, and compile SQLite a second time.
+// Otherwise the next build would install again.
 else if (["ci", "install"].includes(command) && existsSync(join(ROOT, "node_modules/esbuild"))) await noteInstalled();
