@@ -1,3 +1,4 @@
+import { readdirSync } from "node:fs";
 import js from "@eslint/js";
 import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
@@ -5,11 +6,11 @@ import typescript from "typescript-eslint";
 
 const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**"];
 
-const forbidImports = (files, message, group, more = {}) => ({
+const forbidImports = (files, message, group, more = {}, patterns = []) => ({
   files,
   ignores: TESTS,
   rules: {
-    "no-restricted-imports": ["error", { patterns: [{ group: [...group, "**/testing/**"], message }] }],
+    "no-restricted-imports": ["error", { patterns: [{ group: [...group, "**/testing/**"], message }, ...patterns] }],
     ...more,
   },
 });
@@ -17,6 +18,38 @@ const forbidImports = (files, message, group, more = {}) => ({
 const APPS = ["**/apps/**", "@equine/server", "@equine/server/*", "@equine/mobile", "@equine/mobile/*"];
 const PLATFORMS = ["react", "react-*", "expo", "expo-*", "node:*"];
 const NO_CLOCK = "Rules have no clock: they are told the time.";
+
+/** The folders of packages/domain, lowest first. Each imports only those before it. docs/architecture.md draws this. */
+const DOMAIN_ORDER = [
+  ...["common", "language", "model"],
+  ...["paper", "team", "clinic", "directory"],
+  ...["schedule", "billing", "kit", "records", "reproduction", "documents"],
+  ...["history", "visits", "sharing", "transfer"],
+  ...["registry", "engine", "describing", "sample"],
+];
+for (const folder of readdirSync(new URL("packages/domain/src", import.meta.url))) {
+  if (!DOMAIN_ORDER.includes(folder)) throw new Error(`Give packages/domain/src/${folder} its place in DOMAIN_ORDER.`);
+}
+
+const domainFolder = (folder, level) =>
+  forbidImports(
+    [`packages/domain/src/${folder}/**`],
+    "Imports run apps → sync → domain, and rules do no I/O.",
+    [...APPS, ...PLATFORMS, "@equine/*", "**/sync/src/**"],
+    {
+      "no-restricted-syntax": [
+        "error",
+        { selector: "MemberExpression[object.name='Date'][property.name='now']", message: NO_CLOCK },
+        { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: NO_CLOCK },
+      ],
+    },
+    DOMAIN_ORDER.slice(level + 1).map((higher) => ({
+      regex: `^(\\.\\./)+${higher}/`,
+      message: `${higher} stands above ${folder}. Move what both need down, or call this from above.`,
+    })),
+  );
+
+const SERVER = ["**/server/**", "@equine/server/*"];
 
 export default typescript.config(
   { ignores: ["dist", "data", "test-results", "**/.expo", "apps/mobile/{ios,android}"] },
@@ -26,6 +59,8 @@ export default typescript.config(
     languageOptions: { globals: { ...globals.node, ...globals.browser, ...globals.jest } },
     rules: {
       eqeqeq: "error",
+      // The registries fill in the kernel's empty interfaces.
+      "@typescript-eslint/no-empty-object-type": ["error", { allowInterfaces: "always" }],
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", varsIgnorePattern: "^_" }],
     },
   },
@@ -38,18 +73,7 @@ export default typescript.config(
     plugins: { "react-hooks": reactHooks },
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
   },
-  forbidImports(
-    ["packages/domain/**"],
-    "Imports run apps → sync → domain, and rules do no I/O.",
-    [...APPS, ...PLATFORMS, "@equine/sync/*", "**/sync/src/**"],
-    {
-      "no-restricted-syntax": [
-        "error",
-        { selector: "MemberExpression[object.name='Date'][property.name='now']", message: NO_CLOCK },
-        { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: NO_CLOCK },
-      ],
-    },
-  ),
+  ...DOMAIN_ORDER.map(domainFolder),
   forbidImports(["packages/sync/**"], "Imports run apps → sync → domain, and sync runs on any platform.", [
     ...APPS,
     ...PLATFORMS,
@@ -67,14 +91,20 @@ export default typescript.config(
         {
           patterns: [
             "^\\.\\./(?!(data|database|sync)/|http/guards$|services$)",
-            "^@equine/(?!sync/|domain/((common|model|language|engine|registry)/|team/(roles|requests)$))",
+            "^@equine/(?!sync/|domain/((common|model|language|engine|registry|describing)/|team/requests$))",
           ].map((regex) => ({ regex, message: "data and sync name no subject. Declare a step of ServerSubject." })),
         },
       ],
     },
   },
-  forbidImports(["apps/mobile/**"], "The apps share code only through the packages.", [
-    "**/server/**",
-    "@equine/server/*",
+  forbidImports(["apps/mobile/**"], "The apps share code only through the packages.", SERVER),
+  forbidImports(["apps/mobile/components/**"], "The shell knows the components, and they do not know it.", [
+    ...SERVER,
+    "@/app/*",
   ]),
+  forbidImports(
+    ["apps/mobile/components/commons/**"],
+    "A shared component knows no subject's screens, nor the shell.",
+    [...SERVER, "@/app/*", "**/screens/**"],
+  ),
 );

@@ -2,8 +2,8 @@
 import { randomUUID } from "node:crypto";
 import { bankDayAfter } from "@equine/domain/billing/sepa/batches";
 import { LANGUAGES, say } from "@equine/domain/language/phrases";
-import { vocabulary } from "@equine/domain/language/vocabulary";
-import { FREE_ROLES } from "@equine/domain/team/roles";
+import { FREE_ROLES } from "@equine/domain/model/roles";
+import { vocabulary } from "@equine/domain/registry/vocabulary";
 import { newVet, PASSWORD, signUp } from "../apps/server/testing/client";
 import { SECTIONS, STAGES } from "./support/declarations";
 import { expect, test } from "./support/fixtures";

@@ -1,5 +1,5 @@
 import { fileURLToPath } from "node:url";
-import { labelOf } from "@equine/domain/kit/label";
+import { labelOf } from "@equine/domain/kit/products/label";
 import { strFromU8, unzipSync } from "fflate";
 import { startServiceStandIn } from "../apps/server/src/kit/testing/serviceStandIn";
 import { stockedClinic } from "../apps/server/src/kit/testing/stockedClinic";

@@ -10,7 +10,7 @@ export function serverBundle() {
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8"));
   return {
     absWorkingDir: ROOT,
-    entryPoints: { main: "apps/server/src/main.ts", "chunks/pdfWorker": "apps/server/src/documents/pdfWorker.js" },
+    entryPoints: { main: "apps/server/src/main.ts", "chunks/pdfWorker": "apps/server/src/paper/pdfWorker.js" },
     outdir: "dist",
     chunkNames: "chunks/[name]-[hash]",
     bundle: true,

@@ -1,7 +1,7 @@
 // Every screen that the app declares, with the records that open it.
 import { monthOf } from "@equine/domain/common/time";
 import { REPORT_KINDS } from "@equine/domain/kit/reports/report";
-import { EXAM_KINDS } from "@equine/domain/records/examLists";
+import { EXAM_KINDS } from "@equine/domain/records/examinations/examLists";
 import { EVENT_KINDS } from "@equine/domain/reproduction/details";
 import { FEATURES, ROUTES, SECTIONS } from "./declarations";
 

@@ -1,4 +1,4 @@
-import { workbookOf, XLSX_TYPE } from "@equine/domain/transfer/spreadsheet";
+import { workbookOf, XLSX_TYPE } from "@equine/domain/paper/spreadsheet";
 import { CLINIC } from "../../apps/server/testing/client";
 import { expect } from "../support/fixtures";
 import { ASSISTANT, OWNER, SHEETS, VET } from "./practice";

@@ -1,5 +1,5 @@
-import type { Period } from "@equine/domain/billing/books";
-import type { ChainReport } from "@equine/domain/billing/verification";
+import type { Period } from "@equine/domain/billing/books/books";
+import type { ChainReport } from "@equine/domain/billing/invoices/verification";
 import type { Language } from "@equine/domain/language/phrases";
 import { type Caller, send } from "./http";
 

@@ -1,6 +1,6 @@
 import type { Language } from "@equine/domain/language/phrases";
+import type { Rights } from "@equine/domain/model/roles";
 import type { MembershipSummary, NewInvitation, OpenInvitation } from "@equine/domain/team/requests";
-import type { Rights } from "@equine/domain/team/roles";
 import { type Caller, send } from "./http";
 
 export const clinicCalls = {

@@ -1,4 +1,4 @@
-import type { Prescription } from "@equine/domain/kit/prescriptions";
+import type { Prescription } from "@equine/domain/kit/prescriptions/prescriptions";
 import { type Caller, send } from "./http";
 
 export const prescriptionCalls = {

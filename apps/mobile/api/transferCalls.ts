@@ -1,5 +1,5 @@
 import type { ImportReport, SheetChoice } from "@equine/domain/transfer/requests";
-import { addressOf, formPartOf } from "@/services/localFiles";
+import { addressOf, formPartOf } from "@/services/files/localFiles";
 import { type Caller, send } from "./http";
 
 export interface PickedFile {

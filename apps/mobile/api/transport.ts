@@ -1,7 +1,7 @@
 import { MEDIA_PATH } from "@equine/domain/common/fields";
 import type { Verdict } from "@equine/sync/protocol";
 import type { Transport } from "@equine/sync/transport";
-import { addressOf, formPartOf } from "@/services/localFiles";
+import { addressOf, formPartOf } from "@/services/files/localFiles";
 import { type Caller, respond, send } from "./http";
 
 const PATIENT = { timeout: 120_000 };

@@ -12,10 +12,12 @@ import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Toasts } from "@/components/commons/Toasts";
+import { FeaturesContext } from "@/context/features";
 import { useSession } from "@/context/session";
 import { useLanguage, useTexts } from "@/hooks/useWords";
 import { installOfflineShell } from "@/services/offlineShell";
 import { resumeSession } from "@/services/signIn";
+import { FEATURES } from "./features";
 import { RootNavigator } from "./RootNavigator";
 
 const FONT_FILES = {
@@ -56,7 +58,13 @@ export const App = () => {
   return (
     <SafeAreaProvider>
       <StatusBar style="dark" />
-      {isBroken ? <EmptyState hint={t("broken")} /> : <RootNavigator />}
+      {isBroken ? (
+        <EmptyState hint={t("broken")} />
+      ) : (
+        <FeaturesContext value={FEATURES}>
+          <RootNavigator />
+        </FeaturesContext>
+      )}
       <Toasts />
     </SafeAreaProvider>
   );

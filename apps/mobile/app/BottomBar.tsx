@@ -1,8 +1,8 @@
 import { say } from "@equine/domain/language/phrases";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Tappable } from "@/components/commons/controls/Tappable";
 import { Icon } from "@/components/commons/Icon";
-import { Tappable } from "@/components/commons/Tappable";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";

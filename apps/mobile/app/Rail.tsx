@@ -1,12 +1,12 @@
 import { say } from "@equine/domain/language/phrases";
 import { ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { Tappable } from "@/components/commons/controls/Tappable";
 import { Icon } from "@/components/commons/Icon";
-import { Tappable } from "@/components/commons/Tappable";
+import { ClinicSwitch } from "@/components/commons/status/ClinicSwitch";
+import { SyncBadge } from "@/components/commons/status/SyncBadge";
 import { Text } from "@/components/commons/Text";
-import { ClinicSwitch } from "@/components/screens/clinic/ClinicSwitch";
-import { QuickActions } from "@/components/screens/schedule/QuickActions";
-import { SyncBadge } from "@/components/screens/sync/SyncBadge";
+import { QuickActions } from "@/components/screens/schedule/today/QuickActions";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useLanguage } from "@/hooks/useWords";

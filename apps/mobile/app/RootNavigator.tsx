@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactNode, useContext, useEffect, useState } from "react";
-import { SheetHost } from "@/components/commons/Sheet";
+import { SheetHost } from "@/components/commons/layout/Sheet";
 import { Slot } from "@/components/commons/Slot";
 import { COLOURS } from "@/constants/theme";
 import { ClinicContext, useActiveClinic } from "@/context/clinic";

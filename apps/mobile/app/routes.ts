@@ -1,22 +1,28 @@
-import { kitRoutes } from "@/components/screens/kit/routes";
-import { documentsRoutes } from "@/components/screens/documents/routes";
-import { reproductionRoutes } from "@/components/screens/reproduction/routes";
-import { sharingRoutes } from "@/components/screens/sharing/routes";
-import { transferRoutes } from "@/components/screens/transfer/routes";
-import { accountRoutes, entryRoutes, openRoutes } from "@/components/screens/account/routes";
+import { accountRoutes, entryRoutes, openRoutes } from "@/components/screens/accounts/routes";
 import { billingRoutes } from "@/components/screens/billing/routes";
 import { clinicSettingsRoutes, startRoutes, waitingRoutes } from "@/components/screens/clinic/routes";
+import { directoryRoutes } from "@/components/screens/directory/routes";
+import { documentsRoutes } from "@/components/screens/documents/routes";
+import { historyRoutes } from "@/components/screens/history/routes";
+import { kitRoutes } from "@/components/screens/kit/routes";
 import { recordsRoutes } from "@/components/screens/records/routes";
+import { reproductionRoutes } from "@/components/screens/reproduction/routes";
 import { scheduleRoutes } from "@/components/screens/schedule/routes";
+import { sharingRoutes } from "@/components/screens/sharing/routes";
 import { syncRoutes } from "@/components/screens/sync/routes";
 import { teamRoutes } from "@/components/screens/team/routes";
+import { transferRoutes } from "@/components/screens/transfer/routes";
+import { visitsRoutes } from "@/components/screens/visits/routes";
 
 /** The screens that need an open clinic. */
 const clinicRoutes = {
   ...clinicSettingsRoutes,
   ...teamRoutes,
   ...syncRoutes,
+  ...historyRoutes,
+  ...directoryRoutes,
   ...recordsRoutes,
+  ...visitsRoutes,
   ...scheduleRoutes,
   ...billingRoutes,
   ...kitRoutes,

@@ -1,4 +1,4 @@
-import type { Viewer } from "@equine/domain/team/roles";
+import type { Viewer } from "@equine/domain/model/roles";
 import { kitSections } from "@/components/screens/kit/section";
 import { reproductionSections } from "@/components/screens/reproduction/section";
 import { sharingSections } from "@/components/screens/sharing/section";
@@ -15,7 +15,7 @@ export const SECTIONS = {
     "calendar-today",
     route(
       "today",
-      async () => (await import("@/components/screens/schedule/TodayScreen")).TodayScreen,
+      async () => (await import("@/components/screens/schedule/today/TodayScreen")).TodayScreen,
       holdersOf("schedule", "records", "prescribing", "breeding"),
     ),
   ),
@@ -25,7 +25,7 @@ export const SECTIONS = {
     "horse-variant",
     route(
       "horses",
-      async () => (await import("@/components/screens/records/DirectoryScreen")).DirectoryScreen,
+      async () => (await import("@/components/screens/directory/DirectoryScreen")).DirectoryScreen,
       inTheClinic,
     ),
   ),

@@ -1,6 +1,6 @@
 import { type Problem, refuse } from "@equine/domain/common/refusal";
 import type { Stored } from "@equine/domain/model/entities";
-import type { Viewer } from "@equine/domain/team/roles";
+import type { Viewer } from "@equine/domain/model/roles";
 import type { ClinicStore } from "@equine/sync/clinicStore";
 import type { Transport } from "@equine/sync/transport";
 import { create } from "zustand";

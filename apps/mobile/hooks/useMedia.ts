@@ -2,7 +2,7 @@ import { newId } from "@equine/domain/common/ids";
 import { readFile } from "@equine/sync/files";
 import { useEffect, useState } from "react";
 import { useClinic } from "@/context/clinic";
-import { addressOf, type LocalAddress } from "@/services/localFiles";
+import { addressOf, type LocalAddress } from "@/services/files/localFiles";
 
 const RETRY_MS = 10_000;
 

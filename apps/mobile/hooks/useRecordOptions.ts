@@ -1,9 +1,9 @@
 import { byId, sortBy } from "@equine/domain/common/lists";
 import { fold } from "@equine/domain/common/search";
+import { mayWriteEntity } from "@equine/domain/engine/access";
 import { dotted } from "@equine/domain/language/formats";
-import { mayWriteEntity } from "@equine/domain/model/access";
 import { create } from "@equine/domain/model/writes";
-import type { PickerSheetProps } from "@/components/commons/PickerSheet";
+import type { PickerSheetProps } from "@/components/commons/lists/PickerSheet";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "./useRecords";
 import { useWords } from "./useWords";

@@ -1,16 +1,10 @@
 import type { Problem } from "@equine/domain/common/refusal";
+import { explain, explainWithField } from "@equine/domain/describing/problems";
 import { formats } from "@equine/domain/language/formats";
 import type { Language } from "@equine/domain/language/phrases";
-import type { FieldName, ListedValue } from "@equine/domain/language/vocabulary";
-import {
-  explain,
-  explainWithField,
-  type Texts,
-  type Translate,
-  translator,
-  wordFor,
-} from "@equine/domain/language/wording";
+import { type Texts, type Translate, translator } from "@equine/domain/language/wording";
 import type { EntityName } from "@equine/domain/model/entities";
+import { type FieldName, type ListedValue, wordFor } from "@equine/domain/registry/vocabulary";
 import { useMemo } from "react";
 import { usePreferences } from "@/context/preferences";
 

@@ -1,6 +1,6 @@
 import { type Problem, Refusal } from "@equine/domain/common/refusal";
+import { tidyRights } from "@equine/domain/model/roles";
 import type { MembershipSummary } from "@equine/domain/team/requests";
-import { tidyRights } from "@equine/domain/team/roles";
 import { ClinicStore } from "@equine/sync/clinicStore";
 import { CLOCK_TOLERANCE_MS } from "@equine/sync/clock";
 import { sendUploads } from "@equine/sync/files";

@@ -3,8 +3,8 @@ import { whenTokenIsRefused } from "@/api/http";
 import { usePreferences } from "@/context/preferences";
 import { useSession } from "@/context/session";
 import { closeClinics, openClinics } from "./clinics";
-import { eraseCopies } from "./localFiles";
-import { keepRemindersOf } from "./reminders";
+import { eraseCopies } from "./files/localFiles";
+import { keepRemindersOf } from "./reminders/reminders";
 import { tokenVault } from "./tokenVault";
 
 /** Clears what the system holds for the other clinics. A failure must not keep the user signed in. */

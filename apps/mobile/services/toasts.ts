@@ -1,5 +1,5 @@
 import type { Problem } from "@equine/domain/common/refusal";
-import { explainWithField } from "@equine/domain/language/wording";
+import { explainWithField } from "@equine/domain/describing/problems";
 import Toast from "react-native-toast-message";
 import { usePreferences } from "@/context/preferences";
 

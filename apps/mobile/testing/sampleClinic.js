@@ -1,6 +1,6 @@
 import { dayOf } from "@equine/domain/common/time";
-import { applyTrusted } from "@equine/domain/model/apply";
-import { SCHEMA_VERSION } from "@equine/domain/model/entities";
+import { applyTrusted } from "@equine/domain/engine/apply";
+import { SCHEMA_VERSION } from "@equine/domain/registry/entities";
 import { sampleSteps, SMALL_SAMPLE } from "@equine/domain/sample/sampleClinic";
 import { starterCatalog } from "@equine/domain/clinic/starterCatalog";
 import { Practice } from "../../../packages/domain/testing/practice";

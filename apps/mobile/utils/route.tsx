@@ -1,4 +1,4 @@
-import type { Viewer } from "@equine/domain/team/roles";
+import type { Viewer } from "@equine/domain/model/roles";
 import { type ComponentType, useEffect, useState } from "react";
 
 export interface LazyScreen<Props> {

@@ -1,7 +1,7 @@
 // Generated from the entity declarations and the API's own description, so a new entity or route is tested as it is added.
 import { randomUUID } from "node:crypto";
-import { declarationOf, ENTITY_NAMES, groupsOf } from "@equine/domain/model/entities";
-import { FREE_ROLES, PERMISSIONS } from "@equine/domain/team/roles";
+import { FREE_ROLES, PERMISSIONS } from "@equine/domain/model/roles";
+import { declarationOf, ENTITY_NAMES, groupsOf } from "@equine/domain/registry/entities";
 import { beforeAll, describe, expect, test } from "vitest";
 import { Caller, newVet, op, sampleVet } from "../testing/client";
 import { useServer } from "../testing/useServer";

@@ -1,6 +1,6 @@
 import type { EventEmitter } from "node:events";
 import { type Instant, toInstant } from "@equine/domain/common/time";
-import type { StagedChange } from "@equine/domain/model/staging";
+import type { StagedChange } from "@equine/domain/engine/staging";
 import type { ServerSubject } from "./data/serverSubject";
 import type { Database } from "./database/tables";
 import type { Mailer } from "./mail/mailer";

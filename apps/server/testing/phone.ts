@@ -1,4 +1,4 @@
-import { groupsOf } from "@equine/domain/model/entities";
+import { groupsOf } from "@equine/domain/registry/entities";
 import { ClinicStore } from "@equine/sync/clinicStore";
 import { syncOnce } from "@equine/sync/syncOnce";
 import { ApiError } from "@equine/sync/transport";

@@ -1,5 +1,5 @@
+import { giveMedicines } from "../src/kit/giving/giving";
 import { batchGroup } from "../src/kit/groups";
-import { giveMedicines } from "../src/kit/giving";
 import { horseGroup } from "../src/model/groups";
 import { Practice } from "./practice";
 

@@ -1,4 +1,4 @@
-import { draftInvoice } from "../src/billing/drafts";
+import { draftInvoice } from "../src/billing/invoices/drafts";
 import { settingsId, taxProfileId } from "../src/billing/taxes";
 import { accountGroup, UNBILLED } from "../src/model/groups";
 import { Practice } from "./practice";

@@ -1,10 +1,11 @@
-import { issuingRules } from "../src/billing/issuing";
+import { issuingRules } from "../src/billing/invoices/issuing";
 import { newId } from "../src/common/ids";
-import { applyWrite } from "../src/model/apply";
-import { sharedRules } from "../src/model/rulebook";
-import { Staging } from "../src/model/staging";
+import { applyWrite } from "../src/engine/apply";
+import { Staging } from "../src/engine/staging";
 import { parseRecord } from "../src/model/validation";
 import { create } from "../src/model/writes";
+import { declarationOf } from "../src/registry/entities";
+import { sharedRules } from "../src/registry/rulebook";
 
 /** An empty clinic in memory, with the real rules and no server. It is a `Reader`. */
 export class Practice extends Staging {
@@ -17,7 +18,7 @@ export class Practice extends Staging {
   constructor(clinic = {}) {
     super({ get: async () => undefined, list: async () => [] });
     const { clinicId: id } = this;
-    const next = parseRecord("clinic", {
+    const next = parseRecord(declarationOf("clinic"), {
       id,
       clinicId: id,
       name: "Equinos de Prueba",

@@ -2,8 +2,8 @@ import { starterCatalog } from "../src/clinic/starterCatalog";
 import { dayOf, instantAt } from "../src/common/time";
 import { horseGroup } from "../src/model/groups";
 import { create } from "../src/model/writes";
-import { cyclesOf, eventsOfMare } from "../src/reproduction/cycles";
-import { recordEvent } from "../src/reproduction/recording";
+import { recordEvent } from "../src/reproduction/entries/recording";
+import { cyclesOf, eventsOfMare } from "../src/reproduction/mares/cycles";
 import { Practice } from "./practice";
 
 export const MADRID = "Europe/Madrid";

@@ -1,6 +1,6 @@
 // Everything that one user keeps on a device about one clinic, and the one way in which it changes.
 import { type Problem, Refusal } from "@equine/domain/common/refusal";
-import type { Viewer } from "@equine/domain/team/roles";
+import type { Viewer } from "@equine/domain/model/roles";
 import pLimit from "p-limit";
 import { LogicalClock } from "./clock";
 import { Overlay } from "./overlay";

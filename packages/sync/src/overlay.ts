@@ -1,8 +1,9 @@
-import type { Row } from "@equine/domain/model/declaration";
-import { type EntityName, groupsOf } from "@equine/domain/model/entities";
-import type { StagedChange } from "@equine/domain/model/staging";
-import { changedFields, patched } from "@equine/domain/model/writes";
 import { addTo } from "@equine/domain/common/lists";
+import type { StagedChange } from "@equine/domain/engine/staging";
+import type { Row } from "@equine/domain/model/declaration";
+import type { EntityName } from "@equine/domain/model/entities";
+import { changedFields, patched } from "@equine/domain/model/writes";
+import { groupsOf } from "@equine/domain/registry/entities";
 import type { QueuedOp } from "./queuedOp";
 
 function replay(record: Row | undefined, { previous, next }: StagedChange): Row | undefined {

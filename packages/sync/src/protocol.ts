@@ -2,8 +2,8 @@
 import * as field from "@equine/domain/common/fields";
 import type { Problem } from "@equine/domain/common/refusal";
 import type { Row } from "@equine/domain/model/declaration";
+import type { Viewer } from "@equine/domain/model/roles";
 import { WRITE_KINDS } from "@equine/domain/model/writes";
-import type { Viewer } from "@equine/domain/team/roles";
 import { z } from "zod";
 
 export const MOST_OPS_PER_PUSH = 1000;

@@ -1,13 +1,14 @@
 import { orderedId } from "@equine/domain/common/ids";
 import type { Problem } from "@equine/domain/common/refusal";
 import { type Instant, toInstant } from "@equine/domain/common/time";
-import { visibleTo } from "@equine/domain/model/access";
+import { visibleTo } from "@equine/domain/engine/access";
+import type { StagedChange } from "@equine/domain/engine/staging";
 import type { Row } from "@equine/domain/model/declaration";
-import { type EntityName, homeOf } from "@equine/domain/model/entities";
-import type { StagedChange } from "@equine/domain/model/staging";
+import type { EntityName } from "@equine/domain/model/entities";
+import type { Viewer } from "@equine/domain/model/roles";
 import { senderFields } from "@equine/domain/model/validation";
 import { changedFields, type Write } from "@equine/domain/model/writes";
-import type { Viewer } from "@equine/domain/team/roles";
+import { declarationOf, homeOf } from "@equine/domain/registry/entities";
 import type { Fields, Op, Verdict } from "./protocol";
 
 export type KnownOp = Op & { entity: EntityName; queuedAt: Instant };
@@ -43,7 +44,7 @@ export function queuedOpFor(write: Write, changes: StagedChange[], moment: Momen
   const record = own?.next ?? own?.previous;
   if (!own || !record) return undefined;
 
-  const fieldsOf = (row: Row | undefined) => senderFields(entity, row ?? {});
+  const fieldsOf = (row: Row | undefined) => senderFields(declarationOf(entity), row ?? {});
   const [before, after] = [fieldsOf(own.previous), fieldsOf(own.next)];
   const payload = { ...(op !== "delete" && changedFields(before, after)), id: own.id };
   const was: Fields | undefined = op === "create" ? undefined : op === "delete" ? before : changedFields(after, before);

@@ -2,7 +2,8 @@
 // a pull only appends, so its cost is the number of groups touched and never the size of what they already hold.
 import { addTo } from "@equine/domain/common/lists";
 import type { Row } from "@equine/domain/model/declaration";
-import { type EntityName, groupsOf, isEntityName } from "@equine/domain/model/entities";
+import type { EntityName } from "@equine/domain/model/entities";
+import { groupsOf, isEntityName } from "@equine/domain/registry/entities";
 import type { Change, Repair } from "./protocol";
 import { sortableNumber, type Step, type Storage } from "./storage";
 

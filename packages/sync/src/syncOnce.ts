@@ -1,4 +1,4 @@
-import { SCHEMA_VERSION } from "@equine/domain/model/entities";
+import { SCHEMA_VERSION } from "@equine/domain/registry/entities";
 import type { ClinicStore } from "./clinicStore";
 import { Overtaken } from "./deviceState";
 import { eraseOnRemoval } from "./erasing";

@@ -1,6 +1,6 @@
 import { useWords } from "@/hooks/useWords";
 import { EmptyState } from "./EmptyState";
-import { Screen } from "./Screen";
+import { Screen } from "./layout/Screen";
 
 /** Stands in for a screen whose record is still being read or, once `loaded`, is not on this device. */
 export const Missing = ({ loaded }: { loaded: unknown }) => {

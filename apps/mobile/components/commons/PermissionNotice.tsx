@@ -1,6 +1,6 @@
 import { Linking, Platform } from "react-native";
 import { useTexts } from "@/hooks/useWords";
-import { Button } from "./Button";
+import { Button } from "./controls/Button";
 import { Notice } from "./Notice";
 
 const TEXTS = {

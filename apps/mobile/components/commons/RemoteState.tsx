@@ -2,7 +2,7 @@ import { ActivityIndicator } from "react-native";
 import { COLOURS } from "@/constants/theme";
 import type { useRemote } from "@/hooks/useRemote";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { Button } from "./Button";
+import { Button } from "./controls/Button";
 import { Notice } from "./Notice";
 
 const TEXTS = { retry: ["Reintentar", "Retry"], loading: ["Cargando", "Loading"] } as const;

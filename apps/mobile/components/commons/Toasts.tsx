@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useTexts } from "@/hooks/useWords";
-import { Button } from "./Button";
+import { Button } from "./controls/Button";
 import { Notice } from "./Notice";
 
 const TEXTS = { undo: ["Deshacer", "Undo"] } as const;

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { draftInvoice } from "@equine/domain/billing/drafts";
+import { draftInvoice } from "@equine/domain/billing/invoices/drafts";
 import { accountGroup } from "@equine/domain/model/groups";
 import { create } from "@equine/domain/model/writes";
 import { zipSync } from "fflate";

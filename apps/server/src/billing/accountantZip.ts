@@ -1,14 +1,14 @@
 import { Readable } from "node:stream";
-import { accountantSheets } from "@equine/domain/billing/accountantSheets";
-import { booksOf, type Period } from "@equine/domain/billing/books";
-import { readInvoicePaper } from "@equine/domain/billing/invoicePaper";
-import { fileNameOf } from "@equine/domain/documents/paper";
+import { accountantSheets } from "@equine/domain/billing/books/accountantSheets";
+import { booksOf, type Period } from "@equine/domain/billing/books/books";
+import { readInvoicePaper } from "@equine/domain/billing/papers/invoicePaper";
 import { type Language, say } from "@equine/domain/language/phrases";
 import type { Stored } from "@equine/domain/model/entities";
 import type { Reader } from "@equine/domain/model/rules";
-import { workbookOf } from "@equine/domain/transfer/spreadsheet";
+import { fileNameOf } from "@equine/domain/paper/paper";
+import { workbookOf } from "@equine/domain/paper/spreadsheet";
 import { ZipFile } from "yazl";
-import { renderPdf } from "../documents/pdf";
+import { renderPdf } from "../paper/pdf";
 
 /** A period's spreadsheet and PDFs. Each PDF is drawn as the stream reaches it, so a year of them is never in memory. */
 export async function accountantZip(

@@ -1,4 +1,4 @@
-import { CHAIN_FAULTS } from "@equine/domain/billing/verification";
+import { CHAIN_FAULTS } from "@equine/domain/billing/invoices/verification";
 import { fill } from "@equine/domain/language/wording";
 import type { Command } from "commander";
 import type { Services } from "../services";

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from "node:crypto";
-import { draftInvoice } from "@equine/domain/billing/drafts";
-import { chargeId } from "@equine/domain/billing/serviceLines";
+import { chargeId } from "@equine/domain/billing/charges/serviceLines";
+import { draftInvoice } from "@equine/domain/billing/invoices/drafts";
 import { expect, test } from "vitest";
 import { CLIENT, CLINIC, newVet } from "../../testing/client";
 import { pdfText } from "../../testing/pdf";

@@ -1,21 +1,21 @@
-import { periodRequest } from "@equine/domain/billing/books";
-import { CLIENT_PAPERS, clientPaper } from "@equine/domain/billing/clientPapers";
-import { readInvoicePaper } from "@equine/domain/billing/invoicePaper";
-import { stationeryOf } from "@equine/domain/billing/paperParts";
+import { periodRequest } from "@equine/domain/billing/books/books";
+import { CLIENT_PAPERS, clientPaper } from "@equine/domain/billing/papers/clientPapers";
+import { readInvoicePaper } from "@equine/domain/billing/papers/invoicePaper";
+import { stationeryOf } from "@equine/domain/billing/papers/paperParts";
 import { settingsId } from "@equine/domain/billing/taxes";
 import * as field from "@equine/domain/common/fields";
 import { refuse } from "@equine/domain/common/refusal";
-import { fileNameOf } from "@equine/domain/documents/paper";
 import { LANGUAGES } from "@equine/domain/language/phrases";
 import { fill } from "@equine/domain/language/wording";
 import { createOrUpdate } from "@equine/domain/model/writes";
+import { fileNameOf } from "@equine/domain/paper/paper";
 import { z } from "zod";
-import { changeClinic } from "../data/clinicTransaction";
 import { readerFor } from "../data/clinicReader";
+import { changeClinic } from "../data/clinicTransaction";
 import { UnrestrictedReader } from "../data/unrestrictedReader";
-import { renderPdf, sendPdf } from "../documents/pdf";
 import { describe, idParams, type Member, memberOf, type Routes } from "../http/guards";
 import { cleanFile } from "../media/cleaning";
+import { renderPdf, sendPdf } from "../paper/pdf";
 import { nowOf } from "../services";
 import { accountantZip } from "./accountantZip";
 

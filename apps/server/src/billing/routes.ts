@@ -1,8 +1,8 @@
-import { draftInvoice } from "@equine/domain/billing/drafts";
-import { convertQuote } from "@equine/domain/billing/quotes";
-import { confirmedNumbering } from "@equine/domain/billing/issuing";
+import { chargeId } from "@equine/domain/billing/charges/serviceLines";
+import { draftInvoice } from "@equine/domain/billing/invoices/drafts";
+import { confirmedNumbering } from "@equine/domain/billing/invoices/issuing";
+import { convertQuote } from "@equine/domain/billing/quotes/quotes";
 import { invoiceRequest, numberingConfirmation } from "@equine/domain/billing/requests";
-import { chargeId } from "@equine/domain/billing/serviceLines";
 import { unique } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
 import type { Write } from "@equine/domain/model/writes";

@@ -1,5 +1,5 @@
 import { ledgerOf } from "@equine/domain/billing/agency/records";
-import { issuingRules } from "@equine/domain/billing/issuing";
+import { issuingRules } from "@equine/domain/billing/invoices/issuing";
 import { refuse } from "@equine/domain/common/refusal";
 import type { RuleBook } from "@equine/domain/model/rules";
 import type { ServerSubject } from "../data/serverSubject";

@@ -1,6 +1,6 @@
 import { refuse } from "@equine/domain/common/refusal";
+import type { StagedChange } from "@equine/domain/engine/staging";
 import type { Stored } from "@equine/domain/model/entities";
-import type { StagedChange } from "@equine/domain/model/staging";
 import { UnrestrictedReader } from "../data/unrestrictedReader";
 import type { Database, Tables } from "../database/tables";
 

@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { ledgerOf } from "@equine/domain/billing/agency/records";
-import { type ChainReport, invoiceLink, recordLink, verifyChains } from "@equine/domain/billing/verification";
+import { type ChainReport, invoiceLink, recordLink, verifyChains } from "@equine/domain/billing/invoices/verification";
 import { chunks } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
 import type { EntityName, Stored } from "@equine/domain/model/entities";

@@ -3,11 +3,12 @@ import { newId } from "@equine/domain/common/ids";
 import { refuse } from "@equine/domain/common/refusal";
 import { dayOf } from "@equine/domain/common/time";
 import type { Language } from "@equine/domain/language/phrases";
-import { type Input, SCHEMA_VERSION } from "@equine/domain/model/entities";
+import type { Input } from "@equine/domain/model/entities";
+import { tidyRights } from "@equine/domain/model/roles";
 import { parseRecord } from "@equine/domain/model/validation";
+import { declarationOf, SCHEMA_VERSION } from "@equine/domain/registry/entities";
 import { sampleClinicFields, type SampleSize, sampleSteps } from "@equine/domain/sample/sampleClinic";
 import type { Account } from "@equine/domain/team/requests";
-import { tidyRights } from "@equine/domain/team/roles";
 import { type Caller, readerFor } from "../data/clinicReader";
 import { changeClinic, ClinicTransaction } from "../data/clinicTransaction";
 import { nowOf, type Services } from "../services";
@@ -48,7 +49,14 @@ export function createClinic(
       { userId: user.id, ...rights },
       now,
     );
-    const clinic = parseRecord("clinic", { ...fields, id, clinicId: id, authorId: user.id, createdAt: now, sample });
+    const clinic = parseRecord(declarationOf("clinic"), {
+      ...fields,
+      id,
+      clinicId: id,
+      authorId: user.id,
+      createdAt: now,
+      sample,
+    });
     transaction.read.stage({ entity: "clinic", id, previous: undefined, next: clinic });
     await addMember(transaction, user, rights);
     await transaction.writeTrusted(starterCatalog(id, language));

@@ -1,4 +1,4 @@
-import { tidyRights } from "@equine/domain/team/roles";
+import { tidyRights } from "@equine/domain/model/roles";
 import type { Database } from "../database/tables";
 import { nowOf, type Services } from "../services";
 import { type Actor, ClinicTransaction, lockClinic } from "./clinicTransaction";

@@ -1,9 +1,10 @@
 import { orderedId } from "@equine/domain/common/ids";
 import type { Instant } from "@equine/domain/common/time";
-import { declarationOf, type Stored } from "@equine/domain/model/entities";
-import type { StagedChange } from "@equine/domain/model/staging";
-import { titleOf } from "@equine/domain/model/titles";
+import { titleOf } from "@equine/domain/describing/titles";
+import type { StagedChange } from "@equine/domain/engine/staging";
+import type { Stored } from "@equine/domain/model/entities";
 import { changedFields } from "@equine/domain/model/writes";
+import { declarationOf } from "@equine/domain/registry/entities";
 import type { Account } from "@equine/domain/team/requests";
 
 /** The audit entry for a change, if its entity is audited. An update keeps only the fields that changed. */

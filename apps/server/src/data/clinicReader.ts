@@ -1,9 +1,9 @@
 import { refuse } from "@equine/domain/common/refusal";
-import { mayReadEntity, visibleTo } from "@equine/domain/model/access";
+import { mayReadEntity, visibleTo } from "@equine/domain/engine/access";
 import type { Row } from "@equine/domain/model/declaration";
 import type { EntityName, Stored } from "@equine/domain/model/entities";
+import type { Viewer } from "@equine/domain/model/roles";
 import type { Reader } from "@equine/domain/model/rules";
-import type { Viewer } from "@equine/domain/team/roles";
 import type { Services } from "../services";
 import { UnrestrictedReader } from "./unrestrictedReader";
 

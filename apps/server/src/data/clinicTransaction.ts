@@ -1,22 +1,28 @@
 import { refuse } from "@equine/domain/common/refusal";
 import type { Instant } from "@equine/domain/common/time";
-import { applyTrusted, applyWrite, type Circumstances, type Outcome, type Reconcile } from "@equine/domain/model/apply";
+import {
+  applyTrusted,
+  applyWrite,
+  type Circumstances,
+  type Outcome,
+  type Reconcile,
+} from "@equine/domain/engine/apply";
+import { Staging } from "@equine/domain/engine/staging";
 import type { Stored } from "@equine/domain/model/entities";
-import { sharedRules } from "@equine/domain/model/rulebook";
+import type { Viewer } from "@equine/domain/model/roles";
 import type { RuleBook } from "@equine/domain/model/rules";
-import { Staging } from "@equine/domain/model/staging";
 import type { Write } from "@equine/domain/model/writes";
+import { sharedRules } from "@equine/domain/registry/rulebook";
 import type { Account } from "@equine/domain/team/requests";
-import type { Viewer } from "@equine/domain/team/roles";
 import type { Stamps } from "@equine/sync/merge";
 import type { Database, Tables } from "../database/tables";
 import { nowOf, type Services } from "../services";
-import { currentGrant } from "./grants";
 import { auditOf } from "./audit";
-import { UnrestrictedReader } from "./unrestrictedReader";
 import { ClinicReader } from "./clinicReader";
+import { currentGrant } from "./grants";
 import { recordsBeside, type ServerSubject } from "./serverSubject";
 import { storeChanges } from "./storeChanges";
+import { UnrestrictedReader } from "./unrestrictedReader";
 
 export interface Actor {
   clinicId: string;

@@ -1,9 +1,10 @@
 // What the database keeps beside a record so that it can be found: its groups, its download order and its reach.
 import { unique } from "@equine/domain/common/lists";
-import { audienceOf } from "@equine/domain/model/access";
+import { audienceOf } from "@equine/domain/engine/access";
 import type { Audience, Row } from "@equine/domain/model/declaration";
-import { declarationOf, type EntityName, groupsOf, homeOf, mediaOf } from "@equine/domain/model/entities";
-import type { Viewer } from "@equine/domain/team/roles";
+import type { EntityName } from "@equine/domain/model/entities";
+import type { Viewer } from "@equine/domain/model/roles";
+import { declarationOf, groupsOf, homeOf, mediaOf } from "@equine/domain/registry/entities";
 import { dequal } from "dequal";
 
 /** The groups that a record has left and those who used to see it, so that devices which still hold it can be told. */

@@ -1,4 +1,4 @@
-import type { Rights, Viewer } from "@equine/domain/team/roles";
+import type { Rights, Viewer } from "@equine/domain/model/roles";
 import type { Database, Tables } from "../database/tables";
 
 export const viewerOfGrant = ({ user_id, rights }: Tables["grants"]): Viewer => ({

@@ -1,6 +1,6 @@
 import { chunks } from "@equine/domain/common/lists";
 import type { Row } from "@equine/domain/model/declaration";
-import { ENTITY_NAMES, SCHEMA_VERSION } from "@equine/domain/model/entities";
+import { ENTITY_NAMES, SCHEMA_VERSION } from "@equine/domain/registry/entities";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Database } from "../database/tables";
 import { lockClinic } from "./clinicTransaction";

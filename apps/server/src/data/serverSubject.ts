@@ -1,6 +1,6 @@
+import type { StagedChange } from "@equine/domain/engine/staging";
 import type { EntityName } from "@equine/domain/model/entities";
 import type { RuleBook } from "@equine/domain/model/rules";
-import type { StagedChange } from "@equine/domain/model/staging";
 import type { Op } from "@equine/sync/protocol";
 import type { Database, Tables } from "../database/tables";
 import type { Services } from "../services";

@@ -1,11 +1,11 @@
 import { chunks, groupBy } from "@equine/domain/common/lists";
+import type { StagedChange } from "@equine/domain/engine/staging";
 import { keyOf } from "@equine/domain/model/entities";
-import type { StagedChange } from "@equine/domain/model/staging";
 import type { Stamps } from "@equine/sync/merge";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Database, Tables } from "../database/tables";
-import type { UnrestrictedReader } from "./unrestrictedReader";
 import { indexNamesOf, pastAfter, downloadOrderOf, reachOf, readPast } from "./filing";
+import type { UnrestrictedReader } from "./unrestrictedReader";
 
 const REWRITTEN = ["version", "data", "size", "stamps", "past", "place", "reach"] as const;
 

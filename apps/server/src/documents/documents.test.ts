@@ -1,8 +1,8 @@
 import { createHash, randomUUID } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
 import { inFours } from "@equine/domain/common/codes";
-import { signatureSvg } from "@equine/domain/documents/signature";
 import { BUILT_IN_TEMPLATES } from "@equine/domain/documents/templates";
+import { signatureSvg } from "@equine/domain/paper/signature";
 import { scribble } from "@equine/domain/sample/documents";
 import sharp from "sharp";
 import { afterEach, expect, test } from "vitest";

@@ -1,10 +1,10 @@
 import type { ClinicDocument } from "@equine/domain/documents/signing";
 import { verifyUrlOf } from "@equine/domain/documents/verifyCode";
 import { z } from "zod";
-import { UnrestrictedReader } from "../data/unrestrictedReader";
 import { readerFor } from "../data/clinicReader";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
 import { describe, idParams, memberOf, type Routes } from "../http/guards";
-import { renderPdf, sendPdfBytes } from "./pdf";
+import { renderPdf, sendPdfBytes } from "../paper/pdf";
 import { awaitsSeal, paperOf, sealed, storedPdf, verifyAddressOf } from "./sealing";
 import { verifyRoutes } from "./verifyRoutes";
 

@@ -3,15 +3,15 @@ import { createHash } from "node:crypto";
 import { settingsOf } from "@equine/domain/billing/taxes";
 import { refuse } from "@equine/domain/common/refusal";
 import { documentPaper } from "@equine/domain/documents/documentPaper";
-import type { Paper } from "@equine/domain/documents/paper";
 import { type ClinicDocument, isFinalised } from "@equine/domain/documents/signing";
 import { newVerifyCode, type VerifyAddress, verifyUrlOf } from "@equine/domain/documents/verifyCode";
 import { type Patch, update } from "@equine/domain/model/writes";
-import { UnrestrictedReader } from "../data/unrestrictedReader";
+import type { Paper } from "@equine/domain/paper/paper";
 import { changeClinic } from "../data/clinicTransaction";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
+import { renderPdf } from "../paper/pdf";
 import type { Services } from "../services";
 import { documentWithCode } from "./codes";
-import { renderPdf } from "./pdf";
 import { signaturePicture } from "./signaturePicture";
 
 const sha256Of = (bytes: Buffer) => createHash("sha256").update(bytes).digest("hex");

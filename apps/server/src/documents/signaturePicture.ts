@@ -1,11 +1,11 @@
 // An API client signs with an uploaded picture, where the app sends its strokes.
 import { refuse } from "@equine/domain/common/refusal";
-import { LEAST_SPAN } from "@equine/domain/documents/signature";
+import { LEAST_SPAN } from "@equine/domain/paper/signature";
 import type { Fields } from "@equine/sync/protocol";
 import type { Actor } from "../data/clinicTransaction";
+import { currentGrant } from "../data/grants";
 import { findMedia, mayReadFile } from "../media/access";
 import type { Services } from "../services";
-import { currentGrant } from "../data/grants";
 
 /** sharp throws when asked to trim a picture with a shorter side. */
 const SMALLEST_TRIMMABLE = 3;

@@ -1,11 +1,11 @@
 // The public pages behind a QR code. They have no script, and no link but the one to the PDF.
 import { inFours } from "@equine/domain/common/codes";
 import { titleOfDocument, writtenMoment } from "@equine/domain/documents/documentPaper";
-import { letterheadOf, PAPER_COLOURS } from "@equine/domain/documents/paper";
-import { htmlTag as tag } from "@equine/domain/documents/paperHtml";
 import type { ClinicDocument } from "@equine/domain/documents/signing";
 import { inLanguage, type Language } from "@equine/domain/language/phrases";
 import type { Stored } from "@equine/domain/model/entities";
+import { letterheadOf, PAPER_COLOURS } from "@equine/domain/paper/paper";
+import { htmlTag as tag } from "@equine/domain/paper/paperHtml";
 
 const { accent, ink, muted, wash } = PAPER_COLOURS;
 

@@ -7,8 +7,8 @@ import { z } from "zod";
 import { limitFailures } from "../accounts/throttle";
 import { UnrestrictedReader } from "../data/unrestrictedReader";
 import { describe, type Routes } from "../http/guards";
+import { renderPdf, sendPdfBytes } from "../paper/pdf";
 import { documentWithCode } from "./codes";
-import { renderPdf, sendPdfBytes } from "./pdf";
 import { paperOf, sealed, storedPdf } from "./sealing";
 import { codeFormPage, refusalPage, verdictPage } from "./verifyPage";
 

@@ -1,7 +1,3 @@
-import { kitRoutes } from "../kit/routes";
-import { documentsRoutes } from "../documents/routes";
-import { sharingRoutes } from "../sharing/routes";
-import { transferRoutes } from "../transfer/routes";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
@@ -16,11 +12,16 @@ import manifest from "../../../../package.json" with { type: "json" };
 import { accountRoutes } from "../accounts/routes";
 import { billingRoutes } from "../billing/routes";
 import { clinicRoutes } from "../clinic/routes";
+import { directoryRoutes } from "../directory/routes";
+import { documentsRoutes } from "../documents/routes";
+import { historyRoutes } from "../history/routes";
+import { kitRoutes } from "../kit/routes";
 import { mediaRoutes } from "../media/routes";
-import { recordsRoutes } from "../records/routes";
 import type { Services } from "../services";
+import { sharingRoutes } from "../sharing/routes";
 import { syncRoutes } from "../sync/routes";
 import { teamRoutes } from "../team/routes";
+import { transferRoutes } from "../transfer/routes";
 import { handleError, validateWithRefusals } from "./errors";
 import { type App, describe, guardRoutes, type Routes } from "./guards";
 import { loggerOptions } from "./logging";
@@ -47,7 +48,8 @@ const SUBJECTS: Routes[] = [
   teamRoutes,
   syncRoutes,
   mediaRoutes,
-  recordsRoutes,
+  historyRoutes,
+  directoryRoutes,
   billingRoutes,
   kitRoutes,
   documentsRoutes,

@@ -1,6 +1,5 @@
-import { parseOrRefuse, type Problem, Refusal } from "@equine/domain/common/refusal";
-import type { RefusalCode } from "@equine/domain/language/vocabulary";
-import { explainWithField } from "@equine/domain/language/wording";
+import { parseOrRefuse, type Problem, Refusal, type RefusalCode } from "@equine/domain/common/refusal";
+import { explainWithField } from "@equine/domain/describing/problems";
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler } from "fastify";
 import type { z } from "zod";
 

@@ -1,6 +1,6 @@
 import { id } from "@equine/domain/common/fields";
 import { refuse } from "@equine/domain/common/refusal";
-import { type Grant, holds, type Viewer } from "@equine/domain/team/roles";
+import { type Grant, holds, type Viewer } from "@equine/domain/model/roles";
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -12,10 +12,10 @@ import type {
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { findSession, type Session } from "../accounts/sessions";
+import { currentGrant, viewersSince } from "../data/grants";
+import { areWritesSuspended } from "../data/serverSubject";
 import type { Tables } from "../database/tables";
 import type { Services } from "../services";
-import { areWritesSuspended } from "../data/serverSubject";
-import { currentGrant, viewersSince } from "../data/grants";
 
 export type App = FastifyInstance<
   RawServerDefault,

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { giveMedicines } from "@equine/domain/kit/giving";
-import { labelOf } from "@equine/domain/kit/label";
+import { giveMedicines } from "@equine/domain/kit/giving/giving";
+import { labelOf } from "@equine/domain/kit/products/label";
 import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { newVet, op } from "../../testing/client";
 import { pdfText } from "../../testing/pdf";

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { shelvesOf } from "@equine/domain/kit/stock";
+import { shelvesOf } from "@equine/domain/kit/stock/stock";
 import { ClinicStore } from "@equine/sync/clinicStore";
 import { expect, test } from "vitest";
 import { MemoryStorage } from "../../../../packages/sync/testing/memoryStorage";

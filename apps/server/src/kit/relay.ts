@@ -1,5 +1,5 @@
 import { refuse } from "@equine/domain/common/refusal";
-import type { Prescription } from "@equine/domain/kit/prescriptions";
+import type { Prescription } from "@equine/domain/kit/prescriptions/prescriptions";
 import { type Patch, update } from "@equine/domain/model/writes";
 import { type Actor, changeClinic } from "../data/clinicTransaction";
 import type { Services } from "../services";

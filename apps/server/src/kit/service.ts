@@ -1,6 +1,6 @@
 // The protocol spoken to a prescription service. docs/kit.md describes it.
 import { text } from "@equine/domain/common/fields";
-import { dateOf, type Prescription, validUntil } from "@equine/domain/kit/prescriptions";
+import { dateOf, type Prescription, validUntil } from "@equine/domain/kit/prescriptions/prescriptions";
 import { z } from "zod";
 import type { Settings } from "../settings";
 

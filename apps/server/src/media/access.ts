@@ -1,9 +1,9 @@
 import { MEDIA_PATH } from "@equine/domain/common/fields";
 import { refuse } from "@equine/domain/common/refusal";
-import { mayWriteEntity, visibleTo } from "@equine/domain/model/access";
-import { declarationOf, ENTITY_NAMES, mediaOf } from "@equine/domain/model/entities";
-import type { StagedChange } from "@equine/domain/model/staging";
-import type { Viewer } from "@equine/domain/team/roles";
+import { mayWriteEntity, visibleTo } from "@equine/domain/engine/access";
+import type { StagedChange } from "@equine/domain/engine/staging";
+import type { Viewer } from "@equine/domain/model/roles";
+import { declarationOf, ENTITY_NAMES, mediaOf } from "@equine/domain/registry/entities";
 import { UnrestrictedReader } from "../data/unrestrictedReader";
 import type { Database, Tables } from "../database/tables";
 

@@ -1,6 +1,6 @@
 // The ways in which a pull and push sync is known to lose or leak data, one by one.
 import { randomUUID } from "node:crypto";
-import { draftInvoice, unbilledWork } from "@equine/domain/billing/drafts";
+import { draftInvoice, unbilledWork } from "@equine/domain/billing/invoices/drafts";
 import { DAY_MS } from "@equine/domain/common/time";
 import { accountGroup, horseGroup } from "@equine/domain/model/groups";
 import { create, remove, update } from "@equine/domain/model/writes";

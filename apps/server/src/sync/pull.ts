@@ -1,17 +1,17 @@
 import { unique } from "@equine/domain/common/lists";
-import { audienceOf, mayReadEntity, maySee, visibleTo } from "@equine/domain/model/access";
+import { audienceOf, mayReadEntity, maySee, visibleTo } from "@equine/domain/engine/access";
 import type { Row } from "@equine/domain/model/declaration";
-import { ENTITY_NAMES, groupsOf, isEntityName, SCHEMA_VERSION } from "@equine/domain/model/entities";
-import { isFreeRole, type Viewer } from "@equine/domain/team/roles";
+import { isFreeRole, type Viewer } from "@equine/domain/model/roles";
+import { ENTITY_NAMES, groupsOf, isEntityName, SCHEMA_VERSION } from "@equine/domain/registry/entities";
 import type { Change, Page } from "@equine/sync/protocol";
 import { sql } from "kysely";
 import { changeClinic } from "../data/clinicTransaction";
 import { reachesOf, readPast } from "../data/filing";
+import { viewersSince } from "../data/grants";
+import { areWritesSuspended } from "../data/serverSubject";
 import type { Database, Tables } from "../database/tables";
 import type { Member } from "../http/guards";
 import { nowOf, type Services } from "../services";
-import { areWritesSuspended } from "../data/serverSubject";
-import { viewersSince } from "../data/grants";
 import { type Cursor, isFromBeforeRestore, readCursor, writeCursor } from "./cursor";
 
 export const MOST_ROWS_PER_PAGE = 5000;

@@ -1,11 +1,12 @@
 import { chunks } from "@equine/domain/common/lists";
 import { parseOrRefuse, type Problem, Refusal, refuse } from "@equine/domain/common/refusal";
-import { explainWithField } from "@equine/domain/language/wording";
-import { visibleTo } from "@equine/domain/model/access";
-import type { Reconcile } from "@equine/domain/model/apply";
-import { declarationOf, type EntityName, isEntityName, keyOf } from "@equine/domain/model/entities";
+import { explainWithField } from "@equine/domain/describing/problems";
+import { visibleTo } from "@equine/domain/engine/access";
+import type { Reconcile } from "@equine/domain/engine/apply";
+import { type EntityName, keyOf } from "@equine/domain/model/entities";
 import { senderFields } from "@equine/domain/model/validation";
 import { changedFields } from "@equine/domain/model/writes";
+import { declarationOf, isEntityName } from "@equine/domain/registry/entities";
 import { type Merge, mergeFields, stampOf, type Stamps } from "@equine/sync/merge";
 import { type Fields, LARGEST_OP, type Op, opSchema, type Verdict } from "@equine/sync/protocol";
 import { type Actor, changeClinic, type ClinicTransaction } from "../data/clinicTransaction";
@@ -54,7 +55,7 @@ async function applyOp(transaction: ClinicTransaction, op: KnownOp): Promise<Rul
   const reconcile: Reconcile = (current, { id: _, ...values }) => {
     if (op.op === "delete") {
       // A delete is refused if someone edited the record after its sender last saw it, since that edit would be lost.
-      const seen = senderFields(entity, visibleTo(transaction.viewer, entity, current) ?? {});
+      const seen = senderFields(declarationOf(entity), visibleTo(transaction.viewer, entity, current) ?? {});
       return was && someOf(changedFields(was, seen)) ? refuse("newer_value_stands") : {};
     }
     const stamps = transaction.stamps.get(key) ?? (JSON.parse(held?.stamps ?? "{}") as Stamps);

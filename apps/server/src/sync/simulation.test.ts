@@ -1,4 +1,4 @@
-import { draftInvoice, unbilledWork } from "@equine/domain/billing/drafts";
+import { draftInvoice, unbilledWork } from "@equine/domain/billing/invoices/drafts";
 import { Refusal } from "@equine/domain/common/refusal";
 import { DAY_MS } from "@equine/domain/common/time";
 import { horseGroup, UNPAID } from "@equine/domain/model/groups";

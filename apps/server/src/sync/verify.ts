@@ -1,4 +1,4 @@
-import { isEntityName } from "@equine/domain/model/entities";
+import { isEntityName } from "@equine/domain/registry/entities";
 import { checksumOf } from "@equine/sync/checksum";
 import type { Repair, ShelfSum, Verification } from "@equine/sync/protocol";
 import { readerFor } from "../data/clinicReader";

@@ -3,12 +3,12 @@ import { inFours, randomCode, readCode } from "@equine/domain/common/codes";
 import { newId } from "@equine/domain/common/ids";
 import { refuse } from "@equine/domain/common/refusal";
 import { DAY_MS } from "@equine/domain/common/time";
+import { isFreeRole, mayGrant, type Rights } from "@equine/domain/model/roles";
 import type { Account, NewInvitation } from "@equine/domain/team/requests";
-import { isFreeRole, mayGrant, type Rights } from "@equine/domain/team/roles";
 import { fingerprint } from "../accounts/secrets";
 import { type Actor, changeClinic } from "../data/clinicTransaction";
-import { nowOf, type Services } from "../services";
 import { currentGrant } from "../data/grants";
+import { nowOf, type Services } from "../services";
 import { addMember, grantable, setRights } from "./memberships";
 
 const VALID_DAYS = 7;

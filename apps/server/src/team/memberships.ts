@@ -2,13 +2,13 @@ import { newId } from "@equine/domain/common/ids";
 import { sortBy } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
 import type { Stored } from "@equine/domain/model/entities";
+import { mayGrant, type Rights, tidyRights } from "@equine/domain/model/roles";
 import { create, remove, update } from "@equine/domain/model/writes";
 import type { Account, MembershipSummary } from "@equine/domain/team/requests";
-import { mayGrant, type Rights, tidyRights } from "@equine/domain/team/roles";
-import { UnrestrictedReader } from "../data/unrestrictedReader";
 import type { ClinicTransaction } from "../data/clinicTransaction";
-import type { Database } from "../database/tables";
 import { viewerOfGrant } from "../data/grants";
+import { UnrestrictedReader } from "../data/unrestrictedReader";
+import type { Database } from "../database/tables";
 
 type Membership = Stored<"membership">;
 

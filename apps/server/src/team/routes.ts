@@ -1,6 +1,6 @@
 import { refuse } from "@equine/domain/common/refusal";
+import { mayGrant, type Rights, tidyRights } from "@equine/domain/model/roles";
 import * as requests from "@equine/domain/team/requests";
-import { mayGrant, type Rights, tidyRights } from "@equine/domain/team/roles";
 import { z } from "zod";
 import { limitFailures } from "../accounts/throttle";
 import { changeClinic } from "../data/clinicTransaction";

@@ -1,4 +1,4 @@
-import { workbookOf } from "@equine/domain/transfer/spreadsheet";
+import { workbookOf } from "@equine/domain/paper/spreadsheet";
 import { importTemplate } from "@equine/domain/transfer/template";
 import { strToU8, unzipSync, zipSync } from "fflate";
 import iconv from "iconv-lite";

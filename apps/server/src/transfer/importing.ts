@@ -1,8 +1,8 @@
 import { chunks, groupBy, sortBy } from "@equine/domain/common/lists";
 import { dayOf } from "@equine/domain/common/time";
+import { describeProblem } from "@equine/domain/describing/importProblems";
 import { type ImportPlan, planImport } from "@equine/domain/transfer/importPlan";
 import type { Table } from "@equine/domain/transfer/layout";
-import { describeProblem } from "@equine/domain/transfer/problems";
 import type { ImportReport, SheetChoice } from "@equine/domain/transfer/requests";
 import { readerFor } from "../data/clinicReader";
 import type { Member } from "../http/guards";

@@ -1,6 +1,6 @@
 import { DAY_MS } from "@equine/domain/common/time";
-import { labelOf } from "@equine/domain/kit/label";
-import { prescriberId } from "@equine/domain/kit/prescriptions";
+import { prescriberId } from "@equine/domain/kit/prescriptions/prescriptions";
+import { labelOf } from "@equine/domain/kit/products/label";
 import { update } from "@equine/domain/model/writes";
 import readXlsxFile from "read-excel-file/node";
 import sharp from "sharp";

@@ -1,7 +1,7 @@
 import { groupBy } from "@equine/domain/common/lists";
 import type { Row } from "@equine/domain/model/declaration";
 import type { EntityName } from "@equine/domain/model/entities";
-import { isFreeRole, type Viewer } from "@equine/domain/team/roles";
+import { isFreeRole, type Viewer } from "@equine/domain/model/roles";
 import { reachesOf } from "../data/filing";
 import type { Database } from "../database/tables";
 

@@ -1,13 +1,13 @@
 import { LANGUAGES } from "@equine/domain/language/phrases";
 import type { Row } from "@equine/domain/model/declaration";
 import type { EntityName } from "@equine/domain/model/entities";
-import type { Viewer } from "@equine/domain/team/roles";
+import type { Viewer } from "@equine/domain/model/roles";
 import { accountErasure, IMPORT_LIMITS, sheetChoices } from "@equine/domain/transfer/requests";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import { confirmPassword } from "../accounts/passwords";
-import { changeClinic } from "../data/clinicTransaction";
 import { readerFor } from "../data/clinicReader";
+import { changeClinic } from "../data/clinicTransaction";
 import { describe, idParams, memberOf, type Routes, sessionOf } from "../http/guards";
 import { uploadedFile } from "../media/upload";
 import { nowOf } from "../services";

@@ -1,7 +1,7 @@
 // Takes back the invoices and tax records that were made after the backup, from the sealed copies that devices hold.
-import { freeWork, isCorrectedSince } from "@equine/domain/billing/corrections";
-import { lastSerialOf } from "@equine/domain/billing/issuing";
-import { chargeIdsOf } from "@equine/domain/billing/lines";
+import { freeWork, isCorrectedSince } from "@equine/domain/billing/invoices/corrections";
+import { lastSerialOf } from "@equine/domain/billing/invoices/issuing";
+import { chargeIdsOf } from "@equine/domain/billing/invoices/lines";
 import { refuse } from "@equine/domain/common/refusal";
 import type { Stored } from "@equine/domain/model/entities";
 import { booksGroup } from "@equine/domain/model/groups";

@@ -1,8 +1,9 @@
 // What erasing a client and erasing an account have in common.
 import { unique } from "@equine/domain/common/lists";
 import type { Row } from "@equine/domain/model/declaration";
-import { type EntityName, groupsOf, isEntityName } from "@equine/domain/model/entities";
+import type { EntityName } from "@equine/domain/model/entities";
 import { create, patched } from "@equine/domain/model/writes";
+import { groupsOf, isEntityName } from "@equine/domain/registry/entities";
 import { sql } from "kysely";
 import type { ClinicTransaction } from "../data/clinicTransaction";
 

@@ -1,7 +1,7 @@
 // Devices hold a signature of each invoice and tax record, so that a restored server can trust the copies that they give back.
 import { createPrivateKey, createPublicKey, type JsonWebKey, sign, verify } from "node:crypto";
+import type { StagedChange } from "@equine/domain/engine/staging";
 import type { Row } from "@equine/domain/model/declaration";
-import type { StagedChange } from "@equine/domain/model/staging";
 import type { UnrestrictedReader } from "../data/unrestrictedReader";
 import type { Database } from "../database/tables";
 

@@ -1,4 +1,4 @@
-import { workbookOf } from "@equine/domain/transfer/spreadsheet";
+import { workbookOf } from "@equine/domain/paper/spreadsheet";
 import readXlsxFile from "read-excel-file/node";
 import { expect, test } from "vitest";
 

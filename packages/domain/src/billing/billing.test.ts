@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 import { outcomeOf, Practice } from "../../testing/practice";
-import { paperHtml } from "../documents/paperHtml";
 import { UNBILLED } from "../model/groups";
 import { remove, update } from "../model/writes";
-import { draftInvoice, unbilledWork } from "./drafts";
-import { invoicePaper } from "./invoicePaper";
-import { recordService } from "./serviceEntry";
+import { paperHtml } from "../paper/paperHtml";
+import { recordService } from "./charges/serviceEntry";
+import { draftInvoice, unbilledWork } from "./invoices/drafts";
+import { invoicePaper } from "./papers/invoicePaper";
 import { lineNet, totalsOf } from "./totals";
 
 async function treated(unitPrice, clientFields = { taxId: "12345678Z", address: "Calle Inventada 2" }) {

@@ -3,7 +3,7 @@ import * as field from "../common/fields";
 import { LANGUAGES } from "../language/phrases";
 import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
 import { accountGroup, booksGroup, horseGroup, UNBILLED, UNPAID } from "../model/groups";
-import { CLINICIANS, type Grant } from "../team/roles";
+import { CLINICIANS, type Grant } from "../model/roles";
 import { isUnpaid, METHODS, MONEY_READERS, MOST_INVOICE_LINES, OPEN_ADVANCES, taxTerms } from "./fields";
 
 export { billingSettings, taxProfile, quote, correction, credit } from "./accountEntities";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import * as field from "../common/fields";
-import type { Grant } from "../team/roles";
+import type { Grant } from "../model/roles";
 
 export const MOST_INVOICE_LINES = 2000;
 export const MONEY_READERS: readonly Grant[] = ["billing", "owner"];

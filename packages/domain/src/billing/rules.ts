@@ -1,11 +1,11 @@
 import type { RuleBook } from "../model/rules";
-import { correctionRules } from "./corrections";
-import { creditRules } from "./credit";
-import { invoiceDraftRules } from "./drafts";
-import { paymentRules } from "./payments";
-import { quotedVisitRules, quoteRules } from "./quotes";
+import { ownerFoundRules, serviceLineRules } from "./charges/serviceLines";
+import { correctionRules } from "./invoices/corrections";
+import { invoiceDraftRules } from "./invoices/drafts";
+import { creditRules } from "./payments/credit";
+import { paymentRules } from "./payments/payments";
+import { quotedVisitRules, quoteRules } from "./quotes/quotes";
 import { mandateRules } from "./sepa/mandates";
-import { ownerFoundRules, serviceLineRules } from "./serviceLines";
 import { billingSettingsRules, taxProfileRules } from "./taxes";
 
 export const billingRules: RuleBook = {

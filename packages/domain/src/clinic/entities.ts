@@ -2,9 +2,9 @@ import { z } from "zod";
 import * as field from "../common/fields";
 import { TIME_ZONES } from "../common/time";
 import { declareEntity } from "../model/declaration";
-import { PROTOCOL_KEYS, protocolTiming } from "../schedule/protocolKinds";
-import { EVERY_ROLE } from "../team/roles";
+import { EVERY_ROLE } from "../model/roles";
 import { CATEGORIES } from "./categories";
+import { PROTOCOL_KEYS, protocolTiming } from "./protocolKinds";
 import { clinicFields } from "./requests";
 
 export const clinic = declareEntity(

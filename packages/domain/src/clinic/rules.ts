@@ -1,9 +1,9 @@
-import { refuse } from "../common/refusal";
 import { dequal } from "dequal";
+import { refuse } from "../common/refusal";
+import { holds } from "../model/roles";
 import type { RuleBook } from "../model/rules";
 import { changedFields } from "../model/writes";
-import { workingHoursOf } from "../schedule/workingHours";
-import { holds } from "../team/roles";
+import { workingHoursOf } from "./workingHours";
 
 export const clinicRules: RuleBook = {
   clinic: {

@@ -2,7 +2,7 @@ import { derivedId } from "../common/ids";
 import { type Language, type Phrase, say } from "../language/phrases";
 import type { Stored } from "../model/entities";
 import { create, type Write } from "../model/writes";
-import type { ProtocolKey } from "../schedule/protocolKinds";
+import type { ProtocolKey } from "./protocolKinds";
 
 type Category = Stored<"catalogItem">["category"];
 

@@ -29,6 +29,7 @@ export const clinicWords = {
     imaging: ["Imagen", "Imaging"],
     laboratory: ["Laboratorio", "Laboratory"],
     treatment: ["Tratamiento", "Treatment"],
+    breeding: ["Cría", "Breeding"],
     other: ["Otros", "Other"],
   },
   refusal: {

@@ -3,8 +3,8 @@ import Big from "big.js";
 import { electronicFormatIBAN, isValidIBAN } from "ibantools";
 import { validate as checkSpanishTaxId } from "stdnum/lib/cjs/es/nif.js";
 import { z } from "zod";
-import type { RefusalCode } from "../language/vocabulary";
 import { readDecimal, toMoney } from "./money";
+import type { RefusalCode } from "./refusal";
 import { readDay, readTime, toInstant } from "./time";
 
 const TYPED_MAX = 64;

@@ -1,5 +1,9 @@
 import type { z } from "zod";
-import type { RefusalCode } from "../language/vocabulary";
+
+/** The words of every refusal, by its code. `registry/vocabulary.ts` fills it in, so the kernel imports no subject. */
+export interface Refusals {}
+
+export type RefusalCode = keyof Refusals;
 
 export interface Problem {
   code: RefusalCode;

@@ -3,14 +3,14 @@ import { z } from "zod";
 import * as field from "../common/fields";
 import { chunks } from "../common/lists";
 import { parseOrRefuse, Refusal, refuse } from "../common/refusal";
+import { directoryWords } from "../directory/words";
 import { dotted, formats } from "../language/formats";
 import { inLanguage, type Language, say } from "../language/phrases";
-import { wordFor } from "../language/wording";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
 import { isBlank, type Patch } from "../model/writes";
-import { reportWording } from "../reproduction/report";
 import { blankOf, BLANKS, type BlankName, type BlankValues } from "./blanks";
+import { reportWording } from "./breedingReport";
 import { fillPlaceholders } from "./placeholders";
 import type { ClinicDocument } from "./signing";
 import type { HorseFact, Template } from "./templates";
@@ -50,11 +50,11 @@ async function identityOf(read: Reader, horse: Stored<"horse">, language: Langua
       label: words.horse,
       lines: present(
         horse.name,
-        dotted(horse.sex && wordFor("value", horse.sex, language), horse.breed, horse.coat),
+        dotted(horse.sex && say(directoryWords.value[horse.sex], language), horse.breed, horse.coat),
         horse.birthDate && `${words.born}: ${format.day(horse.birthDate)}`,
         horse.chipNo && `Microchip ${format.chip(horse.chipNo)}`,
         horse.ueln && `UELN ${horse.ueln}`,
-        `${words.foodChain}: ${wordFor("value", horse.foodChain, language)?.toLowerCase()}`,
+        `${words.foodChain}: ${say(directoryWords.value[horse.foodChain], language).toLowerCase()}`,
       ),
     },
     {

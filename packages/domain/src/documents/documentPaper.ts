@@ -2,11 +2,11 @@ import { inFours } from "../common/codes";
 import { type Instant, wallClock } from "../common/time";
 import { dotted, formats } from "../language/formats";
 import { inLanguage, type Language, type Phrase, say } from "../language/phrases";
-import { wordFor } from "../language/wording";
 import type { Stored } from "../model/entities";
-import { type Block, letterheadOf, type Paper, type SignatureBox } from "./paper";
+import { type Block, letterheadOf, type Paper, type SignatureBox } from "../paper/paper";
 import { type ClinicDocument, ownerSigns, vetSigns } from "./signing";
 import { type VerifyAddress, verifyUrlOf } from "./verifyCode";
+import { documentsWords } from "./words";
 
 const NOT_OFFICIAL: Phrase = [
   "No es un documento oficial ni sustituye al DIE, la TME o la guía.",
@@ -56,7 +56,7 @@ export function writtenMoment(at: Instant, timeZone: string, language: Language)
 }
 
 export const titleOfDocument = ({ name, template, language }: ClinicDocument): string =>
-  name ?? wordFor("value", template, language) ?? template;
+  name ?? say(documentsWords.value[template], language);
 
 /** Everything that the signer reads. */
 export function readingOf({ template, language, wording = [] }: ClinicDocument): Block[] {

@@ -3,8 +3,8 @@ import * as field from "../common/fields";
 import { LANGUAGES } from "../language/phrases";
 import { clientAudience, declareEntity } from "../model/declaration";
 import { horseGroup } from "../model/groups";
+import { signatureField } from "../paper/signature";
 import { papersGroup, UNSIGNED } from "./groups";
-import { signatureField } from "./signature";
 
 const LONGEST_JSON = 200_000;
 const fitsARecord = (value: unknown) => JSON.stringify(value).length <= LONGEST_JSON;

@@ -6,8 +6,8 @@ import { inLanguage, type Language } from "../language/phrases";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
-import { certificateValues } from "../reproduction/certificates";
 import type { BlankValues } from "./blanks";
+import { certificateValues } from "./breedingCertificates";
 import type { Template } from "./templates";
 
 const USUAL = {

@@ -1,9 +1,9 @@
 import { dequal } from "dequal";
 import { type Problem, Refusal, refuse } from "../common/refusal";
+import { isFreeRole } from "../model/roles";
 import type { RuleBook, RuleContext } from "../model/rules";
 import { changedFields, type Patch } from "../model/writes";
-import { isFreeRole } from "../team/roles";
-import { letterheadOf } from "./paper";
+import { letterheadOf } from "../paper/paper";
 import { unknownPlaceholderIn } from "./placeholders";
 import { type ClinicDocument, isFinalised, ownerSigns, vetSigns, wordingHashOf } from "./signing";
 import { newVerifyCode } from "./verifyCode";

@@ -4,7 +4,8 @@ import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import type { Stored } from "../model/entities";
 import { senderFields } from "../model/validation";
 import { create, remove, update, type Write } from "../model/writes";
-import { isRealSignature, type Signature } from "./signature";
+import { isRealSignature, type Signature } from "../paper/signature";
+import * as entities from "./entities";
 
 export type ClinicDocument = Stored<"document">;
 
@@ -48,7 +49,7 @@ export function finalise(document: ClinicDocument, signing: Signing, signedId: s
     wordingHash: wordingHashOf(document),
   };
   if (document.status !== "draft") return [update("document", document, signed)];
-  const copy = { ...senderFields("document", document), ...signed, id: signedId, at: null };
+  const copy = { ...senderFields(entities.document, document), ...signed, id: signedId, at: null };
   return [create("document", copy), remove("document", document)];
 }
 

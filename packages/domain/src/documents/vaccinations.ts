@@ -1,11 +1,11 @@
+import { kindOfKey } from "../clinic/protocolKinds";
 import { sortBy } from "../common/lists";
 import { type Day, dayOf } from "../common/time";
 import { dotted } from "../language/formats";
 import { type Language, say } from "../language/phrases";
-import { wordFor } from "../language/wording";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
-import { kindOfKey } from "../schedule/protocolKinds";
+import { protocolName } from "../schedule/protocols/protocols";
 
 /** For a service that no protocol knows. A certificate of vaccination is not one. */
 const VACCINE_NAME = /^(?!.*(certific|informe|report|pasaporte|passport)).*(vacun|vaccin)/i;
@@ -38,7 +38,7 @@ export async function vaccinationsOf(
     )
     .map(({ kind, disease, lastDone }) => ({
       day: lastDone,
-      name: dotted(wordFor("value", disease ?? kind, language), say(FROM_PROTOCOL, language)),
+      name: dotted(protocolName({ kind, disease }, language), say(FROM_PROTOCOL, language)),
     }));
   return sortBy([...given, ...entered], ({ day }) => day, "desc").slice(0, MOST_SHOWN);
 }

@@ -1,13 +1,13 @@
 import { z } from "zod";
-import * as field from "../common/fields";
 import { ORDINARY_RATE } from "../billing/fields";
+import * as field from "../common/fields";
 import { monthsSpanning } from "../common/time";
 import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
 import { horseGroup, treatingGroup } from "../model/groups";
-import { CLINICAL_READERS, CLINICIANS } from "../team/roles";
+import { CLINICAL_READERS, CLINICIANS } from "../model/roles";
+import * as listed from "./choices";
 import { batchGroup, prescribedGroup, STOCKED, UNISSUED, UNREPORTED } from "./groups";
-import * as listed from "./listed";
-import { amount, days, label, prescribedMedicine } from "./shapes";
+import { amount, days, label, prescribedMedicine } from "./medicineFields";
 
 const { KIT_USERS } = listed;
 

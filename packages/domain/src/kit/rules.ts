@@ -1,9 +1,10 @@
 import { Refusal, refuse } from "../common/refusal";
 import type { RuleBook } from "../model/rules";
-import { clinicalProblem } from "./medicine";
-import { prescriptionRules } from "./prescriptionRules";
-import { prescriberId } from "./prescriptions";
-import { kitItemRules, kitMovementRules, productRules } from "./stockRules";
+import { requirePlausibleSpan } from "./giving/treatmentRules";
+import { prescriptionRules } from "./prescriptions/prescriptionRules";
+import { prescriberId } from "./prescriptions/prescriptions";
+import { clinicalProblem } from "./products/medicine";
+import { kitItemRules, kitMovementRules, productRules } from "./stock/stockRules";
 
 export const kitRules: RuleBook = {
   product: productRules,
@@ -17,6 +18,7 @@ export const kitRules: RuleBook = {
   },
   treatment: {
     async check(next, previous, context) {
+      requirePlausibleSpan(next);
       const product = !previous && next.productId && (await context.read.get("product", next.productId));
       const horse = product && (await context.read.get("horse", next.horseId));
       const problem = product && horse && clinicalProblem(product, horse, next.justification);

@@ -7,6 +7,7 @@ export const kitWords = {
     kitMovement: ["Movimiento del botiquín", "Kit movement"],
     prescription: ["Receta", "Prescription"],
     prescriber: ["Datos del prescriptor", "Prescriber's details"],
+    treatment: ["Tratamiento", "Treatment"],
   },
   field: {
     substance: ["Principio activo", "Active substance"],
@@ -50,6 +51,13 @@ export const kitWords = {
     days: ["Duración (días)", "Duration (days)"],
     offLabel: ["Prescripción excepcional", "Off-label (cascade)"],
     antibioticUse: ["Uso del antibiótico", "Antibiotic use"],
+    drug: ["Medicamento", "Medicine"],
+    dose: ["Dosis", "Dose"],
+    route: ["Vía", "Route"],
+    frequency: ["Frecuencia", "Frequency"],
+    startDate: ["Inicio", "Start"],
+    endDate: ["Fin", "End"],
+    withdrawalDays: ["Tiempo de espera (días)", "Withdrawal (days)"],
   },
   value: {
     millilitres: ["ml", "ml"],
@@ -167,5 +175,6 @@ export const kitWords = {
       "Only prescriptions issued for signing by hand are printed.",
     ],
     report_too_long: ["Elige un periodo de cinco años como máximo.", "Choose a period of five years at most."],
+    treatment_too_long: ["Un tratamiento dura diez años como máximo.", "A treatment lasts ten years at most."],
   },
 } as const satisfies Words;

@@ -24,3 +24,11 @@ export function inLanguage<T extends Phrases>(phrases: T, language: Language): I
   ]);
   return Object.fromEntries(entries) as InOneLanguage<T>;
 }
+
+/** Finds the name of an entity, field or listed value that is only known at run time, in these subjects' words. */
+export const lookUpIn =
+  (...subjects: readonly Words[]) =>
+  (part: "entity" | "field" | "value", key: string, language: Language): string | undefined => {
+    const phrase = subjects.find((words) => Object.hasOwn(words[part], key))?.[part][key];
+    return phrase && say(phrase, language);
+  };

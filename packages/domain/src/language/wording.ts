@@ -1,8 +1,5 @@
 import { createInstance } from "i18next";
-import type { Problem } from "../common/refusal";
-import { formats } from "./formats";
 import { inLanguage, type Language, LANGUAGES, type Phrase, say } from "./phrases";
-import { vocabulary } from "./vocabulary";
 
 const i18n = createInstance();
 // Nothing is escaped here: React, the PDF and the HTML renderer each treat the result as plain text.
@@ -34,31 +31,4 @@ export function translator<T extends Texts>(texts: T, language: Language): Trans
   }
   const t = i18n.getFixedT(language, namespace);
   return (key, params) => t(key as string, { count: params?.count as number | undefined, replace: params });
-}
-
-/** The name of an entity, field or listed value that is only known at run time. */
-export function wordFor(part: "entity" | "field" | "value", key: string, language: Language): string | undefined {
-  const words: Record<string, Phrase | undefined> = vocabulary[part];
-  const phrase = Object.hasOwn(words, key) ? words[key] : undefined;
-  return phrase && say(phrase, language);
-}
-
-/** A problem in words. Parameters named `amount` and `day` are written as money and as a date. */
-export function explain({ code, params = {} }: Problem, language: Language): string {
-  const format = formats(language);
-  const { amount, day } = params;
-  // A newer server may send a code that this version does not know.
-  const phrase = (vocabulary.refusal[code] as Phrase | undefined) ?? vocabulary.refusal.unexpected;
-  return fill(phrase, language, {
-    ...params,
-    amount: amount && format.money(String(amount)),
-    day: day && format.day(String(day)),
-  });
-}
-
-/** The same with the field named, for places where the message is not shown beside its field. */
-export function explainWithField(problem: Problem, language: Language): string {
-  const name = problem.field?.split(".")[0];
-  const label = name && (wordFor("field", name, language) ?? name);
-  return label ? `${label}: ${explain(problem, language)}` : explain(problem, language);
 }

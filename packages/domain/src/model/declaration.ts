@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { id } from "../common/fields";
-import type { Grant } from "../team/roles";
+import type { Grant } from "./roles";
 
 /** Who, among those with a grant to read the entity, may see one record of it. Free roles see nothing by default. */
 export interface Audience {

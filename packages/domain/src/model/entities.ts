@@ -1,54 +1,9 @@
-import * as kit from "../kit/entities";
-import * as documents from "../documents/entities";
-import * as reproduction from "../reproduction/entities";
-import * as sharing from "../sharing/entities";
-import * as transfer from "../transfer/entities";
-import * as billing from "../billing/entities";
-import * as clinic from "../clinic/entities";
-import * as records from "../records/entities";
-import * as schedule from "../schedule/entities";
-import * as team from "../team/entities";
-import type { Declaration, Row } from "./declaration";
+/** Every entity's declaration, by name. `registry/entities.ts` fills it in, so the kernel imports no subject. */
+export interface Entities {}
 
-/** Raise it when a release adds a field or an entity, or changes any `groups`: stores then file their records anew. */
-export const SCHEMA_VERSION = 2;
-
-const entities = {
-  ...clinic,
-  ...team,
-  ...records,
-  ...schedule,
-  ...billing,
-  ...kit,
-  ...documents,
-  ...reproduction,
-  ...sharing,
-  ...transfer,
-};
-
-export type EntityName = keyof typeof entities;
-type Types<E extends EntityName> = NonNullable<(typeof entities)[E]["types"]>;
+export type EntityName = keyof Entities;
+type Types<E extends EntityName> = NonNullable<Entities[E]["types"]>;
 export type Stored<E extends EntityName> = Types<E>["stored"];
 export type Input<E extends EntityName> = Types<E>["input"];
-
-export const ENTITY_NAMES = Object.keys(entities) as EntityName[];
-
-export const isEntityName = (name: unknown): name is EntityName =>
-  typeof name === "string" && Object.hasOwn(entities, name);
-
-/** The declaration with its record type erased, for the machinery that treats every entity alike. */
-export const declarationOf = (entity: EntityName) => entities[entity] as unknown as Declaration;
-
-export function groupsOf(entity: EntityName, record: Row): string[] {
-  const declaration = declarationOf(entity);
-  return declaration.groups ? declaration.groups(record).filter((group) => typeof group === "string") : [entity];
-}
-
-export const homeOf = (entity: EntityName, record: Row): string => groupsOf(entity, record)[0] ?? entity;
-
-export const mediaOf = (entity: EntityName, record: Record<string, unknown>): string[] =>
-  declarationOf(entity)
-    .media?.flatMap((field) => record[field])
-    .filter((uri) => typeof uri === "string") ?? [];
 
 export const keyOf = (entity: string, id: string): string => `${entity}/${id}`;

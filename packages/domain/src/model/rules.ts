@@ -1,7 +1,8 @@
-import type { Problem } from "../common/refusal";
+import { type Problem, refuse } from "../common/refusal";
 import type { Day, Instant } from "../common/time";
-import type { Viewer } from "../team/roles";
+import type { Row } from "./declaration";
 import type { EntityName, Stored } from "./entities";
+import type { Viewer } from "./roles";
 import type { Patch, Write } from "./writes";
 
 /** How rules see the clinic's records. The device's store and the server's transaction both provide it. */
@@ -22,6 +23,8 @@ export interface RuleContext {
   moment: "entry" | "sync";
   /** Lets the write land, and lists it for its sender to review. */
   flag(problem: Problem): void;
+  /** The records, of any subject, that point to this one. */
+  referencesTo(target: EntityName, id: string, group?: string): Promise<Row[]>;
 }
 
 export interface Transition<E extends EntityName> {
@@ -48,3 +51,16 @@ export interface Rules<E extends EntityName> {
 }
 
 export type RuleBook = { [E in EntityName]?: Rules<E> };
+
+/** The default of a record that is dated when it is made. */
+export const happensNow = (_: unknown, { now }: RuleContext) => ({ at: now });
+
+/** Refuses to delete a record that others point to. */
+export async function requireUnused(
+  context: RuleContext,
+  target: EntityName,
+  id: string,
+  group?: string,
+): Promise<void> {
+  if ((await context.referencesTo(target, id, group)).length > 0) refuse("in_use");
+}

@@ -2,7 +2,7 @@ import { dequal } from "dequal";
 import { newId } from "../common/ids";
 import { filterKeys } from "../common/lists";
 import type { Row } from "./declaration";
-import { type EntityName, homeOf, type Input, type Stored } from "./entities";
+import type { EntityName, Input, Stored } from "./entities";
 
 export const WRITE_KINDS = ["create", "update", "delete"] as const;
 
@@ -11,7 +11,9 @@ export interface Write {
   entity: EntityName;
   op: (typeof WRITE_KINDS)[number];
   payload: { id: string } & Record<string, unknown>;
-  /** Where a device finds the record that an update or a delete is about. */
+  /** The record that an update or a delete is about, as the writer saw it. A device looks for it in its groups. */
+  seen?: Row;
+  /** Where a device finds the record, when the writer has not read it. */
   group?: string;
 }
 
@@ -33,11 +35,11 @@ export function update<E extends EntityName>(entity: E, record: Stored<E>, patch
   const changed = Object.entries(patch)
     .map(([field, value]) => [field, isBlank(value) ? null : value] as const)
     .filter(([field, value]) => !dequal(value, row[field] ?? null));
-  return { entity, op: "update", payload: { ...Object.fromEntries(changed), id: row.id }, group: homeOf(entity, row) };
+  return { entity, op: "update", payload: { ...Object.fromEntries(changed), id: row.id }, seen: row };
 }
 
 export function remove<E extends EntityName>(entity: E, record: Stored<E>): Write {
-  return { entity, op: "delete", payload: { id: record.id }, group: homeOf(entity, record as Row) };
+  return { entity, op: "delete", payload: { id: record.id }, seen: record as Row };
 }
 
 export const createOrUpdate = <E extends EntityName>(

@@ -1,154 +1,208 @@
 import { z } from "zod";
 import * as field from "../common/fields";
-import { LANGUAGES } from "../language/phrases";
-import { clientAudience, declareEntity } from "../model/declaration";
-import { horseGroup } from "../model/groups";
-import { CLINICIANS, EVERY_ROLE, type Grant } from "../team/roles";
+import { type Audience, declareEntity, horseAudience } from "../model/declaration";
+import { ALERTS, horseGroup } from "../model/groups";
+import { CLINICAL_READERS, CLINICIANS } from "../model/roles";
+import { hasOpenAlert, isOpenSevereMark } from "./alerts";
+import { isTooth, MOUTH_FINDINGS, TOOTH_FINDINGS } from "./dental/teeth";
+import * as lists from "./examinations/examLists";
+import * as vitalLists from "./examinations/vitalLists";
 
-export * from "./clinicalEntities";
+const inHistory = {
+  read: CLINICAL_READERS,
+  write: CLINICIANS,
+  deletable: true,
+  references: { horseId: "horse" },
+  audience: horseAudience,
+  groups: ({ horseId }: { horseId: string }) => [horseGroup(horseId)],
+} as const;
 
-const FRONT_DESK: readonly Grant[] = [...CLINICIANS, "schedule", "billing"];
+/** A vet-only note is for vets, a pre-purchase examination for its buyer, and the rest for whoever shares the horse. */
+const narrowest = ({
+  horseId,
+  vetOnly,
+  clientId,
+}: {
+  horseId: string;
+  vetOnly?: boolean;
+  clientId?: string;
+}): Audience => (vetOnly ? { vetOnly } : clientId ? { clientId } : { horseId });
 
-export const client = declareEntity(
+const entry = { horseId: field.id, at: field.instant };
+const closable = { closedBy: field.id.optional() };
+
+/** A note. The rest of a timeline is worked out from the records that it is about. */
+export const timelineEntry = declareEntity(
   {
     fields: {
-      name: field.text(),
-      phone: field.phone.optional(),
-      email: field.email.optional(),
-      address: field.text(300).optional(),
-      /** ISO 3166 alpha-2; Spain when absent. A foreign tax id is stored unchecked. */
-      country: field.matching("invalid_country", /^[A-Z]{2}$/).optional(),
-      taxId: field.text(30).optional(),
-      iban: field.iban.optional(),
-      sepaMandateId: field.text(35).optional(),
-      language: z.enum(LANGUAGES).default("es"),
+      ...entry,
+      kind: z.enum(["note", "service", "document", "treatment", "lab", "imaging", "repro"]).default("note"),
+      refId: field.text().optional(),
+      text: field.longText.optional(),
+      vetOnly: z.boolean().optional(),
+      visitId: field.id.optional(),
     },
   },
-  {
-    read: ["staff", "owner"],
-    restricted: {
-      taxId: ["billing", "documents", "owner"],
-      iban: ["billing", "owner"],
-      sepaMandateId: ["billing", "owner"],
-    },
-    write: FRONT_DESK,
-    deletable: true,
-    audience: ({ id }) => ({ clientId: id }),
-  },
+  { ...inHistory, audience: narrowest },
 );
 
-export const yard = declareEntity(
+/** A file on an entry. Each is a record, so that two people can add to one entry with no signal. */
+export const attachment = declareEntity(
   {
-    fields: {
-      name: field.text(),
-      address: field.text(300).optional(),
-      contactName: field.text().optional(),
-      phone: field.phone.optional(),
-      regaCode: field.matching("invalid_rega", /^ES\d{12}$/).optional(),
-    },
+    fields: { ...entry, entryId: field.id, fileUri: field.mediaUri, name: field.text(200), fileType: field.text(60) },
+    derived: { vetOnly: z.boolean().optional(), clientId: field.id.optional() },
   },
-  { read: ["staff"], write: FRONT_DESK, deletable: true },
+  { ...inHistory, editable: [], media: ["fileUri"], audience: narrowest },
 );
 
-export const horse = declareEntity(
-  {
-    fields: {
-      name: field.text(),
-      /** The main owner and default payer. Absent only while an emergency's owner is unknown. */
-      clientId: field.id.optional(),
-      yardId: field.id.optional(),
-      chipNo: field.chipNumber.optional(),
-      ueln: field.matching("invalid_ueln", /^\d{3}[0-9A-Z]{12}$/).optional(),
-      sex: z.enum(["mare", "stallion", "gelding"]).optional(),
-      birthDate: field.day.optional(),
-      breed: field.text().optional(),
-      coat: field.text().optional(),
-      weightKg: field.number(1, 5, 1600).optional(),
-      competition: z.boolean().default(false),
-      foodChain: z.enum(["unknown", "included", "excluded"]).default("unknown"),
-      status: z.enum(["active", "sold", "dead", "inactive"]).default("active"),
-      damId: field.id.optional(),
-      sireId: field.id.optional(),
-      carrierId: field.id.optional(),
-      /** What anyone must know before going near it: allergies, "kicks". */
-      warnings: field.text(600).optional(),
-      photoUri: field.mediaUri.optional(),
-    },
-    derived: {
-      /** For API clients, kept by the server. The app works the ring out from its sources. */
-      statusRing: z.enum(["green", "yellow", "red"]),
-      /** The horse that already had this one's chip when it reached the server. */
-      duplicateOfId: field.id.optional(),
-    },
-  },
-  {
-    read: EVERY_ROLE,
-    write: FRONT_DESK,
-    deletable: true,
-    references: { clientId: "client", yardId: "yard", damId: "horse", sireId: "horse", carrierId: "horse" },
-    media: ["photoUri"],
-    audience: ({ id }) => ({ horseId: id }),
-  },
+/** What an entry's text said before an edit. */
+export const textRevision = declareEntity(
+  { fields: { ...entry, entryId: field.id, text: field.longText, vetOnly: z.boolean().optional() } },
+  { ...inHistory, read: CLINICIANS, write: "server", idempotent: true, audience: narrowest },
 );
 
-export const ownershipShare = declareEntity(
-  {
-    fields: {
-      horseId: field.id,
-      clientId: field.id,
-      percent: field.number(2, 0.01, 100),
-      from: field.day,
-      /** The last day on which the share is held. */
-      to: field.day.optional(),
-    },
-  },
-  {
-    read: ["staff", "owner"],
-    write: ["records", "billing"],
-    deletable: true,
-    references: { horseId: "horse", clientId: "client" },
-    audience: clientAudience,
-  },
-);
+const labNumber = field.number(4, -1_000_000, 1_000_000);
+const range = { unit: field.text(20).optional(), low: labNumber.optional(), high: labNumber.optional() };
 
-/** Never edited, since the horse's record and its shares have followed from it. A later event corrects it. */
-export const lifeEvent = declareEntity(
+export const labResult = declareEntity(
   {
     fields: {
-      horseId: field.id,
-      kind: z.enum(["horseSold", "ownersChanged", "horseMoved", "horseDied"]),
-      date: field.day,
-      /** The owners from that day. None for a sale to someone who is not a client. */
-      owners: z
-        .array(z.strictObject({ clientId: field.id, percent: field.number(2, 0.01, 100) }))
-        .max(100)
-        .default([]),
-      yardId: field.id.optional(),
+      ...entry,
+      panel: z.enum(["cbc", "biochem", "saa"]),
+      values: z
+        .array(
+          z.strictObject({
+            analyte: field.text(),
+            value: labNumber,
+            qualifier: z.enum(["<", ">"]).optional(),
+            ...range,
+          }),
+        )
+        .min(1)
+        .max(100),
       note: field.longText.optional(),
+      closedAt: field.instant.optional(),
+    },
+    derived: closable,
+  },
+  {
+    ...inHistory,
+    groups: (result) => [horseGroup(result.horseId), hasOpenAlert(result) && ALERTS],
+    urgent: hasOpenAlert,
+  },
+);
+
+/** The clinic's own range for an analyte, in place of the built-in one. */
+export const labRange = declareEntity(
+  { fields: { analyte: field.text(), ...range } },
+  { read: CLINICIANS, write: CLINICIANS, idempotent: true },
+);
+
+export const bodyMark = declareEntity(
+  {
+    fields: {
+      ...entry,
+      view: z.enum(["left", "right", "front"]),
+      zone: field.text(),
+      severity: field.integer(1, 3),
+      note: field.longText.optional(),
+      closedAt: field.instant.optional(),
+    },
+    derived: closable,
+  },
+  {
+    ...inHistory,
+    groups: (mark) => [horseGroup(mark.horseId), isOpenSevereMark(mark) && ALERTS],
+    urgent: isOpenSevereMark,
+  },
+);
+
+export const dentalExam = declareEntity(
+  {
+    fields: {
+      ...entry,
+      mouthFindings: z.array(z.enum(MOUTH_FINDINGS)).max(MOUTH_FINDINGS.length).default([]),
+      note: field.longText.optional(),
+    },
+  },
+  inHistory,
+);
+
+export const dentalFinding = declareEntity(
+  {
+    fields: {
+      ...entry,
+      /** The findings of one day that have no examination are shown as one. */
+      entryId: field.id.optional(),
+      tooth: field.integer(101, 811).refine(isTooth, "invalid_tooth"),
+      finding: z.enum(TOOTH_FINDINGS),
+      note: field.longText.optional(),
+    },
+  },
+  inHistory,
+);
+
+export const imagingStudy = declareEntity(
+  {
+    fields: {
+      ...entry,
+      modality: z.enum(["xray", "ultrasound"]),
+      region: field.text(),
+      /** For API clients. The app adds each image as an attachment, and shows both. */
+      imageUris: z.array(field.mediaUri).max(200).default([]),
+      note: field.longText.optional(),
+    },
+  },
+  { ...inHistory, media: ["imageUris"] },
+);
+
+export const examination = declareEntity(
+  {
+    fields: {
+      ...entry,
+      kind: z.enum(lists.EXAM_KINDS),
+      /** The buyer of a pre-purchase examination. */
+      clientId: field.id.optional(),
+      temperature: field.number(1, 30, 45).optional(),
+      pulse: field.integer(10, 250).optional(),
+      breaths: field.integer(2, 150).optional(),
+      bodyCondition: field.integer(1, 9).optional(),
+      mucosa: z.enum(lists.MUCOSA).optional(),
+      gutSounds: z.enum(lists.GUT_SOUNDS).optional(),
+      limbs: z.array(z.enum(lists.LIMBS)).max(4).default([]),
+      lamenessGrade: field.integer(0, 5).optional(),
+      flexions: z.partialRecord(z.enum(lists.FLEXIONS), z.enum(lists.FLEXION_RESPONSES)).default({}),
+      nerveBlocks: z.partialRecord(z.enum(lists.NERVE_BLOCKS), z.enum(lists.BLOCK_RESPONSES)).default({}),
+      systems: z.partialRecord(z.enum(lists.SYSTEMS), z.enum(lists.SYSTEM_VERDICTS)).default({}),
+      intendedUse: field.text().optional(),
+      opinion: z.enum(lists.OPINIONS).optional(),
+      note: field.longText.optional(),
+    },
+  },
+  { ...inHistory, references: { horseId: "horse", clientId: "client" }, audience: narrowest },
+);
+
+/** One timed reading. An emergency has several. */
+export const vitalSigns = declareEntity(
+  {
+    fields: {
+      horseId: field.id,
+      visitId: field.id.optional(),
       at: field.instant,
+      heartRate: field.integer(1, 260).optional(),
+      breathRate: field.integer(1, 160).optional(),
+      temperatureC: field.number(1, 30, 44).optional(),
+      refillSeconds: field.number(1, 0, 10).optional(),
+      mucosa: z.enum(vitalLists.MUCOSA_COLOURS).optional(),
+      gutSounds: z.enum(vitalLists.GUT_SOUNDS).optional(),
     },
   },
   {
-    // A buyer must not learn from it who the other clients are.
-    read: ["staff"],
-    write: ["records", "billing"],
-    editable: [],
-    audited: true,
-    references: { horseId: "horse", yardId: "yard" },
+    read: CLINICAL_READERS,
+    write: CLINICIANS,
+    deletable: true,
+    references: { horseId: "horse" },
+    audience: horseAudience,
     groups: ({ horseId }) => [horseGroup(horseId)],
   },
-);
-
-/** Two records that were one horse or one client. It keeps the duplicate as it was. */
-export const recordMerge = declareEntity(
-  {
-    fields: {
-      name: field.text(),
-      keptId: field.id,
-      mergedId: field.id,
-      mergedRecord: z.record(z.string(), z.unknown()),
-      at: field.instant,
-    },
-  },
-  { read: ["vet"], write: "server", audited: true },
 );

@@ -3,12 +3,12 @@ import { derivedId } from "../common/ids";
 import { sortBy } from "../common/lists";
 import { refuse } from "../common/refusal";
 import { type Day, dayOf, type Instant, instantAt, readDay } from "../common/time";
+import { payersOn } from "../directory/ownership";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader, RuleContext } from "../model/rules";
 import { create, remove, update, type Write } from "../model/writes";
-import { payersOn } from "./ownership";
-import { examinationChargedBy } from "./prePurchase";
+import { examinationChargedBy } from "./examinations/prePurchase";
 
 export const ENTRY_ENTITIES = [
   "timelineEntry",

@@ -2,18 +2,19 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { outcomeOf, Practice } from "../../testing/practice";
 import { addDays } from "../common/time";
+import { searchableText } from "../describing/searchableText";
+import { horsesOwnedBy, payersOn } from "../directory/ownership";
+import { historyEntries } from "../history/printedHistory";
+import { timelineOf } from "../history/timeline";
 import { horseGroup, UNBILLED } from "../model/groups";
 import { create, remove, update } from "../model/writes";
 import { outOfRange } from "./alerts";
-import { chartOf, dentalSessions, findingWrites, teethGoneBefore } from "./dental";
+import { chartOf, dentalSessions, findingWrites, teethGoneBefore } from "./dental/dental";
+import { cycled, kindOfTooth, QUADRANTS, teethOf } from "./dental/teeth";
 import { moveEntry, partsOf } from "./entries";
+import { billBuyer } from "./examinations/prePurchase";
 import { typeOfFile } from "./fileKinds";
-import { historyEntries } from "./history";
-import { measuredValues, rangesOf, readLabValue, setRange, trendOf } from "./lab";
-import { horsesOwnedBy, payersOn } from "./ownership";
-import { billBuyer } from "./prePurchase";
-import { cycled, kindOfTooth, QUADRANTS, teethOf } from "./teeth";
-import { searchableText, timelineOf } from "./timeline";
+import { measuredValues, rangesOf, readLabValue, setRange, trendOf } from "./lab/lab";
 
 async function stable() {
   const practice = new Practice();

@@ -1,21 +1,23 @@
 // Breeding records in a line of words, for screens and papers alike.
 import { unique } from "../common/lists";
 import { dotted, formats } from "../language/formats";
-import type { Language } from "../language/phrases";
-import { translator, wordFor } from "../language/wording";
+import { type Language, say } from "../language/phrases";
+import { translator } from "../language/wording";
 import type { Stored } from "../model/entities";
-import type { BoardRow } from "./board";
-import { type Cycle, lengthOf, type ReproEvent, siringOf } from "./cycles";
+import { DOSE_TARGETS, dosesOf } from "./bank/semen";
+import type { BoardRow } from "./board/board";
 import { SIDES } from "./details";
-import { iggVerdict } from "./foals";
-import { DOSE_TARGETS, dosesOf } from "./semen";
+import { iggVerdict } from "./foals/foals";
+import { type Cycle, lengthOf, type ReproEvent, siringOf } from "./mares/cycles";
+import { GESTATION } from "./mares/timings";
 import { TERMS } from "./terms";
-import { GESTATION } from "./timings";
+import { reproductionWords } from "./words";
 
 export function breedingWords(language: Language) {
   const t = translator(TERMS, language);
   const { number } = formats(language);
-  const listed = (value: string | undefined) => value && wordFor("value", value, language);
+  const listed = (value: keyof typeof reproductionWords.value | undefined) =>
+    value && say(reproductionWords.value[value], language);
   const amount = (value: number | undefined, unit: string) => value !== undefined && `${number(value)} ${unit}`;
   /** Kept on one line, since "1 / 3 / 2" means nothing in pieces. */
   const place = (tankPlace: string | undefined) => tankPlace && t("inTank", { tankPlace }).replaceAll(" ", "\u00a0");
@@ -96,7 +98,9 @@ export function breedingWords(language: Language) {
     place,
     igg: iggOf,
     kind: ({ kind }: Pick<ReproEvent, "kind">) =>
-      (kind === "transfer" ? wordFor("field", "embryoTransfer", language) : listed(kind)) ?? kind,
+      kind === "transfer"
+        ? say(reproductionWords.field.embryoTransfer, language)
+        : say(reproductionWords.value[kind], language),
     state: ({ phase, day, summary }: BoardRow) =>
       dotted(t(`phase_${phase}`, { day }), phase === "pregnant" && summary.estimated && t("estimated")),
     embryo: (embryo: Stored<"embryo">) =>

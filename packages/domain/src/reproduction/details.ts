@@ -1,7 +1,7 @@
 // What each kind of breeding event records. Forms parse with these, so a problem lands on its own field.
 import { z } from "zod";
 import * as field from "../common/fields";
-import { USUAL_EMBRYO_AGE_DAYS } from "./timings";
+import { USUAL_EMBRYO_AGE_DAYS } from "./mares/timings";
 
 export const COVER_METHODS = ["natural", "ai_fresh", "ai_chilled", "ai_frozen"] as const;
 export const TRANSFER_METHODS = ["et_fresh", "et_chilled", "et_frozen"] as const;

@@ -3,10 +3,10 @@ import * as field from "../common/fields";
 import { LANGUAGES } from "../language/phrases";
 import { declareEntity, horseAudience } from "../model/declaration";
 import { horseGroup } from "../model/groups";
-import { CLINICAL_READERS, type Grant } from "../team/roles";
+import { CLINICAL_READERS, type Grant } from "../model/roles";
 import * as details from "./details";
 import { EMBRYO_BANK, isOpenOrder, OPEN_ORDERS, seasonGroup, strawGroup } from "./groups";
-import type { Summary } from "./status";
+import type { Summary } from "./mares/status";
 
 const BREEDERS: readonly Grant[] = ["breeding"];
 

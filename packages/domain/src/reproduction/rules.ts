@@ -1,17 +1,17 @@
-import { fold } from "../common/search";
 import { type Problem, Refusal, refuse } from "../common/refusal";
+import { fold } from "../common/search";
 import { addMinutes, dayOf, daysBetween } from "../common/time";
 import { horseGroup } from "../model/groups";
 import type { RuleBook, RuleContext, Transition } from "../model/rules";
 import { remove, update, type Write } from "../model/writes";
-import { boardFollowsAgenda, servicesCloseSteps } from "./bookings";
-import { mareConsequences, mergedMares } from "./consequences";
-import { cyclesOf, eventsOfMare, isBreeding, type ReproEvent } from "./cycles";
+import { bankWrites, embryoOf, transferFollowsEmbryo } from "./bank/embryos";
+import { strawsLeft } from "./bank/semen";
+import { boardFollowsAgenda, servicesCloseSteps } from "./board/bookings";
 import { TRANSFER_METHODS } from "./details";
-import { bankWrites, embryoOf, transferFollowsEmbryo } from "./embryos";
-import { pedigreeRules, requireMale, requireMare } from "./pedigree";
+import { pedigreeRules, requireMale, requireMare } from "./foals/pedigree";
 import { chargeLineId, EXTRAS } from "./ids";
-import { strawsLeft } from "./semen";
+import { mareConsequences, mergedMares } from "./mares/consequences";
+import { cyclesOf, eventsOfMare, isBreeding, type ReproEvent } from "./mares/cycles";
 
 /** Two foalings closer than this are one. */
 const SAME_FOALING_DAYS = 200;

@@ -1,5 +1,5 @@
 import { creditorIdFor } from "../billing/fields";
-import { completedLine } from "../billing/quotes";
+import { completedLine } from "../billing/quotes/quotes";
 import { settingsId } from "../billing/taxes";
 import { starterItemId, type StarterKey } from "../clinic/starterCatalog";
 import type { Reader } from "../model/rules";

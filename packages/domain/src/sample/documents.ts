@@ -1,10 +1,10 @@
-import { compose } from "../documents/composing";
 import type { BlankValues } from "../documents/blanks";
-import { signatureFrom } from "../documents/signature";
+import { compose } from "../documents/composing";
 import { templatesOf } from "../documents/templates";
 import { newVerifyCode } from "../documents/verifyCode";
 import type { Reader } from "../model/rules";
 import { create, type Patch, type Write } from "../model/writes";
+import { signatureFrom } from "../paper/signature";
 import type { SampleStep, World } from "./world";
 
 const VET = "Lucía Ferrer";

@@ -1,5 +1,5 @@
-import { draftInvoice } from "../billing/drafts";
-import { chargeId } from "../billing/serviceLines";
+import { chargeId } from "../billing/charges/serviceLines";
+import { draftInvoice } from "../billing/invoices/drafts";
 import { type StarterKey, starterItemId } from "../clinic/starterCatalog";
 import { addMinutes } from "../common/time";
 import type { Phrase } from "../language/phrases";

@@ -1,6 +1,6 @@
 // The products, doses, prices and periods here are invented, like the rest of the sample.
-import { giveMedicines, type MedicineUse } from "../kit/giving";
-import { prescriberId } from "../kit/prescriptions";
+import { giveMedicines, type MedicineUse } from "../kit/giving/giving";
+import { prescriberId } from "../kit/prescriptions/prescriptions";
 import type { Phrase } from "../language/phrases";
 import { create, type Patch } from "../model/writes";
 import type { SampleStep, World } from "./world";

@@ -1,7 +1,7 @@
 // Every finding and value here is invented.
 import { create } from "../model/writes";
-import { findingWrites } from "../records/dental";
-import { measuredValues, rangesOf } from "../records/lab";
+import { findingWrites } from "../records/dental/dental";
+import { measuredValues, rangesOf } from "../records/lab/lab";
 import type { SampleStep, World } from "./world";
 
 export function* recordsChapter(world: World): Iterable<SampleStep> {

@@ -3,8 +3,8 @@ import { outcomeOf, Practice } from "../../testing/practice";
 import { newId } from "../common/ids";
 import { wallClock } from "../common/time";
 import { update } from "../model/writes";
+import { startVisit, visitHorses } from "../visits/starting";
 import { cancelStop, reinstateStop, saveStop } from "./booking";
-import { startVisit, visitHorses } from "./starting";
 import { membersOf, openVisitOf, stopsDuring } from "./stops";
 
 const ZONE = "Europe/Madrid";

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { starterItemId } from "../clinic/starterCatalog";
+import { nextFreeSlot } from "../clinic/workingHours";
 import * as field from "../common/fields";
 import { newId } from "../common/ids";
 import { parseOrRefuse, refuse } from "../common/refusal";
@@ -9,7 +10,6 @@ import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { create, type Patch, update, type Write } from "../model/writes";
 import { isOpen, membersOf, spanOf, type Stop, stopsDuring, stopsOf } from "./stops";
-import { nextFreeSlot } from "./workingHours";
 
 const when = z.object({ horseIds: z.array(field.id).min(1), day: field.day, time: field.time });
 

@@ -1,10 +1,9 @@
 import { z } from "zod";
+import { courseGaps, DISEASES, gapInDays, noticeInDays } from "../clinic/protocolKinds";
 import * as field from "../common/fields";
 import { declareEntity, horseAudience } from "../model/declaration";
 import { agendaGroup, horseGroup } from "../model/groups";
-import { CLINICAL_READERS, CLINICIANS, type Grant } from "../team/roles";
-import { courseGaps, DISEASES, gapInDays, noticeInDays } from "./protocolKinds";
-import { GUT_SOUNDS, MUCOSA_COLOURS } from "./vitalLists";
+import { CLINICIANS, type Grant } from "../model/roles";
 
 const PLANNERS: readonly Grant[] = ["schedule", ...CLINICIANS];
 
@@ -97,30 +96,5 @@ export const protocol = declareEntity(
     audience: horseAudience,
     groups: ({ horseId }) => ["protocol", horseGroup(horseId)],
     urgent: () => true,
-  },
-);
-
-/** One timed reading. An emergency has several. */
-export const vitalSigns = declareEntity(
-  {
-    fields: {
-      horseId: field.id,
-      visitId: field.id.optional(),
-      at: field.instant,
-      heartRate: field.integer(1, 260).optional(),
-      breathRate: field.integer(1, 160).optional(),
-      temperatureC: field.number(1, 30, 44).optional(),
-      refillSeconds: field.number(1, 0, 10).optional(),
-      mucosa: z.enum(MUCOSA_COLOURS).optional(),
-      gutSounds: z.enum(GUT_SOUNDS).optional(),
-    },
-  },
-  {
-    read: CLINICAL_READERS,
-    write: CLINICIANS,
-    deletable: true,
-    references: { horseId: "horse" },
-    audience: horseAudience,
-    groups: ({ horseId }) => [horseGroup(horseId)],
   },
 );

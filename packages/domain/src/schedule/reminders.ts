@@ -1,12 +1,12 @@
+import { workingHoursOf } from "../clinic/workingHours";
 import { groupBy, sortBy } from "../common/lists";
 import { addDays, dayOf, type Instant, instantAt } from "../common/time";
 import { formats } from "../language/formats";
 import { type Language, say } from "../language/phrases";
-import { fill, wordFor } from "../language/wording";
+import { fill } from "../language/wording";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
-import { type DueProtocol, dueProtocols, subjectOf } from "./protocols";
-import { workingHoursOf } from "./workingHours";
+import { type DueProtocol, dueProtocols, protocolName } from "./protocols/protocols";
 
 export interface Reminder {
   at: Instant;
@@ -30,7 +30,7 @@ const PHRASES = {
 const DAYS_AHEAD = 30;
 const MOST_NAMED = 4;
 
-const whatOf = ({ protocol }: DueProtocol, language: Language) => wordFor("value", subjectOf(protocol), language);
+const whatOf = ({ protocol }: DueProtocol, language: Language) => protocolName(protocol, language);
 
 /** One reminder at the start of work on each coming day on which something falls due. */
 export async function upcomingReminders(

@@ -1,9 +1,9 @@
+import { overlap } from "../clinic/workingHours";
 import { addDays, addMinutes, type Day, type Instant, instantAt, wallClock } from "../common/time";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { update, type Write } from "../model/writes";
 import { fallsTo, spanOf, type Stop } from "./stops";
-import { overlap } from "./workingHours";
 
 export interface Move {
   stop: Stop;

@@ -6,8 +6,7 @@ import { horseGroup } from "../model/groups";
 import type { RuleBook, RuleContext } from "../model/rules";
 import { remove, update, type Write } from "../model/writes";
 import { requireAlive } from "./booking";
-import { dueDate, fulfils, intervalFor, protocolsOf, subjectOf, timingOf } from "./protocols";
-import { VITAL_SIGNS } from "./vitalSigns";
+import { dueDate, fulfils, intervalFor, protocolsOf, subjectOf, timingOf } from "./protocols/protocols";
 
 /** A protocol's doses are recounted from the horse's services, so removing a service puts the due date back. */
 async function recountDoses(protocol: Stored<"protocol">, { read, clinic }: RuleContext): Promise<Write> {
@@ -101,14 +100,6 @@ export const scheduleRules: RuleBook = {
         else if (next.status === "dead") writes.push(update("appointment", appointment, { status: "cancelled" }));
       }
       return writes;
-    },
-  },
-
-  vitalSigns: {
-    defaults: (_, { now }) => ({ at: now }),
-    check(signs) {
-      if (VITAL_SIGNS.every(({ name }) => signs[name] === undefined) && !signs.mucosa && !signs.gutSounds)
-        refuse("nothing_measured");
     },
   },
 };

@@ -1,9 +1,9 @@
+import type { Span } from "../clinic/workingHours";
 import { groupBy, sortBy } from "../common/lists";
 import { addDays, addMinutes, type Day, DAY_MS, type Instant, instantAt, monthsSpanning } from "../common/time";
 import type { Stored } from "../model/entities";
 import { agendaGroup, horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
-import type { Span } from "./workingHours";
 
 type Appointment = Stored<"appointment">;
 

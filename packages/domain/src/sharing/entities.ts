@@ -2,7 +2,7 @@ import { z } from "zod";
 import * as field from "../common/fields";
 import { declareEntity, horseAudience } from "../model/declaration";
 import { horseGroup } from "../model/groups";
-import { CLINICIANS, FREE_ROLES, type Grant } from "../team/roles";
+import { CLINICIANS, FREE_ROLES, type Grant } from "../model/roles";
 import { feedRow } from "./feeding/rows";
 import { GAITS } from "./rides/gaits";
 import { LONGEST_ROUTE_S, MOST_POINTS, routeGroup } from "./rides/limits";

@@ -1,5 +1,5 @@
-import { debtOf } from "../billing/debtors";
-import { owedOn, paymentsOf, stillPayable } from "../billing/payments";
+import { debtOf } from "../billing/payments/debtors";
+import { owedOn, paymentsOf, stillPayable } from "../billing/payments/payments";
 import { exceeds, subtractMoney, sumMoney } from "../common/money";
 import type { Reader } from "../model/rules";
 

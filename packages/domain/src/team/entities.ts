@@ -2,8 +2,8 @@ import { z } from "zod";
 import * as field from "../common/fields";
 import { declareEntity } from "../model/declaration";
 import { auditGroup } from "../model/groups";
+import { EVERY_ROLE } from "../model/roles";
 import { rightsFields } from "./requests";
-import { EVERY_ROLE } from "./roles";
 
 export const membership = declareEntity(
   { fields: { userId: field.id, displayName: field.text(), email: field.email, ...rightsFields } },

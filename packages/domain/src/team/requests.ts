@@ -2,7 +2,7 @@
 import { z } from "zod";
 import * as field from "../common/fields";
 import { LANGUAGES } from "../language/phrases";
-import { PERMISSIONS, ROLES } from "./roles";
+import { PERMISSIONS, ROLES } from "../model/roles";
 
 const PASSWORD_MAX = 200;
 const anyPassword = z.string().min(1).max(PASSWORD_MAX);

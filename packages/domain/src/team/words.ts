@@ -31,7 +31,6 @@ export const teamWords = {
     kit: ["Botiquín", "Kit"],
     billing: ["Cobros", "Billing"],
     documents: ["Documentos", "Documents"],
-    breeding: ["Cría", "Breeding"],
     settings: ["Ajustes", "Settings"],
     team: ["Equipo", "Team"],
     create: ["Alta", "Created"],

@@ -1,10 +1,10 @@
 // What one row of each kind of sheet makes.
 import { dequal } from "dequal";
-import type { z } from "zod";
+import { CATEGORIES } from "../clinic/categories";
+import { clinicWords } from "../clinic/words";
 import * as field from "../common/fields";
 import { parseOrRefuse, refuse } from "../common/refusal";
-import { vocabulary } from "../language/vocabulary";
-import { declarationOf, type EntityName } from "../model/entities";
+import type { EntityName } from "../model/entities";
 import type { Reader } from "../model/rules";
 import * as cells from "./cells";
 import { PROTOCOL_COLUMNS, type SheetKind } from "./columns";
@@ -123,11 +123,8 @@ let categories: Map<string, string> | undefined;
 
 /** A category that has no equivalent here is left out, and the item goes under "other". */
 function categoryNamed(text: string | undefined): string | undefined {
-  const schema = declarationOf("catalogItem").schema.shape.category as z.ZodType;
   categories ??= new Map(
-    Object.entries(vocabulary.value)
-      .filter(([key]) => schema.safeParse(key).success)
-      .flatMap(([key, words]) => [key, ...words].map((word) => [plain(word), key] as const)),
+    CATEGORIES.flatMap((key) => [key, ...clinicWords.value[key]].map((word) => [plain(word), key] as const)),
   );
   return categories.get(plain(text));
 }

@@ -1,11 +1,15 @@
 import type { z } from "zod";
+import { catalogItem } from "../clinic/entities";
 import { parseOrRefuse, type Problem, Refusal, refuse } from "../common/refusal";
 import type { Day } from "../common/time";
-import { declarationOf, type EntityName } from "../model/entities";
+import { client, horse, yard } from "../directory/entities";
+import { kitItem } from "../kit/entities";
 import { isNumericDate, readDate } from "./cells";
 import type { ColumnName } from "./columns";
 import type { Layout, TableCell, TableRow } from "./layout";
 import type { ImportProblem, Place } from "./requests";
+
+const IMPORTED = { client, horse, yard, catalogItem, kitItem };
 
 const NO_VALUE =
   /^(-+|—|\?+|n\/[ad]|#n\/[ad]|null|s\/[dn]|sin (chip|datos)|no (tiene|consta)|desconocid[oa]|unknown)$/i;
@@ -57,11 +61,11 @@ export class RowReader {
   /** The cell as that field of the entity would store it. */
   field<T = string>(
     column: ColumnName,
-    entity: EntityName,
+    entity: keyof typeof IMPORTED,
     name: string,
     reader: (cell: TableCell) => unknown = String,
   ) {
-    const schema = declarationOf(entity).schema.shape[name] as z.ZodType<T>;
+    const schema = IMPORTED[entity].schema.shape[name] as z.ZodType<T>;
     return this.read(column, (cell) => parseOrRefuse(schema, reader(cell)));
   }
 

@@ -1,6 +1,6 @@
 import { type Language, say } from "../language/phrases";
+import { workbookOf } from "../paper/spreadsheet";
 import { columnLabel, COLUMNS_OF, KIND_LABELS } from "./columns";
-import { workbookOf } from "./spreadsheet";
 
 /** An empty workbook with every heading that the importer knows. */
 export const importTemplate = (language: Language): Promise<Uint8Array> =>

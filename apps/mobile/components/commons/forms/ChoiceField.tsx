@@ -1,8 +1,8 @@
 import { toggled } from "@equine/domain/common/lists";
-import type { ListedValue } from "@equine/domain/language/vocabulary";
+import type { ListedValue } from "@equine/domain/registry/vocabulary";
 import type { FieldValues } from "react-hook-form";
 import { useWords } from "@/hooks/useWords";
-import { Choice, type Option } from "../Choice";
+import { Choice, type Option } from "../controls/Choice";
 import { Field, type FieldProps, useField } from "./Field";
 
 type Value = string | number | boolean;

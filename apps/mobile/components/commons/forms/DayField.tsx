@@ -1,5 +1,5 @@
 import type { FieldValues } from "react-hook-form";
-import { DayPicker, type DayPickerProps } from "../DayPicker";
+import { DayPicker, type DayPickerProps } from "../dates/DayPicker";
 import { Field, type FieldProps, useField } from "./Field";
 
 export const DayField = <Values extends FieldValues>({

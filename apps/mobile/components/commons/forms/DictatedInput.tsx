@@ -1,12 +1,12 @@
-import { withPhrase } from "@equine/domain/schedule/dictatedText";
+import { withPhrase } from "@equine/domain/language/dictatedText";
 import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { useHabits } from "@/context/habits";
 import { usePreferences } from "@/context/preferences";
 import { useLanguage, useTexts } from "@/hooks/useWords";
-import type { DictationFailure } from "@/services/dictationTypes";
-import { Button } from "../Button";
-import { Input, type InputProps } from "../Input";
+import type { DictationFailure } from "@/services/dictation/types";
+import { Button } from "../controls/Button";
+import { Input, type InputProps } from "../controls/Input";
 import { Notice } from "../Notice";
 import { PermissionNotice } from "../PermissionNotice";
 
@@ -40,7 +40,7 @@ export const DictatedInput = (input: InputProps & { value: string; onChangeText(
   useEffect(() => () => stop.current?.(), []);
 
   const start = async () => {
-    const { listen } = await import("@/services/dictation");
+    const { listen } = await import("@/services/dictation/dictation");
     setState("listening");
     stop.current = await listen({
       locale,

@@ -1,5 +1,5 @@
 import type { Problem } from "@equine/domain/common/refusal";
-import { wordFor } from "@equine/domain/language/wording";
+import { wordFor } from "@equine/domain/registry/vocabulary";
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { View } from "react-native";

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import type { Form } from "@/hooks/useForm";
 import { useTexts } from "@/hooks/useWords";
-import { Button } from "../Button";
+import { Button } from "../controls/Button";
+import { Screen, type ScreenProps } from "../layout/Screen";
 import { Notice } from "../Notice";
-import { Screen, type ScreenProps } from "../Screen";
 import { SubmitButton } from "./SubmitButton";
 
 const TEXTS = {

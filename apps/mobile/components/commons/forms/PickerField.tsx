@@ -2,9 +2,9 @@ import { toggled } from "@equine/domain/common/lists";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTexts } from "@/hooks/useWords";
+import { Tappable } from "../controls/Tappable";
 import { Icon } from "../Icon";
-import { PickerSheet, type PickerSheetProps } from "../PickerSheet";
-import { Tappable } from "../Tappable";
+import { PickerSheet, type PickerSheetProps } from "../lists/PickerSheet";
 import { Text } from "../Text";
 import { Field, type FieldProps, useField } from "./Field";
 

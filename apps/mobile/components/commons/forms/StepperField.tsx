@@ -1,5 +1,5 @@
 import type { FieldValues } from "react-hook-form";
-import { Stepper, type StepperProps } from "../Stepper";
+import { Stepper, type StepperProps } from "../controls/Stepper";
 import { Field, type FieldProps, useField } from "./Field";
 
 export const StepperField = <Values extends FieldValues>({

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import type { Form } from "@/hooks/useForm";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { Button } from "../Button";
+import { Button } from "../controls/Button";
 import { Notice } from "../Notice";
 
 const TEXTS = { save: ["Guardar", "Save"] } as const;

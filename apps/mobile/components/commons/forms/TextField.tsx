@@ -1,8 +1,8 @@
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTexts } from "@/hooks/useWords";
-import { Button } from "../Button";
-import { Input, type InputProps } from "../Input";
+import { Button } from "../controls/Button";
+import { Input, type InputProps } from "../controls/Input";
 import { DictatedInput } from "./DictatedInput";
 import { Field, type FieldProps, useField } from "./Field";
 

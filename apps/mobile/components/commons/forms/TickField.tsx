@@ -1,6 +1,6 @@
 import type { FieldValues } from "react-hook-form";
 import { Icon } from "../Icon";
-import { ListRow } from "../ListRow";
+import { ListRow } from "../lists/ListRow";
 import { type FieldProps, useField } from "./Field";
 
 export const TickField = <Values extends FieldValues>(field: FieldProps<Values>) => {

@@ -1,5 +1,5 @@
 import type { FieldValues } from "react-hook-form";
-import { TimePicker } from "../TimePicker";
+import { TimePicker } from "../dates/TimePicker";
 import { Field, type FieldProps, useField } from "./Field";
 
 export const TimeField = <Values extends FieldValues>(field: FieldProps<Values>) => {

@@ -2,7 +2,7 @@ import { creditorIdFor, SEPA_VERSIONS, TAX_NAMES } from "@equine/domain/billing/
 import { type BillingSettings, saveSettings, settingsOf } from "@equine/domain/billing/taxes";
 import { Image } from "expo-image";
 import { billingCalls } from "@/api/billingCalls";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { StepperField } from "@/components/commons/forms/StepperField";
@@ -16,7 +16,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { pickPhoto } from "@/services/photos";
+import { pickPhoto } from "@/services/files/photos";
 
 const TEXTS = {
   taxHint: ["IGIC en Canarias; IPSI en Ceuta y Melilla.", "IGIC in the Canaries; IPSI in Ceuta and Melilla."],

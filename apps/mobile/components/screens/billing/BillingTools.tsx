@@ -1,6 +1,6 @@
+import { Tappable } from "@/components/commons/controls/Tappable";
 import { Icon } from "@/components/commons/Icon";
 import { Row } from "@/components/commons/Row";
-import { Tappable } from "@/components/commons/Tappable";
 import { Text } from "@/components/commons/Text";
 import { COLOURS } from "@/constants/theme";
 import { useNavigate } from "@/hooks/useNavigate";

@@ -1,6 +1,6 @@
 import { refuse } from "@equine/domain/common/refusal";
 import { getDocumentAsync } from "expo-document-picker";
-import { readLocalFile } from "@/services/localFiles";
+import { readLocalFile } from "@/services/files/localFiles";
 
 const LARGEST_MB = 10;
 

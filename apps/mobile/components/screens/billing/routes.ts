@@ -6,23 +6,27 @@ type OfInvoice = { clientId: string; invoiceId: string };
 export const billingRoutes = {
   Unbilled: route<{ clientId: string }>(
     "clients/:clientId/unbilled",
-    async () => (await import("./UnbilledScreen")).UnbilledScreen,
+    async () => (await import("./invoices/UnbilledScreen")).UnbilledScreen,
     writersOf("invoiceDraft"),
   ),
   Invoice: route<OfInvoice>(
     "clients/:clientId/invoices/:invoiceId",
-    async () => (await import("./InvoiceScreen")).InvoiceScreen,
+    async () => (await import("./invoices/InvoiceScreen")).InvoiceScreen,
     readersOf("invoice"),
   ),
   Payment: route<OfInvoice>(
     "clients/:clientId/invoices/:invoiceId/payment",
-    async () => (await import("./PaymentScreen")).PaymentScreen,
+    async () => (await import("./payments/PaymentScreen")).PaymentScreen,
     writersOf("payment"),
   ),
-  Collect: route("billing/collect", async () => (await import("./CollectScreen")).CollectScreen, writersOf("payment")),
+  Collect: route(
+    "billing/collect",
+    async () => (await import("./payments/CollectScreen")).CollectScreen,
+    writersOf("payment"),
+  ),
   Correction: route<OfInvoice>(
     "clients/:clientId/invoices/:invoiceId/correction",
-    async () => (await import("./CorrectionScreen")).CorrectionScreen,
+    async () => (await import("./invoices/CorrectionScreen")).CorrectionScreen,
     writersOf("correction"),
   ),
   TaxRecord: route<OfInvoice>(
@@ -32,7 +36,7 @@ export const billingRoutes = {
   ),
   InvoiceRun: route(
     "billing/run",
-    async () => (await import("./InvoiceRunScreen")).InvoiceRunScreen,
+    async () => (await import("./invoices/InvoiceRunScreen")).InvoiceRunScreen,
     writersOf("invoiceDraft"),
   ),
   Quote: route<{ clientId: string; quoteId: string }>(
@@ -102,7 +106,7 @@ export const billingRoutes = {
   ),
   Numbering: route(
     "billing/numbering",
-    async () => (await import("./NumberingScreen")).NumberingScreen,
+    async () => (await import("./invoices/NumberingScreen")).NumberingScreen,
     holdersOf("vet"),
   ),
 };

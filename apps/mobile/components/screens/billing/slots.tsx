@@ -1,19 +1,19 @@
-import { creditOf } from "@equine/domain/billing/credit";
-import { debtOf } from "@equine/domain/billing/debtors";
 import { OPEN_QUOTES } from "@equine/domain/billing/fields";
-import { bookingOf } from "@equine/domain/billing/quotes";
+import { creditOf } from "@equine/domain/billing/payments/credit";
+import { debtOf } from "@equine/domain/billing/payments/debtors";
+import { bookingOf } from "@equine/domain/billing/quotes/quotes";
 import { settingsOf } from "@equine/domain/billing/taxes";
 import { unsigned } from "@equine/domain/billing/totals";
 import { exceeds } from "@equine/domain/common/money";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { TaxAlert } from "./agency/TaxAlert";
-import { ExtraPayments } from "./ExtraPayments";
+import { ExtraPayments } from "./payments/ExtraPayments";
 import { QuoteRow } from "./quotes/QuoteRow";
 import { MandateRow } from "./sepa/MandateRow";
 

@@ -1,9 +1,9 @@
-import { type ClientPaper, clientPaper } from "@equine/domain/billing/clientPapers";
-import { stationeryOf } from "@equine/domain/billing/paperParts";
+import { type ClientPaper, clientPaper } from "@equine/domain/billing/papers/clientPapers";
+import { stationeryOf } from "@equine/domain/billing/papers/paperParts";
 import { refuse } from "@equine/domain/common/refusal";
 import { useClinic } from "@/context/clinic";
 import { rightNow } from "@/hooks/useToday";
-import { sharePaper } from "@/services/papers";
+import { sharePaper } from "@/services/files/papers";
 
 /** Shares one of a client's papers. While anything is unsent the server's copy could be out of date, so the device draws it. */
 export function useClientPaper(clientId: string) {

@@ -1,7 +1,7 @@
-import { unbilledMonths } from "@equine/domain/billing/invoiceRun";
+import { unbilledMonths } from "@equine/domain/billing/invoices/invoiceRun";
 import { unique } from "@equine/domain/common/lists";
 import { useState } from "react";
-import { Choice } from "@/components/commons/Choice";
+import { Choice } from "@/components/commons/controls/Choice";
 import { Field } from "@/components/commons/forms/Field";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";

@@ -1,8 +1,8 @@
-import { saveItem } from "@equine/domain/clinic/catalogEntry";
 import { TIERS } from "@equine/domain/clinic/catalog";
+import { saveItem } from "@equine/domain/clinic/catalogEntry";
 import { CATEGORIES } from "@equine/domain/clinic/categories";
+import { PROTOCOL_KEYS } from "@equine/domain/clinic/protocolKinds";
 import type { Stored } from "@equine/domain/model/entities";
-import { PROTOCOL_KEYS } from "@equine/domain/schedule/protocolKinds";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";

@@ -2,19 +2,19 @@ import { newClinic } from "@equine/domain/clinic/requests";
 import { parseOrRefuse } from "@equine/domain/common/refusal";
 import { TIME_ZONES } from "@equine/domain/common/time";
 import { clinicCalls } from "@/api/clinicCalls";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { Text } from "@/components/commons/Text";
+import { SignOutButton } from "@/components/screens/accounts/SignOutButton";
 import { usePreferences } from "@/context/preferences";
 import { signedInCaller } from "@/context/session";
 import { useForm } from "@/hooks/useForm";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useLanguage, useTexts } from "@/hooks/useWords";
 import { refreshClinics } from "@/services/clinics";
-import { SignOutButton } from "../account/SignOutButton";
 
 const TEXTS = {
   title: ["Crea tu clínica", "Create your clinic"],

@@ -2,18 +2,19 @@ import { say } from "@equine/domain/language/phrases";
 import { Fragment } from "react";
 import { View } from "react-native";
 import { clinicCalls } from "@/api/clinicCalls";
-import { ConfirmButton } from "@/components/commons/ConfirmButton";
+import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { Heading } from "@/components/commons/Heading";
 import { Icon } from "@/components/commons/Icon";
-import { ListRow } from "@/components/commons/ListRow";
-import { SectionScreen } from "@/components/commons/SectionScreen";
+import { SectionScreen } from "@/components/commons/layout/SectionScreen";
+import { ListRow } from "@/components/commons/lists/ListRow";
+import { LanguageChoice } from "@/components/screens/accounts/LanguageChoice";
+import { SignOutButton } from "@/components/screens/accounts/SignOutButton";
 import { useClinic } from "@/context/clinic";
+import { useFeatures } from "@/context/features";
 import { usePreferences } from "@/context/preferences";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { refreshClinics } from "@/services/clinics";
-import { LanguageChoice } from "../account/LanguageChoice";
-import { SignOutButton } from "../account/SignOutButton";
 import { settingsGroups } from "./settingsGroups";
 
 const TEXTS = {
@@ -29,6 +30,7 @@ export const SettingsScreen = () => {
   const words = useWords();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
+  const features = useFeatures();
   const { clinic, viewer, caller } = useClinic();
   const account = usePreferences((preferences) => preferences.account);
   return (
@@ -42,7 +44,7 @@ export const SettingsScreen = () => {
           detail={account.email}
         />
       )}
-      {settingsGroups(mayOpen).map(({ title, tint, links }) => (
+      {settingsGroups(features, mayOpen).map(({ title, tint, links }) => (
         <Fragment key={title[1]}>
           <Heading title={say(title, words.language)} />
           <View className="rounded-2xl bg-white py-1">

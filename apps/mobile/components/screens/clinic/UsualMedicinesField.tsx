@@ -1,12 +1,12 @@
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
-import { AddRow } from "@/components/commons/AddRow";
-import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
+import { Button } from "@/components/commons/controls/Button";
+import { Stepper } from "@/components/commons/controls/Stepper";
 import { Field, type FieldProps, useField } from "@/components/commons/forms/Field";
-import { PickerSheet } from "@/components/commons/PickerSheet";
+import { AddRow } from "@/components/commons/lists/AddRow";
+import { PickerSheet } from "@/components/commons/lists/PickerSheet";
 import { Row } from "@/components/commons/Row";
-import { Stepper } from "@/components/commons/Stepper";
 import { Text } from "@/components/commons/Text";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";

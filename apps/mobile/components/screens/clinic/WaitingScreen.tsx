@@ -1,12 +1,12 @@
 import { View } from "react-native";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
-import { Screen } from "@/components/commons/Screen";
+import { Screen } from "@/components/commons/layout/Screen";
+import { ClinicSwitch } from "@/components/commons/status/ClinicSwitch";
+import { SignOutButton } from "@/components/screens/accounts/SignOutButton";
 import { useSyncStatus } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { SignOutButton } from "../account/SignOutButton";
-import { ClinicSwitch } from "./ClinicSwitch";
 
 const TEXTS = {
   downloading: ["Descargando la clínica…", "Downloading the clinic…"],

@@ -1,6 +1,6 @@
+import { workingHoursOf } from "@equine/domain/clinic/workingHours";
 import { addDays } from "@equine/domain/common/time";
 import { update } from "@equine/domain/model/writes";
-import { workingHoursOf } from "@equine/domain/schedule/workingHours";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TimeField } from "@/components/commons/forms/TimeField";

@@ -1,5 +1,7 @@
-import { writersOf } from "@/utils/access";
+import { holdersOf, writersOf } from "@/utils/access";
 import { route } from "@/utils/route";
+
+const priceSetters = holdersOf("settings", "billing");
 
 export const startRoutes = {
   CreateClinic: route("new-clinic", async () => (await import("./CreateClinicScreen")).CreateClinicScreen),
@@ -14,5 +16,21 @@ export const clinicSettingsRoutes = {
     "clinic",
     async () => (await import("./ClinicDetailsScreen")).ClinicDetailsScreen,
     writersOf("clinic"),
+  ),
+  WorkingHours: route(
+    "settings/hours",
+    async () => (await import("./WorkingHoursScreen")).WorkingHoursScreen,
+    holdersOf("settings"),
+  ),
+  Catalog: route("settings/catalogue", async () => (await import("./CatalogScreen")).CatalogScreen, priceSetters),
+  CatalogItem: route<{ itemId?: string }>(
+    "settings/catalogue/item",
+    async () => (await import("./CatalogItemScreen")).CatalogItemScreen,
+    priceSetters,
+  ),
+  Reprice: route(
+    "settings/catalogue/prices",
+    async () => (await import("./RepriceScreen")).RepriceScreen,
+    priceSetters,
   ),
 };

@@ -1,8 +1,7 @@
 import type { Phrase } from "@equine/domain/language/phrases";
-import { FEATURES } from "@/app/features";
 import type { Colour } from "@/constants/theme";
 import type { Destination } from "@/hooks/useNavigate";
-import type { Shortcut } from "@/types/feature";
+import type { Feature, Shortcut } from "@/types/feature";
 
 type Link = Shortcut<Destination>;
 
@@ -33,8 +32,8 @@ const GROUPS: { title: Phrase; tint: Colour; screens: Destination[0][] }[] = [
 ];
 
 /** Every subject's settings links that the user gets, under the headings that have any. */
-export function settingsGroups(mayOpen: (screen: Destination[0]) => boolean) {
-  const links = [...OWN_LINKS, ...FEATURES.flatMap(({ settings = [] }) => settings)].filter(({ to }) => mayOpen(to[0]));
+export function settingsGroups(features: readonly Feature[], mayOpen: (screen: Destination[0]) => boolean) {
+  const links = [...OWN_LINKS, ...features.flatMap(({ settings = [] }) => settings)].filter(({ to }) => mayOpen(to[0]));
   const groupOf = ({ to }: Link) => GROUPS.find(({ screens }) => screens.includes(to[0])) ?? GROUPS[0];
   return GROUPS.map((group) => ({ ...group, links: links.filter((link) => groupOf(link) === group) })).filter(
     (group) => group.links.length > 0,

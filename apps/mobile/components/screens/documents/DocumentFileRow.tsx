@@ -1,15 +1,15 @@
 import { dayOf } from "@equine/domain/common/time";
-import { safeFileName } from "@equine/domain/documents/paper";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
+import { safeFileName } from "@equine/domain/paper/paper";
 import { readFile } from "@equine/sync/files";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { type ReadyClinic, useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useWords } from "@/hooks/useWords";
-import { shareFile } from "@/services/localFiles";
+import { shareFile } from "@/services/files/localFiles";
 
 export async function shareAttachment({ store, transport }: ReadyClinic, { fileUri, name }: Stored<"documentFile">) {
   const file = await readFile(store.state, transport, fileUri, "full");

@@ -4,8 +4,8 @@ import { horseGroup } from "@equine/domain/model/groups";
 import { create, remove, update } from "@equine/domain/model/writes";
 import { attachFile } from "@equine/sync/files";
 import { useState } from "react";
-import { Button } from "@/components/commons/Button";
-import { ConfirmButton } from "@/components/commons/ConfirmButton";
+import { Button } from "@/components/commons/controls/Button";
+import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
@@ -18,7 +18,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { type NamedFile, photographPaper, pickOutsideFile } from "@/services/outsideFiles";
+import { type NamedFile, photographPaper, pickOutsideFile } from "@/services/files/outsideFiles";
 import { shareAttachment } from "./DocumentFileRow";
 
 const TEXTS = {

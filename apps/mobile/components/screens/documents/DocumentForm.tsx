@@ -8,7 +8,7 @@ import { type Language, LANGUAGES, say } from "@equine/domain/language/phrases";
 import type { Stored } from "@equine/domain/model/entities";
 import { create, update } from "@equine/domain/model/writes";
 import { useState } from "react";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";

@@ -1,8 +1,8 @@
 import { prefill, typedIn } from "@equine/domain/documents/prefill";
 import { templatesOf } from "@equine/domain/documents/templates";
 import { horseGroup } from "@equine/domain/model/groups";
+import { Screen } from "@/components/commons/layout/Screen";
 import { Missing } from "@/components/commons/Missing";
-import { Screen } from "@/components/commons/Screen";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";

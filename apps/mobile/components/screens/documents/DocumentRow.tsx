@@ -2,7 +2,7 @@ import { dayOf } from "@equine/domain/common/time";
 import type { ClinicDocument } from "@equine/domain/documents/signing";
 import { dotted } from "@equine/domain/language/formats";
 import { View } from "react-native";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { Pill } from "@/components/commons/Pill";
 import { useClinic } from "@/context/clinic";

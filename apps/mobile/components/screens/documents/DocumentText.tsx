@@ -1,6 +1,6 @@
 import { readingOf } from "@equine/domain/documents/documentPaper";
-import type { Block } from "@equine/domain/documents/paper";
 import type { ClinicDocument } from "@equine/domain/documents/signing";
+import type { Block } from "@equine/domain/paper/paper";
 import { View } from "react-native";
 import { Card } from "@/components/commons/Card";
 import { Heading } from "@/components/commons/Heading";

@@ -7,8 +7,8 @@ import {
   withdrawFromOwner,
 } from "@equine/domain/documents/signing";
 import { remove } from "@equine/domain/model/writes";
-import { Button } from "@/components/commons/Button";
-import { ConfirmButton } from "@/components/commons/ConfirmButton";
+import { Button } from "@/components/commons/controls/Button";
+import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";

@@ -1,8 +1,8 @@
 import { type ClinicDocument, revoke } from "@equine/domain/documents/signing";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { TextField } from "@/components/commons/forms/TextField";
+import { Sheet } from "@/components/commons/layout/Sheet";
 import { Notice } from "@/components/commons/Notice";
-import { Sheet } from "@/components/commons/Sheet";
 import { Text } from "@/components/commons/Text";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useTexts, useWords } from "@/hooks/useWords";

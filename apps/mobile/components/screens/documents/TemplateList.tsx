@@ -3,7 +3,7 @@ import { say } from "@equine/domain/language/phrases";
 import { Fragment } from "react";
 import { Heading } from "@/components/commons/Heading";
 import type { IconName } from "@/components/commons/Icon";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { useLanguage, useTexts } from "@/hooks/useWords";
 
 const TEXTS = {

@@ -1,7 +1,7 @@
 import { templatesOf } from "@equine/domain/documents/templates";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
+import { Screen } from "@/components/commons/layout/Screen";
 import { Notice } from "@/components/commons/Notice";
-import { Screen } from "@/components/commons/Screen";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";

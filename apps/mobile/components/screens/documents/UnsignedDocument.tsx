@@ -12,13 +12,13 @@ import {
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { useState } from "react";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
+import { SignaturePad } from "@/components/commons/controls/SignaturePad";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { Field } from "@/components/commons/forms/Field";
 import { TextField } from "@/components/commons/forms/TextField";
+import { Screen } from "@/components/commons/layout/Screen";
 import { Notice } from "@/components/commons/Notice";
-import { Screen } from "@/components/commons/Screen";
-import { SignaturePad } from "@/components/commons/SignaturePad";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";

@@ -1,6 +1,6 @@
 import { UNSIGNED } from "@equine/domain/documents/groups";
 import { Heading } from "@/components/commons/Heading";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";

@@ -1,5 +1,5 @@
 import { reportDueOn, unreportedAntibiotics } from "@equine/domain/kit/reports/unreported";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";

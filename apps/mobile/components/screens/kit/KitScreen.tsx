@@ -1,23 +1,23 @@
 import { matcher } from "@equine/domain/common/search";
-import { isAntibiotic } from "@equine/domain/kit/listed";
-import { type Shelf, shelvesOf } from "@equine/domain/kit/stock";
+import { isAntibiotic } from "@equine/domain/kit/choices";
+import { type Shelf, shelvesOf } from "@equine/domain/kit/stock/stock";
 import { useState } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/commons/Button";
-import { Choice } from "@/components/commons/Choice";
+import { Button } from "@/components/commons/controls/Button";
+import { Choice } from "@/components/commons/controls/Choice";
+import { SearchBox } from "@/components/commons/controls/SearchBox";
 import { EmptyState } from "@/components/commons/EmptyState";
-import { ListRow } from "@/components/commons/ListRow";
-import { LongList } from "@/components/commons/LongList";
+import { SectionScreen } from "@/components/commons/layout/SectionScreen";
+import { ListRow } from "@/components/commons/lists/ListRow";
+import { LongList } from "@/components/commons/lists/LongList";
 import { Pill } from "@/components/commons/Pill";
 import { Row } from "@/components/commons/Row";
-import { SearchBox } from "@/components/commons/SearchBox";
-import { SectionScreen } from "@/components/commons/SectionScreen";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { ExpiryPill } from "./ExpiryPill";
 import { useKitWording } from "./kitWording";
+import { ExpiryPill } from "./stock/ExpiryPill";
 
 const TEXTS = {
   search: ["Medicamento o lote", "Medicine or batch"],

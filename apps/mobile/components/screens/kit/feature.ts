@@ -26,10 +26,10 @@ export const kitFeature: Feature = {
     },
     { label: ["Recetar", "Prescribe"], icon: "file-sign", tint: "lilac", to: (horseId) => ["Prescribe", { horseId }] },
   ],
-  horseTabs: { treatments: lazyScreen(async () => (await import("./TreatmentsTab")).TreatmentsTab) },
-  timeline: { prescription: lazyScreen(async () => (await import("./PrescriptionRow")).PrescriptionRow) },
+  horseTabs: { treatments: lazyScreen(async () => (await import("./giving/TreatmentsTab")).TreatmentsTab) },
+  timeline: { prescription: lazyScreen(async () => (await import("./prescriptions/PrescriptionRow")).PrescriptionRow) },
   slots: {
-    horseBadges: lazyScreen(async () => (await import("./WaitPills")).HorseWaitPills),
+    horseBadges: lazyScreen(async () => (await import("./giving/WaitPills")).HorseWaitPills),
     attention: lazyScreen(async () => (await import("./KitAttention")).KitAttention),
   },
 };

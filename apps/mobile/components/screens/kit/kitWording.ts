@@ -1,4 +1,4 @@
-import type { Medicine } from "@equine/domain/kit/medicine";
+import type { Medicine } from "@equine/domain/kit/products/medicine";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { useTexts, useWords } from "@/hooks/useWords";

@@ -3,13 +3,19 @@ import { lazyScreen } from "@/utils/route";
 
 export const recordsFeature: Feature = {
   horseTabs: {
-    timeline: lazyScreen(async () => (await import("./TimelineTab")).TimelineTab),
     dental: lazyScreen(async () => (await import("./dental/DentalTab")).DentalTab),
     body: lazyScreen(async () => (await import("./body/BodyTab")).BodyTab),
     lab: lazyScreen(async () => (await import("./lab/LabTab")).LabTab),
     imaging: lazyScreen(async () => (await import("./imaging/ImagingTab")).ImagingTab),
   },
+  timeline: { vitalSigns: lazyScreen(async () => (await import("./examinations/VitalSignsRow")).VitalSignsRow) },
   horseActions: [
+    {
+      label: ["Constantes", "Vital signs"],
+      icon: "heart-pulse",
+      tint: "blush",
+      to: (horseId) => ["VitalSigns", { horseId }],
+    },
     {
       label: ["Examen general", "General examination"],
       icon: "clipboard-pulse-outline",
@@ -47,7 +53,4 @@ export const recordsFeature: Feature = {
       to: (horseId) => ["StudyForm", { horseId }],
     },
   ],
-  slots: {
-    attention: lazyScreen(async () => (await import("./life/DuplicateHorses")).DuplicateHorses),
-  },
 };

@@ -1,32 +1,85 @@
-import type { HorseTabName } from "@/types/feature";
+import type { Stored } from "@equine/domain/model/entities";
+import type { BodyView } from "@equine/domain/records/zones";
 import { readersOf, writersOf } from "@/utils/access";
 import { route } from "@/utils/route";
-import { entryRoutes } from "./entryRoutes";
+import type { EntryParams } from "./entries/WithEntry";
+
+type Entry = Required<EntryParams>;
 
 export const recordsRoutes = {
-  Horse: route<{ horseId: string; tab?: HorseTabName }>(
-    "horses/:horseId",
-    async () => (await import("./HorseScreen")).HorseScreen,
+  Note: route<Entry>(
+    "horses/:horseId/notes/:entryId",
+    async () => (await import("./NoteScreen")).NoteScreen,
+    readersOf("timelineEntry"),
   ),
-  HorseForm: route<{ horseId?: string; clientId?: string; chipNo?: string }>(
-    "horse-form",
-    async () => (await import("./HorseFormScreen")).HorseFormScreen,
-    writersOf("horse"),
+  NoteForm: route<EntryParams>(
+    "horses/:horseId/note",
+    async () => (await import("./NoteFormScreen")).NoteFormScreen,
+    writersOf("timelineEntry"),
   ),
-  ...entryRoutes,
-  Client: route<{ clientId: string }>(
-    "clients/:clientId",
-    async () => (await import("./ClientScreen")).ClientScreen,
-    readersOf("client"),
+  LabResult: route<Entry>(
+    "horses/:horseId/lab/:entryId",
+    async () => (await import("./lab/LabResultScreen")).LabResultScreen,
+    readersOf("labResult"),
   ),
-  ClientForm: route<{ clientId?: string }>(
-    "client-form",
-    async () => (await import("./ClientFormScreen")).ClientFormScreen,
-    writersOf("client"),
+  LabForm: route<EntryParams>(
+    "horses/:horseId/lab-form",
+    async () => (await import("./lab/LabFormScreen")).LabFormScreen,
+    writersOf("labResult"),
   ),
-  YardForm: route<{ yardId?: string }>(
-    "yard-form",
-    async () => (await import("./YardFormScreen")).YardFormScreen,
-    writersOf("yard"),
+  Mark: route<Entry>(
+    "horses/:horseId/marks/:entryId",
+    async () => (await import("./body/MarkScreen")).MarkScreen,
+    readersOf("bodyMark"),
+  ),
+  MarkForm: route<EntryParams & { view?: BodyView; zone?: string }>(
+    "horses/:horseId/mark-form",
+    async () => (await import("./body/MarkFormScreen")).MarkFormScreen,
+    writersOf("bodyMark"),
+  ),
+  DentalExam: route<Entry>(
+    "horses/:horseId/dental/:entryId",
+    async () => (await import("./dental/DentalExamScreen")).DentalExamScreen,
+    readersOf("dentalExam"),
+  ),
+  DentalForm: route<EntryParams>(
+    "horses/:horseId/dental-form",
+    async () => (await import("./dental/DentalFormScreen")).DentalFormScreen,
+    writersOf("dentalExam"),
+  ),
+  Study: route<Entry>(
+    "horses/:horseId/studies/:entryId",
+    async () => (await import("./imaging/StudyScreen")).StudyScreen,
+    readersOf("imagingStudy"),
+  ),
+  StudyForm: route<EntryParams>(
+    "horses/:horseId/study-form",
+    async () => (await import("./imaging/StudyFormScreen")).StudyFormScreen,
+    writersOf("imagingStudy"),
+  ),
+  Compare: route<{ horseId: string; first: string; second: string }>(
+    "horses/:horseId/compare",
+    async () => (await import("./imaging/CompareScreen")).CompareScreen,
+    readersOf("imagingStudy"),
+  ),
+  Picture: route<{ uri: string; title: string }>(
+    "picture",
+    async () => (await import("./imaging/PictureScreen")).PictureScreen,
+    readersOf("attachment"),
+  ),
+  Examination: route<Entry>(
+    "horses/:horseId/examinations/:entryId",
+    async () => (await import("./examinations/ExaminationScreen")).ExaminationScreen,
+    readersOf("examination"),
+  ),
+  ExaminationForm: route<EntryParams & { kind?: Stored<"examination">["kind"] }>(
+    "horses/:horseId/examination-form",
+    async () => (await import("./examinations/ExaminationFormScreen")).ExaminationFormScreen,
+    writersOf("examination"),
+  ),
+  VitalSigns: route<{ horseId: string; visitId?: string; signsId?: string }>(
+    "horses/:horseId/vital-signs",
+    async () => (await import("./examinations/VitalSignsScreen")).VitalSignsScreen,
+    writersOf("vitalSigns"),
   ),
 };

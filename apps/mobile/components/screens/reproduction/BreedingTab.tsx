@@ -1,8 +1,8 @@
 import { ScrollView } from "react-native";
 import type { HorseTabProps } from "@/types/feature";
-import { MareSection } from "./MareSection";
-import { Pedigree } from "./Pedigree";
-import { StallionSection } from "./StallionSection";
+import { StallionSection } from "./bank/StallionSection";
+import { Pedigree } from "./foals/Pedigree";
+import { MareSection } from "./mares/MareSection";
 
 export const BreedingTab = ({ horse, header }: HorseTabProps) => (
   <ScrollView contentContainerClassName="gap-2.5 px-4 pb-6">

@@ -3,11 +3,11 @@ import { lazyScreen } from "@/utils/route";
 
 export const reproductionFeature: Feature = {
   horseTabs: { reproduction: lazyScreen(async () => (await import("./BreedingTab")).BreedingTab) },
-  timeline: { reproEvent: lazyScreen(async () => (await import("./EventRow")).EventRow) },
+  timeline: { reproEvent: lazyScreen(async () => (await import("./mares/EventRow")).EventRow) },
   slots: {
-    attention: lazyScreen(async () => (await import("./UrgentMares")).UrgentMares),
-    horseBadges: lazyScreen(async () => (await import("./MareBadge")).MareBadge),
-    visitHorse: lazyScreen(async () => (await import("./VisitStep")).VisitStep),
-    background: lazyScreen(async () => (await import("./BreedingAlarms")).BreedingAlarms),
+    attention: lazyScreen(async () => (await import("./board/UrgentMares")).UrgentMares),
+    horseBadges: lazyScreen(async () => (await import("./mares/MareBadge")).MareBadge),
+    visitHorse: lazyScreen(async () => (await import("./board/VisitStep")).VisitStep),
+    background: lazyScreen(async () => (await import("./board/BreedingAlarms")).BreedingAlarms),
   },
 };

@@ -1,4 +1,4 @@
-import type { ReproEvent } from "@equine/domain/reproduction/cycles";
+import type { ReproEvent } from "@equine/domain/reproduction/mares/cycles";
 import { holdersOf } from "@/utils/access";
 import { route } from "@/utils/route";
 
@@ -16,39 +16,43 @@ const breeders = holdersOf("breeding");
 export const reproductionRoutes = {
   BreedingEntry: route<BreedingEntryParams>(
     "horses/:horseId/breeding/:kind",
-    async () => (await import("./EntryScreen")).EntryScreen,
+    async () => (await import("./entries/EntryScreen")).EntryScreen,
     breeders,
   ),
   Birth: route<{ horseId: string; eventId: string }>(
     "horses/:horseId/birth/:eventId",
-    async () => (await import("./BirthScreen")).BirthScreen,
+    async () => (await import("./foals/BirthScreen")).BirthScreen,
     breeders,
   ),
-  SeasonFigures: route("breeding-figures", async () => (await import("./FiguresScreen")).FiguresScreen, breeders),
-  Tank: route("breeding-tank", async () => (await import("./TankScreen")).TankScreen, breeders),
+  SeasonFigures: route(
+    "breeding-figures",
+    async () => (await import("./reports/FiguresScreen")).FiguresScreen,
+    breeders,
+  ),
+  Tank: route("breeding-tank", async () => (await import("./bank/TankScreen")).TankScreen, breeders),
   SemenLot: route<{ lotId: string }>(
     "semen-lots/:lotId",
-    async () => (await import("./SemenLotScreen")).SemenLotScreen,
+    async () => (await import("./bank/SemenLotScreen")).SemenLotScreen,
     breeders,
   ),
   SemenLotForm: route<{ lotId?: string; stallionId?: string }>(
     "semen-lot-form",
-    async () => (await import("./SemenLotFormScreen")).SemenLotFormScreen,
+    async () => (await import("./bank/SemenLotFormScreen")).SemenLotFormScreen,
     breeders,
   ),
   SemenOrderForm: route<{ horseId: string; orderId?: string }>(
     "horses/:horseId/semen-order",
-    async () => (await import("./SemenOrderFormScreen")).SemenOrderFormScreen,
+    async () => (await import("./bank/SemenOrderFormScreen")).SemenOrderFormScreen,
     breeders,
   ),
   EmbryoForm: route<{ horseId: string; embryoId?: string }>(
     "horses/:horseId/embryo",
-    async () => (await import("./EmbryoFormScreen")).EmbryoFormScreen,
+    async () => (await import("./bank/EmbryoFormScreen")).EmbryoFormScreen,
     breeders,
   ),
   StudTestForm: route<{ horseId: string; testId?: string }>(
     "horses/:horseId/stud-test",
-    async () => (await import("./StudTestFormScreen")).StudTestFormScreen,
+    async () => (await import("./bank/StudTestFormScreen")).StudTestFormScreen,
     breeders,
   ),
 };

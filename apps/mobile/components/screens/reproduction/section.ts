@@ -6,6 +6,6 @@ export const reproductionSections = {
   Breeding: section(
     ["Cría", "Breeding"],
     "horse",
-    route("breeding", async () => (await import("./BoardScreen")).BoardScreen, holdersOf("breeding")),
+    route("breeding", async () => (await import("./board/BoardScreen")).BoardScreen, holdersOf("breeding")),
   ),
 };

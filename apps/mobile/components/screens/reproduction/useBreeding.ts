@@ -1,6 +1,6 @@
 import { type Instant, wallClock } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
-import { boardClock, breedingBoard, rowOf } from "@equine/domain/reproduction/board";
+import { boardClock, breedingBoard, rowOf } from "@equine/domain/reproduction/board/board";
 import { breedingWords } from "@equine/domain/reproduction/describe";
 import { statusId } from "@equine/domain/reproduction/ids";
 import type { Term } from "@equine/domain/reproduction/terms";

@@ -1,8 +1,8 @@
 import { unique } from "@equine/domain/common/lists";
 import { addMinutes, monthOf, wallClock } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
-import { itemFor } from "@equine/domain/schedule/autoBooking";
 import { horseIdsAt, saveStop } from "@equine/domain/schedule/booking";
+import { itemFor } from "@equine/domain/schedule/protocols/autoBooking";
 import { findStop, membersOf, type Stop } from "@equine/domain/schedule/stops";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";
@@ -11,6 +11,8 @@ import { PickerField } from "@/components/commons/forms/PickerField";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TimeField } from "@/components/commons/forms/TimeField";
 import { Missing } from "@/components/commons/Missing";
+import { HorsesField } from "@/components/screens/directory/HorsesField";
+import { useCatalogOptions } from "@/components/screens/visits/CatalogSheet";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
@@ -18,8 +20,6 @@ import { useRecords } from "@/hooks/useRecords";
 import { rightNow } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
-import { useCatalogOptions } from "./CatalogSheet";
-import { HorsesField } from "./HorsesField";
 import { useVets } from "./useVets";
 
 const TEXTS = {

@@ -8,22 +8,12 @@ export const scheduleFeature: Feature = {
     { label: ["Horario de trabajo", "Working hours"], icon: "clock-outline", to: ["WorkingHours"] },
   ],
   actions: [
-    { label: ["Urgencia", "Emergency"], icon: "alarm-light-outline", tint: "alarm-wash", to: ["Emergency"] },
     { label: ["Cita", "Appointment"], icon: "calendar-plus", tint: "powder", to: ["AppointmentForm", {}] },
     { label: ["Pauta", "Protocol"], icon: "shield-check-outline", tint: "mint", to: ["ProtocolApply", {}] },
   ],
-  horseActions: [
-    {
-      label: ["Constantes", "Vital signs"],
-      icon: "heart-pulse",
-      tint: "blush",
-      to: (horseId) => ["VitalSigns", { horseId }],
-    },
-  ],
   horseTabs: { protocols: lazyScreen(async () => (await import("./protocols/ProtocolsTab")).ProtocolsTab) },
-  timeline: { vitalSigns: lazyScreen(async () => (await import("./VitalSignsRow")).VitalSignsRow) },
   slots: {
-    attention: lazyScreen(async () => (await import("./Attention")).Attention),
+    attention: lazyScreen(async () => (await import("./today/Attention")).Attention),
     background: lazyScreen(async () => (await import("./protocols/Planner")).Planner),
   },
 };

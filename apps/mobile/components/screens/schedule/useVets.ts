@@ -1,4 +1,4 @@
-import { CLINICIANS, holds } from "@equine/domain/team/roles";
+import { CLINICIANS, holds } from "@equine/domain/model/roles";
 import { useRecords } from "@/hooks/useRecords";
 
 /** The members who see horses, when there is more than one to choose from. */

@@ -1,9 +1,9 @@
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { Notice } from "@/components/commons/Notice";
 import { useClinic } from "@/context/clinic";
 import { useTexts } from "@/hooks/useWords";
-import { openReminderSettings } from "@/services/reminders";
-import { useReminderObstacles } from "@/services/reminderTypes";
+import { openReminderSettings } from "@/services/reminders/reminders";
+import { useReminderObstacles } from "@/services/reminders/types";
 
 const TEXTS = {
   notifications: [

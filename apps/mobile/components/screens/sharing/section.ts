@@ -1,6 +1,6 @@
-import { mayReadEntity } from "@equine/domain/model/access";
+import { mayReadEntity } from "@equine/domain/engine/access";
 import type { EntityName } from "@equine/domain/model/entities";
-import { isFreeRole, type Viewer } from "@equine/domain/team/roles";
+import { isFreeRole, type Viewer } from "@equine/domain/model/roles";
 import { route } from "@/utils/route";
 import { section } from "@/utils/section";
 

@@ -1,4 +1,4 @@
-import type { FieldComparison } from "@equine/domain/model/description";
+import type { FieldComparison } from "@equine/domain/describing/description";
 import { View } from "react-native";
 import { Text } from "@/components/commons/Text";
 

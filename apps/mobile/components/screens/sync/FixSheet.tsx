@@ -1,12 +1,12 @@
-import { declarationOf } from "@equine/domain/model/entities";
-import { listedValuesOf } from "@equine/domain/model/description";
+import { listedValuesOf } from "@equine/domain/describing/description";
+import { declarationOf } from "@equine/domain/registry/entities";
 import type { ReviewItem } from "@equine/sync/queuedOp";
 import { resend, valuesAtStake } from "@equine/sync/review";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { RecordField } from "@/components/commons/forms/RecordField";
 import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { TextField } from "@/components/commons/forms/TextField";
-import { Sheet } from "@/components/commons/Sheet";
+import { Sheet } from "@/components/commons/layout/Sheet";
 import { useClinic } from "@/context/clinic";
 import { useForm } from "@/hooks/useForm";
 import type { Nameable } from "@/hooks/useRecordOptions";

@@ -1,12 +1,12 @@
 import { dayOf } from "@equine/domain/common/time";
+import { compareFields } from "@equine/domain/describing/description";
+import { titleOf } from "@equine/domain/describing/titles";
 import { dotted } from "@equine/domain/language/formats";
-import { compareFields } from "@equine/domain/model/description";
-import { titleOf } from "@equine/domain/model/titles";
 import type { ReviewItem } from "@equine/sync/queuedOp";
 import { dismiss, resend, restore, standingRecord, valuesAtStake } from "@equine/sync/review";
 import { useState } from "react";
-import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
+import { Button } from "@/components/commons/controls/Button";
 import { Notice } from "@/components/commons/Notice";
 import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";

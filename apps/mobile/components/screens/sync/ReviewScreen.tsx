@@ -1,18 +1,18 @@
 import { discardUpload, retryUpload } from "@equine/sync/files";
 import { resendRefused } from "@equine/sync/review";
-import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
+import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
-import { LongList } from "@/components/commons/LongList";
+import { Screen } from "@/components/commons/layout/Screen";
+import { LongList } from "@/components/commons/lists/LongList";
 import { Notice } from "@/components/commons/Notice";
 import { Row } from "@/components/commons/Row";
-import { Screen } from "@/components/commons/Screen";
+import { LapsedNotice } from "@/components/commons/status/LapsedNotice";
 import { Text } from "@/components/commons/Text";
+import { ExtraPayment, isExtraPayment } from "@/components/screens/billing/payments/ExtraPayments";
 import { useClinic, useSyncStatus } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { ExtraPayment, isExtraPayment } from "../billing/ExtraPayments";
-import { LapsedNotice } from "../sharing/subscription/LapsedNotice";
 import { ReviewCard } from "./ReviewCard";
 
 const TEXTS = {

@@ -1,14 +1,14 @@
+import { horsesOwnedBy } from "@equine/domain/directory/ownership";
 import type { Stored } from "@equine/domain/model/entities";
-import { horsesOwnedBy } from "@equine/domain/records/ownership";
 import type { NewInvitation } from "@equine/domain/team/requests";
 import { setStringAsync } from "expo-clipboard";
 import { useState } from "react";
 import { clinicCalls } from "@/api/clinicCalls";
-import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
+import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
-import { Screen } from "@/components/commons/Screen";
+import { Screen } from "@/components/commons/layout/Screen";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useForm } from "@/hooks/useForm";

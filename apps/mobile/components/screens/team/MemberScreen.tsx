@@ -1,6 +1,6 @@
 import type { Stored } from "@equine/domain/model/entities";
 import { clinicCalls } from "@/api/clinicCalls";
-import { ConfirmButton } from "@/components/commons/ConfirmButton";
+import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { WithRecord } from "@/components/commons/WithRecord";
 import { useClinic } from "@/context/clinic";

@@ -1,6 +1,6 @@
-import { isFreeRole, mayGrant, PERMISSION_PRESETS, PERMISSIONS, type Rights, ROLES } from "@equine/domain/team/roles";
+import { isFreeRole, mayGrant, PERMISSION_PRESETS, PERMISSIONS, type Rights, ROLES } from "@equine/domain/model/roles";
 import { dequal } from "dequal";
-import { Choice } from "@/components/commons/Choice";
+import { Choice } from "@/components/commons/controls/Choice";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { Field } from "@/components/commons/forms/Field";
 import { RecordField } from "@/components/commons/forms/RecordField";

@@ -1,8 +1,8 @@
 import { parseOrRefuse } from "@equine/domain/common/refusal";
 import { dotted } from "@equine/domain/language/formats";
 import { fill } from "@equine/domain/language/wording";
+import { isFreeRole, type Rights } from "@equine/domain/model/roles";
 import { rights } from "@equine/domain/team/requests";
-import { isFreeRole, type Rights } from "@equine/domain/team/roles";
 import type { Words } from "@/hooks/useWords";
 
 export const valuesOf = ({ role, permissions, horseIds, clientId = "" }: Rights) => ({

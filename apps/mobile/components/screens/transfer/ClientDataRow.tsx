@@ -1,4 +1,4 @@
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useTexts } from "@/hooks/useWords";
 import type { Slots } from "@/types/feature";

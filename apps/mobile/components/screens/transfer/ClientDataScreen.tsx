@@ -1,14 +1,14 @@
 import { transferCalls } from "@/api/transferCalls";
-import { Button } from "@/components/commons/Button";
-import { ConfirmButton } from "@/components/commons/ConfirmButton";
+import { Button } from "@/components/commons/controls/Button";
+import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { Heading } from "@/components/commons/Heading";
+import { Screen } from "@/components/commons/layout/Screen";
 import { Notice } from "@/components/commons/Notice";
-import { Screen } from "@/components/commons/Screen";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
-import { saveArchive } from "@/services/archives";
+import { saveArchive } from "@/services/files/archives";
 
 const TEXTS = {
   title: ["Protección de datos", "Data protection"],

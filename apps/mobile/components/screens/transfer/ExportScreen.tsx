@@ -1,12 +1,12 @@
-import { Button } from "@/components/commons/Button";
-import { ListRow } from "@/components/commons/ListRow";
+import { Button } from "@/components/commons/controls/Button";
+import { Screen } from "@/components/commons/layout/Screen";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { Notice } from "@/components/commons/Notice";
-import { Screen } from "@/components/commons/Screen";
 import { Text } from "@/components/commons/Text";
 import { useClinic, useSyncStatus } from "@/context/clinic";
 import { useToday } from "@/hooks/useToday";
 import { useLanguage, useTexts } from "@/hooks/useWords";
-import { saveArchive } from "@/services/archives";
+import { saveArchive } from "@/services/files/archives";
 
 const TEXTS = {
   title: ["Exportar la clínica", "Export the clinic"],

@@ -1,12 +1,12 @@
+import { describeProblem } from "@equine/domain/describing/importProblems";
+import { titleOf } from "@equine/domain/describing/titles";
 import type { EntityName } from "@equine/domain/model/entities";
-import { titleOf } from "@equine/domain/model/titles";
-import { describeProblem } from "@equine/domain/transfer/problems";
 import type { ImportReport } from "@equine/domain/transfer/requests";
 import { useState } from "react";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { Heading } from "@/components/commons/Heading";
 import type { IconName } from "@/components/commons/Icon";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { useLanguage, useTexts } from "@/hooks/useWords";

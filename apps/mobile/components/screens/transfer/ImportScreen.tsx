@@ -1,13 +1,13 @@
-import { XLSX_TYPE } from "@equine/domain/transfer/spreadsheet";
+import { XLSX_TYPE } from "@equine/domain/paper/spreadsheet";
 import { importTemplate } from "@equine/domain/transfer/template";
-import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
+import { Button } from "@/components/commons/controls/Button";
+import { Screen } from "@/components/commons/layout/Screen";
 import { Notice } from "@/components/commons/Notice";
-import { Screen } from "@/components/commons/Screen";
 import { Text } from "@/components/commons/Text";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { shareFile } from "@/services/localFiles";
+import { shareFile } from "@/services/files/localFiles";
 import { ImportCounts, ImportProblems } from "./ImportOutcome";
 import { SheetColumns, UnusedColumns } from "./SheetColumns";
 import { useImport } from "./useImport";

@@ -2,11 +2,11 @@ import { say } from "@equine/domain/language/phrases";
 import { columnLabel, type ColumnName, COLUMNS_OF, KIND_LABELS, SHEET_KINDS } from "@equine/domain/transfer/columns";
 import type { SheetChoice, SheetReport } from "@equine/domain/transfer/requests";
 import { useState } from "react";
-import { Choice } from "@/components/commons/Choice";
+import { Choice } from "@/components/commons/controls/Choice";
 import { Heading } from "@/components/commons/Heading";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
+import { PickerSheet } from "@/components/commons/lists/PickerSheet";
 import { Notice } from "@/components/commons/Notice";
-import { PickerSheet } from "@/components/commons/PickerSheet";
 import { Pill } from "@/components/commons/Pill";
 import { useLanguage, useTexts } from "@/hooks/useWords";
 

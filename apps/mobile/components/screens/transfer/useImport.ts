@@ -5,7 +5,7 @@ import { useState } from "react";
 import { type ImportProgress, type PickedFile, transferCalls } from "@/api/transferCalls";
 import { useClinic } from "@/context/clinic";
 import { problemOf } from "@/services/clinicSync";
-import { readLocalFile } from "@/services/localFiles";
+import { readLocalFile } from "@/services/files/localFiles";
 
 interface Reading {
   file: PickedFile;

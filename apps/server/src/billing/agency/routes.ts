@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { ledgerId, ledgerOf, newChain, replaceRecord } from "@equine/domain/billing/agency/records";
 import { amendment, certificateUpload, sendingRequest } from "@equine/domain/billing/agency/requests";
-import { correctivesOf } from "@equine/domain/billing/differences";
+import { correctivesOf } from "@equine/domain/billing/invoices/differences";
 import { readSpanishTaxId } from "@equine/domain/common/fields";
 import { refuse } from "@equine/domain/common/refusal";
 import { create, update } from "@equine/domain/model/writes";

@@ -1,8 +1,8 @@
 import { z } from "zod";
 import * as field from "../../common/fields";
-import { signatureField } from "../../documents/signature";
 import { clientAudience, declareEntity } from "../../model/declaration";
 import { accountGroup, booksGroup } from "../../model/groups";
+import { signatureField } from "../../paper/signature";
 import { MONEY_READERS, SEPA_VERSIONS } from "../fields";
 
 const creditor = z.object({ name: z.string(), creditorId: z.string(), address: z.string().optional() });

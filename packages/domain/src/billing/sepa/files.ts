@@ -3,7 +3,7 @@ import { refuse } from "../../common/refusal";
 import { wallClock } from "../../common/time";
 import type { Reader } from "../../model/rules";
 import type { Write } from "../../model/writes";
-import { markFailed } from "../payments";
+import { markFailed } from "../payments/payments";
 import { childrenOf, readXml, textOf, writeXml, type XmlNode } from "../xml";
 import { type Batch, paymentsOfBatch } from "./batches";
 import { bankReference } from "./mandates";

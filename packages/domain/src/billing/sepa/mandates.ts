@@ -1,13 +1,13 @@
 import { sortBy } from "../../common/lists";
 import { refuse } from "../../common/refusal";
 import { addMonths, type Day, dayOf } from "../../common/time";
-import { letterheadOf, type Paper } from "../../documents/paper";
 import { formats } from "../../language/formats";
 import { inLanguage, type Language } from "../../language/phrases";
 import type { Stored } from "../../model/entities";
 import { accountGroup } from "../../model/groups";
 import type { Reader, Rules } from "../../model/rules";
 import { update } from "../../model/writes";
+import { letterheadOf, type Paper } from "../../paper/paper";
 import { settingsOf } from "../taxes";
 
 type Mandate = Stored<"mandate">;

@@ -1,9 +1,8 @@
 import { formats } from "../../language/formats";
 import { say } from "../../language/phrases";
-import { wordFor } from "../../language/wording";
 import type { Reader } from "../../model/rules";
+import { isAntibiotic } from "../choices";
 import { prescribedGroup } from "../groups";
-import { isAntibiotic } from "../listed";
 import {
   currentParties,
   dateOf,
@@ -12,7 +11,8 @@ import {
   type PrescribedMedicine,
   prescriberId,
   type Prescription,
-} from "../prescriptions";
+} from "../prescriptions/prescriptions";
+import { kitWords } from "../words";
 import { type Columns, listMonths, type Period, periodOf, type Report, type ReportQuery, tabulate } from "./report";
 import { reportableAmong, reportDueOn } from "./unreported";
 
@@ -27,7 +27,7 @@ type Entry = { prescription: Prescription; medicine: PrescribedMedicine; parties
 export async function antibioticReport(read: Reader, query: ReportQuery): Promise<Report> {
   const { language } = query;
   const { day } = formats(language);
-  const word = (value: string) => wordFor("value", value, language);
+  const word = (value: keyof typeof kitWords.value) => say(kitWords.value[value], language);
   const period = periodOf(query);
   const entries: Entry[] = [];
   for (const prescription of await antibioticsIn(read, period)) {

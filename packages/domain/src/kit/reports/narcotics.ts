@@ -2,13 +2,13 @@ import { refuse } from "../../common/refusal";
 import { dayOf } from "../../common/time";
 import { dotted, formats } from "../../language/formats";
 import { say } from "../../language/phrases";
-import { wordFor } from "../../language/wording";
 import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
-import { batchesOf, movementsOf } from "../batches";
 import { batchGroup } from "../groups";
-import { prescriptionOf } from "../prescriptions";
-import { signedQty, sumQty } from "../stock";
+import { prescriptionOf } from "../prescriptions/prescriptions";
+import { batchesOf, movementsOf } from "../stock/batches";
+import { signedQty, sumQty } from "../stock/stock";
+import { kitWords } from "../words";
 import { type Columns, periodOf, type Report, type ReportQuery, tabulate } from "./report";
 
 interface Entry {
@@ -45,7 +45,7 @@ export async function narcoticsBalance(read: Reader, query: ReportQuery): Promis
   const { timeZone } = (await read.list("clinic"))[0] ?? refuse("not_found");
   const entries: Entry[] = [];
   for (const { id, name, unit } of (await read.list("product")).filter(({ narcotic }) => narcotic)) {
-    const product = `${name} (${wordFor("value", unit, language)})`;
+    const product = `${name} (${say(kitWords.value[unit], language)})`;
     // A batch that ran out before the period adds nothing to it or to its opening balance.
     const batches = (await batchesOf(read, id)).filter(
       ({ qty, movedAt }) => qty > 0 || !movedAt || dayOf(movedAt, timeZone) >= period.from,
@@ -62,7 +62,7 @@ export async function narcoticsBalance(read: Reader, query: ReportQuery): Promis
       if (movement.reason.startsWith("transfer_")) continue;
       const change = signedQty(movement);
       balance = sumQty([balance, change]);
-      const what = wordFor("value", movement.reason, language);
+      const what = say(kitWords.value[movement.reason], language);
       entries.push({
         product,
         date: format.day(movement.day),

@@ -4,8 +4,8 @@ import { dayOf } from "../../common/time";
 import { dotted, formats } from "../../language/formats";
 import { say } from "../../language/phrases";
 import type { Reader } from "../../model/rules";
-import { movementsOf, treatmentsWith, twinsOf } from "../batches";
-import { isGiving } from "../stock";
+import { movementsOf, treatmentsWith, twinsOf } from "../stock/batches";
+import { isGiving } from "../stock/stock";
 import { type Cell, type Report, type ReportQuery } from "./report";
 
 const COLUMNS = [

@@ -3,12 +3,12 @@ import { refuse } from "../../common/refusal";
 import { daysBetween } from "../../common/time";
 import { dotted, formats } from "../../language/formats";
 import { say } from "../../language/phrases";
-import { wordFor } from "../../language/wording";
 import type { Stored } from "../../model/entities";
 import { treatingGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { movementsOf, twinsOf } from "../batches";
-import { currentParties, prescriptionOf } from "../prescriptions";
+import { currentParties, prescriptionOf } from "../prescriptions/prescriptions";
+import { movementsOf, twinsOf } from "../stock/batches";
+import { kitWords } from "../words";
 import { type Columns, listMonths, periodOf, type Report, type ReportQuery, tabulate } from "./report";
 
 type Source = Partial<Record<"supplier" | "deliveryNote", string>>;
@@ -65,7 +65,7 @@ export async function treatmentRegister(read: Reader, query: ReportQuery): Promi
     [["Primera dosis", "First dose"], ({ startDate }) => format.day(startDate)],
     [
       ["Cantidad", "Quantity"],
-      ({ qty, unit, dose }) => (qty && unit ? `${format.number(qty)} ${wordFor("value", unit, language)}` : dose),
+      ({ qty, unit, dose }) => (qty && unit ? `${format.number(qty)} ${say(kitWords.value[unit], language)}` : dose),
     ],
     [["Duración (días)", "Duration (days)"], ({ startDate, endDate }) => daysBetween(startDate, endDate) + 1],
     [["Tiempo de espera (días)", "Withdrawal (days)"], ({ withdrawalDays }) => withdrawalDays],

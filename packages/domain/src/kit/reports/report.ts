@@ -1,15 +1,15 @@
 // The one shape of the kit's reports. The screen, the PDF and the spreadsheet all draw it.
 import { z } from "zod";
+import { headed, type Stationery } from "../../billing/papers/paperParts";
 import * as field from "../../common/fields";
-import { headed, type Stationery } from "../../billing/paperParts";
 import { chunks } from "../../common/lists";
 import { refuse } from "../../common/refusal";
 import { type Day, monthsBetween, monthsSpanning } from "../../common/time";
-import type { Block, Paper } from "../../documents/paper";
 import { formats } from "../../language/formats";
 import { type Language, LANGUAGES, type Phrase, say } from "../../language/phrases";
 import type { EntityName, Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
+import type { Block, Paper } from "../../paper/paper";
 
 export const REPORT_KINDS = ["antibiotics", "register", "narcotics", "recall"] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];

@@ -2,10 +2,10 @@
 import { sortBy } from "../../common/lists";
 import { addDays, type Day } from "../../common/time";
 import type { Reader } from "../../model/rules";
+import { isAntibiotic, isOpen } from "../choices";
 import { UNREPORTED } from "../groups";
 import { LAW } from "../law";
-import { isAntibiotic, isOpen } from "../listed";
-import { dateOf, type Prescription } from "../prescriptions";
+import { dateOf, type Prescription } from "../prescriptions/prescriptions";
 
 export const reportDueOn = (prescription: Prescription): Day => addDays(dateOf(prescription), LAW.reportWithinDays);
 

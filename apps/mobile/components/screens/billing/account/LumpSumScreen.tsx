@@ -1,6 +1,6 @@
-import { creditOf } from "@equine/domain/billing/credit";
-import { spreadPayment } from "@equine/domain/billing/lumpSums";
-import { payableInvoices } from "@equine/domain/billing/payments";
+import { creditOf } from "@equine/domain/billing/payments/credit";
+import { spreadPayment } from "@equine/domain/billing/payments/lumpSums";
+import { payableInvoices } from "@equine/domain/billing/payments/payments";
 import { sumOf } from "@equine/domain/billing/totals";
 import { money } from "@equine/domain/common/fields";
 import { exceeds, type Money } from "@equine/domain/common/money";

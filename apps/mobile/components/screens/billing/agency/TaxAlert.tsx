@@ -2,7 +2,7 @@ import { TAX_FAULTS, TAX_QUEUE } from "@equine/domain/billing/agency/entities";
 import { ledgerOf } from "@equine/domain/billing/agency/records";
 import { dotted } from "@equine/domain/language/formats";
 import type { Reader } from "@equine/domain/model/rules";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";

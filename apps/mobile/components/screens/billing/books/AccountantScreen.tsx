@@ -1,11 +1,11 @@
-import { booksOf, periodRequest, quarterOf } from "@equine/domain/billing/books";
+import { booksOf, periodRequest, quarterOf } from "@equine/domain/billing/books/books";
 import { sumOf } from "@equine/domain/billing/totals";
 import { sumMoney } from "@equine/domain/common/money";
 import { parseOrRefuse } from "@equine/domain/common/refusal";
 import { addMonths } from "@equine/domain/common/time";
 import { billingCalls } from "@/api/billingCalls";
 import { Card } from "@/components/commons/Card";
-import { Choice } from "@/components/commons/Choice";
+import { Choice } from "@/components/commons/controls/Choice";
 import { Fact } from "@/components/commons/Fact";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
@@ -14,7 +14,7 @@ import { useForm } from "@/hooks/useForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { shareFile } from "@/services/localFiles";
+import { shareFile } from "@/services/files/localFiles";
 
 const TEXTS = {
   title: ["Para la gestoría", "For the accountant"],

@@ -1,6 +1,6 @@
-import type { MonthFlow } from "@equine/domain/billing/books";
+import type { MonthFlow } from "@equine/domain/billing/books/books";
 import { View } from "react-native";
-import { Tappable } from "@/components/commons/Tappable";
+import { Tappable } from "@/components/commons/controls/Tappable";
 import { Text } from "@/components/commons/Text";
 import { COLOURS } from "@/constants/theme";
 import { useTexts, useWords } from "@/hooks/useWords";

@@ -1,10 +1,10 @@
-import { bookQuote } from "@equine/domain/billing/quotes";
+import { bookQuote } from "@equine/domain/billing/quotes/quotes";
 import { addDays } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
 import { DayField } from "@/components/commons/forms/DayField";
 import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { TimeField } from "@/components/commons/forms/TimeField";
-import { Sheet } from "@/components/commons/Sheet";
+import { Sheet } from "@/components/commons/layout/Sheet";
 import { useClinic } from "@/context/clinic";
 import { useForm } from "@/hooks/useForm";
 import { useToday } from "@/hooks/useToday";

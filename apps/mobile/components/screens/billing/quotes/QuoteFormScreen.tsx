@@ -1,4 +1,4 @@
-import { type QuotedLine, quotedLines } from "@equine/domain/billing/quotes";
+import { type QuotedLine, quotedLines } from "@equine/domain/billing/quotes/quotes";
 import { amountsOf, termsFor } from "@equine/domain/billing/taxes";
 import { priceAt } from "@equine/domain/clinic/catalog";
 import { newId } from "@equine/domain/common/ids";
@@ -8,19 +8,19 @@ import type { Stored } from "@equine/domain/model/entities";
 import { accountGroup } from "@equine/domain/model/groups";
 import { createOrUpdate } from "@equine/domain/model/writes";
 import { useState } from "react";
-import { AddRow } from "@/components/commons/AddRow";
 import { Fact } from "@/components/commons/Fact";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { RecordField } from "@/components/commons/forms/RecordField";
 import { TextField } from "@/components/commons/forms/TextField";
-import { ListRow } from "@/components/commons/ListRow";
+import { AddRow } from "@/components/commons/lists/AddRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
+import { CatalogSheet } from "@/components/screens/visits/CatalogSheet";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { CatalogSheet } from "../../schedule/CatalogSheet";
 import { QuoteLineSheet } from "./QuoteLineSheet";
 
 const TEXTS = {

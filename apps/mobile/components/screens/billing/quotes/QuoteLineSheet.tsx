@@ -1,12 +1,12 @@
-import { type QuotedLine, typedQuoteLine } from "@equine/domain/billing/quotes";
+import { type QuotedLine, typedQuoteLine } from "@equine/domain/billing/quotes/quotes";
 import { priceAt, TIERS } from "@equine/domain/clinic/catalog";
 import type { Stored } from "@equine/domain/model/entities";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { TextField } from "@/components/commons/forms/TextField";
-import { Sheet } from "@/components/commons/Sheet";
+import { Sheet } from "@/components/commons/layout/Sheet";
 import { useForm } from "@/hooks/useForm";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { typedAmount } from "../typedAmount";

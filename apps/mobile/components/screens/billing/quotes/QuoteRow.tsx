@@ -1,8 +1,8 @@
-import { quoteReference } from "@equine/domain/billing/quotes";
+import { quoteReference } from "@equine/domain/billing/quotes/quotes";
 import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
 import { useNavigate } from "@/hooks/useNavigate";

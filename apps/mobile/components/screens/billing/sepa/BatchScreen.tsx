@@ -1,21 +1,21 @@
-import { markCollected, markFailed } from "@equine/domain/billing/payments";
+import { markCollected, markFailed } from "@equine/domain/billing/payments/payments";
 import { type Batch, BATCH_WITHDRAWN, paymentsOfBatch } from "@equine/domain/billing/sepa/batches";
 import { applyReturns, batchFileName, debitFile } from "@equine/domain/billing/sepa/files";
 import { dotted } from "@equine/domain/language/formats";
 import { booksGroup } from "@equine/domain/model/groups";
-import { Button } from "@/components/commons/Button";
-import { ConfirmButton } from "@/components/commons/ConfirmButton";
-import { LongList } from "@/components/commons/LongList";
+import { Button } from "@/components/commons/controls/Button";
+import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
+import { Screen } from "@/components/commons/layout/Screen";
+import { LongList } from "@/components/commons/lists/LongList";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
-import { Screen } from "@/components/commons/Screen";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 import { rightNow } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { shareFile } from "@/services/localFiles";
+import { shareFile } from "@/services/files/localFiles";
 import { showDone } from "@/services/toasts";
-import { PaymentRow } from "../PaymentRow";
+import { PaymentRow } from "../payments/PaymentRow";
 import { pickFile } from "../pickFile";
 
 const TEXTS = {

@@ -1,5 +1,5 @@
 import { settingsOf } from "@equine/domain/billing/taxes";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { Notice } from "@/components/commons/Notice";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";

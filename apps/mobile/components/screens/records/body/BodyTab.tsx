@@ -3,15 +3,15 @@ import { horseGroup } from "@equine/domain/model/groups";
 import { type BodyView, VIEWS } from "@equine/domain/records/zones";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
-import { Choice } from "@/components/commons/Choice";
+import { Choice } from "@/components/commons/controls/Choice";
 import { Heading } from "@/components/commons/Heading";
 import { Text } from "@/components/commons/Text";
+import { TabScroll } from "@/components/screens/history/TabScroll";
+import { TimelineRow } from "@/components/screens/history/TimelineRow";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import type { HorseTabProps } from "@/types/feature";
-import { TabScroll } from "../TabScroll";
-import { TimelineRow } from "../TimelineRow";
 import { BodyDiagram } from "./BodyDiagram";
 
 const TEXTS = {

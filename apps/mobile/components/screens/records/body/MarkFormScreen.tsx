@@ -1,6 +1,6 @@
 import { type BodyView, VIEWS, zoneName } from "@equine/domain/records/zones";
 import { useState } from "react";
-import { Choice } from "@/components/commons/Choice";
+import { Choice } from "@/components/commons/controls/Choice";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { PickerField } from "@/components/commons/forms/PickerField";

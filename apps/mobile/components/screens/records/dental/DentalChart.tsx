@@ -1,8 +1,8 @@
-import type { Chart } from "@equine/domain/records/dental";
-import { placeOf, type Quadrant, QUADRANTS, teethOf } from "@equine/domain/records/teeth";
+import type { Chart } from "@equine/domain/records/dental/dental";
+import { placeOf, type Quadrant, QUADRANTS, teethOf } from "@equine/domain/records/dental/teeth";
 import { View } from "react-native";
 import Svg, { G, Path, Rect, Text } from "react-native-svg";
-import { Tappable } from "@/components/commons/Tappable";
+import { Tappable } from "@/components/commons/controls/Tappable";
 import { COLOURS, FONTS } from "@/constants/theme";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { ToothShape } from "./ToothShape";

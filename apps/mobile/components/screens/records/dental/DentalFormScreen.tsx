@@ -6,18 +6,18 @@ import {
   findingWrites,
   teethGoneBefore,
   type ToothState,
-} from "@equine/domain/records/dental";
-import { toothName } from "@equine/domain/records/toothWords";
-import { cycled, MOUTH_FINDINGS, type Quadrant, TOOTH_FINDINGS } from "@equine/domain/records/teeth";
+} from "@equine/domain/records/dental/dental";
+import { cycled, MOUTH_FINDINGS, type Quadrant, TOOTH_FINDINGS } from "@equine/domain/records/dental/teeth";
+import { toothName } from "@equine/domain/records/dental/toothWords";
 import { useState } from "react";
-import { Button } from "@/components/commons/Button";
-import { Choice } from "@/components/commons/Choice";
+import { Button } from "@/components/commons/controls/Button";
+import { Choice } from "@/components/commons/controls/Choice";
+import { Input } from "@/components/commons/controls/Input";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { Icon } from "@/components/commons/Icon";
-import { Input } from "@/components/commons/Input";
-import { ListRow } from "@/components/commons/ListRow";
-import { Sheet } from "@/components/commons/Sheet";
+import { Sheet } from "@/components/commons/layout/Sheet";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { Text } from "@/components/commons/Text";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { EntryFields } from "../entries/EntryFields";

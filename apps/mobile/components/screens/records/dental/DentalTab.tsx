@@ -1,12 +1,12 @@
 import { dayOf } from "@equine/domain/common/time";
-import { AddRow } from "@/components/commons/AddRow";
 import { Heading } from "@/components/commons/Heading";
+import { AddRow } from "@/components/commons/lists/AddRow";
+import { TabScroll } from "@/components/screens/history/TabScroll";
+import { TimelineRow } from "@/components/screens/history/TimelineRow";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 import type { HorseTabProps } from "@/types/feature";
-import { TabScroll } from "../TabScroll";
-import { TimelineRow } from "../TimelineRow";
 import { SessionChart } from "./SessionChart";
 import { useDentalSessions } from "./useDentalSessions";
 

@@ -1,8 +1,8 @@
-import type { Chart } from "@equine/domain/records/dental";
-import { type Quadrant, teethOf } from "@equine/domain/records/teeth";
+import type { Chart } from "@equine/domain/records/dental/dental";
+import { type Quadrant, teethOf } from "@equine/domain/records/dental/teeth";
 import { View } from "react-native";
 import Svg from "react-native-svg";
-import { Tappable } from "@/components/commons/Tappable";
+import { Tappable } from "@/components/commons/controls/Tappable";
 import { Text } from "@/components/commons/Text";
 import { TARGET } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";

@@ -1,6 +1,6 @@
 import { dotted } from "@equine/domain/language/formats";
-import { chartOf, type DentalSession, teethGoneBefore } from "@equine/domain/records/dental";
-import { toothName } from "@equine/domain/records/toothWords";
+import { chartOf, type DentalSession, teethGoneBefore } from "@equine/domain/records/dental/dental";
+import { toothName } from "@equine/domain/records/dental/toothWords";
 import { Card } from "@/components/commons/Card";
 import { Fact } from "@/components/commons/Fact";
 import { useWords } from "@/hooks/useWords";

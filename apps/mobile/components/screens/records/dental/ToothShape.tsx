@@ -1,4 +1,4 @@
-import { isGone, kindOfTooth, positionOf, type ToothFinding } from "@equine/domain/records/teeth";
+import { isGone, kindOfTooth, positionOf, type ToothFinding } from "@equine/domain/records/dental/teeth";
 import { Ellipse, G, Path } from "react-native-svg";
 import { COLOURS } from "@/constants/theme";
 

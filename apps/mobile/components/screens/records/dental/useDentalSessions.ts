@@ -1,4 +1,4 @@
-import { dentalSessions } from "@equine/domain/records/dental";
+import { dentalSessions } from "@equine/domain/records/dental/dental";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 

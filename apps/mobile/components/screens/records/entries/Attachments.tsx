@@ -4,7 +4,7 @@ import { readFile } from "@equine/sync/files";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
-import { shareFile } from "@/services/localFiles";
+import { shareFile } from "@/services/files/localFiles";
 import { FileTile, FileTiles } from "./FileTile";
 
 /** A picture opens in the viewer, and a PDF in whatever the device reads them with. */

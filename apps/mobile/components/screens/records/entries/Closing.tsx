@@ -1,7 +1,7 @@
-import { mayWriteEntity } from "@equine/domain/model/access";
+import { mayWriteEntity } from "@equine/domain/engine/access";
 import type { Stored } from "@equine/domain/model/entities";
 import { update } from "@equine/domain/model/writes";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { Notice } from "@/components/commons/Notice";
 import { useClinic } from "@/context/clinic";
 import { rightNow } from "@/hooks/useToday";

@@ -1,21 +1,21 @@
-import { mayWriteEntity } from "@equine/domain/model/access";
+import { mayWriteEntity } from "@equine/domain/engine/access";
+import { summaryOf } from "@equine/domain/history/summaries";
+import type { TimelineItem } from "@equine/domain/history/timeline";
 import type { Stored } from "@equine/domain/model/entities";
 import { remove } from "@equine/domain/model/writes";
 import type { EntryEntity } from "@equine/domain/records/entries";
 import { filesOfEntry } from "@equine/domain/records/imaging";
-import { summaryOf } from "@equine/domain/records/summaries";
-import type { TimelineItem } from "@equine/domain/records/timeline";
 import type { ReactNode } from "react";
-import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
-import { ConfirmButton } from "@/components/commons/ConfirmButton";
-import { Screen } from "@/components/commons/Screen";
+import { Button } from "@/components/commons/controls/Button";
+import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
+import { Screen } from "@/components/commons/layout/Screen";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { EntryTools } from "../EntryTools";
 import { Attachments } from "./Attachments";
+import { EntryTools } from "./EntryTools";
 import { useSignature } from "./useSignature";
 import { type EntryParams, type Loaded, WithEntry } from "./WithEntry";
 

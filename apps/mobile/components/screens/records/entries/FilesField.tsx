@@ -4,7 +4,7 @@ import { isPicture } from "@equine/domain/records/fileKinds";
 import { attachFile } from "@equine/sync/files";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { Field, type FieldProps, useField } from "@/components/commons/forms/Field";
 import { Notice } from "@/components/commons/Notice";
 import { PermissionNotice } from "@/components/commons/PermissionNotice";
@@ -13,7 +13,7 @@ import { Row } from "@/components/commons/Row";
 import { useClinic } from "@/context/clinic";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { problemOf } from "@/services/clinicSync";
-import { type ChosenFile, pickDocuments, pickPhotos, takePhoto } from "@/services/photos";
+import { type ChosenFile, pickDocuments, pickPhotos, takePhoto } from "@/services/files/photos";
 import { FileTile, FileTiles } from "./FileTile";
 
 const TEXTS = {

@@ -1,8 +1,8 @@
-import { type PaperRequest, recordPaper } from "@equine/domain/records/papers";
-import { Button } from "@/components/commons/Button";
+import { type PaperRequest, recordPaper } from "@equine/domain/history/papers";
+import { Button } from "@/components/commons/controls/Button";
 import { useClinic, useSyncStatus } from "@/context/clinic";
 import { useLanguage } from "@/hooks/useWords";
-import { sharePaper } from "@/services/papers";
+import { sharePaper } from "@/services/files/papers";
 
 interface PaperButtonProps extends Omit<PaperRequest, "language"> {
   label: string;

@@ -1,7 +1,7 @@
 import { filterKeys } from "@equine/domain/common/lists";
 import type { Stored } from "@equine/domain/model/entities";
-import * as lists from "@equine/domain/records/examLists";
-import { billBuyer, prePurchaseItem } from "@equine/domain/records/prePurchase";
+import * as lists from "@equine/domain/records/examinations/examLists";
+import { billBuyer, prePurchaseItem } from "@equine/domain/records/examinations/prePurchase";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { RecordField } from "@/components/commons/forms/RecordField";

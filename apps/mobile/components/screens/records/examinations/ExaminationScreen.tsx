@@ -1,4 +1,4 @@
-import { examinationFacts } from "@equine/domain/records/examinations";
+import { examinationFacts } from "@equine/domain/records/examinations/examinations";
 import { Card } from "@/components/commons/Card";
 import { Fact } from "@/components/commons/Fact";
 import { Notice } from "@/components/commons/Notice";

@@ -1,7 +1,7 @@
 import { filterKeys } from "@equine/domain/common/lists";
-import type { ListedValue } from "@equine/domain/language/vocabulary";
+import type { ListedValue } from "@equine/domain/registry/vocabulary";
 import type { FieldValues } from "react-hook-form";
-import { Choice } from "@/components/commons/Choice";
+import { Choice } from "@/components/commons/controls/Choice";
 import { Field, type FieldProps, useField } from "@/components/commons/forms/Field";
 import { Heading } from "@/components/commons/Heading";
 import { useWords } from "@/hooks/useWords";

@@ -1,7 +1,7 @@
-import { RESTING } from "@equine/domain/records/examinations";
+import { RESTING } from "@equine/domain/records/examinations/examinations";
 import type { FieldValues } from "react-hook-form";
+import { Stepper } from "@/components/commons/controls/Stepper";
 import { Field, type FieldProps, useField } from "@/components/commons/forms/Field";
-import { Stepper } from "@/components/commons/Stepper";
 import { useTexts, useWords } from "@/hooks/useWords";
 
 const TEXTS = { resting: ["En reposo: {{low}}–{{high}}", "At rest: {{low}}–{{high}}"] } as const;

@@ -2,18 +2,18 @@ import { toggled } from "@equine/domain/common/lists";
 import { studiesOf } from "@equine/domain/records/imaging";
 import { useState } from "react";
 import { View } from "react-native";
-import { AddRow } from "@/components/commons/AddRow";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
-import { LongList } from "@/components/commons/LongList";
+import { AddRow } from "@/components/commons/lists/AddRow";
+import { LongList } from "@/components/commons/lists/LongList";
 import { Notice } from "@/components/commons/Notice";
+import { TimelineRow } from "@/components/screens/history/TimelineRow";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
 import type { HorseTabProps } from "@/types/feature";
 import { Attachments } from "../entries/Attachments";
 import { FileTile, FileTiles } from "../entries/FileTile";
-import { TimelineRow } from "../TimelineRow";
 
 const TEXTS = {
   add: ["Nuevo estudio", "New study"],

@@ -1,8 +1,8 @@
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
+import { Screen } from "@/components/commons/layout/Screen";
 import { Row } from "@/components/commons/Row";
-import { Screen } from "@/components/commons/Screen";
 import { useTexts } from "@/hooks/useWords";
 import { FullPicture } from "./FullPicture";
 

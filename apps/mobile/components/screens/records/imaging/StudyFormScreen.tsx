@@ -1,7 +1,7 @@
 import { unique } from "@equine/domain/common/lists";
 import { studiesOf } from "@equine/domain/records/imaging";
 import { zoneName } from "@equine/domain/records/zones";
-import { Choice } from "@/components/commons/Choice";
+import { Choice } from "@/components/commons/controls/Choice";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";

@@ -1,11 +1,11 @@
 import { outOfRange } from "@equine/domain/records/alerts";
-import { analyteName } from "@equine/domain/records/analytes";
-import { type Range, readLabValue, writtenRange } from "@equine/domain/records/lab";
+import { analyteName } from "@equine/domain/records/lab/analytes";
+import { type Range, readLabValue, writtenRange } from "@equine/domain/records/lab/lab";
 import { View } from "react-native";
+import { Input } from "@/components/commons/controls/Input";
+import { Tappable } from "@/components/commons/controls/Tappable";
 import { Icon } from "@/components/commons/Icon";
-import { Input } from "@/components/commons/Input";
 import { Row } from "@/components/commons/Row";
-import { Tappable } from "@/components/commons/Tappable";
 import { Text } from "@/components/commons/Text";
 import { useTexts, useWords } from "@/hooks/useWords";
 

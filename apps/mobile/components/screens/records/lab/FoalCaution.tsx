@@ -1,6 +1,6 @@
 import type { Day } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
-import { isFoalOn } from "@equine/domain/records/lab";
+import { isFoalOn } from "@equine/domain/records/lab/lab";
 import { Notice } from "@/components/commons/Notice";
 import { useTexts } from "@/hooks/useWords";
 

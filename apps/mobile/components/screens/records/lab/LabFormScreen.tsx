@@ -1,8 +1,8 @@
 import { isBlank } from "@equine/domain/model/writes";
-import { analyteKey, type Panel, PANELS } from "@equine/domain/records/analytes";
-import { measuredValues, type Range, rangesOf, typedValue } from "@equine/domain/records/lab";
+import { analyteKey, type Panel, PANELS } from "@equine/domain/records/lab/analytes";
+import { measuredValues, type Range, rangesOf, typedValue } from "@equine/domain/records/lab/lab";
 import { useState } from "react";
-import { Choice } from "@/components/commons/Choice";
+import { Choice } from "@/components/commons/controls/Choice";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";

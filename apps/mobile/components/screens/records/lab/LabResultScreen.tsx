@@ -1,14 +1,14 @@
 import { dayOf } from "@equine/domain/common/time";
 import { horseGroup } from "@equine/domain/model/groups";
 import { outOfRange } from "@equine/domain/records/alerts";
-import { analyteName } from "@equine/domain/records/analytes";
-import { type Measured, trendOf, writtenRange, writtenValue } from "@equine/domain/records/lab";
+import { analyteName } from "@equine/domain/records/lab/analytes";
+import { type Measured, trendOf, writtenRange, writtenValue } from "@equine/domain/records/lab/lab";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Fact } from "@/components/commons/Fact";
 import { Icon } from "@/components/commons/Icon";
-import { ListRow } from "@/components/commons/ListRow";
-import { Sheet } from "@/components/commons/Sheet";
+import { Sheet } from "@/components/commons/layout/Sheet";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";

@@ -1,14 +1,14 @@
 import { sortBy } from "@equine/domain/common/lists";
 import { horseGroup } from "@equine/domain/model/groups";
 import { hasOpenAlert } from "@equine/domain/records/alerts";
-import { AddRow } from "@/components/commons/AddRow";
 import { EmptyState } from "@/components/commons/EmptyState";
-import { LongList } from "@/components/commons/LongList";
+import { AddRow } from "@/components/commons/lists/AddRow";
+import { LongList } from "@/components/commons/lists/LongList";
+import { TimelineRow } from "@/components/screens/history/TimelineRow";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
 import type { HorseTabProps } from "@/types/feature";
-import { TimelineRow } from "../TimelineRow";
 
 const TEXTS = {
   add: ["Nueva analítica", "New lab result"],

@@ -1,8 +1,8 @@
-import { analyteName } from "@equine/domain/records/analytes";
-import { type Range, setRange } from "@equine/domain/records/lab";
+import { analyteName } from "@equine/domain/records/lab/analytes";
+import { type Range, setRange } from "@equine/domain/records/lab/lab";
 import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { TextField } from "@/components/commons/forms/TextField";
-import { Sheet } from "@/components/commons/Sheet";
+import { Sheet } from "@/components/commons/layout/Sheet";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useForm } from "@/hooks/useForm";

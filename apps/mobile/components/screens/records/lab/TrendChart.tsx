@@ -1,6 +1,6 @@
 import { dayOf } from "@equine/domain/common/time";
 import { outOfRange } from "@equine/domain/records/alerts";
-import { type trendOf, typedValue } from "@equine/domain/records/lab";
+import { type trendOf, typedValue } from "@equine/domain/records/lab/lab";
 import { View } from "react-native";
 import Svg, { Circle, G, Polyline, Rect, Text } from "react-native-svg";
 import { COLOURS, FONTS } from "@/constants/theme";

@@ -1,11 +1,12 @@
+import { PROTOCOL_KEYS, type ProtocolKey } from "@equine/domain/clinic/protocolKinds";
 import { horseIdsAt } from "@equine/domain/schedule/booking";
-import { applyProtocol } from "@equine/domain/schedule/protocolEntry";
-import { PROTOCOL_KEYS, type ProtocolKey } from "@equine/domain/schedule/protocolKinds";
-import { timingOf } from "@equine/domain/schedule/protocols";
+import { applyProtocol } from "@equine/domain/schedule/protocols/protocolEntry";
+import { timingOf } from "@equine/domain/schedule/protocols/protocols";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
+import { HorsesField } from "@/components/screens/directory/HorsesField";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
@@ -13,7 +14,6 @@ import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
-import { HorsesField } from "../HorsesField";
 
 const TEXTS = {
   title: ["Aplicar una pauta", "Apply a protocol"],

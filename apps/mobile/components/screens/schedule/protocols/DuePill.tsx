@@ -1,6 +1,6 @@
 import { daysBetween } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
-import { dueDate, isDue } from "@equine/domain/schedule/protocols";
+import { dueDate, isDue } from "@equine/domain/schedule/protocols/protocols";
 import { View } from "react-native";
 import { Pill } from "@/components/commons/Pill";
 import { useToday } from "@/hooks/useToday";

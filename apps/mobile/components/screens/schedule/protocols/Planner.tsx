@@ -1,6 +1,6 @@
 import { Refusal } from "@equine/domain/common/refusal";
-import { mayWriteEntity } from "@equine/domain/model/access";
-import { bookDueProtocols } from "@equine/domain/schedule/autoBooking";
+import { mayWriteEntity } from "@equine/domain/engine/access";
+import { bookDueProtocols } from "@equine/domain/schedule/protocols/autoBooking";
 import { upcomingReminders } from "@equine/domain/schedule/reminders";
 import { useEffect } from "react";
 import { useClinic, useSyncStatus } from "@/context/clinic";

@@ -1,11 +1,11 @@
 import { monthOf } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
 import { create, remove, update } from "@equine/domain/model/writes";
-import { latestDose, markDone, subjectOf } from "@equine/domain/schedule/protocols";
-import { coveringAppointment } from "@equine/domain/schedule/autoBooking";
-import { amendProtocol } from "@equine/domain/schedule/protocolEntry";
+import { coveringAppointment } from "@equine/domain/schedule/protocols/autoBooking";
+import { amendProtocol } from "@equine/domain/schedule/protocols/protocolEntry";
+import { latestDose, markDone, subjectOf } from "@equine/domain/schedule/protocols/protocols";
 import { visitIdOf } from "@equine/domain/schedule/stops";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { StepperField } from "@/components/commons/forms/StepperField";

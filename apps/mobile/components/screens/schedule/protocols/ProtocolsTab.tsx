@@ -1,10 +1,10 @@
 import { sortBy } from "@equine/domain/common/lists";
 import { dotted } from "@equine/domain/language/formats";
-import { courseLeft, dueDate, latestDose, protocolsOf, subjectOf } from "@equine/domain/schedule/protocols";
-import { AddRow } from "@/components/commons/AddRow";
+import { courseLeft, dueDate, latestDose, protocolsOf, subjectOf } from "@equine/domain/schedule/protocols/protocols";
 import { EmptyState } from "@/components/commons/EmptyState";
-import { ListRow } from "@/components/commons/ListRow";
-import { LongList } from "@/components/commons/LongList";
+import { AddRow } from "@/components/commons/lists/AddRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
+import { LongList } from "@/components/commons/lists/LongList";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";

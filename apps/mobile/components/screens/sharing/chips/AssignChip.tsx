@@ -1,6 +1,6 @@
 import { byId } from "@equine/domain/common/lists";
 import { update } from "@equine/domain/model/writes";
-import { PickerSheet } from "@/components/commons/PickerSheet";
+import { PickerSheet } from "@/components/commons/lists/PickerSheet";
 import { useClinic } from "@/context/clinic";
 import { useRecordOptions } from "@/hooks/useRecordOptions";
 import { useRecords } from "@/hooks/useRecords";

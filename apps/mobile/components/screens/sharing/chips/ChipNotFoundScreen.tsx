@@ -1,4 +1,4 @@
-import { Screen } from "@/components/commons/Screen";
+import { Screen } from "@/components/commons/layout/Screen";
 import { useTexts } from "@/hooks/useWords";
 import { UnknownChip } from "./UnknownChip";
 

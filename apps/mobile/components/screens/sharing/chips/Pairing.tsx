@@ -1,9 +1,9 @@
 import type { Problem } from "@equine/domain/common/refusal";
 import { useEffect, useRef, useState } from "react";
-import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
+import { Button } from "@/components/commons/controls/Button";
 import { Heading } from "@/components/commons/Heading";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { Notice } from "@/components/commons/Notice";
 import { PermissionNotice } from "@/components/commons/PermissionNotice";
 import { Pill } from "@/components/commons/Pill";

@@ -1,4 +1,4 @@
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts } from "@/hooks/useWords";
 import { useReader } from "@/services/chips/reader";

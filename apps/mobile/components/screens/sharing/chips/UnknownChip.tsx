@@ -1,7 +1,7 @@
 import { chipWarning } from "@equine/domain/sharing/chips/frames";
 import { useState } from "react";
-import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
+import { Button } from "@/components/commons/controls/Button";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";

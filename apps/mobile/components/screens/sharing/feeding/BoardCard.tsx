@@ -1,14 +1,14 @@
 import { wallClock } from "@equine/domain/common/time";
-import { wordFor } from "@equine/domain/language/wording";
 import type { Stored } from "@equine/domain/model/entities";
+import { wordFor } from "@equine/domain/registry/vocabulary";
 import { boardsByHorse } from "@equine/domain/sharing/feeding/board";
 import { rowsByMeal } from "@equine/domain/sharing/feeding/rows";
 import { Fragment } from "react";
-import { AddRow } from "@/components/commons/AddRow";
 import { Card } from "@/components/commons/Card";
 import { Heading } from "@/components/commons/Heading";
 import { Icon } from "@/components/commons/Icon";
-import { ListRow } from "@/components/commons/ListRow";
+import { AddRow } from "@/components/commons/lists/AddRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";

@@ -1,8 +1,8 @@
 import { unique } from "@equine/domain/common/lists";
 import { changeRow } from "@equine/domain/sharing/feeding/board";
 import { type FeedRow, MEALS } from "@equine/domain/sharing/feeding/rows";
-import { Button } from "@/components/commons/Button";
-import { Choice } from "@/components/commons/Choice";
+import { Button } from "@/components/commons/controls/Button";
+import { Choice } from "@/components/commons/controls/Choice";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";

@@ -1,10 +1,10 @@
 import { groupBy } from "@equine/domain/common/lists";
 import { dayOf } from "@equine/domain/common/time";
 import { Fragment } from "react";
-import { Button } from "@/components/commons/Button";
+import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Heading } from "@/components/commons/Heading";
-import { SectionScreen } from "@/components/commons/SectionScreen";
+import { SectionScreen } from "@/components/commons/layout/SectionScreen";
 import { useClinic } from "@/context/clinic";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { call } from "@/services/otherApps";

@@ -1,5 +1,5 @@
 import { wallClock } from "@equine/domain/common/time";
-import { wordFor } from "@equine/domain/language/wording";
+import { wordFor } from "@equine/domain/registry/vocabulary";
 import { View } from "react-native";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";

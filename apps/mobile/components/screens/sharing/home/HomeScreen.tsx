@@ -1,11 +1,11 @@
 import { Heading } from "@/components/commons/Heading";
-import { SectionScreen } from "@/components/commons/SectionScreen";
+import { SectionScreen } from "@/components/commons/layout/SectionScreen";
 import { Slot } from "@/components/commons/Slot";
+import { HorseCard } from "@/components/screens/directory/HorseCard";
+import { useRings } from "@/components/screens/history/useRings";
 import { useClinic } from "@/context/clinic";
 import { useGreeting } from "@/hooks/useGreeting";
 import { useTexts } from "@/hooks/useWords";
-import { HorseCard } from "../../records/HorseCard";
-import { useRings } from "../../records/useRings";
 import { NoHorses } from "../NoHorses";
 import { RecordingRow } from "../rides/RecordingRow";
 import { useHorses } from "../useHorses";

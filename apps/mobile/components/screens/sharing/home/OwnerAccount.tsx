@@ -1,18 +1,18 @@
-import { billsIn } from "@equine/domain/billing/bills";
+import { billsIn } from "@equine/domain/billing/invoices/bills";
 import { exceeds } from "@equine/domain/common/money";
 import { accountGroup } from "@equine/domain/model/groups";
 import { leftToPay } from "@equine/domain/sharing/leftToPay";
 import { useState } from "react";
-import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
+import { Button } from "@/components/commons/controls/Button";
 import { Fact } from "@/components/commons/Fact";
 import { Heading } from "@/components/commons/Heading";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
+import { BillRow } from "@/components/screens/billing/invoices/BillRow";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { BillRow } from "../../billing/BillRow";
 
 const TEXTS = {
   invoices: ["Tus facturas", "Your invoices"],

@@ -1,5 +1,5 @@
 import { Icon } from "@/components/commons/Icon";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts } from "@/hooks/useWords";

@@ -1,7 +1,7 @@
 import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";

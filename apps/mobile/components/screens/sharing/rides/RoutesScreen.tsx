@@ -1,4 +1,4 @@
-import { SectionScreen } from "@/components/commons/SectionScreen";
+import { SectionScreen } from "@/components/commons/layout/SectionScreen";
 import { useTexts } from "@/hooks/useWords";
 import { NoHorses } from "../NoHorses";
 import { useHorses } from "../useHorses";

@@ -7,7 +7,7 @@ import { gpxOf, LARGEST_GPX_MB, rideFromGpx } from "@equine/domain/sharing/rides
 import { summarise } from "@equine/domain/sharing/rides/summary";
 import type { ClinicStore } from "@equine/sync/clinicStore";
 import { getDocumentAsync } from "expo-document-picker";
-import { readLocalFile, shareFile } from "@/services/localFiles";
+import { readLocalFile, shareFile } from "@/services/files/localFiles";
 
 export const exportGpx = (name: string, { points }: Stored<"route">): Promise<void> =>
   shareFile(

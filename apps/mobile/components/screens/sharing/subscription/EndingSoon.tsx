@@ -1,5 +1,5 @@
 import { Icon } from "@/components/commons/Icon";
-import { ListRow } from "@/components/commons/ListRow";
+import { ListRow } from "@/components/commons/lists/ListRow";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRemote } from "@/hooks/useRemote";
 import { useTexts } from "@/hooks/useWords";

@@ -1,10 +1,10 @@
 import { dayOf } from "@equine/domain/common/time";
 import { TRIAL_DAYS } from "@equine/domain/sharing/subscription/billing";
-import { Button } from "@/components/commons/Button";
 import { Card } from "@/components/commons/Card";
+import { Button } from "@/components/commons/controls/Button";
+import { Screen } from "@/components/commons/layout/Screen";
 import { Notice } from "@/components/commons/Notice";
 import { RemoteState } from "@/components/commons/RemoteState";
-import { Screen } from "@/components/commons/Screen";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useSession } from "@/context/session";

@@ -1,0 +1,62 @@
+import { readDecimal } from "@equine/domain/common/money";
+import { View } from "react-native";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { Row } from "../Row";
+import { Button } from "./Button";
+import { Input } from "./Input";
+
+const TEXTS = { less: ["{{label}}: menos", "{{label}}: less"], more: ["{{label}}: más", "{{label}}: more"] } as const;
+
+export interface StepperProps {
+  label: string;
+  /** As typed. The rules read and check it. */
+  value: string;
+  onChange(value: string): void;
+  step?: number;
+  min?: number;
+  max?: number;
+  /** What the first tap gives an empty field. */
+  start?: number;
+  invalid?: boolean;
+}
+
+export const Stepper = ({
+  label,
+  value,
+  onChange,
+  step = 1,
+  min = 0,
+  max = Infinity,
+  start,
+  invalid,
+}: StepperProps) => {
+  const t = useTexts(TEXTS);
+  const { format } = useWords();
+  const move = (by: number) =>
+    onChange(
+      format.number(
+        Math.min(
+          max,
+          Math.max(min, value === "" && start !== undefined ? start : Number(readDecimal(value) ?? 0) + by),
+        ),
+      ),
+    );
+  return (
+    <Row>
+      <Button iconOnly kind="field" icon="minus" label={t("less", { label })} onPress={() => move(-step)} />
+      <View className="flex-1">
+        <Input
+          figures
+          selectTextOnFocus
+          inputMode="decimal"
+          className="text-center"
+          label={label}
+          value={value}
+          onChangeText={onChange}
+          invalid={invalid}
+        />
+      </View>
+      <Button iconOnly kind="field" icon="plus" label={t("more", { label })} onPress={() => move(step)} />
+    </Row>
+  );
+};

@@ -1,0 +1,34 @@
+import { addMonths, type Day } from "@equine/domain/common/time";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { Button } from "../controls/Button";
+import { Row } from "../Row";
+import { Text } from "../Text";
+
+const TEXTS = { earlier: ["Mes anterior", "Previous month"], later: ["Mes siguiente", "Next month"] } as const;
+
+/** `value` is the first day of a month. */
+export const MonthStepper = ({ value, onChange }: { value: Day; onChange(first: Day): void }) => {
+  const t = useTexts(TEXTS);
+  const { format } = useWords();
+  return (
+    <Row>
+      <Button
+        iconOnly
+        kind="plain"
+        icon="chevron-left"
+        label={t("earlier")}
+        onPress={() => onChange(addMonths(value, -1))}
+      />
+      <Text variant="heading" className="flex-1 text-center">
+        {format.month(value)}
+      </Text>
+      <Button
+        iconOnly
+        kind="plain"
+        icon="chevron-right"
+        label={t("later")}
+        onPress={() => onChange(addMonths(value, 1))}
+      />
+    </Row>
+  );
+};

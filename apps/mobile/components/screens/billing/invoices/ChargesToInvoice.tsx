@@ -1,0 +1,90 @@
+import { findCharge } from "@equine/domain/billing/charges/serviceLines";
+import { billOf } from "@equine/domain/billing/invoices/bills";
+import { draftInvoice, fiscalProblem, proposalFor } from "@equine/domain/billing/invoices/drafts";
+import { linesOf } from "@equine/domain/billing/invoices/lines";
+import { findBill } from "@equine/domain/billing/payments/payments";
+import { newId } from "@equine/domain/common/ids";
+import { groupBy, unique } from "@equine/domain/common/lists";
+import { mayWriteEntity } from "@equine/domain/engine/access";
+import type { Stored } from "@equine/domain/model/entities";
+import { Card } from "@/components/commons/Card";
+import { Button } from "@/components/commons/controls/Button";
+import { Text } from "@/components/commons/Text";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { BillRow } from "./BillRow";
+import { FiscalNotice } from "./FiscalNotice";
+import { InvoiceLines } from "./InvoiceLines";
+
+const TEXTS = { invoice: ["Facturar {{total}}", "Invoice {{total}}"] } as const;
+
+const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds: string[]; leave: boolean }) => {
+  const t = useTexts(TEXTS);
+  const { format } = useWords();
+  const { store, viewer, clinic } = useClinic();
+  const { open, replace } = useNavigate();
+  const today = useToday();
+  const shown = useRecords(async (read) => {
+    const found = await Promise.all(chargeIds.map((id) => findCharge(read, clientId, id)));
+    const charges = found.filter((charge) => charge !== undefined);
+    const unbilled = charges.filter(({ invoiceId }) => !invoiceId);
+    const invoiceIds = unique(charges.flatMap(({ invoiceId }) => invoiceId ?? []));
+    const proposal = await proposalFor(read, clientId, unbilled);
+    return {
+      client: await read.get("client", clientId),
+      unbilled,
+      proposal,
+      lines: await linesOf(read, proposal, unbilled, today),
+      bills: await Promise.all(invoiceIds.map((id) => findBill(read, clientId, id))),
+    };
+  }, chargeIds);
+  if (!shown?.client) return null;
+  const { client, unbilled, lines, proposal, bills } = shown;
+  const { terms, amounts } = proposal;
+  const problem = fiscalProblem(clinic, client, amounts.total);
+
+  const invoice = async () => {
+    const invoiceId = newId();
+    await store.save([draftInvoice(clientId, unbilled, invoiceId, terms)]);
+    (leave ? replace : open)("Invoice", { clientId, invoiceId });
+  };
+  const action = problem ? (
+    <FiscalNotice problem={problem} clientId={clientId} />
+  ) : (
+    <Button
+      icon="file-document-outline"
+      label={t("invoice", { total: format.money(amounts.total) })}
+      onPress={invoice}
+    />
+  );
+  return (
+    <>
+      {bills.map((bill) => bill && <BillRow key={bill.id} bill={billOf(bill)} clientName={client.name} />)}
+      {unbilled.length > 0 && (
+        <Card>
+          <Text variant="heading">{client.name}</Text>
+          <InvoiceLines lines={lines} terms={terms} />
+          {mayWriteEntity(viewer, "invoiceDraft") && action}
+        </Card>
+      )}
+    </>
+  );
+};
+
+/** Each payer's part of some work. Issuing cannot be undone, so the summary above its button is the confirmation. */
+export const ChargesToInvoice = ({
+  charges,
+  leave = false,
+}: {
+  charges: readonly Stored<"charge">[];
+  leave?: boolean;
+}) =>
+  Array.from(
+    groupBy(charges, ({ clientId }) => clientId),
+    ([clientId, own]) => (
+      <PayerCard key={clientId} clientId={clientId} chargeIds={own.map(({ id }) => id)} leave={leave} />
+    ),
+  );

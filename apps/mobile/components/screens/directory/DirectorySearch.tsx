@@ -1,0 +1,90 @@
+import { type DirectoryEntry, directoryOf, searchDirectory } from "@equine/domain/directory/directorySearch";
+import type { Ring } from "@equine/domain/history/ring";
+import type { Stored } from "@equine/domain/model/entities";
+import { readChip } from "@equine/domain/sharing/chips/frames";
+import { useEffect } from "react";
+import { Button } from "@/components/commons/controls/Button";
+import { SearchBox } from "@/components/commons/controls/SearchBox";
+import { EmptyState } from "@/components/commons/EmptyState";
+import { ListRow } from "@/components/commons/lists/ListRow";
+import { PendingMark } from "@/components/commons/PendingMark";
+import { Text } from "@/components/commons/Text";
+import { useRings } from "@/components/screens/history/useRings";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts } from "@/hooks/useWords";
+import { pastelOf } from "@/utils/pastel";
+import { ReaderButton } from "../sharing/chips/ReaderButton";
+import { UnknownChip } from "../sharing/chips/UnknownChip";
+import { HorseCard } from "./HorseCard";
+
+const TEXTS = {
+  clear: ["Borrar la búsqueda", "Clear the search"],
+  noMatch: ["Nada coincide con lo que has escrito.", "Nothing matches what you typed."],
+  more: [
+    "Hay {{count}} más. Sigue escribiendo para afinar.",
+    "There are {{count}} more. Keep typing to narrow it down.",
+  ],
+} as const;
+
+const MOST_SHOWN = 6;
+const INDEX_AFTER_MS = 1500;
+
+export const DIRECTORY_ICONS = { horse: "horse-variant", client: "account-outline", yard: "barn" } as const;
+
+export const DirectorySearchBox = (box: { label: string; value: string; onChange(text: string): void }) => {
+  const t = useTexts(TEXTS);
+  const { store } = useClinic();
+  // Built while the vet reads the screen, so that the first letter does not wait for it. A search reports any failure.
+  useEffect(() => {
+    const timer = setTimeout(() => void directoryOf(store).catch(() => undefined), INDEX_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [store]);
+  const clear = <Button iconOnly kind="plain" icon="close" label={t("clear")} onPress={() => box.onChange("")} />;
+  return <SearchBox {...box} after={box.value ? clear : <ReaderButton />} />;
+};
+
+/** A reader that acts as a keyboard wraps the chip's number in its own format. */
+export const useDirectory = (query: string): DirectoryEntry[] | undefined => {
+  const directory = useRecords(directoryOf);
+  return directory && searchDirectory(directory, readChip(query) ?? query);
+};
+
+export const NoMatch = ({ query }: { query: string }) => {
+  const t = useTexts(TEXTS);
+  const chipNo = readChip(query);
+  return chipNo ? <UnknownChip chipNo={chipNo} /> : <EmptyState hint={t("noMatch")} />;
+};
+
+export const DirectoryRow = ({ entry, ringOf }: { entry: DirectoryEntry; ringOf(horse: Stored<"horse">): Ring }) => {
+  const { open } = useNavigate();
+  const { kind, id, name, detail, horse } = entry;
+  if (horse) return <HorseCard horse={horse} ring={ringOf(horse)} detail={detail} />;
+  return (
+    <ListRow
+      icon={DIRECTORY_ICONS[kind]}
+      iconTint={pastelOf(id)}
+      title={name}
+      detail={detail}
+      end={<PendingMark entity={kind} id={id} />}
+      onPress={() => (kind === "client" ? open("Client", { clientId: id }) : open("Yard", { yardId: id }))}
+    />
+  );
+};
+
+export const SearchResults = ({ query }: { query: string }) => {
+  const t = useTexts(TEXTS);
+  const ringOf = useRings();
+  const found = useDirectory(query);
+  if (!found) return null;
+  if (found.length === 0) return <NoMatch query={query} />;
+  return (
+    <>
+      {found.slice(0, MOST_SHOWN).map((entry) => (
+        <DirectoryRow key={entry.id} entry={entry} ringOf={ringOf} />
+      ))}
+      {found.length > MOST_SHOWN && <Text variant="caption">{t("more", { count: found.length - MOST_SHOWN })}</Text>}
+    </>
+  );
+};

@@ -1,0 +1,76 @@
+import { unique } from "@equine/domain/common/lists";
+import { matcher } from "@equine/domain/common/search";
+import { searchableText } from "@equine/domain/describing/searchableText";
+import { timelineOf } from "@equine/domain/history/timeline";
+import type { EntityName } from "@equine/domain/model/entities";
+import { useMemo, useState } from "react";
+import { EmptyState } from "@/components/commons/EmptyState";
+import { Finder, type Search } from "@/components/commons/lists/Finder";
+import { LongList } from "@/components/commons/lists/LongList";
+import { useClinic } from "@/context/clinic";
+import { useFeatures } from "@/context/features";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import type { HorseTabProps } from "@/types/feature";
+import type { LazyScreen } from "@/utils/route";
+import { TimelineRow } from "./TimelineRow";
+
+const TEXTS = {
+  empty: ["Aún no hay historial", "No history yet"],
+  emptyHint: [
+    "Las visitas y las notas de este caballo aparecerán aquí.",
+    "This horse's visits and notes will appear here.",
+  ],
+  nothing: [
+    "Nada coincide. Prueba con otra palabra o quita el filtro.",
+    "Nothing matches. Try another word or clear the filter.",
+  ],
+  search: ["Buscar en el historial", "Search the history"],
+} as const;
+
+/** A history this short is taken in at a glance. */
+const SEARCH_FROM = 4;
+
+type Rows = Partial<Record<EntityName, LazyScreen<{ record: unknown }>>>;
+
+export const TimelineTab = ({ horse, header }: HorseTabProps) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { timeZone } = useClinic().clinic;
+  const rows = Object.assign({}, ...useFeatures().map(({ timeline }) => timeline)) as Rows;
+  const [search, setSearch] = useState<Search<EntityName>>({ query: "" });
+  const all = useRecords((read) => timelineOf(read, horse.id, timeZone, Object.keys(rows) as EntityName[]), [horse.id]);
+  const items = useMemo(() => {
+    const { query, kind } = search;
+    if (!kind && !query.trim()) return all;
+    const matches = matcher(query);
+    return all?.filter((item) => (!kind || item.entity === kind) && matches(searchableText(item, words.language)));
+  }, [all, search, words]);
+
+  // A search stays in sight while it holds anything back, though the history has shrunk.
+  const finder = all && (all.length >= SEARCH_FROM || items !== all) && (
+    <Finder
+      label={t("search")}
+      kinds={unique(all.map(({ entity }) => entity)).map((value) => ({ value, label: words.entity(value) }))}
+      value={search}
+      onChange={setSearch}
+    />
+  );
+  return (
+    <LongList
+      header={
+        <>
+          {header}
+          {finder}
+        </>
+      }
+      items={items}
+      keyOf={({ entity, record }) => `${entity}/${record.id}`}
+      renderItem={(item) => {
+        const row = rows[item.entity];
+        return row ? <row.Screen record={item.record} /> : <TimelineRow item={item} />;
+      }}
+      empty={all?.length ? <EmptyState hint={t("nothing")} /> : <EmptyState title={t("empty")} hint={t("emptyHint")} />}
+    />
+  );
+};

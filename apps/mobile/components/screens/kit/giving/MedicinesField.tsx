@@ -1,0 +1,120 @@
+import { mayWriteEntity } from "@equine/domain/engine/access";
+import type { MedicineUse } from "@equine/domain/kit/giving/giving";
+import { labelOf } from "@equine/domain/kit/products/label";
+import { type Medicine, readMedicine } from "@equine/domain/kit/products/medicine";
+import { shelvesOf } from "@equine/domain/kit/stock/stock";
+import { dotted } from "@equine/domain/language/formats";
+import type { Stored } from "@equine/domain/model/entities";
+import { wordFor } from "@equine/domain/registry/vocabulary";
+import { useEffect, useState } from "react";
+import type { FieldValues } from "react-hook-form";
+import { View } from "react-native";
+import { AddRow } from "@/components/commons/lists/AddRow";
+import { PickerSheet } from "@/components/commons/lists/PickerSheet";
+import { Notice } from "@/components/commons/Notice";
+import { useClinic } from "@/context/clinic";
+import type { Form } from "@/hooks/useForm";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { prescriptionSeries } from "@/services/prescriptionSeries";
+import { showProblem } from "@/services/toasts";
+import { useKitWording } from "../kitWording";
+import { MedicineCard } from "./MedicineCard";
+
+const TEXTS = {
+  add: ["Añadir medicamento", "Add a medicine"],
+  kit: ["Del botiquín", "From the kit"],
+  empty: [
+    "El botiquín está vacío. Escanea un envase en la pestaña Botiquín.",
+    "The kit is empty. Scan a pack in the Kit tab.",
+  ],
+  expired: ["Caducado", "Expired"],
+} as const;
+
+export const newUse = (kitItemId: string, medicine: Medicine, series: string): Required<MedicineUse> => ({
+  kitItemId,
+  series,
+  // A volume or a weight has no safe default.
+  qty: medicine.unit === "millilitres" || medicine.unit === "grams" ? "" : "1",
+  dose: "",
+  route: medicine.route ?? "",
+  days: "1",
+  indication: "",
+  withdrawalDays: String(labelOf(medicine).withdrawalDays ?? ""),
+  clearanceDays: String(medicine.clearanceDays ?? ""),
+  handedOver: false,
+  offLabel: false,
+  antibioticUse: "therapeutic",
+  justification: "",
+  exclusionSigned: false,
+});
+
+interface MedicinesFieldProps<Values extends FieldValues> {
+  form: Form<Values>;
+  /** Holds a `MedicineUse[]`. Named "medicines", it also shows what `giveMedicines` refuses. */
+  name: keyof Values & string;
+  horses: readonly Stored<"horse">[];
+}
+
+export const MedicinesField = <Values extends FieldValues>({ form, name, horses }: MedicinesFieldProps<Values>) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const wording = useKitWording();
+  const { viewer } = useClinic();
+  const today = useToday();
+  const [picking, setPicking] = useState(false);
+  const uses = form.values[name] as MedicineUse[];
+  const setUses = (next: MedicineUse[]) => form.set(name, next as Values[typeof name]);
+  const shelves = useRecords((read) => shelvesOf(read, today), [today])?.filter(({ batches }) => batches.length > 0);
+  // A batch may run out while the form is open, so the chosen ones are read by their ids.
+  const ids = uses.map(({ kitItemId }) => kitItemId);
+  const chosen = useRecords(async (read) => {
+    const items = await Promise.all(ids.map((id) => read.get("kitItem", id)));
+    return Promise.all(items.map(async (item) => item && { item, medicine: await readMedicine(read, item) }));
+  }, ids);
+  const problem = form.problemAt(name);
+  // The cards are tall, so the notice under them may be out of sight.
+  useEffect(() => problem && showProblem(problem), [problem]);
+  if (!mayWriteEntity(viewer, "treatment")) return null;
+
+  const add = async (key: string) => {
+    const shelf = shelves?.find((each) => each.key === key);
+    const item = shelf?.proposed ?? shelf?.batches[0];
+    if (shelf && item) setUses([...uses, newUse(item.id, shelf.medicine, await prescriptionSeries(viewer.userId))]);
+  };
+  const part = wordFor("field", problem?.field?.split(".")[1] ?? "", words.language);
+  return (
+    <View className="gap-2.5">
+      {chosen?.map(
+        (found, at) =>
+          found && (
+            <MedicineCard
+              key={at}
+              {...found}
+              use={uses[at]!}
+              horses={horses}
+              batches={shelves?.find(({ batches }) => batches.some(({ id }) => id === found.item.id))?.batches ?? []}
+              onChange={(changed) => setUses(uses.map((use, index) => (index === at ? changed : use)))}
+              onRemove={() => setUses(uses.filter((_, index) => index !== at))}
+            />
+          ),
+      )}
+      {problem && <Notice tone="alarm" text={`${part ? `${part}: ` : ""}${words.problem(problem)}`} />}
+      <AddRow icon="pill" label={t("add")} onPress={() => setPicking(true)} />
+      {picking && shelves?.length === 0 && <Notice text={t("empty")} />}
+      {picking && shelves?.length !== 0 && (
+        <PickerSheet
+          title={t("kit")}
+          options={shelves?.map(({ key, medicine, usable, proposed }) => ({
+            id: key,
+            title: medicine.name,
+            detail: proposed ? dotted(wording.amount(usable, medicine.unit), wording.batch(proposed)) : t("expired"),
+          }))}
+          onPick={add}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+};

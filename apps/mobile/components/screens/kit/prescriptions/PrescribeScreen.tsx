@@ -1,0 +1,162 @@
+import { newId } from "@equine/domain/common/ids";
+import { filterKeys } from "@equine/domain/common/lists";
+import { refuse } from "@equine/domain/common/refusal";
+import { ANTIBIOTIC_USES, isAntibiotic } from "@equine/domain/kit/choices";
+import { amendMedicine, prescribe } from "@equine/domain/kit/prescriptions/prescribing";
+import type { Prescription } from "@equine/domain/kit/prescriptions/prescriptions";
+import { labelOf } from "@equine/domain/kit/products/label";
+import { needsExclusion, needsJustification } from "@equine/domain/kit/products/medicine";
+import type { Stored } from "@equine/domain/model/entities";
+import { horseGroup } from "@equine/domain/model/groups";
+import { isBlank } from "@equine/domain/model/writes";
+import { useState } from "react";
+import { ChoiceField } from "@/components/commons/forms/ChoiceField";
+import { FormScreen } from "@/components/commons/forms/FormScreen";
+import { StepperField } from "@/components/commons/forms/StepperField";
+import { TextField } from "@/components/commons/forms/TextField";
+import { TickField } from "@/components/commons/forms/TickField";
+import { Missing } from "@/components/commons/Missing";
+import { Notice } from "@/components/commons/Notice";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecordForm } from "@/hooks/useRecordForm";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { prescriptionSeries } from "@/services/prescriptionSeries";
+import { CompetitionWarning } from "../giving/CompetitionWarning";
+import { DoseHelper } from "../giving/DoseHelper";
+import { ExclusionField } from "../giving/ExclusionField";
+import { ProductField } from "../products/ProductField";
+import { RouteField } from "../products/RouteField";
+import { typedValues } from "../typedValues";
+
+const TEXTS = {
+  title: ["Recetar", "Prescribe"],
+  start: [
+    "Elige el producto que el propietario comprará o ya tiene. Para lo que sale de tu botiquín, usa «Dar medicamento».",
+    "Choose the product that the owner will buy or already has. For what comes from your kit, use “Give a medicine”.",
+  ],
+  dose: ["Por ejemplo: 10 ml cada 12 horas.", "For example: 10 ml cada 12 horas. It is printed as written."],
+  total: ["Cantidad total ({{unit}})", "Total quantity ({{unit}})"],
+  label: [
+    "Del prospecto: {{days}}. Escribe otro si no es el caso.",
+    "From the label: {{days}}. Enter another if it differs.",
+  ],
+} as const;
+
+const TYPED = [
+  "dose",
+  "days",
+  "qty",
+  "route",
+  "withdrawalDays",
+  "substance",
+  "pharmaForm",
+  "packSize",
+  "justification",
+] as const;
+
+interface PrescribeFormProps {
+  horse: Stored<"horse">;
+  draft: Prescription | undefined;
+  /** The medicine to change. Without it, one is added. */
+  index: number | undefined;
+}
+
+const PrescribeForm = ({ horse, draft, index }: PrescribeFormProps) => {
+  const t = useTexts(TEXTS);
+  const { language, value } = useWords();
+  const { userId } = useClinic().viewer;
+  const { back, replace } = useNavigate();
+  const today = useToday();
+  const [prescriptionId] = useState(() => draft?.id ?? newId());
+  const existing = index === undefined ? undefined : draft?.medicines[index];
+  const form = useRecordForm({
+    draft: `prescribe/${draft?.id ?? horse.id}/${index ?? ""}`,
+    initial: {
+      productId: "",
+      ...typedValues(existing ?? { days: 1 }, TYPED, language),
+      offLabel: existing?.offLabel ?? false,
+      antibioticUse: existing?.antibioticUse ?? "therapeutic",
+      exclusionSigned: false,
+    },
+    act:
+      ({ productId, exclusionSigned, ...typed }) =>
+      async (read) => {
+        if (draft && index !== undefined) return amendMedicine(read, draft, index, typed);
+        const product = (await read.get("product", productId)) ?? refuse("required", "productId");
+        const series = await prescriptionSeries(userId);
+        // What is left empty is taken from the product.
+        const given = filterKeys<unknown>(typed, (_, each) => !isBlank(each));
+        return prescribe(read, { horse, prescriptionId, series, today, product, exclusionSigned, typed: given });
+      },
+    onSaved: () => (draft ? back() : replace("Prescription", { horseId: horse.id, prescriptionId })),
+  });
+  const product = useRecords((read) => read.get("product", form.values.productId), [form.values.productId]);
+  const label = existing ?? (product && labelOf(product));
+  const shown = { ...form, values: { ...form.values, route: form.values.route || (label?.route ?? "") } };
+  return (
+    <FormScreen form={form} title={existing?.drug ?? t("title")} subtitle={horse.name}>
+      {!existing && <ProductField form={form} />}
+      {!label && <Notice text={t("start")} />}
+      {product && <CompetitionWarning medicine={product} horses={[horse]} />}
+      {product && needsExclusion(product, horse) && <ExclusionField form={form} horses={[horse]} />}
+      {label && (
+        <>
+          <TextField form={form} name="dose" hint={t("dose")} />
+          {product && (
+            <DoseHelper
+              medicine={product}
+              weightKg={horse.weightKg}
+              onUse={(qty) => form.set("dose", `${qty} ${value(label.unit)}`)}
+            />
+          )}
+          <StepperField form={form} name="days" min={1} />
+          {!existing?.batch && (
+            <TextField form={form} name="qty" kind="decimal" label={t("total", { unit: value(label.unit) })} />
+          )}
+          <RouteField form={shown} />
+          <TextField
+            form={form}
+            name="withdrawalDays"
+            kind="digits"
+            hint={
+              product && label.withdrawalDays !== undefined ? t("label", { days: label.withdrawalDays }) : undefined
+            }
+          />
+          {needsJustification(label) && <TextField form={form} name="justification" />}
+          {isAntibiotic(label) && <ChoiceField form={form} name="antibioticUse" options={ANTIBIOTIC_USES} />}
+          <TickField form={form} name="offLabel" />
+        </>
+      )}
+      {existing && (
+        <>
+          <TextField form={form} name="substance" />
+          <TextField form={form} name="pharmaForm" />
+          <TextField form={form} name="packSize" kind="decimal" />
+        </>
+      )}
+    </FormScreen>
+  );
+};
+
+export const PrescribeScreen = ({
+  horseId,
+  prescriptionId,
+  index,
+}: {
+  horseId: string;
+  prescriptionId?: string;
+  index?: string;
+}) => {
+  const found = useRecords(
+    async (read) => ({
+      horse: await read.get("horse", horseId),
+      draft: await read.get("prescription", prescriptionId ?? "", horseGroup(horseId)),
+    }),
+    [horseId, prescriptionId],
+  );
+  if (!found?.horse || (prescriptionId && !found.draft)) return <Missing loaded={found} />;
+  return <PrescribeForm horse={found.horse} draft={found.draft} index={index ? Number(index) : undefined} />;
+};

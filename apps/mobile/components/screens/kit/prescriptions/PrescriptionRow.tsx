@@ -1,0 +1,45 @@
+import { isForHandSigning, type Prescription } from "@equine/domain/kit/prescriptions/prescriptions";
+import { dotted } from "@equine/domain/language/formats";
+import { ListRow } from "@/components/commons/lists/ListRow";
+import { PendingMark } from "@/components/commons/PendingMark";
+import { Pill } from "@/components/commons/Pill";
+import { Row } from "@/components/commons/Row";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useTexts, useWords } from "@/hooks/useWords";
+
+const TEXTS = {
+  draft: ["Borrador", "Draft"],
+  sent: ["Enviada, esperando respuesta", "Sent, awaiting a reply"],
+  issued: ["Emitida", "Issued"],
+  byHand: ["Emitida para firmar a mano", "Issued for signing by hand"],
+  failed: ["No se ha emitido", "Not issued"],
+} as const;
+
+const TONES = { draft: "watch", sent: "info", issued: "good", failed: "alarm" } as const;
+
+export const PrescriptionStatus = ({ prescription }: { prescription: Prescription }) => {
+  const t = useTexts(TEXTS);
+  const { status } = prescription;
+  return (
+    <Row>
+      <Pill tone={TONES[status]} label={t(isForHandSigning(prescription) ? "byHand" : status)} />
+    </Row>
+  );
+};
+
+export const PrescriptionRow = ({ record, horseName }: { record: Prescription; horseName?: string | undefined }) => {
+  const { entity, format } = useWords();
+  const { open } = useNavigate();
+  return (
+    <ListRow
+      icon="file-sign"
+      iconTint="lilac"
+      title={horseName ?? entity("prescription")}
+      detail={dotted(format.day(record.date), record.medicines.map(({ drug }) => drug).join(", "))}
+      end={<PendingMark entity="prescription" id={record.id} />}
+      onPress={() => open("Prescription", { horseId: record.horseId, prescriptionId: record.id })}
+    >
+      <PrescriptionStatus prescription={record} />
+    </ListRow>
+  );
+};

@@ -1,0 +1,154 @@
+import { byId, sortBy } from "@equine/domain/common/lists";
+import { wallClock } from "@equine/domain/common/time";
+import { batchGroup } from "@equine/domain/kit/groups";
+import { readMedicine } from "@equine/domain/kit/products/medicine";
+import { isReversible, signedQty, undoMovement } from "@equine/domain/kit/stock/stock";
+import { dotted } from "@equine/domain/language/formats";
+import type { Stored } from "@equine/domain/model/entities";
+import { useState } from "react";
+import { Card } from "@/components/commons/Card";
+import { Button } from "@/components/commons/controls/Button";
+import { Fact } from "@/components/commons/Fact";
+import { Heading } from "@/components/commons/Heading";
+import { Screen } from "@/components/commons/layout/Screen";
+import { ListRow } from "@/components/commons/lists/ListRow";
+import { LongList } from "@/components/commons/lists/LongList";
+import { PickerSheet } from "@/components/commons/lists/PickerSheet";
+import { Missing } from "@/components/commons/Missing";
+import { PendingMark } from "@/components/commons/PendingMark";
+import { Row } from "@/components/commons/Row";
+import { useClinic } from "@/context/clinic";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
+import { useRecordOptions } from "@/hooks/useRecordOptions";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { useKitWording } from "../kitWording";
+import { BATCH_ACTIONS, type BatchAction } from "./BatchFormScreen";
+import { COUNT_TEXTS, CountSheet } from "./CountSheet";
+import { ExpiryPill } from "./ExpiryPill";
+
+const TEXTS = {
+  ...BATCH_ACTIONS,
+  correct: COUNT_TEXTS.correct,
+  left: ["Quedan", "Left"],
+  give: ["Dar a un caballo", "Give to a horse"],
+  recall: ["¿Quién lo recibió?", "Who received it?"],
+  movements: ["Movimientos", "Movements"],
+  undo: ["Deshacer {{what}}", "Undo {{what}}"],
+  undone: ["deshecho", "undone"],
+} as const;
+
+export const BatchScreen = ({ kitItemId }: { kitItemId: string }) => {
+  const t = useTexts(TEXTS);
+  const { format, value } = useWords();
+  const wording = useKitWording();
+  const { store, clinic } = useClinic();
+  const { open } = useNavigate();
+  const mayOpen = useMayOpen();
+  const [sheet, setSheet] = useState<"count" | "horse">();
+  const horseOptions = useRecordOptions("horse");
+  const found = useRecords(
+    async (read) => {
+      const item = await read.get("kitItem", kitItemId);
+      const movements = sortBy(await read.list("kitMovement", batchGroup(kitItemId)), ({ at }) => at, "desc");
+      return {
+        item,
+        movements,
+        medicine: item && (await readMedicine(read, item)),
+        horses: byId(await read.list("horse")),
+      };
+    },
+    [kitItemId],
+  );
+  if (!found?.item || !found.medicine) return <Missing loaded={found} />;
+  const { item, medicine, movements, horses } = found;
+  const undone = new Set(movements.map(({ reversesId }) => reversesId));
+  const openForm = (action: BatchAction) => () => open("BatchForm", { kitItemId, action });
+
+  const row = (movement: Stored<"kitMovement">) => {
+    const { id, horseId = "", treatmentId, reason } = movement;
+    const { day, time } = wallClock(movement.at, clinic.timeZone);
+    const amount = `${signedQty(movement) > 0 ? "+" : "−"}${wording.amount(movement.qty, medicine.unit)}`;
+    // A dose is undone from its treatment, so that its charge and prescription go with it.
+    const mayUndo = isReversible(movement) && !undone.has(id) && !treatmentId;
+    return (
+      <ListRow
+        title={dotted(value(reason), horses.get(horseId)?.name, undone.has(id) && t("undone"))}
+        detail={dotted(
+          `${format.day(day)} ${time}`,
+          movement.supplier,
+          movement.deliveryNote,
+          movement.vehicle,
+          movement.note,
+        )}
+        amount={amount}
+        onPress={
+          Boolean(treatmentId) &&
+          !undone.has(id) &&
+          mayOpen("Treatment") &&
+          (() => open("Treatment", { horseId, treatmentId: treatmentId! }))
+        }
+        end={
+          <>
+            <PendingMark entity="kitMovement" id={id} />
+            {mayUndo && (
+              <Button
+                iconOnly
+                kind="plain"
+                icon="undo"
+                label={t("undo", { what: amount })}
+                onPress={() => store.save([undoMovement(movement)])}
+              />
+            )}
+          </>
+        }
+      />
+    );
+  };
+  const header = (
+    <>
+      <Card>
+        <Fact strong label={t("left")} value={wording.amount(item.qty, medicine.unit)} />
+        <Row>
+          <ExpiryPill item={item} />
+        </Row>
+      </Card>
+      <Row>
+        <Button grow kind="outline" label={t("correct")} onPress={() => setSheet("count")} />
+        <Button
+          grow
+          kind="outline"
+          label={t("recall")}
+          onPress={() => open("KitReport", { kind: "recall", kitItemId })}
+        />
+      </Row>
+      {item.qty > 0 && (
+        <Row>
+          <Button grow kind="outline" label={t("waste")} onPress={openForm("waste")} />
+          <Button grow kind="outline" label={t("transfer_out")} onPress={openForm("transfer_out")} />
+        </Row>
+      )}
+      <Heading title={t("movements")} />
+    </>
+  );
+  return (
+    <Screen
+      list
+      title={medicine.name}
+      subtitle={wording.batch(item)}
+      actions={<Button iconOnly kind="plain" icon="pencil-outline" label={t("edit")} onPress={openForm("edit")} />}
+      footer={mayOpen("GiveMedicine") && <Button icon="needle" label={t("give")} onPress={() => setSheet("horse")} />}
+    >
+      <LongList items={movements} keyOf={({ id }) => id} header={header} renderItem={row} />
+      {sheet === "count" && <CountSheet item={item} onClose={() => setSheet(undefined)} />}
+      {sheet === "horse" && (
+        <PickerSheet
+          {...horseOptions}
+          title={t("give")}
+          onPick={(horseId) => open("GiveMedicine", { horseId, kitItemId })}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,69 @@
+import type { Problem } from "@equine/domain/common/refusal";
+import { productOfCode } from "@equine/domain/kit/stock/receiving";
+import { readPackCode } from "@equine/domain/kit/stock/scanning";
+import { useRef, useState } from "react";
+import { Button } from "@/components/commons/controls/Button";
+import { Screen } from "@/components/commons/layout/Screen";
+import { Notice } from "@/components/commons/Notice";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { problemOf } from "@/services/clinicSync";
+import { PackCamera } from "./PackCamera";
+import { type Delivery, type Pack, ReceiveForm } from "./ReceiveForm";
+
+const TEXTS = {
+  title: ["Escanear medicamento", "Scan a medicine"],
+  byHand: ["Escribir a mano", "Enter by hand"],
+  added_one: ["Guardado. Puedes escanear el siguiente.", "Saved. You can scan the next one."],
+  added_other: [
+    "{{count}} entradas guardadas. Puedes escanear la siguiente.",
+    "{{count}} saved. You can scan the next one.",
+  ],
+  again: ["Otro envase igual", "Another of the same"],
+  done: ["Terminar", "Finish"],
+} as const;
+
+export const ScanScreen = ({ productId }: { productId?: string }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { store } = useClinic();
+  const { back } = useNavigate();
+  const today = useToday();
+  const [pack, setPack] = useState<Pack | undefined>(productId ? { productId } : undefined);
+  const [problem, setProblem] = useState<Problem>();
+  const [saved, setSaved] = useState<{ count: number; delivery?: Delivery; pack?: Pack }>({ count: 0 });
+  const lastCode = useRef("");
+
+  const read = async (code: string) => {
+    // The pack that was just saved is usually still in view.
+    if (code === lastCode.current) return;
+    lastCode.current = code;
+    const { gtin, ppn, batch, expiry, unread } = readPackCode(code, today);
+    const key = gtin ?? ppn ?? "";
+    setPack({ gtin: key, batch, expiry, unread, productId: (await productOfCode(store, key))?.id });
+    setProblem(undefined);
+  };
+  const onSaved = (delivery: Delivery, again: Pack) => {
+    if (productId) return back();
+    setSaved({ count: saved.count + 1, delivery, pack: again });
+    setPack(undefined);
+  };
+  if (pack) return <ReceiveForm pack={pack} delivery={saved.delivery} onSaved={onSaved} />;
+
+  const footer = (
+    <>
+      <Button kind="outline" icon="keyboard-outline" label={t("byHand")} onPress={() => setPack({})} />
+      {saved.count > 0 && <Button label={t("done")} onPress={back} />}
+    </>
+  );
+  return (
+    <Screen title={t("title")} footer={footer}>
+      <PackCamera onCode={(code) => void read(code).catch((error: unknown) => setProblem(problemOf(error)))} />
+      {problem && <Notice tone="alarm" text={words.problem(problem)} />}
+      {saved.count > 0 && <Notice tone="good" text={t("added", { count: saved.count })} />}
+      {saved.pack && <Button kind="plain" icon="plus" label={t("again")} onPress={() => setPack(saved.pack)} />}
+    </Screen>
+  );
+};

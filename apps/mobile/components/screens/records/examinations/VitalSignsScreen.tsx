@@ -1,0 +1,136 @@
+import { sortBy } from "@equine/domain/common/lists";
+import { readDecimal } from "@equine/domain/common/money";
+import type { Stored } from "@equine/domain/model/entities";
+import { horseGroup } from "@equine/domain/model/groups";
+import { create, createOrUpdate, type Patch, remove } from "@equine/domain/model/writes";
+import { GUT_SOUNDS, MUCOSA_COLOURS } from "@equine/domain/records/examinations/vitalLists";
+import { VITAL_SIGNS } from "@equine/domain/records/examinations/vitalSigns";
+import { openVisitOf } from "@equine/domain/schedule/stops";
+import { View } from "react-native";
+import { Button } from "@/components/commons/controls/Button";
+import { Input } from "@/components/commons/controls/Input";
+import { ChoiceField } from "@/components/commons/forms/ChoiceField";
+import { Field } from "@/components/commons/forms/Field";
+import { FormScreen } from "@/components/commons/forms/FormScreen";
+import { Missing } from "@/components/commons/Missing";
+import { Row } from "@/components/commons/Row";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecordForm } from "@/hooks/useRecordForm";
+import { useRecords } from "@/hooks/useRecords";
+import { rightNow } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { showDone } from "@/services/toasts";
+
+const TEXTS = {
+  before: ["Antes: {{value}}", "Before: {{value}}"],
+  normal: ["Adulto en reposo: {{low}}–{{high}}", "Adult at rest: {{low}}–{{high}}"],
+  remove: ["Quitar esta toma", "Remove this reading"],
+  removed: ["Toma quitada.", "Reading removed."],
+  less: ["{{label}}: menos", "{{label}}: less"],
+  more: ["{{label}}: más", "{{label}}: more"],
+} as const;
+
+type Signs = Stored<"vitalSigns">;
+
+interface SignsFormProps {
+  horse: Stored<"horse">;
+  visitId: string | undefined;
+  signs: Signs | undefined;
+  previous: Signs | undefined;
+}
+
+const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const { store } = useClinic();
+  const { back } = useNavigate();
+  const { number } = words.format;
+  const typed = (value: number | undefined) => (value === undefined ? "" : number(value));
+  const form = useRecordForm({
+    draft: `vitalSigns/${signs?.id ?? horse.id}`,
+    initial: {
+      heartRate: typed(signs?.heartRate),
+      breathRate: typed(signs?.breathRate),
+      temperatureC: typed(signs?.temperatureC),
+      refillSeconds: typed(signs?.refillSeconds),
+      mucosa: signs?.mucosa ?? "",
+      gutSounds: signs?.gutSounds ?? "",
+    },
+    act: (_, changed) => [
+      createOrUpdate("vitalSigns", signs, {
+        ...(changed as Patch<"vitalSigns">),
+        ...(!signs && { horseId: horse.id, visitId }),
+      }),
+    ],
+    onSaved: back,
+  });
+  const removeReading = async (reading: Signs) => {
+    back();
+    await store.save([remove("vitalSigns", reading)]);
+    showDone(t("removed"), () => store.save([create("vitalSigns", { ...reading, id: undefined })]));
+  };
+  return (
+    <FormScreen form={form} title={words.entity("vitalSigns")} subtitle={horse.name}>
+      {VITAL_SIGNS.map(({ name, resting: [low, high], usual, step }) => {
+        const [label, value, before] = [words.field(name), form.values[name], previous?.[name]];
+        // A sign stays blank until it is touched, so that nothing unmeasured is recorded. The first tap takes the last reading.
+        const move = (by: number) => {
+          const current = readDecimal(value);
+          form.set(name, number(current ? Math.max(0, Number(current) + by) : (before ?? usual)));
+        };
+        const hint =
+          before === undefined
+            ? t("normal", { low: number(low), high: number(high) })
+            : t("before", { value: number(before) });
+        return (
+          <Field key={name} label={label} hint={hint} problem={form.problemAt(name)}>
+            <Row>
+              <Button iconOnly kind="outline" icon="minus" label={t("less", { label })} onPress={() => move(-step)} />
+              <View className="flex-1">
+                <Input
+                  figures
+                  inputMode="decimal"
+                  className="text-center"
+                  label={label}
+                  value={value}
+                  onChangeText={(text) => form.set(name, text)}
+                />
+              </View>
+              <Button iconOnly kind="outline" icon="plus" label={t("more", { label })} onPress={() => move(step)} />
+            </Row>
+          </Field>
+        );
+      })}
+      <ChoiceField form={form} name="mucosa" options={MUCOSA_COLOURS} />
+      <ChoiceField form={form} name="gutSounds" options={GUT_SOUNDS} />
+      {signs && <Button kind="danger" label={t("remove")} onPress={() => removeReading(signs)} />}
+    </FormScreen>
+  );
+};
+
+export const VitalSignsScreen = ({
+  horseId,
+  visitId,
+  signsId,
+}: {
+  horseId: string;
+  visitId?: string;
+  signsId?: string;
+}) => {
+  const found = useRecords(
+    async (read) => {
+      const all = sortBy(await read.list("vitalSigns", horseGroup(horseId)), ({ at }) => at);
+      const during = visitId ?? (await openVisitOf(read, horseId, rightNow()));
+      return {
+        visitId: during,
+        horse: await read.get("horse", horseId),
+        signs: all.find(({ id }) => id === signsId),
+        previous: during && !signsId ? all.findLast((signs) => signs.visitId === during) : undefined,
+      };
+    },
+    [horseId, visitId, signsId],
+  );
+  if (!found?.horse || (signsId && !found.signs)) return <Missing loaded={found} />;
+  return <SignsForm {...found} horse={found.horse} />;
+};

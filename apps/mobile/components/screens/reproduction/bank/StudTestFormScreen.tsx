@@ -1,0 +1,59 @@
+import type { Stored } from "@equine/domain/model/entities";
+import { horseGroup } from "@equine/domain/model/groups";
+import { createOrUpdate, remove } from "@equine/domain/model/writes";
+import { DISEASES } from "@equine/domain/reproduction/details";
+import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
+import { ChoiceField } from "@/components/commons/forms/ChoiceField";
+import { DayField } from "@/components/commons/forms/DayField";
+import { FormScreen } from "@/components/commons/forms/FormScreen";
+import { TickField } from "@/components/commons/forms/TickField";
+import { WithRecord } from "@/components/commons/WithRecord";
+import { useClinic } from "@/context/clinic";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecordForm } from "@/hooks/useRecordForm";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+
+const TEXTS = {
+  remove: ["Borrar esta prueba", "Delete this test"],
+  removal: ["Dejará de contar para este semental.", "It will no longer count for this stallion."],
+} as const;
+
+const StudTestForm = ({ horseId, test }: { horseId: string; test?: Stored<"studTest"> }) => {
+  const t = useTexts(TEXTS);
+  const { store } = useClinic();
+  const { back } = useNavigate();
+  const horse = useRecords((read) => read.get("horse", horseId), [horseId]);
+  const today = useToday();
+  const form = useRecordForm({
+    draft: `studTest/${test?.id ?? horseId}`,
+    initial: {
+      studDisease: test?.studDisease ?? DISEASES[0],
+      date: test?.date ?? today,
+      testPositive: test?.testPositive ?? false,
+    },
+    act: (values) => [createOrUpdate("studTest", test, { ...values, horseId })],
+    onSaved: back,
+  });
+  return (
+    <FormScreen form={form} title={useWords().entity("studTest")} subtitle={horse?.name}>
+      <ChoiceField form={form} name="studDisease" options={DISEASES} />
+      <DayField form={form} name="date" shortcuts={[-1, 0]} />
+      <TickField form={form} name="testPositive" />
+      {test && (
+        <ConfirmButton
+          label={t("remove")}
+          consequence={t("removal")}
+          onConfirm={() => store.save([remove("studTest", test)]).then(back)}
+        />
+      )}
+    </FormScreen>
+  );
+};
+
+export const StudTestFormScreen = ({ horseId, testId }: { horseId: string; testId?: string }) => (
+  <WithRecord entity="studTest" id={testId} group={horseGroup(horseId)}>
+    {(test) => <StudTestForm horseId={horseId} test={test} />}
+  </WithRecord>
+);

@@ -1,0 +1,41 @@
+import { sortBy } from "@equine/domain/common/lists";
+import { lotsInStock } from "@equine/domain/reproduction/bank/semen";
+import { EMBRYO_BANK } from "@equine/domain/reproduction/groups";
+import { Heading } from "@/components/commons/Heading";
+import { Screen } from "@/components/commons/layout/Screen";
+import { AddRow } from "@/components/commons/lists/AddRow";
+import { Notice } from "@/components/commons/Notice";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts } from "@/hooks/useWords";
+import { EmbryoRow } from "./EmbryoRow";
+import { LotRow } from "./LotRow";
+
+const TEXTS = {
+  title: ["Semen y embriones", "Semen and embryos"],
+  straws: ["Semen congelado", "Frozen semen"],
+  add: ["Nuevo lote", "New lot"],
+  embryos: ["Embriones disponibles", "Embryos available"],
+  noEmbryos: ["Los embriones de cada lavado aparecerán aquí.", "The embryos of each flush will appear here."],
+} as const;
+
+export const TankScreen = () => {
+  const t = useTexts(TEXTS);
+  const { open } = useNavigate();
+  const lots = useRecords(lotsInStock) ?? [];
+  const embryos = useRecords((read) => read.list("embryo", EMBRYO_BANK));
+  return (
+    <Screen title={t("title")}>
+      <Heading title={t("embryos")} />
+      {embryos?.length === 0 && <Notice text={t("noEmbryos")} />}
+      {embryos?.map((embryo) => (
+        <EmbryoRow key={embryo.id} embryo={embryo} />
+      ))}
+      <Heading title={t("straws")} />
+      <AddRow icon="snowflake" label={t("add")} onPress={() => open("SemenLotForm", {})} />
+      {sortBy(lots, ({ lot, left }) => `${Number(left === 0)}${lot.stallionName}${lot.name}`).map((stock) => (
+        <LotRow key={stock.lot.id} {...stock} />
+      ))}
+    </Screen>
+  );
+};

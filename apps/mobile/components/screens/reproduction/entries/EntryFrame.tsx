@@ -1,0 +1,104 @@
+import { dotted } from "@equine/domain/language/formats";
+import type { BoardRow } from "@equine/domain/reproduction/board/board";
+import { withdrawEvent } from "@equine/domain/reproduction/entries/recording";
+import type { Extra } from "@equine/domain/reproduction/ids";
+import { type ReactNode, useState } from "react";
+import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
+import { DayField } from "@/components/commons/forms/DayField";
+import { FormScreen } from "@/components/commons/forms/FormScreen";
+import { TextField } from "@/components/commons/forms/TextField";
+import { TickField } from "@/components/commons/forms/TickField";
+import { TimeField } from "@/components/commons/forms/TimeField";
+import { Icon } from "@/components/commons/Icon";
+import { ListRow } from "@/components/commons/lists/ListRow";
+import { Notice } from "@/components/commons/Notice";
+import { MedicinesField } from "@/components/screens/kit/giving/MedicinesField";
+import { useClinic } from "@/context/clinic";
+import type { Form } from "@/hooks/useForm";
+import { useNavigate } from "@/hooks/useNavigate";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { useBreedingWords, useMareRow } from "../useBreeding";
+import { ChargeFields } from "./ChargeFields";
+import type { EntryProps, SharedValues } from "./useEntryForm";
+
+const TEXTS = {
+  saveAndNext: ["Guardar y siguiente yegua", "Save and next mare"],
+  confirmed: ["Es correcto", "This is right"],
+  more: ["Más datos, fecha y nota", "More details, date and note"],
+  remove: ["Borrar este registro", "Delete this record"],
+  removal: [
+    "Se quitan también su cargo, si no está facturado, y las citas y el potro que haya creado. Los medicamentos dados se quedan en el historial.",
+    "Its charge, unless invoiced, and any bookings or foal that it made go with it. Medicines given stay in the history.",
+  ],
+} as const;
+
+interface EntryFrameProps<Values extends SharedValues> {
+  entry: EntryProps;
+  form: Form<Values>;
+  next?: BoardRow;
+  /** Other services that the form's present values would charge. */
+  extras?: readonly Extra[];
+  /** What a routine entry leaves alone. With this, the date and the note are folded away too. */
+  more?: ReactNode;
+  children?: ReactNode;
+}
+
+/** What every breeding form has: its moment, medicines from the kit, its charge and a note. */
+export const EntryFrame = <Values extends SharedValues>(props: EntryFrameProps<Values>) => {
+  const { entry, next, extras = [], more, children } = props;
+  const form = props.form as unknown as Form<SharedValues>;
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const breeding = useBreedingWords();
+  const { store } = useClinic();
+  const { back } = useNavigate();
+  const { kind, horse, existing } = entry;
+  const row = useMareRow(horse);
+  const [unfolded, setUnfolded] = useState(Boolean(existing));
+  const doubt = form.problemAt("confirmed");
+  const moment = (
+    <>
+      <DayField form={form} name="day" shortcuts={[-1, 0]} />
+      <TimeField form={form} name="time" />
+    </>
+  );
+  // The vet does the rest, so they happen now. These two are usually found some hours later.
+  const momentLeads = kind === "foaling" || kind === "loss";
+  const showsAll = !more || unfolded || Object.keys(form.values).some((name) => form.problemAt(name as "day"));
+  const question = (doubt || form.values.confirmed) && (
+    <>
+      {doubt && <Notice tone="watch" text={words.problem(doubt)} />}
+      <TickField form={form} name="confirmed" label={t("confirmed")} />
+    </>
+  );
+  return (
+    <FormScreen
+      form={form}
+      title={horse.name}
+      subtitle={dotted(breeding.kind(entry), row && breeding.state(row))}
+      submitLabel={next && t("saveAndNext")}
+      summary={question}
+    >
+      {momentLeads && moment}
+      {children}
+      {!existing && <MedicinesField form={form} name="medicines" horses={[horse]} />}
+      {!existing && <ChargeFields entry={entry} form={form} extras={extras} />}
+      {showsAll ? (
+        <>
+          {more}
+          {!momentLeads && moment}
+          <TextField form={form} name="result" kind="long" label={words.field("note")} />
+        </>
+      ) : (
+        <ListRow title={t("more")} end={<Icon name="chevron-down" />} onPress={() => setUnfolded(true)} />
+      )}
+      {existing && (
+        <ConfirmButton
+          label={t("remove")}
+          consequence={t("removal")}
+          onConfirm={() => store.save(withdrawEvent(existing, horse)).then(back)}
+        />
+      )}
+    </FormScreen>
+  );
+};

@@ -1,0 +1,101 @@
+import { wallClock } from "@equine/domain/common/time";
+import { giveMedicines, type MedicineUse } from "@equine/domain/kit/giving/giving";
+import type { Stored } from "@equine/domain/model/entities";
+import type { BankedEmbryo } from "@equine/domain/reproduction/bank/embryos";
+import { breedingBoard, nextInRound } from "@equine/domain/reproduction/board/board";
+import type { usualCharge } from "@equine/domain/reproduction/entries/charging";
+import { readMoment } from "@equine/domain/reproduction/entries/parseBreedingForm";
+import { type Entry, recordEvent } from "@equine/domain/reproduction/entries/recording";
+import type { ReproEvent } from "@equine/domain/reproduction/mares/cycles";
+import { openVisitOf } from "@equine/domain/schedule/stops";
+import { useClinic } from "@/context/clinic";
+import { type Destination, useNavigate } from "@/hooks/useNavigate";
+import { useRecordForm } from "@/hooks/useRecordForm";
+import { useRecords } from "@/hooks/useRecords";
+import { rightNow } from "@/hooks/useToday";
+import { useLanguage } from "@/hooks/useWords";
+import { nextEntry } from "./nextEntry";
+
+export interface EntryProps {
+  kind: ReproEvent["kind"];
+  horse: Stored<"horse">;
+  /** The event being corrected. */
+  existing?: ReproEvent;
+  /** The mare's events before this one, in order. */
+  earlier: ReproEvent[];
+  usual: Awaited<ReturnType<typeof usualCharge>>;
+  /** Who took on this pregnancy's bills at its transfer. */
+  payerId?: string;
+  /** The chilled semen that is waiting for her. */
+  order?: Stored<"semenOrder">;
+  /** The embryos that can be transferred, and the one already chosen. */
+  bank: BankedEmbryo[];
+  embryoId?: string;
+}
+
+export const NO_CHARGE = 0;
+
+export type SharedValues = {
+  day: string;
+  time: string;
+  result: string;
+  tier: number;
+  unitPrice: string;
+  payerId: string;
+  medicines: MedicineUse[];
+  confirmed: boolean;
+};
+
+interface Options<Own> {
+  initial: Own & Partial<SharedValues>;
+  read(values: Own): Details;
+  /** Where to go after saving, in place of the next mare. */
+  then?(values: Own, eventId: string): Destination | undefined;
+}
+
+type Details = Partial<ReproEvent> & Pick<Entry, "embryos">;
+
+/** A breeding form. Its one save records the event, charges it and gives the medicines, then moves on in the round. */
+export function useEntryForm<Own extends object>(entry: EntryProps, options: Options<Own>) {
+  const { kind, horse, existing, usual } = entry;
+  const { timeZone } = useClinic().clinic;
+  const language = useLanguage();
+  const { back, replace } = useNavigate();
+  const inRound = !existing && ["cycle", "insemination", "pregnancyCheck"].includes(kind);
+  const next = useRecords(
+    async (read) =>
+      inRound ? nextInRound(await breedingBoard(read, rightNow(), timeZone), horse, rightNow()) : undefined,
+    [horse.id, inRound],
+  );
+  const shared: SharedValues = {
+    ...wallClock(existing?.at ?? rightNow(), timeZone),
+    result: existing?.result ?? "",
+    tier: usual && !usual.item.archived && kind !== "loss" ? usual.tier : NO_CHARGE,
+    unitPrice: "",
+    payerId: entry.payerId ?? "",
+    medicines: [],
+    confirmed: false,
+  };
+  let savedId = "";
+  const form = useRecordForm<Own & SharedValues>({
+    draft: `breeding/${kind}/${existing?.id ?? horse.id}${entry.embryoId ?? ""}`,
+    initial: { ...options.initial, ...shared, payerId: options.initial.payerId ?? shared.payerId },
+    act: (values, changed) => async (read) => {
+      const { tier, unitPrice, payerId, confirmed, medicines: uses } = values;
+      const at = existing && !changed.day && !changed.time ? existing.at : readMoment(values, timeZone);
+      const { embryos, ...details } = options.read(values);
+      const fields = { ...details, kind, at, result: values.result, language: existing?.language ?? language };
+      const charge = tier === NO_CHARGE ? undefined : { tier, unitPrice, payerId };
+      const writes = await recordEvent(read, { horse, existing, fields, charge, confirmed, embryos }, timeZone);
+      savedId = writes[0]?.payload.id ?? "";
+      const visitId = await openVisitOf(read, horse.id, at);
+      return [...writes, ...(await giveMedicines(read, { horseIds: [horse.id], visitId, at, uses }))];
+    },
+    onSaved(values) {
+      const to = options.then?.(values, savedId) ?? (next && nextEntry(next));
+      if (to) replace(...to);
+      else back();
+    },
+  });
+  return { form, next };
+}

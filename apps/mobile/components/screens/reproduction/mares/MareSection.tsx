@@ -1,0 +1,82 @@
+import type { Stored } from "@equine/domain/model/entities";
+import { horseGroup } from "@equine/domain/model/groups";
+import { isOpenOrder } from "@equine/domain/reproduction/groups";
+import { cyclesOf, eventsOfMare, type ReproEvent } from "@equine/domain/reproduction/mares/cycles";
+import { Notice } from "@/components/commons/Notice";
+import { useRecords } from "@/hooks/useRecords";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { EmbryoRow } from "../bank/EmbryoRow";
+import { OrderRow } from "../bank/OrderRow";
+import { StepsAhead } from "../board/StepsAhead";
+import { type Action, ActionChips } from "../entries/ActionChips";
+import { useBreedingWords, useMareRow } from "../useBreeding";
+import { MareHistory } from "./MareHistory";
+import { MareStanding } from "./MareStanding";
+
+const TEXTS = {
+  nothing: ["Aún no tiene registros de cría.", "She has no breeding records yet."],
+  addEmbryo: ["Embrión de laboratorio", "Laboratory embryo"],
+} as const;
+
+const WHEN_PREGNANT = ["pregnancyCheck", "foaling", "loss"] as const;
+const WHEN_OPEN = ["cycle", "insemination", "pregnancyCheck", "foaling", "flush", "transfer"] as const;
+
+export const MareSection = ({ mare }: { mare: Stored<"horse"> }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const breeding = useBreedingWords();
+  const row = useMareRow(mare);
+  const horseId = mare.id;
+  const found = useRecords(
+    async (read) => ({
+      events: await eventsOfMare(read, horseId),
+      embryos: await read.list("embryo", horseGroup(horseId)),
+      orders: (await read.list("semenOrder", horseGroup(horseId))).filter(isOpenOrder),
+    }),
+    [horseId],
+  );
+  if (!found) return null;
+  const { events, embryos, orders } = found;
+  const cycles = cyclesOf(events);
+  const entry = (kind: ReproEvent["kind"]): Action => [breeding.kind({ kind }), ["BreedingEntry", { horseId, kind }]];
+  const paper = (
+    template: "breeding_report" | "insemination_cert" | "foaling_cert",
+    needs?: ReproEvent["kind"],
+  ): Action =>
+    events.some(({ kind }) => kind === (needs ?? kind)) && [
+      words.value(template),
+      ["DocumentForm", { horseId, template }],
+    ];
+  return (
+    <>
+      {row ? <MareStanding row={row} cycles={cycles} /> : <Notice text={t("nothing")} />}
+      <ActionChips
+        actions={
+          row?.phase === "pregnant"
+            ? WHEN_PREGNANT.map(entry)
+            : [
+                ...WHEN_OPEN.map(entry),
+                row?.phase === "bred" && entry("loss"),
+                [breeding.t("orderSemen"), ["SemenOrderForm", { horseId }]],
+                [t("addEmbryo"), ["EmbryoForm", { horseId }]],
+              ]
+        }
+      />
+      {row && <StepsAhead row={row} />}
+      {orders.map((order) => (
+        <OrderRow key={order.id} order={order} />
+      ))}
+      {embryos.map((embryo) => (
+        <EmbryoRow key={embryo.id} embryo={embryo} />
+      ))}
+      {cycles.length > 0 && <MareHistory cycles={cycles} />}
+      <ActionChips
+        actions={[
+          paper("breeding_report"),
+          paper("insemination_cert", "insemination"),
+          paper("foaling_cert", "foaling"),
+        ]}
+      />
+    </>
+  );
+};

@@ -1,0 +1,128 @@
+import { byId } from "@equine/domain/common/lists";
+import { wordFor } from "@equine/domain/registry/vocabulary";
+import {
+  currentSeason,
+  cyclesOfSeason,
+  figuresBy,
+  figuresOf,
+  percentOf,
+  quotientOf,
+  type Ratio,
+} from "@equine/domain/reproduction/reports/figures";
+import { useState } from "react";
+import { View } from "react-native";
+import { Card } from "@/components/commons/Card";
+import { Button } from "@/components/commons/controls/Button";
+import { Choice } from "@/components/commons/controls/Choice";
+import { EmptyState } from "@/components/commons/EmptyState";
+import { Fact } from "@/components/commons/Fact";
+import { Screen } from "@/components/commons/layout/Screen";
+import { Row } from "@/components/commons/Row";
+import { Text } from "@/components/commons/Text";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+
+const TEXTS = {
+  title: ["Resultados", "Results"],
+  year: ["Temporada {{year}}", "Season {{year}}"],
+  earlier: ["Temporada anterior", "Earlier season"],
+  later: ["Temporada siguiente", "Later season"],
+  whole: ["Toda la temporada", "The whole season"],
+  by: ["Desglose", "Breakdown"],
+  stallion: ["Semental", "Stallion"],
+  method: ["Método", "Method"],
+  yard: ["Cuadra", "Yard"],
+  unknown: ["Sin determinar", "Not known"],
+  perCycle: ["Gestación por ciclo", "Pregnancy per cycle"],
+  firstCycle: ["Al primer ciclo", "On the first cycle"],
+  season: ["Yeguas gestantes", "Mares in foal"],
+  loss: ["Pérdidas", "Losses"],
+  liveFoal: ["Potro vivo", "Live foal"],
+  recovery: ["Lavados con embrión", "Flushes with an embryo"],
+  transfers: ["Transferencias logradas", "Transfers that held"],
+  cyclesPerPregnancy: ["Ciclos por gestación", "Cycles per pregnancy"],
+  pending: ["Ciclos sin diagnóstico", "Cycles awaiting diagnosis"],
+  carrying: ["Aún sin parir", "Still to foal"],
+  empty: ["No hay cubriciones en esta temporada. Prueba con otra.", "No mare was bred this season. Try another."],
+} as const;
+
+const RATES = ["perCycle", "firstCycle", "season", "loss", "liveFoal", "recovery", "transfers"] as const;
+const VIEWS = ["stallion", "method", "yard"] as const;
+
+const Figures = ({
+  title,
+  figures,
+  whole,
+}: {
+  title: string;
+  figures: ReturnType<typeof figuresOf>;
+  whole?: boolean;
+}) => {
+  const t = useTexts(TEXTS);
+  const { format } = useWords();
+  const written = (value: number | undefined, unit: string, [part, of]: Ratio) =>
+    value === undefined ? "—" : `${format.number(value)}${unit} (${part}/${of})`;
+  return (
+    <Card tint={whole ? "blush" : "white"}>
+      <Text variant="heading">{title}</Text>
+      {RATES.filter((rate) => whole || figures[rate][1] > 0).map((rate) => (
+        <Fact key={rate} label={t(rate)} value={written(percentOf(figures[rate]), " %", figures[rate])} />
+      ))}
+      <Fact
+        label={t("cyclesPerPregnancy")}
+        value={written(quotientOf(figures.cyclesPerPregnancy), "", figures.cyclesPerPregnancy)}
+      />
+      {(["pending", "carrying"] as const).map(
+        (count) => figures[count] > 0 && <Fact key={count} label={t(count)} value={String(figures[count])} />,
+      )}
+    </Card>
+  );
+};
+
+export const FiguresScreen = () => {
+  const t = useTexts(TEXTS);
+  const { language } = useWords();
+  const today = useToday();
+  const thisYear = Number(today.slice(0, 4));
+  const [year, setYear] = useState(currentSeason(today));
+  const [view, setView] = useState<(typeof VIEWS)[number]>("stallion");
+  const cycles = useRecords((read) => cyclesOfSeason(read, year), [year]);
+  const yards = useRecords(async (read) => byId(await read.list("yard")));
+  const nameOf = ({ key = "", stallionName }: ReturnType<typeof figuresBy>[number]) =>
+    (view === "yard" ? yards?.get(key)?.name : view === "method" ? wordFor("value", key, language) : stallionName) ||
+    t("unknown");
+  return (
+    <Screen title={t("title")}>
+      <Row>
+        <Button iconOnly kind="outline" icon="chevron-left" label={t("earlier")} onPress={() => setYear(year - 1)} />
+        <View className="flex-1 items-center">
+          <Text variant="heading">{t("year", { year })}</Text>
+        </View>
+        <Button
+          iconOnly
+          kind="outline"
+          icon="chevron-right"
+          label={t("later")}
+          disabled={year >= thisYear}
+          onPress={() => setYear(year + 1)}
+        />
+      </Row>
+      {cycles?.length === 0 && <EmptyState hint={t("empty")} />}
+      {cycles && cycles.length > 0 && (
+        <>
+          <Figures whole title={t("whole")} figures={figuresOf(cycles)} />
+          <Choice
+            label={t("by")}
+            value={view}
+            options={VIEWS.map((value) => ({ value, label: t(value) }))}
+            onChange={setView}
+          />
+          {figuresBy(cycles, view).map((group) => (
+            <Figures key={group.key ?? ""} title={nameOf(group)} figures={group.figures} />
+          ))}
+        </>
+      )}
+    </Screen>
+  );
+};

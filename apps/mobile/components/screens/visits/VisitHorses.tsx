@@ -1,0 +1,61 @@
+import { toggled } from "@equine/domain/common/lists";
+import { lineIdOf } from "@equine/domain/kit/giving/giving";
+import type { Stored } from "@equine/domain/model/entities";
+import { membersOf } from "@equine/domain/schedule/stops";
+import { Fragment, type ReactNode } from "react";
+import { Icon } from "@/components/commons/Icon";
+import { Slot } from "@/components/commons/Slot";
+import { HorseCard } from "@/components/screens/directory/HorseCard";
+import { TimelineRow } from "@/components/screens/history/TimelineRow";
+import { useRings } from "@/components/screens/history/useRings";
+import { OwnerNotice } from "./HorseNotices";
+import type { VisitView } from "./visitView";
+
+interface VisitHorsesProps {
+  view: VisitView;
+  /** Turns the cards into tick boxes. */
+  ticks?: { horseIds: string[]; onChange(horseIds: string[]): void };
+  below?(horse: Stored<"horse">): ReactNode;
+}
+
+/** Each horse of a stop, with what has been recorded for it. */
+export const VisitHorses = ({ view: { stop, lines, treatments, clients }, ticks, below }: VisitHorsesProps) => {
+  const ringOf = useRings();
+  return stop.horses.map((horse) => {
+    const checked = ticks?.horseIds.includes(horse.id);
+    const asTickBox = ticks && {
+      checked,
+      end: (
+        <Icon
+          name={checked ? "checkbox-marked" : "checkbox-blank-outline"}
+          colour={checked ? "brand" : "edge"}
+          size={34}
+        />
+      ),
+      onPress: () => ticks.onChange(toggled(ticks.horseIds, horse.id)),
+    };
+    return (
+      <Fragment key={horse.id}>
+        <HorseCard horse={horse} ring={ringOf(horse)} detail={clients.get(horse.clientId ?? "")?.name} {...asTickBox} />
+        {stop.status !== "done" && <OwnerNotice horse={horse} />}
+        {lines
+          .filter(({ horseId }) => horseId === horse.id)
+          .map((line) => (
+            <TimelineRow key={line.id} item={{ entity: "serviceLine", record: line, at: line.at }} />
+          ))}
+        {treatments
+          // One that is charged for shows as its line.
+          .filter(({ horseId, id }) => horseId === horse.id && !lines.some((line) => line.id === lineIdOf(id)))
+          .map((record) => (
+            <TimelineRow key={record.id} item={{ entity: "treatment", record, at: stop.start }} />
+          ))}
+        {membersOf(stop)
+          .filter(({ horseId }) => horseId === horse.id)
+          .map((appointment) => (
+            <Slot key={appointment.id} name="visitHorse" appointment={appointment} />
+          ))}
+        {below?.(horse)}
+      </Fragment>
+    );
+  });
+};

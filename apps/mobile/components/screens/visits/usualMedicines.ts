@@ -1,0 +1,30 @@
+import type { Day } from "@equine/domain/common/time";
+import { mayWriteEntity } from "@equine/domain/engine/access";
+import type { MedicineUse } from "@equine/domain/kit/giving/giving";
+import { shelvesOf } from "@equine/domain/kit/stock/stock";
+import type { Stored } from "@equine/domain/model/entities";
+import { momentOfWork } from "@equine/domain/visits/visits";
+import type { Occasion } from "@equine/domain/visits/visitWork";
+import type { ClinicStore } from "@equine/sync/clinicStore";
+import { newUse } from "@/components/screens/kit/giving/MedicinesField";
+import type { ReadyClinic } from "@/context/clinic";
+import { rightNow } from "@/hooks/useToday";
+import { prescriptionSeries } from "@/services/prescriptionSeries";
+
+/** A service's usual medicines, each from the batch that expires first. Those that have run out are left off. */
+export async function usualMedicines(store: ClinicStore, itemId: string, today: Day): Promise<MedicineUse[]> {
+  const usual = (await store.get("catalogItem", itemId))?.usualMedicines ?? [];
+  if (usual.length === 0 || !mayWriteEntity(store.viewer, "treatment")) return [];
+  const [shelves, series] = [await shelvesOf(store, today), await prescriptionSeries(store.viewer.userId)];
+  return usual.flatMap(({ productId, qty }) => {
+    const shelf = shelves.find(({ key }) => key === productId);
+    return shelf?.proposed ? { ...newUse(shelf.proposed.id, shelf.medicine, series), qty: String(qty) } : [];
+  });
+}
+
+export const occasionOf = ({ clinic, viewer }: ReadyClinic, visitId?: string, visit?: Stored<"visit">): Occasion => ({
+  visitId,
+  at: momentOfWork(visit, rightNow(), clinic.timeZone),
+  timeZone: clinic.timeZone,
+  startsProtocols: mayWriteEntity(viewer, "protocol"),
+});

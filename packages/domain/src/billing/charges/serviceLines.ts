@@ -1,0 +1,103 @@
+import { priceAt } from "../../clinic/catalog";
+import { derivedId } from "../../common/ids";
+import { unique } from "../../common/lists";
+import { splitMoney } from "../../common/money";
+import { refuse } from "../../common/refusal";
+import { dayOf } from "../../common/time";
+import { makeWhole, payersOn } from "../../directory/ownership";
+import type { Stored } from "../../model/entities";
+import { accountGroup, horseGroup, UNBILLED } from "../../model/groups";
+import type { Reader, RuleContext, Rules } from "../../model/rules";
+import { changedFields, createOrUpdate, remove, update } from "../../model/writes";
+import { lineNet } from "../totals";
+
+type Line = Stored<"serviceLine">;
+
+export const chargeId = (serviceLineId: string, clientId: string): string =>
+  derivedId("charge", serviceLineId, clientId);
+
+/** Looked for among the unbilled first, which spares reading a client's whole account at the end of each visit. */
+export const findCharge = async (read: Reader, clientId: string, id: string) =>
+  (await read.get("charge", id, UNBILLED)) ?? read.get("charge", id, accountGroup(clientId));
+
+export async function chargesOfLine(read: Reader, line: Line): Promise<Stored<"charge">[]> {
+  const charges = await Promise.all(
+    line.payers.map(({ clientId }) => findCharge(read, clientId, chargeId(line.id, clientId))),
+  );
+  return charges.filter((charge) => charge !== undefined);
+}
+
+async function payersOf(horseId: string, at: string, { read, clinic }: RuleContext) {
+  const horse = (await read.get("horse", horseId)) ?? refuse("missing_reference", "horseId");
+  return payersOn(horse, await read.list("ownershipShare"), dayOf(at, clinic.timeZone));
+}
+
+const FREE_AFTER_INVOICING = ["note", "visitId"];
+
+export const serviceLineRules: Rules<"serviceLine"> = {
+  async defaults({ horseId, catalogItemId, tier = 1, unitPrice, at, payers }, context) {
+    const item = catalogItemId
+      ? ((await context.read.get("catalogItem", catalogItemId)) ?? refuse("missing_reference", "catalogItemId"))
+      : undefined;
+    return {
+      at: context.now,
+      name: item?.name,
+      vatRate: item?.vatRate,
+      unitPrice: unitPrice ?? (item && (priceAt(item, tier) ?? refuse("tier_without_price", "tier"))),
+      payers: payers ?? (horseId ? await payersOf(horseId, at ?? context.now, context) : []),
+    };
+  },
+
+  async check(next, previous, { read }) {
+    const changed = Object.keys(changedFields(previous ?? {}, next));
+    const frozen = previous?.invoiceId && changed.find((field) => !FREE_AFTER_INVOICING.includes(field));
+    if (frozen) refuse("already_invoiced", frozen);
+    if (!changed.includes("payers") || next.payers.length === 0) return;
+    const clientIds = unique(next.payers.map(({ clientId }) => clientId));
+    if (!makeWhole(next.payers) || clientIds.length < next.payers.length) refuse("shares_not_whole", "payers");
+    for (const clientId of clientIds) if (!(await read.get("client", clientId))) refuse("missing_reference", "payers");
+  },
+
+  checkDelete({ invoiceId }) {
+    if (invoiceId) refuse("already_invoiced");
+  },
+
+  async follow({ previous, next }, { read, clinic }) {
+    // No charge holds these, and they are what changes most often.
+    const changed = previous && next && Object.keys(changedFields(previous, next));
+    if (changed?.every((field) => field === "note" || field === "invoiceId")) return [];
+    const existing = previous ? await chargesOfLine(read, previous) : [];
+    const dropped = existing.filter((charge) => !next?.payers.some(({ clientId }) => clientId === charge.clientId));
+    const removals = dropped.map((charge) => remove("charge", charge));
+    if (!next || next.payers.length === 0) return removals;
+
+    const { horseId, name, qty, unitPrice, discount, vatRate, at, visitId, quoteId } = next;
+    const work = { serviceLineId: next.id, horseId, name, qty, unitPrice, discount, vatRate, at, visitId, quoteId };
+    const nets = splitMoney(
+      lineNet(next),
+      next.payers.map(({ percent }) => percent),
+    );
+    const charges = next.payers.map((payer, index) => {
+      const id = chargeId(next.id, payer.clientId);
+      const fields = { id, ...work, ...payer, net: nets[index], date: dayOf(at, clinic.timeZone) };
+      return createOrUpdate(
+        "charge",
+        existing.find((charge) => charge.id === id),
+        fields,
+      );
+    });
+    return [...removals, ...charges];
+  },
+};
+
+/** Work done before the owner was known is charged once they are. */
+export const ownerFoundRules: Rules<"horse"> = {
+  async follow({ previous, next }, context) {
+    if (!previous || previous.clientId || !next?.clientId) return [];
+    const lines = await context.read.list("serviceLine", horseGroup(next.id));
+    const unowned = lines.filter(({ payers }) => payers.length === 0);
+    return Promise.all(
+      unowned.map(async (line) => update("serviceLine", line, { payers: await payersOf(next.id, line.at, context) })),
+    );
+  },
+};

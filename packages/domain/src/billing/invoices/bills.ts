@@ -1,0 +1,66 @@
+// A bill is an invoice, or the draft that is waiting to become one. Screens treat the two alike.
+import { sortBy } from "../../common/lists";
+import type { Money } from "../../common/money";
+import { refuse } from "../../common/refusal";
+import { dayOf, type Instant } from "../../common/time";
+import type { Stored } from "../../model/entities";
+import { accountGroup } from "../../model/groups";
+import type { Reader } from "../../model/rules";
+import { findBill, owedOn, paymentsOf, stillPayable } from "../payments/payments";
+import type { Terms } from "../taxes";
+import { linesOf } from "./lines";
+
+export interface Bill {
+  id: string;
+  clientId: string;
+  total: Money;
+  at: Instant;
+  /** Absent while the number is pending. */
+  invoice?: Stored<"invoice">;
+}
+
+export interface BillDetail extends Bill {
+  customerName: string;
+  lines: Stored<"invoice">["lines"];
+  payments: Stored<"payment">[];
+  payable: Money;
+  terms?: Terms;
+}
+
+export function billOf(record: Stored<"invoice"> | Stored<"invoiceDraft">): Bill {
+  const { id, clientId } = record;
+  return "number" in record
+    ? { id, clientId, total: record.total, at: record.issuedAt, invoice: record }
+    : { id, clientId, total: record.gross, at: record.at };
+}
+
+/** Newest first. */
+export async function billsIn(read: Reader, group: string): Promise<Bill[]> {
+  const [drafts, invoices] = await Promise.all([read.list("invoiceDraft", group), read.list("invoice", group)]);
+  // For a moment a device can hold both, and the invoice stands.
+  const bills = new Map([...drafts, ...invoices].map((record) => [record.id, billOf(record)]));
+  return sortBy(bills.values(), ({ at, invoice }) => at + (invoice?.number ?? ""), "desc");
+}
+
+/** A charge may have gone since, in which case the server will refuse the draft. */
+async function draftedLines(read: Reader, draft: Stored<"invoiceDraft">) {
+  const [clinic] = await read.list("clinic");
+  const charges = await Promise.all(draft.chargeIds.map((id) => read.get("charge", id, accountGroup(draft.clientId))));
+  const held = charges.filter((charge) => charge !== undefined);
+  return linesOf(read, draft, held, dayOf(draft.at, (clinic ?? refuse("not_found")).timeZone));
+}
+
+export async function billDetail(read: Reader, clientId: string, id: string): Promise<BillDetail | undefined> {
+  const record = await findBill(read, clientId, id);
+  if (!record) return undefined;
+  const bill = billOf(record);
+  const payments = sortBy(await paymentsOf(read, clientId, id), ({ at }) => at);
+  return {
+    ...bill,
+    customerName: bill.invoice?.customer.name ?? (await read.get("client", clientId))?.name ?? "",
+    lines: "number" in record ? record.lines : await draftedLines(read, record),
+    terms: record.terms,
+    payments,
+    payable: stillPayable(owedOn(record), payments),
+  };
+}

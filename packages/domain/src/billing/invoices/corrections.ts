@@ -1,0 +1,59 @@
+import { exceeds } from "../../common/money";
+import { refuse } from "../../common/refusal";
+import type { Stored } from "../../model/entities";
+import { accountGroup, horseGroup } from "../../model/groups";
+import type { Reader, Rules } from "../../model/rules";
+import { update, type Write } from "../../model/writes";
+import { chargesOfLine } from "../charges/serviceLines";
+import { paymentsOf } from "../payments/payments";
+import { differenceOf } from "./differences";
+import { quotesOfCharges } from "./drafts";
+
+type Invoice = Stored<"invoice">;
+type Correction = Stored<"correction">;
+
+/** Whether one copy of an invoice has seen corrections that another has not. */
+export const isCorrectedSince = (copy: Invoice, older: Invoice): boolean =>
+  copy.timesCorrected
+    ? copy.timesCorrected > (older.timesCorrected ?? 0)
+    : !older.timesCorrected && exceeds(copy.reducedBy ?? "0", older.reducedBy ?? "0");
+
+export async function correctedInvoice(read: Reader, { clientId, invoiceId }: Correction): Promise<Invoice> {
+  const invoice = await read.get("invoice", invoiceId, accountGroup(clientId));
+  if (invoice?.clientId !== clientId) refuse("missing_reference", "invoiceId");
+  return invoice.corrects || invoice.status === "cancelled" ? refuse("not_correctable") : invoice;
+}
+
+/** Lets a cancelled invoice's work be billed again. A line stays frozen while a co-owner's share is invoiced. */
+export async function freeWork(read: Reader, { id, clientId }: Invoice): Promise<Write[]> {
+  const charges = (await read.list("charge", accountGroup(clientId))).filter(({ invoiceId }) => invoiceId === id);
+  const writes = charges.map((charge) => update("charge", charge, { invoiceId: null, freed: true }));
+  for (const { serviceLineId, horseId } of charges) {
+    const line = await read.get("serviceLine", serviceLineId, horseGroup(horseId));
+    if (!line) continue;
+    const other = (await chargesOfLine(read, line)).find(({ invoiceId }) => invoiceId && invoiceId !== id);
+    writes.push(update("serviceLine", line, { invoiceId: other?.invoiceId ?? null }));
+  }
+  const quotes = await quotesOfCharges(read, charges);
+  return [...writes, ...quotes.map((quote) => update("quote", quote, { status: "approved", invoiceId: null }))];
+}
+
+/** Corrections of an invoice that have not reached the server yet. */
+export async function waitingCorrections(read: Reader, clientId: string, invoiceId: string) {
+  const group = accountGroup(clientId);
+  const issued = new Set((await read.list("invoice", group)).map(({ id }) => id));
+  return (await read.list("correction", group)).filter((one) => one.invoiceId === invoiceId && !issued.has(one.id));
+}
+
+export const correctionRules: Rules<"correction"> = {
+  async check(correction, previous, { read, clinic }) {
+    if (previous) return;
+    const { id, clientId, invoiceId } = correction;
+    if (clinic.invoicingHeld) refuse("invoicing_held");
+    if (await read.get("invoice", id, accountGroup(clientId))) refuse("already_exists");
+    await differenceOf(read, await correctedInvoice(read, correction), correction);
+    if ((await waitingCorrections(read, clientId, invoiceId)).length > 0) refuse("correction_waiting");
+    const payments = await paymentsOf(read, clientId, invoiceId);
+    if (payments.some(({ status }) => status === "pending")) refuse("payment_under_way");
+  },
+};

@@ -1,0 +1,147 @@
+import { dequal } from "dequal";
+import { groupBy, sortBy, unique } from "../../common/lists";
+import { exceeds, type Money } from "../../common/money";
+import { type Problem, Refusal, refuse } from "../../common/refusal";
+import type { Stored } from "../../model/entities";
+import { accountGroup, horseGroup, UNBILLED } from "../../model/groups";
+import type { Reader, Rules } from "../../model/rules";
+import { create, type Patch, update, type Write } from "../../model/writes";
+import { amountsOf, dueOf, type Terms, termsFor } from "../taxes";
+import { type Taxable, totalsOf } from "../totals";
+import { deductionsFrom, openAdvances } from "./advances";
+import { taxablesOf } from "./lines";
+
+type Charge = Stored<"charge">;
+type Draft = Stored<"invoiceDraft">;
+
+/** The most that an invoice may come to, tax included, without the customer's tax id and address. */
+export const SIMPLIFIED_LIMIT = "400.00";
+
+export interface PayerBalance {
+  clientId: string;
+  charges: Charge[];
+  /** As its invoice would say. */
+  total: Money;
+  /** What they would hand over, after withholding. */
+  due: Money;
+}
+
+/** What an invoice of this work would say today: the client's terms, the advances that it deducts, and its amounts. */
+export async function proposalFor(read: Reader, clientId: string, work: readonly Taxable[], given?: Terms) {
+  const terms = given ?? (await termsFor(read, clientId));
+  const proposal = { clientId, terms, deductions: deductionsFrom(await openAdvances(read, clientId), work, terms) };
+  return { ...proposal, amounts: amountsOf(taxablesOf(proposal, work), terms) };
+}
+
+export const balancesOf = (read: Reader, charges: readonly Charge[]): Promise<PayerBalance[]> =>
+  Promise.all(
+    Array.from(
+      groupBy(charges, ({ clientId }) => clientId),
+      async ([clientId, owed]) => {
+        const { amounts } = await proposalFor(read, clientId, owed);
+        return { clientId, charges: sortBy(owed, ({ at, id }) => at + id), total: amounts.total, due: dueOf(amounts) };
+      },
+    ),
+  );
+
+export const unbilledWork = async (read: Reader) => balancesOf(read, await read.list("charge", UNBILLED));
+
+/** With no `terms`, the client's present ones apply. */
+export const draftInvoice = (
+  clientId: string,
+  charges: readonly Pick<Charge, "id" | "net" | "vatRate">[],
+  id?: string,
+  terms?: Terms,
+): Write =>
+  create("invoiceDraft", {
+    id,
+    terms,
+    clientId,
+    chargeIds: charges.map((charge) => charge.id),
+    total: totalsOf(charges).total,
+  });
+
+export const draftAdvance = (id: string, { clientId, amount, at }: Patch<"credit">): Write =>
+  create("invoiceDraft", { id, clientId, at, advance: amount, chargeIds: [], total: "0.00" });
+
+export const chargesOfDraft = (
+  read: Reader,
+  { chargeIds, clientId }: Pick<Draft, "chargeIds" | "clientId">,
+): Promise<Charge[]> =>
+  Promise.all(
+    unique(chargeIds).map(async (id) => {
+      const charge = await read.get("charge", id, accountGroup(clientId));
+      return charge?.clientId === clientId ? charge : refuse("missing_reference", "chargeIds");
+    }),
+  );
+
+export async function quotesOfCharges(read: Reader, charges: readonly Charge[]): Promise<Stored<"quote">[]> {
+  const quoted = groupBy(charges, ({ quoteId }) => quoteId);
+  const quotes = await Promise.all(
+    Array.from(quoted, async ([id, [charge]]) =>
+      id && charge ? read.get("quote", id, accountGroup(charge.clientId)) : undefined,
+    ),
+  );
+  return quotes.filter((quote) => quote !== undefined);
+}
+
+export const invoiceKind = ({ taxId, address }: Stored<"client">): "full" | "simplified" =>
+  taxId && address ? "full" : "simplified";
+
+/** What the law wants on an invoice of this total, and one of the parties lacks. */
+export function fiscalProblem(clinic: Stored<"clinic">, client: Stored<"client">, total: Money): Problem | undefined {
+  if (invoiceKind(client) === "full") return clinic.address ? undefined : { code: "clinic_address_missing" };
+  if (!exceeds(total, SIMPLIFIED_LIMIT)) return undefined;
+  const params = { client: client.name, amount: SIMPLIFIED_LIMIT };
+  return { code: "fiscal_data_missing", field: client.taxId ? "address" : "taxId", params };
+}
+
+/** Refuses a draft whose work has changed, or whose advances a colleague has deducted, since the user saw it. */
+async function requireAsSeen(read: Reader, draft: Draft): Promise<void> {
+  const { clientId, terms, deductions = [] } = draft;
+  const charges = await chargesOfDraft(read, draft);
+  if (charges.some(({ invoiceId }) => invoiceId)) refuse("already_invoiced");
+  const open = deductions.length > 0 ? await openAdvances(read, clientId) : [];
+  const named = unique(deductions.map(({ advanceId }) => advanceId)).flatMap((id) =>
+    open.filter(({ advanceId }) => advanceId === id),
+  );
+  if (totalsOf(charges).total !== draft.total || !dequal(deductionsFrom(named, charges, terms), deductions))
+    refuse("total_changed", undefined, { amount: (await proposalFor(read, clientId, charges, terms)).amounts.total });
+}
+
+export const invoiceDraftRules: Rules<"invoiceDraft"> = {
+  async defaults({ id, clientId, chargeIds, advance, ...given }, { read, now }) {
+    if (!clientId || !chargeIds) return { at: now };
+    const charges = await chargesOfDraft(read, { clientId, chargeIds });
+    const terms = given.terms ?? (await termsFor(read, clientId));
+    const deductions = given.deductions ?? (await proposalFor(read, clientId, charges, terms)).deductions;
+    const amounts = amountsOf(taxablesOf({ id, clientId, terms, advance, deductions }, charges), terms);
+    return { at: now, terms, deductions, gross: amounts.total, due: dueOf(amounts) };
+  },
+
+  async check(draft, _, { read, clinic }) {
+    const { id, clientId, chargeIds, advance, gross } = draft;
+    if (chargeIds.length === 0 && !advance) refuse("nothing_to_invoice", "chargeIds");
+    if (chargeIds.length > 0 && advance) refuse("invalid_value", "advance");
+    if (clinic.invoicingHeld) refuse("invoicing_held");
+    if (await read.get("invoice", id, accountGroup(clientId))) refuse("already_exists");
+    await requireAsSeen(read, draft);
+    const client = (await read.get("client", clientId)) ?? refuse("missing_reference", "clientId");
+    const problem = fiscalProblem(clinic, client, gross);
+    if (problem) throw new Refusal(problem);
+  },
+
+  async follow({ next }, { read }) {
+    if (!next) return [];
+    const charges = await chargesOfDraft(read, next);
+    const lines = await Promise.all(
+      charges.map(({ serviceLineId, horseId }) => read.get("serviceLine", serviceLineId, horseGroup(horseId))),
+    );
+    const quotes = await quotesOfCharges(read, charges);
+    return [
+      ...quotes.map((quote) => update("quote", quote, { status: "invoiced", invoiceId: next.id })),
+      ...charges.map((charge) => update("charge", charge, { invoiceId: next.id })),
+      ...lines.flatMap((line) => (line && !line.invoiceId ? update("serviceLine", line, { invoiceId: next.id }) : [])),
+    ];
+  },
+};

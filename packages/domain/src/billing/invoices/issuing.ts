@@ -1,0 +1,159 @@
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+import { derivedId } from "../../common/ids";
+import { exceeds, subtractMoney } from "../../common/money";
+import { refuse } from "../../common/refusal";
+import { addDays, dayOf } from "../../common/time";
+import type { Stored } from "../../model/entities";
+import type { RuleBook, RuleContext } from "../../model/rules";
+import { create, type Patch, remove, update, type Write } from "../../model/writes";
+import { newChainAfterRestore, registerInvoice } from "../agency/records";
+import { creditOf } from "../payments/credit";
+import { settle, settlement } from "../payments/payments";
+import type { NumberingConfirmation } from "../requests";
+import { amountsOf, dueOf, settingsOf } from "../taxes";
+import { lesser } from "../totals";
+import { advanceLeftRules } from "./advances";
+import { correctedInvoice, freeWork } from "./corrections";
+import { differenceOf, isCancellation } from "./differences";
+import { chargesOfDraft, invoiceKind } from "./drafts";
+import { linesOf } from "./lines";
+
+type Invoice = Stored<"invoice">;
+type Clinic = Stored<"clinic">;
+
+export const chainHash = ({
+  prevHash,
+  number,
+  date,
+  total,
+}: Pick<Invoice, "prevHash" | "number" | "date" | "total">): string =>
+  bytesToHex(sha256(utf8ToBytes(prevHash + number + date + total)));
+
+export const invoiceNumber = (series: string, serial: number): string => `${series}-${String(serial).padStart(4, "0")}`;
+
+const SERIES_SUFFIX = { full: "", simplified: ".S", corrective: ".R" };
+
+/** Each kind must be numbered apart. The dot cannot be typed in a series, so they never meet. */
+export const seriesFor = (clinic: Clinic, kind: Invoice["kind"]): string => clinic.invoiceSeries + SERIES_SUFFIX[kind];
+
+export const lastSerialOf = (clinic: Clinic, series: string): number =>
+  series === clinic.invoiceSeries ? clinic.nextInvoiceNo - 1 : (clinic.lastSerials?.[series] ?? 0);
+
+/** The clinic's counters once these serials are used. */
+const withSerials = (clinic: Clinic, used: Record<string, number>) => ({
+  lastSerials: { ...clinic.lastSerials, ...used },
+  nextInvoiceNo: (used[clinic.invoiceSeries] ?? clinic.nextInvoiceNo - 1) + 1,
+});
+
+/** Lifts the hold that a restore puts on invoicing. Numbering can only move on, so no number is used twice. */
+export function confirmedNumbering(clinic: Clinic, confirmation: NumberingConfirmation): Write {
+  if (!clinic.invoicingHeld) refuse("unchangeable");
+  const used: Record<string, number> = {};
+  for (const [field, kind] of [
+    ["lastFull", "full"],
+    ["lastSimplified", "simplified"],
+    ["lastCorrective", "corrective"],
+  ] as const) {
+    const series = seriesFor(clinic, kind);
+    const limit = lastSerialOf(clinic, series);
+    const last = confirmation[field] ?? limit;
+    if (last < limit) refuse("too_small", field, { limit });
+    if (last > limit) used[series] = last;
+  }
+  return update("clinic", clinic, { ...withSerials(clinic, used), invoicingHeld: null });
+}
+
+type Content = Pick<
+  Invoice,
+  "id" | "clientId" | "kind" | "language" | "customer" | "lines" | "taxes" | "base" | "total" | "paid" | "status"
+> &
+  Patch<"invoice">;
+
+/** Gives an invoice its number, its place in both chains and its issuer's details as they are now. */
+async function numbered(content: Content, context: RuleContext, corrected?: Invoice): Promise<Write[]> {
+  const { clinic, now, today } = context;
+  const series = seriesFor(clinic, content.kind);
+  const serial = lastSerialOf(clinic, series) + 1;
+  const link = {
+    prevHash: clinic.lastInvoiceHash ?? "",
+    number: invoiceNumber(series, serial),
+    date: today,
+    total: content.total,
+  };
+  const hashChain = chainHash(link);
+  const issuer = { name: clinic.name, taxId: clinic.taxId, address: clinic.address };
+  const invoice = { ...content, ...link, series, serial, issuedAt: now, issuer, hashChain } as Invoice;
+  const { writes, checkUrl } = await registerInvoice(invoice, context, corrected);
+  return [
+    create("invoice", { ...invoice, checkUrl }),
+    update("clinic", clinic, { ...withSerials(clinic, { [series]: serial }), lastInvoiceHash: hashChain }),
+    ...writes,
+  ];
+}
+
+async function issue(draft: Stored<"invoiceDraft">, context: RuleContext): Promise<Write[]> {
+  const { read, today } = context;
+  const client = (await read.get("client", draft.clientId)) ?? refuse("missing_reference", "clientId");
+  const charges = await chargesOfDraft(read, draft);
+  const { terms } = draft;
+  // Tax on an advance falls due on the day that it was paid, which may be before there was signal.
+  const paidOn = draft.advance && draft.at < context.now ? dayOf(draft.at, context.clinic.timeZone) : today;
+  const lines = await linesOf(read, draft, charges, paidOn);
+  const amounts = amountsOf(lines, terms);
+  const due = dueOf(amounts);
+  const content = {
+    id: draft.id,
+    clientId: client.id,
+    kind: invoiceKind(client),
+    language: client.language,
+    customer: { name: client.name, taxId: client.taxId, address: client.address, country: client.country },
+    dueDate: addDays(today, (await settingsOf(read)).paymentDays),
+    lines,
+    terms,
+    ...amounts,
+    ...settlement(due, []),
+  };
+  const carried = charges.some(({ freed }) => freed) ? lesser(await creditOf(read, client.id), due) : "0.00";
+  const carryOver = { id: derivedId("carried", draft.id), invoiceId: draft.id, clientId: client.id, amount: carried };
+  return [
+    remove("invoiceDraft", draft),
+    ...(await numbered(content, context)),
+    ...(exceeds(carried, "0") ? [create("payment", { ...carryOver, method: "credit" })] : []),
+  ];
+}
+
+async function issueCorrective(correction: Stored<"correction">, context: RuleContext): Promise<Write[]> {
+  const { read } = context;
+  const original = await correctedInvoice(read, correction);
+  const difference = await differenceOf(read, original, correction);
+  const { id, number, date, clientId, language, customer, terms } = original;
+  const content = {
+    ...({ id: correction.id, clientId, kind: "corrective", language, customer, terms } as const),
+    corrects: { id, number, date, reason: correction.reason },
+    ...difference,
+    // It changes what is owed on the original, and is never collected itself.
+    ...settlement("0.00", []),
+  };
+  const reducedBy = subtractMoney(original.reducedBy ?? "0", dueOf(difference));
+  const isCancelled = isCancellation(correction);
+  const standing = { ...original, reducedBy, status: isCancelled ? "cancelled" : original.status } as const;
+  return [
+    ...(await numbered(content, context, original)),
+    update("invoice", original, {
+      reducedBy,
+      status: standing.status,
+      timesCorrected: (original.timesCorrected ?? 0) + 1,
+    }),
+    ...(await settle(read, standing)),
+    ...(isCancelled ? await freeWork(read, original) : []),
+  ];
+}
+
+/** Only the server runs these, inside the clinic's lock, which is what keeps each series gapless. */
+export const issuingRules: RuleBook = {
+  clinic: newChainAfterRestore,
+  invoice: advanceLeftRules,
+  invoiceDraft: { follow: ({ next }, context) => (next ? issue(next, context) : []) },
+  correction: { follow: ({ next }, context) => (next ? issueCorrective(next, context) : []) },
+};

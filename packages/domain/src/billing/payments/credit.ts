@@ -1,0 +1,68 @@
+import { derivedId } from "../../common/ids";
+import { sortBy } from "../../common/lists";
+import { exceeds, type Money, subtractMoney, sumMoney } from "../../common/money";
+import { refuse } from "../../common/refusal";
+import { accountGroup } from "../../model/groups";
+import { happensNow, type Reader, type Rules } from "../../model/rules";
+import { create, update, type Write } from "../../model/writes";
+import { termsFor } from "../taxes";
+import { sumOf } from "../totals";
+
+/** Ley 7/2012, art. 7: no cash at all in an operation of this size, however it is split. */
+const CASH_LIMIT = { resident: "1000.00", visitor: "10000.00" };
+
+export async function requireCashAllowed(read: Reader, clientId: string, operation: Money): Promise<void> {
+  const { country = "ES" } = (await read.get("client", clientId)) ?? {};
+  const isVisitor = country !== "ES" && !(await termsFor(read, clientId)).notSubject;
+  const amount = CASH_LIMIT[isVisitor ? "visitor" : "resident"];
+  if (!exceeds(amount, operation)) refuse("cash_limit", "method", { amount });
+}
+
+const spentCredit = async (read: Reader, clientId: string) =>
+  (await read.list("payment", accountGroup(clientId))).filter(
+    ({ method, status }) => method === "credit" && status !== "failed",
+  );
+
+/** Below zero when money that was refunded has since been returned by the bank. */
+export async function creditOf(read: Reader, clientId: string): Promise<Money> {
+  const credits = await read.list("credit", accountGroup(clientId));
+  return subtractMoney(
+    sumOf(credits.filter(({ kind }) => kind !== "refund")),
+    sumOf([...credits.filter(({ kind }) => kind === "refund"), ...(await spentCredit(read, clientId))]),
+  );
+}
+
+export async function requireCredit(read: Reader, clientId: string, wanted: Money): Promise<void> {
+  const amount = await creditOf(read, clientId);
+  if (exceeds(wanted, amount)) refuse("not_enough_credit", "amount", { amount });
+}
+
+/** Why a payment from credit fails: the money behind the credit was returned, or its invoice was raised again. */
+export const CREDIT_GONE = "credit_gone";
+
+/** Takes back the latest payments made from credit that is no longer there, so that their invoices are owed again. */
+async function takeBackOverspent(read: Reader, clientId: string): Promise<Write[]> {
+  let balance = await creditOf(read, clientId);
+  const writes: Write[] = [];
+  for (const payment of sortBy(await spentCredit(read, clientId), ({ at }) => at, "desc")) {
+    if (!exceeds("0", balance)) break;
+    balance = sumMoney([balance, payment.amount]);
+    const stillCovered = { ...payment, id: derivedId("covered", payment.id), amount: balance };
+    if (exceeds(balance, "0")) writes.push(create("payment", stillCovered));
+    writes.push(update("payment", payment, { status: "failed", failureReason: CREDIT_GONE }));
+  }
+  return writes;
+}
+
+export const creditRules: Rules<"credit"> = {
+  defaults: happensNow,
+  async check({ clientId, kind, amount, method }, previous, { read }) {
+    if (previous) return;
+    if (kind === "released") refuse("invalid_value", "kind");
+    if (!method) refuse("required", "method");
+    if (kind === "refund") await requireCredit(read, clientId, amount);
+    if (method === "cash") await requireCashAllowed(read, clientId, amount);
+  },
+  follow: ({ previous, next }, { read }) =>
+    previous && exceeds(previous.amount, next?.amount ?? "0") ? takeBackOverspent(read, previous.clientId) : [],
+};

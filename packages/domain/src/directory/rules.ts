@@ -1,0 +1,44 @@
+import { readSpanishTaxId, withoutSeparators } from "../common/fields";
+import { type Problem, Refusal, refuse } from "../common/refusal";
+import { accountGroup, horseGroup } from "../model/groups";
+import { requireUnused, type RuleBook } from "../model/rules";
+import { lifeEventRules } from "./life";
+
+export const directoryRules: RuleBook = {
+  client: {
+    check({ taxId, country = "ES" }) {
+      if (!taxId) return;
+      return {
+        taxId:
+          country === "ES" ? (readSpanishTaxId(taxId) ?? refuse("invalid_tax_id", "taxId")) : withoutSeparators(taxId),
+      };
+    },
+    checkDelete: ({ id }, context) => requireUnused(context, "client", id, accountGroup(id)),
+  },
+  yard: { checkDelete: ({ id }, context) => requireUnused(context, "yard", id) },
+  horse: {
+    defaults: () => ({ statusRing: "green" }),
+    async check(next, previous, context) {
+      if (next.birthDate && next.birthDate !== previous?.birthDate && next.birthDate > context.today) {
+        refuse("future_date", "birthDate");
+      }
+      if (!next.chipNo || next.chipNo === previous?.chipNo) return;
+      const holder = (await context.read.list("horse")).find(
+        ({ id, chipNo }) => chipNo === next.chipNo && id !== next.id,
+      );
+      if (!holder) return { duplicateOfId: null };
+      const problem: Problem = { code: "duplicate_chip", field: "chipNo", params: { horse: holder.name } };
+      if (context.moment === "entry" || previous) throw new Refusal(problem);
+      // Two offline phones made the same horse. Refusing it would strand everything recorded on the second one.
+      context.flag({ ...problem, code: "stored_without_chip" });
+      return { chipNo: null, duplicateOfId: holder.id };
+    },
+    checkDelete: ({ id }, context) => requireUnused(context, "horse", id, horseGroup(id)),
+  },
+  ownershipShare: {
+    check({ from, to }) {
+      if (to && to < from) refuse("ends_before_start", "to");
+    },
+  },
+  lifeEvent: lifeEventRules,
+};

@@ -1,0 +1,178 @@
+// The one path by which a record changes, on a device and on the server.
+import { dequal } from "dequal";
+import { type Problem, refuse } from "../common/refusal";
+import { dayOf, type Instant } from "../common/time";
+import { redirected } from "../directory/merging";
+import type { Row } from "../model/declaration";
+import type { EntityName } from "../model/entities";
+import type { Viewer } from "../model/roles";
+import type { Reader, RuleBook, RuleContext } from "../model/rules";
+import { clearedValue, parseFields, parseRecord, senderFields } from "../model/validation";
+import { changedFields, patched, type Write } from "../model/writes";
+import { declarationOf, homeOf, isEntityName } from "../registry/entities";
+import { audienceOf, mayReadField, maySee, mayWriteEntity } from "./access";
+import { referencesTo } from "./dependents";
+import { type StagedChange, Staging } from "./staging";
+
+export interface Circumstances extends Pick<RuleContext, "moment"> {
+  clinicId: string;
+  viewer: Viewer;
+  now: Instant;
+  rules: readonly RuleBook[];
+}
+
+export interface Outcome {
+  /** The record written and every record that followed from it. */
+  changes: StagedChange[];
+  flags: Problem[];
+}
+
+type Fields = Record<string, unknown>;
+
+/** Settles an update or a delete against edits that its sender had not seen, and returns the values to apply. */
+export type Reconcile = (current: Row, given: Fields) => Fields;
+
+/** `Rules` with the record type erased. */
+interface AnyRules {
+  defaults?(given: Fields, context: RuleContext): Promise<Fields> | Fields;
+  check?(next: Row, previous: Row | undefined, context: RuleContext): Promise<Fields | void> | Fields | void;
+  checkDelete?(record: Row, context: RuleContext): Promise<void> | void;
+  follow?(transition: StagedChange, context: RuleContext): Promise<Write[]> | Write[];
+}
+
+interface Run extends RuleContext {
+  read: Staging;
+  rulesOf(entity: EntityName): AnyRules[];
+}
+
+async function run(base: Reader, at: Circumstances, work: (run: Run) => Promise<void>): Promise<Outcome> {
+  const { viewer, now, moment } = at;
+  const clinic = (await base.get("clinic", at.clinicId)) ?? refuse("not_found");
+  const read = new Staging(base);
+  const flags: Problem[] = [];
+  await work({
+    read,
+    clinic,
+    viewer,
+    now,
+    moment,
+    // Worked out only when a rule asks, since time zones are slow.
+    get today() {
+      return dayOf(now, clinic.timeZone);
+    },
+    flag: (problem) => void flags.push(problem),
+    referencesTo: (target, id, group) => referencesTo(read, target, id, group),
+    rulesOf: (entity) =>
+      at.rules.map((book) => book[entity] as AnyRules | undefined).filter((rules) => rules !== undefined),
+  });
+  return { changes: read.changes, flags };
+}
+
+/** Works out what a user's write changes, or throws a `Refusal`. Nothing is stored. */
+export const applyWrite = (base: Reader, write: Write, at: Circumstances, reconcile?: Reconcile): Promise<Outcome> =>
+  run(base, at, (context) => applyAsUser(write, context, reconcile));
+
+/** The same for writes that the server itself makes, which need no rights and skip the checks. */
+export const applyTrusted = (base: Reader, writes: readonly Write[], at: Circumstances): Promise<Outcome> =>
+  run(base, at, async (context) => {
+    for (const write of writes) await applyAsConsequence(write, context);
+  });
+
+const find = async ({ entity, payload, seen, group }: Write, { read }: Run) =>
+  (await read.get(entity, payload.id, seen ? homeOf(entity, seen) : group)) as Row | undefined;
+
+async function applyAsUser(write: Write, context: Run, reconcile: Reconcile = (_, given) => given): Promise<void> {
+  const { entity, op, payload } = write;
+  const { viewer, clinic } = context;
+  const declaration = declarationOf(entity);
+  const requireSight = (record: Row) => maySee(viewer, entity, audienceOf(entity, record)) || refuse("forbidden");
+
+  if (!mayWriteEntity(viewer, entity)) refuse("forbidden");
+  if (payload.clinicId && payload.clinicId !== clinic.id) refuse("wrong_clinic");
+  const previous = await find(write, context);
+  if (previous) requireSight(previous);
+
+  if (op === "delete") {
+    if (!declaration.deletable) refuse("unchangeable");
+    if (!previous) return;
+    reconcile(previous, {});
+    for (const rules of context.rulesOf(entity)) await rules.checkDelete?.(previous, context);
+    return commit({ entity, id: payload.id, previous, next: undefined }, context);
+  }
+
+  const sent = parseFields(declaration, senderFields(declaration, payload));
+  const given = context.moment === "sync" ? await redirected(context.read, sent) : sent;
+  for (const [field, value] of Object.entries(given)) {
+    if ((value !== null || op === "update") && !mayReadField(viewer, entity, field)) refuse("forbidden", field);
+  }
+  if (op === "create" && previous) {
+    const differing = Object.keys(given).filter(
+      (field) => given[field] !== null && !dequal(given[field], previous[field]),
+    );
+    if (differing.length > 0 && !declaration.idempotent) refuse("already_exists");
+    if (declaration.idempotent === "reviewed")
+      for (const field of differing) context.flag({ code: "recorded_twice", field });
+    return;
+  }
+
+  if (op === "update" && !previous) refuse("not_found");
+  let next = previous ? edited(entity, previous, reconcile(previous, given)) : await created(entity, given, context);
+  requireSight(next);
+  if (context.moment === "sync") await checkReferences(entity, changedFields(previous ?? {}, next), context);
+  for (const rules of context.rulesOf(entity)) {
+    const corrections = await rules.check?.(next, previous, context);
+    if (corrections) next = patched(next, corrections);
+  }
+  await commit({ entity, id: payload.id, previous, next }, context);
+}
+
+async function created(entity: EntityName, given: Fields, context: Run): Promise<Row> {
+  let record = patched<Fields>({ clinicId: context.clinic.id, authorId: context.viewer.userId }, given);
+  for (const rules of context.rulesOf(entity)) {
+    if (rules.defaults) record = patched(await rules.defaults(record, context), record);
+  }
+  return parseRecord(declarationOf(entity), record);
+}
+
+function edited(entity: EntityName, previous: Row, given: Fields): Row {
+  const { editable } = declarationOf(entity);
+  const values = Object.entries(given).map(([field, value]) => [
+    field,
+    value ?? clearedValue(declarationOf(entity), field),
+  ]);
+  const next = patched(previous, Object.fromEntries(values) as Fields);
+  const frozen = editable && Object.keys(changedFields(previous, next)).find((field) => !editable.includes(field));
+  return frozen ? refuse("unchangeable", frozen) : next;
+}
+
+async function checkReferences(entity: EntityName, changed: Fields, { read, viewer }: Run): Promise<void> {
+  for (const [field, target] of Object.entries(declarationOf(entity).references ?? {})) {
+    if (!isEntityName(target)) throw new Error(`${entity}.${field} refers to an unknown entity`);
+    for (const id of [changed[field] ?? []].flat() as string[]) {
+      const record = (await read.get(target, id)) as Row | undefined;
+      if (!record || !maySee(viewer, target, audienceOf(target, record))) refuse("missing_reference", field);
+    }
+  }
+}
+
+async function applyAsConsequence(write: Write, context: Run): Promise<void> {
+  const { entity, op, payload } = write;
+  const previous = await find(write, context);
+  if (op === "create" && previous && declarationOf(entity).idempotent) return;
+  const next =
+    op === "create"
+      ? await created(entity, payload, context)
+      : op === "update"
+        ? previous && patched(previous, payload)
+        : undefined;
+  await commit({ entity, id: payload.id, previous, next }, context);
+}
+
+async function commit(change: StagedChange, context: Run): Promise<void> {
+  if (dequal(change.previous, change.next)) return;
+  context.read.stage(change);
+  if (change.entity === "clinic" && change.next) context.clinic = change.next as RuleContext["clinic"];
+  for (const rules of context.rulesOf(change.entity)) {
+    for (const write of (await rules.follow?.(change, context)) ?? []) await applyAsConsequence(write, context);
+  }
+}

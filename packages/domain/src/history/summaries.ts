@@ -1,0 +1,68 @@
+// An entry in words. The timeline, its search and the printed history all say the same.
+import { dotted, formats } from "../language/formats";
+import type { Language } from "../language/phrases";
+import { fill } from "../language/wording";
+import { outOfRange } from "../records/alerts";
+import { examinationFacts } from "../records/examinations/examinations";
+import { analyteName } from "../records/lab/analytes";
+import { type Measured, writtenValue } from "../records/lab/lab";
+import { named } from "../records/naming";
+import { markName } from "../records/zones";
+import type { TimelineItem } from "./timeline";
+
+export interface Summary {
+  title: string;
+  facts?: string | undefined;
+  text?: string | undefined;
+  /** What is out of range. */
+  alert?: string;
+}
+
+const PHRASES = {
+  until: ["hasta el {{day}}", "until {{day}}"],
+  severity: ["gravedad {{severity}} de 3", "severity {{severity}} of 3"],
+  resolved: ["resuelta", "resolved"],
+  inRange: ["todo dentro de rango", "all within range"],
+} as const;
+
+export const measuredInWords = (values: readonly Measured[], language: Language): string =>
+  dotted(...values.map((value) => `${analyteName(value.analyte, language)} ${writtenValue(value, language)}`));
+
+export function summaryOf({ entity, record }: TimelineItem, language: Language): Summary {
+  const words = named(language);
+  const format = formats(language);
+  const phrase = (key: keyof typeof PHRASES, params?: Record<string, unknown>) => fill(PHRASES[key], language, params);
+  if (entity === "timelineEntry") {
+    return { title: words.value(record.kind), facts: record.vetOnly ? words.field("vetOnly") : "", text: record.text };
+  }
+  if (entity === "treatment") {
+    const route = record.route && words.value(record.route);
+    const until = phrase("until", { day: format.day(record.endDate) });
+    return { title: record.drug, facts: dotted(record.dose, route, record.frequency, until) };
+  }
+  const text = record.note;
+  switch (entity) {
+    case "serviceLine":
+      return { title: record.qty === 1 ? record.name : `${record.name} × ${format.number(record.qty)}`, text };
+    case "labResult": {
+      const alert = measuredInWords(record.values.filter(outOfRange), language);
+      return { title: words.value(record.panel), facts: alert ? "" : phrase("inRange"), alert, text };
+    }
+    case "bodyMark":
+      return {
+        title: dotted(words.entity(entity), markName(record, language)),
+        facts: dotted(phrase("severity", record), record.closedAt && phrase("resolved")),
+        text,
+      };
+    case "dentalExam":
+      return { title: words.entity(entity), facts: dotted(...record.mouthFindings.map(words.value)), text };
+    case "imagingStudy":
+      return { title: dotted(words.value(record.modality), record.region), text };
+    case "examination": {
+      const facts = examinationFacts(record, language).map(([label, value]) => `${label}: ${value}`);
+      return { title: words.value(record.kind), facts: dotted(...facts), text };
+    }
+    case "lifeEvent":
+      return { title: words.value(record.kind), text };
+  }
+}

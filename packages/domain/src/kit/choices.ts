@@ -1,0 +1,29 @@
+// The closed lists of the kit's records.
+import { CLINICIANS, type Grant } from "../model/roles";
+
+export const KIT_USERS: readonly Grant[] = ["kit", ...CLINICIANS];
+
+export const UNITS = ["millilitres", "grams", "doses", "tablets", "sachets", "units"] as const;
+/** The European Medicines Agency's categories, from first choice (D) to avoid (A). */
+export const ANTIBIOTIC_CLASSES = ["not_antibiotic", "ema_d", "ema_c", "ema_b", "ema_a", "ema_unchecked"] as const;
+export const COMPETITION_CLASSES = ["fei_unchecked", "fei_unlisted", "fei_controlled", "fei_banned"] as const;
+export const FOOD_CLASSES = ["food_allowed", "food_essential", "food_barred"] as const;
+export const ANTIBIOTIC_USES = ["therapeutic", "prophylactic", "metaphylactic"] as const;
+export const SUPPLIES = ["from_pharmacy", "from_kit", "from_leftovers"] as const;
+
+export const INWARD_REASONS = ["in", "count_up", "transfer_in", "undo_out"] as const;
+export const MOVEMENT_REASONS = [
+  ...INWARD_REASONS,
+  "use",
+  "handed_over",
+  "waste",
+  "count_down",
+  "transfer_out",
+  "undo_in",
+] as const;
+
+export const isAntibiotic = ({ antibioticClass }: { antibioticClass: string }): boolean =>
+  antibioticClass !== "not_antibiotic";
+
+/** Whether a prescription can still change. */
+export const isOpen = ({ status }: { status: string }): boolean => status === "draft" || status === "failed";

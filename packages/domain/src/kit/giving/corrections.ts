@@ -1,0 +1,68 @@
+// What is put right on a product or a batch reaches the doses already given, so that it is typed once.
+import { groupBy } from "../../common/lists";
+import type { Stored } from "../../model/entities";
+import type { Reader } from "../../model/rules";
+import { changedFields, patched, update, type Write } from "../../model/writes";
+import { isOpen } from "../choices";
+import { type PrescribedMedicine, prescriptionOf } from "../prescriptions/prescriptions";
+import { LABEL_FIELDS, labelOf } from "../products/label";
+import { batchesOf, treatmentsWith, twinsOf } from "../stock/batches";
+
+type Treatment = Stored<"treatment">;
+
+/** Changes these treatments' lines on the prescriptions that can still change. */
+async function amendDrafts(
+  read: Reader,
+  treatments: readonly Treatment[],
+  amended: (medicine: PrescribedMedicine) => PrescribedMedicine,
+): Promise<Write[]> {
+  const writes: Write[] = [];
+  for (const own of groupBy(treatments, ({ prescriptionId }) => prescriptionId).values()) {
+    const draft = await prescriptionOf(read, own[0]!);
+    if (!draft || !isOpen(draft)) continue;
+    const medicines = draft.medicines.map((one) => (own.some(({ id }) => id === one.treatmentId) ? amended(one) : one));
+    writes.push(update("prescription", draft, { medicines }));
+  }
+  return writes;
+}
+
+/** Figures fill only gaps. The classes replace what was copied, since they decide what is reported and warned of. */
+export async function relabelDoses(read: Reader, previous: Stored<"product">, next: Stored<"product">) {
+  const [before, label] = [labelOf(previous), labelOf(next)];
+  const learnt = LABEL_FIELDS.filter((name) => before[name] === undefined && label[name] !== undefined);
+  const changed = changedFields(previous, next);
+  const isReclassed = ["antibioticClass", "narcotic", "competitionClass"].some((name) => name in changed);
+  if (learnt.length === 0 && !isReclassed) return [];
+
+  const treatments = await treatmentsWith(read, await batchesOf(read, next.id));
+  const { antibioticClass, narcotic, competitionClass } = next;
+  const drafts = await amendDrafts(read, treatments, (medicine) => {
+    const gaps = learnt.filter((name) => medicine[name] === undefined && !medicine.offLabel);
+    return { ...medicine, ...Object.fromEntries(gaps.map((name) => [name, label[name]])), antibioticClass, narcotic };
+  });
+  const doses = treatments.map(async (treatment) => {
+    const isLearnt = learnt.includes("withdrawalDays") && treatment.withdrawalDays === undefined;
+    const prescribed = isLearnt ? (await prescriptionOf(read, treatment))?.medicines : undefined;
+    const isOnLabel = isLearnt && !prescribed?.some((one) => one.treatmentId === treatment.id && one.offLabel);
+    return update("treatment", treatment, {
+      competitionClass,
+      ...(isOnLabel && { withdrawalDays: label.withdrawalDays }),
+    });
+  });
+  return [...drafts, ...(await Promise.all(doses))];
+}
+
+/** A mistyped number or expiry is also put right on what was moved to other vehicles, or a recall would miss it. */
+export async function renumberDoses(read: Reader, previous: Stored<"kitItem">, next: Stored<"kitItem">) {
+  const { batch, expiry } = next;
+  if (batch === previous.batch && expiry === previous.expiry) return [];
+  const twins = (await twinsOf(read, previous)).filter(
+    (twin) => twin.id !== next.id && twin.expiry === previous.expiry,
+  );
+  const treatments = await treatmentsWith(read, [next]);
+  return [
+    ...treatments.map((treatment) => update("treatment", treatment, { batch })),
+    ...(await amendDrafts(read, treatments, (medicine) => patched(medicine, { batch }))),
+    ...twins.map((twin) => update("kitItem", twin, { batch, expiry })),
+  ];
+}

@@ -1,0 +1,33 @@
+import { z } from "zod";
+import * as field from "../common/fields";
+import * as listed from "./choices";
+
+export const days = field.integer(0, 3650);
+export const amount = field.number(4, 0, 1_000_000);
+
+/** What the label says. A prescription copies it, so later changes to the product leave the prescription alone. */
+export const label = {
+  substance: field.text().optional(),
+  pharmaForm: field.text().optional(),
+  /** Milligrams of active substance in one unit. */
+  strength: field.quantity.optional(),
+  unit: z.enum(listed.UNITS).default("units"),
+  packSize: field.quantity.optional(),
+  antibioticClass: z.enum(listed.ANTIBIOTIC_CLASSES).default("not_antibiotic"),
+  narcotic: z.boolean().default(false),
+  route: field.text(40).optional(),
+  withdrawalDays: days.optional(),
+};
+
+export const prescribedMedicine = z.strictObject({
+  drug: field.text(),
+  ...label,
+  dose: field.text(),
+  days: field.integer(1, 3650),
+  qty: field.quantity.optional(),
+  batch: field.text(40).optional(),
+  offLabel: z.boolean().default(false),
+  antibioticUse: z.enum(listed.ANTIBIOTIC_USES).default("therapeutic"),
+  justification: field.text(300).optional(),
+  treatmentId: field.id.optional(),
+});

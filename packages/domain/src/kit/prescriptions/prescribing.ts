@@ -1,0 +1,78 @@
+// Prescribing what the owner will get from a pharmacy or has left over, and completing any draft.
+import { newId } from "../../common/ids";
+import { Refusal, refuse } from "../../common/refusal";
+import { addDays, type Day } from "../../common/time";
+import type { Stored } from "../../model/entities";
+import { horseGroup } from "../../model/groups";
+import { readTyped } from "../../model/parseForm";
+import type { Reader } from "../../model/rules";
+import { create, update, type Write } from "../../model/writes";
+import { prescribedMedicine } from "../medicineFields";
+import { LABEL_FIELDS, labelOf } from "../products/label";
+import { clinicalProblem, type Medicine, needsExclusion } from "../products/medicine";
+import type { PrescribedMedicine, Prescription } from "./prescriptions";
+
+interface Prescribing {
+  horse: Stored<"horse">;
+  prescriptionId: string;
+  series?: string | undefined;
+  today: Day;
+  /** Absent for a drug that is known only by its name. */
+  product?: Medicine | undefined;
+  exclusionSigned?: boolean;
+  typed: object;
+}
+
+const courseOf = ({ dose, route, days, withdrawalDays }: PrescribedMedicine, startDate: Day) => ({
+  dose,
+  route,
+  withdrawalDays,
+  startDate,
+  endDate: addDays(startDate, days - 1),
+});
+
+/** Adds a medicine and its treatment to a prescription, which is drafted if it is the first. */
+export async function prescribe(read: Reader, prescribing: Prescribing): Promise<Write[]> {
+  const { horse, prescriptionId, series, today, product, typed } = prescribing;
+  const treatmentId = newId();
+  const medicine = readTyped(prescribedMedicine, { ...(product && labelOf(product)), ...typed, treatmentId });
+  const treated = prescribing.exclusionSigned ? { ...horse, foodChain: "excluded" as const } : horse;
+  const excluding =
+    product && needsExclusion(product, horse) ? [update("horse", horse, { foodChain: "excluded" })] : [];
+  const problem = product && clinicalProblem(product, treated, medicine.justification);
+  if (problem) throw new Refusal(problem);
+  const draft = await read.get("prescription", prescriptionId, horseGroup(horse.id));
+  if (draft && [medicine, ...draft.medicines].some(({ narcotic }) => narcotic)) refuse("narcotic_needs_pad");
+  return [
+    ...excluding,
+    create("treatment", {
+      ...courseOf(medicine, today),
+      id: treatmentId,
+      horseId: horse.id,
+      drug: medicine.drug,
+      justification: medicine.justification,
+      productId: product?.id,
+      competitionClass: product?.competitionClass,
+      clearanceDays: product?.clearanceDays,
+      yardId: horse.yardId,
+      prescriptionId,
+    }),
+    draft
+      ? update("prescription", draft, { medicines: [...draft.medicines, medicine] })
+      : create("prescription", { id: prescriptionId, horseId: horse.id, treatmentId, series, medicines: [medicine] }),
+  ];
+}
+
+/** Changes one medicine of a draft and its treatment. The product learns what it lacked, so it is typed once. */
+export async function amendMedicine(read: Reader, draft: Prescription, index: number, typed: object): Promise<Write[]> {
+  const medicine = readTyped(prescribedMedicine, { ...(draft.medicines[index] ?? refuse("not_found")), ...typed });
+  const treatment = await read.get("treatment", medicine.treatmentId ?? "", horseGroup(draft.horseId));
+  const product = await read.get("product", treatment?.productId ?? "");
+  // An off-label use says nothing about the label.
+  const learnt = LABEL_FIELDS.filter((name) => !medicine.offLabel && product?.[name] === undefined);
+  return [
+    update("prescription", draft, { medicines: draft.medicines.map((each, at) => (at === index ? medicine : each)) }),
+    ...(treatment ? [update("treatment", treatment, courseOf(medicine, treatment.startDate))] : []),
+    ...(product ? [update("product", product, Object.fromEntries(learnt.map((name) => [name, medicine[name]])))] : []),
+  ];
+}

@@ -1,0 +1,110 @@
+import { Refusal, refuse } from "../../common/refusal";
+import { dayOf, daysBetween } from "../../common/time";
+import type { Stored } from "../../model/entities";
+import { horseGroup } from "../../model/groups";
+import { holds } from "../../model/roles";
+import type { Reader, RuleContext, Rules } from "../../model/rules";
+import { changedFields, patched, update } from "../../model/writes";
+import { isAntibiotic, isOpen } from "../choices";
+import { prescribedGroup } from "../groups";
+import { labelOf } from "../products/label";
+import { medicineNamed } from "../products/medicine";
+import { currentParties, gapsOf, hasNarcotic, type Parties, type Prescription } from "./prescriptions";
+
+/** For prescriptions that reach the server with no device's series. */
+const SERVER_SERIES = "RX";
+
+/** Series, year and month, and a serial that starts again each month: K7M2QX-2704-003. */
+async function nextNumber(read: Reader, series: string, date: string): Promise<string> {
+  const prefix = `${series}-${date.slice(2, 4)}${date.slice(5, 7)}-`;
+  const last = (await read.list("prescription", prescribedGroup(date)))
+    .filter(({ number }) => number.startsWith(prefix))
+    .reduce((most, { number }) => Math.max(most, Number(number.slice(prefix.length)) || 0), 0);
+  return prefix + String(last + 1).padStart(3, "0");
+}
+
+async function medicineIn(read: Reader, treatment: Stored<"treatment">) {
+  const { id: treatmentId, productId = "", drug, dose, route, batch, qty, withdrawalDays } = treatment;
+  const medicine = (await read.get("product", productId)) ?? (await medicineNamed(read, drug));
+  const days = daysBetween(treatment.startDate, treatment.endDate) + 1;
+  const given = patched({ treatmentId, drug, dose, days }, { route, batch, qty, withdrawalDays });
+  return { ...(medicine && labelOf(medicine)), ...given };
+}
+
+/** The parties to fix on a prescription that is about to be printed or sent, once nothing is missing. */
+export async function partiesForIssue(read: Reader, prescription: Prescription, vetId: string): Promise<Parties> {
+  if (hasNarcotic(prescription)) refuse("narcotic_needs_pad", "externalRef");
+  const parties = await currentParties(read, prescription, vetId);
+  const [first, ...rest] = gapsOf(prescription, parties);
+  if (first) throw new Refusal(first, ...rest);
+  return parties;
+}
+
+/** A phone that has lost its records can repeat a number. The dose was given, so its paper lands under a new one. */
+async function freeNumber({ number, series, date }: Prescription, { read, moment, flag }: RuleContext) {
+  if (!(await read.list("prescription", prescribedGroup(date))).some((other) => other.number === number)) return {};
+  if (moment === "entry") refuse("prescription_number_taken", "number");
+  const free = await nextNumber(read, series, date);
+  flag({ code: "prescription_renumbered", params: { number: free } });
+  return { number: free };
+}
+
+async function issued(prescription: Prescription, { read, viewer, today }: RuleContext) {
+  if (prescription.status !== "issued") refuse("unchangeable", "status");
+  if (!holds(viewer, ["prescribing"])) refuse("forbidden", "status");
+  // With a number from elsewhere, the complete prescription is the one on that platform or pad.
+  const parties = await (prescription.externalRef ? currentParties : partiesForIssue)(
+    read,
+    prescription,
+    viewer.userId,
+  );
+  return { parties, failure: null, issuedOn: prescription.issuedOn ?? today };
+}
+
+export const prescriptionRules: Rules<"prescription"> = {
+  async defaults({ horseId = "", treatmentId, series = SERVER_SERIES, number, medicines, ...given }, context) {
+    const { read, now, clinic } = context;
+    const date = given.date ?? dayOf(given.at ?? now, clinic.timeZone);
+    const treatment = !medicines && treatmentId && (await read.get("treatment", treatmentId, horseGroup(horseId)));
+    const horse = await read.get("horse", horseId);
+    return {
+      at: now,
+      date,
+      series,
+      number: number ?? (await nextNumber(read, series, date)),
+      clientId: horse?.clientId,
+      yardId: horse?.yardId,
+      medicines: treatment ? [await medicineIn(read, treatment)] : [],
+    };
+  },
+
+  async check(next, previous, context) {
+    const changed = Object.keys(changedFields(previous ?? { status: "draft" }, next));
+    const frozen = previous && !isOpen(previous) && changed.find((field) => field !== "reportedOn");
+    if (frozen) refuse("prescription_closed", frozen);
+    if (next.longTerm && (hasNarcotic(next) || next.medicines.some(isAntibiotic))) refuse("not_long_term", "longTerm");
+    return {
+      ...(!previous && (await freeNumber(next, context))),
+      ...(changed.includes("status") && (await issued(next, context))),
+    };
+  },
+
+  async checkDelete(prescription, { read }) {
+    if (!isOpen(prescription) || prescription.reportedOn) refuse("prescription_closed");
+    // The antibiotics report is made from these, so one goes only when its doses have been undone.
+    if (prescription.supply !== "from_kit") return;
+    for (const { treatmentId = "" } of prescription.medicines)
+      if (await read.get("treatment", treatmentId, horseGroup(prescription.horseId))) refuse("in_use");
+  },
+
+  async follow({ previous, next }, { read }) {
+    if (!next) return [];
+    const treatment = !previous && (await read.get("treatment", next.treatmentId ?? "", horseGroup(next.horseId)));
+    // An owner who was not known at the dose is the one that the issued paper names, and so may read it.
+    const clientId = !next.clientId && !isOpen(next) && (await read.get("horse", next.horseId))?.clientId;
+    return [
+      ...(treatment && !treatment.prescriptionId ? [update("treatment", treatment, { prescriptionId: next.id })] : []),
+      ...(clientId ? [update("prescription", next, { clientId })] : []),
+    ];
+  },
+};

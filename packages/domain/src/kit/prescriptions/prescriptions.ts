@@ -1,0 +1,108 @@
+import { derivedId } from "../../common/ids";
+import { sortBy } from "../../common/lists";
+import type { Problem } from "../../common/refusal";
+import { addDays, addMonths, type Day } from "../../common/time";
+import type { Stored } from "../../model/entities";
+import { horseGroup } from "../../model/groups";
+import type { Reader } from "../../model/rules";
+import { update, type Write } from "../../model/writes";
+import { isAntibiotic } from "../choices";
+import { prescribedGroup, UNISSUED } from "../groups";
+import { LAW } from "../law";
+
+export type Prescription = Stored<"prescription">;
+export type PrescribedMedicine = Prescription["medicines"][number];
+export type Parties = NonNullable<Prescription["parties"]>;
+
+export const prescriberId = (clinicId: string, userId: string): string => derivedId("prescriber", clinicId, userId);
+
+export const hasNarcotic = ({ medicines }: Prescription): boolean => medicines.some(({ narcotic }) => narcotic);
+
+/** Only these are printed as a prescription. A platform's or a pad's number belongs to a paper made elsewhere. */
+export const isForHandSigning = ({ status, externalRef }: Prescription): boolean => status === "issued" && !externalRef;
+
+/** The date that the paper bears. A draft left for a week must not be printed already out of date. */
+export const dateOf = ({ supply, date, issuedOn = date }: Prescription): Day =>
+  supply === "from_kit" ? date : issuedOn;
+
+export function validUntil(prescription: Prescription): Day {
+  const { medicines, longTerm } = prescription;
+  const date = dateOf(prescription);
+  if (medicines.some(isAntibiotic)) return addDays(date, LAW.validity.antibioticDays);
+  if (hasNarcotic(prescription)) return addDays(date, LAW.narcoticValidityDays);
+  return addMonths(date, longTerm ? LAW.validity.longTermMonths : LAW.validity.months);
+}
+
+/** The whole packs that a quantity takes, and the percentage of them that is used. */
+export function packsOf({ qty, packSize }: PrescribedMedicine): { packs: number; percent: number } | undefined {
+  if (!qty || !packSize) return undefined;
+  const packs = Math.ceil(Number((qty / packSize).toFixed(8)));
+  return { packs, percent: Number(((100 * qty) / (packs * packSize)).toFixed(2)) };
+}
+
+/** Looked for among its month's first, so that a report opens no horse's history. */
+export async function prescriptionOf(read: Reader, { prescriptionId: id, startDate, horseId }: Stored<"treatment">) {
+  if (!id) return undefined;
+  return (
+    (await read.get("prescription", id, prescribedGroup(startDate))) ??
+    read.get("prescription", id, horseGroup(horseId))
+  );
+}
+
+/** The parties as they stand now, with `vetId` as the prescriber. */
+export async function currentParties(read: Reader, prescription: Prescription, vetId: string): Promise<Parties> {
+  const clinic = await read.get("clinic", prescription.clinicId);
+  const horse = await read.get("horse", prescription.horseId);
+  const owner = await read.get("client", prescription.clientId ?? horse?.clientId ?? "");
+  const yard = await read.get("yard", prescription.yardId ?? horse?.yardId ?? "");
+  const vet = await read.get("prescriber", prescriberId(prescription.clinicId, vetId));
+  const member = (await read.list("membership")).find(({ userId }) => userId === vetId);
+  return {
+    ownerName: owner?.name,
+    ownerPhone: owner?.phone,
+    ownerEmail: owner?.email,
+    regaCode: yard?.regaCode,
+    horseName: horse?.name,
+    animalCode: horse?.ueln ?? horse?.chipNo,
+    vetId,
+    vetName: vet?.displayName ?? member?.displayName,
+    vetPhone: vet?.phone ?? clinic?.phone,
+    vetEmail: vet?.email ?? clinic?.email,
+    licenceNo: vet?.licenceNo ?? clinic?.licenceNo,
+  };
+}
+
+const NEEDED = [
+  ["ownerName", "missing_owner"],
+  ["regaCode", "missing_rega"],
+  ["animalCode", "missing_animal_code"],
+  ["licenceNo", "missing_licence"],
+] as const;
+
+const MEDICINE_FIELDS = ["substance", "pharmaForm", "packSize", "qty", "route", "withdrawalDays"] as const;
+
+const missingFrom = (medicine: PrescribedMedicine) => MEDICINE_FIELDS.filter((name) => medicine[name] === undefined);
+
+/** What Annex III asks for and is not known yet. It stops issuing, and never the recording of a dose. */
+export function gapsOf(prescription: Prescription, parties: Parties): Problem[] {
+  const gaps: Problem[] = NEEDED.filter(([name]) => !parties[name]).map(([, code]) => ({ code }));
+  if (parties.ownerName && !parties.ownerPhone) gaps.push({ code: "missing_owner_phone" });
+  if (!parties.vetName || !parties.vetPhone || !parties.vetEmail) gaps.push({ code: "missing_vet_contact" });
+  if (!prescription.indication) gaps.push({ code: "missing_indication" });
+  if (prescription.medicines.length === 0) gaps.push({ code: "missing_medicines" });
+  for (const [index, medicine] of prescription.medicines.entries())
+    if (missingFrom(medicine).length > 0) gaps.push({ code: "missing_label", params: { drug: medicine.drug, index } });
+  return gaps;
+}
+
+export const issueByHand = (draft: Prescription): Write => update("prescription", draft, { status: "issued" });
+
+/** The drafts that this vet could print as they are. A failed one may yet be issued by the service. */
+export async function readyToIssue(read: Reader, vetId: string): Promise<Prescription[]> {
+  const ready: Prescription[] = [];
+  for (const draft of sortBy(await read.list("prescription", UNISSUED), ({ date, number }) => date + number)) {
+    if (draft.status !== "draft" || hasNarcotic(draft)) continue;
+    if (gapsOf(draft, await currentParties(read, draft, vetId)).length === 0) ready.push(draft);
+  }
+  return ready;
+}

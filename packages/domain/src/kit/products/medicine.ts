@@ -1,0 +1,62 @@
+import Big from "big.js";
+import { ORDINARY_RATE } from "../../billing/fields";
+import type { Problem } from "../../common/refusal";
+import { fold } from "../../common/search";
+import type { Stored } from "../../model/entities";
+import type { Reader } from "../../model/rules";
+import { STOCKED } from "../groups";
+
+export type Medicine = Omit<Stored<"product">, "id" | "clinicId" | "authorId"> & { id?: string };
+
+/** What is known about a batch. One sent through the API may have no product, only its own two flags. */
+export function medicineOf(item: Stored<"kitItem">, product: Stored<"product"> | undefined): Medicine {
+  return (
+    product ?? {
+      name: item.drug,
+      unit: "units",
+      antibioticClass: item.antibiotic ? "ema_unchecked" : "not_antibiotic",
+      competitionClass: item.fedProhibited ? "fei_controlled" : "fei_unchecked",
+      foodClass: "food_allowed",
+      narcotic: false,
+      vatRate: ORDINARY_RATE,
+    }
+  );
+}
+
+export const readMedicine = async (read: Reader, item: Stored<"kitItem">): Promise<Medicine> =>
+  medicineOf(item, item.productId ? await read.get("product", item.productId) : undefined);
+
+/** What the kit knows about a drug that a script gives only by its name. */
+export async function medicineNamed(read: Reader, drug: string): Promise<Medicine | undefined> {
+  const product = (await read.list("product")).find(({ name }) => fold(name) === fold(drug));
+  const item = (await read.list("kitItem", STOCKED)).find((each) => fold(each.drug) === fold(drug));
+  return product ?? (item && readMedicine(read, item));
+}
+
+export const isProhibited = ({ competitionClass }: { competitionClass?: string }): boolean =>
+  competitionClass === "fei_banned" || competitionClass === "fei_controlled";
+
+export const needsJustification = ({ antibioticClass }: Pick<Medicine, "antibioticClass">): boolean =>
+  ["ema_a", "ema_b", "ema_c"].includes(antibioticClass);
+
+/** A horse counts as destined for food until its passport says otherwise. */
+export const needsExclusion = (medicine: Medicine, horse: Stored<"horse">): boolean =>
+  horse.foodChain !== "excluded" && (medicine.foodClass === "food_barred" || medicine.antibioticClass === "ema_a");
+
+/** Why this horse may not have this medicine yet, if there is a reason. */
+export function clinicalProblem(
+  medicine: Medicine,
+  horse: Stored<"horse">,
+  justification: string | undefined,
+): Problem | undefined {
+  const params = { drug: medicine.name, horse: horse.name };
+  if (needsExclusion(medicine, horse)) return { code: "exclusion_first", params };
+  return needsJustification(medicine) && !justification?.trim() ? { code: "antibiotic_reason", params } : undefined;
+}
+
+/** The milligrams that a horse needs, and the units of product that hold them. */
+export function doseFor(mgPerKg: number, weightKg: number, strength: number): { mg: number; qty: number } {
+  const mg = new Big(mgPerKg).times(weightKg);
+  const qty = mg.div(strength);
+  return { mg: mg.toNumber(), qty: (qty.lt(1) ? qty.prec(2).round(4) : qty.round(2)).toNumber() };
+}

@@ -1,0 +1,98 @@
+import Big from "big.js";
+import { derivedId } from "../../common/ids";
+import { byId, groupBy, sortBy } from "../../common/lists";
+import type { Problem } from "../../common/refusal";
+import { fold } from "../../common/search";
+import { type Day, daysBetween } from "../../common/time";
+import type { Stored } from "../../model/entities";
+import type { Reader } from "../../model/rules";
+import { create, type Write } from "../../model/writes";
+import { INWARD_REASONS, isAntibiotic } from "../choices";
+import { STOCKED } from "../groups";
+import { type Medicine, medicineOf } from "../products/medicine";
+
+type Item = Stored<"kitItem">;
+type Movement = Stored<"kitMovement">;
+
+export const NEAR_EXPIRY_DAYS = 60;
+
+export const sumQty = (amounts: readonly number[]): number =>
+  amounts.reduce((sum, amount) => sum.plus(amount), new Big(0)).toNumber();
+
+export const signedQty = ({ reason, qty }: Pick<Movement, "reason" | "qty">): number =>
+  (INWARD_REASONS as readonly string[]).includes(reason) ? qty : -qty;
+
+export const isGiving = ({ reason }: Pick<Movement, "reason">): boolean => reason === "use" || reason === "handed_over";
+
+/** A batch is still usable on its expiry day. */
+export const isExpired = ({ expiry }: { expiry?: Day }, day: Day): boolean => expiry !== undefined && expiry < day;
+
+export const expiresSoon = ({ expiry }: Item, today: Day): boolean =>
+  expiry !== undefined && daysBetween(today, expiry) <= NEAR_EXPIRY_DAYS;
+
+export const shortage = (item: Item, qty: number): Problem | undefined =>
+  qty > item.qty ? { code: "not_enough_stock", params: { drug: item.drug, left: item.qty } } : undefined;
+
+/** Why a batch cannot be given on a day, whatever the amount. */
+export function batchProblem(item: Item, medicine: Medicine, day: Day): Problem | undefined {
+  const params = { drug: item.drug, day: item.expiry ?? day };
+  if (isExpired(item, day)) return { code: "batch_expired", params };
+  return isAntibiotic(medicine) && !item.batch ? { code: "antibiotic_needs_batch", params } : undefined;
+}
+
+export const undoId = (movementId: string): string => derivedId("undo", movementId);
+
+/** A transfer is undone by transferring back, and an undo stands. */
+export const isReversible = ({ reason }: Movement): boolean => !/^(transfer|undo)_/.test(reason);
+
+export const undoMovement = (movement: Movement): Write =>
+  create("kitMovement", {
+    id: undoId(movement.id),
+    kitItemId: movement.kitItemId,
+    horseId: movement.horseId,
+    qty: movement.qty,
+    reason: signedQty(movement) > 0 ? "undo_in" : "undo_out",
+    reversesId: movement.id,
+  });
+
+/** The movement that brings a batch to what was counted. */
+export function correctCount(item: Item, counted: number): Write[] {
+  const difference = sumQty([counted, -item.qty]);
+  if (difference === 0) return [];
+  const reason = difference > 0 ? "count_up" : "count_down";
+  const { id: kitItemId, timesCounted = 0 } = item;
+  return [create("kitMovement", { kitItemId, qty: Math.abs(difference), reason, timesCounted })];
+}
+
+export interface Shelf {
+  key: string;
+  medicine: Medicine;
+  /** The one that expires first comes first. */
+  batches: Item[];
+  /** Expired batches do not count. */
+  usable: number;
+  proposed: Item | undefined;
+  low: boolean;
+  expiring: boolean;
+}
+
+/** The kit by product. It reads no movement, so its cost does not grow with the years. */
+export async function shelvesOf(read: Reader, today: Day): Promise<Shelf[]> {
+  const products = byId(await read.list("product"));
+  const items = sortBy(await read.list("kitItem", STOCKED), ({ expiry }) => expiry ?? "9999");
+  const stocked = groupBy(items, (item) => item.productId ?? `drug:${item.drug}`);
+  const shelf = (key: string, medicine: Medicine, batches: Item[]): Shelf => {
+    const inDate = batches.filter((item) => !isExpired(item, today));
+    const usable = sumQty(inDate.map(({ qty }) => qty));
+    const low = !medicine.archived && usable <= (medicine.minStock ?? 0);
+    const expiring = batches.some((item) => expiresSoon(item, today));
+    return { key, medicine, batches, usable, proposed: inDate[0], low, expiring };
+  };
+  const shelves = [
+    ...Array.from(stocked, ([key, batches]) => shelf(key, medicineOf(batches[0]!, products.get(key)), batches)),
+    ...[...products.values()]
+      .filter(({ id, archived }) => !archived && !stocked.has(id))
+      .map((product) => shelf(product.id, product, [])),
+  ];
+  return sortBy(shelves, ({ medicine }) => fold(medicine.name));
+}

@@ -1,0 +1,113 @@
+import { dequal } from "dequal";
+import { derivedId } from "../../common/ids";
+import { type Problem, Refusal, refuse } from "../../common/refusal";
+import { dayOf } from "../../common/time";
+import type { Stored } from "../../model/entities";
+import type { Reader, Rules } from "../../model/rules";
+import { create, update, type Write } from "../../model/writes";
+import { isAntibiotic } from "../choices";
+import { relabelDoses, renumberDoses } from "../giving/corrections";
+import { paperworkOf } from "../giving/loneDoses";
+import { batchGroup } from "../groups";
+import { isProhibited, readMedicine } from "../products/medicine";
+import { batchAt, batchesOf, placeOf } from "./batches";
+import { batchProblem, isGiving, isReversible, shortage, signedQty, sumQty, undoId } from "./stock";
+
+type Item = Stored<"kitItem">;
+type Movement = Stored<"kitMovement">;
+
+const openingId = (kitItemId: string) => derivedId("opening", kitItemId);
+
+const copiedFrom = (product: Stored<"product">) => ({
+  drug: product.name,
+  antibiotic: isAntibiotic(product),
+  fedProhibited: isProhibited(product),
+});
+
+export const productRules: Rules<"product"> = {
+  async follow({ previous, next }, { read }) {
+    if (!previous || !next) return [];
+    const copies = dequal(copiedFrom(previous), copiedFrom(next)) ? [] : await batchesOf(read, next.id);
+    return [
+      ...copies.map((item) => update("kitItem", item, copiedFrom(next))),
+      ...(await relabelDoses(read, previous, next)),
+    ];
+  },
+};
+
+export const kitItemRules: Rules<"kitItem"> = {
+  async defaults({ productId }, { read }) {
+    const product = productId && (await read.get("product", productId));
+    return product ? copiedFrom(product) : {};
+  },
+  async follow({ id, previous, next }, { read }) {
+    if (!next) return [];
+    if (previous) return renumberDoses(read, previous, next);
+    return next.qty > 0
+      ? [create("kitMovement", { id: openingId(id), kitItemId: id, qty: next.qty, reason: "in" })]
+      : [];
+  },
+};
+
+async function checkUndo(undo: Movement, read: Reader): Promise<void> {
+  const original = await read.get("kitMovement", undo.reversesId ?? "", batchGroup(undo.kitItemId));
+  if (!original || original.kitItemId !== undo.kitItemId) refuse("missing_reference", "reversesId");
+  // The derived id is what makes a second undo of the same movement impossible.
+  const mirrors = undo.id === undoId(original.id) && signedQty(undo) === -signedQty(original);
+  if (!mirrors || !isReversible(original)) refuse("invalid_value", "reversesId");
+}
+
+async function arrival(movement: Movement, item: Item, read: Reader): Promise<Write[]> {
+  const { movedAt: _, timesCounted: __, ...pack } = item;
+  const there = { ...pack, vehicle: movement.vehicle };
+  const { id, held } = await batchAt(read, there);
+  return [
+    ...(held ? [] : [create("kitItem", { ...there, id, qty: 0 })]),
+    create("kitMovement", {
+      id: derivedId("arrival", movement.id),
+      kitItemId: id,
+      qty: movement.qty,
+      reason: "transfer_in",
+      at: movement.at,
+      vehicle: item.vehicle,
+    }),
+  ];
+}
+
+function refuseAt(field: string, problem: Problem | undefined): void {
+  if (problem) throw new Refusal({ ...problem, field });
+}
+
+export const kitMovementRules: Rules<"kitMovement"> = {
+  defaults: (_, { now, viewer }) => ({ at: now, userId: viewer.userId }),
+
+  async check(next, previous, { read, clinic }) {
+    if (previous) return;
+    const item = (await read.get("kitItem", next.kitItemId)) ?? refuse("missing_reference", "kitItemId");
+    if (next.reason === "transfer_in" || next.id === openingId(item.id)) refuse("invalid_value", "reason");
+    if (next.reason === "transfer_out" && placeOf({ ...item, vehicle: next.vehicle }) === placeOf(item))
+      refuse("same_vehicle", "vehicle");
+    if (next.timesCounted !== undefined && next.timesCounted !== (item.timesCounted ?? 0))
+      refuse("counted_meanwhile", undefined, { drug: item.drug, left: item.qty });
+    if (next.reversesId || next.reason.startsWith("undo_")) await checkUndo(next, read);
+    if (isGiving(next)) {
+      const medicine = await readMedicine(read, item);
+      refuseAt("kitItemId", batchProblem(item, medicine, dayOf(next.at, clinic.timeZone)));
+      if (isAntibiotic(medicine) && !next.horseId) refuse("antibiotic_needs_horse", "horseId");
+    }
+    refuseAt("qty", shortage(item, -signedQty(next)));
+  },
+
+  async follow({ previous, next }, { read }) {
+    const item = next && (await read.get("kitItem", next.kitItemId));
+    if (previous || !next || !item) return [];
+    const qty = next.id === openingId(item.id) ? item.qty : sumQty([item.qty, signedQty(next)]);
+    const movedAt = next.at > (item.movedAt ?? "") ? next.at : item.movedAt;
+    const timesCounted = next.reason.startsWith("count_") ? (item.timesCounted ?? 0) + 1 : item.timesCounted;
+    return [
+      update("kitItem", item, { qty, movedAt, timesCounted }),
+      ...(await paperworkOf(read, next, item)),
+      ...(next.reason === "transfer_out" ? await arrival(next, item, read) : []),
+    ];
+  },
+};

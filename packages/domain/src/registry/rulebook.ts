@@ -1,0 +1,25 @@
+import { billingRules } from "../billing/rules";
+import { clinicRules } from "../clinic/rules";
+import { directoryRules } from "../directory/rules";
+import { documentsRules } from "../documents/rules";
+import { kitRules } from "../kit/rules";
+import type { RuleBook } from "../model/rules";
+import { recordsRules } from "../records/rules";
+import { reproductionRules } from "../reproduction/rules";
+import { scheduleRules } from "../schedule/rules";
+import { sharingRules } from "../sharing/rules";
+import { transferRules } from "../transfer/rules";
+
+/** Every subject's rules. Several subjects may have rules for one entity; they run in this order. */
+export const sharedRules: readonly RuleBook[] = [
+  clinicRules,
+  directoryRules,
+  recordsRules,
+  billingRules,
+  scheduleRules,
+  kitRules,
+  documentsRules,
+  reproductionRules,
+  sharingRules,
+  transferRules,
+];

@@ -1,0 +1,75 @@
+// An embryo takes its sire and its date from the flush that found it, and hands its sire on to its transfer.
+import { dequal } from "dequal";
+import { byId } from "../../common/lists";
+import { refuse } from "../../common/refusal";
+import type { Stored } from "../../model/entities";
+import { horseGroup } from "../../model/groups";
+import type { Reader, Rules, Transition } from "../../model/rules";
+import { remove, update, type Write } from "../../model/writes";
+import { EMBRYO_BANK } from "../groups";
+import { type Cycle, type ReproEvent, siringOf } from "../mares/cycles";
+
+export interface BankedEmbryo {
+  embryo: Stored<"embryo">;
+  donor: Stored<"horse"> | undefined;
+}
+
+export async function embryoBank(read: Reader): Promise<BankedEmbryo[]> {
+  const embryos = await read.list("embryo", EMBRYO_BANK);
+  return Promise.all(embryos.map(async (embryo) => ({ embryo, donor: await read.get("horse", embryo.horseId) })));
+}
+
+/** What each flush says about its embryos. */
+export const flushesOf = (cycles: readonly Cycle[]) =>
+  cycles.flatMap((cycle) => {
+    const { stallionId, stallionName } = siringOf(cycle) ?? {};
+    return cycle.end?.kind === "flush" ? [{ id: cycle.end.id, at: cycle.end.at, stallionId, stallionName }] : [];
+  });
+
+type Flushes = ReturnType<typeof flushesOf>;
+
+export async function embryoWrites(read: Reader, donorId: string, [before, after]: readonly [Flushes, Flushes]) {
+  const later = byId(after);
+  const writes: Write[] = [];
+  for (const flush of before.filter((each) => !dequal(each, later.get(each.id)))) {
+    const now = later.get(flush.id);
+    for (const embryo of await read.list("embryo", horseGroup(donorId))) {
+      if (embryo.flushId !== flush.id) continue;
+      if (!now) writes.push(embryo.transferId ? refuse("in_use") : remove("embryo", embryo));
+      // A sire that someone chose on the embryo itself stays.
+      else
+        writes.push(
+          update(
+            "embryo",
+            embryo,
+            embryo.stallionName === flush.stallionName ? { ...now, id: embryo.id } : { at: now.at },
+          ),
+        );
+    }
+  }
+  return writes;
+}
+
+export function embryoOf(read: Reader, transfer: ReproEvent | undefined) {
+  const { embryoId, donorId } = transfer?.embryoTransfer ?? {};
+  return embryoId && donorId ? read.get("embryo", embryoId, horseGroup(donorId)) : undefined;
+}
+
+/** A transfer takes its embryo out of the bank, and deleting it puts the embryo back. */
+export async function bankWrites(read: Reader, { id, previous, next }: Transition<"reproEvent">): Promise<Write[]> {
+  const [released, taken] = [await embryoOf(read, previous), await embryoOf(read, next)];
+  return [
+    ...(released && released.id !== taken?.id
+      ? [update("embryo", released, { transferId: null, recipientId: null })]
+      : []),
+    ...(taken ? [update("embryo", taken, { transferId: id, recipientId: next?.mareId })] : []),
+  ];
+}
+
+export const transferFollowsEmbryo: Rules<"embryo">["follow"] = async ({ previous, next }, { read }) => {
+  if (!next?.transferId || !next.recipientId) return [];
+  const { transferId, recipientId, stallionId, stallionName } = next;
+  if (stallionId === previous?.stallionId && stallionName === previous?.stallionName) return [];
+  const transfer = await read.get("reproEvent", transferId, horseGroup(recipientId));
+  return transfer ? [update("reproEvent", transfer, { stallionId, stallionName })] : [];
+};
