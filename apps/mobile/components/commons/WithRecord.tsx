@@ -1,21 +1,19 @@
-import type { EntityName, Stored } from "@equine/domain/model/entities";
+import type { Reader } from "@equine/domain/model/rules";
 import type { ReactNode } from "react";
 import { useRecords } from "@/hooks/useRecords";
 import { Missing } from "./Missing";
 
-interface WithRecordProps<E extends EntityName> {
-  entity: E;
+interface WithRecordProps<Found> {
   /** Absent for a form that creates the record. */
   id: string | undefined;
-  group?: string;
-  children(record: Stored<E> | undefined): ReactNode;
+  query(read: Reader, id: string): Promise<Found | undefined>;
+  /** What the query depends on besides the id, so that it runs again when that changes. */
+  keys?: readonly string[];
+  children(record: Found | undefined): ReactNode;
 }
 
 /** Holds a form back until the record that it edits has been read. */
-export const WithRecord = <E extends EntityName>({ entity, id, group, children }: WithRecordProps<E>) => {
-  const found = useRecords(
-    async (read) => ({ record: id ? await read.get(entity, id, group) : undefined }),
-    [entity, id, group],
-  );
+export const WithRecord = <Found,>({ id, query, keys = [], children }: WithRecordProps<Found>) => {
+  const found = useRecords(async (read) => ({ record: id ? await query(read, id) : undefined }), [id, ...keys]);
   return id && !found?.record ? <Missing loaded={found} /> : children(found?.record);
 };

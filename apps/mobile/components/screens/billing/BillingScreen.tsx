@@ -1,10 +1,9 @@
-import { OPEN_QUOTES } from "@equine/domain/billing/fields";
-import { type Bill, billsIn } from "@equine/domain/billing/invoices/bills";
+import { type Bill, billsOfMonth, unpaidBills } from "@equine/domain/billing/invoices/bills";
 import { type PayerBalance, unbilledWork } from "@equine/domain/billing/invoices/drafts";
-import { byId, sortBy } from "@equine/domain/common/lists";
+import { quotesOpenOrOfMonth } from "@equine/domain/billing/queries";
+import { byId } from "@equine/domain/common/lists";
 import { monthOf } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
-import { booksGroup, UNPAID } from "@equine/domain/model/groups";
 import type { Reader } from "@equine/domain/model/rules";
 import { useState } from "react";
 import { View } from "react-native";
@@ -52,11 +51,9 @@ const VIEWS = ["unbilled", "unpaid", "all", "quotes"] as const;
 type Listing = (typeof VIEWS)[number];
 
 async function rowsOf(read: Reader, view: Listing, month: string): Promise<(PayerBalance | Bill | Stored<"quote">)[]> {
-  if (view === "unpaid" || view === "all") return billsIn(read, view === "all" ? booksGroup(month) : UNPAID);
-  if (view === "quotes") {
-    const quotes = [...(await read.list("quote", OPEN_QUOTES)), ...(await read.list("quote", booksGroup(month)))];
-    return sortBy(byId(quotes).values(), ({ at }) => at, "desc");
-  }
+  if (view === "unpaid") return unpaidBills(read);
+  if (view === "all") return billsOfMonth(read, month);
+  if (view === "quotes") return quotesOpenOrOfMonth(read, month);
   return unbilledWork(read);
 }
 

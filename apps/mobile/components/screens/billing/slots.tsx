@@ -1,7 +1,6 @@
-import { OPEN_QUOTES } from "@equine/domain/billing/fields";
 import { creditOf } from "@equine/domain/billing/payments/credit";
 import { debtOf } from "@equine/domain/billing/payments/debtors";
-import { bookingOf } from "@equine/domain/billing/quotes/quotes";
+import { openQuotes, quotesToBook } from "@equine/domain/billing/queries";
 import { settingsOf } from "@equine/domain/billing/taxes";
 import { unsigned } from "@equine/domain/billing/totals";
 import { exceeds } from "@equine/domain/common/money";
@@ -31,17 +30,7 @@ const TEXTS = {
 export const BillingAttention = () => {
   const t = useTexts(TEXTS);
   const isBiller = useMayOpen()("QuoteForm");
-  const waiting = useRecords(async (read) => {
-    const approved = (await read.list("quote", OPEN_QUOTES)).filter(
-      (quote) => quote.status === "approved" && !quote.workedAt,
-    );
-    const found = await Promise.all(
-      approved.map(async (quote) =>
-        (await bookingOf(read, quote)) ? [] : [{ quote, name: (await read.get("client", quote.clientId))?.name }],
-      ),
-    );
-    return found.flat();
-  });
+  const waiting = useRecords(quotesToBook);
   return (
     isBiller && (
       <>
@@ -85,7 +74,7 @@ export const OwnerBilling = () => {
   const t = useTexts(TEXTS);
   const { clientId } = useClinic().viewer;
   const shown = useRecords(async (read) => ({
-    quotes: await read.list("quote", OPEN_QUOTES),
+    quotes: await openQuotes(read),
     takesDebits: Boolean((await settingsOf(read)).creditorId),
   }));
   if (!clientId || !shown) return null;

@@ -63,7 +63,7 @@ const ItemForm = ({ item }: { item?: Stored<"catalogItem"> }) => {
 };
 
 export const CatalogItemScreen = ({ itemId }: { itemId?: string }) => (
-  <WithRecord entity="catalogItem" id={itemId}>
+  <WithRecord id={itemId} query={(read, id) => read.get("catalogItem", id)}>
     {(item) => <ItemForm item={item} />}
   </WithRecord>
 );

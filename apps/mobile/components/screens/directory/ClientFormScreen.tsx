@@ -49,7 +49,7 @@ const ClientForm = ({ client }: { client?: Stored<"client"> }) => {
 };
 
 export const ClientFormScreen = ({ clientId }: { clientId?: string }) => (
-  <WithRecord entity="client" id={clientId}>
+  <WithRecord id={clientId} query={(read, id) => read.get("client", id)}>
     {(client) => <ClientForm client={client} />}
   </WithRecord>
 );

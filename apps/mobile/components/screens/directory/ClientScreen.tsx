@@ -1,7 +1,6 @@
-import { billsIn } from "@equine/domain/billing/invoices/bills";
+import { billsOfClient } from "@equine/domain/billing/invoices/bills";
 import { horsesOwnedBy } from "@equine/domain/directory/ownership";
 import { dotted } from "@equine/domain/language/formats";
-import { accountGroup } from "@equine/domain/model/groups";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { Heading } from "@/components/commons/Heading";
@@ -43,7 +42,7 @@ export const ClientScreen = ({ clientId }: { clientId: string }) => {
     async (read) => ({
       client: await read.get("client", clientId),
       horses: await horsesOwnedBy(read, clientId, today),
-      bills: await billsIn(read, accountGroup(clientId)),
+      bills: await billsOfClient(read, clientId),
     }),
     [clientId, today],
   );

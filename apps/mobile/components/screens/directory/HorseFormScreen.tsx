@@ -115,7 +115,7 @@ const HorseForm = ({ horse, clientId, chipNo }: Prefilled & { horse?: Stored<"ho
 };
 
 export const HorseFormScreen = ({ horseId, ...prefilled }: Prefilled & { horseId?: string }) => (
-  <WithRecord entity="horse" id={horseId}>
+  <WithRecord id={horseId} query={(read, id) => read.get("horse", id)}>
     {(horse) => <HorseForm horse={horse} {...prefilled} />}
   </WithRecord>
 );

@@ -30,7 +30,7 @@ const YardForm = ({ yard }: { yard?: Stored<"yard"> }) => {
 };
 
 export const YardFormScreen = ({ yardId }: { yardId?: string }) => (
-  <WithRecord entity="yard" id={yardId}>
+  <WithRecord id={yardId} query={(read, id) => read.get("yard", id)}>
     {(yard) => <YardForm yard={yard} />}
   </WithRecord>
 );

@@ -1,6 +1,6 @@
 import { refuse } from "@equine/domain/common/refusal";
+import { findDocument, findDocumentFile } from "@equine/domain/documents/queries";
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { create, remove, update } from "@equine/domain/model/writes";
 import { attachFile } from "@equine/sync/files";
 import { useState } from "react";
@@ -53,7 +53,7 @@ const FileForm = ({ horseId, documentId, file }: Target & { file: Stored<"docume
       ({ name, shared }) =>
       async (read) => {
         // A paper's attachment follows the paper's client, who may have sold the horse since.
-        const paper = await read.get("document", documentId ?? file?.documentId ?? "", horseGroup(horseId));
+        const paper = await findDocument(read, horseId, documentId ?? file?.documentId ?? "");
         const clientId = shared ? (file?.clientId ?? paper?.clientId ?? horse?.clientId) : null;
         if (file) return [update("documentFile", file, { name, clientId })];
         const fileUri = chosen?.uri ?? refuse("required", "fileUri");
@@ -93,7 +93,7 @@ const FileForm = ({ horseId, documentId, file }: Target & { file: Stored<"docume
 };
 
 export const DocumentFileScreen = ({ fileId, ...target }: Target & { fileId?: string }) => (
-  <WithRecord entity="documentFile" id={fileId} group={horseGroup(target.horseId)}>
+  <WithRecord id={fileId} query={(read, id) => findDocumentFile(read, target.horseId, id)} keys={[target.horseId]}>
     {(file) => <FileForm {...target} file={file} />}
   </WithRecord>
 );

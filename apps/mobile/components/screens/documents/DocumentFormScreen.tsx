@@ -1,6 +1,6 @@
 import { prefill, typedIn } from "@equine/domain/documents/prefill";
+import { findDocument } from "@equine/domain/documents/queries";
 import { templatesOf } from "@equine/domain/documents/templates";
-import { horseGroup } from "@equine/domain/model/groups";
 import { Screen } from "@/components/commons/layout/Screen";
 import { Missing } from "@/components/commons/Missing";
 import { useClinic } from "@/context/clinic";
@@ -23,7 +23,7 @@ export const DocumentFormScreen = (params: DocumentFormParams) => {
   const found = useRecords(
     async (read) => {
       const [horse, templates] = [await read.get("horse", horseId), await templatesOf(read)];
-      const earlier = await read.get("document", documentId ?? replacesId ?? "", horseGroup(horseId));
+      const earlier = await findDocument(read, horseId, documentId ?? replacesId ?? "");
       const template = templates.find((each) => each.key === (key ?? earlier?.templateKey));
       const language = earlier?.language ?? (await read.get("client", horse?.clientId ?? ""))?.language ?? "es";
       const occasion = { clinic, userId: viewer.userId, today, language, refId };

@@ -1,5 +1,5 @@
+import { findDocument } from "@equine/domain/documents/queries";
 import { isFinalised, wordingHashOf } from "@equine/domain/documents/signing";
-import { horseGroup } from "@equine/domain/model/groups";
 import { Missing } from "@/components/commons/Missing";
 import { useRecords } from "@/hooks/useRecords";
 import { SignedDocument } from "./SignedDocument";
@@ -8,7 +8,7 @@ import { UnsignedDocument } from "./UnsignedDocument";
 export const DocumentScreen = ({ horseId, documentId }: { horseId: string; documentId: string }) => {
   const found = useRecords(
     async (read) => {
-      const document = await read.get("document", documentId, horseGroup(horseId));
+      const document = await findDocument(read, horseId, documentId);
       const owner = await read.get("client", document?.clientId ?? "");
       return { document, owner, horseName: (await read.get("horse", horseId))?.name };
     },

@@ -1,5 +1,5 @@
 import { monthOf } from "@equine/domain/common/time";
-import { papersGroup, UNSIGNED } from "@equine/domain/documents/groups";
+import { signedDocumentsOfMonth, unsignedDocuments } from "@equine/domain/documents/queries";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { Choice } from "@/components/commons/controls/Choice";
@@ -14,7 +14,6 @@ import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { DocumentRow } from "./DocumentRow";
-import { withHorseNames } from "./withHorseNames";
 
 const TEXTS = {
   title: ["Documentos", "Documents"],
@@ -37,9 +36,9 @@ export const DocumentsScreen = () => {
   const [status, setStatus] = useState<"all" | (typeof STATUSES)[number]>("all");
   const [choosing, setChoosing] = useState(false);
   const horses = useRecordOptions("horse");
-  // What is still unsigned shows whatever its month.
+  // Unsigned documents still need action, so they are listed in every month.
   const rows = useRecords(
-    async (read) => [...(await withHorseNames(read, UNSIGNED)), ...(await withHorseNames(read, papersGroup(month)))],
+    async (read) => [...(await unsignedDocuments(read)), ...(await signedDocumentsOfMonth(read, month))],
     [month],
   );
   const options = [

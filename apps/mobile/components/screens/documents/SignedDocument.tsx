@@ -1,8 +1,8 @@
 import { settingsOf } from "@equine/domain/billing/taxes";
 import { documentPaper, signatureBoxes, titleOfDocument } from "@equine/domain/documents/documentPaper";
+import { linkedToDocument } from "@equine/domain/documents/queries";
 import type { ClinicDocument } from "@equine/domain/documents/signing";
 import { dotted } from "@equine/domain/language/formats";
-import { horseGroup } from "@equine/domain/model/groups";
 import { fileNameOf } from "@equine/domain/paper/paper";
 import { signatureSvg } from "@equine/domain/paper/signature";
 import { useState } from "react";
@@ -45,22 +45,17 @@ export const SignedDocument = ({ document, horseName }: { document: ClinicDocume
   const address = useVerifyAddress();
   const [revoking, setRevoking] = useState(false);
   const around = useRecords(
-    async (read) => {
-      const siblings = await read.list("document", horseGroup(horseId));
-      return {
-        logo: (await settingsOf(read)).logo,
-        pending: read.isPending("document", id),
-        replacement: siblings.find(({ replacesId }) => replacesId === id),
-        replaced: siblings.find((other) => other.id === document.replacesId),
-        files: (await read.list("documentFile", horseGroup(horseId))).filter(({ documentId }) => documentId === id),
-      };
-    },
+    async (read) => ({
+      logo: (await settingsOf(read)).logo,
+      pending: read.isPending("document", id),
+      ...(await linkedToDocument(read, document)),
+    }),
     [id],
   );
   if (!address || !around) return <Screen />;
   const { logo, pending, files } = around;
   const paper = documentPaper(document, { clinic, address, logo, pending });
-  // Until the server has the signature, its PDF would be the unsigned one.
+  // Until the signature has synced, the server's PDF is still the unsigned one, so the device draws its own.
   const share = () =>
     sharePaper(paper, transport, store.isPending("document", id) ? undefined : `/documents/${id}/pdf`);
   const differsFromOriginal = status === "revoked" || !pdfVerifyUrl?.startsWith(`${address.url}/`);

@@ -1,11 +1,10 @@
-import { UNSIGNED } from "@equine/domain/documents/groups";
+import { countUnsignedDocuments, unsignedDocuments } from "@equine/domain/documents/queries";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
 import { DocumentRow } from "./DocumentRow";
-import { withHorseNames } from "./withHorseNames";
 
 const TEXTS = {
   toSign: ["Documentos por firmar", "Documents to sign"],
@@ -16,7 +15,7 @@ const TEXTS = {
 /** An owner's "to sign" list. Drafts never reach their device. */
 export const ToSignRows = () => {
   const t = useTexts(TEXTS);
-  const rows = useRecords((read) => withHorseNames(read, UNSIGNED));
+  const rows = useRecords(unsignedDocuments);
   if (!rows?.length) return null;
   return (
     <>
@@ -32,7 +31,7 @@ export const UnsignedCount = () => {
   const t = useTexts(TEXTS);
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
-  const count = useRecords(async (read) => (await read.list("document", UNSIGNED)).length);
+  const count = useRecords(countUnsignedDocuments);
   if (!count || !mayOpen("Documents")) return null;
   return (
     <ListRow icon="file-sign" iconTint="powder" title={t("unsigned", { count })} onPress={() => open("Documents")} />

@@ -3,6 +3,7 @@ import { addMinutes, monthOf, wallClock } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
 import { horseIdsAt, saveStop } from "@equine/domain/schedule/booking";
 import { itemFor } from "@equine/domain/schedule/protocols/autoBooking";
+import { findProtocol } from "@equine/domain/schedule/queries";
 import { findStop, membersOf, type Stop } from "@equine/domain/schedule/stops";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";
@@ -91,7 +92,7 @@ export type AppointmentParams = Partial<
 export const AppointmentFormScreen = ({ horseId, yardId, protocolId, day, visitId, month = "" }: AppointmentParams) => {
   const found = useRecords(
     async (read) => {
-      const protocol = await read.get("protocol", protocolId ?? "");
+      const protocol = await findProtocol(read, protocolId ?? "");
       return {
         stop: visitId ? await findStop(read, visitId, monthOf(month)) : undefined,
         horseIds: horseId ? [horseId] : await horseIdsAt(read, yardId),

@@ -1,11 +1,10 @@
-import { sortBy } from "@equine/domain/common/lists";
 import { matcher } from "@equine/domain/common/search";
-import { addMonths, monthOf, wallClock } from "@equine/domain/common/time";
+import { monthOf, wallClock } from "@equine/domain/common/time";
 import { compareFields } from "@equine/domain/describing/description";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { auditGroup } from "@equine/domain/model/groups";
 import { ENTITY_NAMES, isEntityName } from "@equine/domain/registry/entities";
+import { auditEntriesCovering } from "@equine/domain/team/queries";
 import { useState } from "react";
 import { MonthStepper } from "@/components/commons/dates/MonthStepper";
 import { EmptyState } from "@/components/commons/EmptyState";
@@ -62,11 +61,7 @@ export const AuditScreen = () => {
 
   const rows = useRecords(
     async (read) => {
-      // Entries are filed by UTC month, so the clinic's first hour of a month is under the one before.
-      const filed = await Promise.all(
-        [addMonths(first, -1), first].map((day) => read.list("auditLog", auditGroup(day))),
-      );
-      return sortBy(filed.flat(), ({ at }) => at, "desc").flatMap((entry) => {
+      return (await auditEntriesCovering(read, first)).flatMap((entry) => {
         const { day, time } = wallClock(entry.at, timeZone);
         const title = dotted(
           isEntityName(entry.entity) && words.entity(entry.entity),

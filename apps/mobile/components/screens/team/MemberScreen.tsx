@@ -39,7 +39,7 @@ const MemberForm = ({ member }: { member: Stored<"membership"> }) => {
 };
 
 export const MemberScreen = ({ membershipId }: { membershipId: string }) => (
-  <WithRecord entity="membership" id={membershipId}>
+  <WithRecord id={membershipId} query={(read, id) => read.get("membership", id)}>
     {(member) => member && <MemberForm member={member} />}
   </WithRecord>
 );

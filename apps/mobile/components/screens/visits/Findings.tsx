@@ -1,7 +1,7 @@
 import { sortBy } from "@equine/domain/common/lists";
 import { say } from "@equine/domain/language/phrases";
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
+import { findingsOfVisit } from "@equine/domain/visits/queries";
 import { ActionGrid } from "@/components/commons/controls/ActionGrid";
 import { TimelineRow } from "@/components/screens/history/TimelineRow";
 import { VitalSignsRow } from "@/components/screens/records/examinations/VitalSignsRow";
@@ -40,24 +40,16 @@ const SERIOUS: Tool[] = [
   },
 ];
 
-/** What was found and signed during a one-horse visit. Any visit may turn serious, so a reading also brings those tools. */
+/**
+ * What was found and signed during a one-horse visit. Any visit may turn serious, so the emergency tools also appear
+ * once vital signs have been taken.
+ */
 export const Findings = ({ stop, horse: { id: horseId } }: { stop: StopSummary; horse: Stored<"horse"> }) => {
   const language = useLanguage();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
   const { visitId, visit } = stop;
-  const found = useRecords(
-    async (read) => {
-      const group = horseGroup(horseId);
-      const isDuring = ({ at }: { at: string }) => visit && visit.startedAt <= at && at <= (visit.finishedAt ?? at);
-      return {
-        readings: (await read.list("vitalSigns", group)).filter((signs) => signs.visitId === visitId),
-        notes: (await read.list("timelineEntry", group)).filter(isDuring),
-        documents: (await read.list("document", group)).filter(isDuring),
-      };
-    },
-    [horseId, visitId, visit?.finishedAt],
-  );
+  const found = useRecords((read) => findingsOfVisit(read, horseId, stop), [horseId, visitId, visit?.finishedAt]);
   if (!found) return null;
   const { readings, notes, documents } = found;
   const tools = [...ROUTINE, ...(visit?.isEmergency || readings.length > 0 ? SERIOUS : [])]

@@ -1,8 +1,8 @@
 import { derivedId } from "@equine/domain/common/ids";
 import { refuse } from "@equine/domain/common/refusal";
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { createOrUpdate, isBlank } from "@equine/domain/model/writes";
+import { findEntry } from "@equine/domain/records/queries";
 import { referralSheet } from "@equine/domain/visits/visitPapers";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
@@ -35,14 +35,14 @@ const ReferralForm = ({ horse, visitId }: { horse: Stored<"horse">; visitId: str
   const form = useRecordForm({
     draft: `referral/${visitId}/${horse.id}`,
     initial: { hospital: "", findings: "" },
-    // The history keeps it as a note. Sharing the same words again adds no second one.
+    // The referral is kept in the history as a note. Its id comes from its text, so sharing it twice makes one note.
     act:
       ({ hospital, findings }) =>
       async (read) => {
         if (isBlank(findings)) refuse("required", "findings");
         const text = `${[t("title"), hospital.trim()].filter(Boolean).join(": ")}\n${findings}`;
         const id = derivedId("referral", visitId, horse.id, text);
-        const note = await read.get("timelineEntry", id, horseGroup(horse.id));
+        const note = await findEntry(read, "timelineEntry", horse.id, id);
         return [createOrUpdate("timelineEntry", note, { id, horseId: horse.id, visitId, text })];
       },
     onSaved: (values) =>
@@ -60,7 +60,7 @@ const ReferralForm = ({ horse, visitId }: { horse: Stored<"horse">; visitId: str
 };
 
 export const ReferralScreen = ({ horseId, visitId }: { horseId: string; visitId: string }) => (
-  <WithRecord entity="horse" id={horseId}>
+  <WithRecord id={horseId} query={(read, id) => read.get("horse", id)}>
     {(horse) => horse && <ReferralForm horse={horse} visitId={visitId} />}
   </WithRecord>
 );

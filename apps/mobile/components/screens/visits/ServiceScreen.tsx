@@ -1,8 +1,8 @@
 import { amendService, previewOfService } from "@equine/domain/billing/charges/serviceEntry";
+import { findServiceLine } from "@equine/domain/billing/queries";
 import { mayReadField, mayWriteEntity } from "@equine/domain/engine/access";
 import type { MedicineUse } from "@equine/domain/kit/giving/giving";
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { create, remove } from "@equine/domain/model/writes";
 import { attachmentWrites, partsOf } from "@equine/domain/records/entries";
 import { stopOfHorse, visitOf } from "@equine/domain/schedule/stops";
@@ -58,7 +58,7 @@ const ServiceForm = ({ horse, item, line, usual, attachments, visitId, visit }: 
   const clinic = useClinic();
   const { store, viewer } = clinic;
   const { back } = useNavigate();
-  // Only what the form began with can be taken out by it.
+  // Saving may remove only the files that the form opened with, so one that a colleague adds meanwhile stays.
   const [shown] = useState(attachments);
   const form = useRecordForm({
     draft: `service/${line?.id ?? `${horse.id}/${item?.id}`}`,
@@ -131,7 +131,7 @@ export const ServiceScreen = ({
   const today = useToday();
   const found = useRecords(
     async (read) => {
-      const line = await read.get("serviceLine", lineId ?? "", horseGroup(horseId));
+      const line = await findServiceLine(read, horseId, lineId ?? "");
       const stop = visitId ? await stopOfHorse(read, visitId, horseId) : undefined;
       return {
         line,

@@ -1,3 +1,4 @@
+import { findBatch } from "@equine/domain/kit/queries";
 import type { Stored } from "@equine/domain/model/entities";
 import type { WorkEntry } from "@equine/domain/visits/visitWork";
 import { useState } from "react";
@@ -44,7 +45,7 @@ export const WorkCard = ({ form, item, horses, ticking }: WorkCardProps) => {
   const isOpen = unfolded || Boolean(form.problemAt("qty") ?? form.problemAt("medicines") ?? form.problemAt("note"));
   const ids = medicines.map(({ kitItemId }) => kitItemId);
   const batches = useRecords(async (read) => {
-    const found = await Promise.all(ids.map((id) => read.get("kitItem", id)));
+    const found = await Promise.all(ids.map((id) => findBatch(read, id)));
     return found.filter((batch) => batch !== undefined);
   }, ids);
   const needsWarning =

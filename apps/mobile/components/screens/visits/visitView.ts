@@ -1,7 +1,7 @@
 import { byId, sortBy } from "@equine/domain/common/lists";
-import { horseGroup } from "@equine/domain/model/groups";
 import type { Reader } from "@equine/domain/model/rules";
 import { findStop } from "@equine/domain/schedule/stops";
+import { treatmentsOfVisit } from "@equine/domain/visits/queries";
 import { linesOfStop } from "@equine/domain/visits/visits";
 import { summarise } from "@/components/screens/schedule/today/stopSummary";
 import type { Words } from "@/hooks/useWords";
@@ -10,11 +10,10 @@ export async function readVisit(read: Reader, visitId: string, month: string, wo
   const found = await findStop(read, visitId, month);
   if (!found) return undefined;
   const stop = await summarise(read, found, words);
-  const treatments = await Promise.all(stop.horses.map(({ id }) => read.list("treatment", horseGroup(id))));
   return {
     stop,
     lines: sortBy(await linesOfStop(read, stop), ({ at, name }) => at + name),
-    treatments: treatments.flat().filter((treatment) => treatment.visitId === visitId),
+    treatments: await treatmentsOfVisit(read, visitId, stop.horses),
     items: byId(await read.list("catalogItem")),
     clients: byId(await read.list("client")),
   };

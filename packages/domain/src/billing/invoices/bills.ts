@@ -4,7 +4,7 @@ import type { Money } from "../../common/money";
 import { refuse } from "../../common/refusal";
 import { dayOf, type Instant } from "../../common/time";
 import type { Stored } from "../../model/entities";
-import { accountGroup } from "../../model/groups";
+import { accountGroup, booksGroup, UNPAID } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import { findBill, owedOn, paymentsOf, stillPayable } from "../payments/payments";
 import type { Terms } from "../taxes";
@@ -35,12 +35,16 @@ export function billOf(record: Stored<"invoice"> | Stored<"invoiceDraft">): Bill
 }
 
 /** Newest first. */
-export async function billsIn(read: Reader, group: string): Promise<Bill[]> {
+async function billsIn(read: Reader, group: string): Promise<Bill[]> {
   const [drafts, invoices] = await Promise.all([read.list("invoiceDraft", group), read.list("invoice", group)]);
   // For a moment a device can hold both, and the invoice stands.
   const bills = new Map([...drafts, ...invoices].map((record) => [record.id, billOf(record)]));
   return sortBy(bills.values(), ({ at, invoice }) => at + (invoice?.number ?? ""), "desc");
 }
+
+export const billsOfClient = (read: Reader, clientId: string) => billsIn(read, accountGroup(clientId));
+export const billsOfMonth = (read: Reader, month: string) => billsIn(read, booksGroup(month));
+export const unpaidBills = (read: Reader) => billsIn(read, UNPAID);
 
 /** A charge may have gone since, in which case the server will refuse the draft. */
 async function draftedLines(read: Reader, draft: Stored<"invoiceDraft">) {

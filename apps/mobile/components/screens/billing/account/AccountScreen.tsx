@@ -4,13 +4,12 @@ import { reminderText } from "@equine/domain/billing/papers/clientPapers";
 import { creditOf } from "@equine/domain/billing/payments/credit";
 import { debtOf } from "@equine/domain/billing/payments/debtors";
 import { spendCredit } from "@equine/domain/billing/payments/lumpSums";
+import { creditsOfClient, quotesOfClient } from "@equine/domain/billing/queries";
 import { taxProfileId } from "@equine/domain/billing/taxes";
 import { negated } from "@equine/domain/billing/totals";
-import { sortBy } from "@equine/domain/common/lists";
 import { exceeds, sumMoney } from "@equine/domain/common/money";
 import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
-import { accountGroup } from "@equine/domain/model/groups";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
@@ -61,8 +60,8 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
       credit: await creditOf(read, clientId),
       advances: await openAdvances(read, clientId),
       profile: await read.get("taxProfile", taxProfileId(clientId)),
-      credits: sortBy(await read.list("credit", accountGroup(clientId)), ({ at }) => at, "desc"),
-      quotes: sortBy(await read.list("quote", accountGroup(clientId)), ({ at }) => at, "desc"),
+      credits: await creditsOfClient(read, clientId),
+      quotes: await quotesOfClient(read, clientId),
     }),
     [clientId],
   );

@@ -1,4 +1,5 @@
 import { CHAIN_FAULTS, type ChainReport } from "@equine/domain/billing/invoices/verification";
+import { taxSendingState } from "@equine/domain/billing/queries";
 import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import { useState } from "react";
@@ -16,7 +17,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { SendingSetup } from "./SendingSetup";
-import { sendingState, TAX_COUNTS } from "./TaxAlert";
+import { TAX_COUNTS } from "./TaxAlert";
 
 const TEXTS = {
   ...TAX_COUNTS,
@@ -80,7 +81,7 @@ export const TaxAgencyScreen = () => {
   const words = useWords();
   const { clinic, viewer, caller, syncNow } = useClinic();
   const { open } = useNavigate();
-  const state = useRecords(sendingState);
+  const state = useRecords(taxSendingState);
   const { ledger, queued = [], faulty = [] } = state ?? {};
   const { sendingSince, sendFault } = ledger ?? {};
 

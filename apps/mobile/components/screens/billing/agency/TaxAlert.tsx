@@ -1,7 +1,5 @@
-import { TAX_FAULTS, TAX_QUEUE } from "@equine/domain/billing/agency/entities";
-import { ledgerOf } from "@equine/domain/billing/agency/records";
+import { taxSendingState } from "@equine/domain/billing/queries";
 import { dotted } from "@equine/domain/language/formats";
-import type { Reader } from "@equine/domain/model/rules";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
@@ -14,18 +12,12 @@ export const TAX_COUNTS = {
   faulty_other: ["{{count}} registros por corregir", "{{count}} records to put right"],
 } as const;
 
-export const sendingState = async (read: Reader) => ({
-  ledger: await ledgerOf(read),
-  queued: await read.list("taxRecord", TAX_QUEUE),
-  faulty: await read.list("taxRecord", TAX_FAULTS),
-});
-
 /** The rules require the number of unsent records to be in sight for as long as sending fails. */
 export const TaxAlert = () => {
   const t = useTexts(TAX_COUNTS);
   const words = useWords();
   const { open } = useNavigate();
-  const { ledger, queued = [], faulty = [] } = useRecords(sendingState) ?? {};
+  const { ledger, queued = [], faulty = [] } = useRecords(taxSendingState) ?? {};
   const detail = dotted(
     ledger?.sendFault && t("unsent", { count: queued.length }),
     faulty.length > 0 && t("faulty", { count: faulty.length }),

@@ -1,7 +1,7 @@
 import { recordsOf } from "@equine/domain/billing/agency/records";
+import { findInvoice } from "@equine/domain/billing/queries";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { accountGroup } from "@equine/domain/model/groups";
 import { billingCalls } from "@/api/billingCalls";
 import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { SubmitButton } from "@/components/commons/forms/SubmitButton";
@@ -100,7 +100,7 @@ const Records = ({ invoice }: { invoice: Invoice }) => {
 };
 
 export const TaxRecordScreen = ({ clientId, invoiceId }: { clientId: string; invoiceId: string }) => (
-  <WithRecord entity="invoice" id={invoiceId} group={accountGroup(clientId)}>
+  <WithRecord id={invoiceId} query={(read, id) => findInvoice(read, clientId, id)} keys={[clientId]}>
     {(invoice) => invoice && <Records invoice={invoice} />}
   </WithRecord>
 );

@@ -1,8 +1,8 @@
 import { differenceOf, reducibleOf, standingLines, typedChanges } from "@equine/domain/billing/invoices/differences";
 import type { InvoiceLine } from "@equine/domain/billing/invoices/lines";
+import { findInvoice } from "@equine/domain/billing/queries";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { accountGroup } from "@equine/domain/model/groups";
 import { create } from "@equine/domain/model/writes";
 import { Input } from "@/components/commons/controls/Input";
 import { Fact } from "@/components/commons/Fact";
@@ -105,7 +105,7 @@ const CorrectionForm = ({ invoice }: { invoice: Stored<"invoice"> }) => {
 };
 
 export const CorrectionScreen = ({ clientId, invoiceId }: { clientId: string; invoiceId: string }) => (
-  <WithRecord entity="invoice" id={invoiceId} group={accountGroup(clientId)}>
+  <WithRecord id={invoiceId} query={(read, id) => findInvoice(read, clientId, id)} keys={[clientId]}>
     {(invoice) => invoice && <CorrectionForm invoice={invoice} />}
   </WithRecord>
 );

@@ -2,10 +2,10 @@ import { recordsOf } from "@equine/domain/billing/agency/records";
 import { billOf } from "@equine/domain/billing/invoices/bills";
 import { waitingCorrections } from "@equine/domain/billing/invoices/corrections";
 import { correctivesOf } from "@equine/domain/billing/invoices/differences";
+import { findInvoice } from "@equine/domain/billing/queries";
 import { mandateInForce } from "@equine/domain/billing/sepa/mandates";
 import type { Money } from "@equine/domain/common/money";
 import type { Stored } from "@equine/domain/model/entities";
-import { accountGroup } from "@equine/domain/model/groups";
 import { billingCalls } from "@/api/billingCalls";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/lists/ListRow";
@@ -41,7 +41,7 @@ export const RelatedInvoices = ({ invoice }: { invoice: Invoice }) => {
   const { id, clientId, corrects } = invoice;
   const related = useRecords(
     async (read) => {
-      const original = corrects && (await read.get("invoice", corrects.id, accountGroup(clientId)));
+      const original = corrects && (await findInvoice(read, clientId, corrects.id));
       const waiting = await waitingCorrections(read, clientId, id);
       return { invoices: original ? [original] : await correctivesOf(read, invoice), isWaiting: waiting.length > 0 };
     },

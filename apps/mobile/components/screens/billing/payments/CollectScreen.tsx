@@ -1,7 +1,6 @@
-import { billsIn } from "@equine/domain/billing/invoices/bills";
+import { unpaidBills } from "@equine/domain/billing/invoices/bills";
 import { byId } from "@equine/domain/common/lists";
 import { matcher } from "@equine/domain/common/search";
-import { UNPAID } from "@equine/domain/model/groups";
 import { useState } from "react";
 import { SearchBox } from "@/components/commons/controls/SearchBox";
 import { EmptyState } from "@/components/commons/EmptyState";
@@ -26,7 +25,7 @@ export const CollectScreen = () => {
   const [query, setQuery] = useState("");
   const rows = useRecords(async (read) => {
     const clients = byId(await read.list("client"));
-    return (await billsIn(read, UNPAID)).map((bill) => ({ bill, clientName: clients.get(bill.clientId)?.name }));
+    return (await unpaidBills(read)).map((bill) => ({ bill, clientName: clients.get(bill.clientId)?.name }));
   });
   const matches = matcher(query);
   return (

@@ -1,3 +1,4 @@
+import { findQuote } from "@equine/domain/billing/queries";
 import { type QuotedLine, quotedLines } from "@equine/domain/billing/quotes/quotes";
 import { amountsOf, termsFor } from "@equine/domain/billing/taxes";
 import { priceAt } from "@equine/domain/clinic/catalog";
@@ -5,7 +6,6 @@ import { newId } from "@equine/domain/common/ids";
 import { byId } from "@equine/domain/common/lists";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { accountGroup } from "@equine/domain/model/groups";
 import { createOrUpdate } from "@equine/domain/model/writes";
 import { useState } from "react";
 import { Fact } from "@/components/commons/Fact";
@@ -138,7 +138,7 @@ export const QuoteFormScreen = (params: Params) => {
     async (read) => ({
       horses: byId(await read.list("horse")),
       items: byId(await read.list("catalogItem")),
-      source: clientId && quoteId ? await read.get("quote", quoteId, accountGroup(clientId)) : undefined,
+      source: clientId && quoteId ? await findQuote(read, clientId, quoteId) : undefined,
     }),
     [clientId, quoteId],
   );

@@ -1,11 +1,11 @@
 import { shownQuoteLines } from "@equine/domain/billing/papers/clientPapers";
+import { findQuote } from "@equine/domain/billing/queries";
 import { bookingOf, convertQuote, quoteReference } from "@equine/domain/billing/quotes/quotes";
 import { newId } from "@equine/domain/common/ids";
 import { wallClock } from "@equine/domain/common/time";
 import { mayWriteEntity } from "@equine/domain/engine/access";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { accountGroup } from "@equine/domain/model/groups";
 import { remove, update } from "@equine/domain/model/writes";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
@@ -152,7 +152,7 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
 };
 
 export const QuoteScreen = ({ clientId, quoteId }: { clientId: string; quoteId: string }) => (
-  <WithRecord entity="quote" id={quoteId} group={accountGroup(clientId)}>
+  <WithRecord id={quoteId} query={(read, id) => findQuote(read, clientId, id)} keys={[clientId]}>
     {(quote) => quote && <QuoteDetail quote={quote} />}
   </WithRecord>
 );

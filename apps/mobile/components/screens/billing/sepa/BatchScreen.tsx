@@ -1,8 +1,8 @@
 import { markCollected, markFailed } from "@equine/domain/billing/payments/payments";
+import { findSepaBatch } from "@equine/domain/billing/queries";
 import { type Batch, BATCH_WITHDRAWN, paymentsOfBatch } from "@equine/domain/billing/sepa/batches";
 import { applyReturns, batchFileName, debitFile } from "@equine/domain/billing/sepa/files";
 import { dotted } from "@equine/domain/language/formats";
-import { booksGroup } from "@equine/domain/model/groups";
 import { Button } from "@/components/commons/controls/Button";
 import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { Screen } from "@/components/commons/layout/Screen";
@@ -98,6 +98,6 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
 
 export const BatchScreen = ({ month, batchId }: { month: string; batchId: string }) => {
   // A new batch is made on the server, so for a moment it is on its way here and not missing.
-  const batch = useRecords((read) => read.get("sepaBatch", batchId, booksGroup(month)), [month, batchId]);
+  const batch = useRecords((read) => findSepaBatch(read, month, batchId), [month, batchId]);
   return batch ? <BatchDetail batch={batch} /> : <Missing loaded={batch} />;
 };

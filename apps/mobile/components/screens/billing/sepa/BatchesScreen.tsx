@@ -1,8 +1,7 @@
-import { BATCH_WITHDRAWN, paymentsOfBatch } from "@equine/domain/billing/sepa/batches";
-import { sortBy } from "@equine/domain/common/lists";
-import { addMonths, monthOf, monthsSpanning } from "@equine/domain/common/time";
+import { sepaBatchesBetween } from "@equine/domain/billing/queries";
+import { BATCH_WITHDRAWN } from "@equine/domain/billing/sepa/batches";
+import { addMonths, monthOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
-import { booksGroup } from "@equine/domain/model/groups";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
@@ -39,20 +38,7 @@ export const BatchesScreen = () => {
   const { open } = useNavigate();
   const today = useToday();
   const [since, setSince] = useState(addMonths(today, -MONTHS_SHOWN));
-  const batches = useRecords(
-    async (read) => {
-      const months = await Promise.all(
-        monthsSpanning(since, today).map((month) => read.list("sepaBatch", booksGroup(month))),
-      );
-      return Promise.all(
-        sortBy(months.flat(), ({ at }) => at, "desc").map(async (batch) => ({
-          batch,
-          payments: await paymentsOfBatch(read, batch),
-        })),
-      );
-    },
-    [since, today],
-  );
+  const batches = useRecords((read) => sepaBatchesBetween(read, since, today), [since, today]);
   return (
     <Screen
       title={t("title")}

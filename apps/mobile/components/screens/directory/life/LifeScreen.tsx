@@ -1,8 +1,8 @@
 import { byId, sortBy } from "@equine/domain/common/lists";
 import { SINCE_ALWAYS } from "@equine/domain/directory/life";
 import { payersOn } from "@equine/domain/directory/ownership";
+import { lifeEventsOfHorse } from "@equine/domain/directory/queries";
 import { dotted } from "@equine/domain/language/formats";
-import { horseGroup } from "@equine/domain/model/groups";
 import { CLINICAL_READERS, holds } from "@equine/domain/model/roles";
 import { update } from "@equine/domain/model/writes";
 import { Card } from "@/components/commons/Card";
@@ -51,7 +51,7 @@ export const LifeScreen = ({ horseId }: { horseId: string }) => {
       clients: byId(await read.list("client")),
       yards: byId(await read.list("yard")),
       shares: (await read.list("ownershipShare")).filter((share) => share.horseId === horseId),
-      events: sortBy(await read.list("lifeEvent", horseGroup(horseId)), ({ date, at }) => date + at, "desc"),
+      events: await lifeEventsOfHorse(read, horseId),
     }),
     [horseId],
   );

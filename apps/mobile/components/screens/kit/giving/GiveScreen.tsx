@@ -1,6 +1,7 @@
 import { refuse } from "@equine/domain/common/refusal";
 import { giveMedicines, type MedicineUse } from "@equine/domain/kit/giving/giving";
 import { readMedicine } from "@equine/domain/kit/products/medicine";
+import { findBatch } from "@equine/domain/kit/queries";
 import type { Stored } from "@equine/domain/model/entities";
 import { momentOn } from "@equine/domain/records/entries";
 import { openVisitOf } from "@equine/domain/schedule/stops";
@@ -67,7 +68,7 @@ export const GiveScreen = ({
   const { userId } = useClinic().viewer;
   const found = useRecords(
     async (read) => {
-      const item = await read.get("kitItem", kitItemId ?? "");
+      const item = await findBatch(read, kitItemId ?? "");
       const medicines = item ? [newUse(item.id, await readMedicine(read, item), await prescriptionSeries(userId))] : [];
       return { horse: await read.get("horse", horseId), medicines };
     },

@@ -2,6 +2,7 @@ import { mayWriteEntity } from "@equine/domain/engine/access";
 import type { MedicineUse } from "@equine/domain/kit/giving/giving";
 import { labelOf } from "@equine/domain/kit/products/label";
 import { type Medicine, readMedicine } from "@equine/domain/kit/products/medicine";
+import { findBatch } from "@equine/domain/kit/queries";
 import { shelvesOf } from "@equine/domain/kit/stock/stock";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
@@ -70,7 +71,7 @@ export const MedicinesField = <Values extends FieldValues>({ form, name, horses 
   // A batch may run out while the form is open, so the chosen ones are read by their ids.
   const ids = uses.map(({ kitItemId }) => kitItemId);
   const chosen = useRecords(async (read) => {
-    const items = await Promise.all(ids.map((id) => read.get("kitItem", id)));
+    const items = await Promise.all(ids.map((id) => findBatch(read, id)));
     return Promise.all(items.map(async (item) => item && { item, medicine: await readMedicine(read, item) }));
   }, ids);
   const problem = form.problemAt(name);

@@ -1,7 +1,7 @@
 import { amendTreatment, undoDose } from "@equine/domain/kit/giving/treatments";
+import { findPrescription, findTreatment } from "@equine/domain/kit/queries";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
@@ -80,8 +80,8 @@ const TreatmentForm = ({ horse, treatment, prescription }: TreatmentFormProps) =
 export const TreatmentScreen = ({ horseId, treatmentId }: { horseId: string; treatmentId: string }) => {
   const found = useRecords(
     async (read) => {
-      const treatment = await read.get("treatment", treatmentId, horseGroup(horseId));
-      const prescription = await read.get("prescription", treatment?.prescriptionId ?? "", horseGroup(horseId));
+      const treatment = await findTreatment(read, horseId, treatmentId);
+      const prescription = await findPrescription(read, horseId, treatment?.prescriptionId ?? "");
       return { treatment, prescription, horse: await read.get("horse", horseId) };
     },
     [horseId, treatmentId],

@@ -1,7 +1,7 @@
 import { sortBy } from "@equine/domain/common/lists";
+import { treatmentsOfHorse } from "@equine/domain/kit/queries";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { AddRow } from "@/components/commons/lists/AddRow";
@@ -38,7 +38,7 @@ export const TreatmentsTab = ({ horse, header }: HorseTabProps) => {
   const today = useToday();
   const horseId = horse.id;
   const treatments = useRecords(
-    async (read) => sortBy(await read.list("treatment", horseGroup(horseId)), ({ endDate }) => endDate, "desc"),
+    async (read) => sortBy(await treatmentsOfHorse(read, horseId), ({ endDate }) => endDate, "desc"),
     [horseId],
   );
   const row = (treatment: Stored<"treatment">) => {

@@ -1,7 +1,7 @@
 import { type Wait, waitsOf } from "@equine/domain/kit/giving/treatments";
+import { treatmentsOfHorse } from "@equine/domain/kit/queries";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { View } from "react-native";
 import { Pill } from "@/components/commons/Pill";
 import { useRecords } from "@/hooks/useRecords";
@@ -35,7 +35,7 @@ export const WaitPills = (waits: { food?: Wait | undefined; competition?: Wait |
 
 export const HorseWaitPills = ({ horse }: { horse: Stored<"horse"> }) => {
   const today = useToday();
-  const treatments = useRecords((read) => read.list("treatment", horseGroup(horse.id)), [horse.id]);
+  const treatments = useRecords((read) => treatmentsOfHorse(read, horse.id), [horse.id]);
   return <WaitPills {...waitsOf(horse, treatments ?? [], today)} />;
 };
 

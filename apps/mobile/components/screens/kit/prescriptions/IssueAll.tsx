@@ -1,7 +1,7 @@
 import { stationeryOf } from "@equine/domain/billing/papers/paperParts";
-import { prescribedGroup } from "@equine/domain/kit/groups";
 import { prescriptionPaper } from "@equine/domain/kit/prescriptions/prescriptionPaper";
 import { issueByHand, type Prescription } from "@equine/domain/kit/prescriptions/prescriptions";
+import { rereadPrescriptions } from "@equine/domain/kit/queries";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { Sheet } from "@/components/commons/layout/Sheet";
@@ -19,21 +19,16 @@ const TEXTS = {
   confirm: ["Emitir e imprimir", "Issue and print"],
 } as const;
 
-/** A yard's worth of drafts in one go. */
+/** Issues several drafts at once, such as those left by a visit to a whole yard. */
 export const IssueAll = ({ drafts }: { drafts: readonly Prescription[] }) => {
   const t = useTexts(TEXTS);
   const { store, clinic, transport } = useClinic();
   const [asking, setAsking] = useState(false);
   async function issue() {
     await store.save(drafts.map(issueByHand));
-    const issued = await Promise.all(
-      drafts.map(({ id, date }) => store.get("prescription", id, prescribedGroup(date))),
-    );
+    const issued = await rereadPrescriptions(store, drafts);
     setAsking(false);
-    const paper = prescriptionPaper(
-      issued.filter((one) => one !== undefined),
-      await stationeryOf(store, clinic),
-    );
+    const paper = prescriptionPaper(issued, await stationeryOf(store, clinic));
     await sharePaper(paper, transport);
   }
   const label = t("all", { count: drafts.length });

@@ -6,8 +6,8 @@ import { amendMedicine, prescribe } from "@equine/domain/kit/prescriptions/presc
 import type { Prescription } from "@equine/domain/kit/prescriptions/prescriptions";
 import { labelOf } from "@equine/domain/kit/products/label";
 import { needsExclusion, needsJustification } from "@equine/domain/kit/products/medicine";
+import { findPrescription } from "@equine/domain/kit/queries";
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { isBlank } from "@equine/domain/model/writes";
 import { useState } from "react";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
@@ -153,7 +153,7 @@ export const PrescribeScreen = ({
   const found = useRecords(
     async (read) => ({
       horse: await read.get("horse", horseId),
-      draft: await read.get("prescription", prescriptionId ?? "", horseGroup(horseId)),
+      draft: await findPrescription(read, horseId, prescriptionId ?? ""),
     }),
     [horseId, prescriptionId],
   );

@@ -1,5 +1,5 @@
 import type { Prescription } from "@equine/domain/kit/prescriptions/prescriptions";
-import { horseGroup } from "@equine/domain/model/groups";
+import { findPrescription } from "@equine/domain/kit/queries";
 import { update } from "@equine/domain/model/writes";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
@@ -45,7 +45,7 @@ const PrescriptionForm = ({ prescription }: { prescription: Prescription }) => {
 };
 
 export const PrescriptionFormScreen = ({ horseId, prescriptionId }: { horseId: string; prescriptionId: string }) => (
-  <WithRecord entity="prescription" id={prescriptionId} group={horseGroup(horseId)}>
+  <WithRecord id={prescriptionId} query={(read, id) => findPrescription(read, horseId, id)} keys={[horseId]}>
     {(prescription) => prescription && <PrescriptionForm prescription={prescription} />}
   </WithRecord>
 );

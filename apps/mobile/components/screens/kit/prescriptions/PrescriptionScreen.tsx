@@ -8,8 +8,8 @@ import {
   isForHandSigning,
   validUntil,
 } from "@equine/domain/kit/prescriptions/prescriptions";
+import { findPrescription } from "@equine/domain/kit/queries";
 import { dotted } from "@equine/domain/language/formats";
-import { horseGroup } from "@equine/domain/model/groups";
 import { holds } from "@equine/domain/model/roles";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
@@ -57,7 +57,7 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
   const mayOpen = useMayOpen();
   const found = useRecords(
     async (read) => {
-      const prescription = await read.get("prescription", prescriptionId, horseGroup(horseId));
+      const prescription = await findPrescription(read, horseId, prescriptionId);
       const horse = await read.get("horse", horseId);
       return prescription && horse
         ? { prescription, horse, now: await currentParties(read, prescription, viewer.userId) }

@@ -1,7 +1,7 @@
-import { byId, sortBy } from "@equine/domain/common/lists";
+import { byId } from "@equine/domain/common/lists";
 import { monthOf } from "@equine/domain/common/time";
-import { prescribedGroup, UNISSUED } from "@equine/domain/kit/groups";
-import { type Prescription, readyToIssue } from "@equine/domain/kit/prescriptions/prescriptions";
+import { readyToIssue } from "@equine/domain/kit/prescriptions/prescriptions";
+import { prescriptionsUnissuedOrOfMonth } from "@equine/domain/kit/queries";
 import { holds } from "@equine/domain/model/roles";
 import { useState } from "react";
 import { MonthStepper } from "@/components/commons/dates/MonthStepper";
@@ -28,19 +28,11 @@ export const PrescriptionsScreen = () => {
   const { viewer } = useClinic();
   const [month, setMonth] = useState(`${monthOf(useToday())}-01`);
   const found = useRecords(
-    async (read) => {
-      const newestFirst = (list: readonly Prescription[]) => sortBy(list, ({ at }) => at, "desc");
-      // Those that still need the vet come first, whatever their month.
-      const all = [
-        ...newestFirst(await read.list("prescription", UNISSUED)),
-        ...newestFirst(await read.list("prescription", prescribedGroup(month))),
-      ];
-      return {
-        prescriptions: [...byId(all).values()],
-        ready: holds(viewer, ["prescribing"]) ? await readyToIssue(read, viewer.userId) : [],
-        horses: byId(await read.list("horse")),
-      };
-    },
+    async (read) => ({
+      prescriptions: await prescriptionsUnissuedOrOfMonth(read, month),
+      ready: holds(viewer, ["prescribing"]) ? await readyToIssue(read, viewer.userId) : [],
+      horses: byId(await read.list("horse")),
+    }),
     [month],
   );
   return (

@@ -1,6 +1,5 @@
-import { sortBy } from "@equine/domain/common/lists";
 import { isAntibiotic } from "@equine/domain/kit/choices";
-import { medicineOf } from "@equine/domain/kit/products/medicine";
+import { medicineWithBatches } from "@equine/domain/kit/queries";
 import { dotted } from "@equine/domain/language/formats";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
@@ -31,17 +30,7 @@ export const ProductScreen = ({ productId, drug }: { productId?: string; drug?: 
   const { field, value, format } = useWords();
   const wording = useKitWording();
   const { open } = useNavigate();
-  const found = useRecords(
-    async (read) => {
-      const batches = (await read.list("kitItem")).filter(
-        (item) => item.productId === productId && (productId ?? item.drug === drug),
-      );
-      const medicine =
-        (await read.get("product", productId ?? "")) ?? (batches[0] && medicineOf(batches[0], undefined));
-      return { medicine, batches: sortBy(batches, ({ qty, expiry }) => `${qty > 0 ? 0 : 1}${expiry ?? "9999"}`) };
-    },
-    [productId, drug],
-  );
+  const found = useRecords((read) => medicineWithBatches(read, productId, drug), [productId, drug]);
   if (!found?.medicine) return <Missing loaded={found} />;
   const { medicine, batches } = found;
   const header = (

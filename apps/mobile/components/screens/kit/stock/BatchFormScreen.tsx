@@ -1,4 +1,5 @@
 import { readMedicine } from "@equine/domain/kit/products/medicine";
+import { findBatch } from "@equine/domain/kit/queries";
 import type { Stored } from "@equine/domain/model/entities";
 import { create, update } from "@equine/domain/model/writes";
 import { Button } from "@/components/commons/controls/Button";
@@ -75,7 +76,7 @@ const BatchForm = ({ item, action }: { item: Stored<"kitItem">; action: BatchAct
 };
 
 export const BatchFormScreen = ({ kitItemId, action }: { kitItemId: string; action: BatchAction }) => (
-  <WithRecord entity="kitItem" id={kitItemId}>
+  <WithRecord id={kitItemId} query={findBatch}>
     {(item) => item && <BatchForm item={item} action={action} />}
   </WithRecord>
 );

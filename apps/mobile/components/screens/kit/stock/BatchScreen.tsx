@@ -1,7 +1,7 @@
-import { byId, sortBy } from "@equine/domain/common/lists";
+import { byId } from "@equine/domain/common/lists";
 import { wallClock } from "@equine/domain/common/time";
-import { batchGroup } from "@equine/domain/kit/groups";
 import { readMedicine } from "@equine/domain/kit/products/medicine";
+import { findBatch, movementsOfBatch } from "@equine/domain/kit/queries";
 import { isReversible, signedQty, undoMovement } from "@equine/domain/kit/stock/stock";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
@@ -49,8 +49,8 @@ export const BatchScreen = ({ kitItemId }: { kitItemId: string }) => {
   const horseOptions = useRecordOptions("horse");
   const found = useRecords(
     async (read) => {
-      const item = await read.get("kitItem", kitItemId);
-      const movements = sortBy(await read.list("kitMovement", batchGroup(kitItemId)), ({ at }) => at, "desc");
+      const item = await findBatch(read, kitItemId);
+      const movements = await movementsOfBatch(read, kitItemId);
       return {
         item,
         movements,

@@ -1,5 +1,6 @@
 import { number } from "@equine/domain/common/fields";
 import { parseOrRefuse } from "@equine/domain/common/refusal";
+import { findBatch } from "@equine/domain/kit/queries";
 import { correctCount } from "@equine/domain/kit/stock/stock";
 import type { Stored } from "@equine/domain/model/entities";
 import { z } from "zod";
@@ -23,7 +24,7 @@ export const CountSheet = ({ item, onClose }: { item: Stored<"kitItem">; onClose
   const { store } = useClinic();
   const form = useForm({ qty: useWords().format.number(item.qty) }, async (values) => {
     const { qty } = parseOrRefuse(count, values);
-    await store.save(async (read) => correctCount((await read.get("kitItem", item.id)) ?? item, qty));
+    await store.save(async (read) => correctCount((await findBatch(read, item.id)) ?? item, qty));
     onClose();
   });
   return (

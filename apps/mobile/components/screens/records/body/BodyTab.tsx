@@ -1,5 +1,5 @@
 import { sortBy } from "@equine/domain/common/lists";
-import { horseGroup } from "@equine/domain/model/groups";
+import { bodyMarksOfHorse } from "@equine/domain/records/queries";
 import { type BodyView, VIEWS } from "@equine/domain/records/zones";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
@@ -26,11 +26,7 @@ export const BodyTab = ({ horse, header }: HorseTabProps) => {
   const { open } = useNavigate();
   const mayAdd = useMayOpen()("MarkForm");
   const [chosen, setChosen] = useState<BodyView>();
-  const marks = sortBy(
-    useRecords((read) => read.list("bodyMark", horseGroup(horse.id)), [horse.id]) ?? [],
-    ({ at }) => at,
-    "desc",
-  );
+  const marks = useRecords((read) => bodyMarksOfHorse(read, horse.id), [horse.id]) ?? [];
   const lists = {
     open: sortBy(
       marks.filter(({ closedAt }) => !closedAt),

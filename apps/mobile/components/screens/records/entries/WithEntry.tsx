@@ -1,6 +1,6 @@
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { type EntryEntity, partsOf } from "@equine/domain/records/entries";
+import { findEntry } from "@equine/domain/records/queries";
 import type { ReactNode } from "react";
 import { Missing } from "@/components/commons/Missing";
 import { useRecords } from "@/hooks/useRecords";
@@ -28,7 +28,7 @@ export const WithEntry = <E extends EntryEntity>({
   const found = useRecords(
     async (read) => ({
       horse: await read.get("horse", horseId),
-      record: entryId ? await read.get(entity, entryId, horseGroup(horseId)) : undefined,
+      record: entryId ? await findEntry(read, entity, horseId, entryId) : undefined,
       attachments: entryId ? await partsOf(read, "attachment", { id: entryId, horseId }) : [],
     }),
     [entity, horseId, entryId],

@@ -1,11 +1,9 @@
-import { sortBy } from "@equine/domain/common/lists";
 import { readDecimal } from "@equine/domain/common/money";
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { create, createOrUpdate, type Patch, remove } from "@equine/domain/model/writes";
 import { GUT_SOUNDS, MUCOSA_COLOURS } from "@equine/domain/records/examinations/vitalLists";
 import { VITAL_SIGNS } from "@equine/domain/records/examinations/vitalSigns";
-import { openVisitOf } from "@equine/domain/schedule/stops";
+import { vitalSignsContext } from "@equine/domain/records/queries";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
 import { Input } from "@/components/commons/controls/Input";
@@ -119,16 +117,10 @@ export const VitalSignsScreen = ({
   signsId?: string;
 }) => {
   const found = useRecords(
-    async (read) => {
-      const all = sortBy(await read.list("vitalSigns", horseGroup(horseId)), ({ at }) => at);
-      const during = visitId ?? (await openVisitOf(read, horseId, rightNow()));
-      return {
-        visitId: during,
-        horse: await read.get("horse", horseId),
-        signs: all.find(({ id }) => id === signsId),
-        previous: during && !signsId ? all.findLast((signs) => signs.visitId === during) : undefined,
-      };
-    },
+    async (read) => ({
+      horse: await read.get("horse", horseId),
+      ...(await vitalSignsContext(read, { horseId, visitId, signsId }, rightNow())),
+    }),
     [horseId, visitId, signsId],
   );
   if (!found?.horse || (signsId && !found.signs)) return <Missing loaded={found} />;

@@ -1,8 +1,8 @@
 import { dayOf } from "@equine/domain/common/time";
-import { horseGroup } from "@equine/domain/model/groups";
 import { outOfRange } from "@equine/domain/records/alerts";
 import { analyteName } from "@equine/domain/records/lab/analytes";
 import { type Measured, trendOf, writtenRange, writtenValue } from "@equine/domain/records/lab/lab";
+import { labResultsOfHorse } from "@equine/domain/records/queries";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Fact } from "@/components/commons/Fact";
@@ -25,7 +25,7 @@ const TrendSheet = ({ horseId, of, onClose }: { horseId: string; of: Measured; o
   const { language, format } = useWords();
   const { timeZone } = useClinic().clinic;
   const title = useTexts(TEXTS)("trend", { name: analyteName(of.analyte, language) });
-  const trend = trendOf(useRecords((read) => read.list("labResult", horseGroup(horseId)), [horseId]) ?? [], of);
+  const trend = trendOf(useRecords((read) => labResultsOfHorse(read, horseId), [horseId]) ?? [], of);
   return (
     <Sheet title={title} onClose={onClose}>
       <Card>

@@ -1,6 +1,4 @@
-import { sortBy } from "@equine/domain/common/lists";
-import { horseGroup } from "@equine/domain/model/groups";
-import { hasOpenAlert } from "@equine/domain/records/alerts";
+import { labResultsByUrgency } from "@equine/domain/records/queries";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { LongList } from "@/components/commons/lists/LongList";
@@ -18,20 +16,11 @@ const TEXTS = {
   ],
 } as const;
 
-/** Open alerts first, however old, and then the newest. */
 export const LabTab = ({ horse, header }: HorseTabProps) => {
   const t = useTexts(TEXTS);
   const { open } = useNavigate();
   const mayAdd = useMayOpen()("LabForm");
-  const results = useRecords(
-    async (read) =>
-      sortBy(
-        await read.list("labResult", horseGroup(horse.id)),
-        (result) => `${Number(hasOpenAlert(result))}${result.at}`,
-        "desc",
-      ),
-    [horse.id],
-  );
+  const results = useRecords((read) => labResultsByUrgency(read, horse.id), [horse.id]);
   return (
     <LongList
       header={

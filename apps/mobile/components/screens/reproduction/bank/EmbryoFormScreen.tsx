@@ -1,8 +1,8 @@
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { create, type Patch, update } from "@equine/domain/model/writes";
 import { EMBRYO_AGES } from "@equine/domain/reproduction/details";
 import { stallionValues } from "@equine/domain/reproduction/entries/breedingEntry";
+import { findEmbryo } from "@equine/domain/reproduction/queries";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { StepperField } from "@/components/commons/forms/StepperField";
@@ -56,7 +56,7 @@ const EmbryoForm = ({ horseId, embryo }: { horseId: string; embryo?: Stored<"emb
 };
 
 export const EmbryoFormScreen = ({ horseId, embryoId }: { horseId: string; embryoId?: string }) => (
-  <WithRecord entity="embryo" id={embryoId} group={horseGroup(horseId)}>
+  <WithRecord id={embryoId} query={(read, id) => findEmbryo(read, horseId, id)} keys={[horseId]}>
     {(embryo) => <EmbryoForm horseId={horseId} embryo={embryo} />}
   </WithRecord>
 );

@@ -55,7 +55,7 @@ const SemenLotForm = ({ lot, stallionId }: { lot?: Stored<"semenLot">; stallionI
 };
 
 export const SemenLotFormScreen = ({ lotId, stallionId }: { lotId?: string; stallionId?: string }) => (
-  <WithRecord entity="semenLot" id={lotId}>
+  <WithRecord id={lotId} query={(read, id) => read.get("semenLot", id)}>
     {(lot) => <SemenLotForm lot={lot} stallionId={stallionId} />}
   </WithRecord>
 );

@@ -1,9 +1,8 @@
-import { sortBy } from "@equine/domain/common/lists";
 import { dotted } from "@equine/domain/language/formats";
 import { create } from "@equine/domain/model/writes";
 import { strawsLeft } from "@equine/domain/reproduction/bank/semen";
 import { STRAW_REASONS } from "@equine/domain/reproduction/details";
-import { strawGroup } from "@equine/domain/reproduction/groups";
+import { strawMovementsOfLot } from "@equine/domain/reproduction/queries";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { StepperField } from "@/components/commons/forms/StepperField";
@@ -32,7 +31,7 @@ export const SemenLotScreen = ({ lotId }: { lotId: string }) => {
     async (read) => ({
       lot: await read.get("semenLot", lotId),
       left: await strawsLeft(read, lotId),
-      movements: sortBy(await read.list("strawMovement", strawGroup(lotId)), ({ at }) => at, "desc"),
+      movements: await strawMovementsOfLot(read, lotId),
     }),
     [lotId],
   );

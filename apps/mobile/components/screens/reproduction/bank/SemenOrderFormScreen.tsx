@@ -1,11 +1,11 @@
 import { sortBy } from "@equine/domain/common/lists";
 import { addDays, wallClock } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { createOrUpdate } from "@equine/domain/model/writes";
 import { ORDER_STATES } from "@equine/domain/reproduction/details";
 import { stallionValues } from "@equine/domain/reproduction/entries/breedingEntry";
 import { readMoment } from "@equine/domain/reproduction/entries/parseBreedingForm";
+import { semenOrdersOfMare } from "@equine/domain/reproduction/queries";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
@@ -59,7 +59,7 @@ const SemenOrderForm = ({ horseId, order, model }: SemenOrderFormProps) => {
 };
 
 export const SemenOrderFormScreen = ({ horseId, orderId }: { horseId: string; orderId?: string }) => {
-  const orders = useRecords((read) => read.list("semenOrder", horseGroup(horseId)), [horseId]);
+  const orders = useRecords((read) => semenOrdersOfMare(read, horseId), [horseId]);
   const order = orders?.find(({ id }) => id === orderId);
   if (!orders || (orderId && !order)) return <Missing loaded={orders} />;
   const model = order ?? sortBy(orders, ({ arrivesOn }) => arrivesOn).at(-1);

@@ -1,8 +1,8 @@
 import { sortBy } from "@equine/domain/common/lists";
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { lotsInStock, missingStudTests } from "@equine/domain/reproduction/bank/semen";
-import { inOrder, isBreeding } from "@equine/domain/reproduction/mares/cycles";
+import { isBreeding } from "@equine/domain/reproduction/mares/cycles";
+import { eventsOfStallion, studTestsOfStallion } from "@equine/domain/reproduction/queries";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { Notice } from "@/components/commons/Notice";
@@ -27,7 +27,7 @@ const TEXTS = {
   ],
 } as const;
 
-/** Older ones are in his timeline. */
+/** How many of the stallion's events are listed here. Older ones are in his timeline. */
 const MOST_ROWS = 30;
 
 export const StallionSection = ({ stallion }: { stallion: Stored<"horse"> }) => {
@@ -39,8 +39,8 @@ export const StallionSection = ({ stallion }: { stallion: Stored<"horse"> }) => 
   const horseId = stallion.id;
   const found = useRecords(
     async (read) => ({
-      events: inOrder(await read.list("reproEvent", horseGroup(horseId))),
-      tests: await read.list("studTest", horseGroup(horseId)),
+      events: await eventsOfStallion(read, horseId),
+      tests: await studTestsOfStallion(read, horseId),
       lots: (await lotsInStock(read)).filter(({ lot }) => lot.stallionId === horseId),
     }),
     [horseId],

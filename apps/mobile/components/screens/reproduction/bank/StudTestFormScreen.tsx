@@ -1,7 +1,7 @@
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
 import { createOrUpdate, remove } from "@equine/domain/model/writes";
 import { DISEASES } from "@equine/domain/reproduction/details";
+import { findStudTest } from "@equine/domain/reproduction/queries";
 import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";
@@ -53,7 +53,7 @@ const StudTestForm = ({ horseId, test }: { horseId: string; test?: Stored<"studT
 };
 
 export const StudTestFormScreen = ({ horseId, testId }: { horseId: string; testId?: string }) => (
-  <WithRecord entity="studTest" id={testId} group={horseGroup(horseId)}>
+  <WithRecord id={testId} query={(read, id) => findStudTest(read, horseId, id)} keys={[horseId]}>
     {(test) => <StudTestForm horseId={horseId} test={test} />}
   </WithRecord>
 );

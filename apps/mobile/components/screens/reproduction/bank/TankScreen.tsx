@@ -1,6 +1,6 @@
 import { sortBy } from "@equine/domain/common/lists";
 import { lotsInStock } from "@equine/domain/reproduction/bank/semen";
-import { EMBRYO_BANK } from "@equine/domain/reproduction/groups";
+import { embryosInBank } from "@equine/domain/reproduction/queries";
 import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
 import { AddRow } from "@/components/commons/lists/AddRow";
@@ -23,7 +23,7 @@ export const TankScreen = () => {
   const t = useTexts(TEXTS);
   const { open } = useNavigate();
   const lots = useRecords(lotsInStock) ?? [];
-  const embryos = useRecords((read) => read.list("embryo", EMBRYO_BANK));
+  const embryos = useRecords(embryosInBank);
   return (
     <Screen title={t("title")}>
       <Heading title={t("embryos")} />

@@ -1,8 +1,8 @@
 import { byId } from "@equine/domain/common/lists";
 import { matcher } from "@equine/domain/common/search";
 import { BOARD_VIEWS, type BoardRow } from "@equine/domain/reproduction/board/board";
-import { OPEN_ORDERS } from "@equine/domain/reproduction/groups";
 import { foalingWindow, GESTATION } from "@equine/domain/reproduction/mares/timings";
+import { openSemenOrders } from "@equine/domain/reproduction/queries";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
@@ -100,7 +100,7 @@ export const BoardScreen = () => {
   const [picking, setPicking] = useState(false);
   const rows = useBoard();
   const yards = useRecords(async (read) => byId(await read.list("yard")));
-  const orders = useRecords((read) => read.list("semenOrder", OPEN_ORDERS)) ?? [];
+  const orders = useRecords(openSemenOrders) ?? [];
   const matches = matcher(query);
   const shown = rows && BOARD_VIEWS[view](rows).filter(({ mare }) => view !== "all" || matches(mare.name));
   const items = shown?.flatMap((row, at): (BoardRow | { key: string; yard: string })[] =>

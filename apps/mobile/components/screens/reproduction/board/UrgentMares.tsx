@@ -1,6 +1,6 @@
 import { dayOf } from "@equine/domain/common/time";
 import { holds } from "@equine/domain/model/roles";
-import { OPEN_ORDERS } from "@equine/domain/reproduction/groups";
+import { openSemenOrders } from "@equine/domain/reproduction/queries";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -22,7 +22,7 @@ export const UrgentMares = () => {
   const { openSection } = useNavigate();
   const today = useToday();
   const rows = useBoard() ?? [];
-  const orders = useRecords((read) => read.list("semenOrder", OPEN_ORDERS)) ?? [];
+  const orders = useRecords(openSemenOrders) ?? [];
   if (!holds(viewer, ["breeding"])) return null;
   const count = rows.filter(({ urgency }) => urgency === "ovulating").length;
   return (

@@ -1,8 +1,8 @@
-import { horseGroup } from "@equine/domain/model/groups";
 import { embryoBank } from "@equine/domain/reproduction/bank/embryos";
 import { ordersAtHand } from "@equine/domain/reproduction/bank/orders";
 import { usualCharge } from "@equine/domain/reproduction/entries/charging";
 import { cyclesOf, eventsOfMare, payerOf, type ReproEvent } from "@equine/domain/reproduction/mares/cycles";
+import { findBreedingEvent } from "@equine/domain/reproduction/queries";
 import type { ComponentType } from "react";
 import { Missing } from "@/components/commons/Missing";
 import { useRecords } from "@/hooks/useRecords";
@@ -34,7 +34,7 @@ export const EntryScreen = ({ horseId, kind, eventId, embryoId }: BreedingEntryP
   const found = useRecords(
     async (read) => {
       const horse = await read.get("horse", horseId);
-      const existing = eventId ? await read.get("reproEvent", eventId, horseGroup(horseId)) : undefined;
+      const existing = eventId ? await findBreedingEvent(read, horseId, eventId) : undefined;
       if (!horse || !Object.hasOwn(FORMS, kind) || (eventId && existing?.kind !== kind)) return {};
       const earlier = (await eventsOfMare(read, horseId)).filter(({ at }) => !existing || at < existing.at);
       const entry: EntryProps = {

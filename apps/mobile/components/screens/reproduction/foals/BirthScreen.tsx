@@ -1,7 +1,7 @@
 import { dotted } from "@equine/domain/language/formats";
-import { horseGroup } from "@equine/domain/model/groups";
 import { hourChecksOf } from "@equine/domain/reproduction/foals/firstHours";
 import { foalRecordsOf, GOOD_COLOSTRUM_BRIX, iggVerdict, liveFoalsOf } from "@equine/domain/reproduction/foals/foals";
+import { findBreedingEvent } from "@equine/domain/reproduction/queries";
 import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Heading } from "@/components/commons/Heading";
@@ -36,7 +36,7 @@ export const BirthScreen = ({ horseId, eventId }: { horseId: string; eventId: st
   const ringOf = useRings();
   const found = useRecords(
     async (read) => {
-      const event = await read.get("reproEvent", eventId, horseGroup(horseId));
+      const event = await findBreedingEvent(read, horseId, eventId);
       return { event, mare: await read.get("horse", horseId), foals: event ? await foalRecordsOf(read, event) : [] };
     },
     [horseId, eventId],

@@ -1,7 +1,7 @@
 import { addMinutes, wallClock } from "@equine/domain/common/time";
-import { horseGroup } from "@equine/domain/model/groups";
 import { type hourChecksOf, tickHourCheck, WATCH_MINUTES } from "@equine/domain/reproduction/foals/firstHours";
 import type { ReproEvent } from "@equine/domain/reproduction/mares/cycles";
+import { findBreedingEvent } from "@equine/domain/reproduction/queries";
 import { View } from "react-native";
 import { Chip } from "@/components/commons/controls/Chip";
 import { ListRow } from "@/components/commons/lists/ListRow";
@@ -35,7 +35,7 @@ export const HourRow = ({ foaling, check, dueAt, minutes, done, slow }: HourRowP
     const save = () =>
       store.save(async (read) => {
         // Read again, so that two quick taps do not undo each other.
-        const current = await read.get("reproEvent", foaling.id, horseGroup(foaling.mareId ?? ""));
+        const current = await findBreedingEvent(read, foaling.mareId ?? "", foaling.id);
         return current ? tickHourCheck(current, check, text === "inTime" ? undefined : rightNow()) : [];
       });
     return <Chip grow={text !== "now"} label={t(text)} name={`${title}: ${t(text)}`} onPress={save} />;

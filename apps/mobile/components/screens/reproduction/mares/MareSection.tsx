@@ -1,7 +1,6 @@
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
-import { isOpenOrder } from "@equine/domain/reproduction/groups";
 import { cyclesOf, eventsOfMare, type ReproEvent } from "@equine/domain/reproduction/mares/cycles";
+import { embryosOfDonor, openSemenOrdersOfMare } from "@equine/domain/reproduction/queries";
 import { Notice } from "@/components/commons/Notice";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -30,8 +29,8 @@ export const MareSection = ({ mare }: { mare: Stored<"horse"> }) => {
   const found = useRecords(
     async (read) => ({
       events: await eventsOfMare(read, horseId),
-      embryos: await read.list("embryo", horseGroup(horseId)),
-      orders: (await read.list("semenOrder", horseGroup(horseId))).filter(isOpenOrder),
+      embryos: await embryosOfDonor(read, horseId),
+      orders: await openSemenOrdersOfMare(read, horseId),
     }),
     [horseId],
   );

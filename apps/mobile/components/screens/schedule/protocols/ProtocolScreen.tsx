@@ -4,6 +4,7 @@ import { create, remove, update } from "@equine/domain/model/writes";
 import { coveringAppointment } from "@equine/domain/schedule/protocols/autoBooking";
 import { amendProtocol } from "@equine/domain/schedule/protocols/protocolEntry";
 import { latestDose, markDone, subjectOf } from "@equine/domain/schedule/protocols/protocols";
+import { findProtocol } from "@equine/domain/schedule/queries";
 import { visitIdOf } from "@equine/domain/schedule/stops";
 import { Button } from "@/components/commons/controls/Button";
 import { DayField } from "@/components/commons/forms/DayField";
@@ -63,7 +64,7 @@ const ProtocolForm = ({ protocol }: { protocol: Stored<"protocol"> }) => {
     back();
     showDone(t("saved"), () =>
       store.save(async (read) => {
-        const current = await read.get("protocol", id);
+        const current = await findProtocol(read, id);
         return current ? [update("protocol", current, { lastDone, courseDays, unstarted })] : [];
       }),
     );
@@ -106,7 +107,7 @@ const ProtocolForm = ({ protocol }: { protocol: Stored<"protocol"> }) => {
 };
 
 export const ProtocolScreen = ({ protocolId }: { protocolId: string }) => (
-  <WithRecord entity="protocol" id={protocolId}>
+  <WithRecord id={protocolId} query={findProtocol}>
     {(protocol) => protocol && <ProtocolForm protocol={protocol} />}
   </WithRecord>
 );

@@ -4,6 +4,7 @@ import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import type { Reader } from "@equine/domain/model/rules";
 import { subjectOf } from "@equine/domain/schedule/protocols/protocols";
+import { findProtocol } from "@equine/domain/schedule/queries";
 import { membersOf, type Stop, visitOf } from "@equine/domain/schedule/stops";
 import type { Words } from "@/hooks/useWords";
 
@@ -20,7 +21,7 @@ export interface StopSummary extends Stop {
 
 async function reasonOf(read: Reader, appointment: Stored<"appointment">, words: Words): Promise<string[]> {
   const { protocolId, dueOn, type, plannedItemIds = [], isRecheck } = appointment;
-  const protocol = protocolId && (dueOn || !type) ? await read.get("protocol", protocolId) : undefined;
+  const protocol = protocolId && (dueOn || !type) ? await findProtocol(read, protocolId) : undefined;
   if (protocol) return [words.value(subjectOf(protocol))];
   if (type) return [type];
   if (isRecheck) return [words.field("isRecheck")];

@@ -1,6 +1,5 @@
-import { billsIn } from "@equine/domain/billing/invoices/bills";
+import { billsOfClient } from "@equine/domain/billing/invoices/bills";
 import { exceeds } from "@equine/domain/common/money";
-import { accountGroup } from "@equine/domain/model/groups";
 import { leftToPay } from "@equine/domain/sharing/leftToPay";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
@@ -35,7 +34,7 @@ export const OwnerAccount = ({ clientId }: { clientId: string }) => {
   const { format } = useWords();
   const { clinic } = useClinic();
   const [showsAll, setShowsAll] = useState(false);
-  const bills = useRecords((read) => billsIn(read, accountGroup(clientId)), [clientId]) ?? [];
+  const bills = useRecords((read) => billsOfClient(read, clientId), [clientId]) ?? [];
   const debt = useRecords((read) => leftToPay(read, clientId), [clientId]);
   if (!debt || bills.length === 0) return null;
 

@@ -1,6 +1,6 @@
-import { byId, sortBy } from "@equine/domain/common/lists";
+import { byId } from "@equine/domain/common/lists";
 import type { Stored } from "@equine/domain/model/entities";
-import { horseGroup } from "@equine/domain/model/groups";
+import { routesOfHorses } from "@equine/domain/sharing/queries";
 import { type ReactNode, useState } from "react";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { AddRow } from "@/components/commons/lists/AddRow";
@@ -21,17 +21,14 @@ const TEXTS = {
   ],
 } as const;
 
-/** The routes of a few horses, newest first, under the way to add one. */
+/** The routes of a few horses, newest first, below the buttons that add one. */
 export const RouteList = ({ horses, header }: { horses: readonly Stored<"horse">[]; header?: ReactNode }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { open } = useNavigate();
   const [isChoosing, setChoosing] = useState(false);
   const ids = horses.map(({ id }) => id);
-  const routes = useRecords(async (read) => {
-    const lists = await Promise.all(ids.map((id) => read.list("routeSummary", horseGroup(id))));
-    return sortBy(lists.flat(), ({ at }) => at, "desc");
-  }, ids);
+  const routes = useRecords((read) => routesOfHorses(read, ids), ids);
   const only = ids.length === 1 ? ids[0] : undefined;
   const known = byId(horses);
   const record = (horseId: string) => open("RouteRecorder", { horseId });

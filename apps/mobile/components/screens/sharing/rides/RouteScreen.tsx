@@ -1,9 +1,8 @@
 import { wallClock } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
-import { horseGroup } from "@equine/domain/model/groups";
 import { remove } from "@equine/domain/model/writes";
+import { routeWithNames } from "@equine/domain/sharing/queries";
 import { stretchesOf } from "@equine/domain/sharing/rides/drawing";
-import { routeGroup } from "@equine/domain/sharing/rides/limits";
 import { mayChangeRoute } from "@equine/domain/sharing/rides/rules";
 import { useMemo } from "react";
 import { ErrorBoundary } from "react-error-boundary";
@@ -44,15 +43,7 @@ export const RouteScreen = ({ routeId }: { routeId: string }) => {
   const dayName = useDayName();
   const { store, viewer, clinic } = useClinic();
   const { back } = useNavigate();
-  const found = useRecords(
-    async (read) => {
-      const route = await read.get("route", routeId, routeGroup(routeId));
-      const horseId = route?.horseId ?? "";
-      const summary = await read.get("routeSummary", routeId, horseGroup(horseId));
-      return { route, riderName: summary?.riderName, horse: (await read.get("horse", horseId))?.name ?? "" };
-    },
-    [routeId],
-  );
+  const found = useRecords((read) => routeWithNames(read, routeId), [routeId]);
   const points = found?.route?.points;
   const stretches = useMemo(() => stretchesOf(points ?? []), [points]);
   if (!found?.route) return <Missing loaded={found} />;

@@ -1,0 +1,35 @@
+import { byId, sortBy } from "../common/lists";
+import type { Stored } from "../model/entities";
+import { horseGroup } from "../model/groups";
+import type { Reader } from "../model/rules";
+import { papersGroup, UNSIGNED } from "./groups";
+
+export const findDocument = (read: Reader, horseId: string, id: string) =>
+  read.get("document", id, horseGroup(horseId));
+
+export const findDocumentFile = (read: Reader, horseId: string, id: string) =>
+  read.get("documentFile", id, horseGroup(horseId));
+
+export const countUnsignedDocuments = async (read: Reader) => (await read.list("document", UNSIGNED)).length;
+
+async function withHorseNames(read: Reader, group: string) {
+  const horses = byId(await read.list("horse"));
+  const documents = sortBy(await read.list("document", group), ({ at }) => at, "desc");
+  return documents.map((record) => ({ record, horseName: horses.get(record.horseId)?.name }));
+}
+
+/** Drafts and documents that wait for a signature, newest first, each with its horse's name. */
+export const unsignedDocuments = (read: Reader) => withHorseNames(read, UNSIGNED);
+
+/** The signed and revoked documents of one month, newest first, each with its horse's name. */
+export const signedDocumentsOfMonth = (read: Reader, month: string) => withHorseNames(read, papersGroup(month));
+
+/** The document that replaces this one, the one that it replaced, and its attached files. */
+export async function linkedToDocument(read: Reader, { id, horseId, replacesId }: Stored<"document">) {
+  const documents = await read.list("document", horseGroup(horseId));
+  return {
+    replacement: documents.find((other) => other.replacesId === id),
+    replaced: documents.find((other) => other.id === replacesId),
+    files: (await read.list("documentFile", horseGroup(horseId))).filter(({ documentId }) => documentId === id),
+  };
+}
