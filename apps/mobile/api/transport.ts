@@ -1,4 +1,5 @@
 import { MEDIA_PATH } from "@equine/domain/common/fields";
+import { SCHEMA_VERSION } from "@equine/domain/registry/entities";
 import type { Verdict } from "@equine/sync/protocol";
 import type { Transport } from "@equine/sync/transport";
 import { addressOf, formPartOf } from "@/services/files/localFiles";
@@ -10,7 +11,8 @@ const FOR_FILES = { timeout: 600_000 };
 export const transportFor = (caller: Caller): Transport => ({
   push: async (ops, cursor) =>
     (await send<{ results: Verdict[] }>("POST", "/sync/push", caller, { ops, cursor }, PATIENT)).results,
-  pull: (since) => send("GET", "/sync/pull", caller, undefined, { ...PATIENT, params: { since } }),
+  pull: (since) =>
+    send("GET", "/sync/pull", caller, undefined, { ...PATIENT, params: { since, schema: SCHEMA_VERSION } }),
   verify: (cursor, shelves) => send("POST", "/sync/verify", caller, { cursor, shelves }),
   async upload(uri, file) {
     const id = uri.slice(MEDIA_PATH.length);

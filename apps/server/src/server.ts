@@ -34,7 +34,7 @@ async function openDatabase(settings: Settings, given?: Database): Promise<Datab
     const db = given ?? openConfigured(settings);
     if (!DATABASE_URL) await backUpBeforeUpgrade(settings, db);
     await migrate(db);
-    await refileOutdatedClinics(db);
+    await refileOutdatedClinics(db, SERVER_SUBJECTS);
     return db;
   } catch (error) {
     throw new StartupError(

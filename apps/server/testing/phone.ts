@@ -1,4 +1,4 @@
-import { groupsOf } from "@equine/domain/registry/entities";
+import { groupsOf, SCHEMA_VERSION } from "@equine/domain/registry/entities";
 import { ClinicStore } from "@equine/sync/clinicStore";
 import { syncOnce } from "@equine/sync/syncOnce";
 import { ApiError } from "@equine/sync/transport";
@@ -10,6 +10,7 @@ export class Phone {
   storage = new MemoryStorage();
   clockError = 0;
   pageSize = 5000;
+  schema = SCHEMA_VERSION;
   /** Wraps every call, to delay or lose it. */
   line = (call) => call();
 
@@ -29,7 +30,7 @@ export class Phone {
       );
     this.transport = {
       push: async (ops, cursor) => (await send("POST", "/sync/push", { ops, cursor })).results,
-      pull: (since = "") => send("GET", `/sync/pull?since=${since}&limit=${this.pageSize}`),
+      pull: (since = "") => send("GET", `/sync/pull?since=${since}&limit=${this.pageSize}&schema=${this.schema}`),
       verify: (cursor, shelves) => send("POST", "/sync/verify", { cursor, shelves }),
     };
   }

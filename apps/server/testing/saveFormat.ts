@@ -1,11 +1,13 @@
-// Saves a database and a device store in this version's format, for every later version to open. Run it at a release:
+// Saves this version's declarations, and a database and a device store for every later version to open. Run it at a release:
 //   npx tsx apps/server/testing/saveFormat.ts
 import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
+import { SCHEMA_VERSION } from "@equine/domain/registry/entities";
 import { create, update } from "@equine/domain/model/writes";
 import manifest from "../../../package.json" with { type: "json" };
+import { RELEASES, summariseDeclarations } from "../src/data/releases";
 import { openServices, startServer } from "../src/server";
 import { embeddedPathOf, readSettings } from "../src/settings";
 import { newVet } from "./client";
@@ -34,3 +36,6 @@ mkdirSync(folder, { recursive: true });
 writeFileSync(new URL("clinic.sqlite.gz", folder), gzipSync(readFileSync(embeddedPathOf(settings))));
 writeFileSync(new URL("device.json.gz", folder), gzipSync(JSON.stringify(device)));
 rmSync(settings.DATA_DIR, { recursive: true });
+
+const releases = { [SCHEMA_VERSION]: summariseDeclarations(), ...RELEASES };
+writeFileSync(new URL("../src/data/releases.json", import.meta.url), `${JSON.stringify(releases, null, 2)}\n`);

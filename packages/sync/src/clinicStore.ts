@@ -10,10 +10,11 @@ import type { Reader } from "@equine/domain/model/rules";
 import type { Write } from "@equine/domain/model/writes";
 import { SCHEMA_VERSION } from "@equine/domain/registry/entities";
 import { sharedRules } from "@equine/domain/registry/rulebook";
-import { DeviceState, type Siblings } from "./deviceState";
+import { DeviceState, Overtaken, type Siblings } from "./deviceState";
 import { LARGEST_OP } from "./protocol";
 import { type QueuedOp, queuedOpFor } from "./queuedOp";
 import type { Step, Storage } from "./storage";
+import { upgradeStore } from "./upgrade";
 
 export interface StoreOptions {
   clinicId: string;
@@ -45,22 +46,17 @@ export class ClinicStore implements Reader {
     state.subscribe(() => (this.views = new Map()));
   }
 
-  static async open({
-    clinicId,
-    viewer,
-    storage,
-    siblings,
-    deviceTime = Date.now,
-  }: StoreOptions): Promise<ClinicStore> {
+  static async open(options: StoreOptions): Promise<ClinicStore> {
+    const { clinicId, viewer, storage, siblings, deviceTime = Date.now } = options;
     const state = new DeviceState(storage, { schema: SCHEMA_VERSION, sequence: 0, viewer }, deviceTime, siblings);
     await state.reload();
-    if (state.meta.schema < SCHEMA_VERSION) {
-      await state.inTurn(async () => {
-        const sequence = state.meta.sequence + 1;
-        // With no cursor everything is pulled again, which brings the entities that the older app skipped.
-        const upgraded = { ...state.meta, schema: SCHEMA_VERSION, sequence, cursor: undefined };
-        await state.commit([await state.replica.refile(sequence)], upgraded);
-      });
+    try {
+      if (state.meta.schema < SCHEMA_VERSION) await state.inTurn(upgradeStore, state);
+    } catch (error) {
+      state.close();
+      // Another tab upgraded the store first, so it is read again from the start.
+      if (error instanceof Overtaken) return ClinicStore.open(options);
+      throw error;
     }
     return new ClinicStore(clinicId, state);
   }

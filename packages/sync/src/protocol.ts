@@ -12,6 +12,9 @@ export const LARGEST_OP = 2_000_000;
 export const LARGEST_FILE_MB = 25;
 export const FILE_TYPES = ["image/jpeg", "image/png", "image/webp", "application/pdf"];
 
+/** The last `SCHEMA_VERSION` whose pulls and cursors did not state one. */
+export const UNDECLARED_SCHEMA = 2;
+
 export type Fields = Record<string, unknown>;
 
 export const opSchema = z.object({

@@ -8,6 +8,7 @@ import type { QueuedOp } from "./queuedOp";
 import { clearSentLog, forgetSent, logSent } from "./sentLog";
 import type { Step } from "./storage";
 import { ApiError, type Transport } from "./transport";
+import { upgradedChanges } from "./upgrade";
 
 /** Less than this is network delay, and not worth a write. */
 const CLOCK_NOISE_MS = 5000;
@@ -38,7 +39,7 @@ async function storePage(
 
   next.sequence += 1;
   const steps: Step[] = [
-    replica.append(page.changes, next.sequence),
+    replica.append(upgradedChanges(page), next.sequence),
     state.queue.change({ drop: retired }),
     await logSent(state, retired, page.serverTime),
     { done: () => retired.forEach(({ op }) => state.acknowledged.delete(op.id)) },

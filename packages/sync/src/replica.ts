@@ -2,7 +2,7 @@
 // a pull only appends, so its cost is the number of groups touched and never the size of what they already hold.
 import { addTo } from "@equine/domain/common/lists";
 import type { Row } from "@equine/domain/model/declaration";
-import type { EntityName } from "@equine/domain/model/entities";
+import { type EntityName, keyOf } from "@equine/domain/model/entities";
 import { groupsOf, isEntityName } from "@equine/domain/registry/entities";
 import type { Change, Repair } from "./protocol";
 import { sortableNumber, type Step, type Storage } from "./storage";
@@ -93,18 +93,23 @@ export class Replica {
     };
   }
 
-  /** Files every record under this release's groups, so that an upgraded app works before it next has signal. */
-  async refile(sequence: number): Promise<Step> {
+  /** Every record on disk, by its key. It reads the whole store, so only an upgrade asks. */
+  async everyRecord() {
     const names = new Set(
       (await this.storage.keys(PREFIX)).map((key) => key.slice(PREFIX.length, key.lastIndexOf("/"))),
     );
-    const records = new Map<string, Change>();
+    const records = new Map<string, { entity: EntityName; id: string; data: Row }>();
     for (const name of names) {
       for (const [entity, shelf] of (await this.read(name)).shelves) {
-        for (const [id, data] of shelf) records.set(entity + id, { entity, id, data });
+        for (const [id, data] of shelf) records.set(keyOf(entity, id), { entity, id, data });
       }
     }
-    return { ...(await this.sweep()), put: this.append([...records.values()], sequence).put };
+    return records;
+  }
+
+  /** Replaces all that is stored with these records, each in the groups that this release gives it. */
+  async refile(records: readonly Change[], sequence: number): Promise<Step> {
+    return { ...(await this.sweep()), put: this.append(records, sequence).put };
   }
 
   private appendEntries(byGroup: Map<string, Entry[]>, sequence: number): Step {

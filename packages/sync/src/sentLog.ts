@@ -21,20 +21,23 @@ export async function logSent(state: DeviceState, sent: readonly QueuedOp[], ser
 
 export const clearSentLog = async (state: DeviceState): Promise<Step> => ({ remove: await state.storage.keys(PREFIX) });
 
-/** Takes what was typed about an erased client out of the log. The bare record stays, since other ops point to it. */
-export async function forgetSent(state: DeviceState, clientIds: readonly string[]): Promise<Step> {
+/** Replaces each logged op with what `rewrite` returns, or drops it if that is nothing. */
+export async function rewriteSentLog(state: DeviceState, rewrite: (sent: Resent) => Resent | undefined): Promise<Step> {
   const put: [string, string][] = [];
   for (const [key, json] of await state.storage.entries(PREFIX)) {
-    if (!clientIds.some((id) => (json as string).includes(id))) continue;
-    const kept = (JSON.parse(json as string) as Resent[]).flatMap((sent): Resent[] => {
-      const { op, payload } = sent.op;
-      if (!clientIds.includes(payload.id)) return [sent];
-      return op === "create" ? [{ ...sent, op: { ...sent.op, payload: { id: payload.id, name: ERASED.es } } }] : [];
-    });
-    put.push([key, JSON.stringify(kept)]);
+    const rewritten = JSON.stringify((JSON.parse(json as string) as Resent[]).flatMap((sent) => rewrite(sent) ?? []));
+    if (rewritten !== json) put.push([key, rewritten]);
   }
   return { put };
 }
+
+/** Takes what was typed about an erased client out of the log. The bare record stays, since other ops point to it. */
+export const forgetSent = (state: DeviceState, clientIds: readonly string[]): Promise<Step> =>
+  rewriteSentLog(state, (sent) => {
+    const { op, payload } = sent.op;
+    if (!clientIds.includes(payload.id)) return sent;
+    return op === "create" ? { ...sent, op: { ...sent.op, payload: { id: payload.id, name: ERASED.es } } } : undefined;
+  });
 
 /** Puts the logged ops back, ahead of the queue. The server skips those that its backup already had. */
 export async function requeueSent(state: DeviceState): Promise<Step[]> {

@@ -3,6 +3,7 @@
 import { mkdir, readdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { MINUTE_MS } from "@equine/domain/common/time";
+import { outdatedClinics } from "../data/refile";
 import { openSqlite } from "../database/connect";
 import { MIGRATION_NAMES } from "../database/migrate";
 import type { Database } from "../database/tables";
@@ -33,7 +34,8 @@ export const backUpToday = (settings: Settings, now = new Date()): Promise<void>
 /** If it fails, so does the upgrade. */
 export async function backUpBeforeUpgrade(settings: Settings, db: Database): Promise<void> {
   const run = await migrationsRun(db);
-  if (run.length === 0 || MIGRATION_NAMES.every((name) => run.includes(name))) return;
+  if (run.length === 0) return;
+  if (MIGRATION_NAMES.every((name) => run.includes(name)) && (await outdatedClinics(db)).length === 0) return;
   await backUpOnce(
     settings,
     "before-upgrade",

@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { mkdir, rename, rm } from "node:fs/promises";
 import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
+import { outdatedClinics, refileClinic } from "../data/refile";
 import { openSqlite, ROWS_PER_STATEMENT } from "../database/connect";
 import { migrateInside } from "../database/migrate";
 import type { Database } from "../database/tables";
@@ -41,6 +42,7 @@ const replaceContents = (pool: Database, backup: BackupFile): Promise<number> =>
       await migrateInside(db, backup.manifest.migration);
       for (const table of await dataTablesOf(db)) await loadTable(db, table, backup.rows(table));
       await migrateInside(db);
+      for (const id of await outdatedClinics(db)) await refileClinic(db, SERVER_SUBJECTS, id);
       const clinics = await markClinicsRestored({ subjects: SERVER_SUBJECTS, time: Date.now }, db);
       if (!isEmbedded(db)) await sql`analyze`.execute(db);
       await sql`commit`.execute(db);

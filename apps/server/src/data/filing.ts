@@ -62,3 +62,34 @@ export const reachesOf = ({ clientId, horseIds }: Viewer): string[] => [
   ...(clientId ? [clientId] : []),
   ...horseIds,
 ];
+
+/** The columns of a record's row that follow from the record and its past. */
+export function columnsOf(entity: EntityName, record: Row | undefined, past: Past) {
+  const data = record ? JSON.stringify(record) : null;
+  return {
+    data,
+    size: data?.length ?? 0,
+    past: past.groups.length + past.audiences.length > 0 ? JSON.stringify(past) : null,
+    place: downloadOrderOf(entity, record),
+    reach: reachOf(entity, record, past),
+  };
+}
+
+/** A reach does not say whether its id is a client's or a horse's. No client has a horse's id, so both can be given. */
+const audiencesOfReach = (reach: string): Audience[] =>
+  reach === ANYONE ? [{ everyone: true }] : reach ? [{ clientId: reach }, { horseId: reach }] : [];
+
+/**
+ * A record's past once today's declarations replace an earlier release's. That release's functions are gone, so the
+ * groups and the reach that it stored stand in for them.
+ */
+export function pastAfterRefiling(
+  entity: EntityName,
+  record: Row,
+  past: Past,
+  earlier: { groups: string[]; reach: string },
+): Past {
+  const lost = reachOf(entity, record, past) === earlier.reach ? [] : audiencesOfReach(earlier.reach);
+  const grown = { groups: [...past.groups, ...earlier.groups], audiences: [...past.audiences, ...lost] };
+  return pastAfter(entity, grown, undefined, record);
+}

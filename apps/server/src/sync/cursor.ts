@@ -1,8 +1,10 @@
 import { refuse } from "@equine/domain/common/refusal";
+import { UNDECLARED_SCHEMA } from "@equine/sync/protocol";
 import { z } from "zod";
 import type { Tables } from "../database/tables";
 
 const version = z.int32().nonnegative();
+const schemaVersion = version.default(UNDECLARED_SCHEMA);
 
 const cursorSchema = z.object({
   epoch: z.string(),
@@ -12,8 +14,23 @@ const cursorSchema = z.object({
   grant: version,
   /** The oldest grant whose records the device may still hold. */
   heldSince: version.optional(),
-  /** Where a full download has got to. */
-  download: z.object({ place: z.string().regex(/^[\x20-\x7e]*$/), version, done: version, total: version }).optional(),
+  /** The declarations that decided what the device was sent. */
+  serverSchema: schemaVersion,
+  /** The declarations that the app had, which skips the entities that it does not know. */
+  appSchema: schemaVersion,
+  /** Where a download has got to. */
+  download: z
+    .object({
+      place: z.string().regex(/^[\x20-\x7e]*$/),
+      version,
+      done: version,
+      total: version,
+      /** The declarations that gave the records this download order. */
+      serverSchema: schemaVersion,
+      /** Set when it is not a full download, but a catch-up for an app of this version. */
+      catchUpTo: version.optional(),
+    })
+    .optional(),
 });
 
 export type Cursor = z.output<typeof cursorSchema>;

@@ -4,11 +4,13 @@ import { explainWithField } from "@equine/domain/describing/problems";
 import { visibleTo } from "@equine/domain/engine/access";
 import type { Reconcile } from "@equine/domain/engine/apply";
 import { type EntityName, keyOf } from "@equine/domain/model/entities";
+import { fillersOf } from "@equine/domain/engine/upgrade";
 import { senderFields } from "@equine/domain/model/validation";
 import { changedFields } from "@equine/domain/model/writes";
 import { declarationOf, isEntityName } from "@equine/domain/registry/entities";
 import { type Merge, mergeFields, stampOf, type Stamps } from "@equine/sync/merge";
 import { type Fields, LARGEST_OP, type Op, opSchema, type Verdict } from "@equine/sync/protocol";
+import { upgradeOp, upgradeVerdict } from "@equine/sync/upgrade";
 import { type Actor, changeClinic, type ClinicTransaction } from "../data/clinicTransaction";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Services } from "../services";
@@ -39,7 +41,7 @@ function rulingOn(error: unknown, report: (error: unknown) => void): Ruling {
 function readOp(raw: unknown): KnownOp {
   if (JSON.stringify(raw).length > LARGEST_OP) refuse("op_too_large");
   const op = parseOrRefuse(opSchema, raw);
-  return isEntityName(op.entity) ? { ...op, entity: op.entity } : refuse("unknown_entity");
+  return isEntityName(op.entity) ? upgradeOp({ ...op, entity: op.entity }) : refuse("unknown_entity");
 }
 
 async function applyOp(transaction: ClinicTransaction, op: KnownOp): Promise<Ruling> {
@@ -53,12 +55,15 @@ async function applyOp(transaction: ClinicTransaction, op: KnownOp): Promise<Rul
   const key = keyOf(entity, id);
   let merge: Merge | undefined;
   const reconcile: Reconcile = (current, { id: _, ...values }) => {
+    const stamps = transaction.stamps.get(key) ?? (JSON.parse(held?.stamps ?? "{}") as Stamps);
     if (op.op === "delete") {
+      if (!was) return {};
       // A delete is refused if someone edited the record after its sender last saw it, since that edit would be lost.
       const seen = senderFields(declarationOf(entity), visibleTo(transaction.viewer, entity, current) ?? {});
-      return was && someOf(changedFields(was, seen)) ? refuse("newer_value_stands") : {};
+      // An older app's copy lacks the fields that an upgrade filled in, and those are nobody's edit.
+      const isFilledIn = (field: string) => !(field in was) && !(field in stamps) && field in fillersOf(entity);
+      return Object.keys(changedFields(was, seen)).every(isFilledIn) ? {} : refuse("newer_value_stands");
     }
-    const stamps = transaction.stamps.get(key) ?? (JSON.parse(held?.stamps ?? "{}") as Stamps);
     merge = mergeFields(current, stamps, { values, was, stamp: stampOf(op, Date.parse(transaction.now)) });
     return merge.won;
   };
@@ -121,6 +126,6 @@ export async function push(
         .values(batch.map((row) => ({ ...owner, ...row })))
         .execute();
     }
-    return read.map((op) => ("payload" in op ? { id: op.id, ...rulings.get(op.id)! } : op));
+    return read.map((op) => ("payload" in op ? { id: op.id, ...upgradeVerdict(op.entity, rulings.get(op.id)!) } : op));
   });
 }

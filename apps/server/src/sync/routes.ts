@@ -1,4 +1,4 @@
-import { MOST_OPS_PER_PUSH, MOST_SHELVES_PER_CHECK, shelfSchema } from "@equine/sync/protocol";
+import { MOST_OPS_PER_PUSH, MOST_SHELVES_PER_CHECK, shelfSchema, UNDECLARED_SCHEMA } from "@equine/sync/protocol";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import { describe, memberOf, type Routes } from "../http/guards";
@@ -58,12 +58,17 @@ export const syncRoutes: Routes = (app, services) => {
         querystring: z.object({
           since: cursor.optional(),
           limit: z.coerce.number().int().min(1).max(MOST_ROWS_PER_PAGE).default(MOST_ROWS_PER_PAGE),
+          schema: z.coerce
+            .number()
+            .int()
+            .min(UNDECLARED_SCHEMA)
+            .default(UNDECLARED_SCHEMA)
+            .describe("The app's schema version. When it rises, the entities that are new to the app are sent again"),
         }),
         response: { 200: pullReply },
       },
     },
-    async (request, reply) =>
-      sendJson(reply, await pull(services, memberOf(request), request.query.since, request.query.limit)),
+    async (request, reply) => sendJson(reply, await pull(services, memberOf(request), request.query)),
   );
 
   app.post(

@@ -3,6 +3,8 @@ import { freeWork, isCorrectedSince } from "@equine/domain/billing/invoices/corr
 import { lastSerialOf } from "@equine/domain/billing/invoices/issuing";
 import { chargeIdsOf } from "@equine/domain/billing/invoices/lines";
 import { refuse } from "@equine/domain/common/refusal";
+import { upgradeRecord } from "@equine/domain/engine/upgrade";
+import type { Row } from "@equine/domain/model/declaration";
 import type { Stored } from "@equine/domain/model/entities";
 import { booksGroup } from "@equine/domain/model/groups";
 import type { Reader, RuleBook, RuleContext } from "@equine/domain/model/rules";
@@ -12,7 +14,11 @@ import { type Sealed, sealMatches, sealsFor } from "./seals";
 
 type Invoice = Stored<"invoice">;
 
-const invoiceIn = ({ invoiceJson }: Stored<"invoiceCopy">) => JSON.parse(invoiceJson) as Invoice;
+/** A sealed copy keeps the shape of the release that sealed it. */
+const sealedRecord = <E extends Sealed>(entity: E, json: string) =>
+  upgradeRecord(entity, JSON.parse(json) as Row) as Stored<E>;
+
+const invoiceIn = ({ invoiceJson }: Stored<"invoiceCopy">) => sealedRecord("invoice", invoiceJson);
 
 /** Moves the clinic's numbering past the invoice and, until a new one is issued, its hash chain too. */
 async function countersAfter(invoice: Invoice, { clinic, read, today }: RuleContext): Promise<Patch<"clinic">> {
@@ -44,7 +50,7 @@ async function correctionsSince(held: Invoice, copy: Invoice, read: Reader): Pro
 async function reinstateTaxRecords({ taxRecords = [] }: Stored<"invoiceCopy">, read: Reader): Promise<Write[]> {
   const writes: Write[] = [];
   for (const { json } of taxRecords) {
-    const copy = JSON.parse(json) as Stored<"taxRecord">;
+    const copy = sealedRecord("taxRecord", json);
     const { delivery, agencyReply, replaced } = copy;
     const held = await read.get("taxRecord", copy.id);
     if (!held) writes.push(create("taxRecord", copy));
@@ -82,7 +88,7 @@ const transferServerRules: RuleBook = {
       const restorations = await read.list("restoration");
       const opened = <E extends Sealed>(entity: E, json: string, seal: string) =>
         restorations.some(({ sealKey }) => sealMatches(entity, json, seal, sealKey))
-          ? (JSON.parse(json) as Stored<E>)
+          ? sealedRecord(entity, json)
           : refuse("broken_seal");
       const invoice = opened("invoice", copy.invoiceJson, copy.seal);
       if (invoice.clinicId !== clinic.id) refuse("wrong_clinic");

@@ -6,7 +6,7 @@ import { declarationOf } from "../registry/entities";
 
 export const audienceOf = (entity: EntityName, record: Row): Audience => declarationOf(entity).audience?.(record) ?? {};
 
-function isInAudience(viewer: Viewer, audience: Audience): boolean {
+export function isInAudience(viewer: Viewer, audience: Audience): boolean {
   if (viewer.role === "vet") return true;
   if (audience.vetOnly) return false;
   if (!isFreeRole(viewer.role) || audience.everyone || audience.userId === viewer.userId) return true;

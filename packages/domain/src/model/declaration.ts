@@ -55,6 +55,16 @@ interface Policy<Stored, Field extends string> {
   groups?(record: Stored): readonly (string | false | undefined)[];
   /** Sent first in a first download, because the working day needs it. Entities that are one group always are. */
   urgent?(record: Stored): boolean;
+  /** How to read what earlier releases wrote. A new field that is optional or has a default needs nothing here. */
+  upgrade?: {
+    /**
+     * Fields that have been renamed, converted, split or dropped, oldest change first. Under each former name are the
+     * fields that replace it, each with its conversion. A field that keeps its name must let today's values through.
+     */
+    former?: Record<string, Partial<Record<Field, (value: never) => unknown>>>;
+    /** New fields that every record must have, each worked out from fields that all its readers can see. */
+    added?: Partial<Record<Field, (record: Stored) => unknown>>;
+  };
 }
 
 export interface Declaration<Stored = Row, Input = Record<string, unknown>> extends Policy<Stored, string> {

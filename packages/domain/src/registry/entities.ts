@@ -12,8 +12,8 @@ import * as sharing from "../sharing/entities";
 import * as team from "../team/entities";
 import * as transfer from "../transfer/entities";
 
-/** Raise it when a release adds a field or an entity, or changes any `groups`: stores then file their records anew. */
-export const SCHEMA_VERSION = 2;
+/** One above the last release's as soon as any declaration differs from that release's. Stores then upgrade themselves. */
+export const SCHEMA_VERSION = 3;
 
 const entities = {
   ...clinic,
