@@ -51,6 +51,21 @@ const domainFolder = (folder, level) =>
 
 const SERVER = ["**/server/**", "@equine/server/*"];
 
+/** The entities with no `groups` that the app reads directly. Any other is read through a query in packages/domain. */
+const WHOLE_ENTITIES = [
+  ...["clinic", "membership", "horse", "client", "yard", "ownershipShare", "catalogItem", "product", "prescriber"],
+  ...["taxProfile", "labRange", "mareStatus", "semenLot", "feedingBoard", "erasure"],
+];
+const RECORD_READ = "CallExpression[callee.object.name=/^(read|store)$/]";
+const GROUP_NAME = "/^([a-z]+Group|OPEN_QUOTES|OPEN_ADVANCES|TAX_QUEUE|TAX_FAULTS)$/";
+const NO_GROUPS = [
+  "ImportDeclaration[source.value=/^@equine.domain.*\\Wgroups$/]",
+  `ImportDeclaration[source.value=/^@equine/] > ImportSpecifier[imported.name=${GROUP_NAME}]`,
+  `${RECORD_READ}[callee.property.name='get'][arguments.length>2]`,
+  `${RECORD_READ}[callee.property.name='list'][arguments.length>1]`,
+  `${RECORD_READ}[callee.property.name=/^(get|list)$/] > Literal:first-child[value!=/^(${WHOLE_ENTITIES.join("|")})$/]`,
+].map((selector) => ({ selector, message: "The app knows no groups. Call a named query of packages/domain." }));
+
 export default typescript.config(
   { ignores: ["dist", "data", "test-results", "**/.expo", "apps/mobile/{ios,android}"] },
   js.configs.recommended,
@@ -73,6 +88,7 @@ export default typescript.config(
     plugins: { "react-hooks": reactHooks },
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
   },
+  { files: ["apps/mobile/**/*.{ts,tsx}"], ignores: TESTS, rules: { "no-restricted-syntax": ["error", ...NO_GROUPS] } },
   ...DOMAIN_ORDER.map(domainFolder),
   forbidImports(["packages/sync/**"], "Imports run apps → sync → domain, and sync runs on any platform.", [
     ...APPS,

@@ -10,7 +10,7 @@ import { transportFor } from "@/api/transport";
 import type { OpenClinic, SyncStatus } from "@/context/session";
 import { isInForeground } from "./connectivity";
 import { openStorage } from "./deviceStorage";
-import { siblingsOf } from "./siblings";
+import { otherTabsOf } from "./otherTabs";
 
 const OPEN_CLINIC_PAUSE_MS = 3000;
 const BACKGROUND_PAUSE_MS = 60_000;
@@ -42,7 +42,7 @@ export async function startClinicSync({ userId, token, membership, isOpen, publi
     clinicId,
     viewer,
     storage: await openStorage(name),
-    siblings: siblingsOf(name),
+    siblings: otherTabsOf(name),
   });
   const { state } = store;
   const caller = { token, clinicId };

@@ -1,10 +1,14 @@
-import { byId, sortBy } from "../common/lists";
+import { byId, sortBy, unique } from "../common/lists";
 import { type Day, monthsSpanning } from "../common/time";
 import { accountGroup, booksGroup, horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { TAX_FAULTS, TAX_QUEUE } from "./agency/entities";
 import { ledgerOf } from "./agency/records";
+import { findCharge } from "./charges/serviceLines";
 import { OPEN_QUOTES } from "./fields";
+import { proposalFor } from "./invoices/drafts";
+import { linesOf } from "./invoices/lines";
+import { findBill } from "./payments/payments";
 import { bookingOf } from "./quotes/quotes";
 import { paymentsOfBatch } from "./sepa/batches";
 
@@ -59,3 +63,19 @@ export const taxSendingState = async (read: Reader) => ({
   queued: await read.list("taxRecord", TAX_QUEUE),
   faulty: await read.list("taxRecord", TAX_FAULTS),
 });
+
+/** Some of a client's charges: the invoice that the unbilled ones would make, and the bills that the rest are on. */
+export async function invoicePreview(read: Reader, clientId: string, chargeIds: readonly string[], today: Day) {
+  const found = await Promise.all(chargeIds.map((id) => findCharge(read, clientId, id)));
+  const charges = found.filter((charge) => charge !== undefined);
+  const unbilled = charges.filter(({ invoiceId }) => !invoiceId);
+  const invoiceIds = unique(charges.flatMap(({ invoiceId }) => invoiceId ?? []));
+  const proposal = await proposalFor(read, clientId, unbilled);
+  return {
+    client: await read.get("client", clientId),
+    unbilled,
+    proposal,
+    lines: await linesOf(read, proposal, unbilled, today),
+    bills: await Promise.all(invoiceIds.map((id) => findBill(read, clientId, id))),
+  };
+}

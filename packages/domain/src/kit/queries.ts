@@ -1,9 +1,11 @@
 import { byId, sortBy } from "../common/lists";
+import type { Day } from "../common/time";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { batchGroup, prescribedGroup, UNISSUED } from "./groups";
 import { medicineOf } from "./products/medicine";
+import { shelvesOf } from "./stock/stock";
 
 const newestFirst = <T extends { at: string }>(records: readonly T[]) => sortBy(records, ({ at }) => at, "desc");
 
@@ -52,4 +54,12 @@ export async function prescriptionsUnissuedOrOfMonth(read: Reader, month: string
     ...newestFirst(await read.list("prescription", prescribedGroup(month))),
   ];
   return [...byId(all).values()];
+}
+
+/** The names of a service's usual medicines that the kit knows but has no usable batch of. */
+export async function usualMedicinesRunOut(read: Reader, item: Stored<"catalogItem">, today: Day) {
+  const usual = item.usualMedicines ?? [];
+  return (usual.length > 0 ? await shelvesOf(read, today) : [])
+    .filter(({ key, proposed }) => !proposed && usual.some(({ productId }) => productId === key))
+    .map(({ medicine }) => medicine.name);
 }

@@ -1,8 +1,13 @@
 import { sortBy } from "../common/lists";
+import { fold } from "../common/search";
+import type { Day } from "../common/time";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
+import { embryoBank } from "./bank/embryos";
+import { ordersAtHand } from "./bank/orders";
+import { usualCharge } from "./entries/charging";
 import { EMBRYO_BANK, isOpenOrder, OPEN_ORDERS, strawGroup } from "./groups";
-import { inOrder } from "./mares/cycles";
+import { cyclesOf, eventsOfMare, inOrder, payerOf, type ReproEvent } from "./mares/cycles";
 
 export const findBreedingEvent = (read: Reader, horseId: string, id: string) =>
   read.get("reproEvent", id, horseGroup(horseId));
@@ -32,3 +37,29 @@ export const findStudTest = (read: Reader, stallionId: string, id: string) =>
   read.get("studTest", id, horseGroup(stallionId));
 
 export const studTestsOfStallion = (read: Reader, stallionId: string) => read.list("studTest", horseGroup(stallionId));
+
+/** The horses that can be a dam or a sire: the active ones of that sex or of no recorded sex, by name. */
+export const activeHorsesOfSex = async (read: Reader, sex: "mare" | "stallion") =>
+  sortBy(
+    (await read.list("horse")).filter((horse) => horse.status === "active" && (horse.sex ?? sex) === sex),
+    ({ name }) => fold(name),
+  );
+
+/** What a breeding form opens with. Undefined if the horse is missing, or `eventId` is not an event of this kind. */
+export async function breedingFormContext(
+  read: Reader,
+  { horseId, kind, eventId }: { horseId: string; kind: ReproEvent["kind"]; eventId?: string },
+  today: Day,
+) {
+  const horse = await read.get("horse", horseId);
+  const existing = eventId ? await findBreedingEvent(read, horseId, eventId) : undefined;
+  if (!horse || (eventId && existing?.kind !== kind)) return undefined;
+  const earlier = (await eventsOfMare(read, horseId)).filter(({ at }) => !existing || at < existing.at);
+  return {
+    ...{ kind, horse, existing, earlier },
+    usual: await usualCharge(read, horse, kind),
+    payerId: payerOf(cyclesOf(earlier).at(-1)),
+    order: (await ordersAtHand(read, horseId, today))[0],
+    bank: kind === "transfer" ? await embryoBank(read) : [],
+  };
+}

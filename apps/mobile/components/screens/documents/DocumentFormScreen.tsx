@@ -1,6 +1,4 @@
-import { prefill, typedIn } from "@equine/domain/documents/prefill";
-import { findDocument } from "@equine/domain/documents/queries";
-import { templatesOf } from "@equine/domain/documents/templates";
+import { documentFormContext } from "@equine/domain/documents/queries";
 import { Screen } from "@/components/commons/layout/Screen";
 import { Missing } from "@/components/commons/Missing";
 import { useClinic } from "@/context/clinic";
@@ -21,15 +19,7 @@ export const DocumentFormScreen = (params: DocumentFormParams) => {
   const { replace } = useNavigate();
   const today = useToday();
   const found = useRecords(
-    async (read) => {
-      const [horse, templates] = [await read.get("horse", horseId), await templatesOf(read)];
-      const earlier = await findDocument(read, horseId, documentId ?? replacesId ?? "");
-      const template = templates.find((each) => each.key === (key ?? earlier?.templateKey));
-      const language = earlier?.language ?? (await read.get("client", horse?.clientId ?? ""))?.language ?? "es";
-      const occasion = { clinic, userId: viewer.userId, today, language, refId };
-      const typed = template && { ...(await prefill(read, template, horseId, occasion)), ...typedIn(earlier) };
-      return { horse, templates, template, language, typed, draft: documentId ? earlier : undefined };
-    },
+    (read) => documentFormContext(read, params, { clinic, userId: viewer.userId, today, refId }),
     [horseId, key, documentId, replacesId, refId],
   );
   if (!found?.horse) return <Missing loaded={found} />;

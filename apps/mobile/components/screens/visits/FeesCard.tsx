@@ -9,7 +9,7 @@ import { StepperField } from "@/components/commons/forms/StepperField";
 import { Text } from "@/components/commons/Text";
 import type { Form } from "@/hooks/useForm";
 import { useTexts } from "@/hooks/useWords";
-import { entryForm } from "./entryForm";
+import { listEntryForm } from "./listEntryForm";
 import { PriceFields } from "./PriceFields";
 
 const TEXTS = {
@@ -50,7 +50,7 @@ export const FeesCard = ({ form, items, isShared }: FeesCardProps) => {
       />
       {fees.map(({ itemId }, index) => {
         const item = offered.find(({ id }) => id === itemId);
-        const fee = entryForm(form, "fees", index);
+        const fee = listEntryForm(form, "fees", index);
         return (
           item && (
             <Fragment key={itemId}>

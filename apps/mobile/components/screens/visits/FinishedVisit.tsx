@@ -1,13 +1,13 @@
-import { chargesOfLine } from "@equine/domain/billing/charges/serviceLines";
-import { balancesOf, draftInvoice } from "@equine/domain/billing/invoices/drafts";
+import { draftInvoice } from "@equine/domain/billing/invoices/drafts";
 import { groupBy, sortBy } from "@equine/domain/common/lists";
 import { sumMoney } from "@equine/domain/common/money";
 import { fold } from "@equine/domain/common/search";
 import { dayOf } from "@equine/domain/common/time";
 import { mayWriteEntity } from "@equine/domain/engine/access";
 import type { Stored } from "@equine/domain/model/entities";
+import { chargesOfStop } from "@equine/domain/visits/queries";
 import { isForOwner, visitReport } from "@equine/domain/visits/visitPapers";
-import { horsesSeen, linesOfStop } from "@equine/domain/visits/visits";
+import { horsesSeen } from "@equine/domain/visits/visits";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { Heading } from "@/components/commons/Heading";
@@ -45,13 +45,7 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
   const { stop, lines, items, clients } = view;
   const { visitId } = stop;
   const [addingTo, setAddingTo] = useState<string>();
-  const { charges = [], owing = [] } =
-    useRecords(async (read) => {
-      const current = await linesOfStop(read, stop);
-      const all = (await Promise.all(current.map((line) => chargesOfLine(read, line)))).flat();
-      const unbilled = all.filter(({ invoiceId }) => !invoiceId);
-      return { charges: all, owing: await balancesOf(read, unbilled) };
-    }) ?? {};
+  const { charges = [], owing = [] } = useRecords((read) => chargesOfStop(read, stop)) ?? {};
   const seenIds = horsesSeen(stop, lines, []);
   const seen = stop.horses.filter(({ id }) => seenIds.includes(id));
   const putDown = seen.filter(({ id }) =>

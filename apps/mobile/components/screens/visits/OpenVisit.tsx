@@ -25,7 +25,7 @@ import { useScannedHorse } from "@/hooks/useScannedHorse";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { CatalogSheet } from "./CatalogSheet";
-import { entryForm, ofEntry } from "./entryForm";
+import { listEntryForm, problemWithinEntry } from "./listEntryForm";
 import { FeesCard } from "./FeesCard";
 import { Findings } from "./Findings";
 import { occasionOf, usualMedicines } from "./usualMedicines";
@@ -82,7 +82,7 @@ const Sheet = ({ view, initial }: { view: VisitView; initial: VisitSheet }) => {
   const { services } = form.values;
   const pending = services.flatMap((entry, index) => (stillToDo([entry], lines).length > 0 ? index : []));
   const activeIndex = pending.includes(chosen) ? chosen : pending[0];
-  const active = activeIndex === undefined ? undefined : entryForm(form, "services", activeIndex);
+  const active = activeIndex === undefined ? undefined : listEntryForm(form, "services", activeIndex);
   const activeItem = items.get(active?.values.itemId ?? "");
   const allIds = horses.map(({ id }) => id);
   const isYard = horses.length > 1;
@@ -110,11 +110,11 @@ const Sheet = ({ view, initial }: { view: VisitView; initial: VisitSheet }) => {
   };
 
   const listed = form.problemAt("services") ?? form.problemAt("fees");
-  const problem = listed ? ofEntry(listed) : form.problem;
+  const problem = listed ? problemWithinEntry(listed) : form.problem;
   const allTicked = allIds.every((id) => active?.values.horseIds.includes(id));
   const addRow = mayRecord && <AddRow icon="stethoscope" label={t("add")} onPress={() => setSheet("service")} />;
   const cards = pending.map((index) => {
-    const entry = entryForm(form, "services", index);
+    const entry = listEntryForm(form, "services", index);
     const item = items.get(entry.values.itemId);
     const ticking =
       isYard && pending.length > 1 ? { isActive: index === activeIndex, activate: () => setChosen(index) } : undefined;

@@ -1,4 +1,4 @@
-import { shelvesOf } from "@equine/domain/kit/stock/stock";
+import { usualMedicinesRunOut } from "@equine/domain/kit/queries";
 import type { Stored } from "@equine/domain/model/entities";
 import { Notice } from "@/components/commons/Notice";
 import { useRecords } from "@/hooks/useRecords";
@@ -16,14 +16,6 @@ const TEXTS = {
 export const RunOutNotice = ({ item }: { item: Stored<"catalogItem"> }) => {
   const t = useTexts(TEXTS);
   const today = useToday();
-  const usual = item.usualMedicines ?? [];
-  const names = useRecords(
-    async (read) =>
-      (usual.length > 0 ? await shelvesOf(read, today) : [])
-        .filter(({ key, proposed }) => !proposed && usual.some(({ productId }) => productId === key))
-        .map(({ medicine }) => medicine.name)
-        .join(", "),
-    [item.id, today],
-  );
+  const names = useRecords((read) => usualMedicinesRunOut(read, item, today), [item.id, today])?.join(", ");
   return names ? <Notice tone="watch" text={t("runOut", { names })} /> : null;
 };

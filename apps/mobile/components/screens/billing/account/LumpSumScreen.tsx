@@ -18,7 +18,7 @@ import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { rightNow, useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { typedAmount } from "../typedAmount";
+import { amountAsInputText } from "../amountAsInputText";
 
 const TEXTS = {
   receive: ["Cobro o entrega a cuenta", "Payment or deposit"],
@@ -61,7 +61,7 @@ const LumpSumForm = ({ clientId, kind, name, credit, payable }: Params & Account
   const form = useRecordForm({
     draft: `lumpSum/${clientId}/${kind}`,
     initial: {
-      amount: suggested === "0.00" ? "" : typedAmount(suggested, language),
+      amount: suggested === "0.00" ? "" : amountAsInputText(suggested, language),
       method: "transfer" as (typeof METHODS)[number],
       providerRef: "",
       date: today,

@@ -1,10 +1,8 @@
-import { findCharge } from "@equine/domain/billing/charges/serviceLines";
 import { billOf } from "@equine/domain/billing/invoices/bills";
-import { draftInvoice, fiscalProblem, proposalFor } from "@equine/domain/billing/invoices/drafts";
-import { linesOf } from "@equine/domain/billing/invoices/lines";
-import { findBill } from "@equine/domain/billing/payments/payments";
+import { draftInvoice, fiscalProblem } from "@equine/domain/billing/invoices/drafts";
+import { invoicePreview } from "@equine/domain/billing/queries";
 import { newId } from "@equine/domain/common/ids";
-import { groupBy, unique } from "@equine/domain/common/lists";
+import { groupBy } from "@equine/domain/common/lists";
 import { mayWriteEntity } from "@equine/domain/engine/access";
 import type { Stored } from "@equine/domain/model/entities";
 import { Card } from "@/components/commons/Card";
@@ -27,20 +25,7 @@ const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds
   const { store, viewer, clinic } = useClinic();
   const { open, replace } = useNavigate();
   const today = useToday();
-  const shown = useRecords(async (read) => {
-    const found = await Promise.all(chargeIds.map((id) => findCharge(read, clientId, id)));
-    const charges = found.filter((charge) => charge !== undefined);
-    const unbilled = charges.filter(({ invoiceId }) => !invoiceId);
-    const invoiceIds = unique(charges.flatMap(({ invoiceId }) => invoiceId ?? []));
-    const proposal = await proposalFor(read, clientId, unbilled);
-    return {
-      client: await read.get("client", clientId),
-      unbilled,
-      proposal,
-      lines: await linesOf(read, proposal, unbilled, today),
-      bills: await Promise.all(invoiceIds.map((id) => findBill(read, clientId, id))),
-    };
-  }, chargeIds);
+  const shown = useRecords((read) => invoicePreview(read, clientId, chargeIds, today), chargeIds);
   if (!shown?.client) return null;
   const { client, unbilled, lines, proposal, bills } = shown;
   const { terms, amounts } = proposal;

@@ -20,7 +20,7 @@ import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { rightNow, useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { typedAmount } from "../typedAmount";
+import { amountAsInputText } from "../amountAsInputText";
 
 const TEXTS = {
   title: ["Cobrar", "Take payment"],
@@ -45,7 +45,7 @@ const PaymentForm = ({ bill, credit }: { bill: BillDetail; credit: Money }) => {
   const form = useRecordForm({
     draft: `payment/${id}`,
     initial: {
-      amount: typedAmount(payable, language),
+      amount: amountAsInputText(payable, language),
       method: "cash" as Stored<"payment">["method"],
       providerRef: "",
       date: today,
@@ -62,7 +62,7 @@ const PaymentForm = ({ bill, credit }: { bill: BillDetail; credit: Money }) => {
   const hasCredit = exceeds(credit, "0");
   const spendCredit = () => {
     form.set("method", "credit");
-    form.set("amount", typedAmount(lesser(credit, payable), language));
+    form.set("amount", amountAsInputText(lesser(credit, payable), language));
   };
   return (
     <FormScreen form={form} title={t("title")} subtitle={dotted(customerName, invoice?.number)} submitLabel={t("save")}>

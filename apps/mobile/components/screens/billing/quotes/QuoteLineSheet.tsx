@@ -9,7 +9,7 @@ import { TextField } from "@/components/commons/forms/TextField";
 import { Sheet } from "@/components/commons/layout/Sheet";
 import { useForm } from "@/hooks/useForm";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { typedAmount } from "../typedAmount";
+import { amountAsInputText } from "../amountAsInputText";
 
 const TEXTS = {
   tier: ["Tarifa {{tier}}", "Tier {{tier}}"],
@@ -32,14 +32,14 @@ export const QuoteLineSheet = ({ line, item, onDone, onClose }: Props) => {
   const { format, language } = useWords();
   const { tier, qty, unitPrice, discount = "0" } = line;
   const form = useForm(
-    { tier, qty: format.number(qty), unitPrice: typedAmount(unitPrice, language), discount },
+    { tier, qty: format.number(qty), unitPrice: amountAsInputText(unitPrice, language), discount },
     async (values) => onDone(typedQuoteLine(line, values)),
   );
   const withPrice: typeof form = {
     ...form,
     set(name, value) {
       form.set(name, value);
-      form.set("unitPrice", typedAmount((item && priceAt(item, Number(value))) ?? "", language));
+      form.set("unitPrice", amountAsInputText((item && priceAt(item, Number(value))) ?? "", language));
     },
   };
   const discounts = DISCOUNTS.map((value) => ({ value, label: format.percent(value) }));

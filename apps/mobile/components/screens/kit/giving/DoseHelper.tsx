@@ -7,7 +7,7 @@ import { Sheet } from "@/components/commons/layout/Sheet";
 import { Text } from "@/components/commons/Text";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { useKitWording } from "../kitWording";
-import { partOfForm } from "../partOfForm";
+import { formOverValues } from "../formOverValues";
 
 const TEXTS = {
   title: ["Calcular la dosis", "Work out the dose"],
@@ -31,7 +31,7 @@ export const DoseHelper = ({ medicine, weightKg, onUse }: DoseHelperProps) => {
   const button = <Button kind="plain" icon="calculator" label={t("title")} onPress={() => setValues(known)} />;
   if (!values) return button;
 
-  const form = partOfForm(values, setValues);
+  const form = formOverValues(values, setValues);
   const [perKg, weight, strength] = Object.values(values).map((text) => quantity.safeParse(text).data);
   const dose = perKg && weight && strength ? doseFor(perKg, weight, strength) : undefined;
   const close = () => setValues(undefined);

@@ -18,7 +18,7 @@ import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { useKitWording } from "../kitWording";
-import { partOfForm } from "../partOfForm";
+import { formOverValues } from "../formOverValues";
 import { RouteField } from "../products/RouteField";
 import { COUNT_TEXTS, CountSheet } from "../stock/CountSheet";
 import { CompetitionWarning } from "./CompetitionWarning";
@@ -61,7 +61,7 @@ export const MedicineCard = ({ use, item, medicine, batches, horses, onChange, o
   const wording = useKitWording();
   const [expanded, setExpanded] = useState(false);
   const [counting, setCounting] = useState(false);
-  const form = partOfForm(use, onChange);
+  const form = formOverValues(use, onChange);
   const qty = quantity.safeParse(use.qty).data ?? 0;
   const left = wording.amount(item.qty, medicine.unit);
   const toExclude = horses.filter((horse) => needsExclusion(medicine, horse));

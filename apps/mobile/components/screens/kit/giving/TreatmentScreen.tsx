@@ -15,7 +15,7 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { useKitWording } from "../kitWording";
 import { PrescriptionRow } from "../prescriptions/PrescriptionRow";
 import { RouteField } from "../products/RouteField";
-import { typedValues } from "../typedValues";
+import { fieldsAsInputText } from "../fieldsAsInputText";
 import { TreatmentWaitPills } from "./WaitPills";
 
 const TEXTS = {
@@ -45,7 +45,7 @@ const TreatmentForm = ({ horse, treatment, prescription }: TreatmentFormProps) =
   const { back } = useNavigate();
   const form = useRecordForm({
     draft: `treatment/${treatment.id}`,
-    initial: typedValues(
+    initial: fieldsAsInputText(
       treatment,
       ["dose", "route", "frequency", "endDate", "withdrawalDays", "clearanceDays"],
       language,

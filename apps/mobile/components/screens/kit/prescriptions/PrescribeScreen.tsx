@@ -29,7 +29,7 @@ import { DoseHelper } from "../giving/DoseHelper";
 import { ExclusionField } from "../giving/ExclusionField";
 import { ProductField } from "../products/ProductField";
 import { RouteField } from "../products/RouteField";
-import { typedValues } from "../typedValues";
+import { fieldsAsInputText } from "../fieldsAsInputText";
 
 const TEXTS = {
   title: ["Recetar", "Prescribe"],
@@ -76,7 +76,7 @@ const PrescribeForm = ({ horse, draft, index }: PrescribeFormProps) => {
     draft: `prescribe/${draft?.id ?? horse.id}/${index ?? ""}`,
     initial: {
       productId: "",
-      ...typedValues(existing ?? { days: 1 }, TYPED, language),
+      ...fieldsAsInputText(existing ?? { days: 1 }, TYPED, language),
       offLabel: existing?.offLabel ?? false,
       antibioticUse: existing?.antibioticUse ?? "therapeutic",
       exclusionSigned: false,

@@ -8,7 +8,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { typedValues } from "../typedValues";
+import { fieldsAsInputText } from "../fieldsAsInputText";
 
 const TEXTS = {
   title: ["Mis datos para recetas", "My prescribing details"],
@@ -25,7 +25,7 @@ const PrescriberForm = ({ id, mine }: { id: string; mine: Stored<"prescriber"> |
   const { clinic, viewer } = useClinic();
   const form = useRecordForm({
     draft: "prescriber",
-    initial: typedValues(mine, ["displayName", "licenceNo", "phone", "email", "taxId"], useWords().language),
+    initial: fieldsAsInputText(mine, ["displayName", "licenceNo", "phone", "email", "taxId"], useWords().language),
     act: (values, changed) => [
       mine ? update("prescriber", mine, changed) : create("prescriber", { ...values, id, userId: viewer.userId }),
     ],

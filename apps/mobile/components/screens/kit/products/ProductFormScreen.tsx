@@ -14,7 +14,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { typedValues } from "../typedValues";
+import { fieldsAsInputText } from "../fieldsAsInputText";
 import { RouteField } from "./RouteField";
 
 const TEXTS = {
@@ -75,7 +75,7 @@ const ProductForm = ({ product, productId, starter, name }: ProductParams & { pr
     draft: `product/${product?.id ?? starter ?? name}`,
     initial: {
       name: known.name ?? "",
-      ...typedValues(known, TYPED, language),
+      ...fieldsAsInputText(known, TYPED, language),
       unit: known.unit ?? "millilitres",
       antibioticClass: known.antibioticClass ?? "not_antibiotic",
       competitionClass: known.competitionClass ?? "fei_unchecked",

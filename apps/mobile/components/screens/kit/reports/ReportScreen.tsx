@@ -30,7 +30,7 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { shareFile } from "@/services/files/localFiles";
 import { sharePaper } from "@/services/files/papers";
 import { showDone } from "@/services/toasts";
-import { partOfForm } from "../partOfForm";
+import { formOverValues } from "../formOverValues";
 import { ReportEntry } from "./ReportEntry";
 
 const TEXTS = {
@@ -69,7 +69,7 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
     to: today,
     yardId: "",
   });
-  const form = partOfForm(values, setValues);
+  const form = formOverValues(values, setValues);
   const found = useRecords(
     async (read) => {
       try {

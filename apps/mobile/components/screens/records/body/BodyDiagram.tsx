@@ -5,7 +5,7 @@ import { type GestureResponderEvent, View } from "react-native";
 import Svg, { Circle, Ellipse, G, Text } from "react-native-svg";
 import { COLOURS, FONTS } from "@/constants/theme";
 import { useTexts } from "@/hooks/useWords";
-import { anchorOf, nearestFirst, SHEET } from "./anchors";
+import { anchorOf, nearestFirst, SHEET } from "./zoneAnchors";
 import { HorseDrawing } from "./HorseDrawing";
 
 const TEXTS = {

@@ -1,7 +1,7 @@
 // Our own drawing, on a sheet of 360 by 330. The side view faces left, so it shows the horse's left side.
 import type { BodyView } from "@equine/domain/records/zones";
 import { Circle, Ellipse, G, Path } from "react-native-svg";
-import { SHEET } from "./anchors";
+import { SHEET } from "./zoneAnchors";
 
 const [COAT, SHADE, HAIR, LINE] = ["#EBD5BB", "#D3B899", "#7A5C45", "#5E4A3A"];
 const outlined = { stroke: LINE, strokeWidth: 1.4, strokeLinejoin: "round" } as const;

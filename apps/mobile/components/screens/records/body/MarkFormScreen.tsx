@@ -8,7 +8,7 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { EntryFields } from "../entries/EntryFields";
 import { useEntryForm } from "../entries/useEntryForm";
 import { type EntryParams, type Loaded, WithEntry } from "../entries/WithEntry";
-import { anchorOf, ANCHORS, nearestFirst } from "./anchors";
+import { anchorOf, ANCHORS, nearestFirst } from "./zoneAnchors";
 import { BodyDiagram } from "./BodyDiagram";
 
 const TEXTS = {

@@ -5,7 +5,7 @@ import { TextField } from "@/components/commons/forms/TextField";
 import type { Form } from "@/hooks/useForm";
 import { useTexts } from "@/hooks/useWords";
 import { textsOf } from "@/utils/formValues";
-import { numbered } from "../entries/formParts";
+import { numberOptions } from "../entries/numberOptions";
 
 const TEXTS = { frozen: ["Solo si se vitrifica.", "Only if it is vitrified."] } as const;
 
@@ -21,7 +21,7 @@ export const EmbryoFields = ({ form }: { form: Form<EmbryoValues> }) => {
   return (
     <>
       <ChoiceField form={form} name="embryoStage" options={EMBRYO_STAGES} />
-      <ChoiceField form={form} name="embryoGrade" options={numbered([1, 2, 3, 4])} />
+      <ChoiceField form={form} name="embryoGrade" options={numberOptions([1, 2, 3, 4])} />
       <TextField form={form} name="sizeMicrons" kind="digits" />
       <TextField form={form} name="tankPlace" hint={t("frozen")} />
     </>

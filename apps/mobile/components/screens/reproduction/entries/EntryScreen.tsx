@@ -1,8 +1,5 @@
-import { embryoBank } from "@equine/domain/reproduction/bank/embryos";
-import { ordersAtHand } from "@equine/domain/reproduction/bank/orders";
-import { usualCharge } from "@equine/domain/reproduction/entries/charging";
-import { cyclesOf, eventsOfMare, payerOf, type ReproEvent } from "@equine/domain/reproduction/mares/cycles";
-import { findBreedingEvent } from "@equine/domain/reproduction/queries";
+import type { ReproEvent } from "@equine/domain/reproduction/mares/cycles";
+import { breedingFormContext } from "@equine/domain/reproduction/queries";
 import type { ComponentType } from "react";
 import { Missing } from "@/components/commons/Missing";
 import { useRecords } from "@/hooks/useRecords";
@@ -33,18 +30,10 @@ export const EntryScreen = ({ horseId, kind, eventId, embryoId }: BreedingEntryP
   const today = useToday();
   const found = useRecords(
     async (read) => {
-      const horse = await read.get("horse", horseId);
-      const existing = eventId ? await findBreedingEvent(read, horseId, eventId) : undefined;
-      if (!horse || !Object.hasOwn(FORMS, kind) || (eventId && existing?.kind !== kind)) return {};
-      const earlier = (await eventsOfMare(read, horseId)).filter(({ at }) => !existing || at < existing.at);
-      const entry: EntryProps = {
-        ...{ kind, horse, existing, earlier, embryoId },
-        usual: await usualCharge(read, horse, kind),
-        payerId: payerOf(cyclesOf(earlier).at(-1)),
-        order: (await ordersAtHand(read, horseId, today))[0],
-        bank: kind === "transfer" ? await embryoBank(read) : [],
-      };
-      return { entry };
+      const context = Object.hasOwn(FORMS, kind)
+        ? await breedingFormContext(read, { horseId, kind, eventId }, today)
+        : undefined;
+      return { entry: context && { ...context, embryoId } };
     },
     [horseId, kind, eventId],
   );

@@ -7,14 +7,14 @@ import { Card } from "@/components/commons/Card";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { Heading } from "@/components/commons/Heading";
-import { entryForm } from "@/components/screens/visits/entryForm";
+import { listEntryForm } from "@/components/screens/visits/listEntryForm";
 import { useClinic } from "@/context/clinic";
 import { rightNow } from "@/hooks/useToday";
 import { useWords } from "@/hooks/useWords";
 import { EmbryoFields, embryoValues } from "../bank/EmbryoFields";
 import { EntryFrame } from "./EntryFrame";
-import { numbered } from "./formParts";
 import { NextScanField } from "./NextScanField";
+import { numberOptions } from "./numberOptions";
 import { type EntryProps, useEntryForm } from "./useEntryForm";
 
 const COUNTS = [0, 1, 2, 3];
@@ -45,12 +45,12 @@ export const FlushForm = (entry: EntryProps) => {
   const added = COUNTS.slice(recorded, embryosFound);
   return (
     <EntryFrame entry={entry} form={form}>
-      <ChoiceField form={form} name="embryosFound" options={numbered(COUNTS)} />
+      <ChoiceField form={form} name="embryosFound" options={numberOptions(COUNTS)} />
       {added.length > 0 && <StepperField form={form} name="embryoAgeDays" {...EMBRYO_AGES} />}
       {added.map((index) => (
         <Card key={index}>
           <Heading title={`${words.entity("embryo")} ${index + 1}`} />
-          <EmbryoFields form={entryForm(form, "embryos", index)} />
+          <EmbryoFields form={listEntryForm(form, "embryos", index)} />
         </Card>
       ))}
       <NextScanField value={nextScanHours} offered={[96, 168]} onChange={(hours) => form.set("nextScanHours", hours)} />

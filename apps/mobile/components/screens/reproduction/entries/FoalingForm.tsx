@@ -11,7 +11,7 @@ import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
 import { AddRow } from "@/components/commons/lists/AddRow";
-import { entryForm } from "@/components/screens/visits/entryForm";
+import { listEntryForm } from "@/components/screens/visits/listEntryForm";
 import type { Form } from "@/hooks/useForm";
 import { useTexts } from "@/hooks/useWords";
 import { textsOf } from "@/utils/formValues";
@@ -111,7 +111,7 @@ export const FoalingForm = (entry: EntryProps) => {
     <EntryFrame entry={entry} form={form}>
       <ChoiceField form={form} name="ease" label={t("ease")} options={breeding.options(EASES)} />
       {foals.map((_, index) => (
-        <FoalFields key={index} form={entryForm(form, "foals", index)} />
+        <FoalFields key={index} form={listEntryForm(form, "foals", index)} />
       ))}
       {foals.length === 1 ? (
         <AddRow icon="horse-variant" label={t("twin")} onPress={() => form.set("foals", [...foals, foalValues()])} />

@@ -13,7 +13,7 @@ import { textsOf } from "@/utils/formValues";
 import { useBreedingWords } from "../useBreeding";
 import { ActionChips } from "./ActionChips";
 import { EntryFrame } from "./EntryFrame";
-import { fillingIn } from "./formParts";
+import { formFilledByPicker } from "./formFilledByPicker";
 import { NextScanField } from "./NextScanField";
 import { StallionFields } from "./StallionFields";
 import { type EntryProps, useEntryForm } from "./useEntryForm";
@@ -46,7 +46,7 @@ export const InseminationForm = (entry: EntryProps) => {
   });
   const { method, lotId, nextScanHours } = form.values;
   const fromTank = method === "ai_frozen" && lotId !== "";
-  const pickingLot = fillingIn(form, (id) => lotValues(lots?.find(({ lot }) => lot.id === id)?.lot));
+  const pickingLot = formFilledByPicker(form, (id) => lotValues(lots?.find(({ lot }) => lot.id === id)?.lot));
   const inStock = lots
     ?.filter(({ lot, left }) => left > 0 || lot.id === lotId)
     .map(({ lot, left }) => ({

@@ -26,8 +26,8 @@ import { FollicleChart } from "../mares/FollicleChart";
 import { OvulationNotice } from "../mares/OvulationNotice";
 import { useBreedingWords } from "../useBreeding";
 import { EntryFrame } from "./EntryFrame";
-import { numbered } from "./formParts";
 import { NextScanField } from "./NextScanField";
+import { numberOptions } from "./numberOptions";
 import { OvaryDetails, OvaryRow } from "./OvaryFields";
 import { type EntryProps, useEntryForm } from "./useEntryForm";
 
@@ -102,7 +102,7 @@ export const ScanForm = (entry: EntryProps) => {
       ))}
       <TextField form={form} name="cysts" label={breeding.t("cysts")} />
       <ChoiceField form={form} name="actions" label={t("done")} options={breeding.options(SCAN_ACTIONS.slice(1))} />
-      <ChoiceField form={form} name="oedemaScale" label={t("scale")} options={numbered([3, 4, 5])} />
+      <ChoiceField form={form} name="oedemaScale" label={t("scale")} options={numberOptions([3, 4, 5])} />
     </>
   );
   return (
@@ -129,7 +129,7 @@ export const ScanForm = (entry: EntryProps) => {
         />
       ))}
       {ovaryProblem && <Notice tone="alarm" text={words.problem(ovaryProblem)} />}
-      <ChoiceField form={form} name="oedema" label={t("oedema") + oedemaBefore} options={numbered(grades)} />
+      <ChoiceField form={form} name="oedema" label={t("oedema") + oedemaBefore} options={numberOptions(grades)} />
       <Choice
         label={t("done")}
         value={[inducing ? "induction" : "", values.afterwards]}

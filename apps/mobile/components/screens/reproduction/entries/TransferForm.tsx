@@ -16,7 +16,7 @@ import { textsOf } from "@/utils/formValues";
 import { SynchronyNotice } from "../mares/Synchrony";
 import { useBreedingWords } from "../useBreeding";
 import { EntryFrame } from "./EntryFrame";
-import { fillingIn } from "./formParts";
+import { formFilledByPicker } from "./formFilledByPicker";
 import { StallionFields, useHorseOptions } from "./StallionFields";
 import { type EntryProps, useEntryForm } from "./useEntryForm";
 
@@ -55,7 +55,7 @@ export const TransferForm = (entry: EntryProps) => {
   const embryos = bank
     .filter(({ embryo }) => embryo.horseId !== horse.id)
     .map(({ embryo, donor }) => ({ id: embryo.id, title: donor?.name ?? "", detail: breeding.embryo(embryo) }));
-  const pickingDonor = fillingIn(form, (id) => ({
+  const pickingDonor = formFilledByPicker(form, (id) => ({
     donorId: id,
     donorName: mares?.find((mare) => mare.id === id)?.title ?? "",
   }));
@@ -67,7 +67,7 @@ export const TransferForm = (entry: EntryProps) => {
       {!existing && (
         <PickerField
           optional
-          form={fillingIn(form, (id) => choiceOf(id) ?? { embryoId: "" })}
+          form={formFilledByPicker(form, (id) => choiceOf(id) ?? { embryoId: "" })}
           name="embryoId"
           label={t("embryo")}
           hint={embryoId ? undefined : t("embryoHint")}

@@ -6,7 +6,7 @@ import { Heading } from "@/components/commons/Heading";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useTexts } from "@/hooks/useWords";
-import { numbered } from "../entries/formParts";
+import { numberOptions } from "../entries/numberOptions";
 import { useBreedingWords } from "../useBreeding";
 import { EventRow } from "./EventRow";
 
@@ -28,7 +28,7 @@ export const MareHistory = ({ cycles }: { cycles: Cycle[] }) => {
     <>
       <Heading title={`${t("history")} ${season}`} />
       {seasons.length > 1 && (
-        <Choice label={t("season")} value={season} options={numbered(seasons)} onChange={setChosen} />
+        <Choice label={t("season")} value={season} options={numberOptions(seasons)} onChange={setChosen} />
       )}
       {cycles
         .filter((cycle) => seasonOf(cycle) === season)

@@ -1,11 +1,7 @@
-import { unbilledWork } from "@equine/domain/billing/invoices/drafts";
-import { sortBy, unique } from "@equine/domain/common/lists";
 import { sumMoney } from "@equine/domain/common/money";
-import { addDays, dayOf } from "@equine/domain/common/time";
+import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
-import { dueProtocols } from "@equine/domain/schedule/protocols/protocols";
-import { isOpen, stopsDuring } from "@equine/domain/schedule/stops";
-import { ownerlessAt } from "@equine/domain/visits/unknownOwners";
+import { outstandingWork } from "@equine/domain/visits/queries";
 import { Icon } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { OwnerNotice } from "@/components/screens/visits/HorseNotices";
@@ -31,11 +27,9 @@ const TEXTS = {
   recheck: ["Revisión", "Recheck"],
 } as const;
 
-const DAYS_BACK = 30;
-const RECHECK_DAYS_AHEAD = 3;
 const MOST_STOPS = 4;
 
-/** What would otherwise be forgotten. */
+/** The rows on Today for work that could be forgotten, such as a visit left open or a charge not invoiced. */
 export const Attention = () => {
   const t = useTexts(TEXTS);
   const words = useWords();
@@ -48,22 +42,9 @@ export const Attention = () => {
   const conflicts = useSyncStatus()?.toReview ?? 0;
   const found = useRecords(
     async (read) => {
-      const recent = (await stopsDuring(read, addDays(today, -DAYS_BACK), DAYS_BACK + 1, timeZone)).reverse();
-      const left = sortBy(
-        recent.filter((stop) => isOpen(stop) && dayOf(stop.start, timeZone) < today),
-        ({ status }) => Number(status === "scheduled"),
-      );
-      const rechecks = (await stopsDuring(read, addDays(today, 1), RECHECK_DAYS_AHEAD, timeZone)).filter(
-        (stop) => isOpen(stop) && stop.appointments[0].isRecheck,
-      );
-      return {
-        stops: await Promise.all(
-          [...left, ...rechecks].slice(0, MOST_STOPS).map((stop) => summarise(read, stop, words)),
-        ),
-        ownerless: await ownerlessAt(read, recent),
-        due: unique((await dueProtocols(read, today)).map(({ horse }) => horse.id)).length,
-        unbilled: await unbilledWork(read),
-      };
+      const work = await outstandingWork(read, today, timeZone);
+      const stops = await Promise.all(work.stops.slice(0, MOST_STOPS).map((stop) => summarise(read, stop, words)));
+      return { ...work, stops };
     },
     [today, words.language],
   );

@@ -1,11 +1,11 @@
 import { wallClock } from "@equine/domain/common/time";
 import { wordFor } from "@equine/domain/registry/vocabulary";
+import type { CalendarEvent } from "@equine/domain/schedule/queries";
 import { View } from "react-native";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
 import { useWords } from "@/hooks/useWords";
-import type { CalendarEvent } from "./useUpcoming";
 
 export const EventCard = ({ event: { stop, horseNames, reasons } }: { event: CalendarEvent }) => {
   const words = useWords();

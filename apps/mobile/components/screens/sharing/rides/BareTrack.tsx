@@ -2,7 +2,7 @@ import { extentOf, type Stretch } from "@equine/domain/sharing/rides/drawing";
 import type { Place } from "@equine/domain/sharing/rides/track";
 import Svg, { Circle, Polyline } from "react-native-svg";
 import { COLOURS } from "@/constants/theme";
-import { GAIT_COLOURS, MAP_HEIGHT } from "./look";
+import { GAIT_COLOURS, MAP_HEIGHT } from "./trackStyle";
 
 const WIDTH = 340;
 const MARGIN = 22;

@@ -7,7 +7,8 @@ import { Fact } from "@/components/commons/Fact";
 import { Text } from "@/components/commons/Text";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { GaitBar } from "./GaitBar";
-import { GAIT_COLOURS, kilometres, perHour, stopwatch } from "./look";
+import { kilometres, perHour, stopwatch } from "./rideFormats";
+import { GAIT_COLOURS } from "./trackStyle";
 
 const TEXTS = {
   duration: ["Duración", "Duration"],

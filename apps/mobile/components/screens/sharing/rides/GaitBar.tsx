@@ -1,6 +1,6 @@
 import { type ByGait, GAITS } from "@equine/domain/sharing/rides/gaits";
 import { View } from "react-native";
-import { GAIT_COLOURS } from "./look";
+import { GAIT_COLOURS } from "./trackStyle";
 
 /** Each gait's share of the time. */
 export const GaitBar = ({ seconds }: { seconds: ByGait }) => (

@@ -8,7 +8,7 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { isInForeground } from "@/services/connectivity";
 import { endOf, type Recording, useJournal } from "@/services/rides/journal";
 import { Figures } from "./Figures";
-import { GAIT_COLOURS } from "./look";
+import { GAIT_COLOURS } from "./trackStyle";
 
 const TEXTS = {
   searching: ["Buscando señal GPS…", "Looking for GPS…"],

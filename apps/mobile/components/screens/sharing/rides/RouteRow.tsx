@@ -9,7 +9,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { pastelOf } from "@/utils/pastel";
 import { GaitBar } from "./GaitBar";
-import { kilometres } from "./look";
+import { kilometres } from "./rideFormats";
 
 const TEXTS = { noFix: ["Sin GPS", "No GPS"] } as const;
 

@@ -1,7 +1,7 @@
 import { render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { GAIT_COLOURS } from "./look";
 import { TrackMap } from "./TrackMap";
+import { GAIT_COLOURS } from "./trackStyle";
 
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Polyline: "MapLine" }));
 

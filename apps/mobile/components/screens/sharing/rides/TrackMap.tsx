@@ -2,7 +2,7 @@ import { extentOf } from "@equine/domain/sharing/rides/drawing";
 import { Platform } from "react-native";
 import MapView, { Polyline } from "react-native-maps";
 import { BareTrack } from "./BareTrack";
-import { GAIT_COLOURS, MAP_HEIGHT } from "./look";
+import { GAIT_COLOURS, MAP_HEIGHT } from "./trackStyle";
 
 const ROOM = 1.3;
 

@@ -2,5 +2,5 @@ import type { Money } from "@equine/domain/common/money";
 import type { Language } from "@equine/domain/language/phrases";
 
 /** An amount as the user would type it. */
-export const typedAmount = (amount: Money, language: Language): string =>
+export const amountAsInputText = (amount: Money, language: Language): string =>
   language === "es" ? amount.replace(".", ",") : amount;

@@ -1,8 +1,11 @@
 import type { FieldValues } from "react-hook-form";
 import type { Form } from "@/hooks/useForm";
 
-/** Lets the shared fields edit one entry of a form's list. Problems are shown by the list. */
-export const partOfForm = <Values extends FieldValues>(
+/**
+ * Wraps plain values as a `Form`, so that the shared fields can edit them. It saves nothing and reports no problems,
+ * since whoever holds the values does both.
+ */
+export const formOverValues = <Values extends FieldValues>(
   values: Values,
   onChange: (values: Values) => void,
 ): Form<Values> => ({

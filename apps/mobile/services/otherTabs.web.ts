@@ -1,6 +1,6 @@
-import type * as phone from "./siblings";
+import type * as phone from "./otherTabs";
 
-export const siblingsOf: typeof phone.siblingsOf = (storeName) => {
+export const otherTabsOf: typeof phone.otherTabsOf = (storeName) => {
   const channel = new BroadcastChannel(storeName);
   return {
     announce: () => channel.postMessage(null),

@@ -2,7 +2,7 @@ import { formats } from "@equine/domain/language/formats";
 import type { Language } from "@equine/domain/language/phrases";
 
 /** A record's fields as a form shows them: numbers as the user writes them, and empty text for what is absent. */
-export const typedValues = <Name extends string>(
+export const fieldsAsInputText = <Name extends string>(
   record: Partial<Record<NoInfer<Name>, string | number>> | undefined,
   names: readonly Name[],
   language: Language,

@@ -2,7 +2,7 @@ import type { FieldValues } from "react-hook-form";
 import type { Form } from "@/hooks/useForm";
 
 /** The form for a picker whose choice fills in several fields. */
-export const fillingIn = <Values extends FieldValues>(
+export const formFilledByPicker = <Values extends FieldValues>(
   form: Form<Values>,
   valuesFor: (pickedId: string) => Partial<Values>,
 ): Form<Values> => ({
@@ -11,6 +11,3 @@ export const fillingIn = <Values extends FieldValues>(
     for (const [name, value] of Object.entries(valuesFor(pickedId))) form.set(name, value);
   },
 });
-
-export const numbered = (values: readonly number[], unit = "") =>
-  values.map((value) => ({ value, label: `${value}${unit}` }));
