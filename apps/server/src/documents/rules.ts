@@ -1,11 +1,23 @@
 import { refuse } from "@equine/domain/common/refusal";
 import { wordingFromFields } from "@equine/domain/documents/composing";
 import { documentCodeId } from "@equine/domain/documents/verifyCode";
+import { consequence, type Transition } from "@equine/domain/model/consequences";
 import type { RuleBook } from "@equine/domain/model/rules";
 import { create } from "@equine/domain/model/writes";
 import { dequal } from "dequal";
 import type { ServerSubject } from "../data/serverSubject";
 import { requireInkedSignature } from "./signaturePicture";
+
+/** A verification code is reserved for its document, so that no other can take it. */
+const registerVerifyCode = consequence({
+  writes: ["documentCode"],
+  async run({ previous, next }: Transition<"document">, { read, now }) {
+    if (!next?.verifyCode || next.verifyCode === previous?.verifyCode) return [];
+    const id = documentCodeId(next.verifyCode);
+    if (await read.get("documentCode", id)) return [];
+    return [create("documentCode", { id, documentId: next.id, horseId: next.horseId, at: now })];
+  },
+});
 
 const documentsServerRules: RuleBook = {
   document: {
@@ -16,12 +28,7 @@ const documentsServerRules: RuleBook = {
       const isStale = previous && !dequal(next.fields, previous.fields) && dequal(next.wording, previous.wording);
       if (!next.wording || isStale) return { wording: await wordingFromFields(read, clinic, next) };
     },
-    async follow({ previous, next }, { read, now }) {
-      if (!next?.verifyCode || next.verifyCode === previous?.verifyCode) return [];
-      const id = documentCodeId(next.verifyCode);
-      if (await read.get("documentCode", id)) return [];
-      return [create("documentCode", { id, documentId: next.id, horseId: next.horseId, at: now })];
-    },
+    consequences: { registerVerifyCode },
   },
 };
 

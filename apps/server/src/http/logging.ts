@@ -1,3 +1,4 @@
+import { ConsequenceError } from "@equine/domain/engine/consequences";
 import type { FastifyRequest, FastifyServerOptions } from "fastify";
 import type { Settings } from "../settings";
 
@@ -12,7 +13,8 @@ export const loggerOptions = (
     req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url }),
     err: (error) => ({
       type: error.name,
-      message: error.code ?? "",
+      // The text of a ConsequenceError holds only the names of entities and rules.
+      message: error instanceof ConsequenceError ? error.message : (error.code ?? ""),
       stack: (error.stack ?? "")
         .split("\n")
         .filter((line) => line.startsWith("    at "))

@@ -3,6 +3,7 @@ import { parseOrRefuse, type Problem, Refusal, refuse } from "@equine/domain/com
 import { explainWithField } from "@equine/domain/describing/problems";
 import { visibleTo } from "@equine/domain/engine/access";
 import type { Reconcile } from "@equine/domain/engine/apply";
+import { ConsequenceError } from "@equine/domain/engine/consequences";
 import { type EntityName, keyOf } from "@equine/domain/model/entities";
 import { fillersOf } from "@equine/domain/engine/upgrade";
 import { senderFields } from "@equine/domain/model/validation";
@@ -33,7 +34,7 @@ const conflict = (problems: Problem[]): Ruling => ({
  */
 function rulingOn(error: unknown, report: (error: unknown) => void): Ruling {
   if (error instanceof Refusal) return conflict(error.problems);
-  if (!(error instanceof TypeError || error instanceof RangeError)) throw error;
+  if (!(error instanceof ConsequenceError || error instanceof TypeError || error instanceof RangeError)) throw error;
   report(error);
   return conflict([{ code: "unexpected" }]);
 }

@@ -4,6 +4,7 @@ import { lastSerialOf } from "@equine/domain/billing/invoices/issuing";
 import { chargeIdsOf } from "@equine/domain/billing/invoices/lines";
 import { refuse } from "@equine/domain/common/refusal";
 import { upgradeRecord } from "@equine/domain/engine/upgrade";
+import { consequence, type Transition } from "@equine/domain/model/consequences";
 import type { Row } from "@equine/domain/model/declaration";
 import type { Stored } from "@equine/domain/model/entities";
 import { booksGroup } from "@equine/domain/model/groups";
@@ -37,7 +38,7 @@ async function countersAfter(invoice: Invoice, { clinic, read, today }: RuleCont
 }
 
 /** An invoice that the backup holds may have been corrected since. Corrections only add up, so an old copy undoes none. */
-async function correctionsSince(held: Invoice, copy: Invoice, read: Reader): Promise<Write[]> {
+async function correctionsSince(held: Invoice, copy: Invoice, read: Reader) {
   if (!isCorrectedSince(copy, held)) return [];
   const { reducedBy, timesCorrected, status, paid } = copy;
   return [
@@ -47,8 +48,8 @@ async function correctionsSince(held: Invoice, copy: Invoice, read: Reader): Pro
 }
 
 /** They go back into the old installation's chain. One that the backup holds only learns how its delivery ended. */
-async function reinstateTaxRecords({ taxRecords = [] }: Stored<"invoiceCopy">, read: Reader): Promise<Write[]> {
-  const writes: Write[] = [];
+async function reinstateTaxRecords({ taxRecords = [] }: Stored<"invoiceCopy">, read: Reader) {
+  const writes: Write<"taxRecord">[] = [];
   for (const { json } of taxRecords) {
     const copy = sealedRecord("taxRecord", json);
     const { delivery, agencyReply, replaced } = copy;
@@ -62,7 +63,7 @@ async function reinstateTaxRecords({ taxRecords = [] }: Stored<"invoiceCopy">, r
   return writes;
 }
 
-async function reinstate(copy: Stored<"invoiceCopy">, context: RuleContext): Promise<Write[]> {
+async function reinstate(copy: Stored<"invoiceCopy">, context: RuleContext) {
   const { read, clinic } = context;
   const invoice = invoiceIn(copy);
   const held = await read.get("invoice", invoice.id);
@@ -81,6 +82,30 @@ async function reinstate(copy: Stored<"invoiceCopy">, context: RuleContext): Pro
       : remove("invoiceCopy", copy),
   ];
 }
+
+/** A device's sealed copy puts back an invoice that the restored backup lacks. */
+const reinstateInvoice = consequence({
+  writes: ["invoice", "invoiceCopy", "taxRecord", "clinic", "charge", "serviceLine", "quote"],
+  async run({ previous, next }: Transition<"invoiceCopy">, context) {
+    if (previous || !next) return [];
+    return [...(await reinstate(next, context)), ...(await reinstateTaxRecords(next, context.read))];
+  },
+});
+
+/** The work on a reinstated invoice may be resent later by another device, and must not then look unbilled. */
+const markResentChargeInvoiced = consequence({
+  writes: ["charge", "invoiceCopy"],
+  async run({ previous, next }: Transition<"charge">, { read }) {
+    if (previous || !next) return [];
+    const copy = (await read.list("invoiceCopy")).find(({ chargeIds }) => chargeIds?.includes(next.id));
+    if (!copy) return [];
+    const chargeIds = copy.chargeIds!.filter((id) => id !== next.id);
+    return [
+      update("charge", next, { invoiceId: copy.invoiceId }),
+      chargeIds.length > 0 ? update("invoiceCopy", copy, { chargeIds }) : remove("invoiceCopy", copy),
+    ];
+  },
+});
 
 const transferServerRules: RuleBook = {
   invoiceCopy: {
@@ -102,23 +127,10 @@ const transferServerRules: RuleBook = {
           refuse("number_reissued", undefined, { number: invoice.number });
       }
     },
-    async follow({ previous, next }, context) {
-      if (previous || !next) return [];
-      return [...(await reinstate(next, context)), ...(await reinstateTaxRecords(next, context.read))];
-    },
+    consequences: { reinstateInvoice },
   },
   charge: {
-    // The work may be resent later, from another device. It must not look unbilled.
-    async follow({ previous, next }, { read }) {
-      if (previous || !next) return [];
-      const copy = (await read.list("invoiceCopy")).find(({ chargeIds }) => chargeIds?.includes(next.id));
-      if (!copy) return [];
-      const chargeIds = copy.chargeIds!.filter((id) => id !== next.id);
-      return [
-        update("charge", next, { invoiceId: copy.invoiceId }),
-        chargeIds.length > 0 ? update("invoiceCopy", copy, { chargeIds }) : remove("invoiceCopy", copy),
-      ];
-    },
+    consequences: { markResentChargeInvoiced },
   },
 };
 

@@ -1,16 +1,16 @@
 import type { RuleBook } from "../model/rules";
-import { ownerFoundRules, serviceLineRules } from "./charges/serviceLines";
+import { chargeFoundOwner, serviceLineRules } from "./charges/serviceLines";
 import { correctionRules } from "./invoices/corrections";
 import { invoiceDraftRules } from "./invoices/drafts";
 import { creditRules } from "./payments/credit";
 import { paymentRules } from "./payments/payments";
-import { quotedVisitRules, quoteRules } from "./quotes/quotes";
+import { startQuotedWork, quoteRules } from "./quotes/quotes";
 import { mandateRules } from "./sepa/mandates";
 import { billingSettingsRules, taxProfileRules } from "./taxes";
 
 export const billingRules: RuleBook = {
-  horse: ownerFoundRules,
-  visit: quotedVisitRules,
+  horse: { consequences: { chargeFoundOwner } },
+  visit: { consequences: { startQuotedWork } },
   serviceLine: serviceLineRules,
   quote: quoteRules,
   invoiceDraft: invoiceDraftRules,

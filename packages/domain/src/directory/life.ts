@@ -3,10 +3,11 @@ import { derivedId } from "../common/ids";
 import { sortBy, unique } from "../common/lists";
 import { refuse } from "../common/refusal";
 import { addDays } from "../common/time";
+import { consequence, type Transition } from "../model/consequences";
 import type { Stored } from "../model/entities";
 import type { Rights } from "../model/roles";
 import type { Rules } from "../model/rules";
-import { create, remove, update, type Write } from "../model/writes";
+import { create, remove, update } from "../model/writes";
 import { makeWhole } from "./ownership";
 
 type LifeEvent = Stored<"lifeEvent">;
@@ -18,7 +19,7 @@ export const changesOwners = ({ kind }: Pick<LifeEvent, "kind">): boolean =>
   kind === "horseSold" || kind === "ownersChanged";
 
 /** A sole present owner needs no share, being the horse's client. Earlier ones get theirs, so that backdated work is theirs. */
-function shareWrites(event: LifeEvent, horse: Stored<"horse">, shares: readonly Stored<"ownershipShare">[]): Write[] {
+function shareWrites(event: LifeEvent, horse: Stored<"horse">, shares: readonly Stored<"ownershipShare">[]) {
   const { id, horseId, date, owners } = event;
   const eve = addDays(date, -1);
   const open = shares.filter(({ to }) => !to || to >= date);
@@ -50,6 +51,25 @@ function shareWrites(event: LifeEvent, horse: Stored<"horse">, shares: readonly 
   ];
 }
 
+/** A sale, a move or a death changes the horse's record and its owners' shares. */
+const applyLifeEvent = consequence({
+  writes: ["horse", "ownershipShare"],
+  async run({ previous, next }: Transition<"lifeEvent">, { read }) {
+    const horse = next && !previous && (await read.get("horse", next.horseId));
+    if (!horse) return [];
+    if (next.kind === "horseDied") return [update("horse", horse, { status: "dead" })];
+    if (next.kind === "horseMoved") return [update("horse", horse, { yardId: next.yardId })];
+    const [main] = sortBy(next.owners, ({ percent }) => percent, "desc");
+    if (!main) return [update("horse", horse, { status: "sold" })];
+    const shares = (await read.list("ownershipShare")).filter(({ horseId }) => horseId === horse.id);
+    const status = horse.status === "sold" ? "active" : horse.status;
+    return [
+      ...shareWrites(next, horse, shares),
+      update("horse", horse, { clientId: main.clientId, yardId: next.yardId ?? horse.yardId, status }),
+    ];
+  },
+});
+
 export const lifeEventRules: Rules<"lifeEvent"> = {
   defaults: (_, { now }) => ({ at: now }),
 
@@ -65,20 +85,7 @@ export const lifeEventRules: Rules<"lifeEvent"> = {
     for (const id of clientIds) if (!(await read.get("client", id))) refuse("missing_reference", "owners");
   },
 
-  async follow({ previous, next }, { read }) {
-    const horse = next && !previous && (await read.get("horse", next.horseId));
-    if (!horse) return [];
-    if (next.kind === "horseDied") return [update("horse", horse, { status: "dead" })];
-    if (next.kind === "horseMoved") return [update("horse", horse, { yardId: next.yardId })];
-    const [main] = sortBy(next.owners, ({ percent }) => percent, "desc");
-    if (!main) return [update("horse", horse, { status: "sold" })];
-    const shares = (await read.list("ownershipShare")).filter(({ horseId }) => horseId === horse.id);
-    const status = horse.status === "sold" ? "active" : horse.status;
-    return [
-      ...shareWrites(next, horse, shares),
-      update("horse", horse, { clientId: main.clientId, yardId: next.yardId ?? horse.yardId, status }),
-    ];
-  },
+  consequences: { applyLifeEvent },
 };
 
 /** Whether a free member stops seeing the horse. A sale ends the access of the seller's grooms and riders as well. */

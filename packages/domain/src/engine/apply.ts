@@ -11,6 +11,7 @@ import { clearedValue, parseFields, parseRecord, senderFields } from "../model/v
 import { changedFields, patched, type Write } from "../model/writes";
 import { declarationOf, homeOf, isEntityName } from "../registry/entities";
 import { audienceOf, mayReadField, maySee, mayWriteEntity } from "./access";
+import { consequencesOf, type NamedConsequence, writesOf } from "./consequences";
 import { referencesTo } from "./dependents";
 import { type StagedChange, Staging } from "./staging";
 
@@ -37,12 +38,12 @@ interface AnyRules {
   defaults?(given: Fields, context: RuleContext): Promise<Fields> | Fields;
   check?(next: Row, previous: Row | undefined, context: RuleContext): Promise<Fields | void> | Fields | void;
   checkDelete?(record: Row, context: RuleContext): Promise<void> | void;
-  follow?(transition: StagedChange, context: RuleContext): Promise<Write[]> | Write[];
 }
 
 interface Run extends RuleContext {
   read: Staging;
   rulesOf(entity: EntityName): AnyRules[];
+  consequencesOf(entity: EntityName): NamedConsequence[];
 }
 
 async function run(base: Reader, at: Circumstances, work: (run: Run) => Promise<void>): Promise<Outcome> {
@@ -62,6 +63,7 @@ async function run(base: Reader, at: Circumstances, work: (run: Run) => Promise<
     },
     flag: (problem) => void flags.push(problem),
     referencesTo: (target, id, group) => referencesTo(read, target, id, group),
+    consequencesOf: (entity) => consequencesOf(at.rules, entity),
     rulesOf: (entity) =>
       at.rules.map((book) => book[entity] as AnyRules | undefined).filter((rules) => rules !== undefined),
   });
@@ -75,7 +77,7 @@ export const applyWrite = (base: Reader, write: Write, at: Circumstances, reconc
 /** The same for writes that the server itself makes, which need no rights and skip the checks. */
 export const applyTrusted = (base: Reader, writes: readonly Write[], at: Circumstances): Promise<Outcome> =>
   run(base, at, async (context) => {
-    for (const write of writes) await applyAsConsequence(write, context);
+    for (const write of writes) await applyUnchecked(write, context);
   });
 
 const find = async ({ entity, payload, seen, group }: Write, { read }: Run) =>
@@ -155,7 +157,7 @@ async function checkReferences(entity: EntityName, changed: Fields, { read, view
   }
 }
 
-async function applyAsConsequence(write: Write, context: Run): Promise<void> {
+async function applyUnchecked(write: Write, context: Run, causes: readonly NamedConsequence[] = []): Promise<void> {
   const { entity, op, payload } = write;
   const previous = await find(write, context);
   if (op === "create" && previous && declarationOf(entity).idempotent) return;
@@ -165,14 +167,16 @@ async function applyAsConsequence(write: Write, context: Run): Promise<void> {
       : op === "update"
         ? previous && patched(previous, payload)
         : undefined;
-  await commit({ entity, id: payload.id, previous, next }, context);
+  await commit({ entity, id: payload.id, previous, next }, context, causes);
 }
 
-async function commit(change: StagedChange, context: Run): Promise<void> {
+/** Stages a change and runs its consequences depth first: each write is followed to its end before the next is applied. */
+async function commit(change: StagedChange, context: Run, causes: readonly NamedConsequence[] = []): Promise<void> {
   if (dequal(change.previous, change.next)) return;
   context.read.stage(change);
   if (change.entity === "clinic" && change.next) context.clinic = change.next as RuleContext["clinic"];
-  for (const rules of context.rulesOf(change.entity)) {
-    for (const write of (await rules.follow?.(change, context)) ?? []) await applyAsConsequence(write, context);
+  for (const consequence of context.consequencesOf(change.entity)) {
+    for (const write of await writesOf(consequence, causes, change, context))
+      await applyUnchecked(write, context, [...causes, consequence]);
   }
 }

@@ -4,10 +4,10 @@ import { requirePlausibleSpan } from "./giving/treatmentRules";
 import { prescriptionRules } from "./prescriptions/prescriptionRules";
 import { prescriberId } from "./prescriptions/prescriptions";
 import { clinicalProblem } from "./products/medicine";
-import { kitItemRules, kitMovementRules, productRules } from "./stock/stockRules";
+import { kitItemRules, kitMovementRules, spreadProductCorrection } from "./stock/stockRules";
 
 export const kitRules: RuleBook = {
-  product: productRules,
+  product: { consequences: { spreadProductCorrection } },
   kitItem: kitItemRules,
   kitMovement: kitMovementRules,
   prescription: prescriptionRules,

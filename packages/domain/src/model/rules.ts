@@ -1,9 +1,10 @@
 import { type Problem, refuse } from "../common/refusal";
 import type { Day, Instant } from "../common/time";
+import type { Consequence, Transition } from "./consequences";
 import type { Row } from "./declaration";
 import type { EntityName, Stored } from "./entities";
 import type { Viewer } from "./roles";
-import type { Patch, Write } from "./writes";
+import type { Patch } from "./writes";
 
 /** How rules see the clinic's records. The device's store and the server's transaction both provide it. */
 export interface Reader {
@@ -27,14 +28,6 @@ export interface RuleContext {
   referencesTo(target: EntityName, id: string, group?: string): Promise<Row[]>;
 }
 
-export interface Transition<E extends EntityName> {
-  id: string;
-  /** Absent when the record is being created. */
-  previous?: Stored<E>;
-  /** Absent when it is being deleted. */
-  next?: Stored<E>;
-}
-
 /** An entity's behaviour. The device runs it at entry and the server again at sync. */
 export interface Rules<E extends EntityName> {
   /** Values for the fields that a new record leaves out, derived ones included. */
@@ -46,8 +39,8 @@ export interface Rules<E extends EntityName> {
     context: RuleContext,
   ): Promise<Patch<E> | void> | Patch<E> | void;
   checkDelete?(record: Stored<E>, context: RuleContext): Promise<void> | void;
-  /** The writes that follow from a change. They need no rights, skip `check`, and may set derived fields. */
-  follow?(transition: Transition<E>, context: RuleContext): Promise<Write[]> | Write[];
+  /** What a change to the record leads to, by name. They run in the order in which they are listed. */
+  consequences?: Record<string, Consequence<Transition<E>>>;
 }
 
 export type RuleBook = { [E in EntityName]?: Rules<E> };

@@ -7,8 +7,8 @@ import type { EntityName, Input, Stored } from "./entities";
 export const WRITE_KINDS = ["create", "update", "delete"] as const;
 
 /** One change to one record. An update carries only the fields that change; null clears one. */
-export interface Write {
-  entity: EntityName;
+export interface Write<E extends EntityName = EntityName> {
+  entity: E;
   op: (typeof WRITE_KINDS)[number];
   payload: { id: string } & Record<string, unknown>;
   /** The record that an update or a delete is about, as the writer saw it. A device looks for it in its groups. */
@@ -25,12 +25,12 @@ export type Patch<E extends EntityName> = {
 export const isBlank = (value: unknown): boolean =>
   value === undefined || value === null || (typeof value === "string" && value.trim() === "");
 
-export function create<E extends EntityName>(entity: E, fields: Patch<E>): Write {
+export function create<E extends EntityName>(entity: E, fields: Patch<E>): Write<E> {
   const { id = newId(), ...given } = patched<Record<string, unknown>>({}, fields);
   return { entity, op: "create", payload: { ...given, id: id as string } };
 }
 
-export function update<E extends EntityName>(entity: E, record: Stored<E>, patch: Patch<E>): Write {
+export function update<E extends EntityName>(entity: E, record: Stored<E>, patch: Patch<E>): Write<E> {
   const row = record as Row;
   const changed = Object.entries(patch)
     .map(([field, value]) => [field, isBlank(value) ? null : value] as const)
@@ -38,7 +38,7 @@ export function update<E extends EntityName>(entity: E, record: Stored<E>, patch
   return { entity, op: "update", payload: { ...Object.fromEntries(changed), id: row.id }, seen: row };
 }
 
-export function remove<E extends EntityName>(entity: E, record: Stored<E>): Write {
+export function remove<E extends EntityName>(entity: E, record: Stored<E>): Write<E> {
   return { entity, op: "delete", payload: { id: record.id }, seen: record as Row };
 }
 
@@ -46,7 +46,7 @@ export const createOrUpdate = <E extends EntityName>(
   entity: E,
   record: Stored<E> | undefined,
   fields: Patch<E>,
-): Write => (record ? update(entity, record, fields) : create(entity, fields));
+): Write<E> => (record ? update(entity, record, fields) : create(entity, fields));
 
 export const patched = <T extends Record<string, unknown>>(record: T, patch: Record<string, unknown>): T =>
   filterKeys({ ...record, ...patch }, (_, value) => value !== undefined && value !== null) as T;

@@ -4,6 +4,7 @@ import { sortBy } from "../common/lists";
 import { refuse } from "../common/refusal";
 import { type Day, dayOf, type Instant, instantAt, readDay } from "../common/time";
 import { payersOn } from "../directory/ownership";
+import { consequence } from "../model/consequences";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader, RuleContext } from "../model/rules";
@@ -32,7 +33,7 @@ interface Entry {
 
 export type FileRef = Pick<Stored<"attachment">, "fileUri" | "name" | "fileType">;
 
-export async function partsOf<E extends "attachment" | "textRevision" | "dentalFinding">(
+export async function partsOf<E extends PartEntity>(
   read: Reader,
   entity: E,
   { id, horseId }: Pick<Entry, "id" | "horseId">,
@@ -72,33 +73,43 @@ export async function attachmentDefaults(
   return refuse("missing_reference", "entryId");
 }
 
-/** Keeps the text that an edit replaces, and takes an entry's parts wherever it goes. */
-export async function followEntry(
-  { previous, next }: { previous?: Entry; next?: Entry },
-  { read, now }: RuleContext,
-): Promise<Write[]> {
-  if (!previous) return [];
-  const writes: Write[] = [];
-  const [before, after] = [previous.text ?? previous.note, next?.text ?? next?.note];
-  if (next && before && before !== after) {
+type EntryChange = { previous?: Entry; next?: Entry };
+
+/** An edit to an entry's text keeps the text that it replaces. */
+export const keepEarlierText = consequence({
+  writes: ["textRevision"],
+  run({ previous, next }: EntryChange, { now }) {
+    const [before, after] = [previous?.text ?? previous?.note, next?.text ?? next?.note];
+    if (!next || !before || before === after) return [];
     const { id: entryId, horseId, vetOnly } = next;
     const id = derivedId("revision", entryId, before, after ?? "");
-    writes.push(create("textRevision", { id, horseId, entryId, text: before, at: now, vetOnly }));
-  }
-  if (next?.horseId === previous.horseId && next.vetOnly === previous.vetOnly && next.clientId === previous.clientId) {
+    return [create("textRevision", { id, horseId, entryId, text: before, at: now, vetOnly })];
+  },
+});
+
+const PART_ENTITIES = ["attachment", "textRevision", "dentalFinding"] as const;
+type PartEntity = (typeof PART_ENTITIES)[number];
+
+/** An entry's files, earlier texts and dental findings are moved, hidden and deleted with it. */
+export const moveEntryParts = consequence({
+  writes: PART_ENTITIES,
+  async run({ previous, next }: EntryChange, { read }) {
+    if (!previous) return [];
+    if (next?.horseId === previous.horseId && next.vetOnly === previous.vetOnly && next.clientId === previous.clientId)
+      return [];
+    const writes: Write<PartEntity>[] = [];
+    for (const entity of PART_ENTITIES) {
+      const audience = next && {
+        horseId: next.horseId,
+        vetOnly: next.vetOnly,
+        ...(entity === "attachment" && { clientId: next.clientId }),
+      };
+      for (const part of await partsOf(read, entity, previous))
+        writes.push(audience ? update(entity, part, audience) : remove(entity, part));
+    }
     return writes;
-  }
-  for (const entity of ["attachment", "textRevision", "dentalFinding"] as const) {
-    const place = next && {
-      horseId: next.horseId,
-      vetOnly: next.vetOnly,
-      ...(entity === "attachment" && { clientId: next.clientId }),
-    };
-    for (const part of await partsOf(read, entity, previous))
-      writes.push(place ? update(entity, part, place) : remove(entity, part));
-  }
-  return writes;
-}
+  },
+});
 
 /** For an entry made on the wrong horse. A service goes to the other horse's owners, unless it is invoiced or a buyer's. */
 export async function moveEntry<E extends EntryEntity>(

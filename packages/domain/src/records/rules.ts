@@ -2,11 +2,11 @@ import { dequal } from "dequal";
 import { refuse } from "../common/refusal";
 import { happensNow, type RuleBook, type RuleContext } from "../model/rules";
 import type { LabValue } from "./alerts";
-import { attachmentDefaults, followEntry } from "./entries";
-import { prePurchaseRules } from "./examinations/prePurchase";
+import { attachmentDefaults, keepEarlierText, moveEntryParts } from "./entries";
+import { moveBuyersService, prePurchaseRules } from "./examinations/prePurchase";
 import { VITAL_SIGNS } from "./examinations/vitalSigns";
 
-const entryRules = { defaults: happensNow, follow: followEntry };
+const entryRules = { defaults: happensNow, consequences: { keepEarlierText, moveEntryParts } };
 
 type Closable = { closedAt?: string | undefined };
 
@@ -20,7 +20,7 @@ function requireOrdered({ low, high }: Pick<LabValue, "low" | "high">, field: st
 
 export const recordsRules: RuleBook = {
   timelineEntry: entryRules,
-  serviceLine: { follow: followEntry },
+  serviceLine: { consequences: { keepEarlierText, moveEntryParts } },
   attachment: { defaults: attachmentDefaults },
   labResult: {
     ...entryRules,
@@ -40,10 +40,7 @@ export const recordsRules: RuleBook = {
   examination: {
     ...entryRules,
     ...prePurchaseRules,
-    follow: async (change, context) => [
-      ...(await followEntry(change, context)),
-      ...(await prePurchaseRules.follow(change, context)),
-    ],
+    consequences: { ...entryRules.consequences, moveBuyersService },
   },
   vitalSigns: {
     defaults: happensNow,

@@ -10,7 +10,10 @@ import { scheduleRules } from "../schedule/rules";
 import { sharingRules } from "../sharing/rules";
 import { transferRules } from "../transfer/rules";
 
-/** Every subject's rules. Several subjects may have rules for one entity; they run in this order. */
+/**
+ * Every subject's rules. Where several subjects have rules for one entity, their checks and consequences run in this
+ * order. A service is therefore charged before it counts as a dose, and before it closes a breeding step.
+ */
 export const sharedRules: readonly RuleBook[] = [
   clinicRules,
   directoryRules,

@@ -1,16 +1,17 @@
 import { type Problem, Refusal, refuse } from "../common/refusal";
 import { fold } from "../common/search";
 import { addMinutes, dayOf, daysBetween } from "../common/time";
+import { consequence, type Transition } from "../model/consequences";
 import { horseGroup } from "../model/groups";
-import type { RuleBook, RuleContext, Transition } from "../model/rules";
+import type { RuleBook, RuleContext } from "../model/rules";
 import { remove, update, type Write } from "../model/writes";
-import { bankWrites, embryoOf, transferFollowsEmbryo } from "./bank/embryos";
+import { copySireToTransfer, embryoOf, takeEmbryoFromBank } from "./bank/embryos";
 import { strawsLeft } from "./bank/semen";
-import { boardFollowsAgenda, servicesCloseSteps } from "./board/bookings";
+import { copyBookingToBoard, closeBreedingStep } from "./board/bookings";
 import { TRANSFER_METHODS } from "./details";
 import { pedigreeRules, requireMale, requireMare } from "./foals/pedigree";
 import { chargeLineId, EXTRAS } from "./ids";
-import { mareConsequences, mergedMares } from "./mares/consequences";
+import { replanMare, replanMergedMare } from "./mares/consequences";
 import { cyclesOf, eventsOfMare, isBreeding, type ReproEvent } from "./mares/cycles";
 
 /** Two foalings closer than this are one. */
@@ -68,17 +69,20 @@ async function checkAgainstHistory(event: ReproEvent, previous: ReproEvent | und
 }
 
 /** An event's charges go with it, and move with it, for as long as they are not invoiced. */
-async function chargesFollow({ id, previous, next }: Transition<"reproEvent">, { read }: RuleContext) {
-  const horseId = previous?.mareId ?? previous?.stallionId;
-  const at = next && !next.enteredInError ? next.at : undefined;
-  if (!horseId || at === previous?.at) return [];
-  const writes: Write[] = [];
-  for (const extra of [undefined, ...EXTRAS]) {
-    const line = await read.get("serviceLine", chargeLineId(id, extra), horseGroup(horseId));
-    if (line && !line.invoiceId) writes.push(at ? update("serviceLine", line, { at }) : remove("serviceLine", line));
-  }
-  return writes;
-}
+const moveBreedingCharges = consequence({
+  writes: ["serviceLine"],
+  async run({ id, previous, next }: Transition<"reproEvent">, { read }) {
+    const horseId = previous?.mareId ?? previous?.stallionId;
+    const at = next && !next.enteredInError ? next.at : undefined;
+    if (!horseId || at === previous?.at) return [];
+    const writes: Write<"serviceLine">[] = [];
+    for (const extra of [undefined, ...EXTRAS]) {
+      const line = await read.get("serviceLine", chargeLineId(id, extra), horseGroup(horseId));
+      if (line && !line.invoiceId) writes.push(at ? update("serviceLine", line, { at }) : remove("serviceLine", line));
+    }
+    return writes;
+  },
+});
 
 async function checkStallion(
   { stallionId, stallionName }: { stallionId?: string; stallionName?: string },
@@ -93,9 +97,9 @@ async function checkStallion(
 
 export const reproductionRules: RuleBook = {
   horse: pedigreeRules,
-  appointment: boardFollowsAgenda,
-  serviceLine: servicesCloseSteps,
-  recordMerge: mergedMares,
+  appointment: { consequences: { copyBookingToBoard } },
+  serviceLine: { consequences: { closeBreedingStep } },
+  recordMerge: { consequences: { replanMergedMare } },
   reproEvent: {
     async defaults({ kind, result, stallionId }, { now, read }) {
       return {
@@ -130,11 +134,7 @@ export const reproductionRules: RuleBook = {
       await checkAgainstHistory(next, previous, context);
       if (next.stallionId && next.stallionId !== previous?.stallionId) return checkStallion(next, previous, context);
     },
-    follow: async (transition, context) => [
-      ...(await bankWrites(context.read, transition)),
-      ...(await chargesFollow(transition, context)),
-      ...(await mareConsequences(transition, context)),
-    ],
+    consequences: { takeEmbryoFromBank, moveBreedingCharges, replanMare },
   },
   embryo: {
     defaults: (_, { now }) => ({ at: now }),
@@ -142,7 +142,7 @@ export const reproductionRules: RuleBook = {
       requireMare(await horseOf(next.horseId, "horseId", context), "horseId");
       if (next.stallionId) return checkStallion(next, previous, context);
     },
-    follow: transferFollowsEmbryo,
+    consequences: { copySireToTransfer },
   },
   semenOrder: {
     async check(next, previous, context) {

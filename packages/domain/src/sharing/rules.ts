@@ -1,5 +1,9 @@
 import type { RuleBook } from "../model/rules";
 import { feedingRules } from "./feeding/rules";
-import { routeRules, saleRules } from "./rides/rules";
+import { routeRules, markRoutesBeforeSale } from "./rides/rules";
 
-export const sharingRules: RuleBook = { feedingBoard: feedingRules, route: routeRules, lifeEvent: saleRules };
+export const sharingRules: RuleBook = {
+  feedingBoard: feedingRules,
+  route: routeRules,
+  lifeEvent: { consequences: { markRoutesBeforeSale } },
+};

@@ -6,9 +6,10 @@ import { sortBy } from "../../common/lists";
 import { subtractMoney } from "../../common/money";
 import { refuse } from "../../common/refusal";
 import { type Day, type Instant, wallClock } from "../../common/time";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { accountGroup } from "../../model/groups";
-import type { Reader, RuleContext, Rules } from "../../model/rules";
+import type { Reader, RuleContext } from "../../model/rules";
 import { create, createOrUpdate, update, type Write } from "../../model/writes";
 
 type Invoice = Stored<"invoice">;
@@ -51,7 +52,7 @@ export function recordHash(record: Hashed): string {
 export const checkUrlOf = (base: string, record: Pick<Subject, "issuerTaxId" | "number" | "date" | "total">): string =>
   `${base}?nif=${record.issuerTaxId}&numserie=${encodeURIComponent(record.number)}&fecha=${agencyDate(record.date)}&importe=${record.total}`;
 
-async function appended(subject: Subject, { read, clinic, now }: Context): Promise<Write[]> {
+async function appended(subject: Subject, { read, clinic, now }: Context) {
   const ledger = await ledgerOf(read);
   // A chain belongs to one taxpayer, so a changed tax id starts another.
   const chain = ledger && (!ledger.head || ledger.head.issuerTaxId === subject.issuerTaxId) ? ledger : undefined;
@@ -112,10 +113,11 @@ export async function replaceRecord(
   return [update("taxRecord", last, { replaced: true }), ...(await appended({ ...subject, ...change }, context))];
 }
 
-/** An older copy of the database has lost the chain's true head, so it goes on as a new installation. */
-export const newChainAfterRestore: Rules<"clinic"> = {
-  async follow({ previous, next }, { read }) {
+/** A restored backup lacks the latest tax records, so their chain cannot be continued and a new one is started. */
+export const newChainAfterRestore = consequence({
+  writes: ["taxLedger"],
+  async run({ previous, next }: Transition<"clinic">, { read }) {
     const ledger = next?.invoicingHeld && !previous?.invoicingHeld && (await ledgerOf(read));
     return ledger ? [update("taxLedger", ledger, newChain())] : [];
   },
-};
+});

@@ -5,6 +5,7 @@ import { splitMoney } from "../../common/money";
 import { refuse } from "../../common/refusal";
 import { dayOf } from "../../common/time";
 import { makeWhole, payersOn } from "../../directory/ownership";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { accountGroup, horseGroup, UNBILLED } from "../../model/groups";
 import type { Reader, RuleContext, Rules } from "../../model/rules";
@@ -34,6 +35,37 @@ async function payersOf(horseId: string, at: string, { read, clinic }: RuleConte
 
 const FREE_AFTER_INVOICING = ["note", "visitId"];
 
+/** A service makes one charge for each of its payers, and keeps those charges up to date. */
+const chargeEachPayer = consequence({
+  writes: ["charge"],
+  async run({ previous, next }: Transition<"serviceLine">, { read, clinic }) {
+    // No charge holds these, and they are what changes most often.
+    const changed = previous && next && Object.keys(changedFields(previous, next));
+    if (changed?.every((field) => field === "note" || field === "invoiceId")) return [];
+    const existing = previous ? await chargesOfLine(read, previous) : [];
+    const dropped = existing.filter((charge) => !next?.payers.some(({ clientId }) => clientId === charge.clientId));
+    const removals = dropped.map((charge) => remove("charge", charge));
+    if (!next || next.payers.length === 0) return removals;
+
+    const { horseId, name, qty, unitPrice, discount, vatRate, at, visitId, quoteId } = next;
+    const work = { serviceLineId: next.id, horseId, name, qty, unitPrice, discount, vatRate, at, visitId, quoteId };
+    const nets = splitMoney(
+      lineNet(next),
+      next.payers.map(({ percent }) => percent),
+    );
+    const charges = next.payers.map((payer, index) => {
+      const id = chargeId(next.id, payer.clientId);
+      const fields = { id, ...work, ...payer, net: nets[index], date: dayOf(at, clinic.timeZone) };
+      return createOrUpdate(
+        "charge",
+        existing.find((charge) => charge.id === id),
+        fields,
+      );
+    });
+    return [...removals, ...charges];
+  },
+});
+
 export const serviceLineRules: Rules<"serviceLine"> = {
   async defaults({ horseId, catalogItemId, tier = 1, unitPrice, at, payers }, context) {
     const item = catalogItemId
@@ -62,37 +94,13 @@ export const serviceLineRules: Rules<"serviceLine"> = {
     if (invoiceId) refuse("already_invoiced");
   },
 
-  async follow({ previous, next }, { read, clinic }) {
-    // No charge holds these, and they are what changes most often.
-    const changed = previous && next && Object.keys(changedFields(previous, next));
-    if (changed?.every((field) => field === "note" || field === "invoiceId")) return [];
-    const existing = previous ? await chargesOfLine(read, previous) : [];
-    const dropped = existing.filter((charge) => !next?.payers.some(({ clientId }) => clientId === charge.clientId));
-    const removals = dropped.map((charge) => remove("charge", charge));
-    if (!next || next.payers.length === 0) return removals;
-
-    const { horseId, name, qty, unitPrice, discount, vatRate, at, visitId, quoteId } = next;
-    const work = { serviceLineId: next.id, horseId, name, qty, unitPrice, discount, vatRate, at, visitId, quoteId };
-    const nets = splitMoney(
-      lineNet(next),
-      next.payers.map(({ percent }) => percent),
-    );
-    const charges = next.payers.map((payer, index) => {
-      const id = chargeId(next.id, payer.clientId);
-      const fields = { id, ...work, ...payer, net: nets[index], date: dayOf(at, clinic.timeZone) };
-      return createOrUpdate(
-        "charge",
-        existing.find((charge) => charge.id === id),
-        fields,
-      );
-    });
-    return [...removals, ...charges];
-  },
+  consequences: { chargeEachPayer },
 };
 
 /** Work done before the owner was known is charged once they are. */
-export const ownerFoundRules: Rules<"horse"> = {
-  async follow({ previous, next }, context) {
+export const chargeFoundOwner = consequence({
+  writes: ["serviceLine"],
+  async run({ previous, next }: Transition<"horse">, context) {
     if (!previous || previous.clientId || !next?.clientId) return [];
     const lines = await context.read.list("serviceLine", horseGroup(next.id));
     const unowned = lines.filter(({ payers }) => payers.length === 0);
@@ -100,4 +108,4 @@ export const ownerFoundRules: Rules<"horse"> = {
       unowned.map(async (line) => update("serviceLine", line, { payers: await payersOf(next.id, line.at, context) })),
     );
   },
-};
+});

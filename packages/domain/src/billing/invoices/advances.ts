@@ -2,9 +2,10 @@
 import Big from "big.js";
 import { byId, groupBy, sortBy } from "../../common/lists";
 import { exceeds, type Money, subtractMoney, sumMoney, toMoney } from "../../common/money";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { accountGroup, UNPAID } from "../../model/groups";
-import type { Reader, Rules } from "../../model/rules";
+import type { Reader } from "../../model/rules";
 import { update } from "../../model/writes";
 import { OPEN_ADVANCES, ORDINARY_RATE } from "../fields";
 import { type Terms, underTerms } from "../taxes";
@@ -66,9 +67,10 @@ export function deductionsFrom(advances: readonly AdvancePart[], work: readonly 
   return deductions;
 }
 
-/** Summed again from every line about the advance, so that the order in which a restore brings them is no matter. */
-export const advanceLeftRules: Rules<"invoice"> = {
-  async follow({ previous, next }, { read }) {
+/** What is left of an advance is summed again from all its lines, because a restore may bring invoices in any order. */
+export const recountAdvanceLeft = consequence({
+  writes: ["invoice"],
+  async run({ previous, next }: Transition<"invoice">, { read }) {
     const touched = previous ? [] : (next?.lines.filter(({ advance }) => advance) ?? []);
     if (!next || touched.length === 0) return [];
     const invoices = await read.list("invoice", accountGroup(next.clientId));
@@ -84,4 +86,4 @@ export const advanceLeftRules: Rules<"invoice"> = {
         : [];
     });
   },
-};
+});

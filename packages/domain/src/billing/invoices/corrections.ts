@@ -25,9 +25,11 @@ export async function correctedInvoice(read: Reader, { clientId, invoiceId }: Co
 }
 
 /** Lets a cancelled invoice's work be billed again. A line stays frozen while a co-owner's share is invoiced. */
-export async function freeWork(read: Reader, { id, clientId }: Invoice): Promise<Write[]> {
+export async function freeWork(read: Reader, { id, clientId }: Invoice) {
   const charges = (await read.list("charge", accountGroup(clientId))).filter(({ invoiceId }) => invoiceId === id);
-  const writes = charges.map((charge) => update("charge", charge, { invoiceId: null, freed: true }));
+  const writes: Write<"charge" | "serviceLine">[] = charges.map((charge) =>
+    update("charge", charge, { invoiceId: null, freed: true }),
+  );
   for (const { serviceLineId, horseId } of charges) {
     const line = await read.get("serviceLine", serviceLineId, horseGroup(horseId));
     if (!line) continue;

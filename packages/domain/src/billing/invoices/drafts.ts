@@ -2,6 +2,7 @@ import { dequal } from "dequal";
 import { groupBy, sortBy, unique } from "../../common/lists";
 import { exceeds, type Money } from "../../common/money";
 import { type Problem, Refusal, refuse } from "../../common/refusal";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { accountGroup, horseGroup, UNBILLED } from "../../model/groups";
 import type { Reader, Rules } from "../../model/rules";
@@ -109,6 +110,24 @@ async function requireAsSeen(read: Reader, draft: Draft): Promise<void> {
     refuse("total_changed", undefined, { amount: (await proposalFor(read, clientId, charges, terms)).amounts.total });
 }
 
+/** Work counts as invoiced from the draft on, so that a device with no signal cannot invoice it twice. */
+const markWorkInvoiced = consequence({
+  writes: ["quote", "charge", "serviceLine"],
+  async run({ next }: Transition<"invoiceDraft">, { read }) {
+    if (!next) return [];
+    const charges = await chargesOfDraft(read, next);
+    const lines = await Promise.all(
+      charges.map(({ serviceLineId, horseId }) => read.get("serviceLine", serviceLineId, horseGroup(horseId))),
+    );
+    const quotes = await quotesOfCharges(read, charges);
+    return [
+      ...quotes.map((quote) => update("quote", quote, { status: "invoiced", invoiceId: next.id })),
+      ...charges.map((charge) => update("charge", charge, { invoiceId: next.id })),
+      ...lines.flatMap((line) => (line && !line.invoiceId ? update("serviceLine", line, { invoiceId: next.id }) : [])),
+    ];
+  },
+});
+
 export const invoiceDraftRules: Rules<"invoiceDraft"> = {
   async defaults({ id, clientId, chargeIds, advance, ...given }, { read, now }) {
     if (!clientId || !chargeIds) return { at: now };
@@ -131,17 +150,5 @@ export const invoiceDraftRules: Rules<"invoiceDraft"> = {
     if (problem) throw new Refusal(problem);
   },
 
-  async follow({ next }, { read }) {
-    if (!next) return [];
-    const charges = await chargesOfDraft(read, next);
-    const lines = await Promise.all(
-      charges.map(({ serviceLineId, horseId }) => read.get("serviceLine", serviceLineId, horseGroup(horseId))),
-    );
-    const quotes = await quotesOfCharges(read, charges);
-    return [
-      ...quotes.map((quote) => update("quote", quote, { status: "invoiced", invoiceId: next.id })),
-      ...charges.map((charge) => update("charge", charge, { invoiceId: next.id })),
-      ...lines.flatMap((line) => (line && !line.invoiceId ? update("serviceLine", line, { invoiceId: next.id }) : [])),
-    ];
-  },
+  consequences: { markWorkInvoiced },
 };

@@ -4,6 +4,7 @@ import { derivedId } from "../../common/ids";
 import { exceeds, subtractMoney } from "../../common/money";
 import { refuse } from "../../common/refusal";
 import { addDays, dayOf } from "../../common/time";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import type { RuleBook, RuleContext } from "../../model/rules";
 import { create, type Patch, remove, update, type Write } from "../../model/writes";
@@ -13,7 +14,7 @@ import { settle, settlement } from "../payments/payments";
 import type { NumberingConfirmation } from "../requests";
 import { amountsOf, dueOf, settingsOf } from "../taxes";
 import { lesser } from "../totals";
-import { advanceLeftRules } from "./advances";
+import { recountAdvanceLeft } from "./advances";
 import { correctedInvoice, freeWork } from "./corrections";
 import { differenceOf, isCancellation } from "./differences";
 import { chargesOfDraft, invoiceKind } from "./drafts";
@@ -71,7 +72,7 @@ type Content = Pick<
   Patch<"invoice">;
 
 /** Gives an invoice its number, its place in both chains and its issuer's details as they are now. */
-async function numbered(content: Content, context: RuleContext, corrected?: Invoice): Promise<Write[]> {
+async function numbered(content: Content, context: RuleContext, corrected?: Invoice) {
   const { clinic, now, today } = context;
   const series = seriesFor(clinic, content.kind);
   const serial = lastSerialOf(clinic, series) + 1;
@@ -92,7 +93,7 @@ async function numbered(content: Content, context: RuleContext, corrected?: Invo
   ];
 }
 
-async function issue(draft: Stored<"invoiceDraft">, context: RuleContext): Promise<Write[]> {
+async function issue(draft: Stored<"invoiceDraft">, context: RuleContext) {
   const { read, today } = context;
   const client = (await read.get("client", draft.clientId)) ?? refuse("missing_reference", "clientId");
   const charges = await chargesOfDraft(read, draft);
@@ -123,7 +124,7 @@ async function issue(draft: Stored<"invoiceDraft">, context: RuleContext): Promi
   ];
 }
 
-async function issueCorrective(correction: Stored<"correction">, context: RuleContext): Promise<Write[]> {
+async function issueCorrective(correction: Stored<"correction">, context: RuleContext) {
   const { read } = context;
   const original = await correctedInvoice(read, correction);
   const difference = await differenceOf(read, original, correction);
@@ -150,10 +151,20 @@ async function issueCorrective(correction: Stored<"correction">, context: RuleCo
   ];
 }
 
+const issueInvoice = consequence({
+  writes: ["invoiceDraft", "invoice", "clinic", "taxRecord", "taxLedger", "payment"],
+  run: ({ next }: Transition<"invoiceDraft">, context) => (next ? issue(next, context) : []),
+});
+
+const issueCorrectiveInvoice = consequence({
+  writes: ["invoice", "clinic", "taxRecord", "taxLedger", "credit", "charge", "serviceLine", "quote"],
+  run: ({ next }: Transition<"correction">, context) => (next ? issueCorrective(next, context) : []),
+});
+
 /** Only the server runs these, inside the clinic's lock, which is what keeps each series gapless. */
 export const issuingRules: RuleBook = {
-  clinic: newChainAfterRestore,
-  invoice: advanceLeftRules,
-  invoiceDraft: { follow: ({ next }, context) => (next ? issue(next, context) : []) },
-  correction: { follow: ({ next }, context) => (next ? issueCorrective(next, context) : []) },
+  clinic: { consequences: { newChainAfterRestore } },
+  invoice: { consequences: { recountAdvanceLeft } },
+  invoiceDraft: { consequences: { issueInvoice } },
+  correction: { consequences: { issueCorrectiveInvoice } },
 };

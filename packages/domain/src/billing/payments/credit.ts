@@ -2,6 +2,7 @@ import { derivedId } from "../../common/ids";
 import { sortBy } from "../../common/lists";
 import { exceeds, type Money, subtractMoney, sumMoney } from "../../common/money";
 import { refuse } from "../../common/refusal";
+import { consequence, type Transition } from "../../model/consequences";
 import { accountGroup } from "../../model/groups";
 import { happensNow, type Reader, type Rules } from "../../model/rules";
 import { create, update, type Write } from "../../model/writes";
@@ -41,9 +42,9 @@ export async function requireCredit(read: Reader, clientId: string, wanted: Mone
 export const CREDIT_GONE = "credit_gone";
 
 /** Takes back the latest payments made from credit that is no longer there, so that their invoices are owed again. */
-async function takeBackOverspent(read: Reader, clientId: string): Promise<Write[]> {
+async function takeBackOverspent(read: Reader, clientId: string) {
   let balance = await creditOf(read, clientId);
-  const writes: Write[] = [];
+  const writes: Write<"payment">[] = [];
   for (const payment of sortBy(await spentCredit(read, clientId), ({ at }) => at, "desc")) {
     if (!exceeds("0", balance)) break;
     balance = sumMoney([balance, payment.amount]);
@@ -54,6 +55,13 @@ async function takeBackOverspent(read: Reader, clientId: string): Promise<Write[
   return writes;
 }
 
+/** Credit that is reduced or deleted may already have been spent. */
+const takeBackSpentCredit = consequence({
+  writes: ["payment"],
+  run: ({ previous, next }: Transition<"credit">, { read }) =>
+    previous && exceeds(previous.amount, next?.amount ?? "0") ? takeBackOverspent(read, previous.clientId) : [],
+});
+
 export const creditRules: Rules<"credit"> = {
   defaults: happensNow,
   async check({ clientId, kind, amount, method }, previous, { read }) {
@@ -63,6 +71,5 @@ export const creditRules: Rules<"credit"> = {
     if (kind === "refund") await requireCredit(read, clientId, amount);
     if (method === "cash") await requireCashAllowed(read, clientId, amount);
   },
-  follow: ({ previous, next }, { read }) =>
-    previous && exceeds(previous.amount, next?.amount ?? "0") ? takeBackOverspent(read, previous.clientId) : [],
+  consequences: { takeBackSpentCredit },
 };

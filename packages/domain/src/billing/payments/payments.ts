@@ -3,6 +3,7 @@ import { groupBy, sortBy } from "../../common/lists";
 import { exceeds, type Money, subtractMoney, sumMoney } from "../../common/money";
 import { refuse } from "../../common/refusal";
 import type { Instant } from "../../common/time";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { accountGroup } from "../../model/groups";
 import type { Reader, Rules } from "../../model/rules";
@@ -45,7 +46,7 @@ export async function findBill(read: Reader, clientId: string, invoiceId: string
 }
 
 /** Brings an invoice's status up to date. What was paid beyond a corrected amount becomes the client's credit. */
-export async function settle(read: Reader, invoice: Invoice): Promise<Write[]> {
+export async function settle(read: Reader, invoice: Invoice) {
   const { id: invoiceId, clientId } = invoice;
   const owed = owedOn(invoice);
   const { paid, status } = settlement(owed, await paymentsOf(read, clientId, invoiceId));
@@ -91,6 +92,15 @@ function sizeOf(bill: Invoice | Stored<"invoiceDraft">): Money {
   return subtractMoney(bill.total, sumMoney([...deducted, bill.reducedBy ?? "0"]));
 }
 
+/** A payment brings its invoice's paid amount and status up to date. */
+const settleInvoice = consequence({
+  writes: ["invoice", "credit"],
+  async run({ next }: Transition<"payment">, { read }) {
+    const invoice = next && (await read.get("invoice", next.invoiceId, accountGroup(next.clientId)));
+    return invoice ? settle(read, invoice) : [];
+  },
+});
+
 export const paymentRules: Rules<"payment"> = {
   async defaults({ invoiceId, clientId }, { read, now }) {
     if (clientId || !invoiceId) return { at: now };
@@ -118,8 +128,5 @@ export const paymentRules: Rules<"payment"> = {
     if (method === "credit") await requireCredit(read, clientId, amount);
   },
 
-  async follow({ next }, { read }) {
-    const invoice = next && (await read.get("invoice", next.invoiceId, accountGroup(next.clientId)));
-    return invoice ? settle(read, invoice) : [];
-  },
+  consequences: { settleInvoice },
 };

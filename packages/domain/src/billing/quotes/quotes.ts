@@ -6,6 +6,7 @@ import { unique } from "../../common/lists";
 import type { Money } from "../../common/money";
 import { parseOrRefuse, refuse } from "../../common/refusal";
 import type { Day, Instant, Time } from "../../common/time";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { accountGroup, horseGroup } from "../../model/groups";
 import { holds } from "../../model/roles";
@@ -116,6 +117,19 @@ export async function bookingOf(read: Reader, quote: Quote): Promise<Stored<"app
   return appointments.find(({ visitId, status }) => visitId === quote.visitId && status !== "cancelled");
 }
 
+/** A quote's lines become services when its work begins. */
+const recordQuotedWork = consequence({
+  writes: ["serviceLine"],
+  run({ previous, next }: Transition<"quote">) {
+    if (!next?.workedAt || previous?.workedAt) return [];
+    const { id: quoteId, clientId, visitId, workedAt: at } = next;
+    const payers = [{ clientId, percent: 100 }];
+    return quotedLines(next).map(({ net: _, ...line }, index) =>
+      create("serviceLine", { ...line, id: workId(next, index), quoteId, visitId, at, payers }),
+    );
+  },
+});
+
 export const quoteRules: Rules<"quote"> = {
   async defaults({ clientId, lines }, { read, now }) {
     return { at: now, ...(clientId && lines && (await priced(read, clientId, lines))) };
@@ -142,22 +156,16 @@ export const quoteRules: Rules<"quote"> = {
     if (status !== "draft") refuse("quote_frozen");
   },
 
-  follow({ previous, next }) {
-    if (!next?.workedAt || previous?.workedAt) return [];
-    const { id: quoteId, clientId, visitId, workedAt: at } = next;
-    const payers = [{ clientId, percent: 100 }];
-    return quotedLines(next).map(({ net: _, ...line }, index) =>
-      create("serviceLine", { ...line, id: workId(next, index), quoteId, visitId, at, payers }),
-    );
-  },
+  consequences: { recordQuotedWork },
 };
 
 /** A visit that was booked from a quote starts with the quote's lines in it. */
-export const quotedVisitRules: Rules<"visit"> = {
-  async follow({ previous, next }, { read }) {
+export const startQuotedWork = consequence({
+  writes: ["quote"],
+  async run({ previous, next }: Transition<"visit">, { read }) {
     if (previous || !next) return [];
     return (await read.list("quote", OPEN_QUOTES))
       .filter(({ visitId, status, workedAt }) => visitId === next.id && status === "approved" && !workedAt)
       .map((quote) => update("quote", quote, { workedAt: next.startedAt }));
   },
-};
+});

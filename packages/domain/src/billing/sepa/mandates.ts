@@ -3,6 +3,7 @@ import { refuse } from "../../common/refusal";
 import { addMonths, type Day, dayOf } from "../../common/time";
 import { formats } from "../../language/formats";
 import { inLanguage, type Language } from "../../language/phrases";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { accountGroup } from "../../model/groups";
 import type { Reader, Rules } from "../../model/rules";
@@ -28,6 +29,18 @@ export async function mandateInForce(read: Reader, clientId: string, today: Day)
   return [newest, ...debits].some(({ at }) => at >= since) ? newest : undefined;
 }
 
+/** The client's record names their newest mandate, until that is revoked. */
+const noteMandateOnClient = consequence({
+  writes: ["client"],
+  async run({ previous, next }: Transition<"mandate">, { read }) {
+    const client = next && (await read.get("client", next.clientId));
+    if (!next || !client) return [];
+    const sepaMandateId = bankReference(next.id);
+    if (!previous && !next.revoked) return [update("client", client, { sepaMandateId, iban: next.iban })];
+    return client.sepaMandateId === sepaMandateId ? [update("client", client, { sepaMandateId: null })] : [];
+  },
+});
+
 export const mandateRules: Rules<"mandate"> = {
   async defaults(_, { read, clinic, now }) {
     const creditorId = (await settingsOf(read)).creditorId ?? refuse("sepa_not_set_up", "creditorId");
@@ -38,13 +51,7 @@ export const mandateRules: Rules<"mandate"> = {
     if (previous?.revoked && !next.revoked) refuse("unchangeable", "revoked");
   },
 
-  async follow({ previous, next }, { read }) {
-    const client = next && (await read.get("client", next.clientId));
-    if (!next || !client) return [];
-    const sepaMandateId = bankReference(next.id);
-    if (!previous && !next.revoked) return [update("client", client, { sepaMandateId, iban: next.iban })];
-    return client.sepaMandateId === sepaMandateId ? [update("client", client, { sepaMandateId: null })] : [];
-  },
+  consequences: { noteMandateOnClient },
 };
 
 export const MANDATE_PHRASES = {

@@ -15,8 +15,8 @@ async function amendDrafts(
   read: Reader,
   treatments: readonly Treatment[],
   amended: (medicine: PrescribedMedicine) => PrescribedMedicine,
-): Promise<Write[]> {
-  const writes: Write[] = [];
+) {
+  const writes: Write<"prescription">[] = [];
   for (const own of groupBy(treatments, ({ prescriptionId }) => prescriptionId).values()) {
     const draft = await prescriptionOf(read, own[0]!);
     if (!draft || !isOpen(draft)) continue;

@@ -3,7 +3,7 @@ import { derivedId } from "../../common/ids";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { create, remove, type Write } from "../../model/writes";
+import { create, remove } from "../../model/writes";
 import { isAntibiotic, isOpen } from "../choices";
 import { amountInWords, labelOf } from "../products/label";
 import { readMedicine } from "../products/medicine";
@@ -12,11 +12,7 @@ import { isGiving } from "../stock/stock";
 const draftIdOf = (movementId: string) => derivedId("lone-dose", movementId);
 
 /** Drafts the prescription of such a dose, and takes the draft away if the dose is undone. */
-export async function paperworkOf(
-  read: Reader,
-  movement: Stored<"kitMovement">,
-  item: Stored<"kitItem">,
-): Promise<Write[]> {
+export async function paperworkOf(read: Reader, movement: Stored<"kitMovement">, item: Stored<"kitItem">) {
   const { id, horseId, treatmentId, reversesId, qty, at } = movement;
   if (reversesId) {
     const draft = await read.get("prescription", draftIdOf(reversesId), horseGroup(horseId ?? ""));

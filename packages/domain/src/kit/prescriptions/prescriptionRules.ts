@@ -1,5 +1,6 @@
 import { Refusal, refuse } from "../../common/refusal";
 import { dayOf, daysBetween } from "../../common/time";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import { holds } from "../../model/roles";
@@ -61,6 +62,21 @@ async function issued(prescription: Prescription, { read, viewer, today }: RuleC
   return { parties, failure: null, issuedOn: prescription.issuedOn ?? today };
 }
 
+/** Links a new prescription to its treatment, and an issued one to the horse's owner. */
+const linkPrescription = consequence({
+  writes: ["treatment", "prescription"],
+  async run({ previous, next }: Transition<"prescription">, { read }) {
+    if (!next) return [];
+    const treatment = !previous && (await read.get("treatment", next.treatmentId ?? "", horseGroup(next.horseId)));
+    // An owner who was not known at the dose is the one that the issued paper names, and so may read it.
+    const clientId = !next.clientId && !isOpen(next) && (await read.get("horse", next.horseId))?.clientId;
+    return [
+      ...(treatment && !treatment.prescriptionId ? [update("treatment", treatment, { prescriptionId: next.id })] : []),
+      ...(clientId ? [update("prescription", next, { clientId })] : []),
+    ];
+  },
+});
+
 export const prescriptionRules: Rules<"prescription"> = {
   async defaults({ horseId = "", treatmentId, series = SERVER_SERIES, number, medicines, ...given }, context) {
     const { read, now, clinic } = context;
@@ -97,14 +113,5 @@ export const prescriptionRules: Rules<"prescription"> = {
       if (await read.get("treatment", treatmentId, horseGroup(prescription.horseId))) refuse("in_use");
   },
 
-  async follow({ previous, next }, { read }) {
-    if (!next) return [];
-    const treatment = !previous && (await read.get("treatment", next.treatmentId ?? "", horseGroup(next.horseId)));
-    // An owner who was not known at the dose is the one that the issued paper names, and so may read it.
-    const clientId = !next.clientId && !isOpen(next) && (await read.get("horse", next.horseId))?.clientId;
-    return [
-      ...(treatment && !treatment.prescriptionId ? [update("treatment", treatment, { prescriptionId: next.id })] : []),
-      ...(clientId ? [update("prescription", next, { clientId })] : []),
-    ];
-  },
+  consequences: { linkPrescription },
 };

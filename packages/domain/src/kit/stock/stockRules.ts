@@ -2,9 +2,10 @@ import { dequal } from "dequal";
 import { derivedId } from "../../common/ids";
 import { type Problem, Refusal, refuse } from "../../common/refusal";
 import { dayOf } from "../../common/time";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import type { Reader, Rules } from "../../model/rules";
-import { create, update, type Write } from "../../model/writes";
+import { create, update } from "../../model/writes";
 import { isAntibiotic } from "../choices";
 import { relabelDoses, renumberDoses } from "../giving/corrections";
 import { paperworkOf } from "../giving/loneDoses";
@@ -24,8 +25,10 @@ const copiedFrom = (product: Stored<"product">) => ({
   fedProhibited: isProhibited(product),
 });
 
-export const productRules: Rules<"product"> = {
-  async follow({ previous, next }, { read }) {
+/** A corrected product corrects its batches, and the doses and draft prescriptions that copied its label. */
+export const spreadProductCorrection = consequence({
+  writes: ["kitItem", "treatment", "prescription"],
+  async run({ previous, next }: Transition<"product">, { read }) {
     if (!previous || !next) return [];
     const copies = dequal(copiedFrom(previous), copiedFrom(next)) ? [] : await batchesOf(read, next.id);
     return [
@@ -33,20 +36,26 @@ export const productRules: Rules<"product"> = {
       ...(await relabelDoses(read, previous, next)),
     ];
   },
-};
+});
 
-export const kitItemRules: Rules<"kitItem"> = {
-  async defaults({ productId }, { read }) {
-    const product = productId && (await read.get("product", productId));
-    return product ? copiedFrom(product) : {};
-  },
-  async follow({ id, previous, next }, { read }) {
+/** A new batch gets its opening movement. A corrected batch number is copied to the doses given from it. */
+const openOrRenumberBatch = consequence({
+  writes: ["kitMovement", "kitItem", "treatment", "prescription"],
+  async run({ id, previous, next }: Transition<"kitItem">, { read }) {
     if (!next) return [];
     if (previous) return renumberDoses(read, previous, next);
     return next.qty > 0
       ? [create("kitMovement", { id: openingId(id), kitItemId: id, qty: next.qty, reason: "in" })]
       : [];
   },
+});
+
+export const kitItemRules: Rules<"kitItem"> = {
+  async defaults({ productId }, { read }) {
+    const product = productId && (await read.get("product", productId));
+    return product ? copiedFrom(product) : {};
+  },
+  consequences: { openOrRenumberBatch },
 };
 
 async function checkUndo(undo: Movement, read: Reader): Promise<void> {
@@ -57,7 +66,7 @@ async function checkUndo(undo: Movement, read: Reader): Promise<void> {
   if (!mirrors || !isReversible(original)) refuse("invalid_value", "reversesId");
 }
 
-async function arrival(movement: Movement, item: Item, read: Reader): Promise<Write[]> {
+async function arrival(movement: Movement, item: Item, read: Reader) {
   const { movedAt: _, timesCounted: __, ...pack } = item;
   const there = { ...pack, vehicle: movement.vehicle };
   const { id, held } = await batchAt(read, there);
@@ -77,6 +86,23 @@ async function arrival(movement: Movement, item: Item, read: Reader): Promise<Wr
 function refuseAt(field: string, problem: Problem | undefined): void {
   if (problem) throw new Refusal({ ...problem, field });
 }
+
+/** A movement changes its batch's quantity. A transfer also arrives in the other vehicle, and a dose may need a prescription. */
+const moveStock = consequence({
+  writes: ["kitItem", "kitMovement", "prescription"],
+  async run({ previous, next }: Transition<"kitMovement">, { read }) {
+    const item = next && (await read.get("kitItem", next.kitItemId));
+    if (previous || !next || !item) return [];
+    const qty = next.id === openingId(item.id) ? item.qty : sumQty([item.qty, signedQty(next)]);
+    const movedAt = next.at > (item.movedAt ?? "") ? next.at : item.movedAt;
+    const timesCounted = next.reason.startsWith("count_") ? (item.timesCounted ?? 0) + 1 : item.timesCounted;
+    return [
+      update("kitItem", item, { qty, movedAt, timesCounted }),
+      ...(await paperworkOf(read, next, item)),
+      ...(next.reason === "transfer_out" ? await arrival(next, item, read) : []),
+    ];
+  },
+});
 
 export const kitMovementRules: Rules<"kitMovement"> = {
   defaults: (_, { now, viewer }) => ({ at: now, userId: viewer.userId }),
@@ -98,16 +124,5 @@ export const kitMovementRules: Rules<"kitMovement"> = {
     refuseAt("qty", shortage(item, -signedQty(next)));
   },
 
-  async follow({ previous, next }, { read }) {
-    const item = next && (await read.get("kitItem", next.kitItemId));
-    if (previous || !next || !item) return [];
-    const qty = next.id === openingId(item.id) ? item.qty : sumQty([item.qty, signedQty(next)]);
-    const movedAt = next.at > (item.movedAt ?? "") ? next.at : item.movedAt;
-    const timesCounted = next.reason.startsWith("count_") ? (item.timesCounted ?? 0) + 1 : item.timesCounted;
-    return [
-      update("kitItem", item, { qty, movedAt, timesCounted }),
-      ...(await paperworkOf(read, next, item)),
-      ...(next.reason === "transfer_out" ? await arrival(next, item, read) : []),
-    ];
-  },
+  consequences: { moveStock },
 };

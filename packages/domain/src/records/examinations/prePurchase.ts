@@ -4,6 +4,7 @@ import { starterItemId } from "../../clinic/starterCatalog";
 import { derivedId } from "../../common/ids";
 import { refuse } from "../../common/refusal";
 import type { Language } from "../../language/phrases";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import type { Reader, Rules } from "../../model/rules";
@@ -48,21 +49,10 @@ async function requireUninvoiced(read: Reader, examination: Examination): Promis
   if ((await serviceOf(read, examination))?.invoiceId) refuse("already_invoiced");
 }
 
-export const prePurchaseRules: Required<Pick<Rules<"examination">, "check" | "checkDelete" | "follow">> = {
-  async check({ kind, horseId, clientId }, previous, { read, moment }) {
-    if (previous && kind !== previous.kind) refuse("unchangeable", "kind");
-    // The buyer is what hides the report from the seller.
-    if (kind === "prePurchaseExam" && !clientId) refuse("required", "clientId");
-    // By the time that it is sent, the buyer may have bought the horse.
-    const isNewBuyer = moment === "entry" && clientId && clientId !== previous?.clientId;
-    if (isNewBuyer && clientId === (await read.get("horse", horseId))?.clientId) refuse("buyer_is_owner", "clientId");
-    if (previous && (horseId !== previous.horseId || clientId !== previous.clientId))
-      await requireUninvoiced(read, previous);
-  },
-
-  checkDelete: (examination, { read }) => requireUninvoiced(read, examination),
-
-  async follow({ previous, next }, { read }) {
+/** The buyer's service is moved, redated or deleted with its examination, until it is invoiced. */
+export const moveBuyersService = consequence({
+  writes: ["serviceLine"],
+  async run({ previous, next }: Transition<"examination">, { read }) {
     const line = previous && (await serviceOf(read, previous));
     if (!line || line.invoiceId) return [];
     if (!next) return [remove("serviceLine", line)];
@@ -75,4 +65,19 @@ export const prePurchaseRules: Required<Pick<Rules<"examination">, "check" | "ch
       }),
     ];
   },
+});
+
+export const prePurchaseRules: Rules<"examination"> = {
+  async check({ kind, horseId, clientId }, previous, { read, moment }) {
+    if (previous && kind !== previous.kind) refuse("unchangeable", "kind");
+    // The buyer is what hides the report from the seller.
+    if (kind === "prePurchaseExam" && !clientId) refuse("required", "clientId");
+    // By the time that it is sent, the buyer may have bought the horse.
+    const isNewBuyer = moment === "entry" && clientId && clientId !== previous?.clientId;
+    if (isNewBuyer && clientId === (await read.get("horse", horseId))?.clientId) refuse("buyer_is_owner", "clientId");
+    if (previous && (horseId !== previous.horseId || clientId !== previous.clientId))
+      await requireUninvoiced(read, previous);
+  },
+
+  checkDelete: (examination, { read }) => requireUninvoiced(read, examination),
 };

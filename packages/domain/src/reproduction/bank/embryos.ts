@@ -2,9 +2,10 @@
 import { dequal } from "dequal";
 import { byId } from "../../common/lists";
 import { refuse } from "../../common/refusal";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
-import type { Reader, Rules, Transition } from "../../model/rules";
+import type { Reader } from "../../model/rules";
 import { remove, update, type Write } from "../../model/writes";
 import { EMBRYO_BANK } from "../groups";
 import { type Cycle, type ReproEvent, siringOf } from "../mares/cycles";
@@ -30,7 +31,7 @@ type Flushes = ReturnType<typeof flushesOf>;
 
 export async function embryoWrites(read: Reader, donorId: string, [before, after]: readonly [Flushes, Flushes]) {
   const later = byId(after);
-  const writes: Write[] = [];
+  const writes: Write<"embryo">[] = [];
   for (const flush of before.filter((each) => !dequal(each, later.get(each.id)))) {
     const now = later.get(flush.id);
     for (const embryo of await read.list("embryo", horseGroup(donorId))) {
@@ -56,20 +57,27 @@ export function embryoOf(read: Reader, transfer: ReproEvent | undefined) {
 }
 
 /** A transfer takes its embryo out of the bank, and deleting it puts the embryo back. */
-export async function bankWrites(read: Reader, { id, previous, next }: Transition<"reproEvent">): Promise<Write[]> {
-  const [released, taken] = [await embryoOf(read, previous), await embryoOf(read, next)];
-  return [
-    ...(released && released.id !== taken?.id
-      ? [update("embryo", released, { transferId: null, recipientId: null })]
-      : []),
-    ...(taken ? [update("embryo", taken, { transferId: id, recipientId: next?.mareId })] : []),
-  ];
-}
+export const takeEmbryoFromBank = consequence({
+  writes: ["embryo"],
+  async run({ id, previous, next }: Transition<"reproEvent">, { read }) {
+    const [released, taken] = [await embryoOf(read, previous), await embryoOf(read, next)];
+    return [
+      ...(released && released.id !== taken?.id
+        ? [update("embryo", released, { transferId: null, recipientId: null })]
+        : []),
+      ...(taken ? [update("embryo", taken, { transferId: id, recipientId: next?.mareId })] : []),
+    ];
+  },
+});
 
-export const transferFollowsEmbryo: Rules<"embryo">["follow"] = async ({ previous, next }, { read }) => {
-  if (!next?.transferId || !next.recipientId) return [];
-  const { transferId, recipientId, stallionId, stallionName } = next;
-  if (stallionId === previous?.stallionId && stallionName === previous?.stallionName) return [];
-  const transfer = await read.get("reproEvent", transferId, horseGroup(recipientId));
-  return transfer ? [update("reproEvent", transfer, { stallionId, stallionName })] : [];
-};
+/** When an embryo's sire is corrected, so is the sire of its transfer. */
+export const copySireToTransfer = consequence({
+  writes: ["reproEvent"],
+  async run({ previous, next }: Transition<"embryo">, { read }) {
+    if (!next?.transferId || !next.recipientId) return [];
+    const { transferId, recipientId, stallionId, stallionName } = next;
+    if (stallionId === previous?.stallionId && stallionName === previous?.stallionName) return [];
+    const transfer = await read.get("reproEvent", transferId, horseGroup(recipientId));
+    return transfer ? [update("reproEvent", transfer, { stallionId, stallionName })] : [];
+  },
+});

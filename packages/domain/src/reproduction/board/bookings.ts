@@ -5,9 +5,10 @@ import { byId } from "../../common/lists";
 import { dayOf, daysBetween, type Instant } from "../../common/time";
 import type { Language } from "../../language/phrases";
 import { fill } from "../../language/wording";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { agendaGroup, horseGroup } from "../../model/groups";
-import type { Reader, RuleContext, Rules } from "../../model/rules";
+import type { Reader, RuleContext } from "../../model/rules";
 import { create, createOrUpdate, update, type Write } from "../../model/writes";
 import { isOpen } from "../../schedule/stops";
 import { isHourCheck } from "../foals/firstHours";
@@ -30,7 +31,7 @@ const asBooked = (step: Step, booked: Stored<"appointment"> | undefined): Booked
 });
 
 /** Done if the work came on its day or soon after. Otherwise nobody went on that day, and it is cancelled. */
-function closing(booked: Stored<"appointment"> | undefined, doneAt: Instant | undefined, timeZone: string): Write[] {
+function closing(booked: Stored<"appointment"> | undefined, doneAt: Instant | undefined, timeZone: string) {
   if (booked?.status !== "scheduled") return [];
   const late = doneAt ? daysBetween(dayOf(booked.start, timeZone), dayOf(doneAt, timeZone)) : -1;
   return [
@@ -65,7 +66,7 @@ export async function rebook(replanning: Replanning, { read, clinic, now }: Rule
   const [earlier, later, shown] = [byId(plans[0]), byId(plans[1]), byId(standing)];
   // The day of entry and not of sync, so that the server books what the device did.
   const today = dayOf(cause?.enteredAt ?? now, timeZone);
-  const writes: Write[] = [];
+  const writes: Write<"appointment">[] = [];
   for (const step of plans[0].filter(({ id }) => !later.has(id))) {
     const fulfils = cause?.kind !== "loss" && (step.task === "newborn" || !SERVICE_OF_TASK[step.task]);
     writes.push(...closing(await bookingOf(read, step), fulfils ? cause?.at : undefined, timeZone));
@@ -108,7 +109,7 @@ export async function findStep(read: Reader, horseId: string, matches: (step: Bo
   }
 }
 
-const withStep = (status: Stored<"mareStatus">, step: BookedStep): Write =>
+const withStep = (status: Stored<"mareStatus">, step: BookedStep) =>
   update("mareStatus", status, {
     summary: { ...status.summary, steps: status.summary.steps.map((old) => (old.id === step.id ? step : old)) },
   });
@@ -126,8 +127,9 @@ export async function skipStep(read: Reader, step: Step, language: Language): Pr
 }
 
 /** The board follows the agenda when a booking is moved, finished or cancelled there. */
-export const boardFollowsAgenda: Rules<"appointment"> = {
-  async follow({ id, previous, next }, { read }) {
+export const copyBookingToBoard = consequence({
+  writes: ["mareStatus"],
+  async run({ id, previous, next }: Transition<"appointment">, { read }) {
     // A new booking is the plan's own doing, unless it is made cancelled in order to skip a step.
     const changed = previous
       ? previous.start !== next?.start || previous.status !== next.status
@@ -137,11 +139,12 @@ export const boardFollowsAgenda: Rules<"appointment"> = {
     const found = await findStep(read, booking.horseId, (step) => step.id === id);
     return found ? [withStep(found.status, asBooked(found.step, next))] : [];
   },
-};
+});
 
 /** A vaccine, a newborn check or a microchip closes its step, whether or not it was given at the booking. */
-export const servicesCloseSteps: Rules<"serviceLine"> = {
-  async follow({ previous, next }, { read, clinic }) {
+export const closeBreedingStep = consequence({
+  writes: ["mareStatus", "appointment"],
+  async run({ previous, next }: Transition<"serviceLine">, { read, clinic }) {
     const item = !previous && next?.catalogItemId ? await read.get("catalogItem", next.catalogItemId) : undefined;
     const keys = [item?.starterKey, ...(item?.fulfils ?? [])];
     if (!next || !Object.values(SERVICE_OF_TASK).some((key) => keys.includes(key))) return [];
@@ -156,4 +159,4 @@ export const servicesCloseSteps: Rules<"serviceLine"> = {
       ...closing(await bookingOf(read, step), next.at, clinic.timeZone),
     ];
   },
-};
+});

@@ -13,7 +13,7 @@ import { TERMS } from "../terms";
 import type { FoalFacts } from "./foals";
 
 /** Takes back a foal that was recorded by mistake, unless someone has since recorded anything about it. */
-async function withdrawFoal({ read, referencesTo }: RuleContext, foal: Stored<"horse">): Promise<Write[]> {
+async function withdrawFoal({ read, referencesTo }: RuleContext, foal: Stored<"horse">) {
   const automatic = [
     ...(await read.list("appointment", horseGroup(foal.id)))
       .filter(({ status }) => status !== "in_progress")
@@ -31,7 +31,7 @@ export async function foalWrites(
   mare: Stored<"horse">,
   [before, after]: readonly [FoalFacts[], FoalFacts[]],
   language: Language,
-): Promise<Write[]> {
+) {
   const { read } = context;
   const [earlier, later] = [byId(before), byId(after)];
   const complete = async ({ outsideDam, ...facts }: FoalFacts) => {
@@ -47,7 +47,7 @@ export async function foalWrites(
       clientId: facts.clientId ?? dam.clientId,
     };
   };
-  const writes: Write[] = [];
+  const writes: Write<"horse" | "protocol" | "appointment">[] = [];
   for (const { id } of before.filter((facts) => !later.has(facts.id))) {
     const foal = await read.get("horse", id);
     if (foal) writes.push(...(await withdrawFoal(context, foal)));

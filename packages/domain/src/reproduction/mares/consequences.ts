@@ -1,7 +1,8 @@
 // What follows from a change to a mare's events: the difference between what they implied before and imply now.
 import { byId } from "../../common/lists";
-import type { RuleContext, Rules, Transition } from "../../model/rules";
-import { createOrUpdate, remove, type Write } from "../../model/writes";
+import { consequence, type Transition } from "../../model/consequences";
+import type { RuleContext } from "../../model/rules";
+import { createOrUpdate, remove } from "../../model/writes";
 import { embryoWrites, flushesOf } from "../bank/embryos";
 import { rebook, type Replanning } from "../board/bookings";
 import { planOf } from "../board/plan";
@@ -12,7 +13,7 @@ import { type Cycle, cyclesOf, eventsOfMare } from "./cycles";
 import { summaryOf } from "./status";
 
 /** Her status, then her bookings. */
-async function replan(cycles: readonly Cycle[], replanning: Replanning, context: RuleContext): Promise<Write[]> {
+async function replan(cycles: readonly Cycle[], replanning: Replanning, context: RuleContext) {
   const horseId = replanning.mare.id;
   const status = await context.read.get("mareStatus", statusId(horseId));
   const { steps, writes } = await rebook(replanning, context);
@@ -24,30 +25,35 @@ async function replan(cycles: readonly Cycle[], replanning: Replanning, context:
 const stepsOnBoard = async ({ read }: RuleContext, mareId: string) =>
   (await read.get("mareStatus", statusId(mareId)))?.summary.steps ?? [];
 
-export async function mareConsequences(change: Transition<"reproEvent">, context: RuleContext): Promise<Write[]> {
-  const { id, previous, next } = change;
-  const { read } = context;
-  const { timeZone } = context.clinic;
-  const { mareId, kind, language = "es" } = next ?? previous ?? {};
-  const mare = mareId && kind !== "stallionCollection" ? await read.get("horse", mareId) : undefined;
-  if (!mare) return [];
-  const events = await eventsOfMare(read, mare.id);
-  const before = cyclesOf([...events.filter((event) => event.id !== id), ...(previous ? [previous] : [])]);
-  const after = cyclesOf(events);
-  const both = <T>(implied: (cycles: Cycle[]) => T) => [implied(before), implied(after)] as const;
-  const foals = both((cycles) => foalsOf(mare.id, cycles, timeZone));
-  const plans = both((cycles) => planOf(mare.id, cycles, timeZone));
-  const standing = await stepsOnBoard(context, mare.id);
-  return [
-    ...(await foalWrites(context, mare, foals, language)),
-    ...(await embryoWrites(read, mare.id, both(flushesOf))),
-    ...(await replan(after, { mare, plans, standing, cause: previous ? undefined : next, language }, context)),
-  ];
-}
+/** Brings a mare's foals, embryos, status and bookings in line with her events. */
+export const replanMare = consequence({
+  writes: ["horse", "protocol", "appointment", "embryo", "mareStatus"],
+  async run(change: Transition<"reproEvent">, context) {
+    const { id, previous, next } = change;
+    const { read } = context;
+    const { timeZone } = context.clinic;
+    const { mareId, kind, language = "es" } = next ?? previous ?? {};
+    const mare = mareId && kind !== "stallionCollection" ? await read.get("horse", mareId) : undefined;
+    if (!mare) return [];
+    const events = await eventsOfMare(read, mare.id);
+    const before = cyclesOf([...events.filter((event) => event.id !== id), ...(previous ? [previous] : [])]);
+    const after = cyclesOf(events);
+    const both = <T>(implied: (cycles: Cycle[]) => T) => [implied(before), implied(after)] as const;
+    const foals = both((cycles) => foalsOf(mare.id, cycles, timeZone));
+    const plans = both((cycles) => planOf(mare.id, cycles, timeZone));
+    const standing = await stepsOnBoard(context, mare.id);
+    return [
+      ...(await foalWrites(context, mare, foals, language)),
+      ...(await embryoWrites(read, mare.id, both(flushesOf))),
+      ...(await replan(after, { mare, plans, standing, cause: previous ? undefined : next, language }, context)),
+    ];
+  },
+});
 
 /** Two records of one mare have become one history, which needs one status and one set of bookings. */
-export const mergedMares: Rules<"recordMerge"> = {
-  async follow({ previous, next }, context) {
+export const replanMergedMare = consequence({
+  writes: ["mareStatus", "appointment"],
+  async run({ previous, next }: Transition<"recordMerge">, context) {
     const { read, clinic } = context;
     const stray = next && !previous ? await read.get("mareStatus", statusId(next.mergedId)) : undefined;
     const mare = stray && (await read.get("horse", stray.horseId));
@@ -60,4 +66,4 @@ export const mergedMares: Rules<"recordMerge"> = {
     const language = events.at(-1)?.language ?? "es";
     return [remove("mareStatus", stray), ...(await replan(cycles, { mare, plans, standing, language }, context))];
   },
-};
+});

@@ -60,11 +60,17 @@ export function intervalFor(clinic: Clinic, key: ProtocolKey, horse: Horse | und
 const protocolId = (horseId: string, key: ProtocolKey) => derivedId("protocol", horseId, key);
 
 /** A protocol whose first dose falls `courseDays[0]` after `from`. The rules fill in the clinic's interval. */
-const unstartedProtocol = (horseId: string, key: ProtocolKey, from: Day, courseDays: number[], id?: string): Write =>
+const unstartedProtocol = (
+  horseId: string,
+  key: ProtocolKey,
+  from: Day,
+  courseDays: number[],
+  id?: string,
+): Write<"protocol"> =>
   create("protocol", { id, horseId, ...kindOfKey(key), lastDone: from, courseDays, unstarted: true });
 
 /** A foal's first year: worming every three months, the first vaccinations from six, and a dental check at one year. */
-export function firstProtocols(horseId: string, birthDate: Day): Write[] {
+export function firstProtocols(horseId: string, birthDate: Day): Write<"protocol">[] {
   const courses: [ProtocolKey, number[]][] = [
     ["influenza", [HALF_YEAR, ...STANDARD_TIMINGS.influenza.courseDays]],
     ["tetanus", [HALF_YEAR, ...STANDARD_TIMINGS.tetanus.courseDays]],

@@ -1,10 +1,11 @@
 import { refuse } from "../../common/refusal";
 import { toInstant } from "../../common/time";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import { isFreeRole, type Viewer } from "../../model/roles";
 import type { Rules } from "../../model/rules";
-import { create, type Write } from "../../model/writes";
+import { create } from "../../model/writes";
 import { memberName } from "../members";
 import { totalOf } from "./gaits";
 import { routeGroup } from "./limits";
@@ -13,6 +14,20 @@ import { epochOf } from "./track";
 /** Owners, grooms and riders answer for their own routes alone. */
 export const mayChangeRoute = (viewer: Viewer, { riderId }: Pick<Stored<"route">, "riderId">): boolean =>
   !isFreeRole(viewer.role) || riderId === viewer.userId;
+
+/** Lists read a route's summary, so that they need not load its track. */
+const summariseRoute = consequence({
+  writes: ["routeSummary"],
+  async run({ id, previous, next }: Transition<"route">, { read }) {
+    if (previous) {
+      const op = next ? "update" : "delete";
+      const payload = { id, horseId: next?.horseId, beforeSale: next?.beforeSale };
+      return [{ entity: "routeSummary", op, payload, group: horseGroup(previous.horseId) }];
+    }
+    const { points: _, ...figures } = next!;
+    return [create("routeSummary", { ...figures, riderName: await memberName(read, figures.riderId) })];
+  },
+});
 
 export const routeRules: Rules<"route"> = {
   defaults({ points = [], gaitSeconds }, { viewer, now }) {
@@ -31,23 +46,17 @@ export const routeRules: Rules<"route"> = {
   checkDelete(route, { viewer }) {
     if (!mayChangeRoute(viewer, route)) refuse("forbidden");
   },
-  async follow({ id, previous, next }, { read }): Promise<Write[]> {
-    if (previous) {
-      const op = next ? "update" : "delete";
-      const payload = { id, horseId: next?.horseId, beforeSale: next?.beforeSale };
-      return [{ entity: "routeSummary", op, payload, group: horseGroup(previous.horseId) }];
-    }
-    const { points: _, ...figures } = next!;
-    return [create("routeSummary", { ...figures, riderName: await memberName(read, figures.riderId) })];
-  },
+  consequences: { summariseRoute },
 };
 
-export const saleRules: Rules<"lifeEvent"> = {
-  async follow({ previous, next }, { read, moment }): Promise<Write[]> {
+/** A sale marks the horse's routes so far, which the buyer may not see. */
+export const markRoutesBeforeSale = consequence({
+  writes: ["route"],
+  async run({ previous, next }: Transition<"lifeEvent">, { read, moment }) {
     // Left to the server, since a device would have to read every track for a change that it does not show.
     if (previous || next?.kind !== "horseSold" || moment !== "sync") return [];
     return (await read.list("routeSummary", horseGroup(next.horseId)))
       .filter(({ beforeSale }) => !beforeSale)
       .map(({ id }) => ({ entity: "route", op: "update", payload: { id, beforeSale: true }, group: routeGroup(id) }));
   },
-};
+});
