@@ -9,6 +9,7 @@ import { useSession } from "@/context/session";
 import { navigationRef, OfferedScreens } from "@/hooks/useNavigate";
 import type { Route } from "@/utils/route";
 import { linking } from "./linking";
+import { LiveWhileShown } from "./LiveWhileShown";
 import { Panes } from "./Panes";
 import { STAGES } from "./routes";
 import { ScreenBoundary } from "./ScreenBoundary";
@@ -27,7 +28,11 @@ const WhileStageLasts = ({ stageKey, children }: { stageKey: string; children: R
   const open = useContext(ClinicContext);
   return (
     openedIn === stageKey &&
-    (open?.clinic || !stageKey.startsWith("clinic")) && <ScreenBoundary>{children}</ScreenBoundary>
+    (open?.clinic || !stageKey.startsWith("clinic")) && (
+      <ScreenBoundary>
+        <LiveWhileShown>{children}</LiveWhileShown>
+      </ScreenBoundary>
+    )
   );
 };
 

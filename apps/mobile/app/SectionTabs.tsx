@@ -6,6 +6,7 @@ import { useClinic } from "@/context/clinic";
 import { useIsWide } from "@/hooks/useIsWide";
 import type { SectionName } from "@/types/navigation";
 import { BottomBar } from "./BottomBar";
+import { LiveWhileShown } from "./LiveWhileShown";
 import { NothingOpen } from "./NothingOpen";
 import { sectionsFor } from "./sections";
 
@@ -13,7 +14,9 @@ const Tabs = createBottomTabNavigator<Record<SectionName, undefined>>();
 
 /** On the web a tab behind the open one would still take the Tab key. */
 const OnlyWhenFocused = ({ children }: { children: ReactNode }) => (
-  <View className={useIsFocused() ? "flex-1" : "flex-1 web:hidden"}>{children}</View>
+  <View className={useIsFocused() ? "flex-1" : "flex-1 web:hidden"}>
+    <LiveWhileShown>{children}</LiveWhileShown>
+  </View>
 );
 
 /** On a wide screen the section itself is in the left pane, and these only fill the right one until something is opened. */

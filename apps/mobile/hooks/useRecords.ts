@@ -1,41 +1,54 @@
-import type { ClinicStore } from "@equine/sync/clinicStore";
+import { LiveQuery, type Query } from "@equine/sync/liveQuery";
 import { dequal } from "dequal";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useContext, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useClinic } from "@/context/clinic";
+import { ScreenQueriesContext } from "@/context/screenQueries";
 
 type Key = string | number | boolean | undefined;
 
 /**
- * Reads from the device's store, and again whenever the store changes or `keys` do. Undefined until the first answer
- * for these keys, which takes a moment and never the network.
+ * Reads from the device's store, and again when something that `load` read through its argument changes. On a hidden
+ * screen it waits until the screen is shown.
+ *
+ * `keys` say what is being asked: the result is undefined until the first answer for them, which takes a moment and
+ * never the network. `inputs` are the other values that `load` uses and that may change, such as a record from another
+ * query. When they change it reads again, and keeps the last answer meanwhile. The clinic and the viewer always count.
  */
-export function useRecords<T>(load: (store: ClinicStore) => Promise<T>, keys: readonly Key[] = []): T | undefined {
-  const { store } = useClinic();
+export function useRecords<T>(
+  load: Query<T>,
+  keys: readonly Key[] = [],
+  inputs: readonly unknown[] = [],
+): T | undefined {
+  const { store, clinic, viewer } = useClinic();
+  const screen = useContext(ScreenQueriesContext);
   const key = JSON.stringify([store.clinicId, ...keys]);
   const [answer, setAnswer] = useState<{ key: string; value: T }>();
-  const loadLatest = useEffectEvent(() => load(store));
+  const running = useRef<{ query: LiveQuery<T>; used: unknown }>(undefined);
+  const used = [clinic, viewer, inputs];
+  const usedNow = useEffectEvent(() => used);
+  const loadLatest = useEffectEvent(load);
 
   useEffect(() => {
-    let latest = 0;
-    const refresh = () => {
-      const turn = ++latest;
-      loadLatest().then(
-        // Most changes are no concern of most screens, and drawing costs far more than reading.
-        (value) => turn === latest && setAnswer((shown) => (dequal(shown, { key, value }) ? shown : { key, value })),
-        // Thrown while rendering, so that the screen's error boundary shows it.
-        (error: unknown) =>
-          setAnswer(() => {
-            throw error;
-          }),
-      );
-    };
-    refresh();
-    const unsubscribe = store.state.subscribe(refresh);
-    return () => {
-      latest = -1;
-      unsubscribe();
-    };
-  }, [store, key]);
+    const query = new LiveQuery<T>(store, {
+      screen,
+      load: (read) => loadLatest(read),
+      // An equal answer keeps the old object, because drawing costs far more than reading.
+      onAnswer: (value) => setAnswer((shown) => (dequal(shown, { key, value }) ? shown : { key, value })),
+      // Thrown while rendering, so that the screen's error boundary shows and reports it.
+      onError: (error) =>
+        setAnswer(() => {
+          throw error;
+        }),
+    });
+    running.current = { query, used: usedNow() };
+    return () => query.stop();
+  }, [store, screen, key]);
+
+  useEffect(() => {
+    if (!running.current || dequal(running.current.used, used)) return;
+    running.current.used = used;
+    running.current.query.runAgain();
+  });
 
   return answer?.key === key ? answer.value : undefined;
 }

@@ -2,6 +2,7 @@ import type { Instant } from "@equine/domain/common/time";
 import type { Language } from "@equine/domain/language/phrases";
 import type { Reader } from "@equine/domain/model/rules";
 import type { Reminder } from "@equine/domain/schedule/reminders";
+import { LiveQuery } from "@equine/sync/liveQuery";
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 import { useClinic } from "@/context/clinic";
@@ -23,28 +24,24 @@ export function useReminders(
   { id, urgent }: ReminderTopic,
   load: (read: Reader, now: Instant, language: Language) => Promise<readonly Reminder[]>,
 ): void {
-  const { store, clinic } = useClinic();
+  const { store, clinic, viewer } = useClinic();
   const today = useToday();
   const language = useLanguage();
-  const handOver = useEffectEvent(async () =>
-    setReminders(clinic.id, await load(store, rightNow(), language), { id, urgent }),
-  );
+  const loadLatest = useEffectEvent((read: Reader) => load(read, rightNow(), language));
 
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const now = () => void handOver().catch((error: unknown) => showProblem(problemOf(error)));
-    const soon = () => {
-      clearTimeout(timer);
-      timer = setTimeout(now, SETTLE_MS);
-    };
-    soon();
-    const unsubscribe = store.state.subscribe(soon);
+    const onError = (error: unknown) => showProblem(problemOf(error));
+    const query = new LiveQuery(store, {
+      settleMs: SETTLE_MS,
+      load: (read) => loadLatest(read),
+      onAnswer: (reminders) => void setReminders(clinic.id, reminders, { id, urgent }).catch(onError),
+      onError,
+    });
     // Timers stop when the app leaves the screen, and a permission may have been given by the time it returns.
-    const appState = AppState.addEventListener("change", now);
+    const appState = AppState.addEventListener("change", () => query.runAgain());
     return () => {
-      clearTimeout(timer);
-      unsubscribe();
+      query.stop();
       appState.remove();
     };
-  }, [store, today, language]);
+  }, [store, clinic, viewer, id, urgent, today, language]);
 }

@@ -14,3 +14,7 @@ export function useToday(): Day {
   const { timeZone } = useClinic().clinic;
   return useSyncExternalStore(everyMinute, () => dayOf(rightNow(), timeZone));
 }
+
+/** Changes every fifteen minutes. It is an input for a query whose answer depends on the time of day. */
+export const useQuarterHour = (): number =>
+  useSyncExternalStore(everyMinute, () => Math.floor(Date.now() / (15 * MINUTE_MS)));

@@ -3,8 +3,7 @@ import { refuse } from "@equine/domain/common/refusal";
 import { toInstant } from "@equine/domain/common/time";
 import { applyWrite } from "@equine/domain/engine/apply";
 import { Staging } from "@equine/domain/engine/staging";
-import type { Row } from "@equine/domain/model/declaration";
-import { type EntityName, keyOf, type Stored } from "@equine/domain/model/entities";
+import type { EntityName, Stored } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/model/roles";
 import type { Reader } from "@equine/domain/model/rules";
 import type { Write } from "@equine/domain/model/writes";
@@ -15,6 +14,7 @@ import { LARGEST_OP } from "./protocol";
 import { type QueuedOp, queuedOpFor } from "./queuedOp";
 import type { Step, Storage } from "./storage";
 import { upgradeStore } from "./upgrade";
+import { Views } from "./views";
 
 export interface StoreOptions {
   clinicId: string;
@@ -28,14 +28,9 @@ export interface StoreOptions {
 /** Writes, or a function that works them out from the records as they stand when its turn comes. */
 export type Act = readonly Write[] | ((read: Reader) => Promise<readonly Write[]> | readonly Write[]);
 
-interface View {
-  byId: ReadonlyMap<string, Row>;
-  all?: readonly Row[];
-}
-
 /** One user's records of one clinic, on this device: what screens read and write, with or without signal. */
 export class ClinicStore implements Reader {
-  private views = new Map<string, Promise<View>>();
+  readonly views: Views;
   /** The entities read from each group so far, which are the ones worth checking against the server. */
   readonly shelvesRead = new Map<string, EntityName[]>();
 
@@ -43,7 +38,9 @@ export class ClinicStore implements Reader {
     readonly clinicId: string,
     readonly state: DeviceState,
   ) {
-    state.subscribe(() => (this.views = new Map()));
+    this.views = new Views(state, (entity, group) => {
+      if (!this.shelvesRead.get(group)?.includes(entity)) addTo(this.shelvesRead, group, entity);
+    });
   }
 
   static async open(options: StoreOptions): Promise<ClinicStore> {
@@ -66,12 +63,12 @@ export class ClinicStore implements Reader {
   }
 
   async get<E extends EntityName>(entity: E, id: string, group: string = entity): Promise<Stored<E> | undefined> {
-    return (await this.view(entity, group)).byId.get(id) as Stored<E> | undefined;
+    return (await this.views.of(entity, group).records).byId.get(id) as Stored<E> | undefined;
   }
 
   async list<E extends EntityName>(entity: E, group: string = entity): Promise<readonly Stored<E>[]> {
-    const view = await this.view(entity, group);
-    return (view.all ??= [...view.byId.values()]) as readonly Stored<E>[];
+    const records = await this.views.of(entity, group).records;
+    return (records.all ??= [...records.byId.values()]) as readonly Stored<E>[];
   }
 
   /** Whether the record has changes that the server's copy does not show yet. */
@@ -113,19 +110,5 @@ export class ClinicStore implements Reader {
       }
       await state.commit([state.queue.change({ add }), ...alongside]);
     });
-  }
-
-  private view(entity: EntityName, group: string): Promise<View> {
-    const key = keyOf(entity, group);
-    const { views } = this;
-    let view = views.get(key);
-    if (!view) {
-      if (!this.shelvesRead.get(group)?.includes(entity)) addTo(this.shelvesRead, group, entity);
-      const { overlay, replica } = this.state;
-      view = replica.shelf(entity, group).then((pulled) => ({ byId: overlay.over(entity, group, pulled) }));
-      views.set(key, view);
-      view.catch(() => views.delete(key));
-    }
-    return view;
   }
 }

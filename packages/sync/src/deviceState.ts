@@ -3,6 +3,7 @@ import { type Problem, Refusal } from "@equine/domain/common/refusal";
 import type { Viewer } from "@equine/domain/model/roles";
 import pLimit from "p-limit";
 import { LogicalClock } from "./clock";
+import { EntitySets } from "./entitySets";
 import { Overlay } from "./overlay";
 import type { QueuedOp, ReviewItem } from "./queuedOp";
 import { Replica } from "./replica";
@@ -38,6 +39,14 @@ export interface Siblings {
   onAnnounce(listener: () => void): void;
 }
 
+/** What a change did to the records. Both parts are empty when it touched only other state, such as the review list. */
+export interface StoreChange {
+  /** The groups in which the server's records changed. */
+  pulled: EntitySets | "all";
+  /** The ids of the records whose edits entered or left the queue. */
+  edited: EntitySets;
+}
+
 export const META_KEY = "meta";
 
 /** Another tab moved the replica on first. What this one was about to write is already there, or will be pulled again. */
@@ -58,7 +67,8 @@ export class DeviceState {
   closed = false;
   private storedMeta: string | undefined;
   private laidOver: Overlay | undefined;
-  private readonly listeners = new Set<() => void>();
+  private lastQueue = new Set<QueuedOp>();
+  private readonly listeners = new Set<(change: StoreChange) => void>();
 
   constructor(
     readonly storage: Storage,
@@ -86,7 +96,7 @@ export class DeviceState {
     return [...this.queue.items, ...this.review.items].reduce((last, { order }) => Math.max(last, order), 0) + 1;
   }
 
-  subscribe(listener: () => void): () => void {
+  subscribe(listener: (change: StoreChange) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }
@@ -131,7 +141,13 @@ export class DeviceState {
   }
 
   changed(): void {
-    this.laidOver = undefined;
-    for (const listener of this.listeners) listener();
+    const [before, after] = [this.lastQueue, new Set(this.queue.items)];
+    const moved = [...before, ...after].filter((queued) => before.has(queued) !== after.has(queued));
+    const edited = new EntitySets();
+    for (const { entity, id } of moved.flatMap(({ changes }) => changes)) edited.add(entity, id);
+    this.lastQueue = after;
+    if (moved.length > 0) this.laidOver = undefined;
+    const change = { pulled: this.replica.takeChanged(), edited };
+    for (const listener of this.listeners) listener(change);
   }
 }

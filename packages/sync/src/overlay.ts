@@ -26,6 +26,12 @@ export class Overlay {
     return this.edits.get(entity)?.has(id) ?? false;
   }
 
+  /** The groups in which the queue's last edit leaves a record. */
+  groupsAfterEdits(entity: EntityName, id: string): string[] {
+    const record = this.edits.get(entity)?.get(id)?.at(-1)?.next;
+    return record ? groupsOf(entity, record) : [];
+  }
+
   over(entity: EntityName, group: string, pulled: ReadonlyMap<string, Row>): ReadonlyMap<string, Row> {
     const edits = this.edits.get(entity);
     if (!edits) return pulled;

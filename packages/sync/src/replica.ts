@@ -4,6 +4,7 @@ import { addTo } from "@equine/domain/common/lists";
 import type { Row } from "@equine/domain/model/declaration";
 import { type EntityName, keyOf } from "@equine/domain/model/entities";
 import { groupsOf, isEntityName } from "@equine/domain/registry/entities";
+import { EntitySets } from "./entitySets";
 import type { Change, Repair } from "./protocol";
 import { sortableNumber, type Step, type Storage } from "./storage";
 
@@ -35,6 +36,7 @@ function absorb(group: Group, key: string, entries: readonly Entry[]): Group {
 
 export class Replica {
   private groups = new Map<string, Promise<Group>>();
+  private changed: EntitySets | "all" = new EntitySets();
 
   constructor(private readonly storage: Storage) {}
 
@@ -45,6 +47,14 @@ export class Replica {
   /** Drops what is in memory, after another tab changed the store. */
   forget(): void {
     this.groups = new Map();
+    this.changed = "all";
+  }
+
+  /** The groups in which each entity's records have changed since the last call. */
+  takeChanged(): EntitySets | "all" {
+    const { changed } = this;
+    this.changed = new EntitySets();
+    return changed;
   }
 
   append(changes: readonly Change[], sequence: number): Step {
@@ -117,6 +127,7 @@ export class Replica {
       put: Array.from(byGroup, ([group, entries]) => [segmentKey(group, sequence), JSON.stringify(entries)]),
       done: () => {
         for (const [name, entries] of byGroup) {
+          if (this.changed !== "all") for (const [entity] of entries) this.changed.add(entity, name);
           // Chained, because the group may still be loading.
           const updated = this.groups.get(name)?.then((group) => absorb(group, segmentKey(name, sequence), entries));
           if (updated) this.keep(name, updated);

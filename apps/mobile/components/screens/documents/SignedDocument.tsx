@@ -51,6 +51,7 @@ export const SignedDocument = ({ document, horseName }: { document: ClinicDocume
       ...(await linkedToDocument(read, document)),
     }),
     [id],
+    [horseId, document.replacesId],
   );
   if (!address || !around) return <Screen />;
   const { logo, pending, files } = around;

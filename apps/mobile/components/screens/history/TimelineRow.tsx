@@ -55,7 +55,7 @@ export const TimelineRow = ({ item }: { item: TimelineItem }) => {
   const { title, facts, text, alert } = summaryOf(item, language);
   const { to, ...look } = lookOf(item);
   const { entity, record } = item;
-  const files = useRecords((read) => partsOf(read, "attachment", record), [record.id]) ?? [];
+  const files = useRecords((read) => partsOf(read, "attachment", record), [record.id], [record]) ?? [];
   // An owner's copy has no price.
   const price =
     entity === "serviceLine" &&

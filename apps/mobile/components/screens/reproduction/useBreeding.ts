@@ -8,7 +8,7 @@ import { useMemo } from "react";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
 import { useRecords } from "@/hooks/useRecords";
-import { rightNow, useToday } from "@/hooks/useToday";
+import { rightNow, useQuarterHour, useToday } from "@/hooks/useToday";
 import { useLanguage } from "@/hooks/useWords";
 
 export function useBreedingWords() {
@@ -28,7 +28,7 @@ export function useBreedingWords() {
 
 export function useBoard() {
   const { timeZone } = useClinic().clinic;
-  return useRecords((read) => breedingBoard(read, rightNow(), timeZone), [useToday()]);
+  return useRecords((read) => breedingBoard(read, rightNow(), timeZone), [useToday()], [useQuarterHour()]);
 }
 
 export function useMareRow(mare: Stored<"horse">) {

@@ -58,6 +58,7 @@ export const ReviewCard = ({ item }: { item: ReviewItem }) => {
       };
     },
     [op.id, words.language],
+    [item],
   );
   if (!shown) return null;
 

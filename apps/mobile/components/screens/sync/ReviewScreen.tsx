@@ -47,7 +47,7 @@ export const ReviewScreen = () => {
   const words = useWords();
   const { store, syncNow } = useClinic();
   const { unsent = 0, problem, revoked, lapsed } = useSyncStatus() ?? {};
-  const lists = useRecords(async ({ state }) => ({ items: state.review.items, uploads: state.uploads.items }));
+  const lists = useRecords(async (read) => ({ items: read.reviewItems, uploads: read.uploads }));
   const refusedFiles = lists?.uploads.filter((upload) => upload.problem) ?? [];
 
   const header = (

@@ -47,6 +47,7 @@ const EntryDetail = ({ entry: { id, entity, before, after } }: { entry: Entry })
           })
         : [],
     [id],
+    [words.language],
   );
   return <Comparison rows={rows ?? []} headings={[words.field("before"), words.field("after")]} />;
 };

@@ -49,7 +49,11 @@ export const Findings = ({ stop, horse: { id: horseId } }: { stop: StopSummary; 
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
   const { visitId, visit } = stop;
-  const found = useRecords((read) => findingsOfVisit(read, horseId, stop), [horseId, visitId, visit?.finishedAt]);
+  const found = useRecords(
+    (read) => findingsOfVisit(read, horseId, stop),
+    [horseId, visitId, visit?.finishedAt],
+    [visit],
+  );
   if (!found) return null;
   const { readings, notes, documents } = found;
   const tools = [...ROUTINE, ...(visit?.isEmergency || readings.length > 0 ? SERIOUS : [])]

@@ -45,7 +45,7 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
   const { stop, lines, items, clients } = view;
   const { visitId } = stop;
   const [addingTo, setAddingTo] = useState<string>();
-  const { charges = [], owing = [] } = useRecords((read) => chargesOfStop(read, stop)) ?? {};
+  const { charges = [], owing = [] } = useRecords((read) => chargesOfStop(read, stop), [], [stop]) ?? {};
   const seenIds = horsesSeen(stop, lines, []);
   const seen = stop.horses.filter(({ id }) => seenIds.includes(id));
   const putDown = seen.filter(({ id }) =>

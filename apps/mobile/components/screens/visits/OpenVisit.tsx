@@ -87,7 +87,11 @@ const Sheet = ({ view, initial }: { view: VisitView; initial: VisitSheet }) => {
   const allIds = horses.map(({ id }) => id);
   const isYard = horses.length > 1;
   const mayRecord = mayWriteEntity(viewer, "serviceLine");
-  const net = useRecords((read) => netOfVisit(read, stop, form.values, occasion()), [JSON.stringify(form.values)]);
+  const net = useRecords(
+    (read) => netOfVisit(read, stop, form.values, occasion()),
+    [JSON.stringify(form.values)],
+    [stop],
+  );
 
   const addService = async (itemId: string) => {
     if (!isYard && allIds[0]) return open("Service", { horseId: allIds[0], visitId, itemId });

@@ -16,6 +16,6 @@ const TEXTS = {
 export const RunOutNotice = ({ item }: { item: Stored<"catalogItem"> }) => {
   const t = useTexts(TEXTS);
   const today = useToday();
-  const names = useRecords((read) => usualMedicinesRunOut(read, item, today), [item.id, today])?.join(", ");
+  const names = useRecords((read) => usualMedicinesRunOut(read, item, today), [item.id, today], [item])?.join(", ");
   return names ? <Notice tone="watch" text={t("runOut", { names })} /> : null;
 };

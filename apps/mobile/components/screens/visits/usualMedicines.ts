@@ -5,14 +5,19 @@ import { shelvesOf } from "@equine/domain/kit/stock/stock";
 import type { Stored } from "@equine/domain/model/entities";
 import { momentOfWork } from "@equine/domain/visits/visits";
 import type { Occasion } from "@equine/domain/visits/visitWork";
-import type { ClinicStore } from "@equine/sync/clinicStore";
 import { newUse } from "@/components/screens/kit/giving/MedicinesField";
+import type { Reader } from "@equine/domain/model/rules";
+import type { Viewer } from "@equine/domain/team/roles";
 import type { ReadyClinic } from "@/context/clinic";
 import { rightNow } from "@/hooks/useToday";
 import { prescriptionSeries } from "@/services/prescriptionSeries";
 
 /** A service's usual medicines, each from the batch that expires first. Those that have run out are left off. */
-export async function usualMedicines(store: ClinicStore, itemId: string, today: Day): Promise<MedicineUse[]> {
+export async function usualMedicines(
+  store: Reader & { viewer: Viewer },
+  itemId: string,
+  today: Day,
+): Promise<MedicineUse[]> {
   const usual = (await store.get("catalogItem", itemId))?.usualMedicines ?? [];
   if (usual.length === 0 || !mayWriteEntity(store.viewer, "treatment")) return [];
   const [shelves, series] = [await shelvesOf(store, today), await prescriptionSeries(store.viewer.userId)];

@@ -66,7 +66,7 @@ const Records = ({ invoice }: { invoice: Invoice }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { caller, viewer, syncNow } = useClinic();
-  const records = useRecords((read) => recordsOf(read, invoice), [invoice.id]);
+  const records = useRecords((read) => recordsOf(read, invoice), [invoice.id], [invoice]);
   const last = records?.at(-1);
   const isFaulty = last?.delivery === "refused" || last?.delivery === "acceptedWithErrors";
   const mayAnnul = isFaulty || (last?.delivery === "accepted" && last.kind !== "anulacion");

@@ -55,11 +55,12 @@ const CorrectionForm = ({ invoice }: { invoice: Stored<"invoice"> }) => {
     onSaved: useNavigate().back,
   });
   const { kind, amounts } = form.values;
-  const lines = useRecords((read) => standingLines(read, invoice), [invoiceId]);
+  const lines = useRecords((read) => standingLines(read, invoice), [invoiceId], [invoice]);
   // What is half typed has no total yet. Saving says why.
   const difference = useRecords(
     (read) => (async () => differenceOf(read, invoice, typedChanges(kind, amounts)))().catch(() => undefined),
     [invoiceId, kind, JSON.stringify(amounts)],
+    [invoice],
   );
   const problem = form.problemAt("amounts");
   const changeable = lines?.filter(({ advance }) => !advance || invoice.advanceLeft) ?? [];

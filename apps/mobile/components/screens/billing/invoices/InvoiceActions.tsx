@@ -46,6 +46,7 @@ export const RelatedInvoices = ({ invoice }: { invoice: Invoice }) => {
       return { invoices: original ? [original] : await correctivesOf(read, invoice), isWaiting: waiting.length > 0 };
     },
     [id],
+    [invoice],
   );
   return (
     <>
@@ -73,6 +74,7 @@ export const InvoiceActions = ({ invoice, payable }: { invoice: Invoice; payable
       record: (await recordsOf(read, invoice)).at(-1),
     }),
     [invoiceId, today],
+    [invoice],
   );
   if (!known) return null;
   const { email, mandate, record } = known;

@@ -51,6 +51,6 @@ export const ExtraPayment = ({ item }: { item: ReviewItem }) => {
 };
 
 export const ExtraPayments = () =>
-  useRecords(async ({ state }) => state.review.items.filter(isExtraPayment))?.map((item) => (
+  useRecords(async (read) => read.reviewItems.filter(isExtraPayment))?.map((item) => (
     <ExtraPayment key={item.op.id} item={item} />
   ));

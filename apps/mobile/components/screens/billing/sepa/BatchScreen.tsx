@@ -39,7 +39,7 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { store, clinic } = useClinic();
-  const payments = useRecords((read) => paymentsOfBatch(read, batch), [batch.id]);
+  const payments = useRecords((read) => paymentsOfBatch(read, batch), [batch.id], [batch]);
   const debits = new Map(batch.debits.map((debit) => [debit.paymentId, debit]));
   const pending = payments?.filter(({ status }) => status === "pending") ?? [];
 

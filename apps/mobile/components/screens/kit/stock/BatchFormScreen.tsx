@@ -36,7 +36,7 @@ const BatchForm = ({ item, action }: { item: Stored<"kitItem">; action: BatchAct
   const { format, value, field } = useWords();
   const wording = useKitWording();
   const { back } = useNavigate();
-  const { unit = "units" } = useRecords((read) => readMedicine(read, item), [item.id]) ?? {};
+  const { unit = "units" } = useRecords((read) => readMedicine(read, item), [item.id], [item]) ?? {};
   const form = useRecordForm({
     draft: `batch/${item.id}/${action}`,
     initial: { qty: "", vehicle: "", note: "", batch: item.batch ?? "", expiry: item.expiry ?? "" },

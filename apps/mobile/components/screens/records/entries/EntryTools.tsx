@@ -34,7 +34,7 @@ export const EntryTools = <E extends EntryEntity>({ entity, record, onDone }: En
   const { store, viewer, clinic } = useClinic();
   const signature = useSignature();
   const horses = useRecordOptions("horse").options?.filter(({ id }) => id !== record.horseId);
-  const revisions = useRecords((read) => partsOf(read, "textRevision", record), [record.id]) ?? [];
+  const revisions = useRecords((read) => partsOf(read, "textRevision", record), [record.id], [record]) ?? [];
   const [isMoving, setMoving] = useState(false);
   const move = (from: string, to: string) =>
     store.save((read) => moveEntry(read, entity, { ...record, horseId: from }, to, clinic.timeZone));

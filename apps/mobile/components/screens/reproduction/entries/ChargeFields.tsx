@@ -30,7 +30,7 @@ interface ChargeFieldsProps {
 export const ChargeFields = ({ entry: { kind, horse, usual, payerId }, form, extras }: ChargeFieldsProps) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
-  const others = useRecords((read) => extraCharges(read, horse, extras), [horse.id, ...extras]) ?? [];
+  const others = useRecords((read) => extraCharges(read, horse, extras), [horse.id, ...extras], [horse]) ?? [];
   if (!usual) return null;
   const { tier } = form.values;
   const tiers = TIERS.flatMap((value) => {

@@ -66,6 +66,7 @@ export function useEntryForm<Own extends object>(entry: EntryProps, options: Opt
     async (read) =>
       inRound ? nextInRound(await breedingBoard(read, rightNow(), timeZone), horse, rightNow()) : undefined,
     [horse.id, inRound],
+    [horse],
   );
   const shared: SharedValues = {
     ...wallClock(existing?.at ?? rightNow(), timeZone),

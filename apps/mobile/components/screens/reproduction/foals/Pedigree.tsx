@@ -26,6 +26,7 @@ export const Pedigree = ({ horse }: { horse: Stored<"horse"> }) => {
   const found = useRecords(
     async (read) => ({ all: await read.list("horse"), outside: await outsideParentsOf(read, horse) }),
     [horse.id],
+    [horse],
   );
   if (!found) return null;
   const horses = byId(found.all);

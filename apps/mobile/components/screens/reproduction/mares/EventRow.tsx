@@ -28,7 +28,11 @@ export const EventRow = ({ record }: { record: ReproEvent }) => {
   const { kind, id: eventId, mareId, stallionId, enteredInError } = record;
   const horseId = mareId ?? stallionId ?? "";
   // The same row is drawn in the stallion's history, where the mare must be named.
-  const mare = useRecords(async (read) => (stallionId && mareId ? read.get("horse", mareId) : undefined), [eventId]);
+  const mare = useRecords(
+    async (read) => (stallionId && mareId ? read.get("horse", mareId) : undefined),
+    [eventId],
+    [stallionId, mareId],
+  );
   const edit = () =>
     kind === "foaling" ? open("Birth", { horseId, eventId }) : open("BreedingEntry", { horseId, kind, eventId });
   return (

@@ -45,6 +45,7 @@ const DueRow = ({ due }: { due: DueProtocol }) => {
       booking: await coveringAppointment(read, protocol, today, clinic.timeZone),
     }),
     [protocol.id, horse.clientId, today],
+    [protocol],
   );
   const { owner, booking } = found ?? {};
   const state = booking ? t("booked", { day: dayName(dayOf(booking.start, clinic.timeZone)) }) : found && t("unbooked");

@@ -1,7 +1,9 @@
 import { Refusal } from "@equine/domain/common/refusal";
 import { mayWriteEntity } from "@equine/domain/engine/access";
 import { bookDueProtocols } from "@equine/domain/schedule/protocols/autoBooking";
+import type { Reader } from "@equine/domain/model/rules";
 import { upcomingReminders } from "@equine/domain/schedule/reminders";
+import { LiveQuery } from "@equine/sync/liveQuery";
 import { useEffect } from "react";
 import { useClinic, useSyncStatus } from "@/context/clinic";
 import { useReminders } from "@/hooks/useReminders";
@@ -17,32 +19,25 @@ export const Planner = () => {
   const { store, clinic, viewer } = useClinic();
   const today = useToday();
   const isPlanner = mayWriteEntity(viewer, "appointment");
+  const status = useSyncStatus();
   // Half a download may hold a protocol but not the appointment that already covers it.
-  const mayPlan = useSyncStatus()?.progress === undefined && isPlanner;
+  const mayPlan = status?.progress === undefined && !status?.lapsed && isPlanner;
   useReminders({ id: "protocols" }, async (read, now, language) =>
     isPlanner ? upcomingReminders(read, clinic, now, language) : [],
   );
 
   useEffect(() => {
     if (!mayPlan) return;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const plan = async () => {
-      // An empty save would still announce a change, and so never settle.
-      if ((await bookDueProtocols(store, clinic, today)).length > 0)
-        await store.save((read) => bookDueProtocols(read, clinic, today));
-    };
+    const book = (read: Reader) => bookDueProtocols(read, clinic, today);
     // A refusal means that the clinic is read-only just now. What is due is still listed on Today.
-    const report = (error: unknown) => error instanceof Refusal || showProblem(problemOf(error));
-    const planSoon = () => {
-      clearTimeout(timer);
-      timer = setTimeout(() => void plan().catch(report), SETTLE_MS);
-    };
-    planSoon();
-    const unsubscribe = store.state.subscribe(planSoon);
-    return () => {
-      clearTimeout(timer);
-      unsubscribe();
-    };
+    const onError = (error: unknown) => error instanceof Refusal || showProblem(problemOf(error));
+    const query = new LiveQuery(store, {
+      settleMs: SETTLE_MS,
+      load: book,
+      onAnswer: (due) => due.length > 0 && void store.save(book).catch(onError),
+      onError,
+    });
+    return () => query.stop();
   }, [store, clinic, today, mayPlan]);
   return null;
 };

@@ -48,6 +48,7 @@ const ProtocolForm = ({ protocol }: { protocol: Stored<"protocol"> }) => {
         booking: await coveringAppointment(read, protocol, today, clinic.timeZone),
       }),
       [id, today],
+      [protocol],
     ) ?? {};
   const form = useRecordForm({
     draft: `protocol/${id}`,
