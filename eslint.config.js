@@ -66,6 +66,12 @@ const NO_GROUPS = [
   `${RECORD_READ}[callee.property.name=/^(get|list)$/] > Literal:first-child[value!=/^(${WHOLE_ENTITIES.join("|")})$/]`,
 ].map((selector) => ({ selector, message: "The app knows no groups. Call a named query of packages/domain." }));
 
+const NO_SWALLOWING = [
+  "CatchClause[param=null]",
+  "CallExpression[callee.property.name='catch'] > :function[params.length=0]",
+  "CallExpression[callee.property.name='then'] > :function[params.length=0]:nth-child(2)",
+].map((selector) => ({ selector, message: "Pass the error to reportError, or say why not with ignoring()." }));
+
 export default typescript.config(
   { ignores: ["dist", "data", "test-results", "**/.expo", "apps/mobile/{ios,android}"] },
   js.configs.recommended,
@@ -88,7 +94,12 @@ export default typescript.config(
     plugins: { "react-hooks": reactHooks },
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
   },
-  { files: ["apps/mobile/**/*.{ts,tsx}"], ignores: TESTS, rules: { "no-restricted-syntax": ["error", ...NO_GROUPS] } },
+  {
+    files: ["apps/mobile/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    rules: { "no-restricted-syntax": ["error", ...NO_GROUPS, ...NO_SWALLOWING] },
+  },
+  { files: ["packages/sync/**"], ignores: TESTS, rules: { "no-restricted-syntax": ["error", ...NO_SWALLOWING] } },
   ...DOMAIN_ORDER.map(domainFolder),
   forbidImports(["packages/sync/**"], "Imports run apps → sync → domain, and sync runs on any platform.", [
     ...APPS,

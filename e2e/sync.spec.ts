@@ -225,7 +225,9 @@ test("two tabs share one queue, and closing one loses nothing", async ({ server,
 test("a full device says so and never shows the note as saved; a wrong clock is reported", async ({
   server,
   newDevice,
+  provoked,
 }) => {
+  provoked.push(/^Reported error in (saving a form|keeping a draft|sync):.*(storage_failed|QuotaExceededError)/);
   const account = await newVet(server);
   await account.treatHorse();
   server.clock.offset = 3_600_000;

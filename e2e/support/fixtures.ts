@@ -13,8 +13,12 @@ export const test = base.extend({
     await server.stop();
   },
 
-  /** `newDevice(user)` opens a separate browser profile, signed in if a user is given. None may log an error or call another host. */
-  newDevice: async ({ browser, server }, provide) => {
+  /** Patterns of the errors that a journey causes on purpose. Each must occur. */
+  // eslint-disable-next-line no-empty-pattern -- as above
+  provoked: ({}, provide) => provide([]),
+
+  /** `newDevice(user)` opens a separate browser profile, signed in if a user is given. None may report or log an error or call another host. */
+  newDevice: async ({ browser, server, provoked }, provide) => {
     const contexts = [];
     const faults = [];
     await provide(async (user, options) => {
@@ -39,7 +43,8 @@ export const test = base.extend({
       return device;
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(faults).toEqual([]);
+    expect(faults.filter((fault) => !provoked.some((pattern) => pattern.test(fault)))).toEqual([]);
+    expect(provoked.filter((pattern) => !faults.some((fault) => pattern.test(fault)))).toEqual([]);
   },
 });
 

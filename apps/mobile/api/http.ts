@@ -30,6 +30,7 @@ function problemsIn(body: unknown): Problem[] {
     // A call that asked for a file gets its error as bytes too.
     const reply: unknown = body instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(body)) : body;
     return (reply as { problems?: Problem[] }).problems ?? [];
+    // eslint-disable-next-line no-restricted-syntax -- a reply that is not ours, such as a proxy's page, counts as no signal
   } catch {
     return [];
   }

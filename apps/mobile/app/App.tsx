@@ -1,4 +1,5 @@
 import "@/assets/tailwind.css";
+import { reportError } from "@equine/sync/reporting";
 import { AfacadFlux_500Medium } from "@expo-google-fonts/afacad-flux/500Medium";
 import { AfacadFlux_600SemiBold } from "@expo-google-fonts/afacad-flux/600SemiBold";
 import { Raleway_500Medium } from "@expo-google-fonts/raleway/500Medium";
@@ -10,15 +11,18 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { EmptyState } from "@/components/commons/EmptyState";
 import { Toasts } from "@/components/commons/Toasts";
 import { FeaturesContext } from "@/context/features";
 import { useSession } from "@/context/session";
-import { useLanguage, useTexts } from "@/hooks/useWords";
+import { navigationRef } from "@/hooks/useNavigate";
+import { useLanguage } from "@/hooks/useWords";
+import { keepErrorLog } from "@/services/diagnostics/errorLog";
+import { reportUncaughtErrors } from "@/services/diagnostics/uncaught";
 import { installOfflineShell } from "@/services/offlineShell";
 import { resumeSession } from "@/services/signIn";
 import { FEATURES } from "./features";
 import { RootNavigator } from "./RootNavigator";
+import { StartFailed } from "./StartFailed";
 
 const FONT_FILES = {
   AfacadFlux_500Medium,
@@ -28,13 +32,8 @@ const FONT_FILES = {
   ...MaterialCommunityIcons.font,
 };
 
-const TEXTS = {
-  broken: [
-    "No se pueden abrir los datos de este dispositivo. Libera espacio, sal del modo privado y vuelve a abrir la aplicación.",
-    "This device's data cannot be opened. Free some space, leave private browsing and open the app again.",
-  ],
-} as const;
-
+keepErrorLog(() => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined));
+reportUncaughtErrors();
 void preventAutoHideAsync();
 void resumeSession();
 installOfflineShell();
@@ -42,14 +41,16 @@ installOfflineShell();
 export const App = () => {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const isStarting = useSession(({ phase }) => phase === "starting");
-  const isBroken = useSession(({ broken }) => broken);
+  const failure = useSession(({ startFailure }) => startFailure);
   const language = useLanguage();
-  const t = useTexts(TEXTS);
-  const isReady = Boolean(fontsLoaded || fontError) && (!isStarting || isBroken);
+  const isReady = Boolean(fontsLoaded || fontError) && (!isStarting || Boolean(failure));
 
   useEffect(() => {
     if (isReady) void hideAsync();
   }, [isReady]);
+  useEffect(() => {
+    if (fontError) reportError(fontError, "loading fonts");
+  }, [fontError]);
   useEffect(() => {
     if (Platform.OS === "web") document.documentElement.lang = language;
   }, [language]);
@@ -58,8 +59,8 @@ export const App = () => {
   return (
     <SafeAreaProvider>
       <StatusBar style="dark" />
-      {isBroken ? (
-        <EmptyState hint={t("broken")} />
+      {failure ? (
+        <StartFailed failure={failure} />
       ) : (
         <FeaturesContext value={FEATURES}>
           <RootNavigator />

@@ -1,3 +1,4 @@
+import { reporting } from "@equine/sync/reporting";
 import type { ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { View } from "react-native";
@@ -26,5 +27,7 @@ const Failed = ({ resetErrorBoundary }: FallbackProps) => {
 };
 
 export const ScreenBoundary = ({ children }: { children: ReactNode }) => (
-  <ErrorBoundary FallbackComponent={Failed}>{children}</ErrorBoundary>
+  <ErrorBoundary FallbackComponent={Failed} onError={reporting("drawing a screen")}>
+    {children}
+  </ErrorBoundary>
 );

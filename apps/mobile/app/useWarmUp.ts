@@ -1,3 +1,4 @@
+import { ignoring } from "@equine/sync/reporting";
 import { useEffect, useState } from "react";
 import { FEATURES } from "./features";
 import { ROUTES } from "./routes";
@@ -5,8 +6,10 @@ import { SECTIONS } from "./sections";
 
 const QUIET_MS = 1000;
 
-// Most starts end on Today, so its code loads while the store opens. A failure shows when the screen asks again.
-const todayLoaded = SECTIONS.Today.preload().catch(() => undefined);
+// Most starts end on Today, so its code loads while the store opens.
+const todayLoaded = SECTIONS.Today.preload().catch(
+  ignoring("The screen loads its code again, and shows and reports a second failure."),
+);
 
 function preloadScreens() {
   const parts = FEATURES.flatMap(({ horseTabs, timeline, slots }) =>

@@ -1,6 +1,6 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
+import { keptOnDevice } from "./keptOnDevice";
 
 interface Habits {
   /** How often each catalogue item has been picked. */
@@ -11,10 +11,7 @@ interface Habits {
 
 /** What this device has learnt about how it is used. None of it is synced. */
 export const useHabits = create<Habits>()(
-  persist((): Habits => ({ itemUses: {}, remoteDictationUserIds: [] }), {
-    name: "equine-habits",
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist((): Habits => ({ itemUses: {}, remoteDictationUserIds: [] }), keptOnDevice("equine-habits")),
 );
 
 export const countUse = (itemId: string): void =>

@@ -1,8 +1,8 @@
 import type { Language } from "@equine/domain/language/phrases";
 import type { Account, MembershipSummary } from "@equine/domain/team/requests";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
+import { keptOnDevice } from "./keptOnDevice";
 
 interface Preferences {
   language: Language;
@@ -16,9 +16,8 @@ interface Preferences {
 /** Small settings only. Records live in each clinic's store, and the token in the vault. */
 export const usePreferences = create<Preferences>()(
   persist((): Preferences => ({ language: "es", clinics: [] }), {
-    name: "equine-preferences",
+    ...keptOnDevice("equine-preferences"),
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
   }),
 );

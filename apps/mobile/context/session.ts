@@ -5,6 +5,7 @@ import type { ClinicStore } from "@equine/sync/clinicStore";
 import type { Transport } from "@equine/sync/transport";
 import { create } from "zustand";
 import type { Caller } from "@/api/http";
+import type { StartFailure } from "@/services/diagnostics/startFailure";
 
 export interface SyncStatus {
   /** Ops and files that the server does not have yet. */
@@ -34,8 +35,7 @@ interface Session {
   phase: "starting" | "signedOut" | "signedIn";
   /** Set when the server ended the session, and not the user. */
   expired?: boolean;
-  /** The device's store could not be opened. */
-  broken?: boolean;
+  startFailure?: StartFailure;
   caller?: Caller;
   /** An invitation that was opened before signing in. */
   invitationCode?: string;

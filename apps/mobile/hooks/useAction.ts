@@ -1,5 +1,5 @@
+import { problemOf } from "@equine/sync/reporting";
 import { useRef, useState } from "react";
-import { problemOf } from "@/services/clinicSync";
 import { showProblem } from "@/services/toasts";
 
 /** Runs something for a tap: one at a time, so a double tap does it once, and any failure is shown. */
@@ -15,7 +15,7 @@ export function useAction() {
       setBusy(true);
       await result;
     } catch (error) {
-      showProblem(problemOf(error));
+      showProblem(problemOf(error, "tap"));
     } finally {
       running.current = false;
       setBusy(false);

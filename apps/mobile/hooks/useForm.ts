@@ -1,4 +1,5 @@
-import { type Problem, Refusal } from "@equine/domain/common/refusal";
+import type { Problem } from "@equine/domain/common/refusal";
+import { problemsOf } from "@equine/sync/reporting";
 import { dequal } from "dequal";
 import { useRef, useState } from "react";
 import { type DefaultValues, type FieldValues, type Path, useForm as useHookForm, useWatch } from "react-hook-form";
@@ -58,7 +59,7 @@ export function useForm<Values extends FieldValues>(
       try {
         await onSubmit(form.getValues(), changedValues(first, form.getValues()));
       } catch (error) {
-        setProblems(error instanceof Refusal ? error.problems : [{ code: "unexpected" }]);
+        setProblems(problemsOf(error, "saving a form"));
       } finally {
         submitting.current = false;
         setBusy(false);

@@ -1,5 +1,6 @@
 import { newId } from "@equine/domain/common/ids";
 import { readFile } from "@equine/sync/files";
+import { reporting } from "@equine/sync/reporting";
 import { useEffect, useState } from "react";
 import { useClinic } from "@/context/clinic";
 import { addressOf, type LocalAddress } from "@/services/files/localFiles";
@@ -17,7 +18,7 @@ export function useMedia(uri: string | undefined, size: "thumbnail" | "full"): s
     let current = true;
     const load = async () => {
       // There may be no signal, or the colleague who took the photo may not have sent it yet.
-      const file = await readFile(store.state, transport, uri, size).catch(() => undefined);
+      const file = await readFile(store.state, transport, uri, size).catch(reporting("showing a file"));
       if (!current) return;
       if (file) setShown({ uri, address: (address = addressOf(file, newId())).uri });
       else retry = setTimeout(() => void load(), RETRY_MS);

@@ -1,5 +1,6 @@
 import type { Act } from "@equine/sync/clinicStore";
 import { dropFormDraft, keepFormDraft, readFormDraft } from "@equine/sync/formDrafts";
+import { reporting } from "@equine/sync/reporting";
 import type { Step } from "@equine/sync/storage";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { FieldValues } from "react-hook-form";
@@ -46,8 +47,8 @@ export function useRecordForm<Values extends FieldValues>({
 
   const keep = (values: Partial<Values>) => {
     typed.current = changedValues(form.initial, values as Values);
-    // A full device is reported by the save itself.
-    keepFormDraft(store.state, draft, typed.current).catch(() => undefined);
+    // The user is told of a full device by the save itself.
+    keepFormDraft(store.state, draft, typed.current).catch(reporting("keeping a draft"));
   };
   const discardDraft = () => {
     setAll(form.initial);

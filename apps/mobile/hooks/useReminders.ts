@@ -3,10 +3,10 @@ import type { Language } from "@equine/domain/language/phrases";
 import type { Reader } from "@equine/domain/model/rules";
 import type { Reminder } from "@equine/domain/schedule/reminders";
 import { LiveQuery } from "@equine/sync/liveQuery";
+import { problemOf } from "@equine/sync/reporting";
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 import { useClinic } from "@/context/clinic";
-import { problemOf } from "@/services/clinicSync";
 import { setReminders } from "@/services/reminders/reminders";
 import type { ReminderTopic } from "@/services/reminders/types";
 import { showProblem } from "@/services/toasts";
@@ -30,7 +30,7 @@ export function useReminders(
   const loadLatest = useEffectEvent((read: Reader) => load(read, rightNow(), language));
 
   useEffect(() => {
-    const onError = (error: unknown) => showProblem(problemOf(error));
+    const onError = (error: unknown) => showProblem(problemOf(error, "reminders"));
     const query = new LiveQuery(store, {
       settleMs: SETTLE_MS,
       load: (read) => loadLatest(read),

@@ -1,7 +1,7 @@
 import type { Problem } from "@equine/domain/common/refusal";
+import { problemOf } from "@equine/sync/reporting";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
-import { problemOf } from "@/services/clinicSync";
 
 /** For the few things that only the server knows. It asks again each time the screen comes back into view. */
 export function useRemote<T>(ask: () => Promise<T>) {
@@ -14,7 +14,7 @@ export function useRemote<T>(ask: () => Promise<T>) {
     let current = true;
     askLatest().then(
       (value) => current && setAnswer({ value }),
-      (error: unknown) => current && setAnswer({ problem: problemOf(error) }),
+      (error: unknown) => current && setAnswer({ problem: problemOf(error, "asking the server") }),
     );
     return () => void (current = false);
   }, [round, isFocused]);

@@ -1,10 +1,11 @@
-import { type Problem, Refusal } from "@equine/domain/common/refusal";
+import type { Problem } from "@equine/domain/common/refusal";
 import { tidyRights } from "@equine/domain/model/roles";
 import type { MembershipSummary } from "@equine/domain/team/requests";
 import { ClinicStore } from "@equine/sync/clinicStore";
 import { CLOCK_TOLERANCE_MS } from "@equine/sync/clock";
 import { sendUploads } from "@equine/sync/files";
 import { repeat } from "@equine/sync/repeater";
+import { problemOf, reporting } from "@equine/sync/reporting";
 import { syncOnce } from "@equine/sync/syncOnce";
 import { transportFor } from "@/api/transport";
 import type { OpenClinic, SyncStatus } from "@/context/session";
@@ -30,9 +31,6 @@ interface Options {
   publish(clinic: OpenClinic, status: SyncStatus): void;
 }
 
-export const problemOf = (error: unknown): Problem =>
-  error instanceof Refusal ? error.problems[0] : { code: "unexpected" };
-
 /** Opens a clinic's store and keeps it in step with the server, whether or not it is the one on screen. */
 export async function startClinicSync({ userId, token, membership, isOpen, publish }: Options): Promise<ClinicSync> {
   const { clinicId } = membership;
@@ -53,7 +51,7 @@ export async function startClinicSync({ userId, token, membership, isOpen, publi
 
   const waitingFiles = () => state.uploads.items.filter((upload) => !upload.problem).length;
 
-  async function report() {
+  async function publishStatus() {
     const clinic = await store.get("clinic", clinicId);
     if (stopped) return;
     publish(
@@ -77,16 +75,19 @@ export async function startClinicSync({ userId, token, membership, isOpen, publi
       if (wasLapsed && !state.meta.lapsed) files.nudge();
       problem = undefined;
     } catch (error) {
-      problem = problemOf(error);
+      problem = problemOf(error, "sync");
       throw error;
     } finally {
-      await report();
+      await publishStatus();
     }
   }
 
-  const records = repeat(round, () => (isOpen() && isInForeground() ? OPEN_CLINIC_PAUSE_MS : BACKGROUND_PAUSE_MS));
+  const records = repeat("sync", round, () =>
+    isOpen() && isInForeground() ? OPEN_CLINIC_PAUSE_MS : BACKGROUND_PAUSE_MS,
+  );
   // Files go on their own, so that a large photo never holds up the records.
   const files = repeat(
+    "sending files",
     async () => (state.meta.lapsed ? undefined : sendUploads(state, transport)),
     () => undefined,
   );
@@ -100,9 +101,9 @@ export async function startClinicSync({ userId, token, membership, isOpen, publi
     const before = waiting;
     waiting = state.unsent.length + waitingFiles();
     if (waiting > before) nudge();
-    void report().catch(() => undefined);
+    publishStatus().catch(reporting("sync status"));
   });
-  await report();
+  await publishStatus();
 
   return {
     store,

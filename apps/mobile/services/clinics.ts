@@ -37,8 +37,15 @@ function publish(open: OpenClinic, status: SyncStatus): void {
 function syncOf({ userId, token, syncs }: Running, membership: MembershipSummary): Promise<ClinicSync> {
   const { clinicId } = membership;
   const isOpen = () => usePreferences.getState().activeClinicId === clinicId;
-  if (!syncs.has(clinicId)) syncs.set(clinicId, startClinicSync({ userId, token, membership, isOpen, publish }));
-  return syncs.get(clinicId)!;
+  const started = syncs.get(clinicId);
+  if (started) return started;
+  const starting = startClinicSync({ userId, token, membership, isOpen, publish }).catch((error: unknown) => {
+    // The next attempt opens the store afresh.
+    syncs.delete(clinicId);
+    throw error;
+  });
+  syncs.set(clinicId, starting);
+  return starting;
 }
 
 /** A clinic that the server no longer lists stays until it holds nothing of the user's. */
@@ -97,7 +104,7 @@ export async function openClinics(userId: string, token: string, listed: Members
   const session: Running = { userId, token, syncs: new Map(), stopListening: onChanceToSync(nudgeAll) };
   running = session;
   await adopt(session, listed);
-  if (running === session) session.memberships = repeat(refreshClinics, () => MEMBERSHIPS_PAUSE_MS);
+  if (running === session) session.memberships = repeat("listing clinics", refreshClinics, () => MEMBERSHIPS_PAUSE_MS);
 }
 
 /** Unsent work stays on the device either way. With `erase`, everything that the server also has is removed. */

@@ -1,4 +1,5 @@
 import { chunks } from "@equine/domain/common/lists";
+import { reporting } from "@equine/sync/reporting";
 import { endOfPrefix, type Storage, type Value } from "@equine/sync/storage";
 import { openDatabaseAsync } from "expo-sqlite";
 import pLimit from "p-limit";
@@ -45,7 +46,8 @@ async function open(name: string): Promise<Storage> {
           }
         });
         // Until then, the log would still hold what was erased.
-        if (remove.length > 0) await db.execAsync("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => undefined);
+        if (remove.length > 0)
+          await db.execAsync("PRAGMA wal_checkpoint(TRUNCATE)").catch(reporting("emptying SQLite's log"));
         return true;
       }),
   };
@@ -57,6 +59,7 @@ const opened = new Map<string, Promise<Storage>>();
 export function openStorage(name: string): Promise<Storage> {
   const storage = opened.get(name) ?? open(name);
   opened.set(name, storage);
+  // eslint-disable-next-line no-restricted-syntax -- the caller gets the failure, and the next call tries again
   storage.catch(() => opened.delete(name));
   return storage;
 }

@@ -1,4 +1,5 @@
 import { groupBy, unique } from "@equine/domain/common/lists";
+import { ignoring } from "@equine/sync/reporting";
 import { endOfPrefix, type Value } from "@equine/sync/storage";
 import { dequal } from "dequal";
 import { type DBSchema, openDB } from "idb";
@@ -30,8 +31,8 @@ export const openStorage: typeof phone.openStorage = async (name) => {
       persisting ??= navigator.storage?.persist?.();
       const transaction = db.transaction("entries", "readwrite", { durability: repeatable ? "relaxed" : "strict" });
       const { store, done } = transaction;
-      // Failures reach the caller through `done`, once.
-      const quietly = (request: Promise<unknown>) => void request.catch(() => undefined);
+      const quietly = (request: Promise<unknown>) =>
+        void request.catch(ignoring("Failures reach the caller through `done`, once."));
       quietly(done);
       if (guard && (await store.get(guard[0])) !== guard[1]) return false;
       const removals: (string | IDBKeyRange)[] = [];

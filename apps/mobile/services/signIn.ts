@@ -1,14 +1,20 @@
+import { reportError, reporting } from "@equine/sync/reporting";
 import { accountCalls } from "@/api/accountCalls";
 import { whenTokenIsRefused } from "@/api/http";
 import { usePreferences } from "@/context/preferences";
 import { useSession } from "@/context/session";
 import { closeClinics, openClinics } from "./clinics";
+import { startFailureOf } from "./diagnostics/startFailure";
 import { eraseCopies } from "./files/localFiles";
 import { keepRemindersOf } from "./reminders/reminders";
 import { tokenVault } from "./tokenVault";
 
 /** Clears what the system holds for the other clinics. A failure must not keep the user signed in. */
-const forgetAllBut = (clinicIds: readonly string[]) => Promise.allSettled([keepRemindersOf(clinicIds), eraseCopies()]);
+const forgetAllBut = (clinicIds: readonly string[]) =>
+  Promise.all([
+    keepRemindersOf(clinicIds).catch(reporting("clearing reminders")),
+    eraseCopies().catch(reporting("erasing copies")),
+  ]);
 
 async function leave({ expired }: { expired: boolean }): Promise<void> {
   const { caller } = useSession.getState();
@@ -31,18 +37,20 @@ usePreferences.subscribe(({ clinics }, before) => {
   if (before.clinics.some(({ clinicId }) => !kept.includes(clinicId))) void forgetAllBut(kept);
 });
 
-/** Picks up where the last run left off, with no network. */
+/** Picks up where the last run left off, with no network. After a failure it can be called again. */
 export async function resumeSession(): Promise<void> {
   try {
+    await closeClinics({ erase: false });
     await usePreferences.persist.rehydrate();
     const { account, clinics } = usePreferences.getState();
     const token = account && (await tokenVault.read(account.id));
-    if (!token) return useSession.setState({ phase: "signedOut" });
+    if (!token) return useSession.setState({ phase: "signedOut", startFailure: undefined });
     useSession.setState({ caller: { token } });
     await openClinics(account.id, token, clinics);
-    if (useSession.getState().caller) useSession.setState({ phase: "signedIn" });
-  } catch {
-    useSession.setState({ broken: true });
+    useSession.setState(({ caller }) => ({ phase: caller ? "signedIn" : "signedOut", startFailure: undefined }));
+  } catch (error) {
+    reportError(error, "starting");
+    useSession.setState({ startFailure: startFailureOf(error) });
   }
 }
 
@@ -61,5 +69,5 @@ export async function beginSession({ token }: { token: string }): Promise<void> 
 export async function signOut(): Promise<void> {
   const { caller } = useSession.getState();
   await leave({ expired: false });
-  if (caller) await accountCalls.signOut(caller).catch(() => undefined);
+  if (caller) await accountCalls.signOut(caller).catch(reporting("signing out"));
 }

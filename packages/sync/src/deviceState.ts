@@ -7,6 +7,7 @@ import { EntitySets } from "./entitySets";
 import { Overlay } from "./overlay";
 import type { QueuedOp, ReviewItem } from "./queuedOp";
 import { Replica } from "./replica";
+import { reporting } from "./reporting";
 import { type Batch, joinBatches, sortableNumber, type Step, type Storage, StoredList } from "./storage";
 
 export interface Meta {
@@ -81,7 +82,7 @@ export class DeviceState {
     this.review = new StoredList<ReviewItem>(storage, "r/", byOrder);
     this.uploads = new StoredList(storage, "u/", ({ uri, problem }) => (problem ? `${uri}!` : uri));
     this.clock = new LogicalClock(deviceTime);
-    siblings?.onAnnounce(() => void (this.closed || this.reload().catch(() => undefined)));
+    siblings?.onAnnounce(() => void (this.closed || this.reload().catch(reporting("reading another tab's changes"))));
   }
 
   get overlay(): Overlay {

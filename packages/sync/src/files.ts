@@ -4,6 +4,7 @@ import { newId } from "@equine/domain/common/ids";
 import { refuse } from "@equine/domain/common/refusal";
 import type { DeviceState, Upload } from "./deviceState";
 import { FILE_TYPES, LARGEST_FILE_MB } from "./protocol";
+import { reporting } from "./reporting";
 import type { Step } from "./storage";
 import { ApiError, type FileContent, type Transport } from "./transport";
 
@@ -47,7 +48,7 @@ export async function readFile(
   if (local) return local;
   const file = await transport.download(path);
   // A full device can still show the file.
-  await state.storage.write(keeping(path, file)).catch(() => undefined);
+  await state.storage.write(keeping(path, file)).catch(reporting("caching a file"));
   return file;
 }
 

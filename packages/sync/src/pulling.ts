@@ -5,6 +5,7 @@ import { type DeviceState, type Meta, Overtaken } from "./deviceState";
 import { clearFileCache } from "./files";
 import type { Page } from "./protocol";
 import type { QueuedOp } from "./queuedOp";
+import { ignoring } from "./reporting";
 import { clearSentLog, forgetSent, logSent } from "./sentLog";
 import type { Step } from "./storage";
 import { ApiError, type Transport } from "./transport";
@@ -84,7 +85,7 @@ export async function pullChanges(state: DeviceState, transport: Transport): Pro
     if (page.restored) throw new ApiError(409, { code: "server_restored" });
     // The next page downloads while this one is written.
     const following = page.more ? transport.pull(page.cursor) : undefined;
-    following?.catch(() => undefined);
+    following?.catch(ignoring("It is awaited below, unless storing this page fails first."));
     await state.inTurn(storePage, state, since, page, shown);
     if (!following) break;
     since = page.cursor;

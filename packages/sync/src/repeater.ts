@@ -1,3 +1,5 @@
+import { reportError } from "./reporting";
+
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 
@@ -12,8 +14,11 @@ export interface Repeater {
   stop(): Promise<void>;
 }
 
-/** Runs a job now, again after `pause()` (never, if that gives nothing), and with backoff while it fails. */
-export function repeat(job: () => Promise<void>, pause: () => number | undefined): Repeater {
+/**
+ * Runs a job now, again after `pause()` (never, if that gives nothing), and with backoff while it fails.
+ * An unexpected failure is reported under `name`.
+ */
+export function repeat(name: string, job: () => Promise<void>, pause: () => number | undefined): Repeater {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let running: Promise<void> | undefined;
   let again = false;
@@ -22,10 +27,13 @@ export function repeat(job: () => Promise<void>, pause: () => number | undefined
 
   async function run() {
     again = false;
-    failures = await job().then(
-      () => 0,
-      () => failures + 1,
-    );
+    try {
+      await job();
+      failures = 0;
+    } catch (error) {
+      reportError(error, name);
+      failures += 1;
+    }
     running = undefined;
     const delay = again ? 0 : failures > 0 ? retryDelay(failures, Math.random()) : pause();
     if (!stopped && delay !== undefined) timer = setTimeout(nudge, delay);

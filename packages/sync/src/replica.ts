@@ -6,6 +6,7 @@ import { type EntityName, keyOf } from "@equine/domain/model/entities";
 import { groupsOf, isEntityName } from "@equine/domain/registry/entities";
 import { EntitySets } from "./entitySets";
 import type { Change, Repair } from "./protocol";
+import { reportError } from "./reporting";
 import { sortableNumber, type Step, type Storage } from "./storage";
 
 /** A record, or the id of one that left the group. */
@@ -142,6 +143,7 @@ export class Replica {
 
   private keep(name: string, group: Promise<Group>): Promise<Group> {
     this.groups.set(name, group);
+    // eslint-disable-next-line no-restricted-syntax -- the caller gets the failure, and the next read tries again
     group.catch(() => this.groups.delete(name));
     return group;
   }
@@ -151,7 +153,8 @@ export class Replica {
     for (const [key, json] of await this.storage.entries(prefixOf(name))) {
       try {
         absorb(group, key, JSON.parse(json as string) as Entry[]);
-      } catch {
+      } catch (error) {
+        reportError(error, "reading stored records");
         // A damaged segment must not hide the rest. The next checksum comparison fetches what it held.
         absorb(group, key, []);
       }

@@ -5,6 +5,7 @@ import type { Write } from "@equine/domain/model/writes";
 import type { ClinicStore } from "./clinicStore";
 import type { Fields } from "./protocol";
 import type { ReviewItem } from "./queuedOp";
+import { reportError } from "./reporting";
 
 /** The values that do not stand: the user's own that lost or were refused, or the colleague's that theirs replaced. */
 export function valuesAtStake({ op, problems, applied, lost, replaced }: ReviewItem): Fields {
@@ -41,7 +42,10 @@ export function resend(store: ClinicStore, item: ReviewItem, corrections: Fields
 export async function resendRefused(store: ClinicStore): Promise<number> {
   let remaining = 0;
   for (const item of store.state.review.items.filter(({ applied }) => !applied)) {
-    await resend(store, item).catch(() => remaining++);
+    await resend(store, item).catch((error: unknown) => {
+      reportError(error, "resending a change");
+      remaining += 1;
+    });
   }
   return remaining;
 }

@@ -1,6 +1,6 @@
 import type { EntityName, Stored } from "@equine/domain/model/entities";
+import type { Viewer } from "@equine/domain/model/roles";
 import type { Reader } from "@equine/domain/model/rules";
-import type { Viewer } from "@equine/domain/team/roles";
 import { dequal } from "dequal";
 import type { ClinicStore } from "./clinicStore";
 import type { Upload } from "./deviceState";

@@ -41,8 +41,8 @@ export class Views {
         .shelf(entity, group)
         .then((pulled) => (view.loaded = { pulled, byId: overlay.over(entity, group, pulled) })),
     };
-    // The caller gets the failure. Dropping the view lets the next read try again.
-    view.records.then(undefined, () => view.dropped || this.drop(entity, group));
+    // eslint-disable-next-line no-restricted-syntax -- the caller gets the failure, and the next read tries again
+    view.records.catch(() => view.dropped || this.drop(entity, group));
     this.byEntity.set(entity, (this.byEntity.get(entity) ?? new Map<string, View>()).set(group, view));
     return view;
   }

@@ -1,6 +1,7 @@
 // The phone's Bluetooth, as far as a chip reader needs it.
 import { Refusal, refuse } from "@equine/domain/common/refusal";
 import { READER_CHANNELS } from "@equine/domain/sharing/chips/channels";
+import { ignoring } from "@equine/sync/reporting";
 import { PermissionsAndroid, Platform } from "react-native";
 import { BleManager, State } from "react-native-ble-plx";
 import type { ChipLink } from "./types";
@@ -46,14 +47,14 @@ export const chipLink: ChipLink = {
   async search(onFound, signal) {
     await requireRadio({ ask: true });
     await new Promise<void>((resolve, reject) => {
-      const fail = () => reject(new Refusal({ code: "reader_unreachable" }));
+      const fail = (cause: unknown) => reject(Object.assign(new Refusal({ code: "reader_unreachable" }), { cause }));
       const timer = setTimeout(resolve, signal.aborted ? 0 : SEARCH_MS);
       signal.addEventListener("abort", () => resolve(clearTimeout(timer)));
       // Many readers do not advertise their service, so every device with a name is offered.
       manager()
         .startDeviceScan(null, null, (error, device) => {
           const name = device?.localName ?? device?.name;
-          if (error) fail();
+          if (error) fail(error);
           else if (device && name) onFound({ id: device.id, name });
         })
         .catch(fail);
@@ -64,9 +65,7 @@ export const chipLink: ChipLink = {
   async connect({ id }, { onText, onLost }) {
     await requireRadio({ ask: false });
     const hangUp = () =>
-      manager()
-        .cancelDeviceConnection(id)
-        .catch(() => undefined);
+      manager().cancelDeviceConnection(id).catch(ignoring("It rejects when the reader is not connected."));
     try {
       const device = await manager().connectToDevice(id, { timeout: CONNECT_MS });
       await device.discoverAllServicesAndCharacteristics();

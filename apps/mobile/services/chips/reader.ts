@@ -2,10 +2,10 @@
 import type { Problem } from "@equine/domain/common/refusal";
 import { type ChipRead, ChipStream, SILENCE_MS } from "@equine/domain/sharing/chips/stream";
 import { repeat } from "@equine/sync/repeater";
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import { problemOf } from "@equine/sync/reporting";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
-import { problemOf } from "../clinicSync";
+import { persist } from "zustand/middleware";
+import { keptOnDevice } from "@/context/keptOnDevice";
 import { chipLink } from "./link";
 import type { ReaderDevice } from "./types";
 
@@ -21,8 +21,7 @@ interface ReaderState {
 
 export const useReader = create<ReaderState>()(
   persist((): ReaderState => ({}), {
-    name: "equine-chip-reader",
-    storage: createJSONStorage(() => AsyncStorage),
+    ...keptOnDevice("equine-chip-reader"),
     partialize: ({ paired }) => ({ paired }),
   }),
 );
@@ -66,11 +65,11 @@ export function listenTo(device: ReaderDevice, onRead: (read: ChipRead) => void)
       report({ isConnected: isLive, problem: undefined });
     } catch (error) {
       isLive = false;
-      report({ isConnected: false, problem: problemOf(error) });
+      report({ isConnected: false, problem: problemOf(error, "chip reader") });
     }
   }
 
-  const attempts = repeat(connectIfLost, () => RETRY_MS);
+  const attempts = repeat("chip reader", connectIfLost, () => RETRY_MS);
   return () => {
     onLost();
     stopped = true;

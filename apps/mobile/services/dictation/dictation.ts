@@ -1,3 +1,4 @@
+import { reporting } from "@equine/sync/reporting";
 import { ExpoSpeechRecognitionModule as recogniser } from "expo-speech-recognition";
 import { Platform } from "react-native";
 import { type DictationFailure, failureOf, type Listening } from "./types";
@@ -11,7 +12,8 @@ let endOfCurrent: Promise<void> | undefined;
 function noteMissing(locale: string): void {
   missingLocally.add(locale);
   // Android comes without most languages. With this one fetched, dictation needs no signal from the next start.
-  if (Platform.OS === "android") void recogniser.androidTriggerOfflineModelDownload({ locale }).catch(() => undefined);
+  if (Platform.OS === "android")
+    void recogniser.androidTriggerOfflineModelDownload({ locale }).catch(reporting("fetching a dictation language"));
 }
 
 /** Starts listening, and returns the way to stop. A field that was still listening gets its last phrase first. */

@@ -1,4 +1,5 @@
 // expo-speech-recognition cannot ask a browser to recognise on the device, so this speaks to the browser itself.
+import { reporting } from "@equine/sync/reporting";
 import type * as phone from "./dictation";
 import { type DictationFailure, failureOf } from "./types";
 
@@ -25,7 +26,9 @@ export const listen: typeof phone.listen = async ({ locale, mayLeaveDevice, onPh
   >;
   const Recogniser = browser.SpeechRecognition ?? browser.webkitSpeechRecognition;
   if (!Recogniser) return onEnd("unavailable");
-  const local = await Recogniser.available?.({ langs: [locale], processLocally: true }).catch(() => undefined);
+  const local = await Recogniser.available?.({ langs: [locale], processLocally: true }).catch(
+    reporting("checking for local dictation"),
+  );
   const onDevice = local === "available";
   if (!onDevice && !mayLeaveDevice) return onEnd("needsConsent");
 

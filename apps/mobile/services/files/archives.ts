@@ -8,8 +8,10 @@ import { scratchFile } from "./localFiles";
 export async function saveArchive({ token, clinicId = "" }: Caller, path: string, name: string): Promise<void> {
   const headers = { Authorization: `Bearer ${token}`, "X-Clinic-Id": clinicId };
   const url = `${process.env.EXPO_PUBLIC_SERVER_URL ?? ""}${path}`;
-  const file = await File.downloadFileAsync(url, scratchFile(name), { headers, idempotent: true }).catch(() => {
-    throw new ApiError(0, { code: "unreachable" });
-  });
+  const file = await File.downloadFileAsync(url, scratchFile(name), { headers, idempotent: true }).catch(
+    (cause: unknown) => {
+      throw Object.assign(new ApiError(0, { code: "unreachable" }), { cause });
+    },
+  );
   await shareAsync(file.uri, { mimeType: "application/zip", dialogTitle: name });
 }

@@ -1,9 +1,11 @@
 import { refuse } from "@equine/domain/common/refusal";
 import { typeOfFile } from "@equine/domain/records/fileKinds";
 import { FILE_TYPES, LARGEST_FILE_MB } from "@equine/sync/protocol";
+import { reportError } from "@equine/sync/reporting";
 import type { FileContent } from "@equine/sync/transport";
 import { getDocumentAsync } from "expo-document-picker";
 import * as pictures from "expo-image-picker";
+import { Platform } from "react-native";
 import { readLocalFile } from "./localFiles";
 
 /** A file that the user chose. It is read on demand, so that one bad file does not cost the others. */
@@ -19,18 +21,26 @@ const PICTURES = {
   preferredAssetRepresentationMode: pictures.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 } as const;
 
+function refuseAsUnreadable(error: unknown): never {
+  reportError(error, "reading a chosen file");
+  return refuse("unsupported_file");
+}
+
 const chosen = (uri: string, name: string | null | undefined, size = 0): ChosenFile => ({
   name: name?.slice(-200) || "foto.jpg",
   async read() {
     // Checked before reading, since a video would not fit in a phone's memory.
     if (size > LARGEST_FILE_MB * 1024 * 1024) refuse("file_too_large", undefined, { limit: LARGEST_FILE_MB });
-    const bytes = await readLocalFile(uri).catch(() => refuse("unsupported_file"));
+    const bytes = await readLocalFile(uri).catch(refuseAsUnreadable);
     return { bytes, type: typeOfFile(bytes) };
   },
 });
 
 async function picturesOf(picking: Promise<pictures.ImagePickerResult>): Promise<ChosenFile[]> {
-  const { assets } = await picking.catch(() => refuse("unsupported_file"));
+  const { assets } = await picking.catch((error: unknown) =>
+    // In a browser the picker rejects whenever the chosen file is not a picture.
+    Platform.OS === "web" ? refuse("unsupported_file") : refuseAsUnreadable(error),
+  );
   return (assets ?? []).map(({ uri, fileName, fileSize }) => chosen(uri, fileName, fileSize));
 }
 

@@ -2,6 +2,7 @@
 import { LONGEST_ROUTE_S } from "@equine/domain/sharing/rides/limits";
 import type { MotionReading } from "@equine/domain/sharing/rides/motion";
 import type { Fix } from "@equine/domain/sharing/rides/track";
+import { reporting } from "@equine/sync/reporting";
 import { sortableNumber, type Storage } from "@equine/sync/storage";
 import { create } from "zustand";
 import { openStorage } from "../deviceStorage";
@@ -96,6 +97,8 @@ export async function addSamples<Kind extends "fixes" | "motion">(
   useJournal.setState({ [kind]: [...earlier, ...samples] });
   const keyOf = (t: number) => prefixOf(kind) + sortableNumber(Math.round(t));
   // On a full device the ride goes on in memory, and saving it reports the problem.
-  await storage.write({ put: samples.map((sample) => [keyOf(sample.t), JSON.stringify(sample)]) }).catch(() => false);
+  await storage
+    .write({ put: samples.map((sample) => [keyOf(sample.t), JSON.stringify(sample)]) })
+    .catch(reporting("keeping a ride's samples"));
   return true;
 }

@@ -1,4 +1,5 @@
 import { refuse } from "@equine/domain/common/refusal";
+import { ignoring } from "@equine/sync/reporting";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { COLOURS } from "@/constants/theme";
@@ -38,6 +39,5 @@ export const positions: Positions = {
       showsBackgroundLocationIndicator: true,
       foregroundService: { notificationTitle: title, notificationBody: body, notificationColor: COLOURS.brand },
     }),
-  // It rejects when the task is not running.
-  stop: () => Location.stopLocationUpdatesAsync(TASK).catch(() => undefined),
+  stop: () => Location.stopLocationUpdatesAsync(TASK).catch(ignoring("It rejects when the task is not running.")),
 };

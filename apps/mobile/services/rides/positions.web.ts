@@ -1,4 +1,5 @@
 import { refuse } from "@equine/domain/common/refusal";
+import { ignoring } from "@equine/sync/reporting";
 import { addSamples, useJournal } from "./journal";
 import type { Positions } from "./types";
 
@@ -7,7 +8,10 @@ let awake: Promise<WakeLockSentinel | undefined> | undefined;
 
 // A browser gives no positions to a page that is out of sight, so the screen is kept on. Hiding the page ends the lock.
 function stayAwake() {
-  if (!document.hidden) awake = navigator.wakeLock?.request("screen").catch(() => undefined);
+  if (!document.hidden)
+    awake = navigator.wakeLock
+      ?.request("screen")
+      .catch(ignoring("A browser refuses when its battery is low, and the ride goes on."));
 }
 
 export const positions: Positions = {

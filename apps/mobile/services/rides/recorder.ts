@@ -5,6 +5,7 @@ import { create } from "@equine/domain/model/writes";
 import { motionReader } from "@equine/domain/sharing/rides/motion";
 import { summarise } from "@equine/domain/sharing/rides/summary";
 import type { ClinicStore } from "@equine/sync/clinicStore";
+import { reportError } from "@equine/sync/reporting";
 import { usePreferences } from "@/context/preferences";
 import { useSession } from "@/context/session";
 import { watchJolts } from "./jolts";
@@ -64,7 +65,11 @@ export async function resumeRecording(userId: string): Promise<void> {
   if (!recording || recording.endedAt || stopJolts) return;
   const lastSign = Math.max(recording.startedAt, fixes.at(-1)?.t ?? 0, motion.at(-1)?.t ?? 0);
   if (Date.now() - lastSign > LONGEST_BREAK_MS) await stopRecording(lastSign);
-  else await startSensors().catch(() => stopRecording(lastSign));
+  else
+    await startSensors().catch((error: unknown) => {
+      reportError(error, "resuming a ride");
+      return stopRecording(lastSign);
+    });
 }
 
 /** Stops and saves. If the save is refused, the ride stays in the journal for another try. */

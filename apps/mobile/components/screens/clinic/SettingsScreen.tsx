@@ -8,6 +8,7 @@ import { Icon } from "@/components/commons/Icon";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { LanguageChoice } from "@/components/screens/accounts/LanguageChoice";
+import { ShareDiagnostics } from "@/components/screens/accounts/ShareDiagnostics";
 import { SignOutButton } from "@/components/screens/accounts/SignOutButton";
 import { useClinic } from "@/context/clinic";
 import { useFeatures } from "@/context/features";
@@ -62,6 +63,7 @@ export const SettingsScreen = () => {
         </Fragment>
       ))}
       <LanguageChoice />
+      <ShareDiagnostics />
       {clinic.sample && viewer.role === "vet" && (
         <ConfirmButton
           label={t("deleteSample")}

@@ -3,6 +3,7 @@ import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ClinicSwitch } from "@/components/commons/status/ClinicSwitch";
+import { ShareDiagnostics } from "@/components/screens/accounts/ShareDiagnostics";
 import { SignOutButton } from "@/components/screens/accounts/SignOutButton";
 import { useSyncStatus } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -35,6 +36,7 @@ export const WaitingScreen = () => {
         )}
       </View>
       {toReview > 0 && <Button label={t("review")} onPress={() => open("Review")} />}
+      {problem && <ShareDiagnostics />}
       <SignOutButton />
     </Screen>
   );

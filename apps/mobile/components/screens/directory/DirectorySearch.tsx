@@ -2,6 +2,7 @@ import { type DirectoryEntry, directoryOf, searchDirectory } from "@equine/domai
 import type { Ring } from "@equine/domain/history/ring";
 import type { Stored } from "@equine/domain/model/entities";
 import { readChip } from "@equine/domain/sharing/chips/frames";
+import { reporting } from "@equine/sync/reporting";
 import { useEffect } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { SearchBox } from "@/components/commons/controls/SearchBox";
@@ -36,9 +37,9 @@ export const DIRECTORY_ICONS = { horse: "horse-variant", client: "account-outlin
 export const DirectorySearchBox = (box: { label: string; value: string; onChange(text: string): void }) => {
   const t = useTexts(TEXTS);
   const { store } = useClinic();
-  // Built while the vet reads the screen, so that the first letter does not wait for it. A search reports any failure.
+  // Built while the vet reads the screen, so that the first letter does not wait for it.
   useEffect(() => {
-    const timer = setTimeout(() => void directoryOf(store).catch(() => undefined), INDEX_AFTER_MS);
+    const timer = setTimeout(() => void directoryOf(store).catch(reporting("indexing the directory")), INDEX_AFTER_MS);
     return () => clearTimeout(timer);
   }, [store]);
   const clear = <Button iconOnly kind="plain" icon="close" label={t("clear")} onPress={() => box.onChange("")} />;

@@ -1,4 +1,5 @@
 import type { VerifyAddress } from "@equine/domain/documents/verifyCode";
+import { reporting } from "@equine/sync/reporting";
 import { useEffect, useState } from "react";
 import { useClinic } from "@/context/clinic";
 import { knownVerifyAddress, refreshVerifyAddress } from "@/services/verifyAddress";
@@ -13,7 +14,7 @@ export function useVerifyAddress(): VerifyAddress | undefined {
     show()
       .then(() => refreshVerifyAddress(caller))
       .then(show)
-      .catch(() => undefined);
+      .catch(reporting("verification address"));
   }, [caller]);
   return address;
 }

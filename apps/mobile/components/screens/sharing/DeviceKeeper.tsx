@@ -1,14 +1,14 @@
 import type { ChipRead } from "@equine/domain/sharing/chips/stream";
+import { problemOf } from "@equine/sync/reporting";
 import { useEffect, useEffectEvent } from "react";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen } from "@/hooks/useNavigate";
 import { listenTo, useReader } from "@/services/chips/reader";
-import { problemOf } from "@/services/clinicSync";
 import { resumeRecording } from "@/services/rides/recorder";
 import { showProblem } from "@/services/toasts";
 import { useOpenChip } from "./chips/useOpenChip";
 
-const report = (error: unknown) => showProblem(problemOf(error));
+const report = (error: unknown) => showProblem(problemOf(error, "chip reader or ride"));
 
 /** Keeps the chip reader connected and an unfinished ride recording, whichever screen is open. */
 export const DeviceKeeper = () => {

@@ -1,10 +1,10 @@
 import { type Problem, refuse } from "@equine/domain/common/refusal";
 import { IMPORT_LIMITS, type ImportReport, type SheetChoice } from "@equine/domain/transfer/requests";
+import { problemOf } from "@equine/sync/reporting";
 import { getDocumentAsync } from "expo-document-picker";
 import { useState } from "react";
 import { type ImportProgress, type PickedFile, transferCalls } from "@/api/transferCalls";
 import { useClinic } from "@/context/clinic";
-import { problemOf } from "@/services/clinicSync";
 import { readLocalFile } from "@/services/files/localFiles";
 
 interface Reading {
@@ -29,7 +29,7 @@ export function useImport() {
       const report = await transferCalls.importFile(caller, { file, choices, dryRun, onProgress });
       setReading({ file, choices, report, isSaved: !dryRun });
     } catch (error) {
-      setProblem(problemOf(error));
+      setProblem(problemOf(error, "import"));
     } finally {
       setProgress(undefined);
       // An import that was cut short has stored some rows too.

@@ -8,6 +8,7 @@ import type { Stored } from "@equine/domain/model/entities";
 import { chargesOfStop } from "@equine/domain/visits/queries";
 import { isForOwner, visitReport } from "@equine/domain/visits/visitPapers";
 import { horsesSeen } from "@equine/domain/visits/visits";
+import { problemOf } from "@equine/sync/reporting";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { Heading } from "@/components/commons/Heading";
@@ -20,6 +21,7 @@ import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { sharePaper } from "@/services/files/papers";
+import { showProblem } from "@/services/toasts";
 import { CatalogSheet } from "./CatalogSheet";
 import { Findings } from "./Findings";
 import { DeathNotice, OwnerNotice } from "./HorseNotices";
@@ -60,8 +62,10 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
     const results = await Promise.allSettled(
       owing.map(({ clientId, charges: owed }) => store.save([draftInvoice(clientId, owed)])),
     );
-    const failure = results.find((result) => result.status === "rejected");
-    if (failure) throw failure.reason;
+    const [problem] = results.flatMap((result) =>
+      result.status === "rejected" ? problemOf(result.reason, "invoicing a visit") : [],
+    );
+    if (problem) showProblem(problem);
   };
   const report = async (horses: Stored<"horse">[], owner: Stored<"client"> | undefined) => {
     const day = dayOf(stop.visit?.startedAt ?? stop.start, clinic.timeZone);

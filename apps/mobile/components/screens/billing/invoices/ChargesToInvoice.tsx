@@ -25,7 +25,7 @@ const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds
   const { store, viewer, clinic } = useClinic();
   const { open, replace } = useNavigate();
   const today = useToday();
-  const shown = useRecords((read) => invoicePreview(read, clientId, chargeIds, today), chargeIds, [today], [item]);
+  const shown = useRecords((read) => invoicePreview(read, clientId, chargeIds, today), chargeIds, [today]);
   if (!shown?.client) return null;
   const { client, unbilled, lines, proposal, bills } = shown;
   const { terms, amounts } = proposal;

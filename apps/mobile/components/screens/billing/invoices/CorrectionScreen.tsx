@@ -4,6 +4,7 @@ import { findInvoice } from "@equine/domain/billing/queries";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { create } from "@equine/domain/model/writes";
+import { reporting } from "@equine/sync/reporting";
 import { Input } from "@/components/commons/controls/Input";
 import { Fact } from "@/components/commons/Fact";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
@@ -58,7 +59,10 @@ const CorrectionForm = ({ invoice }: { invoice: Stored<"invoice"> }) => {
   const lines = useRecords((read) => standingLines(read, invoice), [invoiceId], [invoice]);
   // What is half typed has no total yet. Saving says why.
   const difference = useRecords(
-    (read) => (async () => differenceOf(read, invoice, typedChanges(kind, amounts)))().catch(() => undefined),
+    (read) =>
+      (async () => differenceOf(read, invoice, typedChanges(kind, amounts)))().catch(
+        reporting("totalling a correction"),
+      ),
     [invoiceId, kind, JSON.stringify(amounts)],
     [invoice],
   );

@@ -1,6 +1,7 @@
 import { refuse } from "@equine/domain/common/refusal";
 import type { Prescription } from "@equine/domain/kit/prescriptions/prescriptions";
 import type { ClinicStore } from "@equine/sync/clinicStore";
+import { reporting } from "@equine/sync/reporting";
 import { useEffect, useEffectEvent } from "react";
 import { prescriptionCalls } from "@/api/prescriptionCalls";
 import { useClinic } from "@/context/clinic";
@@ -25,7 +26,7 @@ export function useRelay({ id, status }: Prescription) {
     prescriptionCalls.poll(caller, id).then(
       (latest) => latest.status !== "sent" && syncNow(),
       // With no signal the next round asks again.
-      () => undefined,
+      reporting("polling a prescription"),
     ),
   );
   useEffect(() => {

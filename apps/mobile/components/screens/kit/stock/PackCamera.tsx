@@ -1,3 +1,4 @@
+import { reportError } from "@equine/sync/reporting";
 import { type BarcodeScanningResult, CameraView, useCameraPermissions } from "expo-camera";
 import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
@@ -34,7 +35,10 @@ export const PackCamera = ({ onCode }: { onCode(code: string): void }) => {
   useEffect(() => {
     prepareDecoder().then(
       () => setState("ready"),
-      () => setState("broken"),
+      (error: unknown) => {
+        reportError(error, "loading the code reader");
+        setState("broken");
+      },
     );
   }, []);
 

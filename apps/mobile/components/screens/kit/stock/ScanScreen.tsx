@@ -1,6 +1,7 @@
 import type { Problem } from "@equine/domain/common/refusal";
 import { productOfCode } from "@equine/domain/kit/stock/receiving";
 import { readPackCode } from "@equine/domain/kit/stock/scanning";
+import { problemOf } from "@equine/sync/reporting";
 import { useRef, useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { Screen } from "@/components/commons/layout/Screen";
@@ -9,7 +10,6 @@ import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { problemOf } from "@/services/clinicSync";
 import { PackCamera } from "./PackCamera";
 import { type Delivery, type Pack, ReceiveForm } from "./ReceiveForm";
 
@@ -60,7 +60,9 @@ export const ScanScreen = ({ productId }: { productId?: string }) => {
   );
   return (
     <Screen title={t("title")} footer={footer}>
-      <PackCamera onCode={(code) => void read(code).catch((error: unknown) => setProblem(problemOf(error)))} />
+      <PackCamera
+        onCode={(code) => void read(code).catch((error: unknown) => setProblem(problemOf(error, "scanning a pack")))}
+      />
       {problem && <Notice tone="alarm" text={words.problem(problem)} />}
       {saved.count > 0 && <Notice tone="good" text={t("added", { count: saved.count })} />}
       {saved.pack && <Button kind="plain" icon="plus" label={t("again")} onPress={() => setPack(saved.pack)} />}

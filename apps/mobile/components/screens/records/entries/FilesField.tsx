@@ -2,6 +2,7 @@ import { refuse } from "@equine/domain/common/refusal";
 import type { FileRef } from "@equine/domain/records/entries";
 import { isPicture } from "@equine/domain/records/fileKinds";
 import { attachFile } from "@equine/sync/files";
+import { problemOf } from "@equine/sync/reporting";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { Button } from "@/components/commons/controls/Button";
@@ -12,7 +13,6 @@ import { Pill } from "@/components/commons/Pill";
 import { Row } from "@/components/commons/Row";
 import { useClinic } from "@/context/clinic";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { problemOf } from "@/services/clinicSync";
 import { type ChosenFile, pickDocuments, pickPhotos, takePhoto } from "@/services/files/photos";
 import { FileTile, FileTiles } from "./FileTile";
 
@@ -48,7 +48,7 @@ export const FilesField = <Values extends FieldValues>({
         await store.save([], steps);
         added.push({ fileUri: uri, name: chosen.name, fileType: file.type });
       } catch (error) {
-        failed.push(`${chosen.name}: ${words.problem(problemOf(error))}`);
+        failed.push(`${chosen.name}: ${words.problem(problemOf(error, "attaching a file"))}`);
       }
     }
     setFailures(failed);

@@ -1,14 +1,14 @@
 import { Refusal } from "@equine/domain/common/refusal";
 import { mayWriteEntity } from "@equine/domain/engine/access";
-import { bookDueProtocols } from "@equine/domain/schedule/protocols/autoBooking";
 import type { Reader } from "@equine/domain/model/rules";
+import { bookDueProtocols } from "@equine/domain/schedule/protocols/autoBooking";
 import { upcomingReminders } from "@equine/domain/schedule/reminders";
 import { LiveQuery } from "@equine/sync/liveQuery";
+import { problemOf } from "@equine/sync/reporting";
 import { useEffect } from "react";
 import { useClinic, useSyncStatus } from "@/context/clinic";
 import { useReminders } from "@/hooks/useReminders";
 import { useToday } from "@/hooks/useToday";
-import { problemOf } from "@/services/clinicSync";
 import { showProblem } from "@/services/toasts";
 
 /** Long enough for a burst of saves, or a pull of several pages, to end. */
@@ -29,8 +29,11 @@ export const Planner = () => {
   useEffect(() => {
     if (!mayPlan) return;
     const book = (read: Reader) => bookDueProtocols(read, clinic, today);
-    // A refusal means that the clinic is read-only just now. What is due is still listed on Today.
-    const onError = (error: unknown) => error instanceof Refusal || showProblem(problemOf(error));
+    const onError = (error: unknown) => {
+      const problem = problemOf(error, "booking due protocols");
+      // A refusal means that the clinic is read-only just now. What is due is still listed on Today.
+      if (!(error instanceof Refusal)) showProblem(problem);
+    };
     const query = new LiveQuery(store, {
       settleMs: SETTLE_MS,
       load: book,

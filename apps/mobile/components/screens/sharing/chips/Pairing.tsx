@@ -1,4 +1,5 @@
 import type { Problem } from "@equine/domain/common/refusal";
+import { problemOf } from "@equine/sync/reporting";
 import { useEffect, useRef, useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
@@ -12,7 +13,6 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { chipLink } from "@/services/chips/link";
 import { pairReader, useReader } from "@/services/chips/reader";
 import type { ReaderDevice } from "@/services/chips/types";
-import { problemOf } from "@/services/clinicSync";
 
 const TEXTS = {
   none: ["Ningún lector vinculado", "No reader paired"],
@@ -57,7 +57,7 @@ export const Pairing = () => {
       if (chosen) pair(chosen);
       else if (!hasFound) setSearchProblem({ code: "reader_unreachable" });
     } catch (error) {
-      setSearchProblem(problemOf(error));
+      setSearchProblem(problemOf(error, "pairing a chip reader"));
     }
   }
 

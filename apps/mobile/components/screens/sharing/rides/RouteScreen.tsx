@@ -4,6 +4,7 @@ import { remove } from "@equine/domain/model/writes";
 import { routeWithNames } from "@equine/domain/sharing/queries";
 import { stretchesOf } from "@equine/domain/sharing/rides/drawing";
 import { mayChangeRoute } from "@equine/domain/sharing/rides/rules";
+import { reporting } from "@equine/sync/reporting";
 import { useMemo } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
@@ -66,7 +67,7 @@ export const RouteScreen = ({ routeId }: { routeId: string }) => {
       }
     >
       {hasTrack && (
-        <ErrorBoundary fallback={null}>
+        <ErrorBoundary fallback={null} onError={reporting("drawing a map")}>
           <View role="img" aria-label={t("track")} className="overflow-hidden rounded-2xl bg-white">
             <TrackMap stretches={stretches} />
           </View>
