@@ -26,5 +26,7 @@ module.exports = {
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace("(?!(", `(?!(${ES_MODULES.join("|")}|`),
   ),
+  // Most of a first run goes on transforming React Native, which each worker would do again.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };
