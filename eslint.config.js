@@ -66,6 +66,11 @@ const NO_GROUPS = [
   `${RECORD_READ}[callee.property.name=/^(get|list)$/] > Literal:first-child[value!=/^(${WHOLE_ENTITIES.join("|")})$/]`,
 ].map((selector) => ({ selector, message: "The app knows no groups. Call a named query of packages/domain." }));
 
+const ATTENTION_NAME = {
+  selector: "Property[key.name='attention'] ImportExpression[source.value!=/Attention$/]",
+  message: "End this file's name in Attention, so that the web build loads it with Today.",
+};
+
 const NO_SWALLOWING = [
   "CatchClause[param=null]",
   "CallExpression[callee.property.name='catch'] > :function[params.length=0]",
@@ -97,7 +102,7 @@ export default typescript.config(
   {
     files: ["apps/mobile/**/*.{ts,tsx}"],
     ignores: TESTS,
-    rules: { "no-restricted-syntax": ["error", ...NO_GROUPS, ...NO_SWALLOWING] },
+    rules: { "no-restricted-syntax": ["error", ...NO_GROUPS, ...NO_SWALLOWING, ATTENTION_NAME] },
   },
   { files: ["packages/sync/**"], ignores: TESTS, rules: { "no-restricted-syntax": ["error", ...NO_SWALLOWING] } },
   ...DOMAIN_ORDER.map(domainFolder),

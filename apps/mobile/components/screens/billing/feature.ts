@@ -26,7 +26,7 @@ export const billingFeature: Feature = {
     },
   ],
   slots: {
-    attention: lazyScreen(async () => (await import("./slots")).BillingAttention),
+    attention: lazyScreen(async () => (await import("./BillingAttention")).BillingAttention),
     client: lazyScreen(async () => (await import("./slots")).ClientBilling),
     home: lazyScreen(async () => (await import("./slots")).OwnerBilling),
   },

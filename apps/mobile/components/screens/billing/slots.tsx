@@ -1,6 +1,6 @@
 import { creditOf } from "@equine/domain/billing/payments/credit";
 import { debtOf } from "@equine/domain/billing/payments/debtors";
-import { openQuotes, quotesToBook } from "@equine/domain/billing/queries";
+import { openQuotes } from "@equine/domain/billing/queries";
 import { settingsOf } from "@equine/domain/billing/taxes";
 import { unsigned } from "@equine/domain/billing/totals";
 import { exceeds } from "@equine/domain/common/money";
@@ -11,8 +11,6 @@ import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { TaxAlert } from "./agency/TaxAlert";
-import { ExtraPayments } from "./payments/ExtraPayments";
 import { QuoteRow } from "./quotes/QuoteRow";
 import { MandateRow } from "./sepa/MandateRow";
 
@@ -23,26 +21,7 @@ const TEXTS = {
   credit: ["{{amount}} a su favor", "{{amount}} in credit"],
   overdrawn: ["{{amount}} devueltos de más", "{{amount}} refunded in excess"],
   toApprove: ["Presupuesto por aprobar", "Quote to approve"],
-  toBook: ["{{name}} espera cita", "{{name}} is waiting for a visit"],
 } as const;
-
-/** Money taken twice, trouble with the tax agency, and approved quotes that nobody has booked. */
-export const BillingAttention = () => {
-  const t = useTexts(TEXTS);
-  const isBiller = useMayOpen()("QuoteForm");
-  const waiting = useRecords(quotesToBook);
-  return (
-    isBiller && (
-      <>
-        <ExtraPayments />
-        <TaxAlert />
-        {waiting?.map(({ quote, name }) => (
-          <QuoteRow key={quote.id} quote={quote} title={t("toBook", { name })} />
-        ))}
-      </>
-    )
-  );
-};
 
 export const ClientBilling = ({ client: { id: clientId } }: { client: Stored<"client"> }) => {
   const t = useTexts(TEXTS);

@@ -3,6 +3,6 @@ import { lazyScreen } from "@/utils/route";
 
 export const directoryFeature: Feature = {
   slots: {
-    attention: lazyScreen(async () => (await import("./life/DuplicateHorses")).DuplicateHorses),
+    attention: lazyScreen(async () => (await import("./life/DuplicatesAttention")).DuplicatesAttention),
   },
 };

@@ -25,8 +25,8 @@ export const documentsFeature: Feature = {
     documentFile: lazyScreen(async () => (await import("./DocumentFileRow")).DocumentFileRow),
   },
   slots: {
-    attention: lazyScreen(async () => (await import("./UnsignedRows")).UnsignedCount),
-    home: lazyScreen(async () => (await import("./UnsignedRows")).ToSignRows),
+    attention: lazyScreen(async () => (await import("./DocumentsAttention")).DocumentsAttention),
+    home: lazyScreen(async () => (await import("./ToSignRows")).ToSignRows),
     background: lazyScreen(async () => (await import("./useVerifyAddress")).VerifyAddressKeeper),
   },
 };

@@ -12,7 +12,7 @@ export const sharingFeature: Feature = {
     routes: lazyScreen(async () => (await import("./rides/RoutesTab")).RoutesTab),
   },
   slots: {
-    attention: lazyScreen(async () => (await import("./Notices")).Notices),
+    attention: lazyScreen(async () => (await import("./SharingAttention")).SharingAttention),
     background: lazyScreen(async () => (await import("./DeviceKeeper")).DeviceKeeper),
   },
 };

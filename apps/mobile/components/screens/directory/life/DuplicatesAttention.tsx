@@ -12,7 +12,7 @@ const TEXTS = {
 } as const;
 
 /** The horses that two offline phones both created. */
-export const DuplicateHorses = () => {
+export const DuplicatesAttention = () => {
   const t = useTexts(TEXTS);
   const { open } = useNavigate();
   const mayMerge = useMayOpen()("Merge");

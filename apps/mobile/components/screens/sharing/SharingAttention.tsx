@@ -3,7 +3,7 @@ import { RecordingRow } from "./rides/RecordingRow";
 import { SilentReminders } from "./SilentReminders";
 import { EndingSoon } from "./subscription/EndingSoon";
 
-export const Notices = () => {
+export const SharingAttention = () => {
   const { clinic, viewer } = useClinic();
   return (
     <>

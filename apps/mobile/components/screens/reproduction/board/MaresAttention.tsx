@@ -16,7 +16,7 @@ const TEXTS = {
   ovulating_other: ["{{count}} yeguas a punto de ovular", "{{count}} mares about to ovulate"],
 } as const;
 
-export const UrgentMares = () => {
+export const MaresAttention = () => {
   const t = useTexts(TEXTS);
   const { viewer, clinic } = useClinic();
   const { openSection } = useNavigate();
