@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { shelvesOf } from "@equine/domain/kit/stock/stock";
+import { stockByProduct } from "@equine/domain/kit/stock/stock";
 import { ClinicStore } from "@equine/sync/clinicStore";
 import { expect, test } from "vitest";
 import { MemoryStorage } from "../../../../packages/sync/testing/memoryStorage";
@@ -27,7 +27,7 @@ async function bytesReadToOpen(movements) {
     bytes += JSON.stringify(found).length;
     return found;
   };
-  expect(await shelvesOf(store, "2027-04-24")).toHaveLength(25);
+  expect(await stockByProduct(store, "2027-04-24")).toHaveLength(25);
   return bytes;
 }
 

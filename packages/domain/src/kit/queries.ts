@@ -5,7 +5,7 @@ import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { batchGroup, prescribedGroup, UNISSUED } from "./groups";
 import { medicineOf } from "./products/medicine";
-import { shelvesOf } from "./stock/stock";
+import { stockByProduct } from "./stock/stock";
 
 const newestFirst = <T extends { at: string }>(records: readonly T[]) => sortBy(records, ({ at }) => at, "desc");
 
@@ -59,7 +59,7 @@ export async function prescriptionsUnissuedOrOfMonth(read: Reader, month: string
 /** The names of a service's usual medicines that the kit knows but has no usable batch of. */
 export async function usualMedicinesRunOut(read: Reader, item: Stored<"catalogItem">, today: Day) {
   const usual = item.usualMedicines ?? [];
-  return (usual.length > 0 ? await shelvesOf(read, today) : [])
+  return (usual.length > 0 ? await stockByProduct(read, today) : [])
     .filter(({ key, proposed }) => !proposed && usual.some(({ productId }) => productId === key))
     .map(({ medicine }) => medicine.name);
 }

@@ -1,6 +1,6 @@
 import { matcher } from "@equine/domain/common/search";
 import { isAntibiotic } from "@equine/domain/kit/choices";
-import { type Shelf, shelvesOf } from "@equine/domain/kit/stock/stock";
+import { type ProductStock, stockByProduct } from "@equine/domain/kit/stock/stock";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
@@ -40,12 +40,12 @@ const TEXTS = {
 
 const FILTERS = ["all", "low", "expiring"] as const;
 
-const ShelfRow = ({ shelf }: { shelf: Shelf }) => {
+const StockRow = ({ stock }: { stock: ProductStock }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const wording = useKitWording();
   const { open } = useNavigate();
-  const { medicine, batches, usable, low } = shelf;
+  const { medicine, batches, usable, low } = stock;
   const [first] = batches;
   return (
     <ListRow
@@ -74,12 +74,12 @@ export const KitScreen = () => {
   const today = useToday();
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("all");
-  const shelves = useRecords((read) => shelvesOf(read, today), [today]);
+  const stocks = useRecords((read) => stockByProduct(read, today), [today]);
   const matches = matcher(query);
-  const shown = shelves?.filter(
-    (shelf) =>
-      (filter === "all" || shelf[filter]) &&
-      matches([shelf.medicine.name, shelf.medicine.substance, ...shelf.batches.map(({ batch }) => batch)].join(" ")),
+  const shown = stocks?.filter(
+    (stock) =>
+      (filter === "all" || stock[filter]) &&
+      matches([stock.medicine.name, stock.medicine.substance, ...stock.batches.map(({ batch }) => batch)].join(" ")),
   );
   const header = (
     <>
@@ -101,10 +101,10 @@ export const KitScreen = () => {
       <LongList
         items={shown}
         keyOf={({ key }) => key}
-        renderItem={(shelf) => <ShelfRow shelf={shelf} />}
+        renderItem={(stock) => <StockRow stock={stock} />}
         header={header}
         empty={
-          shelves?.length ? <EmptyState hint={t("none")} /> : <EmptyState title={t("emptyTitle")} hint={t("empty")} />
+          stocks?.length ? <EmptyState hint={t("none")} /> : <EmptyState title={t("emptyTitle")} hint={t("empty")} />
         }
       />
       <View className="px-4 py-2">

@@ -1,7 +1,7 @@
 import type { Day } from "@equine/domain/common/time";
 import { mayWriteEntity } from "@equine/domain/engine/access";
 import type { MedicineUse } from "@equine/domain/kit/giving/giving";
-import { shelvesOf } from "@equine/domain/kit/stock/stock";
+import { stockByProduct } from "@equine/domain/kit/stock/stock";
 import type { Stored } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/model/roles";
 import type { Reader } from "@equine/domain/model/rules";
@@ -20,10 +20,10 @@ export async function usualMedicines(
 ): Promise<MedicineUse[]> {
   const usual = (await store.get("catalogItem", itemId))?.usualMedicines ?? [];
   if (usual.length === 0 || !mayWriteEntity(store.viewer, "treatment")) return [];
-  const [shelves, series] = [await shelvesOf(store, today), await prescriptionSeries(store.viewer.userId)];
+  const [stocks, series] = [await stockByProduct(store, today), await prescriptionSeries(store.viewer.userId)];
   return usual.flatMap(({ productId, qty }) => {
-    const shelf = shelves.find(({ key }) => key === productId);
-    return shelf?.proposed ? { ...newUse(shelf.proposed.id, shelf.medicine, series), qty: String(qty) } : [];
+    const stock = stocks.find(({ key }) => key === productId);
+    return stock?.proposed ? { ...newUse(stock.proposed.id, stock.medicine, series), qty: String(qty) } : [];
   });
 }
 

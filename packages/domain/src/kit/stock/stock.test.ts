@@ -5,7 +5,7 @@ import { outcomeOf } from "../../../testing/practice";
 import { remove, update } from "../../model/writes";
 import { batchGroup } from "../groups";
 import { productOfCode, receivePacks } from "./receiving";
-import { correctCount, shelvesOf, signedQty, sumQty, undoMovement } from "./stock";
+import { correctCount, signedQty, stockByProduct, sumQty, undoMovement } from "./stock";
 
 test("receiving 10, 20 and 5 and undoing the 5 leaves 30, by one reversing movement", async () => {
   const { practice, move, stock, movements } = await practiceWithKit({ item: { qty: 0 } });
@@ -62,7 +62,7 @@ test("packs join their batch, the code is remembered, and the first to expire is
   await receive({ batch: "SOON", expiry: "1/5/27", qty: "2" });
   await receive({ batch: "OLD", expiry: "2027-01-01" });
   expect((await productOfCode(practice, "1")).id).toBe(productId);
-  expect(await shelvesOf(practice, "2027-04-24")).toMatchObject([
+  expect(await stockByProduct(practice, "2027-04-24")).toMatchObject([
     { usable: 400, low: true, expiring: true, proposed: { batch: "SOON", qty: 300 } },
   ]);
   expect(await outcomeOf(receive({ expiry: "31/02/2028" }))).toBe("invalid_date");

@@ -64,7 +64,7 @@ export function correctCount(item: Item, counted: number): Write[] {
   return [create("kitMovement", { kitItemId, qty: Math.abs(difference), reason, timesCounted })];
 }
 
-export interface Shelf {
+export interface ProductStock {
   key: string;
   medicine: Medicine;
   /** The one that expires first comes first. */
@@ -77,22 +77,22 @@ export interface Shelf {
 }
 
 /** The kit by product. It reads no movement, so its cost does not grow with the years. */
-export async function shelvesOf(read: Reader, today: Day): Promise<Shelf[]> {
+export async function stockByProduct(read: Reader, today: Day): Promise<ProductStock[]> {
   const products = byId(await read.list("product"));
   const items = sortBy(await read.list("kitItem", STOCKED), ({ expiry }) => expiry ?? "9999");
   const stocked = groupBy(items, (item) => item.productId ?? `drug:${item.drug}`);
-  const shelf = (key: string, medicine: Medicine, batches: Item[]): Shelf => {
+  const stockOf = (key: string, medicine: Medicine, batches: Item[]): ProductStock => {
     const inDate = batches.filter((item) => !isExpired(item, today));
     const usable = sumQty(inDate.map(({ qty }) => qty));
     const low = !medicine.archived && usable <= (medicine.minStock ?? 0);
     const expiring = batches.some((item) => expiresSoon(item, today));
     return { key, medicine, batches, usable, proposed: inDate[0], low, expiring };
   };
-  const shelves = [
-    ...Array.from(stocked, ([key, batches]) => shelf(key, medicineOf(batches[0]!, products.get(key)), batches)),
+  const stocks = [
+    ...Array.from(stocked, ([key, batches]) => stockOf(key, medicineOf(batches[0]!, products.get(key)), batches)),
     ...[...products.values()]
       .filter(({ id, archived }) => !archived && !stocked.has(id))
-      .map((product) => shelf(product.id, product, [])),
+      .map((product) => stockOf(product.id, product, [])),
   ];
-  return sortBy(shelves, ({ medicine }) => fold(medicine.name));
+  return sortBy(stocks, ({ medicine }) => fold(medicine.name));
 }

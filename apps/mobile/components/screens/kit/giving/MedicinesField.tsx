@@ -3,7 +3,7 @@ import type { MedicineUse } from "@equine/domain/kit/giving/giving";
 import { labelOf } from "@equine/domain/kit/products/label";
 import { type Medicine, readMedicine } from "@equine/domain/kit/products/medicine";
 import { findBatch } from "@equine/domain/kit/queries";
-import { shelvesOf } from "@equine/domain/kit/stock/stock";
+import { stockByProduct } from "@equine/domain/kit/stock/stock";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { wordFor } from "@equine/domain/registry/vocabulary";
@@ -67,7 +67,9 @@ export const MedicinesField = <Values extends FieldValues>({ form, name, horses 
   const [picking, setPicking] = useState(false);
   const uses = form.values[name] as MedicineUse[];
   const setUses = (next: MedicineUse[]) => form.set(name, next as Values[typeof name]);
-  const shelves = useRecords((read) => shelvesOf(read, today), [today])?.filter(({ batches }) => batches.length > 0);
+  const stocks = useRecords((read) => stockByProduct(read, today), [today])?.filter(
+    ({ batches }) => batches.length > 0,
+  );
   // A batch may run out while the form is open, so the chosen ones are read by their ids.
   const ids = uses.map(({ kitItemId }) => kitItemId);
   const chosen = useRecords(async (read) => {
@@ -80,9 +82,9 @@ export const MedicinesField = <Values extends FieldValues>({ form, name, horses 
   if (!mayWriteEntity(viewer, "treatment")) return null;
 
   const add = async (key: string) => {
-    const shelf = shelves?.find((each) => each.key === key);
-    const item = shelf?.proposed ?? shelf?.batches[0];
-    if (shelf && item) setUses([...uses, newUse(item.id, shelf.medicine, await prescriptionSeries(viewer.userId))]);
+    const stock = stocks?.find((each) => each.key === key);
+    const item = stock?.proposed ?? stock?.batches[0];
+    if (stock && item) setUses([...uses, newUse(item.id, stock.medicine, await prescriptionSeries(viewer.userId))]);
   };
   const part = wordFor("field", problem?.field?.split(".")[1] ?? "", words.language);
   return (
@@ -95,7 +97,7 @@ export const MedicinesField = <Values extends FieldValues>({ form, name, horses 
               {...found}
               use={uses[at]!}
               horses={horses}
-              batches={shelves?.find(({ batches }) => batches.some(({ id }) => id === found.item.id))?.batches ?? []}
+              batches={stocks?.find(({ batches }) => batches.some(({ id }) => id === found.item.id))?.batches ?? []}
               onChange={(changed) => setUses(uses.map((use, index) => (index === at ? changed : use)))}
               onRemove={() => setUses(uses.filter((_, index) => index !== at))}
             />
@@ -103,11 +105,11 @@ export const MedicinesField = <Values extends FieldValues>({ form, name, horses 
       )}
       {problem && <Notice tone="alarm" text={`${part ? `${part}: ` : ""}${words.problem(problem)}`} />}
       <AddRow icon="pill" label={t("add")} onPress={() => setPicking(true)} />
-      {picking && shelves?.length === 0 && <Notice text={t("empty")} />}
-      {picking && shelves?.length !== 0 && (
+      {picking && stocks?.length === 0 && <Notice text={t("empty")} />}
+      {picking && stocks?.length !== 0 && (
         <PickerSheet
           title={t("kit")}
-          options={shelves?.map(({ key, medicine, usable, proposed }) => ({
+          options={stocks?.map(({ key, medicine, usable, proposed }) => ({
             id: key,
             title: medicine.name,
             detail: proposed ? dotted(wording.amount(usable, medicine.unit), wording.batch(proposed)) : t("expired"),
