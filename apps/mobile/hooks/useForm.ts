@@ -36,7 +36,7 @@ export function useForm<Values extends FieldValues>(
   const [busy, setBusy] = useState(false);
   const submitting = useRef(false);
   const fieldOf = ({ field }: Problem) => field?.split(".")[0] ?? "";
-  const placeOf = (problem: Problem) => Object.keys(first).indexOf(fieldOf(problem));
+  const fieldIndexOf = (problem: Problem) => Object.keys(first).indexOf(fieldOf(problem));
 
   return {
     initial: first,
@@ -45,12 +45,12 @@ export function useForm<Values extends FieldValues>(
     set(name, value) {
       form.setValue(name as string as Path<Values>, value);
       // Any field may be the one that mends a problem of the whole form.
-      setProblems((shown) => shown.filter((problem) => placeOf(problem) >= 0 && fieldOf(problem) !== name));
+      setProblems((shown) => shown.filter((problem) => fieldIndexOf(problem) >= 0 && fieldOf(problem) !== name));
     },
     problemAt: (name) => problems.find((problem) => fieldOf(problem) === name),
     problem:
-      problems.find((problem) => placeOf(problem) < 0) ??
-      problems.find((problem) => placeOf(problem) >= FIELDS_IN_SIGHT),
+      problems.find((problem) => fieldIndexOf(problem) < 0) ??
+      problems.find((problem) => fieldIndexOf(problem) >= FIELDS_IN_SIGHT),
     async submit() {
       if (submitting.current) return;
       submitting.current = true;

@@ -7,21 +7,22 @@ import type { Reader } from "../../model/rules";
 import { batchGroup } from "../groups";
 
 type Item = Stored<"kitItem">;
-type Place = Partial<Pick<Item, "productId" | "drug" | "batch" | "expiry" | "vehicle">>;
+type BatchInVehicle = Partial<Pick<Item, "productId" | "drug" | "batch" | "expiry" | "vehicle">>;
 
 /** The same in every vehicle. */
-export const lotOf = ({ productId, drug, batch }: Place): string => JSON.stringify([productId ?? drug, batch]);
+export const lotOf = ({ productId, drug, batch }: BatchInVehicle): string => JSON.stringify([productId ?? drug, batch]);
 
-export const placeOf = ({ productId, drug, batch, expiry, vehicle = "" }: Place): string =>
+/** Packs with the same key are counted in one `kitItem`. */
+export const kitItemKeyOf = ({ productId, drug, batch, expiry, vehicle = "" }: BatchInVehicle): string =>
   JSON.stringify([productId ?? drug, batch, expiry, fold(vehicle)]);
 
 /**
  * The record of a batch in one place, or the id for a new one. The id is derived, so that two phones that receive the
  * same batch make one record. A record whose number was corrected keeps its id, which then stands for another batch.
  */
-export async function batchAt(read: Reader, place: Place): Promise<{ id: string; held?: Item }> {
-  const wanted = placeOf(place);
-  const held = (await read.list("kitItem")).find((item) => item.batch === place.batch && placeOf(item) === wanted);
+export async function batchAt(read: Reader, pack: BatchInVehicle): Promise<{ id: string; held?: Item }> {
+  const wanted = kitItemKeyOf(pack);
+  const held = (await read.list("kitItem")).find((item) => item.batch === pack.batch && kitItemKeyOf(item) === wanted);
   if (held) return { id: held.id, held };
   let id = derivedId("batch", wanted);
   while (await read.get("kitItem", id)) id = derivedId("batch", id);

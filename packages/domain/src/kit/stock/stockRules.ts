@@ -11,7 +11,7 @@ import { relabelDoses, renumberDoses } from "../giving/corrections";
 import { paperworkOf } from "../giving/loneDoses";
 import { batchGroup } from "../groups";
 import { isProhibited, readMedicine } from "../products/medicine";
-import { batchAt, batchesOf, placeOf } from "./batches";
+import { batchAt, batchesOf, kitItemKeyOf } from "./batches";
 import { batchProblem, isGiving, isReversible, shortage, signedQty, sumQty, undoId } from "./stock";
 
 type Item = Stored<"kitItem">;
@@ -111,7 +111,7 @@ export const kitMovementRules: Rules<"kitMovement"> = {
     if (previous) return;
     const item = (await read.get("kitItem", next.kitItemId)) ?? refuse("missing_reference", "kitItemId");
     if (next.reason === "transfer_in" || next.id === openingId(item.id)) refuse("invalid_value", "reason");
-    if (next.reason === "transfer_out" && placeOf({ ...item, vehicle: next.vehicle }) === placeOf(item))
+    if (next.reason === "transfer_out" && kitItemKeyOf({ ...item, vehicle: next.vehicle }) === kitItemKeyOf(item))
       refuse("same_vehicle", "vehicle");
     if (next.timesCounted !== undefined && next.timesCounted !== (item.timesCounted ?? 0))
       refuse("counted_meanwhile", undefined, { drug: item.drug, left: item.qty });

@@ -36,7 +36,7 @@ export const positionOf = (tooth: number): number => tooth % 100;
 export const teethOf = (quadrant: Quadrant): number[] => Array.from({ length: 11 }, (_, at) => quadrant * 100 + at + 1);
 
 /** A milk tooth, in quadrants 5 to 8, is drawn in the place of the permanent tooth that follows it. */
-export const placeOf = (tooth: number): number => (tooth > 500 ? tooth - 400 : tooth);
+export const permanentToothOf = (tooth: number): number => (tooth > 500 ? tooth - 400 : tooth);
 
 const MILK_POSITIONS = [1, 2, 3, 6, 7, 8];
 

@@ -66,16 +66,17 @@ export const itemFor = (items: readonly Item[], protocol: Stored<"protocol">): I
     ({ prices, starterKey, name }) => `${prices.length > 0 ? 0 : 1}${starterKey === "fluTetanus" ? 0 : 1}${name}`,
   )[0];
 
-const placeOf = (horse: Stored<"horse">) => horse.yardId ?? horse.id;
+const destinationOf = (horse: Stored<"horse">) => horse.yardId ?? horse.id;
 
 async function automaticStopsByPlace(read: Reader, stops: readonly Stop[]): Promise<Map<string, Stop>> {
-  const byPlace = new Map<string, Stop>();
+  const byDestination = new Map<string, Stop>();
   for (const stop of stops) {
     const booking = stop.appointments.find(({ dueOn, status }) => dueOn && status === "scheduled");
     const horse = booking && (await read.get("horse", booking.horseId));
-    if (horse && stop.status === "scheduled" && !byPlace.has(placeOf(horse))) byPlace.set(placeOf(horse), stop);
+    if (horse && stop.status === "scheduled" && !byDestination.has(destinationOf(horse)))
+      byDestination.set(destinationOf(horse), stop);
   }
-  return byPlace;
+  return byDestination;
 }
 
 /** Books what has come due, from tomorrow on: one stop for each yard, in the next free slot of the working hours. */
@@ -94,7 +95,7 @@ export async function bookDueProtocols(read: Reader, clinic: Stored<"clinic">, t
   const inOrder = sortBy(waiting, ({ due, protocol }) => due + protocol.id);
   const writes: Write[] = [];
 
-  for (const [place, group] of groupBy(inOrder, ({ horse }) => placeOf(horse))) {
+  for (const [place, group] of groupBy(inOrder, ({ horse }) => destinationOf(horse))) {
     const existing = booked.get(place);
     // A stop that the vet has put off for long is no use to a horse that is due now.
     const joined = existing && dayOf(existing.start, timeZone) <= addDays(today, 15) ? existing : undefined;

@@ -16,9 +16,9 @@ export type FeedRow = z.output<typeof feedRow>;
 
 /** In the order of the day. */
 export function rowsByMeal(rows: readonly FeedRow[]): [meal: string, rows: FeedRow[]][] {
-  const placeOf = (meal: string) => (MEALS as readonly string[]).indexOf(meal) + 1 || MEALS.length + 1;
+  const orderInDay = (meal: string) => (MEALS as readonly string[]).indexOf(meal) + 1 || MEALS.length + 1;
   return sortBy(
     groupBy(rows, ({ meal }) => meal),
-    ([meal]) => placeOf(meal),
+    ([meal]) => orderInDay(meal),
   );
 }

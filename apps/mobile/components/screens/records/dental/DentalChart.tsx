@@ -1,5 +1,5 @@
 import type { Chart } from "@equine/domain/records/dental/dental";
-import { placeOf, type Quadrant, QUADRANTS, teethOf } from "@equine/domain/records/dental/teeth";
+import { permanentToothOf, type Quadrant, QUADRANTS, teethOf } from "@equine/domain/records/dental/teeth";
 import { View } from "react-native";
 import Svg, { G, Path, Rect, Text } from "react-native-svg";
 import { Tappable } from "@/components/commons/controls/Tappable";
@@ -54,7 +54,7 @@ export const DentalChart = ({ chart, gone, selected, onSelect }: DentalChartProp
   const words = useWords();
   const findingsAt = (place: number) =>
     Object.entries(chart).flatMap(([tooth, state]) =>
-      placeOf(Number(tooth)) === place ? (state?.findings ?? []) : [],
+      permanentToothOf(Number(tooth)) === place ? (state?.findings ?? []) : [],
     );
 
   function draw(quadrant: Quadrant) {
