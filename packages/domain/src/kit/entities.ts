@@ -5,11 +5,11 @@ import { monthsSpanning } from "../common/time";
 import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
 import { horseGroup, treatingGroup } from "../model/groups";
 import { CLINICAL_READERS, CLINICIANS } from "../model/roles";
-import * as listed from "./choices";
+import * as choices from "./choices";
 import { batchGroup, prescribedGroup, STOCKED, UNISSUED, UNREPORTED } from "./groups";
 import { amount, days, label, prescribedMedicine } from "./medicineFields";
 
-const { KIT_USERS } = listed;
+const { KIT_USERS } = choices;
 
 export const product = declareEntity(
   {
@@ -17,9 +17,9 @@ export const product = declareEntity(
       name: field.text(90),
       ...label,
       mgPerKg: field.quantity.optional(),
-      competitionClass: z.enum(listed.COMPETITION_CLASSES).default("fei_unchecked"),
+      competitionClass: z.enum(choices.COMPETITION_CLASSES).default("fei_unchecked"),
       clearanceDays: field.integer(1, 3650).optional(),
-      foodClass: z.enum(listed.FOOD_CLASSES).default("food_allowed"),
+      foodClass: z.enum(choices.FOOD_CLASSES).default("food_allowed"),
       unitPrice: field.money.optional(),
       packCost: field.money.optional(),
       /** A medicine that the vet gives or hands over is taxed as the service is, not at the reduced rate. */
@@ -70,7 +70,7 @@ export const kitMovement = declareEntity(
       kitItemId: field.id,
       horseId: field.id.optional(),
       qty: field.quantity,
-      reason: z.enum(listed.MOVEMENT_REASONS),
+      reason: z.enum(choices.MOVEMENT_REASONS),
       at: field.instant,
       supplier: field.text().optional(),
       deliveryNote: field.text(60).optional(),
@@ -105,7 +105,7 @@ export const treatment = declareEntity(
       startDate: field.day,
       endDate: field.day,
       withdrawalDays: days.optional(),
-      competitionClass: z.enum(listed.COMPETITION_CLASSES).optional(),
+      competitionClass: z.enum(choices.COMPETITION_CLASSES).optional(),
       /** From the last dose. Absent when nobody has given a figure. */
       clearanceDays: field.integer(1, 3650).optional(),
       /** Why a restricted antibiotic was chosen. */
@@ -115,7 +115,7 @@ export const treatment = declareEntity(
       batch: field.text(40).optional(),
       /** What left the kit. */
       qty: field.quantity.optional(),
-      unit: z.enum(listed.UNITS).optional(),
+      unit: z.enum(choices.UNITS).optional(),
       /** The holding at the time, for its treatment register. */
       yardId: field.id.optional(),
       visitId: field.id.optional(),
@@ -155,7 +155,7 @@ export const prescription = declareEntity(
       number: field.text(40),
       date: field.day,
       at: field.instant,
-      supply: z.enum(listed.SUPPLIES).default("from_pharmacy"),
+      supply: z.enum(choices.SUPPLIES).default("from_pharmacy"),
       longTerm: z.boolean().default(false),
       indication: field.text(300).optional(),
       warnings: field.text(600).optional(),
@@ -208,8 +208,8 @@ export const prescription = declareEntity(
     groups: ({ horseId, date, medicines, reportedOn, status }) => [
       horseGroup(horseId),
       prescribedGroup(date),
-      listed.isOpen({ status }) && UNISSUED,
-      !reportedOn && medicines.some(listed.isAntibiotic) && UNREPORTED,
+      choices.isOpen({ status }) && UNISSUED,
+      !reportedOn && medicines.some(choices.isAntibiotic) && UNREPORTED,
     ],
   },
 );

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import * as field from "../common/fields";
-import * as listed from "./choices";
+import * as choices from "./choices";
 
 export const days = field.integer(0, 3650);
 export const amount = field.number(4, 0, 1_000_000);
@@ -11,9 +11,9 @@ export const label = {
   pharmaForm: field.text().optional(),
   /** Milligrams of active substance in one unit. */
   strength: field.quantity.optional(),
-  unit: z.enum(listed.UNITS).default("units"),
+  unit: z.enum(choices.UNITS).default("units"),
   packSize: field.quantity.optional(),
-  antibioticClass: z.enum(listed.ANTIBIOTIC_CLASSES).default("not_antibiotic"),
+  antibioticClass: z.enum(choices.ANTIBIOTIC_CLASSES).default("not_antibiotic"),
   narcotic: z.boolean().default(false),
   route: field.text(40).optional(),
   withdrawalDays: days.optional(),
@@ -27,7 +27,7 @@ export const prescribedMedicine = z.strictObject({
   qty: field.quantity.optional(),
   batch: field.text(40).optional(),
   offLabel: z.boolean().default(false),
-  antibioticUse: z.enum(listed.ANTIBIOTIC_USES).default("therapeutic"),
+  antibioticUse: z.enum(choices.ANTIBIOTIC_USES).default("therapeutic"),
   justification: field.text(300).optional(),
   treatmentId: field.id.optional(),
 });

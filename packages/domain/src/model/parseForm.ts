@@ -4,7 +4,7 @@ import { parseOrRefuse } from "../common/refusal";
 import { isBlank } from "../model/writes";
 
 /** Reads a form's values, in which an empty text means that there is no value. */
-export const readTyped = <Schema extends z.ZodType>(schema: Schema, typed: object): z.output<Schema> =>
+export const parseForm = <Schema extends z.ZodType>(schema: Schema, typed: object): z.output<Schema> =>
   parseOrRefuse(
     schema,
     filterKeys<unknown>({ ...typed }, (_, value) => !isBlank(value)),

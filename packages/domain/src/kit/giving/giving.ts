@@ -9,7 +9,7 @@ import { type Problem, Refusal, refuse } from "../../common/refusal";
 import { addDays, type Day, dayOf, type Instant } from "../../common/time";
 import { say } from "../../language/phrases";
 import type { Stored } from "../../model/entities";
-import { readTyped } from "../../model/parseForm";
+import { parseForm } from "../../model/parseForm";
 import type { Reader } from "../../model/rules";
 import { create, update, type Write } from "../../model/writes";
 import { ANTIBIOTIC_USES } from "../choices";
@@ -67,7 +67,7 @@ export const movementIdOf = (treatmentId: string): string => derivedId("dose", t
 export const lineIdOf = (treatmentId: string): string => derivedId("medicine-line", treatmentId);
 
 async function readDose(read: Reader, use: MedicineUse, index: number): Promise<Dose> {
-  const parsed = readTyped(typedUse, use);
+  const parsed = parseForm(typedUse, use);
   const item = (await read.get("kitItem", parsed.kitItemId)) ?? refuse("missing_reference", "kitItemId");
   return { ...parsed, index, item, medicine: await readMedicine(read, item) };
 }

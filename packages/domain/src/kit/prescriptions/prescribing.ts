@@ -4,7 +4,7 @@ import { Refusal, refuse } from "../../common/refusal";
 import { addDays, type Day } from "../../common/time";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
-import { readTyped } from "../../model/parseForm";
+import { parseForm } from "../../model/parseForm";
 import type { Reader } from "../../model/rules";
 import { create, update, type Write } from "../../model/writes";
 import { prescribedMedicine } from "../medicineFields";
@@ -35,7 +35,7 @@ const courseOf = ({ dose, route, days, withdrawalDays }: PrescribedMedicine, sta
 export async function prescribe(read: Reader, prescribing: Prescribing): Promise<Write[]> {
   const { horse, prescriptionId, series, today, product, typed } = prescribing;
   const treatmentId = newId();
-  const medicine = readTyped(prescribedMedicine, { ...(product && labelOf(product)), ...typed, treatmentId });
+  const medicine = parseForm(prescribedMedicine, { ...(product && labelOf(product)), ...typed, treatmentId });
   const treated = prescribing.exclusionSigned ? { ...horse, foodChain: "excluded" as const } : horse;
   const excluding =
     product && needsExclusion(product, horse) ? [update("horse", horse, { foodChain: "excluded" })] : [];
@@ -65,7 +65,7 @@ export async function prescribe(read: Reader, prescribing: Prescribing): Promise
 
 /** Changes one medicine of a draft and its treatment. The product learns what it lacked, so it is typed once. */
 export async function amendMedicine(read: Reader, draft: Prescription, index: number, typed: object): Promise<Write[]> {
-  const medicine = readTyped(prescribedMedicine, { ...(draft.medicines[index] ?? refuse("not_found")), ...typed });
+  const medicine = parseForm(prescribedMedicine, { ...(draft.medicines[index] ?? refuse("not_found")), ...typed });
   const treatment = await read.get("treatment", medicine.treatmentId ?? "", horseGroup(draft.horseId));
   const product = await read.get("product", treatment?.productId ?? "");
   // An off-label use says nothing about the label.

@@ -4,7 +4,7 @@ import * as field from "../../common/fields";
 import { sortBy } from "../../common/lists";
 import { refuse } from "../../common/refusal";
 import type { Stored } from "../../model/entities";
-import { readTyped } from "../../model/parseForm";
+import { parseForm } from "../../model/parseForm";
 import type { Reader } from "../../model/rules";
 import { create, update, type Write } from "../../model/writes";
 import { isAntibiotic } from "../choices";
@@ -33,7 +33,7 @@ export async function productOfCode(read: Reader, gtin: string): Promise<Stored<
 
 /** Packs of a batch already in that place join it. */
 export async function receivePacks(read: Reader, typed: Record<string, unknown>): Promise<Write[]> {
-  const { qty, supplier, deliveryNote, ...pack } = readTyped(receipt, typed);
+  const { qty, supplier, deliveryNote, ...pack } = parseForm(receipt, typed);
   const product = (await read.get("product", pack.productId)) ?? refuse("missing_reference", "productId");
   if (isAntibiotic(product) && !pack.batch) refuse("antibiotic_needs_batch", "batch", { drug: product.name });
   const { id, held } = await batchAt(read, pack);

@@ -5,7 +5,7 @@ import type { Stored } from "../../model/entities";
 import type { BankedEmbryo } from "../bank/embryos";
 import { semenDetails, transferDetails } from "../details";
 import type { ReproEvent } from "../mares/cycles";
-import { readTyped } from "./parseBreedingForm";
+import { parseBreedingForm } from "./parseBreedingForm";
 
 type Method = NonNullable<ReproEvent["method"]>;
 export type StallionValues = { stallionId: string; stallionName: string };
@@ -40,7 +40,7 @@ export function readInsemination({ method, stallionId, stallionName, ...dose }: 
   if (method === "ai_frozen" && dose.lotId && !dose.straws) refuse("required", "straws");
   const unused = method === "ai_frozen" ? { volumeMl: "" } : { lotId: "", straws: "" };
   const given = method === "natural" ? { forFlush: dose.forFlush } : { ...dose, ...unused };
-  return { method, stallionId, stallionName, semen: readTyped(semenDetails, given) };
+  return { method, stallionId, stallionName, semen: parseBreedingForm(semenDetails, given) };
 }
 
 /** The donor's owner gets the foal and the bill, until the vet says otherwise. */
@@ -62,5 +62,12 @@ export function readTransfer(values: ReturnType<typeof embryoChoice>) {
   const { method, stallionId, stallionName, foalOwnerId, payerId, donorId, donorName } = values;
   if (!donorId && !donorName.trim()) refuse("required", "donorName");
   if (!foalOwnerId) refuse("required", "foalOwnerId");
-  return { method, stallionId, stallionName, foalOwnerId, payerId, embryoTransfer: readTyped(transferDetails, values) };
+  return {
+    method,
+    stallionId,
+    stallionName,
+    foalOwnerId,
+    payerId,
+    embryoTransfer: parseBreedingForm(transferDetails, values),
+  };
 }

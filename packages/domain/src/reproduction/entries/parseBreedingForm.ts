@@ -7,13 +7,13 @@ import { type Instant, instantAt } from "../../common/time";
 import { isBlank } from "../../model/writes";
 
 /** What is empty or unticked is left out. */
-export const readTyped = <Schema extends z.ZodObject>(schema: Schema, values: Record<string, unknown>) =>
+export const parseBreedingForm = <Schema extends z.ZodObject>(schema: Schema, values: Record<string, unknown>) =>
   parseOrRefuse(
     schema,
     filterKeys(values, (name, value) => name in schema.shape && !isBlank(value) && value !== false),
   );
 
 export function readMoment(values: { day: string; time: string }, timeZone: string): Instant {
-  const { day, time } = readTyped(z.object({ day: field.day, time: field.time }), values);
+  const { day, time } = parseBreedingForm(z.object({ day: field.day, time: field.time }), values);
   return instantAt(day, time, timeZone);
 }

@@ -11,7 +11,7 @@ import { ordersAtHand } from "../bank/orders";
 import { foalingId } from "../ids";
 import { cyclesOf, eventsOfMare, type ReproEvent, stallionKey } from "../mares/cycles";
 import { type Charge, chargeWrites } from "./charging";
-import { doubtAbout } from "./unusualFindings";
+import { unusualFindingIn } from "./unusualFindings";
 
 async function freeFoalingId(read: Reader, mareId: string, day: Day): Promise<string> {
   for (let attempt = 0; ; attempt++) {
@@ -37,7 +37,7 @@ export interface Entry {
   existing?: ReproEvent;
   fields: Partial<ReproEvent> & Pick<ReproEvent, "kind" | "at">;
   charge?: Charge;
-  /** The user has seen the doubt about it, and it is right. */
+  /** The user has seen the warning about an unusual finding, and says that the entry is right. */
   confirmed?: boolean;
   /** What a flush found, beyond the embryos already on record. */
   embryos?: Patch<"embryo">[];
@@ -52,8 +52,8 @@ export async function recordEvent(read: Reader, entry: Entry, timeZone: string):
   const fields = { ...entry.fields, id, [kind === "stallionCollection" ? "stallionId" : "mareId"]: horse.id };
   const event = { ...existing, ...fields } as ReproEvent;
   const others = (await eventsOfMare(read, horse.id)).filter((other) => other.id !== id);
-  const doubt = !confirmed && existing?.at !== at && (await doubtAbout(read, event, others, timeZone));
-  if (doubt) throw new Refusal({ ...doubt, field: "confirmed" });
+  const unusual = !confirmed && existing?.at !== at && (await unusualFindingIn(read, event, others, timeZone));
+  if (unusual) throw new Refusal({ ...unusual, field: "confirmed" });
 
   const { id: flushId, ...flush } = flushesOf(cyclesOf([...others, event])).find((each) => each.id === id) ?? {};
   const writes = [

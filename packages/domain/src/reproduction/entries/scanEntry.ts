@@ -3,7 +3,7 @@ import { DAY_MS, type Instant } from "../../common/time";
 import { scanDetails, type STRUCTURES } from "../details";
 import { type Cycle, cyclesOf, largestFollicle, type ReproEvent, type Side } from "../mares/cycles";
 import { INDUCIBLE_MM } from "../mares/timings";
-import { readTyped } from "./parseBreedingForm";
+import { parseBreedingForm } from "./parseBreedingForm";
 
 const GROWTH_MM_A_DAY = 3;
 const RECENT_DAYS = 5;
@@ -87,7 +87,7 @@ export function readScan(values: ScanValues, cycle: Cycle | undefined) {
     return { follicles: sizes(values[side]), ...(soft && { soft }), ...(structure && { structure }) };
   };
   return {
-    scan: readTyped(scanDetails, { ...values, left: ovary("left"), right: ovary("right") }),
+    scan: parseBreedingForm(scanDetails, { ...values, left: ovary("left"), right: ovary("right") }),
     nextScanHours: nextScanHours(values, cycle) || undefined,
   };
 }

@@ -21,7 +21,7 @@ async function testsPositive(read: Reader, stallionId: string): Promise<boolean>
   return [...groupBy(tests, ({ studDisease }) => studDisease).values()].some((own) => own.at(-1)?.testPositive);
 }
 
-export async function doubtAbout(
+export async function unusualFindingIn(
   read: Reader,
   event: ReproEvent,
   others: readonly ReproEvent[],

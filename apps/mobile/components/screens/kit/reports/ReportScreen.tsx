@@ -7,7 +7,7 @@ import { LAW } from "@equine/domain/kit/law";
 import { prescriberId } from "@equine/domain/kit/prescriptions/prescriptions";
 import { REPORTS } from "@equine/domain/kit/reports/byKind";
 import { type ReportKind, reportPaper, reportQuery } from "@equine/domain/kit/reports/report";
-import { readTyped } from "@equine/domain/model/parseForm";
+import { parseForm } from "@equine/domain/model/parseForm";
 import { update } from "@equine/domain/model/writes";
 import { safeFileName } from "@equine/domain/paper/paper";
 import { workbookOf, XLSX_TYPE } from "@equine/domain/paper/spreadsheet";
@@ -73,7 +73,7 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
   const found = useRecords(
     async (read) => {
       try {
-        const query = readTyped(reportQuery, { ...values, kitItemId: params.kitItemId, language });
+        const query = parseForm(reportQuery, { ...values, kitItemId: params.kitItemId, language });
         return { query, report: await REPORTS[kind](read, query) };
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;

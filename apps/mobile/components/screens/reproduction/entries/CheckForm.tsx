@@ -1,6 +1,6 @@
 import { checkDetails, FINDINGS, SIDES } from "@equine/domain/reproduction/details";
 import { extrasOf } from "@equine/domain/reproduction/entries/charging";
-import { readTyped } from "@equine/domain/reproduction/entries/parseBreedingForm";
+import { parseBreedingForm } from "@equine/domain/reproduction/entries/parseBreedingForm";
 import { cyclesOf } from "@equine/domain/reproduction/mares/cycles";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { StepperField } from "@/components/commons/forms/StepperField";
@@ -44,7 +44,7 @@ export const CheckForm = (entry: EntryProps) => {
       nextScanHours: entry.existing?.nextScanHours ?? 0,
     },
     read: (values) => ({
-      pregnancyCheck: readTyped(
+      pregnancyCheck: parseBreedingForm(
         checkDetails,
         ["pregnant", "twins"].includes(values.finding) ? values : { finding: values.finding },
       ),

@@ -1,7 +1,7 @@
 import { readDecimal } from "@equine/domain/common/money";
 import { DOSE_TARGETS, dosesOf, strawsPerDose } from "@equine/domain/reproduction/bank/semen";
 import { collectionDetails } from "@equine/domain/reproduction/details";
-import { readTyped } from "@equine/domain/reproduction/entries/parseBreedingForm";
+import { parseBreedingForm } from "@equine/domain/reproduction/entries/parseBreedingForm";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Stepper } from "@/components/commons/controls/Stepper";
@@ -71,7 +71,7 @@ export const CollectionForm = (entry: EntryProps) => {
       "extender",
       "destination",
     ]),
-    read: (values) => ({ ejaculate: readTyped(collectionDetails, values) }),
+    read: (values) => ({ ejaculate: parseBreedingForm(collectionDetails, values) }),
   });
   const { volumeMl, concentration, progressive } = form.values;
   const sample = collectionDetails.safeParse({ volumeMl, concentration, progressive }).data;

@@ -1,7 +1,7 @@
 import { filterKeys } from "@equine/domain/common/lists";
 import { birthDetails, EASES, HOUR_CHECKS } from "@equine/domain/reproduction/details";
 import { stallionValues } from "@equine/domain/reproduction/entries/breedingEntry";
-import { readTyped } from "@equine/domain/reproduction/entries/parseBreedingForm";
+import { parseBreedingForm } from "@equine/domain/reproduction/entries/parseBreedingForm";
 import { cyclesOf, type ReproEvent, siringOf } from "@equine/domain/reproduction/mares/cycles";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
@@ -99,7 +99,7 @@ export const FoalingForm = (entry: EntryProps) => {
       stallionId,
       stallionName,
       foalOwnerId,
-      birth: readTyped(birthDetails, {
+      birth: parseBreedingForm(birthDetails, {
         ...rest,
         foals: foals.map((foal) => filterKeys(foal, (_, value) => value !== "")),
       }),
