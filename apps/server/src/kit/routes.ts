@@ -3,7 +3,7 @@ import * as field from "@equine/domain/common/fields";
 import { newId } from "@equine/domain/common/ids";
 import { refuse } from "@equine/domain/common/refusal";
 import { dayOf } from "@equine/domain/common/time";
-import { isOpen, KIT_USERS } from "@equine/domain/kit/choices";
+import { isUnissued, KIT_USERS } from "@equine/domain/kit/choices";
 import { label } from "@equine/domain/kit/medicineFields";
 import { prescribe } from "@equine/domain/kit/prescriptions/prescribing";
 import { prescriptionPaper } from "@equine/domain/kit/prescriptions/prescriptionPaper";
@@ -96,7 +96,7 @@ export const kitRoutes: Routes = (app, services) => {
           ? []
           : await draftOf(transaction, id, request.body);
         for (const write of writes) await transaction.write(write);
-        if (!isOpen(await current())) return current();
+        if (!isUnissued(await current())) return current();
         if (indication) await transaction.write(update("prescription", await current(), { indication }));
         const clinic = await transaction.clinic();
         if (relaysFor(clinic)) {

@@ -8,7 +8,7 @@ import type { Stored } from "../model/entities";
 import type { Rights } from "../model/roles";
 import type { Rules } from "../model/rules";
 import { create, remove, update } from "../model/writes";
-import { makeWhole } from "./ownership";
+import { sharesAreWhole } from "./ownership";
 
 type LifeEvent = Stored<"lifeEvent">;
 
@@ -81,7 +81,7 @@ export const lifeEventRules: Rules<"lifeEvent"> = {
     if (!changesOwners(next) || (next.kind === "horseSold" && next.owners.length === 0)) return;
     const clientIds = unique(next.owners.map(({ clientId }) => clientId));
     if (clientIds.length < next.owners.length) refuse("owner_repeated", "owners");
-    if (!makeWhole(next.owners)) refuse("shares_not_whole", "owners");
+    if (!sharesAreWhole(next.owners)) refuse("shares_not_whole", "owners");
     for (const id of clientIds) if (!(await read.get("client", id))) refuse("missing_reference", "owners");
   },
 

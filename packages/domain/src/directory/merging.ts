@@ -17,7 +17,7 @@ export function withIdsReplaced<T>(value: T, ids: ReadonlyMap<string, string>): 
 }
 
 /** A phone that was offline during a merge still names the duplicate. Its work goes to the record that was kept. */
-export async function redirected(
+export async function withMergedIdsReplaced(
   read: Reader,
   { id, ...fields }: Record<string, unknown>,
 ): Promise<Record<string, unknown>> {

@@ -10,7 +10,7 @@ export interface Payer {
   percent: number;
 }
 
-export const makeWhole = (payers: readonly Payer[]): boolean =>
+export const sharesAreWhole = (payers: readonly Payer[]): boolean =>
   payers.reduce((sum, { percent }) => sum.plus(percent), new Big(0)).eq(100);
 
 const isHeldOn = ({ from, to }: Stored<"ownershipShare">, day: Day) => from <= day && (!to || day <= to);
@@ -18,7 +18,7 @@ const isHeldOn = ({ from, to }: Stored<"ownershipShare">, day: Day) => from <= d
 /** Who pays for a horse on a day: its co-owners when their shares make a whole, or else its main owner. */
 export function payersOn(horse: Stored<"horse">, shares: readonly Stored<"ownershipShare">[], day: Day): Payer[] {
   const held = shares.filter((share) => share.horseId === horse.id && isHeldOn(share, day));
-  if (!makeWhole(held)) return horse.clientId ? [{ clientId: horse.clientId, percent: 100 }] : [];
+  if (!sharesAreWhole(held)) return horse.clientId ? [{ clientId: horse.clientId, percent: 100 }] : [];
   const percents = new Map<string, number>();
   for (const { clientId, percent } of sortBy(held, (share) => share.clientId)) {
     percents.set(clientId, new Big(percents.get(clientId) ?? 0).plus(percent).toNumber());

@@ -25,7 +25,11 @@ export interface Occasion {
 }
 
 /** Today's visit to the horse, with the work done or booked for it. */
-export async function visitOf(read: Reader, horseId: string, { clinic, today }: Pick<Occasion, "clinic" | "today">) {
+export async function todaysVisitOf(
+  read: Reader,
+  horseId: string,
+  { clinic, today }: Pick<Occasion, "clinic" | "today">,
+) {
   const isToday = (at: string) => dayOf(at, clinic.timeZone) === today;
   const lines = (await read.list("serviceLine", horseGroup(horseId))).filter(({ at }) => isToday(at));
   const booked = (await read.list("appointment", horseGroup(horseId))).find(
@@ -65,7 +69,7 @@ export async function prefill(
   const { clinic, today, language } = occasion;
   return {
     ...inLanguage(USUAL, language),
-    procedure: (await visitOf(read, horseId, occasion)).work,
+    procedure: (await todaysVisitOf(read, horseId, occasion)).work,
     examinedOn: formats(language).day(today),
     ...(await attendingVet(read, occasion)),
     ...(template.kind === "die" && (await lastMarkings(read, horseId))),

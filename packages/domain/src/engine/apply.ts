@@ -2,7 +2,7 @@
 import { dequal } from "dequal";
 import { type Problem, refuse } from "../common/refusal";
 import { dayOf, type Instant } from "../common/time";
-import { redirected } from "../directory/merging";
+import { withMergedIdsReplaced } from "../directory/merging";
 import type { Row } from "../model/declaration";
 import type { EntityName } from "../model/entities";
 import type { Viewer } from "../model/roles";
@@ -103,7 +103,7 @@ async function applyAsUser(write: Write, context: Run, reconcile: Reconcile = (_
   }
 
   const sent = parseFields(declaration, senderFields(declaration, payload));
-  const given = context.moment === "sync" ? await redirected(context.read, sent) : sent;
+  const given = context.moment === "sync" ? await withMergedIdsReplaced(context.read, sent) : sent;
   for (const [field, value] of Object.entries(given)) {
     if ((value !== null || op === "update") && !mayReadField(viewer, entity, field)) refuse("forbidden", field);
   }

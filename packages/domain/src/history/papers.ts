@@ -10,7 +10,7 @@ import { type Block, letterheadOf, type Paper } from "../paper/paper";
 import { dentalSessions, teethGoneBefore } from "../records/dental/dental";
 import { toothRows } from "../records/dental/toothWords";
 import { examinationFacts } from "../records/examinations/examinations";
-import { named } from "../records/naming";
+import { clinicalWords } from "../records/naming";
 import { historyEntries } from "./printedHistory";
 
 const PHRASES = {
@@ -63,7 +63,7 @@ const remarks = (text: string | undefined, language: Language): Block[] =>
 
 async function history({ read, horseId, timeZone, language }: Context): Promise<Body> {
   const phrases = inLanguage(PHRASES, language);
-  const words = named(language);
+  const words = clinicalWords(language);
   const rows = (await historyEntries(read, horseId, timeZone, language)).map(({ at, lines }) => [
     formats(language).day(dayOf(at, timeZone)),
     // The fonts of a PDF have no triangles.
@@ -82,7 +82,7 @@ async function history({ read, horseId, timeZone, language }: Context): Promise<
 
 async function dental({ read, horseId, entryId, timeZone, language }: Context): Promise<Body> {
   const phrases = inLanguage(PHRASES, language);
-  const words = named(language);
+  const words = clinicalWords(language);
   const sessions = await dentalSessions(read, horseId, timeZone);
   const { at, exam, findings } = sessions.find(({ id }) => id === entryId) ?? refuse("not_found");
   const rows = toothRows(findings, language);
@@ -110,7 +110,7 @@ async function examination({ read, horseId, entryId = "", language }: Context): 
   const rows = examinationFacts(exam, language);
   const columns = [{ title: phrases.item }, { title: phrases.result, grow: true }];
   return {
-    title: named(language).value(exam.kind),
+    title: clinicalWords(language).value(exam.kind),
     at: exam.at,
     buyerId: exam.clientId,
     footnote: exam.clientId && phrases.confidential,
@@ -125,7 +125,7 @@ async function examination({ read, horseId, entryId = "", language }: Context): 
 export async function recordPaper(read: Reader, clinic: Stored<"clinic">, request: PaperRequest): Promise<Paper> {
   const { language } = request;
   const { timeZone } = clinic;
-  const [phrases, words, format] = [inLanguage(PHRASES, language), named(language), formats(language)];
+  const [phrases, words, format] = [inLanguage(PHRASES, language), clinicalWords(language), formats(language)];
   const horse = (await read.get("horse", request.horseId)) ?? refuse("not_found");
   const { at, buyerId, blocks, ...body } = await { history, dental, examination }[request.paper]({
     ...request,

@@ -9,9 +9,9 @@ import { partsOf } from "../records/entries";
 import { describeVitalSigns } from "../records/examinations/vitalSigns";
 import { analyteName } from "../records/lab/analytes";
 import { writtenRange, writtenValue } from "../records/lab/lab";
-import { named } from "../records/naming";
+import { clinicalWords } from "../records/naming";
 import { breedingWords } from "../reproduction/describe";
-import { summaryOf } from "./summaries";
+import { entrySummaryOf } from "./summaries";
 import { type TimelineItem, timelineOf } from "./timeline";
 
 interface HistoryEntry {
@@ -37,11 +37,14 @@ export async function historyEntries(read: Reader, horseId: string, timeZone: st
   const entries: HistoryEntry[] = [];
   for (const item of await timelineOf(read, horseId, timeZone)) {
     if (isPrivate(item)) continue;
-    const { title, facts, text } = summaryOf(item, language);
+    const { title, facts, text } = entrySummaryOf(item, language);
     entries.push({ at: item.at, lines: [title, facts, ...(await detailsOf(read, item, language)), text] });
   }
   for (const signs of await read.list("vitalSigns", horseGroup(horseId)))
-    entries.push({ at: signs.at, lines: [named(language).entity("vitalSigns"), describeVitalSigns(signs, language)] });
+    entries.push({
+      at: signs.at,
+      lines: [clinicalWords(language).entity("vitalSigns"), describeVitalSigns(signs, language)],
+    });
   const breeding = breedingWords(language);
   for (const event of await read.list("reproEvent", horseGroup(horseId))) {
     // A stallion's group also holds what happened to the mares that he covered.

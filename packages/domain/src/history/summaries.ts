@@ -6,11 +6,11 @@ import { outOfRange } from "../records/alerts";
 import { examinationFacts } from "../records/examinations/examinations";
 import { analyteName } from "../records/lab/analytes";
 import { type Measured, writtenValue } from "../records/lab/lab";
-import { named } from "../records/naming";
+import { clinicalWords } from "../records/naming";
 import { markName } from "../records/zones";
 import type { TimelineItem } from "./timeline";
 
-export interface Summary {
+export interface EntrySummary {
   title: string;
   facts?: string | undefined;
   text?: string | undefined;
@@ -28,8 +28,8 @@ const PHRASES = {
 export const measuredInWords = (values: readonly Measured[], language: Language): string =>
   dotted(...values.map((value) => `${analyteName(value.analyte, language)} ${writtenValue(value, language)}`));
 
-export function summaryOf({ entity, record }: TimelineItem, language: Language): Summary {
-  const words = named(language);
+export function entrySummaryOf({ entity, record }: TimelineItem, language: Language): EntrySummary {
+  const words = clinicalWords(language);
   const format = formats(language);
   const phrase = (key: keyof typeof PHRASES, params?: Record<string, unknown>) => fill(PHRASES[key], language, params);
   if (entity === "timelineEntry") {

@@ -26,4 +26,4 @@ export const isAntibiotic = ({ antibioticClass }: { antibioticClass: string }): 
   antibioticClass !== "not_antibiotic";
 
 /** Whether a prescription can still change. */
-export const isOpen = ({ status }: { status: string }): boolean => status === "draft" || status === "failed";
+export const isUnissued = ({ status }: { status: string }): boolean => status === "draft" || status === "failed";

@@ -208,7 +208,7 @@ export const prescription = declareEntity(
     groups: ({ horseId, date, medicines, reportedOn, status }) => [
       horseGroup(horseId),
       prescribedGroup(date),
-      choices.isOpen({ status }) && UNISSUED,
+      choices.isUnissued({ status }) && UNISSUED,
       !reportedOn && medicines.some(choices.isAntibiotic) && UNREPORTED,
     ],
   },

@@ -8,7 +8,7 @@ import { recordsWords } from "./words";
 const wordFor = lookUpIn(recordsWords, kitWords, billingWords, directoryWords, commonWords);
 
 /** The words of a horse's clinical record in one language, for papers and summaries. A text with no name stays as it is. */
-export function named(language: Language) {
+export function clinicalWords(language: Language) {
   const part = (name: Parameters<typeof wordFor>[0]) => (key: string) => wordFor(name, key, language) ?? key;
   return { entity: part("entity"), field: part("field"), value: part("value") };
 }

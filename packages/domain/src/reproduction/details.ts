@@ -28,7 +28,7 @@ export const HOUR_CHECKS = ["stood", "suckled", "placenta"] as const;
 export const EMBRYO_STAGES = ["morula", "early_blastocyst", "blastocyst", "expanded_blastocyst"] as const;
 export const ORDER_STATES = ["to_order", "semen_ordered", "semen_arrived", "semen_used", "cancelled"] as const;
 export const STRAW_REASONS = ["straws_in", "straws_used", "straws_shipped", "straws_discarded"] as const;
-export const DISEASES = ["viral_arteritis", "contagious_metritis", "infectious_anaemia"] as const;
+export const STUD_DISEASES = ["viral_arteritis", "contagious_metritis", "infectious_anaemia"] as const;
 
 export const percentage = field.number(1, 0, 100);
 export const EMBRYO_AGES = { min: 5, max: 12 };

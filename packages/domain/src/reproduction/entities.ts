@@ -6,7 +6,7 @@ import { horseGroup } from "../model/groups";
 import { CLINICAL_READERS, type Grant } from "../model/roles";
 import * as details from "./details";
 import { EMBRYO_BANK, isOpenOrder, OPEN_ORDERS, seasonGroup, strawGroup } from "./groups";
-import type { Summary } from "./mares/status";
+import type { MareSummary } from "./mares/status";
 
 const BREEDERS: readonly Grant[] = ["breeding"];
 
@@ -62,7 +62,7 @@ export const reproEvent = declareEntity(
 
 /** Where a mare stands now. The board reads these alone, so it does not slow down as the seasons pass. */
 export const mareStatus = declareEntity(
-  { fields: { horseId: field.id }, derived: { summary: z.custom<Summary>() } },
+  { fields: { horseId: field.id }, derived: { summary: z.custom<MareSummary>() } },
   { read: CLINICAL_READERS, write: "server", audience: horseAudience },
 );
 
@@ -158,7 +158,7 @@ export const studTest = declareEntity(
   {
     fields: {
       horseId: field.id,
-      studDisease: z.enum(details.DISEASES),
+      studDisease: z.enum(details.STUD_DISEASES),
       date: field.day,
       testPositive: z.boolean().default(false),
     },

@@ -3,7 +3,7 @@ import { addDays, addMinutes, type Day, type Instant, instantAt, wallClock } fro
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { update, type Write } from "../model/writes";
-import { fallsTo, spanOf, type Stop } from "./stops";
+import { mayFallToVet, spanOf, type Stop } from "./stops";
 
 export interface Move {
   stop: Stop;
@@ -37,7 +37,9 @@ const vetOf = (stop: Stop) => stop.appointments[0].assigneeId;
 /** Running late at one stop delays it and the rest of that vet's day. A stop with no vet is taken to be the user's. */
 export const runningLate = (day: readonly Stop[], from: Stop, minutes: number, userId: string): Move[] =>
   day
-    .filter((stop) => stop.status === "scheduled" && stop.start >= from.start && fallsTo(stop, vetOf(from) ?? userId))
+    .filter(
+      (stop) => stop.status === "scheduled" && stop.start >= from.start && mayFallToVet(stop, vetOf(from) ?? userId),
+    )
     .map((stop) => ({ stop, start: addMinutes(stop.start, minutes) }));
 
 /** The ids of the stops that clash with another of the same vet. One with no vet may fall to any of them. */

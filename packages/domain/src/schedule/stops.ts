@@ -24,7 +24,7 @@ export const membersOf = ({ appointments, status }: Stop): Appointment[] =>
   appointments.filter((appointment) => status === "cancelled" || appointment.status !== "cancelled");
 
 /** A stop with no vet may fall to any of them. */
-export const fallsTo = ({ appointments: [{ assigneeId }] }: Stop, userId: string): boolean =>
+export const mayFallToVet = ({ appointments: [{ assigneeId }] }: Stop, userId: string): boolean =>
   (assigneeId ?? userId) === userId;
 
 export const spanOf = (stop: Stop): Span => ({

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { addDays, daysBetween } from "../common/time";
-import { readChip, readDate, readExpiry, readNumber, readRate } from "./cells";
+import { readChipCell, readDate, readExpiry, readNumber, readRate } from "./cells";
 
 const anyDay = fc.integer({ min: 0, max: 25_000 }).map((days) => addDays("1970-01-01", days));
 
@@ -33,8 +33,8 @@ test("a day that does not exist, or a month alone, is refused but for an expiry"
 
 test("a chip that a spreadsheet has rounded is never taken for a real one", () => {
   for (const cell of ["7,2401E+14", "7.24098E+14", 724098000000000])
-    expect(() => readChip(cell)).toThrow("ruined_number");
-  expect([724098100012345, "724098100012345,00", "724.098.100.012.345"].map(readChip)).toEqual(
+    expect(() => readChipCell(cell)).toThrow("ruined_number");
+  expect([724098100012345, "724098100012345,00", "724.098.100.012.345"].map(readChipCell)).toEqual(
     Array(3).fill("724098100012345"),
   );
 });

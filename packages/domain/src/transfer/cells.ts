@@ -63,7 +63,7 @@ export function readLongCode(cell: TableCell): string {
     : text.replace(/^\d{1,3}(,\d{3})+$/, (digits) => digits.replaceAll(",", ""));
 }
 
-export function readChip(cell: TableCell): string {
+export function readChipCell(cell: TableCell): string {
   const text = readLongCode(cell);
   return /^\d{13,14}$/.test(text) ? refuse("lost_zeros") : parseOrRefuse(field.chipNumber, text);
 }

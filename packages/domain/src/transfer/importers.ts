@@ -91,7 +91,7 @@ function importHorse(row: RowReader, registers: Registers): void {
     clientId,
     yardId:
       yardName && yard.settle(row.place, { name: yardName, regaCode: row.field("regaCode", "yard", "regaCode") }).id,
-    chipNo: row.read("chipNo", cells.readChip),
+    chipNo: row.read("chipNo", cells.readChipCell),
     ueln: row.field("ueln", "horse", "ueln", cells.readLongCode),
     sex: row.read("sex", cells.readSex),
     birthDate: row.date("birthDate", cells.readBirthDate),

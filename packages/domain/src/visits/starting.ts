@@ -7,7 +7,7 @@ import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
 import { create, createOrUpdate, isBlank, update, type Write } from "../model/writes";
 import { requireAlive } from "../schedule/booking";
-import { fallsTo, isUnderWay, membersOf, type Stop, stopsDuring, visitOf } from "../schedule/stops";
+import { isUnderWay, mayFallToVet, membersOf, type Stop, stopsDuring, visitOf } from "../schedule/stops";
 
 /** A stop that was booked for another day moves to this one, so that the agenda says when it was done. */
 export async function startVisit(read: Reader, stop: Stop, startedAt: Instant, timeZone: string): Promise<Write[]> {
@@ -92,7 +92,9 @@ export async function visitHorses(
   );
   const stop =
     stops.find((each) => isUnderWay(each, now)) ??
-    stops.find((each) => each.status === "scheduled" && dayOf(each.start, timeZone) === today && fallsTo(each, userId));
+    stops.find(
+      (each) => each.status === "scheduled" && dayOf(each.start, timeZone) === today && mayFallToVet(each, userId),
+    );
   if (!stop) return { start: now, ...startUnbookedVisit(horses, now, { assigneeId: userId }) };
   const starting = stop.status === "scheduled" ? await startVisit(read, stop, now, timeZone) : [];
   return { visitId: stop.visitId, start: stop.start, writes: [...starting, ...addHorsesToStop(stop, ids)] };

@@ -8,7 +8,7 @@ import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { type Block, letterheadOf, type Paper } from "../paper/paper";
 import { describeVitalSigns } from "../records/examinations/vitalSigns";
-import { named } from "../records/naming";
+import { clinicalWords } from "../records/naming";
 import { dueDate, protocolsOf, protocolName } from "../schedule/protocols/protocols";
 import { isFee } from "./fees";
 
@@ -77,7 +77,7 @@ async function clinicalBlocks(read: Reader, horse: Horse, setting: Setting, medi
       0,
       treatments.map(({ drug, dose, route, startDate, endDate }) => [
         drug,
-        dotted(dose, route && named(language).value(route)),
+        dotted(dose, route && clinicalWords(language).value(route)),
         startDate === endDate ? format.day(startDate) : `${format.day(startDate)} – ${format.day(endDate)}`,
       ]),
     ),

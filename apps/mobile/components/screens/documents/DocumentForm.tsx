@@ -1,7 +1,7 @@
 import { newId } from "@equine/domain/common/ids";
 import { blankOf, type BlankValues } from "@equine/domain/documents/blanks";
 import { compose, missingFacts } from "@equine/domain/documents/composing";
-import { visitOf } from "@equine/domain/documents/prefill";
+import { todaysVisitOf } from "@equine/domain/documents/prefill";
 import type { ClinicDocument } from "@equine/domain/documents/signing";
 import type { Template } from "@equine/domain/documents/templates";
 import { type Language, LANGUAGES, say } from "@equine/domain/language/phrases";
@@ -53,7 +53,7 @@ export const DocumentForm = ({ horse, template, typed, language, draft, replaces
     act: (values) => async (read) => {
       const composed = await compose(read, { clinic, template, horse, language: values.language }, values);
       if (draft) return [update("document", draft, composed)];
-      const { visitId } = await visitOf(read, horseId, { clinic, today });
+      const { visitId } = await todaysVisitOf(read, horseId, { clinic, today });
       return [create("document", { ...composed, id, visitId, replacesId })];
     },
     onSaved: () => (draft ? back() : replace("Document", { horseId, documentId: id })),

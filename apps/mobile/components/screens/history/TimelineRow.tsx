@@ -1,6 +1,6 @@
 import { grossOf } from "@equine/domain/billing/totals";
 import { dayOf } from "@equine/domain/common/time";
-import { summaryOf } from "@equine/domain/history/summaries";
+import { entrySummaryOf } from "@equine/domain/history/summaries";
 import type { TimelineItem } from "@equine/domain/history/timeline";
 import { dotted } from "@equine/domain/language/formats";
 import { partsOf } from "@equine/domain/records/entries";
@@ -52,7 +52,7 @@ export const TimelineRow = ({ item }: { item: TimelineItem }) => {
   const dayName = useDayName();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
-  const { title, facts, text, alert } = summaryOf(item, language);
+  const { title, facts, text, alert } = entrySummaryOf(item, language);
   const { to, ...look } = lookOf(item);
   const { entity, record } = item;
   const files = useRecords((read) => partsOf(read, "attachment", record), [record.id], [record]) ?? [];

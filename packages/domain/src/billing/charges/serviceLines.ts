@@ -4,7 +4,7 @@ import { unique } from "../../common/lists";
 import { splitMoney } from "../../common/money";
 import { refuse } from "../../common/refusal";
 import { dayOf } from "../../common/time";
-import { makeWhole, payersOn } from "../../directory/ownership";
+import { payersOn, sharesAreWhole } from "../../directory/ownership";
 import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { accountGroup, horseGroup, UNBILLED } from "../../model/groups";
@@ -86,7 +86,7 @@ export const serviceLineRules: Rules<"serviceLine"> = {
     if (frozen) refuse("already_invoiced", frozen);
     if (!changed.includes("payers") || next.payers.length === 0) return;
     const clientIds = unique(next.payers.map(({ clientId }) => clientId));
-    if (!makeWhole(next.payers) || clientIds.length < next.payers.length) refuse("shares_not_whole", "payers");
+    if (!sharesAreWhole(next.payers) || clientIds.length < next.payers.length) refuse("shares_not_whole", "payers");
     for (const clientId of clientIds) if (!(await read.get("client", clientId))) refuse("missing_reference", "payers");
   },
 

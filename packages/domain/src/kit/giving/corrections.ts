@@ -3,10 +3,10 @@ import { groupBy } from "../../common/lists";
 import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
 import { changedFields, patched, update, type Write } from "../../model/writes";
-import { isOpen } from "../choices";
+import { isUnissued } from "../choices";
 import { type PrescribedMedicine, prescriptionOf } from "../prescriptions/prescriptions";
 import { LABEL_FIELDS, labelOf } from "../products/label";
-import { batchesOf, treatmentsWith, twinsOf } from "../stock/batches";
+import { batchesOf, batchInEveryVehicle, treatmentsWith } from "../stock/batches";
 
 type Treatment = Stored<"treatment">;
 
@@ -19,7 +19,7 @@ async function amendDrafts(
   const writes: Write<"prescription">[] = [];
   for (const own of groupBy(treatments, ({ prescriptionId }) => prescriptionId).values()) {
     const draft = await prescriptionOf(read, own[0]!);
-    if (!draft || !isOpen(draft)) continue;
+    if (!draft || !isUnissued(draft)) continue;
     const medicines = draft.medicines.map((one) => (own.some(({ id }) => id === one.treatmentId) ? amended(one) : one));
     writes.push(update("prescription", draft, { medicines }));
   }
@@ -56,7 +56,7 @@ export async function relabelDoses(read: Reader, previous: Stored<"product">, ne
 export async function renumberDoses(read: Reader, previous: Stored<"kitItem">, next: Stored<"kitItem">) {
   const { batch, expiry } = next;
   if (batch === previous.batch && expiry === previous.expiry) return [];
-  const twins = (await twinsOf(read, previous)).filter(
+  const twins = (await batchInEveryVehicle(read, previous)).filter(
     (twin) => twin.id !== next.id && twin.expiry === previous.expiry,
   );
   const treatments = await treatmentsWith(read, [next]);

@@ -4,7 +4,7 @@ import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import { create, remove } from "../../model/writes";
-import { isAntibiotic, isOpen } from "../choices";
+import { isAntibiotic, isUnissued } from "../choices";
 import { amountInWords, labelOf } from "../products/label";
 import { readMedicine } from "../products/medicine";
 import { isGiving } from "../stock/stock";
@@ -12,11 +12,11 @@ import { isGiving } from "../stock/stock";
 const draftIdOf = (movementId: string) => derivedId("lone-dose", movementId);
 
 /** Drafts the prescription of such a dose, and takes the draft away if the dose is undone. */
-export async function paperworkOf(read: Reader, movement: Stored<"kitMovement">, item: Stored<"kitItem">) {
+export async function lonePrescriptionWrites(read: Reader, movement: Stored<"kitMovement">, item: Stored<"kitItem">) {
   const { id, horseId, treatmentId, reversesId, qty, at } = movement;
   if (reversesId) {
     const draft = await read.get("prescription", draftIdOf(reversesId), horseGroup(horseId ?? ""));
-    return draft && isOpen(draft) && !draft.reportedOn ? [remove("prescription", draft)] : [];
+    return draft && isUnissued(draft) && !draft.reportedOn ? [remove("prescription", draft)] : [];
   }
   const medicine = await readMedicine(read, item);
   if (!horseId || !isGiving(movement) || !isAntibiotic(medicine)) return [];

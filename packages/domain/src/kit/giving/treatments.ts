@@ -5,7 +5,7 @@ import { horseGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import { parseFields } from "../../model/validation";
 import { type Patch, remove, update, type Write } from "../../model/writes";
-import { isOpen } from "../choices";
+import { isUnissued } from "../choices";
 import * as entities from "../entities";
 import { LAW } from "../law";
 import { prescriptionOf } from "../prescriptions/prescriptions";
@@ -53,7 +53,7 @@ export const waitsOf = (horse: Stored<"horse">, treatments: readonly Treatment[]
 export async function amendTreatment(read: Reader, treatment: Treatment, changes: Patch<"treatment">) {
   const writes = [update("treatment", treatment, changes)];
   const prescription = await prescriptionOf(read, treatment);
-  if (!prescription || !isOpen(prescription)) return writes;
+  if (!prescription || !isUnissued(prescription)) return writes;
   const { dose, route, withdrawalDays, startDate, endDate } = {
     ...treatment,
     ...parseFields(entities.treatment, changes),
@@ -86,7 +86,7 @@ export async function undoDose(read: Reader, treatment: Treatment): Promise<Writ
   ];
   const prescription = await prescriptionOf(read, treatment);
   if (!prescription) return writes;
-  if (!isOpen(prescription)) refuse("prescription_closed");
+  if (!isUnissued(prescription)) refuse("prescription_closed");
   const medicines = prescription.medicines.filter(({ treatmentId }) => treatmentId !== treatment.id);
   const [first] = medicines;
   return [

@@ -6,7 +6,7 @@ import { horseGroup } from "../../model/groups";
 import { holds } from "../../model/roles";
 import type { Reader, RuleContext, Rules } from "../../model/rules";
 import { changedFields, patched, update } from "../../model/writes";
-import { isAntibiotic, isOpen } from "../choices";
+import { isAntibiotic, isUnissued } from "../choices";
 import { prescribedGroup } from "../groups";
 import { labelOf } from "../products/label";
 import { medicineNamed } from "../products/medicine";
@@ -69,7 +69,7 @@ const linkPrescription = consequence({
     if (!next) return [];
     const treatment = !previous && (await read.get("treatment", next.treatmentId ?? "", horseGroup(next.horseId)));
     // An owner who was not known at the dose is the one that the issued paper names, and so may read it.
-    const clientId = !next.clientId && !isOpen(next) && (await read.get("horse", next.horseId))?.clientId;
+    const clientId = !next.clientId && !isUnissued(next) && (await read.get("horse", next.horseId))?.clientId;
     return [
       ...(treatment && !treatment.prescriptionId ? [update("treatment", treatment, { prescriptionId: next.id })] : []),
       ...(clientId ? [update("prescription", next, { clientId })] : []),
@@ -96,7 +96,7 @@ export const prescriptionRules: Rules<"prescription"> = {
 
   async check(next, previous, context) {
     const changed = Object.keys(changedFields(previous ?? { status: "draft" }, next));
-    const frozen = previous && !isOpen(previous) && changed.find((field) => field !== "reportedOn");
+    const frozen = previous && !isUnissued(previous) && changed.find((field) => field !== "reportedOn");
     if (frozen) refuse("prescription_closed", frozen);
     if (next.longTerm && (hasNarcotic(next) || next.medicines.some(isAntibiotic))) refuse("not_long_term", "longTerm");
     return {
@@ -106,7 +106,7 @@ export const prescriptionRules: Rules<"prescription"> = {
   },
 
   async checkDelete(prescription, { read }) {
-    if (!isOpen(prescription) || prescription.reportedOn) refuse("prescription_closed");
+    if (!isUnissued(prescription) || prescription.reportedOn) refuse("prescription_closed");
     // The antibiotics report is made from these, so one goes only when its doses have been undone.
     if (prescription.supply !== "from_kit") return;
     for (const { treatmentId = "" } of prescription.medicines)

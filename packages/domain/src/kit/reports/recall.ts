@@ -4,7 +4,7 @@ import { dayOf } from "../../common/time";
 import { dotted, formats } from "../../language/formats";
 import { say } from "../../language/phrases";
 import type { Reader } from "../../model/rules";
-import { movementsOf, treatmentsWith, twinsOf } from "../stock/batches";
+import { batchInEveryVehicle, movementsOf, treatmentsWith } from "../stock/batches";
 import { isGiving } from "../stock/stock";
 import { type Cell, type Report, type ReportQuery } from "./report";
 
@@ -21,7 +21,7 @@ const COLUMNS = [
 export async function recallReport(read: Reader, { kitItemId, language }: ReportQuery): Promise<Report> {
   const item = (await read.get("kitItem", kitItemId ?? refuse("required", "kitItemId"))) ?? refuse("not_found");
   const { timeZone } = (await read.list("clinic"))[0] ?? refuse("not_found");
-  const twins = await twinsOf(read, item);
+  const twins = await batchInEveryVehicle(read, item);
   // A treatment is kept even when its movement waits for review, and a movement sent through the API may have none.
   const treatments = await treatmentsWith(read, twins);
   const movements = await movementsOf(read, twins);

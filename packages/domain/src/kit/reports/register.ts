@@ -7,7 +7,7 @@ import type { Stored } from "../../model/entities";
 import { treatingGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import { currentParties, prescriptionOf } from "../prescriptions/prescriptions";
-import { movementsOf, twinsOf } from "../stock/batches";
+import { batchInEveryVehicle, movementsOf } from "../stock/batches";
 import { kitWords } from "../words";
 import { type Columns, listMonths, periodOf, type Report, type ReportQuery, tabulate } from "./report";
 
@@ -18,7 +18,7 @@ async function sourcesOf(read: Reader, treatments: readonly Stored<"treatment">[
   const sources = new Map<string, Source>();
   for (const id of unique(treatments.flatMap(({ kitItemId }) => kitItemId ?? []))) {
     const item = await read.get("kitItem", id);
-    const twins = item ? await twinsOf(read, item) : [];
+    const twins = item ? await batchInEveryVehicle(read, item) : [];
     const receipts = (await movementsOf(read, twins)).filter(({ reason }) => reason === "in");
     const all = (name: keyof Source) =>
       unique(receipts.flatMap((receipt) => receipt[name] ?? [])).join(", ") || undefined;

@@ -2,7 +2,7 @@
 import { sortBy } from "../../common/lists";
 import { addDays, type Day } from "../../common/time";
 import type { Reader } from "../../model/rules";
-import { isAntibiotic, isOpen } from "../choices";
+import { isAntibiotic, isUnissued } from "../choices";
 import { UNREPORTED } from "../groups";
 import { LAW } from "../law";
 import { dateOf, type Prescription } from "../prescriptions/prescriptions";
@@ -11,7 +11,7 @@ export const reportDueOn = (prescription: Prescription): Day => addDays(dateOf(p
 
 /** A dose from the kit was given whatever the state of its paper. Anything else counts once it leaves the draft. */
 const isReportable = (prescription: Prescription) =>
-  prescription.medicines.some(isAntibiotic) && (prescription.supply === "from_kit" || !isOpen(prescription));
+  prescription.medicines.some(isAntibiotic) && (prescription.supply === "from_kit" || !isUnissued(prescription));
 
 export const reportableAmong = (prescriptions: readonly Prescription[]) =>
   sortBy(prescriptions.filter(isReportable), ({ date, number }) => date + number);

@@ -33,7 +33,7 @@ export const batchesOf = async (read: Reader, productId: string): Promise<Item[]
   (await read.list("kitItem")).filter((item) => item.productId === productId);
 
 /** The same batch in every vehicle. */
-export const twinsOf = async (read: Reader, item: Item): Promise<Item[]> =>
+export const batchInEveryVehicle = async (read: Reader, item: Item): Promise<Item[]> =>
   item.batch
     ? (await read.list("kitItem")).filter((other) => other.batch === item.batch && lotOf(other) === lotOf(item))
     : [item];

@@ -8,7 +8,7 @@ import type { Reader, Rules } from "../../model/rules";
 import { create, update } from "../../model/writes";
 import { isAntibiotic } from "../choices";
 import { relabelDoses, renumberDoses } from "../giving/corrections";
-import { paperworkOf } from "../giving/loneDoses";
+import { lonePrescriptionWrites } from "../giving/loneDoses";
 import { batchGroup } from "../groups";
 import { isProhibited, readMedicine } from "../products/medicine";
 import { batchAt, batchesOf, kitItemKeyOf } from "./batches";
@@ -98,7 +98,7 @@ const moveStock = consequence({
     const timesCounted = next.reason.startsWith("count_") ? (item.timesCounted ?? 0) + 1 : item.timesCounted;
     return [
       update("kitItem", item, { qty, movedAt, timesCounted }),
-      ...(await paperworkOf(read, next, item)),
+      ...(await lonePrescriptionWrites(read, next, item)),
       ...(next.reason === "transfer_out" ? await arrival(next, item, read) : []),
     ];
   },

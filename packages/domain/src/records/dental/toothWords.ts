@@ -1,7 +1,7 @@
 import { dotted } from "../../language/formats";
 import { type Language, say } from "../../language/phrases";
 import type { Stored } from "../../model/entities";
-import { named } from "../naming";
+import { clinicalWords } from "../naming";
 import { chartOf } from "./dental";
 import { kindOfTooth } from "./teeth";
 
@@ -20,5 +20,5 @@ export const toothName = (tooth: number, language: Language): string =>
 export const toothRows = (findings: readonly Stored<"dentalFinding">[], language: Language): string[][] =>
   Object.entries(chartOf(findings)).map(([tooth, state]) => [
     toothName(Number(tooth), language),
-    dotted(state?.findings.map(named(language).value).join(", "), state?.note),
+    dotted(state?.findings.map(clinicalWords(language).value).join(", "), state?.note),
   ]);

@@ -1,7 +1,7 @@
 import { formats } from "../../language/formats";
 import type { Language } from "../../language/phrases";
 import type { Stored } from "../../model/entities";
-import { named } from "../naming";
+import { clinicalWords } from "../naming";
 
 type Examination = Stored<"examination">;
 
@@ -10,7 +10,7 @@ export const RESTING = { temperature: [37.2, 38.3], pulse: [28, 44], breaths: [8
 
 /** What was recorded, as pairs of label and value. What was not examined is left out. */
 export function examinationFacts(exam: Examination, language: Language): [string, string][] {
-  const words = named(language);
+  const words = clinicalWords(language);
   const { number } = formats(language);
   const numbers = (["temperature", "pulse", "breaths", "bodyCondition"] as const).map((field) => {
     const value = exam[field];

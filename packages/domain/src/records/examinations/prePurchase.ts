@@ -10,7 +10,7 @@ import { horseGroup } from "../../model/groups";
 import type { Reader, Rules } from "../../model/rules";
 import { create, remove, update, type Write } from "../../model/writes";
 import { openVisitOf } from "../../schedule/stops";
-import { named } from "../naming";
+import { clinicalWords } from "../naming";
 
 type Examination = Stored<"examination">;
 
@@ -36,7 +36,7 @@ export async function billBuyer(
     id: serviceIdOf(id),
     horseId: horse.id,
     catalogItemId: item?.id,
-    name: item?.name ?? named(language).value("prePurchaseExam"),
+    name: item?.name ?? clinicalWords(language).value("prePurchaseExam"),
     vatRate: item?.vatRate ?? ORDINARY_RATE,
     unitPrice: unitPrice.trim() || refuse("required", "unitPrice"),
     payers: [{ clientId, percent: 100 }],

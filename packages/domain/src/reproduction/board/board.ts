@@ -6,7 +6,7 @@ import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
 import { isHourCheck, WATCH_MINUTES } from "../foals/firstHours";
 import { largestFollicle, LONGEST_CYCLE_DAYS, type ReproEvent } from "../mares/cycles";
-import type { Phase, Summary } from "../mares/status";
+import type { MareSummary, Phase } from "../mares/status";
 import { INDUCIBLE_MM, LAST_DAY_TO_FIND_TWINS, synchronyOf } from "../mares/timings";
 import { isPregnancyCheck, type Step, type Task } from "./plan";
 
@@ -23,7 +23,7 @@ const ROUND_MINUTES = 180;
 
 export interface BoardRow {
   mare: Stored<"horse">;
-  summary: Summary;
+  summary: MareSummary;
   phase: Phase;
   /** Of heat from 1; of dioestrus, pregnancy and foaling from 0. */
   day: number;
@@ -41,7 +41,7 @@ export function boardClock(now: Instant, timeZone: string) {
   return { now, today, opens: midnight(0), closes: midnight(1), forgotten: midnight(-FORGOTTEN_AFTER_DAYS) };
 }
 
-export function rowOf(mare: Stored<"horse">, summary: Summary, clock: ReturnType<typeof boardClock>): BoardRow {
+export function rowOf(mare: Stored<"horse">, summary: MareSummary, clock: ReturnType<typeof boardClock>): BoardRow {
   const { now, today, opens, closes, forgotten } = clock;
   const days = daysBetween(summary.since, today);
   const cycling = ["heat", "induced", "dioestrus"].includes(summary.phase);

@@ -10,14 +10,14 @@ import { foalWrites } from "../foals/foalRecords";
 import { foalsOf } from "../foals/foals";
 import { statusId } from "../ids";
 import { type Cycle, cyclesOf, eventsOfMare } from "./cycles";
-import { summaryOf } from "./status";
+import { mareSummaryOf } from "./status";
 
 /** Her status, then her bookings. */
 async function replan(cycles: readonly Cycle[], replanning: Replanning, context: RuleContext) {
   const horseId = replanning.mare.id;
   const status = await context.read.get("mareStatus", statusId(horseId));
   const { steps, writes } = await rebook(replanning, context);
-  const summary = summaryOf(cycles, steps, context.clinic.timeZone);
+  const summary = mareSummaryOf(cycles, steps, context.clinic.timeZone);
   if (summary) return [createOrUpdate("mareStatus", status, { id: statusId(horseId), horseId, summary }), ...writes];
   return status ? [remove("mareStatus", status), ...writes] : writes;
 }

@@ -9,7 +9,7 @@ import { FIRST_CHECK_DAY, INDUCIBLE_MM, USUAL_EMBRYO_AGE_DAYS } from "./timings"
 
 export type ReproEvent = Stored<"reproEvent">;
 export type Side = (typeof SIDES)[number];
-export type Outcome = "unbred" | "bred" | "empty" | "flushed" | "pregnant" | "lost" | "foaled";
+export type CycleOutcome = "unbred" | "bred" | "empty" | "flushed" | "pregnant" | "lost" | "foaled";
 
 export interface Ovulation {
   side: Side;
@@ -22,7 +22,7 @@ export interface Ovulation {
 
 export interface Cycle {
   events: [ReproEvent, ...ReproEvent[]];
-  outcome: Outcome;
+  outcome: CycleOutcome;
   heatFrom?: Instant;
   inducedAt?: Instant;
   /** The latest dose since she ovulated. */
@@ -93,7 +93,7 @@ function startsNewCycle(cycle: Cycle, event: ReproEvent): boolean {
   return elapsedDays((cycle.events.findLast(isActive) ?? cycle.events[0]).at, event.at) > LONGEST_GAP_IN_HEAT_DAYS;
 }
 
-function close(cycle: Cycle, outcome: Outcome, end: ReproEvent) {
+function close(cycle: Cycle, outcome: CycleOutcome, end: ReproEvent) {
   Object.assign(cycle, { outcome, end });
 }
 

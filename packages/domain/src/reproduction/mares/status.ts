@@ -6,7 +6,7 @@ import { type Cycle, dayZero, type ReproEvent } from "./cycles";
 export type Phase = "resting" | "heat" | "induced" | "dioestrus" | "bred" | "pregnant" | "foaled" | "lost";
 export type BookedStep = Step & { open: boolean };
 
-export interface Summary {
+export interface MareSummary {
   phase: Phase;
   /** The day from which the phase is counted. */
   since: Day;
@@ -27,13 +27,17 @@ function phaseOf({ outcome, ovulations, inducedAt, heatFrom }: Cycle): Phase {
   return ovulations.length > 0 ? "dioestrus" : inducedAt ? "induced" : heatFrom ? "heat" : "resting";
 }
 
-export function summaryOf(cycles: readonly Cycle[], steps: BookedStep[], timeZone: string): Summary | undefined {
+export function mareSummaryOf(
+  cycles: readonly Cycle[],
+  steps: BookedStep[],
+  timeZone: string,
+): MareSummary | undefined {
   const cycle = cycles.at(-1);
   const latest = cycle?.events.at(-1);
   if (!cycle || !latest) return undefined;
   const zero = cycle.end ? undefined : dayZero(cycle, timeZone);
   const { id, kind, at, method, scan, pregnancyCheck, embryosFound } = latest;
-  const summary: Summary = {
+  const summary: MareSummary = {
     phase: phaseOf(cycle),
     since: zero?.day ?? dayOf(cycle.end?.at ?? cycle.heatFrom ?? at, timeZone),
     estimated: zero?.estimated,
@@ -45,5 +49,5 @@ export function summaryOf(cycles: readonly Cycle[], steps: BookedStep[], timeZon
     steps,
   };
   // As it will be after storage, which drops what is undefined, so that an unchanged summary compares equal.
-  return JSON.parse(JSON.stringify(summary)) as Summary;
+  return JSON.parse(JSON.stringify(summary)) as MareSummary;
 }

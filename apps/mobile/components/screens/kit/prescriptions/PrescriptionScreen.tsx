@@ -1,5 +1,5 @@
 import { stationeryOf } from "@equine/domain/billing/papers/paperParts";
-import { isOpen } from "@equine/domain/kit/choices";
+import { isUnissued } from "@equine/domain/kit/choices";
 import { prescriptionPaper } from "@equine/domain/kit/prescriptions/prescriptionPaper";
 import {
   currentParties,
@@ -70,7 +70,7 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
   const { prescription, horse, now } = found;
   const { status, failure, medicines } = prescription;
   const here = { horseId, prescriptionId };
-  const editable = isOpen(prescription) && mayOpen("Prescribe");
+  const editable = isUnissued(prescription) && mayOpen("Prescribe");
   const mayIssue = holds(viewer, ["prescribing"]);
   const isNarcotic = hasNarcotic(prescription);
   const gaps = editable && mayIssue && !isNarcotic ? gapsOf(prescription, now) : [];

@@ -1,5 +1,5 @@
 import { mayWriteEntity } from "@equine/domain/engine/access";
-import { summaryOf } from "@equine/domain/history/summaries";
+import { entrySummaryOf } from "@equine/domain/history/summaries";
 import type { TimelineItem } from "@equine/domain/history/timeline";
 import type { Stored } from "@equine/domain/model/entities";
 import { remove } from "@equine/domain/model/writes";
@@ -62,7 +62,7 @@ const Entry = <E extends Shown>({
   const { open, back } = useNavigate();
   const signature = useSignature();
   const item = { entity, record, at: record.at } as TimelineItem;
-  const { title, text } = summaryOf(item, language);
+  const { title, text } = entrySummaryOf(item, language);
   const mayWrite = mayWriteEntity(viewer, entity);
   const edit = () => open(FORMS[entity as Shown], { horseId: horse.id, entryId: record.id });
   return (

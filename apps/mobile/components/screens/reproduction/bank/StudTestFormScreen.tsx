@@ -1,6 +1,6 @@
 import type { Stored } from "@equine/domain/model/entities";
 import { createOrUpdate, remove } from "@equine/domain/model/writes";
-import { DISEASES } from "@equine/domain/reproduction/details";
+import { STUD_DISEASES } from "@equine/domain/reproduction/details";
 import { findStudTest } from "@equine/domain/reproduction/queries";
 import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
@@ -29,7 +29,7 @@ const StudTestForm = ({ horseId, test }: { horseId: string; test?: Stored<"studT
   const form = useRecordForm({
     draft: `studTest/${test?.id ?? horseId}`,
     initial: {
-      studDisease: test?.studDisease ?? DISEASES[0],
+      studDisease: test?.studDisease ?? STUD_DISEASES[0],
       date: test?.date ?? today,
       testPositive: test?.testPositive ?? false,
     },
@@ -38,7 +38,7 @@ const StudTestForm = ({ horseId, test }: { horseId: string; test?: Stored<"studT
   });
   return (
     <FormScreen form={form} title={useWords().entity("studTest")} subtitle={horse?.name}>
-      <ChoiceField form={form} name="studDisease" options={DISEASES} />
+      <ChoiceField form={form} name="studDisease" options={STUD_DISEASES} />
       <DayField form={form} name="date" shortcuts={[-1, 0]} />
       <TickField form={form} name="testPositive" />
       {test && (

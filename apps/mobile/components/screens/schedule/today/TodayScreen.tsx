@@ -1,5 +1,5 @@
 import { addDays, type Day, dayOf, readDay } from "@equine/domain/common/time";
-import { fallsTo, type Stop, stopsDuring } from "@equine/domain/schedule/stops";
+import { mayFallToVet, type Stop, stopsDuring } from "@equine/domain/schedule/stops";
 import { useState } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -76,11 +76,13 @@ const Days = () => {
     },
     [from, span, words.language],
   );
-  const stops = everyones?.filter((stop) => !vet || fallsTo(stop, vet));
+  const stops = everyones?.filter((stop) => !vet || mayFallToVet(stop, vet));
   // On a day with only the user's own stops, the filter would take room and change nothing.
-  const isShared = vet !== "" || everyones?.some((stop) => !fallsTo(stop, viewer.userId));
+  const isShared = vet !== "" || everyones?.some((stop) => !mayFallToVet(stop, viewer.userId));
   // With everyone in view, the buttons are for the user's own day and never a colleague's.
-  const own = stops?.filter((stop) => fallsTo(stop, vet || viewer.userId) && dayOf(stop.start, timeZone) === today);
+  const own = stops?.filter(
+    (stop) => mayFallToVet(stop, vet || viewer.userId) && dayOf(stop.start, timeZone) === today,
+  );
   const upcoming = own?.find(({ status }) => status === "scheduled");
   const next = own?.find(({ status }) => status === "in_progress") ?? upcoming;
   const spans = SPANS.map((count) => ({
