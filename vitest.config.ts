@@ -7,6 +7,7 @@ const server = { ...shared, include: ["apps/server/**/*.test.ts"] };
 
 export default defineConfig({
   test: {
+    // Vitest lets VITEST_MAX_WORKERS override this. Its own default would leave one of two cores idle.
     maxWorkers: availableParallelism(),
     projects: [
       {

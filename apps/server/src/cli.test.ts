@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { writeFileSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 import { expect, onTestFinished, test } from "vitest";
+import { THOROUGH } from "../../../packages/domain/testing/thorough";
 import { Caller, newVet, op } from "../testing/client";
 import { useCommand } from "../testing/processes";
 import { ON_POSTGRES, scratchInstallation } from "../testing/server";
@@ -54,7 +55,7 @@ test("kill -9 during writes loses nothing that was acknowledged", { timeout: 600
   const vet = await newVet(server);
   const acknowledged = [];
   // PostgreSQL outlives the kill, so it is the embedded database that needs the many rounds.
-  for (let round = 0; round < (ON_POSTGRES ? 3 : 50); round++) {
+  for (let round = 0; round < (THOROUGH && !ON_POSTGRES ? 50 : 3); round++) {
     const write = async () => {
       const ops = [1, 2, 3].map(() => op("create", "client", { id: randomUUID(), name: "Marta" }));
       await vet.push(...ops);

@@ -6,7 +6,7 @@ import { build } from "esbuild";
 import { afterAll, beforeAll } from "vitest";
 import { serverBundle } from "../../../scripts/builders.js";
 
-/** Loading their hundreds of files is a quarter of each start, and these tests start the command some eighty times. */
+/** Loading their hundreds of files is a quarter of each start, and these tests start the command up to eighty times. */
 const INLINED = ["kysely", "zod", "fastify-type-provider-zod"];
 
 /** Runs the real command in its own process. It is bundled afresh, so these tests never see a stale build. */

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { chunks } from "@equine/domain/common/lists";
 import { afterAll, expect, test } from "vitest";
+import { THOROUGH } from "../../../../packages/domain/testing/thorough";
 import { Caller, newVet, op } from "../../testing/client";
 import { useCommand } from "../../testing/processes";
 import { scratchInstallation } from "../../testing/server";
@@ -11,9 +12,9 @@ const command = useCommand();
 const { environment, remove } = await scratchInstallation();
 afterAll(remove);
 
-const JOBS = 250;
+const JOBS = THOROUGH ? 250 : 50;
 
-test("1,000 concurrent and repeated requests to two servers leave no gap, duplicate or broken chain", async () => {
+test(`${4 * JOBS} concurrent and repeated requests to two servers leave no gap, duplicate or broken chain`, async () => {
   const servers = [await command.serve(environment), await command.serve(environment)];
   const vet = await newVet(servers[0]);
   const { clientId, horseId } = await vet.treatHorse();

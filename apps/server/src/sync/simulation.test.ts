@@ -6,13 +6,14 @@ import { create, remove, update } from "@equine/domain/model/writes";
 import { World } from "@equine/domain/sample/world";
 import { ApiError } from "@equine/sync/transport";
 import { expect, test } from "vitest";
+import { THOROUGH } from "../../../../packages/domain/testing/thorough";
 import { CLIENT, newVet } from "../../testing/client";
 import { Phone } from "../../testing/phone";
 import { ON_POSTGRES } from "../../testing/server";
 import { useServer } from "../../testing/useServer";
 
 const FIRST_SEED = Number(process.env.SIMULATION_FROM ?? 1);
-const SEEDS = Number(process.env.SIMULATION_SEEDS ?? (ON_POSTGRES ? 20 : 200));
+const SEEDS = Number(process.env.SIMULATION_SEEDS ?? (THOROUGH && !ON_POSTGRES ? 200 : 20));
 const STEPS = 40;
 
 const server = useServer();
