@@ -6,16 +6,8 @@ import { stockedClinic } from "../apps/server/src/kit/testing/stockedClinic";
 import { newVet } from "../apps/server/testing/client";
 import { pdfText } from "../apps/server/testing/pdf";
 import { startTestServer } from "../apps/server/testing/server";
-import { cameraShowing } from "./support/fakeCamera";
+import { filming } from "./support/fakeCamera";
 import { test as base, expect, TABLET } from "./support/fixtures";
-
-const filming = (...symbol) => ({
-  launchOptions: [
-    async ({ launchOptions }, provide) =>
-      provide({ ...launchOptions, args: [...launchOptions.args, ...(await cameraShowing(...symbol))] }),
-    { scope: "worker" },
-  ],
-});
 
 const qrTest = base.extend(filming("https://example.com/01/09520001000010/10/Q77B?17=400131", "qrcode"));
 
@@ -27,7 +19,6 @@ qrTest("Acceptance 6: scanning a medicine's QR fills in its batch and expiry", a
 });
 
 const test = base.extend({
-  ...filming("(01)09520001000010(10)L2345A(17)400630"),
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   service: async ({}, provide) => {
     const service = await startServiceStandIn();
@@ -42,37 +33,39 @@ const test = base.extend({
   },
 });
 
-test("with no signal, a DataMatrix fills in batch and expiry, and its product is remembered", async ({
-  server,
-  newDevice,
-}) => {
-  const vet = await newVet(server);
-  const phone = await newDevice(vet, { permissions: ["camera"] });
-  await phone.tap("Botiquín");
-  await phone.sees("El botiquín está vacío");
-  await phone.goOffline();
-  await phone.tap("Escanear");
-  await expect(phone.field("Lote")).toHaveValue("L2345A");
-  await expect(phone.field("Caducidad")).toHaveValue("30/06/2040");
-  await phone.tap("Producto: Elegir");
-  await phone.fill({ Buscar: "meloxi" });
-  await phone.tap(/^Meloxicam/);
-  await phone.sees("no están verificados");
-  await phone.tap("dosis");
-  await phone.inspect("kit-product-form");
-  await phone.tap("Guardar el producto", "Cantidad: más");
-  await phone.inspect("kit-receive", { axe: true });
-  await phone.tap("Añadir al botiquín");
-  await phone.sees("Puedes escanear el siguiente");
-  await phone.inspect("kit-scan");
-  await phone.tap("Terminar", "Escanear");
-  await expect(phone.control("Producto: Meloxicam")).toBeVisible();
-  await phone.goOnline();
-  await phone.allSent();
-  expect(await vet.all("kitItem")).toMatchObject([
-    { gtin: "09520001000010", batch: "L2345A", expiry: "2040-06-30", qty: 2 },
-  ]);
-});
+const matrixTest = test.extend(filming("(01)09520001000010(10)L2345A(17)400630"));
+
+matrixTest(
+  "with no signal, a DataMatrix fills in batch and expiry, and its product is remembered",
+  async ({ server, newDevice }) => {
+    const vet = await newVet(server);
+    const phone = await newDevice(vet, { permissions: ["camera"] });
+    await phone.tap("Botiquín");
+    await phone.sees("El botiquín está vacío");
+    await phone.goOffline();
+    await phone.tap("Escanear");
+    await expect(phone.field("Lote")).toHaveValue("L2345A");
+    await expect(phone.field("Caducidad")).toHaveValue("30/06/2040");
+    await phone.tap("Producto: Elegir");
+    await phone.fill({ Buscar: "meloxi" });
+    await phone.tap(/^Meloxicam/);
+    await phone.sees("no están verificados");
+    await phone.tap("dosis");
+    await phone.inspect("kit-product-form");
+    await phone.tap("Guardar el producto", "Cantidad: más");
+    await phone.inspect("kit-receive", { axe: true });
+    await phone.tap("Añadir al botiquín");
+    await phone.sees("Puedes escanear el siguiente");
+    await phone.inspect("kit-scan");
+    await phone.tap("Terminar", "Escanear");
+    await expect(phone.control("Producto: Meloxicam")).toBeVisible();
+    await phone.goOnline();
+    await phone.allSent();
+    expect(await vet.all("kitItem")).toMatchObject([
+      { gtin: "09520001000010", batch: "L2345A", expiry: "2040-06-30", qty: 2 },
+    ]);
+  },
+);
 
 test("Acceptance 5: a use of 3 from a batch of 2 is blocked; once recounted it is given, moved and wasted", async ({
   server,

@@ -1,5 +1,5 @@
 // One practice's first week, at the end of April, through the screens of a phone that is mostly out of signal.
-import { cameraShowing } from "./support/fakeCamera";
+import { filming } from "./support/fakeCamera";
 import { test as base } from "./support/fixtures";
 import { booksAgree, horsesAgree, ownerSeesHerOwn, stockAgrees } from "./week/agreement";
 import { antibioticReport, accountantsExport, collectByDebit, invoiceEveryone, returnedDebit } from "./week/monthEnd";
@@ -8,13 +8,7 @@ import { VACCINE_CODE } from "./week/practice";
 import { colic, death, foaling, mareRound, prePurchase, sale, vaccinateYard } from "./week/rounds";
 import { Week } from "./week/week";
 
-const test = base.extend({
-  launchOptions: [
-    async ({ launchOptions }, provide) =>
-      provide({ ...launchOptions, args: [...launchOptions.args, ...(await cameraShowing(VACCINE_CODE))] }),
-    { scope: "worker" },
-  ],
-});
+const test = base.extend(filming(VACCINE_CODE));
 
 const DIARY = [
   ["2027-04-26 08:00", "signal", [openClinic, importPractice, inviteAssistantAndOwner]],
