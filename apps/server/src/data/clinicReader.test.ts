@@ -1,9 +1,11 @@
 import { horseGroup } from "@equine/domain/model/groups";
 import { create } from "@equine/domain/model/writes";
-import { beforeAll, expect, test } from "vitest";
+import Fastify from "fastify";
+import { beforeAll, expect, onTestFinished, test } from "vitest";
 import { newVet } from "../../testing/client";
 import { pdfText } from "../../testing/pdf";
 import { useServer } from "../../testing/useServer";
+import { guardRoutes, memberOf } from "../http/guards";
 import { readerFor } from "./clinicReader";
 import { changeClinic } from "./clinicTransaction";
 
@@ -67,4 +69,24 @@ test("a buyer's quote names a horse that is not shared with them, and is refused
   expect((await buyer.call("GET", url)).status).toBe(404);
   await vet.update("quote", id, { status: "sent" });
   expect(await pdfText((await buyer.call("GET", url)).bytes)).toContain("Ajeno");
+});
+
+test("a route that replies with a record from the transaction fails unless its caller may see all of it", async () => {
+  const app = Fastify();
+  onTestFinished(() => app.close());
+  guardRoutes(app, server.services);
+  app.get("/:entity/:id", { config: { access: "member" } }, (request) =>
+    changeClinic(server.services, memberOf(request), async ({ read }) => ({
+      found: [await read.get(request.params.entity, request.params.id)],
+    })),
+  );
+  const outcome = async ({ token, clinicId }, url) => {
+    const reply = await app.inject({ url, headers: { authorization: `Bearer ${token}`, "x-clinic-id": clinicId } });
+    return reply.json().code ?? reply.json().found[0].id;
+  };
+  const owner = await vet.invite(ownerRights());
+  expect(await outcome(owner, `/client/${own.clientId}`)).toBe(own.clientId);
+  expect(await outcome(owner, `/client/${other.clientId}`)).toBe("HIDDEN_RECORD_IN_REPLY");
+  expect(await outcome(owner, `/serviceLine/${own.lineId}`), "it has a price").toBe("HIDDEN_RECORD_IN_REPLY");
+  expect(await outcome(vet, `/serviceLine/${own.lineId}`)).toBe(own.lineId);
 });

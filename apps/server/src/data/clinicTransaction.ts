@@ -19,6 +19,7 @@ import type { Database, Tables } from "../database/tables";
 import { nowOf, type Services } from "../services";
 import { auditOf } from "./audit";
 import { ClinicReader } from "./clinicReader";
+import { noteWholeRecord } from "./disclosure";
 import { currentGrant } from "./grants";
 import { recordsBeside, type ServerSubject } from "./serverSubject";
 import { storeChanges } from "./storeChanges";
@@ -98,7 +99,10 @@ export class ClinicTransaction {
   }
 
   private stage({ changes }: Outcome, at: Instant): void {
-    for (const change of changes.flatMap((made) => [made, ...auditOf(made, this.user, at)])) this.read.stage(change);
+    for (const change of changes.flatMap((made) => [made, ...auditOf(made, this.user, at)])) {
+      noteWholeRecord(change.entity, change.next);
+      this.read.stage(change);
+    }
   }
 }
 

@@ -5,6 +5,7 @@ import type { Reader } from "@equine/domain/model/rules";
 import { sql } from "kysely";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Database, Tables } from "../database/tables";
+import { noteWholeRecord } from "./disclosure";
 
 export interface Held {
   /** Absent for a deleted record. */
@@ -87,6 +88,8 @@ export class UnrestrictedReader implements Reader {
 
   private hold(entity: EntityName, { id, data, stamps, past }: HeldRow): void {
     if (this.held.has(keyOf(entity, id))) return;
-    this.held.set(keyOf(entity, id), { record: data ? (JSON.parse(data) as Row) : undefined, stamps, past });
+    const record = data ? (JSON.parse(data) as Row) : undefined;
+    noteWholeRecord(entity, record);
+    this.held.set(keyOf(entity, id), { record, stamps, past });
   }
 }

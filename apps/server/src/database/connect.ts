@@ -12,7 +12,7 @@ class TransactionalSqliteAdapter extends SqliteAdapter {
   }
 }
 
-/** SQLite answers without waiting, so one long job would keep every other request from even being read. */
+/** SQLite's calls are synchronous. Yielding before each use lets other requests be served during a long job. */
 class YieldingSqliteDriver extends SqliteDriver {
   override async acquireConnection() {
     await setImmediate();

@@ -33,5 +33,5 @@ async function runMigrations(db: Database, disableTransactions: boolean, last?: 
 
 export const migrate = (db: Database): Promise<void> => runMigrations(db, false);
 
-/** The same up to `last`, on a connection whose transaction the caller has begun. */
+/** Runs the migrations up to `last`, on a connection whose transaction the caller has begun. */
 export const migrateInside = (db: Database, last?: string): Promise<void> => runMigrations(db, true, last);

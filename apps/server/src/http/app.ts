@@ -70,7 +70,7 @@ export async function buildApp(services: Services, { webRoot, logStream, prepare
   const app = Fastify({
     logger: loggerOptions(settings, logStream),
     trustProxy: settings.TRUST_PROXY ?? false,
-    // Refusing the whole body would let one op fail its batch.
+    // Keys such as `__proto__` are dropped. Refusing the body instead would let one bad op fail its whole batch.
     onProtoPoisoning: "remove",
     onConstructorPoisoning: "remove",
     frameworkErrors: (error, request, reply) => void handleError(error, request, reply),
@@ -87,7 +87,7 @@ export async function buildApp(services: Services, { webRoot, logStream, prepare
         "img-src": ["'self'", "blob:", "data:"],
         "connect-src": ["'self'", "blob:", "data:"],
         "frame-src": ["'self'", "blob:"],
-        // It would break a practice that runs over plain HTTP on its own network.
+        // Left out, because forcing HTTPS would break a practice that serves plain HTTP on its own network.
         "upgrade-insecure-requests": null,
       },
     },

@@ -12,6 +12,7 @@ import type {
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { findSession, type Session } from "../accounts/sessions";
+import { assertNothingHidden } from "../data/disclosure";
 import { currentGrant, viewersSince } from "../data/grants";
 import { areWritesSuspended } from "../data/serverSubject";
 import type { Tables } from "../database/tables";
@@ -33,7 +34,7 @@ export interface Member extends Session {
   clinicId: string;
   viewer: Viewer;
   grantVersion: number;
-  /** The clinic's counter, read no later than the rights. */
+  /** The clinic's row. It is read before the rights, so they are never older than its version. */
   counter: Tables["clinics"];
 }
 
@@ -68,7 +69,8 @@ async function identify(
   const counter = await services.db.selectFrom("clinics").selectAll().where("id", "=", clinicId).executeTakeFirst();
   const grant = await currentGrant(services.db, clinicId, session.user.id);
   if (!counter || !grant) {
-    // Devices erase their copy only for a removal. After a restore, theirs may be the only copy there is.
+    // A device erases its copy on `not_a_member`, so only someone who was removed gets that. A restored server may
+    // simply not know the member, and their device may then hold the only copy of their work.
     const wasRemoved = (await viewersSince(services.db, clinicId, session.user.id, 0)).length > 0;
     refuse(wasRemoved ? "not_a_member" : "unknown_membership");
   }
@@ -76,7 +78,7 @@ async function identify(
   return { ...session, clinicId, viewer: grant.viewer, grantVersion: grant.version, counter };
 }
 
-/** Makes each route of this scope state its access, and checks it before the body is read. */
+/** Makes each route of this scope state its access, checks it before the body is read, and checks the reply. */
 export function guardRoutes(app: App, services: Services): void {
   app.decorateRequest("caller", null);
   app.addHook("onRoute", (route) => {
@@ -94,5 +96,9 @@ export function guardRoutes(app: App, services: Services): void {
     const writes = (request.method === "POST" || request.method === "PUT") && !whileLapsed;
     if (writes && "counter" in caller && (await areWritesSuspended(services, caller.counter)))
       refuse("subscription_lapsed");
+  });
+  app.addHook("preSerialization", async ({ caller }, _, payload) => {
+    if (caller && "viewer" in caller && caller.viewer.role !== "vet") assertNothingHidden(payload, caller.viewer);
+    return payload;
   });
 }

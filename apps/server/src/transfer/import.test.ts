@@ -7,6 +7,7 @@ import { expect, test } from "vitest";
 import { newVet } from "../../testing/client";
 import { ON_POSTGRES } from "../../testing/server";
 import { useServer } from "../../testing/useServer";
+import { currentGrant } from "../data/grants";
 import { importTables } from "./importing";
 import { tablesIn } from "./tableFile";
 import { horseRows, importFile } from "./testing/files";
@@ -184,7 +185,13 @@ test("others can write while an import runs, and a chip that they take meanwhile
   const vet = await newVet(server);
   const { clinicId } = vet;
   const counter = await server.services.db.selectFrom("clinics").selectAll().where("id", "=", clinicId).execute();
-  const member = { clinicId, user: await vet.ok("GET", "/me"), counter: counter[0] };
+  const user = await vet.ok("GET", "/me");
+  const member = {
+    clinicId,
+    user,
+    ...(await currentGrant(server.services.db, clinicId, user.id)),
+    counter: counter[0],
+  };
   const tables = await tablesIn({ bytes: Buffer.from(horseRows(250)), name: "" });
   let row, chipNo, holderId;
   async function onProgress(done) {
