@@ -18,7 +18,7 @@ export async function ledger({ client: fields = {}, settings, profile, clinic } 
     const charges = (await practice.list("charge", UNBILLED)).filter((charge) => charge.clientId === payer);
     const draft = draftInvoice(payer, charges);
     await practice.save([draft]);
-    return practice.get("invoice", draft.payload.id);
+    return practice.findAnywhere("invoice", draft.payload.id);
   }
   return {
     practice,
@@ -28,17 +28,18 @@ export async function ledger({ client: fields = {}, settings, profile, clinic } 
     work,
     invoice,
     bill: async (unitPrice, more) => (await work(unitPrice, more), invoice()),
-    now: ({ id }) => practice.get("invoice", id),
-    pay: ({ id }, amount, more) => practice.add("payment", { invoiceId: id, amount, method: "card", ...more }),
+    now: ({ id }) => practice.findAnywhere("invoice", id),
+    pay: ({ id, clientId }, amount, more) =>
+      practice.add("payment", { invoiceId: id, clientId, amount, method: "card", ...more }),
     all: (entity) => practice.list(entity, accountGroup(clientId)),
     async raise({ id: invoiceId, lines }, amount) {
       const increases = [{ chargeId: lines[0].chargeId, amount }];
       const { id } = await practice.add("correction", { clientId, invoiceId, reason: "Error", increases });
-      return practice.get("invoice", id);
+      return practice.findAnywhere("invoice", id);
     },
     async correct({ id: invoiceId, clientId }, reductions) {
       const { id } = await practice.add("correction", { clientId, invoiceId, reason: "Error", reductions });
-      return practice.get("invoice", id);
+      return practice.findAnywhere("invoice", id);
     },
   };
 }

@@ -1,14 +1,20 @@
 import { issuingRules } from "../src/billing/invoices/issuing";
 import { newId } from "../src/common/ids";
 import { applyWrite } from "../src/engine/apply";
-import { Staging } from "../src/engine/staging";
+import { ServerStaging } from "../src/engine/staging";
 import { parseRecord } from "../src/model/validation";
 import { create } from "../src/model/writes";
 import { declarationOf } from "../src/registry/entities";
 import { sharedRules } from "../src/registry/rulebook";
 
-/** An empty clinic in memory, with the real rules and no server. It is a `Reader`. */
-export class Practice extends Staging {
+/** These declare groups, and one of them is named after the entity and holds every record. */
+const READ_WHOLE = ["kitItem", "protocol"];
+
+/**
+ * An empty clinic in memory, with the real rules and no server. Like a device, it finds a record only in its
+ * groups. A test may look at results with `findAnywhere`, which rules get only when `moment` is "sync".
+ */
+export class Practice extends ServerStaging {
   now = "2027-04-24T08:00:00.000Z";
   moment = "entry";
   rules = [...sharedRules, issuingRules];
@@ -16,7 +22,7 @@ export class Practice extends Staging {
   viewer = { userId: newId(), role: "vet", permissions: [], horseIds: [] };
 
   constructor(clinic = {}) {
-    super({ get: async () => undefined, list: async () => [] });
+    super({ get: async () => undefined, list: async () => [], findAnywhere: async () => undefined });
     const { clinicId: id } = this;
     const next = parseRecord(declarationOf("clinic"), {
       id,
@@ -30,6 +36,22 @@ export class Practice extends Staging {
     this.stage({ entity: "clinic", id, next });
   }
 
+  async get(entity, id, group) {
+    this.#requireGroup(entity, group);
+    return super.get(entity, id, group);
+  }
+
+  async list(entity, group) {
+    this.#requireGroup(entity, group);
+    return super.list(entity, group);
+  }
+
+  /** Tests have no types, and one that forgot the group could pass by expecting nothing. */
+  #requireGroup(entity, group) {
+    if (group === undefined && declarationOf(entity).groups && !READ_WHOLE.includes(entity))
+      throw new Error(`Reading "${entity}" needs a group`);
+  }
+
   async save(writes) {
     for (const write of await writes)
       for (const change of (await applyWrite(this, write, this)).changes) this.stage(change);
@@ -39,7 +61,7 @@ export class Practice extends Staging {
   async add(entity, fields) {
     const write = create(entity, fields);
     await this.save([write]);
-    return this.get(entity, write.payload.id);
+    return this.findAnywhere(entity, write.payload.id);
   }
 }
 
@@ -54,7 +76,7 @@ export const outcomeOf = (work) =>
 export function groupsReadFrom(practice) {
   const groups = new Set();
   const [get, list] = [practice.get.bind(practice), practice.list.bind(practice)];
-  practice.get = (entity, id, group = entity) => (groups.add(group), get(entity, id, group));
-  practice.list = (entity, group = entity) => (groups.add(group), list(entity, group));
+  practice.get = (entity, id, group) => (groups.add(group ?? entity), get(entity, id, group));
+  practice.list = (entity, group) => (groups.add(group ?? entity), list(entity, group));
   return groups;
 }

@@ -5,7 +5,7 @@ import { applyWrite } from "@equine/domain/engine/apply";
 import { Staging } from "@equine/domain/engine/staging";
 import type { EntityName, Stored } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/model/roles";
-import type { Reader } from "@equine/domain/model/rules";
+import type { EntityIn, InGroup, Reader } from "@equine/domain/model/reader";
 import type { Write } from "@equine/domain/model/writes";
 import { SCHEMA_VERSION } from "@equine/domain/registry/entities";
 import { sharedRules } from "@equine/domain/registry/rulebook";
@@ -62,11 +62,18 @@ export class ClinicStore implements Reader {
     return this.state.meta.viewer;
   }
 
-  async get<E extends EntityName>(entity: E, id: string, group: string = entity): Promise<Stored<E> | undefined> {
+  async get<E extends EntityIn<G[0]>, const G extends InGroup>(
+    entity: E,
+    id: string,
+    ...[group = entity]: G
+  ): Promise<Stored<E> | undefined> {
     return (await this.views.of(entity, group).records).byId.get(id) as Stored<E> | undefined;
   }
 
-  async list<E extends EntityName>(entity: E, group: string = entity): Promise<readonly Stored<E>[]> {
+  async list<E extends EntityIn<G[0]>, const G extends InGroup>(
+    entity: E,
+    ...[group = entity]: G
+  ): Promise<readonly Stored<E>[]> {
     const records = await this.views.of(entity, group).records;
     return (records.all ??= [...records.byId.values()]) as readonly Stored<E>[];
   }

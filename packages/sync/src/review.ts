@@ -1,6 +1,6 @@
 // What a user can do about an op that did not land as it was made.
 import type { Row } from "@equine/domain/model/declaration";
-import type { Reader } from "@equine/domain/model/rules";
+import { type Reader, unchecked } from "@equine/domain/model/reader";
 import type { Write } from "@equine/domain/model/writes";
 import type { ClinicStore } from "./clinicStore";
 import type { Fields } from "./protocol";
@@ -16,7 +16,7 @@ export function valuesAtStake({ op, problems, applied, lost, replaced }: ReviewI
 
 /** The record as it now stands, if there is one that the user may see. */
 export const standingRecord = (read: Reader, { op, group }: ReviewItem): Promise<Row | undefined> =>
-  read.get(op.entity, op.payload.id, group);
+  unchecked(read).get(op.entity, op.payload.id, group);
 
 /** Keeps what stands and forgets the item. */
 export const dismiss = ({ state }: ClinicStore, item: ReviewItem): Promise<void> =>

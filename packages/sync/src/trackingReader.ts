@@ -1,6 +1,6 @@
 import type { EntityName, Stored } from "@equine/domain/model/entities";
+import type { EntityIn, InGroup, Reader } from "@equine/domain/model/reader";
 import type { Viewer } from "@equine/domain/model/roles";
-import type { Reader } from "@equine/domain/model/rules";
 import { dequal } from "dequal";
 import type { ClinicStore } from "./clinicStore";
 import type { Upload } from "./deviceState";
@@ -46,12 +46,16 @@ export class TrackingReader implements Reader {
     return this.trackState(() => this.store.isPending(entity, id));
   }
 
-  get<E extends EntityName>(entity: E, id: string, group: string = entity): Promise<Stored<E> | undefined> {
-    return this.trackRecords(entity, group, () => this.store.get(entity, id, group));
+  get<E extends EntityIn<G[0]>, const G extends InGroup>(
+    entity: E,
+    id: string,
+    ...group: G
+  ): Promise<Stored<E> | undefined> {
+    return this.trackRecords(entity, group[0] ?? entity, () => this.store.get<E, G>(entity, id, ...group));
   }
 
-  list<E extends EntityName>(entity: E, group: string = entity): Promise<readonly Stored<E>[]> {
-    return this.trackRecords(entity, group, () => this.store.list(entity, group));
+  list<E extends EntityIn<G[0]>, const G extends InGroup>(entity: E, ...group: G): Promise<readonly Stored<E>[]> {
+    return this.trackRecords(entity, group[0] ?? entity, () => this.store.list<E, G>(entity, ...group));
   }
 
   /** A quick check that reads no records. When it is false, every answer still holds. */

@@ -20,14 +20,19 @@ async function invoicing(
   { id, clientId, serviceLineIds, quoteId }: z.output<typeof invoiceRequest>,
 ): Promise<Write[]> {
   if (quoteId) {
-    return convertQuote(read, (await read.get("quote", quoteId)) ?? refuse("missing_reference", "quoteId"), id, now);
+    return convertQuote(
+      read,
+      (await read.findAnywhere("quote", quoteId)) ?? refuse("missing_reference", "quoteId"),
+      id,
+      now,
+    );
   }
   if (!clientId || !serviceLineIds) refuse("required", clientId ? "serviceLineIds" : "clientId");
   const wanted = unique(serviceLineIds).map((line) => ({ entity: "charge" as const, id: chargeId(line, clientId) }));
   await stored.prefetch(wanted);
   const charges = await Promise.all(
     wanted.map(
-      async (charge) => (await read.get("charge", charge.id)) ?? refuse("missing_reference", "serviceLineIds"),
+      async (charge) => (await read.findAnywhere("charge", charge.id)) ?? refuse("missing_reference", "serviceLineIds"),
     ),
   );
   return [draftInvoice(clientId, charges, id)];
@@ -45,7 +50,7 @@ export const billingRoutes: Routes = (app, services) => {
     (request) =>
       changeClinic(services, memberOf(request), async (transaction) => {
         const { id } = request.body;
-        if (!(await transaction.read.get("invoice", id))) {
+        if (!(await transaction.read.findAnywhere("invoice", id))) {
           for (const write of await invoicing(transaction, request.body)) await transaction.write(write);
         }
         return transaction.visible.require("invoice", id);

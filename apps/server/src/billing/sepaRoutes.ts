@@ -20,7 +20,7 @@ export const sepaRoutes: Routes = (app, services) => {
     (request) =>
       changeClinic(services, memberOf(request), async (transaction) => {
         const { read, now } = transaction;
-        if (!(await read.get("sepaBatch", request.body.id))) {
+        if (!(await read.findAnywhere("sepaBatch", request.body.id))) {
           await transaction.writeTrusted(await createBatch(read, request.body, await transaction.clinic(), now));
         }
         return transaction.visible.require("sepaBatch", request.body.id);

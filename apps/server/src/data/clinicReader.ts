@@ -3,7 +3,7 @@ import { mayReadEntity, visibleTo } from "@equine/domain/engine/access";
 import type { Row } from "@equine/domain/model/declaration";
 import type { EntityName, Stored } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/model/roles";
-import type { Reader } from "@equine/domain/model/rules";
+import type { EntityIn, InGroup, ServerReader } from "@equine/domain/model/reader";
 import type { Services } from "../services";
 import { UnrestrictedReader } from "./unrestrictedReader";
 
@@ -16,25 +16,33 @@ export interface Caller {
  * A clinic's records as the caller's own device would hold them. A record that the caller may not see is absent, and
  * so is each restricted field that they may not read.
  */
-export class ClinicReader implements Reader {
+export class ClinicReader implements ServerReader {
   constructor(
-    private readonly unrestricted: Reader,
+    private readonly unrestricted: ServerReader,
     private readonly caller: Caller,
   ) {}
 
-  async get<E extends EntityName>(entity: E, id: string, group?: string): Promise<Stored<E> | undefined> {
-    return this.visiblePart(entity, await this.unrestricted.get(entity, id, group));
+  async get<E extends EntityIn<G[0]>, const G extends InGroup>(
+    entity: E,
+    id: string,
+    ...group: G
+  ): Promise<Stored<E> | undefined> {
+    return this.visiblePart(entity, await this.unrestricted.get<E, G>(entity, id, ...group));
   }
 
-  async list<E extends EntityName>(entity: E, group?: string): Promise<readonly Stored<E>[]> {
+  async list<E extends EntityIn<G[0]>, const G extends InGroup>(entity: E, ...group: G): Promise<readonly Stored<E>[]> {
     if (!mayReadEntity(this.caller.viewer, entity)) return [];
-    const records = await this.unrestricted.list(entity, group);
+    const records = await this.unrestricted.list<E, G>(entity, ...group);
     return records.map((record) => this.visiblePart(entity, record)).filter((record) => record !== undefined);
   }
 
-  /** Refuses a hidden record as "not found", so that the reply does not reveal whether it exists. */
+  async findAnywhere<E extends EntityName>(entity: E, id: string): Promise<Stored<E> | undefined> {
+    return this.visiblePart(entity, await this.unrestricted.findAnywhere(entity, id));
+  }
+
+  /** The record that a route names by its id. Refuses a hidden record as "not found", which hides whether it exists. */
   async require<E extends EntityName>(entity: E, id: string): Promise<Stored<E>> {
-    return (await this.get(entity, id)) ?? refuse("not_found");
+    return (await this.findAnywhere(entity, id)) ?? refuse("not_found");
   }
 
   clinic(): Promise<Stored<"clinic">> {

@@ -7,7 +7,7 @@ import {
   type Outcome,
   type Reconcile,
 } from "@equine/domain/engine/apply";
-import { Staging } from "@equine/domain/engine/staging";
+import { ServerStaging } from "@equine/domain/engine/staging";
 import type { Stored } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/model/roles";
 import type { RuleBook } from "@equine/domain/model/rules";
@@ -35,7 +35,7 @@ export class ClinicTransaction {
   /** The records as they were when the transaction began. */
   readonly stored: UnrestrictedReader;
   /** Every record, with this transaction's writes, for working out a change. It ignores the user's rights. */
-  readonly read: Staging;
+  readonly read: ServerStaging;
   /** The same as the user may see them. Whatever goes into a reply is read from here. */
   readonly visible: ClinicReader;
   /** New field stamps, by record key. */
@@ -51,7 +51,7 @@ export class ClinicTransaction {
     readonly now: Instant,
   ) {
     this.stored = new UnrestrictedReader(db, counter.id, "Rules must see every record");
-    this.read = new Staging(this.stored);
+    this.read = new ServerStaging(this.stored);
     this.visible = new ClinicReader(this.read, { clinicId: counter.id, viewer });
     this.rules = [...sharedRules, ...subjects.flatMap(({ rules = [] }) => rules)];
   }

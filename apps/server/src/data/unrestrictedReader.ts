@@ -1,7 +1,8 @@
 import { chunks, groupBy } from "@equine/domain/common/lists";
 import type { Row } from "@equine/domain/model/declaration";
 import { type EntityName, keyOf, type Stored } from "@equine/domain/model/entities";
-import type { Reader } from "@equine/domain/model/rules";
+import type { EntityIn, InGroup, ServerReader } from "@equine/domain/model/reader";
+import { groupsOf } from "@equine/domain/registry/entities";
 import { sql } from "kysely";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Database, Tables } from "../database/tables";
@@ -20,7 +21,7 @@ type HeldRow = Pick<Tables["records"], "id" | "data" | "stamps" | "past">;
  * One clinic's records, whoever is asking. A route reads through `ClinicReader`, and turns to this only for work that
  * needs more than its caller may see. It remembers what it has read.
  */
-export class UnrestrictedReader implements Reader {
+export class UnrestrictedReader implements ServerReader {
   /** Undefined where the record is known never to have existed. */
   private readonly held = new Map<string, Held | undefined>();
   private readonly lists = new Map<string, readonly Row[]>();
@@ -32,7 +33,16 @@ export class UnrestrictedReader implements Reader {
     readonly reason: string,
   ) {}
 
-  async get<E extends EntityName>(entity: E, id: string): Promise<Stored<E> | undefined> {
+  async get<E extends EntityIn<G[0]>, const G extends InGroup>(
+    entity: E,
+    id: string,
+    ...[group = entity]: G
+  ): Promise<Stored<E> | undefined> {
+    const record = (await this.find(entity, id))?.record;
+    return record && groupsOf(entity, record).includes(group) ? (record as Stored<E>) : undefined;
+  }
+
+  async findAnywhere<E extends EntityName>(entity: E, id: string): Promise<Stored<E> | undefined> {
     return (await this.find(entity, id))?.record as Stored<E> | undefined;
   }
 
@@ -56,7 +66,10 @@ export class UnrestrictedReader implements Reader {
     }
   }
 
-  async list<E extends EntityName>(entity: E, group: string = entity): Promise<readonly Stored<E>[]> {
+  async list<E extends EntityIn<G[0]>, const G extends InGroup>(
+    entity: E,
+    ...[group = entity]: G
+  ): Promise<readonly Stored<E>[]> {
     let records = this.lists.get(keyOf(entity, group));
     if (!records) {
       // Two steps, since SQLite would otherwise choose to scan every record of the entity.

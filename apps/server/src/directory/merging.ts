@@ -51,7 +51,7 @@ export async function mergeRecords(
     const charge = record as Stored<"charge">;
     if (kind !== "charge" || charge.id !== chargeId(charge.serviceLineId, mergedId)) continue;
     const id = chargeId(charge.serviceLineId, keptId);
-    if (await read.get("charge", id)) refuse("merge_of_co_payers");
+    if (await read.findAnywhere("charge", id)) refuse("merge_of_co_payers");
     ids.set(charge.id, id);
   }
 

@@ -19,7 +19,7 @@ export async function documentWithCode(db: Database, code: string): Promise<Clin
   const [first] = sortBy(claims, ({ at }) => at);
   const document =
     first &&
-    (await new UnrestrictedReader(db, first.clinicId, "Whoever holds the code may verify the document").get(
+    (await new UnrestrictedReader(db, first.clinicId, "Whoever holds the code may verify the document").findAnywhere(
       "document",
       first.documentId,
     ));

@@ -19,7 +19,10 @@ const sealAfterCommits: Routes = (app, services) => {
       // Read again, since a request for its PDF may have sealed it while it waited here.
       const document = closing
         ? undefined
-        : await new UnrestrictedReader(services.db, clinicId, "The server seals with no caller").get("document", id);
+        : await new UnrestrictedReader(services.db, clinicId, "The server seals with no caller").findAnywhere(
+            "document",
+            id,
+          );
       if (document) await sealed(services, document);
     }
   }

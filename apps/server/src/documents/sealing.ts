@@ -41,7 +41,7 @@ function amend(services: Services, { id, clinicId, authorId }: ClinicDocument, p
   const user = { id: authorId, displayName: "Servidor", email: "" };
   const as = { userId: authorId, role: "vet", permissions: [], horseIds: [] } as const;
   return changeClinic(services, { clinicId, user, as }, async (transaction) => {
-    const current = async () => (await transaction.read.get("document", id)) ?? refuse("not_found");
+    const current = async () => (await transaction.read.findAnywhere("document", id)) ?? refuse("not_found");
     if (!(await current()).pdfSha256) await transaction.writeTrusted([update("document", await current(), patch)]);
     return current();
   });

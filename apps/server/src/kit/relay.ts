@@ -17,7 +17,7 @@ async function settle(services: Services, actor: Actor, sent: Prescription, answ
   const outcome = outcomeOf(answer);
   if (!outcome) return;
   await changeClinic(services, actor, async (transaction) => {
-    const held = (await transaction.read.get("prescription", sent.id)) ?? refuse("not_found");
+    const held = (await transaction.read.findAnywhere("prescription", sent.id)) ?? refuse("not_found");
     // A late "issued" outranks a failure that a parallel attempt stored.
     if (held.status === "sent" || (held.status === "failed" && answer.status === "issued"))
       await transaction.writeTrusted([update("prescription", held, outcome)]);

@@ -41,7 +41,8 @@ async function draftOf(transaction: ClinicTransaction, id: string, body: z.outpu
   const { read } = transaction;
   const { treatmentId, drug, dose, duration: days, qty, route, withdrawalDays } = body;
   if (treatmentId) {
-    const { horseId } = (await read.get("treatment", treatmentId)) ?? refuse("missing_reference", "treatmentId");
+    const { horseId } =
+      (await read.findAnywhere("treatment", treatmentId)) ?? refuse("missing_reference", "treatmentId");
     return [create("prescription", { id, horseId, treatmentId })];
   }
   const horse = await read.get("horse", body.horseId ?? refuse("required", "horseId"));
@@ -86,13 +87,13 @@ export const kitRoutes: Routes = (app, services) => {
       const prescription = await changeClinic(services, member, async (transaction) => {
         const { read } = transaction;
         // A treatment has one prescription. A second would be reported as a second course.
-        const earlier = await read.get(
+        const earlier = await read.findAnywhere(
           "prescription",
-          (await read.get("treatment", treatmentId))?.prescriptionId ?? "",
+          (await read.findAnywhere("treatment", treatmentId))?.prescriptionId ?? "",
         );
         const id = earlier?.id ?? request.body.id ?? newId();
-        const current = async () => (await read.get("prescription", id)) ?? refuse("not_found");
-        const writes: Write[] = (await read.get("prescription", id))
+        const current = async () => (await read.findAnywhere("prescription", id)) ?? refuse("not_found");
+        const writes: Write[] = (await read.findAnywhere("prescription", id))
           ? []
           : await draftOf(transaction, id, request.body);
         for (const write of writes) await transaction.write(write);

@@ -49,7 +49,8 @@ async function applyOp(transaction: ClinicTransaction, op: KnownOp): Promise<Rul
   const { entity, was } = op;
   const { id } = op.payload;
   const held = await transaction.stored.find(entity, id);
-  const isDeleted = (held ?? transaction.read.changeTo(entity, id)) && !(await transaction.read.get(entity, id));
+  const isDeleted =
+    (held ?? transaction.read.changeTo(entity, id)) && !(await transaction.read.findAnywhere(entity, id));
   if (isDeleted && op.op !== "delete")
     return op.op === "create" && declarationOf(entity).idempotent ? { state: "sent" } : refuse("deleted");
 

@@ -1,3 +1,4 @@
+import { unchecked } from "@equine/domain/model/reader";
 import { isEntityName } from "@equine/domain/registry/entities";
 import { checksumOf } from "@equine/sync/checksum";
 import type { Repair, ShelfSum, Verification } from "@equine/sync/protocol";
@@ -18,7 +19,7 @@ export async function verify(
   const incomparable = { compared: false, repairs: [] };
   if (download || epoch !== counter.epoch || version !== counter.version || grant !== grantVersion) return incomparable;
 
-  const reader = readerFor({ db }, member);
+  const reader = unchecked(readerFor({ db }, member));
   const repairs: Repair[] = [];
   for (const { entity, group, checksum } of shelves) {
     if (!isEntityName(entity)) continue;

@@ -69,7 +69,7 @@ export class ImportSteps {
   private async attempt(transaction: ClinicTransaction, planned: PlannedWrite): Promise<void> {
     const { entity, op, data: payload, line, sheet } = planned;
     // The same file is being imported twice at once, and the other import got here first.
-    if (op === "create" && (await transaction.stored.get(entity, payload.id))) return;
+    if (op === "create" && (await transaction.stored.findAnywhere(entity, payload.id))) return;
     try {
       if (Object.values(payload).some((value) => this.refused.has(value))) refuse("missing_reference");
       if (CHECKED_BY_THE_PLAN.includes(entity) && !this.newChips.has(payload.chipNo))

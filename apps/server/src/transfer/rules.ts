@@ -8,7 +8,8 @@ import { consequence, type Transition } from "@equine/domain/model/consequences"
 import type { Row } from "@equine/domain/model/declaration";
 import type { Stored } from "@equine/domain/model/entities";
 import { booksGroup } from "@equine/domain/model/groups";
-import type { Reader, RuleBook, RuleContext } from "@equine/domain/model/rules";
+import type { ServerReader } from "@equine/domain/model/reader";
+import { type RuleBook, type RuleContext, serverOf } from "@equine/domain/model/rules";
 import { create, type Patch, remove, update, type Write } from "@equine/domain/model/writes";
 import type { ServerSubject } from "../data/serverSubject";
 import { type Sealed, sealMatches, sealsFor } from "./seals";
@@ -38,22 +39,22 @@ async function countersAfter(invoice: Invoice, { clinic, read, today }: RuleCont
 }
 
 /** An invoice that the backup holds may have been corrected since. Corrections only add up, so an old copy undoes none. */
-async function correctionsSince(held: Invoice, copy: Invoice, read: Reader) {
+async function correctionsSince(held: Invoice, copy: Invoice, read: ServerReader) {
   if (!isCorrectedSince(copy, held)) return [];
   const { reducedBy, timesCorrected, status, paid } = copy;
   return [
     update("invoice", held, { reducedBy, timesCorrected, status, paid }),
-    ...(status === "cancelled" ? await freeWork(read, held) : []),
+    ...(status === "cancelled" ? await freeWork({ read, server: read }, held) : []),
   ];
 }
 
 /** They go back into the old installation's chain. One that the backup holds only learns how its delivery ended. */
-async function reinstateTaxRecords({ taxRecords = [] }: Stored<"invoiceCopy">, read: Reader) {
+async function reinstateTaxRecords({ taxRecords = [] }: Stored<"invoiceCopy">, read: ServerReader) {
   const writes: Write<"taxRecord">[] = [];
   for (const { json } of taxRecords) {
     const copy = sealedRecord("taxRecord", json);
     const { delivery, agencyReply, replaced } = copy;
-    const held = await read.get("taxRecord", copy.id);
+    const held = await read.findAnywhere("taxRecord", copy.id);
     if (!held) writes.push(create("taxRecord", copy));
     else {
       const answer = held.delivery === "queued" && delivery !== "notSent" && { delivery, agencyReply };
@@ -64,12 +65,13 @@ async function reinstateTaxRecords({ taxRecords = [] }: Stored<"invoiceCopy">, r
 }
 
 async function reinstate(copy: Stored<"invoiceCopy">, context: RuleContext) {
-  const { read, clinic } = context;
+  const { clinic } = context;
+  const read = serverOf(context);
   const invoice = invoiceIn(copy);
-  const held = await read.get("invoice", invoice.id);
+  const held = await read.findAnywhere("invoice", invoice.id);
   if (held) return [...(await correctionsSince(held, invoice, read)), remove("invoiceCopy", copy)];
   const wanted = chargeIdsOf(invoice);
-  const charges = (await Promise.all(wanted.map((id) => read.get("charge", id)))).filter(
+  const charges = (await Promise.all(wanted.map((id) => read.findAnywhere("charge", id)))).filter(
     (charge) => charge !== undefined,
   );
   const chargeIds = wanted.filter((id) => !charges.some((charge) => charge.id === id));
@@ -88,7 +90,7 @@ const reinstateInvoice = consequence({
   writes: ["invoice", "invoiceCopy", "taxRecord", "clinic", "charge", "serviceLine", "quote"],
   async run({ previous, next }: Transition<"invoiceCopy">, context) {
     if (previous || !next) return [];
-    return [...(await reinstate(next, context)), ...(await reinstateTaxRecords(next, context.read))];
+    return [...(await reinstate(next, context)), ...(await reinstateTaxRecords(next, serverOf(context)))];
   },
 });
 

@@ -23,7 +23,7 @@ export async function mentioning({ db, clinicId, read, stored }: ClinicTransacti
   const staged = read.changes.filter(({ previous, next }) => !previous && JSON.stringify(next ?? {}).includes(text));
   const found: { entity: EntityName; record: Row }[] = [];
   for (const { entity, id } of [...keys, ...staged]) {
-    const record = (await read.get(entity, id)) as Row | undefined;
+    const record = (await read.findAnywhere(entity, id)) as Row | undefined;
     if (record) found.push({ entity, record });
   }
   return found;

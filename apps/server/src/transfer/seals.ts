@@ -46,7 +46,7 @@ export async function sealsFor(
       const signed = Buffer.from(PREFIXES[change.entity as Sealed] + JSON.stringify(change.next));
       const seal = sign(null, signed, key).toString("base64");
       const next: Row = { id, clinicId, authorId, date, seal };
-      return { entity, id, previous: await stored.get(entity, id), next };
+      return { entity, id, previous: await stored.findAnywhere(entity, id), next };
     }),
   );
 }

@@ -16,7 +16,7 @@ async function treated(unitPrice, clientFields = { taxId: "12345678Z", address: 
   async function invoice() {
     const draft = draftInvoice(client.id, await practice.list("charge", UNBILLED));
     await practice.save([draft]);
-    return practice.get("invoice", draft.payload.id);
+    return practice.findAnywhere("invoice", draft.payload.id);
   }
   return { practice, client, horse, line, invoice };
 }
@@ -71,12 +71,12 @@ test("work done before the owner was known is charged once they are", async () =
 
 test("acceptance check 8: 40 is partial, 60 more is paid, and 1 more is refused", async () => {
   const { practice, invoice } = await treated("100");
-  const { id } = await invoice();
-  const pay = (amount) => practice.add("payment", { invoiceId: id, amount, method: "cash" });
+  const { id, clientId } = await invoice();
+  const pay = (amount) => practice.add("payment", { invoiceId: id, clientId, amount, method: "cash" });
   await pay("40");
-  expect(await practice.get("invoice", id)).toMatchObject({ paid: "40.00", status: "partial", prevHash: "" });
+  expect(await practice.findAnywhere("invoice", id)).toMatchObject({ paid: "40.00", status: "partial", prevHash: "" });
   await pay("60");
-  expect(await practice.get("invoice", id)).toMatchObject({ paid: "100.00", status: "paid" });
+  expect(await practice.findAnywhere("invoice", id)).toMatchObject({ paid: "100.00", status: "paid" });
   expect(await outcomeOf(pay("1"))).toBe("overpayment");
 });
 

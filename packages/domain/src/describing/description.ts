@@ -4,6 +4,7 @@ import { wallClock } from "../common/time";
 import { dotted, formats } from "../language/formats";
 import type { Language } from "../language/phrases";
 import type { EntityName } from "../model/entities";
+import { unchecked } from "../model/reader";
 import type { Reader } from "../model/rules";
 import { declarationOf, isEntityName } from "../registry/entities";
 import { type ListedValue, wordFor } from "../registry/vocabulary";
@@ -56,7 +57,8 @@ export async function describeValue(
   }
   if (!ID_OR_FILE.test(value)) return describeText(field, value, context);
   const target = declarationOf(entity).references?.[field] ?? USUAL_TARGETS[field];
-  const record = isEntityName(target) ? await context.read.get(target, value) : undefined;
+  // Only the records that are read without a group are named. A field that points to an invoice shows nothing.
+  const record = isEntityName(target) ? await unchecked(context.read).get(target, value, target) : undefined;
   return (record && titleOf(record)) ?? "";
 }
 

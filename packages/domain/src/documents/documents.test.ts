@@ -43,7 +43,7 @@ const attempt = (writes) => outcomeOf(practice.save([writes].flat()));
 async function after(given) {
   const writes = [given].flat();
   await practice.save(writes);
-  return practice.get("document", writes[0].payload.id);
+  return practice.findAnywhere("document", writes[0].payload.id);
 }
 
 describe("a signature", () => {
@@ -119,7 +119,7 @@ test("a signed document keeps its wording and letterhead, and can only be revoke
     update("clinic", await practice.get("clinic", practice.clinicId), { name: "Otra clínica" }),
   ]);
   const printing = { clinic: await practice.get("clinic", practice.clinicId), address: { url: "http://localhost" } };
-  expect(paperHtml(documentPaper(await practice.get("document", signed.id), printing))).toMatch(
+  expect(paperHtml(documentPaper(await practice.findAnywhere("document", signed.id), printing))).toMatch(
     /Equinos de Prueba.*Sedar a Faraón\./s,
   );
 
@@ -173,7 +173,7 @@ test.each([
   const late = finalise(draft, SIGNING);
   await after(await meddle(draft));
   expect(await after(late)).toMatchObject({ status: "signed", signerName: "Marta Ruiz", wording: draft.wording });
-  expect(await practice.get("document", draft.id)).toBeUndefined();
+  expect(await practice.findAnywhere("document", draft.id)).toBeUndefined();
 });
 
 test("only a vet gives the vet's signature, and withdrawing the document drops it", async () => {

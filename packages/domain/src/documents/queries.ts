@@ -1,7 +1,7 @@
 import { byId, sortBy } from "../common/lists";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
-import type { Reader } from "../model/rules";
+import type { GroupOf, Reader } from "../model/reader";
 import { papersGroup, UNSIGNED } from "./groups";
 import { type Occasion, prefill, typedIn } from "./prefill";
 import { templatesOf } from "./templates";
@@ -14,7 +14,7 @@ export const findDocumentFile = (read: Reader, horseId: string, id: string) =>
 
 export const countUnsignedDocuments = async (read: Reader) => (await read.list("document", UNSIGNED)).length;
 
-async function withHorseNames(read: Reader, group: string) {
+async function withHorseNames(read: Reader, group: GroupOf<"document">) {
   const horses = byId(await read.list("horse"));
   const documents = sortBy(await read.list("document", group), ({ at }) => at, "desc");
   return documents.map((record) => ({ record, horseName: horses.get(record.horseId)?.name }));

@@ -5,15 +5,17 @@ import { dayOf, type Instant } from "../common/time";
 import { withMergedIdsReplaced } from "../directory/merging";
 import type { Row } from "../model/declaration";
 import type { EntityName } from "../model/entities";
+import type { Reader, ServerReader } from "../model/reader";
 import type { Viewer } from "../model/roles";
-import type { Reader, RuleBook, RuleContext } from "../model/rules";
+import type { RuleBook, RuleContext } from "../model/rules";
 import { clearedValue, parseFields, parseRecord, senderFields } from "../model/validation";
 import { changedFields, patched, type Write } from "../model/writes";
-import { declarationOf, homeOf, isEntityName } from "../registry/entities";
+import { declarationOf, isEntityName } from "../registry/entities";
 import { audienceOf, mayReadField, maySee, mayWriteEntity } from "./access";
 import { consequencesOf, type NamedConsequence, writesOf } from "./consequences";
 import { referencesTo } from "./dependents";
-import { type StagedChange, Staging } from "./staging";
+import { findTarget, findTwin } from "./finding";
+import { type StagedChange, type Staging, stagingOver } from "./staging";
 
 export interface Circumstances extends Pick<RuleContext, "moment"> {
   clinicId: string;
@@ -49,10 +51,11 @@ interface Run extends RuleContext {
 async function run(base: Reader, at: Circumstances, work: (run: Run) => Promise<void>): Promise<Outcome> {
   const { viewer, now, moment } = at;
   const clinic = (await base.get("clinic", at.clinicId)) ?? refuse("not_found");
-  const read = new Staging(base);
+  const { read, server } = stagingOver(base, moment);
   const flags: Problem[] = [];
   await work({
     read,
+    server,
     clinic,
     viewer,
     now,
@@ -80,9 +83,6 @@ export const applyTrusted = (base: Reader, writes: readonly Write[], at: Circums
     for (const write of writes) await applyUnchecked(write, context);
   });
 
-const find = async ({ entity, payload, seen, group }: Write, { read }: Run) =>
-  (await read.get(entity, payload.id, seen ? homeOf(entity, seen) : group)) as Row | undefined;
-
 async function applyAsUser(write: Write, context: Run, reconcile: Reconcile = (_, given) => given): Promise<void> {
   const { entity, op, payload } = write;
   const { viewer, clinic } = context;
@@ -91,7 +91,7 @@ async function applyAsUser(write: Write, context: Run, reconcile: Reconcile = (_
 
   if (!mayWriteEntity(viewer, entity)) refuse("forbidden");
   if (payload.clinicId && payload.clinicId !== clinic.id) refuse("wrong_clinic");
-  const previous = await find(write, context);
+  const previous = await findTarget(write, context);
   if (previous) requireSight(previous);
 
   if (op === "delete") {
@@ -107,25 +107,29 @@ async function applyAsUser(write: Write, context: Run, reconcile: Reconcile = (_
   for (const [field, value] of Object.entries(given)) {
     if ((value !== null || op === "update") && !mayReadField(viewer, entity, field)) refuse("forbidden", field);
   }
-  if (op === "create" && previous) {
-    const differing = Object.keys(given).filter(
-      (field) => given[field] !== null && !dequal(given[field], previous[field]),
-    );
-    if (differing.length > 0 && !declaration.idempotent) refuse("already_exists");
-    if (declaration.idempotent === "reviewed")
-      for (const field of differing) context.flag({ code: "recorded_twice", field });
-    return;
-  }
+  if (op === "create" && previous) return createdAgain(entity, previous, given, context);
 
   if (op === "update" && !previous) refuse("not_found");
   let next = previous ? edited(entity, previous, reconcile(previous, given)) : await created(entity, given, context);
+  const twin = !previous && (await findTwin(entity, next, context));
+  if (twin) return createdAgain(entity, twin, given, context);
   requireSight(next);
-  if (context.moment === "sync") await checkReferences(entity, changedFields(previous ?? {}, next), context);
+  if (context.server) await checkReferences(entity, changedFields(previous ?? {}, next), context.server, viewer);
   for (const rules of context.rulesOf(entity)) {
     const corrections = await rules.check?.(next, previous, context);
     if (corrections) next = patched(next, corrections);
   }
   await commit({ entity, id: payload.id, previous, next }, context);
+}
+
+/** The first record stands. Sending the same values again is harmless, as after a double tap. */
+function createdAgain(entity: EntityName, first: Row, given: Fields, { moment, flag }: Run): void {
+  const { idempotent } = declarationOf(entity);
+  const differing = Object.keys(given).filter((field) => given[field] !== null && !dequal(given[field], first[field]));
+  if (differing.length === 0 || idempotent === true) return;
+  // A device keeps no flags, so it refuses instead of dropping what the user has just observed.
+  if (!idempotent || moment === "entry") refuse("already_exists");
+  for (const field of differing) flag({ code: "recorded_twice", field });
 }
 
 async function created(entity: EntityName, given: Fields, context: Run): Promise<Row> {
@@ -147,11 +151,16 @@ function edited(entity: EntityName, previous: Row, given: Fields): Row {
   return frozen ? refuse("unchangeable", frozen) : next;
 }
 
-async function checkReferences(entity: EntityName, changed: Fields, { read, viewer }: Run): Promise<void> {
+async function checkReferences(
+  entity: EntityName,
+  changed: Fields,
+  server: ServerReader,
+  viewer: Viewer,
+): Promise<void> {
   for (const [field, target] of Object.entries(declarationOf(entity).references ?? {})) {
     if (!isEntityName(target)) throw new Error(`${entity}.${field} refers to an unknown entity`);
     for (const id of [changed[field] ?? []].flat() as string[]) {
-      const record = (await read.get(target, id)) as Row | undefined;
+      const record = (await server.findAnywhere(target, id)) as Row | undefined;
       if (!record || !maySee(viewer, target, audienceOf(target, record))) refuse("missing_reference", field);
     }
   }
@@ -159,7 +168,7 @@ async function checkReferences(entity: EntityName, changed: Fields, { read, view
 
 async function applyUnchecked(write: Write, context: Run, causes: readonly NamedConsequence[] = []): Promise<void> {
   const { entity, op, payload } = write;
-  const previous = await find(write, context);
+  const previous = await findTarget(write, context);
   if (op === "create" && previous && declarationOf(entity).idempotent) return;
   const next =
     op === "create"
@@ -167,6 +176,7 @@ async function applyUnchecked(write: Write, context: Run, causes: readonly Named
       : op === "update"
         ? previous && patched(previous, payload)
         : undefined;
+  if (op === "create" && next && declarationOf(entity).idempotent && (await findTwin(entity, next, context))) return;
   await commit({ entity, id: payload.id, previous, next }, context, causes);
 }
 

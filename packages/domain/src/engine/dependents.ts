@@ -1,5 +1,6 @@
 import type { Row } from "../model/declaration";
 import type { EntityName } from "../model/entities";
+import { unchecked } from "../model/reader";
 import type { Reader } from "../model/rules";
 import { declarationOf, ENTITY_NAMES } from "../registry/entities";
 
@@ -10,7 +11,7 @@ export async function referencesTo(read: Reader, target: EntityName, id: string,
     const { references = {}, groups } = declarationOf(entity);
     const fields = Object.keys(references).filter((field) => references[field] === target);
     if (fields.length === 0 || (groups && !group)) continue;
-    const records = (await read.list(entity, groups ? group : entity)) as readonly Row[];
+    const records = await unchecked(read).list(entity, groups ? group : entity);
     found.push(...records.filter((record) => fields.some((field) => record[field] === id)));
   }
   return found;

@@ -1,6 +1,6 @@
 import type { Row } from "../model/declaration";
 import { type EntityName, keyOf, type Stored } from "../model/entities";
-import type { Reader } from "../model/rules";
+import type { EntityIn, InGroup, Reader, ServerReader } from "../model/reader";
 import { groupsOf } from "../registry/entities";
 
 export interface StagedChange {
@@ -34,16 +34,20 @@ export class Staging implements Reader {
     return this.staged.get(keyOf(entity, id));
   }
 
-  async get<E extends EntityName>(entity: E, id: string, group?: string): Promise<Stored<E> | undefined> {
-    const change = this.changeTo(entity, id);
-    return change ? (change.next as Stored<E> | undefined) : this.base.get(entity, id, group);
+  async get<E extends EntityIn<G[0]>, const G extends InGroup>(
+    entity: E,
+    id: string,
+    ...group: G
+  ): Promise<Stored<E> | undefined> {
+    if (!this.changeTo(entity, id)) return this.base.get<E, G>(entity, id, ...group);
+    return this.shelf(entity, group[0] ?? entity).get(id) as Stored<E> | undefined;
   }
 
-  async list<E extends EntityName>(entity: E, group: string = entity): Promise<readonly Stored<E>[]> {
-    const stored = await this.base.list(entity, group);
+  async list<E extends EntityIn<G[0]>, const G extends InGroup>(entity: E, ...group: G): Promise<readonly Stored<E>[]> {
+    const stored = await this.base.list<E, G>(entity, ...group);
     if (this.staged.size === 0) return stored;
     const untouched = stored.filter(({ id }) => !this.changeTo(entity, id));
-    return [...untouched, ...(this.shelf(entity, group).values() as Iterable<Stored<E>>)];
+    return [...untouched, ...(this.shelf(entity, group[0] ?? entity).values() as Iterable<Stored<E>>)];
   }
 
   private shelf(entity: EntityName, group: string): Map<string, Row> {
@@ -51,4 +55,25 @@ export class Staging implements Reader {
     if (!shelf) this.filed.set(keyOf(entity, group), (shelf = new Map()));
     return shelf;
   }
+}
+
+export class ServerStaging extends Staging implements ServerReader {
+  constructor(private readonly server: ServerReader) {
+    super(server);
+  }
+
+  async findAnywhere<E extends EntityName>(entity: E, id: string): Promise<Stored<E> | undefined> {
+    const change = this.changeTo(entity, id);
+    return change ? (change.next as Stored<E> | undefined) : this.server.findAnywhere(entity, id);
+  }
+}
+
+const isServerReader = (read: Reader): read is ServerReader => "findAnywhere" in read;
+
+/** The readers for one write. Rules that run at entry get only what a device has, even over a reader that has more. */
+export function stagingOver(base: Reader, moment: "entry" | "sync"): { read: Staging; server?: ServerReader } {
+  if (moment === "entry") return { read: new Staging(base) };
+  if (!isServerReader(base)) throw new Error("Only the server's reader can apply a write at sync");
+  const server = new ServerStaging(base);
+  return { read: server, server };
 }

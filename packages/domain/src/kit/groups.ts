@@ -7,6 +7,6 @@ export const UNREPORTED = "unreported";
 /** Prescriptions that are drafts, or that failed. */
 export const UNISSUED = "unissued";
 /** One batch's movements and treatments. */
-export const batchGroup = (kitItemId: string) => `batch:${kitItemId}`;
+export const batchGroup = (kitItemId: string) => `batch:${kitItemId}` as const;
 /** The prescriptions dated in one month. */
-export const prescribedGroup = (day: string) => `prescribed:${monthOf(day)}`;
+export const prescribedGroup = (day: string) => `prescribed:${monthOf(day)}` as const;

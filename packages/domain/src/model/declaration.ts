@@ -47,12 +47,6 @@ interface Policy<Stored, Field extends string> {
   /** Fields that hold an uploaded file's URI. A file is readable by those who can read one such field. */
   media?: readonly Field[];
   audience?(record: Stored): Audience;
-  /**
-   * The groups in which the record is filed, on devices and on the server; the first is its home. A screen or a rule
-   * reads whole groups, so each must stay small as the years pass. They may not depend on restricted fields.
-   * Without this the entity is a single group, named after it.
-   */
-  groups?(record: Stored): readonly (string | false | undefined)[];
   /** Sent first in a first download, because the working day needs it. Entities that are one group always are. */
   urgent?(record: Stored): boolean;
   /** How to read what earlier releases wrote. A new field that is optional or has a default needs nothing here. */
@@ -67,20 +61,35 @@ interface Policy<Stored, Field extends string> {
   };
 }
 
-export interface Declaration<Stored = Row, Input = Record<string, unknown>> extends Policy<Stored, string> {
+interface Grouping<Stored, Group extends string> {
+  /**
+   * The groups in which the record is filed, on devices and on the server; the first is its home. A screen or a rule
+   * reads whole groups, so each must stay small as the years pass. They may not depend on restricted fields.
+   * Without this the entity is a single group, named after it.
+   */
+  groups?(record: Stored): readonly (Group | "" | false | undefined)[];
+}
+
+export interface Declaration<Stored = Row, Input = Record<string, unknown>, Group extends string = string>
+  extends Policy<Stored, string>, Grouping<Stored, Group> {
   /** What a sender may write. */
   schema: z.ZodObject;
   /** What rules work out. A sender's values for these are ignored. */
   derived: Shape;
   /** Carries the types and holds no value. */
-  types?: { stored: Stored; input: Input };
+  types?: { stored: Stored; input: Input; group: Group };
 }
 
 /** Declares an entity once. Validation, sync, access, audit and export all follow from this. */
-export function declareEntity<Fields extends Shape, Derived extends Shape = Record<never, never>>(
+export function declareEntity<
+  Fields extends Shape,
+  Derived extends Shape = Record<never, never>,
+  Group extends string = never,
+>(
   { fields, derived }: { fields: Fields; derived?: Derived },
-  policy: NoInfer<Policy<Stamped & Output<Fields> & Output<Derived>, (keyof Fields | keyof Derived) & string>>,
-): NoInfer<Declaration<Stamped & Output<Fields> & Output<Derived>, z.input<z.ZodObject<Fields>>>> {
+  policy: NoInfer<Policy<Stamped & Output<Fields> & Output<Derived>, (keyof Fields | keyof Derived) & string>> &
+    Grouping<NoInfer<Stamped & Output<Fields> & Output<Derived>>, Group>,
+): NoInfer<Declaration<Stamped & Output<Fields> & Output<Derived>, z.input<z.ZodObject<Fields>>, Group>> {
   return { ...policy, schema: z.strictObject({ id, ...fields }), derived: derived ?? {} };
 }
 

@@ -2,16 +2,16 @@
 import { monthOf } from "../common/time";
 
 /** One horse's whole history. */
-export const horseGroup = (horseId: string) => `horse:${horseId}`;
+export const horseGroup = (horseId: string) => `horse:${horseId}` as const;
 /** One client's charges, invoices and payments. */
-export const accountGroup = (clientId: string) => `account:${clientId}`;
+export const accountGroup = (clientId: string) => `account:${clientId}` as const;
 /** The appointments and visits that start in one UTC month. */
-export const agendaGroup = (at: string) => `agenda:${monthOf(at)}`;
+export const agendaGroup = (at: string) => `agenda:${monthOf(at)}` as const;
 /** One month's invoices and payments. */
-export const booksGroup = (at: string) => `books:${monthOf(at)}`;
+export const booksGroup = (at: string) => `books:${monthOf(at)}` as const;
 /** The treatments that run during one month. */
-export const treatingGroup = (day: string) => `treating:${monthOf(day)}`;
-export const auditGroup = (at: string) => `audit:${monthOf(at)}`;
+export const treatingGroup = (day: string) => `treating:${monthOf(day)}` as const;
+export const auditGroup = (at: string) => `audit:${monthOf(at)}` as const;
 
 /** Charges on no invoice yet. */
 export const UNBILLED = "unbilled";

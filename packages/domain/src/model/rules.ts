@@ -3,18 +3,16 @@ import type { Day, Instant } from "../common/time";
 import type { Consequence, Transition } from "./consequences";
 import type { Row } from "./declaration";
 import type { EntityName, Stored } from "./entities";
+import type { Reader, ServerReader } from "./reader";
 import type { Viewer } from "./roles";
 import type { Patch } from "./writes";
 
-/** How rules see the clinic's records. The device's store and the server's transaction both provide it. */
-export interface Reader {
-  /** A device looks in `group`, so give it for every entity that declares groups. */
-  get<E extends EntityName>(entity: E, id: string, group?: string): Promise<Stored<E> | undefined>;
-  list<E extends EntityName>(entity: E, group?: string): Promise<readonly Stored<E>[]>;
-}
+export type { Reader };
 
 export interface RuleContext {
   read: Reader;
+  /** Absent on a device, so a rule that uses it must also work without it. */
+  server: ServerReader | undefined;
   viewer: Viewer;
   clinic: Stored<"clinic">;
   now: Instant;
@@ -44,6 +42,14 @@ export interface Rules<E extends EntityName> {
 }
 
 export type RuleBook = { [E in EntityName]?: Rules<E> };
+
+export type Readers = Pick<RuleContext, "read" | "server">;
+
+/** For the rules that only the server runs. */
+export function serverOf({ server }: RuleContext): ServerReader {
+  if (!server) throw new Error("A rule that needs the server ran on a device");
+  return server;
+}
 
 /** The default of a record that is dated when it is made. */
 export const happensNow = (_: unknown, { now }: RuleContext) => ({ at: now });

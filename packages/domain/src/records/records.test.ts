@@ -70,9 +70,9 @@ describe("lab", () => {
     const values = (wbc) => measuredValues(rangesOf("cbc", []), { wbc });
     const result = await practice.add("labResult", { horseId, panel: "cbc", values: values("14") });
     await practice.save([update("labResult", result, { closedAt: practice.now })]);
-    expect((await practice.get("labResult", result.id)).closedBy).toBe(practice.viewer.userId);
+    expect((await practice.findAnywhere("labResult", result.id)).closedBy).toBe(practice.viewer.userId);
     await practice.save([update("labResult", result, { values: values("24") })]);
-    expect(await practice.get("labResult", result.id)).not.toHaveProperty("closedAt");
+    expect(await practice.findAnywhere("labResult", result.id)).not.toHaveProperty("closedAt");
     expect(searchableText((await timelineOf(practice, horseId, "Europe/Madrid"))[0], "es")).toContain("Leucocitos");
   });
 });

@@ -1,6 +1,6 @@
 /** The breeding events of one UTC year. */
-export const seasonGroup = (year: number | string) => `breeding:${String(year).slice(0, 4)}`;
-export const strawGroup = (lotId: string) => `straws:${lotId}`;
+export const seasonGroup = (year: number | string) => `breeding:${String(year).slice(0, 4)}` as const;
+export const strawGroup = (lotId: string) => `straws:${lotId}` as const;
 /** Embryos neither transferred nor discarded. */
 export const EMBRYO_BANK = "embryo-bank";
 /** Chilled semen not yet used or cancelled. */

@@ -48,7 +48,7 @@ export function* billingChapter(world: World): Iterable<SampleStep> {
   yield {
     at: world.at(-19, "18:00"),
     async act(read) {
-      const invoice = await read.get("invoice", world.id("invoice", 0));
+      const invoice = await read.findAnywhere("invoice", world.id("invoice", 0));
       const chargeId = invoice?.lines[0]?.chargeId;
       if (!invoice || !chargeId) return [];
       const reason = world.say(["Desplazamiento compartido", "Shared call-out"]);

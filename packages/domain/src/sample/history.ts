@@ -80,7 +80,7 @@ export function* history(world: World): Iterable<SampleStep> {
       at,
       async act(read) {
         const charges = await Promise.all(
-          lines.map(({ payload }) => read.get("charge", chargeId(payload.id, clientId))),
+          lines.map(({ payload }) => read.findAnywhere("charge", chargeId(payload.id, clientId))),
         );
         return [
           draftInvoice(
@@ -97,7 +97,7 @@ export function* history(world: World): Iterable<SampleStep> {
     yield {
       at,
       async act(read) {
-        const amount = fromEnd === LEFT_UNPAID ? "40.00" : (await read.get("invoice", invoiceId))?.total;
+        const amount = fromEnd === LEFT_UNPAID ? "40.00" : (await read.findAnywhere("invoice", invoiceId))?.total;
         return [create("payment", { invoiceId, clientId, amount, method })];
       },
     };

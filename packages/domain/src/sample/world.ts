@@ -1,7 +1,7 @@
 import { derivedId } from "../common/ids";
 import { addDays, type Day, type Instant, instantAt, type Time } from "../common/time";
 import { type Language, type Phrase, say } from "../language/phrases";
-import type { Reader } from "../model/rules";
+import type { ServerReader } from "../model/reader";
 import type { Write } from "../model/writes";
 
 export interface SampleOptions {
@@ -19,7 +19,7 @@ export interface SampleOptions {
 /** Something that happened in the invented clinic. It runs through the same rules as a real act. */
 export interface SampleStep {
   at: Instant;
-  act(read: Reader): Promise<Write[]> | Write[];
+  act(read: ServerReader): Promise<Write[]> | Write[];
 }
 
 /** The invented clinic's calendar, ids and dice. One seed always gives one clinic. */

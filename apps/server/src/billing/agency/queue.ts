@@ -53,8 +53,12 @@ async function queuedEntries(read: UnrestrictedReader): Promise<{ entries: Entry
   await read.prefetch(records.map(({ invoiceId }) => ({ entity: "invoice", id: invoiceId })));
   const entries: Entry[] = [];
   for (const record of records) {
-    const invoice = (await read.get("invoice", record.invoiceId)) ?? refuse("not_found");
-    entries.push({ record, invoice, corrected: invoice.corrects && (await read.get("invoice", invoice.corrects.id)) });
+    const invoice = (await read.findAnywhere("invoice", record.invoiceId)) ?? refuse("not_found");
+    entries.push({
+      record,
+      invoice,
+      corrected: invoice.corrects && (await read.findAnywhere("invoice", invoice.corrects.id)),
+    });
   }
   return { entries, waiting: bySerial.length - records.length };
 }

@@ -121,7 +121,7 @@ export const agencyRoutes: Routes = (app, services) => {
 
   async function subjectOf(transaction: ClinicTransaction, id: string) {
     const { read, now } = transaction;
-    const invoice = (await read.get("invoice", id)) ?? refuse("not_found");
+    const invoice = (await read.findAnywhere("invoice", id)) ?? refuse("not_found");
     return { invoice, context: { read, now, clinic: await transaction.clinic() } };
   }
 

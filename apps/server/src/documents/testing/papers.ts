@@ -29,5 +29,5 @@ export async function signDocument(vet, horseId, options) {
     ...(draft.signers !== "owner" && { vetSignature: scribble(4) }),
     ...options?.fields,
   });
-  return new UnrestrictedReader(vet.server.services.db, vet.clinicId, "A test").get("document", id);
+  return new UnrestrictedReader(vet.server.services.db, vet.clinicId, "A test").findAnywhere("document", id);
 }

@@ -5,6 +5,7 @@ import { refuse } from "../../common/refusal";
 import { dayOf, type Instant } from "../../common/time";
 import type { Stored } from "../../model/entities";
 import { accountGroup, booksGroup, UNPAID } from "../../model/groups";
+import type { GroupOf } from "../../model/reader";
 import type { Reader } from "../../model/rules";
 import { findBill, owedOn, paymentsOf, stillPayable } from "../payments/payments";
 import type { Terms } from "../taxes";
@@ -34,16 +35,19 @@ export function billOf(record: Stored<"invoice"> | Stored<"invoiceDraft">): Bill
     : { id, clientId, total: record.gross, at: record.at };
 }
 
-/** Newest first. */
-async function billsIn(read: Reader, group: string): Promise<Bill[]> {
+const newestFirst = (bills: Iterable<Bill>) => sortBy(bills, ({ at, invoice }) => at + (invoice?.number ?? ""), "desc");
+
+async function billsIn(read: Reader, group: GroupOf<"invoiceDraft">): Promise<Bill[]> {
   const [drafts, invoices] = await Promise.all([read.list("invoiceDraft", group), read.list("invoice", group)]);
   // For a moment a device can hold both, and the invoice stands.
   const bills = new Map([...drafts, ...invoices].map((record) => [record.id, billOf(record)]));
-  return sortBy(bills.values(), ({ at, invoice }) => at + (invoice?.number ?? ""), "desc");
+  return newestFirst(bills.values());
 }
 
 export const billsOfClient = (read: Reader, clientId: string) => billsIn(read, accountGroup(clientId));
-export const billsOfMonth = (read: Reader, month: string) => billsIn(read, booksGroup(month));
+/** A draft has no date until it is issued, so it belongs to no month. */
+export const billsOfMonth = async (read: Reader, month: string) =>
+  newestFirst((await read.list("invoice", booksGroup(month))).map(billOf));
 export const unpaidBills = (read: Reader) => billsIn(read, UNPAID);
 
 /** A charge may have gone since, in which case the server will refuse the draft. */

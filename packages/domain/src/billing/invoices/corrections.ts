@@ -2,12 +2,13 @@ import { exceeds } from "../../common/money";
 import { refuse } from "../../common/refusal";
 import type { Stored } from "../../model/entities";
 import { accountGroup, horseGroup } from "../../model/groups";
-import type { Reader, Rules } from "../../model/rules";
+import type { Reader, Readers, Rules } from "../../model/rules";
 import { update, type Write } from "../../model/writes";
 import { chargesOfLine } from "../charges/serviceLines";
 import { paymentsOf } from "../payments/payments";
 import { differenceOf } from "./differences";
 import { quotesOfCharges } from "./drafts";
+import { requireFreeInvoiceId } from "./invoiceIds";
 
 type Invoice = Stored<"invoice">;
 type Correction = Stored<"correction">;
@@ -25,7 +26,7 @@ export async function correctedInvoice(read: Reader, { clientId, invoiceId }: Co
 }
 
 /** Lets a cancelled invoice's work be billed again. A line stays frozen while a co-owner's share is invoiced. */
-export async function freeWork(read: Reader, { id, clientId }: Invoice) {
+export async function freeWork({ read, server }: Readers, { id, clientId }: Invoice) {
   const charges = (await read.list("charge", accountGroup(clientId))).filter(({ invoiceId }) => invoiceId === id);
   const writes: Write<"charge" | "serviceLine">[] = charges.map((charge) =>
     update("charge", charge, { invoiceId: null, freed: true }),
@@ -36,7 +37,7 @@ export async function freeWork(read: Reader, { id, clientId }: Invoice) {
     const other = (await chargesOfLine(read, line)).find(({ invoiceId }) => invoiceId && invoiceId !== id);
     writes.push(update("serviceLine", line, { invoiceId: other?.invoiceId ?? null }));
   }
-  const quotes = await quotesOfCharges(read, charges);
+  const quotes = await quotesOfCharges({ read, server }, charges);
   return [...writes, ...quotes.map((quote) => update("quote", quote, { status: "approved", invoiceId: null }))];
 }
 
@@ -48,11 +49,11 @@ export async function waitingCorrections(read: Reader, clientId: string, invoice
 }
 
 export const correctionRules: Rules<"correction"> = {
-  async check(correction, previous, { read, clinic }) {
+  async check(correction, previous, { read, server, clinic }) {
     if (previous) return;
     const { id, clientId, invoiceId } = correction;
     if (clinic.invoicingHeld) refuse("invoicing_held");
-    if (await read.get("invoice", id, accountGroup(clientId))) refuse("already_exists");
+    await requireFreeInvoiceId({ read, server }, id, clientId);
     await differenceOf(read, await correctedInvoice(read, correction), correction);
     if ((await waitingCorrections(read, clientId, invoiceId)).length > 0) refuse("correction_waiting");
     const payments = await paymentsOf(read, clientId, invoiceId);

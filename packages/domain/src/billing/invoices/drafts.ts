@@ -5,11 +5,13 @@ import { type Problem, Refusal, refuse } from "../../common/refusal";
 import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { accountGroup, horseGroup, UNBILLED } from "../../model/groups";
-import type { Reader, Rules } from "../../model/rules";
+import type { Reader, Readers, Rules } from "../../model/rules";
 import { create, type Patch, update, type Write } from "../../model/writes";
+import { OPEN_QUOTES } from "../fields";
 import { amountsOf, dueOf, type Terms, termsFor } from "../taxes";
 import { type Taxable, totalsOf } from "../totals";
 import { deductionsFrom, openAdvances } from "./advances";
+import { requireFreeInvoiceId } from "./invoiceIds";
 import { taxablesOf } from "./lines";
 
 type Charge = Stored<"charge">;
@@ -76,12 +78,16 @@ export const chargesOfDraft = (
     }),
   );
 
-export async function quotesOfCharges(read: Reader, charges: readonly Charge[]): Promise<Stored<"quote">[]> {
+/** Quoted work can be passed to another payer, and its quote then stays in the account of the client who accepted it. */
+async function quoteOf(id: string, payerId: string, { read, server }: Readers) {
+  if (server) return server.findAnywhere("quote", id);
+  return (await read.get("quote", id, accountGroup(payerId))) ?? read.get("quote", id, OPEN_QUOTES);
+}
+
+export async function quotesOfCharges(readers: Readers, charges: readonly Charge[]): Promise<Stored<"quote">[]> {
   const quoted = groupBy(charges, ({ quoteId }) => quoteId);
   const quotes = await Promise.all(
-    Array.from(quoted, async ([id, [charge]]) =>
-      id && charge ? read.get("quote", id, accountGroup(charge.clientId)) : undefined,
-    ),
+    Array.from(quoted, async ([id, [charge]]) => (id && charge ? quoteOf(id, charge.clientId, readers) : undefined)),
   );
   return quotes.filter((quote) => quote !== undefined);
 }
@@ -113,13 +119,13 @@ async function requireAsSeen(read: Reader, draft: Draft): Promise<void> {
 /** Work counts as invoiced from the draft on, so that a device with no signal cannot invoice it twice. */
 const markWorkInvoiced = consequence({
   writes: ["quote", "charge", "serviceLine"],
-  async run({ next }: Transition<"invoiceDraft">, { read }) {
+  async run({ next }: Transition<"invoiceDraft">, { read, server }) {
     if (!next) return [];
     const charges = await chargesOfDraft(read, next);
     const lines = await Promise.all(
       charges.map(({ serviceLineId, horseId }) => read.get("serviceLine", serviceLineId, horseGroup(horseId))),
     );
-    const quotes = await quotesOfCharges(read, charges);
+    const quotes = await quotesOfCharges({ read, server }, charges);
     return [
       ...quotes.map((quote) => update("quote", quote, { status: "invoiced", invoiceId: next.id })),
       ...charges.map((charge) => update("charge", charge, { invoiceId: next.id })),
@@ -138,12 +144,12 @@ export const invoiceDraftRules: Rules<"invoiceDraft"> = {
     return { at: now, terms, deductions, gross: amounts.total, due: dueOf(amounts) };
   },
 
-  async check(draft, _, { read, clinic }) {
+  async check(draft, _, { read, server, clinic }) {
     const { id, clientId, chargeIds, advance, gross } = draft;
     if (chargeIds.length === 0 && !advance) refuse("nothing_to_invoice", "chargeIds");
     if (chargeIds.length > 0 && advance) refuse("invalid_value", "advance");
     if (clinic.invoicingHeld) refuse("invoicing_held");
-    if (await read.get("invoice", id, accountGroup(clientId))) refuse("already_exists");
+    await requireFreeInvoiceId({ read, server }, id, clientId);
     await requireAsSeen(read, draft);
     const client = (await read.get("client", clientId)) ?? refuse("missing_reference", "clientId");
     const problem = fiscalProblem(clinic, client, gross);

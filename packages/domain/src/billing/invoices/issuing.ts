@@ -147,7 +147,7 @@ async function issueCorrective(correction: Stored<"correction">, context: RuleCo
       timesCorrected: (original.timesCorrected ?? 0) + 1,
     }),
     ...(await settle(read, standing)),
-    ...(isCancelled ? await freeWork(read, original) : []),
+    ...(isCancelled ? await freeWork(context, original) : []),
   ];
 }
 

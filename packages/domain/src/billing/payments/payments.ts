@@ -102,11 +102,13 @@ const settleInvoice = consequence({
 });
 
 export const paymentRules: Rules<"payment"> = {
-  async defaults({ invoiceId, clientId }, { read, now }) {
+  // An API client may name the invoice alone. A device always names the client, in whose account the invoice is.
+  async defaults({ invoiceId, clientId }, { server, now }) {
     if (clientId || !invoiceId) return { at: now };
     return {
       at: now,
-      clientId: ((await read.get("invoice", invoiceId)) ?? refuse("missing_reference", "invoiceId")).clientId,
+      clientId: ((await server?.findAnywhere("invoice", invoiceId)) ?? refuse("missing_reference", "invoiceId"))
+        .clientId,
     };
   },
 

@@ -12,7 +12,7 @@ async function quoted(status) {
   const item = await practice.add("catalogItem", { name: "Nivelación", prices: ["95", "80"] });
   const lines = [{ horseId: horse.id, catalogItemId: item.id, tier: 2, qty: 2 }];
   const { id } = await practice.add("quote", { clientId, status, lines });
-  const quote = () => practice.get("quote", id);
+  const quote = () => practice.findAnywhere("quote", id);
   const change = async (patch) => outcomeOf(practice.save([update("quote", await quote(), patch)]));
   const convert = async () => outcomeOf(practice.save(convertQuote(practice, await quote(), newId(), practice.now)));
   return { ...books, item, lines, quote, change, convert };

@@ -8,6 +8,7 @@ import { addDays, type Day, dayOf, type Instant, instantAt, weekdayOf } from "..
 import type { Phrase } from "../../language/phrases";
 import type { Stored } from "../../model/entities";
 import { booksGroup, UNPAID } from "../../model/groups";
+import type { ServerReader } from "../../model/reader";
 import type { Reader } from "../../model/rules";
 import { create, type Write } from "../../model/writes";
 import { creditOf } from "../payments/credit";
@@ -79,7 +80,7 @@ export async function collectable(read: Reader, today: Day) {
 
 /** Each debit is a pending payment, which holds its amount: that keeps an invoice out of a second batch. */
 export async function createBatch(
-  read: Reader,
+  read: ServerReader,
   { id, invoiceIds, collectionDate }: z.output<typeof batchRequest>,
   clinic: Stored<"clinic">,
   now: Instant,
@@ -93,7 +94,7 @@ export async function createBatch(
 
   const debits: Batch["debits"] = [];
   for (const invoiceId of unique(invoiceIds)) {
-    const invoice = (await read.get("invoice", invoiceId)) ?? refuse("missing_reference", "invoiceIds");
+    const invoice = (await read.findAnywhere("invoice", invoiceId)) ?? refuse("missing_reference", "invoiceIds");
     const { clientId, number, customer } = invoice;
     const mandate =
       (await mandateInForce(read, clientId, today)) ?? refuse("no_mandate", "invoiceIds", { client: customer.name });

@@ -29,7 +29,7 @@ async function debiting() {
     const request = { id: newId(), invoiceIds: invoices.map(({ id }) => id), collectionDate };
     const writes = await createBatch(practice, request, await practice.get("clinic", practice.clinicId), practice.now);
     for (const change of (await applyTrusted(practice, writes, practice)).changes) practice.stage(change);
-    return practice.get("sepaBatch", request.id);
+    return practice.findAnywhere("sepaBatch", request.id);
   }
   return { ...books, mandate, invoices, batch };
 }

@@ -7,7 +7,8 @@ import { refuse } from "../../common/refusal";
 import { type Day, monthsBetween, monthsSpanning } from "../../common/time";
 import { formats } from "../../language/formats";
 import { type Language, LANGUAGES, type Phrase, say } from "../../language/phrases";
-import type { EntityName, Stored } from "../../model/entities";
+import type { Stored } from "../../model/entities";
+import type { EntityIn } from "../../model/reader";
 import type { Reader } from "../../model/rules";
 import type { Block, Paper } from "../../paper/paper";
 
@@ -59,10 +60,10 @@ export function periodOf(query: ReportQuery): Period {
 }
 
 /** Each record once, though it may be filed under several months. */
-export async function listMonths<E extends EntityName>(
+export async function listMonths<E extends EntityIn<G>, G extends string>(
   read: Reader,
   entity: E,
-  groupOf: (month: string) => string,
+  groupOf: (month: string) => G,
   { from, to }: Period,
 ): Promise<Stored<E>[]> {
   const found = new Map<string, Stored<E>>();

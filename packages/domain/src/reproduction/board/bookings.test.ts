@@ -93,8 +93,8 @@ test("the phone rings for each hour check until it is ticked, and before an orde
   expect(await ringing("03:10")).toEqual([stood, suckled, placenta, ordering]);
 
   await stud.save(tickHourCheck(event, "stood", on("2028-03-15", "03:40")));
-  await stud.save(tickHourCheck(await stud.get("reproEvent", event.id), "placenta"));
-  expect((await stud.get("reproEvent", event.id)).birth).toMatchObject({ stood: 40, inTime: ["placenta"] });
+  await stud.save(tickHourCheck(await stud.findAnywhere("reproEvent", event.id), "placenta"));
+  expect((await stud.findAnywhere("reproEvent", event.id)).birth).toMatchObject({ stood: 40, inTime: ["placenta"] });
   expect(await ringing("03:45")).toEqual([suckled, ordering]);
   expect(await ringing("05:01")).toEqual([ordering]);
 });

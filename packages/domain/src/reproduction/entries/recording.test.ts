@@ -41,7 +41,7 @@ test.each([
   const order = { stallionName: "Almirante", semenCentre: "Centro", orderBy: on("2027-04-08"), status, arrivesOn };
   const { id } = await stud.add("semenOrder", { ...order, horseId: stud.mare.id });
   await stud.enter(stud.cover("2027-04-09", { method: "ai_chilled", stallionId: undefined, stallionName }));
-  expect((await stud.get("semenOrder", id)).status).toBe(after);
+  expect((await stud.findAnywhere("semenOrder", id)).status).toBe(after);
 });
 
 test("a dose typed for one method is dropped under another, so a cover takes no straws", () => {

@@ -4,4 +4,4 @@ export const LONGEST_ROUTE_S = 48 * 3600;
 /** With this many a route still fits in one op. Longer tracks are thinned once their figures are worked out. */
 export const MOST_POINTS = 20_000;
 
-export const routeGroup = (routeId: string) => `route:${routeId}`;
+export const routeGroup = (routeId: string) => `route:${routeId}` as const;
