@@ -22,7 +22,12 @@ export class Practice extends ServerStaging {
   viewer = { userId: newId(), role: "vet", permissions: [], horseIds: [] };
 
   constructor(clinic = {}) {
-    super({ get: async () => undefined, list: async () => [], findAnywhere: async () => undefined });
+    super({
+      get: async () => undefined,
+      list: async () => [],
+      findAnywhere: async () => undefined,
+      indexedUnder: async () => [],
+    });
     const { clinicId: id } = this;
     const next = parseRecord(declarationOf("clinic"), {
       id,

@@ -77,7 +77,7 @@ test("a route that replies with a record from the transaction fails unless its c
   guardRoutes(app, server.services);
   app.get("/:entity/:id", { config: { access: "member" } }, (request) =>
     changeClinic(server.services, memberOf(request), async ({ read }) => ({
-      found: [await read.get(request.params.entity, request.params.id)],
+      found: [await read.findAnywhere(request.params.entity, request.params.id)],
     })),
   );
   const outcome = async ({ token, clinicId }, url) => {

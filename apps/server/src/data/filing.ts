@@ -1,6 +1,7 @@
 // What the database keeps beside a record so that it can be found: its groups, its download order and its reach.
 import { unique } from "@equine/domain/common/lists";
 import { audienceOf } from "@equine/domain/engine/access";
+import { referenceKeysOf } from "@equine/domain/engine/dependents";
 import type { Audience, Row } from "@equine/domain/model/declaration";
 import type { EntityName } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/model/roles";
@@ -26,9 +27,9 @@ export function pastAfter(entity: EntityName, past: Past, previous: Row | undefi
   return { groups, audiences: isNew ? [...past.audiences, was] : past.audiences };
 }
 
-/** On the server each file that a record shows counts as one more group, so that the file's readers can be found. */
+/** Besides its groups, the server indexes a record by each file that it shows and each record that it points to. */
 export const indexNamesOf = (entity: EntityName, record: Row | undefined): string[] =>
-  record ? unique([...groupsOf(entity, record), ...mediaOf(entity, record)]) : [];
+  record ? unique([...groupsOf(entity, record), ...mediaOf(entity, record), ...referenceKeysOf(entity, record)]) : [];
 
 /**
  * A full download is sorted by this key: the clinic, the entities that are one group, urgent records, the rest, and

@@ -2,6 +2,7 @@
 // not download them again: each device runs the same upgrade on its own copy.
 import { MEDIA_PATH } from "@equine/domain/common/fields";
 import { addTo } from "@equine/domain/common/lists";
+import { isReferenceKey } from "@equine/domain/engine/dependents";
 import { upgradeFieldNames, upgradeRecord } from "@equine/domain/engine/upgrade";
 import type { Row } from "@equine/domain/model/declaration";
 import { ENTITY_NAMES, SCHEMA_VERSION } from "@equine/domain/registry/entities";
@@ -42,7 +43,7 @@ async function* livePages(db: Database, clinic_id: string, entity: EntityName): 
 function refiled(entity: EntityName, row: RecordRow, before: string[]): Rewrite & { upgrade?: StagedChange } {
   const previous = JSON.parse(row.data!) as Row;
   const next = upgradeRecord(entity, previous);
-  const groups = before.filter((name) => !name.startsWith(MEDIA_PATH));
+  const groups = before.filter((name) => !name.startsWith(MEDIA_PATH) && !isReferenceKey(name));
   const past = pastAfterRefiling(entity, next, readPast(row.past), { groups, reach: row.reach });
   const stamps = row.stamps && JSON.stringify(upgradeFieldNames(entity, JSON.parse(row.stamps) as Stamps));
   return {

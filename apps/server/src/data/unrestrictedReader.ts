@@ -1,7 +1,8 @@
 import { chunks, groupBy } from "@equine/domain/common/lists";
+import type { Dependent, IndexedReader } from "@equine/domain/engine/dependents";
 import type { Row } from "@equine/domain/model/declaration";
 import { type EntityName, keyOf, type Stored } from "@equine/domain/model/entities";
-import type { EntityIn, InGroup, ServerReader } from "@equine/domain/model/reader";
+import type { EntityIn, InGroup } from "@equine/domain/model/reader";
 import { groupsOf } from "@equine/domain/registry/entities";
 import { sql } from "kysely";
 import { ROWS_PER_STATEMENT } from "../database/connect";
@@ -21,7 +22,7 @@ type HeldRow = Pick<Tables["records"], "id" | "data" | "stamps" | "past">;
  * One clinic's records, whoever is asking. A route reads through `ClinicReader`, and turns to this only for work that
  * needs more than its caller may see. It remembers what it has read.
  */
-export class UnrestrictedReader implements ServerReader {
+export class UnrestrictedReader implements IndexedReader {
   /** Undefined where the record is known never to have existed. */
   private readonly held = new Map<string, Held | undefined>();
   private readonly lists = new Map<string, readonly Row[]>();
@@ -81,9 +82,9 @@ export class UnrestrictedReader implements ServerReader {
     return records as readonly Stored<E>[];
   }
 
-  /** The records of any entity that show this file. */
-  async showing(uri: string): Promise<{ entity: EntityName; record: Row }[]> {
-    const keys = (await this.keysInGroup(uri).execute()) as { entity: EntityName; id: string }[];
+  /** The records of any entity that show a file or point to a record. See `indexNamesOf`. */
+  async indexedUnder(key: string): Promise<Dependent[]> {
+    const keys = (await this.keysInGroup(key).execute()) as { entity: EntityName; id: string }[];
     await this.prefetch(keys);
     return keys.flatMap(({ entity, id }) => {
       const record = this.held.get(keyOf(entity, id))?.record;

@@ -18,7 +18,7 @@ export const findMedia = (db: Database, clinicId: string, uri: string): Promise<
 /** The entities of the records in which the viewer sees this file; nothing at all if no record shows it. */
 async function seenIn(db: Database, clinicId: string, viewer: Viewer, uri: string) {
   const reader = new UnrestrictedReader(db, clinicId, "A file in a hidden record must not pass for an unused one");
-  const showing = await reader.showing(uri);
+  const showing = await reader.indexedUnder(uri);
   const seen = showing.filter(({ entity, record }) =>
     mediaOf(entity, visibleTo(viewer, entity, record) ?? {}).includes(uri),
   );

@@ -92,6 +92,7 @@ export const quote = declareEntity(
     deletable: true,
     audited: true,
     references: { clientId: "client" },
+    mentions: { "lines.horseId": "horse" },
     audience: ({ clientId, status }) => (status === "draft" ? {} : { clientId }),
     groups: ({ clientId, status, at }) => [
       accountGroup(clientId),

@@ -133,6 +133,7 @@ export const lifeEvent = declareEntity(
     editable: [],
     audited: true,
     references: { horseId: "horse", yardId: "yard" },
+    mentions: { "owners.clientId": "client" },
     groups: ({ horseId }) => [horseGroup(horseId)],
   },
 );

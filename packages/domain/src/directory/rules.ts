@@ -1,6 +1,5 @@
 import { readSpanishTaxId, withoutSeparators } from "../common/fields";
 import { type Problem, Refusal, refuse } from "../common/refusal";
-import { accountGroup, horseGroup } from "../model/groups";
 import { requireUnused, type RuleBook } from "../model/rules";
 import { lifeEventRules } from "./life";
 
@@ -13,7 +12,7 @@ export const directoryRules: RuleBook = {
           country === "ES" ? (readSpanishTaxId(taxId) ?? refuse("invalid_tax_id", "taxId")) : withoutSeparators(taxId),
       };
     },
-    checkDelete: ({ id }, context) => requireUnused(context, "client", id, accountGroup(id)),
+    checkDelete: ({ id }, context) => requireUnused(context, "client", id),
   },
   yard: { checkDelete: ({ id }, context) => requireUnused(context, "yard", id) },
   horse: {
@@ -33,7 +32,7 @@ export const directoryRules: RuleBook = {
       context.flag({ ...problem, code: "stored_without_chip" });
       return { chipNo: null, duplicateOfId: holder.id };
     },
-    checkDelete: ({ id }, context) => requireUnused(context, "horse", id, horseGroup(id)),
+    checkDelete: ({ id }, context) => requireUnused(context, "horse", id),
   },
   ownershipShare: {
     check({ from, to }) {

@@ -13,7 +13,7 @@ import { changedFields, patched, type Write } from "../model/writes";
 import { declarationOf, isEntityName } from "../registry/entities";
 import { audienceOf, mayReadField, maySee, mayWriteEntity } from "./access";
 import { consequencesOf, type NamedConsequence, writesOf } from "./consequences";
-import { referencesTo } from "./dependents";
+import { dependentsOnDevice, dependentsOnServer } from "./dependents";
 import { findTarget, findTwin } from "./finding";
 import { type StagedChange, type Staging, stagingOver } from "./staging";
 
@@ -65,7 +65,10 @@ async function run(base: Reader, at: Circumstances, work: (run: Run) => Promise<
       return dayOf(now, clinic.timeZone);
     },
     flag: (problem) => void flags.push(problem),
-    referencesTo: (target, id, group) => referencesTo(read, target, id, group),
+    referencesTo: (target, id) =>
+      server
+        ? dependentsOnServer(server, target, id)
+        : dependentsOnDevice(read, target, id, dayOf(now, clinic.timeZone)),
     consequencesOf: (entity) => consequencesOf(at.rules, entity),
     rulesOf: (entity) =>
       at.rules.map((book) => book[entity] as AnyRules | undefined).filter((rules) => rules !== undefined),

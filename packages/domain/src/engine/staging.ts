@@ -1,7 +1,8 @@
 import type { Row } from "../model/declaration";
 import { type EntityName, keyOf, type Stored } from "../model/entities";
-import type { EntityIn, InGroup, Reader, ServerReader } from "../model/reader";
+import type { EntityIn, InGroup, Reader } from "../model/reader";
 import { groupsOf } from "../registry/entities";
+import { type Dependent, type IndexedReader, referenceKeysOf } from "./dependents";
 
 export interface StagedChange {
   entity: EntityName;
@@ -57,8 +58,8 @@ export class Staging implements Reader {
   }
 }
 
-export class ServerStaging extends Staging implements ServerReader {
-  constructor(private readonly server: ServerReader) {
+export class ServerStaging extends Staging implements IndexedReader {
+  constructor(private readonly server: IndexedReader) {
     super(server);
   }
 
@@ -66,14 +67,24 @@ export class ServerStaging extends Staging implements ServerReader {
     const change = this.changeTo(entity, id);
     return change ? (change.next as Stored<E> | undefined) : this.server.findAnywhere(entity, id);
   }
+
+  async indexedUnder(key: string): Promise<Dependent[]> {
+    const untouched = (await this.server.indexedUnder(key)).filter(
+      ({ entity, record }) => !this.changeTo(entity, record.id),
+    );
+    const staged = this.changes.flatMap(({ entity, next }) =>
+      next && referenceKeysOf(entity, next).includes(key) ? [{ entity, record: next }] : [],
+    );
+    return [...untouched, ...staged];
+  }
 }
 
-const isServerReader = (read: Reader): read is ServerReader => "findAnywhere" in read;
+const isIndexed = (read: Reader): read is IndexedReader => "indexedUnder" in read;
 
 /** The readers for one write. Rules that run at entry get only what a device has, even over a reader that has more. */
-export function stagingOver(base: Reader, moment: "entry" | "sync"): { read: Staging; server?: ServerReader } {
+export function stagingOver(base: Reader, moment: "entry" | "sync"): { read: Staging; server?: IndexedReader } {
   if (moment === "entry") return { read: new Staging(base) };
-  if (!isServerReader(base)) throw new Error("Only the server's reader can apply a write at sync");
+  if (!isIndexed(base)) throw new Error("Only the server's reader can apply a write at sync");
   const server = new ServerStaging(base);
   return { read: server, server };
 }

@@ -128,6 +128,7 @@ export const treatment = declareEntity(
     write: CLINICIANS,
     deletable: true,
     references: { horseId: "horse" },
+    mentions: { yardId: "yard" },
     audience: horseAudience,
     groups: ({ horseId, startDate, endDate, kitItemId }) => [
       horseGroup(horseId),
@@ -204,6 +205,7 @@ export const prescription = declareEntity(
     deletable: true,
     audited: true,
     references: { horseId: "horse", clientId: "client" },
+    mentions: { yardId: "yard" },
     audience: clientAudience,
     groups: ({ horseId, date, medicines, reportedOn, status }) => [
       horseGroup(horseId),

@@ -25,6 +25,10 @@ type Stamped = {
 
 export type Row = Stamped & Record<string, unknown>;
 
+/** The entities for which the server can say exactly what points to a record. */
+export const REFERABLE = ["horse", "client", "yard"] as const;
+export type Referable = (typeof REFERABLE)[number];
+
 type Shape = Record<string, z.ZodType>;
 type Output<S extends Shape> = keyof S extends never ? unknown : z.output<z.ZodObject<S>>;
 
@@ -44,6 +48,11 @@ interface Policy<Stored, Field extends string> {
   audited?: true;
   /** Fields that hold the id of another record of the same clinic. */
   references?: Partial<Record<Field, string>>;
+  /**
+   * Other places that name a horse, a client or a yard, by their path, such as "lines.horseId". They are not checked
+   * when written, but like `references` they keep that record from being deleted.
+   */
+  mentions?: Record<string, Referable>;
   /** Fields that hold an uploaded file's URI. A file is readable by those who can read one such field. */
   media?: readonly Field[];
   audience?(record: Stored): Audience;

@@ -1,7 +1,7 @@
 import { type Problem, refuse } from "../common/refusal";
 import type { Day, Instant } from "../common/time";
 import type { Consequence, Transition } from "./consequences";
-import type { Row } from "./declaration";
+import type { Referable, Row } from "./declaration";
 import type { EntityName, Stored } from "./entities";
 import type { Reader, ServerReader } from "./reader";
 import type { Viewer } from "./roles";
@@ -22,8 +22,8 @@ export interface RuleContext {
   moment: "entry" | "sync";
   /** Lets the write land, and lists it for its sender to review. */
   flag(problem: Problem): void;
-  /** The records, of any subject, that point to this one. */
-  referencesTo(target: EntityName, id: string, group?: string): Promise<Row[]>;
+  /** The records, of any subject, that point to this one: all of them on the server, and the likely ones on a device. */
+  referencesTo(target: Referable, id: string): Promise<Row[]>;
 }
 
 /** An entity's behaviour. The device runs it at entry and the server again at sync. */
@@ -55,11 +55,6 @@ export function serverOf({ server }: RuleContext): ServerReader {
 export const happensNow = (_: unknown, { now }: RuleContext) => ({ at: now });
 
 /** Refuses to delete a record that others point to. */
-export async function requireUnused(
-  context: RuleContext,
-  target: EntityName,
-  id: string,
-  group?: string,
-): Promise<void> {
-  if ((await context.referencesTo(target, id, group)).length > 0) refuse("in_use");
+export async function requireUnused(context: RuleContext, target: Referable, id: string): Promise<void> {
+  if ((await context.referencesTo(target, id)).length > 0) refuse("in_use");
 }

@@ -51,6 +51,7 @@ export const reproEvent = declareEntity(
     // A foaling derives its id, so two offline phones make one foal.
     idempotent: "reviewed",
     references: { mareId: "horse", stallionId: "horse", foalOwnerId: "client", payerId: "client" },
+    mentions: { "embryoTransfer.donorId": "horse" },
     audience: ({ mareId, stallionId }) => ({ horseId: mareId ?? stallionId }),
     groups: ({ mareId, stallionId, at }) => [
       mareId && horseGroup(mareId),

@@ -20,7 +20,7 @@ async function withdrawFoal({ read, referencesTo }: RuleContext, foal: Stored<"h
       .map((record) => ["appointment", record] as const),
     ...(await protocolsOf(read, foal.id)).map((record) => ["protocol", record] as const),
   ];
-  const references = await referencesTo("horse", foal.id, horseGroup(foal.id));
+  const references = await referencesTo("horse", foal.id);
   if (references.some(({ id }) => !automatic.some(([, record]) => record.id === id)))
     refuse("foal_has_records", undefined, { horse: foal.name });
   return [...automatic.map(([entity, record]) => remove(entity, record)), remove("horse", foal)];
