@@ -15,6 +15,10 @@ export interface Write<E extends EntityName = EntityName> {
   seen?: Row;
   /** Where a device finds the record, when the writer has not read it. */
   group?: string;
+  /** Writes with one `actId` land together or not at all. Those of one save that name no act form one together. */
+  actId?: string;
+  /** It may wait in review by itself, after the rest of its act has landed. */
+  alone?: true;
 }
 
 export type Patch<E extends EntityName> = {
@@ -41,6 +45,15 @@ export function update<E extends EntityName>(entity: E, record: Stored<E>, patch
 export function remove<E extends EntityName>(entity: E, record: Stored<E>): Write<E> {
   return { entity, op: "delete", payload: { id: record.id }, seen: record as Row };
 }
+
+/** Makes the writes one act, apart from the others of their save. */
+export function asAct<W extends Write>(writes: readonly W[]): W[] {
+  const actId = newId();
+  return writes.map((write) => ({ ...write, actId }));
+}
+
+/** Marks a stock movement, which the server may refuse without refusing what was done to the horse. */
+export const alone = <W extends Write>(write: W): W => ({ ...write, alone: true });
 
 export const createOrUpdate = <E extends EntityName>(
   entity: E,
