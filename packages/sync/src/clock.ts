@@ -16,7 +16,10 @@ export class LogicalClock {
     return (this.last = Math.max(this.last + 1, this.deviceTime() + this.offset));
   }
 
-  /** Takes the server's time as it is, even when earlier: one reading a year ahead must not drag later edits along. */
+  /**
+   * Adopts the server's time even when it is earlier than the last reading. Otherwise one reading taken while the
+   * device's clock was a year ahead would push every later edit a year ahead too.
+   */
   align(serverTime: number): void {
     this.offset = serverTime - this.deviceTime();
     this.last = serverTime;

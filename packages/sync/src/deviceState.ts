@@ -18,7 +18,7 @@ export interface Meta {
   cursor?: string;
   /** From 0 to 1 while a full download is under way. */
   progress?: number;
-  /** Segments older than this go once the full download that replaces them is complete. */
+  /** Segments older than this sequence number are deleted once the full download that replaces them is complete. */
   sweepBefore?: number;
   clockOffset?: number;
   /** The user is no longer a member. */
@@ -105,7 +105,8 @@ export class DeviceState {
   /** Reads what is stored, as it may have been written by another tab. */
   reload(): Promise<void> {
     return this.inTurn(async () => {
-      // The queue is read first: an op leaves it in the same write that brings its record, so neither can be missed.
+      // The queue is read before the records. An op leaves the queue in the same write that stores its record, so in
+      // this order at least one of the two is seen.
       const reloading = Promise.all([this.queue.reload(), this.review.reload(), this.uploads.reload()]);
       const readMeta = () => this.storage.read(META_KEY) as Promise<string | undefined>;
       const [lists, early] = await Promise.all([reloading, readMeta()]);

@@ -47,7 +47,7 @@ export async function readFile(
   const local = (await kept(state, path)) ?? (await kept(state, uri));
   if (local) return local;
   const file = await transport.download(path);
-  // A full device can still show the file.
+  // A failure to cache the file is ignored, so that a device with no free space can still show it.
   await state.storage.write(keeping(path, file)).catch(reporting("caching a file"));
   return file;
 }

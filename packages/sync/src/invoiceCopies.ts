@@ -8,7 +8,7 @@ import type { Replica } from "./replica";
 export type Resent = Pick<QueuedOp, "op" | "group">;
 
 const COPIED_DAYS = 92;
-/** Each becomes the invoice of the same id. */
+/** The entities whose records the server turns into an invoice with the same id. */
 const ISSUING = ["invoiceDraft", "correction"];
 
 /**

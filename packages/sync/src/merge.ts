@@ -12,7 +12,7 @@ export interface Merge {
   stamps: Stamps;
 }
 
-/** Capped at the server's time, so that a clock set ahead cannot beat the honest edits that follow. */
+/** An op's stamp is capped at the server's time, so that a device whose clock is ahead cannot win over later edits. */
 export const stampOf = ({ stamp, queuedAt }: Op, serverTime: number): number =>
   Math.min(stamp ?? (queuedAt ? Date.parse(queuedAt) : serverTime), serverTime);
 

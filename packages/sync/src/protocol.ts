@@ -37,7 +37,7 @@ export interface Verdict {
   /** The first problem in English, for scripts. */
   reason?: string;
   problems?: Problem[];
-  /** On a conflict: the op was stored, but for what the problems say. */
+  /** On a conflict, true when the op was stored all the same, except for what `problems` describes. */
   applied?: true;
   /** The sender's values that lost to later ones. */
   lost?: Fields;
@@ -50,7 +50,7 @@ export interface Change {
   id: string;
   /** Null for a record that is deleted or no longer shared. */
   data: Row | null;
-  /** Groups in which a device may still have it filed, though it no longer belongs there. */
+  /** Groups that the record has left, from which the device must remove it. */
   left?: string[];
   /** It still exists, but is no longer the caller's to see. */
   withdrawn?: true;

@@ -11,10 +11,13 @@ import type { Step } from "./storage";
 import { ApiError, type Transport } from "./transport";
 import { upgradedChanges } from "./upgrade";
 
-/** Less than this is network delay, and not worth a write. */
+/** A smaller change in the clock's offset is only network delay, and is not worth storing. */
 const CLOCK_NOISE_MS = 5000;
 
-/** Stores a page with its cursor. The last page also retires `shown`, the ops whose records it has now brought. */
+/**
+ * Stores a page with its cursor. The last page also removes the ops in `shown` from the queue, because the pull has now
+ * brought their records.
+ */
 async function storePage(
   state: DeviceState,
   since: string | undefined,
@@ -69,7 +72,8 @@ async function forgetErased(state: DeviceState, erasures: readonly Stored<"erasu
 }
 
 async function compact(state: DeviceState, also?: readonly string[]): Promise<void> {
-  // Compacting during a full download would carry outdated records past the sweep that ends it.
+  // Groups are not compacted during a full download. That would copy outdated records into new segments, which the
+  // deletion of old segments at the end of the download would then miss.
   if (state.meta.sweepBefore) return;
   const sequence = state.meta.sequence + 1;
   const step = await state.replica.compact(sequence, also);

@@ -71,6 +71,7 @@ export function reviewItemFor({ order, op, group }: QueuedOp, verdict: Omit<Verd
   const { lost, replaced } = verdict;
   const applied = verdict.state === "sent" ? true : verdict.applied;
   const problems = verdict.problems ?? [{ code: replaced ? "replaced_other_value" : "unexpected" }];
-  // What the record held before is dropped: the reason for the refusal may be that it is no longer shared.
+  // The record's earlier values are dropped, because the op may have been refused for a record that is no longer
+  // shared.
   return { order, op: { ...op, was: undefined }, group, problems, applied, lost, replaced };
 }

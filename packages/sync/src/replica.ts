@@ -61,7 +61,7 @@ export class Replica {
   append(changes: readonly Change[], sequence: number): Step {
     const byGroup = new Map<string, Entry[]>();
     for (const { entity, id, data, left = [] } of changes) {
-      // A newer server's entities are fetched again once this app knows them.
+      // Entities that this app does not know are skipped. They are downloaded again once an updated app knows them.
       if (!isEntityName(entity)) continue;
       for (const group of left) addTo(byGroup, group, [entity, id]);
       if (data) for (const group of groupsOf(entity, data)) addTo(byGroup, group, [entity, data]);
@@ -129,7 +129,7 @@ export class Replica {
       done: () => {
         for (const [name, entries] of byGroup) {
           if (this.changed !== "all") for (const [entity] of entries) this.changed.add(entity, name);
-          // Chained, because the group may still be loading.
+          // The update is chained onto the group's promise, because the group may still be loading.
           const updated = this.groups.get(name)?.then((group) => absorb(group, segmentKey(name, sequence), entries));
           if (updated) this.keep(name, updated);
         }

@@ -7,7 +7,9 @@ import type { Fields } from "./protocol";
 import type { ReviewItem } from "./queuedOp";
 import { reportError } from "./reporting";
 
-/** The values that do not stand: the user's own that lost or were refused, or the colleague's that theirs replaced. */
+/**
+ * The values that were not kept: the user's own that lost or were refused, or a colleague's that the user's replaced.
+ */
 export function valuesAtStake({ op, problems, applied, lost, replaced }: ReviewItem): Fields {
   if (lost ?? replaced) return { ...lost, ...replaced };
   const atStake = (field: string) => (applied ? problems.some((problem) => problem.field === field) : field !== "id");
@@ -18,7 +20,7 @@ export function valuesAtStake({ op, problems, applied, lost, replaced }: ReviewI
 export const standingRecord = (read: Reader, { op, group }: ReviewItem): Promise<Row | undefined> =>
   unchecked(read).get(op.entity, op.payload.id, group);
 
-/** Keeps what stands and forgets the item. */
+/** Accepts the record as it is now, and removes the item from the review list. */
 export const dismiss = ({ state }: ClinicStore, item: ReviewItem): Promise<void> =>
   state.inTurn(() => state.commit([state.review.change({ drop: [item] })]));
 

@@ -5,7 +5,10 @@ export interface Batch {
   remove?: string[];
   /** Writes nothing unless the key still holds this text. It is how two tabs share one store. */
   guard?: [key: string, expected: string | undefined];
-  /** A power cut may undo it, whole, since the server would send it again. It then need not wait for the disk. */
+  /**
+   * The write need not wait for the disk. A power cut may undo all of it, which is safe because the server would send
+   * the same data again.
+   */
   repeatable?: boolean;
 }
 

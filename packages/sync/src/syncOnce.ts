@@ -27,7 +27,7 @@ export async function syncOnce(store: ClinicStore, transport: Transport, options
     if (!wasLapsed) await pushQueue(state, transport).catch(unlessLapsed);
     const serverSchema = await pullChanges(state, transport);
     if (wasLapsed && !state.meta.lapsed) return await syncOnce(store, transport, options);
-    // Two releases may file records differently, and their checksums would never agree.
+    // Checksums are compared only with a server of the same schema, since another may group records differently.
     if (options.checked && serverSchema === SCHEMA_VERSION) await healDrift(store, transport, options.checked);
   } catch (error) {
     if (error instanceof Overtaken) return state.reload();

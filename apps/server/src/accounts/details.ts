@@ -12,7 +12,7 @@ export const correctDetails = (services: Services, user: Account): Promise<void>
     const others = db.selectFrom("users").select("id").where("id", "!=", id);
     if (await others.where("email", "=", email).executeTakeFirst()) refuse("email_taken", "email");
     await db.updateTable("users").set({ display_name: displayName, email }).where("id", "=", id).execute();
-    // A link that went to a mistyped address must not open the account.
+    // Recovery links are voided, because one may have gone to the old, mistyped address.
     await db.deleteFrom("password_resets").where("user_id", "=", id).execute();
     for (const clinicId of await clinicsEverOf(db, id)) {
       await asServer(services, db, { clinicId, user }, async (transaction) => {

@@ -47,7 +47,7 @@ export const accountRoutes: Routes = (app, services) => {
     "/auth/login",
     { config: anyone, schema: { ...about("Sign in"), body: requests.credentials, response: tokenReply } },
     ({ body: { email, password }, ip, headers }) => {
-      // The tight limit is per address, so that a stranger's guesses do not lock the vet out.
+      // The tight limit counts by email and IP address together, so that a stranger's guesses do not lock the vet out.
       const limits = {
         [`sign-in as ${email} from ${ip}`]: 10,
         [`sign-in from ${ip}`]: 300,
@@ -79,7 +79,7 @@ export const accountRoutes: Routes = (app, services) => {
     async ({ body: { email, language }, ip, log }) => {
       if (!services.mailer) return { delivery: "operator" as const };
       if (!(await countAttempt(services, { [`recovery from ${ip}`]: 100 }))) refuse("too_many_requests");
-      // After the reply, whose timing would otherwise tell who has an account.
+      // The mail is sent after the reply. Otherwise the reply's timing would reveal which emails have an account.
       setImmediate(() => void mailRecoveryLink(services, email, language).catch((err: unknown) => log.error({ err })));
       return { delivery: "email" as const };
     },

@@ -21,7 +21,7 @@ async function backUpOnce(settings: Settings, kind: string, stamp: string, kept:
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const earlier = (await readdir(folder)).filter((file) => file.startsWith(`${kind}-`)).sort();
   if (earlier.includes(name)) return;
-  // Its own connection, since the server's single one would be held for the whole backup.
+  // The backup opens its own connection, since it would otherwise hold the server's only one until it finished.
   const db = openSqlite(embeddedPathOf(settings));
   await writeBackup(join(folder, name), db).finally(() => db.destroy());
   const stay = [...earlier.filter((file) => file.endsWith(".zip")), name].slice(-kept);
@@ -31,7 +31,7 @@ async function backUpOnce(settings: Settings, kind: string, stamp: string, kept:
 export const backUpToday = (settings: Settings, now = new Date()): Promise<void> =>
   backUpOnce(settings, "daily", now.toISOString().slice(0, 10), settings.BACKUP_DAYS);
 
-/** If it fails, so does the upgrade. */
+/** Backs up the database before an upgrade. If the backup fails, the upgrade does not run. */
 export async function backUpBeforeUpgrade(settings: Settings, db: Database): Promise<void> {
   const run = await migrationsRun(db);
   if (run.length === 0) return;

@@ -23,7 +23,7 @@ async function loadTable(db: Database, table: string, rows: AsyncIterable<AnyRow
     if (batch.length > 0) await untyped(db).insertInto(table).values(batch).execute();
     [batch, length] = [[], 0];
   };
-  // A migration may have put rows there, such as a new key.
+  // The table is emptied first, because a migration may have put rows in it, such as a newly made key.
   await untyped(db).deleteFrom(table).execute();
   for await (const row of rows) {
     for (const value of Object.values(row)) length += String(value).length;

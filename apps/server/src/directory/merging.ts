@@ -9,7 +9,10 @@ import type { z } from "zod";
 import type { ClinicTransaction } from "../data/clinicTransaction";
 import { reviseRights } from "./sharedHorses";
 
-/** The log says what was, and a membership changes together with its grant. */
+/**
+ * A merge does not rewrite these. The audit log must keep the ids as they were, and memberships are changed separately,
+ * together with their grants.
+ */
 const LEFT_ALONE = ["auditLog", "membership"];
 
 /** Every record that names this id anywhere, so that an entity added later cannot be forgotten. */
@@ -46,7 +49,7 @@ export async function mergeRecords(
   const others = (await naming(transaction, mergedId)).filter(({ id }) => id !== keptId && id !== mergedId);
 
   const ids = new Map([[mergedId, keptId]]);
-  // A charge's id is derived from its payer. Under the old one, its service would be charged a second time.
+  // A charge's id is derived from its payer, so it changes too. With the old id, its service would be charged again.
   for (const { entity: kind, record } of entity === "client" ? others : []) {
     const charge = record as Stored<"charge">;
     if (kind !== "charge" || charge.id !== chargeId(charge.serviceLineId, mergedId)) continue;
@@ -55,7 +58,7 @@ export async function mergeRecords(
     ids.set(charge.id, id);
   }
 
-  // So is a tax profile's. The kept client's stands, if they have one.
+  // A tax profile's id is derived from its client too. The duplicate's moves only if the kept client has none.
   if (entity === "client" && !(await read.get("taxProfile", taxProfileId(keptId))))
     ids.set(taxProfileId(mergedId), taxProfileId(keptId));
 

@@ -11,7 +11,7 @@ export async function documentWithCode(db: Database, code: string): Promise<Clin
   const rows = await db
     .selectFrom("records")
     .select("data")
-    // A literal, since a partial index is not used for a parameter.
+    // The entity is written as a literal, because the database does not use a partial index for a bound parameter.
     .where("entity", "=", sql.lit("documentCode"))
     .where("id", "=", documentCodeId(code))
     .execute();

@@ -12,7 +12,7 @@ import { documentWithCode } from "./codes";
 import { paperOf, sealed, storedPdf } from "./sealing";
 import { codeFormPage, refusalPage, verdictPage } from "./verifyPage";
 
-/** Per address, in 15 minutes. */
+/** The limit for one IP address in 15 minutes. */
 export const MOST_WRONG_CODES = 30;
 
 const params = z.object({ code: z.string() });
@@ -80,7 +80,7 @@ export const verifyRoutes: Routes = (app, services) => {
   const pdf = open("The stored PDF or, once revoked, a copy marked so");
   app.get(
     "/verify/:code/pdf",
-    // Drawing a revoked copy is work that anyone with the code could ask for.
+    // This has its own rate limit, because a revoked copy is drawn on each request and anyone with the code may ask.
     {
       ...pdf,
       config: { ...pdf.config, rateLimit: { max: 120, timeWindow: "1 minute" } },

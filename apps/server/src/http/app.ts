@@ -27,7 +27,7 @@ import { type App, describe, guardRoutes, type Routes } from "./guards";
 import { loggerOptions } from "./logging";
 import { serveWebApp } from "./webApp";
 
-/** Per address and per server. Two hundred devices behind one address make about 4,000. */
+/** Each server counts this for each IP address. Two hundred devices behind one address make about 4,000 a minute. */
 const REQUESTS_PER_MINUTE = 60_000;
 
 const serviceRoutes: Routes = (app, { db }) => {

@@ -18,7 +18,7 @@ async function settle(services: Services, actor: Actor, sent: Prescription, answ
   if (!outcome) return;
   await changeClinic(services, actor, async (transaction) => {
     const held = (await transaction.read.findAnywhere("prescription", sent.id)) ?? refuse("not_found");
-    // A late "issued" outranks a failure that a parallel attempt stored.
+    // An "issued" answer is stored even if a parallel attempt has meanwhile marked the prescription as failed.
     if (held.status === "sent" || (held.status === "failed" && answer.status === "issued"))
       await transaction.writeTrusted([update("prescription", held, outcome)]);
   });

@@ -44,7 +44,10 @@ export async function mayUpload(db: Database, clinicId: string, viewer: Viewer, 
   return entities.some((entity) => mayWriteEntity(viewer, entity));
 }
 
-/** Otherwise anyone could read a file by naming it in a record of their own. */
+/**
+ * A record may name only files that its writer can already read. Otherwise anyone could gain access to a file by naming
+ * it in a record of their own.
+ */
 export async function requireReadableFiles(
   db: Database,
   clinicId: string,

@@ -54,7 +54,7 @@ export async function acceptInvitation(services: Services, user: Account, typed:
       .where("id", "=", invitation.id)
       .returning("id")
       .executeTakeFirst();
-    // An invitation is worth no more than its sender's rights are now.
+    // An invitation is valid only while its sender still has the rights to grant what it offers.
     const sender = await currentGrant(db, clinicId, invitation.created_by);
     if (!unused || !sender || !mayGrant(sender.viewer, rights)) invalid();
 

@@ -10,7 +10,10 @@ import { clinicsEverOf } from "../data/grants";
 import { removeMember } from "../team/memberships";
 import { mentioning, recordErasure, rewrite, scrubAudit } from "./scrubbing";
 
-/** By entity: the field that names a user, and what goes with their account. The horse keeps a ride's figures. */
+/**
+ * For each entity, the field that names a user, and the patch that removes their details when the account is erased. A
+ * ride's figures stay in the horse's record.
+ */
 const TRACES: Partial<Record<EntityName, [field: string, patch: Record<string, unknown>]>> = {
   auditLog: ["userId", { userName: "—" }],
   prescriber: ["userId", { displayName: null, taxId: null, licenceNo: null, phone: null, email: null }],

@@ -37,7 +37,7 @@ export async function eraseClient(transaction: ClinicTransaction, id: string): P
   const bare = filterKeys(client, (field) => ["id", "clinicId", "authorId", "language"].includes(field)) as Row;
   rewrite(transaction, "client", client, { ...bare, name: ERASED[client.language] });
 
-  // A stored verdict repeats the values that lost a conflict.
+  // Stored verdicts are scrubbed too, because they repeat the values that lost a conflict.
   for (const value of personal) {
     await db
       .updateTable("ops")

@@ -9,7 +9,10 @@ import { nowOf, type Services } from "../services";
 
 export const WRITES_PER_STEP = 200;
 
-/** The plan has checked these against indexes. Their own rules search every horse for each one, which is quadratic. */
+/**
+ * These skip their rules' checks, which the import plan has already made with indexes. The rules would search every
+ * horse for each row, which takes quadratic time.
+ */
 const CHECKED_BY_THE_PLAN: readonly EntityName[] = ["horse", "protocol"];
 
 export class ImportSteps {

@@ -49,7 +49,7 @@ export async function importTables(
   const { sheets, writes, problems } = await planImport(read, tables, { clinicId, today, choices, pause: giveWay });
 
   const steps = new ImportSteps(services, member, dryRun);
-  // In the order of the database's keys, a step rewrites a few pages of each index and not one for every record.
+  // Records are written in key order, so that each step rewrites a few pages of each index and not one page per record.
   const inKeyOrder = [...groupBy(writes, ({ entity }) => entity).values()].flatMap((ofEntity) =>
     sortBy(ofEntity, ({ data }) => data.id),
   );

@@ -54,7 +54,7 @@ export const transferRoutes: Routes = (app, services) => {
     "/imports",
     {
       config: vets,
-      // Compressing would hold the progress back.
+      // Compression is off, because it would buffer the bytes that report progress.
       compress: false,
       schema: {
         ...about(

@@ -38,7 +38,10 @@ async function countersAfter(invoice: Invoice, { clinic, read, today }: RuleCont
   };
 }
 
-/** An invoice that the backup holds may have been corrected since. Corrections only add up, so an old copy undoes none. */
+/**
+ * Applies the corrections that an invoice received after the backup. A copy with no more corrections than the stored
+ * invoice changes nothing.
+ */
 async function correctionsSince(held: Invoice, copy: Invoice, read: ServerReader) {
   if (!isCorrectedSince(copy, held)) return [];
   const { reducedBy, timesCorrected, status, paid } = copy;
@@ -48,7 +51,10 @@ async function correctionsSince(held: Invoice, copy: Invoice, read: ServerReader
   ];
 }
 
-/** They go back into the old installation's chain. One that the backup holds only learns how its delivery ended. */
+/**
+ * Puts lost tax records back into the old installation's chain. For a record that the backup already holds, only the
+ * outcome of its delivery is updated.
+ */
 async function reinstateTaxRecords({ taxRecords = [] }: Stored<"invoiceCopy">, read: ServerReader) {
   const writes: Write<"taxRecord">[] = [];
   for (const { json } of taxRecords) {

@@ -72,7 +72,8 @@ async function csvRows(text: string, delimiter: string, isSample = false): Promi
 }
 
 async function csvTable(bytes: Buffer, name: string): Promise<Table> {
-  // Statistical guesses between 8-bit encodings go wrong on short files, and Excel in Spain writes this one.
+  // Text that is not Unicode is read as Windows-1252, which Excel writes in Spain. Guessing among 8-bit encodings goes
+  // wrong on short files.
   const wide = bytes.includes(0) ? detect(bytes.subarray(0, HEAD_LENGTH)) : undefined;
   const text = iconv.decode(bytes, wide?.startsWith("UTF") ? wide : isUtf8(bytes) ? "utf8" : "windows-1252");
   if (text.includes("\0") || text.startsWith("%PDF") || /^\s*<[!?a-z]/i.test(text)) refuse("unreadable_table");

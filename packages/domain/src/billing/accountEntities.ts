@@ -19,7 +19,7 @@ export const billingSettings = declareEntity(
   {
     fields: {
       taxName: z.enum(TAX_NAMES).default("iva"),
-      /** Under IGIC or IPSI. */
+      /** The tax rate of a clinic that charges IGIC (Canary Islands) or IPSI (Ceuta and Melilla) in place of VAT. */
       localRate: field.fraction.optional(),
       /** Set by a self-employed vet. It applies only to clients marked as withholding. */
       withholdingRate: field.fraction.optional(),
@@ -58,7 +58,7 @@ export const taxProfile = declareEntity(
   },
 );
 
-/** A sender may leave out what the catalogue knows, and may send a whole service line. */
+/** An API client may leave out the values that the catalogue supplies, or may send a whole service line. */
 const quoteLine = z.object({
   horseId: field.id.nullish(),
   catalogItemId: field.id.nullish(),
@@ -134,7 +134,7 @@ export const credit = declareEntity(
   {
     fields: {
       clientId: field.id,
-      /** "released" is what a corrected invoice had been paid beyond what it now comes to. */
+      /** A "released" credit is money that had been paid on an invoice beyond its corrected total. */
       kind: z.enum(["deposit", "refund", "released"]).default("deposit"),
       amount: field.positiveMoney,
       method: z.enum(METHODS).optional(),

@@ -3,7 +3,7 @@ import * as field from "../common/fields";
 
 export const invoiceRequest = z.object({
   id: field.id,
-  /** With `serviceLineIds`, or else `quoteId` alone. */
+  /** A request gives either `clientId` with `serviceLineIds`, or `quoteId` alone. */
   clientId: field.id.optional(),
   serviceLineIds: z.array(field.id).min(1, "nothing_to_invoice").max(2000).optional(),
   quoteId: field.id.optional(),

@@ -12,7 +12,7 @@ export interface Priced {
 export interface Taxable {
   net: Money;
   vatRate: string;
-  /** An advance keeps the tax that it was invoiced with. */
+  /** Present on a line about an advance. Its tax is the amount that was invoiced, and is not worked out again. */
   advance?: { tax: Money } | undefined;
 }
 

@@ -3,7 +3,7 @@ import { XMLBuilder, XMLParser } from "fast-xml-parser";
 export type XmlNode = Record<string, unknown>;
 
 const builder = new XMLBuilder({ ignoreAttributes: false, attributeNamePrefix: "@" });
-// Values stay text, or invoice "0001" would become 1.
+// Values are kept as text. Otherwise the parser would turn the invoice number "0001" into 1.
 const parser = new XMLParser({ removeNSPrefix: true, parseTagValue: false });
 
 /** Keys are elements, in order; "@name" is an attribute; undefined values are left out. */

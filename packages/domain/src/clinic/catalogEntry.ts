@@ -13,7 +13,7 @@ const typedPrices = z.object({ tier1: price, tier2: price, tier3: price, vatPerc
 
 export type ItemEntry = Record<keyof z.input<typeof typedPrices>, string> & Patch<"catalogItem">;
 
-/** Of an existing item only `changed` is written. */
+/** Saves a catalogue item. For an existing item, only the fields in `changed` are written. */
 export function saveItem(item: Item | undefined, entry: ItemEntry, changed: Partial<ItemEntry>): Write {
   const typed = parseOrRefuse(typedPrices, entry);
   const prices = [typed.tier1, typed.tier2, typed.tier3];

@@ -20,7 +20,7 @@ export const clinic = declareEntity(
       workStart: field.time.optional(),
       workEnd: field.time.optional(),
       workDays: z.array(field.integer(1, 7)).min(1).max(7).optional(),
-      /** Only those that the clinic has changed. */
+      /** Only the timings that the clinic has changed are stored. The rest take the standard ones. */
       protocolDefaults: z.partialRecord(z.enum(PROTOCOL_KEYS), protocolTiming).optional(),
     },
     derived: {
@@ -53,7 +53,7 @@ export const catalogItem = declareEntity(
     fields: {
       name: field.text(),
       category: z.enum(CATEGORIES).default("other"),
-      /** By tier. Null, or past the end, where a tier has no price yet. */
+      /** The price of each tier. A tier with no price yet is null, or lies past the end of the list. */
       prices: z.array(field.money.nullable()).max(3).default([]),
       vatRate: field.fraction.default("0.21"),
       /** Which starter item this is, so that features find it whatever it has been renamed to. */

@@ -30,7 +30,7 @@ export const toggled = <T>(items: readonly T[], item: T): T[] =>
   items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 
 export function filterKeys<T>(object: Record<string, T>, keep: (key: string, value: T) => boolean): Record<string, T> {
-  // Every write passes through here several times, and a list of entries would be mostly garbage.
+  // This runs several times for every write. A plain loop avoids allocating the arrays that `Object.entries` would.
   const kept: Record<string, T> = {};
   for (const key of Object.keys(object)) if (key !== "__proto__" && keep(key, object[key]!)) kept[key] = object[key]!;
   return kept;

@@ -12,7 +12,7 @@ export interface Problem {
   params?: Record<string, string | number>;
 }
 
-/** The one error that rules throw. It carries codes, and each end words them in its user's language. */
+/** The only error that rules throw. It carries codes, which the app and the server put into the user's language. */
 export class Refusal extends Error {
   readonly problems: [Problem, ...Problem[]];
 

@@ -45,7 +45,8 @@ function offsetsIn(timeZone: string): (epochMs: number) => number {
     const wall = Date.parse(`${part.year}-${part.month}-${part.day}T${part.hour}:${part.minute}Z`);
     return wall - Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
   };
-  // Asking is slow too, above all on a phone, and clocks never change twice in a week.
+  // Even a cached formatter is slow on a phone, so the offset is cached at the start of each week. If it is the same at
+  // both ends of a week it holds throughout, because clocks never change twice in one week.
   const weekly: Record<number, number> = {};
   const atStartOf = (week: number) => (weekly[week] ??= ask(week * WEEK_MS));
   return (epochMs) => {

@@ -20,7 +20,7 @@ const NOTHING = "—";
 const ID_OR_FILE = /^(\/media\/)?[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const HASH = /^[0-9a-f]{64}$/i;
 const RATES = ["vatRate", "discount", "rate"];
-/** Their texts are the user's own even when they happen to spell a listed value or an amount. */
+/** These fields hold free text. It is shown as typed, even when it happens to spell a listed value or an amount. */
 const FREE_TEXT = ["name", "note", "text", "type", "displayName"];
 const USUAL_TARGETS: Record<string, string> = { horseId: "horse", horseIds: "horse", clientId: "client" };
 

@@ -10,7 +10,7 @@ export interface DirectoryEntry {
   name: string;
   detail: string;
   horse?: Stored<"horse">;
-  /** Folded, like `words`. */
+  /** In lower case and without accents, like `words`. */
   key: string;
   words: string;
   /** Its chip and life number, or its phone. */
@@ -19,7 +19,8 @@ export interface DirectoryEntry {
 
 const digitsOf = (text = "") => text.replace(/\D/g, "");
 
-// Folding is the slow part, and a record that has not changed is still the same object.
+// Removing accents and case is the slow part of indexing. The result is cached by record, which works because an
+// unchanged record stays the same object.
 const foldedNames = new WeakMap<object, string>();
 function keyOf(record: { name: string } | undefined): string {
   if (!record) return "";

@@ -127,7 +127,7 @@ export const lifeEvent = declareEntity(
     },
   },
   {
-    // A buyer must not learn from it who the other clients are.
+    // Only staff read these events, because they name other clients, whom a buyer must not learn about.
     read: ["staff"],
     write: ["records", "billing"],
     editable: [],

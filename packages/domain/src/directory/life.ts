@@ -18,7 +18,10 @@ export const SINCE_ALWAYS = "1900-01-01";
 export const changesOwners = ({ kind }: Pick<LifeEvent, "kind">): boolean =>
   kind === "horseSold" || kind === "ownersChanged";
 
-/** A sole present owner needs no share, being the horse's client. Earlier ones get theirs, so that backdated work is theirs. */
+/**
+ * Closes the old shares and opens the new ones. A sole current owner needs no share, because the horse's `clientId`
+ * names them. A former sole owner is given one, so that work dated before the change is still charged to them.
+ */
 function shareWrites(event: LifeEvent, horse: Stored<"horse">, shares: readonly Stored<"ownershipShare">[]) {
   const { id, horseId, date, owners } = event;
   const eve = addDays(date, -1);
@@ -75,7 +78,8 @@ export const lifeEventRules: Rules<"lifeEvent"> = {
 
   async check(next, previous, { read, today, moment }) {
     if (previous) return;
-    // At sync the day may have been judged by a phone's wrong clock, and the act has happened all the same.
+    // The date is not checked at sync: a phone with a wrong clock may have accepted it, and the event has still
+    // happened.
     if (moment === "entry" && next.date > today) refuse("future_date", "date");
     if (next.kind === "horseMoved" && !next.yardId) refuse("required", "yardId");
     if (!changesOwners(next) || (next.kind === "horseSold" && next.owners.length === 0)) return;

@@ -28,10 +28,10 @@ export async function withMergedIdsReplaced(
   };
 }
 
-/** The kept record's values stand, and the duplicate fills its gaps. */
+/** The kept record's values are used, and the duplicate's fill only the fields that it leaves empty. */
 export const mergedRecord = (kept: Row, duplicate: Row): Row => ({ ...duplicate, ...kept });
 
-/** Whatever makes a horse's treatment safer survives, whichever record held it. */
+/** Merges two horses, keeping from either record the facts that matter for treating the horse safely. */
 export function mergedHorse(kept: Stored<"horse">, duplicate: Stored<"horse">): Row {
   const both = [kept, duplicate];
   const merged = mergedRecord(kept, duplicate);

@@ -134,7 +134,8 @@ async function wordingOf(
     vet: typed.attendingVet ?? words.theVet,
     clinic: clinic.name,
   };
-  // Split first, so that nothing in a name can start a heading.
+  // The wording is split into lines before the names are filled in, so that a name containing "# " cannot become a
+  // heading.
   const clauses = present(...say(template.wording, language).split(/\s*\n\s*/)).map((line): Wording[number] => {
     const text = fillPlaceholders(line.replace(/^#\s+/, ""), names);
     return { type: /^#\s/.test(line) && text.length <= LONGEST_LINE ? "heading" : "paragraph", text };

@@ -17,7 +17,7 @@ const NOT_THE_STUDBOOK: Phrase = [
   "This is not an official document and does not replace the studbook's own forms.",
 ];
 
-/** Not part of the wording, so that no clinic can edit them out. */
+/** These texts are kept apart from a template's wording, so that a clinic cannot edit them out. */
 const NOTICES: Partial<Record<ClinicDocument["template"], Phrase>> = {
   die: NOT_OFFICIAL,
   tme: NOT_OFFICIAL,

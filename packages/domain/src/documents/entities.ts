@@ -70,7 +70,7 @@ export const document = declareEntity(
       signerTaxId: field.text(30).optional(),
       signerCapacity: z.enum(["owner", "representative"]).optional(),
       vetSignature: signatureField.optional(),
-      /** Of the wording that the signer had on screen. */
+      /** The hash of the wording that the signer had on screen. */
       wordingHash: field.text(64).optional(),
       signedAt: field.instant.optional(),
       verifyCode: field.matching("invalid_verify_code", /^[0-9A-Z]{16}$/).optional(),

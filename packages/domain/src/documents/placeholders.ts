@@ -20,7 +20,7 @@ function meaningOf(word: string): Placeholder | undefined {
 export const unknownPlaceholderIn = (text: string): string | undefined =>
   [...text.matchAll(BRACED)].find(([, word = ""]) => !meaningOf(word))?.[0];
 
-/** One pass, so a horse called "{owner}" keeps its name. */
+/** Fills all placeholders in one pass, so a horse that is really called "{owner}" keeps its name. */
 export const fillPlaceholders = (text: string, values: Record<Placeholder, string>): string =>
   text.replace(BRACED, (whole, word: string) => {
     const meaning = meaningOf(word);

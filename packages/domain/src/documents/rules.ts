@@ -32,7 +32,7 @@ function checkRevocation(next: ClinicDocument, previous: ClinicDocument, changed
 }
 
 function requireSignatures(document: ClinicDocument): void {
-  // A picture stands for every signature. The server has looked for ink in it by now.
+  // An uploaded picture counts as all the signatures. The server has already checked that it is not blank.
   if (document.signatureUri) return;
   const problems: Problem[] = [];
   if (ownerSigns(document)) {
@@ -48,7 +48,7 @@ function requireSignatures(document: ClinicDocument): void {
 
 function finalised(next: ClinicDocument, { clinic, viewer, now }: RuleContext): Corrections {
   requireSignatures(next);
-  // Someone with no signal may sign a text that the clinic has withdrawn and reworded meanwhile.
+  // Someone with no signal may have signed a text that the clinic has since reworded. That signature is refused.
   if (next.wordingHash && next.wordingHash !== wordingHashOf(next)) refuse("wording_changed");
   const signedAt = next.signedAt && next.signedAt < now ? next.signedAt : now;
   const { name, lines } = letterheadOf(clinic, next.language);

@@ -7,7 +7,7 @@ import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { protocolName } from "../schedule/protocols/protocols";
 
-/** For a service that no protocol knows. A certificate of vaccination is not one. */
+/** Recognises a vaccination by its name when no protocol identifies it. A vaccination certificate does not match. */
 const VACCINE_NAME = /^(?!.*(certific|informe|report|pasaporte|passport)).*(vacun|vaccin)/i;
 const MOST_SHOWN = 40;
 const FROM_PROTOCOL = ["según su pauta", "according to its protocol"] as const;

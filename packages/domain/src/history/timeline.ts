@@ -17,7 +17,8 @@ const SOURCES = {
   examination: recordedAt,
   lifeEvent: ({ date, at }: Stored<"lifeEvent">, timeZone: string) =>
     dayOf(at, timeZone) === date ? at : instantAt(date, "12:00", timeZone),
-  // Midnight in UTC is early the same day throughout Spain, and asking the time zone for each of hundreds is slow.
+  // A treatment is placed at midnight UTC, which is early on the same day throughout Spain. Using the clinic's time
+  // zone would be too slow for hundreds of treatments.
   treatment: ({ startDate }: Stored<"treatment">) => `${startDate}T00:00:00.000Z`,
 };
 
@@ -27,8 +28,8 @@ export type TimelineItem<E extends TimelineEntity = TimelineEntity> = {
 }[E];
 
 /**
- * A horse's history, newest first. `others` are other subjects' entities, filed in the horse's group and with an
- * `at`; whoever asks for them draws them.
+ * A horse's history, newest first. `others` are other subjects' entities, which must be in the horse's group and have
+ * an `at`. The caller is responsible for drawing those.
  */
 export async function timelineOf(
   read: Reader,

@@ -77,7 +77,10 @@ export const kitMovement = declareEntity(
       /** The other end of a transfer. The main kit, when absent. */
       vehicle: field.text(40).optional(),
       reversesId: field.id.optional(),
-      /** On a count, how many its sender knew of. Two phones that find the same difference must not both apply it. */
+      /**
+       * On a stock count, how many earlier counts its sender knew of. It stops two phones that find the same difference
+       * from both applying it.
+       */
       timesCounted: field.integer(0, 1_000_000).optional(),
       treatmentId: field.id.optional(),
       note: field.text(300).optional(),
@@ -106,7 +109,7 @@ export const treatment = declareEntity(
       endDate: field.day,
       withdrawalDays: days.optional(),
       competitionClass: z.enum(choices.COMPETITION_CLASSES).optional(),
-      /** From the last dose. Absent when nobody has given a figure. */
+      /** The days before the horse may compete, counted from the last dose. Absent when nobody has given a figure. */
       clearanceDays: field.integer(1, 3650).optional(),
       /** Why a restricted antibiotic was chosen. */
       justification: field.text(300).optional(),
@@ -165,7 +168,7 @@ export const prescription = declareEntity(
       reportedOn: field.day.optional(),
     },
     derived: {
-      /** Who and where, as they stood when it was sent or issued. */
+      /** The details of the vet, the owner and the holding, as they were when it was sent or issued. */
       parties: z
         .object({
           ownerName: known,

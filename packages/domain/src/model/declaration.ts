@@ -42,8 +42,10 @@ interface Policy<Stored, Field extends string> {
   /** The fields that may change, each merged on its own. All by default; none makes the entity append-only. */
   editable?: readonly Field[];
   deletable?: true;
-  /** Its id is derived from its content, so creating it again is the same act and the first one stands.
-   * With "reviewed", what the second sender entered differently is listed for them, since a person observed it. */
+  /**
+   * The record's id is derived from its content, so a second create is the same act and is ignored. With "reviewed",
+   * any values that the second sender entered differently are listed for them to review.
+   */
   idempotent?: true | "reviewed";
   audited?: true;
   /** Fields that hold the id of another record of the same clinic. */
@@ -56,7 +58,10 @@ interface Policy<Stored, Field extends string> {
   /** Fields that hold an uploaded file's URI. A file is readable by those who can read one such field. */
   media?: readonly Field[];
   audience?(record: Stored): Audience;
-  /** Sent first in a first download, because the working day needs it. Entities that are one group always are. */
+  /**
+   * Whether the record comes early in a first download, because the working day needs it. An entity that declares no
+   * groups always comes early.
+   */
   urgent?(record: Stored): boolean;
   /** How to read what earlier releases wrote. A new field that is optional or has a default needs nothing here. */
   upgrade?: {

@@ -1,4 +1,4 @@
-// The names of the groups in which records are filed. See `groups` in a declaration.
+// The names of the groups that records belong to. See `groups` in a declaration.
 import { monthOf } from "../common/time";
 
 /** One horse's whole history. */

@@ -51,7 +51,9 @@ export function holds({ role, permissions }: Rights, grants: readonly Grant[]): 
   return role === "staff" && permissions.some((permission) => grants.includes(permission));
 }
 
-/** Drops what does not apply to the role, so that nothing lies dormant until the role changes. */
+/**
+ * Drops the rights that do not apply to the role, so that a later change of role cannot bring them to life unnoticed.
+ */
 export const tidyRights = ({ role, permissions, horseIds, clientId }: Rights) => ({
   role,
   permissions:

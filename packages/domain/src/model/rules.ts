@@ -20,7 +20,7 @@ export interface RuleContext {
   today: Day;
   /** At "entry" the user is there to fix a problem. At "sync" the act already happened, and the server has every record. */
   moment: "entry" | "sync";
-  /** Lets the write land, and lists it for its sender to review. */
+  /** Accepts the write in spite of a problem, and puts the problem in its sender's review list. */
   flag(problem: Problem): void;
   /** The records, of any subject, that point to this one: all of them on the server, and the likely ones on a device. */
   referencesTo(target: Referable, id: string): Promise<Row[]>;

@@ -12,7 +12,7 @@ export interface Point {
 const FARTHEST = 4000;
 const MOST_POINTS = 1500;
 const MOST_STROKES = 200;
-/** In screen points. Initials pass both; a tap, several taps or a slip of the finger do not. */
+/** The least size of a signature, in screen points. Initials pass both limits; taps or a slip of the finger do not. */
 export const LEAST_SPAN = 30;
 const LEAST_INK = 80;
 const MARGIN = 4;

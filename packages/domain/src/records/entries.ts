@@ -60,7 +60,7 @@ export function attachmentWrites(
   ];
 }
 
-/** A file is for the same eyes as its entry, whatever its sender knew about that entry. */
+/** An attachment takes its audience from its entry as that is stored now, whatever its sender knew about the entry. */
 export async function attachmentDefaults(
   { horseId = "", entryId }: Partial<Stored<"attachment">>,
   { read, now }: RuleContext,

@@ -26,7 +26,7 @@ export const recordsRules: RuleBook = {
     ...entryRules,
     check(next, previous, context) {
       for (const range of next.values) requireOrdered(range, "values");
-      // The alert that was closed was about other values.
+      // Correcting the values reopens the alert, because the vet closed it after seeing the old ones.
       const isCorrected =
         previous?.closedAt && next.closedAt === previous.closedAt && !dequal(next.values, previous.values);
       return isCorrected ? { closedAt: null, closedBy: null } : signedClosing(next, previous, context);

@@ -10,7 +10,7 @@ import type { MareSummary } from "./mares/status";
 
 const BREEDERS: readonly Grant[] = ["breeding"];
 
-/** A patient, or just a name for one that stands elsewhere. */
+/** A stallion is either a patient, with an id, or only the name of one that stands at another stud. */
 const stallion = { stallionId: field.id.optional(), stallionName: field.text().optional() };
 
 /** One fact. Cycles, pregnancies, bookings and foals are all worked out from a mare's events in order of time. */
@@ -26,7 +26,7 @@ export const reproEvent = declareEntity(
       /** When it was typed in. Steps that were already past by then are not put in the agenda. */
       enteredAt: field.instant.optional(),
       result: field.longText.optional(),
-      /** Of the bookings and the provisional foal's name that follow from it. */
+      /** The language of the bookings and the provisional foal's name that this event creates. */
       language: z.enum(LANGUAGES).optional(),
       /** A mistaken foaling is withdrawn and not deleted, because a deleted id can never be used again. */
       enteredInError: z.boolean().optional(),

@@ -11,8 +11,8 @@ export const chargeLineId = (eventId: string, extra?: Extra): string =>
   derivedId("breeding-charge", eventId, ...(extra ? [extra] : []));
 
 /**
- * The same on every phone, even if they disagree about the day. The year turns in September, far from the foaling
- * season; `attempt` tells apart the rare two foalings in one such year.
+ * A foaling's id is derived from the mare and the year, so two phones agree on it even if they disagree about the day.
+ * The year turns in September, far from the foaling season. `attempt` tells apart two foalings in one year.
  */
 export const foalingId = (mareId: string, day: Day, attempt = 0): string =>
   derivedId("foaling", mareId, addDays(day, 122).slice(0, 4), String(attempt));

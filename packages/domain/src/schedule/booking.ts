@@ -68,7 +68,7 @@ export async function saveStop(
 
 export const cancelStop = (stop: Stop): Write[] => withStatus(stop, "cancelled");
 
-/** A horse that has died since stays off it. */
+/** A horse that has died since the stop was cancelled is not put back on it. */
 export async function reinstateStop(read: Reader, stop: Stop): Promise<Write[]> {
   const horses = await Promise.all(stop.appointments.map(({ horseId }) => read.get("horse", horseId)));
   const living = stop.appointments.filter((_, at) => horses[at]?.status !== "dead");

@@ -45,7 +45,7 @@ export const appointment = declareEntity(
 export const visit = declareEntity(
   {
     fields: {
-      /** The start of its appointments, so that it is filed beside them. */
+      /** The start of its appointments, which puts the visit in the same month's group as them. */
       start: field.instant,
       yardId: field.id.optional(),
       startedAt: field.instant,
@@ -75,7 +75,7 @@ export const protocol = declareEntity(
       leadDays: noticeInDays.default(14),
       /** The gaps that follow `lastDone`, one for each dose, before `intervalDays` takes over. */
       courseDays: courseGaps.optional(),
-      /** Nothing was given on `lastDone`, which only anchors the first gap. */
+      /** No dose was given on `lastDone`. That date is only where the first gap is counted from. */
       unstarted: z.boolean().optional(),
       /** What was already overdue when it was imported is listed, and not booked. */
       importedOn: field.day.optional(),
@@ -83,7 +83,10 @@ export const protocol = declareEntity(
     derived: {
       /** The days after `lastDone` on which a service fulfilled it, in order. */
       doses: z.array(field.day).optional(),
-      /** How many of its bookings were withdrawn. A deleted id cannot return, so the next booking needs another. */
+      /**
+       * How many of its bookings were withdrawn. It is part of a booking's id, because a deleted id can never be used
+       * again.
+       */
       withdrawn: z.number().optional(),
     },
   },

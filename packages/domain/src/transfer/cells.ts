@@ -101,7 +101,7 @@ let countries: Map<string, string> | undefined;
 
 function countriesByName(): Map<string, string> {
   const letters = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
-  // Retired codes have the same names as those that replaced them.
+  // Retired country codes are left out, because they have the same names as the codes that replaced them.
   const codes = letters
     .flatMap((a) => letters.map((b) => a + b))
     .filter((code) => new Intl.Locale(`und-${code}`).region === code);

@@ -39,7 +39,7 @@ export async function openRegisters(read: Reader, clinicId: string, pause: Pause
   return registers;
 }
 
-/** The other kinds take the clinic's own intervals. A vaccination that names no disease has none. */
+/** The interval for a vaccination that names no disease. Every other protocol takes the clinic's own interval. */
 const VACCINATION_DAYS = 365;
 
 const joined = (parts: unknown[], separator: string) => parts.filter(Boolean).join(separator);
@@ -101,7 +101,8 @@ function importHorse(row: RowReader, registers: Registers): void {
   };
   for (const column of ["chipNo", "ueln"] as const) {
     const holder = horse.holderOf(column, fields);
-    // Either a code is mistyped or one horse has two names, and only the vet knows which.
+    // The code belongs to a horse of another name. Only the vet can tell whether it is mistyped, so the row is
+    // reported.
     if (holder && plain(holder.name) !== plain(name) && !horse.madeFrom(fields))
       return row.report({ code: "code_of_another_horse", params: { horse: String(holder.name) } }, column, true);
   }
@@ -162,7 +163,7 @@ function importMedicine(row: RowReader, { kitItem }: Registers): void {
     antibiotic: row.read("antibiotic", cells.readYesOrNo),
     fedProhibited: row.read("fedProhibited", cells.readYesOrNo),
   };
-  // Stock with a wrong batch, expiry or warning is worse than none.
+  // One unreadable cell leaves the whole row out, because stock with a wrong batch, expiry or warning is unsafe.
   if (row.isFaulty) return row.report({ code: "medicine_left_out" }, "drug", true);
   const { qty, ...identity } = fields;
   kitItem.settle(row.place, identity, { qty });

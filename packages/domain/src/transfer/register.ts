@@ -13,7 +13,10 @@ export interface PlannedWrite extends Place {
   data: Entry;
 }
 
-/** Keeps a file of thousands of namesakes from taking quadratic time. Their derived ids still stop repeats. */
+/**
+ * Limits how many namesakes are compared, so that a file with thousands does not take quadratic time. Beyond the limit,
+ * derived ids still prevent duplicates.
+ */
 const MOST_NAMESAKES = 50;
 
 /** A text without its case, accents, spaces or punctuation. */

@@ -26,7 +26,7 @@ function partsOf(seen: readonly Part[], by: Sharing): Part[] {
   if (by === "byHorse") return horses;
   const parts = new Map<string, Part>();
   for (const { horseId, payers } of horses) {
-    // The owner who is still unknown pays a part too, once found.
+    // A horse with no known owner still takes a part, which is charged once its owner is found.
     if (payers.length === 0) parts.set(horseId, { horseId, payers });
     for (const { clientId } of payers)
       if (!parts.has(clientId)) parts.set(clientId, { horseId, payers: [{ clientId, percent: 100 }] });
@@ -50,7 +50,7 @@ export async function recordFees(
     const name = `${item.name.slice(0, 90)}${qty === 1 ? "" : ` × ${fee.qty.trim()}`} (1/${parts.length})`;
     const lines = parts.map((part, index) =>
       create("serviceLine", {
-        // Two phones that finish one visit with no signal make the same lines, which cannot both be charged.
+        // The ids are derived, so two offline phones that finish the same visit cannot charge its fees twice.
         id: derivedId("fee", visitId, item.id, String(index)),
         ...{ catalogItemId: item.id, tier: fee.tier, visitId, at },
         ...part,

@@ -64,7 +64,7 @@ export async function startEmergency(
   ];
 }
 
-/** "While you are here…" */
+/** Adds horses to a stop, as when the yard asks the vet to see another one. */
 export function addHorsesToStop(stop: Stop, horseIds: readonly string[]): Write[] {
   const { visitId, start } = stop;
   const { durationMin, assigneeId } = stop.appointments[0];

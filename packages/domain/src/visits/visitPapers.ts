@@ -84,7 +84,7 @@ async function clinicalBlocks(read: Reader, horse: Horse, setting: Setting, medi
   ];
 }
 
-/** Not when somebody else ordered all of the horse's work, as a buyer does. Its owner then gets no report. */
+/** Whether the horse's owner gets a report. They do not when somebody else, such as a buyer, pays for all its work. */
 export function isForOwner({ id, clientId }: Horse, lines: readonly Stored<"serviceLine">[]): boolean {
   const payers = lines.filter(({ horseId }) => horseId === id).flatMap((line) => line.payers);
   return payers.length === 0 || payers.some((payer) => payer.clientId === clientId);

@@ -106,7 +106,7 @@ export async function recordEntry(read: Reader, entry: WorkEntry, occasion: Occa
   ];
 }
 
-/** Files a refusal under `list.index.field`, so that a form with many entries shows it beside the right one. */
+/** Reports a refusal on `list.index.field`, so that a form with many entries shows it beside the right one. */
 export async function within<T>(list: string, index: number, work: () => Promise<T> | T): Promise<T> {
   try {
     return await work();

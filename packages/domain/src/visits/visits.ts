@@ -101,7 +101,7 @@ export async function completeVisit(read: Reader, stop: Stop, sheet: VisitSheet,
     })),
   );
   return [
-    // First, since a dose withdraws the bookings that are still only scheduled.
+    // The appointments are finished first, because recording a dose would withdraw any that were still only scheduled.
     ...(await finishVisit(read, stop, occasion.at)),
     ...(await recordWork(read, services, occasion)),
     ...(await recordFees(read, { ...sheet, fees, seen }, occasion)),

@@ -49,7 +49,7 @@ export function seal({ key, cert }: Identity, secret: string, clinicId: string):
   return Buffer.concat([nonce, cipher.getAuthTag(), body]).toString("base64");
 }
 
-/** Nothing if the server's secret has changed since. */
+/** Decrypts a clinic's certificate. Returns nothing if the server's secret has changed since it was stored. */
 export function unseal(sealed: string, secret: string, clinicId: string): Identity | undefined {
   const bytes = Buffer.from(sealed, "base64");
   try {

@@ -15,7 +15,7 @@ export type Agency = NonNullable<ReturnType<typeof agencyOf>>;
 export function agencyOf(settings: Settings) {
   const { TAX_AGENCY_URL: url, CERTIFICATE_KEY: secret, PRODUCER_NAME: name, PRODUCER_TAX_ID: taxId } = settings;
   if (!url || !secret || !name || !taxId) return undefined;
-  // The production checker knows nothing of records that went anywhere else.
+  // The agency's production checking page finds only the records that were sent to its production service.
   const isProduction = /^www10?\.agenciatributaria\.gob\.es$/.test(new URL(url).hostname);
   const checkUrl = `https://${isProduction ? "www2.agenciatributaria.gob.es" : "prewww2.aeat.es"}${CHECK_PATH}`;
   return { url, secret, checkUrl, producer: { name, taxId }, caFile: settings.TAX_AGENCY_CA_FILE };
@@ -33,7 +33,7 @@ export async function deliver(
       ...identity,
       method: "POST",
       ca: caFile && (await readFile(caFile)),
-      // A pooled connection would carry another clinic's certificate.
+      // Connections are not pooled, because a reused one would present another clinic's certificate.
       agent: false,
       headers: { "content-type": "text/xml; charset=utf-8", soapaction: '""' },
       signal: AbortSignal.any([AbortSignal.timeout(PATIENCE_MS), ...(stop ? [stop] : [])]),

@@ -38,7 +38,10 @@ declare module "../../database/tables" {
 
 type Sender = Tables["tax_senders"];
 
-/** Longer than a call may take. Another server takes over after it, if this one died. */
+/**
+ * How long one server may hold a clinic's queue. It is longer than any call, and lets another server take over if this
+ * one dies.
+ */
 const LEASE_MS = 5 * MINUTE_MS;
 /** The agency warns about records older than this, unless they are marked as held up by an incident. */
 const LATE_MS = 4 * MINUTE_MS;
@@ -63,7 +66,10 @@ async function queuedEntries(read: UnrestrictedReader): Promise<{ entries: Entry
   return { entries, waiting: bySerial.length - records.length };
 }
 
-/** A duplicate counts as delivered only if this very record went out before. Otherwise the number is someone else's. */
+/**
+ * The agency may answer that it already holds an invoice number. That counts as delivered only if this record was sent
+ * before. Otherwise a different invoice has used the number, and the record is refused.
+ */
 function verdictOn(record: TaxRecord, line: LineResult | undefined, wasSentBefore: boolean, receipt?: string): Write {
   const held = wasSentBefore ? line?.held : undefined;
   const delivery = held ?? line?.delivery ?? "refused";
@@ -116,7 +122,7 @@ async function sendFor(services: Services, agency: Agency, sender: Sender, stop?
         .execute();
       return;
     }
-    // A restored database does not know which of the old installation's records went out.
+    // After a restore we cannot know which of the old installation's records were sent, so any of them may have been.
     const mayHaveGoneOut = ({ id, installation }: TaxRecord) =>
       sentBefore.includes(id) || installation !== ledger.installation;
     const lines = new Map(reply.lines.map((line) => [line.number, line]));

@@ -31,7 +31,9 @@ function keepSending(app: App, services: Services): void {
   });
 }
 
-/** Only a stopped queue is moved up: one that is waiting obeys the agency's flow control. */
+/**
+ * Restarts a queue that a fault has stopped. A queue that is only waiting keeps the delay that the agency asked for.
+ */
 const resume = ({ db, clinicId, now }: ClinicTransaction) =>
   db
     .updateTable("tax_senders")
@@ -162,7 +164,8 @@ export const agencyRoutes: Routes = (app, services) => {
     (request) =>
       changeClinic(services, memberOf(request), async (transaction) => {
         const { invoice, context } = await subjectOf(transaction, request.params.id);
-        // Cancelling first keeps the books at zero. The correctives go too, or the agency would be left with a refund.
+        // The invoice must be cancelled first, so that the books come to zero. Its corrective invoices are withdrawn
+        // too, or the agency would be left with a refund and no sale.
         if (invoice.status !== "cancelled") refuse("cancel_first");
         for (const one of [invoice, ...(await correctivesOf(context.read, invoice))]) {
           await transaction.writeTrusted(await replaceRecord(one, { kind: "anulacion" }, context));

@@ -155,7 +155,7 @@ export interface LineResult {
 
 export type Reply =
   | { lines: LineResult[]; waitSeconds: number; receipt?: string }
-  /** `ours` means that sending the same again is no use. */
+  /** `ours` is true when the fault is in our message, so sending the same message again would fail again. */
   | { fault: string; ours: boolean };
 
 const STATES: Record<string, TaxRecord["delivery"] | undefined> = {

@@ -25,7 +25,10 @@ export const newChain = () => ({ installation: newId(), serial: 0, head: null })
 
 export const agencyDate = (day: Day): string => day.split("-").reverse().join("-");
 
-/** Whole seconds and a numeric offset: the agency refuses fractions and "Z". Spain is never behind UTC. */
+/**
+ * Writes whole seconds and a numeric offset, because the agency refuses fractions and "Z". The offset is always
+ * positive, since Spain is never behind UTC.
+ */
 export function agencyTime(at: Instant, timeZone: string): string {
   const { day, time } = wallClock(at, timeZone);
   const hours = Math.round((Date.parse(`${day}T${time}:00Z`) - Date.parse(at)) / 3_600_000);

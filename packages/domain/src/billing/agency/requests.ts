@@ -1,7 +1,7 @@
 import { z } from "zod";
 import * as field from "../../common/fields";
 
-/** Álava, Gipuzkoa, Navarra and Bizkaia. */
+/** The postcodes of Álava, Gipuzkoa, Navarra and Bizkaia, which have tax agencies of their own. */
 const FORAL = /^(01|20|31|48)/;
 
 export const certificateUpload = z.object({
@@ -16,7 +16,7 @@ export const sendingRequest = z.object({
     .refine((postcode) => !FORAL.test(postcode), "foral_territory"),
 });
 
-/** With nothing, the record goes again as it was. */
+/** The customer's corrected details. If none is given, the record is sent again unchanged. */
 export const amendment = z.object({
   name: field.text().optional(),
   taxId: field.text(30).optional(),

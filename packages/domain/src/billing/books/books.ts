@@ -29,7 +29,7 @@ export function quarterOf(day: Day) {
   return { year, number, from, to: addDays(addMonths(from, 3), -1) };
 }
 
-/** Money that changed hands. Spending credit is not among it, since that money came in earlier. */
+/** Money that changed hands. A payment made from credit is left out, because that money was counted when it came in. */
 export type Takings = (Stored<"payment"> | Stored<"credit">) & { day: Day };
 
 export interface Books {
@@ -38,7 +38,7 @@ export interface Books {
 }
 
 export async function booksOf(read: Reader, { from, to }: Period, timeZone: string): Promise<Books> {
-  // Money is filed by its UTC month, which for the first hours of a month is the one before.
+  // Payments are grouped by UTC month, so one made in the first hours of a local month is in the month before's group.
   const groups = monthsSpanning(addDays(from, -1), to).map(booksGroup);
   const all = async <E extends "invoice" | "payment" | "credit">(entity: E) =>
     (await Promise.all(groups.map((group) => read.list(entity, group)))).flat();

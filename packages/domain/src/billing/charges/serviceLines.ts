@@ -17,7 +17,7 @@ type Line = Stored<"serviceLine">;
 export const chargeId = (serviceLineId: string, clientId: string): string =>
   derivedId("charge", serviceLineId, clientId);
 
-/** Looked for among the unbilled first, which spares reading a client's whole account at the end of each visit. */
+/** Looks among the unbilled charges first, so that finishing a visit does not load the client's whole account. */
 export const findCharge = async (read: Reader, clientId: string, id: string) =>
   (await read.get("charge", id, UNBILLED)) ?? read.get("charge", id, accountGroup(clientId));
 
@@ -39,7 +39,7 @@ const FREE_AFTER_INVOICING = ["note", "visitId"];
 const chargeEachPayer = consequence({
   writes: ["charge"],
   async run({ previous, next }: Transition<"serviceLine">, { read, clinic }) {
-    // No charge holds these, and they are what changes most often.
+    // A charge copies neither of these fields, and they change most often, so the charges need not be read.
     const changed = previous && next && Object.keys(changedFields(previous, next));
     if (changed?.every((field) => field === "note" || field === "invoiceId")) return [];
     const existing = previous ? await chargesOfLine(read, previous) : [];

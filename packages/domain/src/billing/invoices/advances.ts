@@ -16,7 +16,10 @@ type Draft = Stored<"invoiceDraft">;
 /** An advance, or some of it. */
 export type AdvancePart = NonNullable<Draft["deductions"]>[number];
 
-/** The tax is what the base leaves, and not the base times the rate, since no base comes to exactly 100.00 at 21 %. */
+/**
+ * Splits the money received into base and tax. The tax is the remainder, and not the base times the rate, because some
+ * totals have no exact base: at 21 %, none comes to 100.00.
+ */
 export function advanceOf(advanceId: string, received: Money, terms?: Terms): AdvancePart {
   const { topRate: vatRate = ORDINARY_RATE, withholdingRate = "0" } = terms ?? {};
   const net = toMoney(new Big(received).div(new Big(1).plus(vatRate).minus(withholdingRate)));
@@ -33,7 +36,10 @@ const less = <Part extends Pick<AdvancePart, "net" | "tax">>(part: Part, taken: 
   tax: subtractMoney(part.tax, sumMoney(taken.map(({ tax }) => tax))),
 });
 
-/** What a client has paid ahead and no invoice has deducted, oldest first. Drafts count, so it holds with no signal. */
+/**
+ * What a client has paid ahead and no invoice has deducted, oldest first. Drafts are counted too, so that the answer is
+ * right on a device with no signal.
+ */
 export async function openAdvances(read: Reader, clientId: string): Promise<AdvancePart[]> {
   const isTheirs = (record: { clientId: string }) => record.clientId === clientId;
   const invoices = sortBy((await read.list("invoice", OPEN_ADVANCES)).filter(isTheirs), ({ issuedAt }) => issuedAt);

@@ -39,7 +39,7 @@ const newestFirst = (bills: Iterable<Bill>) => sortBy(bills, ({ at, invoice }) =
 
 async function billsIn(read: Reader, group: GroupOf<"invoiceDraft">): Promise<Bill[]> {
   const [drafts, invoices] = await Promise.all([read.list("invoiceDraft", group), read.list("invoice", group)]);
-  // For a moment a device can hold both, and the invoice stands.
+  // During a sync a device can hold both a draft and its invoice. They share an id, so the invoice replaces the draft.
   const bills = new Map([...drafts, ...invoices].map((record) => [record.id, billOf(record)]));
   return newestFirst(bills.values());
 }
@@ -50,7 +50,7 @@ export const billsOfMonth = async (read: Reader, month: string) =>
   newestFirst((await read.list("invoice", booksGroup(month))).map(billOf));
 export const unpaidBills = (read: Reader) => billsIn(read, UNPAID);
 
-/** A charge may have gone since, in which case the server will refuse the draft. */
+/** The lines that a draft's invoice will have. If a charge has been deleted since, the server will refuse the draft. */
 async function draftedLines(read: Reader, draft: Stored<"invoiceDraft">) {
   const [clinic] = await read.list("clinic");
   const charges = await Promise.all(draft.chargeIds.map((id) => read.get("charge", id, accountGroup(draft.clientId))));

@@ -35,7 +35,10 @@ export const invoiceNumber = (series: string, serial: number): string => `${seri
 
 const SERIES_SUFFIX = { full: "", simplified: ".S", corrective: ".R" };
 
-/** Each kind must be numbered apart. The dot cannot be typed in a series, so they never meet. */
+/**
+ * The law wants a separate series for each kind of invoice. Users cannot type a dot in a series, so the suffixed series
+ * never equal one that was typed.
+ */
 export const seriesFor = (clinic: Clinic, kind: Invoice["kind"]): string => clinic.invoiceSeries + SERIES_SUFFIX[kind];
 
 export const lastSerialOf = (clinic: Clinic, series: string): number =>
@@ -133,7 +136,7 @@ async function issueCorrective(correction: Stored<"correction">, context: RuleCo
     ...({ id: correction.id, clientId, kind: "corrective", language, customer, terms } as const),
     corrects: { id, number, date, reason: correction.reason },
     ...difference,
-    // It changes what is owed on the original, and is never collected itself.
+    // A corrective invoice changes what is owed on the original, so nothing is ever owed on the corrective itself.
     ...settlement("0.00", []),
   };
   const reducedBy = subtractMoney(original.reducedBy ?? "0", dueOf(difference));

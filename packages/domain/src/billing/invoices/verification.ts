@@ -8,7 +8,7 @@ type Invoice = Stored<"invoice">;
 
 export interface ChainFault {
   fault: "altered" | "unlinked" | "gap" | "head" | "record";
-  /** The invoice at which it shows. */
+  /** The number of the invoice at which the fault was found. */
   number: string;
 }
 

@@ -77,7 +77,7 @@ async function own<E extends "quote" | "payment" | "credit" | "mandate">(
   id: string,
 ) {
   const record = await read.get(entity, id, accountGroup(client.id));
-  // The server finds a record by its id alone.
+  // The server finds a record by its id whatever the group, so check that the record belongs to this client.
   return record?.clientId === client.id ? record : undefined;
 }
 

@@ -24,7 +24,7 @@ const spentCredit = async (read: Reader, clientId: string) =>
     ({ method, status }) => method === "credit" && status !== "failed",
   );
 
-/** Below zero when money that was refunded has since been returned by the bank. */
+/** A client's credit balance. It is below zero if the bank returned a payment whose money had already been refunded. */
 export async function creditOf(read: Reader, clientId: string): Promise<Money> {
   const credits = await read.list("credit", accountGroup(clientId));
   return subtractMoney(

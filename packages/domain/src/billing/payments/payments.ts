@@ -84,7 +84,7 @@ export const markCollected = (payments: readonly Payment[], now: Instant): Write
 export const markFailed = (payment: Payment, failureReason: string): Write =>
   update("payment", payment, { status: "failed", failureReason });
 
-/** What the cash limit is about: the whole job, with its corrections and the advances that were paid on it. */
+/** The amount to which the cash limit applies: the whole job, including its corrections and the advances paid on it. */
 function sizeOf(bill: Invoice | Stored<"invoiceDraft">): Money {
   if (!("number" in bill))
     return sumMoney([bill.gross, ...(bill.deductions ?? []).flatMap(({ net, tax }) => [net, tax])]);

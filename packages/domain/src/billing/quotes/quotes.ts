@@ -42,11 +42,13 @@ const NEXT: Record<Quote["status"], readonly Quote["status"][]> = {
   invoiced: [],
 };
 
-/** A stored quote's lines are whole, since the rules complete them. */
+/** The cast is safe because the rules fill in every field of a quote's lines before it is stored. */
 export const quotedLines = ({ lines }: Pick<Quote, "lines">): (QuotedLine & { net: Money })[] =>
   (lines as QuotedLine[]).map((line) => ({ ...line, net: lineNet(line) }));
 
-/** People need something to call a quote by, and a device with no signal cannot hand out a serial. */
+/**
+ * A short reference taken from the id. Quotes have no serial number, because a device with no signal cannot issue one.
+ */
 export const quoteReference = ({ id }: Pick<Quote, "id">): string => `P-${id.slice(0, 6).toUpperCase()}`;
 
 const typedFigures = z.object({ tier: z.number(), unitPrice: money, qty: quantity, discount: fraction });
@@ -84,7 +86,10 @@ async function priced(read: Reader, clientId: string, given: readonly QuoteLine[
   return { lines, terms, total: amountsOf(quotedLines({ lines }), terms).total };
 }
 
-/** The same ids on every path, so that converting a quote and invoicing its visit consume the same charges. */
+/**
+ * The id of the service that a quote's line becomes. It is derived, so converting the quote and invoicing its visit
+ * refer to the same charges, and the work cannot be billed twice.
+ */
 const workId = (quote: Quote, index: number) => derivedId("quoted", quote.id, String(index));
 
 const chargesOfQuote = async (read: Reader, { id, clientId }: Quote) =>
@@ -142,7 +147,7 @@ export const quoteRules: Rules<"quote"> = {
     const was = previous?.status ?? "draft";
     const isAnswered = next.status !== was;
     if (isAnswered && !NEXT[was].includes(next.status)) refuse("quote_closed", "status");
-    // Once worked it can be closed only if all its work has since been deleted.
+    // A quote whose work has begun can be closed only if all that work has since been deleted.
     if (isAnswered && previous?.workedAt && (await chargesOfQuote(read, previous)).length > 0) refuse("quote_worked");
     const isPlanned = changed.includes("workedAt") || changed.includes("visitId");
     if (isPlanned && next.status !== "approved") refuse(was === "invoiced" ? "already_invoiced" : "quote_not_approved");

@@ -40,7 +40,7 @@ export const RETURN_REASONS = {
 /** Why the debits of a file that never reached the bank fail. */
 export const BATCH_WITHDRAWN = "batch_withdrawn";
 
-/** Gauss's rule, in the form that holds from 1900 to 2099. */
+/** Easter Sunday by Gauss's rule, in the form that holds from 1900 to 2099. */
 function easterOf(year: number): Day {
   const moon = (19 * (year % 19) + 24) % 30;
   const sunday = (2 * (year % 4) + 4 * (year % 7) + 6 * moon + 5) % 7;
@@ -71,7 +71,7 @@ export async function debtorsWithNoMandate(read: Reader): Promise<Stored<"client
 export async function collectable(read: Reader, today: Day) {
   const found = (await debtorIds(read)).map(async (id) => {
     if (!(await mandateInForce(read, id, today))) return [];
-    // Debiting a client whose money the clinic already holds is seldom meant.
+    // Clients with credit are marked, because a vet seldom means to debit someone whose money the clinic already holds.
     const hasCredit = exceeds(await creditOf(read, id), "0");
     return (await payableInvoices(read, id)).map((payable) => ({ ...payable, hasCredit }));
   });
@@ -120,7 +120,7 @@ export async function createBatch(
   ];
 }
 
-/** They are dated on the collection day, so one month's group holds them all. */
+/** A batch's payments are all dated on its collection day, so they are all in that month's group. */
 export async function paymentsOfBatch(read: Reader, { debits, collectionDate }: Batch): Promise<Payment[]> {
   const payments = await Promise.all(
     debits.map(({ paymentId }) => read.get("payment", paymentId, booksGroup(collectionDate))),

@@ -20,7 +20,7 @@ export const bankReference = (id: string): string => id.replaceAll("-", "").toUp
 
 /** The newest one, unless it was revoked, names another creditor id, or has gone unused for three years. */
 export async function mandateInForce(read: Reader, clientId: string, today: Day): Promise<Mandate | undefined> {
-  // The client's card says whether there is one, which spares reading the accounts of all who have none.
+  // The client's record says whether there is a mandate, so the accounts of clients without one are never loaded.
   if (!(await read.get("client", clientId))?.sepaMandateId) return undefined;
   const [newest] = sortBy(await read.list("mandate", accountGroup(clientId)), ({ at }) => at, "desc");
   if (!newest || newest.revoked || newest.creditor.creditorId !== (await settingsOf(read)).creditorId) return undefined;

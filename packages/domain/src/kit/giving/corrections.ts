@@ -1,4 +1,4 @@
-// What is put right on a product or a batch reaches the doses already given, so that it is typed once.
+// A correction to a product or a batch is copied to the doses already given, so that it is typed only once.
 import { groupBy } from "../../common/lists";
 import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
@@ -26,7 +26,10 @@ async function amendDrafts(
   return writes;
 }
 
-/** Figures fill only gaps. The classes replace what was copied, since they decide what is reported and warned of. */
+/**
+ * Copies a product's corrections to its doses. A figure is copied only where the dose had none. A changed class always
+ * replaces the old one, because classes decide what is reported and which warnings are shown.
+ */
 export async function relabelDoses(read: Reader, previous: Stored<"product">, next: Stored<"product">) {
   const [before, label] = [labelOf(previous), labelOf(next)];
   const learnt = LABEL_FIELDS.filter((name) => before[name] === undefined && label[name] !== undefined);

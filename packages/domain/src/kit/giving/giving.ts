@@ -62,7 +62,9 @@ const typedUse = z.object({
 type Horse = Stored<"horse">;
 type Dose = z.output<typeof typedUse> & { index: number; item: Stored<"kitItem">; medicine: Medicine };
 
-/** A dose and its charge are found from their treatment. */
+/**
+ * The ids of a dose's stock movement and service line are derived from its treatment's, so both can be found from it.
+ */
 export const movementIdOf = (treatmentId: string): string => derivedId("dose", treatmentId);
 export const lineIdOf = (treatmentId: string): string => derivedId("medicine-line", treatmentId);
 
@@ -178,11 +180,13 @@ export interface Giving {
   visitId?: string | undefined;
   at: Instant;
   uses: readonly MedicineUse[];
-  /** Names the act, so that two phones that both record it give one set of doses. */
+  /**
+   * Identifies the act. The doses' ids are derived from it, so two phones that both record it make one set of doses.
+   */
   key?: string | undefined;
 }
 
-/** A refusal about the medicines is filed under the field `medicines`. */
+/** A refusal about any of the medicines is reported on the field `medicines`. */
 export async function giveMedicines(read: Reader, giving: Giving): Promise<Write[]> {
   const { horseIds, visitId, at, uses, key = newId() } = giving;
   if (uses.length === 0) return [];

@@ -20,7 +20,8 @@ export async function lonePrescriptionWrites(read: Reader, movement: Stored<"kit
   }
   const medicine = await readMedicine(read, item);
   if (!horseId || !isGiving(movement) || !isAntibiotic(medicine)) return [];
-  // The app sends the treatment first and its prescription last, so a treatment that is missing is only under review.
+  // The app sends a dose's treatment first and its own prescription last. If the named treatment is missing, it was
+  // refused and is waiting for review, so no prescription is drafted here.
   const treatment = treatmentId ? await read.get("treatment", treatmentId, horseGroup(horseId)) : undefined;
   if (treatmentId && (!treatment || treatment.prescriptionId)) return [];
   const given = { ...labelOf(medicine), batch: item.batch, qty, dose: amountInWords(qty, medicine.unit), days: 1 };

@@ -35,7 +35,7 @@ export const competitionWait = (treatment: Treatment): Wait | undefined =>
 function longest(treatments: readonly Treatment[], waitOf: (treatment: Treatment) => Wait | undefined, today: Day) {
   const running = treatments.flatMap((treatment) => {
     const wait = waitOf(treatment);
-    // A missing figure is pointed out for as long as the longest period in law.
+    // When the period's length is unknown, the warning lasts as long as the longest period that the law sets.
     const end = wait?.until ?? addDays(treatment.endDate, LAW.essentialWithdrawalDays);
     return wait && end >= today ? wait : [];
   });
@@ -79,7 +79,7 @@ export async function undoDose(read: Reader, treatment: Treatment): Promise<Writ
   const isUndone = movement && (await read.get("kitMovement", undoId(movement.id), group));
   const line = await read.get("serviceLine", lineIdOf(treatment.id), group);
   const writes = [
-    // First, so that an invoiced line stops the rest.
+    // The service line is removed first, so that an invoiced line is refused before anything else is undone.
     ...(line ? [remove("serviceLine", line)] : []),
     ...(movement && !isUndone ? [undoMovement(movement)] : []),
     remove("treatment", treatment),

@@ -63,12 +63,15 @@ export async function prescribe(read: Reader, prescribing: Prescribing): Promise
   ];
 }
 
-/** Changes one medicine of a draft and its treatment. The product learns what it lacked, so it is typed once. */
+/**
+ * Changes one medicine of a draft and its treatment. Label values that the product lacks are saved on it too, so that
+ * they are typed only once.
+ */
 export async function amendMedicine(read: Reader, draft: Prescription, index: number, typed: object): Promise<Write[]> {
   const medicine = parseForm(prescribedMedicine, { ...(draft.medicines[index] ?? refuse("not_found")), ...typed });
   const treatment = await read.get("treatment", medicine.treatmentId ?? "", horseGroup(draft.horseId));
   const product = await read.get("product", treatment?.productId ?? "");
-  // An off-label use says nothing about the label.
+  // Values typed for an off-label use are not the label's, so they are not saved on the product.
   const learnt = LABEL_FIELDS.filter((name) => !medicine.offLabel && product?.[name] === undefined);
   return [
     update("prescription", draft, { medicines: draft.medicines.map((each, at) => (at === index ? medicine : each)) }),

@@ -41,7 +41,10 @@ export async function partiesForIssue(read: Reader, prescription: Prescription, 
   return parties;
 }
 
-/** A phone that has lost its records can repeat a number. The dose was given, so its paper lands under a new one. */
+/**
+ * A phone that has lost its records can repeat a number. The dose has been given by then, so the server renumbers the
+ * prescription instead of refusing it.
+ */
 async function freeNumber({ number, series, date }: Prescription, { read, moment, flag }: RuleContext) {
   if (!(await read.list("prescription", prescribedGroup(date))).some((other) => other.number === number)) return {};
   if (moment === "entry") refuse("prescription_number_taken", "number");
@@ -68,7 +71,7 @@ const linkPrescription = consequence({
   async run({ previous, next }: Transition<"prescription">, { read }) {
     if (!next) return [];
     const treatment = !previous && (await read.get("treatment", next.treatmentId ?? "", horseGroup(next.horseId)));
-    // An owner who was not known at the dose is the one that the issued paper names, and so may read it.
+    // If the horse had no owner at the dose, the issued prescription names the current one, which lets them read it.
     const clientId = !next.clientId && !isUnissued(next) && (await read.get("horse", next.horseId))?.clientId;
     return [
       ...(treatment && !treatment.prescriptionId ? [update("treatment", treatment, { prescriptionId: next.id })] : []),
@@ -107,7 +110,7 @@ export const prescriptionRules: Rules<"prescription"> = {
 
   async checkDelete(prescription, { read }) {
     if (!isUnissued(prescription) || prescription.reportedOn) refuse("prescription_closed");
-    // The antibiotics report is made from these, so one goes only when its doses have been undone.
+    // The antibiotics report is made from these prescriptions, so one can be deleted only after its doses are undone.
     if (prescription.supply !== "from_kit") return;
     for (const { treatmentId = "" } of prescription.medicines)
       if (await read.get("treatment", treatmentId, horseGroup(prescription.horseId))) refuse("in_use");

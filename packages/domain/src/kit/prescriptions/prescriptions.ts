@@ -18,7 +18,7 @@ export const prescriberId = (clinicId: string, userId: string): string => derive
 
 export const hasNarcotic = ({ medicines }: Prescription): boolean => medicines.some(({ narcotic }) => narcotic);
 
-/** Only these are printed as a prescription. A platform's or a pad's number belongs to a paper made elsewhere. */
+/** Whether the app prints this prescription. One with a number from a platform or an official pad was written there. */
 export const isForHandSigning = ({ status, externalRef }: Prescription): boolean => status === "issued" && !externalRef;
 
 /** The date that the paper bears. A draft left for a week must not be printed already out of date. */
@@ -40,7 +40,7 @@ export function packsOf({ qty, packSize }: PrescribedMedicine): { packs: number;
   return { packs, percent: Number(((100 * qty) / (packs * packSize)).toFixed(2)) };
 }
 
-/** Looked for among its month's first, so that a report opens no horse's history. */
+/** Looks in the month's prescriptions first, so that a report does not have to load each horse's history. */
 export async function prescriptionOf(read: Reader, { prescriptionId: id, startDate, horseId }: Stored<"treatment">) {
   if (!id) return undefined;
   return (
@@ -83,7 +83,7 @@ const MEDICINE_FIELDS = ["substance", "pharmaForm", "packSize", "qty", "route", 
 
 const missingFrom = (medicine: PrescribedMedicine) => MEDICINE_FIELDS.filter((name) => medicine[name] === undefined);
 
-/** What Annex III asks for and is not known yet. It stops issuing, and never the recording of a dose. */
+/** The details that Annex III requires and that are still missing. They prevent issuing, but never recording a dose. */
 export function gapsOf(prescription: Prescription, parties: Parties): Problem[] {
   const gaps: Problem[] = NEEDED.filter(([name]) => !parties[name]).map(([, code]) => ({ code }));
   if (parties.ownerName && !parties.ownerPhone) gaps.push({ code: "missing_owner_phone" });

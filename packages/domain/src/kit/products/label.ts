@@ -6,7 +6,9 @@ import { LAW } from "../law";
 import { kitWords } from "../words";
 import type { Medicine } from "./medicine";
 
-/** What a prescription must say and a product may lack. Whichever learns one first tells the other. */
+/**
+ * The label fields that a prescription needs and a product may lack. A value typed on either is copied to the other.
+ */
 export const LABEL_FIELDS = ["substance", "pharmaForm", "strength", "packSize", "route", "withdrawalDays"] as const;
 
 /** Written in Spanish, as the prescription must be. */

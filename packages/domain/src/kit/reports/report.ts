@@ -59,7 +59,7 @@ export function periodOf(query: ReportQuery): Period {
   return { from, to, inWords: [from, to].map(formats(query.language).day).join(" – ") };
 }
 
-/** Each record once, though it may be filed under several months. */
+/** Lists the records of several months. A record that is in more than one month's group is returned once. */
 export async function listMonths<E extends EntityIn<G>, G extends string>(
   read: Reader,
   entity: E,

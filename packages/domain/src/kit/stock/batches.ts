@@ -9,7 +9,7 @@ import { batchGroup } from "../groups";
 type Item = Stored<"kitItem">;
 type BatchInVehicle = Partial<Pick<Item, "productId" | "drug" | "batch" | "expiry" | "vehicle">>;
 
-/** The same in every vehicle. */
+/** Identifies a manufacturer's batch, whichever vehicle its packs are in. */
 export const lotOf = ({ productId, drug, batch }: BatchInVehicle): string => JSON.stringify([productId ?? drug, batch]);
 
 /** Packs with the same key are counted in one `kitItem`. */

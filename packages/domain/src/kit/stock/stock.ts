@@ -42,7 +42,7 @@ export function batchProblem(item: Item, medicine: Medicine, day: Day): Problem 
 
 export const undoId = (movementId: string): string => derivedId("undo", movementId);
 
-/** A transfer is undone by transferring back, and an undo stands. */
+/** A transfer cannot be undone, only transferred back. An undo cannot itself be undone. */
 export const isReversible = ({ reason }: Movement): boolean => !/^(transfer|undo)_/.test(reason);
 
 export const undoMovement = (movement: Movement): Write =>

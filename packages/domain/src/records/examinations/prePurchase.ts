@@ -70,9 +70,9 @@ export const moveBuyersService = consequence({
 export const prePurchaseRules: Rules<"examination"> = {
   async check({ kind, horseId, clientId }, previous, { read, moment }) {
     if (previous && kind !== previous.kind) refuse("unchangeable", "kind");
-    // The buyer is what hides the report from the seller.
+    // The buyer is required, because naming them is what hides the report from the seller.
     if (kind === "prePurchaseExam" && !clientId) refuse("required", "clientId");
-    // By the time that it is sent, the buyer may have bought the horse.
+    // This is checked only at entry, because the buyer may have bought the horse by the time that the op is synced.
     const isNewBuyer = moment === "entry" && clientId && clientId !== previous?.clientId;
     if (isNewBuyer && clientId === (await read.get("horse", horseId))?.clientId) refuse("buyer_is_owner", "clientId");
     if (previous && (horseId !== previous.horseId || clientId !== previous.clientId))

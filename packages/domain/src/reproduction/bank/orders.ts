@@ -8,7 +8,7 @@ import { isOpenOrder } from "../groups";
 /** The chilled semen that a mare could be given on this day, the longest waiting first. */
 export async function ordersAtHand(read: Reader, mareId: string, day: Day): Promise<Stored<"semenOrder">[]> {
   const orders = (await read.list("semenOrder", horseGroup(mareId))).filter(
-    // One still marked "to order" on its day of arrival was ordered by phone and never updated.
+    // An order still marked "to order" on its arrival day is taken to have been placed by phone and not updated.
     (order) => isOpenOrder(order) && (order.status !== "to_order" || order.arrivesOn <= day),
   );
   return sortBy(orders, ({ arrivesOn }) => arrivesOn);

@@ -30,7 +30,7 @@ const asBooked = (step: Step, booked: Stored<"appointment"> | undefined): Booked
   open: booked !== undefined && isOpen(booked),
 });
 
-/** Done if the work came on its day or soon after. Otherwise nobody went on that day, and it is cancelled. */
+/** Closes a booking: as done if the work was recorded on its day or soon after, and otherwise as cancelled. */
 function closing(booked: Stored<"appointment"> | undefined, doneAt: Instant | undefined, timeZone: string) {
   if (booked?.status !== "scheduled") return [];
   const late = doneAt ? daysBetween(dayOf(booked.start, timeZone), dayOf(doneAt, timeZone)) : -1;
@@ -64,7 +64,7 @@ export async function rebook(replanning: Replanning, { read, clinic, now }: Rule
   const { mare, plans, standing, cause, language } = replanning;
   const { timeZone } = clinic;
   const [earlier, later, shown] = [byId(plans[0]), byId(plans[1]), byId(standing)];
-  // The day of entry and not of sync, so that the server books what the device did.
+  // "Today" is the day on which the event was entered, so that a late sync books the same steps as the device did.
   const today = dayOf(cause?.enteredAt ?? now, timeZone);
   const writes: Write<"appointment">[] = [];
   for (const step of plans[0].filter(({ id }) => !later.has(id))) {
@@ -74,7 +74,7 @@ export async function rebook(replanning: Replanning, { read, clinic, now }: Rule
   const steps: BookedStep[] = [];
   for (const step of plans[1]) {
     const [known, kept, booked] = [earlier.get(step.id), shown.get(step.id), await bookingOf(read, step)];
-    // One that was moved stays so until the dates behind it change, and one that was closed stays closed.
+    // A step that the user moved keeps its time until its planned date changes. A step that was closed stays closed.
     if (known && kept && (known.at === step.at || !kept.open || booked?.status === "in_progress")) {
       steps.push(kept);
       continue;
@@ -130,7 +130,8 @@ export async function skipStep(read: Reader, step: Step, language: Language): Pr
 export const copyBookingToBoard = consequence({
   writes: ["mareStatus"],
   async run({ id, previous, next }: Transition<"appointment">, { read }) {
-    // A new booking is the plan's own doing, unless it is made cancelled in order to skip a step.
+    // The plan already knows of the bookings that it creates. The exception is one created as cancelled, to skip a
+    // step.
     const changed = previous
       ? previous.start !== next?.start || previous.status !== next.status
       : next?.status === "cancelled";

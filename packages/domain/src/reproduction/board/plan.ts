@@ -7,7 +7,10 @@ import { liveFoalsOf } from "../foals/foals";
 import { type Cycle, dayZero, isDonorCycle, type ReproEvent } from "../mares/cycles";
 import { FIRST_CHECK_DAY, GESTATION } from "../mares/timings";
 
-/** Each with its day, and for a check the first day on which one counts as it. */
+/**
+ * Each task with the day of pregnancy on which it is due and, for a check, the earliest day on which a check counts as
+ * it.
+ */
 const PREGNANCY_TASKS = [
   ["check14", FIRST_CHECK_DAY, 12],
   ["check25", 25, 23],
@@ -67,7 +70,10 @@ const stepOf = (task: Task, horseId: string, cause: ReproEvent, at: Instant): St
 
 const roundOn = (day: Day, timeZone: string) => instantAt(day, ROUND_TIME, timeZone);
 
-/** Close to ovulation the hour matters. Otherwise the scan joins that day's round. */
+/**
+ * After an induction, or for an interval that is not whole days, the scan is booked at the exact hour. Otherwise it
+ * joins that day's round.
+ */
 export const nextScanAt = (at: Instant, hours: number, induced: boolean, timeZone: string): Instant =>
   induced || hours % 24 !== 0
     ? addMinutes(at, hours * 60)
@@ -100,7 +106,7 @@ const birthSteps = (mareId: string, foaling: ReproEvent, timeZone: string): Step
 const foalSteps = (foaling: ReproEvent, timeZone: string): Step[] =>
   liveFoalsOf(foaling).flatMap(({ id, igg }) => [
     ...(igg === undefined ? [stepOf("newborn", id, foaling, addMinutes(foaling.at, 12 * 60))] : []),
-    // Well inside the twelve months allowed, and while the foal is still at foot.
+    // Day 150 is well inside the twelve months that the law allows, and the foal is still with its dam.
     stepOf("identification", id, foaling, roundOn(addDays(dayOf(foaling.at, timeZone), 150), timeZone)),
   ]);
 

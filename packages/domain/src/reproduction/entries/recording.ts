@@ -20,7 +20,7 @@ async function freeFoalingId(read: Reader, mareId: string, day: Day): Promise<st
   }
 }
 
-/** The ledger only grows, so a corrected insemination gives back its straws and takes the right ones. */
+/** Straw movements are never edited, so correcting an insemination returns its straws and then takes the right ones. */
 function strawWrites(before: ReproEvent["semen"], after: ReproEvent["semen"], note: string): Write[] {
   if (before?.lotId === after?.lotId && before?.straws === after?.straws) return [];
   const move = (semen: ReproEvent["semen"], reason: "straws_in" | "straws_used") =>

@@ -24,7 +24,7 @@ export async function outsideParentsOf(read: Reader, foal: Horse): Promise<{ sir
 }
 
 async function descendsFrom(read: Reader, horse: Horse, ancestorId: string): Promise<boolean> {
-  // A set visits what is added to it while it is being walked, and each only once.
+  // Iterating a Set also visits the items added during the loop, so this walks every ancestor, and each only once.
   const line = new Set([horse.id]);
   for (const id of line) {
     const member = await read.get("horse", id);

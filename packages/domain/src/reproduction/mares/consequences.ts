@@ -12,7 +12,7 @@ import { statusId } from "../ids";
 import { type Cycle, cyclesOf, eventsOfMare } from "./cycles";
 import { mareSummaryOf } from "./status";
 
-/** Her status, then her bookings. */
+/** The writes that update a mare's status and then her bookings. */
 async function replan(cycles: readonly Cycle[], replanning: Replanning, context: RuleContext) {
   const horseId = replanning.mare.id;
   const status = await context.read.get("mareStatus", statusId(horseId));

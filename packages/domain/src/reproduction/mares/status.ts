@@ -48,6 +48,6 @@ export function mareSummaryOf(
     last: { id, kind, at, method, scan, pregnancyCheck, embryosFound },
     steps,
   };
-  // As it will be after storage, which drops what is undefined, so that an unchanged summary compares equal.
+  // The summary is put in its stored form, without undefined fields, so that an unchanged one compares equal.
   return JSON.parse(JSON.stringify(summary)) as MareSummary;
 }

@@ -26,7 +26,10 @@ export const bookingId = ({ protocol, due }: Pick<DueProtocol, "protocol" | "due
 
 const NAMES_OF_KINDS = { ...scheduleWords.value, dental: ["Dental", "Dental"] };
 
-/** One that says which vaccine it is for covers no other. Otherwise a reason such as "vaccination" is enough. */
+/**
+ * Whether an appointment deals with a protocol. One that names a vaccine covers only that vaccine. Otherwise a general
+ * reason such as "vaccination" is enough.
+ */
 async function covers(read: Reader, appointment: Appointment, protocol: Stored<"protocol">): Promise<boolean> {
   const { protocolId = "", plannedItemIds = [], type = "" } = appointment;
   const { kind } = protocol;
@@ -97,7 +100,7 @@ export async function bookDueProtocols(read: Reader, clinic: Stored<"clinic">, t
 
   for (const [place, group] of groupBy(inOrder, ({ horse }) => destinationOf(horse))) {
     const existing = booked.get(place);
-    // A stop that the vet has put off for long is no use to a horse that is due now.
+    // The horse joins the yard's existing stop only if that is within 15 days, since it is due now.
     const joined = existing && dayOf(existing.start, timeZone) <= addDays(today, 15) ? existing : undefined;
     const members = joined?.appointments.filter(isOpen) ?? [];
     const horseIds = unique([...members.map(({ horseId }) => horseId), ...group.map(({ horse }) => horse.id)]);

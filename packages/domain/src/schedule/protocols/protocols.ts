@@ -24,7 +24,8 @@ export const latestDose = ({ doses, lastDone, unstarted }: Protocol): Day | unde
 /** The gaps of the first course that still lie ahead. */
 export const courseLeft = ({ courseDays = [], doses = [] }: Protocol): number[] => courseDays.slice(doses.length);
 
-// Lists ask this of every protocol at each change, and records never change in place.
+// Due dates are cached, because lists ask for every protocol's at each change. A changed protocol is a new object, so
+// the cache is never stale.
 const dueDates = new WeakMap<Protocol, Day>();
 
 export function dueDate(protocol: Protocol): Day {

@@ -27,6 +27,7 @@ export async function changeRow(
   const at = rows.findIndex((row) => dequal(row, from));
   rows.splice(at < 0 ? rows.length : at, 1, ...(to ? [parseOrRefuse(feedRow, to)] : []));
   if (board) return [update("feedingBoard", board, { rows })];
-  // With a derived id, two offline phones that each start a board meet in the review list and not as twins.
+  // The id is derived, so if two offline phones each start a board, the second goes to review instead of making a
+  // duplicate.
   return [create("feedingBoard", { id: derivedId("feedingBoard", horseId), horseId, rows })];
 }
