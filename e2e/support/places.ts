@@ -9,7 +9,7 @@ export const DECLARED = { ...SECTIONS, ...ROUTES };
 
 const HORSE_TABS = FEATURES.flatMap(({ horseTabs = {} }) => Object.keys(horseTabs));
 
-/** The first record of an entity, under the name that the route gives its id, with the horse or client that it is filed under. */
+/** The first record of an entity, under the name that the route gives its id, with the id of its horse or client. */
 const first =
   (entity, idName, { by = "horseId", where = () => true } = {}) =>
   (all) =>

@@ -13,7 +13,7 @@ export const transportFor = (caller: Caller): Transport => ({
     (await send<{ results: Verdict[] }>("POST", "/sync/push", caller, { ops, cursor }, PATIENT)).results,
   pull: (since) =>
     send("GET", "/sync/pull", caller, undefined, { ...PATIENT, params: { since, schema: SCHEMA_VERSION } }),
-  verify: (cursor, shelves) => send("POST", "/sync/verify", caller, { cursor, shelves }),
+  verify: (cursor, checksums) => send("POST", "/sync/verify", caller, { cursor, shelves: checksums }),
   async upload(uri, file) {
     const id = uri.slice(MEDIA_PATH.length);
     const address = addressOf(file, `upload-${id}`);

@@ -56,7 +56,7 @@ export interface Feature {
   /** In a horse's "+" sheet, and in the main one after choosing the horse. */
   horseActions?: Shortcut<(horseId: string) => Destination>[];
   horseTabs?: Partial<Record<HorseTabName, LazyScreen<HorseTabProps>>>;
-  /** The entities that it shows in a horse's timeline. They are filed in the horse's group and have an `at`. */
+  /** The entities that it shows in a horse's timeline. They are in the horse's group and have an `at`. */
   timeline?: { [E in EntityName]?: LazyScreen<{ record: Stored<E> }> };
   slots?: { [Name in keyof Slots]?: LazyScreen<Slots[Name]> };
 }

@@ -93,7 +93,7 @@ describe.each(MEMBERS)("%s", (_, rights) => {
       const whole = everything.find((change) => change.id === id && change.entity === entity)?.data ?? data;
       expect(granted(read), entity).toBe(true);
       expect(Object.keys(data).filter((field) => restricted[field] && !granted(restricted[field]))).toEqual([]);
-      expect(groupsOf(entity, data), `${entity} is filed by fields that they see`).toEqual(groupsOf(entity, whole));
+      expect(groupsOf(entity, data), `${entity} is grouped by fields that they see`).toEqual(groupsOf(entity, whole));
       if (rights.role !== "staff" && data.horseId && !data.clientId)
         expect(shared.horseIds, entity).toContain(data.horseId);
     }
@@ -101,7 +101,7 @@ describe.each(MEMBERS)("%s", (_, rights) => {
   });
 
   test("finds no planted marker by pulling, by asking for repairs or by any route that reads", async () => {
-    const shelves = [
+    const checksums = [
       ...new Map(
         everything.flatMap(({ entity, data }) =>
           groupsOf(entity, data).map((group) => [entity + group, { entity, group, checksum: 1 }]),
@@ -110,8 +110,8 @@ describe.each(MEMBERS)("%s", (_, rights) => {
     ];
     let { cursor } = await member.pull();
     const replies = [JSON.stringify(pulled.changes)];
-    while (shelves.length > 0) {
-      const batch = shelves.splice(0, 50);
+    while (checksums.length > 0) {
+      const batch = checksums.splice(0, 50);
       let verified;
       // The server's own background work, such as sealing a document, can move the clinic past the cursor.
       for (let attempt = 0; attempt < 10 && !verified?.compared; attempt++) {

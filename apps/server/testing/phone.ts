@@ -31,7 +31,7 @@ export class Phone {
     this.transport = {
       push: async (ops, cursor) => (await send("POST", "/sync/push", { ops, cursor })).results,
       pull: (since = "") => send("GET", `/sync/pull?since=${since}&limit=${this.pageSize}&schema=${this.schema}`),
-      verify: (cursor, shelves) => send("POST", "/sync/verify", { cursor, shelves }),
+      verify: (cursor, checksums) => send("POST", "/sync/verify", { cursor, shelves: checksums }),
     };
   }
 
@@ -71,15 +71,15 @@ export class Phone {
     for (const { entity, id, data } of (await this.caller.pull()).changes) {
       for (const group of groupsOf(entity, data)) expected.set(`${group} ${entity} ${id}`, data);
     }
-    const shelves = new Set(
+    const keys = new Set(
       [...this.storage.data]
         .filter(([key]) => key.startsWith("g/"))
         .flatMap(([key, json]) => JSON.parse(json).map(([entity]) => `${key.split("/")[1]} ${entity}`)),
     );
     const held = new Map();
-    for (const shelf of shelves) {
-      const [group, entity] = shelf.split(" ");
-      for (const record of await this.store.list(entity, group)) held.set(`${shelf} ${record.id}`, record);
+    for (const key of keys) {
+      const [group, entity] = key.split(" ");
+      for (const record of await this.store.list(entity, group)) held.set(`${key} ${record.id}`, record);
     }
     expect(Object.fromEntries(held)).toEqual(Object.fromEntries(expected));
   }

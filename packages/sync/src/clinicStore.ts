@@ -32,14 +32,14 @@ export type Act = readonly Write[] | ((read: Reader) => Promise<readonly Write[]
 export class ClinicStore implements Reader {
   readonly views: Views;
   /** The entities read from each group so far, which are the ones worth checking against the server. */
-  readonly shelvesRead = new Map<string, EntityName[]>();
+  readonly groupsRead = new Map<string, EntityName[]>();
 
   private constructor(
     readonly clinicId: string,
     readonly state: DeviceState,
   ) {
     this.views = new Views(state, (entity, group) => {
-      if (!this.shelvesRead.get(group)?.includes(entity)) addTo(this.shelvesRead, group, entity);
+      if (!this.groupsRead.get(group)?.includes(entity)) addTo(this.groupsRead, group, entity);
     });
   }
 

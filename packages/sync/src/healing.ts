@@ -2,23 +2,23 @@ import { keyOf } from "@equine/domain/model/entities";
 import { checksumOf } from "./checksum";
 import type { ClinicStore } from "./clinicStore";
 import { Overtaken } from "./deviceState";
-import { MOST_SHELVES_PER_CHECK } from "./protocol";
+import { MOST_GROUPS_PER_CHECK } from "./protocol";
 import type { Transport } from "./transport";
 
 /** Compares with the server what screens have read and `checked` does not list yet, and replaces whatever differs. */
 export async function healDrift(store: ClinicStore, transport: Transport, checked: Set<string>): Promise<void> {
   const { state } = store;
   const { meta } = state;
-  const unchecked = [...store.shelvesRead]
+  const unchecked = [...store.groupsRead]
     .flatMap(([group, entities]) => entities.map((entity) => ({ entity, group })))
     .filter(({ entity, group }) => !checked.has(keyOf(entity, group)))
-    .slice(0, MOST_SHELVES_PER_CHECK);
+    .slice(0, MOST_GROUPS_PER_CHECK);
   if (!meta.cursor || unchecked.length === 0) return;
 
   const sums = await Promise.all(
-    unchecked.map(async (shelf) => ({
-      ...shelf,
-      checksum: checksumOf((await state.replica.shelf(shelf.entity, shelf.group)).values()),
+    unchecked.map(async (each) => ({
+      ...each,
+      checksum: checksumOf((await state.replica.records(each.entity, each.group)).values()),
     })),
   );
   const { compared, repairs } = await transport.verify(meta.cursor, sums);

@@ -19,9 +19,9 @@ export async function withInvoiceCopies(replica: Replica, logged: readonly Resen
   const today = now.slice(0, 10);
   const copies: { id: string; issuedAt: string; resent: Resent }[] = [];
   for (const group of monthsSpanning(addDays(today, -COPIED_DAYS), addDays(today, 1)).map(booksGroup)) {
-    const seals = await replica.shelf("invoiceSeal", group);
-    for (const [id, invoice] of await replica.shelf("invoice", group)) {
-      const taxRecords = [...(await replica.shelf("taxRecord", accountGroup(String(invoice.clientId)))).values()]
+    const seals = await replica.records("invoiceSeal", group);
+    for (const [id, invoice] of await replica.records("invoice", group)) {
+      const taxRecords = [...(await replica.records("taxRecord", accountGroup(String(invoice.clientId)))).values()]
         .filter((record) => record.invoiceId === id && seals.has(record.id))
         .map((record) => ({ json: JSON.stringify(record), seal: seals.get(record.id)?.seal }));
       const payload = { id: newId(), invoiceJson: JSON.stringify(invoice), seal: seals.get(id)?.seal, taxRecords };

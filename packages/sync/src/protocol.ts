@@ -71,11 +71,15 @@ export interface Page {
   schema: number;
 }
 
-export const shelfSchema = z.object({ entity: z.string().max(64), group: field.text(200), checksum: z.number() });
-export const MOST_SHELVES_PER_CHECK = 50;
+export const groupChecksumSchema = z.object({
+  entity: z.string().max(64),
+  group: field.text(200),
+  checksum: z.number(),
+});
+export const MOST_GROUPS_PER_CHECK = 50;
 
-/** One entity's records in one group. */
-export type ShelfSum = z.output<typeof shelfSchema>;
+/** The checksum of one entity's records in one group. `/sync/verify` takes a list of them, as `shelves`. */
+export type GroupChecksum = z.output<typeof groupChecksumSchema>;
 
 export interface Repair {
   entity: string;

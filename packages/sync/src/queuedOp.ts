@@ -8,7 +8,7 @@ import type { EntityName } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/model/roles";
 import { senderFields } from "@equine/domain/model/validation";
 import { changedFields, type Write } from "@equine/domain/model/writes";
-import { declarationOf, homeOf } from "@equine/domain/registry/entities";
+import { declarationOf, mainGroupOf } from "@equine/domain/registry/entities";
 import type { Fields, Op, Verdict } from "./protocol";
 
 export type KnownOp = Op & { entity: EntityName; queuedAt: Instant };
@@ -16,7 +16,7 @@ export type KnownOp = Op & { entity: EntityName; queuedAt: Instant };
 export interface QueuedOp {
   order: number;
   op: KnownOp;
-  /** The home group of the record that the op is about. */
+  /** The main group of the record that the op is about. */
   group: string;
   /** What the op does to this device's view until the server's version arrives, consequences included. */
   changes: StagedChange[];
@@ -60,7 +60,7 @@ export function queuedOpFor(write: Write, changes: StagedChange[], moment: Momen
       stamp: moment.stamp,
       queuedAt: toInstant(moment.deviceTime),
     },
-    group: homeOf(entity, own.previous ?? record),
+    group: mainGroupOf(entity, own.previous ?? record),
     changes: changes
       .map((change) => ({ ...change, previous: seen(change)(change.previous), next: seen(change)(change.next) }))
       .filter(({ previous, next }) => previous ?? next),

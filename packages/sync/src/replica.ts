@@ -13,7 +13,7 @@ import { sortableNumber, type Step, type Storage } from "./storage";
 type Entry = [entity: EntityName, record: Row | string];
 
 interface Group {
-  shelves: Map<EntityName, Map<string, Row>>;
+  byEntity: Map<EntityName, Map<string, Row>>;
   segments: string[];
 }
 
@@ -26,10 +26,10 @@ const segmentKey = (group: string, sequence: number) => prefixOf(group) + sortab
 
 function absorb(group: Group, key: string, entries: readonly Entry[]): Group {
   for (const [entity, record] of entries) {
-    let shelf = group.shelves.get(entity);
-    if (!shelf) group.shelves.set(entity, (shelf = new Map()));
-    if (typeof record === "string") shelf.delete(record);
-    else shelf.set(record.id, record);
+    let records = group.byEntity.get(entity);
+    if (!records) group.byEntity.set(entity, (records = new Map()));
+    if (typeof record === "string") records.delete(record);
+    else records.set(record.id, record);
   }
   if (!group.segments.includes(key)) group.segments.push(key);
   return group;
@@ -41,8 +41,8 @@ export class Replica {
 
   constructor(private readonly storage: Storage) {}
 
-  async shelf(entity: EntityName, group: string): Promise<ReadonlyMap<string, Row>> {
-    return (await this.open(group)).shelves.get(entity) ?? NO_RECORDS;
+  async records(entity: EntityName, group: string): Promise<ReadonlyMap<string, Row>> {
+    return (await this.open(group)).byEntity.get(entity) ?? NO_RECORDS;
   }
 
   /** Drops what is in memory, after another tab changed the store. */
@@ -73,7 +73,7 @@ export class Replica {
     const byGroup = new Map<string, Entry[]>();
     for (const { entity, group, records } of repairs) {
       if (!isEntityName(entity)) continue;
-      for (const record of [...(await this.shelf(entity, group)).keys(), ...records])
+      for (const record of [...(await this.records(entity, group)).keys(), ...records])
         addTo(byGroup, group, [entity, record]);
     }
     return this.appendEntries(byGroup, sequence);
@@ -86,8 +86,8 @@ export class Replica {
       const group = await this.open(name);
       if (also.includes(name) || group.segments.length > MOST_SEGMENTS) chosen.push([name, group]);
     }
-    const entriesOf = ({ shelves }: Group) =>
-      [...shelves].flatMap(([entity, shelf]) => Array.from(shelf.values(), (record): Entry => [entity, record]));
+    const entriesOf = ({ byEntity }: Group) =>
+      [...byEntity].flatMap(([entity, records]) => Array.from(records.values(), (record): Entry => [entity, record]));
     return {
       remove: chosen.flatMap(([, group]) => group.segments),
       put: chosen.map(([name, group]) => [segmentKey(name, sequence), JSON.stringify(entriesOf(group))]),
@@ -111,15 +111,15 @@ export class Replica {
     );
     const records = new Map<string, { entity: EntityName; id: string; data: Row }>();
     for (const name of names) {
-      for (const [entity, shelf] of (await this.read(name)).shelves) {
-        for (const [id, data] of shelf) records.set(keyOf(entity, id), { entity, id, data });
+      for (const [entity, ofEntity] of (await this.read(name)).byEntity) {
+        for (const [id, data] of ofEntity) records.set(keyOf(entity, id), { entity, id, data });
       }
     }
     return records;
   }
 
   /** Replaces all that is stored with these records, each in the groups that this release gives it. */
-  async refile(records: readonly Change[], sequence: number): Promise<Step> {
+  async replaceAll(records: readonly Change[], sequence: number): Promise<Step> {
     return { ...(await this.sweep()), put: this.append(records, sequence).put };
   }
 
@@ -149,7 +149,7 @@ export class Replica {
   }
 
   private async read(name: string): Promise<Group> {
-    const group: Group = { shelves: new Map(), segments: [] };
+    const group: Group = { byEntity: new Map(), segments: [] };
     for (const [key, json] of await this.storage.entries(prefixOf(name))) {
       try {
         absorb(group, key, JSON.parse(json as string) as Entry[]);

@@ -48,6 +48,6 @@ test("a damaged segment is reported, and hides no other", async () => {
   const reports = listen();
   const storage = new MemoryStorage();
   storage.data.set("g/yard/1", "[[").set("g/yard/2", JSON.stringify([["yard", { id: "a" }]]));
-  expect([...(await new Replica(storage).shelf("yard", "yard")).keys()]).toEqual(["a"]);
+  expect([...(await new Replica(storage).records("yard", "yard")).keys()]).toEqual(["a"]);
   expect(reports).toEqual([["reading stored records", expect.any(SyntaxError)]]);
 });

@@ -9,7 +9,7 @@ import { requeueSent } from "./sentLog";
 import { failedWith, type Transport } from "./transport";
 
 export interface SyncOptions {
-  /** The shelves compared with the server so far. Without it none are. */
+  /** The groups compared with the server so far, by entity. When it is absent, nothing is compared. */
   checked?: Set<string>;
 }
 

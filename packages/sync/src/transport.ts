@@ -1,5 +1,5 @@
 import { type Problem, Refusal } from "@equine/domain/common/refusal";
-import type { Op, Page, ShelfSum, Verdict, Verification } from "./protocol";
+import type { GroupChecksum, Op, Page, Verdict, Verification } from "./protocol";
 
 /** Every failed call to the server. It is a `Refusal`, so forms show it as they show a rule's. */
 export class ApiError extends Refusal {
@@ -29,7 +29,7 @@ export interface FileContent {
 export interface Transport {
   push(ops: Op[], cursor: string | undefined): Promise<Verdict[]>;
   pull(cursor: string | undefined): Promise<Page>;
-  verify(cursor: string, shelves: ShelfSum[]): Promise<Verification>;
+  verify(cursor: string, checksums: GroupChecksum[]): Promise<Verification>;
   upload(uri: string, file: FileContent): Promise<void>;
   download(path: string): Promise<FileContent>;
 }

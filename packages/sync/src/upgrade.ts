@@ -2,7 +2,7 @@
 import { upgradeFields, upgradeRecord } from "@equine/domain/engine/upgrade";
 import type { Row } from "@equine/domain/model/declaration";
 import { type EntityName, keyOf } from "@equine/domain/model/entities";
-import { homeOf, isEntityName, SCHEMA_VERSION } from "@equine/domain/registry/entities";
+import { isEntityName, mainGroupOf, SCHEMA_VERSION } from "@equine/domain/registry/entities";
 import type { Viewer } from "@equine/domain/model/roles";
 import type { DeviceState } from "./deviceState";
 import { type Change, type Op, type Page, UNDECLARED_SCHEMA, type Verdict } from "./protocol";
@@ -53,16 +53,16 @@ export async function upgradeStore(state: DeviceState): Promise<void> {
   function upgradeItem<T extends Pick<QueuedOp, "op" | "group">>(item: T): T {
     const key = keyOf(item.op.entity, item.op.payload.id);
     const record = records.get(key)?.data ?? unsent.get(key);
-    return { ...item, op: upgradeOp(item.op), group: record ? homeOf(item.op.entity, record) : item.group };
+    return { ...item, op: upgradeOp(item.op), group: record ? mainGroupOf(item.op.entity, record) : item.group };
   }
   const reviewed = review.items.map((item) => upgradeVerdict(item.op.entity, upgradeItem(item)));
 
   // Two kinds of store download afresh. The server cannot tell what an app from before `UNDECLARED_SCHEMA` skipped. And
-  // halfway through a download that replaces the records, refiling would make the outdated ones look newly pulled.
+  // halfway through a download that replaces the records, regrouping would make the outdated ones look newly pulled.
   const cursor = meta.schema < UNDECLARED_SCHEMA || meta.sweepBefore ? undefined : meta.cursor;
   await state.commit(
     [
-      await state.replica.refile([...records.values()], sequence),
+      await state.replica.replaceAll([...records.values()], sequence),
       queue.change({ drop: queue.items, add: queued.map(upgradeItem) }),
       review.change({ drop: review.items, add: reviewed }),
       await rewriteSentLog(state, upgradeItem),

@@ -38,7 +38,7 @@ export class Views {
     const view: View = {
       dropped: false,
       records: replica
-        .shelf(entity, group)
+        .records(entity, group)
         .then((pulled) => (view.loaded = { pulled, byId: overlay.over(entity, group, pulled) })),
     };
     // eslint-disable-next-line no-restricted-syntax -- the caller gets the failure, and the next read tries again

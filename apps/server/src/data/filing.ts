@@ -5,7 +5,7 @@ import { referenceKeysOf } from "@equine/domain/engine/dependents";
 import type { Audience, Row } from "@equine/domain/model/declaration";
 import type { EntityName } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/model/roles";
-import { declarationOf, groupsOf, homeOf, mediaOf } from "@equine/domain/registry/entities";
+import { declarationOf, groupsOf, mainGroupOf, mediaOf } from "@equine/domain/registry/entities";
 import { dequal } from "dequal";
 
 /** The groups that a record has left and those who used to see it, so that devices which still hold it can be told. */
@@ -39,7 +39,7 @@ export function downloadOrderOf(entity: EntityName, record: Row | undefined): st
   if (!record) return "9";
   if (entity === "clinic") return "0";
   const { groups, urgent } = declarationOf(entity);
-  return `${!groups ? 1 : urgent?.(record) ? 2 : 3}${homeOf(entity, record)}`;
+  return `${!groups ? 1 : urgent?.(record) ? 2 : 3}${mainGroupOf(entity, record)}`;
 }
 
 const ANYONE = "*";

@@ -1,4 +1,9 @@
-import { MOST_OPS_PER_PUSH, MOST_SHELVES_PER_CHECK, shelfSchema, UNDECLARED_SCHEMA } from "@equine/sync/protocol";
+import {
+  groupChecksumSchema,
+  MOST_GROUPS_PER_CHECK,
+  MOST_OPS_PER_PUSH,
+  UNDECLARED_SCHEMA,
+} from "@equine/sync/protocol";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import { describe, memberOf, type Routes } from "../http/guards";
@@ -77,7 +82,7 @@ export const syncRoutes: Routes = (app, services) => {
       config: { access: "member", whileLapsed: true },
       schema: {
         ...describe("Sync", "Compare checksums, and fetch the groups that differ"),
-        body: z.object({ cursor, shelves: z.array(shelfSchema).max(MOST_SHELVES_PER_CHECK) }),
+        body: z.object({ cursor, shelves: z.array(groupChecksumSchema).max(MOST_GROUPS_PER_CHECK) }),
       },
     },
     (request) => verify(services, memberOf(request), request.body.cursor, request.body.shelves),

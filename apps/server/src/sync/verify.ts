@@ -1,7 +1,7 @@
 import { unchecked } from "@equine/domain/model/reader";
 import { isEntityName } from "@equine/domain/registry/entities";
 import { checksumOf } from "@equine/sync/checksum";
-import type { Repair, ShelfSum, Verification } from "@equine/sync/protocol";
+import type { GroupChecksum, Repair, Verification } from "@equine/sync/protocol";
 import { readerFor } from "../data/clinicReader";
 import type { Member } from "../http/guards";
 import type { Services } from "../services";
@@ -12,7 +12,7 @@ export async function verify(
   { db }: Services,
   member: Member,
   since: string,
-  shelves: readonly ShelfSum[],
+  checksums: readonly GroupChecksum[],
 ): Promise<Verification> {
   const { clinicId, counter, grantVersion } = member;
   const { epoch, version, grant, download } = readCursor(since);
@@ -21,7 +21,7 @@ export async function verify(
 
   const reader = unchecked(readerFor({ db }, member));
   const repairs: Repair[] = [];
-  for (const { entity, group, checksum } of shelves) {
+  for (const { entity, group, checksum } of checksums) {
     if (!isEntityName(entity)) continue;
     const records = [...(await reader.list(entity, group))];
     if (checksumOf(records) !== checksum) repairs.push({ entity, group, records });

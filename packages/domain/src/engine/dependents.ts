@@ -26,7 +26,7 @@ const REFERENCE_KEY = "ref:";
 
 export const isReferenceKey = (name: string): boolean => name.startsWith(REFERENCE_KEY);
 
-/** Most of what points to a horse or a client is filed in that record's own group. */
+/** Most of what points to a horse or a client is in that record's own group. */
 const ownGroupOf = (target: Referable, id: string) =>
   target === "horse" ? horseGroup(id) : target === "client" ? accountGroup(id) : undefined;
 

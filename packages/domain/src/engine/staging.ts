@@ -15,7 +15,7 @@ export interface StagedChange {
 export class Staging implements Reader {
   private readonly staged = new Map<string, StagedChange>();
   /** The staged records of each entity and group, so that listing does not scan a large batch. */
-  private readonly filed = new Map<string, Map<string, Row>>();
+  private readonly byGroup = new Map<string, Map<string, Row>>();
 
   constructor(private readonly base: Reader) {}
 
@@ -26,8 +26,8 @@ export class Staging implements Reader {
   stage(change: StagedChange): void {
     const { entity, id, next } = change;
     const earlier = this.staged.get(keyOf(entity, id));
-    for (const group of earlier?.next ? groupsOf(entity, earlier.next) : []) this.shelf(entity, group).delete(id);
-    if (next) for (const group of groupsOf(entity, next)) this.shelf(entity, group).set(id, next);
+    for (const group of earlier?.next ? groupsOf(entity, earlier.next) : []) this.stagedIn(entity, group).delete(id);
+    if (next) for (const group of groupsOf(entity, next)) this.stagedIn(entity, group).set(id, next);
     this.staged.set(keyOf(entity, id), earlier ? { ...earlier, next } : change);
   }
 
@@ -41,20 +41,20 @@ export class Staging implements Reader {
     ...group: G
   ): Promise<Stored<E> | undefined> {
     if (!this.changeTo(entity, id)) return this.base.get<E, G>(entity, id, ...group);
-    return this.shelf(entity, group[0] ?? entity).get(id) as Stored<E> | undefined;
+    return this.stagedIn(entity, group[0] ?? entity).get(id) as Stored<E> | undefined;
   }
 
   async list<E extends EntityIn<G[0]>, const G extends InGroup>(entity: E, ...group: G): Promise<readonly Stored<E>[]> {
     const stored = await this.base.list<E, G>(entity, ...group);
     if (this.staged.size === 0) return stored;
     const untouched = stored.filter(({ id }) => !this.changeTo(entity, id));
-    return [...untouched, ...(this.shelf(entity, group[0] ?? entity).values() as Iterable<Stored<E>>)];
+    return [...untouched, ...(this.stagedIn(entity, group[0] ?? entity).values() as Iterable<Stored<E>>)];
   }
 
-  private shelf(entity: EntityName, group: string): Map<string, Row> {
-    let shelf = this.filed.get(keyOf(entity, group));
-    if (!shelf) this.filed.set(keyOf(entity, group), (shelf = new Map()));
-    return shelf;
+  private stagedIn(entity: EntityName, group: string): Map<string, Row> {
+    let records = this.byGroup.get(keyOf(entity, group));
+    if (!records) this.byGroup.set(keyOf(entity, group), (records = new Map()));
+    return records;
   }
 }
 

@@ -77,7 +77,7 @@ interface Policy<Stored, Field extends string> {
 
 interface Grouping<Stored, Group extends string> {
   /**
-   * The groups in which the record is filed, on devices and on the server; the first is its home. A screen or a rule
+   * The record's groups, on devices and on the server. The first is its main group. A screen or a rule
    * reads whole groups, so each must stay small as the years pass. They may not depend on restricted fields.
    * Without this the entity is a single group, named after it.
    */

@@ -48,7 +48,7 @@ export function groupsOf(entity: EntityName, record: Row): string[] {
   return declaration.groups ? declaration.groups(record).filter((group) => typeof group === "string") : [entity];
 }
 
-export const homeOf = (entity: EntityName, record: Row): string => groupsOf(entity, record)[0] ?? entity;
+export const mainGroupOf = (entity: EntityName, record: Row): string => groupsOf(entity, record)[0] ?? entity;
 
 export const mediaOf = (entity: EntityName, record: Record<string, unknown>): string[] =>
   declarationOf(entity)
