@@ -30,6 +30,22 @@
         outline: 2px solid #292929;
         outline-offset: -2px;
       }
+      /* A veil over the control's own colour, so that one rule serves every control under a mouse. */
+      @media (hover: hover) {
+        [role][tabindex="0"]:not([role="dialog"], [role="cell"] > *, input, textarea):hover,
+        [role="row"][tabindex]:hover {
+          box-shadow: inset 0 0 0 100vmax rgb(41 41 41 / 5%);
+        }
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        [role][tabindex] {
+          transition: 200ms ease-out;
+          transition-property: background-color, border-color, box-shadow, opacity;
+        }
+        [role][tabindex]:active {
+          transition-duration: 0s;
+        }
+      }
       input:focus-visible,
       textarea:focus-visible {
         outline: none;

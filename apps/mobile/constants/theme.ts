@@ -9,6 +9,7 @@ export const COLOURS = {
   white: "#FFFFFF",
   edge: "#767676",
   rule: "#DFE5E5",
+  track: "#E4EAEA",
   good: "#007E4E",
   "good-deep": "#00613C",
   watch: "#E5C23A",
@@ -39,3 +40,6 @@ export const TARGET = 56;
 
 /** From this width there is a side rail, with list and detail side by side. */
 export const WIDE_FROM = 900;
+
+/** How long a control takes to change its look, in milliseconds. */
+export const TRANSITION_MS = 200;

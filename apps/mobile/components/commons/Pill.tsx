@@ -14,7 +14,7 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-interface PillProps {
+export interface PillProps {
   label: string;
   tone: Tone;
   icon?: IconName;

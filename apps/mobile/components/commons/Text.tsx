@@ -7,6 +7,8 @@ const VARIANTS = {
   /** Money, doses, times and chips: equal-width digits that read at arm's length. */
   figure: "font-display text-[20px] leading-[24px]",
   strong: "font-strong text-[16px] leading-[21px]",
+  /** Options that share a row. */
+  label: "font-strong text-[15px] leading-[19px]",
   body: "font-body text-[16px] leading-[22px]",
   caption: "font-body text-[14.5px] leading-[20px]",
   tiny: "font-strong text-[12.5px] leading-[17px]",

@@ -1,20 +1,25 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { View } from "react-native";
 import { type Colour, COLOURS } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { Tappable } from "../controls/Tappable";
 import type { IconName } from "../Icon";
 import { IconTile } from "../IconTile";
+import { Pill, type PillProps } from "../Pill";
 import { Text } from "../Text";
+import { InRowGroup } from "./RowGroup";
 
 export interface ListRowProps {
   title: string;
   detail?: string;
+  detailColour?: Colour;
   icon?: IconName;
   iconTint?: Colour;
   /** In place of the icon. */
   start?: ReactNode;
   amount?: string;
+  amountColour?: Colour;
+  pill?: PillProps | false;
   end?: ReactNode;
   tint?: Colour;
   titleColour?: Colour;
@@ -25,13 +30,17 @@ export interface ListRowProps {
   children?: ReactNode;
 }
 
+/** A title, one line of detail, one figure and at most one pill. Several go in a `RowGroup` or a `LongList`. */
 export const ListRow = ({
   title,
   detail,
+  detailColour,
   icon,
   iconTint,
   start,
   amount,
+  amountColour,
+  pill,
   end,
   tint = "white",
   titleColour,
@@ -41,7 +50,7 @@ export const ListRow = ({
 }: ListRowProps) => {
   const { run } = useAction();
   const look = {
-    className: "flex-row items-center gap-3 rounded-2xl px-3 py-2.5",
+    className: `min-h-target flex-row items-center gap-3 px-3.5 py-2 ${use(InRowGroup) ? "border-t border-rule" : "rounded-2xl"}`,
     style: { backgroundColor: COLOURS[tint] },
   };
   const content = (
@@ -51,10 +60,23 @@ export const ListRow = ({
         <Text variant="strong" colour={titleColour}>
           {title}
         </Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="caption" colour={detailColour}>
+            {detail}
+          </Text>
+        ) : null}
         {children}
       </View>
-      {amount ? <Text variant="figure">{amount}</Text> : null}
+      {amount || pill ? (
+        <View className="max-w-[45%] items-end gap-0.5">
+          {amount ? (
+            <Text variant="figure" colour={amountColour} className="text-right">
+              {amount}
+            </Text>
+          ) : null}
+          {pill && <Pill {...pill} />}
+        </View>
+      ) : null}
       {end}
     </>
   );

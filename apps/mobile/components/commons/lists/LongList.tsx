@@ -1,6 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect, useRef } from "react";
 import { View, type ViewProps } from "react-native";
+import { Heading } from "../Heading";
+import { GroupPiece } from "./RowGroup";
 
 export interface LongListProps<T> {
   /** Undefined while loading, which is not the same as empty. */
@@ -12,6 +14,10 @@ export interface LongListProps<T> {
   empty?: ReactElement;
   /** No side margins, for a sheet, which has its own. */
   flush?: boolean;
+  /** The items are cards of their own, set apart, and not the rows of one card. */
+  cards?: boolean;
+  /** Neighbours with the same heading share a card under it. */
+  headingOf?(item: T): string;
 }
 
 const RowCount = createContext({ current: 0 });
@@ -22,25 +28,64 @@ const Cell = ({ index, onLayout, ...rest }: ViewProps & { index: number }) => {
   return <View {...rest} onLayout={(event) => index < count.current && onLayout?.(event)} />;
 };
 
-/** Draws only the rows in view, however many there are. */
-export const LongList = <T,>({ items, keyOf, renderItem, header, footer, empty, flush }: LongListProps<T>) => {
+/** FlashList, as every long list and table here uses it. */
+export const VirtualList = <T,>(props: FlashListProps<T>) => {
   const count = useRef(0);
-  useLayoutEffect(() => void (count.current = items?.length ?? 0));
+  useLayoutEffect(() => void (count.current = props.data?.length ?? 0));
   return (
     <RowCount value={count}>
       <FlashList
         CellRendererComponent={Cell}
-        data={items ?? []}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => <View className="pb-2.5">{renderItem(item)}</View>}
-        ListHeaderComponent={header ? <View className="gap-2.5 pb-2.5">{header}</View> : undefined}
-        ListFooterComponent={<View className="gap-2.5 pb-24">{footer}</View>}
-        ListEmptyComponent={items && empty}
-        contentContainerStyle={{ paddingHorizontal: flush ? 0 : 16 }}
         keyboardShouldPersistTaps="handled"
         // A new row at the top must come into view, not be scrolled past.
         maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
       />
     </RowCount>
+  );
+};
+
+/** Grouped rows, of which only those in view are drawn, however many there are. */
+export const LongList = <T,>({
+  items,
+  keyOf,
+  renderItem,
+  header,
+  footer,
+  empty,
+  flush,
+  cards,
+  headingOf,
+}: LongListProps<T>) => {
+  const headingAt = (index: number) => {
+    const item = items?.[index];
+    return item === undefined ? undefined : (headingOf?.(item) ?? "");
+  };
+  const draw = ({ item, index }: { item: T; index: number }) => {
+    const heading = headingAt(index);
+    const [isFirst, isLast] = [heading !== headingAt(index - 1), heading !== headingAt(index + 1)];
+    return (
+      <View className={`gap-2 ${cards || isLast ? "pb-2.5" : ""}`}>
+        {isFirst && heading ? <Heading title={heading} /> : null}
+        {cards ? (
+          renderItem(item)
+        ) : (
+          <GroupPiece isFirst={isFirst} isLast={isLast}>
+            {renderItem(item)}
+          </GroupPiece>
+        )}
+      </View>
+    );
+  };
+  return (
+    <VirtualList
+      data={items ?? []}
+      keyExtractor={keyOf}
+      renderItem={draw}
+      ListHeaderComponent={header ? <View className="gap-2.5 pb-2.5">{header}</View> : undefined}
+      ListFooterComponent={<View className="gap-2.5 pb-24">{footer}</View>}
+      ListEmptyComponent={items && empty}
+      contentContainerStyle={{ paddingHorizontal: flush ? 0 : 16 }}
+    />
   );
 };

@@ -52,6 +52,7 @@ export const DirectoryScreen = () => {
         />
       </View>
       <LongList
+        cards
         key={kind}
         items={isSearching ? entries : entries?.filter((entry) => entry.kind === kind)}
         keyOf={({ id }) => id}

@@ -84,6 +84,7 @@ export const YardScreen = ({ yardId }: { yardId: string }) => {
       footer={mayPlan && <Button icon="play" label={t("visit")} onPress={() => startAt(horses)} />}
     >
       <LongList
+        cards
         header={header}
         items={horses}
         keyOf={({ id }) => id}

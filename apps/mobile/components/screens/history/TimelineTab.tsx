@@ -58,6 +58,7 @@ export const TimelineTab = ({ horse, header }: HorseTabProps) => {
   );
   return (
     <LongList
+      cards
       header={
         <>
           {header}

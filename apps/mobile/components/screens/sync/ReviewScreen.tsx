@@ -80,6 +80,7 @@ export const ReviewScreen = () => {
       footer={manyRefused && <Button kind="outline" label={t("retryAll")} onPress={() => resendRefused(store)} />}
     >
       <LongList
+        cards
         header={header}
         items={lists?.items}
         keyOf={({ op }) => op.id}

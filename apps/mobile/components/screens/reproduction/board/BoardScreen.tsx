@@ -141,6 +141,7 @@ export const BoardScreen = () => {
   return (
     <SectionScreen list title={t("title")}>
       <LongList
+        cards
         header={header}
         footer={footer}
         items={items}

@@ -1,0 +1,2 @@
+/** Phones have no keyboard to move with. */
+export {};
