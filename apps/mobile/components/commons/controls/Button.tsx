@@ -10,7 +10,7 @@ const KINDS = {
   outline: ["border-2 border-brand bg-white", "brand"],
   danger: ["bg-alarm-wash", "alarm-deep"],
   plain: ["", "brand-deep"],
-  /** Part of a field, such as a stepper's, which must not compete with the screen's actions. */
+  /** Part of a field or a row, such as a stepper's or a shortcut, which must not compete with the screen's actions. */
   field: ["border border-edge bg-white", "ink"],
   disabled: ["bg-rule", "muted"],
 } as const satisfies Record<string, [string, Colour]>;
@@ -20,6 +20,8 @@ const LARGEST_LABEL = 1.15;
 
 interface ButtonProps {
   label: string;
+  /** A longer name for screen readers. */
+  name?: string;
   /** While a returned promise is pending the button spins and takes no taps. If it fails, the reason is shown. */
   onPress(): unknown;
   kind?: Exclude<keyof typeof KINDS, "disabled">;
@@ -32,13 +34,23 @@ interface ButtonProps {
   disabled?: boolean;
 }
 
-export const Button = ({ label, onPress, kind = "filled", icon, iconOnly, grow, busy, disabled }: ButtonProps) => {
+export const Button = ({
+  label,
+  name = label,
+  onPress,
+  kind = "filled",
+  icon,
+  iconOnly,
+  grow,
+  busy,
+  disabled,
+}: ButtonProps) => {
   const action = useAction();
   const isBusy = Boolean(busy) || action.busy;
   const [look, colour] = KINDS[disabled ? "disabled" : kind];
   return (
     <Tappable
-      aria-label={label}
+      aria-label={name}
       aria-busy={isBusy}
       disabled={disabled}
       onPress={() => isBusy || void action.run(onPress)}

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { Answers } from "../controls/Answers";
 import { Button } from "../controls/Button";
-import { Choice } from "../controls/Choice";
 import { Input } from "../controls/Input";
 import { Sheet } from "../layout/Sheet";
 import { Row } from "../Row";
@@ -52,7 +52,7 @@ export const DayPicker = ({ label, value, onChange, shortcuts, invalid }: DayPic
   const options = shortcuts?.map((days) => ({ value: addDays(today, days), label: t(`${days}`) }));
   return (
     <View className="gap-2">
-      {options && <Choice label={label} options={options} value={day} onChange={choose} />}
+      {options && <Answers label={label} options={options} value={day} onChange={choose} />}
       <Row>
         {options && (
           <Button

@@ -2,7 +2,6 @@ import { addMinutes, readTime } from "@equine/domain/common/time";
 import { View } from "react-native";
 import { useTexts } from "@/hooks/useWords";
 import { Button } from "../controls/Button";
-import { Chip } from "../controls/Chip";
 import { Input } from "../controls/Input";
 import { Row } from "../Row";
 
@@ -39,7 +38,7 @@ export const TimePicker = ({ label, value, onChange, invalid }: TimePickerProps)
         />
       </View>
       <Button iconOnly kind="field" icon="plus" label={t("later")} onPress={() => move(15)} />
-      <Chip label="+1 h" onPress={() => move(60)} />
+      <Button kind="field" label="+1 h" onPress={() => move(60)} />
     </Row>
   );
 };

@@ -2,12 +2,13 @@ import { toggled } from "@equine/domain/common/lists";
 import type { ListedValue } from "@equine/domain/registry/vocabulary";
 import type { FieldValues } from "react-hook-form";
 import { useWords } from "@/hooks/useWords";
-import { Choice, type Option } from "../controls/Choice";
+import { Answers } from "../controls/Answers";
+import type { Option } from "../controls/option";
 import { Field, type FieldProps, useField } from "./Field";
 
 type Value = string | number | boolean;
 
-/** Chips. An option is a listed value, which the vocabulary names, or carries its own label. A list ticks several. */
+/** Joined answers. An option is a listed value, which the vocabulary names, or carries its own label. A list ticks several. */
 export const ChoiceField = <Values extends FieldValues>({
   options,
   ...field
@@ -17,7 +18,7 @@ export const ChoiceField = <Values extends FieldValues>({
   const { label, value, onChange } = control;
   return (
     <Field {...frame}>
-      <Choice
+      <Answers
         label={label}
         value={value}
         options={options.map((option) =>

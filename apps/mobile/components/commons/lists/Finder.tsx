@@ -1,8 +1,9 @@
 import { sortBy } from "@equine/domain/common/lists";
 import { useState } from "react";
 import { useTexts } from "@/hooks/useWords";
+import { Answers } from "../controls/Answers";
 import { Button } from "../controls/Button";
-import { Choice, type Option } from "../controls/Choice";
+import type { Option } from "../controls/option";
 import { SearchBox } from "../controls/SearchBox";
 
 const TEXTS = { filter: ["Filtrar", "Filter"] } as const;
@@ -34,7 +35,7 @@ export const Finder = <Kind extends string>({ label, kinds, value: { query, kind
         after={<Button iconOnly kind="plain" icon={icon} label={filter} onPress={toggle} />}
       />
       {isOpen && (
-        <Choice
+        <Answers
           label={filter}
           options={sortBy(kinds, (option) => option.label)}
           value={kind ? [kind] : []}

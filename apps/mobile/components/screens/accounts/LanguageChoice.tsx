@@ -1,4 +1,4 @@
-import { Choice } from "@/components/commons/controls/Choice";
+import { Segmented } from "@/components/commons/controls/Segmented";
 import { usePreferences } from "@/context/preferences";
 import { useWords } from "@/hooks/useWords";
 
@@ -11,7 +11,7 @@ const OPTIONS = [
 export const LanguageChoice = () => {
   const words = useWords();
   return (
-    <Choice
+    <Segmented
       label={words.field("language")}
       options={OPTIONS}
       value={words.language}

@@ -8,7 +8,7 @@ import type { Reader } from "@equine/domain/model/rules";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Segmented } from "@/components/commons/controls/Segmented";
 import { MonthStepper } from "@/components/commons/dates/MonthStepper";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
@@ -78,7 +78,7 @@ export const BillingScreen = () => {
       <ExtraPayments />
       <TaxAlert />
       <BillingTools />
-      <Choice
+      <Segmented
         label={words.value("billing")}
         value={view}
         onChange={setView}

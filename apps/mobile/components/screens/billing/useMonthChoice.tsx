@@ -1,7 +1,7 @@
 import { unbilledMonths } from "@equine/domain/billing/invoices/invoiceRun";
 import { unique } from "@equine/domain/common/lists";
 import { useState } from "react";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Answers } from "@/components/commons/controls/Answers";
 import { Field } from "@/components/commons/forms/Field";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -23,7 +23,7 @@ export function useMonthChoice(clientId?: string) {
     .map((value) => ({ value, label: format.month(`${value}-01`) }));
   const choice = options.length > 1 && (
     <Field label={t("label")} hint={t("why")}>
-      <Choice label={t("label")} value={month} onChange={choose} options={options} />
+      <Answers label={t("label")} value={month} onChange={choose} options={options} />
     </Field>
   );
   return { month, choose, choice };

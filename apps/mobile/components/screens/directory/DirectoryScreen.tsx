@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Segmented } from "@/components/commons/controls/Segmented";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
 import { AddRow } from "@/components/commons/lists/AddRow";
@@ -44,7 +44,7 @@ export const DirectoryScreen = () => {
     <SectionScreen list title={t(kind)}>
       <View className="gap-2.5 px-4 pb-2.5">
         <DirectorySearchBox label={t("search")} value={query} onChange={setQuery} />
-        <Choice
+        <Segmented
           label={t(kind)}
           value={isSearching ? undefined : kind}
           onChange={(chosen: Nameable) => (setQuery(""), setKind(chosen))}

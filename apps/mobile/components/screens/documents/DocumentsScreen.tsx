@@ -2,7 +2,7 @@ import { monthOf } from "@equine/domain/common/time";
 import { signedDocumentsOfMonth, unsignedDocuments } from "@equine/domain/documents/queries";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Segmented } from "@/components/commons/controls/Segmented";
 import { MonthStepper } from "@/components/commons/dates/MonthStepper";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/layout/Screen";
@@ -54,7 +54,7 @@ export const DocumentsScreen = () => {
         empty={<EmptyState hint={t("empty")} />}
         header={
           <>
-            <Choice label={words.field("status")} options={options} value={status} onChange={setStatus} />
+            <Segmented label={words.field("status")} options={options} value={status} onChange={setStatus} />
             {status !== "draft" && status !== "to_sign" && <MonthStepper value={month} onChange={setMonth} />}
           </>
         }

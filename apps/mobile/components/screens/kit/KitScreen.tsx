@@ -4,8 +4,8 @@ import { type ProductStock, stockByProduct } from "@equine/domain/kit/stock/stoc
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
-import { Choice } from "@/components/commons/controls/Choice";
 import { SearchBox } from "@/components/commons/controls/SearchBox";
+import { Segmented } from "@/components/commons/controls/Segmented";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
 import { ListRow } from "@/components/commons/lists/ListRow";
@@ -88,7 +88,7 @@ export const KitScreen = () => {
         <Button grow kind="outline" icon="table" label={t("reports")} onPress={() => open("KitReport", {})} />
       </Row>
       <SearchBox label={t("search")} value={query} onChange={setQuery} />
-      <Choice
+      <Segmented
         label={t("show")}
         value={filter}
         onChange={setFilter}

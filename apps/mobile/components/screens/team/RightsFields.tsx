@@ -1,6 +1,6 @@
 import { isFreeRole, mayGrant, PERMISSION_PRESETS, PERMISSIONS, type Rights, ROLES } from "@equine/domain/model/roles";
 import { dequal } from "dequal";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Answers } from "@/components/commons/controls/Answers";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { Field } from "@/components/commons/forms/Field";
 import { RecordField } from "@/components/commons/forms/RecordField";
@@ -53,7 +53,7 @@ export const RightsFields = ({ form }: { form: Form<RightsValues> }) => {
       <Notice text={t(role)} />
       {role === "staff" && presets.length > 0 && (
         <Field label={t("presets")}>
-          <Choice
+          <Answers
             label={t("presets")}
             options={presets.map((preset) => ({ value: preset, label: t(preset) }))}
             value={presets.find((preset) => dequal(new Set(PERMISSION_PRESETS[preset]), new Set(permissions)))}

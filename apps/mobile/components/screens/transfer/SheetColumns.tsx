@@ -2,7 +2,7 @@ import { say } from "@equine/domain/language/phrases";
 import { columnLabel, type ColumnName, COLUMNS_OF, KIND_LABELS, SHEET_KINDS } from "@equine/domain/transfer/columns";
 import type { SheetChoice, SheetReport } from "@equine/domain/transfer/requests";
 import { useState } from "react";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Answers } from "@/components/commons/controls/Answers";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { PickerSheet } from "@/components/commons/lists/PickerSheet";
@@ -54,7 +54,7 @@ export const SheetColumns = ({ sheet: { name, kind, columns }, isAlone, onChange
   return (
     <>
       <Heading title={isAlone ? t("columns") : t("columnsOf", { name })} />
-      <Choice
+      <Answers
         label={t("holds")}
         options={SHEET_KINDS.map((value) => ({ value, label: say(KIND_LABELS[value], language) }))}
         value={kind}

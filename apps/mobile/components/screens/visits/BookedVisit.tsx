@@ -5,7 +5,6 @@ import { startVisit } from "@equine/domain/visits/starting";
 import { plannedWork } from "@equine/domain/visits/visitWork";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
-import { Chip } from "@/components/commons/controls/Chip";
 import { Fact } from "@/components/commons/Fact";
 import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
@@ -71,7 +70,8 @@ export const BookedVisit = ({ view }: { view: VisitView }) => {
       {stop.horses.length === 1 && <VisitHorses view={view} />}
       <Row>
         {day < today ? (
-          <Chip
+          <Button
+            kind="field"
             grow
             label={t("tomorrow")}
             onPress={() => reschedule.to(stop, onDay(stop.start, addDays(today, 1), clinic.timeZone))}
@@ -79,7 +79,12 @@ export const BookedVisit = ({ view }: { view: VisitView }) => {
         ) : (
           <MoveChips grow stop={stop} />
         )}
-        <Chip grow label={t("edit")} onPress={() => open("AppointmentForm", { visitId, month: monthOf(stop.start) })} />
+        <Button
+          kind="field"
+          grow
+          label={t("edit")}
+          onPress={() => open("AppointmentForm", { visitId, month: monthOf(stop.start) })}
+        />
       </Row>
       <ContactButtons phone={owner?.phone ?? yard?.phone} address={yard ? yard.address : owner?.address} />
       {planned.length > 0 && (

@@ -4,7 +4,7 @@ import { FEE_KEYS } from "@equine/domain/visits/fees";
 import type { VisitSheet } from "@equine/domain/visits/visits";
 import { Fragment } from "react";
 import { Card } from "@/components/commons/Card";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Answers } from "@/components/commons/controls/Answers";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { Text } from "@/components/commons/Text";
 import type { Form } from "@/hooks/useForm";
@@ -42,7 +42,7 @@ export const FeesCard = ({ form, items, isShared }: FeesCardProps) => {
   return (
     <Card>
       <Text variant="heading">{t("fees")}</Text>
-      <Choice
+      <Answers
         label={t("fees")}
         value={chosen}
         onChange={toggle}
@@ -62,7 +62,7 @@ export const FeesCard = ({ form, items, isShared }: FeesCardProps) => {
         );
       })}
       {isShared && fees.length > 0 && (
-        <Choice
+        <Answers
           label={t("sharing")}
           value={sharing}
           onChange={(by) => form.set("sharing", by)}

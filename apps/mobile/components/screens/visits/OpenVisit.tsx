@@ -7,7 +7,6 @@ import { completeVisit, linesOfStop, netOfVisit, usualFees, type VisitSheet } fr
 import { newEntry, plannedWork, recordWork, stillToDo } from "@equine/domain/visits/visitWork";
 import { useRef, useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
-import { Chip } from "@/components/commons/controls/Chip";
 import { Fact } from "@/components/commons/Fact";
 import { Heading } from "@/components/commons/Heading";
 import { AddRow } from "@/components/commons/lists/AddRow";
@@ -144,8 +143,9 @@ const Sheet = ({ view, initial }: { view: VisitView; initial: VisitSheet }) => {
         <Heading title={t("horses")}>
           {active && (
             <Row>
-              {Boolean(activeItem?.fulfils?.length) && <Chip label={t("due")} onPress={tickDue} />}
-              <Chip
+              {Boolean(activeItem?.fulfils?.length) && <Button kind="field" label={t("due")} onPress={tickDue} />}
+              <Button
+                kind="field"
                 label={t(allTicked ? "none" : "all")}
                 onPress={() => active.set("horseIds", allTicked ? [] : allIds)}
               />

@@ -1,6 +1,6 @@
 import { priceAt, TIERS } from "@equine/domain/clinic/catalog";
 import type { Stored } from "@equine/domain/model/entities";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Answers } from "@/components/commons/controls/Answers";
 import { TextField } from "@/components/commons/forms/TextField";
 import type { Form } from "@/hooks/useForm";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -35,7 +35,7 @@ export const PriceFields = <Values extends { tier: number; unitPrice: string }>(
   });
   return (
     <>
-      <Choice
+      <Answers
         label={words.field("tier")}
         options={tiers}
         value={form.values.tier as number}

@@ -1,6 +1,6 @@
 import { mayWriteEntity } from "@equine/domain/engine/access";
 import { bookRecheck, recheckOf } from "@equine/domain/schedule/booking";
-import { Chip } from "@/components/commons/controls/Chip";
+import { Button } from "@/components/commons/controls/Button";
 import { Heading } from "@/components/commons/Heading";
 import { Icon } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/lists/ListRow";
@@ -46,7 +46,7 @@ export const Recheck = ({ horseIds, assigneeId }: { horseIds: string[]; assignee
       <Heading title={t("recheck")} />
       <Row>
         {RECHECK_DAYS.map((count) => (
-          <Chip key={count} grow label={t("days", { count })} onPress={() => book(count)} />
+          <Button kind="field" key={count} grow label={t("days", { count })} onPress={() => book(count)} />
         ))}
       </Row>
     </>

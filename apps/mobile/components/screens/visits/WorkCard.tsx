@@ -4,8 +4,8 @@ import type { WorkEntry } from "@equine/domain/visits/visitWork";
 import { useState } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/commons/Card";
+import { Answers } from "@/components/commons/controls/Answers";
 import { Button } from "@/components/commons/controls/Button";
-import { Chip } from "@/components/commons/controls/Chip";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
 import { Row } from "@/components/commons/Row";
@@ -80,12 +80,11 @@ export const WorkCard = ({ form, item, horses, ticking }: WorkCardProps) => {
       )}
       {(isOpen || needsWarning) && <MedicinesField form={form} name="medicines" horses={ticked} />}
       {ticking && (
-        <Chip
-          role="radio"
+        <Answers
           label={t("tickFor")}
-          name={`${t("tickFor")}: ${item.name}`}
-          selected={ticking.isActive}
-          onPress={ticking.activate}
+          options={[{ value: true, label: t("tickFor"), name: `${t("tickFor")}: ${item.name}` }]}
+          value={ticking.isActive}
+          onChange={ticking.activate}
         />
       )}
     </Card>

@@ -8,8 +8,8 @@ import { inLanguage } from "@equine/domain/language/phrases";
 import type { Stored } from "@equine/domain/model/entities";
 import type { Write } from "@equine/domain/model/writes";
 import { useState } from "react";
+import { Answers } from "@/components/commons/controls/Answers";
 import { Button } from "@/components/commons/controls/Button";
-import { Choice } from "@/components/commons/controls/Choice";
 import { Sheet } from "@/components/commons/layout/Sheet";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
@@ -94,7 +94,7 @@ export const PaymentRow = ({ payment, debit }: { payment: Stored<"payment">; deb
           {mayChange && (
             <>
               <Text variant="caption">{t("why")}</Text>
-              <Choice
+              <Answers
                 label={words.field("failureReason")}
                 value={reason}
                 onChange={setReason}

@@ -13,7 +13,7 @@ import { safeFileName } from "@equine/domain/paper/paper";
 import { workbookOf, XLSX_TYPE } from "@equine/domain/paper/spreadsheet";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Segmented } from "@/components/commons/controls/Segmented";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { DayField } from "@/components/commons/forms/DayField";
 import { PickerField } from "@/components/commons/forms/PickerField";
@@ -112,7 +112,7 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
     <>
       {kind !== "recall" && (
         <>
-          <Choice
+          <Segmented
             label={t("title")}
             value={kind}
             onChange={setKind}

@@ -3,7 +3,7 @@ import { bodyMarksOfHorse } from "@equine/domain/records/queries";
 import { type BodyView, VIEWS } from "@equine/domain/records/zones";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Segmented } from "@/components/commons/controls/Segmented";
 import { Heading } from "@/components/commons/Heading";
 import { Text } from "@/components/commons/Text";
 import { TabScroll } from "@/components/screens/history/TabScroll";
@@ -43,7 +43,7 @@ export const BodyTab = ({ horse, header }: HorseTabProps) => {
   });
   return (
     <TabScroll header={header}>
-      <Choice label={words.field("view")} options={options} value={view} onChange={setChosen} />
+      <Segmented label={words.field("view")} options={options} value={view} onChange={setChosen} />
       <Card>
         <BodyDiagram
           view={view}

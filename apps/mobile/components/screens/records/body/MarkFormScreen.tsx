@@ -1,6 +1,6 @@
 import { type BodyView, VIEWS, zoneName } from "@equine/domain/records/zones";
 import { useState } from "react";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Answers } from "@/components/commons/controls/Answers";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { PickerField } from "@/components/commons/forms/PickerField";
@@ -58,7 +58,7 @@ const MarkForm = ({ place, ...loaded }: Loaded<"bodyMark"> & { place: Place }) =
       />
       <BodyDiagram view={view} marks={[{ zone, severity }]} onZone={pick} />
       {centre && (
-        <Choice
+        <Answers
           label={t("nearby")}
           options={nearestFirst(view, centre)
             .slice(0, NEIGHBOURS)
@@ -72,7 +72,7 @@ const MarkForm = ({ place, ...loaded }: Loaded<"bodyMark"> & { place: Place }) =
         name="zone"
         options={ANCHORS[view].map((anchor) => ({ id: anchor.zone, title: name(anchor.zone) }))}
       />
-      <Choice
+      <Answers
         label={words.field("view")}
         options={VIEWS.map((value) => ({ value, label: words.value(value) }))}
         value={view}

@@ -10,8 +10,8 @@ import {
 import { cycled, MOUTH_FINDINGS, type Quadrant, TOOTH_FINDINGS } from "@equine/domain/records/dental/teeth";
 import { toothName } from "@equine/domain/records/dental/toothWords";
 import { useState } from "react";
+import { Answers } from "@/components/commons/controls/Answers";
 import { Button } from "@/components/commons/controls/Button";
-import { Choice } from "@/components/commons/controls/Choice";
 import { Input } from "@/components/commons/controls/Input";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
@@ -95,7 +95,7 @@ const DentalForm = ({ sessions, ...loaded }: Loaded<"dentalExam"> & { sessions: 
             value={stateOf(current).note}
             onChangeText={(note) => change(current, { note })}
           />
-          <Choice
+          <Answers
             label={words.field("finding")}
             options={TOOTH_FINDINGS.map((value) => ({ value, label: words.value(value) }))}
             value={stateOf(current).findings}

@@ -1,7 +1,7 @@
 import { filterKeys } from "@equine/domain/common/lists";
 import type { ListedValue } from "@equine/domain/registry/vocabulary";
 import type { FieldValues } from "react-hook-form";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Answers } from "@/components/commons/controls/Answers";
 import { Field, type FieldProps, useField } from "@/components/commons/forms/Field";
 import { Heading } from "@/components/commons/Heading";
 import { useWords } from "@/hooks/useWords";
@@ -19,7 +19,7 @@ export const ResponsesField = <Values extends FieldValues>({
       <Heading title={label} />
       {tests.map((test) => (
         <Field key={test} label={words.value(test)}>
-          <Choice
+          <Answers
             label={words.value(test)}
             options={responses.map((response) => ({
               value: response,

@@ -1,7 +1,7 @@
 import { unique } from "@equine/domain/common/lists";
 import { studiesOf } from "@equine/domain/records/imaging";
 import { zoneName } from "@equine/domain/records/zones";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Answers } from "@/components/commons/controls/Answers";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
@@ -32,7 +32,7 @@ const StudyForm = (loaded: Loaded<"imagingStudy">) => {
     <FormScreen form={form} title={words.entity("imagingStudy")} subtitle={horse.name}>
       <ChoiceField form={form} name="modality" options={["xray", "ultrasound"]} />
       <TextField form={form} name="region" />
-      <Choice
+      <Answers
         label={words.field("region")}
         options={regions.slice(0, MOST_CHIPS).map((value) => ({ value, label: value }))}
         value={form.values.region}

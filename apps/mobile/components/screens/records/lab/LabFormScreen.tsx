@@ -2,7 +2,7 @@ import { isBlank } from "@equine/domain/model/writes";
 import { analyteKey, type Panel, PANELS } from "@equine/domain/records/lab/analytes";
 import { measuredValues, type Range, rangesOf, typedValue } from "@equine/domain/records/lab/lab";
 import { useState } from "react";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Answers } from "@/components/commons/controls/Answers";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
@@ -55,7 +55,7 @@ const LabForm = (loaded: Loaded<"labResult">) => {
       subtitle={horse.name}
     >
       {!record && (
-        <Choice
+        <Answers
           label={words.field("panel")}
           options={PANELS.map((value) => ({
             value,

@@ -6,8 +6,8 @@ import { openSemenOrders } from "@equine/domain/reproduction/queries";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
-import { Choice } from "@/components/commons/controls/Choice";
 import { SearchBox } from "@/components/commons/controls/SearchBox";
+import { Segmented } from "@/components/commons/controls/Segmented";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Heading } from "@/components/commons/Heading";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
@@ -116,7 +116,7 @@ export const BoardScreen = () => {
   const header = (
     <>
       <Glance rows={rows ?? []} />
-      <Choice
+      <Segmented
         label={t("show")}
         value={view}
         options={VIEWS.map((value) => ({ value, label: t(value) }))}

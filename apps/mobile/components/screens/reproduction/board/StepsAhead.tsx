@@ -6,7 +6,7 @@ import type { Step } from "@equine/domain/reproduction/board/plan";
 import { isHourCheck } from "@equine/domain/reproduction/foals/firstHours";
 import { View } from "react-native";
 import { Card } from "@/components/commons/Card";
-import { Chip } from "@/components/commons/controls/Chip";
+import { Button } from "@/components/commons/controls/Button";
 import { Fact } from "@/components/commons/Fact";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { useClinic } from "@/context/clinic";
@@ -34,7 +34,7 @@ export const StepsAhead = ({ row }: { row: BoardRow }) => {
   const isDue = (step: Step) => dayIn(step) <= today && mayOpen("BreedingEntry");
   const coming = steps.filter((step) => !isDue(step));
   const chip = (step: Step, text: keyof typeof TEXTS, onPress: () => unknown) => (
-    <Chip grow label={t(text)} name={`${breeding.t(step.task)}: ${t(text)}`} onPress={onPress} />
+    <Button kind="field" grow label={t(text)} name={`${breeding.t(step.task)}: ${t(text)}`} onPress={onPress} />
   );
   return (
     <>

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Chip } from "@/components/commons/controls/Chip";
+import { Button } from "@/components/commons/controls/Button";
 import { type Destination, useMayOpen, useNavigate } from "@/hooks/useNavigate";
 
 export type Action = [label: string, to: Destination] | false;
@@ -13,7 +13,11 @@ export const ActionChips = ({ actions }: { actions: Action[] }) => {
       {actions.map(
         (action) =>
           action &&
-          mayOpen(action[1][0]) && <Chip key={action[0]} grow label={action[0]} onPress={() => open(...action[1])} />,
+          mayOpen(action[1][0]) && (
+            <View key={action[0]} className="grow">
+              <Button kind="field" label={action[0]} onPress={() => open(...action[1])} />
+            </View>
+          ),
       )}
     </View>
   );

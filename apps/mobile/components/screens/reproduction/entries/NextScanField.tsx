@@ -1,4 +1,4 @@
-import { Choice } from "@/components/commons/controls/Choice";
+import { Answers } from "@/components/commons/controls/Answers";
 import { Field } from "@/components/commons/forms/Field";
 import { useTexts, useWords } from "@/hooks/useWords";
 
@@ -21,7 +21,7 @@ export const NextScanField = ({ value, offered, onChange, noneLabel }: NextScanF
     .map((hours) => ({ value: hours, label: hours > 48 ? `${Math.round(hours / 24)} d` : `${hours} h` }));
   return (
     <Field label={label}>
-      <Choice
+      <Answers
         label={label}
         value={value}
         options={[...options, { value: 0, label: noneLabel ?? t("none") }]}

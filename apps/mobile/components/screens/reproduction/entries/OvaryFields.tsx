@@ -3,8 +3,8 @@ import type { OvaryValues } from "@equine/domain/reproduction/entries/scanEntry"
 import type { ReproEvent, Side } from "@equine/domain/reproduction/mares/cycles";
 import { View } from "react-native";
 import { Card } from "@/components/commons/Card";
-import { Chip } from "@/components/commons/controls/Chip";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Answers } from "@/components/commons/controls/Answers";
+import { Button } from "@/components/commons/controls/Button";
 import { Stepper } from "@/components/commons/controls/Stepper";
 import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
@@ -57,19 +57,20 @@ export const OvaryRow = ({
         <View className="flex-1">
           <Stepper label={label} value={leading} start={FIRST_MM} invalid={invalid} onChange={setLeading} />
         </View>
-        <Chip
-          role="checkbox"
-          label={t("ovulated")}
-          name={`${label}: ${t("ovulated")}`}
-          selected={ovulated}
-          onPress={() =>
-            onChange(
-              ovulated
-                ? { ...value, structure: "" }
-                : { follicles: ["", ...others], soft: false, structure: "ovulated" },
-            )
-          }
-        />
+        <View className="w-[96px]">
+          <Answers
+            label={label}
+            options={[{ value: true, label: t("ovulated"), name: `${label}: ${t("ovulated")}` }]}
+            value={ovulated ? [true] : []}
+            onChange={() =>
+              onChange(
+                ovulated
+                  ? { ...value, structure: "" }
+                  : { follicles: ["", ...others], soft: false, structure: "ovulated" },
+              )
+            }
+          />
+        </View>
       </Row>
     </View>
   );
@@ -82,7 +83,7 @@ export const OvaryDetails = ({ side, value, onChange }: OvaryProps) => {
   return (
     <Card>
       <Text variant="strong">{t(side)}</Text>
-      <Choice
+      <Answers
         label={t(side)}
         value={structure}
         options={options(STRUCTURES)}
@@ -102,15 +103,17 @@ export const OvaryDetails = ({ side, value, onChange }: OvaryProps) => {
           ),
       )}
       <Row>
-        <Chip
-          grow
-          role="checkbox"
-          label={t("soft")}
-          selected={soft}
-          onPress={() => onChange({ ...value, soft: !soft })}
-        />
+        <View className="flex-1">
+          <Answers
+            label={t("soft")}
+            options={[{ value: true, label: t("soft") }]}
+            value={soft ? [true] : []}
+            onChange={() => onChange({ ...value, soft: !soft })}
+          />
+        </View>
         {follicles.length < MOST_FOLLICLES && (
-          <Chip
+          <Button
+            kind="field"
             grow
             label={t("another")}
             onPress={() => onChange({ ...value, follicles: [...follicles, String(FIRST_MM)] })}

@@ -11,7 +11,7 @@ import {
 } from "@equine/domain/reproduction/entries/scanEntry";
 import { cyclesOf, largestFollicle } from "@equine/domain/reproduction/mares/cycles";
 import { useState } from "react";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Answers } from "@/components/commons/controls/Answers";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
@@ -130,7 +130,7 @@ export const ScanForm = (entry: EntryProps) => {
       ))}
       {ovaryProblem && <Notice tone="alarm" text={words.problem(ovaryProblem)} />}
       <ChoiceField form={form} name="oedema" label={t("oedema") + oedemaBefore} options={numberOptions(grades)} />
-      <Choice
+      <Answers
         label={t("done")}
         value={[inducing ? "induction" : "", values.afterwards]}
         options={breeding.options(entry.existing ? ["induction"] : ["induction", ...AFTERWARDS])}

@@ -3,7 +3,7 @@ import { type hourChecksOf, tickHourCheck, WATCH_MINUTES } from "@equine/domain/
 import type { ReproEvent } from "@equine/domain/reproduction/mares/cycles";
 import { findBreedingEvent } from "@equine/domain/reproduction/queries";
 import { View } from "react-native";
-import { Chip } from "@/components/commons/controls/Chip";
+import { Button } from "@/components/commons/controls/Button";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { useClinic } from "@/context/clinic";
 import { rightNow } from "@/hooks/useToday";
@@ -38,7 +38,7 @@ export const HourRow = ({ foaling, check, dueAt, minutes, done, slow }: HourRowP
         const current = await findBreedingEvent(read, foaling.mareId ?? "", foaling.id);
         return current ? tickHourCheck(current, check, text === "inTime" ? undefined : rightNow()) : [];
       });
-    return <Chip grow={text !== "now"} label={t(text)} name={`${title}: ${t(text)}`} onPress={save} />;
+    return <Button kind="field" grow={text !== "now"} label={t(text)} name={`${title}: ${t(text)}`} onPress={save} />;
   };
   const row = { title, icon: "timer-outline" } as const;
   if (rightNow() <= dueAt)

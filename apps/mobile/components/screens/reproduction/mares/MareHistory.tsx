@@ -1,7 +1,7 @@
 import { unique } from "@equine/domain/common/lists";
 import { type Cycle, seasonOf } from "@equine/domain/reproduction/mares/cycles";
 import { Fragment, useState } from "react";
-import { Choice } from "@/components/commons/controls/Choice";
+import { FilterMenu } from "@/components/commons/controls/FilterMenu";
 import { Heading } from "@/components/commons/Heading";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
@@ -28,7 +28,7 @@ export const MareHistory = ({ cycles }: { cycles: Cycle[] }) => {
     <>
       <Heading title={`${t("history")} ${season}`} />
       {seasons.length > 1 && (
-        <Choice label={t("season")} value={season} options={numberOptions(seasons)} onChange={setChosen} />
+        <FilterMenu label={t("season")} value={season} options={numberOptions(seasons)} onChange={setChosen} />
       )}
       {cycles
         .filter((cycle) => seasonOf(cycle) === season)

@@ -13,7 +13,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Segmented } from "@/components/commons/controls/Segmented";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Fact } from "@/components/commons/Fact";
 import { Screen } from "@/components/commons/layout/Screen";
@@ -112,7 +112,7 @@ export const FiguresScreen = () => {
       {cycles && cycles.length > 0 && (
         <>
           <Figures whole title={t("whole")} figures={figuresOf(cycles)} />
-          <Choice
+          <Segmented
             label={t("by")}
             value={view}
             options={VIEWS.map((value) => ({ value, label: t(value) }))}

@@ -1,5 +1,5 @@
 import type { Stop } from "@equine/domain/schedule/stops";
-import { Chip } from "@/components/commons/controls/Chip";
+import { Button } from "@/components/commons/controls/Button";
 import { useTexts } from "@/hooks/useWords";
 import { useReschedule } from "./useReschedule";
 
@@ -10,8 +10,8 @@ export const MoveChips = ({ stop, grow }: { stop: Stop; grow?: boolean }) => {
   const { anHourLater, aDayLater } = useReschedule();
   return (
     <>
-      <Chip grow={grow} label="+1 h" onPress={() => anHourLater(stop)} />
-      <Chip grow={grow} label={t("day")} onPress={() => aDayLater(stop)} />
+      <Button kind="field" grow={grow} label="+1 h" onPress={() => anHourLater(stop)} />
+      <Button kind="field" grow={grow} label={t("day")} onPress={() => aDayLater(stop)} />
     </>
   );
 };

@@ -1,6 +1,6 @@
 import type { Stop } from "@equine/domain/schedule/stops";
 import { useState } from "react";
-import { Chip } from "@/components/commons/controls/Chip";
+import { Button } from "@/components/commons/controls/Button";
 import { Sheet } from "@/components/commons/layout/Sheet";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { Row } from "@/components/commons/Row";
@@ -26,7 +26,8 @@ export const RunningLate = ({ from }: { from: Stop }) => {
           <Text colour="muted">{t("hint")}</Text>
           <Row>
             {[15, 30, 60, 90].map((minutes) => (
-              <Chip
+              <Button
+                kind="field"
                 key={minutes}
                 grow
                 label={`${minutes} min`}

@@ -3,7 +3,7 @@ import { mayFallToVet, type Stop, stopsDuring } from "@equine/domain/schedule/st
 import { useState } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { Choice } from "@/components/commons/controls/Choice";
+import { Segmented } from "@/components/commons/controls/Segmented";
 import { Tappable } from "@/components/commons/controls/Tappable";
 import { DayPicker } from "@/components/commons/dates/DayPicker";
 import { EmptyState } from "@/components/commons/EmptyState";
@@ -109,11 +109,11 @@ const Days = () => {
           </Text>
           <Icon name={choosing ? "chevron-up" : "chevron-down"} />
         </Tappable>
-        <Choice label={t("span")} options={spans} value={span} onChange={setSpan} />
+        <Segmented label={t("span")} options={spans} value={span} onChange={setSpan} />
       </Row>
       {choosing && <DayPicker label={t("goTo")} value={from} onChange={goTo} shortcuts={[0, 1, 7]} />}
       {isShared && (
-        <Choice
+        <Segmented
           label={words.field("assigneeId")}
           options={[{ value: "", label: t("everyone") }, ...vets]}
           value={vet}

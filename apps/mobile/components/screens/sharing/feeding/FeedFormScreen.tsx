@@ -1,8 +1,8 @@
 import { unique } from "@equine/domain/common/lists";
 import { changeRow } from "@equine/domain/sharing/feeding/board";
 import { type FeedRow, MEALS } from "@equine/domain/sharing/feeding/rows";
+import { Answers } from "@/components/commons/controls/Answers";
 import { Button } from "@/components/commons/controls/Button";
-import { Choice } from "@/components/commons/controls/Choice";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
@@ -53,7 +53,7 @@ export const FeedFormScreen = ({ horseId, meal, feed, amount }: { horseId: strin
     <FormScreen form={form} title={words.entity("feedingBoard")} subtitle={horse?.name}>
       <ChoiceField form={form} name="meal" label={t("meal")} options={MEALS} />
       <TextField form={form} name="feed" label={t("feed")} />
-      <Choice
+      <Answers
         label={t("usual")}
         options={usual.map((value) => ({ value, label: value }))}
         value={form.values.feed}
