@@ -26,7 +26,7 @@ const FREE_TABS = {
 
 const SHEETS = [
   ["actions", "Today", ["Nuevo", "New"]],
-  ["clinics", "Today", [/^Cambiar de clínica/, /^Change clinic/]],
+  ["clinics", "Settings", [/^Tus clínicas/, /^Your clinics/]],
   ["horse-actions", "Horse", ["Añadir", "Add"]],
   ["picker", "HorseForm", [/: Elegir$/, /: Choose$/]],
   ["calendar", "AppointmentForm", ["Calendario", "Calendar"], [1280]],

@@ -92,14 +92,14 @@ test("switching clinic works offline, nothing crosses, and both queues are sent"
   await first.create("horse", { name: "Lucero" });
   await second.create("horse", { name: "Canela" });
   const phone = await newDevice(first);
-  await phone.tap(/Cambiar de clínica/, /^Clínica Sur/);
-  await expect(phone.control("Cambiar de clínica: Clínica Sur")).toBeVisible();
+  await phone.tap("Cambiar a Clínica Sur");
+  await expect(phone.control("Cambiar a Clínica Norte")).toBeVisible();
   await phone.sees("Sin citas");
   await phone.goOffline();
 
   await phone.tap("Caballos", /Canela/);
   await addNote(phone, "del sur");
-  await phone.tap("Volver", /Cambiar de clínica/);
+  await phone.tap("Volver", "Ajustes", /^Tus clínicas/);
   await phone.sees("1 por enviar");
   await phone.inspect("clinic-picker");
   await phone.tap(/^Clínica Norte/, "Caballos");

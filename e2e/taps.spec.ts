@@ -82,5 +82,5 @@ test("each top action is three taps away at most, a booked visit 3 from its invo
 
   await vet.ok("POST", "/clinics", { ...CLINIC, name: "Segunda Clínica", invoiceSeries: "B" });
   await phone.page.goto("/");
-  await reach("switch clinic", [/^Cambiar de clínica/, /^Segunda Clínica/], "Empieza por un caballo");
+  await reach("switch clinic", ["Cambiar a Segunda Clínica"], "Empieza por un caballo", 1);
 });

@@ -8,6 +8,8 @@ module.exports = {
     extend: {
       colors: COLOURS,
       fontFamily: Object.fromEntries(Object.entries(FONTS).map(([token, family]) => [token, [family]])),
+      keyframes: { drawer: { from: { transform: "translateX(48px)" } } },
+      animation: { drawer: "drawer 200ms ease-out" },
       spacing: { target: `${TARGET}px` },
     },
   },

@@ -25,9 +25,8 @@ function navigate([route, params, isSection]) {
 
 /** Runs in the page. A screen has no heading until its code and its record have been read; a phone's section has its tabs. */
 function hasArrived(isSection) {
-  const shown = (selector) => [...document.querySelectorAll(selector)].filter((each) => each.checkVisibility());
-  const inListPane = shown("[role=tablist]").some(({ offsetHeight }) => offsetHeight > innerHeight / 2) ? 1 : 0;
-  return isSection || shown("h1, [role=heading]").length > inListPane;
+  const isInFront = (each) => each.checkVisibility() && !each.closest("[inert]");
+  return isSection || [...document.querySelectorAll("h1, [role=heading]")].some(isInFront);
 }
 
 /** Runs in the page, until nothing is loading and it has gone some frames without a change. */
@@ -80,7 +79,7 @@ export class Tour {
     for (const size of SIZES.filter(({ width }) => widths?.includes(width) ?? true)) {
       await this.#resize(size);
       await this.device.tap(button);
-      await expect(this.page.getByRole("dialog")).toBeVisible();
+      await expect(this.page.locator("[role=dialog][aria-modal=true]")).toBeVisible();
       await this.#look(name, axeAt, [size]);
       await this.page.keyboard.press("Escape");
       await expect(this.page.locator("[aria-modal=true]")).toHaveCount(0);

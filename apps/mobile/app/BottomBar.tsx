@@ -29,9 +29,11 @@ export const BottomBar = ({ active }: { active: SectionName }) => {
           role="tab"
           aria-selected={name === active}
           onPress={() => openSection(name)}
-          className="flex-1 items-center justify-center gap-0.5 py-2.5"
+          className="flex-1 items-center justify-center gap-0.5 py-1.5"
         >
-          <Icon name={icon} size={26} colour={name === active ? "brand" : "muted"} />
+          <View className={`rounded-full px-4 py-0.5 ${name === active ? "bg-blush" : ""}`}>
+            <Icon name={icon} size={26} colour={name === active ? "brand" : "muted"} />
+          </View>
           <Text variant="tiny" colour={name === active ? "brand" : "muted"} numberOfLines={1}>
             {say(label, language)}
           </Text>

@@ -1,5 +1,4 @@
 import { ScreenQueries } from "@equine/sync/liveQuery";
-import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ScreenQueriesContext } from "@/context/screenQueries";
@@ -13,14 +12,13 @@ const STYLES = StyleSheet.create({
  * Pauses a screen's queries while another screen covers it. If the records changed meanwhile, the screen can be
  * neither seen nor tapped until it has caught up. It stays mounted, and so keeps what was typed and how far it scrolled.
  */
-export const LiveWhileShown = ({ children }: { children: ReactNode }) => {
+export const LiveWhileShown = ({ isShown, children }: { isShown: boolean; children: ReactNode }) => {
   const [queries] = useState(() => new ScreenQueries());
   const [isBehind, setBehind] = useState(false);
-  const isFocused = useIsFocused();
 
   // A layout effect runs before the screen is painted.
   useLayoutEffect(() => {
-    if (!isFocused) return;
+    if (!isShown) return;
     let isCurrent = true;
     const caughtUp = queries.show();
     setBehind(caughtUp !== undefined);
@@ -29,7 +27,7 @@ export const LiveWhileShown = ({ children }: { children: ReactNode }) => {
       isCurrent = false;
       queries.hide();
     };
-  }, [queries, isFocused]);
+  }, [queries, isShown]);
 
   return (
     <View collapsable={false} style={isBehind ? STYLES.behind : STYLES.current}>

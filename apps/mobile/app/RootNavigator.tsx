@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import { type ReactNode, useContext, useEffect, useState } from "react";
 import { SheetHost } from "@/components/commons/layout/Sheet";
 import { Slot } from "@/components/commons/Slot";
@@ -9,11 +9,11 @@ import { useSession } from "@/context/session";
 import { navigationRef, OfferedScreens } from "@/hooks/useNavigate";
 import type { Route } from "@/utils/route";
 import { linking } from "./linking";
-import { LiveWhileShown } from "./LiveWhileShown";
-import { Panes } from "./Panes";
+import { HAS_DRAWER } from "./pages";
 import { STAGES } from "./routes";
-import { ScreenBoundary } from "./ScreenBoundary";
+import { Scene } from "./Scene";
 import { SectionTabs } from "./SectionTabs";
+import { Shell } from "./Shell";
 import { useWarmUp } from "./useWarmUp";
 
 const Stack = createNativeStackNavigator();
@@ -22,18 +22,18 @@ const THEME = {
   colors: { ...DefaultTheme.colors, primary: COLOURS.brand, background: COLOURS.ground },
 };
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // On iOS, a stroke of a signature or a slider would otherwise swipe the screen away.
+  fullScreenGestureEnabled: false,
+  ...(HAS_DRAWER && { presentation: "containedTransparentModal", animation: "fade", animationDuration: 200 }),
+};
+
 /** A screen belongs to the clinic and the stage in which it was opened, and shows nothing once they have passed. */
 const WhileStageLasts = ({ stageKey, children }: { stageKey: string; children: ReactNode }) => {
   const [openedIn] = useState(stageKey);
   const open = useContext(ClinicContext);
-  return (
-    openedIn === stageKey &&
-    (open?.clinic || !stageKey.startsWith("clinic")) && (
-      <ScreenBoundary>
-        <LiveWhileShown>{children}</LiveWhileShown>
-      </ScreenBoundary>
-    )
-  );
+  return openedIn === stageKey && (open?.clinic || !stageKey.startsWith("clinic")) && children;
 };
 
 export const RootNavigator = () => {
@@ -61,10 +61,13 @@ export const RootNavigator = () => {
         <OfferedScreens value={routes.map(([name]) => name)}>
           <SheetHost>
             <Stack.Navigator
-              // On iOS, a stroke of a signature or a slider would otherwise swipe the screen away.
-              screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-              layout={({ state, children }) => <Panes state={state}>{children}</Panes>}
-              screenLayout={({ children }) => <WhileStageLasts stageKey={stageKey}>{children}</WhileStageLasts>}
+              screenOptions={SCREEN_OPTIONS}
+              layout={({ state, children }) => <Shell state={state}>{children}</Shell>}
+              screenLayout={({ route, children }) => (
+                <WhileStageLasts stageKey={stageKey}>
+                  <Scene routeKey={route.key}>{children}</Scene>
+                </WhileStageLasts>
+              )}
             >
               <Stack.Group navigationKey={stageKey}>
                 {stage === "clinic" && <Stack.Screen name="Sections" component={SectionTabs} />}

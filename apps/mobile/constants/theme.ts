@@ -38,8 +38,5 @@ export const FONTS = {
 /** The least size of anything that can be tapped, in points: a gloved thumb. */
 export const TARGET = 56;
 
-/** From this width there is a side rail, with list and detail side by side. */
-export const WIDE_FROM = 900;
-
 /** How long a control takes to change its look, in milliseconds. */
 export const TRANSITION_MS = 200;

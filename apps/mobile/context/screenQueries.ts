@@ -1,5 +1,5 @@
 import type { ScreenQueries } from "@equine/sync/liveQuery";
 import { createContext } from "react";
 
-/** Absent for whatever is always in view, such as the left pane of a wide screen. */
+/** Absent for whatever is always in view, such as the rail. */
 export const ScreenQueriesContext = createContext<ScreenQueries | undefined>(undefined);

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from "react-native";
-import { WIDE_FROM } from "@/constants/theme";
+import { useLayout } from "./useLayout";
 
-export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
+/** True on a tablet and at a desk, which have a rail. */
+export const useIsWide = (): boolean => useLayout() !== "phone";

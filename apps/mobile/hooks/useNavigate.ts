@@ -1,23 +1,12 @@
-import { CommonActions, createNavigationContainerRef, StackActions } from "@react-navigation/native";
+import { createNavigationContainerRef, StackActions } from "@react-navigation/native";
 import { createContext, useContext } from "react";
 import type { RootParams, SectionName } from "@/types/navigation";
 
 export const navigationRef = createNavigationContainerRef<RootParams>();
 
-/** True in the left pane of a wide screen. */
-export const InListPane = createContext(false);
-
 export type Destination = {
   [Name in keyof RootParams]: undefined extends RootParams[Name] ? [Name, RootParams[Name]?] : [Name, RootParams[Name]];
 }[keyof RootParams];
-
-const push = (...[name, params]: Destination) => navigationRef.dispatch(StackActions.push(name, params));
-
-/** Opens a screen directly above the sections, in place of whatever was there. */
-function openFresh(...[name, params]: Destination) {
-  const [first] = navigationRef.getRootState()!.routes;
-  navigationRef.dispatch(CommonActions.reset({ index: 1, routes: [first as never, { name, params }] }));
-}
 
 /** A screen reached by its URL may have nothing behind it. */
 function back() {
@@ -25,7 +14,8 @@ function back() {
   navigationRef.dispatch(routes.length > 1 ? StackActions.pop() : StackActions.replace(routeNames[0]!));
 }
 
-const common = {
+const moves = {
+  open: (...[name, params]: Destination) => navigationRef.dispatch(StackActions.push(name, params)),
   replace: (...[name, params]: Destination) => navigationRef.dispatch(StackActions.replace(name, params)),
   openSection: (screen: SectionName) => navigationRef.dispatch(StackActions.popTo("Sections", { screen })),
   back,
@@ -33,10 +23,7 @@ const common = {
   leave: (name: keyof RootParams) => setTimeout(() => navigationRef.getCurrentRoute()?.name === name && back()),
 };
 
-const fromScreen = { ...common, open: push };
-const fromList = { ...common, open: openFresh };
-
-export const useNavigate = () => (useContext(InListPane) ? fromList : fromScreen);
+export const useNavigate = () => moves;
 
 /** The names of the screens that the user gets. */
 export const OfferedScreens = createContext<readonly string[]>([]);

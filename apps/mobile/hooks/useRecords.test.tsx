@@ -2,16 +2,12 @@ import { create } from "@equine/domain/model/writes";
 import { ClinicStore } from "@equine/sync/clinicStore";
 import { pullChanges } from "@equine/sync/pulling";
 import { act, render, screen } from "@testing-library/react-native";
-import { createContext } from "react";
 import { Text } from "react-native";
 import { LiveWhileShown } from "@/app/LiveWhileShown";
 import { ClinicContext } from "@/context/clinic";
 import { Practice } from "../../../packages/domain/testing/practice";
 import { MemoryStorage } from "../../../packages/sync/testing/memoryStorage";
 import { useRecords } from "./useRecords";
-
-const mockFocus = createContext(true);
-jest.mock("@react-navigation/native", () => ({ useIsFocused: () => require("react").useContext(mockFocus) }));
 
 const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
 
@@ -37,11 +33,9 @@ async function showYards() {
   };
   const app = ({ isFocused = true, label = "Yards" }) => (
     <ClinicContext value={open}>
-      <mockFocus.Provider value={isFocused}>
-        <LiveWhileShown>
-          <Yards label={label} />
-        </LiveWhileShown>
-      </mockFocus.Provider>
+      <LiveWhileShown isShown={isFocused}>
+        <Yards label={label} />
+      </LiveWhileShown>
     </ClinicContext>
   );
   render(app({}));

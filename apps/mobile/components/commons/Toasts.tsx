@@ -1,12 +1,15 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
-import { useIsWide } from "@/hooks/useIsWide";
+import { useLayout } from "@/hooks/useLayout";
 import { useTexts } from "@/hooks/useWords";
+import { RAIL_WIDTHS } from "@/utils/layout";
 import { Button } from "./controls/Button";
 import { Notice } from "./Notice";
 
 const TEXTS = { undo: ["Deshacer", "Undo"] } as const;
+
+const ABOVE_FOOTER = 112;
 
 const Message = ({
   type,
@@ -16,12 +19,16 @@ const Message = ({
   hide,
 }: ToastConfigParams<{ undo?: () => unknown }>) => {
   const t = useTexts(TEXTS);
-  const isWide = useIsWide();
+  const layout = useLayout();
   if (!isVisible) return null;
-  // It lies over a title, clear of the way back: the list's title on a wide screen, and the screen's own on a phone.
+  // On a phone it lies over the title, clear of the way back. Beside a rail it lies low, clear of the tabs and the drawer.
   return (
-    <View pointerEvents="box-none" className={`w-full pr-2 ${isWide ? "pl-[216px]" : "pl-16"}`}>
-      <View className={`rounded-2xl shadow-lg ${isWide ? "max-w-[324px]" : "max-w-[520px]"}`}>
+    <View
+      pointerEvents="box-none"
+      className="w-full pr-2"
+      style={{ paddingLeft: layout === "phone" ? 64 : RAIL_WIDTHS[layout] + 16 }}
+    >
+      <View className={`rounded-2xl shadow-lg ${layout === "phone" ? "max-w-[520px]" : "max-w-[380px]"}`}>
         <Notice tone={type === "problem" ? "alarm" : "good"} text={text1}>
           {undo && <Button kind="plain" label={t("undo")} onPress={() => (hide(), undo())} />}
         </Notice>
@@ -32,4 +39,12 @@ const Message = ({
 
 const CONFIG: ToastConfig = { problem: (toast) => <Message {...toast} />, done: (toast) => <Message {...toast} /> };
 
-export const Toasts = () => <Toast config={CONFIG} type="done" topOffset={useSafeAreaInsets().top + 8} />;
+export const Toasts = () => (
+  <Toast
+    config={CONFIG}
+    type="done"
+    position={useLayout() === "phone" ? "top" : "bottom"}
+    topOffset={useSafeAreaInsets().top + 8}
+    bottomOffset={ABOVE_FOOTER}
+  />
+);

@@ -33,7 +33,7 @@ export const FormScreen = <Values extends FieldValues>({
     </SubmitButton>
   );
   return (
-    <Screen {...screen} footer={footer}>
+    <Screen width="form" {...screen} footer={footer}>
       {form.discardDraft && (
         <Notice text={t("restored")}>
           <Button kind="plain" label={t("discard")} onPress={form.discardDraft} />

@@ -3,44 +3,73 @@ import { View } from "react-native";
 import { ClinicSwitch } from "@/components/commons/status/ClinicSwitch";
 import { SyncBadge } from "@/components/commons/status/SyncBadge";
 import { SyncNotices } from "@/components/commons/status/SyncNotices";
-import { useIsWide } from "@/hooks/useIsWide";
+import { useClinic } from "@/context/clinic";
+import { usePreferences } from "@/context/preferences";
+import { useLayout } from "@/hooks/useLayout";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useWords } from "@/hooks/useWords";
+import { Menu } from "../menu/Menu";
 import { Tappable } from "../controls/Tappable";
-import { Icon } from "../Icon";
+import { Initials } from "../Initials";
 import { Text } from "../Text";
-import { Screen } from "./Screen";
+import { Screen, type ScreenProps } from "./Screen";
 
-/** The frame of a tab: its title over the clinic's name, the pending badge, and the way to the settings. */
-export const SectionScreen = ({ title, list, children }: { title: string; list?: boolean; children: ReactNode }) => {
+interface SectionScreenProps extends Pick<ScreenProps, "actions" | "menu" | "footer" | "list" | "children"> {
+  title: string;
+  /** Wraps the title, for a section whose title has a second line or can be tapped. */
+  aroundTitle?(title: ReactNode): ReactNode;
+  /** The section's one row of controls: beside the title at a desk, and under it elsewhere. */
+  tabs?: ReactNode;
+}
+
+const SettingsButton = () => {
   const words = useWords();
   const { openSection } = useNavigate();
-  const titleRow = useIsWide() ? (
-    <Text variant="title" role="heading" className="px-4 pb-3 pt-5">
+  const name = usePreferences(({ account }) => account?.displayName ?? "");
+  return (
+    <Tappable
+      aria-label={words.value("settings")}
+      onPress={() => openSection("Settings")}
+      className="items-center justify-center rounded-full"
+    >
+      <Initials name={name} />
+    </Tappable>
+  );
+};
+
+/** The frame of a section, which owns the whole width. On a phone its header also holds what a rail would. */
+export const SectionScreen = ({ title, aroundTitle, tabs, actions, menu, ...screen }: SectionScreenProps) => {
+  const layout = useLayout();
+  const { clinic } = useClinic();
+  const hasSeveralClinics = usePreferences(({ clinics }) => clinics.length > 1);
+  const isPhone = layout === "phone";
+  const tabsBeside = layout === "desk" && tabs;
+  const heading = (
+    <Text variant="title" role="heading" numberOfLines={1}>
       {title}
     </Text>
-  ) : (
-    <View className="flex-row items-center gap-1 py-2 pl-4 pr-2">
-      <ClinicSwitch title={title} />
-      <SyncBadge />
-      <Tappable
-        aria-label={words.value("settings")}
-        onPress={() => openSection("Settings")}
-        className="items-center justify-center"
-      >
-        <Icon name="account-circle" size={44} colour="sky" />
-      </Tappable>
-    </View>
   );
   const header = (
     <>
-      {titleRow}
+      <View className={`flex-row items-center pl-4 ${isPhone ? "py-1 pr-2" : "gap-2 py-3 pr-4"}`}>
+        <View className={`min-h-target justify-center ${tabsBeside ? "pr-4" : "flex-1"}`}>
+          {hasSeveralClinics && layout !== "desk" && (
+            <Text variant="tiny" colour="brand-deep" numberOfLines={1}>
+              {clinic.name}
+            </Text>
+          )}
+          {aroundTitle ? aroundTitle(heading) : heading}
+        </View>
+        {tabsBeside ? <View className="flex-1">{tabs}</View> : null}
+        {isPhone && <SyncBadge compact={Boolean(actions ?? menu) || hasSeveralClinics} />}
+        {actions}
+        {isPhone && <ClinicSwitch />}
+        {isPhone && <SettingsButton />}
+        {menu && <Menu items={menu} />}
+      </View>
+      {tabs && !tabsBeside ? <View className="px-4 pb-2.5">{tabs}</View> : null}
       <SyncNotices />
     </>
   );
-  return (
-    <Screen aboveTabs header={header} list={list}>
-      {children}
-    </Screen>
-  );
+  return <Screen aboveTabs width="whole" header={header} {...screen} />;
 };

@@ -15,7 +15,7 @@ const TEXTS = {
 
 interface SyncBadgeProps {
   showWhenSent?: boolean;
-  /** The count alone, beside a screen's title. */
+  /** The count or the icon alone, where there is little room. */
   compact?: boolean;
 }
 
@@ -34,8 +34,8 @@ export const SyncBadge = ({ showWhenSent, compact }: SyncBadgeProps) => {
   };
   const [label, tone, icon] = describe();
   return (
-    <Tappable aria-label={label} onPress={() => open("Review")} className="items-start justify-center">
-      <Pill label={compact && count ? String(count) : label} tone={tone} icon={icon} />
+    <Tappable aria-label={label} onPress={() => open("Review")} className="items-center justify-center">
+      <Pill label={compact && count ? String(count) : label} iconOnly={compact && !count} tone={tone} icon={icon} />
     </Tappable>
   );
 };

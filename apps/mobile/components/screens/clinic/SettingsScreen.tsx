@@ -7,6 +7,7 @@ import { Heading } from "@/components/commons/Heading";
 import { Icon } from "@/components/commons/Icon";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { ClinicsRow } from "@/components/commons/status/ClinicsRow";
 import { LanguageChoice } from "@/components/screens/accounts/LanguageChoice";
 import { ShareDiagnostics } from "@/components/screens/accounts/ShareDiagnostics";
 import { SignOutButton } from "@/components/screens/accounts/SignOutButton";
@@ -45,6 +46,7 @@ export const SettingsScreen = () => {
           detail={account.email}
         />
       )}
+      <ClinicsRow />
       {settingsGroups(features, mayOpen).map(({ title, tint, links }) => (
         <Fragment key={title[1]}>
           <Heading title={say(title, words.language)} />

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/layout/Screen";
-import { ClinicSwitch } from "@/components/commons/status/ClinicSwitch";
+import { ClinicsRow } from "@/components/commons/status/ClinicsRow";
 import { ShareDiagnostics } from "@/components/screens/accounts/ShareDiagnostics";
 import { SignOutButton } from "@/components/screens/accounts/SignOutButton";
 import { useSyncStatus } from "@/context/clinic";
@@ -22,8 +22,8 @@ export const WaitingScreen = () => {
   const { open } = useNavigate();
   const { revoked, problem, toReview = 0 } = useSyncStatus() ?? {};
   const header = (
-    <View className="flex-row px-4 py-2">
-      <ClinicSwitch />
+    <View className="px-4 py-2">
+      <ClinicsRow />
     </View>
   );
   return (

@@ -81,7 +81,7 @@ const VisitSheet = ({ onClose }: { onClose(): void }) => {
 };
 
 /** The large "+": floating on a phone, at the top of the rail on a wide screen. */
-export const QuickActions = ({ floating }: { floating?: boolean }) => {
+export const QuickActions = ({ floating, iconOnly }: { floating?: boolean; iconOnly?: boolean }) => {
   const t = useTexts(TEXTS);
   const language = useLanguage();
   const { open } = useNavigate();
@@ -120,7 +120,7 @@ export const QuickActions = ({ floating }: { floating?: boolean }) => {
           <Icon name="plus" size={38} colour="white" />
         </Tappable>
       ) : (
-        <Button icon="plus" label={t("add")} onPress={() => setSheet("actions")} />
+        <Button kind="outline" iconOnly={iconOnly} icon="plus" label={t("add")} onPress={() => setSheet("actions")} />
       )}
       {sheet === "actions" && (
         <Sheet title={t("add")} onClose={close}>

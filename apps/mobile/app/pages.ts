@@ -1,0 +1,36 @@
+import { Dimensions, Platform } from "react-native";
+import type { RootParams } from "@/types/navigation";
+import { TALL_FROM } from "@/utils/layout";
+
+/** Wide work, which takes the page. Every other screen opens in the drawer where there is a rail. */
+const PAGES: readonly (keyof RootParams)[] = [
+  "Sections",
+  "Horse",
+  "Visit",
+  "Compare",
+  "Picture",
+  "Document",
+  "Documents",
+  "Prescriptions",
+  "KitReport",
+  "DueProtocols",
+  "SeasonFigures",
+  "Tank",
+  "InvoiceRun",
+  "CashFlow",
+  "Catalog",
+  "Audit",
+  "Import",
+  "Route",
+  "RouteRecorder",
+];
+
+export const isPage = (name: string): boolean => PAGES.some((page) => page === name);
+
+const { width, height } = Dimensions.get("screen");
+
+/**
+ * A drawer needs the screens of the stack to be see-through. A native stack cannot change that for an open screen, so
+ * it is decided once, by the device. Phones keep their own transitions and their swipe back.
+ */
+export const HAS_DRAWER = Platform.OS === "web" || Math.min(width, height) >= TALL_FROM;

@@ -1,0 +1,4 @@
+import { useWindowDimensions } from "react-native";
+import { type Layout, layoutOf } from "@/utils/layout";
+
+export const useLayout = (): Layout => layoutOf(useWindowDimensions());
