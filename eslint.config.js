@@ -71,6 +71,11 @@ const ATTENTION_NAME = {
   message: "End this file's name in Attention, so that the web build loads it with Today.",
 };
 
+const ONLY_TAPPABLE = {
+  selector: "ImportSpecifier[imported.name=/^(Pressable|Touchable[A-Za-z]+)$/]",
+  message: "Build it on Tappable, which makes a double tap one press.",
+};
+
 const NO_SWALLOWING = [
   "CatchClause[param=null]",
   "CallExpression[callee.property.name='catch'] > :function[params.length=0]",
@@ -102,7 +107,7 @@ export default typescript.config(
   {
     files: ["apps/mobile/**/*.{ts,tsx}"],
     ignores: TESTS,
-    rules: { "no-restricted-syntax": ["error", ...NO_GROUPS, ...NO_SWALLOWING, ATTENTION_NAME] },
+    rules: { "no-restricted-syntax": ["error", ...NO_GROUPS, ...NO_SWALLOWING, ATTENTION_NAME, ONLY_TAPPABLE] },
   },
   { files: ["packages/sync/**"], ignores: TESTS, rules: { "no-restricted-syntax": ["error", ...NO_SWALLOWING] } },
   ...DOMAIN_ORDER.map(domainFolder),

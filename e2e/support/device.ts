@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { PASSWORD } from "../../apps/server/testing/client";
 import { accessFaults, CONTROLS, layoutFaults } from "./faults";
+import { touchInTurn } from "./pace";
 
 /** One person's browser, driven by what they can see and tap. A text is matched whole, a pattern anywhere. */
 export class Device {
@@ -28,6 +29,15 @@ export class Device {
         .click();
       this.taps += 1;
     }
+  }
+
+  /** Two touches on one spot, `apart` milliseconds from each other. The second lands on whatever is there by then. */
+  async doubleTap(name, apart = 250) {
+    const control = this.control(name, await this.front()).first();
+    await control.click({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    const spot = { x: x + width / 2, y: y + height / 2 };
+    await touchInTurn(this.page, [spot, spot], apart);
   }
 
   field(label) {

@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import { test as base, expect } from "@playwright/test";
 import { startTestServer } from "../../apps/server/testing/server";
 import { Device } from "./device";
+import { UNHURRIED } from "./pace";
 
 export const TABLET = { viewport: { width: 1280, height: 800 } };
 
@@ -24,6 +25,7 @@ export const test = base.extend({
     await provide(async (user, options) => {
       const context = await browser.newContext({ baseURL: server.url, ...options });
       contexts.push(context);
+      await context.addInitScript(UNHURRIED);
       context.on("weberror", (error) => faults.push(error.error().stack));
       context.on(
         "console",

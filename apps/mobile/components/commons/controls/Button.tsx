@@ -30,6 +30,8 @@ interface ButtonProps {
   iconOnly?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
+  /** Every tap counts, however quick, as on a stepper. */
+  repeats?: boolean;
   busy?: boolean;
   disabled?: boolean;
 }
@@ -42,6 +44,7 @@ export const Button = ({
   icon,
   iconOnly,
   grow,
+  repeats,
   busy,
   disabled,
 }: ButtonProps) => {
@@ -53,6 +56,7 @@ export const Button = ({
       aria-label={name}
       aria-busy={isBusy}
       disabled={disabled}
+      repeats={repeats}
       onPress={() => isBusy || void action.run(onPress)}
       className={`flex-row items-center justify-center gap-2 rounded-2xl ${look} ${iconOnly ? "" : "px-3 py-1"} ${grow ? "flex-1" : ""}`}
     >

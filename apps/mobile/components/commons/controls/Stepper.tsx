@@ -43,7 +43,7 @@ export const Stepper = ({
     );
   return (
     <Row>
-      <Button iconOnly kind="field" icon="minus" label={t("less", { label })} onPress={() => move(-step)} />
+      <Button iconOnly kind="field" repeats icon="minus" label={t("less", { label })} onPress={() => move(-step)} />
       <View className="flex-1">
         <Input
           figures
@@ -56,7 +56,7 @@ export const Stepper = ({
           invalid={invalid}
         />
       </View>
-      <Button iconOnly kind="field" icon="plus" label={t("more", { label })} onPress={() => move(step)} />
+      <Button iconOnly kind="field" repeats icon="plus" label={t("more", { label })} onPress={() => move(step)} />
     </Row>
   );
 };

@@ -58,6 +58,7 @@ export const DayPicker = ({ label, value, onChange, shortcuts, invalid }: DayPic
           <Button
             iconOnly
             kind="field"
+            repeats
             icon="chevron-left"
             label={t("earlier")}
             onPress={() => choose(addDays(day ?? today, -1))}
@@ -80,6 +81,7 @@ export const DayPicker = ({ label, value, onChange, shortcuts, invalid }: DayPic
           <Button
             iconOnly
             kind="field"
+            repeats
             icon="chevron-right"
             label={t("later")}
             onPress={() => choose(addDays(day ?? today, 1))}

@@ -15,6 +15,7 @@ export const MonthStepper = ({ value, onChange }: { value: Day; onChange(first: 
       <Button
         iconOnly
         kind="plain"
+        repeats
         icon="chevron-left"
         label={t("earlier")}
         onPress={() => onChange(addMonths(value, -1))}
@@ -25,6 +26,7 @@ export const MonthStepper = ({ value, onChange }: { value: Day; onChange(first: 
       <Button
         iconOnly
         kind="plain"
+        repeats
         icon="chevron-right"
         label={t("later")}
         onPress={() => onChange(addMonths(value, 1))}

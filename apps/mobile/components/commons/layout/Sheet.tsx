@@ -4,6 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetModalProvider,
   BottomSheetView,
+  useBottomSheet,
 } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useRef } from "react";
 import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
@@ -12,11 +13,18 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLOURS } from "@/constants/theme";
 import { InPortal } from "@/hooks/useEchoedText";
 import { useKeyboardHeight } from "@/hooks/useKeyboardHeight";
+import { Tappable } from "../controls/Tappable";
 import { SheetBody, type SheetProps } from "./SheetBody";
 
-const Backdrop = (props: BottomSheetBackdropProps) => (
-  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
-);
+/** The library's own tap would let the double tap that opens a sheet close it again. */
+const Backdrop = (props: BottomSheetBackdropProps) => {
+  const { close } = useBottomSheet();
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} pressBehavior="none" accessible={false}>
+      <Tappable accessible={false} className="flex-1" onPress={() => close()} />
+    </BottomSheetBackdrop>
+  );
+};
 
 /** Sheets are drawn here, so it goes inside every context that their content uses. */
 export const SheetHost = ({ children }: { children: ReactNode }) => (

@@ -1,5 +1,6 @@
 import { Modal, View } from "react-native";
 import { useIsWide } from "@/hooks/useIsWide";
+import { DialogBackdrop } from "./DialogBackdrop";
 import type * as phone from "./Sheet";
 import { SheetBody, type SheetProps } from "./SheetBody";
 
@@ -11,12 +12,7 @@ export const Sheet: typeof phone.Sheet = (props: SheetProps) => {
   return (
     <Modal transparent aria-label={props.title} onRequestClose={props.onClose}>
       <View className={`flex-1 items-center ${isWide ? "justify-center" : "justify-end"}`}>
-        <View
-          aria-hidden
-          className="absolute inset-0 bg-black/40"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={props.onClose}
-        />
+        <DialogBackdrop className="bg-black/40" onClose={props.onClose} />
         <View
           className={`max-h-[88%] w-full max-w-[520px] overflow-hidden bg-ground pt-1 ${isWide ? "rounded-3xl" : "rounded-t-3xl"} ${props.tall ? "h-[88%]" : ""}`}
         >

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useState } from "react";
-import { Modal, ScrollView, useWindowDimensions, View } from "react-native";
+import { Modal, ScrollView, useWindowDimensions } from "react-native";
 import { TARGET } from "@/constants/theme";
+import { DialogBackdrop } from "../layout/DialogBackdrop";
 import { MenuRows } from "./MenuRows";
 import type * as phone from "./OpenMenu";
 
@@ -16,12 +17,7 @@ export const OpenMenu: typeof phone.OpenMenu = ({ anchor, label, items, onChoose
   const top = Math.max(MARGIN, Math.min(button.bottom, height - MARGIN - items.length * TARGET));
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
-      <View
-        aria-hidden
-        className="absolute inset-0"
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
+      <DialogBackdrop onClose={onClose} />
       <ScrollView
         className="absolute rounded-2xl border border-rule bg-white shadow-xl"
         style={{ left, top, width: WIDTH, maxHeight: height - top - MARGIN }}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Tappable } from "../controls/Tappable";
 import { Text } from "../Text";
 import { cellStyle, type Column } from "./columns";
@@ -14,12 +14,12 @@ interface TableRowProps<T> {
 
 /** A click anywhere opens the row. For the keyboard and screen readers, its first cell is the button that does. */
 export const TableRow = <T,>({ row, columns, isMarked, tickBox, onOpen }: TableRowProps<T>) => (
-  <Pressable
+  <Tappable
     role="row"
     accessible={false}
     tabIndex={-1}
     onPress={onOpen}
-    className={`min-h-target flex-row border-b border-rule px-1.5 ${isMarked ? "bg-blush/60" : "bg-white"}`}
+    className={`flex-row border-b border-rule px-1.5 ${isMarked ? "bg-blush/60" : "bg-white"}`}
   >
     {tickBox ? (
       <View role="cell" className="justify-center">
@@ -59,5 +59,5 @@ export const TableRow = <T,>({ row, columns, isMarked, tickBox, onOpen }: TableR
         </View>
       );
     })}
-  </Pressable>
+  </Tappable>
 );

@@ -84,7 +84,14 @@ const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
         return (
           <Field key={name} label={label} hint={hint} problem={form.problemAt(name)}>
             <Row>
-              <Button iconOnly kind="outline" icon="minus" label={t("less", { label })} onPress={() => move(-step)} />
+              <Button
+                iconOnly
+                kind="outline"
+                repeats
+                icon="minus"
+                label={t("less", { label })}
+                onPress={() => move(-step)}
+              />
               <View className="flex-1">
                 <Input
                   figures
@@ -95,7 +102,14 @@ const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
                   onChangeText={(text) => form.set(name, text)}
                 />
               </View>
-              <Button iconOnly kind="outline" icon="plus" label={t("more", { label })} onPress={() => move(step)} />
+              <Button
+                iconOnly
+                kind="outline"
+                repeats
+                icon="plus"
+                label={t("more", { label })}
+                onPress={() => move(step)}
+              />
             </Row>
           </Field>
         );

@@ -54,6 +54,7 @@ export const CompareScreen = ({ horseId, first, second }: { horseId: string; fir
       <Button
         iconOnly
         kind="outline"
+        repeats
         icon="chevron-left"
         label={t("moreAfter")}
         onPress={() => slideTo(divider.get() - STEP)}
@@ -69,6 +70,7 @@ export const CompareScreen = ({ horseId, first, second }: { horseId: string; fir
       <Button
         iconOnly
         kind="outline"
+        repeats
         icon="chevron-right"
         label={t("moreBefore")}
         onPress={() => slideTo(divider.get() + STEP)}

@@ -35,11 +35,19 @@ export const PictureScreen = ({ uri, title }: { uri: string; title: string }) =>
       <Button
         grow
         kind="outline"
+        repeats
         icon="magnify-minus-outline"
         label={t("out")}
         onPress={() => move(1 / ZOOM_STEP, 0, 0)}
       />
-      <Button grow kind="outline" icon="magnify-plus-outline" label={t("in")} onPress={() => move(ZOOM_STEP, 0, 0)} />
+      <Button
+        grow
+        kind="outline"
+        repeats
+        icon="magnify-plus-outline"
+        label={t("in")}
+        onPress={() => move(ZOOM_STEP, 0, 0)}
+      />
     </Row>
   );
   return (

@@ -95,13 +95,21 @@ export const FiguresScreen = () => {
   return (
     <Screen title={t("title")}>
       <Row>
-        <Button iconOnly kind="outline" icon="chevron-left" label={t("earlier")} onPress={() => setYear(year - 1)} />
+        <Button
+          iconOnly
+          kind="outline"
+          repeats
+          icon="chevron-left"
+          label={t("earlier")}
+          onPress={() => setYear(year - 1)}
+        />
         <View className="flex-1 items-center">
           <Text variant="heading">{t("year", { year })}</Text>
         </View>
         <Button
           iconOnly
           kind="outline"
+          repeats
           icon="chevron-right"
           label={t("later")}
           disabled={year >= thisYear}
