@@ -64,6 +64,7 @@ export const AnalyteInput = ({ range, typed, onChange, onEditRange, strict }: An
               <Tappable
                 aria-label={t("sign", { name })}
                 tabIndex={-1}
+                repeats
                 onPress={() => onChange(`${NEXT_SIGN[sign]}${typed.slice(sign.length)}`)}
                 className="items-center justify-center"
               >

@@ -1,0 +1,3 @@
+import { doubleTaps } from "./mistakes/input";
+
+doubleTaps();
