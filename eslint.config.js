@@ -25,7 +25,7 @@ const DOMAIN_ORDER = [
   ...["paper", "team", "clinic", "directory"],
   ...["schedule", "billing", "kit", "records", "reproduction", "documents"],
   ...["history", "visits", "sharing", "transfer"],
-  ...["registry", "engine", "describing", "sample"],
+  ...["registry", "engine", "describing", "agreement", "sample"],
 ];
 for (const folder of readdirSync(new URL("packages/domain/src", import.meta.url))) {
   if (!DOMAIN_ORDER.includes(folder)) throw new Error(`Give packages/domain/src/${folder} its place in DOMAIN_ORDER.`);

@@ -2,6 +2,7 @@ import { Command } from "commander";
 import manifest from "../../../package.json" with { type: "json" };
 import { recoveryLink } from "./accounts/passwords";
 import { keepBackingUp } from "./backup/automatic";
+import { addCheckCommand } from "./agreement/commands";
 import { addBackupCommands } from "./backup/commands";
 import { addBillingCommands } from "./billing/commands";
 import { requireInstalled } from "./installation";
@@ -35,6 +36,7 @@ export async function runCommandLine(webRoot?: string): Promise<void> {
     .description("serve the API and the web app")
     .action(() => serve(webRoot));
 
+  addCheckCommand(program);
   addBackupCommands(program);
 
   program

@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { rmSync } from "node:fs";
+import { rmSync, writeFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { build } from "esbuild";
 import { afterAll, beforeAll } from "vitest";
@@ -17,14 +17,17 @@ export function useCommand() {
   const children = [];
   const bundle = serverBundle();
   const external = bundle.external.filter((name) => !INLINED.includes(name));
-  beforeAll(() => build({ ...bundle, external, outdir, outExtension: { ".js": ".mjs" } }));
+  beforeAll(async () => {
+    await build({ ...bundle, external, outdir });
+    writeFileSync(`${outdir}/package.json`, JSON.stringify({ type: "module" }));
+  });
   afterAll(() => {
     for (const child of children) child.kill("SIGKILL");
     rmSync(outdir, { recursive: true });
   });
 
   function start(environment, args) {
-    const child = spawn(process.execPath, [`${outdir}/main.mjs`, ...args], { env: environment });
+    const child = spawn(process.execPath, [`${outdir}/main.js`, ...args], { env: environment });
     children.push(child);
     const output = { stdout: "", stderr: "" };
     for (const stream of ["stdout", "stderr"]) child[stream].on("data", (chunk) => (output[stream] += chunk));

@@ -7,7 +7,7 @@ import type { FileStore } from "../media/fileStore";
 import { StartupError } from "../settings";
 import { giveWay } from "../transfer/pacing";
 import { type AddToZip, zipStream } from "../transfer/zipFiles";
-import { dataTablesOf, isEmbedded, migrationsRun, rowsOf } from "./catalogue";
+import { atOneMoment, dataTablesOf, migrationsRun, rowsOf } from "./catalogue";
 import { CERTIFICATE_KEY, FILES, MANIFEST, type Manifest, TABLES } from "./format";
 
 const CHUNK_LENGTH = 256_000;
@@ -35,9 +35,7 @@ interface Belongings {
 async function addEverything(add: AddToZip, db: Database, { files, certificateKey }: Belongings): Promise<void> {
   const sha256: Manifest["sha256"] = {};
   const createdAt = new Date().toISOString();
-  // One read transaction sees one moment, and holds no writer up on either database.
-  const snapshot = isEmbedded(db) ? db.transaction() : db.transaction().setIsolationLevel("repeatable read");
-  const migration = await snapshot.execute(async (frozen) => {
+  const migration = await atOneMoment(db, async (frozen) => {
     const last = (await migrationsRun(frozen)).at(-1);
     if (!last) throw new StartupError("There is nothing to back up: check DATA_DIR and DATABASE_URL.");
     for (const table of await dataTablesOf(frozen))

@@ -7,6 +7,10 @@ export type AnyRow = Record<string, unknown>;
 
 export const isEmbedded = (db: Database): boolean => db.getExecutor().adapter instanceof SqliteAdapter;
 
+/** Runs reads in one transaction, which sees one moment and holds no writer up on either database. */
+export const atOneMoment = <T>(db: Database, read: (frozen: Database) => Promise<T>): Promise<T> =>
+  (isEmbedded(db) ? db.transaction() : db.transaction().setIsolationLevel("repeatable read")).execute(read);
+
 export const untyped = (db: Database) => db as unknown as Kysely<Record<string, AnyRow>>;
 
 export const MIGRATOR_TABLES = ["kysely_migration", "kysely_migration_lock"];

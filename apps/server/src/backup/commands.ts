@@ -7,7 +7,7 @@ import { writeBackup } from "./backup";
 import { holdsCertificates } from "./certificateKey";
 import { restoreBackup } from "./restore";
 
-const failsAs = (what: string) => (error: unknown) => {
+export const failsAs = (what: string) => (error: unknown) => {
   throw error instanceof StartupError ? error : new StartupError(`${what}: ${reasonOf(error)}`);
 };
 

@@ -35,7 +35,7 @@ function pathsTo(target: Referable, entity: EntityName): string[] {
   return Object.entries({ ...references, ...mentions }).flatMap(([path, named]) => (named === target ? path : []));
 }
 
-const valuesAt = (record: Row, path: string): unknown[] =>
+export const valuesAt = (record: Row, path: string): unknown[] =>
   path.split(".").reduce<unknown[]>((parts, field) => parts.flatMap((part) => (part as Row)[field] ?? []), [record]);
 
 const idsIn = (target: Referable, { entity, record }: Dependent) =>

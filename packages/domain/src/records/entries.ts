@@ -87,7 +87,7 @@ export const keepEarlierText = consequence({
   },
 });
 
-const PART_ENTITIES = ["attachment", "textRevision", "dentalFinding"] as const;
+export const PART_ENTITIES = ["attachment", "textRevision", "dentalFinding"] as const;
 type PartEntity = (typeof PART_ENTITIES)[number];
 
 /** An entry's files, earlier texts and dental findings are moved, hidden and deleted with it. */

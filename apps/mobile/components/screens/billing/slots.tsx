@@ -1,5 +1,4 @@
-import { creditOf } from "@equine/domain/billing/payments/credit";
-import { debtOf } from "@equine/domain/billing/payments/debtors";
+import { balanceOf } from "@equine/domain/billing/payments/debtors";
 import { openQuotes } from "@equine/domain/billing/queries";
 import { settingsOf } from "@equine/domain/billing/taxes";
 import { unsigned } from "@equine/domain/billing/totals";
@@ -28,13 +27,10 @@ export const ClientBilling = ({ client: { id: clientId } }: { client: Stored<"cl
   const { format } = useWords();
   const { open } = useNavigate();
   const isOffered = useMayOpen()("ClientAccount");
-  const sums = useRecords(
-    async (read) => ({ debt: (await debtOf(read, clientId)).total, credit: await creditOf(read, clientId) }),
-    [clientId],
-  );
+  const sums = useRecords((read) => balanceOf(read, clientId), [clientId]);
   if (!isOffered || !sums) return null;
   const detail = dotted(
-    sums.debt === "0.00" ? t("settled") : t("owes", { amount: format.money(sums.debt) }),
+    sums.total === "0.00" ? t("settled") : t("owes", { amount: format.money(sums.total) }),
     sums.credit !== "0.00" &&
       t(exceeds(sums.credit, "0") ? "credit" : "overdrawn", { amount: format.money(unsigned(sums.credit)) }),
   );

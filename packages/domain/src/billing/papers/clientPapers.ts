@@ -9,8 +9,7 @@ import type { Stored } from "../../model/entities";
 import { accountGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import type { Paper } from "../../paper/paper";
-import { creditOf } from "../payments/credit";
-import { debtOf } from "../payments/debtors";
+import { balanceOf } from "../payments/debtors";
 import { outstandingOn, owedOn } from "../payments/payments";
 import { quotedLines, quoteReference } from "../quotes/quotes";
 import { mandatePaper } from "../sepa/mandates";
@@ -36,6 +35,8 @@ const PHRASES = {
   amount: ["Importe", "Amount"],
   paid: ["Pagado", "Paid"],
   owed: ["Pendiente", "Owed"],
+  pendingNumber: ["Pendiente de número", "Pending number"],
+  underWay: ["En proceso de cobro, que no tiene que pagar", "Being collected, which you need not pay"],
   credit: ["Saldo a su favor", "Your credit"],
   transfer: ["Puede pagar por transferencia a {{iban}}.", "You can pay by transfer to {{iban}}."],
   reminder: [
@@ -134,18 +135,22 @@ async function statementPaper(desk: Desk): Promise<Paper> {
   const { read, client, clinic, now } = desk;
   const words = inLanguage(PHRASES, client.language);
   const { money, day } = formats(client.language);
-  const [{ invoices, total }, credit] = await Promise.all([debtOf(read, client.id), creditOf(read, client.id)]);
+  const balance = await balanceOf(read, client.id);
+  const { invoices, unnumbered, total } = balance;
   const rows = invoices.map((invoice) => [
     invoice.number,
     day(invoice.date),
     day(invoice.dueDate ?? invoice.date),
     ...[owedOn(invoice), invoice.paid, outstandingOn(invoice)].map(money),
   ]);
+  if (unnumbered !== "0.00") rows.push([words.pendingNumber, "", "", "", "", money(unnumbered)]);
   const columns = [
     { title: words.invoice, grow: true },
     ...[words.date, words.due, words.amount, words.paid, words.owed].map((title) => ({ title, numeric: true })),
   ];
-  const credited = credit === "0.00" ? [] : [{ label: words.credit, value: money(credit) }];
+  const besides = (["underWay", "credit"] as const)
+    .filter((part) => balance[part] !== "0.00")
+    .map((part) => ({ label: words[part], value: money(balance[part]) }));
   return {
     ...headed(desk, client.language),
     title: words.statement,
@@ -153,7 +158,7 @@ async function statementPaper(desk: Desk): Promise<Paper> {
     blocks: [
       opening(desk, now),
       { type: "table", columns, sections: [{ rows }] },
-      { type: "totals", rows: [{ label: words.owed, value: money(total), strong: true }, ...credited] },
+      { type: "totals", rows: [{ label: words.owed, value: money(total), strong: true }, ...besides] },
       ...paragraphs(rows.length > 0 && transferLine(clinic, client)),
     ],
   };
@@ -176,10 +181,12 @@ export const clientPaper = (kind: ClientPaper, desk: Desk, id: string): Promise<
 export async function reminderText(read: Reader, clinic: Stored<"clinic">, client: Client): Promise<string> {
   const { language, name } = client;
   const { money, day } = formats(language);
-  const [{ invoices, total }, credit] = await Promise.all([debtOf(read, client.id), creditOf(read, client.id)]);
+  const { invoices, unnumbered, total, underWay, credit } = await balanceOf(read, client.id);
   return [
     fill(PHRASES.reminder, language, { name, amount: money(total), clinic: clinic.name }),
     ...invoices.map((invoice) => `- ${dotted(invoice.number, day(invoice.date), money(outstandingOn(invoice)))}`),
+    exceeds(unnumbered, "0") && `- ${dotted(say(PHRASES.pendingNumber, language), money(unnumbered))}`,
+    exceeds(underWay, "0") && `${say(PHRASES.underWay, language)}: ${money(underWay)}`,
     exceeds(credit, "0") && `${say(PHRASES.credit, language)}: ${money(credit)}`,
     transferLine(clinic, client),
     say(PHRASES.thanks, language),

@@ -1,8 +1,7 @@
 import { openAdvances } from "@equine/domain/billing/invoices/advances";
 import { billOf } from "@equine/domain/billing/invoices/bills";
 import { reminderText } from "@equine/domain/billing/papers/clientPapers";
-import { creditOf } from "@equine/domain/billing/payments/credit";
-import { debtOf } from "@equine/domain/billing/payments/debtors";
+import { balanceOf } from "@equine/domain/billing/payments/debtors";
 import { spendCredit } from "@equine/domain/billing/payments/lumpSums";
 import { creditsOfClient, quotesOfClient } from "@equine/domain/billing/queries";
 import { taxProfileId } from "@equine/domain/billing/taxes";
@@ -35,6 +34,8 @@ import { useClientPaper } from "../useClientPaper";
 const TEXTS = {
   account: ["Cuenta", "Account"],
   owes: ["Debe", "Owes"],
+  unnumbered: ["De ello, sin número de factura aún", "Of which, with no invoice number yet"],
+  underWay: ["De ello, en proceso de cobro", "Of which, being collected"],
   statement: ["Extracto", "Statement"],
   remind: ["Recordar", "Remind"],
   whatsApp: ["Enviar por WhatsApp", "Send by WhatsApp"],
@@ -56,8 +57,7 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
   const found = useRecords(
     async (read) => ({
       client: await read.get("client", clientId),
-      debt: await debtOf(read, clientId),
-      credit: await creditOf(read, clientId),
+      debt: await balanceOf(read, clientId),
       advances: await openAdvances(read, clientId),
       profile: await read.get("taxProfile", taxProfileId(clientId)),
       credits: await creditsOfClient(read, clientId),
@@ -66,7 +66,8 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
     [clientId],
   );
   if (!found?.client) return <Missing loaded={found} />;
-  const { client, debt, credit, advances, profile, credits, quotes } = found;
+  const { client, debt, advances, profile, credits, quotes } = found;
+  const { credit, unnumbered, underWay } = debt;
 
   return (
     <Screen
@@ -76,6 +77,8 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
     >
       <Card>
         <Fact strong label={t("owes")} value={money(debt.total)} />
+        {unnumbered !== "0.00" && <Fact label={t("unnumbered")} value={money(unnumbered)} />}
+        {underWay !== "0.00" && <Fact label={t("underWay")} value={money(underWay)} />}
         {credit !== "0.00" && <Fact label={words.entity("credit")} value={money(credit)} />}
         {advances.length > 0 && (
           <Fact

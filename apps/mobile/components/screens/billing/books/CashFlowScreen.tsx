@@ -40,6 +40,7 @@ const TEXTS = {
   band3: ["Más de 90 días", "Over 90 days"],
   invoices_one: ["1 factura", "1 invoice"],
   invoices_other: ["{{count}} facturas", "{{count}} invoices"],
+  unnumbered: ["Pendiente de número", "Pending number"],
   days_one: ["1 día", "1 day"],
   days_other: ["{{count}} días", "{{count}} days"],
 } as const;
@@ -142,12 +143,15 @@ export const CashFlowScreen = () => {
         header={header}
         items={owed?.debtors}
         keyOf={({ clientId }) => clientId}
-        renderItem={({ clientId, invoices, total, days }) => (
+        renderItem={({ clientId, invoices, unnumbered, total, days }) => (
           <ListRow
             icon="account-outline"
             iconTint={pastelOf(clientId)}
             title={owed?.clients.get(clientId)?.name ?? ""}
-            detail={dotted(t("invoices", { count: invoices.length }), t("days", { count: days }))}
+            detail={dotted(
+              invoices.length > 0 && dotted(t("invoices", { count: invoices.length }), t("days", { count: days })),
+              unnumbered !== "0.00" && t("unnumbered"),
+            )}
             amount={format.money(total)}
             onPress={() => open("ClientAccount", { clientId })}
           />

@@ -1,6 +1,6 @@
 import { billsOfClient } from "@equine/domain/billing/invoices/bills";
+import { balanceOf } from "@equine/domain/billing/payments/debtors";
 import { exceeds } from "@equine/domain/common/money";
-import { leftToPay } from "@equine/domain/sharing/leftToPay";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
@@ -21,6 +21,7 @@ const TEXTS = {
     "Hay {{amount}} en proceso de cobro. No tienes que pagarlos.",
     "{{amount}} is being collected. You need not pay it.",
   ],
+  credit: ["Tienes {{amount}} a tu favor.", "You have {{amount}} in credit."],
   reference: ["Concepto", "Reference"],
   askHow: ["Pregunta a la clínica cómo pagar.", "Ask the clinic how to pay."],
   all: ["Ver las {{count}} facturas", "See all {{count}} invoices"],
@@ -35,10 +36,11 @@ export const OwnerAccount = ({ clientId }: { clientId: string }) => {
   const { clinic } = useClinic();
   const [showsAll, setShowsAll] = useState(false);
   const bills = useRecords((read) => billsOfClient(read, clientId), [clientId]) ?? [];
-  const debt = useRecords((read) => leftToPay(read, clientId), [clientId]);
+  const debt = useRecords((read) => balanceOf(read, clientId), [clientId]);
   if (!debt || bills.length === 0) return null;
 
-  const { invoices: unpaid, total: owed, underWay } = debt;
+  const { underWay, credit } = debt;
+  const { invoices: unpaid, total: owed } = debt.toPay;
   const shown = bills.filter((bill, at) => showsAll || at < RECENT || unpaid.some(({ id }) => id === bill.id));
   return (
     <>
@@ -58,6 +60,7 @@ export const OwnerAccount = ({ clientId }: { clientId: string }) => {
         </Card>
       )}
       {exceeds(underWay, "0") && <Notice text={t("underWay", { amount: format.money(underWay) })} />}
+      {exceeds(credit, "0") && <Notice text={t("credit", { amount: format.money(credit) })} />}
       {shown.map((bill) => (
         <BillRow key={bill.id} bill={bill} />
       ))}
