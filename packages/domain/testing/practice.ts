@@ -1,6 +1,7 @@
 import { issuingRules } from "../src/billing/invoices/issuing";
 import { newId } from "../src/common/ids";
 import { applyWrite } from "../src/engine/apply";
+import { RecentDeletions } from "../src/engine/deletions";
 import { ServerStaging } from "../src/engine/staging";
 import { parseRecord } from "../src/model/validation";
 import { create } from "../src/model/writes";
@@ -18,6 +19,7 @@ export class Practice extends ServerStaging {
   now = "2027-04-24T08:00:00.000Z";
   moment = "entry";
   rules = [...sharedRules, issuingRules];
+  deletions = new RecentDeletions();
   clinicId = newId();
   viewer = { userId: newId(), role: "vet", permissions: [], horseIds: [] };
 
@@ -58,8 +60,11 @@ export class Practice extends ServerStaging {
   }
 
   async save(writes) {
-    for (const write of await writes)
-      for (const change of (await applyWrite(this, write, this)).changes) this.stage(change);
+    for (const write of await writes) {
+      const { changes } = await applyWrite(this, write, this);
+      for (const change of changes) this.stage(change);
+      this.deletions.note(write, changes);
+    }
   }
 
   /** Creates a record and returns it. */

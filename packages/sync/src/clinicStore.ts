@@ -2,6 +2,7 @@ import { addTo } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
 import { toInstant } from "@equine/domain/common/time";
 import { applyWrite } from "@equine/domain/engine/apply";
+import { RecentDeletions } from "@equine/domain/engine/deletions";
 import { Staging } from "@equine/domain/engine/staging";
 import type { EntityName, Stored } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/model/roles";
@@ -28,11 +29,15 @@ export interface StoreOptions {
 /** Writes, or a function that works them out from the records as they stand when its turn comes. */
 export type Act = readonly Write[] | ((read: Reader) => Promise<readonly Write[]> | readonly Write[]);
 
+const DELETIONS_REMEMBERED = 1000;
+
 /** One user's records of one clinic, on this device: what screens read and write, with or without signal. */
 export class ClinicStore implements Reader {
   readonly views: Views;
   /** The entities read from each group so far, which are the ones worth checking against the server. */
   readonly groupsRead = new Map<string, EntityName[]>();
+  /** They let an undo show a record's parts at once. The server restores from its own copy. */
+  private readonly deletions = new RecentDeletions(DELETIONS_REMEMBERED);
 
   private constructor(
     readonly clinicId: string,
@@ -99,6 +104,7 @@ export class ClinicStore implements Reader {
         now: toInstant(deviceTime),
         moment: "entry",
         rules: sharedRules,
+        deletions: this.deletions,
       } as const;
       const staging = new Staging(this);
       const firstOrder = state.nextOrder;
@@ -106,6 +112,7 @@ export class ClinicStore implements Reader {
       for (const write of typeof act === "function" ? await act(this) : act) {
         const { changes } = await applyWrite(staging, write, circumstances);
         for (const change of changes) staging.stage(change);
+        this.deletions.note(write, changes);
         const queued = queuedOpFor(write, changes, {
           order: firstOrder + add.length,
           stamp: state.clock.tick(),

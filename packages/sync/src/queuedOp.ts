@@ -47,7 +47,7 @@ export function queuedOpFor(write: Write, changes: StagedChange[], moment: Momen
   const fieldsOf = (row: Row | undefined) => senderFields(declarationOf(entity), row ?? {});
   const [before, after] = [fieldsOf(own.previous), fieldsOf(own.next)];
   const payload = { ...(op !== "delete" && changedFields(before, after)), id: own.id };
-  const was: Fields | undefined = op === "create" ? undefined : op === "delete" ? before : changedFields(after, before);
+  const was: Fields | undefined = op === "update" ? changedFields(after, before) : op === "delete" ? before : undefined;
   const seen = (change: StagedChange) => (row: Row | undefined) => row && visibleTo(moment.viewer, change.entity, row);
   return {
     order: moment.order,

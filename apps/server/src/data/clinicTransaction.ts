@@ -8,7 +8,7 @@ import {
   type Reconcile,
 } from "@equine/domain/engine/apply";
 import { ServerStaging } from "@equine/domain/engine/staging";
-import type { Stored } from "@equine/domain/model/entities";
+import { keyOf, type Stored } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/model/roles";
 import type { RuleBook } from "@equine/domain/model/rules";
 import type { Write } from "@equine/domain/model/writes";
@@ -19,6 +19,7 @@ import type { Database, Tables } from "../database/tables";
 import { nowOf, type Services } from "../services";
 import { auditOf } from "./audit";
 import { ClinicReader } from "./clinicReader";
+import { StoredDeletions } from "./deletions";
 import { noteWholeRecord } from "./disclosure";
 import { currentGrant } from "./grants";
 import { recordsBeside, type ServerSubject } from "./serverSubject";
@@ -41,6 +42,7 @@ export class ClinicTransaction {
   /** New field stamps, by record key. */
   readonly stamps = new Map<string, Stamps>();
   private readonly rules: readonly RuleBook[];
+  private readonly deletions: StoredDeletions;
 
   constructor(
     readonly db: Database,
@@ -53,6 +55,7 @@ export class ClinicTransaction {
     this.stored = new UnrestrictedReader(db, counter.id, "Rules must see every record");
     this.read = new ServerStaging(this.stored);
     this.visible = new ClinicReader(this.read, { clinicId: counter.id, viewer });
+    this.deletions = new StoredDeletions(db, counter.id, now);
     this.rules = [...sharedRules, ...subjects.flatMap(({ rules = [] }) => rules)];
   }
 
@@ -69,6 +72,7 @@ export class ClinicTransaction {
     const outcome = await applyWrite(this.read, write, this.circumstances(this.now), reconcile);
     for (const subject of this.subjects) await subject.checkWrite?.(outcome.changes, this);
     this.stage(outcome, this.now);
+    this.deletions.recent.note(write, outcome.changes);
     return outcome;
   }
 
@@ -87,6 +91,10 @@ export class ClinicTransaction {
     const staged = this.read.changes;
     const changes = [...staged, ...(await recordsBeside(this.subjects, staged, this.db, this.stored))];
     const version = await storeChanges(this.db, this.stored, this.counter.version, changes, this.stamps);
+    const returned: string[] = [];
+    for (const { entity, id, previous, next } of staged)
+      if (!previous && next && (await this.stored.find(entity, id))) returned.push(keyOf(entity, id));
+    await this.deletions.store(this.read, returned);
     await this.db
       .updateTable("clinics")
       .set({ version, refresh_at: this.counter.refresh_at })
@@ -95,7 +103,8 @@ export class ClinicTransaction {
   }
 
   private circumstances(now: Instant): Circumstances {
-    return { clinicId: this.clinicId, viewer: this.viewer, now, moment: "sync", rules: this.rules };
+    const { clinicId, viewer, rules, deletions } = this;
+    return { clinicId, viewer, now, moment: "sync", rules, deletions };
   }
 
   private stage({ changes }: Outcome, at: Instant): void {

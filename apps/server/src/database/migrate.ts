@@ -6,6 +6,7 @@ import * as sharing from "./migrations/0004-sharing";
 import * as transfer from "./migrations/0005-transfer";
 import * as kit from "./migrations/0006-kit";
 import * as indexes from "./migrations/0007-indexes";
+import * as deletions from "./migrations/0008-deletions";
 import type { Database } from "./tables";
 
 /** They run in the order of their names. A released one is never edited. */
@@ -17,6 +18,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "0005-transfer": transfer,
   "0006-kit": kit,
   "0007-indexes": indexes,
+  "0008-deletions": deletions,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS).sort();

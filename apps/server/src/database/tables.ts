@@ -60,6 +60,8 @@ export interface Tables {
     reach: string;
   };
   record_groups: { clinic_id: string; name: string; entity: string; id: string };
+  /** What each recent delete took, as the JSON of a `Deletion`, so that it can be restored. */
+  deletions: { clinic_id: string; record_key: string; records: string; deleted_at: string };
   ops: { clinic_id: string; user_id: string; id: string; verdict: string };
   media: { clinic_id: string; id: string; type: string; size: number; uploaded_by: string; created_at: string };
 }

@@ -3,6 +3,7 @@ import { requireReadableFiles } from "./access";
 
 export const mediaSubject: ServerSubject = {
   async checkWrite([written], { db, clinicId, viewer }) {
-    if (written) await requireReadableFiles(db, clinicId, viewer, written);
+    // A restored record is the server's own copy, whose files its user could see before it was deleted.
+    if (written && !written.restored) await requireReadableFiles(db, clinicId, viewer, written);
   },
 };

@@ -20,6 +20,9 @@ import { isFromBeforeRestore, readCursor } from "./cursor";
 type KnownOp = Op & { entity: EntityName };
 type Ruling = Omit<Verdict, "id">;
 
+/** Where a record's stamps hold the time of its deletion. No field has this name. */
+const DELETION = "";
+
 const someOf = (fields: Fields | undefined) => (fields && Object.keys(fields).length > 0 ? fields : undefined);
 
 const conflict = (problems: Problem[]): Ruling => ({
@@ -51,13 +54,19 @@ async function applyOp(transaction: ClinicTransaction, op: KnownOp): Promise<Rul
   const held = await transaction.stored.find(entity, id);
   const isDeleted =
     (held ?? transaction.read.changeTo(entity, id)) && !(await transaction.read.findAnywhere(entity, id));
-  if (isDeleted && op.op !== "delete")
-    return op.op === "create" && declarationOf(entity).idempotent ? { state: "sent" } : refuse("deleted");
-
   const key = keyOf(entity, id);
+  const stamps = transaction.stamps.get(key) ?? (JSON.parse(held?.stamps ?? "{}") as Stamps);
+  const stamp = stampOf(op, Date.parse(transaction.now));
+  if (isDeleted && op.op === "update") refuse("deleted");
+  if (isDeleted && op.op === "create") {
+    const { deletable, idempotent } = declarationOf(entity);
+    // A device that had not heard of the delete is repeating the first record, such as an automatic booking.
+    if (idempotent === true && (!deletable || stamp < (stamps[DELETION] ?? 0))) return { state: "sent" };
+    if (!deletable) refuse("deleted");
+  }
+
   let merge: Merge | undefined;
   const reconcile: Reconcile = (current, { id: _, ...values }) => {
-    const stamps = transaction.stamps.get(key) ?? (JSON.parse(held?.stamps ?? "{}") as Stamps);
     if (op.op === "delete") {
       if (!was) return {};
       // A delete is refused if someone edited the record after its sender last saw it, since that edit would be lost.
@@ -66,10 +75,12 @@ async function applyOp(transaction: ClinicTransaction, op: KnownOp): Promise<Rul
       const isFilledIn = (field: string) => !(field in was) && !(field in stamps) && field in fillersOf(entity);
       return Object.keys(changedFields(was, seen)).every(isFilledIn) ? {} : refuse("newer_value_stands");
     }
-    merge = mergeFields(current, stamps, { values, was, stamp: stampOf(op, Date.parse(transaction.now)) });
+    merge = mergeFields(current, stamps, { values, was, stamp });
     return merge.won;
   };
-  const { flags } = await transaction.write(op, reconcile);
+  const { flags, changes } = await transaction.write(op, reconcile);
+  for (const gone of changes.filter(({ next }) => !next))
+    transaction.stamps.set(keyOf(gone.entity, gone.id), { [DELETION]: stamp });
   if (merge) transaction.stamps.set(key, merge.stamps);
 
   const [lost, replaced] = [someOf(merge?.lost), someOf(merge?.replaced)];

@@ -45,6 +45,11 @@ export async function recordErasure(
   transaction: ClinicTransaction,
   subject: { id: string; clientId?: string },
 ): Promise<void> {
+  await transaction.db
+    .deleteFrom("deletions")
+    .where("clinic_id", "=", transaction.clinicId)
+    .where(holding("records", subject.id))
+    .execute();
   const groups = transaction.read.changes.flatMap(({ entity, previous }) =>
     previous ? groupsOf(entity, previous) : [],
   );

@@ -76,7 +76,8 @@ async function checkDocument(
   context: RuleContext,
 ): Promise<Corrections> {
   const changed = Object.keys(changedFields(previous ?? {}, next));
-  if (changed.length === 0) return {};
+  // A restored document keeps the signatures that it had, whoever restores it.
+  if (changed.length === 0 || context.isRestoring) return {};
   const isOwner = isFreeRole(context.viewer.role);
   if (previous && isFinalised(previous)) {
     return isOwner ? refuse("document_frozen") : checkRevocation(next, previous, changed, context);

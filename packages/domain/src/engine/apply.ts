@@ -1,5 +1,6 @@
 // The one path by which a record changes, on a device and on the server.
 import { dequal } from "dequal";
+import { filterKeys } from "../common/lists";
 import { type Problem, refuse } from "../common/refusal";
 import { dayOf, type Instant } from "../common/time";
 import { withMergedIdsReplaced } from "../directory/merging";
@@ -13,7 +14,8 @@ import { changedFields, patched, type Write } from "../model/writes";
 import { declarationOf, isEntityName } from "../registry/entities";
 import { audienceOf, mayReadField, maySee, mayWriteEntity } from "./access";
 import { consequencesOf, type NamedConsequence, writesOf } from "./consequences";
-import { dependentsOnDevice, dependentsOnServer } from "./dependents";
+import type { Deletion, Deletions } from "./deletions";
+import { type Dependent, dependentsOnDevice, dependentsOnServer } from "./dependents";
 import { findTarget, findTwin } from "./finding";
 import { type StagedChange, type Staging, stagingOver } from "./staging";
 
@@ -22,6 +24,7 @@ export interface Circumstances extends Pick<RuleContext, "moment"> {
   viewer: Viewer;
   now: Instant;
   rules: readonly RuleBook[];
+  deletions?: Deletions;
 }
 
 export interface Outcome {
@@ -42,7 +45,7 @@ interface AnyRules {
   checkDelete?(record: Row, context: RuleContext): Promise<void> | void;
 }
 
-interface Run extends RuleContext {
+interface Run extends RuleContext, Pick<Circumstances, "deletions"> {
   read: Staging;
   rulesOf(entity: EntityName): AnyRules[];
   consequencesOf(entity: EntityName): NamedConsequence[];
@@ -60,6 +63,7 @@ async function run(base: Reader, at: Circumstances, work: (run: Run) => Promise<
     viewer,
     now,
     moment,
+    deletions: at.deletions,
     // Worked out only when a rule asks, since time zones are slow.
     get today() {
       return dayOf(now, clinic.timeZone);
@@ -90,12 +94,11 @@ async function applyAsUser(write: Write, context: Run, reconcile: Reconcile = (_
   const { entity, op, payload } = write;
   const { viewer, clinic } = context;
   const declaration = declarationOf(entity);
-  const requireSight = (record: Row) => maySee(viewer, entity, audienceOf(entity, record)) || refuse("forbidden");
 
   if (!mayWriteEntity(viewer, entity)) refuse("forbidden");
   if (payload.clinicId && payload.clinicId !== clinic.id) refuse("wrong_clinic");
   const previous = await findTarget(write, context);
-  if (previous) requireSight(previous);
+  if (previous) requireSight(viewer, entity, previous);
 
   if (op === "delete") {
     if (!declaration.deletable) refuse("unchangeable");
@@ -103,6 +106,15 @@ async function applyAsUser(write: Write, context: Run, reconcile: Reconcile = (_
     reconcile(previous, {});
     for (const rules of context.rulesOf(entity)) await rules.checkDelete?.(previous, context);
     return commit({ entity, id: payload.id, previous, next: undefined }, context);
+  }
+
+  if (op === "restore") {
+    if (!declaration.deletable) refuse("unchangeable");
+    // It is back already, after a double tap or a colleague's own undo.
+    if (previous) return;
+    const deletion = await deletionFor(write, context);
+    if (deletion) return restoreAsUser(deletion, context);
+    // Nothing was kept of it, so the sender's copy is entered as a new record is.
   }
 
   const sent = parseFields(declaration, senderFields(declaration, payload));
@@ -113,16 +125,72 @@ async function applyAsUser(write: Write, context: Run, reconcile: Reconcile = (_
   if (op === "create" && previous) return createdAgain(entity, previous, given, context);
 
   if (op === "update" && !previous) refuse("not_found");
-  let next = previous ? edited(entity, previous, reconcile(previous, given)) : await created(entity, given, context);
+  const next = previous ? edited(entity, previous, reconcile(previous, given)) : await created(entity, given, context);
   const twin = !previous && (await findTwin(entity, next, context));
   if (twin) return createdAgain(entity, twin, given, context);
-  requireSight(next);
+  await commit({ entity, id: payload.id, previous, next: await checked(entity, next, previous, context) }, context);
+}
+
+function requireSight(viewer: Viewer, entity: EntityName, record: Row): void {
+  if (!maySee(viewer, entity, audienceOf(entity, record))) refuse("forbidden");
+}
+
+/** Refuses a user's record, or returns it with the rules' corrections. */
+async function checked(entity: EntityName, given: Row, previous: Row | undefined, context: Run): Promise<Row> {
+  const { viewer } = context;
+  let next = given;
+  requireSight(viewer, entity, next);
   if (context.server) await checkReferences(entity, changedFields(previous ?? {}, next), context.server, viewer);
   for (const rules of context.rulesOf(entity)) {
     const corrections = await rules.check?.(next, previous, context);
     if (corrections) next = patched(next, corrections);
   }
-  await commit({ entity, id: payload.id, previous, next }, context);
+  return next;
+}
+
+/** What the delete took. The server knows, and a device that has forgotten has at least the record that it showed. */
+async function deletionFor({ entity, payload, seen }: Write, context: Run): Promise<Deletion | undefined> {
+  const kept = (await context.deletions?.find(entity, payload.id)) ?? (seen && [{ entity, record: seen }]);
+  if (!kept) return undefined;
+  const deletion: Dependent[] = [];
+  for (const part of kept) {
+    const record = (await withMergedIdsReplaced(context.read, part.record)) as Row;
+    // A record that rules make may have the merged id in its own, as a charge does. Its rule makes it again instead.
+    const isOutdated =
+      deletion.length > 0 && declarationOf(part.entity).write === "server" && !dequal(record, part.record);
+    if (!isOutdated) deletion.push({ ...part, record });
+  }
+  return [deletion[0]!, ...deletion.slice(1)];
+}
+
+/** Whoever may delete a record may restore it, if the rules would still accept it. */
+async function restoreAsUser([{ entity, record }, ...parts]: Deletion, context: Run): Promise<void> {
+  requireSight(context.viewer, entity, record);
+  let next = record;
+  for (const rules of context.rulesOf(entity)) {
+    await rules.checkDelete?.(record, context);
+    // What it derives from other records may have changed, as when a photo's note has since been hidden.
+    const defaults = (await rules.defaults?.(record, context)) ?? {};
+    next = patched(filterKeys(defaults, (field) => Object.hasOwn(declarationOf(entity).derived, field)) as Row, next);
+  }
+  context.isRestoring = true;
+  next = await checked(entity, next, undefined, context);
+  await putBack([{ entity, record: next }, ...parts], context);
+}
+
+/** Stages every record first, so that each one's consequences find the others in place and make no second copy. */
+async function putBack(deletion: readonly Dependent[], context: Run, causes: readonly NamedConsequence[] = []) {
+  const changes: StagedChange[] = [];
+  for (const { entity, record } of deletion) {
+    if (await findTarget({ entity, op: "restore", payload: record, seen: record }, context)) continue;
+    changes.push({ entity, id: record.id, previous: undefined, next: record, restored: true });
+  }
+  for (const change of changes) context.read.stage(change);
+  for (const change of changes) {
+    // An earlier record's consequences may have changed this one, or found that it no longer belongs.
+    const next = context.read.changeTo(change.entity, change.id)?.next;
+    if (next) await runConsequences({ ...change, next }, context, causes);
+  }
 }
 
 /** The first record stands. Sending the same values again is harmless, as after a double tap. */
@@ -172,10 +240,11 @@ async function checkReferences(
 async function applyUnchecked(write: Write, context: Run, causes: readonly NamedConsequence[] = []): Promise<void> {
   const { entity, op, payload } = write;
   const previous = await findTarget(write, context);
+  if (op === "restore") return putBack(previous ? [] : ((await deletionFor(write, context)) ?? []), context, causes);
   if (op === "create" && previous && declarationOf(entity).idempotent) return;
   const next =
     op === "create"
-      ? await created(entity, payload, context)
+      ? await created(entity, previous ? { ...payload, authorId: previous.authorId } : payload, context)
       : op === "update"
         ? previous && patched(previous, payload)
         : undefined;
@@ -183,11 +252,15 @@ async function applyUnchecked(write: Write, context: Run, causes: readonly Named
   await commit({ entity, id: payload.id, previous, next }, context, causes);
 }
 
-/** Stages a change and runs its consequences depth first: each write is followed to its end before the next is applied. */
 async function commit(change: StagedChange, context: Run, causes: readonly NamedConsequence[] = []): Promise<void> {
   if (dequal(change.previous, change.next)) return;
   context.read.stage(change);
   if (change.entity === "clinic" && change.next) context.clinic = change.next as RuleContext["clinic"];
+  await runConsequences(change, context, causes);
+}
+
+/** Depth first: each write is followed to its end before the next is applied. */
+async function runConsequences(change: StagedChange, context: Run, causes: readonly NamedConsequence[]): Promise<void> {
   for (const consequence of context.consequencesOf(change.entity)) {
     for (const write of await writesOf(consequence, causes, change, context))
       await applyUnchecked(write, context, [...causes, consequence]);

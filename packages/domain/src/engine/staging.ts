@@ -9,6 +9,7 @@ export interface StagedChange {
   id: string;
   previous: Row | undefined;
   next: Row | undefined;
+  restored?: true;
 }
 
 /** Changes held in memory over another reader, so that a refused write leaves no trace and later rules see earlier writes. */

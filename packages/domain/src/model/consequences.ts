@@ -8,6 +8,8 @@ export interface Transition<E extends EntityName> {
   previous?: Stored<E>;
   /** Absent when it is being deleted. */
   next?: Stored<E>;
+  /** The record was deleted and is back, and so is everything that was deleted with it. `previous` is absent. */
+  restored?: true;
 }
 
 /** Further writes that a change leads to. They need no rights, skip `check`, and may set derived fields. */

@@ -20,6 +20,8 @@ export interface RuleContext {
   today: Day;
   /** At "entry" the user is there to fix a problem. At "sync" the act already happened, and the server has every record. */
   moment: "entry" | "sync";
+  /** The record under `check` is being brought back as it was, and is not new, although it has no `previous`. */
+  isRestoring?: true;
   /** Accepts the write in spite of a problem, and puts the problem in its sender's review list. */
   flag(problem: Problem): void;
   /** The records, of any subject, that point to this one: all of them on the server, and the likely ones on a device. */

@@ -4,14 +4,14 @@ import { filterKeys } from "../common/lists";
 import type { Row } from "./declaration";
 import type { EntityName, Input, Stored } from "./entities";
 
-export const WRITE_KINDS = ["create", "update", "delete"] as const;
+export const WRITE_KINDS = ["create", "update", "delete", "restore"] as const;
 
 /** One change to one record. An update carries only the fields that change; null clears one. */
 export interface Write<E extends EntityName = EntityName> {
   entity: E;
   op: (typeof WRITE_KINDS)[number];
   payload: { id: string } & Record<string, unknown>;
-  /** The record that an update or a delete is about, as the writer saw it. A device looks for it in its groups. */
+  /** The record that an update, a delete or a restore is about, as the writer saw it. A device looks for it in its groups. */
   seen?: Row;
   /** Where a device finds the record, when the writer has not read it. */
   group?: string;
@@ -44,6 +44,11 @@ export function update<E extends EntityName>(entity: E, record: Stored<E>, patch
 
 export function remove<E extends EntityName>(entity: E, record: Stored<E>): Write<E> {
   return { entity, op: "delete", payload: { id: record.id }, seen: record as Row };
+}
+
+/** Brings a deleted record back under its own id, with everything that its delete took. It undoes `remove`. */
+export function restore<E extends EntityName>(entity: E, record: Stored<E>): Write<E> {
+  return { entity, op: "restore", payload: record as Row, seen: record as Row };
 }
 
 /** Makes the writes one act, apart from the others of their save. */

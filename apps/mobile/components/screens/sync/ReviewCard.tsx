@@ -21,6 +21,7 @@ const TEXTS = {
   create: ["Lo añadiste el {{day}}", "You added it on {{day}}"],
   update: ["Lo cambiaste el {{day}}", "You changed it on {{day}}"],
   delete: ["Quisiste borrarlo el {{day}}", "You tried to delete it on {{day}}"],
+  restore: ["Quisiste recuperarlo el {{day}}", "You tried to bring it back on {{day}}"],
   yours: ["Lo que pusiste", "What you put"],
   theirs: ["Lo que puso la otra persona", "What they put"],
   stands: ["Lo que vale ahora", "What stands"],
