@@ -3,6 +3,7 @@ import { accountCalls } from "@/api/accountCalls";
 import { Button } from "@/components/commons/controls/Button";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Pill } from "@/components/commons/Pill";
 import { RemoteState } from "@/components/commons/RemoteState";
 import { useClinic } from "@/context/clinic";
@@ -25,27 +26,29 @@ export const DevicesScreen = () => {
   return (
     <Screen title={t("title")}>
       <RemoteState remote={devices} />
-      {devices.value?.map(({ id, label, lastSeenAt, current }) => (
-        <ListRow
-          key={id}
-          icon="cellphone-link"
-          title={label || t("unnamed")}
-          detail={t("seen", { day: format.day(dayOf(lastSeenAt, clinic.timeZone)) })}
-          end={
-            current ? (
-              <Pill tone="good" label={t("current")} />
-            ) : (
-              <Button
-                iconOnly
-                kind="danger"
-                icon="logout"
-                label={t("revoke")}
-                onPress={() => accountCalls.signOutDevice(caller, id).then(devices.reload)}
-              />
-            )
-          }
-        />
-      ))}
+      <RowGroup>
+        {devices.value?.map(({ id, label, lastSeenAt, current }) => (
+          <ListRow
+            key={id}
+            icon="cellphone-link"
+            title={label || t("unnamed")}
+            detail={t("seen", { day: format.day(dayOf(lastSeenAt, clinic.timeZone)) })}
+            end={
+              current ? (
+                <Pill tone="good" label={t("current")} />
+              ) : (
+                <Button
+                  iconOnly
+                  kind="danger"
+                  icon="logout"
+                  label={t("revoke")}
+                  onPress={() => accountCalls.signOutDevice(caller, id).then(devices.reload)}
+                />
+              )
+            }
+          />
+        ))}
+      </RowGroup>
     </Screen>
   );
 };

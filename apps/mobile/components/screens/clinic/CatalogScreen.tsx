@@ -9,6 +9,7 @@ import { Screen } from "@/components/commons/layout/Screen";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { LongList } from "@/components/commons/lists/LongList";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Text } from "@/components/commons/Text";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
@@ -38,8 +39,10 @@ export const CatalogScreen = () => {
   const matches = matcher(query);
   const header = (
     <>
-      <AddRow icon="tag-outline" label={t("add")} onPress={() => open("CatalogItem", {})} />
-      <ListRow icon="percent-outline" iconTint="butter" title={t("reprice")} onPress={() => open("Reprice")} />
+      <RowGroup>
+        <AddRow icon="tag-outline" label={t("add")} onPress={() => open("CatalogItem", {})} />
+        <ListRow icon="percent-outline" iconTint="butter" title={t("reprice")} onPress={() => open("Reprice")} />
+      </RowGroup>
     </>
   );
   return (

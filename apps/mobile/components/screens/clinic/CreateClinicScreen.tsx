@@ -7,6 +7,7 @@ import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Text } from "@/components/commons/Text";
 import { SignOutButton } from "@/components/screens/accounts/SignOutButton";
 import { usePreferences } from "@/context/preferences";
@@ -50,15 +51,17 @@ export const CreateClinicScreen = () => {
   );
   return (
     <FormScreen form={form} title={t("title")} header={isFirst ? header : undefined} submitLabel={t("create")}>
-      <ListRow
-        icon="horse-variant"
-        iconTint="white"
-        tint="butter"
-        title={t("sample")}
-        detail={t("sampleHint")}
-        onPress={trySample}
-      />
-      <ListRow icon="email-open-outline" title={t("invited")} onPress={() => open("Join", {})} />
+      <RowGroup>
+        <ListRow
+          icon="horse-variant"
+          iconTint="white"
+          tint="butter"
+          title={t("sample")}
+          detail={t("sampleHint")}
+          onPress={trySample}
+        />
+        <ListRow icon="email-open-outline" title={t("invited")} onPress={() => open("Join", {})} />
+      </RowGroup>
       <TextField form={form} name="name" kind="name" label={t("name")} hint={t("nameHint")} />
       <TextField form={form} name="taxId" kind="code" />
       <TextField form={form} name="address" />

@@ -12,6 +12,7 @@ import { Button } from "@/components/commons/controls/Button";
 import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
 import { AddRow } from "@/components/commons/lists/AddRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
@@ -92,16 +93,18 @@ export const SignedDocument = ({ document, horseName }: { document: ClinicDocume
             </Card>
           ),
       )}
-      {files.map((file) => (
-        <DocumentFileRow key={file.id} record={file} />
-      ))}
-      {isStaff && (
-        <AddRow
-          icon="paperclip"
-          label={t("attach")}
-          onPress={() => open("DocumentFile", { horseId, documentId: id })}
-        />
-      )}
+      <RowGroup>
+        {files.map((file) => (
+          <DocumentFileRow key={file.id} record={file} />
+        ))}
+        {isStaff && (
+          <AddRow
+            icon="paperclip"
+            label={t("attach")}
+            onPress={() => open("DocumentFile", { horseId, documentId: id })}
+          />
+        )}
+      </RowGroup>
       {pdfUri && differsFromOriginal && (
         <Button
           kind="outline"

@@ -1,9 +1,9 @@
 import type { Template } from "@equine/domain/documents/templates";
 import { say } from "@equine/domain/language/phrases";
 import { Fragment } from "react";
-import { Heading } from "@/components/commons/Heading";
 import type { IconName } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { useLanguage, useTexts } from "@/hooks/useWords";
 
 const TEXTS = {
@@ -32,19 +32,20 @@ export const TemplateList = ({ templates, onPick }: { templates: Template[]; onP
   const language = useLanguage();
   return (["consents", "certificates"] as const).map((part) => (
     <Fragment key={part}>
-      <Heading title={t(part)} />
-      {templates
-        .filter(({ kind }) => (kind === "consent") === (part === "consents"))
-        .map(({ key, label, own }) => (
-          <ListRow
-            key={key}
-            icon={ICONS[key] ?? "file-sign"}
-            iconTint={part === "consents" ? "blush" : "powder"}
-            title={say(label, language)}
-            detail={own && t("own")}
-            onPress={() => onPick(key)}
-          />
-        ))}
+      <RowGroup title={t(part)}>
+        {templates
+          .filter(({ kind }) => (kind === "consent") === (part === "consents"))
+          .map(({ key, label, own }) => (
+            <ListRow
+              key={key}
+              icon={ICONS[key] ?? "file-sign"}
+              iconTint={part === "consents" ? "blush" : "powder"}
+              title={say(label, language)}
+              detail={own && t("own")}
+              onPress={() => onPick(key)}
+            />
+          ))}
+      </RowGroup>
     </Fragment>
   ));
 };

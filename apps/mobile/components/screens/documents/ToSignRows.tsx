@@ -1,5 +1,5 @@
 import { unsignedDocuments } from "@equine/domain/documents/queries";
-import { Heading } from "@/components/commons/Heading";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
 import { DocumentRow } from "./DocumentRow";
@@ -15,10 +15,11 @@ export const ToSignRows = () => {
   if (!rows?.length) return null;
   return (
     <>
-      <Heading title={t("toSign")} />
-      {rows.map((row) => (
-        <DocumentRow key={row.record.id} {...row} />
-      ))}
+      <RowGroup title={t("toSign")}>
+        {rows.map((row) => (
+          <DocumentRow key={row.record.id} {...row} />
+        ))}
+      </RowGroup>
     </>
   );
 };

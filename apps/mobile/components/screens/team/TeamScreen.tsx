@@ -4,10 +4,10 @@ import { mayGrant, ROLES } from "@equine/domain/model/roles";
 import { clinicCalls } from "@/api/clinicCalls";
 import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
-import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { LongList } from "@/components/commons/lists/LongList";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { RemoteState } from "@/components/commons/RemoteState";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -42,22 +42,23 @@ export const TeamScreen = () => {
     <>
       {members?.length === 1 && invitations.value?.length === 0 && <EmptyState hint={t("alone")} />}
       <RemoteState remote={invitations} />
-      {Boolean(invitations.value?.length) && <Heading title={t("open")} />}
-      {invitations.value?.map((invitation) => (
-        <ListRow
-          key={invitation.id}
-          icon="email-outline"
-          title={describeRights(invitation, words)}
-          detail={t("expires", { day: words.format.day(dayOf(invitation.expiresAt, clinic.timeZone)) })}
-          end={
-            <Button
-              kind="plain"
-              label={t("withdraw")}
-              onPress={() => clinicCalls.withdrawInvitation(caller, invitation.id).then(invitations.reload)}
-            />
-          }
-        />
-      ))}
+      <RowGroup title={t("open")}>
+        {invitations.value?.map((invitation) => (
+          <ListRow
+            key={invitation.id}
+            icon="email-outline"
+            title={describeRights(invitation, words)}
+            detail={t("expires", { day: words.format.day(dayOf(invitation.expiresAt, clinic.timeZone)) })}
+            end={
+              <Button
+                kind="plain"
+                label={t("withdraw")}
+                onPress={() => clinicCalls.withdrawInvitation(caller, invitation.id).then(invitations.reload)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
     </>
   );
   return (

@@ -1,6 +1,7 @@
 import { Button } from "@/components/commons/controls/Button";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { useClinic, useSyncStatus } from "@/context/clinic";
@@ -45,10 +46,12 @@ export const ExportScreen = () => {
   return (
     <Screen title={t("title")} footer={<Button icon="download" label={t("download")} onPress={download} />}>
       <Text>{t("lead")}</Text>
-      <ListRow icon="file-table-outline" title={t("sheets")} detail={t("sheetsDetail")} />
-      <ListRow icon="file-document-outline" title={t("papers")} detail={t("papersDetail")} />
-      <ListRow icon="image-multiple-outline" title={t("media")} />
-      <ListRow icon="code-json" title={t("json")} detail={t("jsonDetail")} />
+      <RowGroup>
+        <ListRow icon="file-table-outline" title={t("sheets")} detail={t("sheetsDetail")} />
+        <ListRow icon="file-document-outline" title={t("papers")} detail={t("papersDetail")} />
+        <ListRow icon="image-multiple-outline" title={t("media")} />
+        <ListRow icon="code-json" title={t("json")} detail={t("jsonDetail")} />
+      </RowGroup>
       {hasUnsent && <Notice tone="watch" text={t("unsent")} />}
     </Screen>
   );

@@ -7,6 +7,7 @@ import { Button } from "@/components/commons/controls/Button";
 import { Heading } from "@/components/commons/Heading";
 import type { IconName } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { useLanguage, useTexts } from "@/hooks/useWords";
@@ -61,14 +62,16 @@ export const ImportCounts = ({ report: { counts, rows }, isSaved }: { report: Im
   return (
     <>
       {isSaved ? <Notice tone="good" text={t("saved")} /> : <Heading title={t("preview")} />}
-      {(Object.keys(KINDS) as (keyof typeof KINDS)[]).map((entity) => {
-        const count = counts.created[entity];
-        const names = rows
-          .flatMap((row) => (row.entity === entity && row.op === "create" && titleOf(row.data)) || [])
-          .slice(0, EXAMPLES);
-        const detail = names.length > 0 ? names.join(", ") + (count! > names.length ? "…" : "") : undefined;
-        return count && <ListRow key={entity} icon={KINDS[entity]} title={t(entity, { count })} detail={detail} />;
-      })}
+      <RowGroup>
+        {(Object.keys(KINDS) as (keyof typeof KINDS)[]).map((entity) => {
+          const count = counts.created[entity];
+          const names = rows
+            .flatMap((row) => (row.entity === entity && row.op === "create" && titleOf(row.data)) || [])
+            .slice(0, EXAMPLES);
+          const detail = names.length > 0 ? names.join(", ") + (count! > names.length ? "…" : "") : undefined;
+          return count && <ListRow key={entity} icon={KINDS[entity]} title={t(entity, { count })} detail={detail} />;
+        })}
+      </RowGroup>
       {counts.updated > 0 && <Notice text={t("updated", { count: counts.updated })} />}
     </>
   );

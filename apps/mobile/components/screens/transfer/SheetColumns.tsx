@@ -6,6 +6,7 @@ import { Answers } from "@/components/commons/controls/Answers";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { PickerSheet } from "@/components/commons/lists/PickerSheet";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { Pill } from "@/components/commons/Pill";
 import { useLanguage, useTexts } from "@/hooks/useWords";
@@ -60,17 +61,19 @@ export const SheetColumns = ({ sheet: { name, kind, columns }, isAlone, onChange
         value={kind}
         onChange={(chosen) => void onChange({ kind: chosen })}
       />
-      {columns.map(({ example, column }, at) =>
-        example === "" ? null : (
-          <ListRow
-            key={at}
-            title={headingAt(at)}
-            detail={example}
-            end={<Pill tone={column ? "good" : "watch"} label={labelOf(column)} />}
-            onPress={() => setEditing(at)}
-          />
-        ),
-      )}
+      <RowGroup>
+        {columns.map(({ example, column }, at) =>
+          example === "" ? null : (
+            <ListRow
+              key={at}
+              title={headingAt(at)}
+              detail={example}
+              end={<Pill tone={column ? "good" : "watch"} label={labelOf(column)} />}
+              onPress={() => setEditing(at)}
+            />
+          ),
+        )}
+      </RowGroup>
       {editing !== undefined && (
         <PickerSheet
           title={headingAt(editing)}

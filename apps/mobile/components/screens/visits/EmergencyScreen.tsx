@@ -9,6 +9,7 @@ import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { RecordField } from "@/components/commons/forms/RecordField";
 import { TextField } from "@/components/commons/forms/TextField";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { useDirectory } from "@/components/screens/directory/DirectorySearch";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -68,15 +69,17 @@ export const EmergencyScreen = () => {
   return (
     <FormScreen form={form} title={words.field("isEmergency")} submitLabel={t("start")}>
       {!horseId && <TextField form={form} name="name" kind="name" label={t("name")} hint={t("nameHint")} />}
-      {namesakes?.map(({ id, name: title, detail }) => (
-        <ListRow
-          key={id}
-          icon="horse-variant"
-          title={t("isIt", { title })}
-          detail={detail}
-          onPress={() => form.set("horseId", id)}
-        />
-      ))}
+      <RowGroup>
+        {namesakes?.map(({ id, name: title, detail }) => (
+          <ListRow
+            key={id}
+            icon="horse-variant"
+            title={t("isIt", { title })}
+            detail={detail}
+            onPress={() => form.set("horseId", id)}
+          />
+        ))}
+      </RowGroup>
       <RecordField optional form={form} name="horseId" entity="horse" label={t("known")} />
       <ChoiceField form={form} name="type" options={reasons} />
     </FormScreen>

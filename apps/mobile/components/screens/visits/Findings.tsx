@@ -3,6 +3,7 @@ import { say } from "@equine/domain/language/phrases";
 import type { Stored } from "@equine/domain/model/entities";
 import { findingsOfVisit } from "@equine/domain/visits/queries";
 import { ActionGrid } from "@/components/commons/controls/ActionGrid";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { TimelineRow } from "@/components/screens/history/TimelineRow";
 import { VitalSignsRow } from "@/components/screens/records/examinations/VitalSignsRow";
 import type { StopSummary } from "@/components/screens/schedule/today/stopSummary";
@@ -61,15 +62,17 @@ export const Findings = ({ stop, horse: { id: horseId } }: { stop: StopSummary; 
     .filter(({ to }) => mayOpen(to[0]));
   return (
     <>
-      {sortBy(readings, ({ at }) => at).map((record) => (
-        <VitalSignsRow key={record.id} record={record} />
-      ))}
-      {sortBy(notes, ({ at }) => at).map((record) => (
-        <TimelineRow key={record.id} item={{ entity: "timelineEntry", record, at: record.at }} />
-      ))}
-      {documents.map((record) => (
-        <DocumentRow key={record.id} record={record} />
-      ))}
+      <RowGroup>
+        {sortBy(readings, ({ at }) => at).map((record) => (
+          <VitalSignsRow key={record.id} record={record} />
+        ))}
+        {sortBy(notes, ({ at }) => at).map((record) => (
+          <TimelineRow key={record.id} item={{ entity: "timelineEntry", record, at: record.at }} />
+        ))}
+        {documents.map((record) => (
+          <DocumentRow key={record.id} record={record} />
+        ))}
+      </RowGroup>
       <ActionGrid
         actions={tools.map(({ label, to, ...look }) => ({
           ...look,

@@ -15,6 +15,7 @@ import { Heading } from "@/components/commons/Heading";
 import { Icon } from "@/components/commons/Icon";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { ChargesToInvoice } from "@/components/screens/billing/invoices/ChargesToInvoice";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
@@ -97,18 +98,20 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
       ))}
       <ChargesToInvoice charges={sortBy(charges, ({ clientId }) => fold(clients.get(clientId)?.name ?? ""))} />
       <Recheck horseIds={living.map(({ id }) => id)} assigneeId={stop.appointments[0].assigneeId} />
-      {mayOpen("Service") &&
-        Array.from(byOwner, ([key, horses]) => (
-          <ListRow
-            key={key}
-            icon="file-document-outline"
-            iconTint="lilac"
-            title={t("report")}
-            detail={clients.get(key)?.name ?? horses[0]?.name}
-            end={<Icon name="share-variant-outline" />}
-            onPress={() => report(horses, clients.get(key))}
-          />
-        ))}
+      <RowGroup>
+        {mayOpen("Service") &&
+          Array.from(byOwner, ([key, horses]) => (
+            <ListRow
+              key={key}
+              icon="file-document-outline"
+              iconTint="lilac"
+              title={t("report")}
+              detail={clients.get(key)?.name ?? horses[0]?.name}
+              end={<Icon name="share-variant-outline" />}
+              onPress={() => report(horses, clients.get(key))}
+            />
+          ))}
+      </RowGroup>
       <Heading title={t("work")} />
       <VisitHorses
         view={view}

@@ -2,6 +2,7 @@ import type { Stored } from "@equine/domain/model/entities";
 import { giveToSigner, signedAsOwner } from "@equine/domain/visits/unknownOwners";
 import { Icon } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
@@ -32,22 +33,24 @@ const OwnerOffers = ({ horse }: { horse: Stored<"horse"> }) => {
   const signer = useRecords((read) => signedAsOwner(read, horseId), [horseId]);
   return (
     <>
-      {signer && (
+      <RowGroup>
+        {signer && (
+          <ListRow
+            {...look}
+            icon="account-check-outline"
+            title={t("toSigner", { name, signer: signer.name })}
+            detail={t("signed")}
+            onPress={() => store.save((read) => giveToSigner(read, horse, signer))}
+          />
+        )}
         <ListRow
           {...look}
-          icon="account-check-outline"
-          title={t("toSigner", { name, signer: signer.name })}
-          detail={t("signed")}
-          onPress={() => store.save((read) => giveToSigner(read, horse, signer))}
+          icon="account-plus-outline"
+          title={t("setOwner")}
+          detail={t("noOwner", { name })}
+          onPress={() => open("HorseForm", { horseId })}
         />
-      )}
-      <ListRow
-        {...look}
-        icon="account-plus-outline"
-        title={t("setOwner")}
-        detail={t("noOwner", { name })}
-        onPress={() => open("HorseForm", { horseId })}
-      />
+      </RowGroup>
     </>
   );
 };

@@ -4,6 +4,7 @@ import type { Stored } from "@equine/domain/model/entities";
 import { membersOf } from "@equine/domain/schedule/stops";
 import { Fragment, type ReactNode } from "react";
 import { Icon } from "@/components/commons/Icon";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Slot } from "@/components/commons/Slot";
 import { HorseCard } from "@/components/screens/directory/HorseCard";
 import { TimelineRow } from "@/components/screens/history/TimelineRow";
@@ -38,17 +39,19 @@ export const VisitHorses = ({ view: { stop, lines, treatments, clients }, ticks,
       <Fragment key={horse.id}>
         <HorseCard horse={horse} ring={ringOf(horse)} detail={clients.get(horse.clientId ?? "")?.name} {...asTickBox} />
         {stop.status !== "done" && <OwnerNotice horse={horse} />}
-        {lines
-          .filter(({ horseId }) => horseId === horse.id)
-          .map((line) => (
-            <TimelineRow key={line.id} item={{ entity: "serviceLine", record: line, at: line.at }} />
-          ))}
-        {treatments
-          // One that is charged for shows as its line.
-          .filter(({ horseId, id }) => horseId === horse.id && !lines.some((line) => line.id === lineIdOf(id)))
-          .map((record) => (
-            <TimelineRow key={record.id} item={{ entity: "treatment", record, at: stop.start }} />
-          ))}
+        <RowGroup>
+          {lines
+            .filter(({ horseId }) => horseId === horse.id)
+            .map((line) => (
+              <TimelineRow key={line.id} item={{ entity: "serviceLine", record: line, at: line.at }} />
+            ))}
+          {treatments
+            // One that is charged for shows as its line.
+            .filter(({ horseId, id }) => horseId === horse.id && !lines.some((line) => line.id === lineIdOf(id)))
+            .map((record) => (
+              <TimelineRow key={record.id} item={{ entity: "treatment", record, at: stop.start }} />
+            ))}
+        </RowGroup>
         {membersOf(stop)
           .filter(({ horseId }) => horseId === horse.id)
           .map((appointment) => (

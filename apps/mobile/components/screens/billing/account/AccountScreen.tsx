@@ -13,11 +13,11 @@ import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { Fact } from "@/components/commons/Fact";
-import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
 import { Sheet } from "@/components/commons/layout/Sheet";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Missing } from "@/components/commons/Missing";
 import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
@@ -105,35 +105,39 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
           <Button kind="plain" label={t("refund")} onPress={() => open("LumpSum", { clientId, kind: "refund" })} />
         )}
       </Card>
-      {debt.invoices.map((invoice) => (
-        <BillRow key={invoice.id} bill={billOf(invoice)} />
-      ))}
-      <MandateRow clientId={clientId} />
-      <ListRow
-        icon="percent-outline"
-        iconTint="lilac"
-        title={words.entity("taxProfile")}
-        detail={dotted(
-          words.value(profile?.taxTreatment ?? "ordinary"),
-          profile?.withholds && words.field("withholds"),
-        )}
-        onPress={() => open("TaxProfile", { clientId })}
-      />
-      <Heading title={t("quotes")} />
-      <AddRow icon="file-edit-outline" label={t("newQuote")} onPress={() => open("QuoteForm", { clientId })} />
-      {quotes.map((quote) => (
-        <QuoteRow key={quote.id} quote={quote} />
-      ))}
-      {credits.length > 0 && <Heading title={words.entity("credit")} />}
-      {credits.map(({ id, kind, amount, method, providerRef, at }) => (
+      <RowGroup>
+        {debt.invoices.map((invoice) => (
+          <BillRow key={invoice.id} bill={billOf(invoice)} />
+        ))}
+        <MandateRow clientId={clientId} />
         <ListRow
-          key={id}
-          title={words.value(kind)}
-          detail={dotted(day(dayOf(at, clinic.timeZone)), method && words.value(method), providerRef)}
-          amount={money(kind === "refund" ? negated(amount) : amount)}
-          onPress={kind !== "released" && (() => share("receipt", id))}
+          icon="percent-outline"
+          iconTint="lilac"
+          title={words.entity("taxProfile")}
+          detail={dotted(
+            words.value(profile?.taxTreatment ?? "ordinary"),
+            profile?.withholds && words.field("withholds"),
+          )}
+          onPress={() => open("TaxProfile", { clientId })}
         />
-      ))}
+      </RowGroup>
+      <RowGroup title={t("quotes")}>
+        <AddRow icon="file-edit-outline" label={t("newQuote")} onPress={() => open("QuoteForm", { clientId })} />
+        {quotes.map((quote) => (
+          <QuoteRow key={quote.id} quote={quote} />
+        ))}
+      </RowGroup>
+      <RowGroup title={words.entity("credit")}>
+        {credits.map(({ id, kind, amount, method, providerRef, at }) => (
+          <ListRow
+            key={id}
+            title={words.value(kind)}
+            detail={dotted(day(dayOf(at, clinic.timeZone)), method && words.value(method), providerRef)}
+            amount={money(kind === "refund" ? negated(amount) : amount)}
+            onPress={kind !== "released" && (() => share("receipt", id))}
+          />
+        ))}
+      </RowGroup>
       {reminder && (
         <Sheet title={t("remind")} onClose={() => setReminder(undefined)}>
           <Text selectable>{reminder}</Text>

@@ -10,6 +10,7 @@ import { TickField } from "@/components/commons/forms/TickField";
 import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { WithRecord } from "@/components/commons/WithRecord";
@@ -73,20 +74,22 @@ const Records = ({ invoice }: { invoice: Invoice }) => {
   return (
     <Screen title={words.entity("taxRecord")} subtitle={dotted(invoice.number, invoice.customer.name)}>
       <Notice text={t("what")} />
-      {records?.map(({ id, kind, delivery, generatedAt, hash, agencyReply = {} }) => (
-        <ListRow
-          key={id}
-          title={dotted(words.value(kind), words.value(delivery))}
-          detail={dotted(
-            words.format.day(generatedAt.slice(0, 10)),
-            agencyReply.code,
-            agencyReply.text,
-            agencyReply.receipt,
-          )}
-        >
-          <Text variant="tiny" colour="muted">{`${words.field("hash")} ${hash.slice(0, HASH_SHOWN)}…`}</Text>
-        </ListRow>
-      ))}
+      <RowGroup>
+        {records?.map(({ id, kind, delivery, generatedAt, hash, agencyReply = {} }) => (
+          <ListRow
+            key={id}
+            title={dotted(words.value(kind), words.value(delivery))}
+            detail={dotted(
+              words.format.day(generatedAt.slice(0, 10)),
+              agencyReply.code,
+              agencyReply.text,
+              agencyReply.receipt,
+            )}
+          >
+            <Text variant="tiny" colour="muted">{`${words.field("hash")} ${hash.slice(0, HASH_SHOWN)}…`}</Text>
+          </ListRow>
+        ))}
+      </RowGroup>
       {isFaulty && last.kind !== "anulacion" && <Amendment invoice={invoice} />}
       {mayAnnul && invoice.status === "cancelled" && viewer.role === "vet" && (
         <ConfirmButton

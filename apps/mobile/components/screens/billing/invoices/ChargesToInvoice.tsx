@@ -7,6 +7,7 @@ import { mayWriteEntity } from "@equine/domain/engine/access";
 import type { Stored } from "@equine/domain/model/entities";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -47,7 +48,9 @@ const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds
   );
   return (
     <>
-      {bills.map((bill) => bill && <BillRow key={bill.id} bill={billOf(bill)} clientName={client.name} />)}
+      <RowGroup>
+        {bills.map((bill) => bill && <BillRow key={bill.id} bill={billOf(bill)} clientName={client.name} />)}
+      </RowGroup>
       {unbilled.length > 0 && (
         <Card>
           <Text variant="heading">{client.name}</Text>

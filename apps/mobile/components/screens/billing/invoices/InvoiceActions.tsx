@@ -7,8 +7,8 @@ import { mandateInForce } from "@equine/domain/billing/sepa/mandates";
 import type { Money } from "@equine/domain/common/money";
 import type { Stored } from "@equine/domain/model/entities";
 import { billingCalls } from "@/api/billingCalls";
-import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -52,10 +52,11 @@ export const RelatedInvoices = ({ invoice }: { invoice: Invoice }) => {
     <>
       {related?.isWaiting && <Notice tone="watch" text={t("waiting")} />}
       {corrects && <Notice text={`${words.field("reason")}: ${corrects.reason}`} />}
-      {Boolean(related?.invoices.length) && <Heading title={corrects ? words.field("corrects") : t("correctives")} />}
-      {related?.invoices.map((one) => (
-        <BillRow key={one.id} bill={billOf(one)} />
-      ))}
+      <RowGroup title={corrects ? words.field("corrects") : t("correctives")}>
+        {related?.invoices.map((one) => (
+          <BillRow key={one.id} bill={billOf(one)} />
+        ))}
+      </RowGroup>
     </>
   );
 };
@@ -80,40 +81,41 @@ export const InvoiceActions = ({ invoice, payable }: { invoice: Invoice; payable
   const { email, mandate, record } = known;
   return (
     <>
-      <Heading title={t("more")} />
-      {payable !== "0.00" && (
+      <RowGroup title={t("more")}>
+        {payable !== "0.00" && (
+          <ListRow
+            icon="bank-outline"
+            iconTint="ice"
+            title={t("sepa")}
+            detail={mandate ? words.format.iban(mandate.iban) : t("signFirst")}
+            onPress={() => (mandate ? open("NewBatch", { invoiceId }) : open("Mandate", { clientId }))}
+          />
+        )}
         <ListRow
-          icon="bank-outline"
-          iconTint="ice"
-          title={t("sepa")}
-          detail={mandate ? words.format.iban(mandate.iban) : t("signFirst")}
-          onPress={() => (mandate ? open("NewBatch", { invoiceId }) : open("Mandate", { clientId }))}
+          icon="email-outline"
+          iconTint="powder"
+          title={t("mail")}
+          detail={email}
+          onPress={async () => showDone(t("mailed", await billingCalls.mailInvoice(caller, invoiceId)))}
         />
-      )}
-      <ListRow
-        icon="email-outline"
-        iconTint="powder"
-        title={t("mail")}
-        detail={email}
-        onPress={async () => showDone(t("mailed", await billingCalls.mailInvoice(caller, invoiceId)))}
-      />
-      {!invoice.corrects && invoice.status !== "cancelled" && (
-        <ListRow
-          icon="file-undo-outline"
-          iconTint="blush"
-          title={t("correct")}
-          onPress={() => open("Correction", { clientId, invoiceId })}
-        />
-      )}
-      {record && record.delivery !== "notSent" && (
-        <ListRow
-          icon="shield-check-outline"
-          iconTint="lilac"
-          title={words.entity("taxRecord")}
-          detail={words.value(record.delivery)}
-          onPress={() => open("TaxRecord", { clientId, invoiceId })}
-        />
-      )}
+        {!invoice.corrects && invoice.status !== "cancelled" && (
+          <ListRow
+            icon="file-undo-outline"
+            iconTint="blush"
+            title={t("correct")}
+            onPress={() => open("Correction", { clientId, invoiceId })}
+          />
+        )}
+        {record && record.delivery !== "notSent" && (
+          <ListRow
+            icon="shield-check-outline"
+            iconTint="lilac"
+            title={words.entity("taxRecord")}
+            detail={words.value(record.delivery)}
+            onPress={() => open("TaxRecord", { clientId, invoiceId })}
+          />
+        )}
+      </RowGroup>
     </>
   );
 };

@@ -8,6 +8,7 @@ import { Button } from "@/components/commons/controls/Button";
 import { Fact } from "@/components/commons/Fact";
 import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { Pill } from "@/components/commons/Pill";
@@ -83,10 +84,11 @@ export const InvoiceScreen = ({ clientId, invoiceId }: { clientId: string; invoi
         {(payments.length > 0 || invoice?.reducedBy) && <Fact label={t("owed")} value={format.money(owed)} />}
       </Card>
       {invoice && <RelatedInvoices invoice={invoice} />}
-      {payments.length > 0 && <Heading title={t("payments")} />}
-      {payments.map((payment) => (
-        <PaymentRow key={payment.id} payment={payment} />
-      ))}
+      <RowGroup title={t("payments")}>
+        {payments.map((payment) => (
+          <PaymentRow key={payment.id} payment={payment} />
+        ))}
+      </RowGroup>
       {invoice && mayOpen("Correction") && <InvoiceActions invoice={invoice} payable={payable} />}
     </Screen>
   );

@@ -14,6 +14,7 @@ import { RecordField } from "@/components/commons/forms/RecordField";
 import { TextField } from "@/components/commons/forms/TextField";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { CatalogSheet } from "@/components/screens/visits/CatalogSheet";
@@ -103,20 +104,22 @@ const QuoteForm = ({ horses, items, source, ...params }: Params & Directory) => 
         entity="client"
         label={words.field("payers")}
       />
-      {priced.map(({ net, ...line }, index) => (
-        <ListRow
-          key={index}
-          title={line.name}
-          detail={dotted(
-            horses.get(line.horseId)?.name,
-            `${format.number(line.qty)} × ${format.money(line.unitPrice)}`,
-            line.discount && `−${format.percent(line.discount)}`,
-          )}
-          amount={format.money(net)}
-          onPress={() => setEditing({ line, index })}
-        />
-      ))}
-      {horseId !== "" && <AddRow icon="stethoscope" label={t("add")} onPress={() => setPicking(true)} />}
+      <RowGroup>
+        {priced.map(({ net, ...line }, index) => (
+          <ListRow
+            key={index}
+            title={line.name}
+            detail={dotted(
+              horses.get(line.horseId)?.name,
+              `${format.number(line.qty)} × ${format.money(line.unitPrice)}`,
+              line.discount && `−${format.percent(line.discount)}`,
+            )}
+            amount={format.money(net)}
+            onPress={() => setEditing({ line, index })}
+          />
+        ))}
+        {horseId !== "" && <AddRow icon="stethoscope" label={t("add")} onPress={() => setPicking(true)} />}
+      </RowGroup>
       {problem && <Notice tone="alarm" text={words.problem(problem)} />}
       <TextField form={form} name="note" kind="long" />
       {isPicking && <CatalogSheet onPick={pick} onClose={() => setPicking(false)} />}

@@ -7,6 +7,7 @@ import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
@@ -47,26 +48,28 @@ export const BatchesScreen = () => {
     >
       <SepaSetupNotice />
       {batches?.length === 0 && <EmptyState hint={t("empty")} />}
-      {batches?.map(({ batch: { id, at, collectionDate, total }, payments }) => {
-        const isPending = payments.some(({ status }) => status === "pending");
-        const isWithdrawn = payments.some(({ failureReason }) => failureReason === BATCH_WITHDRAWN);
-        const returned = payments.filter(({ status }) => status === "failed").length;
-        return (
-          <ListRow
-            key={id}
-            icon={isPending ? "clock-outline" : "bank-check"}
-            iconTint={isPending ? "butter" : "mint"}
-            title={words.format.day(collectionDate)}
-            detail={dotted(
-              t("debits", { count: payments.length }),
-              isPending && words.value("pending"),
-              isWithdrawn ? t("withdrawn") : returned > 0 && t("returned", { count: returned }),
-            )}
-            amount={words.format.money(total)}
-            onPress={() => open("DebitBatch", { month: monthOf(at), batchId: id })}
-          />
-        );
-      })}
+      <RowGroup>
+        {batches?.map(({ batch: { id, at, collectionDate, total }, payments }) => {
+          const isPending = payments.some(({ status }) => status === "pending");
+          const isWithdrawn = payments.some(({ failureReason }) => failureReason === BATCH_WITHDRAWN);
+          const returned = payments.filter(({ status }) => status === "failed").length;
+          return (
+            <ListRow
+              key={id}
+              icon={isPending ? "clock-outline" : "bank-check"}
+              iconTint={isPending ? "butter" : "mint"}
+              title={words.format.day(collectionDate)}
+              detail={dotted(
+                t("debits", { count: payments.length }),
+                isPending && words.value("pending"),
+                isWithdrawn ? t("withdrawn") : returned > 0 && t("returned", { count: returned }),
+              )}
+              amount={words.format.money(total)}
+              onPress={() => open("DebitBatch", { month: monthOf(at), batchId: id })}
+            />
+          );
+        })}
+      </RowGroup>
       <Button kind="plain" label={t("older")} onPress={() => setSince(addMonths(since, -12))} />
     </Screen>
   );

@@ -11,6 +11,7 @@ import { Fact } from "@/components/commons/Fact";
 import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { PaperButton } from "@/components/screens/records/entries/PaperButton";
@@ -111,25 +112,28 @@ export const LifeScreen = ({ horseId }: { horseId: string }) => {
       {(held.length > 0 ? held : payersOn(horse, [], today)).map(ownerRow)}
       {ended.length > 0 && <Heading title={t("earlier")} />}
       {ended.map(ownerRow)}
-      {events.map(({ id, kind, date, owners, yardId = "", note }) => (
-        <ListRow
-          key={id}
-          title={dotted(words.value(kind), format.day(date))}
-          detail={dotted(...owners.map(({ clientId }) => clients.get(clientId)?.name), yards.get(yardId)?.name, note)}
-        />
-      ))}
+      <RowGroup>
+        {events.map(({ id, kind, date, owners, yardId = "", note }) => (
+          <ListRow
+            key={id}
+            title={dotted(words.value(kind), format.day(date))}
+            detail={dotted(...owners.map(({ clientId }) => clients.get(clientId)?.name), yards.get(yardId)?.name, note)}
+          />
+        ))}
+      </RowGroup>
       {mayRecord && horse.status !== "dead" && (
         <>
-          <Heading title={t("record")} />
-          {EVENTS.map(([kind, icon]) => (
-            <ListRow
-              key={kind}
-              icon={icon}
-              iconTint="blush"
-              title={words.value(kind)}
-              onPress={() => open("LifeEventForm", { horseId, kind })}
-            />
-          ))}
+          <RowGroup title={t("record")}>
+            {EVENTS.map(([kind, icon]) => (
+              <ListRow
+                key={kind}
+                icon={icon}
+                iconTint="blush"
+                title={words.value(kind)}
+                onPress={() => open("LifeEventForm", { horseId, kind })}
+              />
+            ))}
+          </RowGroup>
         </>
       )}
       <MergeButton entity="horse" id={horseId} />

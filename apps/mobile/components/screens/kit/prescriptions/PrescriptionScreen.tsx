@@ -17,6 +17,7 @@ import { Fact } from "@/components/commons/Fact";
 import { Screen } from "@/components/commons/layout/Screen";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
@@ -108,23 +109,25 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
       {isNarcotic && editable && <Notice text={problem({ code: "narcotic_needs_pad" })} />}
       {isForHandSigning(prescription) && <Notice text={t("sign")} />}
       <PrescriptionGaps gaps={gaps} prescription={prescription} horse={horse} />
-      {medicines.map(({ drug, dose, route, days, batch, withdrawalDays }, index) => (
-        <ListRow
-          key={index}
-          icon="pill"
-          iconTint="mint"
-          title={drug}
-          detail={dotted(dose, route, t("days", { count: days }), batch && wording.batch({ batch }))}
-          onPress={editable && (() => open("Prescribe", { ...here, index: String(index) }))}
-        >
-          {withdrawalDays !== undefined && (
-            <Text variant="caption">{`${field("withdrawalDays")}: ${withdrawalDays}`}</Text>
-          )}
-        </ListRow>
-      ))}
-      {editable && !isNarcotic && prescription.supply !== "from_kit" && (
-        <AddRow icon="pill" label={t("add")} onPress={() => open("Prescribe", here)} />
-      )}
+      <RowGroup>
+        {medicines.map(({ drug, dose, route, days, batch, withdrawalDays }, index) => (
+          <ListRow
+            key={index}
+            icon="pill"
+            iconTint="mint"
+            title={drug}
+            detail={dotted(dose, route, t("days", { count: days }), batch && wording.batch({ batch }))}
+            onPress={editable && (() => open("Prescribe", { ...here, index: String(index) }))}
+          >
+            {withdrawalDays !== undefined && (
+              <Text variant="caption">{`${field("withdrawalDays")}: ${withdrawalDays}`}</Text>
+            )}
+          </ListRow>
+        ))}
+        {editable && !isNarcotic && prescription.supply !== "from_kit" && (
+          <AddRow icon="pill" label={t("add")} onPress={() => open("Prescribe", here)} />
+        )}
+      </RowGroup>
       <Card>
         <Fact label={field("externalRef")} value={prescription.externalRef} />
         <Fact label={field("indication")} value={prescription.indication} />

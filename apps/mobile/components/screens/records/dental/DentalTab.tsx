@@ -1,6 +1,7 @@
 import { dayOf } from "@equine/domain/common/time";
 import { Heading } from "@/components/commons/Heading";
 import { AddRow } from "@/components/commons/lists/AddRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { TabScroll } from "@/components/screens/history/TabScroll";
 import { TimelineRow } from "@/components/screens/history/TimelineRow";
 import { useClinic } from "@/context/clinic";
@@ -33,10 +34,12 @@ export const DentalTab = ({ horse, header }: HorseTabProps) => {
         <>
           <Heading title={latest ? t("latest", { day: format.day(dayOf(latest.at, timeZone)) }) : t("none")} />
           <SessionChart sessions={sessions} session={latest} />
-          {sessions.map(
-            ({ exam }) =>
-              exam && <TimelineRow key={exam.id} item={{ entity: "dentalExam", record: exam, at: exam.at }} />,
-          )}
+          <RowGroup>
+            {sessions.map(
+              ({ exam }) =>
+                exam && <TimelineRow key={exam.id} item={{ entity: "dentalExam", record: exam, at: exam.at }} />,
+            )}
+          </RowGroup>
         </>
       )}
     </TabScroll>

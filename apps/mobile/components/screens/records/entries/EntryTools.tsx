@@ -3,9 +3,9 @@ import type { Stored } from "@equine/domain/model/entities";
 import { type EntryEntity, moveEntry, partsOf } from "@equine/domain/records/entries";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
-import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { PickerSheet } from "@/components/commons/lists/PickerSheet";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useRecordOptions } from "@/hooks/useRecordOptions";
@@ -47,12 +47,13 @@ export const EntryTools = <E extends EntryEntity>({ entity, record, onDone }: En
   };
   return (
     <>
-      {revisions.length > 0 && <Heading title={t("earlier")} />}
-      {[...revisions].reverse().map(({ id, at, authorId, text }) => (
-        <ListRow key={id} title={t("replaced", { when: signature(at, authorId) })} titleColour="muted">
-          <Text>{text}</Text>
-        </ListRow>
-      ))}
+      <RowGroup title={t("earlier")}>
+        {[...revisions].reverse().map(({ id, at, authorId, text }) => (
+          <ListRow key={id} title={t("replaced", { when: signature(at, authorId) })} titleColour="muted">
+            <Text>{text}</Text>
+          </ListRow>
+        ))}
+      </RowGroup>
       {mayWriteEntity(viewer, entity) && (
         <Button kind="plain" icon="swap-horizontal" label={t("move")} onPress={() => setMoving(true)} />
       )}

@@ -9,6 +9,7 @@ import { Fact } from "@/components/commons/Fact";
 import { Icon } from "@/components/commons/Icon";
 import { Sheet } from "@/components/commons/layout/Sheet";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
@@ -57,23 +58,25 @@ export const LabResultScreen = (params: Required<EntryParams>) => {
       {({ values, at }, horse) => (
         <>
           <FoalCaution horse={horse} day={at} />
-          {values.map((value, index) => (
-            <ListRow
-              key={index}
-              title={analyteName(value.analyte, language)}
-              detail={writtenRange(value, language)}
-              tint={outOfRange(value) ? "alarm-wash" : "white"}
-              end={
-                <>
-                  <Text variant="heading" colour={outOfRange(value) ? "alarm" : "ink"}>
-                    {writtenValue(value, language)}
-                  </Text>
-                  <Icon name="chart-line" size={20} />
-                </>
-              }
-              onPress={() => setCharted(value)}
-            />
-          ))}
+          <RowGroup>
+            {values.map((value, index) => (
+              <ListRow
+                key={index}
+                title={analyteName(value.analyte, language)}
+                detail={writtenRange(value, language)}
+                tint={outOfRange(value) ? "alarm-wash" : "white"}
+                end={
+                  <>
+                    <Text variant="heading" colour={outOfRange(value) ? "alarm" : "ink"}>
+                      {writtenValue(value, language)}
+                    </Text>
+                    <Icon name="chart-line" size={20} />
+                  </>
+                }
+                onPress={() => setCharted(value)}
+              />
+            ))}
+          </RowGroup>
           {charted && <TrendSheet horseId={horse.id} of={charted} onClose={() => setCharted(undefined)} />}
         </>
       )}

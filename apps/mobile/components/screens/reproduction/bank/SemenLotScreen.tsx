@@ -7,8 +7,8 @@ import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
-import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Missing } from "@/components/commons/Missing";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
@@ -48,15 +48,16 @@ export const SemenLotScreen = ({ lotId }: { lotId: string }) => {
       <ChoiceField form={form} name="reason" options={STRAW_REASONS} />
       <StepperField form={form} name="qty" label={t("straws")} min={1} />
       <TextField form={form} name="note" />
-      <Heading title={t("movements")} />
-      {found.movements.map(({ id, reason, qty, at, note }) => (
-        <ListRow
-          key={id}
-          title={words.value(reason)}
-          detail={dotted(when(at), note)}
-          amount={`${reason === "straws_in" ? "+" : "−"}${qty}`}
-        />
-      ))}
+      <RowGroup title={t("movements")}>
+        {found.movements.map(({ id, reason, qty, at, note }) => (
+          <ListRow
+            key={id}
+            title={words.value(reason)}
+            detail={dotted(when(at), note)}
+            amount={`${reason === "straws_in" ? "+" : "−"}${qty}`}
+          />
+        ))}
+      </RowGroup>
     </FormScreen>
   );
 };

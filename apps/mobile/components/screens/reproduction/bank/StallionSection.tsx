@@ -5,6 +5,7 @@ import { isBreeding } from "@equine/domain/reproduction/mares/cycles";
 import { eventsOfStallion, studTestsOfStallion } from "@equine/domain/reproduction/queries";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { Pill } from "@/components/commons/Pill";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
@@ -64,9 +65,11 @@ export const StallionSection = ({ stallion }: { stallion: Stored<"horse"> }) => 
           ]}
         />
       )}
-      {lots.map((stock) => (
-        <LotRow key={stock.lot.id} {...stock} />
-      ))}
+      <RowGroup>
+        {lots.map((stock) => (
+          <LotRow key={stock.lot.id} {...stock} />
+        ))}
+      </RowGroup>
       {(["collections", "bred"] as const).flatMap((name) =>
         lists[name].length === 0
           ? []
@@ -85,16 +88,18 @@ export const StallionSection = ({ stallion }: { stallion: Stored<"horse"> }) => 
           text={t("missing", { tests: missing.map((test) => words.value(test).toLowerCase()).join(", ") })}
         />
       )}
-      {sortBy(tests, ({ date }) => date, "desc").map(({ id, studDisease, date, testPositive }) => (
-        <ListRow
-          key={id}
-          icon="shield-check-outline"
-          title={words.value(studDisease)}
-          detail={words.format.day(date)}
-          end={<Pill tone={testPositive ? "alarm" : "good"} label={t(testPositive ? "positive" : "negative")} />}
-          onPress={mayOpen("StudTestForm") && (() => open("StudTestForm", { horseId, testId: id }))}
-        />
-      ))}
+      <RowGroup>
+        {sortBy(tests, ({ date }) => date, "desc").map(({ id, studDisease, date, testPositive }) => (
+          <ListRow
+            key={id}
+            icon="shield-check-outline"
+            title={words.value(studDisease)}
+            detail={words.format.day(date)}
+            end={<Pill tone={testPositive ? "alarm" : "good"} label={t(testPositive ? "positive" : "negative")} />}
+            onPress={mayOpen("StudTestForm") && (() => open("StudTestForm", { horseId, testId: id }))}
+          />
+        ))}
+      </RowGroup>
     </>
   );
 };

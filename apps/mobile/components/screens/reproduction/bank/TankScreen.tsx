@@ -4,6 +4,7 @@ import { embryosInBank } from "@equine/domain/reproduction/queries";
 import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
 import { AddRow } from "@/components/commons/lists/AddRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
@@ -28,14 +29,17 @@ export const TankScreen = () => {
     <Screen title={t("title")}>
       <Heading title={t("embryos")} />
       {embryos?.length === 0 && <Notice text={t("noEmbryos")} />}
-      {embryos?.map((embryo) => (
-        <EmbryoRow key={embryo.id} embryo={embryo} />
-      ))}
-      <Heading title={t("straws")} />
-      <AddRow icon="snowflake" label={t("add")} onPress={() => open("SemenLotForm", {})} />
-      {sortBy(lots, ({ lot, left }) => `${Number(left === 0)}${lot.stallionName}${lot.name}`).map((stock) => (
-        <LotRow key={stock.lot.id} {...stock} />
-      ))}
+      <RowGroup>
+        {embryos?.map((embryo) => (
+          <EmbryoRow key={embryo.id} embryo={embryo} />
+        ))}
+      </RowGroup>
+      <RowGroup title={t("straws")}>
+        <AddRow icon="snowflake" label={t("add")} onPress={() => open("SemenLotForm", {})} />
+        {sortBy(lots, ({ lot, left }) => `${Number(left === 0)}${lot.stallionName}${lot.name}`).map((stock) => (
+          <LotRow key={stock.lot.id} {...stock} />
+        ))}
+      </RowGroup>
     </Screen>
   );
 };

@@ -9,6 +9,7 @@ import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { Fact } from "@/components/commons/Fact";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
@@ -38,18 +39,20 @@ export const StepsAhead = ({ row }: { row: BoardRow }) => {
   );
   return (
     <>
-      {steps.filter(isDue).map((step) => {
-        const to = entryFor(row, step);
-        return (
-          <ListRow key={step.id} tint="butter" title={breeding.t(step.task)} detail={dayName(dayIn(step))}>
-            <View className="flex-row gap-2 pt-2">
-              {mayOpen(to[0]) && chip(step, "record", () => open(...to))}
-              {mayWriteEntity(viewer, "appointment") &&
-                chip(step, "skip", () => store.save((read) => skipStep(read, step, language)))}
-            </View>
-          </ListRow>
-        );
-      })}
+      <RowGroup>
+        {steps.filter(isDue).map((step) => {
+          const to = entryFor(row, step);
+          return (
+            <ListRow key={step.id} tint="butter" title={breeding.t(step.task)} detail={dayName(dayIn(step))}>
+              <View className="flex-row gap-2 pt-2">
+                {mayOpen(to[0]) && chip(step, "record", () => open(...to))}
+                {mayWriteEntity(viewer, "appointment") &&
+                  chip(step, "skip", () => store.save((read) => skipStep(read, step, language)))}
+              </View>
+            </ListRow>
+          );
+        })}
+      </RowGroup>
       {coming.length > 0 && (
         <Card>
           {coming.map((step) => (

@@ -4,8 +4,8 @@ import { foalRecordsOf, GOOD_COLOSTRUM_BRIX, iggVerdict, liveFoalsOf } from "@eq
 import { findBreedingEvent } from "@equine/domain/reproduction/queries";
 import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
-import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { HorseCard } from "@/components/screens/directory/HorseCard";
@@ -73,10 +73,11 @@ export const BirthScreen = ({ horseId, eventId }: { horseId: string; eventId: st
       {brix !== undefined && brix < GOOD_COLOSTRUM_BRIX && (
         <Notice tone="watch" text={t("poorColostrum", { brix: format.number(brix) })} />
       )}
-      <Heading title={t("firstHours")} />
-      {hourChecksOf(event).map((check) => (
-        <HourRow key={check.check} foaling={event} {...check} />
-      ))}
+      <RowGroup title={t("firstHours")}>
+        {hourChecksOf(event).map((check) => (
+          <HourRow key={check.check} foaling={event} {...check} />
+        ))}
+      </RowGroup>
       <ActionChips
         actions={[[value("foaling_cert"), ["DocumentForm", { horseId, template: "foaling_cert", refId: eventId }]]]}
       />

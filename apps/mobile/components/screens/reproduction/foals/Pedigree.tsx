@@ -4,6 +4,7 @@ import type { Stored } from "@equine/domain/model/entities";
 import { offspringOf, outsideParentsOf, PARENTS } from "@equine/domain/reproduction/foals/pedigree";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { HorseCard } from "@/components/screens/directory/HorseCard";
 import { useRings } from "@/components/screens/history/useRings";
@@ -46,15 +47,16 @@ export const Pedigree = ({ horse }: { horse: Stored<"horse"> }) => {
   const offspring = sortBy(offspringOf(found.all, horse.id), ({ birthDate = "" }) => birthDate, "desc");
   return (
     <>
-      <Heading title={t("pedigree")} />
-      {outside.map(({ role, name }) => (
-        <ListRow
-          key={role}
-          icon={role === "sireId" ? "gender-male" : "gender-female"}
-          title={name}
-          detail={field(role)}
-        />
-      ))}
+      <RowGroup title={t("pedigree")}>
+        {outside.map(({ role, name }) => (
+          <ListRow
+            key={role}
+            icon={role === "sireId" ? "gender-male" : "gender-female"}
+            title={name}
+            detail={field(role)}
+          />
+        ))}
+      </RowGroup>
       {parents.map(({ role, parent }) => (
         <HorseCard key={role} horse={parent} ring={ringOf(parent)} detail={dotted(field(role), parentage(parent))} />
       ))}

@@ -3,6 +3,7 @@ import { type Cycle, seasonOf } from "@equine/domain/reproduction/mares/cycles";
 import { Fragment, useState } from "react";
 import { FilterMenu } from "@/components/commons/controls/FilterMenu";
 import { Heading } from "@/components/commons/Heading";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useTexts } from "@/hooks/useWords";
@@ -44,9 +45,11 @@ export const MareHistory = ({ cycles }: { cycles: Cycle[] }) => {
                 })}
               </Text>
             ))}
-            {[...cycle.events].reverse().map((event) => (
-              <EventRow key={event.id} record={event} />
-            ))}
+            <RowGroup>
+              {[...cycle.events].reverse().map((event) => (
+                <EventRow key={event.id} record={event} />
+              ))}
+            </RowGroup>
           </Fragment>
         ))}
     </>

@@ -1,6 +1,7 @@
 import type { Stored } from "@equine/domain/model/entities";
 import { cyclesOf, eventsOfMare, type ReproEvent } from "@equine/domain/reproduction/mares/cycles";
 import { embryosOfDonor, openSemenOrdersOfMare } from "@equine/domain/reproduction/queries";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -62,12 +63,14 @@ export const MareSection = ({ mare }: { mare: Stored<"horse"> }) => {
         }
       />
       {row && <StepsAhead row={row} />}
-      {orders.map((order) => (
-        <OrderRow key={order.id} order={order} />
-      ))}
-      {embryos.map((embryo) => (
-        <EmbryoRow key={embryo.id} embryo={embryo} />
-      ))}
+      <RowGroup>
+        {orders.map((order) => (
+          <OrderRow key={order.id} order={order} />
+        ))}
+        {embryos.map((embryo) => (
+          <EmbryoRow key={embryo.id} embryo={embryo} />
+        ))}
+      </RowGroup>
       {cycles.length > 0 && <MareHistory cycles={cycles} />}
       <ActionChips
         actions={[

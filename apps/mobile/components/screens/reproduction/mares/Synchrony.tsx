@@ -3,6 +3,7 @@ import { recipientsFor } from "@equine/domain/reproduction/board/board";
 import type { Synchrony } from "@equine/domain/reproduction/mares/timings";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useToday } from "@/hooks/useToday";
@@ -43,16 +44,18 @@ export const Recipients = ({ embryo }: { embryo: Stored<"embryo"> }) => {
     <>
       <Heading title={t("recipients")} />
       {fitting.length === 0 && <Notice text={t("none")} />}
-      {fitting.map(({ mare, ...synchrony }) => (
-        <ListRow
-          key={mare.id}
-          icon="swap-horizontal"
-          iconTint={synchrony.fit === "ideal" ? "mint" : "butter"}
-          title={mare.name}
-          detail={describe(synchrony)}
-          onPress={() => replace("BreedingEntry", { horseId: mare.id, kind: "transfer", embryoId: embryo.id })}
-        />
-      ))}
+      <RowGroup>
+        {fitting.map(({ mare, ...synchrony }) => (
+          <ListRow
+            key={mare.id}
+            icon="swap-horizontal"
+            iconTint={synchrony.fit === "ideal" ? "mint" : "butter"}
+            title={mare.name}
+            detail={describe(synchrony)}
+            onPress={() => replace("BreedingEntry", { horseId: mare.id, kind: "transfer", embryoId: embryo.id })}
+          />
+        ))}
+      </RowGroup>
     </>
   );
 };

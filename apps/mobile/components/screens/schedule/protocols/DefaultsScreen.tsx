@@ -9,6 +9,7 @@ import { TextField } from "@/components/commons/forms/TextField";
 import { Screen } from "@/components/commons/layout/Screen";
 import { Sheet } from "@/components/commons/layout/Sheet";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { useClinic } from "@/context/clinic";
 import { useRecordForm } from "@/hooks/useRecordForm";
@@ -60,23 +61,25 @@ export const DefaultsScreen = () => {
   return (
     <Screen title={words.field("protocolDefaults")}>
       <Notice text={t("notice")} />
-      {PROTOCOL_KEYS.map((key) => {
-        const { intervalDays, leadDays, courseDays } = timingOf(clinic, key);
-        return (
-          <ListRow
-            key={key}
-            icon={PROTOCOL_ICONS[kindOfKey(key).kind]}
-            iconTint="mint"
-            title={words.value(key)}
-            detail={dotted(
-              t("every", { days: intervalDays }),
-              t("lead", { days: leadDays }),
-              courseDays.length > 0 && t("course", { gaps: `+${courseDays.join(", +")}` }),
-            )}
-            onPress={() => setEditing(key)}
-          />
-        );
-      })}
+      <RowGroup>
+        {PROTOCOL_KEYS.map((key) => {
+          const { intervalDays, leadDays, courseDays } = timingOf(clinic, key);
+          return (
+            <ListRow
+              key={key}
+              icon={PROTOCOL_ICONS[kindOfKey(key).kind]}
+              iconTint="mint"
+              title={words.value(key)}
+              detail={dotted(
+                t("every", { days: intervalDays }),
+                t("lead", { days: leadDays }),
+                courseDays.length > 0 && t("course", { gaps: `+${courseDays.join(", +")}` }),
+              )}
+              onPress={() => setEditing(key)}
+            />
+          );
+        })}
+      </RowGroup>
       {editing && <DefaultSheet subject={editing} onClose={() => setEditing(undefined)} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { Heading } from "@/components/commons/Heading";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { PermissionNotice } from "@/components/commons/PermissionNotice";
 import { Pill } from "@/components/commons/Pill";
@@ -83,9 +84,11 @@ export const Pairing = () => {
         {!isConnected && <Button kind="outline" icon="bluetooth" label={t("search")} onPress={search} />}
         {paired && <Button kind="plain" label={t("forget")} onPress={() => pairReader(undefined)} />}
       </Card>
-      {Object.values(nearby).map((device) => (
-        <ListRow key={device.id} icon="bluetooth" title={device.name} onPress={() => pair(device)} />
-      ))}
+      <RowGroup>
+        {Object.values(nearby).map((device) => (
+          <ListRow key={device.id} icon="bluetooth" title={device.name} onPress={() => pair(device)} />
+        ))}
+      </RowGroup>
     </>
   );
 };

@@ -9,6 +9,7 @@ import { Heading } from "@/components/commons/Heading";
 import { Icon } from "@/components/commons/Icon";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
@@ -49,15 +50,17 @@ export const BoardCard = ({ horse, title }: { horse: Stored<"horse">; title: str
           <Text variant="strong" colour="muted">
             {wordFor("value", meal, language) ?? meal}
           </Text>
-          {rows.map((row, at) => (
-            <ListRow
-              key={at}
-              title={row.feed}
-              amount={row.amount}
-              end={edits && <Icon name="pencil-outline" size={20} />}
-              onPress={edits && (() => open("FeedForm", { horseId, ...row }))}
-            />
-          ))}
+          <RowGroup>
+            {rows.map((row, at) => (
+              <ListRow
+                key={at}
+                title={row.feed}
+                amount={row.amount}
+                end={edits && <Icon name="pencil-outline" size={20} />}
+                onPress={edits && (() => open("FeedForm", { horseId, ...row }))}
+              />
+            ))}
+          </RowGroup>
         </Fragment>
       ))}
       {edits && <AddRow icon="barley" label={t("add")} onPress={() => open("FeedForm", { horseId })} />}

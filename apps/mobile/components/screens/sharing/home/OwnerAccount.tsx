@@ -6,6 +6,7 @@ import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { Fact } from "@/components/commons/Fact";
 import { Heading } from "@/components/commons/Heading";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { BillRow } from "@/components/screens/billing/invoices/BillRow";
@@ -61,9 +62,11 @@ export const OwnerAccount = ({ clientId }: { clientId: string }) => {
       )}
       {exceeds(underWay, "0") && <Notice text={t("underWay", { amount: format.money(underWay) })} />}
       {exceeds(credit, "0") && <Notice text={t("credit", { amount: format.money(credit) })} />}
-      {shown.map((bill) => (
-        <BillRow key={bill.id} bill={bill} />
-      ))}
+      <RowGroup>
+        {shown.map((bill) => (
+          <BillRow key={bill.id} bill={bill} />
+        ))}
+      </RowGroup>
       {shown.length < bills.length && (
         <Button kind="plain" label={t("all", { count: bills.length })} onPress={() => setShowsAll(true)} />
       )}

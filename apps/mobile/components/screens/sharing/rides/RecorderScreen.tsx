@@ -7,6 +7,7 @@ import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { PermissionNotice } from "@/components/commons/PermissionNotice";
@@ -96,13 +97,15 @@ export const RecorderScreen = ({ horseId: chosenId }: { horseId: string }) => {
       {!recording && <EmptyState title={t("ready")} hint={t(Platform.OS === "web" ? "inBrowser" : "onPhone")} />}
       {(!recording || isDeniedSince) && (
         <>
-          <ListRow
-            icon="pencil-outline"
-            title={t("byHand")}
-            detail={t("byHandHint")}
-            onPress={() => replace("RouteForm", { horseId })}
-          />
-          <ListRow icon="file-import-outline" title={t("import")} detail={t("importHint")} onPress={importFile} />
+          <RowGroup>
+            <ListRow
+              icon="pencil-outline"
+              title={t("byHand")}
+              detail={t("byHandHint")}
+              onPress={() => replace("RouteForm", { horseId })}
+            />
+            <ListRow icon="file-import-outline" title={t("import")} detail={t("importHint")} onPress={importFile} />
+          </RowGroup>
         </>
       )}
       {recording && <ConfirmButton label={t("discard")} consequence={t("consequence")} onConfirm={discardRecording} />}
