@@ -1,5 +1,5 @@
 import "@/services/polyfills";
-import "@/services/keyboard";
+import "@/services/keyboard/choiceKeys";
 // The system may start the app with no screen, just to hand it positions, so their task is defined here.
 import "@/services/rides/positions";
 import { registerRootComponent } from "expo";

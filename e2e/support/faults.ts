@@ -2,7 +2,7 @@
 import axe from "axe-core";
 
 const TARGET = 56;
-export const CONTROLS = ["button", "tab", "radio", "checkbox"];
+export const CONTROLS = ["button", "tab", "radio", "checkbox", "menuitem"];
 
 /** Targets too small for a glove, and anything that is wider than the place that holds it. */
 export const layoutFaults = (page) =>

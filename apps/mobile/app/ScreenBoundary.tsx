@@ -19,7 +19,7 @@ const Failed = ({ resetErrorBoundary }: FallbackProps) => {
   const { back } = useNavigate();
   return (
     <View className="flex-1 justify-center gap-3 bg-ground p-6">
-      <EmptyState title={t("title")} hint={t("hint")} />
+      <EmptyState picture="waiting" title={t("title")} hint={t("hint")} />
       <Button label={t("retry")} onPress={() => resetErrorBoundary()} />
       {navigationRef.isReady() && <Button label={t("back")} kind="outline" onPress={back} />}
     </View>

@@ -34,7 +34,7 @@ export const StartFailed = ({ failure }: { failure: StartFailure }) => {
       className="bg-ground"
       contentContainerClassName="w-full max-w-[480px] grow justify-center gap-3 self-center px-6 py-16"
     >
-      <EmptyState title={t("title")} hint={t(failure)} />
+      <EmptyState picture="waiting" title={t("title")} hint={t(failure)} />
       <Button label={t("retry")} onPress={resumeSession} />
       <ShareDiagnostics />
     </ScrollView>

@@ -3,6 +3,7 @@ import { problemsOf } from "@equine/sync/reporting";
 import { dequal } from "dequal";
 import { useRef, useState } from "react";
 import { type DefaultValues, type FieldValues, type Path, useForm as useHookForm, useWatch } from "react-hook-form";
+import { haptic } from "@/services/haptics";
 
 export interface Form<Values extends FieldValues> {
   values: Values;
@@ -58,7 +59,9 @@ export function useForm<Values extends FieldValues>(
       setProblems([]);
       try {
         await onSubmit(form.getValues(), changedValues(first, form.getValues()));
+        haptic("saved");
       } catch (error) {
+        haptic("refused");
         setProblems(problemsOf(error, "saving a form"));
       } finally {
         submitting.current = false;

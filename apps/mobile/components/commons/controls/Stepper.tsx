@@ -2,8 +2,8 @@ import { readDecimal } from "@equine/domain/common/money";
 import { View } from "react-native";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { Row } from "../Row";
-import { Button } from "./Button";
 import { Input } from "./Input";
+import { StepButton } from "./StepButton";
 
 const TEXTS = { less: ["{{label}}: menos", "{{label}}: less"], more: ["{{label}}: más", "{{label}}: more"] } as const;
 
@@ -43,7 +43,7 @@ export const Stepper = ({
     );
   return (
     <Row>
-      <Button iconOnly kind="field" repeats icon="minus" label={t("less", { label })} onPress={() => move(-step)} />
+      <StepButton icon="minus" label={t("less", { label })} onPress={() => move(-step)} />
       <View className="flex-1">
         <Input
           figures
@@ -56,7 +56,7 @@ export const Stepper = ({
           invalid={invalid}
         />
       </View>
-      <Button iconOnly kind="field" repeats icon="plus" label={t("more", { label })} onPress={() => move(step)} />
+      <StepButton icon="plus" label={t("more", { label })} onPress={() => move(step)} />
     </Row>
   );
 };

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useTexts } from "@/hooks/useWords";
 import { Button } from "../controls/Button";
 import { Input } from "../controls/Input";
+import { StepButton } from "../controls/StepButton";
 import { Row } from "../Row";
 
 const TEXTS = {
@@ -23,7 +24,7 @@ export const TimePicker = ({ label, value, onChange, invalid }: TimePickerProps)
     onChange(addMinutes(`2000-01-01T${readTime(value) ?? "09:00"}:00Z`, minutes).slice(11, 16));
   return (
     <Row>
-      <Button iconOnly kind="field" repeats icon="minus" label={t("earlier")} onPress={() => move(-15)} />
+      <StepButton icon="minus" label={t("earlier")} onPress={() => move(-15)} />
       <View className="flex-1">
         <Input
           figures
@@ -37,7 +38,7 @@ export const TimePicker = ({ label, value, onChange, invalid }: TimePickerProps)
           invalid={invalid}
         />
       </View>
-      <Button iconOnly kind="field" repeats icon="plus" label={t("later")} onPress={() => move(15)} />
+      <StepButton icon="plus" label={t("later")} onPress={() => move(15)} />
       <Button kind="field" label="+1 h" onPress={() => move(60)} />
     </Row>
   );

@@ -6,7 +6,8 @@ import { useIsWide } from "@/hooks/useIsWide";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts } from "@/hooks/useWords";
 import { Button } from "../controls/Button";
-import { Menu, type MenuItems } from "../menu/Menu";
+import { type MenuItems } from "../menu/Menu";
+import { ScreenMenu } from "../menu/ScreenMenu";
 import { SyncBadge } from "../status/SyncBadge";
 import { Text } from "../Text";
 
@@ -17,7 +18,7 @@ export interface HeaderProps {
   subtitle?: string;
   /** One or two frequent actions, at the end of the title. */
   actions?: ReactNode;
-  /** Rare and destructive actions, behind a ⋮ button. */
+  /** Rare and destructive actions, behind a ⋮ button, with those of any `MenuAction` in the screen. */
   menu?: MenuItems;
 }
 
@@ -47,7 +48,7 @@ export const Header = ({ title, subtitle, actions, menu, children }: HeaderProps
       )}
       {hasClinic && !isWide && <SyncBadge compact />}
       {actions}
-      {menu && <Menu items={menu} />}
+      <ScreenMenu items={menu} />
     </View>
   );
 };

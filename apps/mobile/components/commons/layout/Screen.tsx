@@ -6,6 +6,7 @@ import { ClinicContext } from "@/context/clinic";
 import { PlacementContext } from "@/context/placement";
 import { useScrollLock } from "@/context/scrollLock";
 import { useIsWide } from "@/hooks/useIsWide";
+import { MenuScope } from "../menu/ScreenMenu";
 import { Header, type HeaderProps } from "./Header";
 
 const WIDTHS = { entry: "max-w-[480px]", form: "max-w-[552px]", reading: "max-w-[960px]", whole: "" };
@@ -33,35 +34,37 @@ export const Screen = ({ header, footer, list, width = "reading", aboveTabs, chi
   const bottom = aboveTabs && !isWide ? 0 : insets.bottom;
   const column = `w-full self-center ${WIDTHS[clinic ? width : "entry"]} ${isWide && width === "whole" ? "px-2" : ""}`;
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View className="flex-1 bg-ground" style={{ paddingTop: insets.top, paddingBottom: footer ? 0 : bottom }}>
-        {clinic?.sample && !isInDrawer && <SampleBanner />}
-        <View className={`flex-1 ${column}`}>
-          {header ?? <Header {...titled} />}
-          <View testID="content" className="flex-1">
-            {list ? (
-              children
-            ) : (
-              <ScrollView
-                scrollEnabled={!isLocked}
-                // The number pads of iOS have no key that closes them.
-                keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="grow gap-3 px-4 pb-6"
-              >
-                {children}
-              </ScrollView>
-            )}
-          </View>
-        </View>
-        {footer ? (
-          <View className={aboveTabs ? "" : "border-t border-rule bg-white"} style={{ paddingBottom: bottom }}>
-            <View className={column}>
-              <View className={`gap-2 px-4 ${aboveTabs ? "py-2" : "py-3"}`}>{footer}</View>
+    <MenuScope>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1 bg-ground" style={{ paddingTop: insets.top, paddingBottom: footer ? 0 : bottom }}>
+          {clinic?.sample && !isInDrawer && <SampleBanner />}
+          <View className={`flex-1 ${column}`}>
+            {header ?? <Header {...titled} />}
+            <View testID="content" className="flex-1">
+              {list ? (
+                children
+              ) : (
+                <ScrollView
+                  scrollEnabled={!isLocked}
+                  // The number pads of iOS have no key that closes them.
+                  keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerClassName="grow gap-3 px-4 pb-6"
+                >
+                  {children}
+                </ScrollView>
+              )}
             </View>
           </View>
-        ) : null}
-      </View>
-    </KeyboardAvoidingView>
+          {footer ? (
+            <View className={aboveTabs ? "" : "border-t border-rule bg-white"} style={{ paddingBottom: bottom }}>
+              <View className={column}>
+                <View className={`gap-2 px-4 ${aboveTabs ? "py-2" : "py-3"}`}>{footer}</View>
+              </View>
+            </View>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </MenuScope>
   );
 };

@@ -8,9 +8,9 @@ import { usePreferences } from "@/context/preferences";
 import { useLayout } from "@/hooks/useLayout";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useWords } from "@/hooks/useWords";
-import { Menu } from "../menu/Menu";
 import { Tappable } from "../controls/Tappable";
 import { Initials } from "../Initials";
+import { ScreenMenu } from "../menu/ScreenMenu";
 import { Text } from "../Text";
 import { Screen, type ScreenProps } from "./Screen";
 
@@ -65,7 +65,7 @@ export const SectionScreen = ({ title, aroundTitle, tabs, actions, menu, ...scre
         {actions}
         {isPhone && <ClinicSwitch />}
         {isPhone && <SettingsButton />}
-        {menu && <Menu items={menu} />}
+        <ScreenMenu items={menu} />
       </View>
       {tabs && !tabsBeside ? <View className="px-4 pb-2.5">{tabs}</View> : null}
       <SyncNotices />

@@ -67,7 +67,9 @@ export const PickerSheet = ({ title, options, selected = [], many, onPick, onCre
         renderItem={({ id, ...option }) => (
           <ListRow {...option} checked={many && selected.includes(id)} end={mark(id)} onPress={() => pick(id)} />
         )}
-        empty={onCreate && name ? undefined : <EmptyState hint={t(onCreate ? "typeToAdd" : "nothing")} />}
+        empty={
+          onCreate && name ? undefined : <EmptyState picture="notFound" hint={t(onCreate ? "typeToAdd" : "nothing")} />
+        }
         footer={
           onCreate &&
           name !== "" && (

@@ -4,11 +4,10 @@ import { ActivityIndicator, View } from "react-native";
 import { COLOURS } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { useTexts } from "@/hooks/useWords";
-import { Button } from "../controls/Button";
 import { Tappable } from "../controls/Tappable";
 import { Icon } from "../Icon";
-import { Sheet } from "../layout/Sheet";
 import { Text } from "../Text";
+import { ConfirmSheet } from "./ConfirmSheet";
 import type { MenuItem } from "./MenuRows";
 import { OpenMenu } from "./OpenMenu";
 
@@ -43,10 +42,7 @@ export const Menu = ({ items, text, ...props }: MenuProps) => {
     if (item.consequence) setAsking(item);
     else void run(item.onPress);
   };
-  const confirm = async ({ onPress }: MenuItem) => {
-    await run(onPress);
-    setAsking(undefined);
-  };
+
   return (
     <View ref={anchor} collapsable={false} className="shrink">
       <Tappable
@@ -75,12 +71,7 @@ export const Menu = ({ items, text, ...props }: MenuProps) => {
       {isOpen && (
         <OpenMenu anchor={anchor} label={label} items={offered} onChoose={choose} onClose={() => setOpen(false)} />
       )}
-      {asking && (
-        <Sheet title={asking.label} onClose={() => setAsking(undefined)}>
-          <Text>{asking.consequence}</Text>
-          <Button kind={asking.danger ? "danger" : "filled"} label={asking.label} onPress={() => confirm(asking)} />
-        </Sheet>
-      )}
+      {asking && <ConfirmSheet {...asking} onClose={() => setAsking(undefined)} />}
     </View>
   );
 };

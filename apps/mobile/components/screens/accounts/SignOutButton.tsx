@@ -1,5 +1,6 @@
+import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
+import { ConfirmSheet } from "@/components/commons/menu/ConfirmSheet";
 import { useSession } from "@/context/session";
 import { useTexts } from "@/hooks/useWords";
 import { signOut } from "@/services/signIn";
@@ -21,9 +22,18 @@ export const SignOutButton = () => {
   const count = useSession(({ statuses }) =>
     Object.values(statuses).reduce((sum, { unsent, toReview }) => sum + unsent + toReview, 0),
   );
-  return count > 0 ? (
-    <ConfirmButton label={t("signOut")} consequence={t("unsent", { count })} onConfirm={signOut} />
-  ) : (
-    <Button kind="plain" icon="logout" label={t("signOut")} onPress={signOut} />
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Button kind="plain" icon="logout" label={t("signOut")} onPress={count > 0 ? () => setAsking(true) : signOut} />
+      {isAsking && (
+        <ConfirmSheet
+          label={t("signOut")}
+          consequence={t("unsent", { count })}
+          onPress={signOut}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
   );
 };

@@ -96,7 +96,7 @@ export const BillingScreen = () => {
         header={header}
         items={rows}
         keyOf={(row) => ("id" in row ? row.id : row.clientId)}
-        empty={<EmptyState hint={t(`${view}Empty`)} />}
+        empty={<EmptyState picture="billing" hint={t(`${view}Empty`)} />}
         renderItem={(row) => {
           const { clientId } = row;
           const name = clients?.get(clientId)?.name ?? "";

@@ -54,7 +54,7 @@ export const CatalogScreen = () => {
         header={header}
         items={items?.filter(({ name, category }) => matches(`${name} ${words.value(category)}`))}
         keyOf={({ id }) => id}
-        empty={<EmptyState hint={t("nothing")} />}
+        empty={<EmptyState picture="notFound" hint={t("nothing")} />}
         renderItem={({ id, name, category, prices, archived }) => (
           <ListRow
             title={name}

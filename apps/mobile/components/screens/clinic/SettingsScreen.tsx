@@ -1,12 +1,10 @@
 import { say } from "@equine/domain/language/phrases";
-import { Fragment } from "react";
-import { View } from "react-native";
 import { clinicCalls } from "@/api/clinicCalls";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
-import { Heading } from "@/components/commons/Heading";
 import { Icon } from "@/components/commons/Icon";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { ClinicsRow } from "@/components/commons/status/ClinicsRow";
 import { LanguageChoice } from "@/components/screens/accounts/LanguageChoice";
 import { ShareDiagnostics } from "@/components/screens/accounts/ShareDiagnostics";
@@ -48,29 +46,28 @@ export const SettingsScreen = () => {
       )}
       <ClinicsRow />
       {settingsGroups(features, mayOpen).map(({ title, tint, links }) => (
-        <Fragment key={title[1]}>
-          <Heading title={say(title, words.language)} />
-          <View className="rounded-2xl bg-white py-1">
-            {links.map(({ label, icon, to }) => (
-              <ListRow
-                key={to[0]}
-                icon={icon}
-                iconTint={tint}
-                title={say(label, words.language)}
-                end={<Icon name="chevron-right" />}
-                onPress={() => open(...to)}
-              />
-            ))}
-          </View>
-        </Fragment>
+        <RowGroup key={title[1]} title={say(title, words.language)}>
+          {links.map(({ label, icon, to }) => (
+            <ListRow
+              key={to[0]}
+              icon={icon}
+              iconTint={tint}
+              title={say(label, words.language)}
+              end={<Icon name="chevron-right" />}
+              onPress={() => open(...to)}
+            />
+          ))}
+        </RowGroup>
       ))}
       <LanguageChoice />
       <ShareDiagnostics />
       {clinic.sample && viewer.role === "vet" && (
-        <ConfirmButton
+        <MenuAction
+          danger
+          icon="delete-outline"
           label={t("deleteSample")}
           consequence={t("consequence")}
-          onConfirm={() => clinicCalls.deleteSample(caller).then(() => refreshClinics())}
+          onPress={() => clinicCalls.deleteSample(caller).then(() => refreshClinics())}
         />
       )}
       <SignOutButton />

@@ -30,9 +30,9 @@ export const WaitingScreen = () => {
     <Screen header={header}>
       <View className="grow justify-center">
         {revoked ? (
-          <EmptyState hint={words.problem({ code: "not_a_member" })} />
+          <EmptyState picture="waiting" hint={words.problem({ code: "not_a_member" })} />
         ) : (
-          <EmptyState title={t("downloading")} hint={problem ? words.problem(problem) : t("once")} />
+          <EmptyState picture="waiting" title={t("downloading")} hint={problem ? words.problem(problem) : t("once")} />
         )}
       </View>
       {toReview > 0 && <Button label={t("review")} onPress={() => open("Review")} />}

@@ -62,7 +62,7 @@ export const DirectoryScreen = () => {
             <AddRow icon={DIRECTORY_ICONS[kind]} label={t(`${kind}Add`)} onPress={() => open(form, {})} />
           )
         }
-        empty={isSearching ? <NoMatch query={query} /> : <EmptyState hint={t("empty")} />}
+        empty={isSearching ? <NoMatch query={query} /> : <EmptyState picture="horses" hint={t("empty")} />}
         footer={
           entries?.length === 0 &&
           !isSearching &&

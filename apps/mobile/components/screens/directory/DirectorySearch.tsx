@@ -55,7 +55,7 @@ export const useDirectory = (query: string): DirectoryEntry[] | undefined => {
 export const NoMatch = ({ query }: { query: string }) => {
   const t = useTexts(TEXTS);
   const chipNo = readChip(query);
-  return chipNo ? <UnknownChip chipNo={chipNo} /> : <EmptyState hint={t("noMatch")} />;
+  return chipNo ? <UnknownChip chipNo={chipNo} /> : <EmptyState picture="notFound" hint={t("noMatch")} />;
 };
 
 export const DirectoryRow = ({ entry, ringOf }: { entry: DirectoryEntry; ringOf(horse: Stored<"horse">): Ring }) => {

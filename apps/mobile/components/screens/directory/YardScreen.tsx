@@ -88,7 +88,7 @@ export const YardScreen = ({ yardId }: { yardId: string }) => {
         header={header}
         items={horses}
         keyOf={({ id }) => id}
-        empty={<EmptyState hint={t("empty")} />}
+        empty={<EmptyState picture="horses" hint={t("empty")} />}
         renderItem={(horse) => <HorseCard horse={horse} ring={ringOf(horse)} />}
       />
     </Screen>

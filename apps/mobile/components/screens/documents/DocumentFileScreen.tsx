@@ -5,10 +5,10 @@ import { create, remove, update } from "@equine/domain/model/writes";
 import { attachFile } from "@equine/sync/files";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Notice } from "@/components/commons/Notice";
 import { PermissionNotice } from "@/components/commons/PermissionNotice";
 import { Row } from "@/components/commons/Row";
@@ -82,10 +82,12 @@ const FileForm = ({ horseId, documentId, file }: Target & { file: Stored<"docume
       <TextField form={form} name="name" />
       <TickField form={form} name="shared" label={t("shared")} />
       {file && (
-        <ConfirmButton
+        <MenuAction
+          danger
+          icon="delete-outline"
           label={t("remove")}
           consequence={t("consequence")}
-          onConfirm={() => clinic.store.save([remove("documentFile", file)]).then(back)}
+          onPress={() => clinic.store.save([remove("documentFile", file)]).then(back)}
         />
       )}
     </FormScreen>

@@ -1,13 +1,15 @@
 import { monthOf } from "@equine/domain/common/time";
 import { signedDocumentsOfMonth, unsignedDocuments } from "@equine/domain/documents/queries";
 import { useState } from "react";
+import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
-import { Segmented } from "@/components/commons/controls/Segmented";
+import { FilterMenu } from "@/components/commons/controls/FilterMenu";
 import { MonthStepper } from "@/components/commons/dates/MonthStepper";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/layout/Screen";
 import { LongList } from "@/components/commons/lists/LongList";
 import { PickerSheet } from "@/components/commons/lists/PickerSheet";
+import { Row } from "@/components/commons/Row";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordOptions } from "@/hooks/useRecordOptions";
 import { useRecords } from "@/hooks/useRecords";
@@ -54,8 +56,12 @@ export const DocumentsScreen = () => {
         empty={<EmptyState hint={t("empty")} />}
         header={
           <>
-            <Segmented label={words.field("status")} options={options} value={status} onChange={setStatus} />
-            {status !== "draft" && status !== "to_sign" && <MonthStepper value={month} onChange={setMonth} />}
+            <Row>
+              <FilterMenu label={words.field("status")} options={options} value={status} onChange={setStatus} />
+              <View className="flex-1">
+                {status !== "draft" && status !== "to_sign" && <MonthStepper value={month} onChange={setMonth} />}
+              </View>
+            </Row>
           </>
         }
       />

@@ -8,7 +8,7 @@ import {
 } from "@equine/domain/documents/signing";
 import { remove } from "@equine/domain/model/writes";
 import { Button } from "@/components/commons/controls/Button";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -64,16 +64,17 @@ export const DraftActions = ({ document, signing }: { document: ClinicDocument; 
           {(!maySend || hasAccount === false) && <Text variant="caption">{t(maySend ? "noAccount" : "vetFirst")}</Text>}
         </>
       )}
-      <Button
-        kind="outline"
+      <MenuAction
         icon="pencil-outline"
         label={t("edit")}
         onPress={() => open("DocumentForm", { horseId, documentId: id })}
       />
-      <ConfirmButton
+      <MenuAction
+        danger
+        icon="delete-outline"
         label={t("remove")}
         consequence={t("consequence")}
-        onConfirm={() => store.save([remove("document", document)]).then(back)}
+        onPress={() => store.save([remove("document", document)]).then(back)}
       />
     </>
   );

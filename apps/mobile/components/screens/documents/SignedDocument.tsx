@@ -13,6 +13,7 @@ import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
@@ -106,13 +107,15 @@ export const SignedDocument = ({ document, horseName }: { document: ClinicDocume
         )}
       </RowGroup>
       {pdfUri && differsFromOriginal && (
-        <Button
-          kind="outline"
+        <MenuAction
+          icon="file-pdf-box"
           label={t("original")}
           onPress={async () => shareFile(await transport.download(pdfUri), fileNameOf(paper))}
         />
       )}
-      {isStaff && status === "signed" && <Button kind="danger" label={t("revoke")} onPress={() => setRevoking(true)} />}
+      {isStaff && status === "signed" && (
+        <MenuAction danger icon="close-circle-outline" label={t("revoke")} onPress={() => setRevoking(true)} />
+      )}
       {revoking && <RevokeSheet document={document} onClose={() => setRevoking(false)} />}
     </Screen>
   );

@@ -3,12 +3,12 @@ import { type Template, templatesOf } from "@equine/domain/documents/templates";
 import { say } from "@equine/domain/language/phrases";
 import { create, remove, update } from "@equine/domain/model/writes";
 import type { FieldValues } from "react-hook-form";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { Input } from "@/components/commons/controls/Input";
 import { Field, type FieldProps, useField } from "@/components/commons/forms/Field";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -76,10 +76,12 @@ const TemplateForm = ({ template }: { template: Template | undefined }) => {
       <WordingField form={form} name="wordingEn" hint={t("english")} />
       {(template?.kind ?? "consent") === "consent" && <TickField form={form} name="vetSignsToo" />}
       {own && (
-        <ConfirmButton
+        <MenuAction
+          danger
+          icon="delete-outline"
           label={t(own.templateKey ? "restore" : "remove")}
           consequence={t("consequence")}
-          onConfirm={() => store.save([remove("documentTemplate", own)]).then(back)}
+          onPress={() => store.save([remove("documentTemplate", own)]).then(back)}
         />
       )}
     </FormScreen>

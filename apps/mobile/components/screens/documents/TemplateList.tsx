@@ -1,6 +1,5 @@
 import type { Template } from "@equine/domain/documents/templates";
 import { say } from "@equine/domain/language/phrases";
-import { Fragment } from "react";
 import type { IconName } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
@@ -31,21 +30,19 @@ export const TemplateList = ({ templates, onPick }: { templates: Template[]; onP
   const t = useTexts(TEXTS);
   const language = useLanguage();
   return (["consents", "certificates"] as const).map((part) => (
-    <Fragment key={part}>
-      <RowGroup title={t(part)}>
-        {templates
-          .filter(({ kind }) => (kind === "consent") === (part === "consents"))
-          .map(({ key, label, own }) => (
-            <ListRow
-              key={key}
-              icon={ICONS[key] ?? "file-sign"}
-              iconTint={part === "consents" ? "blush" : "powder"}
-              title={say(label, language)}
-              detail={own && t("own")}
-              onPress={() => onPick(key)}
-            />
-          ))}
-      </RowGroup>
-    </Fragment>
+    <RowGroup key={part} title={t(part)}>
+      {templates
+        .filter(({ kind }) => (kind === "consent") === (part === "consents"))
+        .map(({ key, label, own }) => (
+          <ListRow
+            key={key}
+            icon={ICONS[key] ?? "file-sign"}
+            iconTint={part === "consents" ? "blush" : "powder"}
+            title={say(label, language)}
+            detail={own && t("own")}
+            onPress={() => onPick(key)}
+          />
+        ))}
+    </RowGroup>
   ));
 };

@@ -104,7 +104,11 @@ export const KitScreen = () => {
         renderItem={(stock) => <StockRow stock={stock} />}
         header={header}
         empty={
-          stocks?.length ? <EmptyState hint={t("none")} /> : <EmptyState title={t("emptyTitle")} hint={t("empty")} />
+          stocks?.length ? (
+            <EmptyState picture="kit" hint={t("none")} />
+          ) : (
+            <EmptyState picture="kit" title={t("emptyTitle")} hint={t("empty")} />
+          )
         }
       />
       <View className="px-4 py-2">

@@ -8,4 +8,4 @@ const TEXTS = {
   ],
 } as const;
 
-export const NoHorses = () => <EmptyState hint={useTexts(TEXTS)("none")} />;
+export const NoHorses = () => <EmptyState picture="horses" hint={useTexts(TEXTS)("none")} />;

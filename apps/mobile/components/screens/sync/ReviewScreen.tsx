@@ -91,7 +91,11 @@ export const ReviewScreen = () => {
             <ReviewCard key={item.op.id} item={item} />
           )
         }
-        empty={refusedFiles.length > 0 ? undefined : <EmptyState title={t("nothing")} hint={t("nothingHint")} />}
+        empty={
+          refusedFiles.length > 0 ? undefined : (
+            <EmptyState picture="success" title={t("nothing")} hint={t("nothingHint")} />
+          )
+        }
       />
     </Screen>
   );

@@ -105,7 +105,7 @@ export const AuditScreen = () => {
             onPress={() => setOpened(row)}
           />
         )}
-        empty={<EmptyState hint={t("nothing")} />}
+        empty={<EmptyState picture="notFound" hint={t("nothing")} />}
       />
       {opened && (
         <Sheet title={opened.title} onClose={() => setOpened(undefined)}>

@@ -67,7 +67,7 @@ const InviteForm = ({ client, horseIds }: { client?: Stored<"client">; horseIds:
   );
   return (
     <Screen title={t("title")} footer={footer}>
-      <EmptyState title={t("ready")} hint={t("terms")} />
+      <EmptyState picture="success" title={t("ready")} hint={t("terms")} />
       <Card>
         <Text selectable variant="title" className="text-center">
           {invitation.code}

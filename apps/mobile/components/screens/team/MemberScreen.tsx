@@ -1,7 +1,7 @@
 import type { Stored } from "@equine/domain/model/entities";
 import { clinicCalls } from "@/api/clinicCalls";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { WithRecord } from "@/components/commons/WithRecord";
 import { useClinic } from "@/context/clinic";
 import { useForm } from "@/hooks/useForm";
@@ -29,10 +29,12 @@ const MemberForm = ({ member }: { member: Stored<"membership"> }) => {
   return (
     <FormScreen form={form} title={member.displayName} subtitle={member.email}>
       <RightsFields form={form} />
-      <ConfirmButton
+      <MenuAction
+        danger
+        icon="delete-outline"
         label={t("remove")}
         consequence={t("consequence", { name: member.displayName })}
-        onConfirm={() => clinicCalls.removeMember(caller, member.id).then(finish)}
+        onPress={() => clinicCalls.removeMember(caller, member.id).then(finish)}
       />
     </FormScreen>
   );

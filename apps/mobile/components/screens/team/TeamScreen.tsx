@@ -40,7 +40,7 @@ export const TeamScreen = () => {
   const invitations = useRemote(() => clinicCalls.invitations(caller));
   const unused = (
     <>
-      {members?.length === 1 && invitations.value?.length === 0 && <EmptyState hint={t("alone")} />}
+      {members?.length === 1 && invitations.value?.length === 0 && <EmptyState picture="horses" hint={t("alone")} />}
       <RemoteState remote={invitations} />
       <RowGroup title={t("open")}>
         {invitations.value?.map((invitation) => (

@@ -1,8 +1,8 @@
 import { transferCalls } from "@/api/transferCalls";
 import { Button } from "@/components/commons/controls/Button";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
@@ -56,10 +56,12 @@ export const ClientDataScreen = ({ clientId }: { clientId: string }) => {
       <Text>{t("stays")}</Text>
       {found?.erasure && <Notice tone="good" text={t("erased")} />}
       {name && !found.erasure && (
-        <ConfirmButton
+        <MenuAction
+          danger
+          icon="delete-outline"
           label={t("erase")}
           consequence={t("consequence", { name })}
-          onConfirm={() => transferCalls.eraseClient(caller, clientId).then(syncNow)}
+          onPress={() => transferCalls.eraseClient(caller, clientId).then(syncNow)}
         />
       )}
     </Screen>

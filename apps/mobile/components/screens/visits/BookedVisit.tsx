@@ -6,6 +6,7 @@ import { plannedWork } from "@equine/domain/visits/visitWork";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { Fact } from "@/components/commons/Fact";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
 import { ContactButtons } from "@/components/screens/directory/ContactButtons";
@@ -97,7 +98,7 @@ export const BookedVisit = ({ view }: { view: VisitView }) => {
       )}
       {stop.horses.length > 1 && <VisitHorses view={view} />}
       {day === today && <RunningLate from={stop} />}
-      <Button kind="plain" label={t("cancel")} onPress={() => store.save(cancelStop(stop))} />
+      <MenuAction danger icon="calendar-remove" label={t("cancel")} onPress={() => store.save(cancelStop(stop))} />
     </VisitFrame>
   );
 };

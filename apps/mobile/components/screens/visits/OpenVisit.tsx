@@ -11,6 +11,7 @@ import { Fact } from "@/components/commons/Fact";
 import { Heading } from "@/components/commons/Heading";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { PickerSheet } from "@/components/commons/lists/PickerSheet";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Notice } from "@/components/commons/Notice";
 import { Row } from "@/components/commons/Row";
 import { LateNotice } from "@/components/screens/schedule/today/LateNotice";
@@ -173,7 +174,7 @@ const Sheet = ({ view, initial }: { view: VisitView; initial: VisitSheet }) => {
         />
       )}
       {lines.length + view.treatments.length === 0 && (
-        <Button kind="plain" label={t("cancel")} onPress={() => store.save(cancelStop(stop))} />
+        <MenuAction danger icon="calendar-remove" label={t("cancel")} onPress={() => store.save(cancelStop(stop))} />
       )}
       {sheet === "service" && <CatalogSheet onPick={addService} onClose={() => setSheet(undefined)} />}
       {sheet === "horse" && <AnotherHorse onPick={addHorse} onClose={() => setSheet(undefined)} />}

@@ -8,11 +8,11 @@ import { attachmentWrites, partsOf } from "@equine/domain/records/entries";
 import { stopOfHorse, visitOf } from "@equine/domain/schedule/stops";
 import { recordEntry } from "@equine/domain/visits/visitWork";
 import { useState } from "react";
-import { Button } from "@/components/commons/controls/Button";
 import { Fact } from "@/components/commons/Fact";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { MedicinesField } from "@/components/screens/kit/giving/MedicinesField";
@@ -112,7 +112,9 @@ const ServiceForm = ({ horse, item, line, usual, attachments, visitId, visit }: 
       <Attachments files={attachments} />
       {mayWriteEntity(viewer, "attachment") && <FilesField form={form} name="files" />}
       {line && <EntryTools entity="serviceLine" record={line} onDone={back} />}
-      {line && !line.invoiceId && <Button kind="danger" label={t("remove")} onPress={() => removeLine(line)} />}
+      {line && !line.invoiceId && (
+        <MenuAction danger icon="delete-outline" label={t("remove")} onPress={() => removeLine(line)} />
+      )}
     </FormScreen>
   );
 };

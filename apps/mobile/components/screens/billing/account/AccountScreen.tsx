@@ -18,6 +18,7 @@ import { Sheet } from "@/components/commons/layout/Sheet";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
 import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
@@ -102,7 +103,11 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
           <Button kind="outline" label={t("spend")} onPress={() => store.save((read) => spendCredit(read, clientId))} />
         )}
         {exceeds(credit, "0") && (
-          <Button kind="plain" label={t("refund")} onPress={() => open("LumpSum", { clientId, kind: "refund" })} />
+          <MenuAction
+            icon="cash-refund"
+            label={t("refund")}
+            onPress={() => open("LumpSum", { clientId, kind: "refund" })}
+          />
         )}
       </Card>
       <RowGroup>

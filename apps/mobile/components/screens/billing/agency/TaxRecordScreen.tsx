@@ -3,7 +3,6 @@ import { findInvoice } from "@equine/domain/billing/queries";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { billingCalls } from "@/api/billingCalls";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
@@ -11,6 +10,7 @@ import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { WithRecord } from "@/components/commons/WithRecord";
@@ -92,10 +92,12 @@ const Records = ({ invoice }: { invoice: Invoice }) => {
       </RowGroup>
       {isFaulty && last.kind !== "anulacion" && <Amendment invoice={invoice} />}
       {mayAnnul && invoice.status === "cancelled" && viewer.role === "vet" && (
-        <ConfirmButton
+        <MenuAction
+          danger
+          icon="close-circle-outline"
           label={t("annul")}
           consequence={t("annulHint")}
-          onConfirm={() => billingCalls.annul(caller, invoice.id).then(syncNow)}
+          onPress={() => billingCalls.annul(caller, invoice.id).then(syncNow)}
         />
       )}
     </Screen>

@@ -8,12 +8,14 @@ import { View } from "react-native";
 import { Card } from "@/components/commons/Card";
 import { MonthStepper } from "@/components/commons/dates/MonthStepper";
 import { Fact } from "@/components/commons/Fact";
+import { StackedBar } from "@/components/commons/figures/StackedBar";
 import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { LongList } from "@/components/commons/lists/LongList";
 import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
+import { COLOURS } from "@/constants/theme";
 import { useClinic } from "@/context/clinic";
 import { useIsWide } from "@/hooks/useIsWide";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -21,6 +23,7 @@ import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { pastelOf } from "@/utils/pastel";
+import { AgeingBar } from "./AgeingBar";
 import { FLOW_COLOURS, FLOW_TEXTS, FlowChart, FLOWS } from "./FlowChart";
 
 const TEXTS = {
@@ -34,10 +37,7 @@ const TEXTS = {
   services: ["Ingresos por servicio", "Income by service"],
   beforeTax: ["{{month}}, sin impuestos", "{{month}}, before tax"],
   debtors: ["Quién debe", "Who owes"],
-  band0: ["Hasta 30 días", "Up to 30 days"],
-  band1: ["De 31 a 60 días", "31 to 60 days"],
-  band2: ["De 61 a 90 días", "61 to 90 days"],
-  band3: ["Más de 90 días", "Over 90 days"],
+
   invoices_one: ["1 factura", "1 invoice"],
   invoices_other: ["{{count}} facturas", "{{count}} invoices"],
   unnumbered: ["Pendiente de número", "Pending number"],
@@ -45,7 +45,6 @@ const TEXTS = {
   days_other: ["{{count}} días", "{{count}} days"],
 } as const;
 
-const BANDS = ["band0", "band1", "band2", "band3"] as const;
 const EXPECTED = ["overdue", "notDue", "unbilled", "quoted"] as const;
 
 const monthsFrom = (first: string, count: number) => ({ from: first, to: addDays(addMonths(first, count), -1) });
@@ -91,9 +90,9 @@ const Takings = () => {
           {services.map(({ name, amount }) => (
             <View key={name} className="gap-1">
               <Fact label={name} value={format.money(amount)} />
-              <View
-                className="h-1.5 rounded-full bg-sky"
-                style={{ width: `${Math.max(0, Number(amount) / Math.max(1, Number(services[0]?.amount))) * 100}%` }}
+              <StackedBar
+                parts={[{ value: Number(amount), colour: COLOURS.sky }]}
+                outOf={Number(services[0]?.amount)}
               />
             </View>
           ))}
@@ -130,9 +129,7 @@ export const CashFlowScreen = () => {
       {owed?.debtors[0] && (
         <Card>
           <Fact strong label={t("debtors")} value={format.money(owed.total)} />
-          {BANDS.map((band, index) => (
-            <Fact key={band} label={t(band)} value={format.money(owed.bands[index] ?? "0")} />
-          ))}
+          <AgeingBar bands={owed.bands} />
         </Card>
       )}
     </>

@@ -9,6 +9,7 @@ import type { Stored } from "@equine/domain/model/entities";
 import { billingCalls } from "@/api/billingCalls";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Notice } from "@/components/commons/Notice";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -99,10 +100,9 @@ export const InvoiceActions = ({ invoice, payable }: { invoice: Invoice; payable
           onPress={async () => showDone(t("mailed", await billingCalls.mailInvoice(caller, invoiceId)))}
         />
         {!invoice.corrects && invoice.status !== "cancelled" && (
-          <ListRow
+          <MenuAction
             icon="file-undo-outline"
-            iconTint="blush"
-            title={t("correct")}
+            label={t("correct")}
             onPress={() => open("Correction", { clientId, invoiceId })}
           />
         )}

@@ -73,7 +73,7 @@ export const InvoiceRunScreen = () => {
         header={choice}
         items={plan}
         keyOf={({ clientId }) => clientId}
-        empty={<EmptyState hint={words.problem({ code: "nothing_to_invoice" })} />}
+        empty={<EmptyState picture="success" hint={words.problem({ code: "nothing_to_invoice" })} />}
         renderItem={({ clientId, name, total, problem }) => (
           <ListRow
             icon={problem ? "alert-outline" : "account-outline"}

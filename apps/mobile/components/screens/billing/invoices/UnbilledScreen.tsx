@@ -24,7 +24,7 @@ export const UnbilledScreen = ({ clientId }: { clientId: string }) => {
   return (
     <Screen title={t("title")}>
       {choice}
-      {charges?.length === 0 && <EmptyState hint={t("empty")} />}
+      {charges?.length === 0 && <EmptyState picture="success" hint={t("empty")} />}
       <ChargesToInvoice leave charges={charges ?? []} />
     </Screen>
   );

@@ -34,7 +34,7 @@ export const CollectScreen = () => {
         header={<SearchBox label={t("search")} value={query} onChange={setQuery} />}
         items={rows?.filter(({ bill, clientName }) => matches([clientName, bill.invoice?.number].join(" ")))}
         keyOf={({ bill }) => bill.id}
-        empty={<EmptyState hint={t("empty")} />}
+        empty={<EmptyState picture="success" hint={t("empty")} />}
         renderItem={(row) => <BillRow {...row} opens="Payment" />}
       />
     </Screen>

@@ -10,9 +10,9 @@ import { remove, update } from "@equine/domain/model/writes";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Notice } from "@/components/commons/Notice";
 import { Pill } from "@/components/commons/Pill";
 import { Row } from "@/components/commons/Row";
@@ -109,6 +109,9 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
     <Screen
       title={words.entity("quote")}
       subtitle={dotted(quoteReference(quote), words.format.day(wallClock(quote.at, clinic.timeZone).day))}
+      actions={
+        <Button iconOnly kind="plain" icon="tray-arrow-up" label="PDF" onPress={() => share("quote", quoteId)} />
+      }
       footer={actions && <Row>{actions}</Row>}
     >
       {status === "draft" && <Notice text={t("sendHint")} />}
@@ -125,26 +128,31 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
           {quote.note && <Text>{quote.note}</Text>}
         </Card>
       )}
-      <Button kind="outline" icon="tray-arrow-up" label="PDF" onPress={() => share("quote", quoteId)} />
+
       {status === "approved" && isStaff && (
-        <Button
-          kind="outline"
-          icon="cash"
-          label={t("advance")}
-          onPress={() => open("LumpSum", { clientId, kind: "advance" })}
-        />
+        <MenuAction icon="cash" label={t("advance")} onPress={() => open("LumpSum", { clientId, kind: "advance" })} />
       )}
       {(status === "sent" || (status === "approved" && isStaff)) && (
-        <ConfirmButton label={t("reject")} consequence={t("rejectHint")} onConfirm={() => mark("rejected")} />
+        <MenuAction
+          danger
+          icon="thumb-down-outline"
+          label={t("reject")}
+          consequence={t("rejectHint")}
+          onPress={() => mark("rejected")}
+        />
       )}
       {status === "draft" ? (
-        <ConfirmButton
+        <MenuAction
+          danger
+          icon="delete-outline"
           label={t("delete")}
           consequence={t("rejectHint")}
-          onConfirm={() => store.save([remove("quote", quote)]).then(back)}
+          onPress={() => store.save([remove("quote", quote)]).then(back)}
         />
       ) : (
-        isStaff && <Button kind="plain" label={t("copy")} onPress={() => open("QuoteForm", { clientId, quoteId })} />
+        isStaff && (
+          <MenuAction icon="content-copy" label={t("copy")} onPress={() => open("QuoteForm", { clientId, quoteId })} />
+        )
       )}
       {isBooking && <BookQuoteSheet quote={quote} onClose={() => setBooking(false)} />}
     </Screen>

@@ -4,9 +4,9 @@ import { type Batch, BATCH_WITHDRAWN, paymentsOfBatch } from "@equine/domain/bil
 import { applyReturns, batchFileName, debitFile } from "@equine/domain/billing/sepa/files";
 import { dotted } from "@equine/domain/language/formats";
 import { Button } from "@/components/commons/controls/Button";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { Screen } from "@/components/commons/layout/Screen";
 import { LongList } from "@/components/commons/lists/LongList";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { useClinic } from "@/context/clinic";
@@ -79,19 +79,17 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
         items={payments}
         keyOf={({ id }) => id}
         renderItem={(payment) => <PaymentRow key={payment.id} payment={payment} debit={debits.get(payment.id)} />}
-        footer={
-          <>
-            <Button kind="plain" label={t("returns")} onPress={readReturns} />
-            {pending.length > 0 && (
-              <ConfirmButton
-                label={t("withdraw")}
-                consequence={t("withdrawHint")}
-                onConfirm={() => store.save(pending.map((payment) => markFailed(payment, BATCH_WITHDRAWN)))}
-              />
-            )}
-          </>
-        }
       />
+      <MenuAction icon="file-undo-outline" label={t("returns")} onPress={readReturns} />
+      {pending.length > 0 && (
+        <MenuAction
+          danger
+          icon="close-circle-outline"
+          label={t("withdraw")}
+          consequence={t("withdrawHint")}
+          onPress={() => store.save(pending.map((payment) => markFailed(payment, BATCH_WITHDRAWN)))}
+        />
+      )}
     </Screen>
   );
 };

@@ -47,7 +47,7 @@ export const BatchesScreen = () => {
       footer={<Button icon="plus" label={t("add")} onPress={() => open("NewBatch", {})} />}
     >
       <SepaSetupNotice />
-      {batches?.length === 0 && <EmptyState hint={t("empty")} />}
+      {batches?.length === 0 && <EmptyState picture="billing" hint={t("empty")} />}
       <RowGroup>
         {batches?.map(({ batch: { id, at, collectionDate, total }, payments }) => {
           const isPending = payments.some(({ status }) => status === "pending");

@@ -7,12 +7,12 @@ import { create, update } from "@equine/domain/model/writes";
 import type { Signature } from "@equine/domain/paper/signature";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { SignaturePad } from "@/components/commons/controls/SignaturePad";
 import { Field } from "@/components/commons/forms/Field";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
 import { Screen } from "@/components/commons/layout/Screen";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
@@ -87,10 +87,12 @@ const SignedMandate = ({ mandate }: { mandate: Stored<"mandate"> }) => {
         <Text variant="figure">{words.format.iban(mandate.iban)}</Text>
         <Text variant="caption">{`${t("reference")}: ${bankReference(mandate.id)}`}</Text>
       </Card>
-      <ConfirmButton
+      <MenuAction
+        danger
+        icon="close-circle-outline"
         label={t("revoke")}
         consequence={t("revokeHint")}
-        onConfirm={() => store.save([update("mandate", mandate, { revoked: true })])}
+        onPress={() => store.save([update("mandate", mandate, { revoked: true })])}
       />
     </Screen>
   );

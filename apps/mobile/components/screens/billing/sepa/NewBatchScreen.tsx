@@ -101,7 +101,7 @@ export const NewBatchScreen = ({ invoiceId }: { invoiceId?: string }) => {
         }
         items={rows}
         keyOf={({ invoice }) => invoice.id}
-        empty={<EmptyState hint={t("empty")} />}
+        empty={<EmptyState picture="billing" hint={t("empty")} />}
         renderItem={({ invoice, amount, isTicked, hasCredit }) => (
           <ListRow
             start={

@@ -1,4 +1,4 @@
-import { Button } from "@/components/commons/controls/Button";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useTexts } from "@/hooks/useWords";
 import type { RootParams } from "@/types/navigation";
@@ -9,8 +9,6 @@ export const MergeButton = (record: RootParams["Merge"]) => {
   const t = useTexts(TEXTS);
   const { open } = useNavigate();
   return (
-    useMayOpen()("Merge") && (
-      <Button kind="plain" icon="call-merge" label={t("merge")} onPress={() => open("Merge", record)} />
-    )
+    useMayOpen()("Merge") && <MenuAction icon="call-merge" label={t("merge")} onPress={() => open("Merge", record)} />
   );
 };

@@ -2,10 +2,10 @@ import { amendTreatment, undoDose } from "@equine/domain/kit/giving/treatments";
 import { findPrescription, findTreatment } from "@equine/domain/kit/queries";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -68,10 +68,12 @@ const TreatmentForm = ({ horse, treatment, prescription }: TreatmentFormProps) =
       <DayField form={form} name="endDate" label={t("lastDose")} shortcuts={[0, 1, 7]} />
       <TextField form={form} name="withdrawalDays" kind="digits" hint={t("counted")} />
       <TextField form={form} name="clearanceDays" kind="digits" hint={t("counted")} />
-      <ConfirmButton
+      <MenuAction
+        danger
+        icon="undo"
         label={t("undo")}
         consequence={t("consequence")}
-        onConfirm={() => store.save((read) => undoDose(read, treatment)).then(back)}
+        onPress={() => store.save((read) => undoDose(read, treatment)).then(back)}
       />
     </FormScreen>
   );

@@ -64,7 +64,7 @@ export const TreatmentsTab = ({ horse, header }: HorseTabProps) => {
       items={treatments}
       keyOf={({ id }) => id}
       renderItem={row}
-      empty={<EmptyState hint={t("empty")} />}
+      empty={<EmptyState picture="kit" hint={t("empty")} />}
       footer={mayTreat && <AddRow icon="pill" label={t("other")} onPress={() => open("TreatmentForm", { horseId })} />}
       header={
         <>

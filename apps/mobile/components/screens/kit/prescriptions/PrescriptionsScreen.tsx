@@ -42,7 +42,7 @@ export const PrescriptionsScreen = () => {
         keyOf={({ id }) => id}
         header={<MonthStepper value={month} onChange={setMonth} />}
         renderItem={(record) => <PrescriptionRow record={record} horseName={found?.horses.get(record.horseId)?.name} />}
-        empty={<EmptyState hint={t("empty")} />}
+        empty={<EmptyState picture="kit" hint={t("empty")} />}
       />
     </Screen>
   );

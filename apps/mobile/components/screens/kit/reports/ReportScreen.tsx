@@ -148,6 +148,7 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
   return (
     <Screen list title={report?.title ?? t("title")} subtitle={report?.subject} footer={footer}>
       <LongList
+        cards
         items={report?.rows.map((cells, at) => ({
           cells,
           prescription: report.prescriptions?.[at],
@@ -158,7 +159,7 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
         renderItem={({ cells, prescription }) => (
           <ReportEntry columns={report?.columns ?? []} cells={cells} prescription={prescription} />
         )}
-        empty={<EmptyState hint={t(kind === "recall" ? "nobody" : "empty")} />}
+        empty={<EmptyState picture="kit" hint={t(kind === "recall" ? "nobody" : "empty")} />}
       />
     </Screen>
   );

@@ -6,9 +6,8 @@ import { isReversible, signedQty, undoMovement } from "@equine/domain/kit/stock/
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { useState } from "react";
-import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
-import { Fact } from "@/components/commons/Fact";
+import { TotalTile } from "@/components/commons/figures/TotalTile";
 import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
@@ -107,27 +106,11 @@ export const BatchScreen = ({ kitItemId }: { kitItemId: string }) => {
   };
   const header = (
     <>
-      <Card>
-        <Fact strong label={t("left")} value={wording.amount(item.qty, medicine.unit)} />
-        <Row>
-          <ExpiryPill item={item} />
-        </Row>
-      </Card>
       <Row>
-        <Button grow kind="outline" label={t("correct")} onPress={() => setSheet("count")} />
-        <Button
-          grow
-          kind="outline"
-          label={t("recall")}
-          onPress={() => open("KitReport", { kind: "recall", kitItemId })}
-        />
+        <TotalTile label={t("left")} figure={wording.amount(item.qty, medicine.unit)} />
+        <ExpiryPill item={item} />
       </Row>
-      {item.qty > 0 && (
-        <Row>
-          <Button grow kind="outline" label={t("waste")} onPress={openForm("waste")} />
-          <Button grow kind="outline" label={t("transfer_out")} onPress={openForm("transfer_out")} />
-        </Row>
-      )}
+      <Button kind="outline" label={t("correct")} onPress={() => setSheet("count")} />
       <Heading title={t("movements")} />
     </>
   );
@@ -136,7 +119,16 @@ export const BatchScreen = ({ kitItemId }: { kitItemId: string }) => {
       list
       title={medicine.name}
       subtitle={wording.batch(item)}
-      actions={<Button iconOnly kind="plain" icon="pencil-outline" label={t("edit")} onPress={openForm("edit")} />}
+      menu={[
+        { label: t("edit"), icon: "pencil-outline", onPress: openForm("edit") },
+        {
+          label: t("recall"),
+          icon: "account-search-outline",
+          onPress: () => open("KitReport", { kind: "recall", kitItemId }),
+        },
+        item.qty > 0 && { label: t("transfer_out"), icon: "swap-horizontal", onPress: openForm("transfer_out") },
+        item.qty > 0 && { label: t("waste"), icon: "delete-outline", danger: true, onPress: openForm("waste") },
+      ]}
       footer={mayOpen("GiveMedicine") && <Button icon="needle" label={t("give")} onPress={() => setSheet("horse")} />}
     >
       <LongList items={movements} keyOf={({ id }) => id} header={header} renderItem={row} />

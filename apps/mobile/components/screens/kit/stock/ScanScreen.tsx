@@ -10,6 +10,7 @@ import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { haptic } from "@/services/haptics";
 import { PackCamera } from "./PackCamera";
 import { type Delivery, type Pack, ReceiveForm } from "./ReceiveForm";
 
@@ -40,6 +41,7 @@ export const ScanScreen = ({ productId }: { productId?: string }) => {
     // The pack that was just saved is usually still in view.
     if (code === lastCode.current) return;
     lastCode.current = code;
+    haptic("scan");
     const { gtin, ppn, batch, expiry, unread } = readPackCode(code, today);
     const key = gtin ?? ppn ?? "";
     setPack({ gtin: key, batch, expiry, unread, productId: (await productOfCode(store, key))?.id });

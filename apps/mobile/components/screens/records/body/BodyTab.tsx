@@ -4,7 +4,7 @@ import { type BodyView, VIEWS } from "@equine/domain/records/zones";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Segmented } from "@/components/commons/controls/Segmented";
-import { Heading } from "@/components/commons/Heading";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Text } from "@/components/commons/Text";
 import { TabScroll } from "@/components/screens/history/TabScroll";
 import { TimelineRow } from "@/components/screens/history/TimelineRow";
@@ -56,12 +56,13 @@ export const BodyTab = ({ horse, header }: HorseTabProps) => {
           </Text>
         )}
       </Card>
-      {(["open", "resolved"] as const).flatMap((name) => [
-        lists[name].length > 0 && <Heading key={name} title={t(name)} />,
-        ...lists[name].map((record) => (
-          <TimelineRow key={record.id} item={{ entity: "bodyMark", record, at: record.at }} />
-        )),
-      ])}
+      {(["open", "resolved"] as const).map((name) => (
+        <RowGroup key={name} title={t(name)}>
+          {lists[name].map((record) => (
+            <TimelineRow key={record.id} item={{ entity: "bodyMark", record, at: record.at }} />
+          ))}
+        </RowGroup>
+      ))}
     </TabScroll>
   );
 };

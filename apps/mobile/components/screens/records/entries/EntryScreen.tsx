@@ -8,8 +8,8 @@ import { filesOfEntry } from "@equine/domain/records/imaging";
 import type { ReactNode } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { Screen } from "@/components/commons/layout/Screen";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -82,10 +82,12 @@ const Entry = <E extends Shown>({
       <Attachments files={filesOfEntry(record, attachments)} />
       <EntryTools entity={entity} record={record} onDone={back} />
       {mayWrite && entity !== "timelineEntry" && (
-        <ConfirmButton
+        <MenuAction
+          danger
+          icon="delete-outline"
           label={t("remove")}
           consequence={t("clientId" in record ? "charged" : "consequence")}
-          onConfirm={() => store.save([remove(entity, record)]).then(back)}
+          onPress={() => store.save([remove(entity, record)]).then(back)}
         />
       )}
     </Screen>

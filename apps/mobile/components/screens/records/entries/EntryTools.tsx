@@ -2,10 +2,10 @@ import { mayWriteEntity } from "@equine/domain/engine/access";
 import type { Stored } from "@equine/domain/model/entities";
 import { type EntryEntity, moveEntry, partsOf } from "@equine/domain/records/entries";
 import { useState } from "react";
-import { Button } from "@/components/commons/controls/Button";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { PickerSheet } from "@/components/commons/lists/PickerSheet";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useRecordOptions } from "@/hooks/useRecordOptions";
@@ -55,7 +55,7 @@ export const EntryTools = <E extends EntryEntity>({ entity, record, onDone }: En
         ))}
       </RowGroup>
       {mayWriteEntity(viewer, entity) && (
-        <Button kind="plain" icon="swap-horizontal" label={t("move")} onPress={() => setMoving(true)} />
+        <MenuAction icon="swap-horizontal" label={t("move")} onPress={() => setMoving(true)} />
       )}
       {isMoving && <PickerSheet title={t("move")} options={horses} onPick={moveTo} onClose={() => setMoving(false)} />}
     </>

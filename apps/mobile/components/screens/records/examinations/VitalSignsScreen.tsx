@@ -5,13 +5,15 @@ import { GUT_SOUNDS, MUCOSA_COLOURS } from "@equine/domain/records/examinations/
 import { VITAL_SIGNS } from "@equine/domain/records/examinations/vitalSigns";
 import { vitalSignsContext } from "@equine/domain/records/queries";
 import { View } from "react-native";
-import { Button } from "@/components/commons/controls/Button";
 import { Input } from "@/components/commons/controls/Input";
+import { StepButton } from "@/components/commons/controls/StepButton";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { Field } from "@/components/commons/forms/Field";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
 import { Row } from "@/components/commons/Row";
+import { COLOURS } from "@/constants/theme";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
@@ -84,14 +86,7 @@ const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
         return (
           <Field key={name} label={label} hint={hint} problem={form.problemAt(name)}>
             <Row>
-              <Button
-                iconOnly
-                kind="outline"
-                repeats
-                icon="minus"
-                label={t("less", { label })}
-                onPress={() => move(-step)}
-              />
+              <StepButton icon="minus" label={t("less", { label })} onPress={() => move(-step)} />
               <View className="flex-1">
                 <Input
                   figures
@@ -102,21 +97,14 @@ const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
                   onChangeText={(text) => form.set(name, text)}
                 />
               </View>
-              <Button
-                iconOnly
-                kind="outline"
-                repeats
-                icon="plus"
-                label={t("more", { label })}
-                onPress={() => move(step)}
-              />
+              <StepButton icon="plus" label={t("more", { label })} onPress={() => move(step)} />
             </Row>
           </Field>
         );
       })}
       <ChoiceField form={form} name="mucosa" options={MUCOSA_COLOURS} />
       <ChoiceField form={form} name="gutSounds" options={GUT_SOUNDS} />
-      {signs && <Button kind="danger" label={t("remove")} onPress={() => removeReading(signs)} />}
+      {signs && <MenuAction danger icon="delete-outline" label={t("remove")} onPress={() => removeReading(signs)} />}
     </FormScreen>
   );
 };

@@ -44,6 +44,7 @@ export const ImagingTab = ({ horse: { id: horseId }, header }: HorseTabProps) =>
   );
   return (
     <LongList
+      cards
       header={
         <>
           {header}

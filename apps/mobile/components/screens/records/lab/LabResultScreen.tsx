@@ -1,12 +1,15 @@
 import { dayOf } from "@equine/domain/common/time";
+import { dotted } from "@equine/domain/language/formats";
 import { outOfRange } from "@equine/domain/records/alerts";
 import { analyteName } from "@equine/domain/records/lab/analytes";
-import { type Measured, trendOf, writtenRange, writtenValue } from "@equine/domain/records/lab/lab";
+import { type Measured, trendOf, typedValue, writtenRange, writtenValue } from "@equine/domain/records/lab/lab";
 import { labResultsOfHorse } from "@equine/domain/records/queries";
 import { useState } from "react";
+import { View } from "react-native";
 import { Card } from "@/components/commons/Card";
 import { Fact } from "@/components/commons/Fact";
-import { Icon } from "@/components/commons/Icon";
+import { RangeBar } from "@/components/commons/figures/RangeBar";
+import { Trend } from "@/components/commons/figures/Trend";
 import { Sheet } from "@/components/commons/layout/Sheet";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
@@ -18,7 +21,6 @@ import { Closing } from "../entries/Closing";
 import { EntryScreen } from "../entries/EntryScreen";
 import type { EntryParams } from "../entries/WithEntry";
 import { FoalCaution } from "./FoalCaution";
-import { TrendChart } from "./TrendChart";
 
 const TEXTS = { trend: ["Evolución de {{name}}", "{{name}} over time"] } as const;
 
@@ -29,8 +31,19 @@ const TrendSheet = ({ horseId, of, onClose }: { horseId: string; of: Measured; o
   const trend = trendOf(useRecords((read) => labResultsOfHorse(read, horseId), [horseId]) ?? [], of);
   return (
     <Sheet title={title} onClose={onClose}>
+      {trend.length > 0 && (
+        <Trend
+          title={dotted(analyteName(of.analyte, language), of.unit)}
+          band={trend.at(-1)}
+          points={trend.map((point) => ({
+            label: format.dayAndMonth(dayOf(point.at, timeZone)),
+            value: point.value,
+            text: typedValue(point, language),
+            flagged: Boolean(outOfRange(point)),
+          }))}
+        />
+      )}
       <Card>
-        {trend.length > 0 && <TrendChart trend={trend} label={title} />}
         {[...trend].reverse().map((point, index) => (
           <Fact
             key={index}
@@ -64,13 +77,25 @@ export const LabResultScreen = (params: Required<EntryParams>) => {
                 key={index}
                 title={analyteName(value.analyte, language)}
                 detail={writtenRange(value, language)}
-                tint={outOfRange(value) ? "alarm-wash" : "white"}
                 end={
                   <>
-                    <Text variant="heading" colour={outOfRange(value) ? "alarm" : "ink"}>
+                    <View className="w-1/4">
+                      {(value.low ?? value.high) !== undefined && (
+                        <RangeBar
+                          value={value.value}
+                          low={value.low}
+                          high={value.high}
+                          flagged={Boolean(outOfRange(value))}
+                        />
+                      )}
+                    </View>
+                    <Text
+                      variant="figure"
+                      colour={outOfRange(value) ? "alarm-deep" : "ink"}
+                      className="min-w-16 text-right"
+                    >
                       {writtenValue(value, language)}
                     </Text>
-                    <Icon name="chart-line" size={20} />
                   </>
                 }
                 onPress={() => setCharted(value)}

@@ -70,17 +70,16 @@ export const StallionSection = ({ stallion }: { stallion: Stored<"horse"> }) => 
           <LotRow key={stock.lot.id} {...stock} />
         ))}
       </RowGroup>
-      {(["collections", "bred"] as const).flatMap((name) =>
-        lists[name].length === 0
-          ? []
-          : [
-              <Heading key={name} title={t(name)} />,
-              ...lists[name]
-                .slice(-MOST_ROWS)
-                .reverse()
-                .map((event) => <EventRow key={event.id} record={event} />),
-            ],
-      )}
+      {(["collections", "bred"] as const).map((name) => (
+        <RowGroup key={name} title={t(name)}>
+          {lists[name]
+            .slice(-MOST_ROWS)
+            .reverse()
+            .map((event) => (
+              <EventRow key={event.id} record={event} />
+            ))}
+        </RowGroup>
+      ))}
       {tests.length + missing.length > 0 && <Heading title={t("tests")} />}
       {missing.length > 0 && (
         <Notice

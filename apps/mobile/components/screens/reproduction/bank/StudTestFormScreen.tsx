@@ -2,11 +2,11 @@ import type { Stored } from "@equine/domain/model/entities";
 import { createOrUpdate, remove } from "@equine/domain/model/writes";
 import { STUD_DISEASES } from "@equine/domain/reproduction/details";
 import { findStudTest } from "@equine/domain/reproduction/queries";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TickField } from "@/components/commons/forms/TickField";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { WithRecord } from "@/components/commons/WithRecord";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -42,10 +42,12 @@ const StudTestForm = ({ horseId, test }: { horseId: string; test?: Stored<"studT
       <DayField form={form} name="date" shortcuts={[-1, 0]} />
       <TickField form={form} name="testPositive" />
       {test && (
-        <ConfirmButton
+        <MenuAction
+          danger
+          icon="delete-outline"
           label={t("remove")}
           consequence={t("removal")}
-          onConfirm={() => store.save([remove("studTest", test)]).then(back)}
+          onPress={() => store.save([remove("studTest", test)]).then(back)}
         />
       )}
     </FormScreen>

@@ -157,7 +157,7 @@ export const BoardScreen = () => {
             />
           )
         }
-        empty={<EmptyState hint={t(rows?.length ? `no_${view}` : "no_all")} />}
+        empty={<EmptyState picture="breeding" hint={t(rows?.length ? `no_${view}` : "no_all")} />}
       />
       {picking && <MarePicker onClose={() => setPicking(false)} />}
     </SectionScreen>

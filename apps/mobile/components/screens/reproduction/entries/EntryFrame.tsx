@@ -3,7 +3,6 @@ import type { BoardRow } from "@equine/domain/reproduction/board/board";
 import { withdrawEvent } from "@equine/domain/reproduction/entries/recording";
 import type { Extra } from "@equine/domain/reproduction/ids";
 import { type ReactNode, useState } from "react";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
@@ -11,6 +10,7 @@ import { TickField } from "@/components/commons/forms/TickField";
 import { TimeField } from "@/components/commons/forms/TimeField";
 import { Icon } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/lists/ListRow";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Notice } from "@/components/commons/Notice";
 import { MedicinesField } from "@/components/screens/kit/giving/MedicinesField";
 import { useClinic } from "@/context/clinic";
@@ -93,10 +93,12 @@ export const EntryFrame = <Values extends SharedValues>(props: EntryFrameProps<V
         <ListRow title={t("more")} end={<Icon name="chevron-down" />} onPress={() => setUnfolded(true)} />
       )}
       {existing && (
-        <ConfirmButton
+        <MenuAction
+          danger
+          icon="delete-outline"
           label={t("remove")}
           consequence={t("removal")}
-          onConfirm={() => store.save(withdrawEvent(existing, horse)).then(back)}
+          onPress={() => store.save(withdrawEvent(existing, horse)).then(back)}
         />
       )}
     </FormScreen>

@@ -10,8 +10,10 @@ import {
   scanValues,
 } from "@equine/domain/reproduction/entries/scanEntry";
 import { cyclesOf, largestFollicle } from "@equine/domain/reproduction/mares/cycles";
+import { INDUCIBLE_MM } from "@equine/domain/reproduction/mares/timings";
 import { useState } from "react";
 import { Answers } from "@/components/commons/controls/Answers";
+import { Trend } from "@/components/commons/figures/Trend";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
@@ -22,7 +24,6 @@ import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
 import { rightNow } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { FollicleChart } from "../mares/FollicleChart";
 import { OvulationNotice } from "../mares/OvulationNotice";
 import { useBreedingWords } from "../useBreeding";
 import { EntryFrame } from "./EntryFrame";
@@ -32,6 +33,7 @@ import { OvaryDetails, OvaryRow } from "./OvaryFields";
 import { type EntryProps, useEntryForm } from "./useEntryForm";
 
 const TEXTS = {
+  leading: ["Folículo dominante, mm", "Leading follicle, mm"],
   now: ["Ahora", "Now"],
   oedema: ["Edema uterino", "Uterine oedema"],
   before: ["antes {{oedema}}", "before: {{oedema}}"],
@@ -105,6 +107,10 @@ export const ScanForm = (entry: EntryProps) => {
       <ChoiceField form={form} name="oedemaScale" label={t("scale")} options={numberOptions([3, 4, 5])} />
     </>
   );
+  const sizes = [
+    ...scans.map((scan) => ({ label: dayName(dayOf(scan.at, timeZone)), value: largestFollicle(scan) })),
+    { label: t("now"), value: leadingFollicle(values) },
+  ].filter(({ value }) => value > 0);
   return (
     <EntryFrame
       entry={entry}
@@ -113,12 +119,7 @@ export const ScanForm = (entry: EntryProps) => {
       extras={extrasOf(values)}
       more={more}
     >
-      <FollicleChart
-        points={[
-          ...scans.map((scan) => ({ label: dayName(dayOf(scan.at, timeZone)), size: largestFollicle(scan) })),
-          { label: t("now"), size: leadingFollicle(values) },
-        ]}
-      />
+      {sizes.length > 1 && <Trend title={t("leading")} points={sizes} threshold={INDUCIBLE_MM} />}
       {SIDES.map((side) => (
         <OvaryRow
           key={side}

@@ -58,7 +58,7 @@ export const BirthScreen = ({ horseId, eventId }: { horseId: string; eventId: st
   return (
     <Screen {...heading} footer={edit}>
       {foals.length > 0 ? (
-        <EmptyState title={t("born")} hint={t("bornHint")} />
+        <EmptyState picture="success" title={t("born")} hint={t("bornHint")} />
       ) : (
         <Notice text={breeding.findings(event)} />
       )}

@@ -116,7 +116,7 @@ export const FiguresScreen = () => {
           onPress={() => setYear(year + 1)}
         />
       </Row>
-      {cycles?.length === 0 && <EmptyState hint={t("empty")} />}
+      {cycles?.length === 0 && <EmptyState picture="breeding" hint={t("empty")} />}
       {cycles && cycles.length > 0 && (
         <>
           <Figures whole title={t("whole")} figures={figuresOf(cycles)} />

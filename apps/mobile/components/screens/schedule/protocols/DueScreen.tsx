@@ -10,7 +10,6 @@ import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { LongList } from "@/components/commons/lists/LongList";
-import { Row } from "@/components/commons/Row";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -50,8 +49,8 @@ const DueRow = ({ due }: { due: DueProtocol }) => {
   const { owner, booking } = found ?? {};
   const state = booking ? t("booked", { day: dayName(dayOf(booking.start, clinic.timeZone)) }) : found && t("unbooked");
   return (
-    <Row>
-      <View className="flex-1">
+    <View className="flex-row items-center border-t border-rule pr-2">
+      <View className="-mt-px flex-1">
         <ListRow
           icon={PROTOCOL_ICONS[protocol.kind]}
           iconTint="mint"
@@ -65,13 +64,13 @@ const DueRow = ({ due }: { due: DueProtocol }) => {
       {owner?.phone && (
         <Button
           iconOnly
-          kind="outline"
+          kind="plain"
           icon="whatsapp"
           label={t("remind", { name: owner.name })}
           onPress={() => openWhatsApp(owner.phone, reminderForOwner(due, clinic, owner.language))}
         />
       )}
-    </Row>
+    </View>
   );
 };
 
@@ -87,7 +86,7 @@ export const DueScreen = () => {
       <LongList
         items={due}
         keyOf={({ protocol }) => protocol.id}
-        empty={<EmptyState hint={t("empty")} />}
+        empty={<EmptyState picture="success" hint={t("empty")} />}
         renderItem={(each) => <DueRow due={each} />}
       />
     </Screen>

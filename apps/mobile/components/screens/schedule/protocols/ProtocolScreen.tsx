@@ -10,6 +10,7 @@ import { Button } from "@/components/commons/controls/Button";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { StepperField } from "@/components/commons/forms/StepperField";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Row } from "@/components/commons/Row";
 import { WithRecord } from "@/components/commons/WithRecord";
 import { useClinic } from "@/context/clinic";
@@ -102,7 +103,7 @@ const ProtocolForm = ({ protocol }: { protocol: Stored<"protocol"> }) => {
       <DayField form={form} name="lastDone" hint={t("hint")} />
       <StepperField form={form} name="intervalDays" min={1} step={7} />
       <StepperField form={form} name="leadDays" />
-      <Button kind="danger" label={t("remove")} onPress={removeIt} />
+      <MenuAction danger icon="delete-outline" label={t("remove")} onPress={removeIt} />
     </FormScreen>
   );
 };

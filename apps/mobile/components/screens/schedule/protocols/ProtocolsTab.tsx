@@ -35,7 +35,7 @@ export const ProtocolsTab = ({ horse: { id: horseId, status }, header }: HorseTa
       header={header}
       items={protocols}
       keyOf={({ id }) => id}
-      empty={<EmptyState hint={t("empty")} />}
+      empty={<EmptyState picture="agenda" hint={t("empty")} />}
       footer={
         mayEdit && (
           <AddRow icon="shield-check-outline" label={t("add")} onPress={() => open("ProtocolApply", { horseId })} />

@@ -129,7 +129,11 @@ const Days = () => {
         />
       )}
       {stops?.length === 0 && hasHorses !== undefined && (
-        <EmptyState title={t(hasHorses ? "free" : "first")} hint={t(hasHorses ? "freeHint" : "firstHint")} />
+        <EmptyState
+          picture="agenda"
+          title={t(hasHorses ? "free" : "first")}
+          hint={t(hasHorses ? "freeHint" : "firstHint")}
+        />
       )}
       {upcoming && <RunningLate from={upcoming} />}
       <Slot name="attention" />

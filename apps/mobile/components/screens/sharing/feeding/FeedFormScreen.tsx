@@ -2,10 +2,10 @@ import { unique } from "@equine/domain/common/lists";
 import { changeRow } from "@equine/domain/sharing/feeding/board";
 import { type FeedRow, MEALS } from "@equine/domain/sharing/feeding/rows";
 import { Answers } from "@/components/commons/controls/Answers";
-import { Button } from "@/components/commons/controls/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
@@ -60,7 +60,7 @@ export const FeedFormScreen = ({ horseId, meal, feed, amount }: { horseId: strin
         onChange={(value) => form.set("feed", value)}
       />
       <TextField form={form} name="amount" label={t("amount")} hint={t("amountHint")} />
-      {from && <Button kind="danger" label={t("remove")} onPress={remove} />}
+      {from && <MenuAction danger icon="delete-outline" label={t("remove")} onPress={remove} />}
     </FormScreen>
   );
 };

@@ -26,7 +26,7 @@ export const CalendarScreen = () => {
   const months = groupBy(events ?? [], ({ stop }) => format.month(dayOf(stop.start, timeZone)));
   return (
     <SectionScreen title={t("title")}>
-      {events?.length === 0 && <EmptyState title={t("empty")} hint={t("emptyHint")} />}
+      {events?.length === 0 && <EmptyState picture="agenda" title={t("empty")} hint={t("emptyHint")} />}
       {Array.from(months, ([month, inMonth]) => (
         <Fragment key={month}>
           <Heading title={month} />

@@ -4,7 +4,10 @@ import type { RouteFigures } from "@equine/domain/sharing/rides/summary";
 import { View } from "react-native";
 import { Card } from "@/components/commons/Card";
 import { Fact } from "@/components/commons/Fact";
+import { TotalTile } from "@/components/commons/figures/TotalTile";
+import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
+import { COLOURS } from "@/constants/theme";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { GaitBar } from "./GaitBar";
 import { kilometres, perHour, stopwatch } from "./rideFormats";
@@ -28,12 +31,16 @@ export const Figures = ({
     metres && seconds ? perHour(metres / seconds, format) : undefined;
   return (
     <>
-      <Card>
-        <Fact strong label={t("duration")} value={stopwatch(durationS)} />
-        {distanceM !== undefined && <Fact strong label={t("distance")} value={kilometres(distanceM, format)} />}
-        <Fact label={t("average")} value={pace(distanceM, durationS)} />
-        <Fact label={words.field("topSpeed")} value={pace(topSpeed, 1)} />
-      </Card>
+      <Row>
+        <TotalTile label={t("duration")} figure={stopwatch(durationS)} />
+        {distanceM !== undefined && <TotalTile label={t("distance")} figure={kilometres(distanceM, format)} />}
+      </Row>
+      {distanceM !== undefined && (
+        <Card>
+          <Fact label={t("average")} value={pace(distanceM, durationS)} />
+          <Fact label={words.field("topSpeed")} value={pace(topSpeed, 1)} />
+        </Card>
+      )}
       {gaitSeconds && (
         <Card>
           <GaitBar seconds={gaitSeconds} />

@@ -3,11 +3,11 @@ import { failedWith } from "@equine/sync/transport";
 import { useState } from "react";
 import { Platform } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { PermissionNotice } from "@/components/commons/PermissionNotice";
@@ -94,7 +94,9 @@ export const RecorderScreen = ({ horseId: chosenId }: { horseId: string }) => {
       {(isDenied || isDeniedSince) && <PermissionNotice permission="location" />}
       {here && <LiveRide recording={here} />}
       {recording && !here && <Notice tone="watch" text={t("elsewhere")} />}
-      {!recording && <EmptyState title={t("ready")} hint={t(Platform.OS === "web" ? "inBrowser" : "onPhone")} />}
+      {!recording && (
+        <EmptyState picture="horses" title={t("ready")} hint={t(Platform.OS === "web" ? "inBrowser" : "onPhone")} />
+      )}
       {(!recording || isDeniedSince) && (
         <>
           <RowGroup>
@@ -108,7 +110,15 @@ export const RecorderScreen = ({ horseId: chosenId }: { horseId: string }) => {
           </RowGroup>
         </>
       )}
-      {recording && <ConfirmButton label={t("discard")} consequence={t("consequence")} onConfirm={discardRecording} />}
+      {recording && (
+        <MenuAction
+          danger
+          icon="delete-outline"
+          label={t("discard")}
+          consequence={t("consequence")}
+          onPress={discardRecording}
+        />
+      )}
     </Screen>
   );
 };

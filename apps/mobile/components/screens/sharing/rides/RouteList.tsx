@@ -45,7 +45,7 @@ export const RouteList = ({ horses, header }: { horses: readonly Stored<"horse">
         items={routes}
         keyOf={({ id }) => id}
         renderItem={(route) => <RouteRow route={route} horseName={only ? undefined : known.get(route.horseId)?.name} />}
-        empty={<EmptyState title={t("empty")} hint={t("emptyHint")} />}
+        empty={<EmptyState picture="horses" title={t("empty")} hint={t("emptyHint")} />}
       />
       {isChoosing && (
         <PickerSheet

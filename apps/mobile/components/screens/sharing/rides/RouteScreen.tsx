@@ -9,8 +9,8 @@ import { useMemo } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
-import { ConfirmButton } from "@/components/commons/controls/ConfirmButton";
 import { Screen } from "@/components/commons/layout/Screen";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
@@ -77,10 +77,12 @@ export const RouteScreen = ({ routeId }: { routeId: string }) => {
       <Figures route={route} />
       {route.gaitSeconds && <Text variant="caption">{t("estimate")}</Text>}
       {mayChangeRoute(viewer, route) && (
-        <ConfirmButton
+        <MenuAction
+          danger
+          icon="delete-outline"
           label={t("remove")}
           consequence={t("consequence")}
-          onConfirm={() => store.save([remove("route", route)]).then(back)}
+          onPress={() => store.save([remove("route", route)]).then(back)}
         />
       )}
     </Screen>
