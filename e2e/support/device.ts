@@ -3,6 +3,9 @@ import { PASSWORD } from "../../apps/server/testing/client";
 import { accessFaults, CONTROLS, layoutFaults } from "./faults";
 import { touchInTurn } from "./pace";
 
+/** Names, for `tap`, an action that is under the ⋮ of the screen in front. */
+export const fromMenu = (name) => ({ inMenu: name });
+
 /** One person's browser, driven by what they can see and tap. A text is matched whole, a pattern anywhere. */
 export class Device {
   taps = 0;
@@ -24,7 +27,11 @@ export class Device {
 
   async tap(...names) {
     for (const name of names) {
-      await this.control(name, await this.front())
+      if (name.inMenu) {
+        await this.control("Más opciones").or(this.control("More options")).last().click();
+        this.taps += 1;
+      }
+      await this.control(name.inMenu ?? name, await this.front())
         .first()
         .click();
       this.taps += 1;

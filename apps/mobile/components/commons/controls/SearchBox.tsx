@@ -8,9 +8,10 @@ interface SearchBoxProps {
   value: string;
   onChange(text: string): void;
   after?: ReactNode;
+  autoFocus?: boolean;
 }
 
-export const SearchBox = ({ label, value, onChange, after }: SearchBoxProps) => (
+export const SearchBox = ({ label, value, onChange, after, autoFocus }: SearchBoxProps) => (
   <Input
     quiet
     role="searchbox"
@@ -21,6 +22,7 @@ export const SearchBox = ({ label, value, onChange, after }: SearchBoxProps) => 
     autoCorrect={false}
     enterKeyHint="search"
     after={after}
+    autoFocus={autoFocus}
     before={
       <View className="pl-3.5">
         <Icon name="magnify" />

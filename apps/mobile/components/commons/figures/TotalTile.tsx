@@ -28,7 +28,7 @@ export const TotalTile = ({
   onPress,
 }: TotalTileProps) => {
   const look = {
-    className: `flex-1 self-stretch rounded-2xl border-2 py-2 ${small ? "px-2" : "px-3"}`,
+    className: `grow self-stretch rounded-2xl border-2 py-2 ${small ? "px-1.5" : "basis-0 px-3"}`,
     style: { backgroundColor: COLOURS[chosen ? "blush" : tint], borderColor: COLOURS[chosen ? "brand" : tint] },
   };
   const content = (
@@ -43,7 +43,14 @@ export const TotalTile = ({
     </>
   );
   return onPress ? (
-    <Tappable {...look} role={chosen === undefined ? "button" : "radio"} aria-checked={chosen} onPress={onPress}>
+    <Tappable
+      {...look}
+      role={chosen === undefined ? "button" : "radio"}
+      aria-checked={chosen}
+      aria-label={label}
+      accessibilityHint={figure}
+      onPress={onPress}
+    >
       {content}
     </Tappable>
   ) : (

@@ -57,7 +57,12 @@ export const Table = <T,>({ label, rows, keyOf, columns, onOpen, openKey, bulk, 
       return after;
     });
 
-  if (rows?.length === 0) return <View className="flex-1 justify-center rounded-2xl bg-white">{empty}</View>;
+  if (rows?.length === 0)
+    return (
+      <View className="flex-1 justify-center rounded-2xl bg-white" onLayout={onLayout}>
+        {empty}
+      </View>
+    );
   return (
     <View className="flex-1 overflow-hidden rounded-2xl bg-white" onLayout={onLayout}>
       <View role="table" aria-label={label} className="flex-1">

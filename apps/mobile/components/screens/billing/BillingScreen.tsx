@@ -1,74 +1,71 @@
-import { type Bill, billsOfMonth, unpaidBills } from "@equine/domain/billing/invoices/bills";
-import { type PayerBalance, unbilledWork } from "@equine/domain/billing/invoices/drafts";
-import { quotesOpenOrOfMonth } from "@equine/domain/billing/queries";
+import { billsOfMonth, unpaidBills } from "@equine/domain/billing/invoices/bills";
+import { unbilledWork } from "@equine/domain/billing/invoices/drafts";
+import { debtorsByAge, isOverdue } from "@equine/domain/billing/payments/debtors";
 import { byId } from "@equine/domain/common/lists";
+import { sumMoney } from "@equine/domain/common/money";
 import { monthOf } from "@equine/domain/common/time";
-import type { Stored } from "@equine/domain/model/entities";
-import type { Reader } from "@equine/domain/model/rules";
 import { useState } from "react";
 import { View } from "react-native";
+import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { Segmented } from "@/components/commons/controls/Segmented";
 import { MonthStepper } from "@/components/commons/dates/MonthStepper";
 import { EmptyState } from "@/components/commons/EmptyState";
+import { TotalTile } from "@/components/commons/figures/TotalTile";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
-import { AddRow } from "@/components/commons/lists/AddRow";
-import { ListRow } from "@/components/commons/lists/ListRow";
-import { LongList } from "@/components/commons/lists/LongList";
+import { useSectionLinks } from "@/components/commons/layout/useSectionLinks";
 import { Notice } from "@/components/commons/Notice";
+import { TablePage } from "@/components/commons/table/TablePage";
+import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
+import { useIsWide } from "@/hooks/useIsWide";
+import { useLayout } from "@/hooks/useLayout";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { pastelOf } from "@/utils/pastel";
 import { TaxAlert } from "./agency/TaxAlert";
-import { BillingTools } from "./BillingTools";
-import { BillRow } from "./invoices/BillRow";
+import { AgeingBar } from "./books/AgeingBar";
+import { BillList } from "./overview/BillList";
+import { UnbilledList } from "./overview/UnbilledList";
 import { ExtraPayments } from "./payments/ExtraPayments";
-import { QuoteRow } from "./quotes/QuoteRow";
 
 const TEXTS = {
   unbilled: ["Sin facturar", "Unbilled"],
   unpaid: ["Por cobrar", "Unpaid"],
+  overdue: ["Vencido", "Overdue"],
   all: ["Facturas", "Invoices"],
+  summary: ["Resumen", "Summary"],
+  owed: ["Te deben", "Owed to you"],
   unbilledEmpty: [
     "Todo el trabajo está facturado. Lo que anotes en una visita aparecerá aquí.",
     "All the work is invoiced. What you record in a visit will appear here.",
   ],
   unpaidEmpty: ["Nadie te debe nada.", "Nobody owes you anything."],
+  overdueEmpty: ["No hay ninguna factura vencida.", "No invoice is overdue."],
   allEmpty: ["No hay facturas en este mes.", "There are no invoices in this month."],
+  clients_one: ["1 cliente", "1 client"],
+  clients_other: ["{{count}} clientes", "{{count}} clients"],
+  invoices_one: ["1 factura", "1 invoice"],
+  invoices_other: ["{{count}} facturas", "{{count}} invoices"],
   quotes: ["Presupuestos", "Quotes"],
-  quotesEmpty: ["No hay presupuestos abiertos, ni de este mes.", "There are no open quotes, and none from this month."],
-  newQuote: ["Nuevo presupuesto", "New quote"],
+  batches: ["Remesas", "Direct debits"],
+  cashFlow: ["Tesorería", "Cash flow"],
+  accountant: ["Gestoría", "Accountant"],
   invoiceAll: ["Facturar a todos", "Invoice everyone"],
-  services_one: ["1 servicio", "1 service"],
-  services_other: ["{{count}} servicios", "{{count}} services"],
   confirm: ["Confirmar", "Confirm"],
 } as const;
 
-const VIEWS = ["unbilled", "unpaid", "all", "quotes"] as const;
-type Listing = (typeof VIEWS)[number];
+const PHONE_VIEWS = ["unbilled", "unpaid", "all"] as const;
+const VIEWS = ["unbilled", "unpaid", "overdue", "all"] as const;
 
-async function rowsOf(read: Reader, view: Listing, month: string): Promise<(PayerBalance | Bill | Stored<"quote">)[]> {
-  if (view === "unpaid") return unpaidBills(read);
-  if (view === "all") return billsOfMonth(read, month);
-  if (view === "quotes") return quotesOpenOrOfMonth(read, month);
-  return unbilledWork(read);
-}
-
-export const BillingScreen = () => {
+const BillingAlerts = () => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { clinic } = useClinic();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
-  const [view, setView] = useState<Listing>("unbilled");
-  const [month, setMonth] = useState(`${monthOf(useToday())}-01`);
-  const clients = useRecords(async (read) => byId(await read.list("client")));
-  const rows = useRecords((read) => rowsOf(read, view, month), [view, month]);
-
-  const header = (
+  return (
     <>
       {clinic.invoicingHeld && (
         <Notice tone="alarm" text={words.problem({ code: "invoicing_held" })}>
@@ -77,48 +74,120 @@ export const BillingScreen = () => {
       )}
       <ExtraPayments />
       <TaxAlert />
-      <BillingTools />
-      <Segmented
-        label={words.value("billing")}
-        value={view}
-        onChange={setView}
-        options={VIEWS.map((value) => ({ value, label: t(value) }))}
-      />
-      {view === "quotes" && (
-        <AddRow icon="file-edit-outline" label={t("newQuote")} onPress={() => open("QuoteForm", {})} />
-      )}
-      {(view === "all" || view === "quotes") && <MonthStepper value={month} onChange={setMonth} />}
     </>
   );
-  return (
-    <SectionScreen list title={words.value("billing")}>
-      <LongList
-        header={header}
-        items={rows}
-        keyOf={(row) => ("id" in row ? row.id : row.clientId)}
-        empty={<EmptyState picture="billing" hint={t(`${view}Empty`)} />}
-        renderItem={(row) => {
-          const { clientId } = row;
-          const name = clients?.get(clientId)?.name ?? "";
-          if ("lines" in row) return <QuoteRow quote={row} title={name} />;
-          if ("id" in row) return <BillRow bill={row} clientName={name} />;
-          const detail = t("services", { count: row.charges.length });
-          return (
-            <ListRow
-              icon="account-outline"
-              iconTint={pastelOf(clientId)}
-              title={name}
-              detail={detail}
-              amount={words.format.money(row.total)}
-              onPress={() => open("Unbilled", { clientId })}
-            />
-          );
-        }}
-      />
-      {view === "unbilled" && (rows?.length ?? 0) > 1 && (
-        <View className="px-4 py-2">
-          <Button icon="file-multiple-outline" label={t("invoiceAll")} onPress={() => open("InvoiceRun")} />
+};
+
+export const BillingScreen = () => {
+  const t = useTexts(TEXTS);
+  const { format, value } = useWords();
+  const { open } = useNavigate();
+  const today = useToday();
+  const [isWide, isDesk] = [useIsWide(), useLayout() === "desk"];
+  const [chosen, setView] = useState<(typeof VIEWS)[number]>("unbilled");
+  const view = chosen === "overdue" && !isWide ? "unpaid" : chosen;
+  const [month, setMonth] = useState(`${monthOf(today)}-01`);
+  const clients = useRecords(async (read) => byId(await read.list("client")));
+  const unbilled = useRecords(unbilledWork);
+  const unpaid = useRecords(unpaidBills);
+  const debt = useRecords((read) => debtorsByAge(read, today), [today]);
+  const all = useRecords((read) => billsOfMonth(read, month), [month]);
+  const bills = { unpaid, overdue: unpaid?.filter(({ invoice }) => invoice && isOverdue(invoice, today)), all };
+  const sumOf = (rows: readonly { total: string }[] | undefined) => rows && sumMoney(rows.map(({ total }) => total));
+  const totals = { unbilled: sumOf(unbilled), unpaid: debt?.total, overdue: debt?.overdue, all: sumOf(all) };
+  const figureOf = (name: typeof chosen) => (totals[name] === undefined ? " " : format.money(totals[name]));
+  const lateColour = debt?.overdue === "0.00" ? "ink" : "alarm-deep";
+
+  const links = useSectionLinks(t("summary"), [
+    { label: t("quotes"), icon: "file-edit-outline", to: ["Quotes"] },
+    { label: t("batches"), icon: "bank-outline", to: ["Batches"] },
+    { label: t("cashFlow"), icon: "chart-bar", to: ["CashFlow"] },
+    { label: t("accountant"), icon: "folder-zip-outline", to: ["Accountant"] },
+  ]);
+  const invoiceAll = view === "unbilled" && (unbilled?.length ?? 0) > 1 && (
+    <Button
+      kind={isWide ? "outline" : "filled"}
+      icon="file-multiple-outline"
+      label={t("invoiceAll")}
+      onPress={() => open("InvoiceRun", {})}
+    />
+  );
+  const ageing = debt && debt.debtors.length > 0 && <AgeingBar bands={debt.bands} />;
+  const months = view === "all" && <MonthStepper value={month} onChange={setMonth} />;
+  const header = (
+    <>
+      <BillingAlerts />
+      <Card>
+        <View className="flex-row justify-between gap-2">
+          <View>
+            <Text variant="tiny" colour="muted">
+              {t("owed")}
+            </Text>
+            <Text variant="title">{figureOf("unpaid")}</Text>
+          </View>
+          <View className="shrink items-end">
+            <Text variant="tiny" colour="muted">
+              {t("overdue")}
+            </Text>
+            <Text variant="figure" colour={lateColour}>
+              {figureOf("overdue")}
+            </Text>
+          </View>
         </View>
+        {ageing}
+      </Card>
+      <Segmented
+        label={value("billing")}
+        value={view}
+        onChange={setView}
+        options={PHONE_VIEWS.map((name) => ({ value: name, label: t(name) }))}
+      />
+      {months}
+    </>
+  );
+  const shared = {
+    header,
+    nameOf: ({ clientId }: { clientId: string }) => clients?.get(clientId)?.name ?? "",
+    empty: <EmptyState picture="billing" hint={t(`${view}Empty`)} />,
+  };
+  const list =
+    view === "unbilled" ? <UnbilledList {...shared} rows={unbilled} /> : <BillList {...shared} rows={bills[view]} />;
+  return (
+    <SectionScreen
+      list
+      title={value("billing")}
+      {...links}
+      actions={isWide && invoiceAll}
+      footer={!isWide && invoiceAll}
+    >
+      {isWide ? (
+        <TablePage>
+          <BillingAlerts />
+          <View role="radiogroup" aria-label={value("billing")} className={`flex-row ${isDesk ? "gap-3" : "gap-2"}`}>
+            {VIEWS.map((name) => (
+              <TotalTile
+                key={name}
+                small={!isDesk}
+                label={t(name)}
+                figure={figureOf(name)}
+                colour={name === "overdue" ? lateColour : "ink"}
+                detail={
+                  name === "all"
+                    ? format.month(month)
+                    : name === "unbilled"
+                      ? t("clients", { count: unbilled?.length ?? 0 })
+                      : t("invoices", { count: bills[name]?.length ?? 0 })
+                }
+                chosen={name === view}
+                onPress={() => setView(name)}
+              />
+            ))}
+          </View>
+          {months || (ageing && <Card>{ageing}</Card>)}
+          {list}
+        </TablePage>
+      ) : (
+        list
       )}
     </SectionScreen>
   );

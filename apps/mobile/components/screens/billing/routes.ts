@@ -34,7 +34,12 @@ export const billingRoutes = {
     async () => (await import("./agency/TaxRecordScreen")).TaxRecordScreen,
     readersOf("taxRecord"),
   ),
-  InvoiceRun: route(
+  Quotes: route(
+    "billing/quotes",
+    async () => (await import("./quotes/QuotesScreen")).QuotesScreen,
+    writersOf("invoiceDraft"),
+  ),
+  InvoiceRun: route<{ clientIds?: string }>(
     "billing/run",
     async () => (await import("./invoices/InvoiceRunScreen")).InvoiceRunScreen,
     writersOf("invoiceDraft"),

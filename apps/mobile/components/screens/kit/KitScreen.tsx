@@ -1,23 +1,21 @@
 import { matcher } from "@equine/domain/common/search";
-import { isAntibiotic } from "@equine/domain/kit/choices";
-import { type ProductStock, stockByProduct } from "@equine/domain/kit/stock/stock";
+import { stockByProduct } from "@equine/domain/kit/stock/stock";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
+import { FilterBar } from "@/components/commons/controls/FilterBar";
 import { SearchBox } from "@/components/commons/controls/SearchBox";
-import { Segmented } from "@/components/commons/controls/Segmented";
 import { EmptyState } from "@/components/commons/EmptyState";
+import { TotalTile } from "@/components/commons/figures/TotalTile";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
-import { ListRow } from "@/components/commons/lists/ListRow";
-import { LongList } from "@/components/commons/lists/LongList";
-import { Pill } from "@/components/commons/Pill";
-import { Row } from "@/components/commons/Row";
+import { useSectionLinks } from "@/components/commons/layout/useSectionLinks";
+import { useIsWide } from "@/hooks/useIsWide";
+import { useLayout } from "@/hooks/useLayout";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { useKitWording } from "./kitWording";
-import { ExpiryPill } from "./stock/ExpiryPill";
+import { StockList } from "./stock/StockList";
 
 const TEXTS = {
   search: ["Medicamento o lote", "Medicine or batch"],
@@ -25,8 +23,7 @@ const TEXTS = {
   all: ["Todo", "All"],
   low: ["Queda poco", "Running low"],
   expiring: ["Caduca", "Expiring"],
-  out: ["Agotado", "Out of stock"],
-  batches_other: ["{{count}} lotes", "{{count}} batches"],
+  stock: ["Existencias", "Stock"],
   scan: ["Escanear", "Scan"],
   prescriptions: ["Recetas", "Prescriptions"],
   reports: ["Informes", "Reports"],
@@ -40,38 +37,12 @@ const TEXTS = {
 
 const FILTERS = ["all", "low", "expiring"] as const;
 
-const StockRow = ({ stock }: { stock: ProductStock }) => {
-  const t = useTexts(TEXTS);
-  const words = useWords();
-  const wording = useKitWording();
-  const { open } = useNavigate();
-  const { medicine, batches, usable, low } = stock;
-  const [first] = batches;
-  return (
-    <ListRow
-      icon={medicine.unit === "millilitres" || medicine.unit === "doses" ? "needle" : "pill"}
-      iconTint={isAntibiotic(medicine) ? "lilac" : "mint"}
-      title={medicine.name}
-      detail={batches.length > 1 ? t("batches", { count: batches.length }) : first && wording.batch(first)}
-      amount={wording.amount(usable, medicine.unit)}
-      onPress={() =>
-        medicine.id ? open("Product", { productId: medicine.id }) : first && open("Product", { drug: first.drug })
-      }
-    >
-      <View className="flex-row flex-wrap gap-1 pt-0.5">
-        {low && <Pill tone="watch" label={t(usable > 0 ? "low" : "out")} />}
-        {first && <ExpiryPill item={first} />}
-        {isAntibiotic(medicine) && <Pill tone="info" label={words.field("antibiotic")} />}
-      </View>
-    </ListRow>
-  );
-};
-
 export const KitScreen = () => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { open } = useNavigate();
   const today = useToday();
+  const [isWide, isDesk] = [useIsWide(), useLayout() === "desk"];
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("all");
   const stocks = useRecords((read) => stockByProduct(read, today), [today]);
@@ -81,39 +52,55 @@ export const KitScreen = () => {
       (filter === "all" || stock[filter]) &&
       matches([stock.medicine.name, stock.medicine.substance, ...stock.batches.map(({ batch }) => batch)].join(" ")),
   );
-  const header = (
-    <>
-      <Row>
-        <Button grow kind="outline" icon="file-sign" label={t("prescriptions")} onPress={() => open("Prescriptions")} />
-        <Button grow kind="outline" icon="table" label={t("reports")} onPress={() => open("KitReport", {})} />
-      </Row>
-      <SearchBox label={t("search")} value={query} onChange={setQuery} />
-      <Segmented
-        label={t("show")}
-        value={filter}
-        onChange={setFilter}
-        options={FILTERS.map((value) => ({ value, label: t(value) }))}
-      />
-    </>
-  );
+  const links = useSectionLinks(t("stock"), [
+    { label: t("prescriptions"), icon: "file-sign", to: ["Prescriptions"] },
+    { label: t("reports"), icon: "table", to: ["KitReport", {}] },
+  ]);
+  const scan = <Button icon="data-matrix-scan" label={t("scan")} onPress={() => open("ScanMedicine", {})} />;
+  const countOf = (value: (typeof FILTERS)[number]) =>
+    stocks?.filter((stock) => value === "all" || stock[value]).length;
+  const search = { label: t("search"), value: query, onChange: setQuery };
   return (
-    <SectionScreen list title={words.value("kit")}>
-      <LongList
-        items={shown}
-        keyOf={({ key }) => key}
-        renderItem={(stock) => <StockRow stock={stock} />}
-        header={header}
+    <SectionScreen list title={words.value("kit")} {...links} actions={isWide && scan} footer={!isWide && scan}>
+      <View className="px-4 pb-3">
+        {isDesk ? (
+          <View className="flex-row items-center gap-3">
+            <View role="radiogroup" aria-label={t("show")} className="flex-1 flex-row gap-3">
+              {FILTERS.map((value) => (
+                <TotalTile
+                  key={value}
+                  label={t(value)}
+                  figure={words.format.number(countOf(value) ?? 0)}
+                  colour={value !== "all" && countOf(value) ? "alarm-deep" : "ink"}
+                  chosen={value === filter}
+                  onPress={() => setFilter(value)}
+                />
+              ))}
+            </View>
+            <View className="w-1/4">
+              <SearchBox {...search} />
+            </View>
+          </View>
+        ) : (
+          <FilterBar
+            label={t("show")}
+            value={filter}
+            onChange={setFilter}
+            options={FILTERS.map((value) => ({ value, label: t(value) }))}
+            search={search}
+          />
+        )}
+      </View>
+      <StockList
+        stocks={shown}
         empty={
           stocks?.length ? (
-            <EmptyState picture="kit" hint={t("none")} />
+            <EmptyState picture="notFound" hint={t("none")} />
           ) : (
             <EmptyState picture="kit" title={t("emptyTitle")} hint={t("empty")} />
           )
         }
       />
-      <View className="px-4 py-2">
-        <Button icon="data-matrix-scan" label={t("scan")} onPress={() => open("ScanMedicine", {})} />
-      </View>
     </SectionScreen>
   );
 };

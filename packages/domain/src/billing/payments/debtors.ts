@@ -28,6 +28,9 @@ const debtIn = (invoices: readonly Invoice[], unnumbered = "0.00"): Debt => ({
   total: sumMoney([...invoices.map(outstandingOn), unnumbered]),
 });
 
+export const isOverdue = (invoice: Invoice, today: Day): boolean =>
+  isUnpaid(invoice) && (invoice.dueDate ?? invoice.date) < today;
+
 /** Counting these is what makes a client owe the same before and after a device with no signal has synced. */
 async function owedOnDrafts(read: Reader, clientId: string): Promise<Money> {
   const amounts: Money[] = [];
@@ -73,7 +76,7 @@ export async function debtorsByAge(read: Reader, today: Day) {
   const unnumbered = sumMoney(debtors.map((debt) => debt.unnumbered));
   return {
     total: debtIn(unpaid, unnumbered).total,
-    overdue: debtIn(unpaid.filter(({ date, dueDate = date }) => dueDate < today)).total,
+    overdue: debtIn(unpaid.filter((invoice) => isOverdue(invoice, today))).total,
     bands: AGE_BANDS.map((_, band) => debtIn(banded.get(band) ?? [], band === 0 ? unnumbered : undefined).total),
     debtors: sortBy(debtors, ({ days }) => days, "desc"),
   };

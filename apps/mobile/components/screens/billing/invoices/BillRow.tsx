@@ -1,31 +1,57 @@
 import { isUnpaid } from "@equine/domain/billing/fields";
 import type { Bill } from "@equine/domain/billing/invoices/bills";
+import { isOverdue } from "@equine/domain/billing/payments/debtors";
 import { outstandingOn } from "@equine/domain/billing/payments/payments";
-import { dayOf } from "@equine/domain/common/time";
+import { dayOf, daysBetween } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
 import { useNavigate } from "@/hooks/useNavigate";
+import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 
 const TEXTS = {
   cancelled: ["Anulada", "Cancelled"],
   corrective: ["Rectificativa", "Corrective"],
   left: ["quedan {{amount}}", "{{amount}} left"],
+  late_one: ["Vencida ayer", "1 day overdue"],
+  late_other: ["Vencida hace {{count}} días", "{{count}} days overdue"],
 } as const;
 
 const LOOKS = {
-  corrective: ["file-undo-outline", "blush"],
-  draft: ["cloud-off-outline", "butter"],
-  issued: ["file-document-outline", "powder"],
-  partial: ["circle-half-full", "butter"],
-  paid: ["check", "mint"],
-  cancelled: ["close", "ground"],
+  corrective: ["file-undo-outline", "blush", "dark"],
+  draft: ["cloud-off-outline", "butter", "watch"],
+  issued: ["file-document-outline", "powder", "info"],
+  partial: ["circle-half-full", "butter", "watch"],
+  overdue: ["alert-outline", "alarm-wash", "alarm"],
+  paid: ["check", "mint", "good"],
+  cancelled: ["close", "ground", "dark"],
 } as const;
 
+/** What lists say about a bill. `owed` is the whole total unless a part of it has been paid or corrected. */
+export function useBillFacts() {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const today = useToday();
+  return ({ invoice, total }: Bill) => {
+    const state = invoice?.corrects ? "corrective" : invoice?.status;
+    const lateDays = invoice && isOverdue(invoice, today) ? daysBetween(invoice.dueDate ?? invoice.date, today) : 0;
+    const stateName = state === "corrective" || state === "cancelled" ? t(state) : state && words.value(state);
+    const [icon, tint, tone] = lateDays > 0 ? LOOKS.overdue : LOOKS[state ?? "draft"];
+    return {
+      icon,
+      tint,
+      tone,
+      name: invoice?.number ?? words.entity("invoiceDraft"),
+      stateName: lateDays > 0 ? t("late", { count: lateDays }) : stateName,
+      owed: invoice && isUnpaid(invoice) ? outstandingOn(invoice) : total,
+    };
+  };
+}
+
 export const BillRow = ({
-  bill: { id, clientId, total, at, invoice },
+  bill,
   clientName,
   opens = "Invoice",
 }: {
@@ -38,11 +64,8 @@ export const BillRow = ({
   const dayName = useDayName();
   const { timeZone } = useClinic().clinic;
   const { open } = useNavigate();
-  const state = invoice?.corrects ? "corrective" : invoice?.status;
-  const stateName = state === "corrective" || state === "cancelled" ? t(state) : state && words.value(state);
-  const [icon, tint] = LOOKS[state ?? "draft"];
-  const name = invoice?.number ?? words.entity("invoiceDraft");
-  const owed = invoice && isUnpaid(invoice) ? outstandingOn(invoice) : total;
+  const { id, clientId, total, at } = bill;
+  const { icon, tint, name, stateName, owed } = useBillFacts()(bill);
   const left = owed !== total && t("left", { amount: words.format.money(owed) });
   return (
     <ListRow

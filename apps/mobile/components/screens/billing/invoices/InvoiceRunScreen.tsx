@@ -18,6 +18,7 @@ import { fixOfFiscal } from "./FiscalNotice";
 
 const TEXTS = {
   title: ["Facturar a todos", "Invoice everyone"],
+  chosen: ["Facturar a los marcados", "Invoice the ticked clients"],
   issue_one: ["Emitir 1 factura · {{total}}", "Issue 1 invoice · {{total}}"],
   issue_other: ["Emitir {{count}} facturas · {{total}}", "Issue {{count}} invoices · {{total}}"],
   progress: ["Preparadas {{done}} de {{count}}", "{{done}} of {{count}} prepared"],
@@ -28,7 +29,8 @@ const TEXTS = {
 /** Each save redraws the screen, so a few clients at a time show progress without slowing the run. */
 const PER_SAVE = 20;
 
-export const InvoiceRunScreen = () => {
+/** `clientIds`, joined by commas, narrows it to those clients. */
+export const InvoiceRunScreen = ({ clientIds }: { clientIds?: string }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { store } = useClinic();
@@ -40,7 +42,7 @@ export const InvoiceRunScreen = () => {
   const plan = useRecords(
     async (read) => (isRunning || month === undefined ? undefined : planRun(read, month)),
     [month, isRunning],
-  );
+  )?.filter(({ clientId }) => clientIds?.includes(clientId) ?? true);
   const ready = plan?.filter(({ problem }) => !problem) ?? [];
 
   async function issue() {
@@ -68,7 +70,7 @@ export const InvoiceRunScreen = () => {
     </>
   );
   return (
-    <Screen list title={t("title")} footer={footer}>
+    <Screen list title={t(clientIds ? "chosen" : "title")} footer={footer}>
       <LongList
         header={choice}
         items={plan}

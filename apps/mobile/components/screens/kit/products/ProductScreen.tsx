@@ -10,12 +10,11 @@ import { AddRow } from "@/components/commons/lists/AddRow";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { LongList } from "@/components/commons/lists/LongList";
 import { Missing } from "@/components/commons/Missing";
-import { Row } from "@/components/commons/Row";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { useKitWording } from "../kitWording";
-import { ExpiryPill } from "../stock/ExpiryPill";
+import { useExpiryPill } from "../stock/ExpiryPill";
 
 const TEXTS = {
   edit: ["Editar el producto", "Edit the product"],
@@ -29,6 +28,7 @@ export const ProductScreen = ({ productId, drug }: { productId?: string; drug?: 
   const t = useTexts(TEXTS);
   const { field, value, format } = useWords();
   const wording = useKitWording();
+  const expiryPill = useExpiryPill();
   const { open } = useNavigate();
   const found = useRecords((read) => medicineWithBatches(read, productId, drug), [productId, drug]);
   if (!found?.medicine) return <Missing loaded={found} />;
@@ -84,11 +84,8 @@ export const ProductScreen = ({ productId, drug }: { productId?: string; drug?: 
             title={wording.batch(item)}
             amount={wording.amount(item.qty, medicine.unit)}
             onPress={() => open("Batch", { kitItemId: item.id })}
-          >
-            <Row>
-              <ExpiryPill item={item} />
-            </Row>
-          </ListRow>
+            pill={expiryPill(item)}
+          />
         )}
       />
     </Screen>

@@ -4,17 +4,18 @@ import { BOARD_VIEWS, type BoardRow } from "@equine/domain/reproduction/board/bo
 import { foalingWindow, GESTATION } from "@equine/domain/reproduction/mares/timings";
 import { openSemenOrders } from "@equine/domain/reproduction/queries";
 import { useState } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
-import { SearchBox } from "@/components/commons/controls/SearchBox";
-import { Segmented } from "@/components/commons/controls/Segmented";
+import { FilterBar } from "@/components/commons/controls/FilterBar";
 import { EmptyState } from "@/components/commons/EmptyState";
-import { Heading } from "@/components/commons/Heading";
+import { TotalTile } from "@/components/commons/figures/TotalTile";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
+import { useSectionLinks } from "@/components/commons/layout/useSectionLinks";
 import { LongList } from "@/components/commons/lists/LongList";
 import { PickerSheet } from "@/components/commons/lists/PickerSheet";
-import { Row } from "@/components/commons/Row";
-import { Text } from "@/components/commons/Text";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
+import { TablePage } from "@/components/commons/table/TablePage";
+import { useIsWide } from "@/hooks/useIsWide";
 import { type Destination, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -23,9 +24,11 @@ import { breedingTabOf } from "../entries/nextEntry";
 import { useHorseOptions } from "../entries/StallionFields";
 import { useBoard } from "../useBreeding";
 import { MareCard } from "./MareCard";
+import { MareTable } from "./MareTable";
 
 const TEXTS = {
   title: ["Cría", "Breeding"],
+  board: ["Tablero", "Board"],
   show: ["Mostrar", "Show"],
   due: ["Para hoy", "Due today"],
   all: ["Todas", "All"],
@@ -42,6 +45,7 @@ const TEXTS = {
   orders: ["Pedidos de semen", "Semen orders"],
   noYard: ["Sin cuadra", "No yard"],
   window: ["Parto el {{expected}} ({{from}} – {{to}})", "Due {{expected}} ({{from}} – {{to}})"],
+  noMatch: ["Ninguna yegua en seguimiento se llama así.", "No mare on the board has that name."],
   no_due: ["No queda ninguna yegua por ver hoy.", "No mare is left to see today."],
   no_all: ["Ecografía una yegua y aparecerá aquí.", "Scan a mare and she will appear here."],
   no_foalings: ["Las gestaciones confirmadas aparecerán aquí.", "Confirmed pregnancies will appear here."],
@@ -62,19 +66,25 @@ function destinationIn(view: (typeof VIEWS)[number], { mare, day }: BoardRow): D
   return view === "due" ? undefined : breedingTabOf(mare.id);
 }
 
+const TINTS = { inHeat: "blush", bred: "powder", pregnant: "mint", foaled: "lilac", open: "butter" } as const;
+
 const Glance = ({ rows }: { rows: BoardRow[] }) => {
   const t = useTexts(TEXTS);
+  const isWide = useIsWide();
+  const counts = (Object.keys(GLANCE) as (keyof typeof GLANCE)[]).map((name) => ({
+    name,
+    count: rows.filter(({ phase }) => GLANCE[name].some((each) => each === phase)).length,
+  }));
+  // A phone shows only the phases that have mares in them.
+  const shown = isWide ? counts : counts.filter(({ count }) => count > 0);
   return (
-    <View className="flex-row justify-between rounded-2xl bg-white px-3 py-2">
-      {Object.entries<string[]>(GLANCE).map(([name, phases]) => (
-        <View key={name} className="items-center">
-          <Text variant="heading">{rows.filter(({ phase }) => phases.includes(phase)).length}</Text>
-          <Text variant="tiny" colour="muted">
-            {t(name as keyof typeof GLANCE)}
-          </Text>
-        </View>
-      ))}
-    </View>
+    shown.length > 0 && (
+      <View className={`flex-row flex-wrap ${isWide ? "gap-3" : "gap-1.5"}`}>
+        {shown.map(({ name, count }) => (
+          <TotalTile key={name} small={!isWide} label={t(name)} figure={String(count)} tint={TINTS[name]} />
+        ))}
+      </View>
+    )
   );
 };
 
@@ -97,68 +107,80 @@ export const BoardScreen = () => {
   const { open } = useNavigate();
   const [view, setView] = useState<(typeof VIEWS)[number]>("due");
   const [query, setQuery] = useState("");
+  const isWide = useIsWide();
   const [picking, setPicking] = useState(false);
   const rows = useBoard();
   const yards = useRecords(async (read) => byId(await read.list("yard")));
   const orders = useRecords(openSemenOrders) ?? [];
   const matches = matcher(query);
-  const shown = rows && BOARD_VIEWS[view](rows).filter(({ mare }) => view !== "all" || matches(mare.name));
-  const items = shown?.flatMap((row, at): (BoardRow | { key: string; yard: string })[] =>
-    view === "foalings" || (at > 0 && shown[at - 1]?.mare.yardId === row.mare.yardId)
-      ? [row]
-      : [{ key: `yard/${row.mare.id}`, yard: yards?.get(row.mare.yardId ?? "")?.name ?? t("noYard") }, row],
-  );
+  // A search looks among all the mares, whichever list is chosen.
+  const shown = rows && BOARD_VIEWS[query ? "all" : view](rows).filter(({ mare }) => matches(mare.name));
+  const yardOf = ({ mare }: BoardRow) => yards?.get(mare.yardId ?? "")?.name ?? t("noYard");
+  const isFoalings = view === "foalings" && !query;
+  const destinationOf = (row: BoardRow) => destinationIn(query ? "all" : view, row);
   const windowOf = ({ summary }: BoardRow) => {
     const { from, expected, to } = foalingWindow(summary.since);
     return t("window", { expected: format.day(expected), from: format.dayAndMonth(from), to: format.dayAndMonth(to) });
   };
 
-  const header = (
-    <>
-      <Glance rows={rows ?? []} />
-      <Segmented
-        label={t("show")}
-        value={view}
-        options={VIEWS.map((value) => ({ value, label: t(value) }))}
-        onChange={setView}
-      />
-      <Row>
-        <Button grow kind="outline" label={t("scan")} onPress={() => setPicking(true)} />
-        <Button grow kind="outline" label={t("figures")} onPress={() => open("SeasonFigures")} />
-        <Button kind="outline" label={t("tank")} onPress={() => open("Tank")} />
-      </Row>
-      {view === "all" && <SearchBox label={t("search")} value={query} onChange={setQuery} />}
-    </>
+  const links = useSectionLinks(t("board"), [
+    { label: t("tank"), icon: "snowflake", to: ["Tank"] },
+    { label: t("figures"), icon: "chart-bar", to: ["SeasonFigures"] },
+  ]);
+  const scan = <Button icon="radar" label={t("scan")} onPress={() => setPicking(true)} />;
+  const filter = (
+    <FilterBar
+      label={t("show")}
+      value={view}
+      options={VIEWS.map((value) => ({ value, label: t(value) }))}
+      onChange={setView}
+      search={{ label: t("search"), value: query, onChange: setQuery }}
+    />
   );
-  const footer = orders.length > 0 && view === "due" && (
-    <>
-      <Heading title={t("orders")} />
+  const glance = <Glance rows={rows ?? []} />;
+  const ordered = view === "due" && (
+    <RowGroup title={t("orders")}>
       {orders.map((order) => (
         <OrderRow key={order.id} order={order} />
       ))}
-    </>
+    </RowGroup>
+  );
+  const empty = query ? (
+    <EmptyState picture="notFound" hint={t("noMatch")} />
+  ) : (
+    <EmptyState picture="breeding" hint={t(rows?.length ? `no_${view}` : "no_all")} />
   );
   return (
-    <SectionScreen list title={t("title")}>
-      <LongList
-        cards
-        header={header}
-        footer={footer}
-        items={items}
-        keyOf={(item) => ("yard" in item ? item.key : item.mare.id)}
-        renderItem={(item) =>
-          "yard" in item ? (
-            <Heading title={item.yard} />
-          ) : (
-            <MareCard
-              row={item}
-              to={destinationIn(view, item)}
-              note={view === "foalings" ? windowOf(item) : undefined}
-            />
-          )
-        }
-        empty={<EmptyState picture="breeding" hint={t(rows?.length ? `no_${view}` : "no_all")} />}
-      />
+    <SectionScreen list title={t("title")} {...links} actions={isWide && scan} footer={!isWide && scan}>
+      {isWide ? (
+        <TablePage>
+          {glance}
+          {filter}
+          <MareTable
+            rows={shown}
+            yardOf={yardOf}
+            destinationOf={destinationOf}
+            windowOf={isFoalings ? windowOf : undefined}
+            empty={empty}
+          />
+          {ordered && orders.length > 0 && <ScrollView className="max-h-[25%] grow-0">{ordered}</ScrollView>}
+        </TablePage>
+      ) : (
+        <>
+          <View className="px-4 pb-2.5">{filter}</View>
+          <LongList
+            header={glance}
+            footer={ordered}
+            items={shown}
+            keyOf={({ mare }) => mare.id}
+            headingOf={isFoalings ? undefined : yardOf}
+            renderItem={(row) => (
+              <MareCard row={row} to={destinationOf(row)} note={isFoalings ? windowOf(row) : undefined} />
+            )}
+            empty={empty}
+          />
+        </>
+      )}
       {picking && <MarePicker onClose={() => setPicking(false)} />}
     </SectionScreen>
   );

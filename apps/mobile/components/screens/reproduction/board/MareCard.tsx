@@ -1,9 +1,10 @@
 import { dotted } from "@equine/domain/language/formats";
 import type { BoardRow } from "@equine/domain/reproduction/board/board";
 import { View } from "react-native";
+import { IconTile } from "@/components/commons/IconTile";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
-import { Pill } from "@/components/commons/Pill";
+import { Pill, type PillProps } from "@/components/commons/Pill";
 import { Text } from "@/components/commons/Text";
 import { type Destination, useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useTexts } from "@/hooks/useWords";
@@ -26,37 +27,49 @@ interface MareCardProps {
   to?: Destination;
 }
 
-export const MareCard = ({ row, note, to = nextEntry(row) }: MareCardProps) => {
+/** What the board says about a mare, in a row or in a table. */
+export function useMareFacts() {
   const t = useTexts(TEXTS);
   const breeding = useBreedingWords();
   const { open } = useNavigate();
-  const { mare, summary, next, urgency } = row;
-  const { last } = summary;
   const mayOpen = useMayOpen();
+  return {
+    state: breeding.state,
+    last: ({ summary: { last } }: BoardRow) => ({
+      when: breeding.when(last.at),
+      what: breeding.findings(last, true) || breeding.kind(last),
+    }),
+    next: ({ next }: BoardRow) => next && { when: breeding.when(next.at), what: breeding.t(next.task) },
+    pill: ({ urgency }: BoardRow): PillProps | undefined =>
+      urgency && {
+        label: t(urgency),
+        icon: "alert-outline",
+        tone: urgency === "twins" || urgency === "newbornWatch" ? "alarm" : "watch",
+      },
+    open: (row: BoardRow, to = nextEntry(row)) => open(...(mayOpen(to[0]) ? to : breedingTabOf(row.mare.id))),
+  };
+}
+
+export const MareIcon = ({ mareId }: { mareId: string }) => <IconTile icon="horse-variant" tint={pastelOf(mareId)} />;
+
+export const MareCard = ({ row, note, to }: MareCardProps) => {
+  const facts = useMareFacts();
+  const [last, next, pill] = [facts.last(row), facts.next(row), facts.pill(row)];
   return (
     <ListRow
-      title={mare.name}
-      tint={pastelOf(mare.id)}
-      end={<PendingMark entity="reproEvent" id={last.id} />}
-      onPress={() => open(...(mayOpen(to[0]) ? to : breedingTabOf(mare.id)))}
+      start={<MareIcon mareId={row.mare.id} />}
+      title={dotted(row.mare.name, facts.state(row))}
+      end={<PendingMark entity="reproEvent" id={row.summary.last.id} />}
+      onPress={() => facts.open(row, to)}
     >
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <Text variant="figure">{breeding.state(row)}</Text>
-        {urgency && (
-          <Pill
-            label={t(urgency)}
-            icon="alert-outline"
-            tone={urgency === "twins" || urgency === "newbornWatch" ? "alarm" : "dark"}
-          />
-        )}
-      </View>
-      <Text variant="caption" numberOfLines={2}>
-        {note ?? dotted(breeding.when(last.at), breeding.findings(last, true) || breeding.kind(last))}
+      <Text variant="caption" numberOfLines={note ? 2 : 1}>
+        {note ?? dotted(last.when, last.what)}
       </Text>
-      {next && (
-        <Text variant="caption" colour="ink">
-          {`${breeding.when(next.at)}: ${breeding.t(next.task)}`}
-        </Text>
+      {next && <Text variant="caption" colour={row.due ? "brand-deep" : "ink"}>{`${next.when}: ${next.what}`}</Text>}
+      {pill && (
+        <View className="items-start pt-1">
+          <Pill {...pill} />
+        </View>
       )}
     </ListRow>
   );
