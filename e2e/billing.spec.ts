@@ -8,6 +8,7 @@ import { startAgencyStandIn } from "../apps/server/src/billing/testing/agencySta
 import { CLINIC_IBAN, MANDATE } from "../apps/server/src/billing/testing/fixtures";
 import { CLIENT, newVet, sampleVet } from "../apps/server/testing/client";
 import { pdfText } from "../apps/server/testing/pdf";
+import { fromMenu } from "./support/device";
 import { expect, TABLET, test } from "./support/fixtures";
 
 const visit = (device, path) => device.page.goto(`/app/${path}`);
@@ -38,7 +39,7 @@ test("Acceptance 7: a quote of 2 × 80 at tier 2 and 21 % VAT is 193.60, and onc
 
   await vet.tap(
     "Cobros",
-    "Presupuestos",
+    fromMenu("Presupuestos"),
     /Nuevo presupuesto/,
     /^Caballo: /,
     /Faraón/,
@@ -103,18 +104,18 @@ test("Acceptance 8: of 100, paying 40 is partial, 60 more is paid and 1 more is 
   await vet.tap("Anular el pago");
   await vet.sees("Pago parcial", "Anulado · Anotado por error");
 
-  await vet.tap(/Rectificar o anular/);
+  await vet.tap(fromMenu(/Rectificar o anular/));
   await vet.fill({ Motivo: "Descuento acordado", "Nivelación · Faraón": "10" });
   await vet.sees("-10,00");
   await vet.inspect("correction");
   await vet.tap("Emitir la rectificativa");
   await vet.sees("A.R-0001", "50,00");
   await vet.inspect("invoice-corrected");
-  await vet.tap(/Rectificar o anular/, "Subir importes");
+  await vet.tap(fromMenu(/Rectificar o anular/), "Subir importes");
   await vet.fill({ Motivo: "Precio equivocado", "Nivelación · Faraón": "25" });
   await vet.tap("Emitir la rectificativa");
   await vet.sees("A.R-0002", "75,00");
-  await vet.tap(/Rectificar o anular/, "Anularla entera");
+  await vet.tap(fromMenu(/Rectificar o anular/), "Anularla entera");
   await vet.fill({ Motivo: "NIF equivocado" });
   await vet.tap("Emitir la rectificativa");
   await vet.sees("Anulada", "A.R-0003");
@@ -187,10 +188,10 @@ test("co-owners are invoiced at once, and a direct debit is collected and then r
   await vet.tap("Firmar la orden");
   await expect.poll(async () => (await account.all("mandate")).length).toBe(2);
 
-  await vet.tap("Volver", "Remesas", "Nueva remesa");
+  await vet.tap("Volver", fromMenu("Remesas"), "Nueva remesa");
   await vet.sees("51,00");
   await vet.inspect("new-batch");
-  await vet.tap(/Crear la remesa · 51,00/, "Anular la remesa", "Anular la remesa");
+  await vet.tap(/Crear la remesa · 51,00/, fromMenu("Anular la remesa"), "Anular la remesa");
   await vet.sees("Remesa anulada");
   await vet.allSent();
   await vet.tap("Volver", "Nueva remesa", /Crear la remesa · 51,00/);
@@ -200,7 +201,7 @@ test("co-owners are invoiced at once, and a direct debit is collected and then r
   await vet.tap("Marcar como cobrada");
   const [, debit] = /<EndToEndId>(\w+)<\/EndToEndId><\/PmtId><InstdAmt Ccy="EUR">17\.01/.exec(file);
   const returned = `<Document><CstmrPmtStsRpt><OrgnlPmtInfAndSts><TxInfAndSts><OrgnlEndToEndId>${debit}</OrgnlEndToEndId><TxSts>RJCT</TxSts><StsRsnInf><Rsn><Cd>AM04</Cd></Rsn></StsRsnInf></TxInfAndSts></OrgnlPmtInfAndSts></CstmrPmtStsRpt></Document>`;
-  await chooseFile(vet, "Leer fichero de devoluciones", "devoluciones.xml", Buffer.from(returned));
+  await chooseFile(vet, fromMenu("Leer fichero de devoluciones"), "devoluciones.xml", Buffer.from(returned));
   await vet.sees("Sin fondos");
   const statuses = async () =>
     Object.fromEntries((await account.all("invoice")).map(({ total, status }) => [total, status]));

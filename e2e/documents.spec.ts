@@ -3,6 +3,7 @@ import { qrIn, qrInPdf } from "../apps/server/src/documents/testing/pages";
 import { signDocument } from "../apps/server/src/documents/testing/papers";
 import { newVet } from "../apps/server/testing/client";
 import { pdfText } from "../apps/server/testing/pdf";
+import { fromMenu } from "./support/device";
 import { expect, TABLET, test } from "./support/fixtures";
 import { sign } from "./support/signing";
 
@@ -142,7 +143,7 @@ test("a mistake is revoked and replaced in the clinic's new wording, and a scan 
   await tablet.tap("Volver");
 
   await tablet.sees("Incluso en un animal sano");
-  await tablet.tap("Revocar");
+  await tablet.tap(fromMenu("Revocar"));
   await tablet.fill({ "Motivo de la revocación": "Procedimiento equivocado" });
   await tablet.tap("Revocar documento");
   await tablet.sees(/Revocado el .*Procedimiento equivocado/);

@@ -1,6 +1,7 @@
 import { addDays, dayOf } from "@equine/domain/common/time";
 import { CLIENT, newVet } from "../apps/server/testing/client";
 import { pdfText } from "../apps/server/testing/pdf";
+import { fromMenu } from "./support/device";
 import { expect, TABLET, test } from "./support/fixtures";
 import { radiograph } from "./support/pictures";
 
@@ -261,7 +262,7 @@ test("a note is corrected and moved, a duplicate is merged, and a death shows in
   await vet.fill({ Texto: "Cojera AD" });
   await vet.tap("Guardar");
   await vet.sees("Cojera AD", "Versiones anteriores", "Cojera AI");
-  await vet.tap("Mover a otro caballo", /Copia/);
+  await vet.tap(fromMenu("Mover a otro caballo"), /Copia/);
   await vet.sees("Nada coincide");
 
   await vet.tap("Hoy", /Copia parece estar dos veces/);

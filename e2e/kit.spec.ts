@@ -6,6 +6,7 @@ import { stockedClinic } from "../apps/server/src/kit/testing/stockedClinic";
 import { newVet } from "../apps/server/testing/client";
 import { pdfText } from "../apps/server/testing/pdf";
 import { startTestServer } from "../apps/server/testing/server";
+import { fromMenu } from "./support/device";
 import { filming } from "./support/fakeCamera";
 import { test as base, expect, TABLET } from "./support/fixtures";
 
@@ -87,14 +88,14 @@ test("Acceptance 5: a use of 3 from a batch of 2 is blocked; once recounted it i
   await phone.sees("Administrado · Faraón");
   await phone.inspect("kit-batch", { axe: true });
 
-  await phone.tap("Traspasar");
+  await phone.tap(fromMenu("Traspasar"));
   await phone.fill({ "Cantidad (dosis)": "5" });
   await phone.tap(/^A qué vehículo/);
   await phone.fill({ Buscar: "Furgoneta" });
   await phone.inspect("kit-vehicle");
   await phone.tap(/Furgoneta/);
   await phone.inspect("kit-transfer");
-  await phone.tap("Guardar", "Desechar", "Todo lo que queda");
+  await phone.tap("Guardar", fromMenu("Desechar"), "Todo lo que queda");
   await phone.fill({ Motivo: "Vial roto" });
   await phone.inspect("kit-waste");
   await phone.tap("Guardar");

@@ -1,6 +1,7 @@
 import iconv from "iconv-lite";
 import { unzipped } from "../apps/server/src/transfer/testing/files";
 import { newVet, PASSWORD } from "../apps/server/testing/client";
+import { fromMenu } from "./support/device";
 import { expect, TABLET, test } from "./support/fixtures";
 
 const UNTIDY = [
@@ -82,7 +83,7 @@ test("a vet exports the clinic, answers a client's requests, and deletes their o
     "Marta Ruiz",
   );
   await tablet.inspect("client-data");
-  await tablet.tap("Suprimir sus datos");
+  await tablet.tap(fromMenu("Suprimir sus datos"));
   await tablet.sees("no se podrán recuperar");
   await tablet.tap("Suprimir sus datos");
   await tablet.sees("Sus datos se han suprimido.", "Cliente suprimido");

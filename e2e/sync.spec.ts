@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { recoveryLink } from "../apps/server/src/accounts/passwords";
 import { Caller, CLINIC, newVet, PASSWORD } from "../apps/server/testing/client";
-import { Device } from "./support/device";
+import { Device, fromMenu } from "./support/device";
 import { expect, TABLET, test } from "./support/fixtures";
 
 async function addNote(device, text) {
@@ -147,7 +147,7 @@ test("billing-only staff join by link, invoice, see no clinical text, and lose e
   await vet.tap("Auditoría", "Filtrar", "Factura", /A-0001/);
   await vet.sees("Ana Vidal", "193,60");
   await vet.inspect("wide-audit");
-  await vet.tap("Cerrar", "Equipo y accesos", /Ana Vidal/, "Quitar de la clínica", "Quitar de la clínica");
+  await vet.tap("Cerrar", "Equipo y accesos", /Ana Vidal/, fromMenu("Quitar de la clínica"), "Quitar de la clínica");
   await clerk.sees("Crea tu clínica");
   expect(await storedText(clerk.page)).not.toMatch(/Marta|Faraón/);
 });

@@ -1,6 +1,7 @@
 import { starterItemId } from "@equine/domain/clinic/starterCatalog";
 import { dayOf, instantAt, wallClock } from "@equine/domain/common/time";
 import sharp from "sharp";
+import { fromMenu } from "./support/device";
 import { expect, TABLET, test } from "./support/fixtures";
 import { clinicWithYard, day, ZONE } from "./support/yard";
 
@@ -19,7 +20,7 @@ test("Acceptance 3: a vaccination 350 days into 365 books itself within 14 days,
   await phone.tap(/le toca una pauta/);
   await phone.sees("cita: ");
   await phone.inspect("protocols-due");
-  await phone.tap("Volver", "7 días", /Alondra Vacunación/, "Anular la cita", "Volver");
+  await phone.tap("Volver", "7 días", /Alondra Vacunación/, fromMenu("Anular la cita"), "Volver");
   await phone.allSent();
   await phone.page.reload();
   await phone.tap(/le toca una pauta/);
@@ -173,7 +174,7 @@ test("an emergency with no signal: vital signs, a referral sheet, and a reminder
   await phone.sees("FC 48 ▲ · T 37,8 °C · Motilidad: ausente", "FC 52 ▲", "aún no tiene propietario");
   await phone.inspect("emergency", { axe: true });
 
-  await phone.tap(/FC 52/, "Quitar esta toma");
+  await phone.tap(/FC 52/, fromMenu("Quitar esta toma"));
   await phone.doesNotSee("FC 52");
   await phone.tap("Deshacer", "Hoja de derivación");
   await phone.fill({ Hospital: "Hospital de Prueba", "Motivo y hallazgos": "Dolor <b>que no cede</b>" });

@@ -1,5 +1,6 @@
 // The week's figures, worked out by hand from the price list. None of the product's arithmetic or hashing is used here.
 import { createHash } from "node:crypto";
+import { fromMenu } from "../support/device";
 import { expect } from "../support/fixtures";
 
 // At the yard each owner pays 38.00 a horse, and a sixth of the 42.00 call-out and of 30 km at 0.45: 7.00 + 2.25.
@@ -71,7 +72,7 @@ export async function booksAgree({ phone, api, workbook }) {
   }
 
   expect(Object.fromEntries(workbook.find(({ sheet }) => sheet === "Resumen").data)).toMatchObject(BOOKS);
-  await phone.tap("Tesorería");
+  await phone.tap(fromMenu("Tesorería"));
   await phone.sees(STILL_OWED);
 }
 

@@ -2,6 +2,7 @@ import { unzipSync } from "fflate";
 import readXlsxFile from "read-excel-file/node";
 import { CLINIC_IBAN } from "../../apps/server/src/billing/testing/fixtures";
 import { pdfText } from "../../apps/server/testing/pdf";
+import { fromMenu } from "../support/device";
 import { expect } from "../support/fixtures";
 import { sign } from "../support/signing";
 
@@ -21,7 +22,7 @@ export async function invoiceEveryone({ phone, api }) {
 
 export async function collectByDebit(week) {
   const { phone } = week;
-  await phone.tap("Remesas", "Nueva remesa");
+  await phone.tap(fromMenu("Remesas"), "Nueva remesa");
   await phone.tap("Ajustes");
   await phone.fill({ "Identificador de acreedor SEPA": "ES11000B12345674" });
   await phone.tap("Guardar", "Ajustes");
@@ -36,13 +37,13 @@ export async function collectByDebit(week) {
     await phone.tap("Volver");
   }
   await phone.allSent();
-  await phone.tap("Remesas", "Nueva remesa", /Crear la remesa · 1079,62/);
+  await phone.tap(fromMenu("Remesas"), "Nueva remesa", /Crear la remesa · 1079,62/);
   const file = (await phone.download("Fichero para el banco")).bytes.toString();
   expect(file).toContain("<CtrlSum>1079.62</CtrlSum>");
 }
 
 export async function returnedDebit({ phone }) {
-  await phone.tap("Cobros", "Remesas", /1079,62/, "Marcar como cobrada");
+  await phone.tap("Cobros", fromMenu("Remesas"), /1079,62/, "Marcar como cobrada");
   await expect(phone.control("Marcar como cobrada")).toHaveCount(0);
   await phone.tap(/Pablo Serrano/, "Sin fondos", "Marcar como devuelto");
   await phone.sees("Devuelto · Sin fondos");
@@ -52,7 +53,7 @@ export async function returnedDebit({ phone }) {
 }
 
 export async function antibioticReport({ phone }) {
-  await phone.tap("Botiquín", "Informes");
+  await phone.tap("Botiquín", fromMenu("Informes"));
   await phone.sees("Bencilpenicilina");
   const report = await pdfText((await phone.download("PDF")).bytes);
   for (const part of ["Bencilpenicilina", "Tormenta", "28/04/2027"]) expect(report).toContain(part);
@@ -62,7 +63,7 @@ export async function antibioticReport({ phone }) {
 
 export async function accountantsExport(week) {
   const { phone } = week;
-  await phone.tap("Cobros", "Gestoría");
+  await phone.tap("Cobros", fromMenu("Gestoría"));
   const files = Object.entries(unzipSync((await phone.download("Descargar el zip")).bytes));
   expect(files.filter(([name]) => name.endsWith(".pdf"))).toHaveLength(9);
   week.workbook = await readXlsxFile(Buffer.from(files.find(([name]) => name.endsWith(".xlsx"))[1]));
