@@ -172,7 +172,7 @@ test("co-owners are invoiced at once, and a direct debit is collected and then r
     .toMatchObject({ creditorId: "ES11000B12345674", logo: expect.stringMatching(/^data:image\/png/) });
   await account.create("mandate", { ...MANDATE, debtorName: "Marta Ruiz", clientId: marta });
 
-  await vet.tap("Cobros", "Por cobrar", /Pablo Muñoz/, /Pedir por SEPA/);
+  await vet.tap("Cobros", "Por cobrar", /Pablo Muñoz/, /Domiciliar/);
   await vet.fill({ IBAN: "ES10 9999 0001 4100 0000 0003", "Lugar de la firma": "Sevilla" });
   const pad = vet.page.locator("canvas");
   await pad.hover({ position: { x: 30, y: 90 } });
@@ -253,7 +253,7 @@ test("on a tablet: the cash flow, a debtor's reminder and payment, and the accou
 }) => {
   const vet = await newDevice(await sampleVet(server), TABLET);
   await vet.tap("Cobros", "Tesorería");
-  await vet.sees("Por entrar", "Quién debe");
+  await vet.sees("Ingresos previstos", "Quién debe");
   await vet.inspect("cash-flow-tablet", { axe: true });
   await vet.page.setViewportSize({ width: 390, height: 844 });
   await vet.inspect("cash-flow");

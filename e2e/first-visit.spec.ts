@@ -69,7 +69,7 @@ test("Acceptance 1: a new vet's first horse has a green ring and an empty timeli
   await vet.inspect("invoice-pending");
 
   await vet.goOnline();
-  await vet.sees("Factura A-0001", "Emitida");
+  await vet.sees("Factura A-0001", "Pendiente de pago");
   const pdf = await vet.download("PDF");
   expect(pdf.name).toBe("Factura-A-0001.pdf");
   const text = await pdfText(pdf.bytes);
@@ -175,7 +175,7 @@ test("the sample clinic is marked everywhere, works at both sizes and in English
   await phone.inspect("horses");
   await phone.fill({ "Nombre, teléfono o chip": "faraon" });
   await phone.tap(/Faraón/);
-  await phone.sees("Alerta: Leucocitos");
+  await phone.sees(/Leucocitos altos: /);
   await phone.inspect("horse", { axe: true });
   await phone.tap("Volver", "Cobros", "Por cobrar");
   await phone.sees("quedan");

@@ -68,10 +68,10 @@ test("Acceptance 4: a blood count with a value above its range is saved, shows r
   const ring = vet.page.getByRole("img", { name: "Alerta", exact: true }).last().locator("div").first();
   await expect(ring).toHaveCSS("border-color", RED);
   await vet.inspect("horse-lab");
-  await vet.tap("Alerta: Leucocitos");
+  await vet.tap(/Leucocitos altos: /);
   await vet.inspect("lab-result");
   await vet.tap(/^Leucocitos/);
-  await vet.sees("01/03/2020");
+  await vet.sees("1 mar 2020");
   await vet.inspect("lab-trend", { axe: true });
   await vet.tap("Cerrar", "Cerrar la alerta");
   await vet.sees(/Alerta cerrada el .* · Lucía Prueba/);
@@ -102,7 +102,7 @@ test("a dental examination is kept and reported, and a severe mark turns the rin
   await expect(vet.control("105, Ausente")).toBeVisible();
   await expect(vet.control("106")).toBeVisible();
 
-  await vet.tap("Volver", "Cuerpo", "Frente");
+  await vet.tap("Volver", "Lesiones", "Frente");
   await vet.page.getByRole("img", { name: "Caballo visto de frente" }).scrollIntoViewIfNeeded();
   await vet.inspect("body-front");
   await vet.tap("Derecha");
@@ -114,7 +114,7 @@ test("a dental examination is kept and reported, and a severe mark turns the rin
   await vet.tap("Guardar");
   await hasRing(vet, "Alerta");
   await vet.inspect("body");
-  await vet.tap("Lesión grave: Corvejón PD", "Marcar como resuelta", "Volver");
+  await vet.tap("Lesión grave: Corvejón, pie derecho", "Marcar como resuelta", "Volver");
   await hasRing(vet, "Todo en orden");
 });
 
@@ -226,10 +226,20 @@ test("examinations are recorded and found by kind, and a treatment is stopped ea
   await vet.tap("Guardar");
   await expect(vet.field("Pulso (lpm)")).toHaveAttribute("aria-invalid", "true");
   await vet.fill({ "Pulso (lpm)": "52" });
-  await vet.tap("Guardar", "Añadir", "Examen de cojera", "AI", "0", "Flexión distal: Leve", "Flexión de carpo: Leve");
+  await vet.tap(
+    "Guardar",
+    "Añadir",
+    "Examen de cojera",
+    "Mano izquierda",
+    "0",
+    "Flexión distal: Leve",
+    "Flexión de carpo: Leve",
+  );
   await vet.tap("Flexión de carpo: Leve", "Bloqueo digital palmar: Desaparece", "Guardar", "Filtrar", "Examen");
   await vet.sees("Temperatura (°C): 37,9 · Pulso (lpm): 52 · Mucosas: Pálidas");
-  await vet.sees("AI · Grado de cojera (AAEP): 0/5 · Flexión distal: Leve · Bloqueo digital palmar: Desaparece");
+  await vet.sees(
+    "Mano izquierda · Grado de cojera (AAEP): 0/5 · Flexión distal: Leve · Bloqueo digital palmar: Desaparece",
+  );
   await vet.doesNotSee("Come bien");
   await vet.inspect("timeline-filter", { axe: true });
   await vet.tap("Filtrar");

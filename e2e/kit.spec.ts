@@ -122,18 +122,18 @@ test("an antibiotic goes from the warning to a prescription that fails, is issue
   await phone.sees("Caducado");
   await phone.inspect("kit-list", { axe: true });
   await phone.page.goto(`/app/horses/${horseId}?tab=treatments`);
-  await phone.tap("Dar medicamento", "Añadir medicamento", /^Penicilina/);
+  await phone.tap("Administrar", "Añadir medicamento", /^Penicilina/);
   await phone.sees("Competición (Faraón): Penicilina es medicación controlada");
   await phone.tap("Calcular la dosis");
   await phone.fill({ "Dosis (mg/kg)": "15" });
   await phone.sees("15 mg/kg × 500 kg = 7500 mg", "7500 mg ÷ 300 mg/ml = 25 ml");
   await phone.tap("Usar 25 ml", /^Lote VIEJO/, "Guardar");
-  await phone.sees("caducó el 31/01/2020");
+  await phone.sees("caducó el 31 ene 2020");
   await phone.tap(/^Lote L1/);
   await phone.fill({ Indicación: "Herida infectada" });
   await phone.inspect("kit-give", { axe: true });
   await phone.tap("Guardar");
-  await phone.sees("Espera para consumo: hasta el", "Espera para competir: sin dato");
+  await phone.sees("Tiempo de espera: hasta el", "Espera para competir: sin dato");
   await phone.inspect("kit-treatments");
 
   await phone.tap(/^Penicilina/, /^Receta/);
@@ -194,7 +194,7 @@ test("a denied camera leaves manual entry, and prescriptions are printed to sign
   for (const date of ["2026-01-15", "2026-02-15"])
     await vet.create("prescription", { horseId, date, medicines, indication: "Cólico" });
   await phone.page.goto("/app/prescriptions");
-  await phone.sees("15/01/2026");
+  await phone.sees("15 ene 2026");
   await phone.inspect("kit-prescriptions");
   await phone.tap("Emitir en papel las 2 completas", "Emitir e imprimir");
   await expect(phone.page.locator("#printed-page")).toHaveAttribute("srcdoc", /RX-2601-001[^]*RX-2602-001/);

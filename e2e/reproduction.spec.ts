@@ -155,7 +155,7 @@ test("from the scan to a linked foal, which two offline phones make once, and he
     await device.tap("Parto", "Potra");
     await device.inspect("breeding-foaling");
     await device.tap("Guardar");
-    await device.sees("Parto anotado", "Cría de Zambra");
+    await device.sees("Parto anotado", "Potra de Zambra");
   }
   await phone.tap("En pie en 1 h: Ya", "Anotar IgG o corregir");
   await phone.fill({ "IgG (mg/dL)": "600", Nombre: "Soleá" });
@@ -293,7 +293,7 @@ test("on a tablet: foalings due, the tank, an order and the season's figures", a
   const tablet = await newDevice(await sampleVet(server), TABLET);
   await tablet.tap("Cría", "Partos");
   await tablet.sees("Gestante · día 325");
-  await tablet.tap("Tanque", /Almirante · AL-01/);
+  await tablet.tap("Semen y embriones", /Almirante · AL-01/);
   await tablet.fill({ Pajuelas: "21" });
   await tablet.tap("Anotar el movimiento");
   await tablet.sees("Solo quedan 20 pajuelas");
@@ -312,14 +312,14 @@ test("on a tablet: foalings due, the tank, an order and the season's figures", a
   await tablet.sees("Para hoy");
   await tablet.doesNotSee("Zambra × Almirante");
   await tablet.tap("Todas", /^Candela/, "Inseminación", "Semen congelado", "Lote del tanque: Elegir");
-  await tablet.tap(/^Almirante · AL-01/, /^Guardar/, "Tanque");
+  await tablet.tap(/^Almirante · AL-01/, /^Guardar/, "Semen y embriones");
   await tablet.sees("8 pajuelas");
   await tablet.tap(/^Marisma/);
   await tablet.sees("Refuerzos preparto");
   await tablet.inspect("breeding-due-step", { axe: true });
   await tablet.tap(/^Refuerzos preparto.*: Omitir/);
   await tablet.doesNotSee("Refuerzos preparto");
-  await tablet.tap("Partos", "Resultados");
+  await tablet.tap("Partos", "Temporada");
   await tablet.sees("Temporada 20");
   await tablet.inspect("breeding-tablet", { axe: true });
 });

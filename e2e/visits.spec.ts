@@ -12,18 +12,18 @@ test("Acceptance 3: a vaccination 350 days into 365 books itself within 14 days,
   const { vet, horses } = await clinicWithYard(server, 1);
   await vet.create("protocol", { horseId: horses[0].id, kind: "vaccination", intervalDays: 365, lastDone: day(-350) });
   const phone = await newDevice(vet);
-  await phone.sees("A 1 caballo le toca una pauta");
+  await phone.sees(/: (toca .*|.* vencid[ao])$/);
   await expect.poll(() => vet.all("appointment")).toHaveLength(1);
   const bookedFor = dayOf((await vet.all("appointment"))[0].start, ZONE);
   expect(bookedFor > day(0) && bookedFor <= day(14)).toBe(true);
 
-  await phone.tap(/le toca una pauta/);
+  await phone.tap(/: (toca |.* vencid[ao])/);
   await phone.sees("cita: ");
   await phone.inspect("protocols-due");
   await phone.tap("Volver", "7 días", /Alondra Vacunación/, fromMenu("Anular la cita"), "Volver");
   await phone.allSent();
   await phone.page.reload();
-  await phone.tap(/le toca una pauta/);
+  await phone.tap(/: (toca |.* vencid[ao])/);
   await phone.sees("sin cita");
   await phone.tap(/Alondra · Vacunación/, "Dar cita");
   await expect(phone.control("Servicios previstos: Vacunación gripe-tétanos")).toBeVisible();
@@ -32,7 +32,16 @@ test("Acceptance 3: a vaccination 350 days into 365 books itself within 14 days,
   await phone.allSent();
   expect((await vet.all("appointment")).map(({ status }) => status)).toEqual(["cancelled"]);
 
-  await phone.tap("Volver", "Caballos", /Alondra/, "Pautas", "Añadir pauta", "Tétanos", "Empieza de cero", "En 7 días");
+  await phone.tap(
+    "Volver",
+    "Caballos",
+    /Alondra/,
+    "Prevención",
+    "Añadir prevención",
+    "Tétanos",
+    "Empieza de cero",
+    "En 7 días",
+  );
   await phone.inspect("protocol-apply");
   await phone.tap("Guardar");
   await phone.sees("Pauta inicial: faltan 3 dosis", "Cada 365 días");
@@ -244,7 +253,7 @@ test("one box finds horses, clients, yards, phones and chips with no signal; bad
   await tablet.inspect("wide-catalogue");
   await tablet.tap(/^Consulta/);
   await tablet.fill({ "Tarifa 2, sin IVA": "42,5", "IVA (%)": "10" });
-  await tablet.tap("Guardar", "Pautas por defecto", /^Herraje/);
+  await tablet.tap("Guardar", "Plazos de prevención", /^Herraje/);
   await tablet.fill({ "Cada (días)": "49" });
   await tablet.tap("Guardar");
   await tablet.sees("Cada 49 días");

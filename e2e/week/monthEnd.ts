@@ -29,11 +29,11 @@ export async function collectByDebit(week) {
   await phone.fill({ IBAN: CLINIC_IBAN });
   await phone.tap("Guardar", "Volver", "Volver", "Por cobrar");
   for (const debtor of [/Carmen Soto/, /Pablo Serrano/]) {
-    await phone.tap(debtor, /Pedir por SEPA/);
+    await phone.tap(debtor, /Domiciliar/);
     await phone.fill({ "Lugar de la firma": "Sevilla" });
     await sign(phone);
     await phone.tap("Firmar la orden");
-    await phone.sees("Pedir por SEPA");
+    await phone.sees("Domiciliar");
     await phone.tap("Volver");
   }
   await phone.allSent();

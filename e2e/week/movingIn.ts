@@ -21,7 +21,7 @@ export async function importPractice({ phone }) {
   await phone.tap("Importar");
   await phone.sees("Importación terminada.");
   await phone.tap("Volver");
-  await phone.sees("A 14 caballos les toca una pauta");
+  await phone.sees("Prevención pendiente en 14 caballos");
 }
 
 async function makeInvitation(phone) {

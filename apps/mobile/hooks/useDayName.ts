@@ -4,7 +4,7 @@ import { useTexts, useWords } from "./useWords";
 
 const TEXTS = { "-1": ["Ayer", "Yesterday"], "0": ["Hoy", "Today"], "1": ["Mañana", "Tomorrow"] } as const;
 
-/** "Hoy", "22 abr", or the whole date in another year. */
+/** "Hoy", "22 abr", or with its year when it is not near. */
 export function useDayName(): (day: Day) => string {
   const t = useTexts(TEXTS);
   const { format } = useWords();
@@ -12,6 +12,6 @@ export function useDayName(): (day: Day) => string {
   return (day) => {
     const away = daysBetween(today, day);
     if (away === -1 || away === 0 || away === 1) return t(`${away}`);
-    return day.slice(0, 4) === today.slice(0, 4) ? format.dayAndMonth(day) : format.day(day);
+    return format.daySeenFrom(today, day);
   };
 }

@@ -1,4 +1,5 @@
 import type { Problem } from "@equine/domain/common/refusal";
+import { type Day, dayOf, toInstant } from "@equine/domain/common/time";
 import { explain, explainWithField } from "@equine/domain/describing/problems";
 import { formats } from "@equine/domain/language/formats";
 import type { Language } from "@equine/domain/language/phrases";
@@ -16,9 +17,20 @@ export function useTexts<T extends Texts>(texts: T): Translate<T> {
   return useMemo(() => translator(texts, language), [texts, language]);
 }
 
+/** A screen is read today, so its dates leave out a year that is obvious. A paper is kept, so its dates never do. */
+function screenFormats(language: Language) {
+  const format = formats(language);
+  return {
+    ...format,
+    day: (day: Day) => format.daySeenFrom(dayOf(toInstant(Date.now()), "UTC"), day),
+    /** As it is typed. */
+    dayInFigures: format.day,
+  };
+}
+
 export const wordsIn = (language: Language) => ({
   language,
-  format: formats(language),
+  format: screenFormats(language),
   entity: (name: EntityName) => wordFor("entity", name, language) ?? name,
   field: (name: FieldName) => wordFor("field", name, language) ?? name,
   value: (name: ListedValue) => wordFor("value", name, language) ?? name,

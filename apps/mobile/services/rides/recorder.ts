@@ -16,7 +16,7 @@ import { positions } from "./positions";
 const LONGEST_BREAK_MS = 10 * MINUTE_MS;
 
 const NOTICE = {
-  title: ["Grabando la ruta", "Recording the route"],
+  title: ["Grabando la ruta", "Recording the ride"],
   body: ["Abre la aplicación para terminarla.", "Open the app to finish it."],
 } as const;
 

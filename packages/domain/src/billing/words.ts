@@ -105,7 +105,7 @@ export const billingWords = {
   value: {
     full: ["Factura", "Invoice"],
     simplified: ["Factura simplificada", "Simplified invoice"],
-    issued: ["Emitida", "Issued"],
+    issued: ["Pendiente de pago", "Awaiting payment"],
     partial: ["Pago parcial", "Part paid"],
     paid: ["Pagada", "Paid"],
     cash: ["Efectivo", "Cash"],

@@ -1,8 +1,13 @@
 import type { Money } from "../common/money";
+import type { Language } from "../language/phrases";
+import { fill } from "../language/wording";
 import type { Stored } from "../model/entities";
 import { update, type Write } from "../model/writes";
 
 export const TIERS = [1, 2, 3] as const;
+
+export const tierName = (clinic: Pick<Stored<"clinic">, "tierNames">, tier: number, language: Language): string =>
+  clinic.tierNames?.[tier - 1] ?? fill(["Tarifa {{tier}}", "Tier {{tier}}"], language, { tier });
 
 export const priceAt = (item: Stored<"catalogItem">, tier: number): Money | undefined =>
   item.prices[tier - 1] ?? undefined;

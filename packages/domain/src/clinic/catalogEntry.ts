@@ -5,10 +5,13 @@ import { toMoney } from "../common/money";
 import { parseOrRefuse } from "../common/refusal";
 import type { Stored } from "../model/entities";
 import { createOrUpdate, isBlank, type Patch, update, type Write } from "../model/writes";
+import { tierLabel } from "./requests";
 
 type Item = Stored<"catalogItem">;
 
-const price = z.preprocess((typed) => (isBlank(typed) ? null : typed), field.money.nullable());
+const orNull = <T extends z.ZodType>(schema: T) =>
+  z.preprocess((typed) => (isBlank(typed) ? null : typed), schema.nullable());
+const price = orNull(field.money);
 const typedPrices = z.object({ tier1: price, tier2: price, tier3: price, vatPercent: field.number(2, 0, 100) });
 
 export type ItemEntry = Record<keyof z.input<typeof typedPrices>, string> & Patch<"catalogItem">;
@@ -38,3 +41,12 @@ export function repriced(items: readonly Item[], typed: string): { item: Item; p
 
 export const setPrices = (changes: ReturnType<typeof repriced>): Write[] =>
   changes.map(({ item, prices }) => update("catalogItem", item, { prices }));
+
+const label = orNull(tierLabel);
+const typedNames = z.object({ tier1: label, tier2: label, tier3: label });
+
+/** A tier left blank goes back to its number. */
+export function nameTiers(clinic: Stored<"clinic">, typed: Record<"tier1" | "tier2" | "tier3", string>): Write {
+  const { tier1, tier2, tier3 } = parseOrRefuse(typedNames, typed);
+  return update("clinic", clinic, { tierNames: [tier1, tier2, tier3] });
+}

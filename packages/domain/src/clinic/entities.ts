@@ -5,7 +5,7 @@ import { declareEntity } from "../model/declaration";
 import { EVERY_ROLE } from "../model/roles";
 import { CATEGORIES } from "./categories";
 import { PROTOCOL_KEYS, protocolTiming } from "./protocolKinds";
-import { clinicFields } from "./requests";
+import { clinicFields, tierLabel } from "./requests";
 
 export const clinic = declareEntity(
   {
@@ -20,6 +20,8 @@ export const clinic = declareEntity(
       workStart: field.time.optional(),
       workEnd: field.time.optional(),
       workDays: z.array(field.integer(1, 7)).min(1).max(7).optional(),
+      /** What the clinic calls each price tier. `tierName` names those that it has not. */
+      tierNames: z.array(tierLabel.nullable()).max(3).optional(),
       /** Only the timings that the clinic has changed are stored. The rest take the standard ones. */
       protocolDefaults: z.partialRecord(z.enum(PROTOCOL_KEYS), protocolTiming).optional(),
     },
@@ -38,6 +40,7 @@ export const clinic = declareEntity(
     read: EVERY_ROLE,
     restricted: {
       taxId: ["staff", "owner"],
+      tierNames: ["staff"],
       iban: ["billing", "settings", "owner"],
       nextInvoiceNo: ["billing", "settings"],
       lastSerials: ["billing", "settings"],

@@ -18,3 +18,5 @@ const language = z.enum(LANGUAGES).default("es");
 
 export const newClinic = z.object({ ...clinicFields, timeZone: z.enum(TIME_ZONES).optional(), language });
 export const newSampleClinic = z.object({ language });
+
+export const tierLabel = field.text(20);

@@ -67,7 +67,7 @@ const STARTER_SERVICES = {
     euthanasia: ["Eutanasia", "Euthanasia"],
   },
   breeding: {
-    reproScan: ["Ecografía reproductiva", "Reproductive scan"],
+    reproScan: ["Ecografía reproductiva", "Reproductive ultrasound"],
     insemination: ["Inseminación", "Insemination"],
     lavage: ["Lavado uterino", "Uterine lavage"],
     pregnancyCheck: ["Diagnóstico de gestación", "Pregnancy check"],

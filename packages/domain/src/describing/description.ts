@@ -30,10 +30,10 @@ function describeText(field: string, text: string, { language, timeZone }: Descr
   if (HASH.test(text)) return "";
   if (RATES.includes(field)) return format.percent(text);
   if (/^-?\d+\.\d\d$/.test(text)) return format.money(text);
-  if (/^\d{4}-\d\d-\d\d$/.test(text)) return format.day(text);
+  if (/^\d{4}-\d\d-\d\d$/.test(text)) return format.dayAndYear(text);
   if (!/^\d{4}-\d\d-\d\dT[\d:.]+Z$/.test(text)) return wordFor("value", text, language) ?? text;
   const { day, time } = wallClock(text, timeZone);
-  return `${format.day(day)} ${time}`;
+  return `${format.dayAndYear(day)} ${time}`;
 }
 
 /** Empty for a value that would mean nothing to a person, such as the id of a record that has no name. */

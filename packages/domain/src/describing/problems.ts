@@ -1,6 +1,7 @@
 import type { Problem } from "../common/refusal";
+import { BLANKS } from "../documents/blanks";
 import { formats } from "../language/formats";
-import type { Language, Phrase } from "../language/phrases";
+import { type Language, type Phrase, say } from "../language/phrases";
 import { fill } from "../language/wording";
 import { vocabulary, wordFor } from "../registry/vocabulary";
 
@@ -13,13 +14,21 @@ export function explain({ code, params = {} }: Problem, language: Language): str
   return fill(phrase, language, {
     ...params,
     amount: amount && format.money(String(amount)),
-    day: day && format.day(String(day)),
+    day: day && format.dayAndYear(String(day)),
   });
 }
 
-/** The same with the field named, for places where the message is not shown beside its field. */
+/** What people call a record's field or a document's blank. */
+export const fieldLabel = (name: string, language: Language): string | undefined =>
+  wordFor("field", name, language) ??
+  (Object.hasOwn(BLANKS, name) ? say(BLANKS[name as keyof typeof BLANKS].label, language) : undefined);
+
+/**
+ * The same with the field named, for places where the message is not shown beside its field. A field that has no name
+ * for people is left out, since its name in the code would tell them nothing.
+ */
 export function explainWithField(problem: Problem, language: Language): string {
   const name = problem.field?.split(".")[0];
-  const label = name && (wordFor("field", name, language) ?? name);
+  const label = name && fieldLabel(name, language);
   return label ? `${label}: ${explain(problem, language)}` : explain(problem, language);
 }

@@ -222,6 +222,6 @@ test("the vaccination history holds what was given and what was entered, but not
   }
   expect(await vaccinationsOf(practice, horseId, "Europe/Madrid", "es")).toEqual([
     { day: "2027-04-24", name: "Vacuna de la rabia" },
-    { day: "2026-03-01", name: "Tétanos · según su pauta" },
+    { day: "2026-03-01", name: "Tétanos · según su ficha" },
   ]);
 });

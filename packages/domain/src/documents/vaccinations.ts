@@ -10,7 +10,7 @@ import { protocolName } from "../schedule/protocols/protocols";
 /** Recognises a vaccination by its name when no protocol identifies it. A vaccination certificate does not match. */
 const VACCINE_NAME = /^(?!.*(certific|informe|report|pasaporte|passport)).*(vacun|vaccin)/i;
 const MOST_SHOWN = 40;
-const FROM_PROTOCOL = ["según su pauta", "according to its protocol"] as const;
+const FROM_PROTOCOL = ["según su ficha", "according to its record"] as const;
 
 export interface Vaccination {
   day: Day;

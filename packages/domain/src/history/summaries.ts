@@ -37,7 +37,7 @@ export function entrySummaryOf({ entity, record }: TimelineItem, language: Langu
   }
   if (entity === "treatment") {
     const route = record.route && words.value(record.route);
-    const until = phrase("until", { day: format.day(record.endDate) });
+    const until = phrase("until", { day: format.dayAndYear(record.endDate) });
     return { title: record.drug, facts: dotted(record.dose, route, record.frequency, until) };
   }
   const text = record.note;

@@ -48,12 +48,12 @@ const ZONES = {
 } as const satisfies Record<string, Phrase>;
 
 const QUALIFIERS = {
-  LF: ["AI", "LF"],
-  RF: ["AD", "RF"],
-  LH: ["PI", "LH"],
-  RH: ["PD", "RH"],
-  L: ["izq.", "left"],
-  R: ["der.", "right"],
+  LF: ["mano izquierda", "left fore"],
+  RF: ["mano derecha", "right fore"],
+  LH: ["pie izquierdo", "left hind"],
+  RH: ["pie derecho", "right hind"],
+  L: ["lado izquierdo", "left side"],
+  R: ["lado derecho", "right side"],
 } as const satisfies Record<string, Phrase>;
 
 export type Part = keyof typeof ZONES;
@@ -70,13 +70,13 @@ export function readZone(zone: string): { part: Part; qualifier?: Qualifier } | 
   return isKeyOf(ZONES, part) ? { part, qualifier: isKeyOf(QUALIFIERS, qualifier) ? qualifier : undefined } : undefined;
 }
 
-/** "Menudillo AI". A zone that an API client made up is shown as it came. */
+/** "Menudillo, mano izquierda". A zone that an API client made up is shown as it came. */
 export function zoneName(zone: string, language: Language): string {
   const read = readZone(zone);
   if (!read) return zone;
   return [ZONES[read.part], ...(read.qualifier ? [QUALIFIERS[read.qualifier]] : [])]
     .map((p) => say(p, language))
-    .join(" ");
+    .join(", ");
 }
 
 const MIDLINE: readonly Part[] = ["poll", "mouth", "withers", "back", "loin", "tail", "belly", "groin", "perineum"];

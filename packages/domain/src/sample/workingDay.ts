@@ -6,10 +6,10 @@ import type { SampleStep, World } from "./world";
 
 const STOPS: [fromToday: number, time: Time, horses: number[], reason: Phrase][] = [
   [0, "09:00", [2, 3, 4, 5], ["Gripe y tétanos", "Flu and tetanus"]],
-  [0, "12:30", [1], ["Ecografía de gestación", "Pregnancy scan"]],
+  [0, "12:30", [1], ["Ecografía de gestación", "Pregnancy ultrasound"]],
   [0, "16:00", [0], ["Revisión de cojera", "Lameness recheck"]],
   [1, "10:00", [6], ["Revisión dental", "Dental check"]],
-  [2, "09:30", [7, 9], ["Ecografía reproductiva", "Reproductive scan"]],
+  [2, "09:30", [7, 9], ["Ecografía reproductiva", "Reproductive ultrasound"]],
   [5, "11:00", [8], ["Examen precompra", "Pre-purchase examination"]],
 ];
 

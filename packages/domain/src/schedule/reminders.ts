@@ -17,8 +17,8 @@ export interface Reminder {
 }
 
 const PHRASES = {
-  channel: ["Pautas", "Protocols"],
-  title: ["Pautas que tocan hoy", "Protocols due today"],
+  channel: ["Prevención", "Preventive care"],
+  title: ["Prevención para hoy", "Preventive care due today"],
   more: ["y {{count}} más", "and {{count}} more"],
   toOwner: [
     "Hola. {{horse}} tiene pendiente: {{what}}, con fecha {{day}}. ¿Cuándo te viene bien? {{clinic}}",
@@ -62,6 +62,6 @@ export const reminderForOwner = (due: DueProtocol, clinic: Stored<"clinic">, lan
   fill(PHRASES.toOwner, language, {
     horse: due.horse.name,
     what: whatOf(due, language),
-    day: formats(language).day(due.due),
+    day: formats(language).dayAndMonth(due.due),
     clinic: clinic.name,
   });

@@ -4,7 +4,7 @@ export const scheduleWords = {
   entity: {
     appointment: ["Cita", "Appointment"],
     visit: ["Visita", "Visit"],
-    protocol: ["Pauta", "Protocol"],
+    protocol: ["Prevención", "Preventive care"],
   },
   field: {
     start: ["Día y hora", "Day and time"],
@@ -13,7 +13,7 @@ export const scheduleWords = {
     durationMin: ["Duración (min)", "Duration (min)"],
     type: ["Motivo", "Reason"],
     visitId: ["Visita", "Visit"],
-    protocolId: ["Pauta", "Protocol"],
+    protocolId: ["Prevención", "Preventive care"],
     startedAt: ["Empezada", "Started"],
     finishedAt: ["Terminada", "Finished"],
     intervalDays: ["Cada (días)", "Every (days)"],
@@ -25,7 +25,7 @@ export const scheduleWords = {
     isRecheck: ["Revisión", "Recheck"],
     isEmergency: ["Urgencia", "Emergency"],
     disease: ["Enfermedad", "Disease"],
-    protocolKey: ["Pauta", "Protocol"],
+    protocolKey: ["Prevención", "Preventive care"],
     courseDays: ["Pauta inicial (días entre dosis)", "First course (days between doses)"],
     importedOn: ["Importada el", "Imported on"],
     unstarted: ["Sin empezar", "Not started"],

@@ -3,10 +3,11 @@ import type { Words } from "../language/phrases";
 export const sharingWords = {
   entity: {
     feedingBoard: ["Ración", "Feeding board"],
-    route: ["Ruta", "Route"],
-    routeSummary: ["Resumen de ruta", "Route summary"],
+    route: ["Ruta", "Ride"],
+    routeSummary: ["Resumen de ruta", "Ride summary"],
   },
   field: {
+    kilometres: ["Distancia (km)", "Distance (km)"],
     rows: ["Tomas", "Meals"],
     riderId: ["Jinete", "Rider"],
     riderName: ["Jinete", "Rider"],
@@ -31,19 +32,19 @@ export const sharingWords = {
       "Los tiempos de paso, trote y galope tienen que sumar la duración.",
       "The walk, trot and canter times must add up to the duration.",
     ],
-    route_too_long: ["Una ruta no puede durar más de 48 horas.", "A route cannot last more than 48 hours."],
+    route_too_long: ["Una ruta no puede durar más de 48 horas.", "A ride cannot last more than 48 hours."],
     route_too_fast: [
       "Es demasiada distancia para ese tiempo. Revisa los minutos y los kilómetros.",
       "That is too far for that time. Check the minutes and the kilometres.",
     ],
     not_gpx: [
       "Este archivo no es un GPX. Exporta la ruta en formato GPX y vuelve a intentarlo.",
-      "This file is not GPX. Export the route as GPX and try again.",
+      "This file is not GPX. Export the ride as GPX and try again.",
     ],
     gpx_without_track: ["Este GPX no tiene ningún recorrido.", "This GPX file has no track in it."],
     gpx_without_times: [
       "Este GPX no tiene horas, así que no se pueden calcular la velocidad ni los aires. Exporta la actividad grabada, no el itinerario.",
-      "This GPX file has no times, so speed and gaits cannot be worked out. Export the recorded activity, not the planned route.",
+      "This GPX file has no times, so speed and gaits cannot be worked out. Export the recorded activity, not the planned ride.",
     ],
     permission_denied: [
       "Falta un permiso del dispositivo. Actívalo en los ajustes.",
@@ -59,7 +60,7 @@ export const sharingWords = {
     ],
     location_approximate: [
       "Con la ubicación aproximada no se puede grabar la ruta. Activa la ubicación exacta en los ajustes del móvil.",
-      "An approximate location cannot record a route. Turn on precise location in the phone's settings.",
+      "An approximate location cannot record a ride. Turn on precise location in the phone's settings.",
     ],
     not_iso_chip: [
       "El lector ha enviado algo que no es un chip de 15 dígitos. Vuelve a pasarlo.",

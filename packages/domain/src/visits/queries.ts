@@ -58,7 +58,7 @@ export async function outstandingWork(read: Reader, today: Day, timeZone: string
   return {
     stops: [...leftOpen, ...rechecks],
     ownerless: await ownerlessAt(read, recent),
-    due: unique((await dueProtocols(read, today)).map(({ horse }) => horse.id)).length,
+    due: await dueProtocols(read, today),
     unbilled: await unbilledWork(read),
   };
 }

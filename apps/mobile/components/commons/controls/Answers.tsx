@@ -65,6 +65,9 @@ export const Answers = <T extends OptionValue>({ label, options, value, onChange
               className="text-center"
             >
               {option.label}
+              {option.detail && (
+                <Text variant="figure" colour={isChosen ? "brand-deep" : "ink"}>{`\n${option.detail}`}</Text>
+              )}
             </Text>
           </Tappable>
         );

@@ -3,6 +3,8 @@ export type OptionValue = string | number | boolean;
 export interface Option<T> {
   value: T;
   label: string;
+  /** A figure under an answer's label, such as its price. */
+  detail?: string;
   /** A longer name for screen readers. */
   name?: string;
 }

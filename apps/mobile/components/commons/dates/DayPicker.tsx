@@ -71,7 +71,7 @@ export const DayPicker = ({ label, value, onChange, shortcuts, invalid }: DayPic
             placeholder={t("shape")}
             keyboardType="numbers-and-punctuation"
             className={options && "text-center"}
-            value={typed ?? (day ? format.day(day) : value)}
+            value={typed ?? (day ? format.dayInFigures(day) : value)}
             onChangeText={type}
             onBlur={() => setTyped(undefined)}
             invalid={invalid}

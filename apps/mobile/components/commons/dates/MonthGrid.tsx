@@ -27,7 +27,7 @@ export const MonthGrid = ({ value, onChange }: { value: Day; onChange(day: Day):
           {week.map((day) => (
             <Tappable
               key={day}
-              aria-label={format.day(day)}
+              aria-label={format.dayInFigures(day)}
               onPress={() => onChange(day)}
               className={`flex-1 items-center justify-center rounded-2xl ${day === value ? "bg-brand" : ""}`}
             >

@@ -11,11 +11,12 @@ import { WithRecord } from "@/components/commons/WithRecord";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { useTierName } from "./useTierName";
 import { UsualMedicinesField } from "./UsualMedicinesField";
 
 const TEXTS = {
   add: ["Nuevo servicio", "New service"],
-  tier: ["Tarifa {{tier}}, sin IVA", "Tier {{tier}}, before VAT"],
+  tier: ["{{tier}}, sin IVA", "{{tier}}, before VAT"],
   vat: ["IVA (%)", "VAT (%)"],
   fulfils: ["Al anotarlo, se recalcula cuándo vuelve a tocar.", "Recording it sets when it is next due."],
   archived: [
@@ -27,6 +28,7 @@ const TEXTS = {
 const ItemForm = ({ item }: { item?: Stored<"catalogItem"> }) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
+  const tierName = useTierName();
   const typedPrice = (at: number) => (item?.prices[at] ? format.number(item.prices[at]) : "");
   const form = useRecordForm({
     draft: `catalog-item/${item?.id}`,
@@ -51,7 +53,13 @@ const ItemForm = ({ item }: { item?: Stored<"catalogItem"> }) => {
     <FormScreen form={form} title={item?.name ?? t("add")}>
       <TextField form={form} name="name" />
       {TIERS.map((tier) => (
-        <TextField key={tier} form={form} name={`tier${tier}`} kind="decimal" label={t("tier", { tier })} />
+        <TextField
+          key={tier}
+          form={form}
+          name={`tier${tier}`}
+          kind="decimal"
+          label={t("tier", { tier: tierName(tier) })}
+        />
       ))}
       <TextField form={form} name="vatPercent" kind="decimal" label={t("vat")} />
       <ChoiceField form={form} name="category" options={CATEGORIES} />

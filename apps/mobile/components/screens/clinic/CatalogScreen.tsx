@@ -11,9 +11,10 @@ import { ListRow } from "@/components/commons/lists/ListRow";
 import { LongList } from "@/components/commons/lists/LongList";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Text } from "@/components/commons/Text";
-import { useNavigate } from "@/hooks/useNavigate";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { useTierName } from "./useTierName";
 
 const TEXTS = {
   title: ["Catálogo y precios", "Catalogue and prices"],
@@ -29,6 +30,8 @@ export const CatalogScreen = () => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { open } = useNavigate();
+  const mayOpen = useMayOpen();
+  const tierName = useTierName();
   const [query, setQuery] = useState("");
   const items = useRecords(async (read) =>
     sortBy(
@@ -42,6 +45,14 @@ export const CatalogScreen = () => {
       <RowGroup>
         <AddRow icon="tag-outline" label={t("add")} onPress={() => open("CatalogItem", {})} />
         <ListRow icon="percent-outline" iconTint="butter" title={t("reprice")} onPress={() => open("Reprice")} />
+        {mayOpen("TierNames") && (
+          <ListRow
+            icon="tag-text-outline"
+            iconTint="powder"
+            title={words.field("tierNames")}
+            onPress={() => open("TierNames")}
+          />
+        )}
       </RowGroup>
     </>
   );
@@ -67,8 +78,12 @@ export const CatalogScreen = () => {
             onPress={() => open("CatalogItem", { itemId: id })}
           >
             {prices.length > 0 && (
-              <Text variant="figure">
-                {prices.map((price) => (price ? words.format.money(price) : "–")).join("  /  ")}
+              <Text variant="caption" colour="ink">
+                {dotted(
+                  ...prices.map(
+                    (price, at) => price !== null && `${tierName(at + 1)}\u00a0${words.format.money(price)}`,
+                  ),
+                )}
               </Text>
             )}
           </ListRow>

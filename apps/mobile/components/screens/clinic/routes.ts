@@ -28,6 +28,11 @@ export const clinicSettingsRoutes = {
     async () => (await import("./CatalogItemScreen")).CatalogItemScreen,
     priceSetters,
   ),
+  TierNames: route(
+    "settings/catalogue/tiers",
+    async () => (await import("./TierNamesScreen")).TierNamesScreen,
+    holdersOf("settings"),
+  ),
   Reprice: route(
     "settings/catalogue/prices",
     async () => (await import("./RepriceScreen")).RepriceScreen,

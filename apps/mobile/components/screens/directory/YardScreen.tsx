@@ -23,7 +23,7 @@ const TEXTS = {
   edit: ["Editar", "Edit"],
   visit: ["Empezar visita de cuadra", "Start a yard visit"],
   book: ["Nueva cita", "New appointment"],
-  protocol: ["Aplicar una pauta", "Apply a protocol"],
+  protocol: ["Programar prevención", "Plan preventive care"],
   horses_one: ["1 caballo", "1 horse"],
   horses_other: ["{{count}} caballos", "{{count}} horses"],
   empty: [

@@ -21,7 +21,6 @@ const TEXTS = {
   life: ["Propiedad e historia", "Ownership and history"],
   included: ["Apto para consumo", "In the food chain"],
   excluded: ["No apto para consumo", "Out of the food chain"],
-  unknown: ["Consumo sin comprobar", "Food chain not checked"],
 } as const;
 
 const SHORT_NAME = 14;
@@ -67,7 +66,7 @@ export const HorseHeader = ({ horse, onTab }: { horse: Stored<"horse">; onTab(na
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         {horse.warnings && <Pill tone="dark" icon="alert" label={horse.warnings} />}
-        <Pill tone="info" icon="silverware-fork-knife" label={t(horse.foodChain)} />
+        {horse.foodChain !== "unknown" && <Pill tone="info" icon="silverware-fork-knife" label={t(horse.foodChain)} />}
         <Slot name="horseBadges" horse={horse} />
       </View>
       <RingReasons horseId={horse.id} onTab={onTab} />

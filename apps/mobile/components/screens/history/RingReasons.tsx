@@ -1,7 +1,6 @@
 import { groupBy, unique } from "@equine/domain/common/lists";
 import type { RingReason } from "@equine/domain/history/ring";
-import { outOfRange } from "@equine/domain/records/alerts";
-import { analyteName } from "@equine/domain/records/lab/analytes";
+import { alertInWords } from "@equine/domain/records/lab/analytes";
 import { markName } from "@equine/domain/records/zones";
 import { View } from "react-native";
 import { Tappable } from "@/components/commons/controls/Tappable";
@@ -13,9 +12,9 @@ import type { HorseTabName } from "@/types/feature";
 import { useRingReasons } from "./useRings";
 
 const TEXTS = {
-  labResult: ["Alerta: {{what}}", "Alert: {{what}}"],
-  bodyMark: ["Lesión grave: {{what}}", "Severe finding: {{what}}"],
-  protocol: ["Pauta vencida: {{what}}", "Overdue: {{what}}"],
+  labResult: ["{{what}}", "{{what}}"],
+  bodyMark: ["Lesión grave: {{what}}", "Severe injury: {{what}}"],
+  protocol: ["Prevención vencida: {{what}}", "Overdue: {{what}}"],
   treatment: ["En tratamiento: {{what}}", "On treatment: {{what}}"],
 } as const;
 
@@ -29,8 +28,7 @@ export const RingReasons = ({ horseId, onTab }: { horseId: string; onTab(name: H
   const reasons = useRingReasons()?.get(horseId);
   if (!reasons) return null;
   const causesOf = ({ entity, record }: RingReason) => {
-    if (entity === "labResult")
-      return record.values.filter(outOfRange).map(({ analyte }) => analyteName(analyte, words.language));
+    if (entity === "labResult") return record.values.flatMap((value) => alertInWords(value, words.language) ?? []);
     if (entity === "bodyMark") return markName(record, words.language);
     return entity === "protocol" ? words.value(record.kind) : record.drug;
   };
@@ -56,7 +54,7 @@ export const RingReasons = ({ horseId, onTab }: { horseId: string; onTab(name: H
             >
               <Icon name={isAlert ? "alert-circle" : "clock-outline"} colour={colour} size={22} />
               <Text variant={isAlone ? "strong" : "tiny"} colour={colour} numberOfLines={3} className="flex-1">
-                {t(entity, { what: unique(ofKind.flatMap(causesOf)).join(", ") })}
+                {t(entity, { what: unique(ofKind.flatMap(causesOf)).join(" · ") })}
               </Text>
               {isAlone && <Icon name="chevron-right" colour={colour} />}
             </Tappable>

@@ -8,15 +8,15 @@ import type { Feature, HorseTabName } from "@/types/feature";
 /** In the order shown. A section is offered to those who may read the entity that it is about. */
 const TABS: Record<HorseTabName, { label: Phrase; icon: IconName; about: string }> = {
   timeline: { label: ["Historial", "History"], icon: "history", about: "serviceLine" },
-  treatments: { label: ["Tratam.", "Treatm."], icon: "pill", about: "treatment" },
+  treatments: { label: ["Tratamientos", "Treatments"], icon: "pill", about: "treatment" },
   dental: { label: ["Dental", "Dental"], icon: "tooth-outline", about: "dentalFinding" },
-  body: { label: ["Cuerpo", "Body"], icon: "horse", about: "bodyMark" },
+  body: { label: ["Lesiones", "Injuries"], icon: "horse", about: "bodyMark" },
   lab: { label: ["Analítica", "Lab"], icon: "test-tube", about: "labResult" },
   imaging: { label: ["Imagen", "Imaging"], icon: "radiology-box-outline", about: "imagingStudy" },
   reproduction: { label: ["Cría", "Breeding"], icon: "gender-male-female", about: "reproEvent" },
-  protocols: { label: ["Pautas", "Protocols"], icon: "shield-check-outline", about: "protocol" },
+  protocols: { label: ["Prevención", "Preventive care"], icon: "shield-check-outline", about: "protocol" },
   feeding: { label: ["Ración", "Feed"], icon: "barley", about: "feedingBoard" },
-  routes: { label: ["Rutas", "Routes"], icon: "map-marker-path", about: "route" },
+  routes: { label: ["Rutas", "Rides"], icon: "map-marker-path", about: "route" },
 };
 
 export const horseTabsFor = (features: readonly Feature[], viewer: Viewer) =>

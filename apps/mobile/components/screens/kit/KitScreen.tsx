@@ -24,7 +24,7 @@ const TEXTS = {
   low: ["Queda poco", "Running low"],
   expiring: ["Caduca", "Expiring"],
   stock: ["Existencias", "Stock"],
-  scan: ["Escanear", "Scan"],
+  scan: ["Escanear", "Scan a pack"],
   prescriptions: ["Recetas", "Prescriptions"],
   reports: ["Informes", "Reports"],
   emptyTitle: ["El botiquín está vacío", "The kit is empty"],

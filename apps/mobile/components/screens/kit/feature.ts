@@ -11,7 +11,7 @@ export const kitFeature: Feature = {
   ],
   actions: [
     {
-      label: ["Escanear medicamento", "Scan a medicine"],
+      label: ["Escanear medicamento", "Scan a pack"],
       icon: "data-matrix-scan",
       tint: "mint",
       to: ["ScanMedicine", {}],
@@ -19,7 +19,7 @@ export const kitFeature: Feature = {
   ],
   horseActions: [
     {
-      label: ["Dar medicamento", "Give a medicine"],
+      label: ["Administrar", "Give a medicine"],
       icon: "needle",
       tint: "mint",
       to: (horseId) => ["GiveMedicine", { horseId }],

@@ -18,7 +18,7 @@ export function useKitWording() {
     batch: ({ batch, expiry, vehicle }: Partial<Stored<"kitItem">>) =>
       dotted(
         batch ? t("batch", { batch }) : t("noBatch"),
-        expiry && t("expires", { day: format.day(expiry) }),
+        expiry && t("expires", { day: format.dayAndYear(expiry) }),
         vehicle,
       ),
   };

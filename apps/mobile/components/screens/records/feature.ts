@@ -45,7 +45,7 @@ export const recordsFeature: Feature = {
       icon: "tooth-outline",
       to: (horseId) => ["DentalForm", { horseId }],
     },
-    { label: ["Lesión", "Body mark"], icon: "horse", tint: "butter", to: (horseId) => ["MarkForm", { horseId }] },
+    { label: ["Lesión", "Injury"], icon: "horse", tint: "butter", to: (horseId) => ["MarkForm", { horseId }] },
     {
       label: ["Radiografía o ecografía", "X-ray or ultrasound"],
       icon: "radiology-box-outline",

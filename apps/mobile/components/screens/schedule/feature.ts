@@ -4,12 +4,16 @@ import { lazyScreen } from "@/utils/route";
 export const scheduleFeature: Feature = {
   settings: [
     { label: ["Catálogo y precios", "Catalogue and prices"], icon: "tag-multiple-outline", to: ["Catalog"] },
-    { label: ["Pautas por defecto", "Protocol defaults"], icon: "shield-check-outline", to: ["ProtocolDefaults"] },
+    {
+      label: ["Plazos de prevención", "Preventive care intervals"],
+      icon: "shield-check-outline",
+      to: ["ProtocolDefaults"],
+    },
     { label: ["Horario de trabajo", "Working hours"], icon: "clock-outline", to: ["WorkingHours"] },
   ],
   actions: [
     { label: ["Cita", "Appointment"], icon: "calendar-plus", tint: "powder", to: ["AppointmentForm", {}] },
-    { label: ["Pauta", "Protocol"], icon: "shield-check-outline", tint: "mint", to: ["ProtocolApply", {}] },
+    { label: ["Prevención", "Preventive care"], icon: "shield-check-outline", tint: "mint", to: ["ProtocolApply", {}] },
   ],
   horseTabs: { protocols: lazyScreen(async () => (await import("./protocols/ProtocolsTab")).ProtocolsTab) },
   slots: {

@@ -29,7 +29,7 @@ export const sharingSections = {
     ),
   ),
   Routes: section(
-    ["Rutas", "Routes"],
+    ["Rutas", "Rides"],
     "map-marker-path",
     route("routes", async () => (await import("./rides/RoutesScreen")).RoutesScreen, guestsReading("route")),
   ),

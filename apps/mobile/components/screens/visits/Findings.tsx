@@ -22,7 +22,7 @@ const ROUTINE: Tool[] = [
     tint: "blush",
     to: (of) => ["VitalSigns", of],
   },
-  { label: ["Dar medicamento", "Give a medicine"], icon: "needle", tint: "mint", to: (of) => ["GiveMedicine", of] },
+  { label: ["Administrar", "Give a medicine"], icon: "needle", tint: "mint", to: (of) => ["GiveMedicine", of] },
   { label: ["Nota", "Note"], icon: "note-text-outline", tint: "blush", to: ({ horseId }) => ["NoteForm", { horseId }] },
 ];
 

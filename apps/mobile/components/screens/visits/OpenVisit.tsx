@@ -43,7 +43,7 @@ const TEXTS = {
   all: ["Todos", "All"],
   none: ["Ninguno", "None"],
   due: ["Les toca", "Due"],
-  addHorse: ["Ver otro caballo", "See another horse"],
+  addHorse: ["Añadir otro caballo", "Add another horse"],
   total: ["Total sin IVA", "Total before VAT"],
 } as const;
 

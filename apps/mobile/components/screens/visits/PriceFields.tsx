@@ -2,11 +2,11 @@ import { priceAt, TIERS } from "@equine/domain/clinic/catalog";
 import type { Stored } from "@equine/domain/model/entities";
 import { Answers } from "@/components/commons/controls/Answers";
 import { TextField } from "@/components/commons/forms/TextField";
+import { useTierName } from "@/components/screens/clinic/useTierName";
 import type { Form } from "@/hooks/useForm";
 import { useTexts, useWords } from "@/hooks/useWords";
 
 const TEXTS = {
-  tier: ["Tarifa {{tier}}", "Tier {{tier}}"],
   firstPrice: [
     "Esta tarifa aún no tiene precio. Escríbelo y se recordará.",
     "This tier has no price yet. Type one and it will be remembered.",
@@ -27,11 +27,12 @@ export const PriceFields = <Values extends { tier: number; unitPrice: string }>(
 }: PriceFieldsProps<Values>) => {
   const t = useTexts(TEXTS);
   const words = useWords();
+  const tierName = useTierName();
   const priceOf = (tier: number) => (line?.tier === tier ? line.unitPrice : priceAt(item, tier));
   const tiers = TIERS.map((tier) => {
-    const [price, name] = [priceOf(tier), t("tier", { tier })];
+    const [price, name] = [priceOf(tier), tierName(tier)];
     const shown = price && words.format.money(price);
-    return { value: tier as number, label: shown ?? name, name: shown ? `${name}, ${shown}` : name };
+    return { value: tier as number, label: name, detail: shown, name: shown ? `${name}, ${shown}` : name };
   });
   return (
     <>

@@ -16,7 +16,7 @@ const PHRASES = {
   taxId: ["NIF", "Tax id"],
   date: ["Fecha", "Date"],
   item: ["Concepto", "Item"],
-  qty: ["Cant.", "Qty"],
+  qty: ["Cantidad", "Quantity"],
   price: ["Precio", "Price"],
   amount: ["Importe", "Amount"],
   discount: ["descuento", "discount"],

@@ -1,6 +1,8 @@
 // Adult horses. Ranges differ by analyser, so these are only what a clinic starts with.
 import { fold } from "../../common/search";
+import { formats } from "../../language/formats";
 import { type Language, type Phrase, say } from "../../language/phrases";
+import { type LabValue, outOfRange } from "../alerts";
 
 export const PANELS = ["cbc", "biochem", "saa"] as const;
 export type Panel = (typeof PANELS)[number];
@@ -62,4 +64,21 @@ export const analyteKey = (analyte: string): string => BY_SPELLING.get(fold(anal
 export function analyteName(analyte: string, language: Language): string {
   const name = BY_SPELLING.get(fold(analyte))?.[1];
   return name ? say(name, language) : analyte;
+}
+
+const FEMININE_ACRONYMS = ["mch", "mchc", "ast", "ggt", "ck", "ldh"];
+
+/** The Spanish adjective agrees with the first word of the analyte's name. */
+function spanishEnding(analyte: string): string {
+  const [noun = ""] = analyteName(analyte, "es").split(" ");
+  return FEMININE_ACRONYMS.includes(analyte) ? "a" : (/(os|as|a)$/.exec(noun)?.[0] ?? "o");
+}
+
+/** "Leucocitos altos: 14,2", or nothing for a value within its range. */
+export function alertInWords(measured: LabValue & { analyte: string }, language: Language): string | undefined {
+  const { analyte, qualifier = "", value } = measured;
+  const side = outOfRange(measured);
+  if (!side) return undefined;
+  const adjective = say([`${side === "high" ? "alt" : "baj"}${spanishEnding(analyte)}`, side], language);
+  return `${analyteName(analyte, language)} ${adjective}: ${qualifier}${formats(language).number(value)}`;
 }

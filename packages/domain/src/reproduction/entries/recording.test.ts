@@ -97,7 +97,7 @@ test("an outside donor is named as the dam, and the recipient never is", async (
     foaling("2028-03-15"),
   ]);
   const [foal] = await stud.foals();
-  expect([foal.name, foal.damId, foal.carrierId]).toEqual(["Cría de Reina del Norte 2028", undefined, stud.mare.id]);
+  expect([foal.name, foal.damId, foal.carrierId]).toEqual(["Potro de Reina del Norte 2028", undefined, stud.mare.id]);
   expect(await outsideParentsOf(stud, foal)).toEqual({ damId: "Reina del Norte" });
   const wanted = { templateKey: "foaling_cert", language: "es", timeZone: MADRID };
   expect((await certificateValues(stud, stud.mare.id, wanted)).geneticDam).toBe("Reina del Norte");

@@ -36,7 +36,7 @@ export async function foalWrites(
   const [earlier, later] = [byId(before), byId(after)];
   const complete = async ({ outsideDam, ...facts }: FoalFacts) => {
     const dam = (facts.damId && (await read.get("horse", facts.damId))) || mare;
-    const name = fill(TERMS.foalOf, language, {
+    const name = fill(facts.sex === "mare" ? TERMS.fillyOf : TERMS.foalOf, language, {
       dam: (outsideDam ?? dam.name).slice(0, 90),
       year: facts.birthDate.slice(0, 4),
     });

@@ -95,7 +95,7 @@ test("a foaling makes a linked foal with protocols and follow-ups, once", async 
   const [foal, ...others] = await stud.foals();
   expect(others).toEqual([]);
   expect(foal).toMatchObject({
-    name: "Cría de Zambra 2028",
+    name: "Potra de Zambra 2028",
     birthDate: "2028-03-15",
     damId: stud.mare.id,
     sireId: stud.stallion.id,

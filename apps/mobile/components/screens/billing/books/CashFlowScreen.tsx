@@ -29,7 +29,7 @@ import { FLOW_COLOURS, FLOW_TEXTS, FlowChart, FLOWS } from "./FlowChart";
 const TEXTS = {
   ...FLOW_TEXTS,
   title: ["Tesorería", "Cash flow"],
-  expected: ["Por entrar", "Expected"],
+  expected: ["Ingresos previstos", "Expected income"],
   overdue: ["Facturas vencidas", "Overdue invoices"],
   notDue: ["Facturas en plazo", "Invoices not yet due"],
   unbilled: ["Trabajo sin facturar", "Unbilled work"],

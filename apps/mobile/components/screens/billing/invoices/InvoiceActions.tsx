@@ -26,7 +26,7 @@ const TEXTS = {
   ],
   correctives: ["Rectificativas", "Corrective invoices"],
   more: ["Más", "More"],
-  sepa: ["Pedir por SEPA", "Request SEPA"],
+  sepa: ["Domiciliar", "Collect by direct debit"],
   signFirst: ["Antes tiene que firmar la orden", "They have to sign the mandate first"],
   mail: ["Enviar por correo", "Send by mail"],
   mailed: ["Enviada a {{to}}.", "Sent to {{to}}."],

@@ -7,12 +7,12 @@ import { StepperField } from "@/components/commons/forms/StepperField";
 import { SubmitButton } from "@/components/commons/forms/SubmitButton";
 import { TextField } from "@/components/commons/forms/TextField";
 import { Sheet } from "@/components/commons/layout/Sheet";
+import { useTierName } from "@/components/screens/clinic/useTierName";
 import { useForm } from "@/hooks/useForm";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { amountAsInputText } from "../amountAsInputText";
 
 const TEXTS = {
-  tier: ["Tarifa {{tier}}", "Tier {{tier}}"],
   none: ["Ninguno", "None"],
   done: ["Listo", "Done"],
   remove: ["Quitar", "Remove"],
@@ -30,6 +30,7 @@ interface Props {
 export const QuoteLineSheet = ({ line, item, onDone, onClose }: Props) => {
   const t = useTexts(TEXTS);
   const { format, language } = useWords();
+  const tierName = useTierName();
   const { tier, qty, unitPrice, discount = "0" } = line;
   const form = useForm(
     { tier, qty: format.number(qty), unitPrice: amountAsInputText(unitPrice, language), discount },
@@ -45,11 +46,7 @@ export const QuoteLineSheet = ({ line, item, onDone, onClose }: Props) => {
   const discounts = DISCOUNTS.map((value) => ({ value, label: format.percent(value) }));
   return (
     <Sheet title={line.name} onClose={onClose}>
-      <ChoiceField
-        form={withPrice}
-        name="tier"
-        options={TIERS.map((value) => ({ value, label: t("tier", { tier: value }) }))}
-      />
+      <ChoiceField form={withPrice} name="tier" options={TIERS.map((value) => ({ value, label: tierName(value) }))} />
       <TextField form={form} name="unitPrice" kind="decimal" />
       <StepperField form={form} name="qty" min={1} />
       <ChoiceField form={form} name="discount" options={[{ value: "0", label: t("none") }, ...discounts]} />

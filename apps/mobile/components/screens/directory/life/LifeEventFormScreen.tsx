@@ -26,8 +26,8 @@ const TEXTS = {
   ],
   horseMoved: ["Las próximas visitas serán en la nueva cuadra.", "The next visits will be at the new yard."],
   horseDied: [
-    "Se anulan sus citas y sus pautas. Su historial se conserva.",
-    "Its appointments and protocols stop. Its history is kept.",
+    "Se anulan sus citas y su prevención. Su historial se conserva.",
+    "Its appointments and preventive care stop. Its history is kept.",
   ],
   buyers: ["Compradores", "Buyers"],
   outsider: [

@@ -19,7 +19,7 @@ import { showDone } from "@/services/toasts";
 import { MedicinesField, newUse } from "./MedicinesField";
 
 const TEXTS = {
-  title: ["Dar medicamento", "Give a medicine"],
+  title: ["Administrar", "Give a medicine"],
   saved: ["Anotado. La receta queda en borrador.", "Recorded. Its prescription is drafted."],
 } as const;
 

@@ -21,6 +21,7 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { prescriptionSeries } from "@/services/prescriptionSeries";
 import { showProblem } from "@/services/toasts";
 import { useKitWording } from "../kitWording";
+import { FoodChainNotice } from "./FoodChainNotice";
 import { MedicineCard } from "./MedicineCard";
 
 const TEXTS = {
@@ -103,6 +104,7 @@ export const MedicinesField = <Values extends FieldValues>({ form, name, horses 
             />
           ),
       )}
+      {uses.length > 0 && <FoodChainNotice horses={horses} />}
       {problem && <Notice tone="alarm" text={`${part ? `${part}: ` : ""}${words.problem(problem)}`} />}
       <AddRow icon="pill" label={t("add")} onPress={() => setPicking(true)} />
       {picking && stocks?.length === 0 && <Notice text={t("empty")} />}

@@ -19,7 +19,7 @@ import { useKitWording } from "../kitWording";
 import { TreatmentWaitPills } from "./WaitPills";
 
 const TEXTS = {
-  give: ["Dar medicamento", "Give a medicine"],
+  give: ["Administrar", "Give a medicine"],
   prescribe: ["Recetar", "Prescribe"],
   other: ["Anotar otro tratamiento", "Record another treatment"],
   running: ["En curso", "Under way"],

@@ -9,7 +9,7 @@ import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 
 const TEXTS = {
-  food: ["Espera para consumo", "Food withdrawal"],
+  food: ["Tiempo de espera", "Withdrawal period"],
   competition: ["Espera para competir", "Competition clearance"],
   until: ["hasta el {{day}}", "until {{day}}"],
   unknown: ["sin dato", "no figure"],

@@ -27,6 +27,7 @@ import { prescriptionSeries } from "@/services/prescriptionSeries";
 import { CompetitionWarning } from "../giving/CompetitionWarning";
 import { DoseHelper } from "../giving/DoseHelper";
 import { ExclusionField } from "../giving/ExclusionField";
+import { FoodChainNotice } from "../giving/FoodChainNotice";
 import { ProductField } from "../products/ProductField";
 import { RouteField } from "../products/RouteField";
 import { fieldsAsInputText } from "../fieldsAsInputText";
@@ -34,7 +35,7 @@ import { fieldsAsInputText } from "../fieldsAsInputText";
 const TEXTS = {
   title: ["Recetar", "Prescribe"],
   start: [
-    "Elige el producto que el propietario comprará o ya tiene. Para lo que sale de tu botiquín, usa «Dar medicamento».",
+    "Elige el producto que el propietario comprará o ya tiene. Para lo que sale de tu botiquín, usa «Administrar».",
     "Choose the product that the owner will buy or already has. For what comes from your kit, use “Give a medicine”.",
   ],
   dose: ["Por ejemplo: 10 ml cada 12 horas.", "For example: 10 ml cada 12 horas. It is printed as written."],
@@ -101,6 +102,7 @@ const PrescribeForm = ({ horse, draft, index }: PrescribeFormProps) => {
       {!existing && <ProductField form={form} />}
       {!label && <Notice text={t("start")} />}
       {product && <CompetitionWarning medicine={product} horses={[horse]} />}
+      {product && <FoodChainNotice horses={[horse]} />}
       {product && needsExclusion(product, horse) && <ExclusionField form={form} horses={[horse]} />}
       {label && (
         <>

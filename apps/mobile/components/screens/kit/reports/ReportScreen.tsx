@@ -37,7 +37,7 @@ const TEXTS = {
   title: ["Informes", "Reports"],
   antibiotics: ["Antibióticos", "Antibiotics"],
   register: ["Cuadra", "Yard"],
-  narcotics: ["Estupefac.", "Narcotics"],
+  narcotics: ["Estupefacientes", "Narcotics"],
   empty: [
     "No hay nada en estas fechas. Prueba con un periodo más largo.",
     "There is nothing in these dates. Try a longer period.",

@@ -15,7 +15,7 @@ import { PackCamera } from "./PackCamera";
 import { type Delivery, type Pack, ReceiveForm } from "./ReceiveForm";
 
 const TEXTS = {
-  title: ["Escanear medicamento", "Scan a medicine"],
+  title: ["Escanear medicamento", "Scan a pack"],
   byHand: ["Escribir a mano", "Enter by hand"],
   added_one: ["Guardado. Puedes escanear el siguiente.", "Saved. You can scan the next one."],
   added_other: [

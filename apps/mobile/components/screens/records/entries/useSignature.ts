@@ -4,7 +4,7 @@ import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 import { useWords } from "@/hooks/useWords";
 
-/** "24/04/2027 10:30 · Lucía". The name is left out for someone who may not see the team. */
+/** "24 abr 10:30 · Lucía". The name is left out for someone who may not see the team. */
 export function useSignature(): (at: Instant, userId: string | undefined) => string {
   const { format } = useWords();
   const { timeZone } = useClinic().clinic;

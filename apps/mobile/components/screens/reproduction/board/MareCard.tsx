@@ -17,7 +17,7 @@ const TEXTS = {
   newbornWatch: ["Recién parida", "Just foaled"],
   ovulating: ["A punto de ovular", "About to ovulate"],
   lateFirstCheck: ["Eco tras el día 16", "Check after day 16"],
-  overdue: ["Con retraso", "Overdue"],
+  overdue: ["Revisión atrasada", "Check overdue"],
 } as const;
 
 interface MareCardProps {

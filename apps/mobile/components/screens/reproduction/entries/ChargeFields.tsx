@@ -5,6 +5,7 @@ import { Fact } from "@/components/commons/Fact";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { RecordField } from "@/components/commons/forms/RecordField";
 import { TextField } from "@/components/commons/forms/TextField";
+import { useTierName } from "@/components/screens/clinic/useTierName";
 import type { Form } from "@/hooks/useForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -30,12 +31,15 @@ interface ChargeFieldsProps {
 export const ChargeFields = ({ entry: { kind, horse, usual, payerId }, form, extras }: ChargeFieldsProps) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
+  const tierName = useTierName();
   const others = useRecords((read) => extraCharges(read, horse, extras), [horse.id, ...extras], [horse]) ?? [];
   if (!usual) return null;
   const { tier } = form.values;
   const tiers = TIERS.flatMap((value) => {
     const price = priceAt(usual.item, value);
-    return price || value === usual.tier ? [{ value, label: price ? format.money(price) : t("charged") }] : [];
+    if (!price) return value === usual.tier ? [{ value, label: t("charged") }] : [];
+    const [label, detail] = [tierName(value), format.money(price)];
+    return [{ value, label, detail, name: `${label}, ${detail}` }];
   });
   return (
     <>

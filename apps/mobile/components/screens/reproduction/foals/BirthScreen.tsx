@@ -19,7 +19,7 @@ import { HourRow } from "./HourRow";
 
 const TEXTS = {
   born: ["Parto anotado", "Foaling recorded"],
-  bornHint: ["El potro ya tiene ficha, pautas y citas.", "The foal has its record, protocols and bookings."],
+  bornHint: ["El potro ya tiene ficha, prevención y citas.", "The foal has its record, preventive care and bookings."],
   firstHours: ["Las primeras horas", "The first hours"],
   incomplete: ["Placenta incompleta: trátala como retenida.", "Placenta incomplete: treat it as retained."],
   poorColostrum: ["Calostro pobre: {{brix}} % Brix.", "Poor colostrum: {{brix}}% Brix."],

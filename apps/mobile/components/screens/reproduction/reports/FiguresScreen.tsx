@@ -24,7 +24,7 @@ import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 
 const TEXTS = {
-  title: ["Resultados", "Results"],
+  title: ["Temporada", "Season"],
   year: ["Temporada {{year}}", "Season {{year}}"],
   earlier: ["Temporada anterior", "Earlier season"],
   later: ["Temporada siguiente", "Later season"],

@@ -16,7 +16,7 @@ import { useTexts } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
 
 const TEXTS = {
-  title: ["Aplicar una pauta", "Apply a protocol"],
+  title: ["Programar prevención", "Plan preventive care"],
   stage: ["Situación", "So far"],
   upToDate: ["Ya la tenía", "Has had it"],
   firstCourse: ["Empieza de cero", "Starts afresh"],
@@ -26,8 +26,8 @@ const TEXTS = {
     "En blanco: {{count}} días, o menos si la edad o la competición lo piden.",
     "Left blank: {{count}} days, or fewer where age or competition calls for it.",
   ],
-  applied_one: ["Pauta guardada.", "Protocol saved."],
-  applied_other: ["Pauta guardada para {{count}} caballos.", "Protocol saved for {{count}} horses."],
+  applied_one: ["Prevención programada.", "Preventive care planned."],
+  applied_other: ["Prevención programada para {{count}} caballos.", "Preventive care planned for {{count}} horses."],
 } as const;
 
 const STAGES = ["upToDate", "firstCourse"] as const;

@@ -18,8 +18,8 @@ import { PROTOCOL_ICONS } from "./DuePill";
 
 const TEXTS = {
   notice: [
-    "Son un punto de partida: mandan el prospecto y tu criterio. Cambiarlas no altera las pautas que ya tienen los caballos.",
-    "These are a starting point: the label and your judgement come first. Changing them leaves horses' existing protocols alone.",
+    "Son un punto de partida: mandan el prospecto y tu criterio. Cambiarlos no altera lo que ya tienen programado los caballos.",
+    "These are a starting point: the label and your judgement come first. Changing them leaves what is already planned alone.",
   ],
   every: ["Cada {{days}} días", "Every {{days}} days"],
   lead: ["aviso {{days}} días antes", "{{days}} days' notice"],

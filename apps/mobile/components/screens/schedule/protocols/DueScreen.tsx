@@ -20,10 +20,10 @@ import { openWhatsApp } from "@/services/otherApps";
 import { DuePill, PROTOCOL_ICONS } from "./DuePill";
 
 const TEXTS = {
-  title: ["Pautas que tocan", "Protocols due"],
+  title: ["Prevención pendiente", "Preventive care due"],
   empty: [
-    "No toca nada. Las pautas aparecen aquí cuando se acerca su fecha.",
-    "Nothing is due. Protocols show here as their date nears.",
+    "No toca nada. Las vacunas y demás cuidados aparecen aquí cuando se acerca su fecha.",
+    "Nothing is due. Vaccines and other care show here as their date nears.",
   ],
   booked: ["cita: {{day}}", "booked: {{day}}"],
   unbooked: ["sin cita", "not booked"],

@@ -27,12 +27,12 @@ const TEXTS = {
   book: ["Dar cita", "Book"],
   booked: ["Ver la cita", "See booking"],
   hint: [
-    "Los servicios que cumplen la pauta cuentan solos. Anota aquí lo que haya hecho otra persona.",
-    "Services that fulfil the protocol count by themselves. Enter here what somebody else did.",
+    "Los servicios que anotas cuentan solos. Anota aquí lo que haya hecho otra persona.",
+    "The services that you record count by themselves. Enter here what somebody else did.",
   ],
-  saved: ["Pauta al día.", "Protocol up to date."],
-  remove: ["Quitar esta pauta", "Remove this protocol"],
-  removed: ["Pauta quitada.", "Protocol removed."],
+  saved: ["Prevención al día.", "Preventive care up to date."],
+  remove: ["Quitar de su prevención", "Remove from its preventive care"],
+  removed: ["Quitado de su prevención.", "Removed from its preventive care."],
 } as const;
 
 const ProtocolForm = ({ protocol }: { protocol: Stored<"protocol"> }) => {

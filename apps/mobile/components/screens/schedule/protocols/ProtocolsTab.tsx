@@ -13,10 +13,10 @@ import type { HorseTabProps } from "@/types/feature";
 import { DuePill, PROTOCOL_ICONS } from "./DuePill";
 
 const TEXTS = {
-  add: ["Añadir pauta", "Add a protocol"],
+  add: ["Añadir prevención", "Add preventive care"],
   empty: [
-    "Con una pauta de vacunas, desparasitación, herraje o boca, la cita se crea sola cuando toca.",
-    "With a vaccination, worming, shoeing or dental protocol, the appointment books itself when it is due.",
+    "Programa sus vacunas, desparasitación, herraje o boca, y la cita se creará sola cuando toca.",
+    "Plan its vaccines, worming, shoeing or dental care, and the appointment books itself when it is due.",
   ],
   every: ["Cada {{count}} días", "Every {{count}} days"],
   course_one: ["Pauta inicial: falta 1 dosis", "First course: 1 dose to go"],

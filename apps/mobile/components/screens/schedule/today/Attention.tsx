@@ -1,6 +1,7 @@
 import { sumMoney } from "@equine/domain/common/money";
 import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
+import { dueInWords } from "@equine/domain/schedule/protocols/dueWording";
 import { outstandingWork } from "@equine/domain/visits/queries";
 import { Icon } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/lists/ListRow";
@@ -15,8 +16,6 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { summarise } from "./stopSummary";
 
 const TEXTS = {
-  due_one: ["A 1 caballo le toca una pauta", "1 horse is due a protocol"],
-  due_other: ["A {{count}} caballos les toca una pauta", "{{count}} horses are due a protocol"],
   unbilled: ["Trabajo sin facturar", "Work not invoiced"],
   clients_one: ["1 cliente", "1 client"],
   clients_other: ["{{count}} clientes", "{{count}} clients"],
@@ -82,12 +81,12 @@ export const Attention = () => {
       {ownerless.slice(0, MOST_STOPS).map((horse) => (
         <OwnerNotice key={horse.id} horse={horse} />
       ))}
-      {due > 0 && mayOpen("DueProtocols") && (
+      {due.length > 0 && mayOpen("DueProtocols") && (
         <ListRow
           tint="butter"
           icon="shield-alert-outline"
           iconTint="white"
-          title={t("due", { count: due })}
+          title={dueInWords(due, today, words.language)}
           end={end}
           onPress={() => open("DueProtocols")}
         />

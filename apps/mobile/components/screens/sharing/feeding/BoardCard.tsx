@@ -29,6 +29,9 @@ const TEXTS = {
   changed: ["Último cambio: {{who}} · {{day}}, {{time}}", "Last change: {{who}} · {{day}}, {{time}}"],
 } as const;
 
+/** A longer amount is a sentence, which goes under the feed's name so that it leaves the name its room. */
+const LONGEST_FIGURE = 10;
+
 export const BoardCard = ({ horse, title }: { horse: Stored<"horse">; title: string }) => {
   const t = useTexts(TEXTS);
   const language = useLanguage();
@@ -55,7 +58,9 @@ export const BoardCard = ({ horse, title }: { horse: Stored<"horse">; title: str
               <ListRow
                 key={at}
                 title={row.feed}
-                amount={row.amount}
+                {...(row.amount && row.amount.length > LONGEST_FIGURE
+                  ? { detail: row.amount }
+                  : { amount: row.amount })}
                 end={edits && <Icon name="pencil-outline" size={20} />}
                 onPress={edits && (() => open("FeedForm", { horseId, ...row }))}
               />

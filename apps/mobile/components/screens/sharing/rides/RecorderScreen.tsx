@@ -22,7 +22,7 @@ import { LiveRide } from "./LiveRide";
 import { useRecording } from "./useRecording";
 
 const TEXTS = {
-  title: ["Grabar una ruta", "Record a route"],
+  title: ["Grabar una ruta", "Record a ride"],
   ready: ["Monta y pulsa Empezar", "Mount, then tap Start"],
   onPhone: [
     "Lleva el móvil en un bolsillo ajustado. Sigue grabando con la pantalla bloqueada y sin cobertura.",
@@ -34,7 +34,7 @@ const TEXTS = {
   ],
   start: ["Empezar", "Start"],
   stop: ["Terminar", "Stop"],
-  save: ["Guardar la ruta", "Save the route"],
+  save: ["Guardar la ruta", "Save the ride"],
   byHand: ["Anotar a mano", "Enter by hand"],
   byHandHint: ["Duración y distancia", "Duration and distance"],
   import: ["Importar un GPX", "Import a GPX file"],
@@ -43,7 +43,7 @@ const TEXTS = {
   consequence: ["Se pierde lo grabado hasta ahora.", "What has been recorded so far is lost."],
   elsewhere: [
     "Tienes una ruta sin terminar en otra clínica. Cambia a ella para guardarla.",
-    "You have an unfinished route in another clinic. Switch to it to save it.",
+    "You have an unfinished ride in another clinic. Switch to it to save it.",
   ],
 } as const;
 

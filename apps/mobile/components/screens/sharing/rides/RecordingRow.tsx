@@ -6,8 +6,8 @@ import { useTexts } from "@/hooks/useWords";
 import { useRecording } from "./useRecording";
 
 const TEXTS = {
-  running: ["Grabando una ruta", "Recording a route"],
-  unsaved: ["Tienes una ruta sin guardar", "You have an unsaved route"],
+  running: ["Grabando una ruta", "Recording a ride"],
+  unsaved: ["Tienes una ruta sin guardar", "You have an unsaved ride"],
 } as const;
 
 /** The way back to a ride in progress. */

@@ -10,7 +10,7 @@ import { useToday } from "@/hooks/useToday";
 import { useTexts } from "@/hooks/useWords";
 
 const TEXTS = {
-  title: ["Anotar una ruta", "Enter a route"],
+  title: ["Anotar una ruta", "Enter a ride"],
   minutes: ["Duración, en minutos", "Duration, in minutes"],
   kilometres: ["Distancia, en km", "Distance, in km"],
 } as const;

@@ -13,8 +13,8 @@ import { RecordingRow } from "./RecordingRow";
 import { RouteRow } from "./RouteRow";
 
 const TEXTS = {
-  add: ["Nueva ruta", "New route"],
-  empty: ["Aún no hay rutas", "No routes yet"],
+  add: ["Nueva ruta", "New ride"],
+  empty: ["Aún no hay rutas", "No rides yet"],
   emptyHint: [
     "Graba una con el móvil en el bolsillo y verás el recorrido y el tiempo al paso, al trote y al galope.",
     "Record one with your phone in your pocket to see the track and the time at walk, trot and canter.",

@@ -24,18 +24,18 @@ import { exportGpx } from "./gpxFiles";
 import { TrackMap } from "./TrackMap";
 
 const TEXTS = {
-  title: ["Ruta de {{horse}}", "{{horse}}'s route"],
+  title: ["Ruta de {{horse}}", "{{horse}}'s ride"],
   track: ["Recorrido, con un color por aire", "The track, coloured by gait"],
   noFix: [
     "No hubo señal GPS, así que esta ruta no tiene recorrido ni distancia.",
-    "There was no GPS fix, so this route has no track or distance.",
+    "There was no GPS fix, so this ride has no track or distance.",
   ],
   estimate: [
     "Los aires son una estimación. El tiempo parado cuenta como paso.",
     "Gaits are an estimate. Standing still counts as walk.",
   ],
   export: ["Exportar GPX", "Export GPX"],
-  remove: ["Borrar la ruta", "Delete the route"],
+  remove: ["Borrar la ruta", "Delete the ride"],
   consequence: ["Se borra para todos los que comparten el caballo.", "It goes for everyone who shares the horse."],
 } as const;
 

@@ -4,7 +4,7 @@ import { NoHorses } from "../NoHorses";
 import { useHorses } from "../useHorses";
 import { RouteList } from "./RouteList";
 
-const TEXTS = { title: ["Rutas", "Routes"] } as const;
+const TEXTS = { title: ["Rutas", "Rides"] } as const;
 
 export const RoutesScreen = () => {
   const t = useTexts(TEXTS);
