@@ -1,6 +1,8 @@
 import { fileURLToPath } from "node:url";
 import { test as base, expect } from "@playwright/test";
+import { faultsOnServer } from "../../apps/server/testing/books";
 import { startTestServer } from "../../apps/server/testing/server";
+import { faultsInBrowser } from "./books";
 import { Device } from "./device";
 import { UNHURRIED } from "./pace";
 
@@ -11,7 +13,8 @@ export const test = base.extend({
   server: async ({}, provide) => {
     const server = await startTestServer({ webRoot: fileURLToPath(new URL("../../dist/web", import.meta.url)) });
     await provide(server);
-    await server.stop();
+    const faults = await faultsOnServer(server).finally(server.stop);
+    expect(faults, "the books on the server").toEqual([]);
   },
 
   /** Patterns of the errors that a journey causes on purpose. Each must occur. */
@@ -44,7 +47,10 @@ export const test = base.extend({
       if (user) await device.signIn(user);
       return device;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    const held = await Promise.all(
+      contexts.map((context) => faultsInBrowser(context, server.url).finally(() => context.close())),
+    );
+    expect(held.flat(), "the books on the devices").toEqual([]);
     expect(faults.filter((fault) => !provoked.some((pattern) => pattern.test(fault)))).toEqual([]);
     expect(provoked.filter((pattern) => !faults.some((fault) => pattern.test(fault)))).toEqual([]);
   },
