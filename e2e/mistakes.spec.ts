@@ -1,3 +1,5 @@
+import { breedingMistakes } from "./mistakes/breeding";
 import { doubleTaps } from "./mistakes/input";
 
 doubleTaps();
+breedingMistakes();

@@ -1,55 +1,12 @@
 import { writeFileSync } from "node:fs";
-import { addDays, dayOf, instantAt } from "@equine/domain/common/time";
-import { starterItemId } from "@equine/domain/clinic/starterCatalog";
-import { newVet, sampleVet } from "../apps/server/testing/client";
+import { sampleVet } from "../apps/server/testing/client";
 import { pdfText } from "../apps/server/testing/pdf";
 import { expect, TABLET, test } from "./support/fixtures";
 import { sign } from "./support/signing";
-
-const MADRID = "Europe/Madrid";
-const day = (fromToday) => addDays(dayOf(new Date().toISOString(), MADRID), fromToday);
-const on = (fromToday) => instantAt(day(fromToday), "08:00", MADRID);
-const typed = (fromToday) => day(fromToday).split("-").reverse().join("/");
-const SERVICES = [
-  "reproScan",
-  "insemination",
-  "pregnancyCheck",
-  "foaling",
-  "embryoFlush",
-  "embryoTransfer",
-  "semenCollection",
-];
-
-async function newStud(server) {
-  const vet = await newVet(server);
-  for (const key of SERVICES) await vet.update("catalogItem", starterItemId(vet.clinicId, key), { prices: ["40.00"] });
-  const yardId = await vet.create("yard", { name: "Yeguada El Pino" });
-  await vet.update("clinic", vet.clinicId, { licenceNo: "4100000" });
-  const clientId = await vet.create("client", { name: "Marta Ruiz" });
-  const stallionId = await vet.create("horse", { name: "Hechicero", sex: "stallion", clientId });
-  const addMare = async (name, events = [], owner = clientId) => {
-    const mareId = await vet.create("horse", { name, sex: "mare", yardId, clientId: owner });
-    for (const [fromToday, fields] of events) await vet.create("reproEvent", { mareId, at: on(fromToday), ...fields });
-    return mareId;
-  };
-  const covered = { kind: "insemination", method: "natural", stallionId };
-  const booked = async (horseId) =>
-    (await vet.all("appointment")).filter((each) => each.horseId === horseId && each.status === "scheduled");
-  return { vet, yardId, clientId, stallionId, addMare, covered, booked };
-}
+import { day, newStud, openBreedingOf, save, typed } from "./support/stud";
 
 const OVULATED = { kind: "cycle", scan: { left: { structure: "ovulated" } } };
-const PREGNANT = { kind: "pregnancyCheck", result: "positive" };
-
-async function openBreedingOf(device, horseId) {
-  await device.page.goto(`/app/horses/${horseId}?tab=reproduction`);
-  await device.sees("Genealogía");
-}
-
-async function save(device) {
-  await device.tap("Guardar");
-  await expect(device.control("Guardar")).toHaveCount(0);
-}
+const PREGNANT = { kind: "pregnancyCheck", pregnancyCheck: { finding: "pregnant" } };
 
 /** Signs the document whose form is open, and returns the text of the server's PDF. */
 async function signedPdf(device, name) {

@@ -49,7 +49,7 @@ export class Stud extends Practice {
     const horse = entry.horse ?? this.mare;
     const writes = await recordEvent(this, { horse, fields: { enteredAt: fields.at, ...fields }, ...entry }, MADRID);
     await this.save(writes);
-    return this.findAnywhere("reproEvent", writes[0].payload.id);
+    return this.findAnywhere("reproEvent", entry.existing?.id ?? writes[0].payload.id);
   }
 
   /** As a script sends them. */

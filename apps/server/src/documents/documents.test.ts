@@ -132,6 +132,27 @@ test("an API client signs with the specification's fields and a picture, unless 
   expect(await pdfText((await get("/verify/ABCD0123EFGH4567/pdf")).bytes)).toMatch(/Faraón.*Sedación/);
 });
 
+test("the template says who signs, so staff cannot sign for a vet by naming other signers", async () => {
+  const { vet, horseId } = await clinicWithHorse();
+  const staff = await vet.invite({ role: "staff", permissions: ["documents"], horseIds: [] });
+  const picture = await sharp(Buffer.from(signatureSvg(scribble(6))))
+    .png()
+    .toBuffer();
+  const send = async (caller, fields) =>
+    caller.attempt("create", "document", { horseId, signatureUri: (await caller.upload(picture)).body.uri, ...fields });
+  for (const fields of [
+    { template: "die" },
+    { template: "health_cert", signers: "owner" },
+    { template: "consent", templateKey: "euthanasia", signers: "owner" },
+  ])
+    expect(await send(staff, fields)).toBe("only_a_vet_signs");
+  const byOwner = { horseId, template: "health_cert", signers: "owner", ...OWNER_SIGNS };
+  expect(await staff.attempt("create", "document", byOwner)).toBe("signature_required");
+  expect(await vet.all("document")).toEqual([]);
+  expect(await send(vet, { template: "die", signers: "owner" })).toBe("sent");
+  expect(await vet.all("document")).toMatchObject([{ signers: "owner_and_vet", status: "signed" }]);
+});
+
 test.skipIf(ON_POSTGRES)("markup, emoji, foreign names and very long text stay text", async () => {
   const markup = "<script>alert(1)</script>";
   const vet = await newVet(server, { name: `${markup} 🐴` });

@@ -15,7 +15,7 @@ test("events with only the basic fields make a pregnancy and a foal, which the m
   await vet.write("delete", "reproEvent", { id: await event("cycle", "2025-04-01", { result: "In heat" }) });
   expect(await phase(vet)).toEqual([]);
   await event("insemination", "2025-04-10", { method: "ai_chilled", stallionId, result: "Done" });
-  await event("pregnancyCheck", "2025-04-24", { result: "Pregnant, no twins" });
+  await event("pregnancyCheck", "2025-04-24", { pregnancyCheck: { finding: "pregnant" } });
   const owner = await vet.invite({ role: "owner", horseIds: [mareId], clientId });
   expect(await phase(owner)).toEqual(["pregnant"]);
   expect(await phase(await vet.invite({ role: "rider", horseIds: [mareId] }))).toEqual([]);
@@ -49,7 +49,12 @@ test("two records of one mare, once merged, have one status and one set of booki
   ];
   const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
   await vet.create("reproEvent", { mareId: keptId, kind: "insemination", stallionName: "Almirante", at: daysAgo(14) });
-  await vet.create("reproEvent", { mareId: mergedId, kind: "pregnancyCheck", result: "Positive", at: daysAgo(0) });
+  await vet.create("reproEvent", {
+    mareId: mergedId,
+    kind: "pregnancyCheck",
+    pregnancyCheck: { finding: "pregnant" },
+    at: daysAgo(0),
+  });
   await vet.ok("POST", "/merges", { entity: "horse", keptId, mergedId });
   expect(await vet.all("mareStatus")).toMatchObject([{ horseId: keptId, summary: { phase: "pregnant" } }]);
   const booked = (await vet.all("appointment")).filter(({ status }) => status === "scheduled");

@@ -6,6 +6,7 @@ import { changedFields, type Patch } from "../model/writes";
 import { letterheadOf } from "../paper/paper";
 import { unknownPlaceholderIn } from "./placeholders";
 import { type ClinicDocument, isFinalised, ownerSigns, vetSigns, wordingHashOf } from "./signing";
+import { signersOf } from "./templates";
 import { newVerifyCode } from "./verifyCode";
 
 type Corrections = Patch<"document">;
@@ -104,13 +105,15 @@ async function checkDocument(
 
 export const documentsRules: RuleBook = {
   document: {
-    defaults: async ({ horseId, template, signedAt, signature, signatureUri }, { read, now }) => ({
+    defaults: async ({ horseId, signedAt, signature, signatureUri }, { read, now }) => ({
       at: signedAt ?? now,
-      signers: /_(cert|report)$/.test(template ?? "") ? "vet" : "owner",
       status: (signedAt ?? signature ?? signatureUri) ? "signed" : "draft",
       clientId: horseId && (await read.get("horse", horseId))?.clientId,
     }),
-    check: checkDocument,
+    async check(next, previous, context) {
+      const signers = previous && isFinalised(previous) ? next.signers : await signersOf(next, previous, context.read);
+      return { signers, ...(await checkDocument({ ...next, signers }, previous, context)) };
+    },
     checkDelete(document, { viewer }) {
       if (isFreeRole(viewer.role)) refuse("forbidden");
       if (isFinalised(document)) refuse("document_frozen");

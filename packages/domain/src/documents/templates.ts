@@ -167,3 +167,15 @@ export async function templatesOf(read: Reader): Promise<Template[]> {
   });
   return [...builtIn, ...records.filter(({ templateKey }) => !templateKey).map((own) => reworded(own, undefined))];
 }
+
+/** Who must sign a document. Its template decides, whatever its sender says. */
+export async function signersOf(document: ClinicDocument, previous: ClinicDocument | undefined, read: Reader) {
+  const { template: kind, templateKey, signers, wording } = document;
+  if (kind !== "consent") return BUILT_IN_TEMPLATES.find((template) => template.kind === kind)?.signers ?? "vet";
+  if (previous?.template === kind && previous.templateKey === templateKey && previous.signers === signers)
+    return signers;
+  const template = (await templatesOf(read)).find((each) => each.kind === kind && each.key === templateKey);
+  // The clinic may change or delete its own consent after a document was drawn up from it, or even signed.
+  const wasDrawnUpEarlier = wording && templateKey && (!template || template.own) && signers !== "vet";
+  return wasDrawnUpEarlier ? signers : (template?.signers ?? "owner");
+}

@@ -8,6 +8,7 @@ import { DOSE_TARGETS, dosesOf } from "./bank/semen";
 import type { BoardRow } from "./board/board";
 import { SIDES } from "./details";
 import { iggVerdict } from "./foals/foals";
+import { lacksOutcome } from "./groups";
 import { type Cycle, lengthOf, type ReproEvent, siringOf } from "./mares/cycles";
 import { GESTATION } from "./mares/timings";
 import { TERMS } from "./terms";
@@ -54,6 +55,7 @@ export function breedingWords(language: Language) {
       embryosFound !== undefined && t("embryos", { count: embryosFound }),
       embryoTransfer?.donorName && t("donorOf", embryoTransfer),
       embryoTransfer && t("embryoOfDays", { days: embryoTransfer.ageDays }),
+      event.kind && lacksOutcome({ ...event, kind: event.kind }) && t("outcomeUnsaid"),
       check && t(check.finding),
       amount(check?.vesicleMm, "mm"),
       check?.heartbeat && t("heartbeat"),

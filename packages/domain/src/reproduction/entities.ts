@@ -5,7 +5,15 @@ import { declareEntity, horseAudience } from "../model/declaration";
 import { horseGroup } from "../model/groups";
 import { CLINICAL_READERS, type Grant } from "../model/roles";
 import * as details from "./details";
-import { EMBRYO_BANK, isOpenOrder, OPEN_ORDERS, seasonGroup, strawGroup } from "./groups";
+import {
+  EMBRYO_BANK,
+  isOpenOrder,
+  LACKING_OUTCOME,
+  lacksOutcome,
+  OPEN_ORDERS,
+  seasonGroup,
+  strawGroup,
+} from "./groups";
 import type { MareSummary } from "./mares/status";
 
 const BREEDERS: readonly Grant[] = ["breeding"];
@@ -28,7 +36,7 @@ export const reproEvent = declareEntity(
       result: field.longText.optional(),
       /** The language of the bookings and the provisional foal's name that this event creates. */
       language: z.enum(LANGUAGES).optional(),
-      /** A mistaken foaling is withdrawn and not deleted, because a deleted id can never be used again. */
+      /** A withdrawn event stays in the history and counts for nothing. */
       enteredInError: z.boolean().optional(),
       nextScanHours: field.integer(1, 2400).optional(),
       foalOwnerId: field.id.optional(),
@@ -36,6 +44,8 @@ export const reproEvent = declareEntity(
       payerId: field.id.optional(),
       scan: details.scanDetails.optional(),
       semen: details.semenDetails.optional(),
+      /** The order of chilled semen that an insemination used up. */
+      semenOrderId: field.id.optional(),
       embryosFound: field.integer(0, 6).optional(),
       embryoTransfer: details.transferDetails.optional(),
       pregnancyCheck: details.checkDetails.optional(),
@@ -53,10 +63,11 @@ export const reproEvent = declareEntity(
     references: { mareId: "horse", stallionId: "horse", foalOwnerId: "client", payerId: "client" },
     mentions: { "embryoTransfer.donorId": "horse" },
     audience: ({ mareId, stallionId }) => ({ horseId: mareId ?? stallionId }),
-    groups: ({ mareId, stallionId, at }) => [
-      mareId && horseGroup(mareId),
-      stallionId && horseGroup(stallionId),
-      seasonGroup(at),
+    groups: (event) => [
+      event.mareId && horseGroup(event.mareId),
+      event.stallionId && horseGroup(event.stallionId),
+      seasonGroup(event.at),
+      lacksOutcome(event) && LACKING_OUTCOME,
     ],
   },
 );
@@ -89,6 +100,7 @@ export const embryo = declareEntity(
   {
     read: CLINICAL_READERS,
     write: BREEDERS,
+    deletable: true,
     references: { horseId: "horse", stallionId: "horse" },
     audience: horseAudience,
     groups: ({ horseId, transferId, embryoDiscarded }) => [
@@ -143,6 +155,8 @@ export const strawMovement = declareEntity(
       reason: z.enum(details.STRAW_REASONS),
       qty: field.integer(1, 10_000),
       at: field.instant,
+      /** The insemination that took the straws or gave them back. */
+      eventId: field.id.optional(),
       note: field.text(300).optional(),
     },
   },

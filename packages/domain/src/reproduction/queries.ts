@@ -3,14 +3,23 @@ import { fold } from "../common/search";
 import type { Day } from "../common/time";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
-import { embryoBank } from "./bank/embryos";
+import { embryoBank, embryosOfFlush } from "./bank/embryos";
 import { ordersAtHand } from "./bank/orders";
-import { usualCharge } from "./entries/charging";
-import { EMBRYO_BANK, isOpenOrder, OPEN_ORDERS, strawGroup } from "./groups";
+import { linesOfEvent, usualCharge } from "./entries/charging";
+import { EMBRYO_BANK, isOpenOrder, LACKING_OUTCOME, lacksOutcome, OPEN_ORDERS, strawGroup } from "./groups";
 import { cyclesOf, eventsOfMare, inOrder, payerOf, type ReproEvent } from "./mares/cycles";
 
 export const findBreedingEvent = (read: Reader, horseId: string, id: string) =>
   read.get("reproEvent", id, horseGroup(horseId));
+
+/** The checks and foalings whose outcome the vet has yet to say, oldest first, each with its mare. */
+export const eventsLackingOutcome = async (read: Reader) =>
+  Promise.all(
+    inOrder(await read.list("reproEvent", LACKING_OUTCOME)).map(async (event) => ({
+      event,
+      mare: await read.get("horse", event.mareId ?? ""),
+    })),
+  );
 
 /** Oldest first, without those entered in error. */
 export const eventsOfStallion = async (read: Reader, stallionId: string) =>
@@ -60,6 +69,9 @@ export async function breedingFormContext(
     usual: await usualCharge(read, horse, kind),
     payerId: payerOf(cyclesOf(earlier).at(-1)),
     order: (await ordersAtHand(read, horseId, today))[0],
+    unreadResult: existing && lacksOutcome(existing) ? existing.result : undefined,
+    found: existing ? await embryosOfFlush(read, existing) : [],
+    charged: existing ? await linesOfEvent(read, existing) : [],
     bank: kind === "transfer" ? await embryoBank(read) : [],
   };
 }

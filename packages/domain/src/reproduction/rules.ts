@@ -1,31 +1,19 @@
 import { type Problem, Refusal, refuse } from "../common/refusal";
-import { fold } from "../common/search";
 import { addMinutes, dayOf, daysBetween } from "../common/time";
-import { consequence, type Transition } from "../model/consequences";
-import { horseGroup } from "../model/groups";
 import type { RuleBook, RuleContext } from "../model/rules";
-import { remove, update, type Write } from "../model/writes";
-import { copySireToTransfer, embryoOf, takeEmbryoFromBank } from "./bank/embryos";
+import { checkEmbryoIsFree, copySireToTransfer, dropSurplusEmbryos, takeEmbryoFromBank } from "./bank/embryos";
+import { useSemenOrder } from "./bank/orders";
 import { strawsLeft } from "./bank/semen";
 import { copyBookingToBoard, closeBreedingStep } from "./board/bookings";
 import { TRANSFER_METHODS } from "./details";
+import { matchBreedingCharges, requireUninvoiced } from "./entries/charging";
 import { pedigreeRules, requireMale, requireMare } from "./foals/pedigree";
-import { chargeLineId, EXTRAS } from "./ids";
 import { replanMare, replanMergedMare } from "./mares/consequences";
 import { cyclesOf, eventsOfMare, isBreeding, type ReproEvent } from "./mares/cycles";
 
 /** Two foalings closer than this are one. */
 const SAME_FOALING_DAYS = 200;
 const CLOCK_SLACK_MINUTES = 15;
-
-/** A script may send a check with only its result in words. Anything unclear is doubtful, and books a recheck. */
-function findingIn(result = "") {
-  const words = fold(result);
-  if (/doubt|dudos/.test(words)) return "doubtful";
-  if (/negativ|\bopen\b|empty|vacia|\b(not|no) (pregnant|in foal|gestante|prenada)/.test(words)) return "empty";
-  if (/twin|gemel/.test(words) && !/\b(no|sin) (twin|gemel)/.test(words)) return "twins";
-  return /positiv|pregnant|in foal|gestante|prenada/.test(words) ? "pregnant" : "doubtful";
-}
 
 const horseOf = async (id: string, field: string, { read }: RuleContext) =>
   (await read.get("horse", id)) ?? refuse("missing_reference", field);
@@ -68,22 +56,6 @@ async function checkAgainstHistory(event: ReproEvent, previous: ReproEvent | und
   context.flag(problem);
 }
 
-/** An event's charges go with it, and move with it, for as long as they are not invoiced. */
-const moveBreedingCharges = consequence({
-  writes: ["serviceLine"],
-  async run({ id, previous, next }: Transition<"reproEvent">, { read }) {
-    const horseId = previous?.mareId ?? previous?.stallionId;
-    const at = next && !next.enteredInError ? next.at : undefined;
-    if (!horseId || at === previous?.at) return [];
-    const writes: Write<"serviceLine">[] = [];
-    for (const extra of [undefined, ...EXTRAS]) {
-      const line = await read.get("serviceLine", chargeLineId(id, extra), horseGroup(horseId));
-      if (line && !line.invoiceId) writes.push(at ? update("serviceLine", line, { at }) : remove("serviceLine", line));
-    }
-    return writes;
-  },
-});
-
 async function checkStallion(
   { stallionId, stallionName }: { stallionId?: string; stallionName?: string },
   _: unknown,
@@ -101,15 +73,12 @@ export const reproductionRules: RuleBook = {
   serviceLine: { consequences: { closeBreedingStep } },
   recordMerge: { consequences: { replanMergedMare } },
   reproEvent: {
-    async defaults({ kind, result, stallionId }, { now, read }) {
+    async defaults({ stallionId }, { now, read }) {
       return {
         at: now,
         enteredAt: now,
         // Copied, because the mare's owner cannot see the stallion's record.
         stallionName: stallionId && (await read.get("horse", stallionId))?.name,
-        pregnancyCheck: kind === "pregnancyCheck" ? { finding: findingIn(result) } : undefined,
-        birth:
-          kind === "foaling" ? { foals: [{ alive: !/stillb|mortinat|muert|dead/i.test(result ?? "") }] } : undefined,
       };
     },
     async check(next, previous, context) {
@@ -128,19 +97,25 @@ export const reproductionRules: RuleBook = {
         refuse("progressive_above_total", "progressive");
       }
       if (scan && (scan.oedema ?? 0) > scan.oedemaScale) refuse("too_large", "oedema", { limit: scan.oedemaScale });
-      const embryo = await embryoOf(context.read, next);
-      if (embryo && (embryo.embryoDiscarded || (embryo.transferId ?? next.id) !== next.id))
-        refuse("embryo_gone", "embryoId");
       await checkAgainstHistory(next, previous, context);
-      if (next.stallionId && next.stallionId !== previous?.stallionId) return checkStallion(next, previous, context);
+      if (previous) await requireUninvoiced(context.read, previous, next);
+      const hasNewStallion = next.stallionId && next.stallionId !== previous?.stallionId;
+      return {
+        ...(await checkEmbryoIsFree(next, previous, context)),
+        ...(hasNewStallion && (await checkStallion(next, previous, context))),
+      };
     },
-    consequences: { takeEmbryoFromBank, moveBreedingCharges, replanMare },
+    checkDelete: (event, { read }) => requireUninvoiced(read, event, undefined),
+    consequences: { takeEmbryoFromBank, dropSurplusEmbryos, useSemenOrder, matchBreedingCharges, replanMare },
   },
   embryo: {
     defaults: (_, { now }) => ({ at: now }),
     async check(next, previous, context) {
       requireMare(await horseOf(next.horseId, "horseId", context), "horseId");
       if (next.stallionId) return checkStallion(next, previous, context);
+    },
+    checkDelete({ transferId }) {
+      if (transferId) refuse("embryo_transferred");
     },
     consequences: { copySireToTransfer },
   },
@@ -154,10 +129,14 @@ export const reproductionRules: RuleBook = {
   semenLot: { check: checkStallion },
   strawMovement: {
     defaults: (_, { now }) => ({ at: now }),
-    async check({ semenLotId, reason, qty }, previous, { read }) {
+    async check({ semenLotId, reason, qty, eventId }, previous, { read, moment, flag }) {
       if (previous || reason === "straws_in") return;
       const left = await strawsLeft(read, semenLotId);
-      if (qty > left) refuse("not_enough_straws", "qty", { left });
+      if (qty <= left) return;
+      const problem: Problem = { code: "not_enough_straws", field: "qty", params: { left } };
+      // The mare has been inseminated by now, so the count is what must be wrong.
+      if (moment === "sync" && eventId) flag(problem);
+      else throw new Refusal(problem);
     },
   },
   studTest: {

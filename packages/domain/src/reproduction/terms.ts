@@ -1,5 +1,6 @@
 // The breeding words that screens, bookings and papers share.
 export const TERMS = {
+  outcomeUnsaid: ["Falta anotar el resultado", "The outcome is still to be recorded"],
   check14: ["Eco de gestación · día 14", "Pregnancy ultrasound · day 14"],
   check25: ["Control de latido · día 25", "Heartbeat check · day 25"],
   check45: ["Eco de gestación · día 45", "Pregnancy ultrasound · day 45"],

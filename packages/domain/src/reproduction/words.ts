@@ -16,6 +16,9 @@ export const reproductionWords = {
     stallionName: ["Nombre del semental", "Stallion's name"],
     result: ["Resultado", "Result"],
     reason: ["Motivo", "Reason"],
+    semenOrderId: ["Pedido de semen", "Semen order"],
+    eventId: ["Registro de cría", "Breeding record"],
+    mistakenIds: ["Embriones que sobran", "Embryos not found"],
     enteredInError: ["Anotado por error", "Entered in error"],
     enteredAt: ["Anotado el", "Entered on"],
     nextScanHours: ["Próxima ecografía", "Next ultrasound"],
@@ -110,6 +113,11 @@ export const reproductionWords = {
     ],
     method_does_not_fit: ["Ese método no corresponde a este registro.", "That method does not fit this record."],
     donor_is_recipient: ["La donante no puede ser la receptora.", "The donor cannot be the recipient."],
+    embryo_transferred: [
+      "Ese embrión ya se transfirió. Deshaz primero su transferencia.",
+      "That embryo has been transferred. Undo its transfer first.",
+    ],
+    choose_embryos: ["Marca los que sobran: {{surplus}}.", "Tick those that were not found: {{surplus}}."],
     embryo_gone: ["Ese embrión ya se transfirió o se descartó.", "That embryo was already transferred or discarded."],
     progressive_above_total: [
       "La motilidad progresiva no puede superar a la total.",

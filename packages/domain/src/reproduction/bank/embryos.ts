@@ -1,11 +1,11 @@
 // An embryo takes its sire and its date from the flush that found it, and hands its sire on to its transfer.
 import { dequal } from "dequal";
-import { byId } from "../../common/lists";
+import { byId, sortBy } from "../../common/lists";
 import { refuse } from "../../common/refusal";
 import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
-import type { Reader } from "../../model/rules";
+import type { Reader, RuleContext } from "../../model/rules";
 import { remove, update, type Write } from "../../model/writes";
 import { EMBRYO_BANK } from "../groups";
 import { type Cycle, type ReproEvent, siringOf } from "../mares/cycles";
@@ -51,7 +51,44 @@ export async function embryoWrites(read: Reader, donorId: string, [before, after
   return writes;
 }
 
-export function embryoOf(read: Reader, transfer: ReproEvent | undefined) {
+/** In the order in which they are kept when a count is lowered: transferred ones first. */
+export const embryosOfFlush = async (read: Reader, { id, kind, mareId }: ReproEvent) =>
+  kind === "flush" && mareId
+    ? sortBy(
+        (await read.list("embryo", horseGroup(mareId))).filter(({ flushId }) => flushId === id),
+        (embryo) => `${embryo.transferId ? 0 : 1}${embryo.id}`,
+      )
+    : [];
+
+/** The embryos that go when a flush's count is lowered. They differ, so the vet chooses, unless none is left. */
+export function mistakenEmbryos(held: readonly Stored<"embryo">[], count: number, chosen: readonly string[]): string[] {
+  const surplus = held.length - count;
+  if (surplus <= 0 || count === 0) return [];
+  return chosen.length === surplus ? [...chosen] : refuse("choose_embryos", "mistakenIds", { surplus });
+}
+
+/** A flush never has more embryos on record than it found. */
+export const dropSurplusEmbryos = consequence({
+  writes: ["embryo"],
+  async run({ previous, next }: Transition<"reproEvent">, { read }) {
+    if (!previous || next?.embryosFound === undefined || next.embryosFound === previous.embryosFound) return [];
+    return (await embryosOfFlush(read, next))
+      .slice(next.embryosFound)
+      .map((embryo) => (embryo.transferId ? refuse("embryo_transferred", "embryosFound") : remove("embryo", embryo)));
+  },
+});
+
+/** A transfer that was made with no signal stands though a colleague used its embryo. It is unlinked and flagged. */
+export async function checkEmbryoIsFree(next: ReproEvent, previous: ReproEvent | undefined, context: RuleContext) {
+  const embryo = await embryoOf(context.read, next);
+  if (!embryo || (!embryo.embryoDiscarded && (embryo.transferId ?? next.id) === next.id)) return undefined;
+  if (previous || context.moment === "entry") refuse("embryo_gone", "embryoId");
+  context.flag({ code: "embryo_gone", field: "embryoTransfer" });
+  const { embryoId: _, ...embryoTransfer } = next.embryoTransfer!;
+  return { embryoTransfer };
+}
+
+function embryoOf(read: Reader, transfer: ReproEvent | undefined) {
   const { embryoId, donorId } = transfer?.embryoTransfer ?? {};
   return embryoId && donorId ? read.get("embryo", embryoId, horseGroup(donorId)) : undefined;
 }

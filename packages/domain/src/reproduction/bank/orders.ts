@@ -1,9 +1,12 @@
 import { sortBy } from "../../common/lists";
 import type { Day } from "../../common/time";
+import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
+import { update } from "../../model/writes";
 import { isOpenOrder } from "../groups";
+import type { ReproEvent } from "../mares/cycles";
 
 /** The chilled semen that a mare could be given on this day, the longest waiting first. */
 export async function ordersAtHand(read: Reader, mareId: string, day: Day): Promise<Stored<"semenOrder">[]> {
@@ -13,3 +16,19 @@ export async function ordersAtHand(read: Reader, mareId: string, day: Day): Prom
   );
   return sortBy(orders, ({ arrivesOn }) => arrivesOn);
 }
+
+/** An insemination uses up its order. Undoing it, or correcting it to other semen, leaves the order at hand again. */
+export const useSemenOrder = consequence({
+  writes: ["semenOrder"],
+  async run({ previous, next }: Transition<"reproEvent">, { read }) {
+    if (previous?.semenOrderId === next?.semenOrderId) return [];
+    const mark = async (event: ReproEvent | undefined, status: Stored<"semenOrder">["status"]) => {
+      const order =
+        event?.semenOrderId &&
+        event.mareId &&
+        (await read.get("semenOrder", event.semenOrderId, horseGroup(event.mareId)));
+      return order ? [update("semenOrder", order, { status })] : [];
+    };
+    return [...(await mark(previous, "semen_arrived")), ...(await mark(next, "semen_used"))];
+  },
+});

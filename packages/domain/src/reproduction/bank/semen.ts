@@ -1,7 +1,9 @@
 import Big from "big.js";
+import { derivedId } from "../../common/ids";
 import { addMonths, type Day, daysBetween } from "../../common/time";
 import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
+import { create, type Write } from "../../model/writes";
 import { strawGroup } from "../groups";
 import type { ReproEvent } from "../mares/cycles";
 
@@ -39,6 +41,30 @@ export const strawsLeft = async (read: Reader, lotId: string): Promise<number> =
     (left, { reason, qty }) => left + (reason === "straws_in" ? qty : -qty),
     0,
   );
+
+/**
+ * The ledger only grows, so a corrected insemination gives back its straws and takes the right ones. Each movement's id
+ * follows from its place among the event's, so two phones that make the same correction move the straws once.
+ */
+export async function strawWrites(
+  read: Reader,
+  mare: Stored<"horse">,
+  before: ReproEvent | undefined,
+  after: ReproEvent | undefined,
+): Promise<Write[]> {
+  if (before?.semen?.lotId === after?.semen?.lotId && before?.semen?.straws === after?.semen?.straws) return [];
+  const move = async (event: ReproEvent | undefined, reason: "straws_in" | "straws_used") => {
+    const { lotId: semenLotId, straws: qty } = event?.semen ?? {};
+    if (!event || !semenLotId || !qty) return [];
+    const { id: eventId, at } = event;
+    const earlier = (await read.list("strawMovement", strawGroup(semenLotId))).filter(
+      (movement) => movement.eventId === eventId && movement.reason === reason,
+    );
+    const id = derivedId(reason, eventId, semenLotId, String(earlier.length));
+    return [create("strawMovement", { id, semenLotId, eventId, qty, reason, at, note: mare.name })];
+  };
+  return [...(await move(before, "straws_in")), ...(await move(after, "straws_used"))];
+}
 
 export const lotsInStock = async (read: Reader) =>
   Promise.all((await read.list("semenLot")).map(async (lot) => ({ lot, left: await strawsLeft(read, lot.id) })));

@@ -83,7 +83,7 @@ function pregnancySteps(mareId: string, cycle: Cycle, timeZone: string): Step[] 
   const zero = dayZero(cycle, timeZone)?.day;
   const cause = cycle.breedings[0] ?? cycle.diagnosis;
   if (!zero || !cause) return [];
-  const check = cycle.events.findLast(({ kind }) => kind === "pregnancyCheck");
+  const check = cycle.events.findLast(({ pregnancyCheck }) => pregnancyCheck);
   const checkedOn = check ? daysBetween(zero, dayOf(check.at, timeZone)) : 0;
   const steps = PREGNANCY_TASKS.slice(0, cycle.diagnosis ? undefined : 1)
     .filter(([task, day, from = day + VACCINE_GRACE_DAYS]) => checkedOn < from || task === "foalingDue")

@@ -28,7 +28,7 @@ test("a lavage is charged with its scan, and both charges follow the scan's date
   expect(await charges()).toEqual(["40.00 2027-04-11", "55.00 2027-04-11"]);
   const moved = await stud.enter({ ...fields, at: on("2027-04-10") }, { existing: event });
   expect(await charges()).toEqual(["40.00 2027-04-10", "55.00 2027-04-10"]);
-  await stud.save(withdrawEvent(moved, stud.mare));
+  await stud.save(withdrawEvent(stud, moved, stud.mare));
   expect(await charges()).toEqual([]);
 });
 
@@ -82,11 +82,11 @@ test("the donor's insemination, entered last of all, still names the foal's sire
 
   await stud.send([stud.cover("2027-04-09")]);
   expect(await stud.foals()).toMatchObject([{ damId: stud.mare.id, sireId: stud.stallion.id }]);
-  expect(await outcomeOf(stud.save(withdrawEvent(flushed, stud.mare)))).toBe("in_use");
+  expect(await outcomeOf(stud.save(withdrawEvent(stud, flushed, stud.mare)))).toBe("in_use");
 });
 
 test("deleting a flush takes its untransferred embryos with it", async () => {
-  await stud.save(withdrawEvent(await flush(), stud.mare));
+  await stud.save(withdrawEvent(stud, await flush(), stud.mare));
   expect(await stud.list("embryo", horseGroup(stud.mare.id))).toEqual([]);
 });
 

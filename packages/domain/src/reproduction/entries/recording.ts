@@ -1,33 +1,25 @@
 // One save: the event, its charge, the straws or embryos that it moves, and the order that it uses up.
-import { newId } from "../../common/ids";
+import { derivedId, newId } from "../../common/ids";
 import { Refusal } from "../../common/refusal";
 import { type Day, dayOf } from "../../common/time";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { create, createOrUpdate, type Patch, remove, update, type Write } from "../../model/writes";
-import { flushesOf } from "../bank/embryos";
+import { create, createOrUpdate, type Patch, remove, restore, type Write } from "../../model/writes";
+import { embryosOfFlush, flushesOf } from "../bank/embryos";
 import { ordersAtHand } from "../bank/orders";
+import { strawWrites } from "../bank/semen";
 import { foalingId } from "../ids";
 import { cyclesOf, eventsOfMare, type ReproEvent, stallionKey } from "../mares/cycles";
 import { type Charge, chargeWrites } from "./charging";
 import { unusualFindingIn } from "./unusualFindings";
 
+/** A mare can foal twice between two Septembers, and then her first foaling holds the year's first id. */
 async function freeFoalingId(read: Reader, mareId: string, day: Day): Promise<string> {
   for (let attempt = 0; ; attempt++) {
     const id = foalingId(mareId, day, attempt);
     if (!(await read.get("reproEvent", id, horseGroup(mareId)))) return id;
   }
-}
-
-/** Straw movements are never edited, so correcting an insemination returns its straws and then takes the right ones. */
-function strawWrites(before: ReproEvent["semen"], after: ReproEvent["semen"], note: string): Write[] {
-  if (before?.lotId === after?.lotId && before?.straws === after?.straws) return [];
-  const move = (semen: ReproEvent["semen"], reason: "straws_in" | "straws_used") =>
-    semen?.lotId && semen.straws
-      ? [create("strawMovement", { semenLotId: semen.lotId, qty: semen.straws, reason, note })]
-      : [];
-  return [...move(before, "straws_in"), ...move(after, "straws_used")];
 }
 
 export interface Entry {
@@ -36,17 +28,34 @@ export interface Entry {
   /** The event being corrected. */
   existing?: ReproEvent;
   fields: Partial<ReproEvent> & Pick<ReproEvent, "kind" | "at">;
-  charge?: Charge;
+  /** Null for no charge. A correction that leaves it out keeps the charge as it is. */
+  charge?: Charge | null;
   /** The user has seen the warning about an unusual finding, and says that the entry is right. */
   confirmed?: boolean;
   /** What a flush found, beyond the embryos already on record. */
   embryos?: Patch<"embryo">[];
+  /** The embryos on record that a corrected flush did not find after all. */
+  mistakenEmbryoIds?: readonly string[];
 }
 
-/** The event's own write comes first. */
+/** The order of chilled semen that the insemination used: the one that it has, or else the longest waiting. */
+async function orderUsedBy(read: Reader, event: ReproEvent, mareId: string, day: Day) {
+  if (event.method !== "ai_chilled") return undefined;
+  const own = event.semenOrderId && (await read.get("semenOrder", event.semenOrderId, horseGroup(mareId)));
+  const orders = [...(own ? [own] : []), ...(await ordersAtHand(read, mareId, day))];
+  return orders.find((order) => stallionKey(order) === stallionKey(event));
+}
+
+/** Ids are derived, so two phones that correct a flush alike add one embryo between them. */
+function newEmbryoIds(flushId: string, held: readonly { id: string }[], count: number): string[] {
+  const ids = Array.from({ length: held.length + count }, (_, index) => derivedId("embryo", flushId, String(index)));
+  return ids.filter((id) => !held.some((embryo) => embryo.id === id));
+}
+
+/** Records an event or corrects one, with all its parts. A new event's own write comes first. */
 export async function recordEvent(read: Reader, entry: Entry, timeZone: string): Promise<Write[]> {
-  const { horse, existing, charge, confirmed, embryos = [] } = entry;
-  const { kind, at, method } = entry.fields;
+  const { horse, existing, charge, confirmed, embryos = [], mistakenEmbryoIds = [] } = entry;
+  const { kind, at } = entry.fields;
   const day = dayOf(at, timeZone);
   const id = existing?.id ?? (kind === "foaling" ? await freeFoalingId(read, horse.id, day) : newId());
   const fields = { ...entry.fields, id, [kind === "stallionCollection" ? "stallionId" : "mareId"]: horse.id };
@@ -56,20 +65,31 @@ export async function recordEvent(read: Reader, entry: Entry, timeZone: string):
   if (unusual) throw new Refusal({ ...unusual, field: "confirmed" });
 
   const { id: flushId, ...flush } = flushesOf(cyclesOf([...others, event])).find((each) => each.id === id) ?? {};
-  const writes = [
-    createOrUpdate("reproEvent", existing, fields),
-    ...strawWrites(existing?.semen, event.semen, horse.name),
-    ...embryos.map((embryo) => create("embryo", { ...embryo, ...flush, flushId, horseId: horse.id })),
+  const held = await embryosOfFlush(read, event);
+  const embryoIds = newEmbryoIds(id, held, embryos.length);
+  const isSameSemen = existing && existing.method === event.method && stallionKey(existing) === stallionKey(event);
+  const semenOrderId = isSameSemen ? existing.semenOrderId : (await orderUsedBy(read, event, horse.id, day))?.id;
+  const charges = charge === undefined ? [] : await chargeWrites(read, horse, event, charge, timeZone);
+  const own = createOrUpdate("reproEvent", existing, { ...fields, semenOrderId });
+  const mistaken = held.filter((embryo) => mistakenEmbryoIds.includes(embryo.id));
+  return [
+    // A correction's consequences start from the parts as the vet has just left them.
+    ...(existing ? [...charges, ...mistaken.map((embryo) => remove("embryo", embryo)), own] : [own, ...charges]),
+    ...(await strawWrites(read, horse, existing, event)),
+    ...embryos.map((embryo, index) =>
+      create("embryo", { ...embryo, ...flush, id: embryoIds[index], flushId, horseId: horse.id }),
+    ),
   ];
-  if (existing) return writes;
-
-  const orders = method === "ai_chilled" ? await ordersAtHand(read, horse.id, day) : [];
-  const order = orders.find((each) => stallionKey(each) === stallionKey(event));
-  if (order) writes.push(update("semenOrder", order, { status: "semen_used" }));
-  return charge ? [...writes, ...(await chargeWrites(read, horse, event, charge))] : writes;
 }
 
-export const withdrawEvent = (event: ReproEvent, horse: Stored<"horse">): Write[] => [
-  event.kind === "foaling" ? update("reproEvent", event, { enteredInError: true }) : remove("reproEvent", event),
-  ...strawWrites(event.semen, undefined, horse.name),
-];
+/** Undoes an event. Its charges, embryos, bookings and foal go by rule, and its straws return to the tank. */
+export async function withdrawEvent(read: Reader, { id }: ReproEvent, horse: Stored<"horse">): Promise<Write[]> {
+  const event = await read.get("reproEvent", id, horseGroup(horse.id));
+  return event ? [remove("reproEvent", event), ...(await strawWrites(read, horse, event, undefined))] : [];
+}
+
+/** Undoes `withdrawEvent`. */
+export async function reinstateEvent(read: Reader, event: ReproEvent, horse: Stored<"horse">): Promise<Write[]> {
+  if (await read.get("reproEvent", event.id, horseGroup(horse.id))) return [];
+  return [restore("reproEvent", event), ...(await strawWrites(read, horse, undefined, event))];
+}

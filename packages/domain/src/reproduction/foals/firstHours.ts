@@ -3,7 +3,7 @@ import { addMinutes, type Instant, MINUTE_MS } from "../../common/time";
 import { update, type Write } from "../../model/writes";
 import { HOUR_CHECKS } from "../details";
 import type { ReproEvent } from "../mares/cycles";
-import { liveFoalsOf } from "./foals";
+import { birthOf, liveFoalsOf } from "./foals";
 
 export type HourCheck = (typeof HOUR_CHECKS)[number];
 
@@ -29,7 +29,7 @@ export function hourChecksOf(foaling: ReproEvent) {
 
 /** Ticks a check as seen at `at` or, without it, as reported in time by whoever was there. */
 export function tickHourCheck(foaling: ReproEvent, check: HourCheck, at?: Instant): Write[] {
-  const { birth } = foaling;
+  const birth = birthOf(foaling);
   if (!birth) return [];
   const tick = at
     ? { [check]: Math.max(0, Math.round((Date.parse(at) - Date.parse(foaling.at)) / MINUTE_MS)) }

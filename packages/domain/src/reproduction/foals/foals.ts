@@ -4,8 +4,12 @@ import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
 import { type Cycle, type ReproEvent, siringOf } from "../mares/cycles";
 
+/** Until the vet says how a foaling went, it has one foal, so that a newborn's first checks are never missed. */
+export const birthOf = ({ kind, birth }: ReproEvent): ReproEvent["birth"] =>
+  birth ?? (kind === "foaling" ? { foals: [{ alive: true }] } : undefined);
+
 export const liveFoalsOf = (foaling: ReproEvent) =>
-  (foaling.birth?.foals ?? [])
+  (birthOf(foaling)?.foals ?? [])
     .map((foal, index) => ({ ...foal, id: derivedId("foal", foaling.id, String(index)) }))
     .filter(({ alive }) => alive);
 

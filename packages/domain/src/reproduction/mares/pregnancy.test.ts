@@ -84,7 +84,7 @@ test.each([check("2027-05-05", "empty"), { kind: "loss", at: on("2027-08-01") }]
     expect(await stud.agenda()).toEqual([]);
     expect((await stud.cycles())[0].outcome).toBe("lost");
     stud.now = on("2027-05-05");
-    await stud.save(withdrawEvent(event, stud.mare));
+    await stud.save(withdrawEvent(stud, event, stud.mare));
     expect(await stud.agenda()).toEqual(AFTER_FIRST_CHECK);
   },
 );
@@ -120,13 +120,13 @@ test("a foaling makes a linked foal with protocols and follow-ups, once", async 
 test("a mistaken foaling takes its foal back, unless the foal has records", async () => {
   await inFoal();
   const event = await stud.enter(foaling("2028-03-15"));
-  await stud.save(withdrawEvent(event, stud.mare));
+  await stud.save(withdrawEvent(stud, event, stud.mare));
   expect(await stud.foals()).toEqual([]);
   expect((await stud.cycles())[0].outcome).toBe("pregnant");
   const again = await stud.enter(foaling("2028-03-16"));
-  expect(again.id).not.toBe(event.id);
+  expect(again.id).toBe(event.id);
   await stud.add("timelineEntry", { horseId: (await stud.foals())[0].id, text: "Lively" });
-  expect(await outcomeOf(stud.save(withdrawEvent(again, stud.mare)))).toBe("foal_has_records");
+  expect(await outcomeOf(stud.save(withdrawEvent(stud, again, stud.mare)))).toBe("foal_has_records");
 });
 
 test("a foaling needs no pregnancy on record, and a late insemination names the sire", async () => {

@@ -31,7 +31,7 @@ export function figuresOf(cycles: readonly SeasonCycle[]) {
     firstCycle: share(firsts, held),
     season: share(mares, (own) => own.some(({ outcome }) => outcome === "pregnant" || outcome === "foaled")),
     loss: share(pregnancies, ({ outcome }) => outcome === "lost"),
-    liveFoal: share(mares, (own) => own.some(({ end }) => end && liveFoalsOf(end).length > 0)),
+    liveFoal: share(mares, (own) => own.some(({ end }) => end?.birth && liveFoalsOf(end).length > 0)),
     recovery: share(
       cycles.filter(({ outcome }) => outcome === "flushed"),
       ({ end }) => end?.embryosFound,

@@ -31,7 +31,7 @@ test("straws never go below zero, and a deleted insemination gives back its stra
   expect(await outcomeOf(stud.add("strawMovement", { semenLotId: lotId, reason: "straws_shipped", qty: 3 }))).toBe(
     "not_enough_straws",
   );
-  await stud.save(withdrawEvent(event, stud.mare));
+  await stud.save(withdrawEvent(stud, event, stud.mare));
   expect(await strawsLeft(stud, lotId)).toBe(6);
   expect(await stud.list("serviceLine", horseGroup(stud.mare.id))).toEqual([]);
   expect(await stud.list("mareStatus")).toEqual([]);

@@ -1,6 +1,6 @@
 import { dayOf } from "@equine/domain/common/time";
 import { holds } from "@equine/domain/model/roles";
-import { openSemenOrders } from "@equine/domain/reproduction/queries";
+import { eventsLackingOutcome, openSemenOrders } from "@equine/domain/reproduction/queries";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -8,6 +8,7 @@ import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts } from "@/hooks/useWords";
 import { OrderRow } from "../bank/OrderRow";
+import { EventRow } from "../mares/EventRow";
 import { useBoard } from "../useBreeding";
 import { MareCard } from "./MareCard";
 
@@ -23,6 +24,7 @@ export const MaresAttention = () => {
   const today = useToday();
   const rows = useBoard() ?? [];
   const orders = useRecords(openSemenOrders) ?? [];
+  const unsaid = useRecords(eventsLackingOutcome) ?? [];
   if (!holds(viewer, ["breeding"])) return null;
   const count = rows.filter(({ urgency }) => urgency === "ovulating").length;
   return (
@@ -41,6 +43,9 @@ export const MaresAttention = () => {
           onPress={() => openSection("Breeding")}
         />
       )}
+      {unsaid.map(({ event, mare }) => (
+        <EventRow key={event.id} record={event} mareName={mare?.name} />
+      ))}
       {orders
         .filter(({ status, orderBy }) => status === "to_order" && dayOf(orderBy, clinic.timeZone) <= today)
         .map((order) => (

@@ -1,7 +1,8 @@
 import { dotted } from "@equine/domain/language/formats";
 import type { BoardRow } from "@equine/domain/reproduction/board/board";
-import { withdrawEvent } from "@equine/domain/reproduction/entries/recording";
+import { reinstateEvent, withdrawEvent } from "@equine/domain/reproduction/entries/recording";
 import type { Extra } from "@equine/domain/reproduction/ids";
+import type { ReproEvent } from "@equine/domain/reproduction/mares/cycles";
 import { type ReactNode, useState } from "react";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
@@ -17,6 +18,7 @@ import { useClinic } from "@/context/clinic";
 import type { Form } from "@/hooks/useForm";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { showDone } from "@/services/toasts";
 import { useBreedingWords, useMareRow } from "../useBreeding";
 import { ChargeFields } from "./ChargeFields";
 import type { EntryProps, SharedValues } from "./useEntryForm";
@@ -25,11 +27,9 @@ const TEXTS = {
   saveAndNext: ["Guardar y siguiente yegua", "Save and next mare"],
   confirmed: ["Es correcto", "This is right"],
   more: ["Más datos, fecha y nota", "More details, date and note"],
+  received: ["Llegó solo con este texto: «{{result}}»", "It arrived with only this text: “{{result}}”"],
   remove: ["Borrar este registro", "Delete this record"],
-  removal: [
-    "Se quitan también su cargo, si no está facturado, y las citas y el potro que haya creado. Los medicamentos dados se quedan en el historial.",
-    "Its charge, unless invoiced, and any bookings or foal that it made go with it. Medicines given stay in the history.",
-  ],
+  removed: ["Registro borrado, con todo lo que traía", "Record deleted, with all that it brought"],
 } as const;
 
 interface EntryFrameProps<Values extends SharedValues> {
@@ -56,6 +56,11 @@ export const EntryFrame = <Values extends SharedValues>(props: EntryFrameProps<V
   const row = useMareRow(horse);
   const [unfolded, setUnfolded] = useState(Boolean(existing));
   const doubt = form.problemAt("confirmed");
+  const withdraw = async (event: ReproEvent) => {
+    await store.save((read) => withdrawEvent(read, event, horse));
+    showDone(t("removed"), () => store.save((read) => reinstateEvent(read, event, horse)));
+    back();
+  };
   const moment = (
     <>
       <DayField form={form} name="day" shortcuts={[-1, 0]} />
@@ -79,10 +84,11 @@ export const EntryFrame = <Values extends SharedValues>(props: EntryFrameProps<V
       submitLabel={next && t("saveAndNext")}
       summary={question}
     >
+      {entry.unreadResult && <Notice tone="watch" text={t("received", { result: entry.unreadResult })} />}
       {momentLeads && moment}
       {children}
       {!existing && <MedicinesField form={form} name="medicines" horses={[horse]} />}
-      {!existing && <ChargeFields entry={entry} form={form} extras={extras} />}
+      <ChargeFields entry={entry} form={form} extras={extras} />
       {showsAll ? (
         <>
           {more}
@@ -92,15 +98,7 @@ export const EntryFrame = <Values extends SharedValues>(props: EntryFrameProps<V
       ) : (
         <ListRow title={t("more")} end={<Icon name="chevron-down" />} onPress={() => setUnfolded(true)} />
       )}
-      {existing && (
-        <MenuAction
-          danger
-          icon="delete-outline"
-          label={t("remove")}
-          consequence={t("removal")}
-          onPress={() => store.save(withdrawEvent(existing, horse)).then(back)}
-        />
-      )}
+      {existing && <MenuAction danger icon="delete-outline" label={t("remove")} onPress={() => withdraw(existing)} />}
     </FormScreen>
   );
 };

@@ -3,7 +3,7 @@ import { giveMedicines, type MedicineUse } from "@equine/domain/kit/giving/givin
 import type { Stored } from "@equine/domain/model/entities";
 import type { BankedEmbryo } from "@equine/domain/reproduction/bank/embryos";
 import { breedingBoard, nextInRound } from "@equine/domain/reproduction/board/board";
-import type { usualCharge } from "@equine/domain/reproduction/entries/charging";
+import { otherPayerOf, type usualCharge } from "@equine/domain/reproduction/entries/charging";
 import { readMoment } from "@equine/domain/reproduction/entries/parseBreedingForm";
 import { type Entry, recordEvent } from "@equine/domain/reproduction/entries/recording";
 import type { ReproEvent } from "@equine/domain/reproduction/mares/cycles";
@@ -31,6 +31,11 @@ export interface EntryProps {
   /** The embryos that can be transferred, and the one already chosen. */
   bank: BankedEmbryo[];
   embryoId?: string;
+  /** The words that a script sent in place of an outcome. */
+  unreadResult?: string;
+  /** The embryos and the charges of the event being corrected. */
+  found: Stored<"embryo">[];
+  charged: Stored<"serviceLine">[];
 }
 
 export const NO_CHARGE = 0;
@@ -53,7 +58,7 @@ interface Options<Own> {
   then?(values: Own, eventId: string): Destination | undefined;
 }
 
-type Details = Partial<ReproEvent> & Pick<Entry, "embryos">;
+type Details = Partial<ReproEvent> & Pick<Entry, "embryos" | "mistakenEmbryoIds">;
 
 /** A breeding form. Its one save records the event, charges it and gives the medicines, then moves on in the round. */
 export function useEntryForm<Own extends object>(entry: EntryProps, options: Options<Own>) {
@@ -68,12 +73,17 @@ export function useEntryForm<Own extends object>(entry: EntryProps, options: Opt
     [horse.id, inRound],
     [horse],
   );
+  const [line] = entry.charged;
   const shared: SharedValues = {
     ...wallClock(existing?.at ?? rightNow(), timeZone),
     result: existing?.result ?? "",
-    tier: usual && !usual.item.archived && kind !== "loss" ? usual.tier : NO_CHARGE,
+    tier: existing
+      ? (line?.tier ?? NO_CHARGE)
+      : usual && !usual.item.archived && kind !== "loss"
+        ? usual.tier
+        : NO_CHARGE,
     unitPrice: "",
-    payerId: entry.payerId ?? "",
+    payerId: (line ? otherPayerOf(line, horse) : entry.payerId) ?? "",
     medicines: [],
     confirmed: false,
   };
@@ -84,11 +94,13 @@ export function useEntryForm<Own extends object>(entry: EntryProps, options: Opt
     act: (values, changed) => async (read) => {
       const { tier, unitPrice, payerId, confirmed, medicines: uses } = values;
       const at = existing && !changed.day && !changed.time ? existing.at : readMoment(values, timeZone);
-      const { embryos, ...details } = options.read(values);
+      const { embryos, mistakenEmbryoIds, ...details } = options.read(values);
       const fields = { ...details, kind, at, result: values.result, language: existing?.language ?? language };
-      const charge = tier === NO_CHARGE ? undefined : { tier, unitPrice, payerId };
-      const writes = await recordEvent(read, { horse, existing, fields, charge, confirmed, embryos }, timeZone);
-      savedId = writes[0]?.payload.id ?? "";
+      const chosen = tier === NO_CHARGE ? null : { tier, unitPrice, payerId: line ? changed.payerId : payerId };
+      const charge = existing && changed.tier === undefined && changed.payerId === undefined ? undefined : chosen;
+      const parts = { charge, embryos, mistakenEmbryoIds };
+      const writes = await recordEvent(read, { horse, existing, fields, confirmed, ...parts }, timeZone);
+      savedId = existing?.id ?? writes[0]?.payload.id ?? "";
       const visitId = await openVisitOf(read, horse.id, at);
       return [...writes, ...(await giveMedicines(read, { horseIds: [horse.id], visitId, at, uses }))];
     },

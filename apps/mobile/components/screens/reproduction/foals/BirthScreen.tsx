@@ -23,6 +23,7 @@ const TEXTS = {
   firstHours: ["Las primeras horas", "The first hours"],
   incomplete: ["Placenta incompleta: trátala como retenida.", "Placenta incomplete: treat it as retained."],
   poorColostrum: ["Calostro pobre: {{brix}} % Brix.", "Poor colostrum: {{brix}}% Brix."],
+  sayOutcome: ["Anotar cómo fue", "Record how it went"],
   edit: ["Anotar IgG o corregir", "Add IgG or correct"],
 } as const;
 
@@ -41,7 +42,7 @@ export const BirthScreen = ({ horseId, eventId }: { horseId: string; eventId: st
     },
     [horseId, eventId],
   );
-  if (!found?.event?.birth) return <Missing loaded={found} />;
+  if (!found?.event) return <Missing loaded={found} />;
   const { event, mare, foals } = found;
   const heading = { title: mare?.name, subtitle: dotted(breeding.kind(event), breeding.when(event.at)) };
   if (event.enteredInError) {
@@ -51,13 +52,16 @@ export const BirthScreen = ({ horseId, eventId }: { horseId: string; eventId: st
       </Screen>
     );
   }
-  const { brix, placentaIncomplete } = found.event.birth;
+  const { brix, placentaIncomplete } = event.birth ?? {};
   const edit = (
-    <Button label={t("edit")} onPress={() => open("BreedingEntry", { horseId, kind: "foaling", eventId })} />
+    <Button
+      label={t(event.birth ? "edit" : "sayOutcome")}
+      onPress={() => open("BreedingEntry", { horseId, kind: "foaling", eventId })}
+    />
   );
   return (
     <Screen {...heading} footer={edit}>
-      {foals.length > 0 ? (
+      {event.birth && foals.length > 0 ? (
         <EmptyState picture="success" title={t("born")} hint={t("bornHint")} />
       ) : (
         <Notice text={breeding.findings(event)} />

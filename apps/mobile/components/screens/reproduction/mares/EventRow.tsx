@@ -20,7 +20,7 @@ export const EVENT_ICONS = {
   stallionCollection: "test-tube",
 } as const satisfies Record<ReproEvent["kind"], IconName>;
 
-export const EventRow = ({ record }: { record: ReproEvent }) => {
+export const EventRow = ({ record, mareName }: { record: ReproEvent; mareName?: string }) => {
   const breeding = useBreedingWords();
   const { field } = useWords();
   const { open } = useNavigate();
@@ -34,12 +34,12 @@ export const EventRow = ({ record }: { record: ReproEvent }) => {
     [stallionId, mareId],
   );
   const edit = () =>
-    kind === "foaling" ? open("Birth", { horseId, eventId }) : open("BreedingEntry", { horseId, kind, eventId });
+    record.birth ? open("Birth", { horseId, eventId }) : open("BreedingEntry", { horseId, kind, eventId });
   return (
     <ListRow
       icon={EVENT_ICONS[kind]}
       iconTint="blush"
-      title={dotted(breeding.kind(record), mare?.name)}
+      title={dotted(breeding.kind(record), mareName ?? mare?.name)}
       detail={dotted(breeding.when(record.at), enteredInError ? field("enteredInError") : breeding.findings(record))}
       end={<PendingMark entity="reproEvent" id={eventId} />}
       onPress={!enteredInError && mayOpen("BreedingEntry") && edit}
