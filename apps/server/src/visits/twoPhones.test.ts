@@ -26,7 +26,7 @@ test("two offline phones that finish one booked visit charge it once, and take o
     const stop = await findStop(store, visitId, start);
     const services = plannedWork(stop).map((entry) => ({ ...entry, medicines: [{ kitItemId, qty: "1" }] }));
     const sheet = { services, fees: [newEntry(callOut, [])], sharing: "byOwner" };
-    await store.save(await completeVisit(store, stop, sheet, { visitId, at, timeZone, startsProtocols: true }));
+    await store.save(await completeVisit(store, stop, sheet, { visitId, at }));
   }
   for (const phone of [...phones, ...phones]) await phone.sync();
 

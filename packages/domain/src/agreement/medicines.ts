@@ -1,5 +1,5 @@
 import { groupBy } from "../common/lists";
-import { lineIdOf } from "../kit/giving/giving";
+import { lineIdOf } from "../kit/giving/dose";
 import { signedQty, sumQty } from "../kit/stock/stock";
 import type { Stored } from "../model/entities";
 import { type Finding, finding, nameOf } from "./faults";

@@ -4,7 +4,16 @@ import { LANGUAGES } from "../language/phrases";
 import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
 import { accountGroup, booksGroup, horseGroup, UNBILLED, UNPAID } from "../model/groups";
 import { CLINICIANS, type Grant } from "../model/roles";
-import { isUnpaid, METHODS, MONEY_READERS, MOST_INVOICE_LINES, OPEN_ADVANCES, taxTerms } from "./fields";
+import {
+  isUnpaid,
+  METHODS,
+  MONEY_READERS,
+  MOST_INVOICE_LINES,
+  OPEN_ADVANCES,
+  SHARINGS,
+  taxTerms,
+  TWINS,
+} from "./fields";
 
 export { billingSettings, taxProfile, quote, correction, credit } from "./accountEntities";
 export { mandate, sepaBatch } from "./sepa/entities";
@@ -29,6 +38,17 @@ export const serviceLine = declareEntity(
       note: field.longText.optional(),
       visitId: field.id.optional(),
       at: field.instant,
+      /**
+       * On a fee that a visit's horses share. `round` counts the times that it has been shared out. A line that is sent
+       * without one is the whole fee, and a rule splits it.
+       */
+      fee: z
+        .strictObject({ sharing: z.enum(SHARINGS), qty: field.quantity, round: field.integer(1, 1_000_000).optional() })
+        .optional(),
+      /** The horse's other lines of this service and day that the sender's device had. Scripts leave it out. */
+      knownLineIds: z.array(field.id).optional(),
+      /** Another line that may be the same work. Neither this one nor its doses are invoiced until it is cleared. */
+      twinOfId: field.id.optional(),
     },
     derived: { invoiceId: field.id.optional(), quoteId: field.id.optional() },
   },
@@ -49,7 +69,8 @@ export const serviceLine = declareEntity(
     deletable: true,
     references: { horseId: "horse", catalogItemId: "catalogItem" },
     audience: horseAudience,
-    groups: ({ horseId }) => [horseGroup(horseId)],
+    groups: ({ horseId, twinOfId }) => [horseGroup(horseId), twinOfId !== undefined && TWINS],
+    urgent: ({ twinOfId }) => twinOfId !== undefined,
   },
 );
 

@@ -8,12 +8,15 @@ export const METHODS = ["cash", "card", "transfer", "sepa"] as const;
 export const TAX_NAMES = ["iva", "igic", "ipsi"] as const;
 export const TAX_TREATMENTS = ["ordinary", "farm", "abroad"] as const;
 export const SEPA_VERSIONS = ["pain08", "pain02"] as const;
+export const SHARINGS = ["byOwner", "byHorse"] as const;
 export const ORDINARY_RATE = "0.21";
 
 /** Advance invoices that later ones have not deducted in full. */
 export const OPEN_ADVANCES = "advances:open";
 /** Quotes that are still on their way to an invoice. */
 export const OPEN_QUOTES = "quotes:open";
+/** Services that may have been recorded twice, and that nobody has settled yet. */
+export const TWINS = "twins";
 
 export const isUnpaid = ({ status }: { status: string }): boolean => status === "issued" || status === "partial";
 

@@ -20,6 +20,9 @@ export const billingWords = {
   field: {
     catalogItemId: ["Servicio", "Service"],
     serviceLineId: ["Servicio", "Service"],
+    fee: ["Gasto compartido", "Shared fee"],
+    knownLineIds: ["Servicios iguales de ese día", "Same services on that day"],
+    twinOfId: ["Posible duplicado de", "Possible duplicate of"],
     tier: ["Tarifa", "Tier"],
     qty: ["Cantidad", "Quantity"],
     unitPrice: ["Precio sin IVA", "Price before VAT"],
@@ -146,6 +149,10 @@ export const billingWords = {
     tier_without_price: ["Esta tarifa aún no tiene precio.", "This tier has no price yet."],
     shares_not_whole: ["Las partes tienen que sumar el 100 %.", "The shares must add up to 100%."],
     already_invoiced: ["Este trabajo ya está en una factura.", "This work is already on an invoice."],
+    twin_service: [
+      "{{service}} de {{horse}} se anotó dos veces el mismo día. Decide en Hoy si fue una sola vez, antes de facturarlo.",
+      "{{service}} for {{horse}} was recorded twice on one day. Say on Today whether it was done once, before invoicing it.",
+    ],
     nothing_to_invoice: ["No hay nada que facturar.", "There is nothing to invoice."],
     total_changed: [
       "El trabajo ha cambiado y ahora suma {{amount}}, así que la factura no se ha emitido. Revísalo y factúralo de nuevo.",

@@ -17,5 +17,5 @@ function wordsIn(value: unknown, language: Language): string[] {
 }
 
 /** Every word of an entry as the user reads it, whichever subject it belongs to. */
-export const searchableText = ({ entity, record }: TimelineItem, language: Language): string =>
-  [wordFor("entity", entity, language), ...wordsIn(record, language)].join(" ");
+export const searchableText = ({ entity, record, doses }: TimelineItem, language: Language): string =>
+  [wordFor("entity", entity, language), ...wordsIn([record, doses], language)].join(" ");

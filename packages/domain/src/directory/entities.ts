@@ -75,6 +75,8 @@ export const horse = declareEntity(
     derived: {
       /** For API clients, kept by the server. The app works the ring out from its sources. */
       statusRing: z.enum(["green", "yellow", "red"]),
+      /** Set while only a dose keeps the horse out of the food chain: the status to which undoing that dose returns. */
+      foodChainBeforeDose: z.enum(["unknown", "included"]).optional(),
       /** The horse that already had this one's chip when it reached the server. */
       duplicateOfId: field.id.optional(),
     },

@@ -41,7 +41,12 @@ export type Reconcile = (current: Row, given: Fields) => Fields;
 /** `Rules` with the record type erased. */
 interface AnyRules {
   defaults?(given: Fields, context: RuleContext): Promise<Fields> | Fields;
-  check?(next: Row, previous: Row | undefined, context: RuleContext): Promise<Fields | void> | Fields | void;
+  check?(
+    next: Row,
+    previous: Row | undefined,
+    context: RuleContext,
+    given: Fields,
+  ): Promise<Fields | void> | Fields | void;
   checkDelete?(record: Row, context: RuleContext): Promise<void> | void;
 }
 
@@ -142,7 +147,7 @@ async function checked(entity: EntityName, given: Row, previous: Row | undefined
   requireSight(viewer, entity, next);
   if (context.server) await checkReferences(entity, changedFields(previous ?? {}, next), context.server, viewer);
   for (const rules of context.rulesOf(entity)) {
-    const corrections = await rules.check?.(next, previous, context);
+    const corrections = await rules.check?.(next, previous, context, given);
     if (corrections) next = patched(next, corrections);
   }
   return next;

@@ -37,8 +37,8 @@ export async function historyEntries(read: Reader, horseId: string, timeZone: st
   const entries: HistoryEntry[] = [];
   for (const item of await timelineOf(read, horseId, timeZone)) {
     if (isPrivate(item)) continue;
-    const { title, facts, text } = entrySummaryOf(item, language);
-    entries.push({ at: item.at, lines: [title, facts, ...(await detailsOf(read, item, language)), text] });
+    const { title, facts, doses = [], text } = entrySummaryOf(item, language);
+    entries.push({ at: item.at, lines: [title, facts, ...doses, ...(await detailsOf(read, item, language)), text] });
   }
   for (const signs of await read.list("vitalSigns", horseGroup(horseId)))
     entries.push({

@@ -2,6 +2,7 @@
 import { dotted, formats } from "../language/formats";
 import type { Language } from "../language/phrases";
 import { fill } from "../language/wording";
+import type { Stored } from "../model/entities";
 import { outOfRange } from "../records/alerts";
 import { examinationFacts } from "../records/examinations/examinations";
 import { analyteName } from "../records/lab/analytes";
@@ -14,6 +15,8 @@ export interface EntrySummary {
   title: string;
   facts?: string | undefined;
   text?: string | undefined;
+  /** The doses that a service brought, one to a line. */
+  doses?: string[];
   /** What is out of range. */
   alert?: string;
 }
@@ -21,6 +24,7 @@ export interface EntrySummary {
 const PHRASES = {
   until: ["hasta el {{day}}", "until {{day}}"],
   severity: ["gravedad {{severity}} de 3", "severity {{severity}} of 3"],
+  batch: ["lote {{batch}}", "batch {{batch}}"],
   resolved: ["resuelta", "resolved"],
   inRange: ["todo dentro de rango", "all within range"],
 } as const;
@@ -28,22 +32,27 @@ const PHRASES = {
 export const measuredInWords = (values: readonly Measured[], language: Language): string =>
   dotted(...values.map((value) => `${analyteName(value.analyte, language)} ${writtenValue(value, language)}`));
 
-export function entrySummaryOf({ entity, record }: TimelineItem, language: Language): EntrySummary {
+export function entrySummaryOf({ entity, record, doses = [] }: TimelineItem, language: Language): EntrySummary {
   const words = clinicalWords(language);
   const format = formats(language);
   const phrase = (key: keyof typeof PHRASES, params?: Record<string, unknown>) => fill(PHRASES[key], language, params);
+  const asGiven = ({ dose, route, frequency, batch }: Stored<"treatment">) =>
+    dotted(dose, route && words.value(route), frequency, batch && phrase("batch", { batch }));
   if (entity === "timelineEntry") {
     return { title: words.value(record.kind), facts: record.vetOnly ? words.field("vetOnly") : "", text: record.text };
   }
   if (entity === "treatment") {
-    const route = record.route && words.value(record.route);
-    const until = phrase("until", { day: format.dayAndYear(record.endDate) });
-    return { title: record.drug, facts: dotted(record.dose, route, record.frequency, until) };
+    const until = record.endDate !== record.startDate && phrase("until", { day: format.dayAndYear(record.endDate) });
+    return { title: record.drug, facts: dotted(asGiven(record), until) };
   }
   const text = record.note;
   switch (entity) {
     case "serviceLine":
-      return { title: record.qty === 1 ? record.name : `${record.name} × ${format.number(record.qty)}`, text };
+      return {
+        title: record.qty === 1 ? record.name : `${record.name} × ${format.number(record.qty)}`,
+        doses: doses.map((dose) => dotted(dose.drug, asGiven(dose))),
+        text,
+      };
     case "labResult": {
       const alert = measuredInWords(record.values.filter(outOfRange), language);
       return { title: words.value(record.panel), facts: alert ? "" : phrase("inRange"), alert, text };

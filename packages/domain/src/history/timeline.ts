@@ -1,15 +1,18 @@
-import { sortBy, unique } from "../common/lists";
+import { isFeeLine } from "../billing/charges/feeLines";
+import { groupBy, sortBy, unique } from "../common/lists";
 import { dayOf, type Instant, instantAt } from "../common/time";
+import { isUnissued } from "../kit/choices";
 import type { EntityName, Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
+import { visitIdOf } from "../schedule/stops";
+import { workAsActs, type WorkParts } from "./work";
 
 const recordedAt = ({ at }: { at: Instant }) => at;
 
-/** The entities that a timeline shows, each with the moment at which it is placed. */
+/** The entries that a timeline shows besides services and doses, each with the moment at which it is placed. */
 const SOURCES = {
   timelineEntry: recordedAt,
-  serviceLine: recordedAt,
   labResult: recordedAt,
   bodyMark: recordedAt,
   dentalExam: recordedAt,
@@ -17,19 +20,30 @@ const SOURCES = {
   examination: recordedAt,
   lifeEvent: ({ date, at }: Stored<"lifeEvent">, timeZone: string) =>
     dayOf(at, timeZone) === date ? at : instantAt(date, "12:00", timeZone),
-  // A treatment is placed at midnight UTC, which is early on the same day throughout Spain. Using the clinic's time
-  // zone would be too slow for hundreds of treatments.
-  treatment: ({ startDate }: Stored<"treatment">) => `${startDate}T00:00:00.000Z`,
 };
 
-export type TimelineEntity = keyof typeof SOURCES;
-export type TimelineItem<E extends TimelineEntity = TimelineEntity> = {
-  [Entity in E]: { entity: Entity; record: Stored<Entity>; at: Instant };
-}[E];
+type EntryEntity = keyof typeof SOURCES;
+export type TimelineEntity = EntryEntity | "serviceLine" | "treatment";
+export type TimelineItem<E extends TimelineEntity = TimelineEntity> = WorkParts & {
+  /** The horse's appointment at the visit in which it was done. */
+  visit?: Stored<"appointment"> | undefined;
+} & { [Entity in E]: { entity: Entity; record: Stored<Entity>; at: Instant } }[E];
+
+/** A draft prescription is a part of its doses, which have their own rows. An issued one is a paper in its own right. */
+function isPartOfDose({ entity, record }: { entity: EntityName; record: unknown }): boolean {
+  const prescription = entity === "prescription" && (record as Stored<"prescription">);
+  return prescription && isUnissued(prescription) && prescription.treatmentId !== undefined;
+}
+
+/** Newest first, with each visit's items kept together at the place of its latest. */
+function inOrder(items: readonly TimelineItem[]): TimelineItem[] {
+  const newestFirst = sortBy(items, ({ at }) => at, "desc");
+  return [...groupBy(newestFirst, (item) => item.visit ?? item).values()].flat();
+}
 
 /**
- * A horse's history, newest first. `others` are other subjects' entities, which must be in the horse's group and have
- * an `at`. The caller is responsible for drawing those.
+ * A horse's clinical history, with one item for each act and none for fees. `others` are other subjects' entities,
+ * which must be in the horse's group and have an `at`. The caller is responsible for drawing those.
  */
 export async function timelineOf(
   read: Reader,
@@ -37,12 +51,23 @@ export async function timelineOf(
   timeZone: string,
   others: readonly EntityName[] = [],
 ): Promise<TimelineItem[]> {
-  const lists = await Promise.all(
-    (unique([...Object.keys(SOURCES), ...others]) as TimelineEntity[]).map(async (entity) => {
-      const momentOf = (SOURCES[entity] ?? recordedAt) as (record: Stored<TimelineEntity>, timeZone: string) => Instant;
-      const records = await read.list(entity, horseGroup(horseId));
+  const group = horseGroup(horseId);
+  const [lines, treatments, appointments, ...entries] = await Promise.all([
+    read.list("serviceLine", group),
+    read.list("treatment", group),
+    read.list("appointment", group),
+    ...(unique([...Object.keys(SOURCES), ...others]) as EntryEntity[]).map(async (entity) => {
+      const momentOf = (SOURCES[entity] ?? recordedAt) as (record: Stored<EntryEntity>, timeZone: string) => Instant;
+      const records = await read.list(entity, group);
       return records.map((record) => ({ entity, record, at: momentOf(record, timeZone) }) as TimelineItem);
     }),
+  ]);
+  const work = workAsActs(
+    lines.filter((line) => !isFeeLine(line)),
+    treatments,
   );
-  return sortBy(lists.flat(), ({ at }) => at, "desc");
+  const visits = new Map(appointments.map((appointment) => [visitIdOf(appointment), appointment]));
+  const underItsVisit = (item: TimelineItem) =>
+    "visitId" in item.record ? { ...item, visit: visits.get(item.record.visitId ?? "") } : item;
+  return inOrder([...work, ...entries.flat().filter((item) => !isPartOfDose(item))].map(underItsVisit));
 }

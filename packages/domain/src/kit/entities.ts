@@ -51,6 +51,8 @@ export const kitItem = declareEntity(
       /** The latest of its movements, by which a report skips the batches that ran out before its period. */
       movedAt: field.instant.optional(),
       timesCounted: z.number().optional(),
+      /** When it was last counted. That count already includes any movement dated earlier. */
+      countedAt: field.instant.optional(),
     },
   },
   {
@@ -78,14 +80,19 @@ export const kitMovement = declareEntity(
       vehicle: field.text(40).optional(),
       reversesId: field.id.optional(),
       /**
-       * On a stock count, how many earlier counts its sender knew of. It stops two phones that find the same difference
+       * On a difference that its sender worked out, how many earlier counts they knew of.
+       * It stops two phones that find the same difference
        * from both applying it.
        */
       timesCounted: field.integer(0, 1_000_000).optional(),
       treatmentId: field.id.optional(),
       note: field.text(300).optional(),
     },
-    derived: { userId: field.id },
+    derived: {
+      userId: field.id,
+      /** It was made because its dose was corrected or undone, so the dose need not follow it. */
+      followsDose: z.boolean().optional(),
+    },
   },
   {
     read: KIT_USERS,
@@ -97,6 +104,20 @@ export const kitMovement = declareEntity(
   },
 );
 
+/** What was really in a batch at one moment. The movement that brings the batch to it follows by rule. */
+export const kitCount = declareEntity(
+  { fields: { kitItemId: field.id, qty: amount, at: field.instant } },
+  {
+    read: KIT_USERS,
+    write: KIT_USERS,
+    editable: [],
+    audited: true,
+    references: { kitItemId: "kitItem" },
+    groups: ({ kitItemId }) => [batchGroup(kitItemId)],
+  },
+);
+
+/** The fact at the head of a dose. Its movement, charge and prescription line follow it. */
 export const treatment = declareEntity(
   {
     fields: {
@@ -123,6 +144,18 @@ export const treatment = declareEntity(
       yardId: field.id.optional(),
       visitId: field.id.optional(),
       prescriptionId: field.id.optional(),
+      /** When a dose from the kit was given. */
+      at: field.instant.optional(),
+      /** Left with the owner to finish a course, and so billed at cost. */
+      handedOver: z.boolean().optional(),
+      /** It is not charged for. */
+      waived: z.boolean().optional(),
+      offLabel: z.boolean().optional(),
+      antibioticUse: z.enum(choices.ANTIBIOTIC_USES).optional(),
+      /** The vet signed the horse's exclusion from the food chain in order to give it. */
+      exclusionSigned: z.boolean().optional(),
+      /** The service that it was given as part of. */
+      serviceLineId: field.id.optional(),
     },
   },
   {

@@ -4,6 +4,7 @@ export const kitWords = {
   entity: {
     product: ["Producto", "Product"],
     kitItem: ["Lote del botiquín", "Kit batch"],
+    kitCount: ["Recuento", "Stock count"],
     kitMovement: ["Movimiento del botiquín", "Kit movement"],
     prescription: ["Receta", "Prescription"],
     prescriber: ["Datos del prescriptor", "Prescriber's details"],
@@ -32,6 +33,10 @@ export const kitWords = {
     vehicle: ["Vehículo", "Vehicle"],
     movedAt: ["Último movimiento", "Latest movement"],
     timesCounted: ["Recuentos anteriores", "Earlier counts"],
+    countedAt: ["Último recuento", "Latest count"],
+    handedOver: ["Cedido al propietario", "Handed over to the owner"],
+    waived: ["No se cobra", "Not charged"],
+    exclusionSigned: ["Exclusión firmada", "Exclusion signed"],
     kitItemId: ["Lote", "Batch"],
     reason: ["Motivo", "Reason"],
     supplier: ["Proveedor", "Supplier"],
@@ -126,6 +131,15 @@ export const kitWords = {
     counted_meanwhile: [
       "Otra persona ha corregido este recuento de {{drug}}, y ahora quedan {{left}}. Si no es así, cuéntalo otra vez.",
       "Someone else has corrected this count of {{drug}}, and {{left}} are now left. If that is wrong, count it again.",
+    ],
+    dose_already_taken: ["Esta dosis ya ha salido del botiquín.", "This dose has already been taken from the kit."],
+    correct_the_dose: [
+      "Esto sale de una dosis. Abre la dosis y corrígela allí.",
+      "This follows from a dose. Open the dose and correct it there.",
+    ],
+    dose_needs_clinician: [
+      "Incluye un medicamento, así que solo puede cambiarlo quien lleva el historial.",
+      "It includes a medicine, so only someone who keeps the clinical record can change it.",
     ],
     same_vehicle: ["El lote ya está ahí. Elige otro vehículo.", "The batch is already there. Choose another vehicle."],
     bad_check_digit: [

@@ -37,6 +37,8 @@ export interface Rules<E extends EntityName> {
     next: Stored<E>,
     previous: Stored<E> | undefined,
     context: RuleContext,
+    /** The fields that the sender gave, even those whose value the record already had. */
+    given: Patch<E>,
   ): Promise<Patch<E> | void> | Patch<E> | void;
   checkDelete?(record: Stored<E>, context: RuleContext): Promise<void> | void;
   /** What a change to the record leads to, by name. They run in the order in which they are listed. */

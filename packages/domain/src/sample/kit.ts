@@ -64,6 +64,7 @@ export function* kitChapter(world: World): Iterable<SampleStep> {
           create("prescriber", { id: prescriberId(clinicId, userId), userId, phone: "500 100 000" }),
         ),
   };
+  yield { at: world.at(-19, "08:30"), act: () => [create("kitCount", { kitItemId: world.id("batch", 3), qty: 6 })] };
   const at = world.at(-6, "10:00");
   const indication = world.say(["Herida infectada", "Infected wound"]);
   const uses: MedicineUse[] = [

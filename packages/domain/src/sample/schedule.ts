@@ -1,9 +1,15 @@
-import { create } from "../model/writes";
+import { create, remove } from "../model/writes";
 import type { SampleStep, World } from "./world";
 
 /** Protocols that are in hand, and a colic that was seen some weeks ago. */
 export function* scheduleChapter(world: World): Iterable<SampleStep> {
   const horse = (index: number) => world.id("horse", index % world.options.horses);
+  // The past visits are drawn at random, so the protocols that they start would leave most horses overdue.
+  yield {
+    at: world.at(-1, "19:00"),
+    act: async (read) =>
+      (await read.list("protocol")).filter(({ unstarted }) => unstarted).map((started) => remove("protocol", started)),
+  };
   yield {
     at: world.at(-1, "19:00"),
     act: () =>

@@ -9,7 +9,7 @@ import type { Reader } from "../model/rules";
 import { dueProtocols } from "../schedule/protocols/protocols";
 import { isOpen, type Stop, stopsDuring } from "../schedule/stops";
 import { ownerlessAt } from "./unknownOwners";
-import { linesOfStop } from "./visits";
+import { linesOfStop } from "./visitWork";
 
 export async function treatmentsOfVisit(read: Reader, visitId: string, horses: readonly { id: string }[]) {
   const treatments = await Promise.all(horses.map(({ id }) => treatmentsOfHorse(read, id)));

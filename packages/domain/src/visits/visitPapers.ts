@@ -1,3 +1,4 @@
+import { isFeeLine } from "../billing/charges/feeLines";
 import { sortBy } from "../common/lists";
 import { addDays, type Day, wallClock } from "../common/time";
 import { directoryWords } from "../directory/words";
@@ -10,7 +11,6 @@ import { type Block, letterheadOf, type Paper } from "../paper/paper";
 import { describeVitalSigns } from "../records/examinations/vitalSigns";
 import { clinicalWords } from "../records/naming";
 import { dueDate, protocolsOf, protocolName } from "../schedule/protocols/protocols";
-import { isFee } from "./fees";
 
 const PHRASES = {
   report: ["Informe de visita", "Visit report"],
@@ -55,9 +55,8 @@ async function clinicalBlocks(read: Reader, horse: Horse, setting: Setting, medi
       ({ at }) => at,
     );
   const timeOf = ({ at }: { at: string }) => wallClock(at, clinic.timeZone).time;
-  const fees = new Set((await read.list("catalogItem")).filter(isFee).map(({ id }) => id));
   const signs = ofVisit(await read.list("vitalSigns", group));
-  const lines = ofVisit(await read.list("serviceLine", group)).filter((line) => !fees.has(line.catalogItemId ?? ""));
+  const lines = ofVisit(await read.list("serviceLine", group)).filter((line) => !isFeeLine(line));
   const treatments = (await read.list("treatment", group)).filter(
     ({ startDate, endDate }) => endDate >= medicinesSince && startDate <= addDays(setting.day, 1),
   );

@@ -6,13 +6,13 @@ import * as field from "../common/fields";
 import { derivedId, newId } from "../common/ids";
 import { groupBy, unique } from "../common/lists";
 import { parseOrRefuse, Refusal, refuse } from "../common/refusal";
-import { dayOf, type Instant } from "../common/time";
-import { giveMedicines, type MedicineUse } from "../kit/giving/giving";
+import type { Instant } from "../common/time";
+import { dosesByHorse, type MedicineUse } from "../kit/giving/giving";
 import type { Stored } from "../model/entities";
+import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
-import { create, isBlank, type Write } from "../model/writes";
+import { asAct, create, isBlank, type Write } from "../model/writes";
 import { attachmentWrites, type FileRef } from "../records/entries";
-import { protocolsStartedBy } from "../schedule/protocols/protocols";
 import { membersOf, type Stop } from "../schedule/stops";
 
 type Line = Stored<"serviceLine">;
@@ -42,6 +42,13 @@ export const newEntry = (itemId: string, horseIds: string[], medicines: Medicine
   note: "",
 });
 
+export async function linesOfStop(read: Reader, stop: Stop): Promise<Stored<"serviceLine">[]> {
+  const histories = await Promise.all(
+    unique(stop.appointments.map(({ horseId }) => horseId)).map((id) => read.list("serviceLine", horseGroup(id))),
+  );
+  return histories.flat().filter(({ visitId }) => visitId === stop.visitId);
+}
+
 /** Each planned service with the horses that it was planned for. */
 export function plannedWork(stop: Stop): WorkEntry[] {
   const plans = membersOf(stop).flatMap(({ horseId, plannedItemIds = [] }) =>
@@ -56,22 +63,24 @@ export function plannedWork(stop: Stop): WorkEntry[] {
   );
 }
 
+/** Names the act of a planned service, so that two offline phones that both record it make one line and one dose. */
+const plannedKey = (visitId: string, itemId: string) => derivedId("planned", visitId, itemId);
+
+/** The line may have been moved to another horse since, and its id then says which horse it was planned for. */
+const isRecordOf = ({ id, horseId, catalogItemId, visitId = "" }: Line, itemId: string, plannedFor: string) =>
+  catalogItemId === itemId && (horseId === plannedFor || id === derivedId(plannedKey(visitId, itemId), plannedFor));
+
 /** A planned service that has meanwhile been recorded, here or on a colleague's phone, is not given twice. */
 export const stillToDo = (entries: readonly WorkEntry[], lines: readonly Line[]): WorkEntry[] =>
   entries.flatMap((entry) => {
     if (!entry.planned || entry.horseIds.length === 0) return entry;
-    const horseIds = entry.horseIds.filter(
-      (id) => !lines.some(({ horseId, catalogItemId }) => horseId === id && catalogItemId === entry.itemId),
-    );
+    const horseIds = entry.horseIds.filter((id) => !lines.some((line) => isRecordOf(line, entry.itemId, id)));
     return horseIds.length > 0 ? { ...entry, horseIds } : [];
   });
 
 export interface Occasion {
   visitId?: string | undefined;
   at: Instant;
-  timeZone: string;
-  /** False for someone who may bill a service but not plan care. */
-  startsProtocols: boolean;
 }
 
 const amount = z.object({ qty: field.quantity });
@@ -84,25 +93,23 @@ export async function readEntry(read: Reader, entry: Pick<WorkEntry, "itemId" | 
   return { item, qty, ...priceOfEntry(item, entry.tier, entry.unitPrice) };
 }
 
-/** The charge, the stock movements, the treatments and the protocols of one service, for each of its horses. */
-export async function recordEntry(read: Reader, entry: WorkEntry, occasion: Occasion): Promise<Write[]> {
-  const { visitId, at, timeZone } = occasion;
-  const { horseIds, tier, note, medicines } = entry;
+/** One service for each of its horses. Each horse's is an act of its own, with its files and its doses. */
+export async function recordEntry(read: Reader, entry: WorkEntry, { visitId, at }: Occasion): Promise<Write[]> {
+  const { horseIds, tier, note, medicines: uses } = entry;
   const { item, qty, unitPrice, remembering } = await readEntry(read, entry);
   if (horseIds.length === 0) refuse("no_horse_ticked", "horseIds", { service: item.name });
-  const keys = occasion.startsProtocols ? (item.fulfils ?? []) : [];
-  const protocols = await Promise.all(horseIds.map((id) => protocolsStartedBy(read, keys, id, dayOf(at, timeZone))));
-  // As with fees, a planned service that two offline phones record is one line and one dose.
-  const key = entry.planned && visitId ? derivedId("planned", visitId, item.id) : undefined;
+  const key = entry.planned && visitId ? plannedKey(visitId, item.id) : newId();
+  const serviceLineIds = Object.fromEntries(horseIds.map((horseId) => [horseId, derivedId(key, horseId)]));
+  const doses = await dosesByHorse(read, { horseIds, visitId, at, key, uses, serviceLineIds });
   const line = { catalogItemId: item.id, tier, qty, unitPrice, note: note || undefined, visitId, at };
   return [
-    ...remembering,
-    ...horseIds.flatMap((horseId) => {
-      const work = { id: key ? derivedId(key, horseId) : newId(), horseId };
-      return [create("serviceLine", { ...line, ...work }), ...attachmentWrites(work, [], entry.files ?? [])];
+    // The catalogue's new price is apart, so that a clash over it cannot hold up the work.
+    ...asAct(remembering),
+    ...horseIds.flatMap((horseId, index) => {
+      const work = { id: serviceLineIds[horseId]!, horseId };
+      const files = attachmentWrites(work, [], entry.files ?? []);
+      return asAct([create("serviceLine", { ...line, ...work }), ...files, ...doses[index]!]);
     }),
-    ...protocols.flat(),
-    ...(await giveMedicines(read, { horseIds, visitId, at, key, uses: medicines })),
   ];
 }
 

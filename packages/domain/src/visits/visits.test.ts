@@ -27,7 +27,7 @@ async function yardVisit(ownerOfHorse, fee = "40.00") {
   const { visitId, writes } = startUnbookedVisit(horses, practice.now);
   await practice.save(writes);
   const stop = await findStop(practice, visitId, practice.now);
-  const occasion = { visitId, at: practice.now, timeZone: "Europe/Madrid", startsProtocols: true };
+  const occasion = { visitId, at: practice.now };
   const sheet = { services: [], fees: [newEntry(callOut.id, [])], sharing: "byOwner" };
   return {
     ...{ practice, horses, visitId },

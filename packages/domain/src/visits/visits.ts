@@ -1,4 +1,3 @@
-import { dequal } from "dequal";
 import { z } from "zod";
 import { lineNet } from "../billing/totals";
 import { priceAt } from "../clinic/catalog";
@@ -6,17 +5,15 @@ import { starterItemId } from "../clinic/starterCatalog";
 import { workingHoursOf } from "../clinic/workingHours";
 import { unique } from "../common/lists";
 import { type Money, sumMoney } from "../common/money";
-import { Refusal, refuse } from "../common/refusal";
-import { addMinutes, type Day, dayOf, type Instant, wallClock, weekdayOf } from "../common/time";
-import { type Payer, payersOn } from "../directory/ownership";
+import { Refusal } from "../common/refusal";
+import { addMinutes, dayOf, type Instant, wallClock, weekdayOf } from "../common/time";
 import type { Stored } from "../model/entities";
-import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { update, type Write } from "../model/writes";
 import { withStatus } from "../schedule/booking";
 import { membersOf, type Stop, visitOf } from "../schedule/stops";
 import { type FeeEntry, recordFees, type Sharing } from "./fees";
-import { type Occasion, recordWork, stillToDo, type WorkEntry } from "./visitWork";
+import { linesOfStop, type Occasion, recordWork, stillToDo, type WorkEntry } from "./visitWork";
 
 const LONGEST_VISIT_MINUTES = 6 * 60;
 
@@ -34,13 +31,6 @@ export function momentOfWork(visit: Stored<"visit"> | undefined, now: Instant, t
 async function finishVisit(read: Reader, stop: Stop, finishedAt: Instant): Promise<Write[]> {
   const visit = await visitOf(read, stop);
   return [...(visit ? [update("visit", visit, { finishedAt })] : []), ...withStatus(stop, "done")];
-}
-
-export async function linesOfStop(read: Reader, stop: Stop): Promise<Stored<"serviceLine">[]> {
-  const histories = await Promise.all(
-    unique(stop.appointments.map(({ horseId }) => horseId)).map((id) => read.list("serviceLine", horseGroup(id))),
-  );
-  return histories.flat().filter(({ visitId }) => visitId === stop.visitId);
 }
 
 /** The fees that a visit starts with: the call-out, and the surcharge for an emergency out of hours. Only priced ones. */
@@ -75,36 +65,17 @@ export function horsesSeen(
   return seen.length > 0 ? seen : unique(membersOf(stop).map(({ horseId }) => horseId));
 }
 
-/** Whoever pays for all of a horse's work, such as a buyer, also pays for getting there. Otherwise its owners do. */
-async function payersOfVisit(
-  read: Reader,
-  horseId: string,
-  { lines, services }: { lines: readonly Stored<"serviceLine">[]; services: readonly WorkEntry[] },
-  day: Day,
-): Promise<Payer[]> {
-  const [first, ...others] = lines.filter((line) => line.horseId === horseId).map(({ payers }) => payers);
-  const isAllRecorded = !services.some(({ horseIds }) => horseIds.includes(horseId));
-  if (first && isAllRecorded && others.every((payers) => dequal(payers, first))) return first;
-  const horse = (await read.get("horse", horseId)) ?? refuse("missing_reference", "horseId");
-  return payersOn(horse, await read.list("ownershipShare"), day);
-}
-
-/** Records what is still on the sheet, shares out the fees and closes the visit, all in one save. */
+/** Records what is still on the sheet and the fees, and closes the visit, all in one save. */
 export async function completeVisit(read: Reader, stop: Stop, sheet: VisitSheet, occasion: Occasion): Promise<Write[]> {
   const lines = await linesOfStop(read, stop);
   const services = stillToDo(sheet.services, lines);
   const fees = sheet.fees.filter(({ itemId }) => !lines.some(({ catalogItemId }) => catalogItemId === itemId));
-  const seen = await Promise.all(
-    horsesSeen(stop, lines, services).map(async (horseId) => ({
-      horseId,
-      payers: await payersOfVisit(read, horseId, { lines, services }, dayOf(occasion.at, occasion.timeZone)),
-    })),
-  );
+  const horseId = horsesSeen(stop, lines, services)[0]!;
   return [
     // The appointments are finished first, because recording a dose would withdraw any that were still only scheduled.
     ...(await finishVisit(read, stop, occasion.at)),
     ...(await recordWork(read, services, occasion)),
-    ...(await recordFees(read, { ...sheet, fees, seen }, occasion)),
+    ...(await recordFees(read, { ...sheet, fees, horseId }, occasion)),
   ];
 }
 

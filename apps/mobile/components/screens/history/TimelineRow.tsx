@@ -45,26 +45,28 @@ function lookOf({ entity, record }: TimelineItem): Pick<ListRowProps, "icon" | "
   }
 }
 
-export const TimelineRow = ({ item }: { item: TimelineItem }) => {
+/** `underVisit` leaves out the day, which the visit's heading gives. */
+export const TimelineRow = ({ item, underVisit }: { item: TimelineItem; underVisit?: boolean }) => {
   const t = useTexts(TEXTS);
   const { language, format } = useWords();
   const { timeZone } = useClinic().clinic;
   const dayName = useDayName();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
-  const { title, facts, text, alert } = entrySummaryOf(item, language);
+  const { title, facts, doses, text, alert } = entrySummaryOf(item, language);
   const { to, ...look } = lookOf(item);
   const { entity, record } = item;
   const files = useRecords((read) => partsOf(read, "attachment", record), [record.id], [record]) ?? [];
   // An owner's copy has no price.
+  const priced = item.lines?.filter(({ unitPrice }) => unitPrice) ?? [];
   const price =
-    entity === "serviceLine" &&
-    dotted(record.unitPrice && format.money(grossOf([record])), record.invoiceId && t("invoiced"));
+    priced.length > 0 &&
+    dotted(format.money(grossOf(priced)), priced.some(({ invoiceId }) => invoiceId) && t("invoiced"));
   return (
     <ListRow
       {...look}
       title={title}
-      detail={dotted(dayName(dayOf(item.at, timeZone)), facts, price)}
+      detail={dotted(!underVisit && dayName(dayOf(item.at, timeZone)), facts, price)}
       end={
         <>
           {files.length > 0 && <Icon name="paperclip" size={20} />}
@@ -73,6 +75,11 @@ export const TimelineRow = ({ item }: { item: TimelineItem }) => {
       }
       onPress={to && mayOpen(to[0]) && (() => open(...to))}
     >
+      {doses?.map((dose, index) => (
+        <Text key={index} variant="caption" colour="ink">
+          {dose}
+        </Text>
+      ))}
       {text ? <Text numberOfLines={6}>{text}</Text> : null}
       {alert ? (
         <Text variant="figure" colour="alarm">

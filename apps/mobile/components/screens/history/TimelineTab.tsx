@@ -1,7 +1,9 @@
 import { unique } from "@equine/domain/common/lists";
 import { matcher } from "@equine/domain/common/search";
+import { dayOf } from "@equine/domain/common/time";
 import { searchableText } from "@equine/domain/describing/searchableText";
-import { timelineOf } from "@equine/domain/history/timeline";
+import { type TimelineItem, timelineOf } from "@equine/domain/history/timeline";
+import { dotted } from "@equine/domain/language/formats";
 import type { EntityName } from "@equine/domain/model/entities";
 import { useMemo, useState } from "react";
 import { EmptyState } from "@/components/commons/EmptyState";
@@ -9,6 +11,7 @@ import { Finder, type Search } from "@/components/commons/lists/Finder";
 import { LongList } from "@/components/commons/lists/LongList";
 import { useClinic } from "@/context/clinic";
 import { useFeatures } from "@/context/features";
+import { useDayName } from "@/hooks/useDayName";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import type { HorseTabProps } from "@/types/feature";
@@ -31,12 +34,15 @@ const TEXTS = {
 /** A history this short is taken in at a glance. */
 const SEARCH_FROM = 4;
 
+const kindsOf = ({ entity, doses }: TimelineItem): EntityName[] => (doses?.length ? [entity, "treatment"] : [entity]);
+
 type Rows = Partial<Record<EntityName, LazyScreen<{ record: unknown }>>>;
 
 export const TimelineTab = ({ horse, header }: HorseTabProps) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { timeZone } = useClinic().clinic;
+  const dayName = useDayName();
   const rows = Object.assign({}, ...useFeatures().map(({ timeline }) => timeline)) as Rows;
   const [search, setSearch] = useState<Search<EntityName>>({ query: "" });
   const all = useRecords((read) => timelineOf(read, horse.id, timeZone, Object.keys(rows) as EntityName[]), [horse.id]);
@@ -44,21 +50,27 @@ export const TimelineTab = ({ horse, header }: HorseTabProps) => {
     const { query, kind } = search;
     if (!kind && !query.trim()) return all;
     const matches = matcher(query);
-    return all?.filter((item) => (!kind || item.entity === kind) && matches(searchableText(item, words.language)));
+    return all?.filter(
+      (item) => (!kind || kindsOf(item).includes(kind)) && matches(searchableText(item, words.language)),
+    );
   }, [all, search, words]);
+
+  const isOnVisitDay = ({ visit, at }: TimelineItem) => visit && dayOf(visit.start, timeZone) === dayOf(at, timeZone);
 
   // A search stays in sight while it holds anything back, though the history has shrunk.
   const finder = all && (all.length >= SEARCH_FROM || items !== all) && (
     <Finder
       label={t("search")}
-      kinds={unique(all.map(({ entity }) => entity)).map((value) => ({ value, label: words.entity(value) }))}
+      kinds={unique(all.flatMap(kindsOf)).map((value) => ({ value, label: words.entity(value) }))}
       value={search}
       onChange={setSearch}
     />
   );
   return (
     <LongList
-      cards
+      headingOf={({ visit }) =>
+        visit ? dotted(words.entity("visit"), dayName(dayOf(visit.start, timeZone)), visit.type) : ""
+      }
       header={
         <>
           {header}
@@ -69,7 +81,7 @@ export const TimelineTab = ({ horse, header }: HorseTabProps) => {
       keyOf={({ entity, record }) => `${entity}/${record.id}`}
       renderItem={(item) => {
         const row = rows[item.entity];
-        return row ? <row.Screen record={item.record} /> : <TimelineRow item={item} />;
+        return row ? <row.Screen record={item.record} /> : <TimelineRow item={item} underVisit={isOnVisitDay(item)} />;
       }}
       empty={all?.length ? <EmptyState hint={t("nothing")} /> : <EmptyState title={t("empty")} hint={t("emptyHint")} />}
     />

@@ -1,6 +1,6 @@
+import { FEE_KEYS } from "@equine/domain/billing/charges/feeLines";
 import { priceAt } from "@equine/domain/clinic/catalog";
 import type { Stored } from "@equine/domain/model/entities";
-import { FEE_KEYS } from "@equine/domain/visits/fees";
 import type { VisitSheet } from "@equine/domain/visits/visits";
 import { Fragment } from "react";
 import { Card } from "@/components/commons/Card";

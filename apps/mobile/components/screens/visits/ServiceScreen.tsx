@@ -1,25 +1,32 @@
-import { amendService, previewOfService } from "@equine/domain/billing/charges/serviceEntry";
+import { isFeeLine } from "@equine/domain/billing/charges/feeLines";
+import { previewOfService } from "@equine/domain/billing/charges/serviceEntry";
 import { findServiceLine } from "@equine/domain/billing/queries";
 import { mayReadField, mayWriteEntity } from "@equine/domain/engine/access";
+import { doseOfLine, dosesOfService } from "@equine/domain/kit/giving/dose";
 import type { MedicineUse } from "@equine/domain/kit/giving/giving";
+import { type PapersOfAct, papersOfAct } from "@equine/domain/kit/giving/papers";
 import type { Stored } from "@equine/domain/model/entities";
-import { create, remove } from "@equine/domain/model/writes";
+import { restore } from "@equine/domain/model/writes";
 import { attachmentWrites, partsOf } from "@equine/domain/records/entries";
 import { stopOfHorse, visitOf } from "@equine/domain/schedule/stops";
+import { correctService, undoService } from "@equine/domain/visits/correcting";
 import { recordEntry } from "@equine/domain/visits/visitWork";
 import { useState } from "react";
 import { Fact } from "@/components/commons/Fact";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
-import { Notice } from "@/components/commons/Notice";
+import { TimelineRow } from "@/components/screens/history/TimelineRow";
+import { ActPapers } from "@/components/screens/kit/giving/ActPapers";
 import { MedicinesField } from "@/components/screens/kit/giving/MedicinesField";
+import { TreatmentScreen } from "@/components/screens/kit/giving/TreatmentScreen";
 import { EntryTools } from "@/components/screens/records/entries/EntryTools";
 import { LateNotice } from "@/components/screens/schedule/today/LateNotice";
 import { useClinic } from "@/context/clinic";
-import { useNavigate } from "@/hooks/useNavigate";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
@@ -34,10 +41,6 @@ import { occasionOf, usualMedicines } from "./usualMedicines";
 const TEXTS = {
   total: ["Total con IVA", "Total with VAT"],
   serviceTotal: ["Con IVA, sin medicamentos", "With VAT, before medicines"],
-  invoiced: [
-    "Ya está facturado, así que solo se puede cambiar la nota.",
-    "It has been invoiced, so only the note can change.",
-  ],
   remove: ["Quitar este servicio", "Remove this service"],
   removed: ["Servicio quitado.", "Service removed."],
 } as const;
@@ -47,14 +50,16 @@ interface ServiceFormProps {
   item?: Stored<"catalogItem">;
   line?: Stored<"serviceLine">;
   usual: MedicineUse[];
+  doses: Stored<"treatment">[];
+  papers: PapersOfAct;
   attachments: Stored<"attachment">[];
   visitId?: string;
   visit?: Stored<"visit">;
 }
 
-const ServiceForm = ({ horse, item, line, usual, attachments, visitId, visit }: ServiceFormProps) => {
+const ServiceForm = ({ horse, item, line, usual, doses, papers, attachments, visitId, visit }: ServiceFormProps) => {
   const t = useTexts(TEXTS);
-  const { format } = useWords();
+  const { format, field } = useWords();
   const clinic = useClinic();
   const { store, viewer } = clinic;
   const { back } = useNavigate();
@@ -71,9 +76,13 @@ const ServiceForm = ({ horse, item, line, usual, attachments, visitId, visit }: 
       files: attachments.map(({ fileUri, name, fileType }) => ({ fileUri, name, fileType })),
     },
     act:
-      (values, { medicines: _medicines, files, ...changed }) =>
+      (values, { files, ...changed }) =>
       async (read) => {
-        if (line) return [...amendService(line, item, changed), ...(files ? attachmentWrites(line, shown, files) : [])];
+        if (line)
+          return [
+            ...(await correctService(read, line, changed)),
+            ...(files ? attachmentWrites(line, shown, files) : []),
+          ];
         const entry = { ...values, itemId: item?.id ?? "", horseIds: [horse.id] };
         return recordEntry(read, entry, occasionOf(clinic, visitId, visit));
       },
@@ -81,9 +90,9 @@ const ServiceForm = ({ horse, item, line, usual, attachments, visitId, visit }: 
   });
   const { gross } = previewOfService(item, line, form.values);
   const removeLine = async (removed: Stored<"serviceLine">) => {
+    await store.save(undoService(removed));
     back();
-    await store.save([remove("serviceLine", removed)]);
-    showDone(t("removed"), () => store.save([create("serviceLine", { ...removed, id: undefined })]));
+    showDone(t("removed"), () => store.save([restore("serviceLine", removed)]));
   };
   return (
     <FormScreen
@@ -92,15 +101,14 @@ const ServiceForm = ({ horse, item, line, usual, attachments, visitId, visit }: 
       subtitle={horse.name}
       summary={
         <Fact
-          label={t(form.values.medicines.length > 0 ? "serviceTotal" : "total")}
+          label={t(form.values.medicines.length + doses.length > 0 ? "serviceTotal" : "total")}
           value={gross && format.money(gross)}
         />
       }
     >
       <LateNotice visit={visit} />
-      {line?.invoiceId ? (
-        <Notice text={t("invoiced")} />
-      ) : (
+      <ActPapers papers={papers} />
+      {!line?.invoiceId && (
         <>
           {item && <PriceFields form={form} item={item} line={line} />}
           <StepperField form={form} name="qty" min={1} />
@@ -108,11 +116,16 @@ const ServiceForm = ({ horse, item, line, usual, attachments, visitId, visit }: 
       )}
       {mayReadField(viewer, "serviceLine", "note") && <TextField form={form} name="note" kind="long" />}
       {!line && item && <RunOutNotice item={item} />}
-      {!line && <MedicinesField form={form} name="medicines" horses={[horse]} />}
+      <RowGroup title={field("medicines")}>
+        {doses.map((dose) => (
+          <TimelineRow key={dose.id} underVisit item={{ entity: "treatment", record: dose, at: dose.startDate }} />
+        ))}
+      </RowGroup>
+      {!(line && isFeeLine(line)) && <MedicinesField form={form} name="medicines" horses={[horse]} />}
       <Attachments files={attachments} />
       {mayWriteEntity(viewer, "attachment") && <FilesField form={form} name="files" />}
       {line && <EntryTools entity="serviceLine" record={line} onDone={back} />}
-      {line && !line.invoiceId && (
+      {line && !papers.isOnPaper && (
         <MenuAction danger icon="delete-outline" label={t("remove")} onPress={() => removeLine(line)} />
       )}
     </FormScreen>
@@ -131,12 +144,17 @@ export const ServiceScreen = ({
   lineId?: string;
 }) => {
   const today = useToday();
+  const mayOpen = useMayOpen();
   const found = useRecords(
     async (read) => {
       const line = await findServiceLine(read, horseId, lineId ?? "");
       const stop = visitId ? await stopOfHorse(read, visitId, horseId) : undefined;
+      const doses = line ? await dosesOfService(read, line) : [];
       return {
         line,
+        doses,
+        chargedDose: line && (await doseOfLine(read, line)),
+        papers: await papersOfAct(read, doses, line),
         visit: stop && (await visitOf(read, stop)),
         horse: await read.get("horse", horseId),
         item: await read.get("catalogItem", itemId ?? line?.catalogItemId ?? ""),
@@ -146,6 +164,9 @@ export const ServiceScreen = ({
     },
     [horseId, visitId, itemId, lineId],
   );
+  // A dose's charge is a part of the dose, and is corrected with it.
+  if (found?.chargedDose && mayOpen("Treatment"))
+    return <TreatmentScreen horseId={horseId} treatmentId={found.chargedDose.id} />;
   if (!found?.horse || !(found.line ?? found.item)) return <Missing loaded={found} />;
   return <ServiceForm {...found} horse={found.horse} visitId={visitId} />;
 };

@@ -1,5 +1,6 @@
-import { toggled } from "@equine/domain/common/lists";
-import { lineIdOf } from "@equine/domain/kit/giving/giving";
+import { isFeeLine } from "@equine/domain/billing/charges/feeLines";
+import { sortBy, toggled } from "@equine/domain/common/lists";
+import { workAsActs, type WorkItem } from "@equine/domain/history/work";
 import type { Stored } from "@equine/domain/model/entities";
 import { membersOf } from "@equine/domain/schedule/stops";
 import { Fragment, type ReactNode } from "react";
@@ -19,9 +20,13 @@ interface VisitHorsesProps {
   below?(horse: Stored<"horse">): ReactNode;
 }
 
+/** The work in the order in which it was done, and then the fees. */
+const placeOf = ({ entity, record, at }: WorkItem) => `${Number(entity === "serviceLine" && isFeeLine(record))}${at}`;
+
 /** Each horse of a stop, with what has been recorded for it. */
 export const VisitHorses = ({ view: { stop, lines, treatments, clients }, ticks, below }: VisitHorsesProps) => {
   const ringOf = useRings();
+  const acts = sortBy(workAsActs(lines, treatments), placeOf);
   return stop.horses.map((horse) => {
     const checked = ticks?.horseIds.includes(horse.id);
     const asTickBox = ticks && {
@@ -40,16 +45,10 @@ export const VisitHorses = ({ view: { stop, lines, treatments, clients }, ticks,
         <HorseCard horse={horse} ring={ringOf(horse)} detail={clients.get(horse.clientId ?? "")?.name} {...asTickBox} />
         {stop.status !== "done" && <OwnerNotice horse={horse} />}
         <RowGroup>
-          {lines
-            .filter(({ horseId }) => horseId === horse.id)
-            .map((line) => (
-              <TimelineRow key={line.id} item={{ entity: "serviceLine", record: line, at: line.at }} />
-            ))}
-          {treatments
-            // One that is charged for shows as its line.
-            .filter(({ horseId, id }) => horseId === horse.id && !lines.some((line) => line.id === lineIdOf(id)))
-            .map((record) => (
-              <TimelineRow key={record.id} item={{ entity: "treatment", record, at: stop.start }} />
+          {acts
+            .filter(({ record }) => record.horseId === horse.id)
+            .map((item) => (
+              <TimelineRow key={item.record.id} item={item} underVisit />
             ))}
         </RowGroup>
         {membersOf(stop)

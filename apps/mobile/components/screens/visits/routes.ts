@@ -12,6 +12,7 @@ export const visitsRoutes = {
     async () => (await import("./ServiceScreen")).ServiceScreen,
     writersOf("serviceLine"),
   ),
+  Twins: route("services/twice", async () => (await import("./TwinsScreen")).TwinsScreen, writersOf("serviceLine")),
   Emergency: route(
     "emergency",
     async () => (await import("./EmergencyScreen")).EmergencyScreen,

@@ -27,9 +27,7 @@ export async function usualMedicines(
   });
 }
 
-export const occasionOf = ({ clinic, viewer }: ReadyClinic, visitId?: string, visit?: Stored<"visit">): Occasion => ({
+export const occasionOf = ({ clinic }: ReadyClinic, visitId?: string, visit?: Stored<"visit">): Occasion => ({
   visitId,
   at: momentOfWork(visit, rightNow(), clinic.timeZone),
-  timeZone: clinic.timeZone,
-  startsProtocols: mayWriteEntity(viewer, "protocol"),
 });

@@ -2,7 +2,7 @@ import { byId, sortBy } from "@equine/domain/common/lists";
 import type { Reader } from "@equine/domain/model/rules";
 import { findStop } from "@equine/domain/schedule/stops";
 import { treatmentsOfVisit } from "@equine/domain/visits/queries";
-import { linesOfStop } from "@equine/domain/visits/visits";
+import { linesOfStop } from "@equine/domain/visits/visitWork";
 import { summarise } from "@/components/screens/schedule/today/stopSummary";
 import type { Words } from "@/hooks/useWords";
 

@@ -28,12 +28,12 @@ export async function chargesOfLine(read: Reader, line: Line): Promise<Stored<"c
   return charges.filter((charge) => charge !== undefined);
 }
 
-async function payersOf(horseId: string, at: string, { read, clinic }: RuleContext) {
+export async function payersOf(horseId: string, at: string, { read, clinic }: RuleContext) {
   const horse = (await read.get("horse", horseId)) ?? refuse("missing_reference", "horseId");
   return payersOn(horse, await read.list("ownershipShare"), dayOf(at, clinic.timeZone));
 }
 
-const FREE_AFTER_INVOICING = ["note", "visitId"];
+const FREE_AFTER_INVOICING = ["note", "visitId", "twinOfId"];
 
 /** A service makes one charge for each of its payers, and keeps those charges up to date. */
 const chargeEachPayer = consequence({

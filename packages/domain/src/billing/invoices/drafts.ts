@@ -7,6 +7,7 @@ import type { Stored } from "../../model/entities";
 import { accountGroup, horseGroup, UNBILLED } from "../../model/groups";
 import type { Reader, Readers, Rules } from "../../model/rules";
 import { create, type Patch, update, type Write } from "../../model/writes";
+import { twinProblem } from "../charges/twins";
 import { OPEN_QUOTES } from "../fields";
 import { amountsOf, dueOf, type Terms, termsFor } from "../taxes";
 import { type Taxable, totalsOf } from "../totals";
@@ -108,6 +109,8 @@ async function requireAsSeen(read: Reader, draft: Draft): Promise<void> {
   const { clientId, terms, deductions = [] } = draft;
   const charges = await chargesOfDraft(read, draft);
   if (charges.some(({ invoiceId }) => invoiceId)) refuse("already_invoiced");
+  const twin = await twinProblem(read, charges);
+  if (twin) throw new Refusal(twin);
   const open = deductions.length > 0 ? await openAdvances(read, clientId) : [];
   const named = unique(deductions.map(({ advanceId }) => advanceId)).flatMap((id) =>
     open.filter(({ advanceId }) => advanceId === id),

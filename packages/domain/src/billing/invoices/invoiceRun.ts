@@ -6,6 +6,7 @@ import { monthOf } from "../../common/time";
 import { UNBILLED } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import type { Write } from "../../model/writes";
+import { twinProblem } from "../charges/twins";
 import { MOST_INVOICE_LINES } from "../fields";
 import { balancesOf, draftInvoice, fiscalProblem } from "./drafts";
 
@@ -37,7 +38,7 @@ export async function planRun(read: Reader, month: string): Promise<PlannedInvoi
   for (const { clientId, charges, total } of await balancesOf(read, unbilled)) {
     const client = await read.get("client", clientId);
     if (!clinic || !client) continue;
-    const problem = fiscalProblem(clinic, client, total);
+    const problem = fiscalProblem(clinic, client, total) ?? (await twinProblem(read, charges));
     const drafts = problem ? [] : chunks(charges, MOST_INVOICE_LINES).map((part) => draftInvoice(clientId, part));
     plan.push({ clientId, name: client.name, total, drafts, problem });
   }

@@ -2,7 +2,7 @@
 import { groupBy } from "../../common/lists";
 import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
-import { changedFields, patched, update, type Write } from "../../model/writes";
+import { changedFields, update, type Write } from "../../model/writes";
 import { isUnissued } from "../choices";
 import { type PrescribedMedicine, prescriptionOf } from "../prescriptions/prescriptions";
 import { LABEL_FIELDS, labelOf } from "../products/label";
@@ -65,7 +65,6 @@ export async function renumberDoses(read: Reader, previous: Stored<"kitItem">, n
   const treatments = await treatmentsWith(read, [next]);
   return [
     ...treatments.map((treatment) => update("treatment", treatment, { batch })),
-    ...(await amendDrafts(read, treatments, (medicine) => patched(medicine, { batch }))),
     ...twins.map((twin) => update("kitItem", twin, { batch, expiry })),
   ];
 }

@@ -10,8 +10,9 @@ import { packsOf, prescriberId, validUntil } from "../prescriptions/prescription
 import { doseFor } from "../products/medicine";
 import { REPORTS } from "../reports/byKind";
 import { undoMovement } from "../stock/stock";
+import { correctDose, undoDose } from "./correcting";
 import { giveMedicines } from "./giving";
-import { amendTreatment, undoDose, waitsOf } from "./treatments";
+import { waitsOf } from "./treatments";
 
 const issue = async ({ practice, ofHorse }, more) =>
   practice.save([update("prescription", (await ofHorse("prescription"))[0], { status: "issued", ...more })]);
@@ -47,7 +48,7 @@ test("two phones that record one act under its key give one dose", async () => {
 test("undoing a dose returns the stock and removes its charge and draft", async () => {
   const { practice, give, stock, ofHorse } = await practiceWithKit();
   await give({});
-  await practice.save(undoDose(practice, (await ofHorse("treatment"))[0]));
+  await practice.save(undoDose((await ofHorse("treatment"))[0]));
   expect(await stock()).toBe(100);
   for (const entity of ["treatment", "serviceLine", "prescription"]) expect(await ofHorse(entity)).toEqual([]);
 });
@@ -76,7 +77,7 @@ test("food withdrawal and competition clearance are separate, and a missing figu
     food: { until: "2027-05-04", unknown: false },
     competition: { unknown: true },
   });
-  await practice.save(amendTreatment(practice, (await ofHorse("treatment"))[0], { clearanceDays: "12" }));
+  await practice.save(correctDose(practice, (await ofHorse("treatment"))[0], { clearanceDays: "12" }));
   expect(await waits("2027-05-05")).toEqual({ competition: { until: "2027-05-06", unknown: false } });
 });
 
@@ -205,7 +206,7 @@ describe("reports", () => {
     const kit = await practiceWithKit();
     const { practice, horseId } = kit;
     await kit.give({ qty: "1" });
-    await practice.save(undoDose(practice, (await kit.ofHorse("treatment"))[0]));
+    await practice.save(undoDose((await kit.ofHorse("treatment"))[0]));
     await kit.move("transfer_out", 50, { vehicle: "Furgoneta" });
     await kit.give({ qty: "2", kitItemId: (await practice.list("kitItem")).find(({ vehicle }) => vehicle).id });
     await kit.move("use", 3, { horseId });

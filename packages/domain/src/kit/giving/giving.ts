@@ -1,23 +1,18 @@
-// Giving a medicine: one act writes the movement, the treatment, the charge and the prescription.
-import Big from "big.js";
+// Recording a dose. Every door, from a visit to a bare record sent through the API, ends in `recordingOf`.
 import { z } from "zod";
 import * as field from "../../common/fields";
 import { derivedId, newId } from "../../common/ids";
-import { groupBy } from "../../common/lists";
-import { toMoney } from "../../common/money";
+import { groupBy, unique } from "../../common/lists";
 import { type Problem, Refusal, refuse } from "../../common/refusal";
 import { addDays, type Day, dayOf, type Instant } from "../../common/time";
-import { say } from "../../language/phrases";
 import type { Stored } from "../../model/entities";
 import { parseForm } from "../../model/parseForm";
 import type { Reader } from "../../model/rules";
-import { create, update, type Write } from "../../model/writes";
+import { alone, create, patched, type Write } from "../../model/writes";
 import { ANTIBIOTIC_USES } from "../choices";
-import type { PrescribedMedicine } from "../prescriptions/prescriptions";
-import { amountInWords, labelOf } from "../products/label";
 import { clinicalProblem, type Medicine, needsExclusion, readMedicine } from "../products/medicine";
 import { batchProblem, shortage, sumQty } from "../stock/stock";
-import { kitWords } from "../words";
+import { chargingFor, type KitDose, ledgerOf, plainDose, prescribedLine, takingFromKit } from "./dose";
 
 /** A form's values for one medicine, as typed. Quantities are for each horse. */
 export interface MedicineUse {
@@ -60,119 +55,51 @@ const typedUse = z.object({
 });
 
 type Horse = Stored<"horse">;
-type Dose = z.output<typeof typedUse> & { index: number; item: Stored<"kitItem">; medicine: Medicine };
+type Use = z.output<typeof typedUse> & { index: number; item: Stored<"kitItem">; medicine: Medicine };
+export type DosePart = "kitMovement" | "serviceLine" | "prescription";
+
+export interface Recorded {
+  dose: KitDose;
+  medicine: Medicine;
+}
 
 /**
- * The ids of a dose's stock movement and service line are derived from its treatment's, so both can be found from it.
+ * The parts of some doses that share one prescription. A device sends them beside the treatments, and does not leave
+ * them to the server, so that the price and the prescription's number stay those that the vet saw and may have printed.
  */
-export const movementIdOf = (treatmentId: string): string => derivedId("dose", treatmentId);
-export const lineIdOf = (treatmentId: string): string => derivedId("medicine-line", treatmentId);
+export async function recordingOf(
+  read: Reader,
+  recorded: readonly Recorded[],
+  paper: { id: string; series?: string | undefined; indication?: string | undefined },
+): Promise<Write<DosePart>[]> {
+  const writes: Write<DosePart>[] = [];
+  for (const { dose, medicine } of recorded) {
+    const { taken, standing } = await ledgerOf(read, dose);
+    if (standing.length === 0) writes.push(alone(takingFromKit(dose, taken.length)));
+    writes.push(...chargingFor(dose, medicine));
+  }
+  const { id: treatmentId, horseId, at } = recorded[0]!.dose;
+  const medicines = recorded.map(({ dose, medicine }) => prescribedLine(dose, medicine));
+  return [...writes, create("prescription", { ...paper, horseId, treatmentId, at, supply: "from_kit", medicines })];
+}
 
-async function readDose(read: Reader, use: MedicineUse, index: number): Promise<Dose> {
+async function readUse(read: Reader, use: MedicineUse, index: number): Promise<Use> {
   const parsed = parseForm(typedUse, use);
   const item = (await read.get("kitItem", parsed.kitItemId)) ?? refuse("missing_reference", "kitItemId");
   return { ...parsed, index, item, medicine: await readMedicine(read, item) };
 }
 
-function problemOf(doses: Dose[], horses: Horse[], day: Day): Problem | undefined {
-  const ofDose = ({ item, medicine, justification, exclusionSigned }: Dose) => {
-    const taken = sumQty(
-      doses.filter((other) => other.item.id === item.id).flatMap(({ qty }) => horses.map(() => qty)),
-    );
-    const asTreated = horses.map((horse): Horse => (exclusionSigned ? { ...horse, foodChain: "excluded" } : horse));
+function problemOf(uses: Use[], horses: Horse[], at: Instant, day: Day): Problem | undefined {
+  const ofUse = (use: Use) => {
+    const { item, medicine } = use;
+    const taken = sumQty(uses.filter((other) => other.item.id === item.id).flatMap(({ qty }) => horses.map(() => qty)));
     return [
       batchProblem(item, medicine, day),
-      shortage(item, taken),
-      ...asTreated.map((horse) => clinicalProblem(medicine, horse, justification)),
+      shortage(item, taken, at),
+      ...horses.map((horse) => clinicalProblem(medicine, horse, use)),
     ];
   };
-  return doses.flatMap(ofDose).find(Boolean);
-}
-
-/** Vets may not sell medicines, so what is handed over is billed at what it cost. Nothing when no price is known. */
-export function priceOf(medicine: Medicine, qty: number, handedOver: boolean) {
-  const { unitPrice, packCost, packSize, vatRate } = medicine;
-  if (!handedOver) return unitPrice ? { qty, unitPrice, vatRate } : undefined;
-  if (!packCost || !packSize) return undefined;
-  return { qty: 1, unitPrice: toMoney(new Big(packCost).times(qty).div(packSize)), vatRate };
-}
-
-interface Occasion {
-  horse: Horse;
-  at: Instant;
-  day: Day;
-  visitId: string | undefined;
-  key: string;
-}
-
-function writesOfDose(dose: Dose, { horse, at, day, visitId, key }: Occasion, prescriptionId: string) {
-  const { item, medicine, qty, days, handedOver, justification, offLabel, antibioticUse } = dose;
-  const treatmentId = derivedId("given", key, horse.id, String(dose.index));
-  const label = labelOf(medicine);
-  const amount = amountInWords(qty, medicine.unit);
-  const given = {
-    drug: medicine.name,
-    dose: dose.dose ?? amount,
-    route: dose.route ?? label.route,
-    withdrawalDays: dose.withdrawalDays ?? label.withdrawalDays,
-    batch: item.batch,
-    qty,
-    unit: medicine.unit,
-    justification,
-  };
-  const price = priceOf(medicine, qty, handedOver);
-  const name = handedOver
-    ? `${medicine.name} · ${amount}`
-    : `${medicine.name} (${say(kitWords.value[medicine.unit], "es")})`;
-  const writes = [
-    create("treatment", {
-      ...given,
-      id: treatmentId,
-      horseId: horse.id,
-      startDate: day,
-      endDate: addDays(day, days - 1),
-      competitionClass: medicine.competitionClass,
-      clearanceDays: dose.clearanceDays ?? medicine.clearanceDays,
-      productId: medicine.id,
-      kitItemId: item.id,
-      yardId: horse.yardId,
-      visitId,
-      prescriptionId,
-    }),
-    create("kitMovement", {
-      id: movementIdOf(treatmentId),
-      kitItemId: item.id,
-      horseId: horse.id,
-      qty,
-      reason: handedOver ? "handed_over" : "use",
-      at,
-      treatmentId,
-    }),
-    ...(price
-      ? [create("serviceLine", { ...price, id: lineIdOf(treatmentId), horseId: horse.id, name, visitId, at })]
-      : []),
-  ];
-  const prescribed: PrescribedMedicine = { ...label, ...given, days, offLabel, antibioticUse, treatmentId };
-  return { writes, prescribed };
-}
-
-function writesOfPrescription(doses: Dose[], occasion: Occasion): Write[] {
-  const id = derivedId("prescribed", occasion.key, occasion.horse.id, String(doses[0]?.index));
-  const given = doses.map((dose) => writesOfDose(dose, occasion, id));
-  const indications = new Set(doses.flatMap(({ indication }) => indication ?? []));
-  return [
-    ...given.flatMap(({ writes }) => writes),
-    create("prescription", {
-      id,
-      horseId: occasion.horse.id,
-      treatmentId: given[0]?.prescribed.treatmentId,
-      series: doses[0]?.series,
-      at: occasion.at,
-      supply: "from_kit",
-      indication: [...indications].join("; ").slice(0, 300),
-      medicines: given.map(({ prescribed }) => prescribed),
-    }),
-  ];
+  return uses.flatMap(ofUse).find(Boolean);
 }
 
 export interface Giving {
@@ -180,17 +107,51 @@ export interface Giving {
   visitId?: string | undefined;
   at: Instant;
   uses: readonly MedicineUse[];
-  /**
-   * Identifies the act. The doses' ids are derived from it, so two phones that both record it make one set of doses.
-   */
+  /** The doses' ids are derived from it, so two phones that both record one act make one set of doses. */
   key?: string | undefined;
+  /** For each horse, the service that the doses are part of. They are then moved and undone with it. */
+  serviceLineIds?: Readonly<Record<string, string>>;
 }
 
-/** A refusal about any of the medicines is reported on the field `medicines`. */
-export async function giveMedicines(read: Reader, giving: Giving): Promise<Write[]> {
-  const { horseIds, visitId, at, uses, key = newId() } = giving;
-  if (uses.length === 0) return [];
-  const doses = await Promise.all(uses.map((use, index) => readDose(read, use, index))).catch((error: unknown) => {
+function writesOfHorse(read: Reader, uses: Use[], horse: Horse, day: Day, giving: Giving & { key: string }) {
+  const { at, visitId, key } = giving;
+  // A narcotic goes on the official pad, so it shares a prescription with nothing else.
+  const bundles = [...groupBy(uses, (use) => use.medicine.narcotic && use).values()];
+  return bundles.map(async (bundle) => {
+    const prescriptionId = derivedId("prescribed", key, horse.id, String(bundle[0]?.index));
+    const recorded = bundle.map((use): Recorded => {
+      const { item, medicine, qty, dose, route, withdrawalDays, clearanceDays, justification, handedOver } = use;
+      const typed = patched({}, { dose, route, withdrawalDays, clearanceDays, justification });
+      return {
+        medicine,
+        dose: {
+          ...plainDose(item, medicine, { horse, qty, at, day }),
+          ...typed,
+          ...{ handedOver, offLabel: use.offLabel, antibioticUse: use.antibioticUse, visitId, prescriptionId },
+          id: derivedId("given", key, horse.id, String(use.index)),
+          endDate: addDays(day, use.days - 1),
+          serviceLineId: giving.serviceLineIds?.[horse.id],
+          exclusionSigned: needsExclusion(medicine, horse) || undefined,
+        },
+      };
+    });
+    const indication =
+      unique(bundle.flatMap((use) => use.indication ?? []))
+        .join("; ")
+        .slice(0, 300) || undefined;
+    return [
+      ...recorded.map(({ dose }) => create("treatment", dose)),
+      ...(await recordingOf(read, recorded, { id: prescriptionId, series: bundle[0]?.series, indication })),
+    ];
+  });
+}
+
+/** The writes of each horse's doses, in the order of `horseIds`. A refusal is reported on the field `medicines`. */
+export async function dosesByHorse(read: Reader, giving: Giving): Promise<Write<"treatment" | DosePart>[][]> {
+  const { horseIds, at, key = newId() } = giving;
+  if (giving.uses.length === 0) return horseIds.map(() => []);
+  const reading = Promise.all(giving.uses.map((use, index) => readUse(read, use, index)));
+  const uses = await reading.catch((error: unknown) => {
     if (!(error instanceof Refusal)) throw error;
     const [problem] = error.problems;
     throw new Refusal({ ...problem, field: `medicines.${problem.field}` });
@@ -200,15 +161,11 @@ export async function giveMedicines(read: Reader, giving: Giving): Promise<Write
   );
   const [clinic] = await read.list("clinic");
   const day = dayOf(at, (clinic ?? refuse("not_found")).timeZone);
-  const problem = problemOf(doses, horses, day);
+  const problem = problemOf(uses, horses, at, day);
   if (problem) throw new Refusal({ ...problem, field: "medicines" });
-
-  // A narcotic goes on the official pad, so it shares a prescription with nothing else.
-  const bundles = [...groupBy(doses, (dose) => dose.medicine.narcotic && dose).values()];
-  return horses.flatMap((horse) => [
-    ...(doses.some(({ medicine }) => needsExclusion(medicine, horse))
-      ? [update("horse", horse, { foodChain: "excluded" })]
-      : []),
-    ...bundles.flatMap((bundle) => writesOfPrescription(bundle, { horse, at, day, visitId, key })),
-  ]);
+  return Promise.all(
+    horses.map(async (horse) => (await Promise.all(writesOfHorse(read, uses, horse, day, { ...giving, key }))).flat()),
+  );
 }
+
+export const giveMedicines = async (read: Reader, giving: Giving) => (await dosesByHorse(read, giving)).flat();

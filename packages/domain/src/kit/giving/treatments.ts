@@ -1,17 +1,7 @@
-import { refuse } from "../../common/refusal";
-import { addDays, type Day, daysBetween } from "../../common/time";
+import { addDays, type Day } from "../../common/time";
 import type { Stored } from "../../model/entities";
-import { horseGroup } from "../../model/groups";
-import type { Reader } from "../../model/rules";
-import { parseFields } from "../../model/validation";
-import { type Patch, remove, update, type Write } from "../../model/writes";
-import { isUnissued } from "../choices";
-import * as entities from "../entities";
 import { LAW } from "../law";
-import { prescriptionOf } from "../prescriptions/prescriptions";
 import { isProhibited } from "../products/medicine";
-import { undoId, undoMovement } from "../stock/stock";
-import { lineIdOf, movementIdOf } from "./giving";
 
 type Treatment = Stored<"treatment">;
 
@@ -48,51 +38,3 @@ export const waitsOf = (horse: Stored<"horse">, treatments: readonly Treatment[]
   food: horse.foodChain === "excluded" ? undefined : longest(treatments, foodWait, today),
   competition: horse.competition ? longest(treatments, competitionWait, today) : undefined,
 });
-
-/** A withdrawal period that is filled in later reaches the prescription too, while that can still change. */
-export async function amendTreatment(read: Reader, treatment: Treatment, changes: Patch<"treatment">) {
-  const writes = [update("treatment", treatment, changes)];
-  const prescription = await prescriptionOf(read, treatment);
-  if (!prescription || !isUnissued(prescription)) return writes;
-  const { dose, route, withdrawalDays, startDate, endDate } = {
-    ...treatment,
-    ...parseFields(entities.treatment, changes),
-  } as Treatment;
-  const medicines = prescription.medicines.map((medicine) =>
-    medicine.treatmentId === treatment.id
-      ? {
-          ...medicine,
-          dose,
-          days: Math.max(1, daysBetween(startDate, endDate) + 1),
-          route: route ?? medicine.route,
-          withdrawalDays: withdrawalDays ?? medicine.withdrawalDays,
-        }
-      : medicine,
-  );
-  return [...writes, update("prescription", prescription, { medicines })];
-}
-
-/** Takes back a dose recorded by mistake: the stock returns, and its charge and its place on a draft prescription go. */
-export async function undoDose(read: Reader, treatment: Treatment): Promise<Write[]> {
-  const group = horseGroup(treatment.horseId);
-  const movement = await read.get("kitMovement", movementIdOf(treatment.id), group);
-  const isUndone = movement && (await read.get("kitMovement", undoId(movement.id), group));
-  const line = await read.get("serviceLine", lineIdOf(treatment.id), group);
-  const writes = [
-    // The service line is removed first, so that an invoiced line is refused before anything else is undone.
-    ...(line ? [remove("serviceLine", line)] : []),
-    ...(movement && !isUndone ? [undoMovement(movement)] : []),
-    remove("treatment", treatment),
-  ];
-  const prescription = await prescriptionOf(read, treatment);
-  if (!prescription) return writes;
-  if (!isUnissued(prescription)) refuse("prescription_closed");
-  const medicines = prescription.medicines.filter(({ treatmentId }) => treatmentId !== treatment.id);
-  const [first] = medicines;
-  return [
-    ...writes,
-    first
-      ? update("prescription", prescription, { medicines, treatmentId: first.treatmentId })
-      : remove("prescription", prescription),
-  ];
-}

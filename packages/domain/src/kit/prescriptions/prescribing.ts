@@ -23,34 +23,29 @@ interface Prescribing {
   typed: object;
 }
 
-const courseOf = ({ dose, route, days, withdrawalDays }: PrescribedMedicine, startDate: Day) => ({
-  dose,
-  route,
-  withdrawalDays,
-  startDate,
-  endDate: addDays(startDate, days - 1),
-});
+function courseOf(medicine: PrescribedMedicine, startDate: Day) {
+  const { dose, route, days, withdrawalDays, justification, offLabel, antibioticUse } = medicine;
+  const endDate = addDays(startDate, days - 1);
+  return { dose, route, withdrawalDays, justification, offLabel, antibioticUse, startDate, endDate };
+}
 
 /** Adds a medicine and its treatment to a prescription, which is drafted if it is the first. */
 export async function prescribe(read: Reader, prescribing: Prescribing): Promise<Write[]> {
   const { horse, prescriptionId, series, today, product, typed } = prescribing;
   const treatmentId = newId();
   const medicine = parseForm(prescribedMedicine, { ...(product && labelOf(product)), ...typed, treatmentId });
-  const treated = prescribing.exclusionSigned ? { ...horse, foodChain: "excluded" as const } : horse;
-  const excluding =
-    product && needsExclusion(product, horse) ? [update("horse", horse, { foodChain: "excluded" })] : [];
-  const problem = product && clinicalProblem(product, treated, medicine.justification);
+  const exclusionSigned = (product && needsExclusion(product, horse) && prescribing.exclusionSigned) || undefined;
+  const problem = product && clinicalProblem(product, horse, { ...medicine, exclusionSigned });
   if (problem) throw new Refusal(problem);
   const draft = await read.get("prescription", prescriptionId, horseGroup(horse.id));
   if (draft && [medicine, ...draft.medicines].some(({ narcotic }) => narcotic)) refuse("narcotic_needs_pad");
   return [
-    ...excluding,
     create("treatment", {
       ...courseOf(medicine, today),
       id: treatmentId,
       horseId: horse.id,
       drug: medicine.drug,
-      justification: medicine.justification,
+      exclusionSigned,
       productId: product?.id,
       competitionClass: product?.competitionClass,
       clearanceDays: product?.clearanceDays,

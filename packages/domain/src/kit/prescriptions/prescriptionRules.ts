@@ -1,5 +1,5 @@
 import { Refusal, refuse } from "../../common/refusal";
-import { dayOf, daysBetween } from "../../common/time";
+import { dayOf } from "../../common/time";
 import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
@@ -7,10 +7,18 @@ import { holds } from "../../model/roles";
 import type { Reader, RuleContext, Rules } from "../../model/rules";
 import { changedFields, patched, update } from "../../model/writes";
 import { isAntibiotic, isUnissued } from "../choices";
+import { prescribedLine } from "../giving/dose";
 import { prescribedGroup } from "../groups";
-import { labelOf } from "../products/label";
 import { medicineNamed } from "../products/medicine";
-import { currentParties, gapsOf, hasNarcotic, type Parties, type Prescription } from "./prescriptions";
+import {
+  currentParties,
+  gapsOf,
+  hasNarcotic,
+  isClosed,
+  type Parties,
+  type PrescribedMedicine,
+  type Prescription,
+} from "./prescriptions";
 
 /** For prescriptions that reach the server with no device's series. */
 const SERVER_SERIES = "RX";
@@ -24,12 +32,39 @@ async function nextNumber(read: Reader, series: string, date: string): Promise<s
   return prefix + String(last + 1).padStart(3, "0");
 }
 
+const isNumberTaken = async (read: Reader, { id, number, date }: Prescription) =>
+  (await read.list("prescription", prescribedGroup(date))).some((other) => other.number === number && other.id !== id);
+
 async function medicineIn(read: Reader, treatment: Stored<"treatment">) {
-  const { id: treatmentId, productId = "", drug, dose, route, batch, qty, withdrawalDays } = treatment;
-  const medicine = (await read.get("product", productId)) ?? (await medicineNamed(read, drug));
-  const days = daysBetween(treatment.startDate, treatment.endDate) + 1;
-  const given = patched({ treatmentId, drug, dose, days }, { route, batch, qty, withdrawalDays });
-  return { ...(medicine && labelOf(medicine)), ...given };
+  const { productId = "", drug } = treatment;
+  return prescribedLine(treatment, (await read.get("product", productId)) ?? (await medicineNamed(read, drug)));
+}
+
+const doseOn = (read: Reader, { horseId }: Prescription, { treatmentId = "" }: PrescribedMedicine) =>
+  read.get("treatment", treatmentId, horseGroup(horseId));
+
+/** A colleague may have corrected a batch's number or a product's class while the dose was waiting to be sent. */
+async function withCorrectionsSince(read: Reader, prescription: Prescription) {
+  const medicines = prescription.medicines.map(async (line) => {
+    const dose = await doseOn(read, prescription, line);
+    if (!dose?.kitItemId) return line;
+    const { antibioticClass, narcotic } = (await read.get("product", dose.productId ?? "")) ?? line;
+    return patched(line, { batch: dose.batch, antibioticClass, narcotic });
+  });
+  return { medicines: await Promise.all(medicines) };
+}
+
+/** Which doses from the kit a prescription lists, and their quantities, change only with the doses themselves. */
+async function requireDosesAsGiven(read: Reader, previous: Prescription, next: Prescription): Promise<void> {
+  const lineFor = ({ medicines }: Prescription, id: string) => medicines.find(({ treatmentId }) => treatmentId === id);
+  for (const line of [...previous.medicines, ...next.medicines]) {
+    if (!line.treatmentId) continue;
+    const dose = await doseOn(read, next, line);
+    const agrees = dose
+      ? !dose.kitItemId || lineFor(next, dose.id)?.qty === dose.qty
+      : lineFor(previous, line.treatmentId) !== undefined;
+    if (!agrees) refuse("correct_the_dose", "medicines");
+  }
 }
 
 /** The parties to fix on a prescription that is about to be printed or sent, once nothing is missing. */
@@ -45,8 +80,9 @@ export async function partiesForIssue(read: Reader, prescription: Prescription, 
  * A phone that has lost its records can repeat a number. The dose has been given by then, so the server renumbers the
  * prescription instead of refusing it.
  */
-async function freeNumber({ number, series, date }: Prescription, { read, moment, flag }: RuleContext) {
-  if (!(await read.list("prescription", prescribedGroup(date))).some((other) => other.number === number)) return {};
+async function freeNumber(prescription: Prescription, { read, moment, flag }: RuleContext) {
+  const { series, date } = prescription;
+  if (!(await isNumberTaken(read, prescription))) return {};
   if (moment === "entry") refuse("prescription_number_taken", "number");
   const free = await nextNumber(read, series, date);
   flag({ code: "prescription_renumbered", params: { number: free } });
@@ -80,6 +116,15 @@ const linkPrescription = consequence({
   },
 });
 
+/** A deleted draft's number is free again, and may have been used by the time that the draft comes back. */
+const renumberRestoredDraft = consequence({
+  writes: ["prescription"],
+  run: async ({ next, restored }: Transition<"prescription">, { read }) =>
+    next && restored && (await isNumberTaken(read, next))
+      ? [update("prescription", next, { number: await nextNumber(read, next.series, next.date) })]
+      : [],
+});
+
 export const prescriptionRules: Rules<"prescription"> = {
   async defaults({ horseId = "", treatmentId, series = SERVER_SERIES, number, medicines, ...given }, context) {
     const { read, now, clinic } = context;
@@ -102,19 +147,21 @@ export const prescriptionRules: Rules<"prescription"> = {
     const frozen = previous && !isUnissued(previous) && changed.find((field) => field !== "reportedOn");
     if (frozen) refuse("prescription_closed", frozen);
     if (next.longTerm && (hasNarcotic(next) || next.medicines.some(isAntibiotic))) refuse("not_long_term", "longTerm");
+    if (previous && changed.includes("medicines")) await requireDosesAsGiven(context.read, previous, next);
     return {
       ...(!previous && (await freeNumber(next, context))),
+      ...(!previous && isUnissued(next) && (await withCorrectionsSince(context.read, next))),
       ...(changed.includes("status") && (await issued(next, context))),
     };
   },
 
   async checkDelete(prescription, { read }) {
-    if (!isUnissued(prescription) || prescription.reportedOn) refuse("prescription_closed");
+    if (isClosed(prescription)) refuse("prescription_closed");
     // The antibiotics report is made from these prescriptions, so one can be deleted only after its doses are undone.
     if (prescription.supply !== "from_kit") return;
     for (const { treatmentId = "" } of prescription.medicines)
       if (await read.get("treatment", treatmentId, horseGroup(prescription.horseId))) refuse("in_use");
   },
 
-  consequences: { linkPrescription },
+  consequences: { linkPrescription, renumberRestoredDraft },
 };

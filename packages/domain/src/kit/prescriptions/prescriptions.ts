@@ -6,7 +6,7 @@ import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import { update, type Write } from "../../model/writes";
-import { isAntibiotic } from "../choices";
+import { isAntibiotic, isUnissued } from "../choices";
 import { prescribedGroup, UNISSUED } from "../groups";
 import { LAW } from "../law";
 
@@ -15,6 +15,10 @@ export type PrescribedMedicine = Prescription["medicines"][number];
 export type Parties = NonNullable<Prescription["parties"]>;
 
 export const prescriberId = (clinicId: string, userId: string): string => derivedId("prescriber", clinicId, userId);
+
+/** Whether it has been sent, issued or reported, after which its doses cannot be changed or undone. */
+export const isClosed = (prescription: Prescription): boolean =>
+  !isUnissued(prescription) || prescription.reportedOn !== undefined;
 
 export const hasNarcotic = ({ medicines }: Prescription): boolean => medicines.some(({ narcotic }) => narcotic);
 

@@ -39,18 +39,21 @@ export const isProhibited = ({ competitionClass }: { competitionClass?: string }
 export const needsJustification = ({ antibioticClass }: Pick<Medicine, "antibioticClass">): boolean =>
   ["ema_a", "ema_b", "ema_c"].includes(antibioticClass);
 
+export const isBarredFromFood = ({ foodClass, antibioticClass }: Medicine): boolean =>
+  foodClass === "food_barred" || antibioticClass === "ema_a";
+
 /** A horse counts as destined for food until its passport says otherwise. */
 export const needsExclusion = (medicine: Medicine, horse: Stored<"horse">): boolean =>
-  horse.foodChain !== "excluded" && (medicine.foodClass === "food_barred" || medicine.antibioticClass === "ema_a");
+  horse.foodChain !== "excluded" && isBarredFromFood(medicine);
 
 /** Why this horse may not have this medicine yet, if there is a reason. */
 export function clinicalProblem(
   medicine: Medicine,
   horse: Stored<"horse">,
-  justification: string | undefined,
+  { justification, exclusionSigned }: { justification?: string | undefined; exclusionSigned?: boolean | undefined },
 ): Problem | undefined {
   const params = { drug: medicine.name, horse: horse.name };
-  if (needsExclusion(medicine, horse)) return { code: "exclusion_first", params };
+  if (needsExclusion(medicine, horse) && !exclusionSigned) return { code: "exclusion_first", params };
   return needsJustification(medicine) && !justification?.trim() ? { code: "antibiotic_reason", params } : undefined;
 }
 

@@ -37,6 +37,12 @@ async function detailOf(read: Reader, movement: Stored<"kitMovement">): Promise<
   return dotted(horse.name, prescription?.externalRef);
 }
 
+/** A corrected dose is listed once, as it really was. The batch's own ledger keeps the mistake and its undo. */
+function withoutUndone(movements: readonly Stored<"kitMovement">[]) {
+  const undone = new Set(movements.map(({ reversesId }) => reversesId));
+  return movements.filter(({ id, reversesId }) => !reversesId && !undone.has(id));
+}
+
 /** Each narcotic's balance at the start of the period, and after each movement in it. */
 export async function narcoticsBalance(read: Reader, query: ReportQuery): Promise<Report> {
   const { language } = query;
@@ -50,7 +56,8 @@ export async function narcoticsBalance(read: Reader, query: ReportQuery): Promis
     const batches = (await batchesOf(read, id)).filter(
       ({ qty, movedAt }) => qty > 0 || !movedAt || dayOf(movedAt, timeZone) >= period.from,
     );
-    const movements = (await movementsOf(read, batches)).map((one) => ({ ...one, day: dayOf(one.at, timeZone) }));
+    const ledger = withoutUndone(await movementsOf(read, batches));
+    const movements = ledger.map((one) => ({ ...one, day: dayOf(one.at, timeZone) }));
     let balance = sumQty(movements.filter(({ day }) => day < period.from).map(signedQty));
     entries.push({
       product,

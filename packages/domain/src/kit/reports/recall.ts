@@ -22,7 +22,7 @@ export async function recallReport(read: Reader, { kitItemId, language }: Report
   const item = (await read.get("kitItem", kitItemId ?? refuse("required", "kitItemId"))) ?? refuse("not_found");
   const { timeZone } = (await read.list("clinic"))[0] ?? refuse("not_found");
   const twins = await batchInEveryVehicle(read, item);
-  // A treatment is kept even when its movement waits for review, and a movement sent through the API may have none.
+  // A treatment is kept even when its movement waits for review, and the first release stored API movements with none.
   const treatments = await treatmentsWith(read, twins);
   const movements = await movementsOf(read, twins);
   const accounted = new Set([

@@ -3,7 +3,7 @@ import { derivedId } from "../../common/ids";
 import { byId, groupBy, sortBy } from "../../common/lists";
 import type { Problem } from "../../common/refusal";
 import { fold } from "../../common/search";
-import { type Day, daysBetween } from "../../common/time";
+import { type Day, daysBetween, type Instant } from "../../common/time";
 import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
 import { create, type Write } from "../../model/writes";
@@ -30,8 +30,14 @@ export const isExpired = ({ expiry }: { expiry?: Day }, day: Day): boolean => ex
 export const expiresSoon = ({ expiry }: Item, today: Day): boolean =>
   expiry !== undefined && daysBetween(today, expiry) <= NEAR_EXPIRY_DAYS;
 
-export const shortage = (item: Item, qty: number): Problem | undefined =>
-  qty > item.qty ? { code: "not_enough_stock", params: { drug: item.drug, left: item.qty } } : undefined;
+/** Whether the batch's latest count already includes what happened at this moment. */
+export const isCounted = ({ countedAt }: Item, at: Instant | undefined): boolean =>
+  countedAt !== undefined && at !== undefined && at < countedAt;
+
+export const shortage = (item: Item, qty: number, at?: Instant): Problem | undefined =>
+  qty > item.qty && !isCounted(item, at)
+    ? { code: "not_enough_stock", params: { drug: item.drug, left: item.qty } }
+    : undefined;
 
 /** Why a batch cannot be given on a day, whatever the amount. */
 export function batchProblem(item: Item, medicine: Medicine, day: Day): Problem | undefined {
@@ -45,23 +51,27 @@ export const undoId = (movementId: string): string => derivedId("undo", movement
 /** A transfer cannot be undone, only transferred back. An undo cannot itself be undone. */
 export const isReversible = ({ reason }: Movement): boolean => !/^(transfer|undo)_/.test(reason);
 
-export const undoMovement = (movement: Movement): Write =>
+/** It is dated as the movement that it reverses, so that a count made since then still stands. */
+export const undoMovement = (movement: Movement): Write<"kitMovement"> =>
   create("kitMovement", {
     id: undoId(movement.id),
     kitItemId: movement.kitItemId,
     horseId: movement.horseId,
     qty: movement.qty,
     reason: signedQty(movement) > 0 ? "undo_in" : "undo_out",
+    at: movement.at,
     reversesId: movement.id,
   });
 
-/** The movement that brings a batch to what was counted. */
-export function correctCount(item: Item, counted: number): Write[] {
-  const difference = sumQty([counted, -item.qty]);
+export const correctCount = (item: Item, counted: number): Write[] => [
+  create("kitCount", { kitItemId: item.id, qty: counted }),
+];
+
+/** The movement by which a count changes a batch. Nothing when there is no difference. */
+export function countDifference(id: string, item: Item, difference: number, at: Instant): Write<"kitMovement">[] {
   if (difference === 0) return [];
   const reason = difference > 0 ? "count_up" : "count_down";
-  const { id: kitItemId, timesCounted = 0 } = item;
-  return [create("kitMovement", { kitItemId, qty: Math.abs(difference), reason, timesCounted })];
+  return [create("kitMovement", { id, kitItemId: item.id, qty: Math.abs(difference), reason, at })];
 }
 
 export interface ProductStock {

@@ -4,20 +4,31 @@ import { type Problem, Refusal, refuse } from "../../common/refusal";
 import { dayOf } from "../../common/time";
 import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
-import type { Reader, Rules } from "../../model/rules";
+import { happensNow, type Reader, type Rules } from "../../model/rules";
 import { create, update } from "../../model/writes";
 import { isAntibiotic } from "../choices";
 import { relabelDoses, renumberDoses } from "../giving/corrections";
-import { lonePrescriptionWrites } from "../giving/loneDoses";
 import { batchGroup } from "../groups";
 import { isProhibited, readMedicine } from "../products/medicine";
 import { batchAt, batchesOf, kitItemKeyOf } from "./batches";
-import { batchProblem, isGiving, isReversible, shortage, signedQty, sumQty, undoId } from "./stock";
+import {
+  batchProblem,
+  countDifference,
+  isCounted,
+  isGiving,
+  isReversible,
+  shortage,
+  signedQty,
+  sumQty,
+  undoId,
+} from "./stock";
 
 type Item = Stored<"kitItem">;
 type Movement = Stored<"kitMovement">;
 
 const openingId = (kitItemId: string) => derivedId("opening", kitItemId);
+
+const differenceId = (countId: string) => derivedId("count", countId);
 
 const copiedFrom = (product: Stored<"product">) => ({
   drug: product.name,
@@ -40,7 +51,7 @@ export const spreadProductCorrection = consequence({
 
 /** A new batch gets its opening movement. A corrected batch number is copied to the doses given from it. */
 const openOrRenumberBatch = consequence({
-  writes: ["kitMovement", "kitItem", "treatment", "prescription"],
+  writes: ["kitMovement", "kitItem", "treatment"],
   async run({ id, previous, next }: Transition<"kitItem">, { read }) {
     if (!next) return [];
     if (previous) return renumberDoses(read, previous, next);
@@ -67,7 +78,7 @@ async function checkUndo(undo: Movement, read: Reader): Promise<void> {
 }
 
 async function arrival(movement: Movement, item: Item, read: Reader) {
-  const { movedAt: _, timesCounted: __, ...pack } = item;
+  const { movedAt: _, timesCounted: __, countedAt: ___, ...pack } = item;
   const there = { ...pack, vehicle: movement.vehicle };
   const { id, held } = await batchAt(read, there);
   return [
@@ -87,22 +98,56 @@ function refuseAt(field: string, problem: Problem | undefined): void {
   if (problem) throw new Refusal({ ...problem, field });
 }
 
-/** A movement changes its batch's quantity. A transfer also arrives in the other vehicle, and a dose may need a prescription. */
+async function undoesLatestCount(read: Reader, { reversesId, at }: Movement, item: Item): Promise<boolean> {
+  if (!reversesId || at !== item.countedAt) return false;
+  return (await read.list("kitCount", batchGroup(item.id))).some(({ id }) => differenceId(id) === reversesId);
+}
+
+/**
+ * A movement changes its batch's quantity, and a transfer also arrives in the other vehicle. One that is dated before
+ * the batch's latest count was already seen by that count, so the count's difference is amended to cancel it.
+ */
 const moveStock = consequence({
-  writes: ["kitItem", "kitMovement", "prescription"],
+  writes: ["kitItem", "kitMovement"],
   async run({ previous, next }: Transition<"kitMovement">, { read }) {
     const item = next && (await read.get("kitItem", next.kitItemId));
     if (previous || !next || !item) return [];
-    const qty = next.id === openingId(item.id) ? item.qty : sumQty([item.qty, signedQty(next)]);
+    const change = next.id === openingId(item.id) ? 0 : signedQty(next);
+    refuseAt("qty", shortage(item, -change, next.at));
     const movedAt = next.at > (item.movedAt ?? "") ? next.at : item.movedAt;
     const timesCounted = next.reason.startsWith("count_") ? (item.timesCounted ?? 0) + 1 : item.timesCounted;
+    const countedAt = (await undoesLatestCount(read, next, item)) ? null : item.countedAt;
     return [
-      update("kitItem", item, { qty, movedAt, timesCounted }),
-      ...(await lonePrescriptionWrites(read, next, item)),
+      update("kitItem", item, { qty: sumQty([item.qty, change]), movedAt, timesCounted, countedAt }),
+      ...(isCounted(item, next.at)
+        ? countDifference(derivedId("counted", next.id), item, -change, item.countedAt!)
+        : []),
       ...(next.reason === "transfer_out" ? await arrival(next, item, read) : []),
     ];
   },
 });
+
+/** A batch holds what its latest count found, and whatever has moved since. Counts may arrive in any order. */
+const bringBatchToCount = consequence({
+  writes: ["kitItem", "kitMovement"],
+  async run({ next }: Transition<"kitCount">, { read }) {
+    const item = next && (await read.get("kitItem", next.kitItemId));
+    if (!item || isCounted(item, next.at)) return [];
+    const since = (await read.list("kitMovement", batchGroup(item.id))).filter(({ at }) => at > next.at);
+    const left = Math.max(0, sumQty([next.qty, ...since.map(signedQty)]));
+    return [
+      update("kitItem", item, { countedAt: next.at }),
+      ...countDifference(differenceId(next.id), item, sumQty([left, -item.qty]), next.at),
+    ];
+  },
+});
+
+export const kitCountRules: Rules<"kitCount"> = {
+  defaults: happensNow,
+  // A clock that is set ahead must not make the count swallow the doses that are still to come.
+  check: ({ at }, previous, { now }) => (!previous && at > now ? { at: now } : undefined),
+  consequences: { bringBatchToCount },
+};
 
 export const kitMovementRules: Rules<"kitMovement"> = {
   defaults: (_, { now, viewer }) => ({ at: now, userId: viewer.userId }),
@@ -121,7 +166,6 @@ export const kitMovementRules: Rules<"kitMovement"> = {
       refuseAt("kitItemId", batchProblem(item, medicine, dayOf(next.at, clinic.timeZone)));
       if (isAntibiotic(medicine) && !next.horseId) refuse("antibiotic_needs_horse", "horseId");
     }
-    refuseAt("qty", shortage(item, -signedQty(next)));
   },
 
   consequences: { moveStock },

@@ -89,7 +89,7 @@ export async function protocolsStartedBy(
   keys: readonly ProtocolKey[],
   horseId: string,
   today: Day,
-): Promise<Write[]> {
+): Promise<Write<"protocol">[]> {
   const existing = await protocolsOf(read, horseId);
   return keys
     .filter((key) => !existing.some((protocol) => fulfils([key], protocol)))

@@ -1,6 +1,7 @@
 import { quantity } from "@equine/domain/common/fields";
 import { ANTIBIOTIC_USES, isAntibiotic } from "@equine/domain/kit/choices";
-import { type MedicineUse, priceOf } from "@equine/domain/kit/giving/giving";
+import { priceOf } from "@equine/domain/kit/giving/dose";
+import type { MedicineUse } from "@equine/domain/kit/giving/giving";
 import { isProhibited, type Medicine, needsExclusion, needsJustification } from "@equine/domain/kit/products/medicine";
 import { shortage, sumQty } from "@equine/domain/kit/stock/stock";
 import { dotted } from "@equine/domain/language/formats";

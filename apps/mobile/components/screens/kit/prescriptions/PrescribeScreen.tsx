@@ -6,7 +6,7 @@ import { amendMedicine, prescribe } from "@equine/domain/kit/prescriptions/presc
 import type { Prescription } from "@equine/domain/kit/prescriptions/prescriptions";
 import { labelOf } from "@equine/domain/kit/products/label";
 import { needsExclusion, needsJustification } from "@equine/domain/kit/products/medicine";
-import { findPrescription } from "@equine/domain/kit/queries";
+import { findPrescription, findTreatment } from "@equine/domain/kit/queries";
 import type { Stored } from "@equine/domain/model/entities";
 import { isBlank } from "@equine/domain/model/writes";
 import { useState } from "react";
@@ -28,6 +28,7 @@ import { CompetitionWarning } from "../giving/CompetitionWarning";
 import { DoseHelper } from "../giving/DoseHelper";
 import { ExclusionField } from "../giving/ExclusionField";
 import { FoodChainNotice } from "../giving/FoodChainNotice";
+import { TreatmentScreen } from "../giving/TreatmentScreen";
 import { ProductField } from "../products/ProductField";
 import { RouteField } from "../products/RouteField";
 import { fieldsAsInputText } from "../fieldsAsInputText";
@@ -153,12 +154,16 @@ export const PrescribeScreen = ({
   index?: string;
 }) => {
   const found = useRecords(
-    async (read) => ({
-      horse: await read.get("horse", horseId),
-      draft: await findPrescription(read, horseId, prescriptionId ?? ""),
-    }),
-    [horseId, prescriptionId],
+    async (read) => {
+      const draft = await findPrescription(read, horseId, prescriptionId ?? "");
+      const line = index ? draft?.medicines[Number(index)] : undefined;
+      const treatment = await findTreatment(read, horseId, line?.treatmentId ?? "");
+      return { draft, treatment, horse: await read.get("horse", horseId) };
+    },
+    [horseId, prescriptionId, index],
   );
+  // A line that has a treatment is a part of it, and is corrected with it.
+  if (found?.treatment) return <TreatmentScreen horseId={horseId} treatmentId={found.treatment.id} />;
   if (!found?.horse || (prescriptionId && !found.draft)) return <Missing loaded={found} />;
   return <PrescribeForm horse={found.horse} draft={found.draft} index={index ? Number(index) : undefined} />;
 };

@@ -1,0 +1,85 @@
+import { byId } from "@equine/domain/common/lists";
+import { needsExclusion, needsJustification, readMedicine } from "@equine/domain/kit/products/medicine";
+import { findBatch } from "@equine/domain/kit/queries";
+import { stockByProduct } from "@equine/domain/kit/stock/stock";
+import { dotted } from "@equine/domain/language/formats";
+import { DayField } from "@/components/commons/forms/DayField";
+import { PickerField } from "@/components/commons/forms/PickerField";
+import { RecordField } from "@/components/commons/forms/RecordField";
+import { StepperField } from "@/components/commons/forms/StepperField";
+import { TextField } from "@/components/commons/forms/TextField";
+import type { Form } from "@/hooks/useForm";
+import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
+import { useKitWording } from "../kitWording";
+import { CompetitionWarning } from "./CompetitionWarning";
+import { ExclusionField } from "./ExclusionField";
+import type { TreatmentValues, TreatmentView } from "./treatmentView";
+
+const TEXTS = {
+  qty: ["Cantidad ({{unit}})", "Quantity ({{unit}})"],
+  follows: [
+    "El botiquín, el cargo y la receta cambian con ella.",
+    "The kit, the charge and the prescription follow it.",
+  ],
+  batch: ["Medicamento y lote", "Medicine and batch"],
+  left: ["quedan {{amount}}", "{{amount}} left"],
+} as const;
+
+/** How much of what was given, to which horse and when. A lawful paper fixes all of these. */
+export const GivenFields = ({ form, view }: { form: Form<TreatmentValues>; view: TreatmentView }) => {
+  const t = useTexts(TEXTS);
+  const words = useWords();
+  const wording = useKitWording();
+  const today = useToday();
+  const { horseId, kitItemId } = form.values;
+  const { item, treatment } = view;
+  const stocks = useRecords((read) => stockByProduct(read, today), [today]) ?? [];
+  const { horse, medicine } =
+    useRecords(
+      async (read) => {
+        const batch = await findBatch(read, kitItemId);
+        return {
+          horse: await read.get("horse", horseId),
+          medicine: batch ? await readMedicine(read, batch) : await read.get("product", treatment.productId ?? ""),
+        };
+      },
+      [],
+      [horseId, kitItemId, treatment],
+    ) ?? {};
+  const stocked = stocks.flatMap(({ medicine: { unit }, batches }) =>
+    batches.map((batch) => ({ ...batch, left: t("left", { amount: wording.amount(batch.qty, unit) }) })),
+  );
+  // The dose's own batch is offered even if it has run out.
+  const batches = byId([...(item ? [{ ...item, left: "" }] : []), ...stocked]);
+  return (
+    <>
+      {item && (
+        <>
+          <StepperField
+            form={form}
+            name="qty"
+            label={t("qty", { unit: words.value(medicine?.unit ?? treatment.unit ?? "units") })}
+            hint={t("follows")}
+          />
+          <PickerField
+            form={form}
+            name="kitItemId"
+            label={t("batch")}
+            options={Array.from(batches.values(), (batch) => ({
+              id: batch.id,
+              title: dotted(batch.drug, wording.batch({ batch: batch.batch, vehicle: batch.vehicle })),
+              detail: batch.left,
+            }))}
+          />
+        </>
+      )}
+      <RecordField form={form} name="horseId" entity="horse" />
+      {medicine && horse && <CompetitionWarning medicine={medicine} horses={[horse]} />}
+      {medicine && horse && needsExclusion(medicine, horse) && <ExclusionField form={form} horses={[horse]} />}
+      {medicine && needsJustification(medicine) && <TextField form={form} name="justification" />}
+      <DayField form={form} name="startDate" label={item && words.field("date")} shortcuts={[-1, 0]} />
+    </>
+  );
+};
