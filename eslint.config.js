@@ -67,7 +67,7 @@ const NO_GROUPS = [
 ].map((selector) => ({ selector, message: "The app knows no groups. Call a named query of packages/domain." }));
 
 const ATTENTION_NAME = {
-  selector: "Property[key.name='attention'] ImportExpression[source.value!=/Attention$/]",
+  selector: "Property[key.name=/^(urgent|totals|attention)$/] ImportExpression[source.value!=/Attention$/]",
   message: "End this file's name in Attention, so that the web build loads it with Today.",
 };
 

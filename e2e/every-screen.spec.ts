@@ -7,9 +7,11 @@ import { vocabulary } from "@equine/domain/registry/vocabulary";
 import { newVet, PASSWORD, signUp } from "../apps/server/testing/client";
 import { THOROUGH } from "../packages/domain/testing/thorough";
 import { SECTIONS, STAGES } from "./support/declarations";
+import { layoutFaults } from "./support/faults";
 import { expect, test } from "./support/fixtures";
 import { radiograph } from "./support/pictures";
 import { DECLARED, placesOf } from "./support/places";
+import { emptyWidth, lateContent } from "./support/spacing";
 import { Tour } from "./support/tour";
 
 test.describe.configure({ timeout: 600_000 });
@@ -82,6 +84,40 @@ async function fullClinic(server, language) {
   }
   return { vet, horse };
 }
+
+test("content comes first on a phone, upright and on its side, and fills a desk", async ({ server, newDevice }) => {
+  const { vet, horse } = await fullClinic(server, "es");
+  const tour = await startTour(newDevice, vet, "vet", "es");
+  const { page } = tour;
+  const rights = { role: "vet", permissions: [], horseIds: [] };
+  const tabs = Object.keys(only(SECTIONS, (_, { allows }) => allows?.(rights))).map((route) => ({ route }));
+  const places = [...tabs, { route: "Horse", parameters: { horseId: horse.id } }];
+  expect(tabs).toHaveLength(5);
+  async function check(size, shown, ...checks) {
+    await page.setViewportSize(size);
+    for (const place of shown) {
+      await tour.go(place);
+      for (const faultsOf of checks)
+        await expect
+          .configure({ soft: true })
+          .poll(() => faultsOf(page), { message: `${place.route} at ${size.width}` })
+          .toEqual([]);
+    }
+  }
+
+  await check({ width: 360, height: 740 }, places, lateContent);
+  await check({ width: 1440, height: 900 }, [...places, { route: "Settings" }], emptyWidth);
+  await check({ width: 932, height: 430 }, places, lateContent, layoutFaults);
+
+  await tour.go({ route: "Today" });
+  expect((await page.getByRole("tab", { name: "Hoy" }).boundingBox()).y, "the bottom bar").toBeGreaterThan(350);
+  await tour.go({ route: "Client", parameters: { clientId: horse.clientId } });
+  await expect(page.getByRole("dialog"), "a drawer").toHaveCount(0);
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await expect(page.getByRole("dialog"), "a drawer").toBeVisible();
+  expect((await page.getByRole("tab", { name: "Hoy" }).boundingBox()).x, "the rail").toBeLessThan(20);
+  expect(tour.faults).toEqual([]);
+});
 
 for (const language of IS_WHOLE ? LANGUAGES : ["es"]) {
   test(`every screen of a full clinic, in ${language}`, async ({ server, newDevice }) => {

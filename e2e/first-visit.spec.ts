@@ -1,5 +1,6 @@
 import { CLIENT, newVet, PASSWORD, signUp } from "../apps/server/testing/client";
 import { pdfText } from "../apps/server/testing/pdf";
+import { fromMenu } from "./support/device";
 import { expect, TABLET, test } from "./support/fixtures";
 
 test("Acceptance 1: a new vet's first horse has a green ring and an empty timeline; then a visit to its invoice", async ({
@@ -27,7 +28,7 @@ test("Acceptance 1: a new vet's first horse has a green ring and an empty timeli
   await vet.sees("Hola, Lucía", "Empieza por un caballo");
   await vet.inspect("today-empty");
 
-  await vet.tap("Nuevo", "Cliente");
+  await vet.tap("Nuevo", "Más", "Cliente");
   await vet.fill({ Nombre: CLIENT.name, NIF: CLIENT.taxId, Dirección: CLIENT.address, Teléfono: "500 000 001" });
   await vet.tap("Guardar", "Añadir caballo");
   await vet.fill({
@@ -141,7 +142,7 @@ test("bad input is named where it happened, and what was typed stays", async ({ 
   await vet.tap("Entrar");
   await vet.sees("No hay conexión con el servidor");
   await vet.goOnline();
-  await vet.tap("Entrar", "Nuevo", "Caballo");
+  await vet.tap("Entrar", "Nuevo", "Más", "Caballo");
 
   await vet.fill({ Nombre: "Duquesa", Microchip: "7240101" });
   await vet.tap("Guardar");
@@ -152,7 +153,7 @@ test("bad input is named where it happened, and what was typed stays", async ({ 
   await vet.page.reload();
   await expect(vet.field("Nombre")).toHaveValue("Duquesa");
 
-  await vet.tap("Volver", "Nuevo", "Cliente");
+  await vet.tap("Volver", "Nuevo", "Más", "Cliente");
   await vet.fill({ Nombre: "Ana Vidal", NIF: "12345678A" });
   await vet.tap("Guardar");
   await vet.sees("Este NIF no es válido");
@@ -189,15 +190,18 @@ test("the sample clinic is marked everywhere, works at both sizes and in English
   await tablet.inspect("wide-horse", { axe: true });
   await tablet.page.goBack();
   await tablet.sees("Empezar visita");
-  await tablet.tap("Nueva cita", "Calendario");
+  await tablet.tap("Hoy", "Nueva cita", "Calendario");
   await tablet.inspect("wide-calendar");
   await tablet.page.keyboard.press("Escape");
-  await expect(tablet.page.getByRole("dialog")).toHaveCount(0);
+  await expect(tablet.page.locator("[aria-modal=true]")).toHaveCount(0);
 
-  await tablet.tap("Ajustes", "English", "Audit log");
-  await tablet.sees("Clinic details", "Team member");
+  await tablet.tap("Ajustes", "English");
+  await tablet.sees("Clinic details");
   await tablet.inspect("wide-settings");
-  await tablet.tap("Delete the sample clinic", "Delete the sample clinic");
+  await tablet.tap("Audit log");
+  await tablet.sees("Team member");
+  await tablet.tap("Back");
+  await tablet.tap(fromMenu("Delete the sample clinic"), "Delete the sample clinic");
   await tablet.sees("Create your clinic");
   expect(await account.ok("GET", "/me/memberships")).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { addDays, dayOf } from "@equine/domain/common/time";
 import { CLIENT, newVet } from "../apps/server/testing/client";
 import { pdfText } from "../apps/server/testing/pdf";
-import { fromMenu } from "./support/device";
+import { fromMenu, fromTabs } from "./support/device";
 import { expect, TABLET, test } from "./support/fixtures";
 import { radiograph } from "./support/pictures";
 
@@ -48,7 +48,7 @@ test("Acceptance 4: a blood count with a value above its range is saved, shows r
     },
   );
   await hasRing(vet, "Todo en orden");
-  await vet.tap("Analítica", "Nueva analítica");
+  await vet.tap(fromTabs("Analítica"), "Nueva analítica");
   await vet.fill({ Hematocrito: "48", Hemoglobina: "alta", Leucocitos: "14,2" });
   await vet.tap("Guardar");
   await vet.sees("Escribe un número, como 14,2 o <5.");
@@ -68,7 +68,7 @@ test("Acceptance 4: a blood count with a value above its range is saved, shows r
   const ring = vet.page.getByRole("img", { name: "Alerta", exact: true }).last().locator("div").first();
   await expect(ring).toHaveCSS("border-color", RED);
   await vet.inspect("horse-lab");
-  await vet.tap(/Leucocitos altos: /);
+  await vet.tap("Historial", /Leucocitos altos: /);
   await vet.inspect("lab-result");
   await vet.tap(/^Leucocitos/);
   await vet.sees("1 mar 2020");
@@ -88,7 +88,15 @@ test("a dental examination is kept and reported, and a severe mark turns the rin
   newDevice,
 }) => {
   const { vet } = await openHorse({ server, newDevice });
-  await vet.tap("Dental", "Nueva exploración dental", "106", /^106, Puntas/, "105", /^105, Diente/, /^105, No erup/);
+  await vet.tap(
+    fromTabs("Dental"),
+    "Nueva exploración dental",
+    "106",
+    /^106, Puntas/,
+    "105",
+    /^105, Diente/,
+    /^105, No erup/,
+  );
   await vet.tap("Inferior izquierda", "309", /^309: /, "Caries");
   await vet.fill({ "Nota del diente": "Revisar en 6 meses" });
   await vet.tap("Listo");
@@ -102,7 +110,7 @@ test("a dental examination is kept and reported, and a severe mark turns the rin
   await expect(vet.control("105, Ausente")).toBeVisible();
   await expect(vet.control("106")).toBeVisible();
 
-  await vet.tap("Volver", "Lesiones", "Frente");
+  await vet.tap("Volver", fromTabs("Lesiones"), "Frente");
   await vet.page.getByRole("img", { name: "Caballo visto de frente" }).scrollIntoViewIfNeeded();
   await vet.inspect("body-front");
   await vet.tap("Derecha");
@@ -114,14 +122,14 @@ test("a dental examination is kept and reported, and a severe mark turns the rin
   await vet.tap("Guardar");
   await hasRing(vet, "Alerta");
   await vet.inspect("body");
-  await vet.tap("Lesión grave: Corvejón, pie derecho", "Marcar como resuelta", "Volver");
+  await vet.tap("Historial", "Lesión grave: Corvejón, pie derecho", "Marcar como resuelta", "Volver");
   await hasRing(vet, "Todo en orden");
 });
 
 test("studies are added with no signal, and two images are compared under a slider", async ({ server, newDevice }) => {
   const { vet, api } = await openHorse({ server, newDevice });
   await vet.goOffline();
-  await vet.tap("Imagen");
+  await vet.tap(fromTabs("Imagen"));
   for (const [day, name, width] of [
     ["Ayer", "antes.png", 120],
     ["Hoy", "despues.png", 80],
@@ -187,7 +195,14 @@ test("a buyer pays for the pre-purchase examination, and the sale leaves the sel
   await expect.poll(() => api.all("examination")).toHaveLength(1);
   expect(await seller.all("examination")).toEqual([]);
 
-  await vet.tap("Propiedad e historia", "Venta", "Añadir propietario", /Ana Vidal/, "Añadir propietario", /Pablo Lara/);
+  await vet.tap(
+    fromMenu("Propiedad e historia"),
+    "Venta",
+    "Añadir propietario",
+    /Ana Vidal/,
+    "Añadir propietario",
+    /Pablo Lara/,
+  );
   await vet.fill({ "Parte de Ana Vidal (%)": "60" });
   await vet.tap("Guardar");
   await vet.sees("Las partes tienen que sumar el 100 %.");
@@ -235,7 +250,8 @@ test("examinations are recorded and found by kind, and a treatment is stopped ea
     "Flexión distal: Leve",
     "Flexión de carpo: Leve",
   );
-  await vet.tap("Flexión de carpo: Leve", "Bloqueo digital palmar: Desaparece", "Guardar", "Filtrar", "Examen");
+  await vet.tap("Flexión de carpo: Leve", "Bloqueo digital palmar: Desaparece", "Guardar");
+  await vet.tap(fromMenu("Buscar en el historial"), "Filtrar", "Examen");
   await vet.sees("Temperatura (°C): 37,9 · Pulso (lpm): 52 · Mucosas: Pálidas");
   await vet.sees(
     "Mano izquierda · Grado de cojera (AAEP): 0/5 · Flexión distal: Leve · Bloqueo digital palmar: Desaparece",
@@ -283,6 +299,8 @@ test("a note is corrected and moved, a duplicate is merged, and a death shows in
   await vet.tap(/Faraón/);
   await vet.sees("Cojera AD");
   expect(await api.all("horse")).toMatchObject([{ name: "Faraón" }]);
-  await vet.tap("Propiedad e historia", "Fallecimiento", "Guardar");
-  await expect(vet.control(/Faraón.*Fallecido/)).toBeVisible();
+  await vet.tap(fromMenu("Propiedad e historia"), "Fallecimiento", "Guardar");
+  await vet.sees("Reactivar");
+  await vet.tap("Caballos");
+  await expect(vet.page.getByRole("row", { name: /Faraón.*Fallecido/ })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@equine/domain/common/time";
 import { CLIENT, newVet, PASSWORD, sampleVet } from "../apps/server/testing/client";
 import { rideAt, TEN_MINUTES } from "../packages/domain/src/sharing/rides/testing/rides";
+import { fromTabs } from "./support/device";
 import { expect, TABLET, test } from "./support/fixtures";
 import { withGps, withReader } from "./support/hardware";
 
@@ -80,7 +81,7 @@ test("Acceptance 11: an owner sees only the shared horses, and the board that th
   await owner.sees("5 kg", "1 cazo", "Último cambio: Nuria Moza");
   await expect(owner.control(/Añadir alimento|Heno/)).toHaveCount(0);
   await owner.inspect("owner-board", { axe: true });
-  await owner.tap("Caballos", /Faraón/, "Ración");
+  await owner.tap("Caballos", /Faraón/, fromTabs("Ración"));
   await owner.sees("5 kg");
   await expect(owner.control(/Añadir alimento|Heno/)).toHaveCount(0);
 });
@@ -248,7 +249,7 @@ test("a reader in keyboard mode works in the search box, and a read ticks the ho
   await expect(phone.control("Crear caballo con este chip")).toBeVisible();
   await phone.fill({ "Caballo, cliente o chip": "LA 999 010110012604" });
   await phone.sees("Zambra");
-  await phone.tap("Borrar la búsqueda", "Lector de chips", "Buscar lector");
+  await phone.tap("Borrar la búsqueda", "Nuevo", "Leer un chip", "Buscar lector");
   await phone.sees("Conectado");
 
   // The sample's first stop is a vaccination of four horses, Canela among them.

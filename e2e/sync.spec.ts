@@ -26,7 +26,7 @@ test("two offline devices edit one horse: other fields merge, and the clash is r
     [vet, { Raza: "PRE", "Peso (kg)": "520" }],
   ]) {
     await device.goOffline();
-    await device.tap("Caballos", /Faraón/, "Editar");
+    await device.tap("Caballos", /Faraón/, fromMenu("Editar"));
     await device.fill(edits);
     await device.tap("Guardar");
     await expect(device.control("1 por enviar")).toBeVisible();
@@ -175,7 +175,7 @@ test("an owner sees their horse and its photo, never a vet-only note, and un-sha
   const [vet, owner] = [await newDevice(account), await newDevice(member)];
 
   await vet.goOffline();
-  await vet.tap("Caballos", /Faraón/, "Editar");
+  await vet.tap("Caballos", /Faraón/, fromMenu("Editar"));
   const buffer = await sharp({ create: { width: 300, height: 200, channels: 3, background: "#8B5A2B" } })
     .jpeg()
     .toBuffer();

@@ -1,6 +1,7 @@
 // How far each everyday action is, on a phone. None of them needs any typing.
 import { randomUUID } from "node:crypto";
 import { CLINIC } from "../apps/server/testing/client";
+import { fromTabs } from "./support/device";
 import { expect, test } from "./support/fixtures";
 import { clinicWithYard, day } from "./support/yard";
 
@@ -78,6 +79,24 @@ test("each top action is three taps away at most, a booked visit 3 from its invo
   for (const [action, [taps, shown]] of Object.entries(FROM_THE_HORSE)) {
     await reach(action, taps, shown);
     await backTo("Historial");
+  }
+
+  for (const section of [
+    "Tratamientos",
+    "Dental",
+    "Lesiones",
+    "Analítica",
+    "Imagen",
+    "Cría",
+    "Prevención",
+    "Ración",
+    "Rutas",
+    "Historial",
+  ]) {
+    phone.taps = 0;
+    await phone.tap(fromTabs(section));
+    await expect(phone.page.getByRole("tab", { name: section, selected: true })).toBeVisible();
+    expect(phone.taps, section).toBeLessThanOrEqual(2);
   }
 
   await vet.ok("POST", "/clinics", { ...CLINIC, name: "Segunda Clínica", invoiceSeries: "B" });

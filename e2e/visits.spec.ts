@@ -1,7 +1,7 @@
 import { starterItemId } from "@equine/domain/clinic/starterCatalog";
 import { dayOf, instantAt, wallClock } from "@equine/domain/common/time";
 import sharp from "sharp";
-import { fromMenu } from "./support/device";
+import { fromMenu, fromTabs } from "./support/device";
 import { expect, TABLET, test } from "./support/fixtures";
 import { clinicWithYard, day, ZONE } from "./support/yard";
 
@@ -36,7 +36,7 @@ test("Acceptance 3: a vaccination 350 days into 365 books itself within 14 days,
     "Volver",
     "Caballos",
     /Alondra/,
-    "Prevención",
+    fromTabs("Prevención"),
     "Añadir prevención",
     "Tétanos",
     "Empieza de cero",
@@ -64,7 +64,7 @@ test("with two vets: the filter, a changed appointment, a photo, an archived ser
   await phone.tap("Voy con retraso", "15 min");
   await phone.sees("09:00", "10:15");
   await phone.inspect("two-vets");
-  await phone.tap("Lucía Prueba");
+  await phone.tap(/: Todos$/, "Lucía Prueba");
   await phone.doesNotSee("Alondra");
 
   await phone.tap(/^Cita sin hacer/);
@@ -169,6 +169,17 @@ test("an emergency with no signal: vital signs, a referral sheet, and a reminder
   const phone = await newDevice(vet);
   await phone.goOffline();
   await phone.tap("Nuevo");
+  await expect((await phone.front()).getByRole("button")).toHaveText([
+    /./,
+    /Visita/,
+    /Nota/,
+    /Cita/,
+    /Escanear/,
+    /chip/,
+    /Cobrar/,
+    /Más/,
+  ]);
+  await phone.tap("Más");
   await phone.inspect("quick-actions");
   await phone.tap("Urgencia", "Empezar urgencia");
   await expect(phone.page.getByRole("alert")).toBeVisible();
@@ -195,7 +206,7 @@ test("an emergency with no signal: vital signs, a referral sheet, and a reminder
   await phone.tap("Volver", "Terminar visita");
   await phone.sees("Trabajo realizado");
   await phone.tap("Volver", /^Añadir propietario/, /^Propietario:/, /Marta Ruiz/, "Guardar");
-  await phone.sees("1 cliente · 133,10");
+  await expect(phone.control(/^Trabajo sin facturar 133,10.*1 cliente/)).toBeVisible();
   await phone.goOnline();
   await expect.poll(() => vet.all("vitalSigns")).toHaveLength(2);
 });
@@ -210,6 +221,7 @@ test("one box finds horses, clients, yards, phones and chips with no signal; bad
   const tablet = await newDevice(vet, TABLET);
   await tablet.sees("Sin citas");
   await tablet.goOffline();
+  await tablet.tap("Buscar");
   for (const [typed, found] of [
     ["FARAON", "Faraón"],
     ["inigo", "Íñigo Lara"],
@@ -217,7 +229,7 @@ test("one box finds horses, clients, yards, phones and chips with no signal; bad
     ["0012 319", "Lucero"],
     ["olivos", "Hípica Los Olivos"],
   ]) {
-    await tablet.fill({ "Caballo, cliente o chip": typed });
+    await tablet.page.getByRole("searchbox").fill(typed);
     await expect(tablet.control(new RegExp(`^(Todo en orden )?${found}`)).first()).toBeVisible();
     await expect(tablet.control(/Zafiro/)).toHaveCount(0);
   }
@@ -253,11 +265,11 @@ test("one box finds horses, clients, yards, phones and chips with no signal; bad
   await tablet.inspect("wide-catalogue");
   await tablet.tap(/^Consulta/);
   await tablet.fill({ "Tarifa 2, sin IVA": "42,5", "IVA (%)": "10" });
-  await tablet.tap("Guardar", "Plazos de prevención", /^Herraje/);
+  await tablet.tap("Guardar", "Ajustes", "Plazos de prevención", /^Herraje/);
   await tablet.fill({ "Cada (días)": "49" });
   await tablet.tap("Guardar");
   await tablet.sees("Cada 49 días");
-  await tablet.tap("Horario de trabajo");
+  await tablet.tap("Ajustes", "Horario de trabajo");
   await tablet.fill({ "Termina a las": "15:00" });
   await tablet.tap("Guardar");
   await tablet.goOnline();

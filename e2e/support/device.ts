@@ -6,6 +6,9 @@ import { touchInTurn } from "./pace";
 /** Names, for `tap`, an action that is under the ⋮ of the screen in front. */
 export const fromMenu = (name) => ({ inMenu: name });
 
+/** Names, for `tap`, a tab of a horse's record, which is under "Más" when it does not fit. */
+export const fromTabs = (name) => ({ inTabs: name });
+
 /** One person's browser, driven by what they can see and tap. A text is matched whole, a pattern anywhere. */
 export class Device {
   taps = 0;
@@ -31,7 +34,12 @@ export class Device {
         await this.control("Más opciones").or(this.control("More options")).last().click();
         this.taps += 1;
       }
-      await this.control(name.inMenu ?? name, await this.front())
+      if (name.inTabs) {
+        const [tab, more] = [this.page.getByRole("tab", { name: name.inTabs, exact: true }), this.control("Más")];
+        await expect(tab.or(more).first()).toBeVisible();
+        if (!(await tab.isVisible())) await this.tap("Más");
+      }
+      await this.control(name.inMenu ?? name.inTabs ?? name, await this.front())
         .first()
         .click();
       this.taps += 1;

@@ -1,3 +1,4 @@
+import { fromMenu } from "../support/device";
 import { expect } from "../support/fixtures";
 import { sign } from "../support/signing";
 import { MARES } from "./practice";
@@ -51,8 +52,6 @@ async function addService(phone, name, medicine, qty) {
 }
 
 export async function colic({ phone }) {
-  await phone.tap("Nuevo");
-  await phone.inspect("week-new");
   await phone.tap("Urgencia");
   await phone.fill({ "Nombre del caballo": "Tormenta" });
   await phone.tap("Cólico", "Empezar urgencia", "Tomar constantes", "Pulso (lpm): más", "Ausente");
@@ -128,7 +127,7 @@ export async function sale({ phone }) {
   await phone.sees("8 clientes · 2059,04", "1 receta de antibióticos");
   await phone.inspect("week-friday");
   await find(phone, "Bandolero");
-  await phone.tap("Propiedad e historia", "Venta");
+  await phone.tap(fromMenu("Propiedad e historia"), "Venta");
   await pick(phone, "Añadir propietario", "Sofía Blanco", /^Sofía Blanco/);
   await save(phone);
   await phone.sees("Propietarios anteriores");

@@ -13,6 +13,7 @@ import { useLayout } from "@/hooks/useLayout";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useLanguage } from "@/hooks/useWords";
 import { RAIL_WIDTHS } from "@/utils/layout";
+import { RailSearch } from "./RailSearch";
 import { sectionsFor } from "./sections";
 
 /** `active` is absent until the user has left the first section. */
@@ -38,6 +39,7 @@ export const Rail = ({ active }: { active: string | undefined }) => {
           </View>
           <ClinicSwitch inRail />
           <QuickActions iconOnly={!isDesk} />
+          <RailSearch />
           <View role="tablist" className="grow gap-1">
             {sections.map(([name, { icon, label, railOnly }]) => (
               <View key={name} className={railOnly ? "mt-auto" : ""}>

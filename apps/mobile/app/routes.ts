@@ -41,3 +41,14 @@ export const STAGES = {
 };
 
 export const ROUTES = { ...STAGES.signedOut, ...STAGES.waiting, ...STAGES.clinic };
+
+const SECTION_ROUTES = {
+  Directory: { ...directoryRoutes, ...historyRoutes, ...recordsRoutes },
+  Billing: billingRoutes,
+  Kit: kitRoutes,
+  Breeding: reproductionRoutes,
+  Settings: { ...clinicSettingsRoutes, ...teamRoutes, ...transferRoutes, ...accountRoutes },
+};
+
+/** The section that a screen belongs to, if any but the first. */
+export const sectionOf = (name: string) => Object.entries(SECTION_ROUTES).find(([, routes]) => name in routes)?.[0];

@@ -168,7 +168,7 @@ test("an owner's sections", async () => {
   expect(await faultsOn(sectionsOf(owner))).toEqual({});
 });
 
-test("a tablet's panes", async () => {
+test("a tablet's sections", async () => {
   act(() => Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } }));
   await signInAs({ ...clinic.viewer, userId: newId() });
   expect(await faultsOn(sectionsOf(clinic.viewer))).toEqual({});

@@ -22,6 +22,8 @@ export type HorseTabName =
 export interface HorseTabProps {
   horse: Stored<"horse">;
   header: ReactNode;
+  /** The user has asked for the search box, which a phone keeps in the menu. */
+  isSearching?: boolean;
 }
 
 /** Offered only to those who get the screen that it leads to. */
@@ -36,7 +38,13 @@ export interface Shortcut<To> {
 export interface Slots {
   /** Rows under each horse of a booked or open visit. */
   visitHorse: { appointment: Stored<"appointment"> };
-  /** Rows on Today for what needs attention. */
+  /** Cards at the very top of Today, for what cannot wait until after the next stop. */
+  urgent: object;
+  /** Over Today's stops, for as long as a new clinic has something left to set up. */
+  firstSteps: object;
+  /** Tiles under Today's stops, each with one figure. */
+  totals: object;
+  /** Rows under those tiles, for work that could be forgotten. */
   attention: object;
   /** Pills in a horse's header. */
   horseBadges: { horse: Stored<"horse"> };

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { View } from "react-native";
 import { COLOURS } from "@/constants/theme";
 import { Icon } from "./Icon";
+import { InRowGroup } from "./lists/RowGroup";
 import { type Tone, TONES } from "./Pill";
 import { Text } from "./Text";
 
@@ -18,7 +19,7 @@ export const Notice = ({ text, tone = "info", children }: { text: string; tone?:
   return (
     <View
       role={tone === "alarm" ? "alert" : "status"}
-      className="min-h-target flex-row items-center gap-3 rounded-2xl pl-3.5 pr-2"
+      className={`min-h-target flex-row items-center gap-3 pl-3.5 pr-2 ${use(InRowGroup) ? "border-t border-rule" : "rounded-2xl"}`}
       style={{ backgroundColor: COLOURS[background] }}
     >
       <Icon name={ICONS[tone]} colour={colour} />

@@ -6,6 +6,8 @@ const VARIANTS = {
   heading: "font-display text-[23px] leading-[27px]",
   /** Money, doses, times and chips: equal-width digits that read at arm's length. */
   figure: "font-display text-[20px] leading-[24px]",
+  /** A long number that is there to be checked, and not read from afar. */
+  digits: "font-figure text-[16px] leading-[18px]",
   strong: "font-strong text-[16px] leading-[21px]",
   /** Options that share a row. */
   label: "font-strong text-[15px] leading-[19px]",

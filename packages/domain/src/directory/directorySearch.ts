@@ -10,6 +10,9 @@ export interface DirectoryEntry {
   name: string;
   detail: string;
   horse?: Stored<"horse">;
+  /** The entry's own record, or a horse's owner and yard. */
+  client?: Stored<"client">;
+  yard?: Stored<"yard">;
   /** In lower case and without accents, like `words`. */
   key: string;
   words: string;
@@ -41,7 +44,7 @@ export async function directoryOf(read: Reader): Promise<DirectoryEntry[]> {
   const contact = (kind: "client" | "yard") => (record: Stored<"client"> | Stored<"yard">) => {
     const { id, name, phone, address } = record;
     const key = keyOf(record);
-    return { kind, id, name, key, words: key, detail: dotted(phone, address), digits: digitsOf(phone) };
+    return { kind, [kind]: record, id, name, key, words: key, detail: dotted(phone, address), digits: digitsOf(phone) };
   };
   const entries: DirectoryEntry[] = [
     ...horses.map((horse) => {
@@ -52,6 +55,8 @@ export async function directoryOf(read: Reader): Promise<DirectoryEntry[]> {
         id: horse.id,
         name: horse.name,
         horse,
+        client: owner,
+        yard,
         key,
         detail: dotted(owner?.name, yard?.name),
         words: `${key} ${keyOf(owner)} ${keyOf(yard)} ${horse.ueln?.toLowerCase() ?? ""}`,

@@ -1,5 +1,5 @@
 import Big from "big.js";
-import { sortBy } from "../common/lists";
+import { groupBy, sortBy, unique } from "../common/lists";
 import { fold } from "../common/search";
 import type { Day } from "../common/time";
 import type { Stored } from "../model/entities";
@@ -35,4 +35,18 @@ export async function horsesOwnedBy(read: Reader, clientId: string, day: Day): P
     (horse) => horse.clientId === clientId || shares.some(({ horseId }) => horseId === horse.id),
   );
   return sortBy(horses, ({ name }) => fold(name));
+}
+
+/** How many of the clinic's current horses each client owns or part-owns on a day, and each yard keeps, by their id. */
+export async function horseCounts(read: Reader, day: Day): Promise<Map<string, number>> {
+  const held = (await read.list("ownershipShare")).filter((share) => isHeldOn(share, day));
+  const sharesOf = groupBy(held, ({ horseId }) => horseId);
+  const counts = new Map<string, number>();
+  for (const { id, status, clientId, yardId } of await read.list("horse")) {
+    if (status !== "active") continue;
+    const coOwners = sharesOf.get(id)?.map((share) => share.clientId) ?? [];
+    for (const holder of unique([clientId, yardId, ...coOwners]))
+      if (holder) counts.set(holder, (counts.get(holder) ?? 0) + 1);
+  }
+  return counts;
 }

@@ -1,4 +1,5 @@
 import { byId, sortBy } from "../common/lists";
+import { matcher } from "../common/search";
 import type { Day } from "../common/time";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
@@ -62,4 +63,13 @@ export async function usualMedicinesRunOut(read: Reader, item: Stored<"catalogIt
   return (usual.length > 0 ? await stockByProduct(read, today) : [])
     .filter(({ key, proposed }) => !proposed && usual.some(({ productId }) => productId === key))
     .map(({ medicine }) => medicine.name);
+}
+
+/** The kit's medicines whose name, substance or batch number holds every word of the query. */
+export async function searchMedicines(read: Reader, query: string, today: Day) {
+  if (!query.trim()) return [];
+  const matches = matcher(query);
+  return (await stockByProduct(read, today)).filter(({ medicine, batches }) =>
+    matches([medicine.name, medicine.substance, ...batches.map(({ batch }) => batch)].join(" ")),
+  );
 }

@@ -1,5 +1,5 @@
 import { chargesOfLine } from "../billing/charges/serviceLines";
-import { balancesOf, unbilledWork } from "../billing/invoices/drafts";
+import { balancesOf } from "../billing/invoices/drafts";
 import { sortBy, unique } from "../common/lists";
 import { addDays, type Day, dayOf } from "../common/time";
 import { treatmentsOfHorse } from "../kit/queries";
@@ -59,6 +59,5 @@ export async function outstandingWork(read: Reader, today: Day, timeZone: string
     stops: [...leftOpen, ...rechecks],
     ownerless: await ownerlessAt(read, recent),
     due: await dueProtocols(read, today),
-    unbilled: await unbilledWork(read),
   };
 }

@@ -10,6 +10,8 @@ const KINDS = {
   outline: ["border-2 border-brand bg-white", "brand"],
   danger: ["bg-alarm-wash", "alarm-deep"],
   plain: ["", "brand-deep"],
+  /** Beside the main action on a tinted card. */
+  quiet: ["bg-white", "brand-deep"],
   /** Part of a field or a row, such as a stepper's or a shortcut, which must not compete with the screen's actions. */
   field: ["border border-edge bg-white", "ink"],
   disabled: ["bg-rule", "muted"],

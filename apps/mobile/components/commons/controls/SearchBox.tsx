@@ -3,26 +3,38 @@ import { View } from "react-native";
 import { Icon } from "../Icon";
 import { Input } from "./Input";
 
-interface SearchBoxProps {
+export interface SearchBoxProps {
   label: string;
+  /** A shorter text than the label, for a narrow box. */
+  placeholder?: string;
+  autoFocus?: boolean;
+  onSubmit?(): void;
   value: string;
   onChange(text: string): void;
   after?: ReactNode;
-  autoFocus?: boolean;
 }
 
-export const SearchBox = ({ label, value, onChange, after, autoFocus }: SearchBoxProps) => (
+export const SearchBox = ({
+  label,
+  placeholder = label,
+  autoFocus,
+  value,
+  onChange,
+  onSubmit,
+  after,
+}: SearchBoxProps) => (
   <Input
     quiet
     role="searchbox"
     label={label}
-    placeholder={label}
+    placeholder={placeholder}
+    autoFocus={autoFocus}
+    onSubmitEditing={onSubmit}
     value={value}
     onChangeText={onChange}
     autoCorrect={false}
     enterKeyHint="search"
     after={after}
-    autoFocus={autoFocus}
     before={
       <View className="pl-3.5">
         <Icon name="magnify" />

@@ -45,7 +45,7 @@ export const Drawer = ({ placement, onBack, onClose, children }: DrawerProps) =>
       {isOpen && (
         <View
           aria-hidden
-          className="absolute inset-0 bg-ink/20"
+          className="absolute inset-0 bg-ink/10"
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />

@@ -5,7 +5,7 @@ import { SyncBadge } from "@/components/commons/status/SyncBadge";
 import { SyncNotices } from "@/components/commons/status/SyncNotices";
 import { useClinic } from "@/context/clinic";
 import { usePreferences } from "@/context/preferences";
-import { useLayout } from "@/hooks/useLayout";
+import { useIsLow, useLayout } from "@/hooks/useLayout";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useWords } from "@/hooks/useWords";
 import { Tappable } from "../controls/Tappable";
@@ -18,7 +18,7 @@ interface SectionScreenProps extends Pick<ScreenProps, "actions" | "menu" | "foo
   title: string;
   /** Wraps the title, for a section whose title has a second line or can be tapped. */
   aroundTitle?(title: ReactNode): ReactNode;
-  /** The section's one row of controls: beside the title at a desk, and under it elsewhere. */
+  /** The section's one row of controls: beside the title at a desk and on a phone on its side, and under it elsewhere. */
   tabs?: ReactNode;
 }
 
@@ -43,7 +43,7 @@ export const SectionScreen = ({ title, aroundTitle, tabs, actions, menu, ...scre
   const { clinic } = useClinic();
   const hasSeveralClinics = usePreferences(({ clinics }) => clinics.length > 1);
   const isPhone = layout === "phone";
-  const tabsBeside = layout === "desk" && tabs;
+  const tabsBeside = (useIsLow() || layout === "desk") && tabs;
   const heading = (
     <Text variant="title" role="heading" numberOfLines={1}>
       {title}

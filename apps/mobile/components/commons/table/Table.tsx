@@ -86,6 +86,8 @@ export const Table = <T,>({ label, rows, keyOf, columns, onOpen, openKey, bulk, 
           })}
         </View>
         <VirtualList
+          // Recycled rows keep their old place in the page, where Tab and screen readers would find them unsorted.
+          key={`${sort?.column} ${sort?.order}`}
           data={sorted}
           keyExtractor={keyOf}
           renderItem={({ item: row }) => {

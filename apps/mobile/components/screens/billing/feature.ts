@@ -26,6 +26,7 @@ export const billingFeature: Feature = {
     },
   ],
   slots: {
+    totals: lazyScreen(async () => (await import("./TotalsAttention")).UnbilledTotal),
     attention: lazyScreen(async () => (await import("./BillingAttention")).BillingAttention),
     client: lazyScreen(async () => (await import("./slots")).ClientBilling),
     home: lazyScreen(async () => (await import("./slots")).OwnerBilling),

@@ -1,6 +1,8 @@
 import { say } from "@equine/domain/language/phrases";
+import { View } from "react-native";
 import { clinicCalls } from "@/api/clinicCalls";
 import { Icon } from "@/components/commons/Icon";
+import { Columns } from "@/components/commons/layout/Columns";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
@@ -35,32 +37,39 @@ export const SettingsScreen = () => {
   const account = usePreferences((preferences) => preferences.account);
   return (
     <SectionScreen title={words.value("settings")}>
-      {account && (
-        <ListRow
-          tint="ice"
-          icon="account-outline"
-          iconTint="white"
-          title={account.displayName}
-          detail={account.email}
-        />
-      )}
-      <ClinicsRow />
-      {settingsGroups(features, mayOpen).map(({ title, tint, links }) => (
-        <RowGroup key={title[1]} title={say(title, words.language)}>
-          {links.map(({ label, icon, to }) => (
+      <Columns>
+        <View className="gap-3">
+          {account && (
             <ListRow
-              key={to[0]}
-              icon={icon}
-              iconTint={tint}
-              title={say(label, words.language)}
-              end={<Icon name="chevron-right" />}
-              onPress={() => open(...to)}
+              tint="ice"
+              icon="account-outline"
+              iconTint="white"
+              title={account.displayName}
+              detail={account.email}
             />
-          ))}
-        </RowGroup>
-      ))}
-      <LanguageChoice />
-      <ShareDiagnostics />
+          )}
+          <ClinicsRow />
+          <LanguageChoice />
+        </View>{" "}
+        {settingsGroups(features, mayOpen).map(({ title, tint, links }) => (
+          <RowGroup key={title[1]} title={say(title, words.language)}>
+            {links.map(({ label, icon, to }) => (
+              <ListRow
+                key={to[0]}
+                icon={icon}
+                iconTint={tint}
+                title={say(label, words.language)}
+                end={<Icon name="chevron-right" />}
+                onPress={() => open(...to)}
+              />
+            ))}
+          </RowGroup>
+        ))}
+        <View className="gap-3">
+          <ShareDiagnostics />
+          <SignOutButton />
+        </View>
+      </Columns>
       {clinic.sample && viewer.role === "vet" && (
         <MenuAction
           danger
@@ -70,7 +79,6 @@ export const SettingsScreen = () => {
           onPress={() => clinicCalls.deleteSample(caller).then(() => refreshClinics())}
         />
       )}
-      <SignOutButton />
     </SectionScreen>
   );
 };

@@ -1,22 +1,27 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
-import { Segmented } from "@/components/commons/controls/Segmented";
+import { Tabs } from "@/components/commons/controls/Tabs";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
-import { AddRow } from "@/components/commons/lists/AddRow";
 import { LongList } from "@/components/commons/lists/LongList";
+import { Row } from "@/components/commons/Row";
 import { useRings } from "@/components/screens/history/useRings";
+import { useLayout } from "@/hooks/useLayout";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import type { Nameable } from "@/hooks/useRecordOptions";
 import { useTexts } from "@/hooks/useWords";
-import { DIRECTORY_ICONS, DirectoryRow, DirectorySearchBox, NoMatch, useDirectory } from "./DirectorySearch";
+import { DirectoryRow, DirectorySearchBox, NoMatch, useDirectory } from "./DirectorySearch";
+import { DirectoryTable } from "./DirectoryTable";
 
 const TEXTS = {
+  title: ["Directorio", "Directory"],
   horse: ["Caballos", "Horses"],
   client: ["Clientes", "Clients"],
   yard: ["Cuadras", "Yards"],
   search: ["Nombre, teléfono o chip", "Name, phone or chip"],
+  searchShort: ["Nombre o chip", "Name or chip"],
+  filter: ["Filtrar", "Filter"],
   horseAdd: ["Añadir caballo", "Add horse"],
   clientAdd: ["Añadir cliente", "Add client"],
   yardAdd: ["Añadir cuadra", "Add yard"],
@@ -27,49 +32,79 @@ const TEXTS = {
   ],
 } as const;
 
+const KINDS = ["horse", "client", "yard"] as const;
 const FORMS = { horse: "HorseForm", client: "ClientForm", yard: "YardForm" } as const;
 
-/** Lists one kind at a time, and searches all three at once. */
+/** Shows one kind at a time. A phone's search looks through all three at once, and a table's narrows that table. */
 export const DirectoryScreen = () => {
   const t = useTexts(TEXTS);
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
   const ringOf = useRings();
+  const isPhone = useLayout() === "phone";
   const [kind, setKind] = useState<Nameable>("horse");
   const [query, setQuery] = useState("");
   const isSearching = query.trim() !== "";
+  const isMixed = isSearching && isPhone;
   const entries = useDirectory(query);
+  const shown = useMemo(
+    () => (isMixed ? entries : entries?.filter((entry) => entry.kind === kind)),
+    [entries, isMixed, kind],
+  );
   const form = FORMS[kind];
-  return (
-    <SectionScreen list title={t(kind)}>
-      <View className="gap-2.5 px-4 pb-2.5">
-        <DirectorySearchBox label={t("search")} value={query} onChange={setQuery} />
-        <Segmented
-          label={t(kind)}
-          value={isSearching ? undefined : kind}
-          onChange={(chosen: Nameable) => (setQuery(""), setKind(chosen))}
-          options={(["horse", "client", "yard"] as const).map((value) => ({ value, label: t(value) }))}
+  const choose = (chosen: Nameable) => {
+    if (isPhone) setQuery("");
+    setKind(chosen);
+  };
+
+  const controls = (
+    <Row>
+      <View className={isPhone ? "flex-1" : "w-[260px]"}>
+        <DirectorySearchBox
+          hasReader
+          label={t("search")}
+          placeholder={t(isPhone ? "searchShort" : "filter")}
+          value={query}
+          onChange={setQuery}
         />
       </View>
-      <LongList
-        cards
-        key={kind}
-        items={isSearching ? entries : entries?.filter((entry) => entry.kind === kind)}
-        keyOf={({ id }) => id}
-        header={
-          !isSearching &&
-          mayOpen(form) && (
-            <AddRow icon={DIRECTORY_ICONS[kind]} label={t(`${kind}Add`)} onPress={() => open(form, {})} />
-          )
-        }
-        empty={isSearching ? <NoMatch query={query} /> : <EmptyState picture="horses" hint={t("empty")} />}
-        footer={
-          entries?.length === 0 &&
-          !isSearching &&
-          mayOpen("Import") && <Button kind="outline" label={t("import")} onPress={() => open("Import")} />
-        }
-        renderItem={(entry) => <DirectoryRow entry={entry} ringOf={ringOf} />}
-      />
+      {mayOpen(form) && (
+        <Button iconOnly={isPhone} icon="plus" label={t(`${kind}Add`)} onPress={() => open(form, {})} />
+      )}
+    </Row>
+  );
+  const empty = isSearching ? (
+    <NoMatch query={query} />
+  ) : (
+    <View className="w-full max-w-[420px] gap-2 self-center">
+      <EmptyState picture="horses" hint={t("empty")} />
+      {mayOpen("Import") && <Button kind="outline" label={t("import")} onPress={() => open("Import")} />}
+    </View>
+  );
+  const tabs = (
+    <Tabs
+      label={t("title")}
+      value={isMixed ? undefined : kind}
+      onChange={choose}
+      options={KINDS.map((value) => ({ value, label: t(value) }))}
+    />
+  );
+  return (
+    <SectionScreen list title={t("title")} tabs={tabs} actions={!isPhone && controls} footer={isPhone && controls}>
+      {isPhone ? (
+        <LongList
+          key={kind}
+          cards={isMixed || kind === "horse"}
+          items={shown}
+          keyOf={({ id }) => id}
+          empty={empty}
+          renderItem={(entry) => <DirectoryRow entry={entry} ringOf={ringOf} />}
+        />
+      ) : (
+        <View className="flex-1 px-4 pb-4">
+          <DirectoryTable kind={kind} label={t(kind)} rows={shown} empty={empty} />
+        </View>
+      )}
     </SectionScreen>
   );
 };

@@ -3,16 +3,15 @@ import type { Ring } from "@equine/domain/history/ring";
 import type { Stored } from "@equine/domain/model/entities";
 import { readChip } from "@equine/domain/sharing/chips/frames";
 import { reporting } from "@equine/sync/reporting";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { Button } from "@/components/commons/controls/Button";
-import { SearchBox } from "@/components/commons/controls/SearchBox";
+import { SearchBox, type SearchBoxProps } from "@/components/commons/controls/SearchBox";
 import { EmptyState } from "@/components/commons/EmptyState";
+import { Initials } from "@/components/commons/Initials";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
-import { Text } from "@/components/commons/Text";
-import { useRings } from "@/components/screens/history/useRings";
 import { useClinic } from "@/context/clinic";
-import { useNavigate } from "@/hooks/useNavigate";
+import { type Destination, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
 import { pastelOf } from "@/utils/pastel";
@@ -23,18 +22,20 @@ import { HorseCard } from "./HorseCard";
 const TEXTS = {
   clear: ["Borrar la búsqueda", "Clear the search"],
   noMatch: ["Nada coincide con lo que has escrito.", "Nothing matches what you typed."],
-  more: [
-    "Hay {{count}} más. Sigue escribiendo para afinar.",
-    "There are {{count}} more. Keep typing to narrow it down.",
-  ],
 } as const;
 
-const MOST_SHOWN = 6;
 const INDEX_AFTER_MS = 1500;
 
 export const DIRECTORY_ICONS = { horse: "horse-variant", client: "account-outline", yard: "barn" } as const;
 
-export const DirectorySearchBox = (box: { label: string; value: string; onChange(text: string): void }) => {
+export const destinationOf = ({ kind, id }: DirectoryEntry): Destination =>
+  kind === "horse"
+    ? ["Horse", { horseId: id }]
+    : kind === "client"
+      ? ["Client", { clientId: id }]
+      : ["Yard", { yardId: id }];
+
+export const DirectorySearchBox = ({ hasReader, ...box }: SearchBoxProps & { hasReader?: boolean }) => {
   const t = useTexts(TEXTS);
   const { store } = useClinic();
   // Built while the vet reads the screen, so that the first letter does not wait for it.
@@ -43,13 +44,13 @@ export const DirectorySearchBox = (box: { label: string; value: string; onChange
     return () => clearTimeout(timer);
   }, [store]);
   const clear = <Button iconOnly kind="plain" icon="close" label={t("clear")} onPress={() => box.onChange("")} />;
-  return <SearchBox {...box} after={box.value ? clear : <ReaderButton />} />;
+  return <SearchBox {...box} after={box.value ? clear : hasReader && <ReaderButton />} />;
 };
 
 /** A reader that acts as a keyboard wraps the chip's number in its own format. */
 export const useDirectory = (query: string): DirectoryEntry[] | undefined => {
   const directory = useRecords(directoryOf);
-  return directory && searchDirectory(directory, readChip(query) ?? query);
+  return useMemo(() => directory && searchDirectory(directory, readChip(query) ?? query), [directory, query]);
 };
 
 export const NoMatch = ({ query }: { query: string }) => {
@@ -64,28 +65,13 @@ export const DirectoryRow = ({ entry, ringOf }: { entry: DirectoryEntry; ringOf(
   if (horse) return <HorseCard horse={horse} ring={ringOf(horse)} detail={detail} />;
   return (
     <ListRow
+      start={kind === "client" ? <Initials name={name} tint={pastelOf(id)} /> : undefined}
       icon={DIRECTORY_ICONS[kind]}
       iconTint={pastelOf(id)}
       title={name}
-      detail={detail}
+      detail={entry.client?.phone ?? detail}
       end={<PendingMark entity={kind} id={id} />}
-      onPress={() => (kind === "client" ? open("Client", { clientId: id }) : open("Yard", { yardId: id }))}
+      onPress={() => open(...destinationOf(entry))}
     />
-  );
-};
-
-export const SearchResults = ({ query }: { query: string }) => {
-  const t = useTexts(TEXTS);
-  const ringOf = useRings();
-  const found = useDirectory(query);
-  if (!found) return null;
-  if (found.length === 0) return <NoMatch query={query} />;
-  return (
-    <>
-      {found.slice(0, MOST_SHOWN).map((entry) => (
-        <DirectoryRow key={entry.id} entry={entry} ringOf={ringOf} />
-      ))}
-      {found.length > MOST_SHOWN && <Text variant="caption">{t("more", { count: found.length - MOST_SHOWN })}</Text>}
-    </>
   );
 };

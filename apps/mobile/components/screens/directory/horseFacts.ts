@@ -23,17 +23,17 @@ function ageOn(today: Day, birthDate: Day, language: Language): string {
   return months < 12 ? t("months", { count: months }) : t("years", { count: Math.floor(months / 12) });
 }
 
+/** A dead horse has none. */
+export const ageOf = ({ birthDate, status }: Stored<"horse">, today: Day, language: Language) =>
+  birthDate && status !== "dead" ? ageOn(today, birthDate, language) : undefined;
+
 /** "PRE · 9 años · 520 kg" */
-export function horseFacts(
-  { breed, birthDate, weightKg, status }: Stored<"horse">,
-  today: Day,
-  { language, format, value }: Words,
-): string {
-  const age = birthDate && status !== "dead" && ageOn(today, birthDate, language);
+export function horseFacts(horse: Stored<"horse">, today: Day, { language, format, value }: Words): string {
+  const { breed, weightKg, status } = horse;
   return dotted(
     status !== "active" && value(status),
     breed,
-    age,
+    ageOf(horse, today, language),
     weightKg !== undefined && `${format.number(weightKg)}\u00a0kg`,
   );
 }

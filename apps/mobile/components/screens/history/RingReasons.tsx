@@ -2,10 +2,9 @@ import { groupBy, unique } from "@equine/domain/common/lists";
 import type { RingReason } from "@equine/domain/history/ring";
 import { alertInWords } from "@equine/domain/records/lab/analytes";
 import { markName } from "@equine/domain/records/zones";
-import { View } from "react-native";
-import { Tappable } from "@/components/commons/controls/Tappable";
 import { Icon } from "@/components/commons/Icon";
-import { Text } from "@/components/commons/Text";
+import { ListRow } from "@/components/commons/lists/ListRow";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 import type { HorseTabName } from "@/types/feature";
@@ -21,7 +20,15 @@ const TEXTS = {
 const TABS = { labResult: "lab", bodyMark: "body", protocol: "protocols", treatment: "treatments" } as const;
 
 /** Why the ring is not green, in words. Each reason leads to its cause. */
-export const RingReasons = ({ horseId, onTab }: { horseId: string; onTab(name: HorseTabName): void }) => {
+export const RingReasons = ({
+  title,
+  horseId,
+  onTab,
+}: {
+  title?: string;
+  horseId: string;
+  onTab(name: HorseTabName): void;
+}) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { open } = useNavigate();
@@ -39,28 +46,25 @@ export const RingReasons = ({ horseId, onTab }: { horseId: string; onTab(name: H
     if (only) onTab(TABS[only.entity]);
   };
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <RowGroup title={title}>
       {Array.from(
         groupBy(reasons, ({ entity }) => entity),
         ([entity, ofKind]) => {
           const isAlert = entity === "labResult" || entity === "bodyMark";
-          const isAlone = reasons.length === ofKind.length;
-          const colour = isAlert ? "alarm" : "watch-deep";
           return (
-            <Tappable
+            <ListRow
               key={entity}
+              start={
+                <Icon name={isAlert ? "alert-circle" : "clock-outline"} colour={isAlert ? "alarm" : "watch-deep"} />
+              }
+              title={t(entity, { what: unique(ofKind.flatMap(causesOf)).join(" · ") })}
+              titleColour={isAlert ? "alarm-deep" : "ink"}
+              end={<Icon name="chevron-right" />}
               onPress={() => show(ofKind)}
-              className={`grow basis-[45%] flex-row items-center gap-2 rounded-xl border-l-4 bg-white px-2.5 py-1 ${isAlert ? "border-alarm" : "border-watch"}`}
-            >
-              <Icon name={isAlert ? "alert-circle" : "clock-outline"} colour={colour} size={22} />
-              <Text variant={isAlone ? "strong" : "tiny"} colour={colour} numberOfLines={3} className="flex-1">
-                {t(entity, { what: unique(ofKind.flatMap(causesOf)).join(" · ") })}
-              </Text>
-              {isAlone && <Icon name="chevron-right" colour={colour} />}
-            </Tappable>
+            />
           );
         },
       )}
-    </View>
+    </RowGroup>
   );
 };

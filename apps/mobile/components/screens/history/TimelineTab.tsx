@@ -12,6 +12,7 @@ import { LongList } from "@/components/commons/lists/LongList";
 import { useClinic } from "@/context/clinic";
 import { useFeatures } from "@/context/features";
 import { useDayName } from "@/hooks/useDayName";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import type { HorseTabProps } from "@/types/feature";
@@ -38,9 +39,10 @@ const kindsOf = ({ entity, doses }: TimelineItem): EntityName[] => (doses?.lengt
 
 type Rows = Partial<Record<EntityName, LazyScreen<{ record: unknown }>>>;
 
-export const TimelineTab = ({ horse, header }: HorseTabProps) => {
+export const TimelineTab = ({ horse, header, isSearching }: HorseTabProps) => {
   const t = useTexts(TEXTS);
   const words = useWords();
+  const isWide = useIsWide();
   const { timeZone } = useClinic().clinic;
   const dayName = useDayName();
   const rows = Object.assign({}, ...useFeatures().map(({ timeline }) => timeline)) as Rows;
@@ -58,7 +60,7 @@ export const TimelineTab = ({ horse, header }: HorseTabProps) => {
   const isOnVisitDay = ({ visit, at }: TimelineItem) => visit && dayOf(visit.start, timeZone) === dayOf(at, timeZone);
 
   // A search stays in sight while it holds anything back, though the history has shrunk.
-  const finder = all && (all.length >= SEARCH_FROM || items !== all) && (
+  const finder = all && (isSearching || (isWide && all.length >= SEARCH_FROM) || items !== all) && (
     <Finder
       label={t("search")}
       kinds={unique(all.flatMap(kindsOf)).map((value) => ({ value, label: words.entity(value) }))}

@@ -1,6 +1,7 @@
 import { mayReadEntity } from "@equine/domain/engine/access";
 import { type Ring, ringOf, ringReasons } from "@equine/domain/history/ring";
 import type { Stored } from "@equine/domain/model/entities";
+import { useCallback } from "react";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
@@ -14,5 +15,8 @@ export function useRingReasons() {
 export function useRings(): (horse: Stored<"horse">) => Ring {
   const reasons = useRingReasons();
   const seesSources = mayReadEntity(useClinic().viewer, "labResult");
-  return (horse) => (reasons && seesSources ? ringOf(reasons.get(horse.id)) : horse.statusRing);
+  return useCallback(
+    (horse) => (reasons && seesSources ? ringOf(reasons.get(horse.id)) : horse.statusRing),
+    [reasons, seesSources],
+  );
 }

@@ -1,6 +1,8 @@
 import { dayOf } from "@equine/domain/common/time";
 import { holds } from "@equine/domain/model/roles";
 import { eventsLackingOutcome, openSemenOrders } from "@equine/domain/reproduction/queries";
+import { TotalTile } from "@/components/commons/figures/TotalTile";
+import { Icon } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -13,20 +15,41 @@ import { useBoard } from "../useBreeding";
 import { MareCard } from "./MareCard";
 
 const TEXTS = {
+  due: ["Yeguas por ver", "Mares to see"],
+  of: ["de {{count}} en seguimiento", "of {{count}} followed"],
   ovulating_one: ["{{count}} yegua a punto de ovular", "{{count}} mare about to ovulate"],
   ovulating_other: ["{{count}} yeguas a punto de ovular", "{{count}} mares about to ovulate"],
 } as const;
 
-export const MaresAttention = () => {
+const MOST_NAMED = 4;
+
+export const MaresTotal = () => {
+  const t = useTexts(TEXTS);
+  const { viewer } = useClinic();
+  const { openSection } = useNavigate();
+  const rows = useBoard() ?? [];
+  if (rows.length === 0 || !holds(viewer, ["breeding"])) return null;
+  return (
+    <TotalTile
+      tint="lilac"
+      label={t("due")}
+      figure={String(rows.filter(({ due }) => due).length)}
+      detail={t("of", { count: rows.length })}
+      onPress={() => openSection("Breeding")}
+    />
+  );
+};
+
+/** Twins, newborns, mares about to ovulate and semen to order, none of which can wait until tomorrow. */
+export const UrgentMares = () => {
   const t = useTexts(TEXTS);
   const { viewer, clinic } = useClinic();
   const { openSection } = useNavigate();
   const today = useToday();
   const rows = useBoard() ?? [];
   const orders = useRecords(openSemenOrders) ?? [];
-  const unsaid = useRecords(eventsLackingOutcome) ?? [];
   if (!holds(viewer, ["breeding"])) return null;
-  const count = rows.filter(({ urgency }) => urgency === "ovulating").length;
+  const ovulating = rows.filter(({ urgency }) => urgency === "ovulating").map(({ mare }) => mare.name);
   return (
     <>
       {rows
@@ -34,18 +57,17 @@ export const MaresAttention = () => {
         .map((row) => (
           <MareCard key={row.mare.id} row={row} />
         ))}
-      {count > 0 && (
+      {ovulating.length > 0 && (
         <ListRow
-          tint="blush"
+          tint="lilac"
           icon="horse"
           iconTint="white"
-          title={t("ovulating", { count })}
+          title={t("ovulating", { count: ovulating.length })}
+          detail={ovulating.slice(0, MOST_NAMED).join(", ") + (ovulating.length > MOST_NAMED ? "…" : "")}
+          end={<Icon name="chevron-right" />}
           onPress={() => openSection("Breeding")}
         />
       )}
-      {unsaid.map(({ event, mare }) => (
-        <EventRow key={event.id} record={event} mareName={mare?.name} />
-      ))}
       {orders
         .filter(({ status, orderBy }) => status === "to_order" && dayOf(orderBy, clinic.timeZone) <= today)
         .map((order) => (
@@ -53,4 +75,12 @@ export const MaresAttention = () => {
         ))}
     </>
   );
+};
+
+/** Breeding records that do not say how they came out. */
+export const MaresAttention = () => {
+  const { viewer } = useClinic();
+  const unsaid = useRecords(eventsLackingOutcome) ?? [];
+  if (!holds(viewer, ["breeding"])) return null;
+  return unsaid.map(({ event, mare }) => <EventRow key={event.id} record={event} mareName={mare?.name} />);
 };

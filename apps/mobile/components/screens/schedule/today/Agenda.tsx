@@ -1,7 +1,7 @@
 import { groupBy } from "@equine/domain/common/lists";
 import { addMinutes, type Day, dayOf } from "@equine/domain/common/time";
 import { onDay, overlapping } from "@equine/domain/schedule/rescheduling";
-import { useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 import { Heading } from "@/components/commons/Heading";
 import { Text } from "@/components/commons/Text";
@@ -25,13 +25,13 @@ const CLICK_AFTER_DROP_MS = 150;
 interface AgendaProps {
   days: Day[];
   stops: StopSummary[];
-  /** The stop to do now. */
-  next: StopSummary | undefined;
+  /** Only the stop to do now has any. */
+  actionsOf(stop: StopSummary): ReactNode;
   vetNames: ReadonlyMap<string, string>;
 }
 
 /** Dragging a card within its day changes its time. Dropping it on another day changes only the day. */
-export const Agenda = ({ days, stops, next, vetNames }: AgendaProps) => {
+export const Agenda = ({ days, stops, actionsOf, vetNames }: AgendaProps) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
   const { timeZone } = useClinic().clinic;
@@ -71,7 +71,7 @@ export const Agenda = ({ days, stops, next, vetNames }: AgendaProps) => {
         key={stop.visitId}
         stop={stop}
         ring={rings.includes("red") ? "red" : rings.includes("yellow") ? "yellow" : "green"}
-        isNext={stop === next}
+        actions={actionsOf(stop)}
         overlaps={clashing.has(stop.visitId)}
         vetName={vetNames.get(stop.appointments[0].assigneeId ?? "")}
         onOpen={() => liftedDay ?? show(stop)}
@@ -95,7 +95,7 @@ export const Agenda = ({ days, stops, next, vetNames }: AgendaProps) => {
       key={day}
       ref={(view) => void sections.current.set(day, view)}
       collapsable={false}
-      className="gap-3"
+      className="gap-2"
       style={{ zIndex: day === liftedDay ? 1 : 0 }}
     >
       {at > 0 && <Heading title={format.weekdayAndDay(day)} />}

@@ -1,4 +1,3 @@
-import { sumMoney } from "@equine/domain/common/money";
 import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import { dueInWords } from "@equine/domain/schedule/protocols/dueWording";
@@ -16,9 +15,6 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { summarise } from "./stopSummary";
 
 const TEXTS = {
-  unbilled: ["Trabajo sin facturar", "Work not invoiced"],
-  clients_one: ["1 cliente", "1 client"],
-  clients_other: ["{{count}} clientes", "{{count}} clients"],
   conflicts_one: ["1 conflicto espera tu decisión", "1 conflict awaits your decision"],
   conflicts_other: ["{{count}} conflictos esperan tu decisión", "{{count}} conflicts await your decision"],
   scheduled: ["Cita sin hacer", "Missed appointment"],
@@ -28,12 +24,12 @@ const TEXTS = {
 
 const MOST_STOPS = 4;
 
-/** The rows on Today for work that could be forgotten, such as a visit left open or a charge not invoiced. */
+/** The rows on Today for work that could be forgotten, such as a visit left open or a vaccination that is due. */
 export const Attention = () => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { timeZone } = useClinic().clinic;
-  const { open, openSection } = useNavigate();
+  const { open } = useNavigate();
   const mayOpen = useMayOpen();
   const { show } = useStartVisit();
   const dayName = useDayName();
@@ -48,7 +44,7 @@ export const Attention = () => {
     [today, words.language],
   );
   if (!found) return null;
-  const { stops, ownerless, due, unbilled } = found;
+  const { stops, ownerless, due } = found;
   const end = <Icon name="chevron-right" />;
   return (
     <>
@@ -62,15 +58,25 @@ export const Attention = () => {
           onPress={() => open("Review")}
         />
       )}
+      {ownerless.slice(0, MOST_STOPS).map((horse) => (
+        <OwnerNotice key={horse.id} horse={horse} />
+      ))}
+      {due.length > 0 && mayOpen("DueProtocols") && (
+        <ListRow
+          icon="shield-alert-outline"
+          iconTint="butter"
+          title={dueInWords(due, today, words.language)}
+          end={end}
+          onPress={() => open("DueProtocols")}
+        />
+      )}
       {stops.map((stop) => {
         const day = dayOf(stop.start, timeZone);
         const kind = day > today ? "recheck" : stop.status === "in_progress" ? "in_progress" : "scheduled";
         return (
           <ListRow
             key={stop.visitId}
-            tint="powder"
             icon="calendar-alert"
-            iconTint="white"
             title={t(kind)}
             detail={dotted(stop.title, dayName(day), kind !== "recheck" && stop.reason)}
             end={end}
@@ -78,33 +84,6 @@ export const Attention = () => {
           />
         );
       })}
-      {ownerless.slice(0, MOST_STOPS).map((horse) => (
-        <OwnerNotice key={horse.id} horse={horse} />
-      ))}
-      {due.length > 0 && mayOpen("DueProtocols") && (
-        <ListRow
-          tint="butter"
-          icon="shield-alert-outline"
-          iconTint="white"
-          title={dueInWords(due, today, words.language)}
-          end={end}
-          onPress={() => open("DueProtocols")}
-        />
-      )}
-      {unbilled.length > 0 && mayOpen("Unbilled") && (
-        <ListRow
-          tint="mint"
-          icon="currency-eur"
-          iconTint="white"
-          title={t("unbilled")}
-          detail={dotted(
-            t("clients", { count: unbilled.length }),
-            words.format.money(sumMoney(unbilled.map(({ total }) => total))),
-          )}
-          end={end}
-          onPress={() => openSection("Billing")}
-        />
-      )}
     </>
   );
 };

@@ -5,13 +5,14 @@ import { useReschedule } from "./useReschedule";
 
 const TEXTS = { day: ["+1 día", "+1 day"] } as const;
 
-export const MoveChips = ({ stop, grow }: { stop: Stop; grow?: boolean }) => {
+export const MoveChips = ({ stop, grow, plain }: { stop: Stop; grow?: boolean; plain?: boolean }) => {
   const t = useTexts(TEXTS);
   const { anHourLater, aDayLater } = useReschedule();
+  const kind = plain ? "plain" : "field";
   return (
     <>
-      <Button kind="field" grow={grow} label="+1 h" onPress={() => anHourLater(stop)} />
-      <Button kind="field" grow={grow} label={t("day")} onPress={() => aDayLater(stop)} />
+      <Button kind={kind} grow={grow} label="+1 h" onPress={() => anHourLater(stop)} />
+      <Button kind={kind} grow={grow} label={t("day")} onPress={() => aDayLater(stop)} />
     </>
   );
 };

@@ -5,8 +5,6 @@ import { horsesAt, requireAlive } from "@equine/domain/schedule/booking";
 import { useState } from "react";
 import { ActionGrid } from "@/components/commons/controls/ActionGrid";
 import { Button } from "@/components/commons/controls/Button";
-import { Tappable } from "@/components/commons/controls/Tappable";
-import { Icon } from "@/components/commons/Icon";
 import { Sheet } from "@/components/commons/layout/Sheet";
 import { PickerSheet } from "@/components/commons/lists/PickerSheet";
 import { useStartVisit } from "@/components/screens/visits/useStartVisit";
@@ -19,21 +17,27 @@ import type { Shortcut } from "@/types/feature";
 
 const TEXTS = {
   add: ["Nuevo", "New"],
+  more: ["Más", "More"],
   which: ["¿Qué caballo?", "Which horse?"],
   where: ["¿Qué caballo o cuadra?", "Which horse or yard?"],
   wholeYard: ["Toda la cuadra", "The whole yard"],
 } as const;
 
-/** The actions of a working day come first, so that a phone shows them without scrolling. */
+const FEW = 6;
+
+/** The first six are shown at once, and the rest under "More". */
 const FIRST: Destination[0][] = [
   "Visit",
-  "Emergency",
   "NoteForm",
+  "AppointmentForm",
   "ScanMedicine",
   "ChipReader",
+  "Collect",
+  "Emergency",
+  "HorseForm",
+  "ClientForm",
   "GiveMedicine",
   "Prescribe",
-  "AppointmentForm",
   "DocumentForm",
   "QuoteForm",
 ];
@@ -80,14 +84,14 @@ const VisitSheet = ({ onClose }: { onClose(): void }) => {
   );
 };
 
-/** The large "+": floating on a phone, at the top of the rail on a wide screen. */
-export const QuickActions = ({ floating, iconOnly }: { floating?: boolean; iconOnly?: boolean }) => {
+/** The large "+": under the thumb on Today, or at the top of the rail. */
+export const QuickActions = ({ iconOnly }: { iconOnly?: boolean }) => {
   const t = useTexts(TEXTS);
   const language = useLanguage();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
   const features = useFeatures();
-  const [sheet, setSheet] = useState<"actions" | "visit" | { onPick: ForHorse }>();
+  const [sheet, setSheet] = useState<"few" | "all" | "visit" | { onPick: ForHorse }>();
   const close = () => setSheet(undefined);
   const forHorse = (onPick: ForHorse) => () => setSheet({ onPick });
 
@@ -111,27 +115,20 @@ export const QuickActions = ({ floating, iconOnly }: { floating?: boolean; iconO
 
   return (
     <>
-      {floating ? (
-        <Tappable
-          aria-label={t("add")}
-          onPress={() => setSheet("actions")}
-          className="absolute bottom-4 right-4 h-[68px] w-[68px] items-center justify-center rounded-3xl bg-brand shadow-lg"
-        >
-          <Icon name="plus" size={38} colour="white" />
-        </Tappable>
-      ) : (
-        <Button kind="outline" iconOnly={iconOnly} icon="plus" label={t("add")} onPress={() => setSheet("actions")} />
-      )}
-      {sheet === "actions" && (
+      <Button kind="outline" iconOnly={iconOnly} icon="plus" label={t("add")} onPress={() => setSheet("few")} />
+      {(sheet === "few" || sheet === "all") && (
         <Sheet title={t("add")} onClose={close}>
           <ActionGrid
-            actions={actions.map(({ label, icon, tint, to }) => ({
+            actions={actions.slice(0, sheet === "few" ? FEW : undefined).map(({ label, icon, tint, to }) => ({
               label: say(label, language),
               icon,
               tint,
               onPress: () => (close(), to()),
             }))}
           />
+          {sheet === "few" && actions.length > FEW && (
+            <Button kind="plain" icon="chevron-down" label={t("more")} onPress={() => setSheet("all")} />
+          )}
         </Sheet>
       )}
       {sheet === "visit" && <VisitSheet onClose={close} />}

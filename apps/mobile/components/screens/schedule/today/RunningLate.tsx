@@ -2,7 +2,6 @@ import type { Stop } from "@equine/domain/schedule/stops";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { Sheet } from "@/components/commons/layout/Sheet";
-import { ListRow } from "@/components/commons/lists/ListRow";
 import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
 import { useTexts } from "@/hooks/useWords";
@@ -20,7 +19,7 @@ export const RunningLate = ({ from }: { from: Stop }) => {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <ListRow icon="clock-fast" iconTint="butter" title={t("late")} onPress={() => setAsking(true)} />
+      <Button kind="plain" label={t("late")} onPress={() => setAsking(true)} />
       {asking && (
         <Sheet title={t("late")} onClose={() => setAsking(false)}>
           <Text colour="muted">{t("hint")}</Text>

@@ -1,3 +1,4 @@
+import { Columns } from "@/components/commons/layout/Columns";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
 import { useTexts } from "@/hooks/useWords";
 import { NoHorses } from "../NoHorses";
@@ -13,9 +14,11 @@ export const FeedingScreen = () => {
   return (
     <SectionScreen title={t("title")}>
       {horses?.length === 0 && <NoHorses />}
-      {horses?.map((horse) => (
-        <BoardCard key={horse.id} horse={horse} title={horse.name} />
-      ))}
+      <Columns>
+        {horses?.map((horse) => (
+          <BoardCard key={horse.id} horse={horse} title={horse.name} />
+        ))}
+      </Columns>
     </SectionScreen>
   );
 };

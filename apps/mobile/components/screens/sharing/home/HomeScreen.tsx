@@ -1,4 +1,6 @@
+import { View } from "react-native";
 import { Heading } from "@/components/commons/Heading";
+import { Columns } from "@/components/commons/layout/Columns";
 import { SectionScreen } from "@/components/commons/layout/SectionScreen";
 import { Slot } from "@/components/commons/Slot";
 import { HorseCard } from "@/components/screens/directory/HorseCard";
@@ -26,14 +28,24 @@ export const HomeScreen = () => {
     <SectionScreen title={useGreeting()}>
       <RecordingRow />
       <Slot name="home" />
-      <Heading title={t("horses")} />
-      {horses?.length === 0 && <NoHorses />}
-      {horses?.map((horse) => (
-        <HorseCard key={horse.id} horse={horse} ring={ringOf(horse)} />
-      ))}
-      {next && <Heading title={t("next")} />}
-      {next && <EventCard event={next} />}
-      {clientId && <OwnerAccount clientId={clientId} />}
+      <Columns>
+        <View className="gap-3">
+          {" "}
+          <Heading title={t("horses")} />
+          {horses?.length === 0 && <NoHorses />}
+          {horses?.map((horse) => (
+            <HorseCard key={horse.id} horse={horse} ring={ringOf(horse)} />
+          ))}
+        </View>
+        {(next ?? clientId) && (
+          <View className="gap-3">
+            {" "}
+            {next && <Heading title={t("next")} />}
+            {next && <EventCard event={next} />}
+            {clientId && <OwnerAccount clientId={clientId} />}
+          </View>
+        )}
+      </Columns>
     </SectionScreen>
   );
 };

@@ -21,7 +21,7 @@ export function useHorseActions(horseId: string) {
     .filter(({ to }) => mayOpen(to[0]));
 }
 
-export const HorseFooter = ({ horse }: { horse: Stored<"horse"> }) => {
+export const HorseActions = ({ horse }: { horse: Stored<"horse"> }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { open } = useNavigate();
