@@ -41,7 +41,7 @@ test("two offline devices edit one horse: other fields merge, and the clash is r
     "Otra persona cambió lo mismo más tarde",
     "Lo que pusiste",
     "Lusitano",
-    "Lo que vale ahora",
+    "Lo que puso la otra persona",
     "PRE",
   );
   await assistant.inspect("review", { axe: true });

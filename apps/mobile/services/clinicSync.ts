@@ -6,6 +6,7 @@ import { CLOCK_TOLERANCE_MS } from "@equine/sync/clock";
 import { sendUploads } from "@equine/sync/files";
 import { repeat } from "@equine/sync/repeater";
 import { problemOf, reporting } from "@equine/sync/reporting";
+import { reviewActs } from "@equine/sync/reviewList";
 import { syncOnce } from "@equine/sync/syncOnce";
 import { transportFor } from "@/api/transport";
 import type { OpenClinic, SyncStatus } from "@/context/session";
@@ -53,12 +54,13 @@ export async function startClinicSync({ userId, token, membership, isOpen, publi
 
   async function publishStatus() {
     const clinic = await store.get("clinic", clinicId);
+    const toReview = await reviewActs(store);
     if (stopped) return;
     publish(
       { store, transport, caller, viewer: store.viewer, clinic, syncNow: nudge },
       {
         unsent: state.unsent.length + waitingFiles(),
-        toReview: state.review.size + state.uploads.size - waitingFiles(),
+        toReview: toReview.length + state.uploads.size - waitingFiles(),
         problem,
         progress: state.meta.progress,
         clockIsWrong: Math.abs(state.meta.clockOffset ?? 0) > CLOCK_TOLERANCE_MS,

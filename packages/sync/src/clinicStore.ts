@@ -1,4 +1,5 @@
-import { addTo } from "@equine/domain/common/lists";
+import { newId } from "@equine/domain/common/ids";
+import { addTo, groupBy, unique } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
 import { toInstant } from "@equine/domain/common/time";
 import { applyWrite } from "@equine/domain/engine/apply";
@@ -11,8 +12,8 @@ import type { Write } from "@equine/domain/model/writes";
 import { SCHEMA_VERSION } from "@equine/domain/registry/entities";
 import { sharedRules } from "@equine/domain/registry/rulebook";
 import { DeviceState, Overtaken, type Siblings } from "./deviceState";
-import { LARGEST_OP } from "./protocol";
-import { type QueuedOp, queuedOpFor } from "./queuedOp";
+import { LARGEST_ACT, LARGEST_OP, MOST_OPS_PER_PUSH } from "./protocol";
+import { actIdOf, type QueuedOp, queuedOpFor, type ReviewItem, sizeOf } from "./queuedOp";
 import type { Step, Storage } from "./storage";
 import { upgradeStore } from "./upgrade";
 import { Views } from "./views";
@@ -28,6 +29,9 @@ export interface StoreOptions {
 
 /** Writes, or a function that works them out from the records as they stand when its turn comes. */
 export type Act = readonly Write[] | ((read: Reader) => Promise<readonly Write[]> | readonly Write[]);
+
+export const writesOf = async (act: Act, read: Reader): Promise<readonly Write[]> =>
+  typeof act === "function" ? act(read) : act;
 
 const DELETIONS_REMEMBERED = 1000;
 
@@ -88,41 +92,45 @@ export class ClinicStore implements Reader {
     return this.state.overlay.touches(entity, id);
   }
 
+  get reviewItems(): readonly ReviewItem[] {
+    return this.state.review.items;
+  }
+
   /**
-   * Runs the rules and queues the act, whole or not at all, in one transaction with `alongside`.
-   * It rejects with a `Refusal`, and resolves only once the act is on disk.
+   * Runs the rules and queues the writes, all or none, in one transaction with `alongside`.
+   * It rejects with a `Refusal`, and resolves only once they are on disk.
    */
   save(act: Act, alongside: Step[] = []): Promise<void> {
-    const { state, clinicId } = this;
+    const { state } = this;
     return state.inTurn(async () => {
-      if (state.meta.lapsed) refuse("subscription_lapsed");
-      const { viewer } = this;
-      const deviceTime = state.deviceTime();
-      const circumstances = {
-        clinicId,
-        viewer,
-        now: toInstant(deviceTime),
-        moment: "entry",
-        rules: sharedRules,
-        deletions: this.deletions,
-      } as const;
-      const staging = new Staging(this);
-      const firstOrder = state.nextOrder;
-      const add: QueuedOp[] = [];
-      for (const write of typeof act === "function" ? await act(this) : act) {
-        const { changes } = await applyWrite(staging, write, circumstances);
-        for (const change of changes) staging.stage(change);
-        this.deletions.note(write, changes);
-        const queued = queuedOpFor(write, changes, {
-          order: firstOrder + add.length,
-          stamp: state.clock.tick(),
-          deviceTime,
-          viewer,
-        });
-        if (queued && JSON.stringify(queued.op).length > LARGEST_OP) refuse("op_too_large");
-        if (queued) add.push(queued);
-      }
+      const add = await this.opsFor(await writesOf(act, this));
       await state.commit([state.queue.change({ add }), ...alongside]);
     });
+  }
+
+  /** The ops that would queue these writes. Call it inside `inTurn`, and store them in the same turn. */
+  async opsFor(writes: readonly Write[]): Promise<QueuedOp[]> {
+    const { state, clinicId, viewer, deletions } = this;
+    if (state.meta.lapsed) refuse("subscription_lapsed");
+    const deviceTime = state.deviceTime();
+    const now = toInstant(deviceTime);
+    const circumstances = { clinicId, viewer, now, moment: "entry", rules: sharedRules, deletions } as const;
+    const staging = new Staging(this);
+    const firstOrder = state.nextOrder;
+    // The ids are made afresh, so that saving the same writes twice makes two acts.
+    const actIds = new Map(unique(writes.map(({ actId }) => actId)).map((named) => [named, newId()]));
+    const ops: QueuedOp[] = [];
+    for (const write of writes) {
+      const { changes } = await applyWrite(staging, write, circumstances);
+      for (const change of changes) staging.stage(change);
+      deletions.note(write, changes);
+      const [order, actId] = [firstOrder + ops.length, actIds.get(write.actId)!];
+      const queued = queuedOpFor(write, changes, { order, stamp: state.clock.tick(), deviceTime, viewer, actId });
+      if (queued && sizeOf([queued]) > LARGEST_OP) refuse("op_too_large");
+      if (queued) ops.push(queued);
+    }
+    for (const act of groupBy(ops, actIdOf).values())
+      if (act.length > MOST_OPS_PER_PUSH || sizeOf(act) > LARGEST_ACT) refuse("act_too_large");
+    return ops;
   }
 }

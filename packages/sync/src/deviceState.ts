@@ -54,6 +54,8 @@ export const META_KEY = "meta";
 export class Overtaken extends Error {}
 
 const byOrder = ({ order, op }: QueuedOp | ReviewItem) => `${sortableNumber(order)}/${op.id}`;
+/** An item that the server stops keeping gets another key, since other tabs notice only a change of keys. */
+const reviewKey = (item: ReviewItem) => byOrder(item) + (item.keptAs ? "+" : "");
 
 export class DeviceState {
   readonly replica: Replica;
@@ -79,7 +81,7 @@ export class DeviceState {
   ) {
     this.replica = new Replica(storage);
     this.queue = new StoredList<QueuedOp>(storage, "q/", byOrder);
-    this.review = new StoredList<ReviewItem>(storage, "r/", byOrder);
+    this.review = new StoredList<ReviewItem>(storage, "r/", reviewKey);
     this.uploads = new StoredList(storage, "u/", ({ uri, problem }) => (problem ? `${uri}!` : uri));
     this.clock = new LogicalClock(deviceTime);
     siblings?.onAnnounce(() => void (this.closed || this.reload().catch(reporting("reading another tab's changes"))));

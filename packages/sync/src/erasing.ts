@@ -26,8 +26,8 @@ export async function eraseOnSignOut(state: DeviceState): Promise<void> {
 export const eraseOnRemoval = (state: DeviceState): Promise<void> =>
   state.inTurn(async () => {
     if (state.meta.revoked && state.queue.size === 0) return;
-    const add = state.unsent.map((queued) =>
-      reviewItemFor(queued, { state: "conflict", problems: [{ code: "not_a_member" }] }),
-    );
+    const add = state.unsent
+      .filter(({ op }) => op.entity !== "refusedAct")
+      .map((queued) => reviewItemFor(queued, { state: "conflict", problems: [{ code: "not_a_member" }] }));
     await eraseCopies(state, [state.queue.change({ drop: state.queue.items }), state.review.change({ add })], true);
   });

@@ -9,6 +9,8 @@ import { z } from "zod";
 export const MOST_OPS_PER_PUSH = 1000;
 /** In characters of JSON. A three-hour route is about half of this. */
 export const LARGEST_OP = 2_000_000;
+/** In characters of JSON. An act travels in one push, so it also has `MOST_OPS_PER_PUSH` ops at most. */
+export const LARGEST_ACT = 8_000_000;
 export const LARGEST_FILE_MB = 25;
 export const FILE_TYPES = ["image/jpeg", "image/png", "image/webp", "application/pdf"];
 
@@ -27,6 +29,14 @@ export const opSchema = z.object({
   stamp: z.number().nonnegative().optional(),
   /** The values that the sender saw before its edit. They tell a true conflict from an ordinary later edit. */
   was: z.record(z.string(), z.unknown()).optional(),
+  /** The ops of one push that share it land together, or are all refused. */
+  actId: field.id.nullish(),
+  /** If this op is refused, the rest of its act lands without it. */
+  alone: z.boolean().optional(),
+  /** The `refusedAct` that this op's act takes the place of. */
+  resolves: field.id.optional(),
+  /** Where a device finds the record, and whom it concerns, for the review card if the op is refused. */
+  about: z.object({ group: field.text(200), horseId: field.id.optional(), clientId: field.id.optional() }).optional(),
 });
 
 export type Op = z.output<typeof opSchema>;
@@ -43,6 +53,18 @@ export interface Verdict {
   lost?: Fields;
   /** Someone else's values that the op overwrote without its sender having seen them. */
   replaced?: Fields;
+  /** The id of the `refusedAct` in which the server keeps the op. */
+  keptAs?: string;
+}
+
+/** Whether nothing of the op was stored. */
+export const isRefused = ({ state, applied }: Pick<Verdict, "state" | "applied">): boolean =>
+  state === "conflict" && !applied;
+
+/** An op that the server keeps for review, as one of a `refusedAct`'s items. */
+export interface KeptOp extends Pick<Verdict, "applied" | "lost"> {
+  op: Op;
+  problems: Problem[];
 }
 
 export interface Change {

@@ -4,7 +4,7 @@ import { dequal } from "dequal";
 import { type DeviceState, type Meta, Overtaken } from "./deviceState";
 import { clearFileCache } from "./files";
 import type { Page } from "./protocol";
-import type { QueuedOp } from "./queuedOp";
+import { actIdOf, type QueuedOp, reviewItemFor } from "./queuedOp";
 import { ignoring } from "./reporting";
 import { clearSentLog, forgetSent, logSent } from "./sentLog";
 import type { Step } from "./storage";
@@ -66,9 +66,23 @@ async function storePage(
 /** An erased person's details must leave the disk too: earlier segments, the log of sent ops and the review list. */
 async function forgetErased(state: DeviceState, erasures: readonly Stored<"erasure">[]): Promise<void> {
   const ids = erasures.map(({ id }) => id);
-  const drop = state.review.items.filter(({ op }) => ids.includes(op.payload.id));
+  const acts = new Set(state.review.items.filter(({ op }) => ids.includes(op.payload.id)).map(actIdOf));
+  const drop = state.review.items.filter((item) => acts.has(actIdOf(item)));
   await state.commit([await forgetSent(state, ids), state.review.change({ drop }), await clearFileCache(state)]);
   await compact(state, unique(erasures.flatMap(({ rewrittenGroups }) => rewrittenGroups)));
+}
+
+/** Drops the review items whose act someone has resolved on another device. */
+async function forgetResolved(state: DeviceState): Promise<void> {
+  const kept = state.review.items.filter(({ keptAs }) => keptAs);
+  if (kept.length === 0) return;
+  const open = await state.replica.records("refusedAct", "refusedAct");
+  const drop = kept.filter(({ keptAs }) => !open.has(keptAs!));
+  // The server does not keep a colleague's value that the op replaced, so nobody else has reviewed that.
+  const add = drop
+    .filter(({ replaced }) => replaced)
+    .map((item) => reviewItemFor(item, { state: "sent", replaced: item.replaced }));
+  if (drop.length > 0) await state.commit([state.review.change({ drop, add })]);
 }
 
 async function compact(state: DeviceState, also?: readonly string[]): Promise<void> {
@@ -95,6 +109,7 @@ export async function pullChanges(state: DeviceState, transport: Transport): Pro
     since = page.cursor;
     page = await following;
   }
+  await state.inTurn(forgetResolved, state);
   await state.inTurn(compact, state);
   return page.schema;
 }

@@ -22,8 +22,8 @@ export interface QueuedOp {
   changes: StagedChange[];
 }
 
-/** An op that did not land as it was made. It stays on the device until the user decides. */
-export interface ReviewItem extends Pick<Verdict, "applied" | "lost" | "replaced"> {
+/** An op that did not land as it was made. It stays until someone decides. */
+export interface ReviewItem extends Pick<Verdict, "applied" | "lost" | "replaced" | "keptAs"> {
   order: number;
   op: KnownOp;
   group: string;
@@ -35,6 +35,7 @@ interface Moment {
   stamp: number;
   deviceTime: number;
   viewer: Viewer;
+  actId: string;
 }
 
 /** The op for a write, in the values that the rules settled on. Nothing when the write changes nothing. */
@@ -48,6 +49,10 @@ export function queuedOpFor(write: Write, changes: StagedChange[], moment: Momen
   const [before, after] = [fieldsOf(own.previous), fieldsOf(own.next)];
   const payload = { ...(op !== "delete" && changedFields(before, after)), id: own.id };
   const was: Fields | undefined = op === "update" ? changedFields(after, before) : op === "delete" ? before : undefined;
+  const { shown } = write;
+  if (shown && was) for (const field of Object.keys(was)) was[field] = shown[field] ?? null;
+  const group = mainGroupOf(entity, own.previous ?? record);
+  const { horseId, clientId } = (own.previous ?? {}) as { horseId?: string; clientId?: string };
   const seen = (change: StagedChange) => (row: Row | undefined) => row && visibleTo(moment.viewer, change.entity, row);
   return {
     order: moment.order,
@@ -59,19 +64,31 @@ export function queuedOpFor(write: Write, changes: StagedChange[], moment: Momen
       was,
       stamp: moment.stamp,
       queuedAt: toInstant(moment.deviceTime),
+      actId: moment.actId,
+      alone: write.alone,
+      about: { group, horseId, clientId },
     },
-    group: mainGroupOf(entity, own.previous ?? record),
+    group,
     changes: changes
       .map((change) => ({ ...change, previous: seen(change)(change.previous), next: seen(change)(change.next) }))
       .filter(({ previous, next }) => previous ?? next),
   };
 }
 
-export function reviewItemFor({ order, op, group }: QueuedOp, verdict: Omit<Verdict, "id">): ReviewItem {
-  const { lost, replaced } = verdict;
+/** Ops that an earlier release queued name no act, and each stands by itself. */
+export const actIdOf = ({ op }: { op: Op }): string => op.actId ?? op.id;
+
+export const sizeOf = (queued: readonly QueuedOp[]): number =>
+  queued.reduce((size, { op }) => size + JSON.stringify(op).length, 0);
+
+export function reviewItemFor(
+  { order, op, group }: Omit<QueuedOp, "changes">,
+  verdict: Omit<Verdict, "id">,
+): ReviewItem {
+  const { lost, replaced, keptAs } = verdict;
   const applied = verdict.state === "sent" ? true : verdict.applied;
   const problems = verdict.problems ?? [{ code: replaced ? "replaced_other_value" : "unexpected" }];
   // The record's earlier values are dropped, because the op may have been refused for a record that is no longer
   // shared.
-  return { order, op: { ...op, was: undefined }, group, problems, applied, lost, replaced };
+  return { order, op: { ...op, was: undefined }, group, problems, applied, lost, replaced, keptAs };
 }

@@ -49,8 +49,11 @@ export async function requeueSent(state: DeviceState): Promise<Step[]> {
     ...queued,
     order: first + at,
   }));
+  // The backup may lack the server's copy of a refused act, and that must not pass for its having been resolved.
+  const kept = state.review.items.filter(({ keptAs }) => keptAs);
   return [
     await clearSentLog(state),
+    state.review.change({ drop: kept, add: kept.map((item) => ({ ...item, keptAs: undefined })) }),
     state.queue.change({ drop: waiting, add }),
     { done: () => state.acknowledged.clear() },
   ];

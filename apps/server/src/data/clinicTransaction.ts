@@ -46,7 +46,7 @@ export class ClinicTransaction {
 
   constructor(
     readonly db: Database,
-    private readonly subjects: readonly ServerSubject[],
+    readonly subjects: readonly ServerSubject[],
     readonly counter: Tables["clinics"],
     readonly user: Account,
     readonly viewer: Viewer,

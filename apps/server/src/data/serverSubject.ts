@@ -23,6 +23,8 @@ export interface ServerSubject {
    * the record written, and the rest followed from it. Nothing of the write is staged yet.
    */
   checkWrite?(changes: readonly StagedChange[], transaction: ClinicTransaction): Promise<void>;
+  /** Whether the server must keep no copy of this refused op for review. */
+  forbidsKeeping?(op: Op, transaction: ClinicTransaction): Promise<boolean>;
   /** Runs once at the end of every transaction, even an empty one, and may stage more writes. */
   beforeStoring?(transaction: ClinicTransaction): Promise<void>;
   /** Records worked out from the final form of the changes. They are stored with them, with no rules and no audit. */

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { draftInvoice, unbilledWork } from "@equine/domain/billing/invoices/drafts";
 import { DAY_MS } from "@equine/domain/common/time";
 import { accountGroup, horseGroup } from "@equine/domain/model/groups";
-import { create, remove, update } from "@equine/domain/model/writes";
+import { create, remove, separately, update } from "@equine/domain/model/writes";
 import { eraseOnSignOut } from "@equine/sync/erasing";
 import { resend, resendRefused } from "@equine/sync/review";
 import { expect, test } from "vitest";
@@ -62,7 +62,8 @@ test("a lost reply makes one invoice and one payment, and the same work is not b
   const { vet, a, b, clientId } = await twoPhones();
   for (const phone of [a, b]) {
     const draft = draftInvoice(clientId, (await unbilledWork(phone.store))[0].charges);
-    await phone.save(draft, create("payment", { invoiceId: draft.payload.id, clientId, amount: "50", method: "cash" }));
+    await phone.save(draft);
+    await phone.save(create("payment", { invoiceId: draft.payload.id, clientId, amount: "50", method: "cash" }));
   }
   server.fault("/sync/push", { dropReply: true, times: 1 });
   await expect(a.sync()).rejects.toThrow("unreachable");
@@ -118,7 +119,7 @@ test("refused work, and what depends on it, lands in order once the right is bac
     await vet.ok("PUT", `/memberships/${staff.membershipId}`, { role: "staff", permissions });
     await phone.sync();
   }
-  expect(codesOf(phone)).toEqual(["forbidden", "forbidden"]);
+  expect(codesOf(phone)).toEqual(["forbidden", "act_refused"]);
   expect(await resendRefused(phone.store)).toBe(0);
   await phone.sync();
   expect(await vet.all("timelineEntry")).toMatchObject([{ text: "Su nota" }]);
@@ -212,7 +213,7 @@ test("a deleted record does not come back, and a delete does not take an unseen 
   await syncAll(a, b);
   const [first, second] = await a.store.list("timelineEntry", horseGroup(horseId));
   await a.save(remove("timelineEntry", first), update("timelineEntry", second, { text: "edited" }));
-  await b.save(update("timelineEntry", first, { text: "too late" }), remove("timelineEntry", second));
+  await b.save(...separately([update("timelineEntry", first, { text: "too late" }), remove("timelineEntry", second)]));
   await syncAll(a, b);
   expect(await vet.all("timelineEntry")).toMatchObject([{ text: "edited" }]);
   expect(codesOf(b)).toEqual(["deleted", "newer_value_stands"]);
@@ -283,7 +284,8 @@ test("two offline phones with the same chip, or the same last euros, keep everyt
   for (const phone of [a, b]) {
     const horse = create("horse", { name: "Gemelo", chipNo: "724010110012345" });
     const payment = create("payment", { invoiceId: request.id, clientId, amount: "193.60", method: "cash" });
-    await phone.save(horse, create("timelineEntry", { horseId: horse.payload.id, text: "Su nota" }), payment);
+    await phone.save(horse, create("timelineEntry", { horseId: horse.payload.id, text: "Su nota" }));
+    await phone.save(payment);
   }
   await syncAll(a, b);
   expect(codesOf(b)).toEqual(["stored_without_chip", "overpayment"]);

@@ -15,9 +15,24 @@ const LARGEST_PUSH = 32 * 1024 * 1024;
 const cursor = z.string().max(1000);
 const record = z.record(z.string(), z.unknown());
 
+const OP_DESCRIPTION = [
+  "{id, entity, op, payload, queuedAt, actId?, alone?, stamp?, was?, resolves?, about?}.",
+  "`op` is create, update, delete or restore. A restore brings back a deleted record with its parts, from `payload.id`.",
+  "Ops with one `actId`, a UUID, land together or are all `conflict`, so send them in one push.",
+  "An op with `alone: true` may be refused without its act.",
+  "A refused act is kept as a `refusedAct` record for its sender and the clinic's vets, and `keptAs` gives its id.",
+  "Delete that record to discard the act, or name it in `resolves` on the ops of the act that replaces it.",
+].join(" ");
+
 const pushReply = z.object({
   results: z.array(
-    z.looseObject({ id: z.string(), state: z.enum(["sent", "conflict"]), reason: z.string().optional() }),
+    z.looseObject({
+      id: z.string(),
+      state: z.enum(["sent", "conflict"]),
+      reason: z.string().optional(),
+      applied: z.literal(true).optional().describe("The op was stored all the same, except for what `reason` says"),
+      keptAs: z.string().optional().describe("The id of the `refusedAct` that holds the op"),
+    }),
   ),
 });
 
@@ -37,12 +52,10 @@ export const syncRoutes: Routes = (app, services) => {
       config: { access: "member" },
       bodyLimit: LARGEST_PUSH,
       schema: {
-        ...describe("Sync", "Send ops; each gets its own verdict"),
+        ...describe("Sync", "Send ops. Each gets a verdict, and those of one act land together or not at all"),
         body: z.object({
           // Each op is checked on its own, so that a bad one does not fail its batch.
-          ops: z
-            .array(z.unknown().describe("{id, entity, op, payload, queuedAt, stamp?, was?}"))
-            .max(MOST_OPS_PER_PUSH),
+          ops: z.array(z.unknown().describe(OP_DESCRIPTION)).max(MOST_OPS_PER_PUSH),
           cursor: cursor.optional(),
         }),
         response: { 200: pushReply },

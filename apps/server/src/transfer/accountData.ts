@@ -6,7 +6,12 @@ import { membershipsOf } from "../team/memberships";
 import { holding } from "./scrubbing";
 
 /** The records of this entity whose `field` names the user, in every clinic that they were ever in. */
-async function recordsAbout(db: Database, userId: string, entity: "route" | "prescriber", field: string) {
+async function recordsAbout(
+  db: Database,
+  userId: string,
+  entity: "route" | "prescriber" | "refusedAct",
+  field: string,
+) {
   const records: Row[] = [];
   for (const clinic_id of await clinicsEverOf(db, userId)) {
     const rows = await db
@@ -35,5 +40,6 @@ export const accountData = async (db: Database, id: string) => ({
   subscription: await termOf(db, id),
   memberships: await membershipsOf(db, id),
   prescriberDetails: await recordsAbout(db, id, "prescriber", "userId"),
+  refusedChanges: await recordsAbout(db, id, "refusedAct", "userId"),
   rides: await recordsAbout(db, id, "route", "riderId"),
 });

@@ -16,6 +16,7 @@ import { mentioning, recordErasure, rewrite, scrubAudit } from "./scrubbing";
  */
 const TRACES: Partial<Record<EntityName, [field: string, patch: Record<string, unknown>]>> = {
   auditLog: ["userId", { userName: "—" }],
+  refusedAct: ["userId", { userName: "—" }],
   prescriber: ["userId", { displayName: null, taxId: null, licenceNo: null, phone: null, email: null }],
   route: ["riderId", { points: [] }],
   routeSummary: ["riderId", { riderName: null }],

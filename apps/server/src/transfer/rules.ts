@@ -142,4 +142,9 @@ const transferServerRules: RuleBook = {
   },
 };
 
-export const transferSubject: ServerSubject = { rules: [transferServerRules], storedBeside: sealsFor };
+export const transferSubject: ServerSubject = {
+  rules: [transferServerRules],
+  // A late edit of an erased client holds the very details that were erased.
+  forbidsKeeping: async ({ payload }, { read }) => Boolean(await read.get("erasure", payload.id)),
+  storedBeside: sealsFor,
+};

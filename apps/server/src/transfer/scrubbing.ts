@@ -4,6 +4,7 @@ import type { Row } from "@equine/domain/model/declaration";
 import type { EntityName } from "@equine/domain/model/entities";
 import { create, patched } from "@equine/domain/model/writes";
 import { groupsOf, isEntityName } from "@equine/domain/registry/entities";
+import type { KeptOp } from "@equine/sync/protocol";
 import { sql } from "kysely";
 import type { ClinicTransaction } from "../data/clinicTransaction";
 
@@ -40,16 +41,21 @@ export async function scrubAudit(transaction: ClinicTransaction, entityId: strin
       rewrite(transaction, entity, record, patched(record, { title: null, before: null, after: null }));
 }
 
+/** Drops what never became a record or no longer is one: deleted records, and refused edits of the person or their rides. */
+async function forgetUnstored({ db, clinicId, read }: ClinicTransaction, id: string): Promise<void> {
+  await db.deleteFrom("deletions").where("clinic_id", "=", clinicId).where(holding("records", id)).execute();
+  for (const act of await read.list("refusedAct")) {
+    if ((act.items as unknown as KeptOp[]).some(({ op: { payload } }) => payload.id === id || payload.riderId === id))
+      read.stage({ entity: "refusedAct", id: act.id, previous: act, next: undefined });
+  }
+}
+
 /** The last write of an erasure. Devices see it after the rewritten records, and then drop their earlier copies. */
 export async function recordErasure(
   transaction: ClinicTransaction,
   subject: { id: string; clientId?: string },
 ): Promise<void> {
-  await transaction.db
-    .deleteFrom("deletions")
-    .where("clinic_id", "=", transaction.clinicId)
-    .where(holding("records", subject.id))
-    .execute();
+  await forgetUnstored(transaction, subject.id);
   const groups = transaction.read.changes.flatMap(({ entity, previous }) =>
     previous ? groupsOf(entity, previous) : [],
   );

@@ -8,7 +8,7 @@ export const audienceOf = (entity: EntityName, record: Row): Audience => declara
 
 export function isInAudience(viewer: Viewer, audience: Audience): boolean {
   if (viewer.role === "vet") return true;
-  if (audience.vetOnly) return false;
+  if (audience.vetOnly) return audience.userId === viewer.userId;
   if (!isFreeRole(viewer.role) || audience.everyone || audience.userId === viewer.userId) return true;
   if (audience.clientId) return viewer.role === "owner" && audience.clientId === viewer.clientId;
   return audience.horseId !== undefined && viewer.horseIds.includes(audience.horseId);

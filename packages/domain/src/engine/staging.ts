@@ -18,6 +18,9 @@ export class Staging implements Reader {
   /** The staged records of each entity and group, so that listing does not scan a large batch. */
   private readonly byGroup = new Map<string, Map<string, Row>>();
 
+  /** Since the last savepoint: each change, with the one that it replaced. */
+  private journal: [StagedChange, StagedChange | undefined][] | undefined;
+
   constructor(private readonly base: Reader) {}
 
   get changes(): StagedChange[] {
@@ -25,11 +28,17 @@ export class Staging implements Reader {
   }
 
   stage(change: StagedChange): void {
-    const { entity, id, next } = change;
-    const earlier = this.staged.get(keyOf(entity, id));
-    for (const group of earlier?.next ? groupsOf(entity, earlier.next) : []) this.stagedIn(entity, group).delete(id);
-    if (next) for (const group of groupsOf(entity, next)) this.stagedIn(entity, group).set(id, next);
-    this.staged.set(keyOf(entity, id), earlier ? { ...earlier, next } : change);
+    const earlier = this.changeTo(change.entity, change.id);
+    this.journal?.push([change, earlier]);
+    this.replace(change, earlier ? { ...earlier, next: change.next } : change);
+  }
+
+  /** Returns a function that takes back whatever is staged from now on. It works until the next savepoint. */
+  savepoint(): () => void {
+    const journal: typeof this.journal = (this.journal = []);
+    return () => {
+      for (const [change, earlier] of journal.splice(0).reverse()) this.replace(change, earlier);
+    };
   }
 
   changeTo(entity: EntityName, id: string): StagedChange | undefined {
@@ -50,6 +59,14 @@ export class Staging implements Reader {
     if (this.staged.size === 0) return stored;
     const untouched = stored.filter(({ id }) => !this.changeTo(entity, id));
     return [...untouched, ...(this.stagedIn(entity, group[0] ?? entity).values() as Iterable<Stored<E>>)];
+  }
+
+  private replace({ entity, id }: StagedChange, change: StagedChange | undefined): void {
+    const [before, after] = [this.changeTo(entity, id)?.next, change?.next];
+    if (before) for (const group of groupsOf(entity, before)) this.stagedIn(entity, group).delete(id);
+    if (after) for (const group of groupsOf(entity, after)) this.stagedIn(entity, group).set(id, after);
+    if (change) this.staged.set(keyOf(entity, id), change);
+    else this.staged.delete(keyOf(entity, id));
   }
 
   private stagedIn(entity: EntityName, group: string): Map<string, Row> {

@@ -5,7 +5,7 @@ import { z } from "zod";
 import { filterKeys } from "../common/lists";
 import { mayReadField } from "./access";
 import type { Row } from "../model/declaration";
-import { declarationOf } from "../registry/entities";
+import { declarationOf, isEntityName } from "../registry/entities";
 import type { EntityName } from "../model/entities";
 import type { Viewer } from "../model/roles";
 
@@ -53,11 +53,26 @@ export function fillersOf(entity: EntityName): Partial<Record<string, (record: R
   return upgrade?.added ? { ...defaults, ...upgrade.added } : defaults;
 }
 
+/** One of a `refusedAct`'s items. It may have been refused for a value that cannot be converted, which then stays. */
+function upgradeKeptOp(item: Fields): Fields {
+  const { op, lost } = item as { op: { entity: string; payload: Fields }; lost?: Fields };
+  if (!isEntityName(op.entity)) return item;
+  try {
+    const payload = upgradeFields(op.entity, op.payload);
+    return { ...item, op: { ...op, payload }, ...(lost && { lost: upgradeFields(op.entity, lost) }) };
+  } catch (error) {
+    if (error instanceof TypeError || error instanceof RangeError) return item;
+    throw error;
+  }
+}
+
 /** Upgrades a whole stored record. A device gives its `viewer`, so that it gains no field that it would not be sent. */
 export function upgradeRecord(entity: EntityName, stored: Row, viewer?: Viewer): Row {
   const mayHold = (field: string) => !viewer || mayReadField(viewer, entity, field);
   const record = filterKeys(upgradeFields(entity, stored), (field, value) => value !== null && mayHold(field)) as Row;
   for (const [field, fill] of Object.entries(fillersOf(entity)))
     if (record[field] === undefined && mayHold(field)) record[field] = fill!(record);
+  if (entity === "refusedAct" && Array.isArray(record.items))
+    record.items = (record.items as Fields[]).map(upgradeKeptOp);
   return record;
 }

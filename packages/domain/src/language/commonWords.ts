@@ -66,6 +66,18 @@ export const commonWords = {
     unknown_entity: ["El servidor no conoce este tipo de registro.", "The server does not know this kind of record."],
     wrong_clinic: ["Este cambio es de otra clínica.", "This change belongs to another clinic."],
     op_too_large: ["Este cambio es demasiado grande.", "This change is too large."],
+    act_too_large: [
+      "Son demasiados cambios para guardarlos de una vez. Hazlo en dos o más partes.",
+      "These are too many changes to save at once. Do it in two or more parts.",
+    ],
+    act_refused: [
+      "No se ha guardado porque otra parte de lo mismo no se ha aceptado.",
+      "It was not stored, because another part of the same act was refused.",
+    ],
+    already_resolved: [
+      "Ya se había resuelto desde otro dispositivo. Comprueba cómo ha quedado antes de reintentarlo.",
+      "This was already resolved on another device. Check the result before you retry.",
+    ],
     newer_value_stands: [
       "Otra persona cambió lo mismo más tarde, y su valor es el que vale.",
       "Someone else changed the same thing later, and their value stands.",

@@ -12,7 +12,7 @@ export interface Audience {
   userId?: string;
   /** Every member of the clinic. */
   everyone?: true;
-  /** Vets alone: not even their staff. */
+  /** Vets alone, and `userId` if there is one: not even their staff. */
   vetOnly?: true;
 }
 

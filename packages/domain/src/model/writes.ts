@@ -19,6 +19,8 @@ export interface Write<E extends EntityName = EntityName> {
   actId?: string;
   /** It may wait in review by itself, after the rest of its act has landed. */
   alone?: true;
+  /** The record as the user's form showed it, which may be long before the write. Their edit is compared with this. */
+  shown?: Record<string, unknown>;
 }
 
 export type Patch<E extends EntityName> = {
@@ -56,6 +58,9 @@ export function asAct<W extends Write>(writes: readonly W[]): W[] {
   const actId = newId();
   return writes.map((write) => ({ ...write, actId }));
 }
+
+/** Makes each write an act of its own, for a save of many unrelated things, of which one may fail without the rest. */
+export const separately = <W extends Write>(writes: readonly W[]): W[] => writes.flatMap((write) => asAct([write]));
 
 /** Marks a stock movement, which the server may refuse without refusing what was done to the horse. */
 export const alone = <W extends Write>(write: W): W => ({ ...write, alone: true });

@@ -9,6 +9,7 @@ import { recordsRules } from "../records/rules";
 import { reproductionRules } from "../reproduction/rules";
 import { scheduleRules } from "../schedule/rules";
 import { sharingRules } from "../sharing/rules";
+import { teamRules } from "../team/rules";
 import { transferRules } from "../transfer/rules";
 import { visitsRules } from "../visits/rules";
 
@@ -17,6 +18,7 @@ import { visitsRules } from "../visits/rules";
  * order. A service is therefore charged before it counts as a dose, and before it closes a breeding step.
  */
 export const sharedRules: readonly RuleBook[] = [
+  teamRules,
   clinicRules,
   directoryRules,
   recordsRules,

@@ -36,3 +36,22 @@ export const auditLog = declareEntity(
   // Snapshots hold every field of every audited entity, so no staff permission is enough to read them.
   { read: ["vet"], write: "server", editable: [], groups: ({ at }) => [auditGroup(at)] },
 );
+
+/**
+ * The ops of one act that the server did not store, kept so that they outlive the device that sent them. It holds only
+ * what its sender wrote. Deleting it resolves it for everyone.
+ */
+export const refusedAct = declareEntity(
+  {
+    fields: { userId: field.id, userName: field.text(), at: field.instant },
+    /** Each op with its verdict, in the shape of the sync protocol. */
+    derived: { items: z.array(z.record(z.string(), z.unknown())) },
+  },
+  {
+    read: EVERY_ROLE,
+    write: EVERY_ROLE,
+    editable: [],
+    deletable: true,
+    audience: ({ userId }) => ({ userId, vetOnly: true }),
+  },
+);

@@ -1,7 +1,11 @@
 import type { Words } from "../language/phrases";
 
 export const teamWords = {
-  entity: { membership: ["Miembro del equipo", "Team member"], auditLog: ["Auditoría", "Audit entry"] },
+  entity: {
+    refusedAct: ["Cambio rechazado", "Refused change"],
+    membership: ["Miembro del equipo", "Team member"],
+    auditLog: ["Auditoría", "Audit entry"],
+  },
   field: {
     displayName: ["Nombre y apellidos", "Full name"],
     password: ["Contraseña", "Password"],

@@ -1,6 +1,6 @@
 import { priceChange, repriced, setPrices } from "@equine/domain/clinic/catalogEntry";
 import { unique } from "@equine/domain/common/lists";
-import { update } from "@equine/domain/model/writes";
+import { separately, update } from "@equine/domain/model/writes";
 import { Card } from "@/components/commons/Card";
 import { Fact } from "@/components/commons/Fact";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
@@ -31,12 +31,12 @@ export const RepriceScreen = () => {
   const items = useRecords((read) => read.list("catalogItem")) ?? [];
   const form = useForm({ percent: "0" }, async ({ percent }) => {
     const changes = repriced(await store.list("catalogItem"), percent);
-    await store.save(setPrices(changes));
+    await store.save(separately(setPrices(changes)));
     back();
     const undoing = changes.map(({ item, prices }) =>
       update("catalogItem", { ...item, prices }, { prices: item.prices }),
     );
-    showDone(t("done", { count: changes.length }), () => store.save(undoing));
+    showDone(t("done", { count: changes.length }), () => store.save(separately(undoing)));
   });
   const preview = priceChange.safeParse(form.values).success ? repriced(items, form.values.percent) : [];
   return (

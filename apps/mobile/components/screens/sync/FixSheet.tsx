@@ -1,7 +1,8 @@
 import { listedValuesOf } from "@equine/domain/describing/description";
 import { declarationOf } from "@equine/domain/registry/entities";
 import type { ReviewItem } from "@equine/sync/queuedOp";
-import { resend, valuesAtStake } from "@equine/sync/review";
+import { resend } from "@equine/sync/review";
+import { valuesAtStake } from "@equine/sync/reviewList";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { RecordField } from "@/components/commons/forms/RecordField";
 import { SubmitButton } from "@/components/commons/forms/SubmitButton";

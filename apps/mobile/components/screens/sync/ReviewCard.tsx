@@ -1,10 +1,9 @@
-import { dayOf } from "@equine/domain/common/time";
-import { compareFields } from "@equine/domain/describing/description";
-import { titleOf } from "@equine/domain/describing/titles";
-import { dotted } from "@equine/domain/language/formats";
-import type { ReviewItem } from "@equine/sync/queuedOp";
-import { dismiss, resend, restore, standingRecord, valuesAtStake } from "@equine/sync/review";
-import { useState } from "react";
+import { unique } from "@equine/domain/common/lists";
+import { toInstant, wallClock } from "@equine/domain/common/time";
+import { dismiss, resend, resendTheirs } from "@equine/sync/review";
+import { describeAct, describeOp } from "@equine/sync/reviewCard";
+import { faultsOf, isWaiting, type ReviewAct } from "@equine/sync/reviewList";
+import { Fragment, useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { Notice } from "@/components/commons/Notice";
@@ -18,81 +17,119 @@ import { Comparison } from "./Comparison";
 import { FixSheet, fixableFields } from "./FixSheet";
 
 const TEXTS = {
-  create: ["Lo añadiste el {{day}}", "You added it on {{day}}"],
-  update: ["Lo cambiaste el {{day}}", "You changed it on {{day}}"],
-  delete: ["Quisiste borrarlo el {{day}}", "You tried to delete it on {{day}}"],
-  restore: ["Quisiste recuperarlo el {{day}}", "You tried to bring it back on {{day}}"],
+  create: ["Lo añadiste el {{day}} a las {{time}}", "You added it on {{day}} at {{time}}"],
+  update: ["Lo cambiaste el {{day}} a las {{time}}", "You changed it on {{day}} at {{time}}"],
+  delete: ["Quisiste borrarlo el {{day}} a las {{time}}", "You tried to delete it on {{day}} at {{time}}"],
+  restore: ["Quisiste recuperarlo el {{day}} a las {{time}}", "You tried to bring it back on {{day}} at {{time}}"],
+  createBy: ["{{name}} lo añadió el {{day}} a las {{time}}", "{{name}} added it on {{day}} at {{time}}"],
+  updateBy: ["{{name}} lo cambió el {{day}} a las {{time}}", "{{name}} changed it on {{day}} at {{time}}"],
+  deleteBy: ["{{name}} quiso borrarlo el {{day}} a las {{time}}", "{{name}} tried to delete it on {{day}} at {{time}}"],
+  restoreBy: [
+    "{{name}} quiso recuperarlo el {{day}} a las {{time}}",
+    "{{name}} tried to bring it back on {{day}} at {{time}}",
+  ],
+  contents: ["Va todo junto: {{contents}}.", "It all goes together: {{contents}}."],
+  showAll: ["Ver todas las partes", "Show every part"],
   yours: ["Lo que pusiste", "What you put"],
-  theirs: ["Lo que puso la otra persona", "What they put"],
+  yoursBy: ["Lo que puso {{name}}", "What {{name}} put"],
+  theirs: ["Lo que puso la otra persona", "What the other person put"],
   stands: ["Lo que vale ahora", "What stands"],
+  standing: ["Vale ahora", "Stands now"],
   keep: ["Dejarlo así", "Keep as is"],
   useYours: ["Usar lo mío", "Use mine"],
+  useYoursBy: ["Usar lo de {{name}}", "Use {{name}}’s"],
   useTheirs: ["Usar lo suyo", "Use theirs"],
   retry: ["Reintentar", "Retry"],
   fix: ["Corregir", "Fix"],
   discard: ["Descartar", "Discard"],
   discarded: ["Cambio descartado.", "Change discarded."],
+  kept: ["Se queda como está.", "It stays as it is."],
 } as const;
 
-export const ReviewCard = ({ item }: { item: ReviewItem }) => {
+/** The parts at fault that a card shows before it is asked for all of them. */
+const FAULTS_SHOWN = 3;
+
+/** One act that did not land as it was made. Each button acts on the whole of it. */
+export const ReviewCard = ({ act }: { act: ReviewAct }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
-  const { store } = useClinic();
+  const { store, viewer } = useClinic();
   const [fixing, setFixing] = useState(false);
-  const { op, applied, problems } = item;
+  const [showsAll, setShowsAll] = useState(false);
+  const { items, kept } = act;
+  const [first] = items;
+  const faults = faultsOf(act);
   const shown = useRecords(
     async (read) => {
       // After a removal there is no clinic to ask.
       const clinic = await read.get("clinic", read.clinicId);
-      const timeZone = clinic?.timeZone ?? "Europe/Madrid";
-      const [atStake, standing] = [valuesAtStake(item), await standingRecord(read, item)];
-      const rows = await compareFields(op.entity, Object.keys(atStake), standing ? [atStake, standing] : [atStake], {
-        read,
-        language: words.language,
-        timeZone,
-      });
+      const context = { read, language: words.language, timeZone: clinic?.timeZone ?? "Europe/Madrid" };
+      const listed = showsAll ? items : faults.slice(0, FAULTS_SHOWN);
       return {
-        rows,
+        ...(await describeAct(act, context)),
+        parts: await Promise.all(listed.map((item) => describeOp(item, context))),
         isMember: Boolean(clinic),
-        title: titleOf({ ...op.payload, ...standing }),
-        day: words.format.day(dayOf(op.queuedAt, timeZone)),
+        // The stamp follows the server's clock, and `queuedAt` the device's.
+        ...wallClock(first.op.stamp ? toInstant(first.op.stamp) : first.op.queuedAt, context.timeZone),
       };
     },
-    [op.id, words.language],
-    [item],
+    [act.id, words.language],
+    [act, showsAll],
   );
   if (!shown) return null;
 
-  const isTheirs = Boolean(item.replaced && !item.lost);
-  const discard = async () => {
-    await dismiss(store, item);
-    showDone(t("discarded"), () => restore(store, item));
-  };
+  const name = kept && kept.userId !== viewer.userId ? kept.userName : undefined;
+  const by = name ? "By" : "";
+  const waits = isWaiting(act);
+  const fixable = [...faults, ...items].find((item) => fixableFields(item).length > 0);
+  const problems = unique(faults.flatMap((item) => item.problems.map(words.problemWithField)));
+  // An undo may start with a record that it adds, such as the stock that it puts back.
+  const kind = items.some(({ op }) => op.op === "delete") ? "delete" : first.op.op;
+  const hasOwnToSend = items.some(
+    ({ lost, replaced, problems: all }) => lost ?? (!replaced && all.some(({ field }) => field)),
+  );
+  const leave = async () => showDone(t(waits ? "discarded" : "kept"), await dismiss(store, first));
   return (
     <Card>
-      <Text variant="heading">{dotted(words.entity(op.entity), shown.title)}</Text>
-      <Text variant="caption">{t(op.op, { day: shown.day })}</Text>
-      <Notice tone={applied ? "watch" : "alarm"} text={problems.map(words.problemWithField).join("\n")} />
-      <Comparison rows={shown.rows} headings={[t(isTheirs ? "theirs" : "yours"), t("stands")]} />
+      <Text variant="heading">{shown.title}</Text>
+      <Text variant="caption">{t(`${kind}${by}`, { name, day: words.format.day(shown.day), time: shown.time })}</Text>
+      <Notice tone={waits ? "alarm" : "watch"} text={problems.join("\n")} />
+      {items.length > 1 && <Text variant="caption">{t("contents", { contents: shown.contents })}</Text>}
+      {shown.parts.map(({ item, title, rows, isClash }) => (
+        <Fragment key={item.op.id}>
+          {items.length > 1 && (showsAll || rows.length > 0) && <Text variant="strong">{title}</Text>}
+          <Comparison
+            rows={rows}
+            headings={[t(`yours${by}`, { name }), t(isClash ? "theirs" : "stands")]}
+            mark={t("standing")}
+          />
+        </Fragment>
+      ))}
+      {shown.parts.length < items.length && (
+        <Button kind="plain" label={t("showAll")} onPress={() => setShowsAll(true)} />
+      )}
       {shown.isMember && (
         <Row>
-          <Button
-            grow
-            kind="outline"
-            label={t(!applied ? "retry" : isTheirs ? "useTheirs" : "useYours")}
-            onPress={() => resend(store, item)}
-          />
-          {fixableFields(item).length > 0 && (
-            <Button grow kind="outline" label={t("fix")} onPress={() => setFixing(true)} />
+          {(waits || hasOwnToSend) && (
+            <Button
+              grow
+              kind="outline"
+              label={waits ? t("retry") : t(`useYours${by}`, { name })}
+              onPress={() => resend(store, first)}
+            />
           )}
+          {items.some(({ replaced }) => replaced) && (
+            <Button grow kind="outline" label={t("useTheirs")} onPress={() => resendTheirs(store, first)} />
+          )}
+          {fixable && <Button grow kind="outline" label={t("fix")} onPress={() => setFixing(true)} />}
         </Row>
       )}
-      {applied ? (
-        <Button label={t("keep")} onPress={() => dismiss(store, item)} />
+      {waits ? (
+        <Button kind="danger" label={t("discard")} onPress={leave} />
       ) : (
-        <Button kind="danger" label={t("discard")} onPress={discard} />
+        <Button label={t("keep")} onPress={leave} />
       )}
-      {fixing && <FixSheet item={item} onClose={() => setFixing(false)} />}
+      {fixing && fixable && <FixSheet item={fixable} onClose={() => setFixing(false)} />}
     </Card>
   );
 };

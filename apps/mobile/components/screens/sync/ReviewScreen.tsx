@@ -1,5 +1,6 @@
 import { discardUpload, retryUpload } from "@equine/sync/files";
-import { resendRefused } from "@equine/sync/review";
+import { ownRefused, resendRefused } from "@equine/sync/review";
+import { reviewActs } from "@equine/sync/reviewList";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
@@ -9,7 +10,7 @@ import { Notice } from "@/components/commons/Notice";
 import { Row } from "@/components/commons/Row";
 import { LapsedNotice } from "@/components/commons/status/LapsedNotice";
 import { Text } from "@/components/commons/Text";
-import { ExtraPayment, isExtraPayment } from "@/components/screens/billing/payments/ExtraPayments";
+import { ExtraPayment, extraPaymentIn } from "@/components/screens/billing/payments/ExtraPayments";
 import { useClinic, useSyncStatus } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -45,9 +46,9 @@ const TEXTS = {
 export const ReviewScreen = () => {
   const t = useTexts(TEXTS);
   const words = useWords();
-  const { store, syncNow } = useClinic();
+  const { store, viewer, syncNow } = useClinic();
   const { unsent = 0, problem, revoked, lapsed } = useSyncStatus() ?? {};
-  const lists = useRecords(async (read) => ({ items: read.reviewItems, uploads: read.uploads }));
+  const lists = useRecords(async (read) => ({ acts: await reviewActs(read), uploads: read.uploads }));
   const refusedFiles = lists?.uploads.filter((upload) => upload.problem) ?? [];
 
   const header = (
@@ -72,7 +73,7 @@ export const ReviewScreen = () => {
       ))}
     </>
   );
-  const manyRefused = !revoked && (lists?.items.filter(({ applied }) => !applied).length ?? 0) > 1;
+  const manyRefused = !revoked && ownRefused(lists?.acts ?? [], viewer.userId).length > 1;
   return (
     <Screen
       list
@@ -82,15 +83,12 @@ export const ReviewScreen = () => {
       <LongList
         cards
         header={header}
-        items={lists?.items}
-        keyOf={({ op }) => op.id}
-        renderItem={(item) =>
-          isExtraPayment(item) ? (
-            <ExtraPayment key={item.op.id} item={item} />
-          ) : (
-            <ReviewCard key={item.op.id} item={item} />
-          )
-        }
+        items={lists?.acts}
+        keyOf={({ id }) => id}
+        renderItem={(act) => {
+          const payment = extraPaymentIn(act);
+          return payment ? <ExtraPayment key={act.id} item={payment} /> : <ReviewCard key={act.id} act={act} />;
+        }}
         empty={
           refusedFiles.length > 0 ? undefined : (
             <EmptyState picture="success" title={t("nothing")} hint={t("nothingHint")} />

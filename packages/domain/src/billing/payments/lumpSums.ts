@@ -7,7 +7,7 @@ import { parseOrRefuse } from "../../common/refusal";
 import type { Stored } from "../../model/entities";
 import { accountGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { create, type Patch, type Write } from "../../model/writes";
+import { create, type Patch, separately, type Write } from "../../model/writes";
 import { draftAdvance } from "../invoices/drafts";
 import { lesser } from "../totals";
 import { creditOf } from "./credit";
@@ -38,7 +38,8 @@ export async function spreadPayment(
 ): Promise<Write[]> {
   const ticked = (await payableInvoices(read, clientId)).filter(({ invoice }) => invoiceIds.includes(invoice.id));
   const { shares, left } = sharedOut(parseOrRefuse(lumpSum, received).amount, ticked);
-  const writes = shares.map((share) => create("payment", { ...received, ...share, clientId }));
+  // Each payment stands by itself, so that one invoice paid elsewhere meanwhile does not hold up the rest of the money.
+  const writes = separately(shares.map((share) => create("payment", { ...received, ...share, clientId })));
   if (left === "0.00") return writes;
   const [remainder, invoiceId] = [{ ...received, clientId, amount: left }, newId()];
   return rest === "credit"

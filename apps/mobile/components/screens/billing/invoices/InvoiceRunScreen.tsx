@@ -1,6 +1,7 @@
 import { planRun } from "@equine/domain/billing/invoices/invoiceRun";
 import { chunks } from "@equine/domain/common/lists";
 import { sumMoney } from "@equine/domain/common/money";
+import { separately } from "@equine/domain/model/writes";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { EmptyState } from "@/components/commons/EmptyState";
@@ -53,7 +54,7 @@ export const InvoiceRunScreen = ({ clientIds }: { clientIds?: string }) => {
     try {
       for (const some of chunks(drafts, PER_SAVE)) {
         setRun({ done, count: drafts.length });
-        await store.save(some);
+        await store.save(separately(some));
         done += some.length;
       }
     } finally {

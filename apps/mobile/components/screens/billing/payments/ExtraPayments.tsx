@@ -1,6 +1,10 @@
 import { settleExtra } from "@equine/domain/billing/payments/lumpSums";
+import { positiveMoney } from "@equine/domain/common/fields";
+import type { Problem } from "@equine/domain/common/refusal";
 import type { Stored } from "@equine/domain/model/entities";
 import type { ReviewItem } from "@equine/sync/queuedOp";
+import { settle } from "@equine/sync/review";
+import { type ReviewAct, reviewActs } from "@equine/sync/reviewList";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { Row } from "@/components/commons/Row";
@@ -19,13 +23,18 @@ const TEXTS = {
 } as const;
 
 /** The invoice was paid elsewhere meanwhile, or was never issued because its work had changed. */
-export const isExtraPayment = ({ op, applied, problems }: ReviewItem): boolean =>
-  op.entity === "payment" &&
-  op.op === "create" &&
-  op.payload.status === "confirmed" &&
-  op.payload.method !== "credit" &&
-  !applied &&
-  problems.some(({ code, field }) => code === "overpayment" || (code === "missing_reference" && field === "invoiceId"));
+export function extraPaymentIn({ items }: ReviewAct): ReviewItem | undefined {
+  const [item, ...others] = items.filter(({ op }) => op.entity !== "invoiceDraft");
+  if (!item || item.applied || others.length > 0) return undefined;
+  const { entity, op, payload } = item.op;
+  const isTaken =
+    entity === "payment" && op === "create" && payload.status === "confirmed" && payload.method !== "credit";
+  const hasNoInvoice = ({ code, field }: Problem) =>
+    code === "overpayment" || code === "act_refused" || (code === "missing_reference" && field === "invoiceId");
+  return isTaken && positiveMoney.safeParse(payload.amount).success && item.problems.some(hasNoInvoice)
+    ? item
+    : undefined;
+}
 
 /** Money that was taken with no signal and that the server could not put on its invoice. */
 export const ExtraPayment = ({ item }: { item: ReviewItem }) => {
@@ -34,23 +43,24 @@ export const ExtraPayment = ({ item }: { item: ReviewItem }) => {
   const { store } = useClinic();
   const payment = item.op.payload as Stored<"payment">;
   const client = useRecords((read) => read.get("client", payment.clientId), [payment.clientId]);
-  const draft = store.state.review.items.find(({ op }) => op.payload.id === payment.invoiceId)?.op.payload;
-  const chargeIds = draft?.chargeIds as string[] | undefined;
-  // One transaction, or a crash between the two could count the money twice.
-  const settle = (outcome: "kept" | "returned") =>
-    store.save((read) => settleExtra(read, payment, outcome, chargeIds), [store.state.review.change({ drop: [item] })]);
+  const settleAs = (outcome: "kept" | "returned") =>
+    settle(store, item, () => async (read) => {
+      const waiting = (await reviewActs(store)).flatMap(({ items }) => items);
+      const draft = waiting.find(({ op }) => op.payload.id === payment.invoiceId)?.op.payload;
+      return settleExtra(read, payment, outcome, draft?.chargeIds as string[] | undefined);
+    });
   return (
     <Card tint="butter">
       <Text>{t("what", { name: client?.name ?? "", amount: format.money(payment.amount) })}</Text>
       <Row>
-        <Button grow kind="outline" label={t("returned")} onPress={() => settle("returned")} />
-        <Button grow label={t("kept")} onPress={() => settle("kept")} />
+        <Button grow kind="outline" label={t("returned")} onPress={() => settleAs("returned")} />
+        <Button grow label={t("kept")} onPress={() => settleAs("kept")} />
       </Row>
     </Card>
   );
 };
 
 export const ExtraPayments = () =>
-  useRecords(async (read) => read.reviewItems.filter(isExtraPayment))?.map((item) => (
+  useRecords(async (read) => (await reviewActs(read)).flatMap((act) => extraPaymentIn(act) ?? []))?.map((item) => (
     <ExtraPayment key={item.op.id} item={item} />
   ));

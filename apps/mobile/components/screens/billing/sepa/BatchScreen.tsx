@@ -3,6 +3,7 @@ import { findSepaBatch } from "@equine/domain/billing/queries";
 import { type Batch, BATCH_WITHDRAWN, paymentsOfBatch } from "@equine/domain/billing/sepa/batches";
 import { applyReturns, batchFileName, debitFile } from "@equine/domain/billing/sepa/files";
 import { dotted } from "@equine/domain/language/formats";
+import { separately } from "@equine/domain/model/writes";
 import { Button } from "@/components/commons/controls/Button";
 import { Screen } from "@/components/commons/layout/Screen";
 import { LongList } from "@/components/commons/lists/LongList";
@@ -52,7 +53,7 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
     const file = await pickFile();
     if (!file) return;
     const writes = await applyReturns(store, batch, new TextDecoder().decode(file.bytes));
-    await store.save(writes);
+    await store.save(separately(writes));
     showDone(t("returned", { count: writes.length }));
   }
 
@@ -63,7 +64,7 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
         kind="outline"
         icon="check"
         label={t("collected")}
-        onPress={() => store.save(markCollected(pending, rightNow()))}
+        onPress={() => store.save(separately(markCollected(pending, rightNow())))}
       />
     </>
   );
@@ -87,7 +88,7 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
           icon="close-circle-outline"
           label={t("withdraw")}
           consequence={t("withdrawHint")}
-          onPress={() => store.save(pending.map((payment) => markFailed(payment, BATCH_WITHDRAWN)))}
+          onPress={() => store.save(separately(pending.map((payment) => markFailed(payment, BATCH_WITHDRAWN))))}
         />
       )}
     </Screen>

@@ -2,6 +2,7 @@ import { stationeryOf } from "@equine/domain/billing/papers/paperParts";
 import { prescriptionPaper } from "@equine/domain/kit/prescriptions/prescriptionPaper";
 import { issueByHand, type Prescription } from "@equine/domain/kit/prescriptions/prescriptions";
 import { rereadPrescriptions } from "@equine/domain/kit/queries";
+import { separately } from "@equine/domain/model/writes";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { Sheet } from "@/components/commons/layout/Sheet";
@@ -25,7 +26,7 @@ export const IssueAll = ({ drafts }: { drafts: readonly Prescription[] }) => {
   const { store, clinic, transport } = useClinic();
   const [asking, setAsking] = useState(false);
   async function issue() {
-    await store.save(drafts.map(issueByHand));
+    await store.save(separately(drafts.map(issueByHand)));
     const issued = await rereadPrescriptions(store, drafts);
     setAsking(false);
     const paper = prescriptionPaper(issued, await stationeryOf(store, clinic));

@@ -8,7 +8,7 @@ import { prescriberId } from "@equine/domain/kit/prescriptions/prescriptions";
 import { REPORTS } from "@equine/domain/kit/reports/byKind";
 import { type ReportKind, reportPaper, reportQuery } from "@equine/domain/kit/reports/report";
 import { parseForm } from "@equine/domain/model/parseForm";
-import { update } from "@equine/domain/model/writes";
+import { separately, update } from "@equine/domain/model/writes";
 import { safeFileName } from "@equine/domain/paper/paper";
 import { workbookOf, XLSX_TYPE } from "@equine/domain/paper/spreadsheet";
 import { useState } from "react";
@@ -102,11 +102,11 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
     await shareFile({ bytes, type: XLSX_TYPE }, safeFileName(`${report!.title} ${report!.subject}`, "xlsx"));
   };
   const mark = async () => {
-    await store.save(unreported.map((each) => update("prescription", each, { reportedOn: today })));
+    await store.save(separately(unreported.map((each) => update("prescription", each, { reportedOn: today }))));
     const unmark = unreported.map((each) =>
       update("prescription", { ...each, reportedOn: today }, { reportedOn: null }),
     );
-    showDone(t("marked"), () => store.save(unmark));
+    showDone(t("marked"), () => store.save(separately(unmark)));
   };
   const header = (
     <>

@@ -1,6 +1,7 @@
 import { Refusal } from "@equine/domain/common/refusal";
 import { mayWriteEntity } from "@equine/domain/engine/access";
 import type { Reader } from "@equine/domain/model/rules";
+import { separately } from "@equine/domain/model/writes";
 import { bookDueProtocols } from "@equine/domain/schedule/protocols/autoBooking";
 import { upcomingReminders } from "@equine/domain/schedule/reminders";
 import { LiveQuery } from "@equine/sync/liveQuery";
@@ -28,7 +29,7 @@ export const Planner = () => {
 
   useEffect(() => {
     if (!mayPlan) return;
-    const book = (read: Reader) => bookDueProtocols(read, clinic, today);
+    const book = async (read: Reader) => separately(await bookDueProtocols(read, clinic, today));
     const onError = (error: unknown) => {
       const problem = problemOf(error, "booking due protocols");
       // A refusal means that the clinic is read-only just now. What is due is still listed on Today.
