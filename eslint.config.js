@@ -76,6 +76,11 @@ const ONLY_TAPPABLE = {
   message: "Build it on Tappable, which makes a double tap one press.",
 };
 
+const ONLY_NUMBER_INPUT = {
+  selector: "JSXOpeningElement[name.name=/^(Text)?Input$/] Literal[value=/^(decimal|numeric|decimal-pad|number-pad)$/]",
+  message: "Use NumberInput, which asks about a number with two readings.",
+};
+
 const NO_SWALLOWING = [
   "CatchClause[param=null]",
   "CallExpression[callee.property.name='catch'] > :function[params.length=0]",
@@ -107,7 +112,16 @@ export default typescript.config(
   {
     files: ["apps/mobile/**/*.{ts,tsx}"],
     ignores: TESTS,
-    rules: { "no-restricted-syntax": ["error", ...NO_GROUPS, ...NO_SWALLOWING, ATTENTION_NAME, ONLY_TAPPABLE] },
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        ...NO_GROUPS,
+        ...NO_SWALLOWING,
+        ATTENTION_NAME,
+        ONLY_TAPPABLE,
+        ONLY_NUMBER_INPUT,
+      ],
+    },
   },
   { files: ["packages/sync/**"], ignores: TESTS, rules: { "no-restricted-syntax": ["error", ...NO_SWALLOWING] } },
   ...DOMAIN_ORDER.map(domainFolder),

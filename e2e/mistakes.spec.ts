@@ -1,5 +1,6 @@
 import { breedingMistakes } from "./mistakes/breeding";
-import { doubleTaps } from "./mistakes/input";
+import { doubleTaps, typedInput } from "./mistakes/input";
 
 doubleTaps();
+typedInput();
 breedingMistakes();

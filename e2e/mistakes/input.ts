@@ -1,4 +1,5 @@
 import { dayOf, instantAt } from "@equine/domain/common/time";
+import { fromMenu } from "../support/device";
 import { expect, test } from "../support/fixtures";
 import { clinicWithYard, day, ZONE } from "../support/yard";
 
@@ -32,7 +33,7 @@ export function doubleTaps() {
     expect(await vet.all("invoice")).toEqual([]);
   });
 
-  test("a double tap sends a quote without approving it, approves it without invoicing, and leaves a sheet open", async ({
+  test("a double tap sends a quote without approving it, approves it without invoicing, and leaves a menu open", async ({
     server,
     newDevice,
   }) => {
@@ -40,13 +41,14 @@ export function doubleTaps() {
     await price("consultation", { prices: ["50.00"] });
     const phone = await newDevice(vet, TOUCH);
     const status = async () => (await phone.allSent(), (await vet.all("quote"))[0].status);
-    await phone.tap("Cobros", "Presupuestos", /Nuevo presupuesto/, /^Caballo: /, /Alondra/);
+    await phone.tap("Cobros", fromMenu("Presupuestos"), /Nuevo presupuesto/, /^Caballo: /, /Alondra/);
     await phone.tap(/Añadir servicio/, /^Consulta/, "Listo", "Guardar");
 
     await phone.doubleTap("Enviar", 330);
     await expect.poll(status).toBe("sent");
-    await phone.doubleTap("Rechazar", 250);
-    await phone.tap("Cerrar");
+    await phone.doubleTap("Más opciones", 250);
+    await phone.sees("Rechazar");
+    await phone.page.keyboard.press("Escape");
     await phone.doubleTap("Aprobar", 250);
     await expect.poll(status).toBe("approved");
     expect(await vet.all("invoice")).toEqual([]);
@@ -79,5 +81,91 @@ export function doubleTaps() {
     await expect(phone.page.getByRole("heading", { name: "Azahara" })).toBeVisible();
     await phone.allSent();
     await expect.poll(() => vet.all("reproEvent")).toHaveLength(4);
+  });
+}
+
+export function typedInput() {
+  const UNANSWERED = "Este número se puede leer de dos maneras";
+
+  test("an SAA of 1.850 is asked about, also in a kept draft, and is saved as answered", async ({
+    server,
+    newDevice,
+  }) => {
+    const { vet } = await clinicWithYard(server, 1);
+    const phone = await newDevice(vet);
+    await phone.tap("Caballos", /Alondra/, "Analítica", "Nueva analítica", "SAA");
+    await phone.fill({ "Amiloide A sérico": "1.850" });
+    await phone.tap("Guardar");
+    await phone.sees("¿Qué número es 1.850?", UNANSWERED);
+    await expect(phone.control("1,85")).toBeVisible();
+    await phone.inspect("number-asked-lab", { axe: true });
+
+    await phone.page.reload();
+    await phone.tap("SAA", "1850", "Guardar");
+    await expect.poll(() => vet.all("labResult")).toMatchObject([{ values: [{ value: 1850 }] }]);
+  });
+
+  test("a pack of 1.000 and a count of 15.000 are asked about, the app's own 1,125 is not, and 06/2088 is an expiry", async ({
+    server,
+    newDevice,
+  }) => {
+    const { vet } = await clinicWithYard(server, 0);
+    const productId = await vet.create("product", { name: "Suero inventado", unit: "millilitres" });
+    const kitItemId = await vet.create("kitItem", { productId, batch: "S1", qty: "1.125" });
+    const phone = await newDevice(vet);
+
+    await phone.page.goto(`/app/kit/product-form?productId=${productId}`);
+    await phone.fill({ "Contenido del envase": "1.000" });
+    await phone.tap("Guardar");
+    await phone.sees("¿Qué número es 1.000?", UNANSWERED);
+    await phone.inspect("number-asked-pack");
+    await phone.tap("1000", "Guardar");
+    await expect.poll(() => vet.find("product", productId)).toMatchObject({ packSize: 1000 });
+
+    await phone.page.goto(`/app/kit/batches/${kitItemId}`);
+    await phone.tap("Corregir el recuento");
+    await expect(phone.field("Lo que hay en realidad")).toHaveValue("1,125");
+    await phone.doesNotSee("¿Qué número");
+    await phone.fill({ "Lo que hay en realidad": "15.000" });
+    await phone.tap("Guardar el recuento");
+    await phone.sees(UNANSWERED);
+    await phone.inspect("number-asked-count");
+    await phone.tap("15000", "Guardar el recuento");
+    await expect.poll(() => vet.find("kitItem", kitItemId)).toMatchObject({ qty: 15_000 });
+
+    await phone.page.goto(`/app/kit/batches/${kitItemId}/edit`);
+    await phone.fill({ Caducidad: "06/2088" });
+    await phone.tap("Guardar");
+    await expect.poll(() => vet.find("kitItem", kitItemId)).toMatchObject({ expiry: "2088-06-30" });
+  });
+
+  test("a pasted phone is read, a client is found however typed, and a tax id only by who may read it", async ({
+    server,
+    newDevice,
+  }) => {
+    const { vet } = await clinicWithYard(server, 1);
+    const clientId = await vet.create("client", { name: "Mª José O'Farrell", taxId: "12345678Z" });
+    const phone = await newDevice(vet);
+    await phone.page.goto(`/app/client-form?clientId=${clientId}`);
+    await phone.fill({ Teléfono: "\u202a+34 500\u00a011\u201122 33\u202c" });
+    await phone.tap("Guardar");
+    await expect.poll(() => vet.find("client", clientId)).toMatchObject({ phone: "+34 500 11-22 33" });
+
+    const search = async (device, query) => {
+      await device.page.getByRole("searchbox").first().fill("nadie");
+      await device.sees("Nada coincide");
+      await device.page.getByRole("searchbox").first().fill(query);
+    };
+    await phone.page.goto("/app");
+    for (const query of ["O’Farrell", "maria jose", "12.345.678-z", "500112233"]) {
+      await search(phone, query);
+      await phone.sees("Mª José O'Farrell");
+    }
+
+    const assistant = await newDevice(await vet.invite({ role: "staff", permissions: ["schedule"] }));
+    await search(assistant, "o´farrell");
+    await assistant.sees("Mª José O'Farrell");
+    await assistant.page.getByRole("searchbox").first().fill("12345678Z");
+    await assistant.sees("Nada coincide");
   });
 }

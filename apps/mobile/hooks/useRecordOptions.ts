@@ -1,5 +1,6 @@
 import { byId, sortBy } from "@equine/domain/common/lists";
 import { fold } from "@equine/domain/common/search";
+import { codesOf } from "@equine/domain/directory/directorySearch";
 import { mayWriteEntity } from "@equine/domain/engine/access";
 import { dotted } from "@equine/domain/language/formats";
 import { create } from "@equine/domain/model/writes";
@@ -20,6 +21,7 @@ export function useRecordOptions(entity: Nameable): Pick<PickerSheetProps, "opti
       return sortBy(await read.list(entity), ({ name }) => fold(name)).map((record) => ({
         id: record.id,
         title: record.name,
+        codes: codesOf(record),
         detail:
           "status" in record
             ? dotted(record.status !== "active" && words.value(record.status), clients.get(record.clientId ?? "")?.name)

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import * as field from "../common/fields";
+import { withoutSeparators } from "../common/typedText";
 import type { Grant } from "../model/roles";
 
 export const MOST_INVOICE_LINES = 2000;
@@ -40,6 +41,6 @@ export function creditorIdFor(taxId: string, suffix = "000"): string {
 }
 
 export const creditorId = field.spelled("invalid_creditor_id", (typed) => {
-  const [whole, suffix, taxId] = /^ES\d\d([0-9A-Z]{3})([0-9A-Z]{9})$/.exec(field.withoutSeparators(typed)) ?? [];
+  const [whole, suffix, taxId] = /^ES\d\d([0-9A-Z]{3})([0-9A-Z]{9})$/.exec(withoutSeparators(typed)) ?? [];
   return taxId && field.readSpanishTaxId(taxId) && whole === creditorIdFor(taxId, suffix) ? whole : undefined;
 });

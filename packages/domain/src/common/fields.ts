@@ -3,18 +3,25 @@ import Big from "big.js";
 import { electronicFormatIBAN, isValidIBAN } from "ibantools";
 import { validate as checkSpanishTaxId } from "stdnum/lib/cjs/es/nif.js";
 import { z } from "zod";
-import { readDecimal, toMoney } from "./money";
+import { toMoney } from "./money";
+import { readPhone } from "./phones";
 import type { RefusalCode } from "./refusal";
-import { readDay, readTime, toInstant } from "./time";
+import { readDay, readExpiry, readTime, toInstant } from "./time";
+import { isUnanswered, readDecimal } from "./typedNumbers";
+import { tidied, withoutSeparators } from "./typedText";
 
 const TYPED_MAX = 64;
 
 /** A short text that `read` turns into its stored spelling, or refuses by returning nothing. */
 export function spelled<T>(code: RefusalCode, read: (typed: string) => T | undefined) {
   return z.union([z.string().max(TYPED_MAX), z.number()]).transform((typed, context) => {
-    const value = read(String(typed));
+    const text = tidied(String(typed));
+    const value = read(text);
     if (value !== undefined) return value;
-    context.addIssue({ code: "custom", message: String(typed).trim() === "" ? "required" : code });
+    context.addIssue({
+      code: "custom",
+      message: text === "" ? "required" : isUnanswered(text) ? "unanswered_number" : code,
+    });
     return z.NEVER;
   });
 }
@@ -64,6 +71,8 @@ const isPlausible = (dayOrInstant: string) => dayOrInstant >= "1900" && dayOrIns
 
 export const day = spelled("invalid_date", readDay).refine(isPlausible, "invalid_date");
 
+export const expiry = spelled("invalid_date", readExpiry).refine(isPlausible, "invalid_date");
+
 export const time = spelled("invalid_time", readTime);
 
 export const instant = z.iso
@@ -71,13 +80,9 @@ export const instant = z.iso
   .transform((at) => toInstant(Date.parse(at)))
   .refine(isPlausible, "invalid_date");
 
-export const email = z.string().trim().toLowerCase().min(1).max(254).pipe(z.email("invalid_email"));
+export const email = z.string().overwrite(tidied).toLowerCase().min(1).max(254).pipe(z.email("invalid_email"));
 
-export const phone = spelled("invalid_phone", (typed) =>
-  /^\+?\d{6,15}$/.test(typed.replace(/[\s().-]/g, "")) ? typed.trim() : undefined,
-);
-
-export const withoutSeparators = (typed: string): string => typed.replace(/[\s.-]/g, "").toUpperCase();
+export const phone = spelled("invalid_phone", readPhone);
 
 export const matching = (code: RefusalCode, pattern: RegExp) =>
   spelled(code, (typed) => pattern.exec(withoutSeparators(typed))?.[0]);

@@ -31,14 +31,3 @@ export function splitMoney(amount: Money, weights: readonly number[]): Money[] {
     part.cents = part.cents.plus(1);
   return parts.map((part) => toMoney(part.cents.div(amount.startsWith("-") ? -100 : 100)));
 }
-
-/**
- * Reads a number as people type it: "12,5", "12.5", "1.234,50", "1,234.50", "45 €".
- * A lone mark is always the decimal one, so "1.234" has three decimals and fails where two are allowed.
- */
-export function readDecimal(typed: string): string | undefined {
-  const text = typed.replace(/[\s€%]/g, "");
-  if (/^-?\d{1,3}(\.\d{3})+,\d+$/.test(text)) return text.replaceAll(".", "").replace(",", ".");
-  if (/^-?\d{1,3}(,\d{3})+\.\d+$/.test(text)) return text.replaceAll(",", "");
-  return /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(text) ? text.replace(",", ".") : undefined;
-}

@@ -1,6 +1,8 @@
 import dayjs from "dayjs";
 import customParseFormat from "dayjs/plugin/customParseFormat.js";
 import utc from "dayjs/plugin/utc.js";
+import { fold } from "./search";
+import { tidied } from "./typedText";
 
 dayjs.extend(utc);
 dayjs.extend(customParseFormat);
@@ -20,6 +22,7 @@ export const toInstant = (epochMs: number): Instant => new Date(epochMs).toISOSt
 export const addMinutes = (at: Instant, minutes: number): Instant => toInstant(Date.parse(at) + minutes * MINUTE_MS);
 export const addDays = (day: Day, days: number): Day => toInstant(Date.parse(day) + days * DAY_MS).slice(0, 10);
 export const addMonths = (day: Day, months: number): Day => dayjs.utc(day).add(months, "month").format("YYYY-MM-DD");
+export const endOfMonth = (day: Day): Day => dayjs.utc(day).endOf("month").format("YYYY-MM-DD");
 export const daysBetween = (from: Day, to: Day): number => Math.round((Date.parse(to) - Date.parse(from)) / DAY_MS);
 export const monthsBetween = (from: Day, to: Day): number => dayjs.utc(to).diff(dayjs.utc(from), "month");
 export const monthOf = (dayOrInstant: string): string => dayOrInstant.slice(0, 7);
@@ -73,10 +76,25 @@ export function instantAt(day: Day, time: Time, timeZone: string): Instant {
   return toInstant(asUtc - offsetAt(asUtc - offsetAt(asUtc, timeZone), timeZone));
 }
 
-/** Reads a day typed day-first with any separator ("3/4/27", "03-04-2027", "03042027"), or in ISO order. */
+const MONTHS = ["ene jan", "feb", "mar", "abr apr", "may", "jun", "jul", "ago aug", "sep set", "oct", "nov", "dic dec"];
+const MONTH_WORD = /(?<![a-z])(ene|jan|feb|mar|abr|apr|may|jun|jul|ago|aug|sep|set|oct|nov|dic|dec)[a-z]*/;
+const WEEKDAY = /^(lun|martes|mar(?=\.?,)|mie|jue|vie|sab|dom|mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
+
+/** The date with its month as a number, and no weekday. */
+function inFigures(typed: string): string {
+  const text = fold(tidied(typed)).replace(WEEKDAY, "");
+  const named = MONTH_WORD.exec(text);
+  if (!named) return text;
+  const month = MONTHS.findIndex((names) => names.includes(named[1]!)) + 1;
+  const [first, ...rest] = text.match(/\d+/g) ?? [];
+  if (rest.length > 0) return [first, month, ...rest].join("/");
+  // "Jun 28" is a month and a year, but "28 Jun" is a day that lacks its year.
+  return /^\d\d?\D/.test(text) ? text : [month, first].join("/");
+}
+
+/** Reads a day typed day-first ("3/4/27", "03-04-2027", "03042027", "3 de abril de 2027"), or in ISO order. */
 export function readDay(typed: string): Day | undefined {
-  const text = typed
-    .trim()
+  const text = inFigures(typed)
     .replace(/^(\d\d)(\d\d)(\d{4})$/, "$1/$2/$3")
     .replace(/[\s./-]+/g, "/")
     .replace(/\b(\d)\b/g, "0$1");
@@ -85,8 +103,21 @@ export function readDay(typed: string): Day | undefined {
   return parsed.isValid() ? parsed.format("YYYY-MM-DD") : undefined;
 }
 
+/** Reads a day, or a month as packs print it ("06/2028", "CAD 06-28", "2028-06", "JUN 2028"), which lasts to its end. */
+export function readExpiry(typed: string): Day | undefined {
+  const text = inFigures(tidied(typed).replace(/^(cad|exp|venc|use by)[a-z]*[.: ]*/i, ""))
+    .replace(/^(\d\d)(20\d\d)$/, "$1/$2")
+    .replace(/[ ./-]+/g, "/")
+    .replace(/^(\d{4})\/(\d\d?)$/, "$2/$1");
+  // A short year starts at 13, because "06/12" may as well be the 6th of December.
+  const [, month, year] = /^(\d\d?)\/(\d{4}|1[3-9]|[2-9]\d)$/.exec(text) ?? [];
+  if (!year) return readDay(text);
+  const first = readDay(`1/${month}/${year.padStart(4, "20")}`);
+  return first && endOfMonth(first);
+}
+
 /** Reads "9", "930", "9:30", "9.30" or "9h30". */
 export function readTime(typed: string): Time | undefined {
-  const [, hour, minute = "00"] = /^([01]?\d|2[0-3])[:.,h ]?([0-5]\d)?$/.exec(typed.trim()) ?? [];
+  const [, hour, minute = "00"] = /^([01]?\d|2[0-3])[:.,h ]?([0-5]\d)?$/.exec(tidied(typed)) ?? [];
   return hour === undefined ? undefined : `${hour.padStart(2, "0")}:${minute}`;
 }

@@ -1,5 +1,5 @@
 import { byId, sortBy } from "../common/lists";
-import { fold } from "../common/search";
+import { indexMatcher, searchCodes, searchWords } from "../common/search";
 import { dotted } from "../language/formats";
 import type { Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
@@ -13,14 +13,17 @@ export interface DirectoryEntry {
   /** The entry's own record, or a horse's owner and yard. */
   client?: Stored<"client">;
   yard?: Stored<"yard">;
-  /** In lower case and without accents, like `words`. */
+  /** Its name, spelled for searching, like `words`. */
   key: string;
   words: string;
-  /** Its chip and life number, or its phone. */
-  digits: string;
+  codes: string;
 }
 
-const digitsOf = (text = "") => text.replace(/\D/g, "");
+type Coded = { name: string } & Partial<Record<"chipNo" | "ueln" | "phone" | "taxId" | "regaCode", string>>;
+
+/** What finds a horse, a client or a yard besides its name. A tax id is absent for those who may not read it. */
+export const codesOf = ({ chipNo, ueln, phone, taxId, regaCode }: Coded): string[] =>
+  [chipNo, ueln, phone, taxId, regaCode].filter((code) => code !== undefined);
 
 // Removing accents and case is the slow part of indexing. The result is cached by record, which works because an
 // unchanged record stays the same object.
@@ -28,7 +31,7 @@ const foldedNames = new WeakMap<object, string>();
 function keyOf(record: { name: string } | undefined): string {
   if (!record) return "";
   let key = foldedNames.get(record);
-  if (key === undefined) foldedNames.set(record, (key = fold(record.name)));
+  if (key === undefined) foldedNames.set(record, (key = searchWords(record.name)));
   return key;
 }
 
@@ -44,7 +47,8 @@ export async function directoryOf(read: Reader): Promise<DirectoryEntry[]> {
   const contact = (kind: "client" | "yard") => (record: Stored<"client"> | Stored<"yard">) => {
     const { id, name, phone, address } = record;
     const key = keyOf(record);
-    return { kind, [kind]: record, id, name, key, words: key, detail: dotted(phone, address), digits: digitsOf(phone) };
+    const codes = searchCodes(codesOf(record));
+    return { kind, [kind]: record, id, name, key, words: key, detail: dotted(phone, address), codes };
   };
   const entries: DirectoryEntry[] = [
     ...horses.map((horse) => {
@@ -59,8 +63,9 @@ export async function directoryOf(read: Reader): Promise<DirectoryEntry[]> {
         yard,
         key,
         detail: dotted(owner?.name, yard?.name),
-        words: `${key} ${keyOf(owner)} ${keyOf(yard)} ${horse.ueln?.toLowerCase() ?? ""}`,
-        digits: horse.chipNo ?? "",
+        words: `${key} ${keyOf(owner)} ${keyOf(yard)}`,
+        // These are stored with no separators, which spares thousands of horses the slower `searchCodes`.
+        codes: codesOf(horse).join(" ").toLowerCase(),
       };
     }),
     ...clients.map(contact("client")),
@@ -73,15 +78,12 @@ export async function directoryOf(read: Reader): Promise<DirectoryEntry[]> {
 
 /** Names that start with the query come first, then names that hold it, then those found by their owner or yard. */
 export function searchDirectory(directory: readonly DirectoryEntry[], query: string): DirectoryEntry[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  const typed = words.join(" ");
-  const digits = /^[\d\s+().-]+$/.test(query) ? digitsOf(query.replace(/^\s*(\+|00)34/, "")) : "";
+  const typed = searchWords(query);
+  const matches = indexMatcher(query);
   const ranks: DirectoryEntry[][] = [[], [], []];
   for (const entry of directory) {
-    const isFound =
-      (digits !== "" && entry.digits.includes(digits)) ||
-      words.every((word) => entry.words.includes(word) || entry.digits.includes(word));
-    if (isFound) ranks[entry.key.startsWith(typed) ? 0 : entry.key.includes(typed) ? 1 : 2]?.push(entry);
+    if (matches(entry.words, entry.codes))
+      ranks[entry.key.startsWith(typed) ? 0 : entry.key.includes(typed) ? 1 : 2]?.push(entry);
   }
   return ranks.flat();
 }

@@ -1,4 +1,5 @@
-import { readSpanishTaxId, withoutSeparators } from "../common/fields";
+import { readSpanishTaxId } from "../common/fields";
+import { withoutSeparators } from "../common/typedText";
 import { type Problem, Refusal, refuse } from "../common/refusal";
 import { requireUnused, type RuleBook } from "../model/rules";
 import { lifeEventRules } from "./life";

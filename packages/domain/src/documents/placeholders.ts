@@ -1,4 +1,5 @@
 // What a clinic may put between braces in a template, in either language.
+import { fold } from "../common/search";
 import type { Phrase } from "../language/phrases";
 
 export const PLACEHOLDERS = {
@@ -13,7 +14,7 @@ type Placeholder = keyof typeof PLACEHOLDERS;
 const BRACED = /\{(\p{L}+)\}/gu;
 
 function meaningOf(word: string): Placeholder | undefined {
-  const plain = word.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
+  const plain = fold(word);
   return (Object.keys(PLACEHOLDERS) as Placeholder[]).find((key) => PLACEHOLDERS[key].some((name) => name === plain));
 }
 

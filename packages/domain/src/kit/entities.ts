@@ -39,7 +39,7 @@ export const kitItem = declareEntity(
       drug: field.text(),
       gtin: field.text(22).optional(),
       batch: field.text(40).optional(),
-      expiry: field.day.optional(),
+      expiry: field.expiry.optional(),
       /** The sum of its movements, kept by their rule. Given with a new batch, it becomes the opening movement. */
       qty: amount.default(0),
       antibiotic: z.boolean().default(false),

@@ -33,6 +33,10 @@ export const commonWords = {
     too_small: ["El mínimo es {{limit}}.", "The least allowed is {{limit}}."],
     must_be_positive: ["Tiene que ser mayor que cero.", "It must be more than zero."],
     invalid_number: ["Escribe un número, como 12 o 12,5.", "Enter a number, such as 12 or 12.5."],
+    unanswered_number: [
+      "Este número se puede leer de dos maneras. Elige cuál es.",
+      "This number can be read in two ways. Choose which it is.",
+    ],
     invalid_amount: [
       "Escribe un importe con dos decimales como máximo, como 1250 o 12,50.",
       "Enter an amount with at most two decimals, such as 1250 or 12.50.",

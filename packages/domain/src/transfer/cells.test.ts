@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { addDays, daysBetween } from "../common/time";
-import { readChipCell, readDate, readExpiry, readNumber, readRate } from "./cells";
+import { readChipCell, readDate, readExpiryCell, readNumber, readRate } from "./cells";
 
 const anyDay = fc.integer({ min: 0, max: 25_000 }).map((days) => addDays("1970-01-01", days));
 
@@ -28,7 +28,7 @@ test("a day reads the same however it is spelled", () => {
 test("a day that does not exist, or a month alone, is refused but for an expiry", () => {
   for (const text of ["31/02/2020", "03/2020", "marzo 2020", "pronto"])
     expect(() => readDate(text), text).toThrow("invalid_date");
-  expect(["03/2030", "mar-2030", "15/03/2030"].map(readExpiry)).toEqual(["2030-03-31", "2030-03-31", "2030-03-15"]);
+  expect(["03/2030", "mar-2030", "15/03/2030"].map(readExpiryCell)).toEqual(["2030-03-31", "2030-03-31", "2030-03-15"]);
 });
 
 test("a chip that a spreadsheet has rounded is never taken for a real one", () => {

@@ -1,28 +1,15 @@
 // Reads cells as people and spreadsheets write them. Each reader returns the stored spelling, or refuses.
 import Big from "big.js";
 import * as field from "../common/fields";
-import { readDecimal } from "../common/money";
 import { parseOrRefuse, refuse } from "../common/refusal";
 import { fold } from "../common/search";
-import { addDays, addMonths, type Day, readDay } from "../common/time";
+import { addDays, type Day } from "../common/time";
+import { readDecimal, readingsOf } from "../common/typedNumbers";
 import type { TableCell } from "./layout";
 
-const MONTHS = ["ene jan", "feb", "mar", "abr apr", "may", "jun", "jul", "ago aug", "sep set", "oct", "nov", "dic dec"];
-const MONTH_WORD = /\b(ene|jan|feb|mar|abr|apr|may|jun|jul|ago|aug|sep|set|oct|nov|dic|dec)[a-z]*\b\.?/;
-const WEEKDAY = /^(lun|martes|mar(?=\.?,)|mie|jue|vie|sab|dom|mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
-const TIME_OF_DAY = /[ t,]+\d\d?:\d\d.*$/;
+const TIME_OF_DAY = /[ t,]+\d\d?:\d\d.*$/i;
 const NUMERIC_DATE = /^(\d\d?)[\s./-]+(\d\d?)[\s./-]+(\d\d|\d{4})\b/;
 const SPREADSHEET_DAY_ZERO = "1899-12-30";
-
-/** The date with its month as a number, and no weekday or time. */
-function inFigures(cell: TableCell): string {
-  const text = fold(String(cell)).replace(WEEKDAY, "").replace(TIME_OF_DAY, "");
-  const named = MONTH_WORD.exec(text);
-  if (!named) return text;
-  const month = MONTHS.findIndex((names) => names.includes(named[1]!)) + 1;
-  const [first, ...rest] = text.match(/\d+/g) ?? [];
-  return (rest.length > 0 ? [first, month, ...rest] : [month, first]).join("/");
-}
 
 /** Whether a column's dates only make sense with the month first, in which case 04/05 cannot be trusted either. */
 export function isMonthFirst(cells: readonly TableCell[]): boolean {
@@ -37,22 +24,18 @@ export function isMonthFirst(cells: readonly TableCell[]): boolean {
 
 export const isNumericDate = (cell: TableCell): boolean => NUMERIC_DATE.test(String(cell));
 
-export function readDate(cell: TableCell): Day {
-  const text = inFigures(cell);
+/** Undoes what a spreadsheet does to a date, and leaves the rest to the field's own reader. */
+export function readDate(cell: TableCell, kind = field.day): Day {
+  const text = String(cell).replace(TIME_OF_DAY, "");
   // A date whose cell lost its format is a count of days.
   if (/^[2-6]\d{4}([.,]\d+)?$/.test(text)) return addDays(SPREADSHEET_DAY_ZERO, parseInt(text, 10));
-  const day = readDay(text.replace(/^((?:19|20)\d\d)([01]\d)(?<!19)(\d\d)$/, "$1/$2/$3"));
-  return parseOrRefuse(field.day, day ?? text);
+  return parseOrRefuse(kind, text.replace(/^((?:19|20)\d\d)([01]\d)(?<!19)(\d\d)$/, "$1/$2/$3"));
 }
 
 /** A year alone is the 1st of January, as the stud books count. */
 export const readBirthDate = (cell: TableCell): Day => readDate(/^\d{4}$/.test(String(cell)) ? `${cell}-01-01` : cell);
 
-/** A pack marked with a month is good until its last day. */
-export function readExpiry(cell: TableCell): Day {
-  const [, month, year] = /^(\d\d?)[./-](\d{4})$/.exec(inFigures(cell)) ?? [];
-  return month ? addDays(addMonths(readDate(`1/${month}/${year}`), 1), -1) : readDate(cell);
-}
+export const readExpiryCell = (cell: TableCell): Day => readDate(cell, field.expiry);
 
 /** A long code, which a spreadsheet rounds when it takes it for a number. */
 export function readLongCode(cell: TableCell): string {
@@ -72,7 +55,7 @@ export function readNumber(cell: TableCell): string {
   // A sum in a spreadsheet may be stored as 45.300000000000004.
   if (typeof cell === "number") return new Big(cell).round(6).toFixed();
   const text = cell.replace(/^eur|(eur|euros|kgs?|kilos|uds?)\.?$/i, "").trim();
-  if (/^[1-9]\d{0,2}[.,]\d{3}\s*€?$/.test(text)) refuse("ambiguous_number");
+  if (readingsOf(text)) refuse("ambiguous_number");
   return new Big(readDecimal(text) ?? refuse("invalid_number")).toFixed();
 }
 

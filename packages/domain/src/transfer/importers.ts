@@ -4,6 +4,7 @@ import { CATEGORIES } from "../clinic/categories";
 import { clinicWords } from "../clinic/words";
 import * as field from "../common/fields";
 import { parseOrRefuse, refuse } from "../common/refusal";
+import { withoutSeparators } from "../common/typedText";
 import type { EntityName } from "../model/entities";
 import type { Reader } from "../model/rules";
 import * as cells from "./cells";
@@ -70,7 +71,7 @@ function importClient(row: RowReader, { client }: Registers): Entry | undefined 
   return client.settle(row.place, {
     name,
     country: isSpanish ? undefined : country,
-    taxId: row.field("taxId", "client", "taxId", (cell) => readTaxId(field.withoutSeparators(String(cell)))),
+    taxId: row.field("taxId", "client", "taxId", (cell) => readTaxId(withoutSeparators(String(cell)))),
     phone: row.field("phone", "client", "phone", (cell) =>
       typeof cell === "number" ? String(cell) : cells.readLongCode(cell),
     ),
@@ -158,7 +159,7 @@ function importMedicine(row: RowReader, { kitItem }: Registers): void {
     drug: row.field("drug", "kitItem", "drug"),
     gtin: row.field("gtin", "kitItem", "gtin", cells.readLongCode),
     batch: row.field("batch", "kitItem", "batch"),
-    expiry: row.date("expiry", cells.readExpiry),
+    expiry: row.date("expiry", cells.readExpiryCell),
     qty: row.read("qty", (cell) => parseOrRefuse(field.number(4, 0, 1_000_000), cells.readNumber(cell))) || undefined,
     antibiotic: row.read("antibiotic", cells.readYesOrNo),
     fedProhibited: row.read("fedProhibited", cells.readYesOrNo),

@@ -1,6 +1,6 @@
 import { derivedId } from "../common/ids";
 import { addTo, filterKeys } from "../common/lists";
-import { fold } from "../common/search";
+import { compact } from "../common/search";
 import type { EntityName } from "../model/entities";
 import type { Place } from "./requests";
 
@@ -20,8 +20,7 @@ export interface PlannedWrite extends Place {
 const MOST_NAMESAKES = 50;
 
 /** A text without its case, accents, spaces or punctuation. */
-export const plain = (value: unknown): string =>
-  typeof value === "string" ? fold(value).replace(/[^\p{L}\p{N}]/gu, "") || value : "";
+export const plain = (value: unknown): string => (typeof value === "string" ? compact(value) || value : "");
 
 export interface Identity {
   /** Fields that identify a record by themselves. */

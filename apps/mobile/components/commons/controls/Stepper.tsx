@@ -1,8 +1,8 @@
-import { readDecimal } from "@equine/domain/common/money";
+import { isUnanswered, numberOrZero } from "@equine/domain/common/typedNumbers";
 import { View } from "react-native";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { Row } from "../Row";
-import { Input } from "./Input";
+import { NumberInput } from "./NumberInput";
 import { StepButton } from "./StepButton";
 
 const TEXTS = { less: ["{{label}}: menos", "{{label}}: less"], more: ["{{label}}: más", "{{label}}: more"] } as const;
@@ -32,31 +32,26 @@ export const Stepper = ({
 }: StepperProps) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
-  const move = (by: number) =>
-    onChange(
-      format.number(
-        Math.min(
-          max,
-          Math.max(min, value === "" && start !== undefined ? start : Number(readDecimal(value) ?? 0) + by),
-        ),
-      ),
-    );
+  const move = (by: number) => {
+    if (isUnanswered(value)) return;
+    const next = value === "" && start !== undefined ? start : numberOrZero(value) + by;
+    onChange(format.number(Math.min(max, Math.max(min, next))));
+  };
   return (
-    <Row>
-      <StepButton icon="minus" label={t("less", { label })} onPress={() => move(-step)} />
-      <View className="flex-1">
-        <Input
-          figures
-          selectTextOnFocus
-          inputMode="decimal"
-          className="text-center"
-          label={label}
-          value={value}
-          onChangeText={onChange}
-          invalid={invalid}
-        />
-      </View>
-      <StepButton icon="plus" label={t("more", { label })} onPress={() => move(step)} />
-    </Row>
+    <NumberInput
+      selectTextOnFocus
+      className="text-center"
+      label={label}
+      value={value}
+      onChangeText={onChange}
+      invalid={invalid}
+      around={(input) => (
+        <Row>
+          <StepButton icon="minus" label={t("less", { label })} onPress={() => move(-step)} />
+          <View className="flex-1">{input}</View>
+          <StepButton icon="plus" label={t("more", { label })} onPress={() => move(step)} />
+        </Row>
+      )}
+    />
   );
 };

@@ -1,4 +1,4 @@
-import { addDays, readDay } from "@equine/domain/common/time";
+import { addDays, readDay, readExpiry } from "@equine/domain/common/time";
 import { useState } from "react";
 import { View } from "react-native";
 import { useIsWide } from "@/hooks/useIsWide";
@@ -20,6 +20,7 @@ const TEXTS = {
   later: ["Un día después", "A day later"],
   calendar: ["Calendario", "Calendar"],
   shape: ["dd/mm/aaaa", "dd/mm/yyyy"],
+  expiryShape: ["mm/aaaa o dd/mm/aaaa", "mm/yyyy or dd/mm/yyyy"],
 } as const;
 
 export interface DayPickerProps {
@@ -29,20 +30,23 @@ export interface DayPickerProps {
   onChange(value: string): void;
   /** Days from today to offer as chips. With none there are no chips or arrows, which suits a date of birth. */
   shortcuts?: readonly (-1 | 0 | 1 | 7)[];
+  /** A month alone is taken too, as its last day. */
+  isExpiry?: boolean;
   invalid?: boolean;
 }
 
-export const DayPicker = ({ label, value, onChange, shortcuts, invalid }: DayPickerProps) => {
+export const DayPicker = ({ label, value, onChange, shortcuts, isExpiry, invalid }: DayPickerProps) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
   const today = useToday();
   const isWide = useIsWide();
   const [calendarOpen, setCalendarOpen] = useState(false);
   const [typed, setTyped] = useState<string>();
-  const day = readDay(value);
+  const read = isExpiry ? readExpiry : readDay;
+  const day = read(value);
   const type = (text: string) => {
     setTyped(text);
-    onChange(readDay(text) ?? text);
+    onChange(read(text) ?? text);
   };
   const choose = (chosen: string) => {
     setTyped(undefined);
@@ -68,7 +72,7 @@ export const DayPicker = ({ label, value, onChange, shortcuts, invalid }: DayPic
           <Input
             figures
             label={label}
-            placeholder={t("shape")}
+            placeholder={t(isExpiry ? "expiryShape" : "shape")}
             keyboardType="numbers-and-punctuation"
             className={options && "text-center"}
             value={typed ?? (day ? format.dayInFigures(day) : value)}

@@ -3,6 +3,7 @@ import type { FieldValues } from "react-hook-form";
 import { useTexts } from "@/hooks/useWords";
 import { Button } from "../controls/Button";
 import { Input, type InputProps } from "../controls/Input";
+import { NumberInput } from "../controls/NumberInput";
 import { DictatedInput } from "./DictatedInput";
 import { Field, type FieldProps, useField } from "./Field";
 
@@ -16,8 +17,10 @@ const KINDS = {
   long: {},
   email: { ...LITERAL, inputMode: "email", autoComplete: "email" },
   phone: { inputMode: "tel", figures: true },
-  digits: { inputMode: "numeric", figures: true },
-  decimal: { inputMode: "decimal", figures: true },
+  digits: { inputMode: "numeric" },
+  decimal: {},
+  /** Digits that count nothing, such as a chip or a postcode. */
+  numericCode: { inputMode: "numeric", figures: true },
   code: { autoCorrect: false, autoCapitalize: "characters", figures: true },
   literal: LITERAL,
   password: { ...LITERAL, autoComplete: "current-password" },
@@ -40,9 +43,10 @@ export const TextField = <Values extends FieldValues>({
       </Field>
     );
   }
+  const Box = kind === "digits" || kind === "decimal" ? NumberInput : Input;
   return (
     <Field {...frame}>
-      <Input
+      <Box
         {...KINDS[kind]}
         {...shown}
         onChangeText={onChange}

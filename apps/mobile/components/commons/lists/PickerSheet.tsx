@@ -23,6 +23,8 @@ export interface PickerOption {
   id: string;
   title: string;
   detail?: string;
+  /** Not shown, but found: a chip, a phone or a tax id. */
+  codes?: readonly string[];
 }
 
 // Today can open a picker, and the list's code is too large to load before the first screen.
@@ -62,9 +64,9 @@ export const PickerSheet = ({ title, options, selected = [], many, onPick, onCre
       <SearchBox label={t("search")} value={query} onChange={setQuery} />
       <OptionList
         flush
-        items={options?.filter((option) => matches(`${option.title} ${option.detail ?? ""}`))}
+        items={options?.filter((option) => matches(`${option.title} ${option.detail ?? ""}`, option.codes))}
         keyOf={({ id }) => id}
-        renderItem={({ id, ...option }) => (
+        renderItem={({ id, codes: _, ...option }) => (
           <ListRow {...option} checked={many && selected.includes(id)} end={mark(id)} onPress={() => pick(id)} />
         )}
         empty={

@@ -1,4 +1,5 @@
 import { sortBy } from "@equine/domain/common/lists";
+import { fold } from "@equine/domain/common/search";
 import type { ReactNode } from "react";
 import type { ViewStyle } from "react-native";
 
@@ -38,13 +39,7 @@ export const cellStyle = <T>({ share = 1, figure }: Column<T>): ViewStyle => ({
 });
 
 /** So that "Álvaro" comes before "beatriz". */
-const comparable = (key: string | number) =>
-  typeof key === "string"
-    ? key
-        .normalize("NFD")
-        .replace(/[\u0300-\u036f]/g, "")
-        .toLowerCase()
-    : key;
+const comparable = (key: string | number) => (typeof key === "string" ? fold(key) : key);
 
 export function sortedRows<T>(rows: readonly T[], sortKey: Column<T>["sortKey"], order: Sort["order"]): readonly T[] {
   if (!sortKey) return rows;

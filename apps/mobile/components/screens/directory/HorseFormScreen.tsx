@@ -94,7 +94,7 @@ const HorseForm = ({ horse, clientId, chipNo }: Prefilled & { horse?: Stored<"ho
         <RecordField form={form} name="clientId" entity="client" label={t("owner")} />
       )}
       <RecordField optional form={form} name="yardId" entity="yard" />
-      <TextField form={form} name="chipNo" kind="digits" />
+      <TextField form={form} name="chipNo" kind="numericCode" />
       <ChoiceField form={form} name="sex" options={["mare", "stallion", "gelding"]} />
       <DayField form={form} name="birthDate" />
       <TextField form={form} name="breed" />

@@ -1,6 +1,7 @@
 // The SOAP messages of the tax agency's VERI*FACTU service. Elements are in the order that its schemas demand.
 import Big from "big.js";
 import { unique } from "../../common/lists";
+import { withoutSeparators } from "../../common/typedText";
 import type { Stored } from "../../model/entities";
 import { childrenOf, readXml, textOf, writeXml, type XmlNode } from "../xml";
 import { agencyDate, type TaxRecord } from "./records";
@@ -40,7 +41,7 @@ function recipient({ record, invoice }: Entry) {
   const { name, taxId = "", country = "ES" } = { ...invoice.customer, ...record.customer };
   const NombreRazon = cut(name, 120);
   if (country === "ES" && !record.customer?.unlisted) return { NombreRazon, NIF: taxId };
-  const compact = taxId.replace(/[\s.-]/g, "").toUpperCase();
+  const compact = withoutSeparators(taxId);
   const prefix = country === "GR" ? "EL" : country;
   const isEuBusiness = invoice.terms?.notSubject && EU.includes(country);
   const ID = cut(isEuBusiness && !compact.startsWith(prefix) ? prefix + compact : compact, 20);

@@ -14,7 +14,7 @@ const receipt = z.object({
   productId: field.id,
   gtin: field.text(22).optional(),
   batch: field.text(40).optional(),
-  expiry: field.day.optional(),
+  expiry: field.expiry.optional(),
   /** Packs, or units for a product with no pack size. */
   qty: field.quantity,
   vehicle: field.text(40).optional(),

@@ -1,6 +1,6 @@
 // Reads the codes printed on medicine packs: GS1 element strings, GS1 Digital Links, IFA envelopes and plain EANs.
 import { refuse } from "../../common/refusal";
-import { addDays, addMonths, type Day, readDay } from "../../common/time";
+import { type Day, endOfMonth, readDay } from "../../common/time";
 
 export interface PackCode {
   /** Padded to 14 digits. */
@@ -40,12 +40,12 @@ function checkedPpn(ppn: string): string {
 }
 
 /** YYMMDD. The year lies from 49 years back to 50 ahead, and day 00 is the month's last. */
-function readExpiry(digits: string, today: Day): Day {
+function readCodedExpiry(digits: string, today: Day): Day {
   const [, yy, month, day] = /^(\d\d)(\d\d)(\d\d)$/.exec(digits) ?? refuse("malformed");
   const earliest = Number(today.slice(0, 4)) - 49;
   const year = earliest + ((Number(yy) - (earliest % 100) + 100) % 100);
   const date = readDay(`${year}-${month}-${day === "00" ? "01" : day}`) ?? refuse("bad_date");
-  return day === "00" ? addDays(addMonths(date, 1), -1) : date;
+  return day === "00" ? endOfMonth(date) : date;
 }
 
 function elementFields(text: string): Fields {
@@ -116,7 +116,7 @@ export function readPackCode(scanned: string, today: Day): PackCode {
     gtin,
     ppn: fields.ppn && checkedPpn(fields.ppn),
     batch: shortField(fields["10"]),
-    expiry: fields["17"] && readExpiry(fields["17"], today),
+    expiry: fields["17"] && readCodedExpiry(fields["17"], today),
     serial: shortField(fields["21"]),
     nationalCode: fields["712"] ?? (gtin?.startsWith(SPANISH_PREFIX) ? gtin.slice(SPANISH_PREFIX.length) : undefined),
     unread: fields.unread,

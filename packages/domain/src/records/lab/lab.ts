@@ -1,8 +1,8 @@
 import { derivedId } from "../../common/ids";
 import { sortBy } from "../../common/lists";
-import { readDecimal } from "../../common/money";
 import { type Problem, Refusal } from "../../common/refusal";
 import { type Day, type Instant, monthsBetween } from "../../common/time";
+import { isUnanswered, readDecimal } from "../../common/typedNumbers";
 import { formats } from "../../language/formats";
 import type { Language } from "../../language/phrases";
 import type { Stored } from "../../model/entities";
@@ -48,9 +48,11 @@ export function measuredValues(ranges: readonly Range[], typed: Record<string, s
   const values: Measured[] = [];
   const problems: Problem[] = filled.length === 0 ? [{ code: "no_lab_values", field: "values" }] : [];
   for (const range of filled) {
-    const read = readLabValue(typed[range.analyte] ?? "");
+    const text = typed[range.analyte] ?? "";
+    const read = readLabValue(text);
+    const code = isUnanswered(text) ? "unanswered_number" : "invalid_lab_value";
     if (read) values.push({ ...range, ...read });
-    else problems.push({ code: "invalid_lab_value", field: `values.${range.analyte}` });
+    else problems.push({ code, field: `values.${range.analyte}` });
   }
   const [first, ...rest] = problems;
   if (first) throw new Refusal(first, ...rest);

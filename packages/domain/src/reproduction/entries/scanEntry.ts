@@ -1,5 +1,6 @@
 // The scan form's values. It opens on what the last scan predicts, so that a routine scan needs few corrections.
 import { DAY_MS, type Instant } from "../../common/time";
+import { numberOrZero } from "../../common/typedNumbers";
 import { scanDetails, type STRUCTURES } from "../details";
 import { type Cycle, cyclesOf, largestFollicle, type ReproEvent, type Side } from "../mares/cycles";
 import { INDUCIBLE_MM } from "../mares/timings";
@@ -61,7 +62,7 @@ const sizes = (ovary: OvaryValues) => ovary.follicles.filter((size) => size.trim
 const hasOvulated = ({ left, right }: ScanValues) => [left, right].some(({ structure }) => /^ovulated/.test(structure));
 
 export const leadingFollicle = ({ left, right }: ScanValues): number =>
-  Math.max(0, ...[...sizes(left), ...sizes(right)].map((size) => Number(size) || 0));
+  Math.max(0, ...[...sizes(left), ...sizes(right)].map(numberOrZero));
 
 /** Hours to the next scan: the vet's choice, or else what the findings call for. */
 export function nextScanHours(values: ScanValues, cycle: Cycle | undefined): number {
@@ -78,7 +79,7 @@ export function nextScanHours(values: ScanValues, cycle: Cycle | undefined): num
 
 export function isFluidWorrying(values: ScanValues): boolean {
   const inDioestrus = [values.left, values.right].some(({ structure }) => structure === "corpusLuteum");
-  return Number(values.fluidMm) > (inDioestrus ? 0 : FLUID_IN_HEAT_MM);
+  return numberOrZero(values.fluidMm) > (inDioestrus ? 0 : FLUID_IN_HEAT_MM);
 }
 
 export function readScan(values: ScanValues, cycle: Cycle | undefined) {

@@ -59,7 +59,7 @@ const TurnOnSheet = ({ onDone }: { onDone(): void }) => {
   return (
     <Sheet title={t("turnOn")} onClose={onDone}>
       <Text>{t("oneWay", clinic)}</Text>
-      <TextField form={form} name="fiscalPostcode" kind="digits" />
+      <TextField form={form} name="fiscalPostcode" kind="numericCode" />
       {form.problem && <Notice tone="alarm" text={words.problemWithField(form.problem)} />}
       <Button kind="danger" label={t("confirm")} busy={form.busy} onPress={form.submit} />
     </Sheet>

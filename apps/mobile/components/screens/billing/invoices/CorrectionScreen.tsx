@@ -5,7 +5,7 @@ import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { create } from "@equine/domain/model/writes";
 import { reporting } from "@equine/sync/reporting";
-import { Input } from "@/components/commons/controls/Input";
+import { NumberInput } from "@/components/commons/controls/NumberInput";
 import { Fact } from "@/components/commons/Fact";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { Field } from "@/components/commons/forms/Field";
@@ -95,9 +95,7 @@ const CorrectionForm = ({ invoice }: { invoice: Stored<"invoice"> }) => {
           const label = dotted(line.name, line.horseName);
           return (
             <Field key={line.chargeId} label={label} hint={dotted(words.format.dayAndMonth(line.date), limitOf(line))}>
-              <Input
-                figures
-                inputMode="decimal"
+              <NumberInput
                 label={label}
                 value={amounts[line.chargeId] ?? ""}
                 onChangeText={(typed) => form.set("amounts", { ...amounts, [line.chargeId]: typed })}

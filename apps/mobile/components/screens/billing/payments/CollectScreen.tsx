@@ -32,7 +32,9 @@ export const CollectScreen = () => {
     <Screen list title={t("title")}>
       <LongList
         header={<SearchBox label={t("search")} value={query} onChange={setQuery} />}
-        items={rows?.filter(({ bill, clientName }) => matches([clientName, bill.invoice?.number].join(" ")))}
+        items={rows?.filter(({ bill, clientName }) =>
+          matches([clientName, bill.invoice?.number].join(" "), [bill.invoice?.number]),
+        )}
         keyOf={({ bill }) => bill.id}
         empty={<EmptyState picture="success" hint={t("empty")} />}
         renderItem={(row) => <BillRow {...row} opens="Payment" />}

@@ -4,7 +4,7 @@ import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
-import { Input } from "@/components/commons/controls/Input";
+import { NumberInput } from "@/components/commons/controls/NumberInput";
 import { Field, type FieldProps, useField } from "@/components/commons/forms/Field";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { PickerSheet } from "@/components/commons/lists/PickerSheet";
@@ -49,26 +49,32 @@ export const OwnersField = <Values extends FieldValues>(field: FieldProps<Values
       {owners.map(({ clientId, percent }) => {
         const name = clients.options?.find(({ id }) => id === clientId)?.title;
         return (
-          <Row key={clientId}>
-            <Text variant="strong" className="flex-1">
-              {name}
-            </Text>
-            <View className="w-28">
-              <Input
-                figures
-                selectTextOnFocus
-                inputMode="decimal"
-                label={t("share", { name })}
-                value={percent}
-                invalid={invalid}
-                after={<Text className="pr-3">%</Text>}
-                onChangeText={(typed) =>
-                  onChange(owners.map((owner) => (owner.clientId === clientId ? { clientId, percent: typed } : owner)))
-                }
-              />
-            </View>
-            <Button iconOnly kind="plain" icon="close" label={t("remove", { name })} onPress={() => toggle(clientId)} />
-          </Row>
+          <NumberInput
+            key={clientId}
+            selectTextOnFocus
+            label={t("share", { name })}
+            value={percent}
+            invalid={invalid}
+            after={<Text className="pr-3">%</Text>}
+            onChangeText={(typed) =>
+              onChange(owners.map((owner) => (owner.clientId === clientId ? { clientId, percent: typed } : owner)))
+            }
+            around={(input) => (
+              <Row>
+                <Text variant="strong" className="flex-1">
+                  {name}
+                </Text>
+                <View className="w-28">{input}</View>
+                <Button
+                  iconOnly
+                  kind="plain"
+                  icon="close"
+                  label={t("remove", { name })}
+                  onPress={() => toggle(clientId)}
+                />
+              </Row>
+            )}
+          />
         );
       })}
       <AddRow icon="account-outline" label={t("add")} onPress={() => setAdding(true)} />

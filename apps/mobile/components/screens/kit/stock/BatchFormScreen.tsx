@@ -52,7 +52,7 @@ const BatchForm = ({ item, action }: { item: Stored<"kitItem">; action: BatchAct
       {action === "edit" ? (
         <>
           <TextField form={form} name="batch" kind="literal" />
-          <DayField form={form} name="expiry" />
+          <DayField form={form} name="expiry" isExpiry />
         </>
       ) : (
         <>

@@ -68,7 +68,7 @@ export const ReceiveForm = ({ pack, delivery, onSaved }: ReceiveFormProps) => {
       {gtin && !unread && !(batch && expiry) ? <Notice tone="watch" text={t("partly")} /> : null}
       <ProductField form={form} />
       <TextField form={form} name="batch" kind="literal" />
-      <DayField form={form} name="expiry" />
+      <DayField form={form} name="expiry" isExpiry />
       {isExpired({ expiry: readDay(form.values.expiry) }, today) && <Notice tone="alarm" text={t("expired")} />}
       <StepperField
         form={form}

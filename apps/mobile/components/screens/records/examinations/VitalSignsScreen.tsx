@@ -1,18 +1,14 @@
-import { readDecimal } from "@equine/domain/common/money";
 import type { Stored } from "@equine/domain/model/entities";
 import { create, createOrUpdate, type Patch, remove } from "@equine/domain/model/writes";
 import { GUT_SOUNDS, MUCOSA_COLOURS } from "@equine/domain/records/examinations/vitalLists";
 import { VITAL_SIGNS } from "@equine/domain/records/examinations/vitalSigns";
 import { vitalSignsContext } from "@equine/domain/records/queries";
-import { View } from "react-native";
-import { Input } from "@/components/commons/controls/Input";
-import { StepButton } from "@/components/commons/controls/StepButton";
+import { Stepper } from "@/components/commons/controls/Stepper";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { Field } from "@/components/commons/forms/Field";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
-import { Row } from "@/components/commons/Row";
 import { COLOURS } from "@/constants/theme";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -27,8 +23,6 @@ const TEXTS = {
   normal: ["Adulto en reposo: {{low}}–{{high}}", "Adult at rest: {{low}}–{{high}}"],
   remove: ["Quitar esta toma", "Remove this reading"],
   removed: ["Toma quitada.", "Reading removed."],
-  less: ["{{label}}: menos", "{{label}}: less"],
-  more: ["{{label}}: más", "{{label}}: more"],
 } as const;
 
 type Signs = Stored<"vitalSigns">;
@@ -74,31 +68,20 @@ const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
     <FormScreen form={form} title={words.entity("vitalSigns")} subtitle={horse.name}>
       {VITAL_SIGNS.map(({ name, resting: [low, high], usual, step }) => {
         const [label, value, before] = [words.field(name), form.values[name], previous?.[name]];
-        // A sign stays blank until it is touched, so that nothing unmeasured is recorded. The first tap takes the last reading.
-        const move = (by: number) => {
-          const current = readDecimal(value);
-          form.set(name, number(current ? Math.max(0, Number(current) + by) : (before ?? usual)));
-        };
         const hint =
           before === undefined
             ? t("normal", { low: number(low), high: number(high) })
             : t("before", { value: number(before) });
         return (
           <Field key={name} label={label} hint={hint} problem={form.problemAt(name)}>
-            <Row>
-              <StepButton icon="minus" label={t("less", { label })} onPress={() => move(-step)} />
-              <View className="flex-1">
-                <Input
-                  figures
-                  inputMode="decimal"
-                  className="text-center"
-                  label={label}
-                  value={value}
-                  onChangeText={(text) => form.set(name, text)}
-                />
-              </View>
-              <StepButton icon="plus" label={t("more", { label })} onPress={() => move(step)} />
-            </Row>
+            {/* A sign stays blank until it is touched, so that nothing unmeasured is recorded. */}
+            <Stepper
+              label={label}
+              value={value}
+              step={step}
+              start={before ?? usual}
+              onChange={(text) => form.set(name, text)}
+            />
           </Field>
         );
       })}

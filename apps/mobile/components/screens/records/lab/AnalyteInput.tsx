@@ -1,8 +1,9 @@
+import { isUnanswered } from "@equine/domain/common/typedNumbers";
 import { outOfRange } from "@equine/domain/records/alerts";
 import { analyteName } from "@equine/domain/records/lab/analytes";
 import { type Range, readLabValue, writtenRange } from "@equine/domain/records/lab/lab";
 import { View } from "react-native";
-import { Input } from "@/components/commons/controls/Input";
+import { NumberInput } from "@/components/commons/controls/NumberInput";
 import { Tappable } from "@/components/commons/controls/Tappable";
 import { Icon } from "@/components/commons/Icon";
 import { Row } from "@/components/commons/Row";
@@ -31,49 +32,48 @@ export const AnalyteInput = ({ range, typed, onChange, onEditRange, strict }: An
   const name = analyteName(range.analyte, words.language);
   const value = readLabValue(typed);
   const side = value && outOfRange({ ...range, ...value });
-  const invalid = strict && typed.trim() !== "" && !value;
+  const invalid = strict && typed.trim() !== "" && !value && !isUnanswered(typed);
   const sign = /^[<>]/.exec(typed)?.[0] ?? "";
   return (
     <View>
-      <Row>
-        <Tappable
-          aria-label={t("range", { name })}
-          disabled={!onEditRange}
-          onPress={onEditRange}
-          className="flex-1 justify-center"
-        >
-          <Text variant="strong" colour={side ? "alarm" : "ink"}>
-            {name}
-          </Text>
-          <Text variant="caption">
-            {writtenRange(range, words.language)} {onEditRange && <Icon name="pencil-outline" size={14} />}
-          </Text>
-        </Tappable>
-        {side && <Icon name={side === "high" ? "arrow-up-bold" : "arrow-down-bold"} colour="alarm" />}
-        <View className="w-[164px]">
-          <Input
-            figures
-            label={name}
-            inputMode="decimal"
-            className="text-right"
-            value={typed}
-            onChangeText={onChange}
-            invalid={invalid || Boolean(side)}
-            before={
-              // The number pad has no "<" or ">".
-              <Tappable
-                aria-label={t("sign", { name })}
-                tabIndex={-1}
-                repeats
-                onPress={() => onChange(`${NEXT_SIGN[sign]}${typed.slice(sign.length)}`)}
-                className="items-center justify-center"
-              >
-                <Icon name="code-tags" size={20} colour="edge" />
-              </Tappable>
-            }
-          />
-        </View>
-      </Row>
+      <NumberInput
+        label={name}
+        className="text-right"
+        value={typed}
+        onChangeText={onChange}
+        invalid={invalid || Boolean(side)}
+        before={
+          // The number pad has no "<" or ">".
+          <Tappable
+            aria-label={t("sign", { name })}
+            tabIndex={-1}
+            repeats
+            onPress={() => onChange(`${NEXT_SIGN[sign]}${typed.slice(sign.length)}`)}
+            className="items-center justify-center"
+          >
+            <Icon name="code-tags" size={20} colour="edge" />
+          </Tappable>
+        }
+        around={(input) => (
+          <Row>
+            <Tappable
+              aria-label={t("range", { name })}
+              disabled={!onEditRange}
+              onPress={onEditRange}
+              className="flex-1 justify-center"
+            >
+              <Text variant="strong" colour={side ? "alarm" : "ink"}>
+                {name}
+              </Text>
+              <Text variant="caption">
+                {writtenRange(range, words.language)} {onEditRange && <Icon name="pencil-outline" size={14} />}
+              </Text>
+            </Tappable>
+            {side && <Icon name={side === "high" ? "arrow-up-bold" : "arrow-down-bold"} colour="alarm" />}
+            <View className="w-[164px]">{input}</View>
+          </Row>
+        )}
+      />
       {invalid && (
         <Text variant="caption" colour="alarm" role="alert" className="text-right">
           {words.problem({ code: "invalid_lab_value" })}

@@ -1,4 +1,4 @@
-import { readDecimal } from "@equine/domain/common/money";
+import { numberOrZero } from "@equine/domain/common/typedNumbers";
 import { DOSE_TARGETS, dosesOf, strawsPerDose } from "@equine/domain/reproduction/bank/semen";
 import { collectionDetails } from "@equine/domain/reproduction/details";
 import { parseBreedingForm } from "@equine/domain/reproduction/entries/parseBreedingForm";
@@ -43,7 +43,7 @@ const StrawSums = () => {
   const { field } = useWords();
   const [packed, setPacked] = useState("200");
   const [postThaw, setPostThaw] = useState("35");
-  const [concentration, motility] = [Number(readDecimal(packed)), Number(readDecimal(postThaw))];
+  const [concentration, motility] = [numberOrZero(packed), numberOrZero(postThaw)];
   return (
     <Card>
       <Field label={t("packed")}>

@@ -1,5 +1,6 @@
 import { toggled } from "@equine/domain/common/lists";
 import { dayOf, instantAt, readDay, readTime } from "@equine/domain/common/time";
+import { numberOrZero } from "@equine/domain/common/typedNumbers";
 import { CERVIX_STATES, SCAN_ACTIONS, SIDES, TEASING, TONES } from "@equine/domain/reproduction/details";
 import { extrasOf } from "@equine/domain/reproduction/entries/charging";
 import {
@@ -98,7 +99,7 @@ export const ScanForm = (entry: EntryProps) => {
       ))}
       <StepperField form={form} name="fluidMm" label={t("fluid")} step={5} />
       {isFluidWorrying(values) && <Notice tone="watch" text={t("fluidWarning")} />}
-      {Number(values.fluidMm) > 0 && <TickField form={form} name="cloudy" label={breeding.t("cloudy")} />}
+      {numberOrZero(values.fluidMm) > 0 && <TickField form={form} name="cloudy" label={breeding.t("cloudy")} />}
       {GRADED.map(([name, terms]) => (
         <ChoiceField key={name} form={form} name={name} label={breeding.t(name)} options={breeding.options(terms)} />
       ))}

@@ -34,7 +34,7 @@ export const ReaderScreen = () => {
       {chipLink.isAvailable() ? <Pairing /> : <Notice text={t("noBluetooth")} />}
       <Card>
         <Heading title={t("byHand")} />
-        <TextField form={form} name="chipNo" kind="digits" hint={t("hint")} />
+        <TextField form={form} name="chipNo" kind="numericCode" hint={t("hint")} />
       </Card>
     </FormScreen>
   );
