@@ -14,6 +14,7 @@ import { changeClinic, ClinicTransaction } from "../data/clinicTransaction";
 import { nowOf, type Services } from "../services";
 import { startTrial } from "../sharing/subscriptions";
 import { addMember } from "../team/memberships";
+import { storeSamplePictures } from "./samplePictures";
 
 const MOST_CLINICS = 200;
 const SAMPLE_STEPS_PER_TRANSACTION = 600;
@@ -76,12 +77,13 @@ export async function createSampleClinic(
   const steps = sampleSteps({ ...size, clinicId, language, timeZone, today: dayOf(nowOf(services), timeZone) })[
     Symbol.iterator
   ]();
+  await storeSamplePictures(services, clinicId, user.id);
   for (let finished = false; !finished;) {
     finished = await changeClinic(services, { clinicId, user }, async (transaction) => {
       for (let count = 0; count < SAMPLE_STEPS_PER_TRANSACTION; count++) {
         const step = steps.next();
         if (step.done) return true;
-        await transaction.writeTrusted(await step.value.act(transaction.read), step.value.at);
+        await transaction.writeTrusted(await step.value.act(transaction.read), step.value.at, step.value.by);
       }
       return false;
     });

@@ -77,8 +77,9 @@ export class ClinicTransaction {
   }
 
   /** Writes that the server makes on the user's behalf, once the calling code has checked their rights. */
-  async writeTrusted(writes: readonly Write[], at: Instant = this.now): Promise<void> {
-    this.stage(await applyTrusted(this.read, writes, this.circumstances(at)), at);
+  async writeTrusted(writes: readonly Write[], at: Instant = this.now, author = this.user): Promise<void> {
+    const circumstances = { ...this.circumstances(at), viewer: { ...this.viewer, userId: author.id } };
+    this.stage(await applyTrusted(this.read, writes, circumstances), at, author);
   }
 
   /** Takes the next number of the clinic's counter for a change that is not a record, such as a member's new rights. */
@@ -107,8 +108,8 @@ export class ClinicTransaction {
     return { clinicId, viewer, now, moment: "sync", rules, deletions };
   }
 
-  private stage({ changes }: Outcome, at: Instant): void {
-    for (const change of changes.flatMap((made) => [made, ...auditOf(made, this.user, at)])) {
+  private stage({ changes }: Outcome, at: Instant, author = this.user): void {
+    for (const change of changes.flatMap((made) => [made, ...auditOf(made, author, at)])) {
       noteWholeRecord(change.entity, change.next);
       this.read.stage(change);
     }

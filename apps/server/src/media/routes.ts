@@ -4,12 +4,9 @@ import { refuse } from "@equine/domain/common/refusal";
 import { LARGEST_FILE_MB } from "@equine/sync/protocol";
 import { z } from "zod";
 import { describe, idParams, memberOf, type Routes } from "../http/guards";
-import { nowOf } from "../services";
 import { findMedia, mayReadFile, mayUpload } from "./access";
+import { fileKey, storeFile } from "./storing";
 import { uploadedFile } from "./upload";
-
-const fileKey = (clinicId: string, id: string, isThumbnail = false) =>
-  `${clinicId}/${id}${isThumbnail ? ".thumbnail" : ""}`;
 
 export const mediaRoutes: Routes = (app, services) => {
   const { db, files } = services;
@@ -41,21 +38,7 @@ export const mediaRoutes: Routes = (app, services) => {
 
       // Loaded when first used, so that the server starts without the image libraries.
       const { cleanFile } = await import("./cleaning");
-      const { type, bytes, thumbnail } = await cleanFile(upload.bytes);
-      await files.put(fileKey(clinicId, id), bytes);
-      if (thumbnail) await files.put(fileKey(clinicId, id, true), thumbnail);
-      await db
-        .insertInto("media")
-        .values({
-          clinic_id: clinicId,
-          id,
-          type,
-          size: bytes.length,
-          uploaded_by: viewer.userId,
-          created_at: nowOf(services),
-        })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
+      await storeFile(services, { clinicId, id, userId: viewer.userId }, await cleanFile(upload.bytes));
       return { uri };
     },
   );

@@ -82,14 +82,14 @@ export async function addMember(
 }
 
 async function requireAnotherVet({ read }: ClinicTransaction, leaving: Membership): Promise<void> {
-  const others = (await read.list("membership")).filter(({ id }) => id !== leaving.id);
+  const others = (await read.list("membership")).filter(({ id, invented }) => id !== leaving.id && !invented);
   if (leaving.role === "vet" && !others.some(({ role }) => role === "vet")) refuse("last_vet");
 }
 
 export async function setRights(transaction: ClinicTransaction, membership: Membership, wanted: Rights): Promise<void> {
   const rights = tidyRights(wanted);
   if (rights.role !== "vet") await requireAnotherVet(transaction, membership);
-  await replaceGrant(transaction, membership.userId, { membershipId: membership.id, rights });
+  if (!membership.invented) await replaceGrant(transaction, membership.userId, { membershipId: membership.id, rights });
   await transaction.writeTrusted([update("membership", membership, rights)]);
 }
 

@@ -4,6 +4,7 @@ import { LANGUAGES } from "../language/phrases";
 import { clientAudience, declareEntity } from "../model/declaration";
 import { horseGroup } from "../model/groups";
 import { CLINICIANS, EVERY_ROLE, type Grant } from "../model/roles";
+import { pin } from "./pins";
 
 const FRONT_DESK: readonly Grant[] = [...CLINICIANS, "schedule", "billing"];
 
@@ -40,6 +41,8 @@ export const yard = declareEntity(
     fields: {
       name: field.text(),
       address: field.text(300).optional(),
+      town: field.text().optional(),
+      pin: pin.optional(),
       contactName: field.text().optional(),
       phone: field.phone.optional(),
       regaCode: field.matching("invalid_rega", /^ES\d{12}$/).optional(),

@@ -15,6 +15,8 @@ export const directoryWords = {
     yardId: ["Cuadra", "Yard"],
     country: ["País", "Country"],
     sepaMandateId: ["Mandato SEPA", "SEPA mandate"],
+    town: ["Población", "Town"],
+    pin: ["Coordenadas", "Coordinates"],
     contactName: ["Persona de contacto", "Contact person"],
     regaCode: ["Código REGA", "REGA code"],
     chipNo: ["Microchip", "Microchip"],
@@ -56,6 +58,10 @@ export const directoryWords = {
     horseDied: ["Fallecimiento", "Death"],
   },
   refusal: {
+    invalid_pin: [
+      "Escribe la latitud y la longitud, como 37.3412, -6.1408.",
+      "Type the latitude and longitude, like 37.3412, -6.1408.",
+    ],
     invalid_chip: ["El microchip tiene que tener 15 dígitos.", "A microchip number has 15 digits."],
     duplicate_chip: ["Este microchip ya es de {{horse}}.", "This microchip already belongs to {{horse}}."],
     stored_without_chip: [

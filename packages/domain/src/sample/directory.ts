@@ -59,7 +59,20 @@ const SURNAMES = [
   "Mora",
   "Cano",
 ];
-const YARDS = ["Hípica Los Olivos", "Yeguada El Pino", "Finca La Encina", "Club Las Adelfas", "Cortijo El Almendral"];
+/** The towns are real, so that the distances are believable. The yards are not there. */
+const YARDS = [
+  ["Hípica Los Olivos", "Bollullos de la Mitación", "37.3260, -6.1560"],
+  ["Yeguada El Pino", "Aznalcázar", "37.2870, -6.2280"],
+  ["Finca La Encina", "Sanlúcar la Mayor", "37.4120, -6.1890"],
+  ["Club Las Adelfas", "Coria del Río", "37.2960, -6.0810"],
+  ["Cortijo El Almendral", "Carmona", "37.4480, -5.6870"],
+] as const;
+
+const TIER_NAMES: Phrase[] = [
+  ["Particular", "Private"],
+  ["Cuadra", "Yard"],
+  ["Yeguada", "Stud"],
+];
 
 export const SAMPLE_PRICES = {
   callOut: ["40", "30", "20"],
@@ -74,6 +87,7 @@ export const SAMPLE_PRICES = {
   bloodCount: ["38"],
   sedation: ["28"],
   dressing: ["32"],
+  colic: ["140"],
   reproScan: ["40", "32", "25"],
   pregnancyCheck: ["45", "38"],
 } satisfies Partial<Record<StarterKey, string[]>>;
@@ -101,13 +115,17 @@ function client(world: World, index: number): Write {
   });
 }
 
-const yard = (world: World, index: number): Write =>
-  create("yard", {
+function yard(world: World, index: number): Write {
+  const [name, town, pin] = nth(YARDS, index);
+  return create("yard", {
+    town,
+    pin,
     id: world.id("yard", index),
-    name: numbered(nth(YARDS, index), Math.floor(index / YARDS.length)),
-    address: `Camino Inventado, km ${index + 2}, Sevilla`,
+    name: numbered(name, Math.floor(index / YARDS.length)),
+    address: `Camino Inventado, km ${index + 2}`,
     regaCode: `ES41000${String(index + 1).padStart(7, "0")}`,
   });
+}
 
 function horse(world: World, index: number): Write {
   const [name, sex] = nth(HORSES, index);
@@ -129,7 +147,8 @@ function horse(world: World, index: number): Write {
 }
 
 async function prices(world: World, read: Reader): Promise<Write[]> {
-  const writes: Write[] = [];
+  const tierNames = TIER_NAMES.map((name) => world.say(name));
+  const writes: Write[] = (await read.list("clinic")).map((clinic) => update("clinic", clinic, { tierNames }));
   for (const [key, tiers] of Object.entries(SAMPLE_PRICES)) {
     const item = await read.get("catalogItem", starterItemId(world.options.clinicId, key as StarterKey));
     if (item) writes.push(update("catalogItem", item, { prices: tiers.map((price) => `${price}.00`) }));

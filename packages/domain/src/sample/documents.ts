@@ -5,9 +5,10 @@ import { newVerifyCode } from "../documents/verifyCode";
 import type { Reader } from "../model/rules";
 import { create, type Patch, type Write } from "../model/writes";
 import { signatureFrom } from "../paper/signature";
+import { VETS } from "./team";
 import type { SampleStep, World } from "./world";
 
-const VET = "Lucía Ferrer";
+const [VET] = VETS;
 
 /** An invented signature: a run of loops. */
 export const scribble = (loops: number) =>

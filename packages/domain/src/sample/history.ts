@@ -1,13 +1,9 @@
-import { chargeId } from "../billing/charges/serviceLines";
-import { draftInvoice } from "../billing/invoices/drafts";
-import { type StarterKey, starterItemId } from "../clinic/starterCatalog";
 import { addMinutes } from "../common/time";
-import type { Phrase } from "../language/phrases";
-import { create } from "../model/writes";
-import { clientIndexOf, type SAMPLE_PRICES } from "./directory";
-import type { SampleStep, World } from "./world";
+import { DOSES_IN_A_PACK, earlierVaccines } from "./kit";
+import { type Job, MINUTES_UNTIL_INVOICED, type PastVisit, pastVisit } from "./pastVisit";
+import { nth, type SampleStep, type World } from "./world";
 
-const JOBS: { service: keyof typeof SAMPLE_PRICES; reason: Phrase; note: Phrase }[] = [
+const JOBS: Job[] = [
   {
     service: "fluTetanus",
     reason: ["Gripe y tétanos", "Flu and tetanus"],
@@ -46,60 +42,65 @@ const JOBS: { service: keyof typeof SAMPLE_PRICES; reason: Phrase; note: Phrase 
   },
 ];
 
+const COLIC: Job = {
+  service: "colic",
+  reason: ["Cólico", "Colic"],
+  note: ["Cólico espasmódico. Cede en veinte minutos.", "Spasmodic colic. Settled in twenty minutes."],
+};
+
 const LEFT_UNBILLED = 3;
 const LEFT_UNPAID = 6;
+/** One invoice of about each of these ages is still owed, so that every band of the debtors' list has one. */
+const DEBT_AGES_IN_DAYS = [45, 75, 110];
 
-/** Past visits with their invoices and payments. The last few are left unpaid or unbilled, as in a real practice. */
-export function* history(world: World): Iterable<SampleStep> {
-  const { visits, historyDays, horses, clinicId } = world.options;
-  for (let index = 0; index < visits; index++) {
+function planVisits(world: World): PastVisit[] {
+  const { visits, historyDays, horses } = world.options;
+  const neverPaid = DEBT_AGES_IN_DAYS.map((days) => Math.round((days * visits) / historyDays));
+  return Array.from({ length: visits }, (_, index) => {
     const fromEnd = visits - index;
     const start = world.at(
       -Math.ceil((fromEnd * historyDays) / visits),
       `${10 + world.roll(8)}:${world.pick(["00", "30"])}`,
     );
     const horse = fromEnd % 5 === 0 ? 0 : world.roll(horses);
-    const [horseId, clientId] = [world.id("horse", horse), world.id("client", clientIndexOf(horse))];
-    const [visitId, invoiceId] = [world.id("visit", index), world.id("invoice", index)];
-    const job = world.pick(JOBS);
-    const line = (key: StarterKey, at: string, note?: string) =>
-      create("serviceLine", { horseId, visitId, at, note, catalogItemId: starterItemId(clinicId, key) });
-    const lines = [line("callOut", start), line(job.service, addMinutes(start, 10), world.say(job.note))];
-    yield {
-      at: start,
-      act: () => [
-        create("appointment", { horseId, visitId, start, type: world.say(job.reason), status: "done" }),
-        create("visit", { id: visitId, start, startedAt: start, finishedAt: addMinutes(start, 30) }),
-        ...lines,
-      ],
-    };
-    if (fromEnd <= LEFT_UNBILLED) continue;
-
-    const at = addMinutes(start, 35);
-    yield {
-      at,
-      async act(read) {
-        const charges = await Promise.all(
-          lines.map(({ payload }) => read.findAnywhere("charge", chargeId(payload.id, clientId))),
-        );
-        return [
-          draftInvoice(
-            clientId,
-            charges.filter((charge) => charge !== undefined),
-            invoiceId,
-          ),
-        ];
-      },
-    };
-    if (fromEnd < LEFT_UNPAID) continue;
-
+    const visit = { index, start, horse, job: world.pick(JOBS), isInvoiced: fromEnd > LEFT_UNBILLED };
+    if (fromEnd < LEFT_UNPAID) return visit;
     const method = world.pick(["card", "cash", "transfer"] as const);
-    yield {
-      at,
-      async act(read) {
-        const amount = fromEnd === LEFT_UNPAID ? "40.00" : (await read.findAnywhere("invoice", invoiceId))?.total;
-        return [create("payment", { invoiceId, clientId, amount, method })];
-      },
-    };
+    if (neverPaid.includes(fromEnd)) return visit;
+    return { ...visit, payment: { method, amount: fromEnd === LEFT_UNPAID ? "40.00" : undefined } };
+  });
+}
+
+/** Past visits with their invoices and payments. Some are left unpaid or unbilled, as in a real practice. */
+export function* history(world: World): Iterable<SampleStep> {
+  const visits = planVisits(world);
+  const isVaccination = ({ job }: PastVisit) => job.service === "fluTetanus";
+  const doses = visits.filter(isVaccination).length;
+  let given = 0;
+  for (const visit of visits) {
+    if (!isVaccination(visit)) {
+      yield* pastVisit(world, visit);
+      continue;
+    }
+    const [pack, inPack] = [Math.floor(given / DOSES_IN_A_PACK), Math.min(DOSES_IN_A_PACK, doses - given)];
+    if (given++ % DOSES_IN_A_PACK === 0) yield { at: visit.start, act: () => earlierVaccines(world, pack, inPack) };
+    const vaccine = { kitItemId: world.id("vaccinePack", pack), qty: "1", indication: world.say(visit.job.reason) };
+    yield* pastVisit(world, { ...visit, medicines: [vaccine] });
+  }
+}
+
+/** The latest invoices. The last is of a night call that ended at midnight, so even on the 1st the month has one. */
+export function* latestInvoices(world: World): Iterable<SampleStep> {
+  const { visits, horses } = world.options;
+  const latest = [
+    [world.at(-12, "11:15"), 6, nth(JOBS, 1), "card"],
+    [world.at(-7, "17:15"), 14, nth(JOBS, 4), "transfer"],
+    [world.at(-4, "12:15"), 12, nth(JOBS, 5), undefined],
+    [world.at(-2, "10:15"), 10, nth(JOBS, 1), "cash"],
+    [addMinutes(world.at(0, "00:00"), -MINUTES_UNTIL_INVOICED), 14, COLIC, "card"],
+  ] as const;
+  for (const [index, [start, horse, job, method]] of latest.entries()) {
+    const visit = { index: visits + index, start, horse: horse % horses, job, isInvoiced: true };
+    yield* pastVisit(world, { ...visit, payment: method && { method } });
   }
 }

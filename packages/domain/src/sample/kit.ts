@@ -1,12 +1,14 @@
 // The products, doses, prices and periods here are invented, like the rest of the sample.
+import { starterItemId } from "../clinic/starterCatalog";
+import type { Day } from "../common/time";
 import { giveMedicines, type MedicineUse } from "../kit/giving/giving";
-import { prescriberId } from "../kit/prescriptions/prescriptions";
 import type { Phrase } from "../language/phrases";
-import { create, type Patch } from "../model/writes";
+import { create, type Patch, update, type Write } from "../model/writes";
 import type { SampleStep, World } from "./world";
 
 type Stocked = [name: Phrase, product: Patch<"product">, qty: number, expiresInDays: number];
 
+export const DOSES_IN_A_PACK = 10;
 const INJECTABLE = { pharmaForm: "Solución inyectable", unit: "millilitres", route: "IV" } as const;
 
 const STOCK: Stocked[] = [
@@ -24,7 +26,14 @@ const STOCK: Stocked[] = [
   ],
   [
     ["Vacuna de gripe y tétanos de ejemplo", "Sample flu and tetanus vaccine"],
-    { ...INJECTABLE, substance: "Antígenos", route: "IM", unit: "doses", packSize: 10, unitPrice: "14.00" },
+    {
+      ...INJECTABLE,
+      substance: "Antígenos",
+      route: "IM",
+      unit: "doses",
+      packSize: DOSES_IN_A_PACK,
+      unitPrice: "14.00",
+    },
     20,
     300,
   ],
@@ -43,27 +52,68 @@ const STOCK: Stocked[] = [
   ],
 ];
 
-function stock(world: World, [name, product, qty, expiresInDays]: Stocked, index: number) {
-  const [productId, kitItemId] = [world.id("product", index), world.id("batch", index)];
-  const prices = { unitPrice: "1.20", packCost: "30.00" };
+const VACCINE = 2;
+
+function delivery(
+  world: World,
+  product: number,
+  { id, qty, ...label }: { id: string; batch: string; expiry: Day; qty: number },
+) {
   return [
-    create("product", { id: productId, name: world.say(name), withdrawalDays: 0, ...prices, ...product }),
-    create("kitItem", { id: kitItemId, productId, batch: `EJ${2401 + index}`, expiry: world.day(expiresInDays) }),
-    create("kitMovement", { kitItemId, qty, reason: "in", supplier: "Distribuciones Inventadas", deliveryNote: "A-1" }),
+    create("kitItem", { id, productId: world.id("product", product), ...label }),
+    create("kitMovement", {
+      kitItemId: id,
+      qty,
+      reason: "in",
+      supplier: "Distribuciones Inventadas",
+      deliveryNote: "A-1",
+    }),
   ];
+}
+
+const stock = (world: World, [, , qty, expiresInDays]: Stocked, index: number) =>
+  delivery(world, index, {
+    id: world.id("batch", index),
+    batch: `EJ${2401 + index}`,
+    expiry: world.day(expiresInDays),
+    qty,
+  });
+
+/** A pack that past vaccinations have used up. */
+export const earlierVaccines = (world: World, pack: number, qty: number): Write[] =>
+  delivery(world, VACCINE, {
+    id: world.id("vaccinePack", pack),
+    batch: `EJV${101 + pack}`,
+    expiry: world.day(90),
+    qty,
+  });
+
+/** The products come before any visit, and the vaccination knows which one it takes. */
+export function* products(world: World): Iterable<SampleStep> {
+  const prices = { unitPrice: "1.20", packCost: "30.00" };
+  const usualMedicines = [{ productId: world.id("product", VACCINE), qty: 1 }];
+  yield {
+    at: world.at(-world.options.historyDays - 1, "09:00"),
+    async act(read) {
+      const vaccination = await read.get("catalogItem", starterItemId(world.options.clinicId, "fluTetanus"));
+      return [
+        ...STOCK.map(([name, product], index) =>
+          create("product", {
+            id: world.id("product", index),
+            name: world.say(name),
+            withdrawalDays: 0,
+            ...prices,
+            ...product,
+          }),
+        ),
+        ...(vaccination ? [update("catalogItem", vaccination, { usualMedicines })] : []),
+      ];
+    },
+  };
 }
 
 export function* kitChapter(world: World): Iterable<SampleStep> {
   yield { at: world.at(-20, "08:30"), act: () => STOCK.flatMap((entry, index) => stock(world, entry, index)) };
-  yield {
-    at: world.at(-20, "08:30"),
-    act: async (read) =>
-      (await read.list("membership"))
-        .slice(0, 1)
-        .map(({ userId, clinicId }) =>
-          create("prescriber", { id: prescriberId(clinicId, userId), userId, phone: "500 100 000" }),
-        ),
-  };
   yield { at: world.at(-19, "08:30"), act: () => [create("kitCount", { kitItemId: world.id("batch", 3), qty: 6 })] };
   const at = world.at(-6, "10:00");
   const indication = world.say(["Herida infectada", "Infected wound"]);

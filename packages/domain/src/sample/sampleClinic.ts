@@ -1,13 +1,16 @@
 import { scheduleChapter } from "./schedule";
 import { recordsChapter } from "./records";
-import { kitChapter } from "./kit";
+import { kitChapter, products } from "./kit";
 import { billingChapter } from "./billing";
 import { documentsChapter } from "./documents";
 import { reproductionChapter } from "./reproduction";
 import { sharingChapter } from "./sharing";
 import { type Language, say } from "../language/phrases";
 import { directory } from "./directory";
-import { history } from "./history";
+import { breedingWeek } from "./breedingWeek";
+import { history, latestInvoices } from "./history";
+import { imagingChapter } from "./imaging";
+import { team } from "./team";
 import { workingDay } from "./workingDay";
 import { type SampleOptions, type SampleStep, World } from "./world";
 
@@ -19,7 +22,7 @@ export const SMALL_SAMPLE: SampleSize = { seed: 1, horses: 16, visits: 40, histo
 export const sampleOfRecords = (records: number, seed: number): SampleSize => ({
   seed,
   horses: Math.max(16, Math.round(records / 200)),
-  visits: Math.round(records / 11),
+  visits: Math.round(records / 12),
   historyDays: 3650,
 });
 
@@ -35,14 +38,19 @@ export const sampleClinicFields = (language: Language) => ({
 /** In order. Each feature adds its own chapter. */
 const CHAPTERS = [
   directory,
+  team,
+  products,
   history,
   workingDay,
   scheduleChapter,
   recordsChapter,
+  imagingChapter,
   kitChapter,
   billingChapter,
+  latestInvoices,
   documentsChapter,
   reproductionChapter,
+  breedingWeek,
   sharingChapter,
 ];
 

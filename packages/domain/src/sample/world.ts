@@ -3,6 +3,7 @@ import { addDays, type Day, type Instant, instantAt, type Time } from "../common
 import { type Language, type Phrase, say } from "../language/phrases";
 import type { ServerReader } from "../model/reader";
 import type { Write } from "../model/writes";
+import type { Account } from "../team/requests";
 
 export interface SampleOptions {
   clinicId: string;
@@ -19,6 +20,8 @@ export interface SampleOptions {
 /** Something that happened in the invented clinic. It runs through the same rules as a real act. */
 export interface SampleStep {
   at: Instant;
+  /** The invented vet who did it. When absent, it is whoever is making the sample. */
+  by?: Account;
   act(read: ServerReader): Promise<Write[]> | Write[];
 }
 

@@ -6,7 +6,16 @@ import { EVERY_ROLE } from "../model/roles";
 import { rightsFields } from "./requests";
 
 export const membership = declareEntity(
-  { fields: { userId: field.id, displayName: field.text(), email: field.email, ...rightsFields } },
+  {
+    fields: {
+      userId: field.id,
+      displayName: field.text(),
+      email: field.email,
+      ...rightsFields,
+      /** A colleague in a sample clinic. No account and no grant stand behind the record, so nobody can sign in as one. */
+      invented: z.boolean().optional(),
+    },
+  },
   {
     read: EVERY_ROLE,
     restricted: { email: ["team"] },

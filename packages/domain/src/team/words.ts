@@ -7,6 +7,7 @@ export const teamWords = {
     auditLog: ["Auditoría", "Audit entry"],
   },
   field: {
+    invented: ["Persona inventada", "Invented person"],
     displayName: ["Nombre y apellidos", "Full name"],
     password: ["Contraseña", "Password"],
     currentPassword: ["Contraseña actual", "Current password"],

@@ -1,5 +1,6 @@
 import { sortBy } from "@equine/domain/common/lists";
 import { fold } from "@equine/domain/common/search";
+import { destinationOf } from "@equine/domain/directory/pins";
 import { dotted } from "@equine/domain/language/formats";
 import { horsesAt } from "@equine/domain/schedule/booking";
 import { Card } from "@/components/commons/Card";
@@ -49,7 +50,9 @@ export const YardScreen = ({ yardId }: { yardId: string }) => {
   if (!found?.yard) return <Missing loaded={found} />;
   const { yard, horses } = found;
   const mayPlan = horses.length > 0 && mayOpen("AppointmentForm");
-  const details = [yard.address, dotted(yard.contactName, yard.phone), yard.regaCode].filter(Boolean).join("\n");
+  const details = [dotted(yard.address, yard.town), dotted(yard.contactName, yard.phone), yard.regaCode]
+    .filter(Boolean)
+    .join("\n");
   const header = (
     <>
       <Card>
@@ -57,7 +60,7 @@ export const YardScreen = ({ yardId }: { yardId: string }) => {
           {yard.name}
         </Text>
         {details ? <Text colour="muted">{details}</Text> : null}
-        <ContactButtons phone={yard.phone} address={yard.address} />
+        <ContactButtons phone={yard.phone} address={destinationOf(yard)} />
       </Card>
       {mayPlan && <AddRow icon="calendar-plus" label={t("book")} onPress={() => open("AppointmentForm", { yardId })} />}
       {mayPlan && (

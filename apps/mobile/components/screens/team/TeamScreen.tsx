@@ -77,6 +77,7 @@ export const TeamScreen = () => {
             iconTint={pastelOf(member.id)}
             title={member.displayName}
             detail={describeRights(member, words)}
+            pill={member.invented && { tone: "info", label: words.field("invented") }}
             onPress={mayGrant(viewer, member) && (() => open("Member", { membershipId: member.id }))}
           />
         )}

@@ -1,4 +1,5 @@
 import { addDays, dayOf, type Instant, monthOf } from "@equine/domain/common/time";
+import { destinationOf } from "@equine/domain/directory/pins";
 import { cancelStop, reinstateStop } from "@equine/domain/schedule/booking";
 import { onDay } from "@equine/domain/schedule/rescheduling";
 import { startVisit } from "@equine/domain/visits/starting";
@@ -87,7 +88,7 @@ export const BookedVisit = ({ view }: { view: VisitView }) => {
           onPress={() => open("AppointmentForm", { visitId, month: monthOf(stop.start) })}
         />
       </Row>
-      <ContactButtons phone={owner?.phone ?? yard?.phone} address={yard ? yard.address : owner?.address} />
+      <ContactButtons phone={owner?.phone ?? yard?.phone} address={yard ? destinationOf(yard) : owner?.address} />
       {planned.length > 0 && (
         <Card>
           <Text variant="strong">{words.field("plannedItemIds")}</Text>
