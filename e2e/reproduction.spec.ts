@@ -1,6 +1,7 @@
 import { writeFileSync } from "node:fs";
 import { sampleVet } from "../apps/server/testing/client";
 import { pdfText } from "../apps/server/testing/pdf";
+import { fromMenu } from "./support/device";
 import { expect, TABLET, test } from "./support/fixtures";
 import { sign } from "./support/signing";
 import { day, newStud, openBreedingOf, save, typed } from "./support/stud";
@@ -150,7 +151,7 @@ test("an embryo's foal has the donor as dam and the recipient as carrier, and it
   await addMare("Triana", [[-8, OVULATED]], pablo);
   const phone = await newDevice(vet);
   await openBreedingOf(phone, donorId);
-  await phone.tap("Lavado embrionario", "2", "Blastocisto", "Ayer");
+  await phone.tap(fromMenu("Lavado embrionario", "Otro registro"), "2", "Blastocisto", "Ayer");
   await phone.fill({ "Edad del embrión (días)": "8", "Tanque, canastilla y vaso": "1 / 5 / 2" });
   await phone.inspect("breeding-flush");
   await save(phone);
@@ -210,7 +211,7 @@ test("twins are urgent, a loss clears the agenda, and a stallion gets a collecti
   await phone.sees("Urgente: reducción gemelar");
 
   await openBreedingOf(phone, losing);
-  await phone.tap("Pérdida");
+  await phone.tap(fromMenu("Pérdida", "Otro registro"));
   await save(phone);
   await phone.sees("Aborto");
 

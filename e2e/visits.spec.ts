@@ -258,7 +258,7 @@ test("one box finds horses, clients, yards, phones and chips with no signal; bad
   await tablet.tap(/Tarifa 1, 50,00/, "Ninguno", /Romero/, "Guardar y seguir");
   await tablet.sees("60,50");
 
-  await tablet.tap("Ajustes", "Catálogo y precios", "Cambiar todos los precios");
+  await tablet.tap("Ajustes", "Catálogo y precios", fromMenu("Cambiar todos los precios"));
   await tablet.fill({ Porcentaje: "3,5" });
   await tablet.tap("Aplicar");
   await tablet.sees("51,75");

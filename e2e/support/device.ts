@@ -3,8 +3,8 @@ import { PASSWORD } from "../../apps/server/testing/client";
 import { accessFaults, CONTROLS, layoutFaults } from "./faults";
 import { touchInTurn } from "./pace";
 
-/** Names, for `tap`, an action that is under the ⋮ of the screen in front. */
-export const fromMenu = (name) => ({ inMenu: name });
+/** Names, for `tap`, an action that is in a menu: the ⋮ of the screen in front, unless another is named. */
+export const fromMenu = (name, menu = /^(Más opciones|More options)$/) => ({ inMenu: name, menu });
 
 /** Names, for `tap`, a tab of a horse's record, which is under "Más" when it does not fit. */
 export const fromTabs = (name) => ({ inTabs: name });
@@ -31,7 +31,7 @@ export class Device {
   async tap(...names) {
     for (const name of names) {
       if (name.inMenu) {
-        await this.control("Más opciones").or(this.control("More options")).last().click();
+        await this.control(name.menu).last().click();
         this.taps += 1;
       }
       if (name.inTabs) {

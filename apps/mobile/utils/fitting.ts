@@ -27,11 +27,17 @@ function twoLineWidth(label: string, fontScale: number): number {
 /** An answer's padding, its border and its tick. */
 const AROUND_ANSWER = 28;
 
-/** How many answers go in a row. The rows come out even, as 3 + 3 and not 5 + 1. */
-export function answersPerRow(labels: readonly string[], room: number, fontScale = 1): number {
-  const widest = Math.max(TARGET + 1, ...labels.map((label) => twoLineWidth(label, fontScale) + AROUND_ANSWER));
-  const rows = Math.ceil(labels.length / Math.max(1, Math.floor((room - 1) / widest)));
-  return Math.max(1, Math.ceil(labels.length / Math.max(1, rows)));
+/**
+ * How many answers go in a row, and each one's share of it. They are equal in width, unless only unequal ones fit in a
+ * single row. Several rows come out even, as 3 + 3 and not 5 + 1.
+ */
+export function fitAnswers(labels: readonly string[], room: number, fontScale = 1) {
+  const widths = labels.map((label) => Math.max(TARGET + 1, twoLineWidth(label, fontScale) + AROUND_ANSWER));
+  const rows = Math.ceil(labels.length / Math.max(1, Math.floor((room - 1) / Math.max(1, ...widths))));
+  if (rows > 1 && sum(widths) <= room - 2)
+    return { columns: labels.length, shares: widths.map((width) => width / sum(widths)) };
+  const columns = Math.ceil(labels.length / rows) || 1;
+  return { columns, shares: labels.map(() => 1 / columns) };
 }
 
 /** The places of the tabs that stay in view. The chosen one always does, and `moreWidth` is kept for the others' menu. */

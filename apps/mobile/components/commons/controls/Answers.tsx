@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useAction } from "@/hooks/useAction";
 import { useRoom } from "@/hooks/useRoom";
-import { answersPerRow } from "@/utils/fitting";
+import { fitAnswers } from "@/utils/fitting";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import type { OptionsProps, OptionValue } from "./option";
@@ -17,7 +17,7 @@ export const Answers = <T extends OptionValue>({ label, options, value, onChange
   const many = Array.isArray(value);
   const { run } = useAction();
   const { room, fontScale, onLayout } = useRoom();
-  const columns = answersPerRow(
+  const { columns, shares } = fitAnswers(
     options.map((option) => option.label),
     room,
     fontScale,
@@ -44,7 +44,11 @@ export const Answers = <T extends OptionValue>({ label, options, value, onChange
             aria-checked={isChosen}
             onPress={() => void run(() => onChange(option.value))}
             // Slightly under an equal share, so that rounding never sends a cell to the next row.
-            style={{ flexBasis: `${99 / columns}%`, borderTopWidth: row > 0 ? 1 : 0, borderLeftWidth: isLeft ? 0 : 1 }}
+            style={{
+              flexBasis: `${99 * (shares[at] ?? 1)}%`,
+              borderTopWidth: row > 0 ? 1 : 0,
+              borderLeftWidth: isLeft ? 0 : 1,
+            }}
             className={`grow flex-row items-center justify-center gap-0.5 border-edge px-1 py-1.5 ${isChosen ? "bg-blush" : "bg-white"}`}
           >
             {isChosen && (

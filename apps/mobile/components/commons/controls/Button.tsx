@@ -60,7 +60,7 @@ export const Button = ({
       disabled={disabled}
       repeats={repeats}
       onPress={() => isBusy || void action.run(onPress)}
-      className={`flex-row items-center justify-center gap-2 rounded-2xl ${look} ${iconOnly ? "" : "px-3 py-1"} ${grow ? "flex-1" : ""}`}
+      className={`flex-row items-center justify-center gap-2 rounded-2xl ${look} ${iconOnly ? "" : kind === "field" && grow ? "px-1 py-1" : "px-3 py-1"} ${grow ? "flex-1" : ""}`}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={COLOURS[colour]} />

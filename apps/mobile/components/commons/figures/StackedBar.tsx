@@ -37,9 +37,9 @@ export const StackedBar = ({ parts, outOf = 0 }: StackedBarProps) => {
         ))}
       </View>
       {named.length > 0 && (
-        <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1">
+        <View className="flex-row flex-wrap gap-x-5 gap-y-1">
           {named.map(({ label, figure, colour }) => (
-            <View key={label}>
+            <View key={label} className="max-w-full">
               <View className="flex-row items-center gap-1">
                 <View className="h-2.5 w-2.5 rounded-[3px]" style={{ backgroundColor: colour }} />
                 <Text variant="tiny" colour="muted">

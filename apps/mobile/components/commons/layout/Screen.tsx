@@ -45,6 +45,9 @@ export const Screen = ({ header, footer, list, width = "reading", aboveTabs, chi
                 children
               ) : (
                 <ScrollView
+                  // So that a keyboard can scroll a screen with no control in it.
+                  tabIndex={Platform.OS === "web" ? 0 : undefined}
+
                   scrollEnabled={!isLocked}
                   // The number pads of iOS have no key that closes them.
                   keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}

@@ -53,30 +53,47 @@ export const ListRow = ({
     className: `min-h-target flex-row items-center gap-3 px-3.5 py-2 ${use(InRowGroup) ? "border-t border-rule" : "rounded-2xl"}`,
     style: { backgroundColor: COLOURS[tint] },
   };
+  const figure = amount ? (
+    <Text variant="figure" colour={amountColour} className="max-w-[45%] text-right">
+      {amount}
+    </Text>
+  ) : null;
+  const heading = (
+    <Text variant="strong" colour={titleColour}>
+      {title}
+    </Text>
+  );
+  const line = detail ? (
+    <Text variant="caption" colour={detailColour}>
+      {detail}
+    </Text>
+  ) : null;
   const content = (
     <>
       {start ?? (icon && <IconTile icon={icon} tint={iconTint} />)}
-      <View className="flex-1">
-        <Text variant="strong" colour={titleColour}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="caption" colour={detailColour}>
-            {detail}
-          </Text>
-        ) : null}
-        {children}
-      </View>
-      {amount || pill ? (
-        <View className="max-w-[45%] items-end gap-0.5">
-          {amount ? (
-            <Text variant="figure" colour={amountColour} className="text-right">
-              {amount}
-            </Text>
-          ) : null}
-          {pill && <Pill {...pill} />}
+      {pill ? (
+        // A pill drops to a line of its own before it squeezes the words beside it.
+        <View className="flex-1">
+          <View className={`flex-row items-center justify-between gap-x-2 ${figure ? "" : "flex-wrap"}`}>
+            {heading}
+            {figure ?? <Pill {...pill} />}
+          </View>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            {line}
+            {figure && <Pill {...pill} />}
+          </View>
+          {children}
         </View>
-      ) : null}
+      ) : (
+        <>
+          <View className="flex-1">
+            {heading}
+            {line}
+            {children}
+          </View>
+          {figure}
+        </>
+      )}
       {end}
     </>
   );

@@ -1,16 +1,19 @@
 import { sortBy } from "@equine/domain/common/lists";
 import { fold, matcher } from "@equine/domain/common/search";
 import { dotted } from "@equine/domain/language/formats";
+import type { Stored } from "@equine/domain/model/entities";
 import { useState } from "react";
 import { View } from "react-native";
+import { Button } from "@/components/commons/controls/Button";
 import { SearchBox } from "@/components/commons/controls/SearchBox";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/layout/Screen";
-import { AddRow } from "@/components/commons/lists/AddRow";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { LongList } from "@/components/commons/lists/LongList";
-import { RowGroup } from "@/components/commons/lists/RowGroup";
-import { Text } from "@/components/commons/Text";
+import type { Column } from "@/components/commons/table/columns";
+import { Table } from "@/components/commons/table/Table";
+import { TablePage } from "@/components/commons/table/TablePage";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -26,6 +29,8 @@ const TEXTS = {
   nothing: ["No hay nada con ese nombre.", "Nothing has that name."],
 } as const;
 
+type Item = Stored<"catalogItem">;
+
 export const CatalogScreen = () => {
   const t = useTexts(TEXTS);
   const words = useWords();
@@ -40,55 +45,81 @@ export const CatalogScreen = () => {
     ),
   );
   const matches = matcher(query);
-  const header = (
-    <>
-      <RowGroup>
-        <AddRow icon="tag-outline" label={t("add")} onPress={() => open("CatalogItem", {})} />
-        <ListRow icon="percent-outline" iconTint="butter" title={t("reprice")} onPress={() => open("Reprice")} />
-        {mayOpen("TierNames") && (
-          <ListRow
-            icon="tag-text-outline"
-            iconTint="powder"
-            title={words.field("tierNames")}
-            onPress={() => open("TierNames")}
-          />
-        )}
-      </RowGroup>
-    </>
-  );
+  const isWide = useIsWide();
+  const shown = items?.filter(({ name, category }) => matches(`${name} ${words.value(category)}`));
+  const empty = <EmptyState picture="notFound" hint={t("nothing")} />;
+  const openItem = ({ id }: Item) => open("CatalogItem", { itemId: id });
+  const notesOn = ({ archived, prices }: Item) =>
+    dotted(archived && words.field("archived"), prices.length === 0 && t("unpriced"));
+  const columns: Column<Item>[] = [
+    { title: words.field("name"), share: 2.5, cell: ({ name }) => name, detail: notesOn, sortKey: ({ name }) => name },
+    {
+      title: words.field("category"),
+      share: 1.4,
+      cell: ({ category }) => words.value(category),
+      sortKey: ({ category }) => words.value(category),
+    },
+    ...[0, 1, 2].map((at): Column<Item> => ({
+      title: tierName(at + 1),
+      figure: true,
+      cell: ({ prices }) => (prices[at] ? words.format.money(prices[at]) : ""),
+      sortKey: ({ prices }) => (prices[at] ? Number(prices[at]) : undefined),
+    })),
+  ];
+  const add = <Button icon="plus" label={t("add")} onPress={() => open("CatalogItem", {})} />;
   return (
-    <Screen list title={t("title")} subtitle={t("beforeVat")}>
+    <Screen
+      list
+      width="whole"
+      title={t("title")}
+      subtitle={t("beforeVat")}
+      actions={isWide && add}
+      footer={!isWide && add}
+      menu={[
+        { label: t("reprice"), icon: "percent-outline", onPress: () => open("Reprice") },
+        mayOpen("TierNames") && {
+          label: words.field("tierNames"),
+          icon: "tag-text-outline",
+          onPress: () => open("TierNames"),
+        },
+      ]}
+    >
       <View className="px-4 pb-2.5">
         <SearchBox label={t("search")} value={query} onChange={setQuery} />
       </View>
-      <LongList
-        header={header}
-        items={items?.filter(({ name, category }) => matches(`${name} ${words.value(category)}`))}
-        keyOf={({ id }) => id}
-        empty={<EmptyState picture="notFound" hint={t("nothing")} />}
-        renderItem={({ id, name, category, prices, archived }) => (
-          <ListRow
-            title={name}
-            titleColour={archived ? "muted" : "ink"}
-            detail={dotted(
-              words.value(category),
-              archived && words.field("archived"),
-              prices.length === 0 && t("unpriced"),
-            )}
-            onPress={() => open("CatalogItem", { itemId: id })}
-          >
-            {prices.length > 0 && (
-              <Text variant="caption" colour="ink">
-                {dotted(
-                  ...prices.map(
-                    (price, at) => price !== null && `${tierName(at + 1)}\u00a0${words.format.money(price)}`,
-                  ),
-                )}
-              </Text>
-            )}
-          </ListRow>
-        )}
-      />
+      {isWide ? (
+        <TablePage>
+          <Table
+            label={t("title")}
+            rows={shown}
+            keyOf={({ id }) => id}
+            columns={columns}
+            onOpen={openItem}
+            empty={empty}
+          />
+        </TablePage>
+      ) : (
+        <LongList
+          items={shown}
+          keyOf={({ id }) => id}
+          empty={empty}
+          renderItem={(item) => {
+            const [first, ...others] = item.prices;
+            const tiers = others.map(
+              (price, at) => price !== null && `${tierName(at + 2)}\u00a0${words.format.money(price)}`,
+            );
+            return (
+              <ListRow
+                title={item.name}
+                titleColour={item.archived ? "muted" : "ink"}
+                detail={dotted(words.value(item.category), notesOn(item), ...tiers)}
+                amount={first ? words.format.money(first) : undefined}
+                onPress={() => openItem(item)}
+              />
+            );
+          }}
+        />
+      )}
     </Screen>
   );
 };

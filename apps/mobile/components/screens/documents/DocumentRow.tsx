@@ -1,10 +1,8 @@
 import { dayOf } from "@equine/domain/common/time";
 import type { ClinicDocument } from "@equine/domain/documents/signing";
 import { dotted } from "@equine/domain/language/formats";
-import { View } from "react-native";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
-import { Pill } from "@/components/commons/Pill";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -26,10 +24,7 @@ export const DocumentRow = ({ record, horseName }: { record: ClinicDocument; hor
       detail={dotted(horseName, dayName(dayOf(signedAt ?? at, timeZone)), record.signerName)}
       end={<PendingMark entity="document" id={id} />}
       onPress={() => open("Document", { horseId, documentId: id })}
-    >
-      <View className="flex-row pt-1">
-        <Pill tone={TONES[status]} label={words.value(status)} />
-      </View>
-    </ListRow>
+      pill={{ tone: TONES[status], label: words.value(status) }}
+    />
   );
 };

@@ -5,7 +5,7 @@ import { parseOrRefuse } from "@equine/domain/common/refusal";
 import { addMonths } from "@equine/domain/common/time";
 import { billingCalls } from "@/api/billingCalls";
 import { Card } from "@/components/commons/Card";
-import { Answers } from "@/components/commons/controls/Answers";
+import { Segmented } from "@/components/commons/controls/Segmented";
 import { Fact } from "@/components/commons/Fact";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
@@ -48,7 +48,7 @@ export const AccountantScreen = () => {
 
   return (
     <FormScreen form={form} title={t("title")} subtitle={t("subtitle")} submitLabel={t("download")}>
-      <Answers
+      <Segmented
         label={t("quarter")}
         value={quarters.find((quarter) => quarter.from === period?.from && quarter.to === period.to)?.from}
         options={quarters.map((quarter) => ({ value: quarter.from, label: t("name", quarter) }))}

@@ -4,7 +4,7 @@ import { byId } from "@equine/domain/common/lists";
 import { addDays, addMonths, monthOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import { useState } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Card } from "@/components/commons/Card";
 import { MonthStepper } from "@/components/commons/dates/MonthStepper";
 import { Fact } from "@/components/commons/Fact";
@@ -18,11 +18,12 @@ import { Text } from "@/components/commons/Text";
 import { COLOURS } from "@/constants/theme";
 import { useClinic } from "@/context/clinic";
 import { useIsWide } from "@/hooks/useIsWide";
+import { useLayout } from "@/hooks/useLayout";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { pastelOf } from "@/utils/pastel";
+import { ClientInitials } from "../overview/clientColumn";
 import { AgeingBar } from "./AgeingBar";
 import { FLOW_COLOURS, FLOW_TEXTS, FlowChart, FLOWS } from "./FlowChart";
 
@@ -45,7 +46,12 @@ const TEXTS = {
   days_other: ["{{count}} días", "{{count}} days"],
 } as const;
 
-const EXPECTED = ["overdue", "notDue", "unbilled", "quoted"] as const;
+const EXPECTED = [
+  ["overdue", "alarm-deep"],
+  ["notDue", "good"],
+  ["unbilled", "sky"],
+  ["quoted", "watch"],
+] as const;
 
 const monthsFrom = (first: string, count: number) => ({ from: first, to: addDays(addMonths(first, count), -1) });
 
@@ -115,15 +121,22 @@ export const CashFlowScreen = () => {
     }),
     [today],
   );
+  const isDesk = useLayout() === "desk";
   const header = (
     <>
-      <Takings />
+      {" "}
+      {!isDesk && <Takings />}
       {owed && (
         <Card>
           <Fact strong label={t("expected")} value={format.money(owed.expected.total)} />
-          {EXPECTED.map((name) => (
-            <Fact key={name} label={t(name)} value={format.money(owed.expected[name])} />
-          ))}
+          <StackedBar
+            parts={EXPECTED.map(([name, colour]) => ({
+              label: t(name),
+              figure: format.money(owed.expected[name]),
+              value: Number(owed.expected[name]),
+              colour: COLOURS[colour],
+            }))}
+          />
         </Card>
       )}
       {owed?.debtors[0] && (
@@ -135,25 +148,33 @@ export const CashFlowScreen = () => {
     </>
   );
   return (
-    <Screen list title={t("title")}>
-      <LongList
-        header={header}
-        items={owed?.debtors}
-        keyOf={({ clientId }) => clientId}
-        renderItem={({ clientId, invoices, unnumbered, total, days }) => (
-          <ListRow
-            icon="account-outline"
-            iconTint={pastelOf(clientId)}
-            title={owed?.clients.get(clientId)?.name ?? ""}
-            detail={dotted(
-              invoices.length > 0 && dotted(t("invoices", { count: invoices.length }), t("days", { count: days })),
-              unnumbered !== "0.00" && t("unnumbered"),
-            )}
-            amount={format.money(total)}
-            onPress={() => open("ClientAccount", { clientId })}
-          />
+    <Screen list width="whole" title={t("title")}>
+      <View className="flex-1 flex-row">
+        {isDesk && (
+          <ScrollView className="flex-1" contentContainerClassName="gap-2.5 pb-6 pl-4">
+            <Takings />
+          </ScrollView>
         )}
-      />
+        <View className="flex-1">
+          <LongList
+            header={header}
+            items={owed?.debtors}
+            keyOf={({ clientId }) => clientId}
+            renderItem={({ clientId, invoices, unnumbered, total, days }) => (
+              <ListRow
+                start={<ClientInitials clientId={clientId} name={owed?.clients.get(clientId)?.name ?? ""} />}
+                title={owed?.clients.get(clientId)?.name ?? ""}
+                detail={dotted(
+                  invoices.length > 0 && dotted(t("invoices", { count: invoices.length }), t("days", { count: days })),
+                  unnumbered !== "0.00" && t("unnumbered"),
+                )}
+                amount={format.money(total)}
+                onPress={() => open("ClientAccount", { clientId })}
+              />
+            )}
+          />
+        </View>
+      </View>
     </Screen>
   );
 };

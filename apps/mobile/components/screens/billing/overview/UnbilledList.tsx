@@ -64,6 +64,7 @@ export const UnbilledList = ({ rows, nameOf, header, empty }: BillingListProps<P
     },
     {
       title: t("since"),
+      from: 800,
       cell: ({ charges: [first] }) => first && dayName(dayOf(first.at, timeZone)),
       sortKey: ({ charges }) => charges[0]?.at,
     },

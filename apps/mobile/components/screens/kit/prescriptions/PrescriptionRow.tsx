@@ -1,9 +1,9 @@
 import { isForHandSigning, type Prescription } from "@equine/domain/kit/prescriptions/prescriptions";
 import { dotted } from "@equine/domain/language/formats";
+import { View } from "react-native";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
-import { Pill } from "@/components/commons/Pill";
-import { Row } from "@/components/commons/Row";
+import { Pill, type PillProps } from "@/components/commons/Pill";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 
@@ -17,15 +17,16 @@ const TEXTS = {
 
 const TONES = { draft: "watch", sent: "info", issued: "good", failed: "alarm" } as const;
 
-export const PrescriptionStatus = ({ prescription }: { prescription: Prescription }) => {
-  const t = useTexts(TEXTS);
+function useStatusPill(prescription: Prescription): PillProps {
   const { status } = prescription;
-  return (
-    <Row>
-      <Pill tone={TONES[status]} label={t(isForHandSigning(prescription) ? "byHand" : status)} />
-    </Row>
-  );
-};
+  return { tone: TONES[status], label: useTexts(TEXTS)(isForHandSigning(prescription) ? "byHand" : status) };
+}
+
+export const PrescriptionStatus = ({ prescription }: { prescription: Prescription }) => (
+  <View className="shrink items-start">
+    <Pill {...useStatusPill(prescription)} />
+  </View>
+);
 
 export const PrescriptionRow = ({ record, horseName }: { record: Prescription; horseName?: string | undefined }) => {
   const { entity, format } = useWords();
@@ -38,8 +39,7 @@ export const PrescriptionRow = ({ record, horseName }: { record: Prescription; h
       detail={dotted(format.day(record.date), record.medicines.map(({ drug }) => drug).join(", "))}
       end={<PendingMark entity="prescription" id={record.id} />}
       onPress={() => open("Prescription", { horseId: record.horseId, prescriptionId: record.id })}
-    >
-      <PrescriptionStatus prescription={record} />
-    </ListRow>
+      pill={useStatusPill(record)}
+    />
   );
 };

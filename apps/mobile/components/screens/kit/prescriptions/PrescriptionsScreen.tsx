@@ -2,18 +2,27 @@ import { byId } from "@equine/domain/common/lists";
 import { monthOf } from "@equine/domain/common/time";
 import { readyToIssue } from "@equine/domain/kit/prescriptions/prescriptions";
 import { prescriptionsUnissuedOrOfMonth } from "@equine/domain/kit/queries";
+import type { Stored } from "@equine/domain/model/entities";
 import { holds } from "@equine/domain/model/roles";
 import { useState } from "react";
+import { View } from "react-native";
 import { MonthStepper } from "@/components/commons/dates/MonthStepper";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/layout/Screen";
 import { LongList } from "@/components/commons/lists/LongList";
+import { PendingMark } from "@/components/commons/PendingMark";
+import { Row } from "@/components/commons/Row";
+import type { Column } from "@/components/commons/table/columns";
+import { Table } from "@/components/commons/table/Table";
+import { TablePage } from "@/components/commons/table/TablePage";
 import { useClinic } from "@/context/clinic";
+import { useIsWide } from "@/hooks/useIsWide";
+import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
-import { useTexts } from "@/hooks/useWords";
+import { useTexts, useWords } from "@/hooks/useWords";
 import { IssueAll } from "./IssueAll";
-import { PrescriptionRow } from "./PrescriptionRow";
+import { PrescriptionRow, PrescriptionStatus } from "./PrescriptionRow";
 
 const TEXTS = {
   title: ["Recetas", "Prescriptions"],
@@ -22,6 +31,8 @@ const TEXTS = {
     "No prescriptions this month. Each medicine that you give drafts its own.",
   ],
 } as const;
+
+type Prescription = Stored<"prescription">;
 
 export const PrescriptionsScreen = () => {
   const t = useTexts(TEXTS);
@@ -35,15 +46,56 @@ export const PrescriptionsScreen = () => {
     }),
     [month],
   );
+  const { entity, field, format } = useWords();
+  const { open } = useNavigate();
+  const isWide = useIsWide();
+  const months = <MonthStepper value={month} onChange={setMonth} />;
+  const empty = <EmptyState picture="kit" hint={t("empty")} />;
+  const horseOf = ({ horseId }: Prescription) => found?.horses.get(horseId)?.name;
+  const columns: Column<Prescription>[] = [
+    { title: entity("horse"), cell: horseOf, detail: ({ number }) => number, sortKey: horseOf },
+    { title: field("date"), cell: ({ date }) => format.day(date), sortKey: ({ date }) => date },
+    { title: field("medicines"), share: 2, cell: ({ medicines }) => medicines.map(({ drug }) => drug).join(", ") },
+    {
+      title: field("status"),
+      share: 1.5,
+      cell: (record) => (
+        <Row>
+          <PrescriptionStatus prescription={record} />
+          <PendingMark entity="prescription" id={record.id} />
+        </Row>
+      ),
+      sortKey: ({ status }) => status,
+    },
+  ];
   return (
-    <Screen list title={t("title")} footer={found && found.ready.length > 1 && <IssueAll drafts={found.ready} />}>
-      <LongList
-        items={found?.prescriptions}
-        keyOf={({ id }) => id}
-        header={<MonthStepper value={month} onChange={setMonth} />}
-        renderItem={(record) => <PrescriptionRow record={record} horseName={found?.horses.get(record.horseId)?.name} />}
-        empty={<EmptyState picture="kit" hint={t("empty")} />}
-      />
+    <Screen
+      list
+      width="whole"
+      title={t("title")}
+      actions={isWide && <View className="w-80">{months}</View>}
+      footer={found && found.ready.length > 1 && <IssueAll drafts={found.ready} />}
+    >
+      {isWide ? (
+        <TablePage>
+          <Table
+            label={t("title")}
+            rows={found?.prescriptions}
+            keyOf={({ id }) => id}
+            columns={columns}
+            onOpen={({ id, horseId }) => open("Prescription", { horseId, prescriptionId: id })}
+            empty={empty}
+          />
+        </TablePage>
+      ) : (
+        <LongList
+          items={found?.prescriptions}
+          keyOf={({ id }) => id}
+          header={months}
+          renderItem={(record) => <PrescriptionRow record={record} horseName={horseOf(record)} />}
+          empty={empty}
+        />
+      )}
     </Screen>
   );
 };

@@ -12,6 +12,7 @@ import { separately, update } from "@equine/domain/model/writes";
 import { safeFileName } from "@equine/domain/paper/paper";
 import { workbookOf, XLSX_TYPE } from "@equine/domain/paper/spreadsheet";
 import { useState } from "react";
+import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
 import { Segmented } from "@/components/commons/controls/Segmented";
 import { EmptyState } from "@/components/commons/EmptyState";
@@ -119,8 +120,13 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
             options={PERIOD_KINDS.map((value) => ({ value, label: t(value) }))}
           />
           {kind === "register" && <PickerField form={form} name="yardId" options={yards} />}
-          <DayField form={form} name="from" />
-          <DayField form={form} name="to" />
+          <View className="flex-row gap-2.5">
+            {(["from", "to"] as const).map((name) => (
+              <View key={name} className="flex-1">
+                <DayField form={form} name={name} />
+              </View>
+            ))}
+          </View>
         </>
       )}
       {problem && (
@@ -137,6 +143,7 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
   const footer = report && report.rows.length > 0 && (
     <>
       <Row>
+        {" "}
         <Button grow kind="outline" icon="file-pdf-box" label="PDF" onPress={sharePdf} />
         <Button grow kind="outline" label={t("sheet")} onPress={shareSheet} />
       </Row>

@@ -66,7 +66,7 @@ export const StockList = ({ stocks, empty }: StockListProps) => {
           <ListRow
             start={<StockIcon medicine={stock.medicine} />}
             title={stock.medicine.name}
-            detail={dotted(several(stock) || (stock.batches[0] && wording.batch(stock.batches[0])), kindOf(stock))}
+            detail={several(stock) || (stock.batches[0] && wording.batch(stock.batches[0]))}
             amount={amountOf(stock)}
             amountColour={stock.low ? "alarm-deep" : "ink"}
             pill={warningsOf(stock)[0]}

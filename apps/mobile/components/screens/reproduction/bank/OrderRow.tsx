@@ -1,7 +1,6 @@
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { ListRow } from "@/components/commons/lists/ListRow";
-import { Pill } from "@/components/commons/Pill";
 import { useDayName } from "@/hooks/useDayName";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
@@ -25,7 +24,7 @@ export const OrderRow = ({ order }: { order: Stored<"semenOrder"> }) => {
       iconTint="ice"
       title={`${mare?.name ?? ""} × ${order.stallionName}`}
       detail={dotted(order.semenCentre, deadline)}
-      end={<Pill label={words.value(status)} tone={status === "to_order" ? "watch" : "info"} />}
+      pill={{ label: words.value(status), tone: status === "to_order" ? "watch" : "info" }}
       onPress={useMayOpen()("SemenOrderForm") && (() => open("SemenOrderForm", { horseId, orderId: order.id }))}
     />
   );

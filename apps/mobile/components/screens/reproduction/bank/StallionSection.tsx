@@ -12,7 +12,7 @@ import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { ActionChips } from "../entries/ActionChips";
+import { BreedingActions } from "../entries/BreedingActions";
 import { EventRow } from "../mares/EventRow";
 import { LotRow } from "./LotRow";
 
@@ -57,7 +57,7 @@ export const StallionSection = ({ stallion }: { stallion: Stored<"horse"> }) => 
   return (
     <>
       {isEntire && (
-        <ActionChips
+        <BreedingActions
           actions={[
             [words.value("stallionCollection"), ["BreedingEntry", { horseId, kind: "stallionCollection" }]],
             [words.entity("semenLot"), ["SemenLotForm", { stallionId: horseId }]],

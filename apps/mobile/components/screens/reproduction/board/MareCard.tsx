@@ -1,10 +1,9 @@
 import { dotted } from "@equine/domain/language/formats";
 import type { BoardRow } from "@equine/domain/reproduction/board/board";
-import { View } from "react-native";
 import { IconTile } from "@/components/commons/IconTile";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
-import { Pill, type PillProps } from "@/components/commons/Pill";
+import { type PillProps } from "@/components/commons/Pill";
 import { Text } from "@/components/commons/Text";
 import { type Destination, useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useTexts } from "@/hooks/useWords";
@@ -58,19 +57,16 @@ export const MareCard = ({ row, note, to }: MareCardProps) => {
   return (
     <ListRow
       start={<MareIcon mareId={row.mare.id} />}
-      title={dotted(row.mare.name, facts.state(row))}
+      title={row.mare.name}
+      pill={pill}
       end={<PendingMark entity="reproEvent" id={row.summary.last.id} />}
       onPress={() => facts.open(row, to)}
     >
-      <Text variant="caption" numberOfLines={note ? 2 : 1}>
-        {note ?? dotted(last.when, last.what)}
+      <Text variant="caption" numberOfLines={2}>
+        <Text variant="label">{facts.state(row)}</Text>
+        {` · ${note ?? dotted(last.when, last.what)}`}
       </Text>
       {next && <Text variant="caption" colour={row.due ? "brand-deep" : "ink"}>{`${next.when}: ${next.what}`}</Text>}
-      {pill && (
-        <View className="items-start pt-1">
-          <Pill {...pill} />
-        </View>
-      )}
     </ListRow>
   );
 };

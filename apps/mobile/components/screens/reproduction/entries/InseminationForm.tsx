@@ -11,7 +11,7 @@ import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { textsOf } from "@/utils/formValues";
 import { useBreedingWords } from "../useBreeding";
-import { ActionChips } from "./ActionChips";
+import { BreedingActions } from "./BreedingActions";
 import { EntryFrame } from "./EntryFrame";
 import { formFilledByPicker } from "./formFilledByPicker";
 import { NextScanField } from "./NextScanField";
@@ -81,7 +81,7 @@ export const InseminationForm = (entry: EntryProps) => {
         onChange={(hours) => form.set("nextScanHours", hours)}
       />
       {existing && (
-        <ActionChips
+        <BreedingActions
           actions={[
             [
               words.value("insemination_cert"),

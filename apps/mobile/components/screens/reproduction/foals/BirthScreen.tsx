@@ -13,7 +13,7 @@ import { useRings } from "@/components/screens/history/useRings";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { ActionChips } from "../entries/ActionChips";
+import { BreedingPapers } from "../entries/BreedingActions";
 import { useBreedingWords } from "../useBreeding";
 import { HourRow } from "./HourRow";
 
@@ -82,8 +82,8 @@ export const BirthScreen = ({ horseId, eventId }: { horseId: string; eventId: st
           <HourRow key={check.check} foaling={event} {...check} />
         ))}
       </RowGroup>
-      <ActionChips
-        actions={[[value("foaling_cert"), ["DocumentForm", { horseId, template: "foaling_cert", refId: eventId }]]]}
+      <BreedingPapers
+        papers={[[value("foaling_cert"), ["DocumentForm", { horseId, template: "foaling_cert", refId: eventId }]]]}
       />
     </Screen>
   );

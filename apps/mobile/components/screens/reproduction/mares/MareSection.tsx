@@ -8,7 +8,7 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { EmbryoRow } from "../bank/EmbryoRow";
 import { OrderRow } from "../bank/OrderRow";
 import { StepsAhead } from "../board/StepsAhead";
-import { type Action, ActionChips } from "../entries/ActionChips";
+import { type Action, BreedingActions, BreedingPapers } from "../entries/BreedingActions";
 import { useBreedingWords, useMareRow } from "../useBreeding";
 import { MareHistory } from "./MareHistory";
 import { MareStanding } from "./MareStanding";
@@ -18,8 +18,18 @@ const TEXTS = {
   addEmbryo: ["Embrión de laboratorio", "Laboratory embryo"],
 } as const;
 
-const WHEN_PREGNANT = ["pregnancyCheck", "foaling", "loss"] as const;
-const WHEN_OPEN = ["cycle", "insemination", "pregnancyCheck", "foaling", "flush", "transfer"] as const;
+/** What is likely to be recorded next, and what is possible but rare. */
+const KINDS = {
+  pregnant: [["pregnancyCheck", "foaling"], ["loss"]],
+  bred: [
+    ["cycle", "pregnancyCheck", "foaling"],
+    ["insemination", "flush", "transfer", "loss"],
+  ],
+  open: [
+    ["cycle", "insemination", "foaling"],
+    ["pregnancyCheck", "flush", "transfer"],
+  ],
+} as const;
 
 export const MareSection = ({ mare }: { mare: Stored<"horse"> }) => {
   const t = useTexts(TEXTS);
@@ -38,6 +48,8 @@ export const MareSection = ({ mare }: { mare: Stored<"horse"> }) => {
   if (!found) return null;
   const { events, embryos, orders } = found;
   const cycles = cyclesOf(events);
+  const state = row?.phase === "pregnant" || row?.phase === "bred" ? row.phase : "open";
+  const [likely, rare] = KINDS[state];
   const entry = (kind: ReproEvent["kind"]): Action => [breeding.kind({ kind }), ["BreedingEntry", { horseId, kind }]];
   const paper = (
     template: "breeding_report" | "insemination_cert" | "foaling_cert",
@@ -50,17 +62,13 @@ export const MareSection = ({ mare }: { mare: Stored<"horse"> }) => {
   return (
     <>
       {row ? <MareStanding row={row} cycles={cycles} /> : <Notice text={t("nothing")} />}
-      <ActionChips
-        actions={
-          row?.phase === "pregnant"
-            ? WHEN_PREGNANT.map(entry)
-            : [
-                ...WHEN_OPEN.map(entry),
-                row?.phase === "bred" && entry("loss"),
-                [breeding.t("orderSemen"), ["SemenOrderForm", { horseId }]],
-                [t("addEmbryo"), ["EmbryoForm", { horseId }]],
-              ]
-        }
+      <BreedingActions
+        actions={likely.map(entry)}
+        rare={[
+          ...rare.map(entry),
+          state !== "pregnant" && [breeding.t("orderSemen"), ["SemenOrderForm", { horseId }]],
+          state !== "pregnant" && [t("addEmbryo"), ["EmbryoForm", { horseId }]],
+        ]}
       />
       {row && <StepsAhead row={row} />}
       <RowGroup>
@@ -72,8 +80,8 @@ export const MareSection = ({ mare }: { mare: Stored<"horse"> }) => {
         ))}
       </RowGroup>
       {cycles.length > 0 && <MareHistory cycles={cycles} />}
-      <ActionChips
-        actions={[
+      <BreedingPapers
+        papers={[
           paper("breeding_report"),
           paper("insemination_cert", "insemination"),
           paper("foaling_cert", "foaling"),

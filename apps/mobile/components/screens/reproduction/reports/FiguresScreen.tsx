@@ -16,9 +16,12 @@ import { Button } from "@/components/commons/controls/Button";
 import { Segmented } from "@/components/commons/controls/Segmented";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Fact } from "@/components/commons/Fact";
+import { StackedBar } from "@/components/commons/figures/StackedBar";
+import { Columns } from "@/components/commons/layout/Columns";
 import { Screen } from "@/components/commons/layout/Screen";
 import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
+import { COLOURS } from "@/constants/theme";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -64,10 +67,16 @@ const Figures = ({
   const written = (value: number | undefined, unit: string, [part, of]: Ratio) =>
     value === undefined ? "—" : `${format.number(value)}${unit} (${part}/${of})`;
   return (
-    <Card tint={whole ? "blush" : "white"}>
+    <Card>
       <Text variant="heading">{title}</Text>
       {RATES.filter((rate) => whole || figures[rate][1] > 0).map((rate) => (
-        <Fact key={rate} label={t(rate)} value={written(percentOf(figures[rate]), " %", figures[rate])} />
+        <View key={rate} className="gap-1">
+          <Fact label={t(rate)} value={written(percentOf(figures[rate]), " %", figures[rate])} />
+          <StackedBar
+            parts={[{ value: figures[rate][0], colour: COLOURS[rate === "loss" ? "alarm" : "good"] }]}
+            outOf={figures[rate][1]}
+          />
+        </View>
       ))}
       <Fact
         label={t("cyclesPerPregnancy")}
@@ -97,7 +106,7 @@ export const FiguresScreen = () => {
       <Row>
         <Button
           iconOnly
-          kind="outline"
+          kind="plain"
           repeats
           icon="chevron-left"
           label={t("earlier")}
@@ -108,7 +117,7 @@ export const FiguresScreen = () => {
         </View>
         <Button
           iconOnly
-          kind="outline"
+          kind="plain"
           repeats
           icon="chevron-right"
           label={t("later")}
@@ -118,18 +127,20 @@ export const FiguresScreen = () => {
       </Row>
       {cycles?.length === 0 && <EmptyState picture="breeding" hint={t("empty")} />}
       {cycles && cycles.length > 0 && (
-        <>
+        <Columns>
           <Figures whole title={t("whole")} figures={figuresOf(cycles)} />
-          <Segmented
-            label={t("by")}
-            value={view}
-            options={VIEWS.map((value) => ({ value, label: t(value) }))}
-            onChange={setView}
-          />
-          {figuresBy(cycles, view).map((group) => (
-            <Figures key={group.key ?? ""} title={nameOf(group)} figures={group.figures} />
-          ))}
-        </>
+          <View className="gap-3">
+            <Segmented
+              label={t("by")}
+              value={view}
+              options={VIEWS.map((value) => ({ value, label: t(value) }))}
+              onChange={setView}
+            />
+            {figuresBy(cycles, view).map((group) => (
+              <Figures key={group.key ?? ""} title={nameOf(group)} figures={group.figures} />
+            ))}
+          </View>
+        </Columns>
       )}
     </Screen>
   );
