@@ -258,7 +258,7 @@ test("on a tablet: foalings due, the tank, an order and the season's figures", a
   await tablet.fill({ Pajuelas: "8" });
   await tablet.tap("Anotar el movimiento");
   await tablet.sees("12 pajuelas");
-  await tablet.tap("Para hoy", /Zambra × Almirante/, "Pedido");
+  await tablet.tap("Volver", "Para hoy", /Zambra × Almirante/, "Pedido");
   await save(tablet);
   await tablet.sees("Llegada");
   await tablet.inspect("breeding-board-wide");
@@ -270,14 +270,14 @@ test("on a tablet: foalings due, the tank, an order and the season's figures", a
   await tablet.sees("Para hoy");
   await tablet.doesNotSee("Zambra × Almirante");
   await tablet.tap("Todas", /^Candela/, "Inseminación", "Semen congelado", "Lote del tanque: Elegir");
-  await tablet.tap(/^Almirante · AL-01/, /^Guardar/, "Semen y embriones");
+  await tablet.tap(/^Almirante · AL-01/, /^Guardar/, "Cría", "Semen y embriones");
   await tablet.sees("8 pajuelas");
-  await tablet.tap(/^Marisma/);
+  await tablet.tap("Volver", /^Marisma/);
   await tablet.sees("Refuerzos preparto");
   await tablet.inspect("breeding-due-step", { axe: true });
   await tablet.tap(/^Refuerzos preparto.*: Omitir/);
   await tablet.doesNotSee("Refuerzos preparto");
-  await tablet.tap("Partos", "Temporada");
+  await tablet.tap("Cría", "Partos", "Temporada");
   await tablet.sees("Temporada 20");
   await tablet.inspect("breeding-tablet", { axe: true });
 });

@@ -47,7 +47,8 @@ export const Pedigree = ({ horse }: { horse: Stored<"horse"> }) => {
   const offspring = sortBy(offspringOf(found.all, horse.id), ({ birthDate = "" }) => birthDate, "desc");
   return (
     <>
-      <RowGroup title={t("pedigree")}>
+      <Heading title={t("pedigree")} />
+      <RowGroup>
         {outside.map(({ role, name }) => (
           <ListRow
             key={role}
