@@ -50,7 +50,7 @@ export const SettingsScreen = () => {
           )}
           <ClinicsRow />
           <LanguageChoice />
-        </View>{" "}
+        </View>
         {settingsGroups(features, mayOpen).map(({ title, tint, links }) => (
           <RowGroup key={title[1]} title={say(title, words.language)}>
             {links.map(({ label, icon, to }) => (

@@ -30,7 +30,7 @@ export const HomeScreen = () => {
       <Slot name="home" />
       <Columns>
         <View className="gap-3">
-          {" "}
+          
           <Heading title={t("horses")} />
           {horses?.length === 0 && <NoHorses />}
           {horses?.map((horse) => (
@@ -39,7 +39,7 @@ export const HomeScreen = () => {
         </View>
         {(next ?? clientId) && (
           <View className="gap-3">
-            {" "}
+            
             {next && <Heading title={t("next")} />}
             {next && <EventCard event={next} />}
             {clientId && <OwnerAccount clientId={clientId} />}
