@@ -116,10 +116,10 @@ export function typedInput() {
 
     await phone.page.goto(`/app/kit/product-form?productId=${productId}`);
     await phone.fill({ "Contenido del envase": "1.000" });
-    await phone.tap("Guardar");
+    await phone.tap("Guardar el producto");
     await phone.sees("¿Qué número es 1.000?", UNANSWERED);
     await phone.inspect("number-asked-pack");
-    await phone.tap("1000", "Guardar");
+    await phone.tap("1000", "Guardar el producto");
     await expect.poll(() => vet.find("product", productId)).toMatchObject({ packSize: 1000 });
 
     await phone.page.goto(`/app/kit/batches/${kitItemId}`);

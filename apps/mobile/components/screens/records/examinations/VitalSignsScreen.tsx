@@ -9,7 +9,6 @@ import { Field } from "@/components/commons/forms/Field";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
-import { COLOURS } from "@/constants/theme";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
