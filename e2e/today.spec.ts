@@ -8,15 +8,16 @@ test("Today puts a newborn and a mare about to ovulate before the stops, and a m
   newDevice,
 }) => {
   const { vet, addMare, stallionId: horseId } = await newStud(server);
-  const at = new Date().toISOString();
-  await addMare("Marisma", [[0, { kind: "foaling", at, birth: { foals: [{ sex: "mare" }] } }]]);
-  await addMare("Zambra", [[0, { kind: "cycle", at, scan: { left: { follicles: [45] }, oedema: 4 } }]]);
+  const foaling = { kind: "foaling", birth: { foals: [{ sex: "mare" }] } };
+  await addMare("Marisma", [[-1, foaling]]);
+  await addMare("Soleá", [[-6, foaling]]);
+  await addMare("Zambra", [[-1, { kind: "cycle", nextScanHours: 24, scan: { left: { follicles: [45] }, oedema: 4 } }]]);
   await vet.create("appointment", { horseId, start: instantAt(day(0), "00:05", ZONE) });
   await vet.create("appointment", { horseId, start: instantAt(day(-9), "09:00", ZONE) });
   const phone = await newDevice(vet);
 
   const inOrder = [
-    /Marisma.*Recién parida/,
+    /^Marisma · Recién parida Examen neonatal/,
     /a punto de ovular Zambra/,
     "Empezar",
     "Voy con retraso",
@@ -26,6 +27,7 @@ test("Today puts a newborn and a mare about to ovulate before the stops, and a m
   const tops = await Promise.all(inOrder.map(async (name) => (await phone.control(name).first().boundingBox()).y));
   expect(tops).toEqual(tops.toSorted((one, other) => one - other));
   expect(tops[0]).toBeLessThan(200);
+  await phone.doesNotSee("Soleá · Recién parida");
   await expect(phone.control(/^Cambiar/), "a clinic switch, with only one clinic").toHaveCount(0);
 
   await phone.tap(/Ir a otro día$/, "En 7 días", "Listo");

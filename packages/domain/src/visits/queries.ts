@@ -1,6 +1,6 @@
 import { chargesOfLine } from "../billing/charges/serviceLines";
 import { balancesOf } from "../billing/invoices/drafts";
-import { sortBy, unique } from "../common/lists";
+import { sortBy } from "../common/lists";
 import { addDays, type Day, dayOf } from "../common/time";
 import { treatmentsOfHorse } from "../kit/queries";
 import type { Stored } from "../model/entities";

@@ -58,7 +58,7 @@ export const HorseHeader = ({ horse, keepers, actions, menu }: HorseHeaderProps)
   );
   return (
     <View
-      className={isPhone ? "rounded-b-3xl" : "mx-4 mt-3 rounded-3xl py-1.5 pr-1"}
+      className={isPhone ? "rounded-b-3xl pt-1" : "mx-4 mt-3 rounded-3xl py-1.5 pr-1"}
       style={{ backgroundColor: COLOURS[pastelOf(horse.id)] }}
     >
       <Header actions={actions} menu={menu}>

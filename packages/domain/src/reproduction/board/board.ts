@@ -17,6 +17,8 @@ export type Urgency = (typeof URGENCIES)[number];
 /** A heat or a dioestrus says nothing about the mare once a whole cycle has passed unseen. */
 const STALE_AFTER_DAYS = 25;
 const FORGOTTEN_AFTER_DAYS = 30;
+/** A foal's first check that is still not done after this is merely overdue. */
+const NEWBORN_DAYS = 3;
 const INDUCED_FOR_MINUTES = 72 * 60;
 /** A mare seen this recently is not offered again in the same round. */
 const ROUND_MINUTES = 180;
@@ -59,7 +61,9 @@ export function rowOf(mare: Stored<"horse">, summary: MareSummary, clock: Return
   const due = next !== undefined && (next.at < closes || (induced && summary.last.at < opens));
   const applies: Record<Urgency, boolean> = {
     twins: steps.some(({ task }) => task === "reduceTwins"),
-    newbornWatch: steps.some(({ task }) => isHourCheck(task)),
+    newbornWatch: steps.some(
+      ({ task, at }) => isHourCheck(task) || (task === "newborn" && at < closes && days <= NEWBORN_DAYS),
+    ),
     ovulating: induced || (due && phase === "heat" && largestFollicle(summary.last) >= INDUCIBLE_MM),
     lateFirstCheck: steps.some(
       ({ task, at }) => task === "check14" && daysBetween(summary.since, at.slice(0, 10)) > LAST_DAY_TO_FIND_TWINS,

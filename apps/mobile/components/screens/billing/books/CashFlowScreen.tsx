@@ -124,7 +124,6 @@ export const CashFlowScreen = () => {
   const isDesk = useLayout() === "desk";
   const header = (
     <>
-      {" "}
       {!isDesk && <Takings />}
       {owed && (
         <Card>

@@ -143,7 +143,6 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
   const footer = report && report.rows.length > 0 && (
     <>
       <Row>
-        {" "}
         <Button grow kind="outline" icon="file-pdf-box" label="PDF" onPress={sharePdf} />
         <Button grow kind="outline" label={t("sheet")} onPress={shareSheet} />
       </Row>

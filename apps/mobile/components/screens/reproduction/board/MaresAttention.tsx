@@ -1,4 +1,5 @@
 import { dayOf } from "@equine/domain/common/time";
+import { dotted } from "@equine/domain/language/formats";
 import { holds } from "@equine/domain/model/roles";
 import { eventsLackingOutcome, openSemenOrders } from "@equine/domain/reproduction/queries";
 import { TotalTile } from "@/components/commons/figures/TotalTile";
@@ -12,7 +13,7 @@ import { useTexts } from "@/hooks/useWords";
 import { OrderRow } from "../bank/OrderRow";
 import { EventRow } from "../mares/EventRow";
 import { useBoard } from "../useBreeding";
-import { MareCard } from "./MareCard";
+import { useMareFacts } from "./MareCard";
 
 const TEXTS = {
   due: ["Yeguas por ver", "Mares to see"],
@@ -45,6 +46,7 @@ export const UrgentMares = () => {
   const t = useTexts(TEXTS);
   const { viewer, clinic } = useClinic();
   const { openSection } = useNavigate();
+  const facts = useMareFacts();
   const today = useToday();
   const rows = useBoard() ?? [];
   const orders = useRecords(openSemenOrders) ?? [];
@@ -55,7 +57,16 @@ export const UrgentMares = () => {
       {rows
         .filter(({ urgency }) => urgency === "twins" || urgency === "newbornWatch")
         .map((row) => (
-          <MareCard key={row.mare.id} row={row} />
+          <ListRow
+            key={row.mare.id}
+            tint="alarm-wash"
+            icon="alert-outline"
+            iconTint="white"
+            title={dotted(row.mare.name, facts.pill(row)?.label)}
+            detail={dotted(facts.next(row)?.what, facts.next(row)?.when)}
+            end={<Icon name="chevron-right" />}
+            onPress={() => facts.open(row)}
+          />
         ))}
       {ovulating.length > 0 && (
         <ListRow
