@@ -5,6 +5,7 @@ import type { Reader } from "../model/rules";
 import { TAX_FAULTS, TAX_QUEUE } from "./agency/entities";
 import { ledgerOf } from "./agency/records";
 import { findCharge } from "./charges/serviceLines";
+import { twinProblem } from "./charges/twins";
 import { OPEN_QUOTES } from "./fields";
 import { proposalFor } from "./invoices/drafts";
 import { linesOf } from "./invoices/lines";
@@ -74,6 +75,7 @@ export async function invoicePreview(read: Reader, clientId: string, chargeIds: 
   return {
     client: await read.get("client", clientId),
     unbilled,
+    twin: await twinProblem(read, unbilled),
     proposal,
     lines: await linesOf(read, proposal, unbilled, today),
     bills: await Promise.all(invoiceIds.map((id) => findBill(read, clientId, id))),

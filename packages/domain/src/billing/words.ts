@@ -150,8 +150,8 @@ export const billingWords = {
     shares_not_whole: ["Las partes tienen que sumar el 100 %.", "The shares must add up to 100%."],
     already_invoiced: ["Este trabajo ya está en una factura.", "This work is already on an invoice."],
     twin_service: [
-      "{{service}} de {{horse}} se anotó dos veces el mismo día. Decide en Hoy si fue una sola vez, antes de facturarlo.",
-      "{{service}} for {{horse}} was recorded twice on one day. Say on Today whether it was done once, before invoicing it.",
+      "{{service}} de {{horse}} se anotó dos veces el mismo día. Aclara si se hizo una vez o dos antes de facturarlo.",
+      "{{service}} for {{horse}} was recorded twice on one day. Settle whether it was done once or twice before invoicing it.",
     ],
     nothing_to_invoice: ["No hay nada que facturar.", "There is nothing to invoice."],
     total_changed: [

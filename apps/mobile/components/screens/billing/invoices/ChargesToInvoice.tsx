@@ -8,9 +8,10 @@ import type { Stored } from "@equine/domain/model/entities";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
+import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
-import { useNavigate } from "@/hooks/useNavigate";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -18,17 +19,19 @@ import { BillRow } from "./BillRow";
 import { FiscalNotice } from "./FiscalNotice";
 import { InvoiceLines } from "./InvoiceLines";
 
-const TEXTS = { invoice: ["Facturar {{total}}", "Invoice {{total}}"] } as const;
+const TEXTS = { invoice: ["Facturar {{total}}", "Invoice {{total}}"], settle: ["Aclararlo", "Settle it"] } as const;
 
 const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds: string[]; leave: boolean }) => {
   const t = useTexts(TEXTS);
-  const { format } = useWords();
+  const words = useWords();
+  const { format } = words;
   const { store, viewer, clinic } = useClinic();
   const { open, replace } = useNavigate();
+  const mayOpen = useMayOpen();
   const today = useToday();
   const shown = useRecords((read) => invoicePreview(read, clientId, chargeIds, today), chargeIds, [today]);
   if (!shown?.client) return null;
-  const { client, unbilled, lines, proposal, bills } = shown;
+  const { client, unbilled, lines, proposal, bills, twin } = shown;
   const { terms, amounts } = proposal;
   const problem = fiscalProblem(clinic, client, amounts.total);
 
@@ -55,7 +58,9 @@ const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds
         <Card>
           <Text variant="heading">{client.name}</Text>
           <InvoiceLines lines={lines} terms={terms} />
-          {mayWriteEntity(viewer, "invoiceDraft") && action}
+          {twin && <Notice tone="watch" text={words.problem(twin)} />}
+          {twin && mayOpen("Twins") && <Button kind="outline" label={t("settle")} onPress={() => open("Twins")} />}
+          {!twin && mayWriteEntity(viewer, "invoiceDraft") && action}
         </Card>
       )}
     </>
