@@ -55,7 +55,7 @@ export function doseMistakes() {
     await expect(phone.field("Cantidad (ml)")).toHaveCount(0);
     await phone.inspect("dose-invoiced");
     await phone.tap("Ver la factura");
-    await phone.sees("A-0001");
+    await phone.sees("Pendiente de pago");
   });
 
   test("a barred drug given to the wrong horse is undone, brought back and moved, with no signal", async ({

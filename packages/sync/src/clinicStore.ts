@@ -121,11 +121,12 @@ export class ClinicStore implements Reader {
     const actIds = new Map(unique(writes.map(({ actId }) => actId)).map((named) => [named, newId()]));
     const ops: QueuedOp[] = [];
     for (const write of writes) {
-      const { changes } = await applyWrite(staging, write, circumstances);
+      const outcome = await applyWrite(staging, write, circumstances);
+      const { changes } = outcome;
       for (const change of changes) staging.stage(change);
       deletions.note(write, changes);
       const [order, actId] = [firstOrder + ops.length, actIds.get(write.actId)!];
-      const queued = queuedOpFor(write, changes, { order, stamp: state.clock.tick(), deviceTime, viewer, actId });
+      const queued = queuedOpFor(write, outcome, { order, stamp: state.clock.tick(), deviceTime, viewer, actId });
       if (queued && sizeOf([queued]) > LARGEST_OP) refuse("op_too_large");
       if (queued) ops.push(queued);
     }

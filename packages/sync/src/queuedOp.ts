@@ -2,6 +2,7 @@ import { orderedId } from "@equine/domain/common/ids";
 import type { Problem } from "@equine/domain/common/refusal";
 import { type Instant, toInstant } from "@equine/domain/common/time";
 import { visibleTo } from "@equine/domain/engine/access";
+import type { Outcome } from "@equine/domain/engine/apply";
 import type { StagedChange } from "@equine/domain/engine/staging";
 import type { Row } from "@equine/domain/model/declaration";
 import type { EntityName } from "@equine/domain/model/entities";
@@ -38,15 +39,18 @@ interface Moment {
   actId: string;
 }
 
-/** The op for a write, in the values that the rules settled on. Nothing when the write changes nothing. */
-export function queuedOpFor(write: Write, changes: StagedChange[], moment: Moment): QueuedOp | undefined {
+/**
+ * The op for a write, in the values that its checks settled on. What its consequences did to the record is left out,
+ * because the server works them out again. Nothing when the write changes nothing.
+ */
+export function queuedOpFor(write: Write, { changes, written }: Outcome, moment: Moment): QueuedOp | undefined {
   const { entity, op } = write;
   const own = changes[0];
-  const record = own?.next ?? own?.previous;
+  const record = own?.next ?? own?.previous ?? written;
   if (!own || !record) return undefined;
 
   const fieldsOf = (row: Row | undefined) => senderFields(declarationOf(entity), row ?? {});
-  const [before, after] = [fieldsOf(own.previous), fieldsOf(own.next)];
+  const [before, after] = [fieldsOf(own.previous), fieldsOf(written ?? own.next)];
   const payload = { ...(op !== "delete" && changedFields(before, after)), id: own.id };
   const was: Fields | undefined = op === "update" ? changedFields(after, before) : op === "delete" ? before : undefined;
   const { shown } = write;

@@ -1,7 +1,7 @@
 import { findStop } from "@equine/domain/schedule/stops";
-import { startVisit } from "@equine/domain/visits/starting";
+import { startUnbookedVisit, startVisit } from "@equine/domain/visits/starting";
 import { completeVisit } from "@equine/domain/visits/visits";
-import { newEntry, plannedWork } from "@equine/domain/visits/visitWork";
+import { newEntry, plannedWork, recordEntry } from "@equine/domain/visits/visitWork";
 import { expect, test } from "vitest";
 import { CLIENT, newVet } from "../../testing/client";
 import { Phone } from "../../testing/phone";
@@ -36,4 +36,33 @@ test("two offline phones that finish one booked visit charge it once, and take o
   expect(await vet.all("prescription")).toHaveLength(1);
   expect(phones[1].review).not.toEqual([]);
   for (const phone of phones) await phone.expectToEqualServer();
+});
+
+test("a call-out is shared on the server too, with an owner whose horse only a colleague treated", async () => {
+  const vet = await newVet(server);
+  const horses = [];
+  for (const name of ["Alba", "Brisa", "Canela"])
+    horses.push({ id: await vet.create("horse", { name, clientId: await vet.create("client", { name }) }) });
+  const itemId = await vet.create("catalogItem", { name: "Consulta", prices: ["50"] });
+  const callOut = await vet.create("catalogItem", { name: "Salida", prices: ["60"] });
+  const at = new Date().toISOString();
+  const { visitId, writes } = startUnbookedVisit(horses, at);
+  const finisher = await Phone.of(vet);
+  await finisher.save(...writes);
+  await finisher.sync();
+  const colleague = await Phone.of(vet);
+
+  const services = [newEntry(itemId, [horses[0].id, horses[1].id])];
+  const sheet = { services, fees: [newEntry(callOut, [])], sharing: "byOwner" };
+  await finisher.store.save(async (read) =>
+    completeVisit(read, await findStop(read, visitId, at), sheet, { visitId, at }),
+  );
+  await colleague.store.save((read) => recordEntry(read, newEntry(itemId, [horses[2].id]), { visitId, at }));
+  for (const phone of [colleague, finisher, colleague]) await phone.sync();
+
+  expect((await vet.all("charge")).map(({ net }) => net).sort()).toEqual([
+    ...Array(3).fill("20.00"),
+    ...Array(3).fill("50.00"),
+  ]);
+  for (const phone of [colleague, finisher]) await phone.expectToEqualServer();
 });

@@ -31,6 +31,8 @@ export interface Outcome {
   /** The record written and every record that followed from it. */
   changes: StagedChange[];
   flags: Problem[];
+  /** A user's new or edited record as its checks left it, before any consequence changed it further. */
+  written?: Row | undefined;
 }
 
 type Fields = Record<string, unknown>;
@@ -56,12 +58,12 @@ interface Run extends RuleContext, Pick<Circumstances, "deletions"> {
   consequencesOf(entity: EntityName): NamedConsequence[];
 }
 
-async function run(base: Reader, at: Circumstances, work: (run: Run) => Promise<void>): Promise<Outcome> {
+async function run(base: Reader, at: Circumstances, work: (run: Run) => Promise<Row | void>): Promise<Outcome> {
   const { viewer, now, moment } = at;
   const clinic = (await base.get("clinic", at.clinicId)) ?? refuse("not_found");
   const { read, server } = stagingOver(base, moment);
   const flags: Problem[] = [];
-  await work({
+  const written = await work({
     read,
     server,
     clinic,
@@ -82,7 +84,7 @@ async function run(base: Reader, at: Circumstances, work: (run: Run) => Promise<
     rulesOf: (entity) =>
       at.rules.map((book) => book[entity] as AnyRules | undefined).filter((rules) => rules !== undefined),
   });
-  return { changes: read.changes, flags };
+  return { changes: read.changes, flags, written: written ?? undefined };
 }
 
 /** Works out what a user's write changes, or throws a `Refusal`. Nothing is stored. */
@@ -95,7 +97,11 @@ export const applyTrusted = (base: Reader, writes: readonly Write[], at: Circums
     for (const write of writes) await applyUnchecked(write, context);
   });
 
-async function applyAsUser(write: Write, context: Run, reconcile: Reconcile = (_, given) => given): Promise<void> {
+async function applyAsUser(
+  write: Write,
+  context: Run,
+  reconcile: Reconcile = (_, given) => given,
+): Promise<Row | void> {
   const { entity, op, payload } = write;
   const { viewer, clinic } = context;
   const declaration = declarationOf(entity);
@@ -133,7 +139,9 @@ async function applyAsUser(write: Write, context: Run, reconcile: Reconcile = (_
   const next = previous ? edited(entity, previous, reconcile(previous, given)) : await created(entity, given, context);
   const twin = !previous && (await findTwin(entity, next, context));
   if (twin) return createdAgain(entity, twin, given, context);
-  await commit({ entity, id: payload.id, previous, next: await checked(entity, next, previous, context) }, context);
+  const written = await checked(entity, next, previous, context);
+  await commit({ entity, id: payload.id, previous, next: written }, context);
+  return written;
 }
 
 function requireSight(viewer: Viewer, entity: EntityName, record: Row): void {
