@@ -79,7 +79,9 @@ export class ClinicTransaction {
   /** Writes that the server makes on the user's behalf, once the calling code has checked their rights. */
   async writeTrusted(writes: readonly Write[], at: Instant = this.now, author = this.user): Promise<void> {
     const circumstances = { ...this.circumstances(at), viewer: { ...this.viewer, userId: author.id } };
-    this.stage(await applyTrusted(this.read, writes, circumstances), at, author);
+    const outcome = await applyTrusted(this.read, writes, circumstances);
+    this.stage(outcome, at, author);
+    this.deletions.recent.noteRevivable(outcome.changes);
   }
 
   /** Takes the next number of the clinic's counter for a change that is not a record, such as a member's new rights. */

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@equine/domain/common/time";
 import { create } from "@equine/domain/model/writes";
 import { boardsByHorse, changeRow } from "@equine/domain/sharing/feeding/board";
+import { resendTheirs } from "@equine/sync/review";
 import { describe, expect, test } from "vitest";
 import { outcomeOf } from "../../../../packages/domain/testing/practice";
 import { CLINIC, newVet, sampleVet, signUp } from "../../testing/client";
@@ -28,15 +29,19 @@ describe("the feeding board and routes", () => {
     expect(await rider.all("feedingBoard")).toEqual([]);
   });
 
-  test("two offline phones that each start a board make one, and the other's rows wait for review", async () => {
+  test("two offline phones that each start a board make one, and the amount that they disagree on is reviewed", async () => {
     const vet = await newVet(server);
     const horseId = await vet.create("horse", { name: "Faraón" });
     const phones = [await Phone.of(vet), await Phone.of(await vet.invite({ role: "caretaker", horseIds: [horseId] }))];
     for (const [at, { store }] of phones.entries())
       await store.save((read) => changeRow(read, horseId, { to: { ...HAY, amount: `${at + 1} kg` } }));
     for (const phone of phones) await phone.sync();
-    expect((await boardsByHorse(phones[1].store)).get(horseId).rows).toEqual([{ ...HAY, amount: "1 kg" }]);
-    expect(phones[1].review[0].op.payload.rows).toEqual([{ ...HAY, amount: "2 kg" }]);
+    expect((await boardsByHorse(phones[1].store)).get(horseId).rows).toEqual([{ ...HAY, amount: "2 kg" }]);
+    expect(phones[1].review).toMatchObject([{ applied: true, replaced: { rows: [{ ...HAY, amount: "1 kg" }] } }]);
+    await resendTheirs(phones[1].store, phones[1].review[0]);
+    await phones[1].sync();
+    expect(await vet.all("feedingBoard")).toMatchObject([{ rows: [{ ...HAY, amount: "1 kg" }] }]);
+    expect(phones[1].review).toEqual([]);
   });
 
   test("a sale hides the earlier routes from the buyer, and the clinic keeps them", async () => {

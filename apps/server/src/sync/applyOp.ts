@@ -9,6 +9,7 @@ import { declarationOf } from "@equine/domain/registry/entities";
 import { type Merge, mergeFields, stampOf, type Stamps } from "@equine/sync/merge";
 import type { Fields } from "@equine/sync/protocol";
 import type { ClinicTransaction } from "../data/clinicTransaction";
+import { catchUpOp } from "./lateOps";
 import { conflict, type KnownOp, type Ruling } from "./rulings";
 
 /** Where a record's stamps hold the time of its deletion. No field has this name. */
@@ -30,9 +31,10 @@ export async function wasDeleted(
 /** Stages one op, or throws a `Refusal`. The field stamps that it sets go in `stamped`, until its act has landed. */
 export async function applyOp(
   transaction: ClinicTransaction,
-  op: KnownOp,
+  sent: KnownOp,
   stamped: Map<string, Stamps>,
 ): Promise<Ruling> {
+  const { write: op, flags } = await catchUpOp(transaction, sent);
   const { entity, was } = op;
   const { id } = op.payload;
   const held = await transaction.stored.find(entity, id);
@@ -61,7 +63,8 @@ export async function applyOp(
     merge = mergeFields(current, stamps, { values, was, stamp });
     return merge.won;
   };
-  const { flags, changes } = await transaction.write({ entity, op: op.op, payload: op.payload }, reconcile);
+  const { flags: raised, changes } = await transaction.write({ entity, op: op.op, payload: op.payload }, reconcile);
+  flags.push(...raised);
   for (const gone of changes.filter(({ next }) => !next))
     stamped.set(keyOf(gone.entity, gone.id), { [DELETION]: stamp });
   if (merge) stamped.set(key, merge.stamps);

@@ -202,6 +202,7 @@ export const invoice = declareEntity(
     write: "server",
     audited: true,
     references: { clientId: "client" },
+    mentions: { "lines.horseId": "horse" },
     audience: clientAudience,
     groups: ({ clientId, date, status, advanceLeft }) => [
       accountGroup(clientId),

@@ -1,5 +1,5 @@
 import type { RuleBook } from "../model/rules";
-import { chargeFoundOwner, serviceLineRules } from "./charges/serviceLines";
+import { chargeFoundOwner, chargeMergedOwner, serviceLineRules } from "./charges/serviceLines";
 import { correctionRules } from "./invoices/corrections";
 import { invoiceDraftRules } from "./invoices/drafts";
 import { creditRules } from "./payments/credit";
@@ -10,6 +10,7 @@ import { billingSettingsRules, taxProfileRules } from "./taxes";
 
 export const billingRules: RuleBook = {
   horse: { consequences: { chargeFoundOwner } },
+  recordMerge: { consequences: { chargeMergedOwner } },
   visit: { consequences: { startQuotedWork } },
   serviceLine: serviceLineRules,
   quote: quoteRules,

@@ -143,14 +143,17 @@ export const lifeEvent = declareEntity(
   },
 );
 
-/** Two records that were one horse or one client. It keeps the duplicate as it was. */
+/** Two records that were one horse, client, protocol or feeding board. It keeps the duplicate as it was. */
 export const recordMerge = declareEntity(
   {
     fields: {
+      entity: field.text().optional(),
       name: field.text(),
       keptId: field.id,
       mergedId: field.id,
       mergedRecord: z.record(z.string(), z.unknown()),
+      /** The other ids that the merge retired, such as a twin protocol's, each with its successor. */
+      formerIds: z.record(z.string(), field.id).optional(),
       at: field.instant,
     },
   },

@@ -19,10 +19,14 @@ const isHeldOn = ({ from, to }: Stored<"ownershipShare">, day: Day) => from <= d
 export function payersOn(horse: Stored<"horse">, shares: readonly Stored<"ownershipShare">[], day: Day): Payer[] {
   const held = shares.filter((share) => share.horseId === horse.id && isHeldOn(share, day));
   if (!sharesAreWhole(held)) return horse.clientId ? [{ clientId: horse.clientId, percent: 100 }] : [];
+  return summedByClient(sortBy(held, (share) => share.clientId));
+}
+
+/** One entry for each client, with all of their percentages. */
+export function summedByClient(payers: readonly Payer[]): Payer[] {
   const percents = new Map<string, number>();
-  for (const { clientId, percent } of sortBy(held, (share) => share.clientId)) {
+  for (const { clientId, percent } of payers)
     percents.set(clientId, new Big(percents.get(clientId) ?? 0).plus(percent).toNumber());
-  }
   return Array.from(percents, ([clientId, percent]) => ({ clientId, percent }));
 }
 

@@ -36,6 +36,7 @@ export const directoryWords = {
     owners: ["Propietarios", "Owners"],
     keptId: ["Ficha conservada", "Record kept"],
     mergedId: ["Ficha duplicada", "Duplicate record"],
+    formerIds: ["Identificadores anteriores", "Former ids"],
     mergedRecord: ["Datos del duplicado", "The duplicate's details"],
   },
   value: {
@@ -76,6 +77,14 @@ export const directoryWords = {
     invalid_country: ["Usa las dos letras del país, como FR o DE.", "Use the country's two letters, such as FR or DE."],
     owner_repeated: ["Hay un propietario repetido.", "An owner is listed twice."],
     merge_with_itself: ["Elige una ficha distinta.", "Choose a different record."],
+    merge_of_erased: [
+      "Los datos de uno de estos clientes se han suprimido, así que no se pueden fusionar.",
+      "One of these clients has been erased, so they cannot be merged.",
+    ],
+    merged_value_stands: [
+      "Esta ficha se ha fusionado con otra, y vale el dato más prudente de las dos.",
+      "This record was merged with another, and the safer of the two values stands.",
+    ],
     merge_of_co_payers: [
       "Estos dos clientes han pagado a medias un mismo servicio, así que no se pueden fusionar.",
       "These two clients shared the cost of one service, so they cannot be merged.",

@@ -3,9 +3,9 @@ import { dequal } from "dequal";
 import { filterKeys } from "../common/lists";
 import { type Problem, refuse } from "../common/refusal";
 import { dayOf, type Instant } from "../common/time";
-import { withMergedIdsReplaced } from "../directory/merging";
 import type { Row } from "../model/declaration";
 import type { EntityName } from "../model/entities";
+import { forKeptRecords, withRetiredIdsReplaced } from "../model/merging";
 import type { Reader, ServerReader } from "../model/reader";
 import type { Viewer } from "../model/roles";
 import type { RuleBook, RuleContext } from "../model/rules";
@@ -128,8 +128,7 @@ async function applyAsUser(
     // Nothing was kept of it, so the sender's copy is entered as a new record is.
   }
 
-  const sent = parseFields(declaration, senderFields(declaration, payload));
-  const given = context.moment === "sync" ? await withMergedIdsReplaced(context.read, sent) : sent;
+  const given = parseFields(declaration, senderFields(declaration, payload));
   for (const [field, value] of Object.entries(given)) {
     if ((value !== null || op === "update") && !mayReadField(viewer, entity, field)) refuse("forbidden", field);
   }
@@ -167,7 +166,7 @@ async function deletionFor({ entity, payload, seen }: Write, context: Run): Prom
   if (!kept) return undefined;
   const deletion: Dependent[] = [];
   for (const part of kept) {
-    const record = (await withMergedIdsReplaced(context.read, part.record)) as Row;
+    const record = await withRetiredIdsReplaced(context.read, part.record);
     // A record that rules make may have the merged id in its own, as a charge does. Its rule makes it again instead.
     const isOutdated =
       deletion.length > 0 && declarationOf(part.entity).write === "server" && !dequal(record, part.record);
@@ -250,7 +249,9 @@ async function checkReferences(
   }
 }
 
-async function applyUnchecked(write: Write, context: Run, causes: readonly NamedConsequence[] = []): Promise<void> {
+async function applyUnchecked(made: Write, context: Run, causes: readonly NamedConsequence[] = []): Promise<void> {
+  const write = context.server ? await forKeptRecords(context.server, made) : made;
+  if (!write) return;
   const { entity, op, payload } = write;
   const previous = await findTarget(write, context);
   if (op === "restore") return putBack(previous ? [] : ((await deletionFor(write, context)) ?? []), context, causes);

@@ -57,12 +57,9 @@ test("a client whom only a mare's breeding names stays", async () => {
 const HOLD_NOTHING = [
   "membership.horseIds",
   "membership.clientId",
-  "sepaBatch.debits.clientId",
   "taxRecord.clientId",
   "serviceLine.payers.clientId",
   "charge.horseId",
-  "attachment.clientId",
-  "invoice.lines.horseId",
   "documentCode.horseId",
   "mareStatus.horseId",
   "erasure.clientId",

@@ -27,7 +27,7 @@ const REFERENCE_KEY = "ref:";
 export const isReferenceKey = (name: string): boolean => name.startsWith(REFERENCE_KEY);
 
 /** Most of what points to a horse or a client is in that record's own group. */
-const ownGroupOf = (target: Referable, id: string) =>
+export const ownGroupOf = (target: Referable, id: string) =>
   target === "horse" ? horseGroup(id) : target === "client" ? accountGroup(id) : undefined;
 
 function pathsTo(target: Referable, entity: EntityName): string[] {
@@ -67,9 +67,11 @@ async function pointingTo(
   return unique(pointing.map(({ record }) => record));
 }
 
+export const indexedAsPointingTo = (read: IndexedReader, id: string) => read.indexedUnder(REFERENCE_KEY + id);
+
 /** Exact. It reads the record's own group and the index, and so never more as the clinic grows. */
 export const dependentsOnServer = async (read: IndexedReader, target: Referable, id: string): Promise<Row[]> =>
-  pointingTo(read, target, id, () => [ownGroupOf(target, id)], await read.indexedUnder(REFERENCE_KEY + id));
+  pointingTo(read, target, id, () => [ownGroupOf(target, id)], await indexedAsPointingTo(read, id));
 
 /** Where a device also looks: the open work, and the year before and after today. */
 function currentGroups(today: Day): { [E in EntityName]?: GroupOf<E>[] } {

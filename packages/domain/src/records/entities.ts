@@ -52,7 +52,7 @@ export const attachment = declareEntity(
     fields: { ...entry, entryId: field.id, fileUri: field.mediaUri, name: field.text(200), fileType: field.text(60) },
     derived: { vetOnly: z.boolean().optional(), clientId: field.id.optional() },
   },
-  { ...inHistory, editable: [], media: ["fileUri"], audience: narrowest },
+  { ...inHistory, editable: [], mentions: { clientId: "client" }, media: ["fileUri"], audience: narrowest },
 );
 
 /** What an entry's text said before an edit. */

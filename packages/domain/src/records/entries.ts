@@ -4,10 +4,10 @@ import { sortBy } from "../common/lists";
 import { refuse } from "../common/refusal";
 import { type Day, dayOf, type Instant, instantAt, readDay } from "../common/time";
 import { payersOn } from "../directory/ownership";
-import { consequence } from "../model/consequences";
+import { consequence, type Transition } from "../model/consequences";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
-import type { Reader, RuleContext } from "../model/rules";
+import type { Reader, ServerReader } from "../model/reader";
 import { create, remove, update, type Write } from "../model/writes";
 import { examinationChargedBy } from "./examinations/prePurchase";
 
@@ -60,18 +60,32 @@ export function attachmentWrites(
   ];
 }
 
-/** An attachment takes its audience from its entry as that is stored now, whatever its sender knew about the entry. */
-export async function attachmentDefaults(
-  { horseId = "", entryId }: Partial<Stored<"attachment">>,
-  { read, now }: RuleContext,
-) {
-  if (!entryId) return { at: now };
+async function firstEntry(find: (entity: EntryEntity) => Promise<Entry | undefined>): Promise<Entry | undefined> {
   for (const entity of ENTRY_ENTITIES) {
-    const entry: Entry | undefined = await read.get(entity, entryId, horseGroup(horseId));
-    if (entry) return { at: now, vetOnly: entry.vetOnly, clientId: entry.clientId };
+    const entry = await find(entity);
+    if (entry) return entry;
   }
-  return refuse("missing_reference", "entryId");
+  return undefined;
 }
+
+export const findEntryAnywhere = (read: ServerReader, id: string) =>
+  firstEntry((entity) => read.findAnywhere(entity, id));
+
+/**
+ * A new file is with its entry and for the same eyes, whatever its sender knew about that entry. This comes after the check
+ * of the sender's rights, so a photo is not lost because a vet made its note private meanwhile.
+ */
+export const keepFileWithEntry = consequence({
+  writes: ["attachment"],
+  async run({ previous, next }: Transition<"attachment">, { read, server }) {
+    if (previous || !next) return [];
+    const entry = await (server
+      ? findEntryAnywhere(server, next.entryId)
+      : firstEntry((entity) => read.get(entity, next.entryId, horseGroup(next.horseId))));
+    const { horseId, vetOnly, clientId } = entry ?? refuse("missing_reference", "entryId");
+    return [update("attachment", next, { horseId, vetOnly, clientId })];
+  },
+});
 
 type EntryChange = { previous?: Entry; next?: Entry };
 

@@ -2,7 +2,7 @@ import { dequal } from "dequal";
 import { refuse } from "../common/refusal";
 import { happensNow, type RuleBook, type RuleContext } from "../model/rules";
 import type { LabValue } from "./alerts";
-import { attachmentDefaults, keepEarlierText, moveEntryParts } from "./entries";
+import { keepFileWithEntry, keepEarlierText, moveEntryParts } from "./entries";
 import { moveBuyersService, prePurchaseRules } from "./examinations/prePurchase";
 import { VITAL_SIGNS } from "./examinations/vitalSigns";
 
@@ -21,7 +21,7 @@ function requireOrdered({ low, high }: Pick<LabValue, "low" | "high">, field: st
 export const recordsRules: RuleBook = {
   timelineEntry: entryRules,
   serviceLine: { consequences: { keepEarlierText, moveEntryParts } },
-  attachment: { defaults: attachmentDefaults },
+  attachment: { defaults: happensNow, consequences: { keepFileWithEntry } },
   labResult: {
     ...entryRules,
     check(next, previous, context) {

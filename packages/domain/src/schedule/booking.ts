@@ -3,7 +3,7 @@ import { starterItemId } from "../clinic/starterCatalog";
 import { nextFreeSlot } from "../clinic/workingHours";
 import * as field from "../common/fields";
 import { newId } from "../common/ids";
-import { parseOrRefuse, refuse } from "../common/refusal";
+import { parseOrRefuse, type Problem, Refusal, refuse } from "../common/refusal";
 import { addDays, type Day, instantAt, wallClock } from "../common/time";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
@@ -17,6 +17,17 @@ type Booking = z.input<typeof when> & Patch<"appointment">;
 
 export function requireAlive(horse: Stored<"horse"> | undefined, fieldName: string): void {
   if (horse?.status === "dead") refuse("horse_is_dead", fieldName, { horse: horse.name });
+}
+
+/** Why the horse cannot be booked, if it has died, been sold outside the clinic or been set aside. */
+export function whyNotBookable(horse: Stored<"horse"> | undefined, field: string): Problem | undefined {
+  if (!horse || horse.status === "active") return undefined;
+  return { code: horse.status === "dead" ? "horse_is_dead" : "horse_has_left", field, params: { horse: horse.name } };
+}
+
+function requireBookable(horse: Stored<"horse"> | undefined, field: string): void {
+  const problem = whyNotBookable(horse, field);
+  if (problem) throw new Refusal(problem);
 }
 
 export const withStatus = (stop: Stop, status: Stop["status"]): Write[] =>
@@ -44,7 +55,7 @@ export async function saveStop(
   timeZone: string,
 ): Promise<Write[]> {
   const { horseIds, day, time } = parseOrRefuse(when, booking);
-  for (const id of horseIds) requireAlive(await read.get("horse", id), "horseIds");
+  for (const id of horseIds) requireBookable(await read.get("horse", id), "horseIds");
   if (!stop) return bookStop(booking, timeZone);
   if (stop.status !== "scheduled") refuse("no_longer_booked");
 
@@ -68,12 +79,12 @@ export async function saveStop(
 
 export const cancelStop = (stop: Stop): Write[] => withStatus(stop, "cancelled");
 
-/** A horse that has died since the stop was cancelled is not put back on it. */
+/** A horse that has died or left since the stop was cancelled is not put back on it. */
 export async function reinstateStop(read: Reader, stop: Stop): Promise<Write[]> {
   const horses = await Promise.all(stop.appointments.map(({ horseId }) => read.get("horse", horseId)));
-  const living = stop.appointments.filter((_, at) => horses[at]?.status !== "dead");
-  if (living.length === 0) requireAlive(horses[0], "horseId");
-  return living.map((appointment) => update("appointment", appointment, { status: "scheduled" }));
+  const staying = stop.appointments.filter((_, at) => horses[at]?.status === "active");
+  if (staying.length === 0) requireBookable(horses[0], "horseId");
+  return staying.map((appointment) => update("appointment", appointment, { status: "scheduled" }));
 }
 
 export const horsesAt = async (read: Reader, yardId: string): Promise<Stored<"horse">[]> =>

@@ -26,6 +26,12 @@ export const appointment = declareEntity(
       /** The user who is to go. */
       assigneeId: field.id.optional(),
       isRecheck: z.boolean().optional(),
+      /** The user whose move or cancellation gave way to the visit, until they have been told. */
+      overruled: z.strictObject({ userId: field.id, change: z.enum(["moved", "cancelled"]) }).optional(),
+    },
+    derived: {
+      /** The user who last moved or cancelled it before it began. */
+      replannedBy: field.id.optional(),
     },
   },
   {
@@ -83,11 +89,6 @@ export const protocol = declareEntity(
     derived: {
       /** The days after `lastDone` on which a service fulfilled it, in order. */
       doses: z.array(field.day).optional(),
-      /**
-       * How many of its bookings were withdrawn. It is part of a booking's id, because a deleted id can never be used
-       * again.
-       */
-      withdrawn: z.number().optional(),
     },
   },
   {
@@ -99,5 +100,6 @@ export const protocol = declareEntity(
     audience: horseAudience,
     groups: ({ horseId }) => ["protocol", horseGroup(horseId)],
     urgent: () => true,
+    upgrade: { former: { withdrawn: {} } },
   },
 );

@@ -3,7 +3,7 @@ import { addDays, addMinutes, type Day, type Instant, instantAt, wallClock } fro
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { update, type Write } from "../model/writes";
-import { mayFallToVet, spanOf, type Stop } from "./stops";
+import { mayFallToVet, spanOf, type Stop, stopsDuring } from "./stops";
 
 export interface Move {
   stop: Stop;
@@ -51,3 +51,19 @@ export function overlapping(stops: readonly Stop[]): Set<string> {
     overlap(spanOf(one), spanOf(other));
   return new Set(live.filter((stop) => live.some((other) => clash(stop, other))).map(({ visitId }) => visitId));
 }
+
+const OVERRULED_DAYS_BACK = 30;
+
+/** The past month's stops that this user moved or cancelled, and that a colleague with no signal attended anyway. */
+export async function overruledStops(read: Reader, userId: string, today: Day, timeZone: string) {
+  const stops = await stopsDuring(read, addDays(today, -OVERRULED_DAYS_BACK), OVERRULED_DAYS_BACK + 1, timeZone);
+  return stops.flatMap((stop) => {
+    const overruled = stop.appointments.find((each) => each.overruled?.userId === userId)?.overruled;
+    return overruled ? [{ stop, change: overruled.change }] : [];
+  });
+}
+
+export const acknowledgeOverruling = (stop: Stop, userId: string): Write[] =>
+  stop.appointments
+    .filter(({ overruled }) => overruled?.userId === userId)
+    .map((appointment) => update("appointment", appointment, { overruled: null }));

@@ -1,13 +1,14 @@
-import { unique } from "../common/lists";
+import { groupBy, sortBy, unique } from "../common/lists";
 import { refuse } from "../common/refusal";
 import { dayOf } from "../common/time";
 import { consequence, type Transition } from "../model/consequences";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
+import { horseKeptBy, joiningTwins } from "../model/merging";
 import type { RuleBook, RuleContext } from "../model/rules";
 import { remove, update, type Write } from "../model/writes";
-import { requireAlive } from "./booking";
-import { dueDate, fulfils, intervalFor, protocolsOf, subjectOf, timingOf } from "./protocols/protocols";
+import { appointmentRules, clearAgenda, closeFinishedStop, scheduledFor } from "./appointmentRules";
+import { dueDate, fulfils, intervalFor, protocolsOf, protocolTwins, subjectOf, timingOf } from "./protocols/protocols";
 
 /** A protocol's doses are recounted from the horse's services, so removing a service puts the due date back. */
 async function recountDoses(protocol: Stored<"protocol">, { read, clinic }: RuleContext) {
@@ -20,32 +21,31 @@ async function recountDoses(protocol: Stored<"protocol">, { read, clinic }: Rule
   return update("protocol", protocol, { doses: doses.length > 0 ? doses : null });
 }
 
-const scheduledFor = async (horseId: string, { read }: RuleContext) =>
-  (await read.list("appointment", horseGroup(horseId))).filter(({ status }) => status === "scheduled");
-
-/** Takes an automatic booking away in such a way that its protocol can be booked again. */
-async function withdraw(booking: Stored<"appointment">, { read }: RuleContext) {
-  const protocol = await read.get("protocol", booking.protocolId ?? "");
-  const counted = protocol && update("protocol", protocol, { withdrawn: (protocol.withdrawn ?? 0) + 1 });
-  return [remove("appointment", booking), ...(counted ? [counted] : [])];
-}
-
-/** A changed protocol withdraws the automatic bookings made for another due date, and recounts its doses. */
+/**
+ * A changed protocol withdraws the automatic bookings made for another due date, and recounts its doses. The other
+ * appointments of a deleted one stay, without their link.
+ */
 const rescheduleProtocol = consequence({
   writes: ["appointment", "protocol"],
-  async run({ id, previous, next }: Transition<"protocol">, context) {
+  async run({ id, previous }: Transition<"protocol">, context) {
+    // It is read again because it may have just been joined with a twin.
+    const next = await context.read.get("protocol", id);
     const isRedated = next && (next.lastDone !== previous?.lastDone || next.disease !== previous.disease);
-    const stale = previous
-      ? (await scheduledFor(previous.horseId, context)).filter(
-          ({ protocolId, dueOn }) => protocolId === id && dueOn && (!next || dueOn !== dueDate(next)),
-        )
-      : [];
+    const appointments = previous ? await context.read.list("appointment", horseGroup(previous.horseId)) : [];
+    const linked = appointments.filter(({ protocolId }) => protocolId === id);
+    const stale = linked.filter(
+      ({ status, dueOn }) => status === "scheduled" && dueOn && (!next || dueOn !== dueDate(next)),
+    );
+    const orphans = next ? [] : linked.filter((each) => !stale.includes(each));
     return [
-      ...(await Promise.all(stale.map((booking) => withdraw(booking, context)))).flat(),
+      ...stale.map((booking) => remove("appointment", booking)),
+      ...orphans.map((each) => update("appointment", each, { protocolId: null })),
       ...(isRedated ? [await recountDoses(next, context)] : []),
     ];
   },
 });
+
+const joinTwinProtocols = joiningTwins("protocol", protocolTwins, ({ horseId }, read) => protocolsOf(read, horseId));
 
 /** A service counts as a dose of each protocol that its catalog item fulfils. */
 const countProtocolDoses = consequence({
@@ -66,35 +66,44 @@ const countProtocolDoses = consequence({
   },
 });
 
-/** A horse that is no longer active loses its automatic bookings. A dead horse's other bookings are cancelled too. */
 const clearAgendaOfGoneHorse = consequence({
-  writes: ["appointment", "protocol"],
-  async run({ previous, next }: Transition<"horse">, context) {
-    if (!previous || !next || next.status === previous.status || next.status === "active") return [];
-    const writes: Write<"appointment" | "protocol">[] = [];
-    for (const appointment of await scheduledFor(next.id, context)) {
-      if (appointment.dueOn) writes.push(...(await withdraw(appointment, context)));
-      else if (next.status === "dead") writes.push(update("appointment", appointment, { status: "cancelled" }));
+  writes: ["appointment"],
+  run: ({ previous, next }: Transition<"horse">, { read }) =>
+    previous && next && next.status !== previous.status && next.status !== "active" ? clearAgenda(read, next.id) : [],
+});
+
+/** A horse's two histories have become one, so the services of each count as doses of the other's protocols. */
+const recountMergedDoses = consequence({
+  writes: ["protocol"],
+  async run(change: Transition<"recordMerge">, context) {
+    const horse = await horseKeptBy(change, context.read);
+    const protocols = horse ? await protocolsOf(context.read, horse.id) : [];
+    return Promise.all(protocols.map((protocol) => recountDoses(protocol, context)));
+  },
+});
+
+/** A merged horse keeps one booking for each protocol, and none if either record said that it had gone. */
+const rebookMergedHorse = consequence({
+  writes: ["appointment"],
+  async run(change: Transition<"recordMerge">, { read }) {
+    const horse = await horseKeptBy(change, read);
+    if (!horse) return [];
+    if (horse.status !== "active") return clearAgenda(read, horse.id);
+    const automatic = sortBy(await scheduledFor(read, horse.id), ({ start }) => start).filter(({ dueOn }) => dueOn);
+    const writes: Write<"appointment">[] = [];
+    for (const [protocolId = "", bookings] of groupBy(automatic, (booking) => booking.protocolId)) {
+      const protocol = await read.get("protocol", protocolId);
+      const first = protocol && bookings.find(({ dueOn }) => dueOn === dueDate(protocol));
+      writes.push(...bookings.filter((booking) => booking !== first).map((booking) => remove("appointment", booking)));
     }
     return writes;
   },
 });
 
 export const scheduleRules: RuleBook = {
-  appointment: {
-    async check(next, previous, { read, moment }) {
-      if (next.status !== "scheduled" || previous?.status === "scheduled") return;
-      const horse = await read.get("horse", next.horseId);
-      if (!next.dueOn || previous || moment === "entry") return requireAlive(horse, "horseId");
-      // A device with no signal booked this before hearing that the work was done or the horse had gone.
-      const protocol = await read.get("protocol", next.protocolId ?? "");
-      if (horse?.status !== "active" || !protocol || dueDate(protocol) !== next.dueOn) return { status: "cancelled" };
-    },
-    // The cancelled record is what keeps a dismissed booking from being made again.
-    checkDelete({ dueOn }) {
-      if (dueOn) refuse("cancel_instead");
-    },
-  },
+  appointment: appointmentRules,
+  visit: { consequences: { closeFinishedStop } },
+  recordMerge: { consequences: { recountMergedDoses, rebookMergedHorse } },
 
   protocol: {
     async defaults({ horseId, kind, disease, intervalDays }, context) {
@@ -111,7 +120,7 @@ export const scheduleRules: RuleBook = {
       if (context.moment === "entry" && lastDone !== previous?.lastDone && lastDone > context.today)
         refuse("future_date", "lastDone");
     },
-    consequences: { rescheduleProtocol },
+    consequences: { joinTwinProtocols, rescheduleProtocol },
   },
 
   serviceLine: {

@@ -23,6 +23,7 @@ export const scheduleWords = {
     plannedItemIds: ["Servicios previstos", "Planned services"],
     assigneeId: ["Quién va", "Who goes"],
     isRecheck: ["Revisión", "Recheck"],
+    overruled: ["Cambio que no llegó a tiempo", "Change that came too late"],
     isEmergency: ["Urgencia", "Emergency"],
     disease: ["Enfermedad", "Disease"],
     protocolKey: ["Prevención", "Preventive care"],
@@ -47,6 +48,18 @@ export const scheduleWords = {
     horse_is_dead: [
       "{{horse}} ha fallecido, así que no se le puede dar cita.",
       "{{horse}} has died, so cannot be booked.",
+    ],
+    horse_has_left: [
+      "{{horse}} ya no está a cargo de la clínica. Reactiva su ficha para darle cita.",
+      "{{horse}} is no longer in the clinic's care. Reactivate its record to book it.",
+    ],
+    visit_already_done: [
+      "Esta visita ya se había hecho, así que sigue hecha y en su día.",
+      "This visit had already been done, so it stays done and on its day.",
+    ],
+    visit_already_begun: [
+      "Esta visita ya se había empezado, así que sigue en curso y en su día.",
+      "This visit had already begun, so it stays in progress and on its day.",
     ],
     no_longer_booked: [
       "Esta cita ya se ha empezado o anulado, así que no se puede cambiar.",

@@ -3,7 +3,7 @@ import * as field from "../common/fields";
 import { declareEntity, horseAudience } from "../model/declaration";
 import { horseGroup } from "../model/groups";
 import { CLINICIANS, FREE_ROLES, type Grant } from "../model/roles";
-import { feedRow } from "./feeding/rows";
+import { feedRows } from "./feeding/rows";
 import { GAITS } from "./rides/gaits";
 import { LONGEST_ROUTE_S, MOST_POINTS, routeGroup } from "./rides/limits";
 
@@ -14,7 +14,7 @@ export const feedingBoard = declareEntity(
   {
     fields: {
       horseId: field.id,
-      rows: z.array(feedRow).max(40),
+      rows: feedRows,
     },
     derived: { updatedBy: field.id, updatedByName: field.text().optional(), updatedAt: field.instant },
   },

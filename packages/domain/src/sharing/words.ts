@@ -28,6 +28,10 @@ export const sharingWords = {
     night: ["Noche", "Night"],
   },
   refusal: {
+    rations_differ: [
+      "Este caballo ya tenía ración, y no coincide con la tuya. Revisa las cantidades.",
+      "This horse already had a board, and it differs from yours. Check the amounts.",
+    ],
     gaits_do_not_sum: [
       "Los tiempos de paso, trote y galope tienen que sumar la duración.",
       "The walk, trot and canter times must add up to the duration.",

@@ -8,6 +8,7 @@ import { payersOn, sharesAreWhole } from "../../directory/ownership";
 import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { accountGroup, horseGroup, UNBILLED } from "../../model/groups";
+import { horseKeptBy } from "../../model/merging";
 import type { Reader, RuleContext, Rules } from "../../model/rules";
 import { changedFields, createOrUpdate, remove, update } from "../../model/writes";
 import { lineNet } from "../totals";
@@ -97,15 +98,26 @@ export const serviceLineRules: Rules<"serviceLine"> = {
   consequences: { chargeEachPayer },
 };
 
+async function chargeUnownedWork(horseId: string, context: RuleContext) {
+  const lines = await context.read.list("serviceLine", horseGroup(horseId));
+  const unowned = lines.filter(({ payers }) => payers.length === 0);
+  return Promise.all(
+    unowned.map(async (line) => update("serviceLine", line, { payers: await payersOf(horseId, line.at, context) })),
+  );
+}
+
 /** Work done before the owner was known is charged once they are. */
 export const chargeFoundOwner = consequence({
   writes: ["serviceLine"],
-  async run({ previous, next }: Transition<"horse">, context) {
-    if (!previous || previous.clientId || !next?.clientId) return [];
-    const lines = await context.read.list("serviceLine", horseGroup(next.id));
-    const unowned = lines.filter(({ payers }) => payers.length === 0);
-    return Promise.all(
-      unowned.map(async (line) => update("serviceLine", line, { payers: await payersOf(next.id, line.at, context) })),
-    );
+  run: ({ previous, next }: Transition<"horse">, context) =>
+    previous && !previous.clientId && next?.clientId ? chargeUnownedWork(next.id, context) : [],
+});
+
+/** The owner may also be found by merging an emergency's horse with its own record. */
+export const chargeMergedOwner = consequence({
+  writes: ["serviceLine"],
+  async run(change: Transition<"recordMerge">, context) {
+    const horse = await horseKeptBy(change, context.read);
+    return horse?.clientId ? chargeUnownedWork(horse.id, context) : [];
   },
 });

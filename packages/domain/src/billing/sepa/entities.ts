@@ -57,5 +57,10 @@ export const sepaBatch = declareEntity(
       total: z.string(),
     },
   },
-  { read: ["billing"], write: "server", groups: ({ at }) => [booksGroup(at)] },
+  {
+    read: ["billing"],
+    write: "server",
+    mentions: { "debits.clientId": "client" },
+    groups: ({ at }) => [booksGroup(at)],
+  },
 );

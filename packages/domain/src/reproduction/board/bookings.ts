@@ -10,6 +10,7 @@ import type { Stored } from "../../model/entities";
 import { agendaGroup, horseGroup } from "../../model/groups";
 import type { Reader, RuleContext } from "../../model/rules";
 import { create, createOrUpdate, update, type Write } from "../../model/writes";
+import { whyNotBookable } from "../../schedule/booking";
 import { isOpen } from "../../schedule/stops";
 import { isHourCheck } from "../foals/firstHours";
 import { statusId } from "../ids";
@@ -79,11 +80,11 @@ export async function rebook(replanning: Replanning, { read, clinic, now }: Rule
       steps.push(kept);
       continue;
     }
-    const isDead = (await read.get("horse", step.horseId))?.status === "dead";
-    steps.push({ ...step, open: !isDead });
+    const hasGone = whyNotBookable(await read.get("horse", step.horseId), "horseId") !== undefined;
+    steps.push({ ...step, open: !hasGone });
     // The agenda is for what can still be attended. A step entered after its day is only shown on the board.
     const isPast = booked?.status !== "scheduled" && dayOf(step.at, timeZone) < today;
-    if (isDead || isPast || isHourCheck(step.task)) continue;
+    if (hasGone || isPast || isHourCheck(step.task)) continue;
     const service = SERVICE_OF_TASK[step.task];
     writes.push(
       createOrUpdate("appointment", booked, {

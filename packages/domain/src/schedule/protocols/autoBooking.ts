@@ -22,7 +22,8 @@ const minutesFor = (horses: number) => Math.min(480, 20 + 10 * horses);
 
 /** One booking for each due date, whichever device makes it. Once dismissed it still exists, so it is not made again. */
 export const bookingId = ({ protocol, due }: Pick<DueProtocol, "protocol" | "due">): string =>
-  derivedId("booking", protocol.id, due, String(protocol.withdrawn ?? 0));
+  // The last part never varies. Stored bookings have it, and an app that is not upgraded yet derives the same id.
+  derivedId("booking", protocol.id, due, "0");
 
 const NAMES_OF_KINDS = { ...scheduleWords.value, dental: ["Dental", "Dental"] };
 
@@ -58,7 +59,11 @@ export async function coveringAppointment(
 async function needsBooking(read: Reader, due: DueProtocol, today: Day, timeZone: string): Promise<boolean> {
   const { protocol } = due;
   if (due.due < addDays(today, -LONGEST_OVERDUE_DAYS) || due.due < (protocol.importedOn ?? "")) return false;
-  if (await read.get("appointment", bookingId(due), horseGroup(protocol.horseId))) return false;
+  // A booking has another id if it was made for a twin that this protocol has absorbed.
+  const id = bookingId(due);
+  const appointments = await read.list("appointment", horseGroup(protocol.horseId));
+  if (appointments.some((each) => each.id === id || (each.protocolId === protocol.id && each.dueOn === due.due)))
+    return false;
   return !(await coveringAppointment(read, protocol, today, timeZone));
 }
 

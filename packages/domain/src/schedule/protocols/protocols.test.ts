@@ -130,7 +130,7 @@ test("an early dose sets the due date and removes the booking; undoing it brings
   await practice.save([remove("serviceLine", line)]);
   await plan();
   expect(await due()).toBe(addDays(TODAY, 3));
-  expect((await bookings()).map(({ id }) => id === first.id)).toEqual([false]);
+  expect(await bookings()).toMatchObject([{ id: first.id, status: "scheduled" }]);
 });
 
 test("a booking that reaches the server after the dose is not kept in the agenda", async () => {

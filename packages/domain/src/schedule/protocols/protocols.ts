@@ -5,6 +5,7 @@ import { addDays, type Day, monthsBetween } from "../../common/time";
 import { type Language, say } from "../../language/phrases";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
+import type { Twins } from "../../model/merging";
 import type { Reader } from "../../model/rules";
 import { create, update, type Write } from "../../model/writes";
 import { scheduleWords } from "../words";
@@ -99,6 +100,27 @@ export async function protocolsStartedBy(
 /** For a dose that someone else gave, such as the farrier. */
 export const markDone = (protocol: Protocol, day: Day): Write =>
   update("protocol", protocol, { lastDone: day, unstarted: null, courseDays: courseLeft(protocol).slice(1) });
+
+/** A real dose says more than a plan. Of two real doses the later one counts, and of two plans the earlier. */
+const knowsMore = (one: Protocol, other: Protocol) =>
+  Boolean(one.unstarted) !== Boolean(other.unstarted)
+    ? !one.unstarted
+    : one.unstarted
+      ? one.lastDone < other.lastDone
+      : one.lastDone > other.lastDone;
+
+/** A horse has one protocol of each kind and disease. Of two timings it keeps the one that books sooner. */
+export const protocolTwins: Twins<"protocol"> = {
+  keyOf: (protocol) => `${protocol.horseId}/${subjectOf(protocol)}`,
+  join(kept, twin) {
+    const { lastDone, courseDays = null, unstarted = null, importedOn = null } = knowsMore(twin, kept) ? twin : kept;
+    return {
+      ...{ lastDone, courseDays, unstarted, importedOn },
+      intervalDays: Math.min(kept.intervalDays, twin.intervalDays),
+      leadDays: Math.max(kept.leadDays, twin.leadDays),
+    };
+  },
+};
 
 export interface DueProtocol {
   protocol: Protocol;

@@ -1,21 +1,24 @@
-import { dequal } from "dequal";
 import { derivedId } from "../../common/ids";
 import { sortBy } from "../../common/lists";
 import { parseOrRefuse } from "../../common/refusal";
 import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
 import { create, update, type Write } from "../../model/writes";
+import { placeOfRow } from "./rowMerging";
 import { type FeedRow, feedRow } from "./rows";
 
 export type Board = Stored<"feedingBoard">;
 
-/** By horse. A script or a merge can leave a horse with two boards, and then the one changed last stands. */
+/** Two offline phones that each start a board give it the same id, and the server merges their rows. */
+export const boardId = (horseId: string): string => derivedId("feedingBoard", horseId);
+
+/** By horse. The server joins a second board to the first, and until it has, the one changed last is shown. */
 export const boardsByHorse = async (read: Reader): Promise<Map<string, Board>> =>
   new Map(sortBy(await read.list("feedingBoard"), ({ updatedAt }) => updatedAt).map((board) => [board.horseId, board]));
 
 /**
- * Adds, replaces or removes one row. The row is found by its content in the board as it now stands, so that what
- * someone else changed while the form was open is kept.
+ * Adds, replaces or removes one row of the board as it now stands, so that what someone else changed while the form
+ * was open is kept. If they changed this very row, the write says that it saw `from`, and the clash is reviewed.
  */
 export async function changeRow(
   read: Reader,
@@ -23,11 +26,14 @@ export async function changeRow(
   { from, to }: { from?: FeedRow; to?: FeedRow },
 ): Promise<Write[]> {
   const board = (await boardsByHorse(read)).get(horseId);
-  const rows = [...(board?.rows ?? [])];
-  const at = rows.findIndex((row) => dequal(row, from));
-  rows.splice(at < 0 ? rows.length : at, 1, ...(to ? [parseOrRefuse(feedRow, to)] : []));
-  if (board) return [update("feedingBoard", board, { rows })];
-  // The id is derived, so if two offline phones each start a board, the second goes to review instead of making a
-  // duplicate.
-  return [create("feedingBoard", { id: derivedId("feedingBoard", horseId), horseId, rows })];
+  const standing = board?.rows ?? [];
+  const place = from ? placeOfRow(from, standing) : -1;
+  const withRow = (row: FeedRow | undefined) => {
+    const rows = [...standing];
+    rows.splice(place < 0 ? rows.length : place, 1, ...(row ? [row] : []));
+    return rows;
+  };
+  const rows = withRow(to && parseOrRefuse(feedRow, to));
+  if (!board) return [create("feedingBoard", { id: boardId(horseId), horseId, rows })];
+  return [{ ...update("feedingBoard", board, { rows }), shown: { rows: withRow(from) } }];
 }

@@ -12,6 +12,8 @@ export const feedRow = z.strictObject({
   amount: field.spelled("required", (typed) => typed.trim() || undefined),
 });
 
+export const feedRows = z.array(feedRow).max(40);
+
 export type FeedRow = z.output<typeof feedRow>;
 
 /** In the order of the day. */

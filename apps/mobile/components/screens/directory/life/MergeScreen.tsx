@@ -1,7 +1,8 @@
 import { byId } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
+import type { Mergeable } from "@equine/domain/model/merging";
+import { useEffect, useEffectEvent, useState } from "react";
 import { send } from "@/api/http";
-import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { PickerField } from "@/components/commons/forms/PickerField";
 import { Missing } from "@/components/commons/Missing";
@@ -13,49 +14,72 @@ import { useRecordOptions } from "@/hooks/useRecordOptions";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
+import { MergePreview } from "./MergePreview";
 
 const TEXTS = {
   title: ["Fusionar fichas", "Merge records"],
   other: ["La otra ficha", "The other record"],
-  keep: ["Si un dato no coincide, vale el de", "Where a detail differs, keep that of"],
-  thisOne: ["Esta: {{name}}", "This one: {{name}}"],
-  otherOne: ["La otra: {{name}}", "The other: {{name}}"],
   consequence: [
-    "Todo lo de las dos fichas queda en una sola, y la verá quien veía cualquiera de ellas. Hace falta conexión y no se puede deshacer.",
-    "Everything in both records ends up in one, seen by whoever saw either. It needs a connection and cannot be undone.",
+    "Quedará una sola ficha, y la verá quien veía cualquiera de las dos. Hace falta conexión y no se puede deshacer.",
+    "One record will remain, seen by whoever saw either. It needs a connection and cannot be undone.",
   ],
+  arriving: ["Hecho. Actualizando este dispositivo…", "Done. Updating this device…"],
   submit: ["Fusionar", "Merge"],
   done: ["Fichas fusionadas", "Records merged"],
 } as const;
 
 interface MergeProps {
-  entity: "horse" | "client";
+  entity: Mergeable;
   id: string;
+}
+
+/** Opens the kept record once this device has the merge. Until then every screen would still show the duplicate. */
+function useOpenWhenMerged(
+  entity: Mergeable,
+  { keptId, mergedId }: { keptId: string; mergedId: string },
+  isSent: boolean,
+) {
+  const t = useTexts(TEXTS);
+  const { openAlone } = useNavigate();
+  const hasGone = useRecords(async (read) => !(await read.get(entity, mergedId)), [entity, mergedId]);
+  const openKept = useEffectEvent(() => {
+    showDone(t("done"));
+    // The screens behind this one may be the duplicate's.
+    if (entity === "horse") openAlone("Horse", { horseId: keptId });
+    else openAlone("Client", { clientId: keptId });
+  });
+  useEffect(() => {
+    if (isSent && hasGone) openKept();
+  }, [isSent, hasGone]);
 }
 
 const MergeForm = ({ entity, id, suspectId }: MergeProps & { suspectId: string }) => {
   const t = useTexts(TEXTS);
   const { caller, syncNow } = useClinic();
-  const { openSection } = useNavigate();
   const options = useRecordOptions(entity).options ?? [];
-  const form = useForm({ otherId: suspectId, keepsThis: !suspectId }, async ({ otherId, keepsThis }) => {
+  const [isSent, setSent] = useState(false);
+  // The record that had the chip first is the one that people already use.
+  const [firstHolderId] = useState(suspectId);
+  const pairWith = (otherId: string) =>
+    otherId === firstHolderId ? { keptId: otherId, mergedId: id } : { keptId: id, mergedId: otherId };
+  const form = useForm({ otherId: suspectId }, async ({ otherId }) => {
     if (!otherId) refuse("required", "otherId");
-    const [keptId, mergedId] = keepsThis ? [id, otherId] : [otherId, id];
-    await send("POST", "/merges", caller, { entity, keptId, mergedId });
+    await send("POST", "/merges", caller, { entity, ...pairWith(otherId), fromDuplicate });
     syncNow();
-    showDone(t("done"));
-    // The screens behind this one may be the duplicate's.
-    openSection("Directory");
+    setSent(true);
   });
-  const nameOf = (of: string) => ({ name: byId(options).get(of)?.title });
   const { otherId } = form.values;
+  // Choices belong to the record that they were made for, and are dropped when another is picked.
+  const [chosen, setChosen] = useState({ otherId, fields: [] as string[] });
+  const fromDuplicate = chosen.otherId === otherId ? chosen.fields : [];
+  useOpenWhenMerged(entity, pairWith(otherId), isSent);
   return (
     <FormScreen
-      form={form}
+      form={{ ...form, busy: form.busy || isSent }}
       title={t("title")}
-      subtitle={nameOf(id).name}
+      subtitle={byId(options).get(id)?.title}
       submitLabel={t("submit")}
-      summary={<Notice tone="watch" text={t("consequence")} />}
+      summary={isSent ? <Notice tone="good" text={t("arriving")} /> : <Notice tone="watch" text={t("consequence")} />}
     >
       <PickerField
         form={form}
@@ -64,14 +88,11 @@ const MergeForm = ({ entity, id, suspectId }: MergeProps & { suspectId: string }
         options={options.filter((option) => option.id !== id)}
       />
       {otherId !== "" && (
-        <ChoiceField
-          form={form}
-          name="keepsThis"
-          label={t("keep")}
-          options={[
-            { value: true, label: t("thisOne", nameOf(id)) },
-            { value: false, label: t("otherOne", nameOf(otherId)) },
-          ]}
+        <MergePreview
+          entity={entity}
+          {...pairWith(otherId)}
+          fromDuplicate={fromDuplicate}
+          onChoose={(fields) => setChosen({ otherId, fields })}
         />
       )}
     </FormScreen>

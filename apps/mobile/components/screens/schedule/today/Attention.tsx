@@ -12,6 +12,7 @@ import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { OverruledRows } from "./OverruledRows";
 import { summarise } from "./stopSummary";
 
 const TEXTS = {
@@ -58,6 +59,7 @@ export const Attention = () => {
           onPress={() => open("Review")}
         />
       )}
+      <OverruledRows />
       {ownerless.slice(0, MOST_STOPS).map((horse) => (
         <OwnerNotice key={horse.id} horse={horse} />
       ))}

@@ -1,0 +1,89 @@
+import { derivedId } from "../common/ids";
+import { Refusal, refuse } from "../common/refusal";
+import { consequence, type Transition } from "../model/consequences";
+import type { Stored } from "../model/entities";
+import { agendaGroup, horseGroup } from "../model/groups";
+import type { Reader, RuleContext, Rules } from "../model/rules";
+import { type Patch, remove, update } from "../model/writes";
+import { whyNotBookable } from "./booking";
+import { dueDate } from "./protocols/protocols";
+import { isOpen, visitIdOf } from "./stops";
+
+type Appointment = Stored<"appointment">;
+
+export const scheduledFor = async (read: Reader, horseId: string) =>
+  (await read.list("appointment", horseGroup(horseId))).filter(({ status }) => status === "scheduled");
+
+/** Automatic bookings are deleted, so that they are made again if the horse comes back. The others are cancelled. */
+export const clearAgenda = async (read: Reader, horseId: string) =>
+  (await scheduledFor(read, horseId)).map((booking) =>
+    booking.dueOn ? remove("appointment", booking) : update("appointment", booking, { status: "cancelled" }),
+  );
+
+/** A horse that is booked into a finished visit gets a stop of its own, and so does not open that visit again. */
+const ownStop = (visitId: string) => ({ visitId: derivedId("after", visitId) });
+
+/** Whether the work was done, or the protocol booked by someone else, before this automatic booking arrived. */
+async function isNeedless({ id, horseId, protocolId = "", dueOn }: Appointment, read: Reader): Promise<boolean> {
+  const protocol = await read.get("protocol", protocolId);
+  if (!protocol || dueDate(protocol) !== dueOn) return true;
+  return (await read.list("appointment", horseGroup(horseId))).some(
+    (other) => other.id !== id && other.protocolId === protocolId && other.dueOn === dueOn,
+  );
+}
+
+async function checkBooking(next: Appointment, isNew: boolean, context: RuleContext): Promise<Patch<"appointment">> {
+  const { read, moment } = context;
+  const problem = whyNotBookable(await read.get("horse", next.horseId), "horseId");
+  if (problem && moment === "entry") throw new Refusal(problem);
+  // At sync it is cancelled and not refused, so that the stop's other horses keep their booking.
+  const isAutomatic = isNew && next.dueOn !== undefined;
+  if (problem && !isAutomatic) context.flag(problem);
+  if (problem || (isAutomatic && moment === "sync" && (await isNeedless(next, read)))) return { status: "cancelled" };
+  const visit = next.visitId ? await read.get("visit", next.visitId, agendaGroup(next.start)) : undefined;
+  return visit?.finishedAt ? ownStop(visit.id) : {};
+}
+
+const isPlanned = ({ status }: Appointment) => status === "scheduled" || status === "cancelled";
+
+export const appointmentRules: Rules<"appointment"> = {
+  async check(next, previous, context) {
+    const isBooked = next.status === "scheduled" && previous?.status !== "scheduled";
+    const isMoved = previous !== undefined && next.start !== previous.start;
+    const isCancelled = previous !== undefined && next.status === "cancelled" && previous.status !== "cancelled";
+    const staysDone = isMoved && previous.status === "done" && next.status === "done";
+    if (context.moment === "entry" && (staysDone || (isCancelled && previous.status === "done"))) {
+      const visit = await context.read.get("visit", visitIdOf(previous), agendaGroup(previous.start));
+      if (visit?.finishedAt) refuse("visit_already_done");
+    }
+    // A colleague with no signal took one more horse into a visit that has been finished since.
+    const isJoining = !previous && next.status === "in_progress";
+    if (isJoining && (await context.server?.findAnywhere("visit", visitIdOf(next)))?.finishedAt)
+      return { status: "done" };
+    return {
+      ...((isMoved || isCancelled) && isPlanned(next) && { replannedBy: context.viewer.userId }),
+      ...(isBooked && (await checkBooking(next, !previous, context))),
+    };
+  },
+  // The cancelled record is what keeps a dismissed booking from being made again.
+  checkDelete({ dueOn }) {
+    if (dueOn) refuse("cancel_instead");
+  },
+};
+
+/**
+ * A finished visit has nothing left open, even for a horse that its vet had not heard of. One that a colleague had begun
+ * is done too, and one that was only booked keeps its booking.
+ */
+export const closeFinishedStop = consequence({
+  writes: ["appointment"],
+  async run({ id, previous, next }: Transition<"visit">, { read, server }) {
+    if (!server || !previous || previous.finishedAt || !next?.finishedAt) return [];
+    const open = (await read.list("appointment", agendaGroup(next.start))).filter(
+      (each) => visitIdOf(each) === id && isOpen(each),
+    );
+    // A script may finish a visit without having begun any of its appointments.
+    if (open.every(isPlanned)) return [];
+    return open.map((each) => update("appointment", each, isPlanned(each) ? ownStop(id) : { status: "done" }));
+  },
+});
