@@ -64,7 +64,7 @@ export const Answers = <T extends OptionValue>({ label, options, value, onChange
             )}
             {isChosen && <Icon name="check-bold" size={16} colour="brand-deep" />}
             <Text
-              variant={/^[\d+−-]{1,3}$/.test(option.label) ? "figure" : "label"}
+              variant={/^[<>+−-]?[\d.,+−-]*$/.test(option.label) ? "figure" : "label"}
               colour={isChosen ? "brand-deep" : "ink"}
               className="text-center"
             >
