@@ -20,12 +20,10 @@ test("Acceptance 1: a new vet's first horse has a green ring and an empty timeli
   await vet.sees("Crea tu clínica");
   await vet.fill({
     "Nombre de la clínica": "Equinos de Prueba",
-    NIF: "es b-12.345.674",
-    Dirección: "Calle Inventada 1, Sevilla",
   });
   await vet.inspect("create-clinic");
   await vet.tap("Crear clínica");
-  await vet.sees("Hola, Lucía", "Empieza por un caballo");
+  await vet.sees("Hola, Lucía", "Aún no hay caballos");
   await vet.inspect("today-empty");
 
   await vet.tap("Nuevo", "Más", "Cliente");
@@ -64,6 +62,12 @@ test("Acceptance 1: a new vet's first horse has a green ring and an empty timeli
   await vet.tap("Terminar visita");
   await vet.sees("Base imponible");
   await vet.inspect("visit-finished");
+  await vet.tap(/Facturar 193,60/);
+  await vet.sees("Falta este dato");
+  await vet.fill({ "Tu NIF": "B12345675", "Tu dirección fiscal": "Calle Inventada 1, Sevilla" });
+  await vet.tap(/Facturar 193,60/);
+  await vet.sees("Este NIF no es válido");
+  await vet.fill({ "Tu NIF": "es b-12.345.674" });
   await vet.tap(/Facturar 193,60/);
   await vet.sees("Pendiente de número");
   await expect(vet.control("PDF")).toHaveCount(0);

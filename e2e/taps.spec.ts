@@ -1,6 +1,7 @@
-// How far each everyday action is, on a phone. None of them needs any typing.
+// How far the first invoice and each everyday action are, on a phone.
 import { randomUUID } from "node:crypto";
-import { CLINIC } from "../apps/server/testing/client";
+import { Caller, CLIENT, CLINIC, PASSWORD } from "../apps/server/testing/client";
+import { pdfText } from "../apps/server/testing/pdf";
 import { fromTabs } from "./support/device";
 import { expect, test } from "./support/fixtures";
 import { clinicWithYard, day } from "./support/yard";
@@ -101,5 +102,66 @@ test("each top action is three taps away at most, a booked visit 3 from its invo
 
   await vet.ok("POST", "/clinics", { ...CLINIC, name: "Segunda Clínica", invoiceSeries: "B" });
   await phone.page.goto("/");
-  await reach("switch clinic", ["Cambiar a Segunda Clínica"], "Empieza por un caballo", 1);
+  await reach("switch clinic", ["Cambiar a Segunda Clínica"], "Aún no hay caballos", 1);
+});
+
+test("from the welcome screen, 25 taps and fields make a full invoice with a vaccine from stock", async ({
+  server,
+  newDevice,
+}) => {
+  const phone = await newDevice();
+  const email = "primera@example.com";
+  await phone.tap("Crear cuenta");
+  await phone.fill({ "Nombre y apellidos": "Lucía Prueba", "Correo electrónico": email, Contraseña: PASSWORD });
+  await phone.tap("Crear cuenta");
+  await phone.fill({ "Nombre de la clínica": CLINIC.name });
+  await phone.inspect("first-clinic");
+  await phone.tap("Crear clínica");
+  await phone.sees("Primeros pasos");
+  await phone.inspect("first-today", { axe: true });
+
+  await phone.tap(/^Haz tu primera visita/);
+  await phone.fill({ "Nombre del caballo": "Faraón", "Nombre del propietario": CLIENT.name });
+  await phone.tap("Gripe y tétanos");
+  await phone.inspect("first-horse");
+  await phone.tap("Empezar visita");
+  await phone.fill({ "Precio sin IVA": "45" });
+  await phone.inspect("first-visit");
+  await phone.tap("Anotar la vacuna y su lote");
+  await phone.fill({
+    "Nombre de la vacuna": "Vacuna de prueba",
+    Lote: "K901",
+    Caducidad: day(400),
+    "Dosis que tienes de este lote": "10",
+  });
+  await phone.inspect("first-vaccine", { axe: true });
+  await phone.tap("Guardar en el botiquín y usar");
+  await phone.sees(/Vacuna de prueba · .*K901/);
+  await phone.tap("Terminar visita");
+
+  await phone.fill({
+    "Tu NIF": CLINIC.taxId,
+    "Tu dirección fiscal": CLINIC.address,
+    "NIF del cliente": CLIENT.taxId,
+    "Dirección del cliente": CLIENT.address,
+  });
+  await phone.inspect("first-details", { axe: true });
+  await phone.tap(/^Facturar 54,45/);
+  await phone.sees("Factura A-0001");
+  expect(phone.taps + phone.fieldsFilled).toBeLessThanOrEqual(25);
+
+  const text = await pdfText((await phone.download("PDF")).bytes);
+  for (const part of [CLINIC.taxId, CLINIC.address, CLIENT.name, CLIENT.taxId, CLIENT.address, "9,45 €", "54,45 €"])
+    expect(text).toContain(part);
+  const vet = new Caller(server);
+  vet.token = (await vet.ok("POST", "/auth/login", { email, password: PASSWORD })).token;
+  [{ clinicId: vet.clinicId }] = await vet.ok("GET", "/me/memberships");
+  expect(await vet.all("kitItem")).toMatchObject([{ batch: "K901", expiry: day(400), qty: 9 }]);
+  expect(await vet.all("treatment")).toMatchObject([{ drug: "Vacuna de prueba", batch: "K901", qty: 1 }]);
+  // The vet's licence number and the yard's code have not been asked for yet.
+  expect(await vet.all("prescription")).toMatchObject([{ status: "draft" }]);
+
+  await phone.page.goto("/");
+  await phone.sees("Faraón");
+  await phone.doesNotSee("Primeros pasos");
 });

@@ -12,6 +12,7 @@ export const fromTabs = (name) => ({ inTabs: name });
 /** One person's browser, driven by what they can see and tap. A text is matched whole, a pattern anywhere. */
 export class Device {
   taps = 0;
+  fieldsFilled = 0;
 
   constructor(page) {
     this.page = page;
@@ -63,7 +64,10 @@ export class Device {
   }
 
   async fill(values) {
-    for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
+    for (const [label, value] of Object.entries(values)) {
+      await this.field(label).fill(value);
+      this.fieldsFilled += 1;
+    }
   }
 
   /** A text is matched as part of any element's. */

@@ -7,9 +7,12 @@ import { signUp } from "./week";
 export async function openClinic(week) {
   const { phone } = week;
   await signUp(phone, VET);
-  await phone.fill({ "Nombre de la clínica": CLINIC.name, NIF: CLINIC.taxId, Dirección: CLINIC.address });
+  await phone.fill({ "Nombre de la clínica": CLINIC.name });
   await phone.tap("Crear clínica");
-  await phone.sees("Empieza por un caballo");
+  await phone.sees("Aún no hay caballos");
+  await phone.tap("Ajustes", "Datos de la clínica");
+  await phone.fill({ NIF: CLINIC.taxId, Dirección: CLINIC.address });
+  await phone.tap("Guardar", "Volver");
   week.api = await week.observe(VET);
 }
 

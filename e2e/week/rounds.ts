@@ -73,7 +73,7 @@ export async function colic({ phone }) {
   await phone.tap("Terminar visita");
   await phone.inspect("week-colic-done");
   await phone.tap(/^Poner Tormenta a nombre de Luis Mena/);
-  await phone.sees("409,52", "Completar los datos");
+  await phone.sees("409,52", "Datos de Luis Mena");
   await phone.inspect("week-colic-owner");
 }
 

@@ -7,11 +7,16 @@ interface Habits {
   itemUses: Record<string, number>;
   /** The users who agreed to a recogniser that sends their speech to the maker of the phone or browser. */
   remoteDictationUserIds: string[];
+  /** The clinics whose first steps the user has put away. */
+  settledClinicIds: string[];
 }
 
 /** What this device has learnt about how it is used. None of it is synced. */
 export const useHabits = create<Habits>()(
-  persist((): Habits => ({ itemUses: {}, remoteDictationUserIds: [] }), keptOnDevice("equine-habits")),
+  persist(
+    (): Habits => ({ itemUses: {}, remoteDictationUserIds: [], settledClinicIds: [] }),
+    keptOnDevice("equine-habits"),
+  ),
 );
 
 export const countUse = (itemId: string): void =>

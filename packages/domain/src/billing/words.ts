@@ -35,6 +35,8 @@ export const billingWords = {
     series: ["Serie", "Series"],
     serial: ["N.º en la serie", "Serial"],
     number: ["Número", "Number"],
+    issuerName: ["Tu nombre o razón social", "Your legal name"],
+    issuerAddress: ["Tu dirección fiscal", "Your tax address"],
     issuedAt: ["Emitida", "Issued"],
     issuer: ["Emisor", "Issuer"],
     customer: ["Cliente", "Customer"],
@@ -161,6 +163,10 @@ export const billingWords = {
     fiscal_data_missing: [
       "Falta en la ficha de {{client}}, y una factura de más de {{amount}} lo necesita.",
       "It is missing from the card of {{client}}, and an invoice over {{amount}} needs it.",
+    ],
+    clinic_tax_id_missing: [
+      "Una factura tiene que llevar el NIF de la clínica. Ponlo en Ajustes, en los datos de la clínica.",
+      "An invoice must carry the clinic's tax id. Enter it in Settings, in the clinic's details.",
     ],
     clinic_address_missing: [
       "Una factura tiene que llevar la dirección de la clínica. Ponla en Ajustes, en los datos de la clínica.",

@@ -5,7 +5,8 @@ import { LANGUAGES } from "../language/phrases";
 
 export const clinicFields = {
   name: field.text(),
-  taxId: field.spanishTaxId,
+  /** Asked for with the first invoice, which cannot be issued without it. */
+  taxId: field.spanishTaxId.optional(),
   address: field.text(300).optional(),
   invoiceSeries: field
     .spelled("invalid_series", (typed) => /^[A-Z0-9][A-Z0-9/-]{0,19}$/.exec(typed.trim().toUpperCase())?.[0])

@@ -9,6 +9,7 @@ export const clinicRules: RuleBook = {
   clinic: {
     check(next, previous) {
       if (!previous) refuse("forbidden");
+      if (previous.taxId && !next.taxId) refuse("required", "taxId");
       const { workStart, workEnd } = workingHoursOf(next);
       if (workEnd <= workStart) refuse("ends_before_start", "workEnd");
       const lastSerial = next.lastSerials?.[next.invoiceSeries];

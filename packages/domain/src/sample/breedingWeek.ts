@@ -37,7 +37,7 @@ const MARES: Record<string, Event[]> = {
   Brisa: [
     scan(-1, { left: { structure: "corpusLuteum" }, right: { follicles: [18] }, actions: ["prostaglandin"] }, 96),
   ],
-  Estrella: inFoal(-288),
+  Estrella: inFoal(-245),
   Gitana: [
     ...inFoal(-339),
     [-1, "23:00", { kind: "foaling", birth: { foals: [FOAL], ease: "normal", stood: 25, suckled: 50, placenta: 40 } }],

@@ -12,7 +12,7 @@ const STOPS: [fromToday: number, time: Time, horses: number[], reason: Phrase, v
   [1, "10:00", [6], ["Revisión dental", "Dental check"]],
   [2, "09:30", [7, 9], ["Ecografía reproductiva", "Reproductive ultrasound"]],
   [5, "11:00", [8], ["Examen precompra", "Pre-purchase examination"]],
-  [0, "11:00", [14], ["Revisión tras el cólico", "Recheck after colic"], 2],
+  [0, "13:30", [14], ["Revisión tras el cólico", "Recheck after colic"], 2],
   [0, "17:30", [10], ["Cura y vendaje", "Dressing"], 1],
   [1, "12:00", [12], ["Tos", "Cough"], 0],
 ];

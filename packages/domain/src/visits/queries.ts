@@ -4,7 +4,7 @@ import { sortBy } from "../common/lists";
 import { addDays, type Day, dayOf } from "../common/time";
 import { treatmentsOfHorse } from "../kit/queries";
 import type { Stored } from "../model/entities";
-import { horseGroup } from "../model/groups";
+import { horseGroup, UNBILLED, UNPAID } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { dueProtocols } from "../schedule/protocols/protocols";
 import { isOpen, type Stop, stopsDuring } from "../schedule/stops";
@@ -59,5 +59,16 @@ export async function outstandingWork(read: Reader, today: Day, timeZone: string
     stops: [...leftOpen, ...rechecks],
     ownerless: await ownerlessAt(read, recent),
     due: await dueProtocols(read, today),
+  };
+}
+
+/** How far a new clinic has come. Nothing once it has made an invoice, which is the last step. */
+export async function firstSteps(read: Reader) {
+  const [clinic] = await read.list("clinic");
+  if (clinic?.lastSerials || (await read.list("invoiceDraft", UNPAID)).length > 0) return undefined;
+  return {
+    hasHorses: (await read.list("horse")).length > 0,
+    hasWork: (await read.list("charge", UNBILLED)).length > 0,
+    hasStock: (await read.list("kitItem")).length > 0,
   };
 }

@@ -1,9 +1,13 @@
+import { z } from "zod";
 import { priceAt } from "../clinic/catalog";
 import { starterItemId } from "../clinic/starterCatalog";
+import * as field from "../common/fields";
 import { newId } from "../common/ids";
 import { refuse } from "../common/refusal";
+import { fold } from "../common/search";
 import { addDays, dayOf, type Instant } from "../common/time";
 import type { Stored } from "../model/entities";
+import { parseForm } from "../model/parseForm";
 import type { Reader } from "../model/rules";
 import { create, createOrUpdate, isBlank, update, type Write } from "../model/writes";
 import { requireAlive } from "../schedule/booking";
@@ -61,6 +65,26 @@ export async function startEmergency(
   return [
     ...(known ? [] : [create("horse", { id: horse.id, name })]),
     ...startUnbookedVisit([horse], now, { ...details, isEmergency: true, plannedItemIds }).writes,
+  ];
+}
+
+const newPatient = z.object({ name: field.text(), ownerName: field.text().optional(), itemId: field.id.optional() });
+
+/** A visit to a horse that the clinic has no record of. An owner of the same name as a client is that client. */
+export async function startWithNewHorse(
+  read: Reader,
+  typed: Record<keyof z.input<typeof newPatient>, string>,
+  { now, ...details }: { now: Instant; visitId: string; assigneeId: string },
+): Promise<Write[]> {
+  const { name, ownerName, itemId } = parseForm(newPatient, typed);
+  const known = (await read.list("client")).find((client) => ownerName && fold(client.name) === fold(ownerName));
+  const owner = ownerName && !known ? [create("client", { name: ownerName })] : [];
+  const horse = { id: newId(), name, clientId: known?.id ?? owner[0]?.payload.id };
+  const item = await read.get("catalogItem", itemId ?? "");
+  return [
+    ...owner,
+    create("horse", horse),
+    ...startUnbookedVisit([horse], now, { ...details, type: item?.name, plannedItemIds: item && [item.id] }).writes,
   ];
 }
 

@@ -110,7 +110,7 @@ const SettingsForm = ({ settings }: { settings: BillingSettings }) => {
         form={form}
         name="creditorId"
         kind="code"
-        hint={t("creditorHint", { id: creditorIdFor(clinic.taxId) })}
+        hint={clinic.taxId && t("creditorHint", { id: creditorIdFor(clinic.taxId) })}
       />
       <ChoiceField form={form} name="sepaVersion" options={SEPA_VERSIONS} hint={t("versionHint")} />
     </FormScreen>

@@ -3,7 +3,6 @@ import { parseOrRefuse } from "@equine/domain/common/refusal";
 import { TIME_ZONES } from "@equine/domain/common/time";
 import { clinicCalls } from "@/api/clinicCalls";
 import { Button } from "@/components/commons/controls/Button";
-import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
 import { ListRow } from "@/components/commons/lists/ListRow";
@@ -20,7 +19,11 @@ import { refreshClinics } from "@/services/clinics";
 const TEXTS = {
   title: ["Crea tu clínica", "Create your clinic"],
   name: ["Nombre de la clínica", "Clinic name"],
-  nameHint: ["Tal como debe salir en las facturas.", "As it should appear on invoices."],
+  nameHint: [
+    "Con esto basta. Lo demás se te pedirá cuando haga falta.",
+    "This is enough. You will be asked for the rest when it is needed.",
+  ],
+  or: ["O, si lo prefieres", "Or, if you prefer"],
   create: ["Crear clínica", "Create clinic"],
   sample: ["Probar con una clínica de ejemplo", "Try a sample clinic"],
   sampleHint: [
@@ -36,13 +39,11 @@ export const CreateClinicScreen = () => {
   const language = useLanguage();
   const { open } = useNavigate();
   const isFirst = usePreferences(({ clinics }) => clinics.length === 0);
-  const form = useForm(
-    { name: "", taxId: "", address: "", invoiceSeries: "A", timeZone: "Europe/Madrid" },
-    async (values) =>
-      refreshClinics(
-        (await clinicCalls.create(signedInCaller(), parseOrRefuse(newClinic, { ...values, language }))).id,
-      ),
-  );
+  const form = useForm({ name: "" }, async ({ name }) => {
+    const timeZone = TIME_ZONES.find((zone) => zone === Intl.DateTimeFormat().resolvedOptions().timeZone);
+    const clinic = parseOrRefuse(newClinic, { name, timeZone, language });
+    return refreshClinics((await clinicCalls.create(signedInCaller(), clinic)).id);
+  });
   const trySample = async () => refreshClinics((await clinicCalls.createSample(signedInCaller(), language)).id);
   const header = (
     <Text variant="title" role="heading" className="px-4 pb-3 pt-5">
@@ -51,7 +52,8 @@ export const CreateClinicScreen = () => {
   );
   return (
     <FormScreen form={form} title={t("title")} header={isFirst ? header : undefined} submitLabel={t("create")}>
-      <RowGroup>
+      <TextField form={form} name="name" kind="name" label={t("name")} hint={t("nameHint")} />
+      <RowGroup title={t("or")}>
         <ListRow
           icon="horse-variant"
           iconTint="white"
@@ -62,11 +64,6 @@ export const CreateClinicScreen = () => {
         />
         <ListRow icon="email-open-outline" title={t("invited")} onPress={() => open("Join", {})} />
       </RowGroup>
-      <TextField form={form} name="name" kind="name" label={t("name")} hint={t("nameHint")} />
-      <TextField form={form} name="taxId" kind="code" />
-      <TextField form={form} name="address" />
-      <TextField form={form} name="invoiceSeries" kind="code" />
-      <ChoiceField form={form} name="timeZone" options={TIME_ZONES} />
       {isFirst && <Button kind="plain" label={t("privacy")} onPress={() => open("Privacy")} />}
       {isFirst && <SignOutButton />}
     </FormScreen>

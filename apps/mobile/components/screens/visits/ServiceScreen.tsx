@@ -37,6 +37,7 @@ import { FilesField } from "../records/entries/FilesField";
 import { PriceFields } from "./PriceFields";
 import { RunOutNotice } from "./RunOutNotice";
 import { occasionOf, usualMedicines } from "./usualMedicines";
+import { VaccineRow } from "./VaccineRow";
 
 const TEXTS = {
   total: ["Total con IVA", "Total with VAT"],
@@ -116,6 +117,9 @@ const ServiceForm = ({ horse, item, line, usual, doses, papers, attachments, vis
       )}
       {mayReadField(viewer, "serviceLine", "note") && <TextField form={form} name="note" kind="long" />}
       {!line && item && <RunOutNotice item={item} />}
+      {item && form.values.medicines.length + doses.length === 0 && (
+        <VaccineRow item={item} onChosen={(uses) => form.set("medicines", uses)} />
+      )}
       <RowGroup title={field("medicines")}>
         {doses.map((dose) => (
           <TimelineRow key={dose.id} underVisit item={{ entity: "treatment", record: dose, at: dose.startDate }} />

@@ -17,6 +17,7 @@ import { useTexts } from "@/hooks/useWords";
 import { useKitWording } from "../kit/kitWording";
 import { PriceFields } from "./PriceFields";
 import { RunOutNotice } from "./RunOutNotice";
+import { VaccineRow } from "./VaccineRow";
 
 const TEXTS = {
   remove: ["Quitar {{name}}", "Remove {{name}}"],
@@ -71,6 +72,7 @@ export const WorkCard = ({ form, item, horses, ticking }: WorkCardProps) => {
         <Button iconOnly kind="plain" icon="close" label={t("remove", { name: item.name })} onPress={form.remove} />
       </Row>
       <PriceFields form={form} item={item} />
+      {medicines.length === 0 && <VaccineRow item={item} onChosen={(uses) => form.set("medicines", uses)} />}
       <RunOutNotice item={item} />
       {isOpen && (
         <>

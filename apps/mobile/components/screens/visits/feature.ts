@@ -3,5 +3,8 @@ import { lazyScreen } from "@/utils/route";
 
 export const visitsFeature: Feature = {
   actions: [{ label: ["Urgencia", "Emergency"], icon: "alarm-light-outline", tint: "alarm-wash", to: ["Emergency"] }],
-  slots: { attention: lazyScreen(async () => (await import("./TwinsAttention")).TwinsAttention) },
+  slots: {
+    firstSteps: lazyScreen(async () => (await import("./FirstStepsAttention")).FirstStepsAttention),
+    attention: lazyScreen(async () => (await import("./TwinsAttention")).TwinsAttention),
+  },
 };

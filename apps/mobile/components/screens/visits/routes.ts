@@ -1,4 +1,4 @@
-import { readersOf, writersOf } from "@/utils/access";
+import { holdersOf, readersOf, writersOf } from "@/utils/access";
 import { route } from "@/utils/route";
 
 export const visitsRoutes = {
@@ -13,6 +13,11 @@ export const visitsRoutes = {
     writersOf("serviceLine"),
   ),
   Twins: route("services/twice", async () => (await import("./TwinsScreen")).TwinsScreen, writersOf("serviceLine")),
+  FirstVisit: route(
+    "first-visit",
+    async () => (await import("./FirstVisitScreen")).FirstVisitScreen,
+    holdersOf("records"),
+  ),
   Emergency: route(
     "emergency",
     async () => (await import("./EmergencyScreen")).EmergencyScreen,

@@ -12,13 +12,17 @@ import type { ReadyClinic } from "@/context/clinic";
 import { rightNow } from "@/hooks/useToday";
 import { prescriptionSeries } from "@/services/prescriptionSeries";
 
-/** A service's usual medicines, each from the batch that expires first. Those that have run out are left off. */
-export async function usualMedicines(
-  store: Reader & { viewer: Viewer },
-  itemId: string,
+type Store = Reader & { viewer: Viewer };
+
+export const usualMedicines = async (store: Store, itemId: string, today: Day): Promise<MedicineUse[]> =>
+  fromTheKit(store, (await store.get("catalogItem", itemId))?.usualMedicines ?? [], today);
+
+/** Each product from the batch that expires first. Those that have run out are left off. */
+export async function fromTheKit(
+  store: Store,
+  usual: readonly { productId: string; qty: number }[],
   today: Day,
 ): Promise<MedicineUse[]> {
-  const usual = (await store.get("catalogItem", itemId))?.usualMedicines ?? [];
   if (usual.length === 0 || !mayWriteEntity(store.viewer, "treatment")) return [];
   const [stocks, series] = [await stockByProduct(store, today), await prescriptionSeries(store.viewer.userId)];
   return usual.flatMap(({ productId, qty }) => {

@@ -83,7 +83,8 @@ async function sendFor(services: Services, agency: Agency, sender: Sender, stop?
   const read = new UnrestrictedReader(db, clinicId, "The server sends tax records with no caller");
   const clinic = (await read.get("clinic", clinicId)) ?? refuse("not_found");
   const { entries, waiting } = await queuedEntries(read);
-  if (clinic.sample || !entries[0]) return;
+  const { name, taxId } = clinic;
+  if (clinic.sample || !taxId || !entries[0]) return;
 
   const sentBefore = JSON.parse(sender.unanswered) as string[];
   const unanswered = JSON.stringify(unique([...sentBefore, ...entries.map(({ record }) => record.id)]));
@@ -101,7 +102,7 @@ async function sendFor(services: Services, agency: Agency, sender: Sender, stop?
   const isLate = sender.failures > 0 || services.time() - Date.parse(entries[0].record.generatedAt) > LATE_MS;
   const identity = unseal(sender.certificate, agency.secret, clinicId);
   const reply: Reply = identity
-    ? await deliver(agency, identity, submission(clinic, entries, producer, isLate), stop)
+    ? await deliver(agency, identity, submission({ name, taxId }, entries, producer, isLate), stop)
     : { fault: "CERTIFICATE_KEY", ours: true };
 
   const user = { id: clinic.authorId, displayName: "", email: "" } as Account;

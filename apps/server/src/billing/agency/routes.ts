@@ -46,7 +46,9 @@ export const agencyRoutes: Routes = (app, services) => {
   if (agencyOf(services.settings)) keepSending(app, services);
 
   async function agencyFor(transaction: ClinicTransaction) {
-    if ((await transaction.clinic()).sample) refuse("sample_never_sends");
+    const { sample, taxId } = await transaction.clinic();
+    if (sample) refuse("sample_never_sends");
+    if (!taxId) refuse("clinic_tax_id_missing");
     return agencyOf(services.settings) ?? refuse("agency_not_set_up");
   }
 

@@ -79,7 +79,7 @@ export async function registerInvoice(invoice: Invoice, context: Context, correc
     kind: "alta",
     invoiceId: invoice.id,
     clientId: invoice.clientId,
-    issuerTaxId: context.clinic.taxId,
+    issuerTaxId: context.clinic.taxId ?? refuse("clinic_tax_id_missing"),
     number: invoice.number,
     date: invoice.date,
     invoiceType: corrected ? (isSimplified ? "R5" : "R1") : isSimplified ? "F2" : "F1",

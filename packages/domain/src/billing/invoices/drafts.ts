@@ -98,6 +98,7 @@ export const invoiceKind = ({ taxId, address }: Stored<"client">): "full" | "sim
 
 /** What the law wants on an invoice of this total, and one of the parties lacks. */
 export function fiscalProblem(clinic: Stored<"clinic">, client: Stored<"client">, total: Money): Problem | undefined {
+  if (!clinic.taxId) return { code: "clinic_tax_id_missing" };
   if (invoiceKind(client) === "full") return clinic.address ? undefined : { code: "clinic_address_missing" };
   if (!exceeds(total, SIMPLIFIED_LIMIT)) return undefined;
   const params = { client: client.name, amount: SIMPLIFIED_LIMIT };

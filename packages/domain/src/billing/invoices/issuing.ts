@@ -86,7 +86,7 @@ async function numbered(content: Content, context: RuleContext, corrected?: Invo
     total: content.total,
   };
   const hashChain = chainHash(link);
-  const issuer = { name: clinic.name, taxId: clinic.taxId, address: clinic.address };
+  const issuer = { name: clinic.name, taxId: clinic.taxId ?? refuse("clinic_tax_id_missing"), address: clinic.address };
   const invoice = { ...content, ...link, series, serial, issuedAt: now, issuer, hashChain } as Invoice;
   const { writes, checkUrl } = await registerInvoice(invoice, context, corrected);
   return [

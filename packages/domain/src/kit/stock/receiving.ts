@@ -33,12 +33,19 @@ export async function productOfCode(read: Reader, gtin: string): Promise<Stored<
 
 /** Packs of a batch already in that place join it. */
 export async function receivePacks(read: Reader, typed: Record<string, unknown>): Promise<Write[]> {
-  const { qty, supplier, deliveryNote, ...pack } = parseForm(receipt, typed);
+  const { qty, ...pack } = parseForm(receipt, typed);
   const product = (await read.get("product", pack.productId)) ?? refuse("missing_reference", "productId");
   if (isAntibiotic(product) && !pack.batch) refuse("antibiotic_needs_batch", "batch", { drug: product.name });
+  return receiveUnits(read, { ...pack, qty: unitsIn(qty, product) });
+}
+
+export async function receiveUnits(
+  read: Reader,
+  { qty, supplier, deliveryNote, ...pack }: z.output<typeof receipt>,
+): Promise<Write[]> {
   const { id, held } = await batchAt(read, pack);
   return [
     held ? update("kitItem", held, { gtin: pack.gtin ?? held.gtin }) : create("kitItem", { ...pack, id }),
-    create("kitMovement", { kitItemId: id, qty: unitsIn(qty, product), reason: "in", supplier, deliveryNote }),
+    create("kitMovement", { kitItemId: id, qty, reason: "in", supplier, deliveryNote }),
   ];
 }

@@ -1,10 +1,11 @@
 import { billOf } from "@equine/domain/billing/invoices/bills";
-import { draftInvoice, fiscalProblem } from "@equine/domain/billing/invoices/drafts";
+import { draftInvoice, fiscalProblem, invoiceKind } from "@equine/domain/billing/invoices/drafts";
 import { invoicePreview } from "@equine/domain/billing/queries";
 import { newId } from "@equine/domain/common/ids";
 import { groupBy } from "@equine/domain/common/lists";
 import { mayWriteEntity } from "@equine/domain/engine/access";
 import type { Stored } from "@equine/domain/model/entities";
+import { useRef, useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
@@ -16,10 +17,14 @@ import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { BillRow } from "./BillRow";
-import { FiscalNotice } from "./FiscalNotice";
+import { FiscalForm } from "./FiscalForm";
 import { InvoiceLines } from "./InvoiceLines";
 
-const TEXTS = { invoice: ["Facturar {{total}}", "Invoice {{total}}"], settle: ["Aclararlo", "Settle it"] } as const;
+const TEXTS = {
+  invoice: ["Facturar {{total}}", "Invoice {{total}}"],
+  settle: ["Aclararlo", "Settle it"],
+  full: ["Poner su NIF y dirección", "Add their tax id and address"],
+} as const;
 
 const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds: string[]; leave: boolean }) => {
   const t = useTexts(TEXTS);
@@ -29,26 +34,28 @@ const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds
   const { open, replace } = useNavigate();
   const mayOpen = useMayOpen();
   const today = useToday();
+  const invoiceId = useRef("");
+  const [wantsFull, setWantsFull] = useState(false);
   const shown = useRecords((read) => invoicePreview(read, clientId, chargeIds, today), chargeIds, [today]);
   if (!shown?.client) return null;
   const { client, unbilled, lines, proposal, bills, twin } = shown;
   const { terms, amounts } = proposal;
   const problem = fiscalProblem(clinic, client, amounts.total);
 
-  const invoice = async () => {
-    const invoiceId = newId();
-    await store.save([draftInvoice(clientId, unbilled, invoiceId, terms)]);
-    (leave ? replace : open)("Invoice", { clientId, invoiceId });
-  };
-  const action = problem ? (
-    <FiscalNotice problem={problem} clientId={clientId} />
-  ) : (
-    <Button
-      icon="file-document-outline"
-      label={t("invoice", { total: format.money(amounts.total) })}
-      onPress={invoice}
-    />
-  );
+  const label = t("invoice", { total: format.money(amounts.total) });
+  const invoice = () => draftInvoice(clientId, unbilled, (invoiceId.current = newId()), terms);
+  const show = () => (leave ? replace : open)("Invoice", { clientId, invoiceId: invoiceId.current });
+  const action =
+    problem || wantsFull ? (
+      <FiscalForm client={client} problem={problem} label={label} invoice={invoice} onIssued={show} />
+    ) : (
+      <>
+        <Button icon="file-document-outline" label={label} onPress={() => store.save([invoice()]).then(show)} />
+        {invoiceKind(client) === "simplified" && mayWriteEntity(viewer, "client") && (
+          <Button kind="plain" label={t("full")} onPress={() => setWantsFull(true)} />
+        )}
+      </>
+    );
   return (
     <>
       <RowGroup>

@@ -1,6 +1,8 @@
+import { isAboutIssuer } from "@equine/domain/billing/invoices/fiscalDetails";
 import { planRun } from "@equine/domain/billing/invoices/invoiceRun";
 import { chunks } from "@equine/domain/common/lists";
 import { sumMoney } from "@equine/domain/common/money";
+import type { Problem } from "@equine/domain/common/refusal";
 import { separately } from "@equine/domain/model/writes";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
@@ -10,12 +12,11 @@ import { ListRow } from "@/components/commons/lists/ListRow";
 import { LongList } from "@/components/commons/lists/LongList";
 import { Notice } from "@/components/commons/Notice";
 import { useClinic, useSyncStatus } from "@/context/clinic";
-import { useNavigate } from "@/hooks/useNavigate";
+import { type Destination, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { pastelOf } from "@/utils/pastel";
 import { useMonthChoice } from "../useMonthChoice";
-import { fixOfFiscal } from "./FiscalNotice";
 
 const TEXTS = {
   title: ["Facturar a todos", "Invoice everyone"],
@@ -31,6 +32,11 @@ const TEXTS = {
 const PER_SAVE = 20;
 
 /** `clientIds`, joined by commas, narrows it to those clients. */
+function whereToSettle(clientId: string, problem: Problem | undefined): Destination {
+  if (isAboutIssuer(problem)) return ["ClinicDetails"];
+  return [problem?.code === "fiscal_data_missing" ? "ClientForm" : "Unbilled", { clientId }];
+}
+
 export const InvoiceRunScreen = ({ clientIds }: { clientIds?: string }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
@@ -84,7 +90,7 @@ export const InvoiceRunScreen = ({ clientIds }: { clientIds?: string }) => {
             title={name}
             detail={problem && words.problemWithField(problem)}
             amount={words.format.money(total)}
-            onPress={() => (problem ? open(...fixOfFiscal(problem, clientId)) : open("Unbilled", { clientId }))}
+            onPress={() => open(...whereToSettle(clientId, problem))}
           />
         )}
       />

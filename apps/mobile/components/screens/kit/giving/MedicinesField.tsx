@@ -15,6 +15,7 @@ import { PickerSheet } from "@/components/commons/lists/PickerSheet";
 import { Notice } from "@/components/commons/Notice";
 import { useClinic } from "@/context/clinic";
 import type { Form } from "@/hooks/useForm";
+import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -28,9 +29,10 @@ const TEXTS = {
   add: ["Añadir medicamento", "Add a medicine"],
   kit: ["Del botiquín", "From the kit"],
   empty: [
-    "El botiquín está vacío. Escanea un envase en la pestaña Botiquín.",
-    "The kit is empty. Scan a pack in the Kit tab.",
+    "El botiquín está vacío. Añade el envase y vuelve: lo que has escrito se conserva.",
+    "The kit is empty. Add the pack and come back: what you have typed is kept.",
   ],
+  receive: ["Añadir un envase al botiquín", "Add a pack to the kit"],
   expired: ["Caducado", "Expired"],
 } as const;
 
@@ -64,6 +66,8 @@ export const MedicinesField = <Values extends FieldValues>({ form, name, horses 
   const words = useWords();
   const wording = useKitWording();
   const { viewer } = useClinic();
+  const { open } = useNavigate();
+  const mayOpen = useMayOpen();
   const today = useToday();
   const [picking, setPicking] = useState(false);
   const uses = form.values[name] as MedicineUse[];
@@ -108,6 +112,13 @@ export const MedicinesField = <Values extends FieldValues>({ form, name, horses 
       {problem && <Notice tone="alarm" text={`${part ? `${part}: ` : ""}${words.problem(problem)}`} />}
       <AddRow icon="pill" label={t("add")} onPress={() => setPicking(true)} />
       {picking && stocks?.length === 0 && <Notice text={t("empty")} />}
+      {picking && stocks?.length === 0 && mayOpen("ScanMedicine") && (
+        <AddRow
+          icon="barcode-scan"
+          label={t("receive")}
+          onPress={() => (setPicking(false), open("ScanMedicine", {}))}
+        />
+      )}
       {picking && stocks?.length !== 0 && (
         <PickerSheet
           title={t("kit")}

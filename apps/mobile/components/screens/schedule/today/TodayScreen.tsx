@@ -34,11 +34,7 @@ const TEXTS = {
     "Apunta una cita, o empieza una visita desde la ficha del caballo.",
     "Book an appointment, or start a visit from a horse's record.",
   ],
-  first: ["Empieza por un caballo", "Start with a horse"],
-  firstHint: [
-    "Basta su nombre. El resto se puede completar después.",
-    "Its name is enough. The rest can be filled in later.",
-  ],
+  first: ["Aún no hay caballos", "No horses yet"],
   addHorse: ["Añadir caballo", "Add horse"],
   import: ["Importar una hoja de cálculo", "Import a spreadsheet"],
   book: ["Nueva cita", "New appointment"],
@@ -56,13 +52,8 @@ const Day = ({ days }: { days: Days }) => {
     <>
       <Slot name="firstSteps" />
       {stops && stops.length > 0 && <Rounds days={days} stops={stops} />}
-      {stops?.length === 0 && hasHorses !== undefined && (
-        <EmptyState
-          picture="agenda"
-          title={t(hasHorses ? "free" : "first")}
-          hint={t(hasHorses ? "freeHint" : "firstHint")}
-        />
-      )}
+      {stops?.length === 0 && hasHorses && <EmptyState picture="agenda" title={t("free")} hint={t("freeHint")} />}
+      {hasHorses === false && <Heading title={t("first")} />}
       {hasHorses && mayOpen("AppointmentForm") && (
         <AddRow icon="calendar-plus" label={t("book")} onPress={() => open("AppointmentForm", { day: chosen })} />
       )}
