@@ -36,7 +36,8 @@ export function mergesAndColleagues() {
     await phone.inspect("merge-desk");
 
     // The merge is done on the server, and the pull that brings it is slow.
-    const { promise: signal, resolve: letThrough } = Promise.withResolvers();
+    let letThrough;
+    const signal = new Promise((resolve) => (letThrough = resolve));
     await phone.page.context().route("**/sync/pull*", (route) => signal.then(() => route.continue()));
     await phone.tap("Fusionar");
     await phone.sees("Actualizando este dispositivo");
