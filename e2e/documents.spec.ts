@@ -131,7 +131,7 @@ test("a mistake is revoked and replaced in the clinic's new wording, and a scan 
   await tablet.sees("Texto de la clínica");
   await tablet.inspect("wide-templates");
 
-  await tablet.tap("Documentos", /Consentimiento: sedación/, "Adjuntar archivo");
+  await tablet.tap("Volver", "Documentos", /Consentimiento: sedación/, "Adjuntar archivo");
   const buffer = await sharp({ create: { width: 200, height: 280, channels: 3, background: "#eee" } })
     .png()
     .toBuffer();

@@ -1,3 +1,4 @@
+import { useId } from "react";
 import { View } from "react-native";
 import { type Colour, COLOURS } from "@/constants/theme";
 import { Tappable } from "../controls/Tappable";
@@ -27,6 +28,7 @@ export const TotalTile = ({
   chosen,
   onPress,
 }: TotalTileProps) => {
+  const figureId = useId();
   const look = {
     className: `grow self-stretch rounded-2xl border-2 py-2 ${small ? "px-1.5" : "basis-0 px-3"}`,
     style: { backgroundColor: COLOURS[chosen ? "blush" : tint], borderColor: COLOURS[chosen ? "brand" : tint] },
@@ -36,7 +38,7 @@ export const TotalTile = ({
       <Text variant="tiny" colour="muted" maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
-      <Text variant={small ? "heading" : "title"} colour={colour} numberOfLines={1} adjustsFontSizeToFit>
+      <Text id={figureId} variant={small ? "heading" : "title"} colour={colour} numberOfLines={1} adjustsFontSizeToFit>
         {figure}
       </Text>
       {detail ? <Text variant="caption">{detail}</Text> : null}
@@ -49,6 +51,7 @@ export const TotalTile = ({
       aria-checked={chosen}
       aria-label={label}
       accessibilityHint={figure}
+      aria-describedby={figureId}
       onPress={onPress}
     >
       {content}

@@ -65,7 +65,7 @@ export const BillRow = ({
   const { timeZone } = useClinic().clinic;
   const { open } = useNavigate();
   const { id, clientId, total, at } = bill;
-  const { icon, tint, name, stateName, owed } = useBillFacts()(bill);
+  const { icon, tint, tone, name, stateName, owed } = useBillFacts()(bill);
   const left = owed !== total && t("left", { amount: words.format.money(owed) });
   return (
     <ListRow
@@ -73,6 +73,7 @@ export const BillRow = ({
       iconTint={tint}
       title={clientName ?? name}
       detail={dotted(clientName && name, dayName(dayOf(at, timeZone)), left || stateName)}
+      detailColour={tone === "alarm" ? "alarm-deep" : "muted"}
       amount={words.format.money(total)}
       onPress={() => open(opens, { clientId, invoiceId: id })}
     />

@@ -104,7 +104,6 @@ const MarePicker = ({ onClose }: { onClose(): void }) => {
 export const BoardScreen = () => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
-  const { open } = useNavigate();
   const [view, setView] = useState<(typeof VIEWS)[number]>("due");
   const [query, setQuery] = useState("");
   const isWide = useIsWide();
