@@ -156,7 +156,7 @@ test("a mistake is revoked and replaced in the clinic's new wording, and a scan 
   await tablet.tap("Finalizar");
   await tablet.sees("Sustituye a");
   await tablet.doesNotSee("Pendiente de llegar");
-  await tablet.tap("Documentos");
+  await tablet.tap("Ajustes", "Documentos");
   await tablet.inspect("wide-documents", { axe: true });
 
   const stranger = await newDevice();

@@ -8,6 +8,7 @@ const VARIANTS = {
   figure: "font-display text-[20px] leading-[24px]",
   /** A long number that is there to be checked, and not read from afar. */
   digits: "font-figure text-[16px] leading-[18px]",
+  smallFigure: "font-display text-[17px] leading-[21px]",
   strong: "font-strong text-[16px] leading-[21px]",
   /** Options that share a row. */
   label: "font-strong text-[15px] leading-[19px]",

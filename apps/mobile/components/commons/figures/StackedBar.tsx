@@ -37,16 +37,16 @@ export const StackedBar = ({ parts, outOf = 0 }: StackedBarProps) => {
         ))}
       </View>
       {named.length > 0 && (
-        <View className="flex-row flex-wrap gap-x-5 gap-y-1">
+        <View className="flex-row flex-wrap gap-x-2 gap-y-1">
           {named.map(({ label, figure, colour }) => (
-            <View key={label} className="max-w-full">
+            <View key={label} className="max-w-full grow">
               <View className="flex-row items-center gap-1">
                 <View className="h-2.5 w-2.5 rounded-[3px]" style={{ backgroundColor: colour }} />
                 <Text variant="tiny" colour="muted">
                   {label}
                 </Text>
               </View>
-              <Text variant="figure">{figure}</Text>
+              <Text variant="smallFigure">{figure}</Text>
             </View>
           ))}
         </View>

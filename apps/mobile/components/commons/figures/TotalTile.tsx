@@ -30,7 +30,7 @@ export const TotalTile = ({
 }: TotalTileProps) => {
   const figureId = useId();
   const look = {
-    className: `grow self-stretch rounded-2xl border-2 py-2 ${small ? "px-1.5" : "basis-0 px-3"}`,
+    className: `grow self-stretch rounded-2xl border-2 py-2 ${small ? "items-center px-0.5" : "basis-0 px-3"}`,
     style: { backgroundColor: COLOURS[chosen ? "blush" : tint], borderColor: COLOURS[chosen ? "brand" : tint] },
   };
   const content = (

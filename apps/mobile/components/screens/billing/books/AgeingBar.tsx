@@ -4,10 +4,10 @@ import { COLOURS } from "@/constants/theme";
 import { useTexts, useWords } from "@/hooks/useWords";
 
 const TEXTS = {
-  band0: ["0–30 días", "0–30 days"],
-  band1: ["31–60", "31–60"],
-  band2: ["61–90", "61–90"],
-  band3: ["Más de 90", "Over 90"],
+  band0: ["0–30 d", "0–30 d"],
+  band1: ["31–60 d", "31–60 d"],
+  band2: ["61–90 d", "61–90 d"],
+  band3: ["+90 d", "90+ d"],
 } as const;
 const BANDS = [
   ["band0", "sky"],

@@ -66,14 +66,15 @@ export const BillRow = ({
   const { open } = useNavigate();
   const { id, clientId, total, at } = bill;
   const { icon, tint, tone, name, stateName, owed } = useBillFacts()(bill);
+  const isLate = tone === "alarm";
   const left = owed !== total && t("left", { amount: words.format.money(owed) });
   return (
     <ListRow
       icon={icon}
       iconTint={tint}
       title={clientName ?? name}
-      detail={dotted(clientName && name, dayName(dayOf(at, timeZone)), left || stateName)}
-      detailColour={tone === "alarm" ? "alarm-deep" : "muted"}
+      detail={dotted(clientName && name, !isLate && dayName(dayOf(at, timeZone)), left || stateName)}
+      detailColour={isLate ? "alarm-deep" : "muted"}
       amount={words.format.money(total)}
       onPress={() => open(opens, { clientId, invoiceId: id })}
     />

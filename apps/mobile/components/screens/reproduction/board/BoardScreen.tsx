@@ -75,12 +75,11 @@ const Glance = ({ rows }: { rows: BoardRow[] }) => {
     name,
     count: rows.filter(({ phase }) => GLANCE[name].some((each) => each === phase)).length,
   }));
-  // A phone shows only the phases that have mares in them.
-  const shown = isWide ? counts : counts.filter(({ count }) => count > 0);
+
   return (
-    shown.length > 0 && (
-      <View className={`flex-row flex-wrap ${isWide ? "gap-3" : "gap-1.5"}`}>
-        {shown.map(({ name, count }) => (
+    rows.length > 0 && (
+      <View className={`flex-row flex-wrap ${isWide ? "gap-3" : "gap-1"}`}>
+        {counts.map(({ name, count }) => (
           <TotalTile key={name} small={!isWide} label={t(name)} figure={String(count)} tint={TINTS[name]} />
         ))}
       </View>

@@ -1,4 +1,3 @@
-import { dotted } from "@equine/domain/language/formats";
 import type { BoardRow } from "@equine/domain/reproduction/board/board";
 import { IconTile } from "@/components/commons/IconTile";
 import { ListRow } from "@/components/commons/lists/ListRow";
@@ -62,9 +61,9 @@ export const MareCard = ({ row, note, to }: MareCardProps) => {
       end={<PendingMark entity="reproEvent" id={row.summary.last.id} />}
       onPress={() => facts.open(row, to)}
     >
-      <Text variant="caption" numberOfLines={2}>
+      <Text variant="caption" numberOfLines={note ? 2 : 1}>
         <Text variant="label">{facts.state(row)}</Text>
-        {` · ${note ?? dotted(last.when, last.what)}`}
+        {` · ${note ?? last.what}`}
       </Text>
       {next && <Text variant="caption" colour={row.due ? "brand-deep" : "ink"}>{`${next.when}: ${next.what}`}</Text>}
     </ListRow>

@@ -24,6 +24,7 @@ function useOffered() {
 export const BreedingActions = ({ actions, rare = [] }: { actions: Action[]; rare?: Action[] }) => {
   const t = useTexts(TEXTS);
   const offered = useOffered();
+  const others = offered(rare);
   return (
     <View className="flex-row flex-wrap gap-2">
       {offered(actions).map((action) => (
@@ -31,7 +32,11 @@ export const BreedingActions = ({ actions, rare = [] }: { actions: Action[]; rar
           <Button kind="field" {...action} />
         </View>
       ))}
-      <Menu text={t("rare")} items={offered(rare)} />
+      {others.length > 0 && (
+        <View className="grow rounded-2xl border border-edge bg-white">
+          <Menu text={t("rare")} items={others} />
+        </View>
+      )}
     </View>
   );
 };
