@@ -28,7 +28,7 @@ const INDEX_AFTER_MS = 1500;
 
 export const DIRECTORY_ICONS = { horse: "horse-variant", client: "account-outline", yard: "barn" } as const;
 
-export const destinationOf = ({ kind, id }: DirectoryEntry): Destination =>
+export const screenOf = ({ kind, id }: DirectoryEntry): Destination =>
   kind === "horse"
     ? ["Horse", { horseId: id }]
     : kind === "client"
@@ -71,7 +71,7 @@ export const DirectoryRow = ({ entry, ringOf }: { entry: DirectoryEntry; ringOf(
       title={name}
       detail={entry.client?.phone ?? detail}
       end={<PendingMark entity={kind} id={id} />}
-      onPress={() => open(...destinationOf(entry))}
+      onPress={() => open(...screenOf(entry))}
     />
   );
 };

@@ -18,7 +18,7 @@ import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { pastelOf } from "@/utils/pastel";
 import { useRings } from "../history/useRings";
-import { destinationOf, DIRECTORY_ICONS } from "./DirectorySearch";
+import { DIRECTORY_ICONS, screenOf } from "./DirectorySearch";
 import { HorseAvatar } from "./HorseAvatar";
 import { ageOf } from "./horseFacts";
 
@@ -140,7 +140,13 @@ function useContactColumns(kind: "client" | "yard"): Columns {
             from: 900,
           }
         : { ...textColumn(words.field("contactName"), ({ yard }) => yard?.contactName), share: 1.3 },
-      { ...textColumn(words.field("address"), (row) => contactOf(row)?.address), share: 2, from: 1000 },
+      {
+        ...textColumn(words.field("address"), (row) =>
+          dotted(contactOf(row)?.address, kind === "yard" && row.yard?.town),
+        ),
+        share: 2,
+        from: 1000,
+      },
       {
         title: t("horses"),
         figure: true,
@@ -166,7 +172,7 @@ interface TableProps {
 
 const EntryTable = (table: TableProps & { columns: Columns }) => {
   const { open } = useNavigate();
-  return <Table {...table} keyOf={({ id }) => id} onOpen={(entry) => open(...destinationOf(entry))} />;
+  return <Table {...table} keyOf={({ id }) => id} onOpen={(entry) => open(...screenOf(entry))} />;
 };
 
 const HorseTable = (table: TableProps) => <EntryTable {...table} columns={useHorseColumns()} />;

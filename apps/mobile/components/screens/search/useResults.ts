@@ -15,7 +15,7 @@ import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import type { Shortcut } from "@/types/feature";
 import { pastelOf } from "@/utils/pastel";
-import { destinationOf, DIRECTORY_ICONS, useDirectory } from "../directory/DirectorySearch";
+import { DIRECTORY_ICONS, screenOf, useDirectory } from "../directory/DirectorySearch";
 import { placesFor } from "./places";
 
 const TEXTS = { screen: ["Pantalla", "Screen"] } as const;
@@ -74,7 +74,7 @@ export function useResults(query: string, sections: readonly Shortcut<() => void
       icon: DIRECTORY_ICONS[entry.kind],
       tint: pastelOf(entry.id),
       horse: entry.horse,
-      open: () => open(...destinationOf(entry)),
+      open: () => open(...screenOf(entry)),
     })),
     ...invoices.slice(0, invoiceRoom).map(({ id, clientId, number, customer, date, total }): Result => ({
       key: id,

@@ -1,3 +1,4 @@
+import { destinationOf } from "@equine/domain/directory/pins";
 import type { Stop } from "@equine/domain/schedule/stops";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
@@ -22,7 +23,7 @@ export const NextStopActions = ({ stop, upcoming }: { stop: StopSummary; upcomin
   const { start } = useStartVisit();
   const { status, owner, yard } = stop;
   const isAhead = status === "scheduled";
-  const address = (yard ?? owner)?.address;
+  const address = yard ? destinationOf(yard) : owner?.address;
   const contact = [owner, yard].find((each) => each?.phone);
   const phone = contact?.phone;
   return (
