@@ -28,7 +28,7 @@ export function breedingMistakes() {
     await save(phone);
     await expect.poll(charged).toBe(1);
 
-    await phone.tap("Lavado embrionario", "2", "Blastocisto");
+    await phone.tap(fromMenu("Lavado embrionario", "Otro registro"), "2", "Blastocisto");
     await save(phone);
     await phone.tap(/^Lavado embrionario.*2 embriones/, "1", "Guardar");
     await phone.sees("Marca los que sobran: 1.");

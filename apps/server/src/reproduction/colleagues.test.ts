@@ -1,5 +1,5 @@
 import { strawsLeft } from "@equine/domain/reproduction/bank/semen";
-import { recordEvent } from "@equine/domain/reproduction/entries/recording";
+import { recordEvent, withdrawEvent } from "@equine/domain/reproduction/entries/recording";
 import { findBreedingEvent } from "@equine/domain/reproduction/queries";
 import { expect, test } from "vitest";
 import { newVet } from "../../testing/client";
@@ -73,4 +73,18 @@ test("a transfer lands, and is flagged, though a colleague transferred that embr
   expect(await vet.all("reproEvent")).toHaveLength(3);
   expect(await vet.all("embryo")).toMatchObject([{ recipientId: mareIds[0] }]);
   expect(JSON.stringify(phones[1].review)).toContain("embryo_gone");
+});
+
+test("undoing an insemination that a colleague has invoiced is refused whole", async () => {
+  const { vet, clientId, mareIds, lotId, phones, syncAll, frozen } = await twoPhonesAtAStud();
+  const [phone] = phones;
+  await enter(phone, mareIds[0], frozen(4), { charge: { tier: 1, unitPrice: "90" } });
+  await syncAll();
+  const [[event], [line]] = [await vet.all("reproEvent"), await vet.all("serviceLine")];
+  await phone.store.save(async (read) => withdrawEvent(read, event, await read.get("horse", mareIds[0])));
+  await vet.ok("POST", "/invoices", { id: crypto.randomUUID(), clientId, serviceLineIds: [line.id] });
+  await syncAll();
+  expect(await vet.all("reproEvent")).toHaveLength(1);
+  expect(await strawsLeft(phone.store, lotId)).toBe(2);
+  expect(JSON.stringify(phone.review)).toContain("already_invoiced");
 });

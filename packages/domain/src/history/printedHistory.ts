@@ -11,7 +11,8 @@ import { analyteName } from "../records/lab/analytes";
 import { writtenRange, writtenValue } from "../records/lab/lab";
 import { clinicalWords } from "../records/naming";
 import { breedingWords } from "../reproduction/describe";
-import { entrySummaryOf } from "./summaries";
+import { dosesOfEvent } from "../reproduction/entries/parts";
+import { doseInWords, entrySummaryOf } from "./summaries";
 import { type TimelineItem, timelineOf } from "./timeline";
 
 interface HistoryEntry {
@@ -49,7 +50,8 @@ export async function historyEntries(read: Reader, horseId: string, timeZone: st
   for (const event of await read.list("reproEvent", horseGroup(horseId))) {
     // A stallion's group also holds what happened to the mares that he covered.
     if (event.enteredInError || (event.mareId ?? event.stallionId) !== horseId) continue;
-    entries.push({ at: event.at, lines: [breeding.kind(event), breeding.findings(event), event.result] });
+    const doses = (await dosesOfEvent(read, event)).map((dose) => doseInWords(dose, language));
+    entries.push({ at: event.at, lines: [breeding.kind(event), breeding.findings(event), ...doses, event.result] });
   }
   return sortBy(entries, ({ at }) => at);
 }

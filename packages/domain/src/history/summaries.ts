@@ -32,25 +32,35 @@ const PHRASES = {
 export const measuredInWords = (values: readonly Measured[], language: Language): string =>
   dotted(...values.map((value) => `${analyteName(value.analyte, language)} ${writtenValue(value, language)}`));
 
+const asGiven = ({ dose, route, frequency, batch }: Stored<"treatment">, language: Language) =>
+  dotted(
+    dose,
+    route && clinicalWords(language).value(route),
+    frequency,
+    batch && fill(PHRASES.batch, language, { batch }),
+  );
+
+/** A dose as one line under the act that it is part of. */
+export const doseInWords = (dose: Stored<"treatment">, language: Language): string =>
+  dotted(dose.drug, asGiven(dose, language));
+
 export function entrySummaryOf({ entity, record, doses = [] }: TimelineItem, language: Language): EntrySummary {
   const words = clinicalWords(language);
   const format = formats(language);
   const phrase = (key: keyof typeof PHRASES, params?: Record<string, unknown>) => fill(PHRASES[key], language, params);
-  const asGiven = ({ dose, route, frequency, batch }: Stored<"treatment">) =>
-    dotted(dose, route && words.value(route), frequency, batch && phrase("batch", { batch }));
   if (entity === "timelineEntry") {
     return { title: words.value(record.kind), facts: record.vetOnly ? words.field("vetOnly") : "", text: record.text };
   }
   if (entity === "treatment") {
     const until = record.endDate !== record.startDate && phrase("until", { day: format.dayAndYear(record.endDate) });
-    return { title: record.drug, facts: dotted(asGiven(record), until) };
+    return { title: record.drug, facts: dotted(asGiven(record, language), until) };
   }
   const text = record.note;
   switch (entity) {
     case "serviceLine":
       return {
         title: record.qty === 1 ? record.name : `${record.name} × ${format.number(record.qty)}`,
-        doses: doses.map((dose) => dotted(dose.drug, asGiven(dose))),
+        doses: doses.map((dose) => doseInWords(dose, language)),
         text,
       };
     case "labResult": {

@@ -5,8 +5,9 @@ import { isUnissued } from "../kit/choices";
 import type { EntityName, Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
+import { lineIdsOf } from "../reproduction/entries/charging";
 import { visitIdOf } from "../schedule/stops";
-import { workAsActs, type WorkParts } from "./work";
+import { workAsActs, type WorkItem, type WorkParts } from "./work";
 
 const recordedAt = ({ at }: { at: Instant }) => at;
 
@@ -52,9 +53,10 @@ export async function timelineOf(
   others: readonly EntityName[] = [],
 ): Promise<TimelineItem[]> {
   const group = horseGroup(horseId);
-  const [lines, treatments, appointments, ...entries] = await Promise.all([
+  const [lines, treatments, events, appointments, ...entries] = await Promise.all([
     read.list("serviceLine", group),
     read.list("treatment", group),
+    read.list("reproEvent", group),
     read.list("appointment", group),
     ...(unique([...Object.keys(SOURCES), ...others]) as EntryEntity[]).map(async (entity) => {
       const momentOf = (SOURCES[entity] ?? recordedAt) as (record: Stored<EntryEntity>, timeZone: string) => Instant;
@@ -66,8 +68,24 @@ export async function timelineOf(
     lines.filter((line) => !isFeeLine(line)),
     treatments,
   );
+  // A breeding record's charges and doses are shown in its own row.
+  const eventLineIds = new Set(events.flatMap(lineIdsOf));
+  const eventDoses = groupBy(treatments, ({ eventId }) => eventId);
+  const eventIds = new Set<string | undefined>(events.map(({ id }) => id));
+  const isOwnAct = ({ entity, record, doses }: WorkItem) =>
+    entity === "treatment" ? !eventIds.has(record.eventId) : !eventLineIds.has(record.id) || Boolean(doses?.length);
+  const withDoses = (item: TimelineItem) =>
+    eventIds.has(item.record.id) ? { ...item, doses: eventDoses.get(item.record.id) } : item;
   const visits = new Map(appointments.map((appointment) => [visitIdOf(appointment), appointment]));
   const underItsVisit = (item: TimelineItem) =>
     "visitId" in item.record ? { ...item, visit: visits.get(item.record.visitId ?? "") } : item;
-  return inOrder([...work, ...entries.flat().filter((item) => !isPartOfDose(item))].map(underItsVisit));
+  return inOrder(
+    [
+      ...work.filter(isOwnAct),
+      ...entries
+        .flat()
+        .filter((item) => !isPartOfDose(item))
+        .map(withDoses),
+    ].map(underItsVisit),
+  );
 }

@@ -156,6 +156,8 @@ export const treatment = declareEntity(
       exclusionSigned: z.boolean().optional(),
       /** The service that it was given as part of. */
       serviceLineId: field.id.optional(),
+      /** The breeding record that it was given as part of. */
+      eventId: field.id.optional(),
     },
   },
   {

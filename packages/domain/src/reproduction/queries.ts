@@ -1,11 +1,13 @@
 import { sortBy } from "../common/lists";
 import { fold } from "../common/search";
 import type { Day } from "../common/time";
+import { papersOfAct } from "../kit/giving/papers";
 import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { embryoBank, embryosOfFlush } from "./bank/embryos";
 import { ordersAtHand } from "./bank/orders";
 import { linesOfEvent, usualCharge } from "./entries/charging";
+import { dosesOfEvent } from "./entries/parts";
 import { EMBRYO_BANK, isOpenOrder, LACKING_OUTCOME, lacksOutcome, OPEN_ORDERS, strawGroup } from "./groups";
 import { cyclesOf, eventsOfMare, inOrder, payerOf, type ReproEvent } from "./mares/cycles";
 
@@ -64,14 +66,17 @@ export async function breedingFormContext(
   const existing = eventId ? await findBreedingEvent(read, horseId, eventId) : undefined;
   if (!horse || (eventId && existing?.kind !== kind)) return undefined;
   const earlier = (await eventsOfMare(read, horseId)).filter(({ at }) => !existing || at < existing.at);
+  const [charged, doses] = existing
+    ? [await linesOfEvent(read, existing), await dosesOfEvent(read, existing)]
+    : [[], []];
   return {
-    ...{ kind, horse, existing, earlier },
+    ...{ kind, horse, existing, earlier, charged, doses },
+    papers: await papersOfAct(read, doses, ...charged),
     usual: await usualCharge(read, horse, kind),
     payerId: payerOf(cyclesOf(earlier).at(-1)),
     order: (await ordersAtHand(read, horseId, today))[0],
     unreadResult: existing && lacksOutcome(existing) ? existing.result : undefined,
     found: existing ? await embryosOfFlush(read, existing) : [],
-    charged: existing ? await linesOfEvent(read, existing) : [],
     bank: kind === "transfer" ? await embryoBank(read) : [],
   };
 }

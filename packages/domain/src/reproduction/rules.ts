@@ -7,6 +7,7 @@ import { strawsLeft } from "./bank/semen";
 import { copyBookingToBoard, closeBreedingStep } from "./board/bookings";
 import { TRANSFER_METHODS } from "./details";
 import { matchBreedingCharges, requireUninvoiced } from "./entries/charging";
+import { moveBreedingDoses } from "./entries/parts";
 import { pedigreeRules, requireMale, requireMare } from "./foals/pedigree";
 import { replanMare, replanMergedMare } from "./mares/consequences";
 import { cyclesOf, eventsOfMare, isBreeding, type ReproEvent } from "./mares/cycles";
@@ -106,7 +107,14 @@ export const reproductionRules: RuleBook = {
       };
     },
     checkDelete: (event, { read }) => requireUninvoiced(read, event, undefined),
-    consequences: { takeEmbryoFromBank, dropSurplusEmbryos, useSemenOrder, matchBreedingCharges, replanMare },
+    consequences: {
+      takeEmbryoFromBank,
+      dropSurplusEmbryos,
+      useSemenOrder,
+      matchBreedingCharges,
+      moveBreedingDoses,
+      replanMare,
+    },
   },
   embryo: {
     defaults: (_, { now }) => ({ at: now }),

@@ -8,6 +8,7 @@ import { type PapersOfAct, papersOfAct } from "@equine/domain/kit/giving/papers"
 import type { Stored } from "@equine/domain/model/entities";
 import { restore } from "@equine/domain/model/writes";
 import { attachmentWrites, partsOf } from "@equine/domain/records/entries";
+import { eventChargedBy } from "@equine/domain/reproduction/entries/parts";
 import { stopOfHorse, visitOf } from "@equine/domain/schedule/stops";
 import { correctService, undoService } from "@equine/domain/visits/correcting";
 import { recordEntry } from "@equine/domain/visits/visitWork";
@@ -16,14 +17,14 @@ import { Fact } from "@/components/commons/Fact";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
-import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
-import { TimelineRow } from "@/components/screens/history/TimelineRow";
+import { DoseRows } from "@/components/screens/history/DoseRows";
 import { ActPapers } from "@/components/screens/kit/giving/ActPapers";
 import { MedicinesField } from "@/components/screens/kit/giving/MedicinesField";
 import { TreatmentScreen } from "@/components/screens/kit/giving/TreatmentScreen";
 import { EntryTools } from "@/components/screens/records/entries/EntryTools";
+import { EntryScreen } from "@/components/screens/reproduction/entries/EntryScreen";
 import { LateNotice } from "@/components/screens/schedule/today/LateNotice";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
@@ -60,7 +61,7 @@ interface ServiceFormProps {
 
 const ServiceForm = ({ horse, item, line, usual, doses, papers, attachments, visitId, visit }: ServiceFormProps) => {
   const t = useTexts(TEXTS);
-  const { format, field } = useWords();
+  const { format } = useWords();
   const clinic = useClinic();
   const { store, viewer } = clinic;
   const { back } = useNavigate();
@@ -120,11 +121,7 @@ const ServiceForm = ({ horse, item, line, usual, doses, papers, attachments, vis
       {item && form.values.medicines.length + doses.length === 0 && (
         <VaccineRow item={item} onChosen={(uses) => form.set("medicines", uses)} />
       )}
-      <RowGroup title={field("medicines")}>
-        {doses.map((dose) => (
-          <TimelineRow key={dose.id} underVisit item={{ entity: "treatment", record: dose, at: dose.startDate }} />
-        ))}
-      </RowGroup>
+      <DoseRows doses={doses} />
       {!(line && isFeeLine(line)) && <MedicinesField form={form} name="medicines" horses={[horse]} />}
       <Attachments files={attachments} />
       {mayWriteEntity(viewer, "attachment") && <FilesField form={form} name="files" />}
@@ -158,6 +155,7 @@ export const ServiceScreen = ({
         line,
         doses,
         chargedDose: line && (await doseOfLine(read, line)),
+        chargedEvent: line && doses.length === 0 ? await eventChargedBy(read, line) : undefined,
         papers: await papersOfAct(read, doses, line),
         visit: stop && (await visitOf(read, stop)),
         horse: await read.get("horse", horseId),
@@ -168,9 +166,11 @@ export const ServiceScreen = ({
     },
     [horseId, visitId, itemId, lineId],
   );
-  // A dose's charge is a part of the dose, and is corrected with it.
+  // The charge of a dose or of a breeding record is one of its parts, and is corrected with it.
   if (found?.chargedDose && mayOpen("Treatment"))
     return <TreatmentScreen horseId={horseId} treatmentId={found.chargedDose.id} />;
+  if (found?.chargedEvent && mayOpen("BreedingEntry"))
+    return <EntryScreen horseId={horseId} kind={found.chargedEvent.kind} eventId={found.chargedEvent.id} />;
   if (!found?.horse || !(found.line ?? found.item)) return <Missing loaded={found} />;
   return <ServiceForm {...found} horse={found.horse} visitId={visitId} />;
 };

@@ -111,6 +111,8 @@ export interface Giving {
   key?: string | undefined;
   /** For each horse, the service that the doses are part of. They are then moved and undone with it. */
   serviceLineIds?: Readonly<Record<string, string>>;
+  /** The breeding record that the doses are part of. */
+  eventId?: string;
 }
 
 function writesOfHorse(read: Reader, uses: Use[], horse: Horse, day: Day, giving: Giving & { key: string }) {
@@ -131,6 +133,7 @@ function writesOfHorse(read: Reader, uses: Use[], horse: Horse, day: Day, giving
           id: derivedId("given", key, horse.id, String(use.index)),
           endDate: addDays(day, use.days - 1),
           serviceLineId: giving.serviceLineIds?.[horse.id],
+          eventId: giving.eventId,
           exclusionSigned: needsExclusion(medicine, horse) || undefined,
         },
       };

@@ -9,8 +9,12 @@ import { lineOfDose, type Treatment } from "./dose";
  * The lawful papers that hold some part of an act. While it has any, the act cannot be undone or moved. `invoices`
  * lists only those that the reader may see.
  */
-export async function papersOfAct(read: Reader, doses: readonly Treatment[], service?: Stored<"serviceLine">) {
-  const lines = [service, ...(await Promise.all(doses.map((dose) => lineOfDose(read, dose))))];
+export async function papersOfAct(
+  read: Reader,
+  doses: readonly Treatment[],
+  ...services: (Stored<"serviceLine"> | undefined)[]
+) {
+  const lines = [...services, ...(await Promise.all(doses.map((dose) => lineOfDose(read, dose))))];
   const invoiced = lines.flatMap((line) => (line?.invoiceId ? line : []));
   const charges = (await Promise.all(invoiced.map((line) => chargesOfLine(read, line)))).flat();
   const invoices = charges.flatMap(({ invoiceId, clientId }) => (invoiceId ? { id: invoiceId, clientId } : []));

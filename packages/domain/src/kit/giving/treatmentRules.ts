@@ -27,7 +27,11 @@ export async function impliedBy(previous: Treatment, next: Treatment, { read, cl
   const implied: Patch<"treatment"> = {};
   if ("horseId" in changed) {
     const service = await read.get("serviceLine", next.serviceLineId ?? "", horseGroup(next.horseId));
-    Object.assign(implied, { yardId: (await read.get("horse", next.horseId))?.yardId, serviceLineId: service?.id });
+    Object.assign(implied, {
+      yardId: (await read.get("horse", next.horseId))?.yardId,
+      serviceLineId: service?.id,
+      eventId: undefined,
+    });
   }
   const item = await read.get("kitItem", next.kitItemId ?? "");
   if (item && "kitItemId" in changed) {
@@ -104,7 +108,8 @@ export const treatmentRules: Rules<"treatment"> = {
     if (previous) return implied;
     // While the dose was waiting to be sent, a colleague may have corrected its batch's number or removed its service.
     const service = await read.get("serviceLine", next.serviceLineId ?? "", horseGroup(next.horseId));
-    return { ...(item && { batch: item.batch }), serviceLineId: service?.id };
+    const event = await read.get("reproEvent", next.eventId ?? "", horseGroup(next.horseId));
+    return { ...(item && { batch: item.batch }), serviceLineId: service?.id, eventId: event?.id };
   },
 
   consequences: { moveDoseStock, moveDoseCharge, movePrescriptionLine, completeBareDose, excludeFromFoodChain },

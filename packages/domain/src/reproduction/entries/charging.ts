@@ -65,6 +65,10 @@ type Line = Stored<"serviceLine">;
 const extrasOfEvent = (event: ReproEvent | undefined) => extrasOf({ ...event?.scan, ...event?.pregnancyCheck });
 const stands = (event: ReproEvent | undefined): event is ReproEvent => event !== undefined && !event.enteredInError;
 
+/** The ids under which an event's own service and its extras are charged, if they are. */
+export const lineIdsOf = (event: ReproEvent): string[] =>
+  [undefined, ...extrasOfEvent(event)].map((extra) => chargeLineId(event.id, extra));
+
 const lineOf = (read: Reader, { id, mareId, stallionId }: ReproEvent, extra?: Extra) =>
   read.get("serviceLine", chargeLineId(id, extra), horseGroup(mareId ?? stallionId ?? ""));
 

@@ -1,7 +1,9 @@
 import { beforeEach, expect, test } from "vitest";
 import { outcomeOf } from "../../../testing/practice";
-import { foaling, on, scan, Stud } from "../../../testing/stud";
+import { foaling, MADRID, on, scan, Stud } from "../../../testing/stud";
 import { starterItemId } from "../../clinic/starterCatalog";
+import { historyEntries } from "../../history/printedHistory";
+import { timelineOf } from "../../history/timeline";
 import { horseGroup } from "../../model/groups";
 import { update } from "../../model/writes";
 import { embryoBank, mistakenEmbryos } from "../bank/embryos";
@@ -54,6 +56,29 @@ test("one correction can change the tier and the payer and add a lavage", async 
   await stud.enter(scanWith("lavage"), { existing, charge: { tier: 2, payerId: payer.id } });
   expect(await nets()).toEqual(["30.00", "55.00"]);
   expect((await charges()).map(({ clientId }) => clientId)).toEqual([payer.id, payer.id]);
+});
+
+test("a scan, its charges and its dose are one row of the history, and are redated, undone and brought back together", async () => {
+  const product = await stud.add("product", { name: "Oxitocina", unit: "millilitres", unitPrice: "2.00" });
+  const batch = await stud.add("kitItem", { productId: product.id, batch: "O1", qty: 50 });
+  const medicines = [{ kitItemId: batch.id, qty: "3" }];
+  const existing = await stud.enter(scanWith("lavage"), { charge: { tier: 1 }, medicines });
+  const rows = await timelineOf(stud, stud.mare.id, MADRID, ["reproEvent"]);
+  expect(rows).toMatchObject([{ entity: "reproEvent", doses: [{ drug: "Oxitocina" }] }]);
+  expect(JSON.stringify(await historyEntries(stud, stud.mare.id, MADRID, "es"))).toContain("Oxitocina");
+
+  const event = await stud.enter({ ...scanWith("lavage"), at: on("2027-04-10") }, { existing });
+  const books = async () => [
+    (await charges()).map(({ net, date }) => `${net} ${date}`).sort(),
+    (await stud.list("treatment", horseGroup(stud.mare.id))).map(({ startDate }) => startDate),
+    (await stud.get("kitItem", batch.id)).qty,
+  ];
+  const given = [["40.00 2027-04-10", "55.00 2027-04-10", "6.00 2027-04-10"], ["2027-04-10"], 47];
+  expect(await books()).toEqual(given);
+  await withdraw(event);
+  expect(await books()).toEqual([[], [], 50]);
+  await reinstate(event);
+  expect(await books()).toEqual(given);
 });
 
 test("a flush that is corrected from 2 embryos to 1 keeps the one that the vet says", async () => {

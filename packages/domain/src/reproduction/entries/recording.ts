@@ -2,10 +2,12 @@
 import { derivedId, newId } from "../../common/ids";
 import { Refusal } from "../../common/refusal";
 import { type Day, dayOf } from "../../common/time";
+import { giveMedicines, type MedicineUse } from "../../kit/giving/giving";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { create, createOrUpdate, type Patch, remove, restore, type Write } from "../../model/writes";
+import { asAct, create, createOrUpdate, type Patch, remove, restore, type Write } from "../../model/writes";
+import { openVisitOf } from "../../schedule/stops";
 import { embryosOfFlush, flushesOf } from "../bank/embryos";
 import { ordersAtHand } from "../bank/orders";
 import { strawWrites } from "../bank/semen";
@@ -32,6 +34,8 @@ export interface Entry {
   charge?: Charge | null;
   /** The user has seen the warning about an unusual finding, and says that the entry is right. */
   confirmed?: boolean;
+  /** The doses to add to it. */
+  medicines?: readonly MedicineUse[];
   /** What a flush found, beyond the embryos already on record. */
   embryos?: Patch<"embryo">[];
   /** The embryos on record that a corrected flush did not find after all. */
@@ -70,6 +74,14 @@ export async function recordEvent(read: Reader, entry: Entry, timeZone: string):
   const isSameSemen = existing && existing.method === event.method && stallionKey(existing) === stallionKey(event);
   const semenOrderId = isSameSemen ? existing.semenOrderId : (await orderUsedBy(read, event, horse.id, day))?.id;
   const charges = charge === undefined ? [] : await chargeWrites(read, horse, event, charge, timeZone);
+  const visitId = await openVisitOf(read, horse.id, at);
+  const doses = await giveMedicines(read, {
+    horseIds: [horse.id],
+    visitId,
+    at,
+    eventId: id,
+    uses: entry.medicines ?? [],
+  });
   const own = createOrUpdate("reproEvent", existing, { ...fields, semenOrderId });
   const mistaken = held.filter((embryo) => mistakenEmbryoIds.includes(embryo.id));
   return [
@@ -79,6 +91,8 @@ export async function recordEvent(read: Reader, entry: Entry, timeZone: string):
     ...embryos.map((embryo, index) =>
       create("embryo", { ...embryo, ...flush, id: embryoIds[index], flushId, horseId: horse.id }),
     ),
+    // Doses that are added later were given even if the correction is refused, so they are an act of their own.
+    ...(existing ? asAct(doses) : doses),
   ];
 }
 

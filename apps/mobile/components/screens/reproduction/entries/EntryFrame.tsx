@@ -13,6 +13,8 @@ import { Icon } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Notice } from "@/components/commons/Notice";
+import { DoseRows } from "@/components/screens/history/DoseRows";
+import { ActPapers } from "@/components/screens/kit/giving/ActPapers";
 import { MedicinesField } from "@/components/screens/kit/giving/MedicinesField";
 import { useClinic } from "@/context/clinic";
 import type { Form } from "@/hooks/useForm";
@@ -85,10 +87,12 @@ export const EntryFrame = <Values extends SharedValues>(props: EntryFrameProps<V
       summary={question}
     >
       {entry.unreadResult && <Notice tone="watch" text={t("received", { result: entry.unreadResult })} />}
+      <ActPapers papers={entry.papers} />
       {momentLeads && moment}
       {children}
-      {!existing && <MedicinesField form={form} name="medicines" horses={[horse]} />}
-      <ChargeFields entry={entry} form={form} extras={extras} />
+      <DoseRows doses={entry.doses} />
+      <MedicinesField form={form} name="medicines" horses={[horse]} />
+      {!entry.charged.some(({ invoiceId }) => invoiceId) && <ChargeFields entry={entry} form={form} extras={extras} />}
       {showsAll ? (
         <>
           {more}
@@ -98,7 +102,9 @@ export const EntryFrame = <Values extends SharedValues>(props: EntryFrameProps<V
       ) : (
         <ListRow title={t("more")} end={<Icon name="chevron-down" />} onPress={() => setUnfolded(true)} />
       )}
-      {existing && <MenuAction danger icon="delete-outline" label={t("remove")} onPress={() => withdraw(existing)} />}
+      {existing && !entry.papers.isOnPaper && (
+        <MenuAction danger icon="delete-outline" label={t("remove")} onPress={() => withdraw(existing)} />
+      )}
     </FormScreen>
   );
 };

@@ -1,5 +1,6 @@
 import { wallClock } from "@equine/domain/common/time";
-import { giveMedicines, type MedicineUse } from "@equine/domain/kit/giving/giving";
+import type { MedicineUse } from "@equine/domain/kit/giving/giving";
+import type { PapersOfAct } from "@equine/domain/kit/giving/papers";
 import type { Stored } from "@equine/domain/model/entities";
 import type { BankedEmbryo } from "@equine/domain/reproduction/bank/embryos";
 import { breedingBoard, nextInRound } from "@equine/domain/reproduction/board/board";
@@ -7,7 +8,6 @@ import { otherPayerOf, type usualCharge } from "@equine/domain/reproduction/entr
 import { readMoment } from "@equine/domain/reproduction/entries/parseBreedingForm";
 import { type Entry, recordEvent } from "@equine/domain/reproduction/entries/recording";
 import type { ReproEvent } from "@equine/domain/reproduction/mares/cycles";
-import { openVisitOf } from "@equine/domain/schedule/stops";
 import { useClinic } from "@/context/clinic";
 import { type Destination, useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
@@ -33,9 +33,11 @@ export interface EntryProps {
   embryoId?: string;
   /** The words that a script sent in place of an outcome. */
   unreadResult?: string;
-  /** The embryos and the charges of the event being corrected. */
+  /** The parts of the event being corrected. */
   found: Stored<"embryo">[];
   charged: Stored<"serviceLine">[];
+  doses: Stored<"treatment">[];
+  papers: PapersOfAct;
 }
 
 export const NO_CHARGE = 0;
@@ -92,17 +94,16 @@ export function useEntryForm<Own extends object>(entry: EntryProps, options: Opt
     draft: `breeding/${kind}/${existing?.id ?? horse.id}${entry.embryoId ?? ""}`,
     initial: { ...options.initial, ...shared, payerId: options.initial.payerId ?? shared.payerId },
     act: (values, changed) => async (read) => {
-      const { tier, unitPrice, payerId, confirmed, medicines: uses } = values;
+      const { tier, unitPrice, payerId, confirmed, medicines } = values;
       const at = existing && !changed.day && !changed.time ? existing.at : readMoment(values, timeZone);
       const { embryos, mistakenEmbryoIds, ...details } = options.read(values);
       const fields = { ...details, kind, at, result: values.result, language: existing?.language ?? language };
       const chosen = tier === NO_CHARGE ? null : { tier, unitPrice, payerId: line ? changed.payerId : payerId };
       const charge = existing && changed.tier === undefined && changed.payerId === undefined ? undefined : chosen;
-      const parts = { charge, embryos, mistakenEmbryoIds };
+      const parts = { charge, medicines, embryos, mistakenEmbryoIds };
       const writes = await recordEvent(read, { horse, existing, fields, confirmed, ...parts }, timeZone);
       savedId = existing?.id ?? writes[0]?.payload.id ?? "";
-      const visitId = await openVisitOf(read, horse.id, at);
-      return [...writes, ...(await giveMedicines(read, { horseIds: [horse.id], visitId, at, uses }))];
+      return writes;
     },
     onSaved(values) {
       const to = options.then?.(values, savedId) ?? (next && nextEntry(next));

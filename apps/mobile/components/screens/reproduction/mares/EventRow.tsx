@@ -1,4 +1,6 @@
+import { doseInWords } from "@equine/domain/history/summaries";
 import { dotted } from "@equine/domain/language/formats";
+import { dosesOfEvent } from "@equine/domain/reproduction/entries/parts";
 import type { ReproEvent } from "@equine/domain/reproduction/mares/cycles";
 import type { IconName } from "@/components/commons/Icon";
 import { ListRow } from "@/components/commons/lists/ListRow";
@@ -22,7 +24,7 @@ export const EVENT_ICONS = {
 
 export const EventRow = ({ record, mareName }: { record: ReproEvent; mareName?: string }) => {
   const breeding = useBreedingWords();
-  const { field } = useWords();
+  const { field, language } = useWords();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
   const { kind, id: eventId, mareId, stallionId, enteredInError } = record;
@@ -33,6 +35,7 @@ export const EventRow = ({ record, mareName }: { record: ReproEvent; mareName?: 
     [eventId],
     [stallionId, mareId],
   );
+  const doses = useRecords((read) => dosesOfEvent(read, record), [eventId], [record]) ?? [];
   const edit = () =>
     record.birth ? open("Birth", { horseId, eventId }) : open("BreedingEntry", { horseId, kind, eventId });
   return (
@@ -44,6 +47,11 @@ export const EventRow = ({ record, mareName }: { record: ReproEvent; mareName?: 
       end={<PendingMark entity="reproEvent" id={eventId} />}
       onPress={!enteredInError && mayOpen("BreedingEntry") && edit}
     >
+      {doses.map((dose) => (
+        <Text key={dose.id} variant="caption" colour="ink">
+          {doseInWords(dose, language)}
+        </Text>
+      ))}
       {record.result ? <Text>{record.result}</Text> : null}
     </ListRow>
   );
