@@ -261,7 +261,9 @@ test("examinations are recorded and found by kind, and a treatment is stopped ea
   await vet.tap("Filtrar");
   await vet.sees("Come bien");
 
-  await vet.tap("En tratamiento: Omeprazol", /^Omeprazol/, "Hoy", "Un día antes", "Guardar");
+  await vet.tap("En tratamiento: Omeprazol", /^Omeprazol/);
+  await vet.fill({ "Última dosis": day(-1).split("-").reverse().join("/") });
+  await vet.tap("Guardar");
   await hasRing(vet, "Todo en orden");
   await expect.poll(() => api.all("treatment")).toMatchObject([{ endDate: day(-1) }]);
 });

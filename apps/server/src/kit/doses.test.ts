@@ -10,13 +10,15 @@ import { UNBILLED } from "@equine/domain/model/groups";
 import { restore } from "@equine/domain/model/writes";
 import { undoService } from "@equine/domain/visits/correcting";
 import { newEntry, recordEntry } from "@equine/domain/visits/visitWork";
-import { describe, expect, test } from "vitest";
+import { afterEach, describe, expect, test } from "vitest";
+import { faultsOnServer } from "../../testing/books";
 import { op } from "../../testing/client";
 import { Phone } from "../../testing/phone";
 import { useServer } from "../../testing/useServer";
 import { stockedClinic } from "./testing/stockedClinic";
 
 const server = useServer();
+afterEach(async () => expect(await faultsOnServer(server)).toEqual([]));
 const minutesAgo = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
 
 async function twoPhones(options) {
@@ -146,6 +148,15 @@ test("a dose takes the batch number that a colleague corrected meanwhile", async
   await sync();
   expect(await vet.all("treatment")).toMatchObject([{ batch: "L7" }]);
   expect(await vet.all("prescription")).toMatchObject([{ medicines: [{ batch: "L7" }] }]);
+});
+
+test("undoing a barred dose leaves the exclusion that a merged record of the horse had", async () => {
+  const { vet, horseId, kitItemId } = await stockedClinic(server, { product: { foodClass: "food_barred" } });
+  await vet.create("kitMovement", { horseId, kitItemId, qty: 5, reason: "use" });
+  const mergedId = await vet.create("horse", { name: "Copia", foodChain: "excluded" });
+  await vet.ok("POST", "/merges", { entity: "horse", keptId: horseId, mergedId });
+  expect(await vet.attempt("delete", "treatment", { id: (await vet.all("treatment"))[0].id })).toBe("sent");
+  expect((await vet.find("horse", horseId)).foodChain).toBe("excluded");
 });
 
 describe("a service that two offline phones add by hand", () => {

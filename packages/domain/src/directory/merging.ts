@@ -61,6 +61,10 @@ export function mergedRecord(entity: Mergeable, kept: Row, duplicate: Row, fromD
   return patched(merged, {
     ...Object.fromEntries(toItself.map((link) => [link, null])),
     ...decidedFor(entity, kept, duplicate),
+    // An exclusion that no dose caused must outlast the undoing of the other record's dose.
+    ...([kept, duplicate].some((each) => each.foodChain === "excluded" && !each.foodChainBeforeDose) && {
+      foodChainBeforeDose: null,
+    }),
   });
 }
 

@@ -69,16 +69,19 @@ export async function timelineOf(
     treatments,
   );
   // A breeding record's charges and doses are shown in its own row.
-  const eventLineIds = new Set(events.flatMap(lineIdsOf));
+  const eventOfLine = new Map(events.flatMap((event) => lineIdsOf(event).map((id) => [id, event.id])));
+  const eventLines = groupBy(lines, ({ id }) => eventOfLine.get(id));
   const eventDoses = groupBy(treatments, ({ eventId }) => eventId);
   const eventIds = new Set<string | undefined>(events.map(({ id }) => id));
   const isOwnAct = ({ entity, record, doses }: WorkItem) =>
-    entity === "treatment" ? !eventIds.has(record.eventId) : !eventLineIds.has(record.id) || Boolean(doses?.length);
+    entity === "treatment" ? !eventIds.has(record.eventId) : !eventOfLine.has(record.id) || Boolean(doses?.length);
   const withDoses = (item: TimelineItem) =>
     eventIds.has(item.record.id) ? { ...item, doses: eventDoses.get(item.record.id) } : item;
   const visits = new Map(appointments.map((appointment) => [visitIdOf(appointment), appointment]));
-  const underItsVisit = (item: TimelineItem) =>
-    "visitId" in item.record ? { ...item, visit: visits.get(item.record.visitId ?? "") } : item;
+  const underItsVisit = (item: TimelineItem) => {
+    const { visitId = "" } = "visitId" in item.record ? item.record : (eventLines.get(item.record.id)?.[0] ?? {});
+    return { ...item, visit: visits.get(visitId) };
+  };
   return inOrder(
     [
       ...work.filter(isOwnAct),

@@ -9,6 +9,7 @@ import { timelineOf } from "../history/timeline";
 import { horseGroup, UNBILLED } from "../model/groups";
 import { restore } from "../model/writes";
 import { moveEntry } from "../records/entries";
+import { chargeLineId } from "../reproduction/ids";
 import { dueDate } from "../schedule/protocols/protocols";
 import { findStop } from "../schedule/stops";
 import { correctService, undoService } from "./correcting";
@@ -133,6 +134,19 @@ test("the history has one row for the vaccination, under its visit, and none for
     title: "Gripe",
     doses: [expect.stringMatching(/Equivac · 1 dosis.*L1/)],
   });
+});
+
+test("a scan and its charge are one row of the history, under the charge's visit", async () => {
+  const { practice, horses, occasion } = await vaccinated();
+  const [{ id: horseId }] = horses;
+  const scan = await practice.add("reproEvent", { mareId: horseId, kind: "cycle" });
+  const charge = { id: chargeLineId(scan.id), horseId, name: "Ecografía", unitPrice: "30", vatRate: "0.21" };
+  await practice.add("serviceLine", { ...charge, ...occasion });
+  const items = await timelineOf(practice, horseId, ZONE, ["reproEvent"]);
+  expect(items.map(({ entity, visit }) => [entity, visit.visitId])).toEqual([
+    ["serviceLine", occasion.visitId],
+    ["reproEvent", occasion.visitId],
+  ]);
 });
 
 const DOORS = {

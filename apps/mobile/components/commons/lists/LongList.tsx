@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect, useRef } from "react";
 import { View, type ViewProps } from "react-native";
 import { Heading } from "../Heading";
@@ -32,9 +32,15 @@ const Cell = ({ index, onLayout, ...rest }: ViewProps & { index: number }) => {
 export const VirtualList = <T,>(props: FlashListProps<T>) => {
   const count = useRef(0);
   useLayoutEffect(() => void (count.current = props.data?.length ?? 0));
+  const list = useRef<FlashListRef<T>>(null);
+  const isEmpty = !props.data?.length;
+  // The rows of a covered screen measure nothing. If they then all go, FlashList would expect the next row to have no
+  // height either, and would never draw it.
+  useLayoutEffect(() => void (isEmpty && list.current?.clearLayoutCacheOnUpdate()), [isEmpty]);
   return (
     <RowCount value={count}>
       <FlashList
+        ref={list}
         CellRendererComponent={Cell}
         keyboardShouldPersistTaps="handled"
         // A new row at the top must come into view, not be scrolled past.

@@ -1,4 +1,5 @@
 import type { PapersOfAct } from "@equine/domain/kit/giving/papers";
+import { Fragment } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { Notice } from "@/components/commons/Notice";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
@@ -11,9 +12,10 @@ const TEXTS = {
   ],
   invoice: ["Ver la factura", "Open the invoice"],
   prescribed: [
-    "La receta {{number}} ya está emitida, así que la dosis no se puede cambiar ni deshacer.",
-    "Prescription {{number}} has been issued, so the dose cannot be changed or undone.",
+    "La receta {{number}} ya está emitida o comunicada, así que la dosis no se puede cambiar ni deshacer.",
+    "Prescription {{number}} has been issued or reported, so the dose cannot be changed or undone.",
   ],
+  prescription: ["Ver la receta", "Open the prescription"],
 } as const;
 
 /** Says why an act is fixed, and leads to the paper that fixes it. */
@@ -34,8 +36,16 @@ export const ActPapers = ({ papers }: { papers: PapersOfAct }) => {
             onPress={() => open("Invoice", { clientId, invoiceId })}
           />
         ))}
-      {papers.prescriptions.map(({ id, number, externalRef }) => (
-        <Notice key={id} text={t("prescribed", { number: externalRef ?? number })} />
+      {papers.prescriptions.map(({ id: prescriptionId, horseId, number, externalRef }) => (
+        <Fragment key={prescriptionId}>
+          <Notice text={t("prescribed", { number: externalRef ?? number })} />
+          <Button
+            kind="outline"
+            icon="file-sign"
+            label={t("prescription")}
+            onPress={() => open("Prescription", { horseId, prescriptionId })}
+          />
+        </Fragment>
       ))}
     </>
   );
