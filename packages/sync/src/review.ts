@@ -86,9 +86,11 @@ export async function resend(store: ClinicStore, item: ReviewItem, corrections: 
   await resendEach(store, (await reviewActs(store)).filter(isWaiting).filter(waitsForIt));
 }
 
-/** Puts back the colleague's values that the act replaced. */
+/** Puts back the colleague's values in place of the user's own, so that what anyone has changed since is not lost. */
 export const resendTheirs = (store: ClinicStore, item: ReviewItem): Promise<unknown> =>
-  settle(store, item, ({ items }) => items.flatMap((each) => (each.replaced ? writeOf(each, each.replaced) : [])));
+  settle(store, item, ({ items }) =>
+    items.flatMap((each) => (each.replaced ? { ...writeOf(each, each.replaced), shown: each.op.payload } : [])),
+  );
 
 /** An act that the rules still refuse stays in the list. */
 async function resendEach(store: ClinicStore, acts: readonly ReviewAct[]): Promise<void> {

@@ -12,6 +12,7 @@ import { stopsDuring } from "@equine/domain/schedule/stops";
 import { changeRow } from "@equine/domain/sharing/feeding/board";
 import { addHorsesToStop, startVisit } from "@equine/domain/visits/starting";
 import { completeVisit } from "@equine/domain/visits/visits";
+import { resendTheirs } from "@equine/sync/review";
 import sharp from "sharp";
 import { afterEach, describe, expect, test } from "vitest";
 import { faultsOnServer } from "../../testing/books";
@@ -191,6 +192,16 @@ describe.each(["mine", "theirs"])("when %s arrives first", (first) => {
   });
 });
 
+test("an imported protocol and one added with no signal are one", async () => {
+  const { vet, horseId, mine } = await clinic();
+  await mine.save(create("protocol", { horseId, kind: "deworming", lastDone: day(-30) }));
+  const form = new FormData();
+  form.append("file", new Blob([`Caballo;Propietario;Desparasitación\nFaraón;Marta;${day(-10)}\n`]), "caballos.csv");
+  await vet.ok("POST", "/imports", form);
+  await mine.sync();
+  expect(await vet.all("protocol")).toMatchObject([{ horseId, kind: "deworming", lastDone: day(-10) }]);
+});
+
 test("protocols pushed by a script are one for each kind and disease, and either id reaches it", async () => {
   const { vet, horseId } = await clinic();
   const add = (fields) => vet.create("protocol", { horseId, kind: "vaccination", intervalDays: 365, ...fields });
@@ -247,6 +258,12 @@ describe("a feeding board", () => {
     await arrive(theirs, mine);
     expect(await vet.all("feedingBoard")).toMatchObject([{ rows: [of("3 kg"), OATS, BRAN] }]);
     expect(mine.review).toMatchObject([{ replaced: { rows: [of("5 kg"), OATS, BRAN] } }]);
+
+    await change(mine, horseId, OATS, of("1 kg", OATS));
+    await resendTheirs(mine.store, mine.review[0]);
+    await mine.sync();
+    expect(await vet.all("feedingBoard")).toMatchObject([{ rows: [of("5 kg"), of("1 kg", OATS), BRAN] }]);
+    expect(mine.review).toEqual([]);
   });
 
   test("has one ration, and a review, when a colleague changes the row that I have open", async () => {

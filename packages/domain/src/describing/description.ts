@@ -48,7 +48,8 @@ export async function describeValue(
   if (typeof value === "boolean") return wordFor("value", String(value), context.language) ?? "";
   if (Array.isArray(value)) {
     const items = await Promise.all(value.map((item) => describeValue(entity, field, item, context)));
-    return items.length === 0 ? NOTHING : items.filter(Boolean).join("; ");
+    const between = value.some((item) => typeof item === "object") ? "\n" : "; ";
+    return items.length === 0 ? NOTHING : items.filter(Boolean).join(between);
   }
   if (typeof value !== "string") {
     return dotted(

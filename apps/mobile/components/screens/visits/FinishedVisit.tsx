@@ -56,7 +56,7 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
       ({ horseId, catalogItemId = "" }) => horseId === id && items.get(catalogItemId)?.starterKey === "euthanasia",
     ),
   );
-  const living = seen.filter((horse) => horse.status !== "dead" && !putDown.includes(horse));
+  const living = seen.filter((horse) => horse.status === "active" && !putDown.includes(horse));
 
   // One at a time, so that a client whose tax details are missing holds up nobody else's invoice.
   const invoiceAll = async () => {
