@@ -42,7 +42,7 @@ export class ClinicTransaction {
   /** New field stamps, by record key. */
   readonly stamps = new Map<string, Stamps>();
   private readonly rules: readonly RuleBook[];
-  private readonly deletions: StoredDeletions;
+  readonly deletions: StoredDeletions;
 
   constructor(
     readonly db: Database,

@@ -2,6 +2,7 @@ import { newId } from "@equine/domain/common/ids";
 import { sortBy } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
 import type { Stored } from "@equine/domain/model/entities";
+import { retiredIds, withIdsReplaced } from "@equine/domain/model/merging";
 import { mayGrant, type Rights, tidyRights } from "@equine/domain/model/roles";
 import { create, remove, update } from "@equine/domain/model/writes";
 import type { Account, MembershipSummary } from "@equine/domain/team/requests";
@@ -62,7 +63,8 @@ async function replaceGrant(
 
 /** Tidies rights that the acting user wants to hand out, and refuses them if they are not theirs to give. */
 export async function grantable({ viewer, read, stored }: ClinicTransaction, wanted: Rights) {
-  const rights = tidyRights(wanted);
+  // The screen that sent this may not have heard of a merge yet.
+  const rights = tidyRights(withIdsReplaced(wanted, await retiredIds(read)));
   if (!mayGrant(viewer, rights)) refuse("grant_exceeds_own");
   await stored.prefetch(rights.horseIds.map((id) => ({ entity: "horse", id })));
   // A horse that was deleted after it was shared must not block every later change to the member.

@@ -7,19 +7,21 @@ import { declarationOf, ENTITY_NAMES, isEntityName } from "../registry/entities"
 import { type Finding, finding, kindOf, nameOf, theRecord } from "./faults";
 import type { Snapshot } from "./snapshot";
 
-/** The links that no declaration lists, because rules write them or their target may arrive later in the same act. */
+/**
+ * The links that no declaration lists, because rules write them or their target may arrive later in the same act.
+ * A member's rights may name a deleted horse, so that restoring the horse shares it again.
+ */
 const OTHER_LINKS: { [E in EntityName]?: Record<string, EntityName> } = {
   serviceLine: { "payers.clientId": "client", invoiceId: "invoice", quoteId: "quote" },
   charge: { serviceLineId: "serviceLine", horseId: "horse" },
   treatment: { prescriptionId: "prescription", kitItemId: "kitItem", productId: "product" },
   prescription: { treatmentId: "treatment", "medicines.treatmentId": "treatment" },
-  membership: { horseIds: "horse", clientId: "client" },
   mareStatus: { horseId: "horse" },
   embryo: { flushId: "reproEvent", transferId: "reproEvent", recipientId: "horse" },
 };
 
 /** These keep the ids as they were, which is their purpose. */
-const HISTORICAL: readonly EntityName[] = ["auditLog", "recordMerge"];
+const HISTORICAL: readonly EntityName[] = ["auditLog", "recordMerge", "refusedAct"];
 
 function* textsIn(value: unknown): Iterable<string> {
   if (typeof value === "string") yield value;

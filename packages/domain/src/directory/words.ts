@@ -76,6 +76,10 @@ export const directoryWords = {
     invalid_rega: ["El código REGA es ES seguido de 12 dígitos.", "A REGA code is ES followed by 12 digits."],
     invalid_country: ["Usa las dos letras del país, como FR o DE.", "Use the country's two letters, such as FR or DE."],
     owner_repeated: ["Hay un propietario repetido.", "An owner is listed twice."],
+    brought_back: [
+      "Un compañero había eliminado la ficha de {{name}}. Se ha recuperado para guardar esto.",
+      "A colleague had deleted the record of {{name}}. It was brought back so that this could be saved.",
+    ],
     merge_with_itself: ["Elige una ficha distinta.", "Choose a different record."],
     merge_of_erased: [
       "Los datos de uno de estos clientes se han suprimido, así que no se pueden fusionar.",

@@ -38,7 +38,7 @@ function pathsTo(target: Referable, entity: EntityName): string[] {
 export const valuesAt = (record: Row, path: string): unknown[] =>
   path.split(".").reduce<unknown[]>((parts, field) => parts.flatMap((part) => (part as Row)[field] ?? []), [record]);
 
-const idsIn = (target: Referable, { entity, record }: Dependent) =>
+export const idsIn = (target: Referable, { entity, record }: Dependent) =>
   pathsTo(target, entity).flatMap((path) => valuesAt(record, path) as string[]);
 
 /** What the server indexes for a record. A reference that a group already covers is left out, to keep writes quick. */

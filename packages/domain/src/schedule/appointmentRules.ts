@@ -56,10 +56,10 @@ export const appointmentRules: Rules<"appointment"> = {
       const visit = await context.read.get("visit", visitIdOf(previous), agendaGroup(previous.start));
       if (visit?.finishedAt) refuse("visit_already_done");
     }
-    // A colleague with no signal took one more horse into a visit that has been finished since.
+    // A colleague with no signal took one more horse into a visit, which may have another day or be finished by now.
     const isJoining = !previous && next.status === "in_progress";
-    if (isJoining && (await context.server?.findAnywhere("visit", visitIdOf(next)))?.finishedAt)
-      return { status: "done" };
+    const joined = isJoining && (await context.server?.findAnywhere("visit", visitIdOf(next)));
+    if (joined) return { start: joined.start, ...(joined.finishedAt && { status: "done" }) };
     return {
       ...((isMoved || isCancelled) && isPlanned(next) && { replannedBy: context.viewer.userId }),
       ...(isBooked && (await checkBooking(next, !previous, context))),

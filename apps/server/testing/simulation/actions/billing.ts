@@ -1,0 +1,58 @@
+import { unbilledWork, draftInvoice } from "@equine/domain/billing/invoices/drafts";
+import { unpaidBills } from "@equine/domain/billing/invoices/bills";
+import { spendCredit, spreadPayment } from "@equine/domain/billing/payments/lumpSums";
+import { markCollected, markFailed } from "@equine/domain/billing/payments/payments";
+import { accountGroup } from "@equine/domain/model/groups";
+import { create } from "@equine/domain/model/writes";
+
+export { recordService } from "./visits";
+
+async function ofAnyClient({ read, dice }, entity, isWanted = () => true) {
+  const accounts = await Promise.all((await read.list("client")).map(({ id }) => read.list(entity, accountGroup(id))));
+  return dice.pick(accounts.flat().filter(isWanted));
+}
+
+export async function invoice(turn) {
+  const { clientId, charges } = turn.dice.pick(await unbilledWork(turn.read));
+  const { name } = await turn.read.get("client", clientId);
+  const what = `invoices ${name} for ${charges.map((charge) => charge.name).join(", ")}`;
+  await turn.save(what, () => [draftInvoice(clientId, charges)]);
+}
+
+export async function takePayment(turn) {
+  const { id: invoiceId, clientId, total } = turn.dice.pick(await unpaidBills(turn.read));
+  const [amount, status] = [turn.dice.pick([total, "7"]), turn.dice.pick(["confirmed", "confirmed", "pending"])];
+  await turn.save(`takes ${amount} (${status}) on an invoice of ${total}`, () => [
+    create("payment", { invoiceId, clientId, amount, status, method: "transfer" }),
+  ]);
+}
+
+export async function takeLumpSum(turn) {
+  const client = turn.dice.pick(await turn.read.list("client"));
+  const invoiceIds = (await unpaidBills(turn.read)).map(({ id }) => id);
+  const rest = turn.dice.pick(["credit", "advance"]);
+  await turn.save(`takes 50 from ${client.name}, with the rest as ${rest}`, (read) =>
+    spreadPayment(read, client.id, invoiceIds, { amount: "50", method: "card" }, rest),
+  );
+}
+
+export async function payFromCredit(turn) {
+  const client = turn.dice.pick(await turn.read.list("client"));
+  await turn.save(`pays ${client.name}'s invoices from credit`, (read) => spendCredit(read, client.id));
+}
+
+export async function settlePayment(turn) {
+  const payment = await ofAnyClient(turn, "payment", ({ status }) => status !== "failed");
+  if (payment.status === "pending" && turn.dice.oneIn(2))
+    await turn.save(`marks ${payment.amount} as collected`, () => markCollected([payment], turn.now));
+  else await turn.save(`reverses a payment of ${payment.amount}`, () => [markFailed(payment, "Error")]);
+}
+
+export async function correctInvoice(turn) {
+  const { id: invoiceId, clientId, number, lines } = await ofAnyClient(turn, "invoice");
+  const change = turn.dice.pick(["reductions", "increases", undefined]);
+  const by = change && { [change]: [{ chargeId: lines[0].chargeId, amount: "5" }] };
+  await turn.save(change ? `corrects ${number} with ${change} of 5` : `cancels ${number}`, () => [
+    create("correction", { clientId, invoiceId, reason: "Error", ...by }),
+  ]);
+}

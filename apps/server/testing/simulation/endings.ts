@@ -1,0 +1,80 @@
+// What must hold at the end of every story. Each check returns its faults in words.
+import { screensShowOneBalance } from "@equine/domain/agreement/balances";
+import { readClinic } from "../../src/agreement/check";
+import { verifyClinic } from "../../src/billing/verify";
+import { faultsInStorage, faultsOnServer } from "../books";
+
+const fromEach = async (items, faultsOf) => (await Promise.all(items.map(faultsOf))).flat();
+
+const CLINICAL = ["treatment", "serviceLine", "timelineEntry", "attachment", "reproEvent"];
+
+/** The ops of a member who lost a permission while offline are rightly refused, and so are those that built on them. */
+const hadRights = (story, phone) =>
+  !story.saved.some((each) => each.phone === phone && story.verdicts.get(each.op.id)?.codes.includes("forbidden"));
+
+/** The ids of the records that somebody deleted, knowingly or as parts of what they deleted. */
+const deletedIds = ({ saved, verdicts }) =>
+  new Set(
+    saved
+      .filter(({ op }) => verdicts.get(op.id)?.landed)
+      .flatMap(({ changes }) => changes.flatMap(({ id, next }) => (next ? [] : id))),
+  );
+
+export const ENDINGS = {
+  async oneBalanceWithNoSignal({ phones }) {
+    return (await fromEach(phones, ({ store }) => screensShowOneBalance(store))).map(({ text }) => text);
+  },
+
+  async everythingIsSent(story) {
+    await story.syncEveryone("ending", 4000);
+    return story.phones.flatMap(({ store, caller }) =>
+      store.state.queue.size > 0 ? `${caller.name} has a queue.` : [],
+    );
+  },
+
+  noRuleCrashed: ({ verdicts }) =>
+    [...verdicts.values()].flatMap(({ codes }) => (codes.includes("unexpected") ? "A rule threw on the server." : [])),
+
+  theBooksAgree: ({ server }) => faultsOnServer(server),
+
+  theBooksAgreeOnDevices: ({ phones }) => fromEach(phones, ({ storage }) => faultsInStorage(storage)),
+
+  devicesEqualTheServer: ({ phones }) => fromEach(phones, (phone) => phone.differencesFromServer()),
+
+  async nothingThatHappenedIsLost(story) {
+    const { books } = await readClinic(story.server.services.db, story.clinicId);
+    const deleted = deletedIds(story);
+    return story.saved.flatMap(({ op: { id, op, entity, payload }, phone }) => {
+      if (!story.happened.has(id) || op === "delete" || !CLINICAL.includes(entity)) return [];
+      // A visit's fees are shared out again by rule, and are not clinical history.
+      if (payload.fee) return [];
+      const whose = `${phone.caller.name}'s ${entity} ${payload.id}`;
+      // A colleague who records the same planned work makes the same record, and then either copy will do.
+      if (books.find(entity, payload.id) || deleted.has(payload.id) || deleted.has(payload.entryId)) return [];
+      if (story.verdicts.get(id).landed) return `${whose} has gone, and nobody deleted it.`;
+      return hadRights(story, phone) ? `${whose} was refused.` : [];
+    });
+  },
+
+  /** What was typed is on the server or in a review list, unless somebody who saw it gave it up. */
+  async noTextIsLost({ server, clinicId, phones, saved, givenUp }) {
+    const { books } = await readClinic(server.services.db, clinicId);
+    const kept = JSON.stringify([[...books], phones.map(({ review }) => review), givenUp]);
+    const typed = saved.flatMap(({ op }) => JSON.stringify(op.payload).match(/text \d+/g) ?? []);
+    return typed.flatMap((text) => (new RegExp(`${text}\\b`).test(kept) ? [] : `"${text}" is nowhere.`));
+  },
+
+  async moneyIsKept({ server, clinicId, saved, verdicts }) {
+    const { books } = await readClinic(server.services.db, clinicId);
+    const standing = { payment: "payment", invoiceDraft: "invoice" };
+    const lost = saved.filter(
+      ({ op }) => standing[op.entity] && verdicts.get(op.id).landed && !books.find(standing[op.entity], op.payload.id),
+    );
+    const overpaid = books.all("invoice").filter((one) => !one.reducedBy && Number(one.paid) > Math.abs(one.total));
+    return [
+      ...lost.map(({ op }) => `The ${op.entity} ${op.payload.id} was accepted, and has gone.`),
+      ...overpaid.map(({ number }) => `${number} was paid beyond its total.`),
+      ...(await verifyClinic(server.services.db, clinicId)).faults.map(({ fault, number }) => `${number}: ${fault}`),
+    ];
+  },
+};
