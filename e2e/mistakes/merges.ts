@@ -32,6 +32,8 @@ export function mergesAndColleagues() {
     await phone.tap(/^La otra ficha/, /La torda/, "Lusitano");
     await phone.sees("Pablo Serrano", "Cocea · Alergia a la penicilina", "Gripe", "no coinciden: revisa el resultado");
     await phone.inspect("merge-phone", { axe: true });
+    await phone.text("no coinciden: revisa").scrollIntoViewIfNeeded();
+    await phone.inspect("merge-joined");
     await phone.page.setViewportSize(TABLET.viewport);
     await phone.inspect("merge-desk");
 
