@@ -16,7 +16,7 @@ const TEXTS = {
   corrective: ["Rectificativa", "Corrective"],
   left: ["quedan {{amount}}", "{{amount}} left"],
   late_one: ["Vencida ayer", "1 day overdue"],
-  late_other: ["Vencida hace {{count}} días", "{{count}} days overdue"],
+  late_other: ["{{count}} días vencida", "{{count}} days overdue"],
 } as const;
 
 const LOOKS = {
@@ -66,14 +66,17 @@ export const BillRow = ({
   const { open } = useNavigate();
   const { id, clientId, total, at } = bill;
   const { icon, tint, tone, name, stateName, owed } = useBillFacts()(bill);
-  const isLate = tone === "alarm";
   const left = owed !== total && t("left", { amount: words.format.money(owed) });
+  const isLate = tone === "alarm";
+  // Beside its number there is room for the day or the state. One that is simply waiting to be paid shows its day.
+  const day = dayName(dayOf(at, timeZone));
+  const standing = clientName ? left || (tone === "info" ? day : stateName) : dotted(!isLate && day, left || stateName);
   return (
     <ListRow
       icon={icon}
       iconTint={tint}
       title={clientName ?? name}
-      detail={dotted(clientName && name, !isLate && dayName(dayOf(at, timeZone)), left || stateName)}
+      detail={dotted(clientName && name, standing)}
       detailColour={isLate ? "alarm-deep" : "muted"}
       amount={words.format.money(total)}
       onPress={() => open(opens, { clientId, invoiceId: id })}
