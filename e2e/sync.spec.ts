@@ -140,7 +140,7 @@ test("billing-only staff join by link, invoice, see no clinical text, and lose e
   await clerk.doesNotSee("Hallazgo clínico", "Nota clínica");
   await expect(clerk.control("Nota")).toHaveCount(0);
   await clerk.tap("Volver");
-  await expect(clerk.page.getByRole("tab")).toHaveText([/Caballos/, /Cobros/, /Ajustes/]);
+  await expect(clerk.page.getByRole("tablist").last().getByRole("tab")).toHaveText([/Caballos/, /Cobros/, /Ajustes/]);
   await clerk.tap("Cobros", /Marta Ruiz/, /Facturar 193,60/);
   await clerk.sees("Factura A-0001");
 

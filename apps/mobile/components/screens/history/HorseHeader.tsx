@@ -38,8 +38,7 @@ export const HorseHeader = ({ horse, keepers, actions, menu }: HorseHeaderProps)
   const t = useTexts(TEXTS);
   const words = useWords();
   const isPhone = useLayout() === "phone";
-  // A phone has one line for these, and the owner matters more than the breed.
-  const facts = horseFacts(isPhone && keepers ? { ...horse, breed: undefined } : horse, useToday(), words);
+  const facts = horseFacts(horse, useToday(), words);
   const ring = useRings()(horse);
   const chip = horse.chipNo && (
     <Text variant="digits" colour="muted" selectable>
