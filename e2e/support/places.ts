@@ -15,6 +15,8 @@ const first =
   (all) =>
     all(entity)
       .filter(where)
+      // An owner also holds the prescriptions of their horses that are not shared with them, and has no way to open those.
+      .filter((record) => by !== "horseId" || all("horse").some(({ id }) => id === record.horseId))
       .slice(0, 1)
       .map((record) => ({ ...(by && { [by]: record[by] }), [idName]: record.id }));
 

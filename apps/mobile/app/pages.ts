@@ -15,7 +15,6 @@ const PAGES: readonly (keyof RootParams)[] = [
   "KitReport",
   "DueProtocols",
   "SeasonFigures",
-  "Tank",
   "InvoiceRun",
   "CashFlow",
   "Catalog",

@@ -5,7 +5,7 @@ import { newId } from "@equine/domain/common/ids";
 import { ApiError } from "@equine/sync/transport";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
-import { send } from "@/api/http";
+import { respond, send } from "@/api/http";
 import { App } from "@/app/App";
 import { FEATURES } from "@/app/features";
 import { ROUTES, STAGES } from "@/app/routes";
@@ -105,6 +105,7 @@ async function signInAs(viewer) {
     "/sync/pull": clinic.pageFor(viewer),
   };
   send.mockImplementation(async (_, url) => answers[url] ?? Promise.reject(new ApiError(0, { code: "unreachable" })));
+  respond.mockRejectedValue(new ApiError(0, { code: "unreachable" }));
   await act(() => beginSession({ token: "token" }));
   await settle();
   delete answers["/sync/pull"];

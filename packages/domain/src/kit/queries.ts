@@ -6,7 +6,7 @@ import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { batchGroup, prescribedGroup, UNISSUED } from "./groups";
 import { medicineOf } from "./products/medicine";
-import { stockByProduct } from "./stock/stock";
+import { searchTextOf, stockByProduct } from "./stock/stock";
 
 const newestFirst = <T extends { at: string }>(records: readonly T[]) => sortBy(records, ({ at }) => at, "desc");
 
@@ -69,7 +69,5 @@ export async function usualMedicinesRunOut(read: Reader, item: Stored<"catalogIt
 export async function searchMedicines(read: Reader, query: string, today: Day) {
   if (!query.trim()) return [];
   const matches = matcher(query);
-  return (await stockByProduct(read, today)).filter(({ medicine, batches }) =>
-    matches([medicine.name, medicine.substance, ...batches.map(({ batch }) => batch)].join(" ")),
-  );
+  return (await stockByProduct(read, today)).filter((stock) => matches(searchTextOf(stock)));
 }

@@ -1,5 +1,5 @@
 import { matcher } from "@equine/domain/common/search";
-import { stockByProduct } from "@equine/domain/kit/stock/stock";
+import { searchTextOf, stockByProduct } from "@equine/domain/kit/stock/stock";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/commons/controls/Button";
@@ -47,11 +47,7 @@ export const KitScreen = () => {
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("all");
   const stocks = useRecords((read) => stockByProduct(read, today), [today]);
   const matches = matcher(query);
-  const shown = stocks?.filter(
-    (stock) =>
-      (filter === "all" || stock[filter]) &&
-      matches([stock.medicine.name, stock.medicine.substance, ...stock.batches.map(({ batch }) => batch)].join(" ")),
-  );
+  const shown = stocks?.filter((stock) => (filter === "all" || stock[filter]) && matches(searchTextOf(stock)));
   const links = useSectionLinks(t("stock"), [
     { label: t("prescriptions"), icon: "file-sign", to: ["Prescriptions"] },
     { label: t("reports"), icon: "table", to: ["KitReport", {}] },

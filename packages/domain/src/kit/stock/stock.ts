@@ -106,3 +106,7 @@ export async function stockByProduct(read: Reader, today: Day): Promise<ProductS
   ];
   return sortBy(stocks, ({ medicine }) => fold(medicine.name));
 }
+
+/** A medicine is found by its name, its substance or a batch number. */
+export const searchTextOf = ({ medicine, batches }: ProductStock): string =>
+  [medicine.name, medicine.substance, ...batches.map(({ batch }) => batch)].join(" ");
