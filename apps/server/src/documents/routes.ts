@@ -26,6 +26,11 @@ const sealAfterCommits: Routes = (app, services) => {
       if (document) await sealed(services, document);
     }
   }
+  /** A sample clinic may be deleted while its documents are being sealed. A PDF stored after that must go too. */
+  async function forgiveIfDeleted(clinicId: string, error: unknown) {
+    if (await services.db.selectFrom("clinics").select("id").where("id", "=", clinicId).executeTakeFirst()) throw error;
+    await services.files.removeFolder(clinicId);
+  }
   services.events.on("committed", (clinicId, changes) => {
     const signed = changes.filter(
       ({ entity, next }) => entity === "document" && next && awaitsSeal(next as ClinicDocument),
@@ -35,6 +40,7 @@ const sealAfterCommits: Routes = (app, services) => {
       clinicId,
       signed.map(({ id }) => id),
     )
+      .catch((error: unknown) => forgiveIfDeleted(clinicId, error))
       .catch((err: unknown) => app.log.error({ err }))
       .finally(() => working.delete(work));
     working.add(work);
