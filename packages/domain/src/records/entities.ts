@@ -6,7 +6,6 @@ import { CLINICAL_READERS, CLINICIANS } from "../model/roles";
 import { hasOpenAlert, isOpenSevereMark } from "./alerts";
 import { isTooth, MOUTH_FINDINGS, TOOTH_FINDINGS } from "./dental/teeth";
 import * as lists from "./examinations/examLists";
-import * as vitalLists from "./examinations/vitalLists";
 
 const inHistory = {
   read: CLINICAL_READERS,
@@ -193,8 +192,8 @@ export const vitalSigns = declareEntity(
       breathRate: field.integer(1, 160).optional(),
       temperatureC: field.number(1, 30, 44).optional(),
       refillSeconds: field.number(1, 0, 10).optional(),
-      mucosa: z.enum(vitalLists.MUCOSA_COLOURS).optional(),
-      gutSounds: z.enum(vitalLists.GUT_SOUNDS).optional(),
+      mucosa: z.enum(lists.MUCOSA).optional(),
+      gutSounds: z.enum(lists.GUT_SOUNDS).optional(),
     },
   },
   {

@@ -1,7 +1,7 @@
 // What the examination forms offer as chips.
 export const EXAM_KINDS = ["generalExam", "lamenessExam", "prePurchaseExam"] as const;
 export const MUCOSA = ["mucosaPink", "mucosaPale", "mucosaCongested", "mucosaYellow", "mucosaBlue"] as const;
-export const GUT_SOUNDS = ["gutNormal", "gutReduced", "gutAbsent", "gutIncreased"] as const;
+export const GUT_SOUNDS = ["gutNormal", "gutIncreased", "gutReduced", "gutAbsent"] as const;
 export const LIMBS = ["leftFore", "rightFore", "leftHind", "rightHind"] as const;
 export const FLEXIONS = ["flexDistal", "flexCarpus", "flexHock", "flexProximal"] as const;
 export const FLEXION_RESPONSES = ["flexNegative", "flexMild", "flexMarked"] as const;

@@ -1,6 +1,6 @@
 import type { Stored } from "@equine/domain/model/entities";
 import { create, createOrUpdate, type Patch, remove } from "@equine/domain/model/writes";
-import { GUT_SOUNDS, MUCOSA_COLOURS } from "@equine/domain/records/examinations/vitalLists";
+import { GUT_SOUNDS, MUCOSA } from "@equine/domain/records/examinations/examLists";
 import { VITAL_SIGNS } from "@equine/domain/records/examinations/vitalSigns";
 import { vitalSignsContext } from "@equine/domain/records/queries";
 import { Stepper } from "@/components/commons/controls/Stepper";
@@ -84,7 +84,7 @@ const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
           </Field>
         );
       })}
-      <ChoiceField form={form} name="mucosa" options={MUCOSA_COLOURS} />
+      <ChoiceField form={form} name="mucosa" options={MUCOSA} />
       <ChoiceField form={form} name="gutSounds" options={GUT_SOUNDS} />
       {signs && <MenuAction danger icon="delete-outline" label={t("remove")} onPress={() => removeReading(signs)} />}
     </FormScreen>
