@@ -3,6 +3,7 @@ import js from "@eslint/js";
 import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 import typescript from "typescript-eslint";
+import { listedInputs } from "./scripts/listedInputs.js";
 
 const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**"];
 
@@ -106,8 +107,12 @@ export default typescript.config(
   },
   {
     files: ["apps/mobile/**/*.{ts,tsx}"],
-    plugins: { "react-hooks": reactHooks },
-    rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
+    plugins: { "react-hooks": reactHooks, queries: { rules: { "listed-inputs": listedInputs } } },
+    rules: {
+      "react-hooks/rules-of-hooks": "error",
+      "react-hooks/exhaustive-deps": "error",
+      "queries/listed-inputs": "error",
+    },
   },
   {
     files: ["apps/mobile/**/*.{ts,tsx}"],

@@ -14,7 +14,7 @@ export default defineConfig({
         test: {
           ...shared,
           name: "rules",
-          include: ["packages/**/*.test.ts"],
+          include: ["packages/**/*.test.ts", "scripts/*.test.js"],
           setupFiles: ["packages/domain/testing/seeded.ts"],
         },
       },

@@ -3,6 +3,7 @@ import { dequal } from "dequal";
 import { useContext, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useClinic } from "@/context/clinic";
 import { ScreenQueriesContext } from "@/context/screenQueries";
+import { useLanguage } from "./useWords";
 
 type Key = string | number | boolean | undefined;
 
@@ -12,7 +13,8 @@ type Key = string | number | boolean | undefined;
  *
  * `keys` say what is being asked: the result is undefined until the first answer for them, which takes a moment and
  * never the network. `inputs` are the other values that `load` uses and that may change, such as a record from another
- * query. When they change it reads again, and keeps the last answer meanwhile. The clinic and the viewer always count.
+ * query. When they change it reads again, and keeps the last answer meanwhile. The clinic, the viewer and the
+ * language always count. ESLint checks that nothing else is left out.
  */
 export function useRecords<T>(
   load: Query<T>,
@@ -24,7 +26,7 @@ export function useRecords<T>(
   const key = JSON.stringify([store.clinicId, ...keys]);
   const [answer, setAnswer] = useState<{ key: string; value: T }>();
   const running = useRef<{ query: LiveQuery<T>; used: unknown }>(undefined);
-  const used = [clinic, viewer, inputs];
+  const used = [clinic, viewer, useLanguage(), inputs];
   const usedNow = useEffectEvent(() => used);
   const loadLatest = useEffectEvent(load);
 

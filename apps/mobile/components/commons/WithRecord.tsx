@@ -14,6 +14,7 @@ interface WithRecordProps<Found> {
 
 /** Holds a form back until the record that it edits has been read. */
 export const WithRecord = <Found,>({ id, query, keys = [], children }: WithRecordProps<Found>) => {
+  // eslint-disable-next-line queries/listed-inputs -- the rule checks `query` against `keys` where it is written
   const found = useRecords(async (read) => ({ record: id ? await query(read, id) : undefined }), [id, ...keys]);
   return id && !found?.record ? <Missing loaded={found} /> : children(found?.record);
 };

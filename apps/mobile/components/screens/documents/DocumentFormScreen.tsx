@@ -21,6 +21,7 @@ export const DocumentFormScreen = (params: DocumentFormParams) => {
   const found = useRecords(
     (read) => documentFormContext(read, params, { clinic, userId: viewer.userId, today, refId }),
     [horseId, key, documentId, replacesId, refId],
+    [params, today],
   );
   if (!found?.horse) return <Missing loaded={found} />;
   const { horse, template, typed, language, draft } = found;

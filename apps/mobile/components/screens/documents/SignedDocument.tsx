@@ -53,7 +53,7 @@ export const SignedDocument = ({ document, horseName }: { document: ClinicDocume
       ...(await linkedToDocument(read, document)),
     }),
     [id],
-    [horseId, document.replacesId],
+    [document],
   );
   if (!address || !around) return <Screen />;
   const { logo, pending, files } = around;

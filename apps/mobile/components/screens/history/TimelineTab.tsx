@@ -47,7 +47,8 @@ export const TimelineTab = ({ horse, header, isSearching }: HorseTabProps) => {
   const dayName = useDayName();
   const rows = Object.assign({}, ...useFeatures().map(({ timeline }) => timeline)) as Rows;
   const [search, setSearch] = useState<Search<EntityName>>({ query: "" });
-  const all = useRecords((read) => timelineOf(read, horse.id, timeZone, Object.keys(rows) as EntityName[]), [horse.id]);
+  const entities = Object.keys(rows) as EntityName[];
+  const all = useRecords((read) => timelineOf(read, horse.id, timeZone, entities), [horse.id], [entities]);
   const items = useMemo(() => {
     const { query, kind } = search;
     if (!kind && !query.trim()) return all;

@@ -53,7 +53,7 @@ export function useResults(query: string, sections: readonly Shortcut<() => void
       medicines: seesMedicines ? await searchMedicines(read, query, today) : [],
     }),
     [today],
-    [query],
+    [query, seesInvoices, seesMedicines],
   );
   if (!directory || !found) return undefined;
 

@@ -47,7 +47,7 @@ const EntryDetail = ({ entry: { id, entity, before, after } }: { entry: Entry })
           })
         : [],
     [id],
-    [words.language],
+    [entity, before, after],
   );
   return <Comparison rows={rows ?? []} headings={[words.field("before"), words.field("after")]} />;
 };

@@ -91,6 +91,7 @@ export const InviteScreen = ({ clientId }: { clientId?: string }) => {
       ),
     }),
     [clientId],
+    [today],
   );
   return start ? <InviteForm {...start} /> : null;
 };

@@ -53,7 +53,7 @@ export const Findings = ({ stop, horse: { id: horseId } }: { stop: StopSummary; 
   const found = useRecords(
     (read) => findingsOfVisit(read, horseId, stop),
     [horseId, visitId, visit?.finishedAt],
-    [visit],
+    [stop],
   );
   if (!found) return null;
   const { readings, notes, documents } = found;

@@ -186,15 +186,19 @@ const Sheet = ({ view, initial }: { view: VisitView; initial: VisitSheet }) => {
 export const OpenVisit = ({ view }: { view: VisitView }) => {
   const { clinic, viewer } = useClinic();
   const today = useToday();
-  const initial = useRecords(async (store): Promise<VisitSheet> => {
-    if (!mayWriteEntity(viewer, "serviceLine")) return { services: [], fees: [], sharing: "byOwner" };
-    const services = await Promise.all(
-      plannedWork(view.stop).map(async (entry) => ({
-        ...entry,
-        medicines: await usualMedicines(store, entry.itemId, today),
-      })),
-    );
-    return { services, fees: await usualFees(store, clinic, view.stop.visit), sharing: "byOwner" };
-  });
+  const initial = useRecords(
+    async (store): Promise<VisitSheet> => {
+      if (!mayWriteEntity(viewer, "serviceLine")) return { services: [], fees: [], sharing: "byOwner" };
+      const services = await Promise.all(
+        plannedWork(view.stop).map(async (entry) => ({
+          ...entry,
+          medicines: await usualMedicines(store, entry.itemId, today),
+        })),
+      );
+      return { services, fees: await usualFees(store, clinic, view.stop.visit), sharing: "byOwner" };
+    },
+    [],
+    [view.stop, today],
+  );
   return initial ? <Sheet view={view} initial={initial} /> : null;
 };

@@ -165,6 +165,7 @@ export const ServiceScreen = ({
       };
     },
     [horseId, visitId, itemId, lineId],
+    [today],
   );
   // The charge of a dose or of a breeding record is one of its parts, and is corrected with it.
   if (found?.chargedDose && mayOpen("Treatment"))

@@ -39,10 +39,7 @@ export const AccountantScreen = () => {
     await shareFile(await billingCalls.books(caller, period, words.language), `${period.from}-${period.to}.zip`);
   });
   const period = periodRequest.safeParse(form.values).data;
-  const books = useRecords(
-    async (read) => period && booksOf(read, period, clinic.timeZone),
-    [period?.from, period?.to],
-  );
+  const books = useRecords(async (read) => period && booksOf(read, period, clinic.timeZone), [JSON.stringify(period)]);
   const sum = (amountsOf: (invoice: NonNullable<typeof books>["invoices"][number]) => string[]) =>
     money(sumMoney(books?.invoices.flatMap(amountsOf) ?? []));
 

@@ -36,7 +36,7 @@ const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds
   const today = useToday();
   const invoiceId = useRef("");
   const [wantsFull, setWantsFull] = useState(false);
-  const shown = useRecords((read) => invoicePreview(read, clientId, chargeIds, today), chargeIds, [today]);
+  const shown = useRecords((read) => invoicePreview(read, clientId, chargeIds, today), chargeIds, [clientId, today]);
   if (!shown?.client) return null;
   const { client, unbilled, lines, proposal, bills, twin } = shown;
   const { terms, amounts } = proposal;

@@ -22,7 +22,7 @@ export const VisitStep = ({ appointment: { id, horseId } }: { appointment: Store
       const mare = status && (await read.get("horse", status.horseId));
       return status && step && mare && { step, row: rowOf(mare, status.summary, boardClock(rightNow(), timeZone)) };
     },
-    [id],
+    [id, horseId],
   );
   if (!found || !mayOpen("BreedingEntry")) return null;
   const { step, row } = found;

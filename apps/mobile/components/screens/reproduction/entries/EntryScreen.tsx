@@ -35,7 +35,8 @@ export const EntryScreen = ({ horseId, kind, eventId, embryoId }: BreedingEntryP
         : undefined;
       return { entry: context && { ...context, embryoId } };
     },
-    [horseId, kind, eventId],
+    [horseId, kind, eventId, embryoId],
+    [today],
   );
   if (!found?.entry) return <Missing loaded={found} />;
   const Form = FORMS[kind];
