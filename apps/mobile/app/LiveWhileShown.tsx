@@ -1,4 +1,4 @@
-import { ScreenQueries } from "@equine/sync/liveQuery";
+import { ScreenQueries } from "@equine/sync/live/liveQuery";
 import { type ReactNode, useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ScreenQueriesContext } from "@/context/screenQueries";

@@ -1,4 +1,4 @@
-import type { ScreenQueries } from "@equine/sync/liveQuery";
+import type { ScreenQueries } from "@equine/sync/live/liveQuery";
 import { createContext } from "react";
 
 /** Absent for whatever is always in view, such as the rail. */

@@ -1,4 +1,4 @@
-import { LiveQuery, type Query } from "@equine/sync/liveQuery";
+import { LiveQuery, type Query } from "@equine/sync/live/liveQuery";
 import { dequal } from "dequal";
 import { useContext, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useClinic } from "@/context/clinic";

@@ -2,7 +2,7 @@ import type { Instant } from "@equine/domain/common/time";
 import type { Language } from "@equine/domain/language/phrases";
 import type { Reader } from "@equine/domain/model/rules";
 import type { Reminder } from "@equine/domain/schedule/reminders";
-import { LiveQuery } from "@equine/sync/liveQuery";
+import { LiveQuery } from "@equine/sync/live/liveQuery";
 import { problemOf } from "@equine/sync/reporting";
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";

@@ -16,7 +16,7 @@ import { LARGEST_ACT, LARGEST_OP, MOST_OPS_PER_PUSH } from "./protocol";
 import { actIdOf, type QueuedOp, queuedOpFor, type ReviewItem, sizeOf } from "./queuedOp";
 import type { Step, Storage } from "./storage";
 import { upgradeStore } from "./upgrade";
-import { Views } from "./views";
+import { Views } from "./live/views";
 
 export interface StoreOptions {
   clinicId: string;

@@ -3,7 +3,7 @@ import { setImmediate as settle } from "node:timers/promises";
 import { horseGroup } from "@equine/domain/model/groups";
 import { create, remove, update } from "@equine/domain/model/writes";
 import { eraseOnSignOut } from "@equine/sync/erasing";
-import { LiveQuery, ScreenQueries } from "@equine/sync/liveQuery";
+import { LiveQuery, ScreenQueries } from "@equine/sync/live/liveQuery";
 import { dismiss } from "@equine/sync/review";
 import fc from "fast-check";
 import { expect, test } from "vitest";

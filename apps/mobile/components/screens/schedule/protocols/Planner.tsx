@@ -4,7 +4,7 @@ import type { Reader } from "@equine/domain/model/rules";
 import { separately } from "@equine/domain/model/writes";
 import { bookDueProtocols } from "@equine/domain/schedule/protocols/autoBooking";
 import { upcomingReminders } from "@equine/domain/schedule/reminders";
-import { LiveQuery } from "@equine/sync/liveQuery";
+import { LiveQuery } from "@equine/sync/live/liveQuery";
 import { problemOf } from "@equine/sync/reporting";
 import { useEffect } from "react";
 import { useClinic, useSyncStatus } from "@/context/clinic";

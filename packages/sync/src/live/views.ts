@@ -1,7 +1,7 @@
 // What screens read: the server's records of one entity in one group, with the queue's edits laid over them.
 import type { Row } from "@equine/domain/model/declaration";
 import type { EntityName } from "@equine/domain/model/entities";
-import type { DeviceState, StoreChange } from "./deviceState";
+import type { DeviceState, StoreChange } from "../deviceState";
 
 interface Records {
   pulled: ReadonlyMap<string, Row>;

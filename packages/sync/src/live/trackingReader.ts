@@ -2,9 +2,9 @@ import type { EntityName, Stored } from "@equine/domain/model/entities";
 import type { EntityIn, InGroup, Reader } from "@equine/domain/model/reader";
 import type { Viewer } from "@equine/domain/model/roles";
 import { dequal } from "dequal";
-import type { ClinicStore } from "./clinicStore";
-import type { Upload } from "./deviceState";
-import type { ReviewItem } from "./queuedOp";
+import type { ClinicStore } from "../clinicStore";
+import type { Upload } from "../deviceState";
+import type { ReviewItem } from "../queuedOp";
 import type { View } from "./views";
 
 /** One `get` or `list`, with what it returned. */

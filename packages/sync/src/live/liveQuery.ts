@@ -1,4 +1,4 @@
-import type { ClinicStore } from "./clinicStore";
+import type { ClinicStore } from "../clinicStore";
 import { TrackingReader } from "./trackingReader";
 
 export type Query<T> = (read: TrackingReader) => Promise<T>;
