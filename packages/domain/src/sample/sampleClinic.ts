@@ -22,7 +22,7 @@ export const SMALL_SAMPLE: SampleSize = { seed: 1, horses: 16, visits: 40, histo
 export const sampleOfRecords = (records: number, seed: number): SampleSize => ({
   seed,
   horses: Math.max(16, Math.round(records / 200)),
-  visits: Math.round(records / 12),
+  visits: Math.round(records / 17),
   historyDays: 3650,
 });
 

@@ -12,7 +12,7 @@ export interface SampleOptions {
   timeZone: string;
   seed: number;
   horses: number;
-  /** Past visits, spread evenly over `historyDays`. Each makes about eight records. */
+  /** Past visits, spread evenly over `historyDays`. With its audit entries, each makes about 17 records. */
   visits: number;
   historyDays: number;
 }

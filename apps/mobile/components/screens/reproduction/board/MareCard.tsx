@@ -35,7 +35,8 @@ export function useMareFacts() {
     state: breeding.state,
     last: ({ summary: { last } }: BoardRow) => ({
       when: breeding.when(last.at),
-      what: breeding.findings(last, true) || breeding.kind(last),
+      // The summary leaves out a foaling's details, which `findings` would take for a missing outcome.
+      what: (last.kind !== "foaling" && breeding.findings(last, true)) || breeding.kind(last),
     }),
     next: ({ next }: BoardRow) => next && { when: breeding.when(next.at), what: breeding.t(next.task) },
     pill: ({ urgency }: BoardRow): PillProps | undefined =>
