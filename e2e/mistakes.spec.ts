@@ -1,3 +1,4 @@
+import { actMistakes } from "./mistakes/acts";
 import { breedingMistakes } from "./mistakes/breeding";
 import { doseMistakes } from "./mistakes/doses";
 import { doubleTaps, typedInput } from "./mistakes/input";
@@ -8,3 +9,4 @@ typedInput();
 breedingMistakes();
 doseMistakes();
 mergesAndColleagues();
+actMistakes();

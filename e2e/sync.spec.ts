@@ -41,17 +41,20 @@ test("two offline devices edit one horse: other fields merge, and the clash is r
     "Otra persona cambió lo mismo más tarde",
     "Lo que pusiste",
     "Lusitano",
-    "Lo que puso la otra persona",
+    "Lo que pusieron",
     "PRE",
   );
   await assistant.inspect("review", { axe: true });
   expect(await account.find("horse", horseId)).toMatchObject({ breed: "PRE", coat: "Torda", weightKg: 520 });
 
+  await vet.tap("1 por revisar");
+  await vet.sees("Lo que puso Pablo Serrano");
   await assistant.tap("Corregir");
   await assistant.fill({ Raza: "PRE x Lusitano" });
   await assistant.tap("Reenviar");
   await assistant.sees("Nada que revisar");
-  await vet.sees("PRE x Lusitano");
+  await expect.poll(() => account.find("horse", horseId)).toMatchObject({ breed: "PRE x Lusitano" });
+  await vet.sees("Nada que revisar");
 });
 
 test("a 401 with a full queue leads to sign-in and loses nothing; signing out warns", async ({ server, newDevice }) => {

@@ -71,8 +71,13 @@ export const retryUpload = (state: DeviceState, upload: Upload): Promise<void> =
     state.commit([state.uploads.change({ drop: [upload], add: [{ uri: upload.uri, type: upload.type }] })]),
   );
 
-export const discardUpload = (state: DeviceState, upload: Upload): Promise<void> =>
-  state.inTurn(() => state.commit([state.uploads.change({ drop: [upload] }), { remove: keysOf(upload.uri) }]));
+/** Returns a function that puts the file back, still refused. */
+export async function discardUpload(state: DeviceState, upload: Upload): Promise<() => Promise<void>> {
+  const file = await kept(state, upload.uri);
+  await state.inTurn(() => state.commit([state.uploads.change({ drop: [upload] }), { remove: keysOf(upload.uri) }]));
+  return () =>
+    state.inTurn(() => state.commit([state.uploads.change({ add: [upload] }), file ? keeping(upload.uri, file) : {}]));
+}
 
 /** Removes every file that the server also has. */
 export async function clearFileCache(state: DeviceState): Promise<Step> {

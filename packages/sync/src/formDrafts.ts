@@ -12,8 +12,11 @@ export async function readFormDraft({ storage }: DeviceState, name: string): Pro
 export const keepFormDraft = ({ storage }: DeviceState, name: string, values: unknown): Promise<boolean> =>
   storage.write({ put: [[PREFIX + name, JSON.stringify(values)]] });
 
+/** Beside a draft is kept what the form showed for the fields that it changes, under this name. */
+export const shownDraftName = (name: string): string => `${name}#shown`;
+
 /** Pass it to the form's save, so that a crash cannot leave both the record and its draft. */
-export const dropFormDraft = (name: string): Step => ({ remove: [PREFIX + name] });
+export const dropFormDraft = (name: string): Step => ({ remove: [PREFIX + name, PREFIX + shownDraftName(name)] });
 
 export const clearFormDrafts = async ({ storage }: DeviceState): Promise<Step> => ({
   remove: await storage.keys(PREFIX),

@@ -1,4 +1,5 @@
 import { orderedId } from "@equine/domain/common/ids";
+import { filterKeys } from "@equine/domain/common/lists";
 import type { Problem } from "@equine/domain/common/refusal";
 import { type Instant, toInstant } from "@equine/domain/common/time";
 import { visibleTo } from "@equine/domain/engine/access";
@@ -53,8 +54,11 @@ export function queuedOpFor(write: Write, { changes, written }: Outcome, moment:
   const [before, after] = [fieldsOf(own.previous), fieldsOf(written ?? own.next)];
   const payload = { ...(op !== "delete" && changedFields(before, after)), id: own.id };
   const was: Fields | undefined = op === "update" ? changedFields(after, before) : op === "delete" ? before : undefined;
-  const { shown } = write;
-  if (shown && was) for (const field of Object.keys(was)) was[field] = shown[field] ?? null;
+  if (write.shown && was)
+    Object.assign(
+      was,
+      filterKeys(write.shown, (field) => field in was),
+    );
   const group = mainGroupOf(entity, own.previous ?? record);
   const { horseId, clientId } = (own.previous ?? {}) as { horseId?: string; clientId?: string };
   const seen = (change: StagedChange) => (row: Row | undefined) => row && visibleTo(moment.viewer, change.entity, row);

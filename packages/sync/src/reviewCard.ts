@@ -31,7 +31,9 @@ export async function describeOp(item: ReviewItem, context: Describing): Promise
   const [own, standing] = [valuesAtStake(item), await standingRecord(context.read, item)];
   const isClash = Boolean(item.lost ?? item.replaced);
   const versions = standing || isClash ? [own, { ...standing, ...item.replaced }] : [own];
-  const rows = (await compareFields(item.op.entity, Object.keys(own), versions, context).catch(unlessMalformed)) ?? [];
+  // The title names a new record's horse already.
+  const fields = Object.keys(own).filter((field) => field !== "horseId" || versions.length > 1);
+  const rows = (await compareFields(item.op.entity, fields, versions, context).catch(unlessMalformed)) ?? [];
   const standingAt = (field: string) =>
     versions.findIndex((version) => dequal(version[field] ?? null, standing?.[field] ?? null));
   return {

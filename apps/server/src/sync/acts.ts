@@ -25,6 +25,21 @@ const refusedWhole = (ops: readonly Readable[], faultOf: (received: Readable) =>
     ruling: { ...(faultOf(received) ?? conflict([{ code: "act_refused" }])) },
   }));
 
+const actOf = (received: Received) => received.actId ?? received;
+
+/** Cuts the batch wherever no act is under way. Each run is one act, unless the ops of several are mixed. */
+function runsOf(batch: readonly Received[]): Received[][] {
+  const lastOf = new Map(batch.map((received, at) => [actOf(received), at]));
+  const runs: Received[][] = [];
+  let end = -1;
+  for (const [at, received] of batch.entries()) {
+    if (at > end) runs.push([]);
+    runs.at(-1)!.push(received);
+    end = Math.max(end, lastOf.get(actOf(received))!);
+  }
+  return runs;
+}
+
 export class ActJudge {
   /** The rulings made by this push, by op id. */
   readonly fresh = new Map<string, Ruling>();
@@ -45,19 +60,43 @@ export class ActJudge {
 
   async judgeAll(batch: readonly Received[]): Promise<void> {
     if (batch.some(({ actId }) => actId)) await this.refused.load();
-    const acts = groupBy(batch, (received) => received.actId ?? received);
-    for (const [at, received] of batch.entries()) {
-      const act = acts.get(received.actId ?? received)!;
-      // An act is applied at its first op. If other ops lie among its own it may need them, so it gets a second try at
+    const acts = groupBy(batch, actOf);
+    for (const run of runsOf(batch)) {
+      const isMixed = run.some((received) => actOf(received) !== actOf(run[0]!));
+      if (isMixed && (await this.landsInOrder(run))) continue;
+      // Each act is tried at its first op. It may need another act that lies among its ops, so it gets a second try at
       // its last.
-      if (received === act[0]) await this.judge(act, batch[at + act.length - 1] === act.at(-1));
-      else if (received === act.at(-1)) await this.judge(act, true);
+      for (const received of run) {
+        const act = acts.get(actOf(received))!;
+        if (received === act.at(-1)) await this.judge(act, true);
+        else if (isMixed && received === act[0]) await this.judge(act, false);
+      }
     }
   }
 
+  /** Acts whose ops are mixed are first tried together, so that the ops run in the order in which they were sent. */
+  private async landsInOrder(run: readonly Received[]): Promise<boolean> {
+    const ops = this.unjudged(run);
+    if (ops.length < run.length || ops.some(({ op }) => op.resolves)) return false;
+    const judged = await this.apply(ops);
+    if (judged.every(({ ruling }) => isRefused(ruling))) return false;
+    for (const act of groupBy(judged, ({ op }) => op.actId ?? op).values()) await this.conclude(act, true);
+    return true;
+  }
+
+  private unjudged(entries: readonly Received[]): Readable[] {
+    const open = entries.filter((received): received is Readable => Boolean(received.op) && !this.rulingOf(received));
+    return [...groupBy(open, ({ id }) => id).values()].map(([first]) => first!);
+  }
+
+  /** Only a complete act is kept for review, since retrying a part of one would land that part by itself. */
+  private async conclude(judged: readonly Judged[], isComplete: boolean): Promise<void> {
+    if (isComplete && judged[0]?.op.actId) await this.refused.keep(judged);
+    for (const { op, ruling } of judged) this.fresh.set(op.id, ruling);
+  }
+
   private async judge(act: readonly Received[], isLastTry: boolean): Promise<void> {
-    const unjudged = act.filter((received): received is Readable => Boolean(received.op) && !this.rulingOf(received));
-    const ops = [...groupBy(unjudged, ({ id }) => id).values()].map(([first]) => first!);
+    const ops = this.unjudged(act);
     if (ops.length === 0) return;
     const wasRefused = (received: Received) => {
       const ruling = this.rulingOf(received);
@@ -67,9 +106,7 @@ export class ActJudge {
     const judged = isBroken ? refusedWhole(ops, ({ refusal }) => refusal) : await this.apply(ops);
     const mayTryAgain = !isBroken && !isLastTry && !ops.some(({ op }) => op.resolves);
     if (mayTryAgain && judged.every(({ ruling }) => isRefused(ruling))) return;
-    // Only a complete act is kept, since retrying a part of one would land that part by itself.
-    if (act[0]?.actId && !isBroken) await this.refused.keep(judged);
-    for (const { op, ruling } of judged) this.fresh.set(op.id, ruling);
+    await this.conclude(judged, !isBroken);
   }
 
   private async apply(ops: readonly Readable[]): Promise<Judged[]> {

@@ -31,19 +31,15 @@ export async function titleOfAct(parts: readonly [ActPart, ...ActPart[]], contex
   const head = HEADS.flatMap((name) => parts.find(({ entity }) => entity === name) ?? [])[0] ?? parts[0];
   const { entity, record } = head;
   const describe = async (field: string) => (record[field] ? describeValue(entity, field, record[field], context) : "");
-  const what = titleOf(record);
-  const whom =
-    (await namesIn(parts, "horseId", context)) ||
-    (entity === "horse"
-      ? ""
-      : (await namesIn(parts, "clientId", context)) || (await namesIn(parts, "yardId", context)));
+  const title = titleOf(record);
+  // An appointment's type is a listed value when a protocol booked it, and otherwise the user's own words.
+  const what = title && title === record.type ? (wordFor("value", title, context.language) ?? title) : title;
+  let whom = "";
+  for (const field of entity === "horse" ? [] : ["horseId", "clientId", "yardId"])
+    whom ||= await namesIn(parts, field, context);
   return dotted(
     wordFor("entity", entity, context.language),
-    what === undefined
-      ? await describe("kind")
-      : what === record.type
-        ? (wordFor("value", what, context.language) ?? what)
-        : what,
+    what ?? ((await describe("catalogItemId")) || (await describe("kind"))),
     whom,
     await describe("start"),
   );

@@ -1,6 +1,5 @@
 // The one path by which a record changes, on a device and on the server.
 import { dequal } from "dequal";
-import { filterKeys } from "../common/lists";
 import { type Problem, refuse } from "../common/refusal";
 import { dayOf, type Instant } from "../common/time";
 import type { Row } from "../model/declaration";
@@ -178,15 +177,9 @@ async function deletionFor({ entity, payload, seen }: Write, context: Run): Prom
 /** Whoever may delete a record may restore it, if the rules would still accept it. */
 async function restoreAsUser([{ entity, record }, ...parts]: Deletion, context: Run): Promise<void> {
   requireSight(context.viewer, entity, record);
-  let next = record;
-  for (const rules of context.rulesOf(entity)) {
-    await rules.checkDelete?.(record, context);
-    // What it derives from other records may have changed, as when a photo's note has since been hidden.
-    const defaults = (await rules.defaults?.(record, context)) ?? {};
-    next = patched(filterKeys(defaults, (field) => Object.hasOwn(declarationOf(entity).derived, field)) as Row, next);
-  }
+  for (const rules of context.rulesOf(entity)) await rules.checkDelete?.(record, context);
   context.isRestoring = true;
-  next = await checked(entity, next, undefined, context);
+  const next = await checked(entity, record, undefined, context);
   await putBack([{ entity, record: next }, ...parts], context);
 }
 

@@ -19,7 +19,7 @@ export interface Write<E extends EntityName = EntityName> {
   actId?: string;
   /** It may wait in review by itself, after the rest of its act has landed. */
   alone?: true;
-  /** The record as the user's form showed it, which may be long before the write. Their edit is compared with this. */
+  /** What the user's form showed for these fields, perhaps long before the write. The server compares the edit with it. */
   shown?: Record<string, unknown>;
 }
 

@@ -8,7 +8,7 @@ import { consequence, type Transition } from "../model/consequences";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
 import type { Reader, ServerReader } from "../model/reader";
-import { create, remove, update, type Write } from "../model/writes";
+import { create, remove, restore, update, type Write } from "../model/writes";
 import { examinationChargedBy } from "./examinations/prePurchase";
 
 export const ENTRY_ENTITIES = [
@@ -59,6 +59,12 @@ export function attachmentWrites(
       .map(({ fileUri, name, fileType }) => create("attachment", { horseId, entryId, fileUri, name, fileType })),
   ];
 }
+
+/** The writes that bring back the files which these writes took off their entries. */
+export const restoringFiles = (writes: readonly Write[]): Write[] =>
+  writes.flatMap(({ entity, op, seen }) =>
+    entity === "attachment" && op === "delete" && seen ? [restore(entity, seen as Stored<"attachment">)] : [],
+  );
 
 async function firstEntry(find: (entity: EntryEntity) => Promise<Entry | undefined>): Promise<Entry | undefined> {
   for (const entity of ENTRY_ENTITIES) {

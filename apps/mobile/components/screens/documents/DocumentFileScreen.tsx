@@ -1,7 +1,7 @@
 import { refuse } from "@equine/domain/common/refusal";
 import { findDocument, findDocumentFile } from "@equine/domain/documents/queries";
 import type { Stored } from "@equine/domain/model/entities";
-import { create, remove, update } from "@equine/domain/model/writes";
+import { create, update } from "@equine/domain/model/writes";
 import { attachFile } from "@equine/sync/files";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
@@ -14,6 +14,7 @@ import { PermissionNotice } from "@/components/commons/PermissionNotice";
 import { Row } from "@/components/commons/Row";
 import { WithRecord } from "@/components/commons/WithRecord";
 import { useClinic } from "@/context/clinic";
+import { useDelete } from "@/hooks/useDelete";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
@@ -29,7 +30,7 @@ const TEXTS = {
   shared: ["Lo ve el propietario", "The owner can see it"],
   open: ["Abrir archivo", "Open file"],
   remove: ["Eliminar archivo", "Delete file"],
-  consequence: ["Desaparecerá del historial del caballo.", "It will go from the horse's history."],
+  removed: ["Archivo eliminado.", "File deleted."],
 } as const;
 
 interface Target {
@@ -42,6 +43,7 @@ const FileForm = ({ horseId, documentId, file }: Target & { file: Stored<"docume
   const words = useWords();
   const clinic = useClinic();
   const { back } = useNavigate();
+  const deleteRecord = useDelete();
   const horse = useRecords((read) => read.get("horse", horseId), [horseId]);
   const [chosen, setChosen] = useState<ReturnType<typeof attachFile>>();
   const [denied, setDenied] = useState(false);
@@ -86,8 +88,7 @@ const FileForm = ({ horseId, documentId, file }: Target & { file: Stored<"docume
           danger
           icon="delete-outline"
           label={t("remove")}
-          consequence={t("consequence")}
-          onPress={() => clinic.store.save([remove("documentFile", file)]).then(back)}
+          onPress={() => deleteRecord("documentFile", file, t("removed"))}
         />
       )}
     </FormScreen>

@@ -6,11 +6,11 @@ import {
   type Signing,
   withdrawFromOwner,
 } from "@equine/domain/documents/signing";
-import { remove } from "@equine/domain/model/writes";
 import { Button } from "@/components/commons/controls/Button";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
+import { useDelete } from "@/hooks/useDelete";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
@@ -27,7 +27,7 @@ const TEXTS = {
   withdraw: ["Retirar", "Withdraw"],
   edit: ["Editar", "Edit"],
   remove: ["Eliminar borrador", "Delete draft"],
-  consequence: ["Se perderá lo escrito en este borrador.", "What was written in this draft will be lost."],
+  removed: ["Borrador eliminado.", "Draft deleted."],
 } as const;
 
 /** What the clinic can do with a document that nobody has finalised. */
@@ -35,6 +35,7 @@ export const DraftActions = ({ document, signing }: { document: ClinicDocument; 
   const t = useTexts(TEXTS);
   const { store } = useClinic();
   const { open, back } = useNavigate();
+  const deleteRecord = useDelete();
   const { id, horseId, clientId } = document;
   const hasAccount = useRecords(
     async (read) => (await read.list("membership")).some((member) => member.clientId === clientId),
@@ -73,8 +74,7 @@ export const DraftActions = ({ document, signing }: { document: ClinicDocument; 
         danger
         icon="delete-outline"
         label={t("remove")}
-        consequence={t("consequence")}
-        onPress={() => store.save([remove("document", document)]).then(back)}
+        onPress={() => deleteRecord("document", document, t("removed"))}
       />
     </>
   );

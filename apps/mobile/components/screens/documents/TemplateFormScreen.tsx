@@ -1,7 +1,7 @@
 import { PLACEHOLDERS } from "@equine/domain/documents/placeholders";
 import { type Template, templatesOf } from "@equine/domain/documents/templates";
 import { say } from "@equine/domain/language/phrases";
-import { create, remove, update } from "@equine/domain/model/writes";
+import { create, update } from "@equine/domain/model/writes";
 import type { FieldValues } from "react-hook-form";
 import { Input } from "@/components/commons/controls/Input";
 import { Field, type FieldProps, useField } from "@/components/commons/forms/Field";
@@ -10,7 +10,7 @@ import { TextField } from "@/components/commons/forms/TextField";
 import { TickField } from "@/components/commons/forms/TickField";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
-import { useClinic } from "@/context/clinic";
+import { useDelete } from "@/hooks/useDelete";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
@@ -25,9 +25,9 @@ const TEXTS = {
   english: ["Si lo dejas vacío se usa el texto en español.", "If left empty, the Spanish text is used."],
   restore: ["Volver al texto original", "Go back to the original wording"],
   remove: ["Eliminar plantilla", "Delete template"],
-  consequence: [
-    "Se perderá el texto de la clínica. Los documentos ya hechos no cambian.",
-    "The clinic's wording will be lost. Documents already made do not change.",
+  removed: [
+    "Texto de la clínica eliminado. Los documentos ya hechos no cambian.",
+    "The clinic's wording is deleted. Documents already made do not change.",
   ],
 } as const;
 
@@ -45,8 +45,8 @@ const WordingField = <Values extends FieldValues>(field: FieldProps<Values>) => 
 const TemplateForm = ({ template }: { template: Template | undefined }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
-  const { store } = useClinic();
   const { back } = useNavigate();
+  const deleteRecord = useDelete();
   const own = template?.own;
   const builtIn = template && {
     name: template.title[0],
@@ -80,8 +80,7 @@ const TemplateForm = ({ template }: { template: Template | undefined }) => {
           danger
           icon="delete-outline"
           label={t(own.templateKey ? "restore" : "remove")}
-          consequence={t("consequence")}
-          onPress={() => store.save([remove("documentTemplate", own)]).then(back)}
+          onPress={() => deleteRecord("documentTemplate", own, t("removed"))}
         />
       )}
     </FormScreen>

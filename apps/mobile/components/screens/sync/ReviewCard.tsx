@@ -32,7 +32,7 @@ const TEXTS = {
   showAll: ["Ver todas las partes", "Show every part"],
   yours: ["Lo que pusiste", "What you put"],
   yoursBy: ["Lo que puso {{name}}", "What {{name}} put"],
-  theirs: ["Lo que puso la otra persona", "What the other person put"],
+  theirs: ["Lo que pusieron", "What they put"],
   stands: ["Lo que vale ahora", "What stands"],
   standing: ["Vale ahora", "Stands now"],
   keep: ["Dejarlo así", "Keep as is"],
@@ -97,7 +97,11 @@ export const ReviewCard = ({ act }: { act: ReviewAct }) => {
       {items.length > 1 && <Text variant="caption">{t("contents", { contents: shown.contents })}</Text>}
       {shown.parts.map(({ item, title, rows, isClash }) => (
         <Fragment key={item.op.id}>
-          {items.length > 1 && (showsAll || rows.length > 0) && <Text variant="strong">{title}</Text>}
+          {items.length > 1 && (showsAll || rows.length > 0) && (
+            <Text variant="strong" className="pt-2">
+              {title}
+            </Text>
+          )}
           <Comparison
             rows={rows}
             headings={[t(`yours${by}`, { name }), t(isClash ? "theirs" : "stands")]}

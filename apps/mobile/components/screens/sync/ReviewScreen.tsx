@@ -14,6 +14,7 @@ import { ExtraPayment, extraPaymentIn } from "@/components/screens/billing/payme
 import { useClinic, useSyncStatus } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { showDone } from "@/services/toasts";
 import { ReviewCard } from "./ReviewCard";
 
 const TEXTS = {
@@ -40,6 +41,7 @@ const TEXTS = {
   ],
   file: ["Archivo sin enviar", "File not sent"],
   retry: ["Reintentar", "Retry"],
+  discarded: ["Archivo descartado.", "File discarded."],
   discard: ["Descartar", "Discard"],
 } as const;
 
@@ -67,7 +69,12 @@ export const ReviewScreen = () => {
           {upload.problem && <Notice tone="alarm" text={words.problem(upload.problem)} />}
           <Row>
             <Button grow kind="outline" label={t("retry")} onPress={() => retryUpload(store.state, upload)} />
-            <Button grow kind="danger" label={t("discard")} onPress={() => discardUpload(store.state, upload)} />
+            <Button
+              grow
+              kind="danger"
+              label={t("discard")}
+              onPress={async () => showDone(t("discarded"), await discardUpload(store.state, upload))}
+            />
           </Row>
         </Card>
       ))}

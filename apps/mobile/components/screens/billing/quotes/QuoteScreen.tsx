@@ -6,7 +6,7 @@ import { wallClock } from "@equine/domain/common/time";
 import { mayWriteEntity } from "@equine/domain/engine/access";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
-import { remove, update } from "@equine/domain/model/writes";
+import { update } from "@equine/domain/model/writes";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
@@ -19,6 +19,7 @@ import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
 import { WithRecord } from "@/components/commons/WithRecord";
 import { useClinic } from "@/context/clinic";
+import { useDelete } from "@/hooks/useDelete";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { rightNow } from "@/hooks/useToday";
@@ -51,6 +52,7 @@ const TEXTS = {
   advance: ["Cobrar un anticipo", "Take an advance"],
   seeInvoice: ["Ver la factura", "See the invoice"],
   copy: ["Hacer una copia", "Make a copy"],
+  removed: ["Borrador eliminado.", "Draft deleted."],
   delete: ["Borrar el borrador", "Delete the draft"],
 } as const;
 
@@ -61,7 +63,8 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
   const statusName = useTexts(QUOTE_STATUSES);
   const words = useWords();
   const { store, viewer, clinic } = useClinic();
-  const { open, back } = useNavigate();
+  const { open } = useNavigate();
+  const deleteRecord = useDelete();
   const isStaff = useMayOpen()("QuoteForm");
   const { id: quoteId, clientId, status, invoiceId, workedAt } = quote;
   const share = useClientPaper(clientId);
@@ -146,8 +149,7 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
           danger
           icon="delete-outline"
           label={t("delete")}
-          consequence={t("rejectHint")}
-          onPress={() => store.save([remove("quote", quote)]).then(back)}
+          onPress={() => deleteRecord("quote", quote, t("removed"))}
         />
       ) : (
         isStaff && (

@@ -2,7 +2,6 @@ import { mayWriteEntity } from "@equine/domain/engine/access";
 import { entrySummaryOf } from "@equine/domain/history/summaries";
 import type { TimelineItem } from "@equine/domain/history/timeline";
 import type { Stored } from "@equine/domain/model/entities";
-import { remove } from "@equine/domain/model/writes";
 import type { EntryEntity } from "@equine/domain/records/entries";
 import { filesOfEntry } from "@equine/domain/records/imaging";
 import type { ReactNode } from "react";
@@ -12,6 +11,7 @@ import { Screen } from "@/components/commons/layout/Screen";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
+import { useDelete } from "@/hooks/useDelete";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { Attachments } from "./Attachments";
@@ -22,14 +22,11 @@ import { type EntryParams, type Loaded, WithEntry } from "./WithEntry";
 const TEXTS = {
   edit: ["Editar", "Edit"],
   remove: ["Borrar", "Delete"],
-  charged: [
-    "Se borra con sus archivos y con el cargo al comprador, y no se puede recuperar.",
-    "It is deleted with its files and the buyer's charge, and cannot be recovered.",
+  removedWithCharge: [
+    "Borrado, con sus archivos y el cargo al comprador.",
+    "Deleted, with its files and the buyer's charge.",
   ],
-  consequence: [
-    "Se borra con sus archivos y no se puede recuperar.",
-    "It is deleted with its files and cannot be recovered.",
-  ],
+  removed: ["Borrado, con sus archivos.", "Deleted, with its files."],
 } as const;
 
 const FORMS = {
@@ -58,8 +55,9 @@ const Entry = <E extends Shown>({
 }: Loaded<E> & Parts<E> & { record: Stored<E> }) => {
   const t = useTexts(TEXTS);
   const { language } = useWords();
-  const { store, viewer } = useClinic();
+  const { viewer } = useClinic();
   const { open, back } = useNavigate();
+  const deleteRecord = useDelete();
   const signature = useSignature();
   const item = { entity, record, at: record.at } as TimelineItem;
   const { title, text } = entrySummaryOf(item, language);
@@ -86,8 +84,7 @@ const Entry = <E extends Shown>({
           danger
           icon="delete-outline"
           label={t("remove")}
-          consequence={t("clientId" in record ? "charged" : "consequence")}
-          onPress={() => store.save([remove(entity, record)]).then(back)}
+          onPress={() => deleteRecord(entity, record, t("clientId" in record ? "removedWithCharge" : "removed"))}
         />
       )}
     </Screen>

@@ -1,5 +1,5 @@
 import type { Stored } from "@equine/domain/model/entities";
-import { create, createOrUpdate, type Patch, remove } from "@equine/domain/model/writes";
+import { createOrUpdate, type Patch } from "@equine/domain/model/writes";
 import { GUT_SOUNDS, MUCOSA } from "@equine/domain/records/examinations/examLists";
 import { VITAL_SIGNS } from "@equine/domain/records/examinations/vitalSigns";
 import { vitalSignsContext } from "@equine/domain/records/queries";
@@ -9,13 +9,12 @@ import { Field } from "@/components/commons/forms/Field";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
-import { useClinic } from "@/context/clinic";
+import { useDelete } from "@/hooks/useDelete";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { rightNow } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { showDone } from "@/services/toasts";
 
 const TEXTS = {
   before: ["Antes: {{value}}", "Before: {{value}}"],
@@ -36,8 +35,8 @@ interface SignsFormProps {
 const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
   const t = useTexts(TEXTS);
   const words = useWords();
-  const { store } = useClinic();
   const { back } = useNavigate();
+  const deleteRecord = useDelete();
   const { number } = words.format;
   const typed = (value: number | undefined) => (value === undefined ? "" : number(value));
   const form = useRecordForm({
@@ -58,11 +57,6 @@ const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
     ],
     onSaved: back,
   });
-  const removeReading = async (reading: Signs) => {
-    back();
-    await store.save([remove("vitalSigns", reading)]);
-    showDone(t("removed"), () => store.save([create("vitalSigns", { ...reading, id: undefined })]));
-  };
   return (
     <FormScreen form={form} title={words.entity("vitalSigns")} subtitle={horse.name}>
       {VITAL_SIGNS.map(({ name, resting: [low, high], usual, step }) => {
@@ -86,7 +80,14 @@ const SignsForm = ({ horse, visitId, signs, previous }: SignsFormProps) => {
       })}
       <ChoiceField form={form} name="mucosa" options={MUCOSA} />
       <ChoiceField form={form} name="gutSounds" options={GUT_SOUNDS} />
-      {signs && <MenuAction danger icon="delete-outline" label={t("remove")} onPress={() => removeReading(signs)} />}
+      {signs && (
+        <MenuAction
+          danger
+          icon="delete-outline"
+          label={t("remove")}
+          onPress={() => deleteRecord("vitalSigns", signs, t("removed"))}
+        />
+      )}
     </FormScreen>
   );
 };

@@ -5,7 +5,7 @@ import { TextField } from "@/components/commons/forms/TextField";
 import { Sheet } from "@/components/commons/layout/Sheet";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
-import { useForm } from "@/hooks/useForm";
+import { useRecordForm } from "@/hooks/useRecordForm";
 import { useTexts, useWords } from "@/hooks/useWords";
 
 const TEXTS = {
@@ -19,11 +19,14 @@ const TEXTS = {
 export const RangeSheet = ({ range, onClose }: { range: Range; onClose(): void }) => {
   const t = useTexts(TEXTS);
   const { language, format } = useWords();
-  const { store, clinic } = useClinic();
+  const { clinic } = useClinic();
   const typed = (limit: number | undefined) => (limit === undefined ? "" : format.number(limit));
-  const form = useForm({ low: typed(range.low), high: typed(range.high), unit: range.unit ?? "" }, (values) =>
-    store.save((read) => setRange(read, clinic.id, { ...values, analyte: range.analyte })).then(onClose),
-  );
+  const form = useRecordForm({
+    draft: `labRange/${range.analyte}`,
+    initial: { low: typed(range.low), high: typed(range.high), unit: range.unit ?? "" },
+    act: (values) => (read) => setRange(read, clinic.id, { ...values, analyte: range.analyte }),
+    onSaved: onClose,
+  });
   return (
     <Sheet title={analyteName(range.analyte, language)} onClose={onClose}>
       <TextField form={form} name="low" kind="decimal" />

@@ -1,5 +1,5 @@
 import type { Stored } from "@equine/domain/model/entities";
-import { createOrUpdate, remove } from "@equine/domain/model/writes";
+import { createOrUpdate } from "@equine/domain/model/writes";
 import { STUD_DISEASES } from "@equine/domain/reproduction/details";
 import { findStudTest } from "@equine/domain/reproduction/queries";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
@@ -8,7 +8,7 @@ import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TickField } from "@/components/commons/forms/TickField";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { WithRecord } from "@/components/commons/WithRecord";
-import { useClinic } from "@/context/clinic";
+import { useDelete } from "@/hooks/useDelete";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
@@ -17,13 +17,13 @@ import { useTexts, useWords } from "@/hooks/useWords";
 
 const TEXTS = {
   remove: ["Borrar esta prueba", "Delete this test"],
-  removal: ["Dejará de contar para este semental.", "It will no longer count for this stallion."],
+  removed: ["Prueba borrada.", "Test deleted."],
 } as const;
 
 const StudTestForm = ({ horseId, test }: { horseId: string; test?: Stored<"studTest"> }) => {
   const t = useTexts(TEXTS);
-  const { store } = useClinic();
   const { back } = useNavigate();
+  const deleteRecord = useDelete();
   const horse = useRecords((read) => read.get("horse", horseId), [horseId]);
   const today = useToday();
   const form = useRecordForm({
@@ -46,8 +46,7 @@ const StudTestForm = ({ horseId, test }: { horseId: string; test?: Stored<"studT
           danger
           icon="delete-outline"
           label={t("remove")}
-          consequence={t("removal")}
-          onPress={() => store.save([remove("studTest", test)]).then(back)}
+          onPress={() => deleteRecord("studTest", test, t("removed"))}
         />
       )}
     </FormScreen>

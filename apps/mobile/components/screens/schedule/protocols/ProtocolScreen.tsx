@@ -1,6 +1,6 @@
 import { monthOf } from "@equine/domain/common/time";
 import type { Stored } from "@equine/domain/model/entities";
-import { create, remove, update } from "@equine/domain/model/writes";
+import { update } from "@equine/domain/model/writes";
 import { coveringAppointment } from "@equine/domain/schedule/protocols/autoBooking";
 import { amendProtocol } from "@equine/domain/schedule/protocols/protocolEntry";
 import { latestDose, markDone, subjectOf } from "@equine/domain/schedule/protocols/protocols";
@@ -14,6 +14,7 @@ import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Row } from "@/components/commons/Row";
 import { WithRecord } from "@/components/commons/WithRecord";
 import { useClinic } from "@/context/clinic";
+import { useDelete } from "@/hooks/useDelete";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
@@ -40,6 +41,7 @@ const ProtocolForm = ({ protocol }: { protocol: Stored<"protocol"> }) => {
   const words = useWords();
   const { store, clinic } = useClinic();
   const { back, replace } = useNavigate();
+  const deleteRecord = useDelete();
   const today = useToday();
   const { id, horseId, lastDone, courseDays, unstarted } = protocol;
   const { horse, booking } =
@@ -71,11 +73,6 @@ const ProtocolForm = ({ protocol }: { protocol: Stored<"protocol"> }) => {
       }),
     );
   };
-  const removeIt = async () => {
-    back();
-    await store.save([remove("protocol", protocol)]);
-    showDone(t("removed"), () => store.save([create("protocol", { ...protocol, id: undefined })]));
-  };
   return (
     <FormScreen form={form} title={words.value(subjectOf(protocol))} subtitle={horse?.name}>
       <DuePill protocol={protocol} />
@@ -103,7 +100,12 @@ const ProtocolForm = ({ protocol }: { protocol: Stored<"protocol"> }) => {
       <DayField form={form} name="lastDone" hint={t("hint")} />
       <StepperField form={form} name="intervalDays" min={1} step={7} />
       <StepperField form={form} name="leadDays" />
-      <MenuAction danger icon="delete-outline" label={t("remove")} onPress={removeIt} />
+      <MenuAction
+        danger
+        icon="delete-outline"
+        label={t("remove")}
+        onPress={() => deleteRecord("protocol", protocol, t("removed"))}
+      />
     </FormScreen>
   );
 };

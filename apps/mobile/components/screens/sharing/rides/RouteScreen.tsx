@@ -1,6 +1,5 @@
 import { wallClock } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
-import { remove } from "@equine/domain/model/writes";
 import { routeWithNames } from "@equine/domain/sharing/queries";
 import { stretchesOf } from "@equine/domain/sharing/rides/drawing";
 import { mayChangeRoute } from "@equine/domain/sharing/rides/rules";
@@ -16,7 +15,7 @@ import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useDayName } from "@/hooks/useDayName";
-import { useNavigate } from "@/hooks/useNavigate";
+import { useDelete } from "@/hooks/useDelete";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts } from "@/hooks/useWords";
 import { Figures } from "./Figures";
@@ -36,14 +35,14 @@ const TEXTS = {
   ],
   export: ["Exportar GPX", "Export GPX"],
   remove: ["Borrar la ruta", "Delete the ride"],
-  consequence: ["Se borra para todos los que comparten el caballo.", "It goes for everyone who shares the horse."],
+  removed: ["Ruta borrada para todos los que comparten el caballo.", "Ride deleted for everyone who shares the horse."],
 } as const;
 
 export const RouteScreen = ({ routeId }: { routeId: string }) => {
   const t = useTexts(TEXTS);
   const dayName = useDayName();
-  const { store, viewer, clinic } = useClinic();
-  const { back } = useNavigate();
+  const { viewer, clinic } = useClinic();
+  const deleteRecord = useDelete();
   const found = useRecords((read) => routeWithNames(read, routeId), [routeId]);
   const points = found?.route?.points;
   const stretches = useMemo(() => stretchesOf(points ?? []), [points]);
@@ -81,8 +80,7 @@ export const RouteScreen = ({ routeId }: { routeId: string }) => {
           danger
           icon="delete-outline"
           label={t("remove")}
-          consequence={t("consequence")}
-          onPress={() => store.save([remove("route", route)]).then(back)}
+          onPress={() => deleteRecord("route", route, t("removed"))}
         />
       )}
     </Screen>
