@@ -12,7 +12,7 @@ export async function openClinic(week) {
   await phone.sees("Aún no hay caballos");
   await phone.tap("Ajustes", "Datos de la clínica");
   await phone.fill({ NIF: CLINIC.taxId, Dirección: CLINIC.address });
-  await phone.tap("Guardar", "Volver");
+  await phone.tap("Guardar", "Hoy");
   week.api = await week.observe(VET);
 }
 

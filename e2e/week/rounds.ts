@@ -124,7 +124,7 @@ export async function prePurchase({ phone }) {
 
 export async function sale({ phone }) {
   // Everything so far but Marta's invoice and Zafiro: 2404.19 − 149.13 − 196.02.
-  await phone.sees("8 clientes · 2059,04", "1 receta de antibióticos");
+  await phone.sees("8 clientes", "2059,04", "1 receta de antibióticos");
   await phone.inspect("week-friday");
   await find(phone, "Bandolero");
   await phone.tap(fromMenu("Propiedad e historia"), "Venta");
