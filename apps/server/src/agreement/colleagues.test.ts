@@ -1,11 +1,16 @@
 // What the simulation has found, each in its shortest form.
+import { starterItemId } from "@equine/domain/clinic/starterCatalog";
 import { newId } from "@equine/domain/common/ids";
 import { DAY_MS, toInstant } from "@equine/domain/common/time";
 import { horseGroup } from "@equine/domain/model/groups";
-import { create, remove } from "@equine/domain/model/writes";
-import { stopsOf } from "@equine/domain/schedule/stops";
-import { addHorsesToStop, startVisit } from "@equine/domain/visits/starting";
+import { create, remove, restore, update } from "@equine/domain/model/writes";
+import { findStop, stopsOf } from "@equine/domain/schedule/stops";
+import { addHorsesToStop, startUnbookedVisit, startVisit } from "@equine/domain/visits/starting";
+import { completeVisit } from "@equine/domain/visits/visits";
+import { newEntry } from "@equine/domain/visits/visitWork";
 import { afterEach, expect, test } from "vitest";
+import { LABEL } from "../../../../packages/domain/testing/kit";
+import { outcomeOf } from "../../../../packages/domain/testing/practice";
 import { faultsOnServer } from "../../testing/books";
 import { CLIENT, newVet } from "../../testing/client";
 import { Phone } from "../../testing/phone";
@@ -55,6 +60,38 @@ test("sharing a horse that has just been merged shares the kept one", async () =
   expect(await rider.all("horse")).toMatchObject([{ id: horseId }]);
 });
 
+const withDose = async ({ vet, horseId }) => {
+  const productId = await vet.create("product", LABEL);
+  const kitItemId = await vet.create("kitItem", { productId, batch: "L1", qty: 100 });
+  await vet.create("kitMovement", { kitItemId, horseId, qty: 10, reason: "use" });
+};
+
+test("undoing the delete of a part does not bring it back out of an act that a colleague has undone", async () => {
+  const { vet, ana, bruno, horseId } = await twoPhones(withDose);
+  const [line] = await ana.store.list("serviceLine", horseGroup(horseId));
+  await ana.save(remove("serviceLine", line));
+  await ana.save(restore("serviceLine", line));
+  await bruno.save(remove("treatment", (await bruno.store.list("treatment", horseGroup(horseId)))[0]));
+  await sync(bruno, ana);
+  expect(await vet.all("serviceLine")).toEqual([]);
+  expect(codesOn(ana)).toEqual(["deleted"]);
+});
+
+test.each([
+  ["undone", (dose) => remove("treatment", dose)],
+  ["corrected", (dose) => update("treatment", dose, { qty: 2 })],
+])("a dose's deleted charge does not come back once a colleague has %s the dose", async (_, change) => {
+  const { vet, ana, bruno, horseId } = await twoPhones(withDose);
+  const [line] = await ana.store.list("serviceLine", horseGroup(horseId));
+  await ana.save(remove("serviceLine", line));
+  await sync(ana);
+  await ana.save(restore("serviceLine", line));
+  await bruno.save(change((await bruno.store.list("treatment", horseGroup(horseId)))[0]));
+  await sync(bruno, ana);
+  expect(await vet.all("serviceLine")).toEqual([]);
+  expect(codesOn(ana)).toEqual(["dose_has_changed"]);
+});
+
 const booked = async ({ vet, horseId }) =>
   void (await vet.create("appointment", { horseId, start: inDays(0), visitId: newId() }));
 const stopOn = async ({ store }, horseId) => stopsOf(await store.list("appointment", horseGroup(horseId)))[0];
@@ -67,4 +104,28 @@ test("a horse that joins a visit takes the day on which a colleague began it", a
   await bruno.save(...(await startVisit(bruno.store, await stopOn(bruno, horseId), start, ZONE)));
   await sync(bruno, ana);
   expect(await vet.all("appointment")).toMatchObject([{ start }, { start }]);
+});
+
+test("finishing a visit twice charges its call-out once, whichever horse is listed first", async () => {
+  const { vet, ana, horseId, otherId } = await twoPhones();
+  const itemId = starterItemId(vet.clinicId, "callOut");
+  const horseIds = [horseId, otherId].sort().reverse();
+  const at = inDays(0);
+  const { visitId, writes } = startUnbookedVisit(
+    horseIds.map((id) => ({ id })),
+    at,
+  );
+  await ana.save(...writes);
+  const sheet = {
+    services: [{ ...newEntry(starterItemId(vet.clinicId, "consultation"), horseIds), unitPrice: "45" }],
+    fees: [{ itemId, tier: 1, qty: "1", unitPrice: "30" }],
+    sharing: "byOwner",
+  };
+  const finishing = await completeVisit(ana.store, await findStop(ana.store, visitId, at), sheet, { visitId, at });
+  await ana.save(...finishing);
+  const queued = ana.store.state.queue.size;
+  await outcomeOf(ana.save(...finishing));
+  expect(ana.store.state.queue.size).toBe(queued);
+  await sync(ana);
+  expect((await vet.all("serviceLine")).filter(({ fee }) => fee)).toMatchObject([{ unitPrice: "30.00" }]);
 });

@@ -14,6 +14,8 @@ import { conflict, type KnownOp, type Ruling } from "./rulings";
 
 /** Where a record's stamps hold the time of its deletion. No field has this name. */
 const DELETION = "";
+/** Also in the stamps of a record that was deleted as a part of another. */
+const AS_A_PART = " ";
 
 const someOf = (fields: Fields | undefined) => (fields && Object.keys(fields).length > 0 ? fields : undefined);
 
@@ -43,6 +45,8 @@ export async function applyOp(
   const stamps = stamped.get(key) ?? transaction.stamps.get(key) ?? (JSON.parse(held?.stamps ?? "{}") as Stamps);
   const stamp = stampOf(op, Date.parse(transaction.now));
   if (isDeleted && op.op === "update") refuse("deleted");
+  // The sender's own delete found it gone already. It comes back only with the act that took it, which stands.
+  if (isDeleted && op.op === "restore" && AS_A_PART in stamps) refuse("deleted");
   if (isDeleted && op.op === "create") {
     const { deletable, idempotent } = declarationOf(entity);
     // A device that had not heard of the delete is repeating the first record, such as an automatic booking.
@@ -66,7 +70,7 @@ export async function applyOp(
   const { flags: raised, changes } = await transaction.write({ entity, op: op.op, payload: op.payload }, reconcile);
   flags.push(...raised);
   for (const gone of changes.filter(({ next }) => !next))
-    stamped.set(keyOf(gone.entity, gone.id), { [DELETION]: stamp });
+    stamped.set(keyOf(gone.entity, gone.id), { [DELETION]: stamp, ...(gone.id !== id && { [AS_A_PART]: stamp }) });
   if (merge) stamped.set(key, merge.stamps);
 
   const [lost, replaced] = [someOf(merge?.lost), someOf(merge?.replaced)];

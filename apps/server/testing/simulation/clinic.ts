@@ -60,9 +60,12 @@ export async function openClinic([ana, bruno, carla, olga]) {
     add("horse", { name: "Dos", sex: "mare", clientId: otherId, yardId }),
     add("horse", { name: "Tres", sex: "mare", clientId: ownerId, yardId }),
   ];
-  for (const product of PRODUCTS) add("kitItem", { productId: add("product", product), batch: "L1", qty: 30 });
-  for (const [key, price] of Object.entries(PRICES))
-    ops.push(op("update", "catalogItem", { id: starterItemId(clinicId, key), prices: [price] }));
+  const productIds = PRODUCTS.map((product) => add("product", product));
+  for (const productId of productIds) add("kitItem", { productId, batch: "L1", qty: 30 });
+  const setItem = (key, fields) =>
+    ops.push(op("update", "catalogItem", { id: starterItemId(clinicId, key), ...fields }));
+  for (const [key, price] of Object.entries(PRICES)) setItem(key, { prices: [price] });
+  setItem("fluTetanus", { usualMedicines: [{ productId: productIds[1], qty: 1 }] });
   const refused = (await ana.push(...ops)).find(({ state }) => state !== "sent");
   if (refused) throw new Error(refused.reason);
 

@@ -1,8 +1,10 @@
 // What must hold at the end of every story. Each check returns its faults in words.
 import { screensShowOneBalance } from "@equine/domain/agreement/balances";
+import { explainFault } from "@equine/domain/agreement/faults";
+import { faultsInClinic } from "@equine/domain/agreement/rules";
 import { readClinic } from "../../src/agreement/check";
 import { verifyClinic } from "../../src/billing/verify";
-import { faultsInStorage, faultsOnServer } from "../books";
+import { faultsInStorage } from "../books";
 
 const fromEach = async (items, faultsOf) => (await Promise.all(items.map(faultsOf))).flat();
 
@@ -25,8 +27,10 @@ export const ENDINGS = {
     return (await fromEach(phones, ({ store }) => screensShowOneBalance(store))).map(({ text }) => text);
   },
 
+  /** The checks after this one read the server's records from `books`. */
   async everythingIsSent(story) {
     await story.syncEveryone("ending", 4000);
+    Object.assign(story, await readClinic(story.server.services.db, story.clinicId));
     return story.phones.flatMap(({ store, caller }) =>
       store.state.queue.size > 0 ? `${caller.name} has a queue.` : [],
     );
@@ -35,14 +39,14 @@ export const ENDINGS = {
   noRuleCrashed: ({ verdicts }) =>
     [...verdicts.values()].flatMap(({ codes }) => (codes.includes("unexpected") ? "A rule threw on the server." : [])),
 
-  theBooksAgree: ({ server }) => faultsOnServer(server),
+  theBooksAgree: async ({ books, grants }) => (await faultsInClinic(books, grants)).map(explainFault),
 
   theBooksAgreeOnDevices: ({ phones }) => fromEach(phones, ({ storage }) => faultsInStorage(storage)),
 
   devicesEqualTheServer: ({ phones }) => fromEach(phones, (phone) => phone.differencesFromServer()),
 
-  async nothingThatHappenedIsLost(story) {
-    const { books } = await readClinic(story.server.services.db, story.clinicId);
+  nothingThatHappenedIsLost(story) {
+    const { books } = story;
     const deleted = deletedIds(story);
     return story.saved.flatMap(({ op: { id, op, entity, payload }, phone }) => {
       if (!story.happened.has(id) || op === "delete" || !CLINICAL.includes(entity)) return [];
@@ -56,16 +60,23 @@ export const ENDINGS = {
     });
   },
 
+  /** Rule 1 lets a dose lack its movement. Here the verdicts show whether that really went to review. */
+  everyDoseLeftTheKit({ books, saved, verdicts }) {
+    const inReview = saved.flatMap(({ op }) => (verdicts.get(op.id).landed ? [] : op.payload));
+    const accountedFor = new Set([...books.all("kitMovement"), ...inReview].map(({ treatmentId }) => treatmentId));
+    return books
+      .all("treatment")
+      .flatMap(({ id, drug }) => (accountedFor.has(id) ? [] : `The dose ${id} of ${drug} never left the kit.`));
+  },
+
   /** What was typed is on the server or in a review list, unless somebody who saw it gave it up. */
-  async noTextIsLost({ server, clinicId, phones, saved, givenUp }) {
-    const { books } = await readClinic(server.services.db, clinicId);
+  noTextIsLost({ books, phones, saved, givenUp }) {
     const kept = JSON.stringify([[...books], phones.map(({ review }) => review), givenUp]);
     const typed = saved.flatMap(({ op }) => JSON.stringify(op.payload).match(/text \d+/g) ?? []);
     return typed.flatMap((text) => (new RegExp(`${text}\\b`).test(kept) ? [] : `"${text}" is nowhere.`));
   },
 
-  async moneyIsKept({ server, clinicId, saved, verdicts }) {
-    const { books } = await readClinic(server.services.db, clinicId);
+  async moneyIsKept({ server, clinicId, books, saved, verdicts }) {
     const standing = { payment: "payment", invoiceDraft: "invoice" };
     const lost = saved.filter(
       ({ op }) => standing[op.entity] && verdicts.get(op.id).landed && !books.find(standing[op.entity], op.payload.id),

@@ -133,6 +133,10 @@ export const kitWords = {
       "Someone else has corrected this count of {{drug}}, and {{left}} are now left. If that is wrong, count it again.",
     ],
     dose_already_taken: ["Esta dosis ya ha salido del botiquín.", "This dose has already been taken from the kit."],
+    dose_has_changed: [
+      "La dosis de este cargo se ha corregido o deshecho entretanto.",
+      "The dose of this charge has been corrected or undone meanwhile.",
+    ],
     correct_the_dose: [
       "Esto sale de una dosis. Abre la dosis y corrígela allí.",
       "This follows from a dose. Open the dose and correct it there.",

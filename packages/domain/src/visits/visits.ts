@@ -70,7 +70,8 @@ export async function completeVisit(read: Reader, stop: Stop, sheet: VisitSheet,
   const lines = await linesOfStop(read, stop);
   const services = stillToDo(sheet.services, lines);
   const fees = sheet.fees.filter(({ itemId }) => !lines.some(({ catalogItemId }) => catalogItemId === itemId));
-  const horseId = horsesSeen(stop, lines, services)[0]!;
+  // The first horse by id keeps its part when the fee is shared, so a second save finds the line where it was put.
+  const horseId = horsesSeen(stop, lines, services).sort()[0]!;
   return [
     // The appointments are finished first, because recording a dose would withdraw any that were still only scheduled.
     ...(await finishVisit(read, stop, occasion.at)),

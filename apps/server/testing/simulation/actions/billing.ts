@@ -2,10 +2,13 @@ import { unbilledWork, draftInvoice } from "@equine/domain/billing/invoices/draf
 import { unpaidBills } from "@equine/domain/billing/invoices/bills";
 import { spendCredit, spreadPayment } from "@equine/domain/billing/payments/lumpSums";
 import { markCollected, markFailed } from "@equine/domain/billing/payments/payments";
+import { bookQuote, convertQuote } from "@equine/domain/billing/quotes/quotes";
+import { newId } from "@equine/domain/common/ids";
 import { accountGroup } from "@equine/domain/model/groups";
 import { create } from "@equine/domain/model/writes";
+import { TIME_ZONE } from "../clinic";
 
-export { recordService } from "./visits";
+export { beginVisit, recordService } from "./visits";
 
 async function ofAnyClient({ read, dice }, entity, isWanted = () => true) {
   const accounts = await Promise.all((await read.list("client")).map(({ id }) => read.list(entity, accountGroup(id))));
@@ -17,6 +20,21 @@ export async function invoice(turn) {
   const { name } = await turn.read.get("client", clientId);
   const what = `invoices ${name} for ${charges.map((charge) => charge.name).join(", ")}`;
   await turn.save(what, () => [draftInvoice(clientId, charges)]);
+}
+
+export async function quoteVaccination(turn) {
+  const horse = await turn.horse(({ clientId }) => clientId);
+  const lines = [{ horseId: horse.id, catalogItemId: turn.itemId("fluTetanus") }];
+  await turn.save(`has a quote for ${horse.name}'s vaccination approved`, () => [
+    create("quote", { clientId: horse.clientId, lines, status: "approved" }),
+  ]);
+}
+
+export async function bookOrInvoiceQuote(turn) {
+  const quote = await ofAnyClient(turn, "quote", ({ status }) => status === "approved");
+  if (quote.visitId || turn.dice.oneIn(3))
+    await turn.save("invoices a quote", (read) => convertQuote(read, quote, newId(), turn.now));
+  else await turn.save("books a quote", () => bookQuote(quote, { day: turn.today, time: "18:00" }, TIME_ZONE));
 }
 
 export async function takePayment(turn) {

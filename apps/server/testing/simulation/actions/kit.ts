@@ -50,6 +50,14 @@ export async function undoTheDose(turn) {
   await turn.perhapsUndo(() => [restore("treatment", treatment)]);
 }
 
+/** With a number from a platform, a prescription needs none of the details that this clinic lacks. */
+export async function issuePrescription(turn) {
+  const [draft, horse] = await turn.ofAnyHorse("prescription", ({ status }) => status === "draft");
+  await turn.save(`issues ${horse.name}'s prescription of ${draft.medicines[0].drug}`, () => [
+    update("prescription", draft, { status: "issued", externalRef: "R-1" }),
+  ]);
+}
+
 export async function count(turn) {
   const item = turn.dice.pick(await turn.read.list("kitItem"));
   const counted = turn.dice.pick([item.qty, 4, 25]);

@@ -1,3 +1,4 @@
+import { horseGroup } from "@equine/domain/model/groups";
 import { recordEvent, reinstateEvent, withdrawEvent } from "@equine/domain/reproduction/entries/recording";
 import { TIME_ZONE } from "../clinic";
 
@@ -25,6 +26,22 @@ export async function correctScan(turn) {
   await turn.save(`corrects a scan of ${horse.name}, to one ${describe(fields.scan)}`, (read) =>
     recordEvent(read, { horse, existing, fields, ...CHARGED }, TIME_ZONE),
   );
+}
+
+/** Records a flush of two embryos, or corrects the last one to a single embryo. */
+export async function flush(turn) {
+  const horse = await turn.horse();
+  const [embryo] = (await turn.read.list("embryo", horseGroup(horse.id))).filter(({ flushId }) => flushId);
+  const existing = embryo && (await turn.read.get("reproEvent", embryo.flushId, horseGroup(horse.id)));
+  const save = (entry) => (read) => recordEvent(read, { horse, ...entry, ...CHARGED }, TIME_ZONE);
+  if (existing?.embryosFound === 2) {
+    const fields = { kind: "flush", at: existing.at, embryosFound: 1 };
+    const correction = save({ existing, fields, mistakenEmbryoIds: [embryo.id] });
+    return turn.save(`corrects ${horse.name}'s flush to one embryo`, correction);
+  }
+  const fields = { kind: "flush", at: turn.now, enteredAt: turn.now, embryosFound: 2 };
+  const embryos = [1, 2].map((embryoGrade) => ({ embryoAgeDays: 8, embryoGrade }));
+  return turn.record(`flushes two embryos from ${horse.name}`, save({ fields, embryos }));
 }
 
 export async function undoEvent(turn) {

@@ -9,7 +9,7 @@ import type { RuleContext, Rules } from "../../model/rules";
 import { changedFields, create, type Patch, patched, remove, update } from "../../model/writes";
 import { clinicalProblem, readMedicine } from "../products/medicine";
 import { isGiving } from "../stock/stock";
-import { asKitDose, copiedFromBatch, doseOfLine, dosesOfService, ledgerOf, type Treatment } from "./dose";
+import { asKitDose, copiedFromBatch, doseOfLine, dosesOfService, ledgerOf, lineIdOf, type Treatment } from "./dose";
 import { impliedBy } from "./treatmentRules";
 
 type Line = Stored<"serviceLine">;
@@ -94,8 +94,19 @@ async function requireFitFor(horseId: string, { productId = "", justification }:
   if (problem?.code === "exclusion_first") throw new Refusal(problem);
 }
 
+/** A dose's charge that was deleted by itself comes back only if the dose is still the one that it charged for. */
+async function requireSameDose(line: Line, { read }: RuleContext): Promise<void> {
+  const dose = await doseOfLine(read, line);
+  const movements = await read.list("kitMovement", horseGroup(line.horseId));
+  const taken = movements.filter(({ treatmentId }) => treatmentId && lineIdOf(treatmentId) === line.id);
+  if (!dose && taken.length === 0) return;
+  const isOneLot = dose && asKitDose(dose, taken)?.handedOver;
+  if (!dose || dose.waived || line.qty !== (isOneLot ? 1 : dose.qty)) refuse("dose_has_changed");
+}
+
 export const doseLineRules: Rules<"serviceLine"> = {
   async check(next, previous, context) {
+    if (context.isRestoring) await requireSameDose(next, context);
     const following = previous ? await dosesFollowing(previous, next, context) : [];
     requireClinician(following, context);
     for (const each of following) {
