@@ -147,10 +147,17 @@ test("billing-only staff join by link, invoice, see no clinical text, and lose e
   await clerk.tap("Cobros", /Marta Ruiz/, /Facturar 193,60/);
   await clerk.sees("Factura A-0001");
 
-  await vet.tap("Auditoría", "Filtrar", "Factura", /A-0001/);
+  await vet.tap("Ajustes", "Auditoría", "Filtrar", "Factura", /A-0001/);
   await vet.sees("Ana Vidal", "193,60");
   await vet.inspect("wide-audit");
-  await vet.tap("Cerrar", "Equipo y accesos", /Ana Vidal/, fromMenu("Quitar de la clínica"), "Quitar de la clínica");
+  await vet.tap(
+    "Cerrar",
+    "Ajustes",
+    "Equipo y accesos",
+    /Ana Vidal/,
+    fromMenu("Quitar de la clínica"),
+    "Quitar de la clínica",
+  );
   await clerk.sees("Crea tu clínica");
   expect(await storedText(clerk.page)).not.toMatch(/Marta|Faraón/);
 });
