@@ -1,5 +1,6 @@
 import { actMistakes } from "./mistakes/acts";
 import { breedingMistakes } from "./mistakes/breeding";
+import { coveredScreens } from "./mistakes/covered";
 import { doseMistakes } from "./mistakes/doses";
 import { doubleTaps, typedInput } from "./mistakes/input";
 import { mergesAndColleagues } from "./mistakes/merges";
@@ -7,6 +8,7 @@ import { mergesAndColleagues } from "./mistakes/merges";
 doubleTaps();
 typedInput();
 breedingMistakes();
+coveredScreens();
 doseMistakes();
 mergesAndColleagues();
 actMistakes();
