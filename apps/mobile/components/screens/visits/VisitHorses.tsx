@@ -21,12 +21,13 @@ interface VisitHorsesProps {
 }
 
 /** The work in the order in which it was done, and then the fees. */
-const placeOf = ({ entity, record, at }: WorkItem) => `${Number(entity === "serviceLine" && isFeeLine(record))}${at}`;
+const workOrderOf = ({ entity, record, at }: WorkItem) =>
+  `${Number(entity === "serviceLine" && isFeeLine(record))}${at}`;
 
 /** Each horse of a stop, with what has been recorded for it. */
 export const VisitHorses = ({ view: { stop, lines, treatments, clients }, ticks, below }: VisitHorsesProps) => {
   const ringOf = useRings();
-  const acts = sortBy(workAsActs(lines, treatments), placeOf);
+  const acts = sortBy(workAsActs(lines, treatments), workOrderOf);
   return stop.horses.map((horse) => {
     const checked = ticks?.horseIds.includes(horse.id);
     const asTickBox = ticks && {
