@@ -1,9 +1,11 @@
 // What the simulation has found, each in its shortest form.
+import { convertQuote } from "@equine/domain/billing/quotes/quotes";
 import { starterItemId } from "@equine/domain/clinic/starterCatalog";
 import { newId } from "@equine/domain/common/ids";
 import { DAY_MS, toInstant } from "@equine/domain/common/time";
-import { horseGroup } from "@equine/domain/model/groups";
+import { accountGroup, horseGroup } from "@equine/domain/model/groups";
 import { create, remove, restore, update } from "@equine/domain/model/writes";
+import { recordEvent } from "@equine/domain/reproduction/entries/recording";
 import { findStop, stopsOf } from "@equine/domain/schedule/stops";
 import { addHorsesToStop, startUnbookedVisit, startVisit } from "@equine/domain/visits/starting";
 import { completeVisit } from "@equine/domain/visits/visits";
@@ -128,4 +130,71 @@ test("finishing a visit twice charges its call-out once, whichever horse is list
   expect(ana.store.state.queue.size).toBe(queued);
   await sync(ana);
   expect((await vet.all("serviceLine")).filter(({ fee }) => fee)).toMatchObject([{ unitPrice: "30.00" }]);
+});
+
+test("a record that the server never held cannot be restored", async () => {
+  const { vet, horseId } = await twoPhones();
+  expect(await vet.attempt("restore", "timelineEntry", { horseId, text: "Cojea" })).toBe("not_found");
+});
+
+test("a quoted dose can be undone with no signal, though its horse is merged meanwhile", async () => {
+  const { vet, ana, clientId, horseId, otherId } = await twoPhones(async ({ vet, clientId, horseId }) => {
+    const productId = await vet.create("product", LABEL);
+    await vet.create("kitItem", { productId, batch: "L1", qty: 100 });
+    const usualMedicines = [{ productId, qty: 10 }];
+    const catalogItemId = await vet.create("catalogItem", { name: "Cura", prices: ["20"], usualMedicines });
+    await vet.create("quote", { clientId, status: "approved", lines: [{ horseId, catalogItemId }] });
+  });
+  const [quote] = await ana.store.list("quote", accountGroup(clientId));
+  await ana.save(...(await convertQuote(ana.store, quote, newId(), inDays(0))));
+  await ana.save(remove("treatment", (await ana.store.list("treatment", horseGroup(horseId)))[0]));
+  await vet.ok("POST", "/merges", { entity: "horse", keptId: otherId, mergedId: horseId });
+  await sync(ana);
+  expect(await vet.all("treatment")).toEqual([]);
+  expect(await vet.all("kitItem")).toMatchObject([{ qty: 100 }]);
+});
+
+const mares = async ({ vet, horseId, otherId }) => {
+  const yardId = await vet.create("yard", { name: "El Pino" });
+  for (const id of [horseId, otherId]) await vet.update("horse", id, { sex: "mare", yardId });
+};
+
+async function inseminate(phone, horseId, at) {
+  const horse = await phone.store.get("horse", horseId);
+  const fields = { kind: "insemination", method: "ai_fresh", stallionName: "Rayo", at, enteredAt: at };
+  await phone.save(...(await recordEvent(phone.store, { horse, fields, charge: { tier: 1, unitPrice: "90" } }, ZONE)));
+}
+
+test("a mare is not booked into a round that was done early", async () => {
+  const { vet, ana, horseId, otherId } = await twoPhones(mares);
+  const at = inDays(0);
+  await inseminate(ana, horseId, at);
+  const { visitId } = await stopOn(ana, horseId);
+  await ana.save(...(await startVisit(ana.store, await stopOn(ana, horseId), at, ZONE)));
+  const sheet = { services: [], fees: [], sharing: "byOwner" };
+  await ana.save(...(await completeVisit(ana.store, await stopOn(ana, horseId), sheet, { visitId, at })));
+  await inseminate(ana, otherId, at);
+  await sync(ana);
+  const inRound = (await vet.all("appointment")).filter((appointment) => appointment.visitId === visitId);
+  expect(inRound).toMatchObject([{ horseId, status: "done" }]);
+});
+
+test("work lands even if the server refuses the visit in which it was done", async () => {
+  const { vet, ana, horseId, otherId } = await twoPhones(mares);
+  await inseminate(ana, horseId, inDays(0));
+  const stop = await stopOn(ana, horseId);
+  await ana.save(...(await startVisit(ana.store, stop, inDays(0), ZONE)));
+  await ana.save(create("timelineEntry", { horseId, text: "Vacía", visitId: stop.visitId }));
+  // On the server her checks are then booked under other ids, so the stop that the phone began is not there.
+  await vet.ok("POST", "/merges", { entity: "horse", keptId: otherId, mergedId: horseId });
+  await sync(ana);
+  expect(codesOn(ana)).toContain("not_found");
+  expect(await vet.all("timelineEntry")).toMatchObject([{ horseId: otherId, text: "Vacía" }]);
+});
+
+test("a breeding record's charge cannot be moved away from it", async () => {
+  const { ana, horseId, otherId } = await twoPhones(mares);
+  await inseminate(ana, horseId, inDays(0));
+  const [line] = await ana.store.list("serviceLine", horseGroup(horseId));
+  expect(await outcomeOf(ana.save(update("serviceLine", line, { horseId: otherId })))).toBe("follows_breeding_record");
 });

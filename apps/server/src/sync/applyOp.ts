@@ -68,6 +68,8 @@ export async function applyOp(
     return merge.won;
   };
   const { flags: raised, changes } = await transaction.write({ entity, op: op.op, payload: op.payload }, reconcile);
+  // This comes after the write, so that a lack of rights is what a sender without them is told.
+  if (op.op === "restore" && !isDeleted && changes.length > 0) refuse("not_found");
   flags.push(...raised);
   for (const gone of changes.filter(({ next }) => !next))
     stamped.set(keyOf(gone.entity, gone.id), { [DELETION]: stamp, ...(gone.id !== id && { [AS_A_PART]: stamp }) });

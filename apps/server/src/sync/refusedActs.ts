@@ -34,6 +34,8 @@ export class RefusedActs {
   async requireNothingAwaited(op: KnownOp): Promise<void> {
     if (this.awaited.size === 0) return;
     for (const { field, id } of idsNeededBy(op)) {
+      // Work on a horse is sound without its visit, so it does not wait for one that was refused.
+      if (field === "visitId" && op.entity !== "appointment") continue;
       const entity = this.awaited.get(id);
       if (!entity || (await this.transaction.read.findAnywhere(entity, id))) continue;
       if (!(await wasDeleted(this.transaction, entity, id)))

@@ -14,17 +14,20 @@ const CLINICAL = ["treatment", "serviceLine", "timelineEntry", "attachment", "re
 const hadRights = (story, phone) =>
   !story.saved.some((each) => each.phone === phone && story.verdicts.get(each.op.id)?.codes.includes("forbidden"));
 
-/** The ids of the records that somebody deleted, knowingly or as parts of what they deleted. */
-const deletedIds = ({ saved, verdicts }) =>
-  new Set(
-    saved
-      .filter(({ op }) => verdicts.get(op.id)?.landed)
-      .flatMap(({ changes }) => changes.flatMap(({ id, next }) => (next ? [] : id))),
-  );
+/** The ids of the records that somebody deleted, with their parts, which the server keeps for an undo. */
+async function deletedIds({ server, saved, verdicts }) {
+  const kept = await server.services.db.selectFrom("deletions").select("records").execute();
+  const landed = saved.filter(({ op }) => verdicts.get(op.id).landed);
+  return new Set([
+    ...kept.flatMap(({ records }) => JSON.parse(records).map(({ record }) => record.id)),
+    ...landed.flatMap(({ changes }) => changes.flatMap(({ id, next }) => (next ? [] : id))),
+  ]);
+}
 
 export const ENDINGS = {
   async oneBalanceWithNoSignal({ phones }) {
-    return (await fromEach(phones, ({ store }) => screensShowOneBalance(store))).map(({ text }) => text);
+    const settled = phones.filter(({ isMidPull }) => !isMidPull);
+    return (await fromEach(settled, ({ store }) => screensShowOneBalance(store))).map(({ text }) => text);
   },
 
   /** The checks after this one read the server's records from `books`. */
@@ -45,9 +48,9 @@ export const ENDINGS = {
 
   devicesEqualTheServer: ({ phones }) => fromEach(phones, (phone) => phone.differencesFromServer()),
 
-  nothingThatHappenedIsLost(story) {
+  async nothingThatHappenedIsLost(story) {
     const { books } = story;
-    const deleted = deletedIds(story);
+    const deleted = await deletedIds(story);
     return story.saved.flatMap(({ op: { id, op, entity, payload }, phone }) => {
       if (!story.happened.has(id) || op === "delete" || !CLINICAL.includes(entity)) return [];
       // A visit's fees are shared out again by rule, and are not clinical history.

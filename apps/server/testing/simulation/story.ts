@@ -67,6 +67,8 @@ export class Story {
       const reply = await call();
       for (const [at, verdict] of reply.results?.entries() ?? []) this.hear(caller, body.ops[at], verdict);
       sometimes(8, noSignal);
+      // Between two pages of a pull, a phone holds some of a colleague's act and not the rest.
+      if (reply.changes) phone.isMidPull ||= reply.more;
       return reply;
     };
     return phone;
@@ -92,7 +94,12 @@ export class Story {
 
   async sync(phone) {
     this.tell(`${phone.caller.name} syncs`);
+    await this.finishSync(phone);
+  }
+
+  async finishSync(phone) {
     await phone.sync();
+    phone.isMidPull = false;
   }
 
   async step(step) {
@@ -130,7 +137,8 @@ export class Story {
     this.tell("Everyone syncs");
     // Those with something to send go first, and all but the last of them then fetch what the others sent.
     const senders = this.phones.filter(({ store }) => store.state.queue.size > 0);
-    for (const phone of [...senders, ...this.phones.filter((each) => each !== senders.at(-1))]) await phone.sync();
+    for (const phone of [...senders, ...this.phones.filter((each) => each !== senders.at(-1))])
+      await this.finishSync(phone);
   }
 
   /** Returns what went wrong, if anything did. The clinic is removed afterwards, so the story can be told again. */

@@ -6,7 +6,7 @@ import { useSemenOrder } from "./bank/orders";
 import { strawsLeft } from "./bank/semen";
 import { copyBookingToBoard, closeBreedingStep } from "./board/bookings";
 import { TRANSFER_METHODS } from "./details";
-import { matchBreedingCharges, requireUninvoiced } from "./entries/charging";
+import { matchBreedingCharges, requireUninvoiced, requireWithItsEvent } from "./entries/charging";
 import { moveBreedingDoses } from "./entries/parts";
 import { pedigreeRules, requireMale, requireMare } from "./foals/pedigree";
 import { replanMare, replanMergedMare } from "./mares/consequences";
@@ -71,7 +71,7 @@ async function checkStallion(
 export const reproductionRules: RuleBook = {
   horse: pedigreeRules,
   appointment: { consequences: { copyBookingToBoard } },
-  serviceLine: { consequences: { closeBreedingStep } },
+  serviceLine: { check: requireWithItsEvent, consequences: { closeBreedingStep } },
   recordMerge: { consequences: { replanMergedMare } },
   reproEvent: {
     async defaults({ stallionId }, { now, read }) {

@@ -87,6 +87,10 @@ export const reproductionWords = {
     infectious_anaemia: ["Anemia infecciosa", "Infectious anaemia"],
   },
   refusal: {
+    follows_breeding_record: [
+      "Este cargo sale de un registro de reproducción. Bórralo y regístralo en el otro caballo.",
+      "This charge follows from a breeding record. Delete that record, and enter it on the other horse.",
+    ],
     not_a_mare: ["{{horse}} no es una yegua.", "{{horse}} is not a mare."],
     not_a_stallion: ["{{horse}} no es un semental.", "{{horse}} is not a stallion."],
     has_breeding_records: [

@@ -1,4 +1,3 @@
-import { derivedId } from "../common/ids";
 import { Refusal, refuse } from "../common/refusal";
 import { consequence, type Transition } from "../model/consequences";
 import type { Stored } from "../model/entities";
@@ -7,7 +6,7 @@ import type { Reader, RuleContext, Rules } from "../model/rules";
 import { type Patch, remove, update } from "../model/writes";
 import { whyNotBookable } from "./booking";
 import { dueDate } from "./protocols/protocols";
-import { isOpen, visitIdOf } from "./stops";
+import { isOpen, stopAfter, visitBookedFor, visitIdOf } from "./stops";
 
 type Appointment = Stored<"appointment">;
 
@@ -21,7 +20,7 @@ export const clearAgenda = async (read: Reader, horseId: string) =>
   );
 
 /** A horse that is booked into a finished visit gets a stop of its own, and so does not open that visit again. */
-const ownStop = (visitId: string) => ({ visitId: derivedId("after", visitId) });
+const ownStop = (visitId: string) => ({ visitId: stopAfter(visitId) });
 
 /** Whether the work was done, or the protocol booked by someone else, before this automatic booking arrived. */
 async function isNeedless({ id, horseId, protocolId = "", dueOn }: Appointment, read: Reader): Promise<boolean> {
@@ -40,7 +39,7 @@ async function checkBooking(next: Appointment, isNew: boolean, context: RuleCont
   const isAutomatic = isNew && next.dueOn !== undefined;
   if (problem && !isAutomatic) context.flag(problem);
   if (problem || (isAutomatic && moment === "sync" && (await isNeedless(next, read)))) return { status: "cancelled" };
-  const visit = next.visitId ? await read.get("visit", next.visitId, agendaGroup(next.start)) : undefined;
+  const visit = next.visitId ? await visitBookedFor(next.visitId, next.start, context) : undefined;
   return visit?.finishedAt ? ownStop(visit.id) : {};
 }
 

@@ -1,9 +1,10 @@
 import type { Span } from "../clinic/workingHours";
+import { derivedId } from "../common/ids";
 import { groupBy, sortBy } from "../common/lists";
 import { addDays, addMinutes, type Day, DAY_MS, type Instant, instantAt, monthsSpanning } from "../common/time";
 import type { Stored } from "../model/entities";
 import { agendaGroup, horseGroup } from "../model/groups";
-import type { Reader } from "../model/rules";
+import type { Reader, RuleContext } from "../model/rules";
 
 type Appointment = Stored<"appointment">;
 
@@ -62,6 +63,15 @@ export async function findStop(read: Reader, visitId: string, month: string): Pr
 
 /** Nothing until the stop has begun. */
 export const visitOf = (read: Reader, stop: Stop) => read.get("visit", stop.visitId, agendaGroup(stop.start));
+
+/** A visit is in the month in which it began, which may be this one and not the one that it was booked for. */
+export async function visitBookedFor(visitId: string, start: Instant, { read, server, now }: RuleContext) {
+  if (server) return server.findAnywhere("visit", visitId);
+  return (await read.get("visit", visitId, agendaGroup(start))) ?? read.get("visit", visitId, agendaGroup(now));
+}
+
+/** The stop that takes the bookings which come too late for this visit. */
+export const stopAfter = (visitId: string): string => derivedId("after", visitId);
 
 /** Finds a stop wherever it has been moved to. It holds this horse's appointments alone. */
 export const stopOfHorse = async (read: Reader, visitId: string, horseId: string): Promise<Stop | undefined> =>

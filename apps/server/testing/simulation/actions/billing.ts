@@ -17,7 +17,7 @@ async function ofAnyClient({ read, dice }, entity, isWanted = () => true) {
 
 export async function invoice(turn) {
   const { clientId, charges } = turn.dice.pick(await unbilledWork(turn.read));
-  const { name } = await turn.read.get("client", clientId);
+  const name = (await turn.read.get("client", clientId))?.name ?? "a client who has been merged";
   const what = `invoices ${name} for ${charges.map((charge) => charge.name).join(", ")}`;
   await turn.save(what, () => [draftInvoice(clientId, charges)]);
 }

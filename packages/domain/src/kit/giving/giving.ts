@@ -117,10 +117,12 @@ export interface Giving {
 
 function writesOfHorse(read: Reader, uses: Use[], horse: Horse, day: Day, giving: Giving & { key: string }) {
   const { at, visitId, key } = giving;
+  // A rule makes a quoted service's doses on the device and on the server, where a merge may have changed the horse's id.
+  const whose = giving.serviceLineIds?.[horse.id] === key ? "own" : horse.id;
   // A narcotic goes on the official pad, so it shares a prescription with nothing else.
   const bundles = [...groupBy(uses, (use) => use.medicine.narcotic && use).values()];
   return bundles.map(async (bundle) => {
-    const prescriptionId = derivedId("prescribed", key, horse.id, String(bundle[0]?.index));
+    const prescriptionId = derivedId("prescribed", key, whose, String(bundle[0]?.index));
     const recorded = bundle.map((use): Recorded => {
       const { item, medicine, qty, dose, route, withdrawalDays, clearanceDays, justification, handedOver } = use;
       const typed = patched({}, { dose, route, withdrawalDays, clearanceDays, justification });
@@ -130,7 +132,7 @@ function writesOfHorse(read: Reader, uses: Use[], horse: Horse, day: Day, giving
           ...plainDose(item, medicine, { horse, qty, at, day }),
           ...typed,
           ...{ handedOver, offLabel: use.offLabel, antibioticUse: use.antibioticUse, visitId, prescriptionId },
-          id: derivedId("given", key, horse.id, String(use.index)),
+          id: derivedId("given", key, whose, String(use.index)),
           endDate: addDays(day, use.days - 1),
           serviceLineId: giving.serviceLineIds?.[horse.id],
           eventId: giving.eventId,

@@ -11,7 +11,7 @@ import { agendaGroup, horseGroup } from "../../model/groups";
 import type { Reader, RuleContext } from "../../model/rules";
 import { create, createOrUpdate, update, type Write } from "../../model/writes";
 import { whyNotBookable } from "../../schedule/booking";
-import { isOpen } from "../../schedule/stops";
+import { isOpen, stopAfter, visitBookedFor } from "../../schedule/stops";
 import { isHourCheck } from "../foals/firstHours";
 import { statusId } from "../ids";
 import type { ReproEvent } from "../mares/cycles";
@@ -41,8 +41,12 @@ function closing(booked: Stored<"appointment"> | undefined, doneAt: Instant | un
 }
 
 /** The mares of a yard that are due at one time make one stop, which lasts as long as its longest booking. */
-async function joinRound(read: Reader, mare: Stored<"horse">, { id, at }: Step) {
-  const visitId = derivedId("breeding-round", mare.yardId ?? mare.id, at);
+async function joinRound(context: RuleContext, mare: Stored<"horse">, { id, at }: Step) {
+  const { read } = context;
+  let visitId = derivedId("breeding-round", mare.yardId ?? mare.id, at);
+  // A round that was done already, or brought forward, cannot take another mare.
+  for (let visit; (visit = await visitBookedFor(visitId, at, context)) && (visit.finishedAt || visit.start !== at);)
+    visitId = stopAfter(visitId);
   const others = (await read.list("appointment", agendaGroup(at))).filter(
     (other) => other.visitId === visitId && other.id !== id && isOpen(other),
   );
@@ -61,7 +65,8 @@ export interface Replanning {
   language: Language;
 }
 
-export async function rebook(replanning: Replanning, { read, clinic, now }: RuleContext) {
+export async function rebook(replanning: Replanning, context: RuleContext) {
+  const { read, clinic, now } = context;
   const { mare, plans, standing, cause, language } = replanning;
   const { timeZone } = clinic;
   const [earlier, later, shown] = [byId(plans[0]), byId(plans[1]), byId(standing)];
@@ -90,7 +95,7 @@ export async function rebook(replanning: Replanning, { read, clinic, now }: Rule
       createOrUpdate("appointment", booked, {
         id: step.id,
         horseId: step.horseId,
-        ...(await joinRound(read, mare, step)),
+        ...(await joinRound(context, mare, step)),
         status: "scheduled",
         type: fill(TERMS[step.task], language),
         plannedItemIds: service && [starterItemId(clinic.id, service)],

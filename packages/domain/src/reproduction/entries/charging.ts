@@ -9,7 +9,7 @@ import { payersOn } from "../../directory/ownership";
 import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
-import type { Reader } from "../../model/rules";
+import type { Reader, RuleContext } from "../../model/rules";
 import { create, type Patch, remove, update, type Write } from "../../model/writes";
 import { openVisitOf } from "../../schedule/stops";
 import { chargeLineId, type Extra, EXTRAS } from "../ids";
@@ -90,6 +90,13 @@ async function linesDropped(read: Reader, previous: ReproEvent, next: ReproEvent
 /** Invoiced work is taken back by a corrective invoice first. */
 export async function requireUninvoiced(read: Reader, previous: ReproEvent, next: ReproEvent | undefined) {
   if ((await linesDropped(read, previous, next)).some(({ invoiceId }) => invoiceId)) refuse("already_invoiced");
+}
+
+/** A charge that went to another horse by itself would no longer follow its event's corrections, or go with it. */
+export async function requireWithItsEvent(next: Line, previous: Line | undefined, { read }: RuleContext) {
+  if (!previous || previous.horseId === next.horseId) return;
+  const events = await read.list("reproEvent", horseGroup(previous.horseId));
+  if (events.some((event) => lineIdsOf(event).includes(next.id))) refuse("follows_breeding_record", "horseId");
 }
 
 async function extraLines(
