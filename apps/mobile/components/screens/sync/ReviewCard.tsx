@@ -88,6 +88,10 @@ export const ReviewCard = ({ act }: { act: ReviewAct }) => {
   const hasOwnToSend = items.some(
     ({ lost, replaced, problems: all }) => lost ?? (!replaced && all.some(({ field }) => field)),
   );
+  const hasTheirs = items.some(({ replaced }) => replaced);
+  // Three buttons do not fit in one row on a phone.
+  const hasBothSides = hasTheirs && (waits || hasOwnToSend);
+  const fix = fixable && <Button grow kind="outline" label={t("fix")} onPress={() => setFixing(true)} />;
   const leave = async () => showDone(t(waits ? "discarded" : "kept"), await dismiss(store, first));
   return (
     <Card>
@@ -122,12 +126,13 @@ export const ReviewCard = ({ act }: { act: ReviewAct }) => {
               onPress={() => resend(store, first)}
             />
           )}
-          {items.some(({ replaced }) => replaced) && (
+          {hasTheirs && (
             <Button grow kind="outline" label={t("useTheirs")} onPress={() => resendTheirs(store, first)} />
           )}
-          {fixable && <Button grow kind="outline" label={t("fix")} onPress={() => setFixing(true)} />}
+          {!hasBothSides && fix}
         </Row>
       )}
+      {shown.isMember && hasBothSides && <Row>{fix}</Row>}
       {waits ? (
         <Button kind="danger" label={t("discard")} onPress={leave} />
       ) : (
