@@ -3,7 +3,6 @@ import { derivedId } from "../common/ids";
 import { sortBy } from "../common/lists";
 import { refuse } from "../common/refusal";
 import { type Day, dayOf, type Instant, instantAt, readDay } from "../common/time";
-import { payersOn } from "../directory/ownership";
 import { consequence, type Transition } from "../model/consequences";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
@@ -137,14 +136,11 @@ export async function moveEntry<E extends EntryEntity>(
   entity: E,
   record: Stored<E>,
   horseId: string,
-  timeZone: string,
 ): Promise<Write[]> {
-  if (entity !== "serviceLine") return [update<EntryEntity>(entity, record, { horseId })];
-  const examination = await examinationChargedBy(read, record as Stored<"serviceLine">);
-  if (examination) return [update("examination", examination, { horseId })];
-  const horse = (await read.get("horse", horseId)) ?? refuse("not_found");
-  const payers = payersOn(horse, await read.list("ownershipShare"), dayOf(record.at, timeZone));
-  return [update("serviceLine", record as Stored<"serviceLine">, { horseId, payers })];
+  const examination = entity === "serviceLine" && (await examinationChargedBy(read, record as Stored<"serviceLine">));
+  return [
+    examination ? update("examination", examination, { horseId }) : update<EntryEntity>(entity, record, { horseId }),
+  ];
 }
 
 /** The moment of an entry dated by its day: `usual` if that falls on the day, and otherwise its noon. */

@@ -122,7 +122,7 @@ describe("entries", () => {
       fileUri: `/media/${note.id}`,
     });
     await practice.save([update("timelineEntry", note, { text: "Cojera AD", vetOnly: true })]);
-    await practice.save(moveEntry(practice, "timelineEntry", note, other.id, "Europe/Madrid"));
+    await practice.save(moveEntry(practice, "timelineEntry", note, other.id));
     expect(await practice.list("textRevision", horseGroup(other.id))).toMatchObject([
       { text: "Cojera AI", vetOnly: true },
     ]);
@@ -134,7 +134,7 @@ describe("entries", () => {
     const { practice, clients, horseId } = await stable();
     const other = await practice.add("horse", { name: "Duquesa", clientId: clients[1] });
     const line = await practice.add("serviceLine", { horseId, ...service });
-    await practice.save(moveEntry(practice, "serviceLine", line, other.id, "Europe/Madrid"));
+    await practice.save(moveEntry(practice, "serviceLine", line, other.id));
     expect(await practice.list("charge", UNBILLED)).toMatchObject([{ clientId: clients[1], horseId: other.id }]);
   });
 
@@ -170,7 +170,7 @@ describe("a pre-purchase examination", () => {
 
   test.each(["examination", "serviceLine"])("moving its %s moves both, and the buyer still pays", async (entity) => {
     const { practice, clients, other, exam, line, charges } = await examined();
-    await practice.save(moveEntry(practice, entity, entity === "examination" ? exam : line, other.id, "Europe/Madrid"));
+    await practice.save(moveEntry(practice, entity, entity === "examination" ? exam : line, other.id));
     expect(await charges()).toMatchObject([{ horseId: other.id, clientId: clients[2], net: "250.00" }]);
     expect(await timelineOf(practice, exam.horseId, "Europe/Madrid")).toEqual([]);
   });

@@ -11,6 +11,7 @@ import type { Reader, RuleBook } from "../model/rules";
 import { create, remove } from "../model/writes";
 import { fulfils, protocolsOf, protocolsStartedBy, timingOf } from "../schedule/protocols/protocols";
 import { stopOfHorse } from "../schedule/stops";
+import { chargeDosesWithService, moveServiceWithDose } from "./doses";
 import { shareFees } from "./fees";
 
 type Line = Stored<"serviceLine">;
@@ -102,6 +103,15 @@ const joinVisit = consequence({
 });
 
 export const visitsRules: RuleBook = {
-  serviceLine: { consequences: { dropStartedProtocols, startProtocols, giveQuotedMedicines, joinVisit, shareFees } },
-  treatment: { consequences: { joinVisit } },
+  serviceLine: {
+    consequences: {
+      dropStartedProtocols,
+      startProtocols,
+      giveQuotedMedicines,
+      chargeDosesWithService,
+      joinVisit,
+      shareFees,
+    },
+  },
+  treatment: { consequences: { joinVisit, moveServiceWithDose } },
 };

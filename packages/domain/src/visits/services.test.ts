@@ -6,8 +6,9 @@ import { bookingOf, bookQuote, convertQuote } from "../billing/quotes/quotes";
 import { newId } from "../common/ids";
 import { entrySummaryOf } from "../history/summaries";
 import { timelineOf } from "../history/timeline";
+import { correctDose } from "../kit/giving/correcting";
 import { horseGroup, UNBILLED } from "../model/groups";
-import { restore } from "../model/writes";
+import { restore, update } from "../model/writes";
 import { moveEntry } from "../records/entries";
 import { chargeLineId } from "../reproduction/ids";
 import { dueDate } from "../schedule/protocols/protocols";
@@ -102,7 +103,7 @@ test("a share that is invoiced stays, and the rest of the fee is shared among th
 
 test("a service moved to a horse outside the visit takes its dose, protocol and share, and is not asked for again", async () => {
   const { practice, horses, serviceOf, shares, stock, of, entry, stop } = await vaccinated();
-  await practice.save(moveEntry(practice, "serviceLine", await serviceOf(horses[0]), horses[3].id, ZONE));
+  await practice.save(moveEntry(practice, "serviceLine", await serviceOf(horses[0]), horses[3].id));
   expect([await stock(), await shares()]).toEqual([7, ["", "20.00", "20.00", "20.00"]]);
   for (const entity of ["treatment", "prescription", "protocol"])
     expect([(await of(horses[0], entity)).length, (await of(horses[3], entity)).length]).toEqual([0, 1]);
@@ -120,7 +121,7 @@ test("a planned service that is removed and recorded again takes its vaccine aga
 test("a medicine added to a recorded service goes with it", async () => {
   const { practice, horses, serviceOf, stock, kitItemId } = await vaccinated();
   const line = await serviceOf(horses[0]);
-  await practice.save(correctService(practice, line, { medicines: [{ kitItemId, qty: "2" }] }));
+  await practice.save(correctService(practice, line, { medicines: [{ kitItemId, qty: "2" }] }, practice.now));
   expect(await stock()).toBe(5);
   await practice.save(undoService(line));
   expect(await stock()).toBe(8);
@@ -147,6 +148,67 @@ test("a scan and its charge are one row of the history, under the charge's visit
     ["serviceLine", occasion.visitId],
     ["reproEvent", occasion.visitId],
   ]);
+});
+
+test("a vaccine that is moved to the right horse and day takes its vaccination and due date along", async () => {
+  const { practice, horses, serviceOf, shares, stock, of } = await vaccinated();
+  const [dose] = await of(horses[0], "treatment");
+  await practice.save(correctDose(practice, dose, { horseId: horses[3].id, startDate: "2027-04-20" }));
+  expect([await stock(), await shares()]).toEqual([7, ["", "20.00", "20.00", "20.00"]]);
+  expect([await serviceOf(horses[0]), await of(horses[0], "protocol")]).toEqual([undefined, []]);
+  expect((await of(horses[3], "protocol")).map(dueDate)).toEqual(["2028-04-19"]);
+  await practice.save(undoService(await serviceOf(horses[3])));
+  expect(await stock()).toBe(8);
+});
+
+test("a service put back to a day before a sale takes its dose and due date, and is charged to the seller", async () => {
+  const { practice, horses, serviceOf, of } = await vaccinated();
+  const [{ id: horseId, clientId: buyerId }, { clientId: sellerId }] = horses;
+  const share = { horseId, percent: 100 };
+  await practice.add("ownershipShare", { ...share, clientId: sellerId, from: "2020-01-01", to: "2027-04-22" });
+  await practice.add("ownershipShare", { ...share, clientId: buyerId, from: "2027-04-23" });
+  const redate = async (date) =>
+    practice.save(correctService(practice, await serviceOf(horses[0]), { date }, practice.now));
+  expect(await outcomeOf(redate("2027-04-25"))).toBe("future_date");
+  await redate("2027-04-20");
+  const charges = (await practice.list("charge", UNBILLED)).filter(({ date }) => date === "2027-04-20");
+  expect(charges.map(({ clientId }) => clientId)).toEqual([sellerId, sellerId]);
+  expect(await of(horses[0], "treatment")).toMatchObject([{ startDate: "2027-04-20" }]);
+  expect((await of(horses[0], "protocol")).map(dueDate)).toEqual(["2028-04-19"]);
+});
+
+test("a service cannot be put on a day when its batch had expired", async () => {
+  const { practice, horses, serviceOf } = await vaccinated();
+  const redating = correctService(practice, await serviceOf(horses[0]), { date: "2028-07-01" }, "2028-07-02T08:00:00Z");
+  expect(await outcomeOf(practice.save(redating))).toBe("batch_expired");
+});
+
+test("a planned vaccination that the first release recorded is moved and removed with its vaccine", async () => {
+  const { practice, horses, serviceOf, stock, of } = await vaccinated();
+  for (const horse of horses.slice(0, 2)) {
+    const [{ at: _, serviceLineId: __, ...next }] = await of(horse, "treatment");
+    practice.stage({ entity: "treatment", id: next.id, next });
+  }
+  await practice.save(undoService(await serviceOf(horses[0])));
+  await practice.save(moveEntry(practice, "serviceLine", await serviceOf(horses[1]), horses[3].id));
+  expect([await stock(), (await of(horses[3], "treatment")).length]).toEqual([8, 1]);
+  await practice.save(undoService(await serviceOf(horses[3])));
+  expect(await stock()).toBe(9);
+});
+
+test("whoever pays for a service pays for its medicines", async () => {
+  const { practice, item, horseId, home, ofHorse } = await clinic();
+  const buyer = await practice.add("client", { name: "Compradora" });
+  const lines = [{ horseId, catalogItemId: item.id }];
+  await DOORS["its booked visit"](
+    { practice },
+    await practice.add("quote", { clientId: buyer.id, status: "approved", lines }),
+  );
+  const payers = async () => (await practice.list("charge", UNBILLED)).map(({ clientId }) => clientId);
+  expect(await payers()).toEqual([buyer.id, buyer.id]);
+  const service = (await ofHorse("serviceLine")).find(({ quoteId }) => quoteId);
+  await practice.save([update("serviceLine", service, { payers: [{ clientId: home.clientId, percent: 100 }] })]);
+  expect(await payers()).toEqual([home.clientId, home.clientId]);
 });
 
 const DOORS = {

@@ -7,6 +7,7 @@ import { derivedId, newId } from "../common/ids";
 import { groupBy, unique } from "../common/lists";
 import { parseOrRefuse, Refusal, refuse } from "../common/refusal";
 import type { Instant } from "../common/time";
+import { plannedKey } from "../kit/giving/dose";
 import { dosesByHorse, type MedicineUse } from "../kit/giving/giving";
 import type { Stored } from "../model/entities";
 import { horseGroup } from "../model/groups";
@@ -62,9 +63,6 @@ export function plannedWork(stop: Stop): WorkEntry[] {
     }),
   );
 }
-
-/** Names the act of a planned service, so that two offline phones that both record it make one line and one dose. */
-const plannedKey = (visitId: string, itemId: string) => derivedId("planned", visitId, itemId);
 
 /** The line may have been moved to another horse since, and its id then says which horse it was planned for. */
 const isRecordOf = ({ id, horseId, catalogItemId, visitId = "" }: Line, itemId: string, plannedFor: string) =>

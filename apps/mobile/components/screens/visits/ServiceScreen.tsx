@@ -1,6 +1,7 @@
 import { isFeeLine } from "@equine/domain/billing/charges/feeLines";
 import { previewOfService } from "@equine/domain/billing/charges/serviceEntry";
 import { findServiceLine } from "@equine/domain/billing/queries";
+import { dayOf } from "@equine/domain/common/time";
 import { mayReadField, mayWriteEntity } from "@equine/domain/engine/access";
 import { doseOfLine, dosesOfService } from "@equine/domain/kit/giving/dose";
 import type { MedicineUse } from "@equine/domain/kit/giving/giving";
@@ -14,6 +15,7 @@ import { correctService, undoService } from "@equine/domain/visits/correcting";
 import { recordEntry } from "@equine/domain/visits/visitWork";
 import { useState } from "react";
 import { Fact } from "@/components/commons/Fact";
+import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
@@ -32,6 +34,7 @@ import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { rightNow } from "@/hooks/useToday";
 import { showDone } from "@/services/toasts";
 import { Attachments } from "../records/entries/Attachments";
 import { FilesField } from "../records/entries/FilesField";
@@ -74,6 +77,7 @@ const ServiceForm = ({ horse, item, line, usual, doses, papers, attachments, vis
       unitPrice: "",
       qty: format.number(line?.qty ?? 1),
       note: line?.note ?? "",
+      date: line ? dayOf(line.at, clinic.clinic.timeZone) : "",
       medicines: usual,
       files: attachments.map(({ fileUri, name, fileType }) => ({ fileUri, name, fileType })),
     },
@@ -82,7 +86,7 @@ const ServiceForm = ({ horse, item, line, usual, doses, papers, attachments, vis
       async (read) => {
         if (line)
           return [
-            ...(await correctService(read, line, changed)),
+            ...(await correctService(read, line, changed, rightNow())),
             ...(files ? attachmentWrites(line, shown, files) : []),
           ];
         const entry = { ...values, itemId: item?.id ?? "", horseIds: [horse.id] };
@@ -116,6 +120,7 @@ const ServiceForm = ({ horse, item, line, usual, doses, papers, attachments, vis
           <StepperField form={form} name="qty" min={1} />
         </>
       )}
+      {line && !isFeeLine(line) && !papers.isOnPaper && <DayField form={form} name="date" shortcuts={[-1, 0]} />}
       {mayReadField(viewer, "serviceLine", "note") && <TextField form={form} name="note" kind="long" />}
       {!line && item && <RunOutNotice item={item} />}
       {item && form.values.medicines.length + doses.length === 0 && (

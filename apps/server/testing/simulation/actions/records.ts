@@ -36,7 +36,7 @@ export async function moveNote(turn) {
   const [note] = await turn.ofAnyHorse("timelineEntry");
   const horse = await turn.horse(({ id }) => id !== note.horseId);
   await turn.save(`moves the note "${note.text}" to ${horse.name}`, (read) =>
-    moveEntry(read, "timelineEntry", note, horse.id, TIME_ZONE),
+    moveEntry(read, "timelineEntry", note, horse.id),
   );
 }
 

@@ -55,10 +55,7 @@ export async function correctService(turn) {
   const other = await turn.horse();
   const whose = `${horse.name}'s ${line.name}`;
   if (other.id === horse.id) await turn.save(`doubles ${whose}`, () => [update("serviceLine", line, { qty: 2 })]);
-  else
-    await turn.save(`moves ${whose} to ${other.name}`, (read) =>
-      moveEntry(read, "serviceLine", line, other.id, TIME_ZONE),
-    );
+  else await turn.save(`moves ${whose} to ${other.name}`, (read) => moveEntry(read, "serviceLine", line, other.id));
 }
 
 export async function deleteService(turn) {

@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { priceAt } from "../../clinic/catalog";
 import { derivedId } from "../../common/ids";
 import { unique } from "../../common/lists";
@@ -67,6 +68,16 @@ const chargeEachPayer = consequence({
   },
 });
 
+/** Work that turns out to have been done before a sale is the seller's debt. Anybody else who was paying still does. */
+const chargeOwnersOfTheDay = consequence({
+  writes: ["serviceLine"],
+  async run({ previous, next }: Transition<"serviceLine">, context) {
+    if (!previous || !next || next.fee || previous.at === next.at || !dequal(previous.payers, next.payers)) return [];
+    const wasOwners = dequal(previous.payers, await payersOf(next.horseId, previous.at, context));
+    return wasOwners ? [update("serviceLine", next, { payers: await payersOf(next.horseId, next.at, context) })] : [];
+  },
+});
+
 export const serviceLineRules: Rules<"serviceLine"> = {
   async defaults({ horseId, catalogItemId, tier = 1, unitPrice, at, payers }, context) {
     const item = catalogItemId
@@ -81,10 +92,13 @@ export const serviceLineRules: Rules<"serviceLine"> = {
     };
   },
 
-  async check(next, previous, { read }) {
+  async check(next, previous, context) {
+    const { read } = context;
     const changed = Object.keys(changedFields(previous ?? {}, next));
     const frozen = previous?.invoiceId && changed.find((field) => !FREE_AFTER_INVOICING.includes(field));
     if (frozen) refuse("already_invoiced", frozen);
+    if (previous && changed.includes("horseId") && !changed.includes("payers"))
+      return { payers: await payersOf(next.horseId, next.at, context) };
     if (!changed.includes("payers") || next.payers.length === 0) return;
     const clientIds = unique(next.payers.map(({ clientId }) => clientId));
     if (!sharesAreWhole(next.payers) || clientIds.length < next.payers.length) refuse("shares_not_whole", "payers");
@@ -95,7 +109,7 @@ export const serviceLineRules: Rules<"serviceLine"> = {
     if (invoiceId) refuse("already_invoiced");
   },
 
-  consequences: { chargeEachPayer },
+  consequences: { chargeEachPayer, chargeOwnersOfTheDay },
 };
 
 async function chargeUnownedWork(horseId: string, context: RuleContext) {

@@ -44,11 +44,12 @@ export async function unsettledTwins(read: Reader) {
 /** Says that the service really was done twice. One that was done once is settled by undoing either line. */
 export const keepBothServices = (twin: Line): Write[] => [update("serviceLine", twin, { twinOfId: null })];
 
-/** Two lines stop being twins when either is removed or moved to another horse. A third copy stays flagged. */
+/** Two lines stop being twins when either is removed or moved to another horse or day. A third copy stays flagged. */
 const settleTwins = consequence({
   writes: ["serviceLine"],
-  async run({ id, previous, next }: Transition<"serviceLine">, { read }) {
-    if (!previous || previous.horseId === next?.horseId) return [];
+  async run({ id, previous, next }: Transition<"serviceLine">, { read, clinic }) {
+    const placeOf = (line?: Line) => line && `${line.horseId} ${dayOf(line.at, clinic.timeZone)}`;
+    if (!previous || placeOf(previous) === placeOf(next)) return [];
     const copies = (await read.list("serviceLine", TWINS)).filter(({ twinOfId }) => twinOfId === id);
     const keptId = previous.twinOfId ?? copies[0]?.id;
     return [

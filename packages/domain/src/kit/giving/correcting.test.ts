@@ -150,6 +150,21 @@ test("a prescription cannot disagree with its dose, nor the billing desk change 
   expect(await outcomeOf(practice.save([remove("serviceLine", line)]))).toBe("accepted");
 });
 
+test("the keeper of the kit cannot undo a clinician's dose through its movement, only their own", async () => {
+  const { practice, ofHorse, move, horseId, stock } = await given();
+  const [taken] = await ofHorse("kitMovement");
+  practice.viewer = { ...practice.viewer, userId: horseId, role: "staff", permissions: ["kit"] };
+  expect(await outcomeOf(practice.save([undoMovement(taken)]))).toBe("dose_needs_clinician");
+  await practice.save([undoMovement(await move("use", 5, { horseId }))]);
+  expect(await stock()).toBe(90);
+});
+
+test("a dose's charge that is sent to another horse is that one's owner's debt", async () => {
+  const { practice, ofHorse, other } = await given();
+  await practice.save([update("serviceLine", (await ofHorse("serviceLine"))[0], { horseId: other.id })]);
+  expect(await practice.list("charge", UNBILLED)).toMatchObject([{ horseId: other.id, clientId: other.clientId }]);
+});
+
 describe("a barred drug", () => {
   const barred = (horse) => given({ product: { foodClass: "food_barred" }, horse }, { exclusionSigned: true });
 

@@ -21,6 +21,15 @@ export type Dose = Omit<Treatment, "clinicId" | "authorId">;
 export type KitDose = Dose & { kitItemId: string; qty: number; at: Instant };
 type Movement = Stored<"kitMovement">;
 
+/** As many as one prescription holds. */
+const MOST_DOSES_OF_SERVICE = 20;
+
+/** Names the act of a planned service, so that two offline phones that both record it make one line and one dose. */
+export const plannedKey = (visitId: string, itemId: string): string => derivedId("planned", visitId, itemId);
+
+export const doseIdOf = (key: string, horseId: string, index: number): string =>
+  derivedId("given", key, horseId, String(index));
+
 /** The id of a dose's service line is derived from its treatment's, so each can be found from the other. */
 export const lineIdOf = (treatmentId: string): string => derivedId("medicine-line", treatmentId);
 
@@ -122,9 +131,19 @@ export async function doseOfLine(read: Reader, line: Stored<"serviceLine">): Pro
   return treatments.find(({ id, kitItemId }) => kitItemId && lineIdOf(id) === line.id);
 }
 
+/** The first release linked no dose to its service, but the ids of a planned service and its doses share a key. */
+function wasPlannedWith({ id, horseId, visitId = "", catalogItemId = "" }: Stored<"serviceLine">, dose: Treatment) {
+  if (dose.serviceLineId || !visitId || dose.visitId !== visitId) return false;
+  const key = plannedKey(visitId, catalogItemId);
+  const doseIds = Array.from({ length: MOST_DOSES_OF_SERVICE }, (_, index) => doseIdOf(key, horseId, index));
+  return id === derivedId(key, horseId) && doseIds.includes(dose.id);
+}
+
 /** The doses that were given as part of a service. */
-export const dosesOfService = async (read: Reader, { id, horseId }: Stored<"serviceLine">) =>
-  (await read.list("treatment", horseGroup(horseId))).filter(({ serviceLineId }) => serviceLineId === id);
+export const dosesOfService = async (read: Reader, line: Stored<"serviceLine">) =>
+  (await read.list("treatment", horseGroup(line.horseId))).filter(
+    (dose) => dose.serviceLineId === line.id || wasPlannedWith(line, dose),
+  );
 
 /**
  * The treatment as a dose from the kit, or nothing if it is not one. The first release kept the hour and the handing

@@ -12,7 +12,7 @@ import { alone, create, patched, type Write } from "../../model/writes";
 import { ANTIBIOTIC_USES } from "../choices";
 import { clinicalProblem, type Medicine, needsExclusion, readMedicine } from "../products/medicine";
 import { batchProblem, shortage, sumQty } from "../stock/stock";
-import { chargingFor, type KitDose, ledgerOf, plainDose, prescribedLine, takingFromKit } from "./dose";
+import { chargingFor, doseIdOf, type KitDose, ledgerOf, plainDose, prescribedLine, takingFromKit } from "./dose";
 
 /** A form's values for one medicine, as typed. Quantities are for each horse. */
 export interface MedicineUse {
@@ -132,7 +132,7 @@ function writesOfHorse(read: Reader, uses: Use[], horse: Horse, day: Day, giving
           ...plainDose(item, medicine, { horse, qty, at, day }),
           ...typed,
           ...{ handedOver, offLabel: use.offLabel, antibioticUse: use.antibioticUse, visitId, prescriptionId },
-          id: derivedId("given", key, whose, String(use.index)),
+          id: doseIdOf(key, whose, use.index),
           endDate: addDays(day, use.days - 1),
           serviceLineId: giving.serviceLineIds?.[horse.id],
           eventId: giving.eventId,

@@ -58,6 +58,17 @@ test("one correction can change the tier and the payer and add a lavage", async 
   expect((await charges()).map(({ clientId }) => clientId)).toEqual([payer.id, payer.id]);
 });
 
+test("whoever pays for a scan pays for its dose, also when the payer is corrected", async () => {
+  const payer = await stud.add("client", { name: "Yeguada Norte" });
+  const product = await stud.add("product", { name: "Oxitocina", unit: "millilitres", unitPrice: "2.00" });
+  const medicines = [{ kitItemId: (await stud.add("kitItem", { productId: product.id, qty: 50 })).id, qty: "3" }];
+  const payers = async () => (await charges()).map(({ clientId }) => clientId);
+  const existing = await stud.enter(scanWith(), { charge: { tier: 1, payerId: payer.id }, medicines });
+  expect(await payers()).toEqual([payer.id, payer.id]);
+  await stud.enter(scanWith(), { existing, charge: { tier: 1, payerId: "" } });
+  expect(await payers()).toEqual([stud.mare.clientId, stud.mare.clientId]);
+});
+
 test("a scan, its charges and its dose are one row of the history, and are redated, undone and brought back together", async () => {
   const product = await stud.add("product", { name: "Oxitocina", unit: "millilitres", unitPrice: "2.00" });
   const batch = await stud.add("kitItem", { productId: product.id, batch: "O1", qty: 50 });

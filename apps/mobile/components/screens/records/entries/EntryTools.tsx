@@ -31,13 +31,13 @@ interface EntryToolsProps<E extends EntryEntity> {
 /** An entry's earlier texts, and the way to move one that was made on the wrong horse. */
 export const EntryTools = <E extends EntryEntity>({ entity, record, onDone }: EntryToolsProps<E>) => {
   const t = useTexts(TEXTS);
-  const { store, viewer, clinic } = useClinic();
+  const { store, viewer } = useClinic();
   const signature = useSignature();
   const horses = useRecordOptions("horse").options?.filter(({ id }) => id !== record.horseId);
   const revisions = useRecords((read) => partsOf(read, "textRevision", record), [record.id], [record]) ?? [];
   const [isMoving, setMoving] = useState(false);
   const move = (from: string, to: string) =>
-    store.save((read) => moveEntry(read, entity, { ...record, horseId: from }, to, clinic.timeZone));
+    store.save((read) => moveEntry(read, entity, { ...record, horseId: from }, to));
   const moveTo = async (horseId: string) => {
     await move(record.horseId, horseId);
     showDone(t("moved", { name: horses?.find(({ id }) => id === horseId)?.title }), () =>
