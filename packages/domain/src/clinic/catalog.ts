@@ -3,6 +3,7 @@ import type { Language } from "../language/phrases";
 import { fill } from "../language/wording";
 import type { Stored } from "../model/entities";
 import { update, type Write } from "../model/writes";
+import { DISEASES } from "./protocolKinds";
 
 export const TIERS = [1, 2, 3] as const;
 
@@ -17,3 +18,6 @@ export function rememberPrice(item: Stored<"catalogItem">, tier: number, price: 
   const prices = Array.from({ length }, (_, at) => (at === tier - 1 ? price : (item.prices[at] ?? null)));
   return update("catalogItem", item, { prices });
 }
+
+export const isVaccination = ({ fulfils = [], otherVaccination = false }: Stored<"catalogItem">): boolean =>
+  otherVaccination || DISEASES.some((disease) => fulfils.includes(disease));

@@ -63,6 +63,8 @@ export const catalogItem = declareEntity(
       starterKey: field.text(40).optional(),
       /** The protocols for which this service counts as a dose. */
       fulfils: z.array(z.enum(PROTOCOL_KEYS)).max(PROTOCOL_KEYS.length).optional(),
+      /** It is a vaccination against a disease that has no protocol, such as rabies. */
+      otherVaccination: z.boolean().optional(),
       /** What it takes from the kit for each horse. */
       usualMedicines: z
         .array(z.strictObject({ productId: field.id, qty: field.quantity }))

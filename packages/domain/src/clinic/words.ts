@@ -16,6 +16,7 @@ export const clinicWords = {
     tierNames: ["Nombres de las tarifas", "Names of the tiers"],
     protocolDefaults: ["Plazos de prevención", "Preventive care intervals"],
     fulfils: ["Cuenta como prevención de", "Counts as preventive care for"],
+    otherVaccination: ["Es otra vacuna (rabia, papera…)", "It is another vaccination (rabies, strangles…)"],
     usualMedicines: ["Medicamentos habituales", "Usual medicines"],
     starterKey: ["Servicio de origen", "Starter service"],
   },

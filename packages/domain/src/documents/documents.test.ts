@@ -217,8 +217,9 @@ test("the vaccination history holds what was given and what was entered, but not
   const protocol = { horseId, kind: "vaccination", intervalDays: 365 };
   await practice.add("protocol", { ...protocol, disease: "tetanus", lastDone: "2026-03-01" });
   await practice.add("protocol", { ...protocol, disease: "westNile", lastDone: "2026-04-01", unstarted: true });
-  for (const name of ["Vacuna de la rabia", "Sutura", "Certificado de vacunación"]) {
-    await practice.add("serviceLine", { horseId, name, unitPrice: "10", vatRate: "0.21" });
+  for (const name of ["Vacuna de la rabia", "Sutura", "Certificado de vacunación", "Reacción a la vacuna"]) {
+    const item = await practice.add("catalogItem", { name, prices: ["10"], otherVaccination: name.endsWith("rabia") });
+    await practice.add("serviceLine", { horseId, catalogItemId: item.id });
   }
   expect(await vaccinationsOf(practice, horseId, "Europe/Madrid", "es")).toEqual([
     { day: "2027-04-24", name: "Vacuna de la rabia" },

@@ -1,4 +1,4 @@
-import { kindOfKey } from "../clinic/protocolKinds";
+import { isVaccination } from "../clinic/catalog";
 import { sortBy } from "../common/lists";
 import { type Day, dayOf } from "../common/time";
 import { dotted } from "../language/formats";
@@ -7,8 +7,6 @@ import { horseGroup } from "../model/groups";
 import type { Reader } from "../model/rules";
 import { protocolName } from "../schedule/protocols/protocols";
 
-/** Recognises a vaccination by its name when no protocol identifies it. A vaccination certificate does not match. */
-const VACCINE_NAME = /^(?!.*(certific|informe|report|pasaporte|passport)).*(vacun|vaccin)/i;
 const MOST_SHOWN = 40;
 const FROM_PROTOCOL = ["según su ficha", "according to its record"] as const;
 
@@ -17,7 +15,10 @@ export interface Vaccination {
   name: string;
 }
 
-/** The vaccinations that the clinic gave, and those entered on a protocol from elsewhere. Newest first. */
+/**
+ * The vaccinations that the clinic gave, and those entered on a protocol from elsewhere. Newest first. The catalogue
+ * says which services are vaccinations, because a vet signs this list and a name such as "Vaccine reaction" proves nothing.
+ */
 export async function vaccinationsOf(
   read: Reader,
   horseId: string,
@@ -25,11 +26,9 @@ export async function vaccinationsOf(
   language: Language,
 ): Promise<Vaccination[]> {
   const group = horseGroup(horseId);
-  const items = (await read.list("catalogItem")).filter(({ fulfils = [] }) =>
-    fulfils.some((key) => kindOfKey(key).kind === "vaccination"),
-  );
+  const items = (await read.list("catalogItem")).filter(isVaccination);
   const given = (await read.list("serviceLine", group))
-    .filter(({ name, catalogItemId }) => VACCINE_NAME.test(name) || items.some(({ id }) => id === catalogItemId))
+    .filter(({ catalogItemId, twinOfId }) => !twinOfId && items.some(({ id }) => id === catalogItemId))
     .map(({ at, name }) => ({ day: dayOf(at, timeZone), name }));
   const entered = (await read.list("protocol", group))
     .filter(

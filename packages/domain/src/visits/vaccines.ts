@@ -1,6 +1,5 @@
 // A vaccination whose vaccine the kit does not hold yet takes it in on the spot.
 import { z } from "zod";
-import { DISEASES } from "../clinic/protocolKinds";
 import * as field from "../common/fields";
 import { newId } from "../common/ids";
 import { refuse } from "../common/refusal";
@@ -15,8 +14,6 @@ import type { Reader } from "../model/rules";
 import { create, update, type Write } from "../model/writes";
 
 type Item = Stored<"catalogItem">;
-
-export const isVaccination = ({ fulfils = [] }: Item): boolean => DISEASES.some((disease) => fulfils.includes(disease));
 
 export const vaccineNamed = async (read: Reader, name: string): Promise<Stored<"product"> | undefined> =>
   (await read.list("product")).find((product) => product.unit === "doses" && fold(product.name) === fold(name.trim()));

@@ -19,6 +19,7 @@ const TEXTS = {
   tier: ["{{tier}}, sin IVA", "{{tier}}, before VAT"],
   vat: ["IVA (%)", "VAT (%)"],
   fulfils: ["Al anotarlo, se recalcula cuándo vuelve a tocar.", "Recording it sets when it is next due."],
+  certified: ["Sale en el certificado sanitario.", "It is listed on the health certificate."],
   archived: [
     "Deja de ofrecerse. Lo ya anotado no cambia.",
     "It is no longer offered. What was recorded stays as it is.",
@@ -40,6 +41,7 @@ const ItemForm = ({ item }: { item?: Stored<"catalogItem"> }) => {
       vatPercent: format.number(Number(item?.vatRate ?? "0.21") * 100),
       category: item?.category ?? "other",
       fulfils: item?.fulfils ?? [],
+      otherVaccination: item?.otherVaccination ?? false,
       usualMedicines: (item?.usualMedicines ?? []).map(({ productId, qty }) => ({
         productId,
         qty: format.number(qty),
@@ -64,6 +66,7 @@ const ItemForm = ({ item }: { item?: Stored<"catalogItem"> }) => {
       <TextField form={form} name="vatPercent" kind="decimal" label={t("vat")} />
       <ChoiceField form={form} name="category" options={CATEGORIES} />
       <ChoiceField form={form} name="fulfils" options={PROTOCOL_KEYS} hint={t("fulfils")} />
+      <TickField form={form} name="otherVaccination" hint={t("certified")} />
       <UsualMedicinesField form={form} name="usualMedicines" />
       {item && <TickField form={form} name="archived" hint={t("archived")} />}
     </FormScreen>

@@ -1,8 +1,9 @@
+import { isVaccination } from "@equine/domain/clinic/catalog";
 import { mayWriteEntity } from "@equine/domain/engine/access";
 import type { MedicineUse } from "@equine/domain/kit/giving/giving";
 import { stockByProduct } from "@equine/domain/kit/stock/stock";
 import type { Stored } from "@equine/domain/model/entities";
-import { isVaccination, rememberVaccine, stockVaccine, vaccineNamed } from "@equine/domain/visits/vaccines";
+import { rememberVaccine, stockVaccine, vaccineNamed } from "@equine/domain/visits/vaccines";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { DayField } from "@/components/commons/forms/DayField";
