@@ -1,4 +1,5 @@
 import { workbookOf } from "@equine/domain/paper/spreadsheet";
+import { dueDate } from "@equine/domain/schedule/protocols/protocols";
 import { importTemplate } from "@equine/domain/transfer/template";
 import { strToU8, unzipSync, zipSync } from "fflate";
 import iconv from "iconv-lite";
@@ -246,6 +247,42 @@ test("nothing is dropped or misread in silence", async () => {
     ["Caballo;Vacuna (próxima);Peso (lbs);Vacuna (gripe)", ["horse", null, null, "vaccination"]],
   ])
     expect((await preview(header)).body.sheets[0].columns.map(({ column }) => column)).toEqual(columns);
+});
+
+test("a sex is read only from a cell that says nothing else", async () => {
+  const vet = await newVet(server);
+  const file = "Caballo;Sexo\nUno;No castrado\nDos;Yegua (hija de semental PRE)\nTres;Macho (castrado)";
+  expect(problemsOf(await importFile(vet, file))).toEqual(["2 ambiguous_sex", "3 ambiguous_sex"]);
+  expect((await vet.all("horse")).flatMap(({ sex }) => sex ?? [])).toEqual(["gelding"]);
+});
+
+test("a last vaccination is a dose of the routine protocol, and of no other disease's", async () => {
+  const vet = await newVet(server);
+  const protocol = {
+    horseId: await vet.create("horse", { name: "Luna" }),
+    kind: "vaccination",
+    lastDone: "2020-01-01",
+  };
+  const westNile = await vet.create("protocol", { ...protocol, disease: "westNile" });
+  const flu = await vet.create("protocol", { ...protocol, disease: "influenza", unstarted: true, courseDays: [1] });
+  await importFile(vet, "Caballo;Última vacunación\nLuna;05/06/2020");
+  expect((await vet.find("protocol", westNile)).lastDone).toBe("2020-01-01");
+  expect(dueDate(await vet.find("protocol", flu))).toBe("2021-06-05");
+  expect(await vet.all("protocol")).toHaveLength(2);
+});
+
+test("an imported batch joins the product of its name, so its dose is charged and excludes the horse", async () => {
+  const vet = await newVet(server);
+  const label = { unit: "millilitres", unitPrice: "2.00", foodClass: "food_barred" };
+  const productId = await vet.create("product", { name: "Fenilbutazona", ...label });
+  await vet.create("product", { name: "Pomada", ...label });
+  await importFile(vet, "Medicamento;Lote;Cantidad;Antibiótico\nFENILBUTAZONA;F1;100;no\nPomada;P1;5;sí");
+  const batches = Object.fromEntries((await vet.all("kitItem")).map((item) => [item.batch, item]));
+  expect([batches.F1.productId, batches.P1.productId, batches.P1.antibiotic]).toEqual([productId, undefined, true]);
+  const horseId = await vet.create("horse", { name: "Luna", clientId: await vet.create("client", { name: "Ana" }) });
+  await vet.create("kitMovement", { kitItemId: batches.F1.id, horseId, reason: "use", qty: 10 });
+  expect((await vet.find("horse", horseId)).foodChain).toBe("excluded");
+  expect(await vet.all("charge")).toMatchObject([{ net: "20.00" }]);
 });
 
 test("columns that are not recognised can be chosen", async () => {

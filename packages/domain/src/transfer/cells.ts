@@ -66,11 +66,14 @@ export function readRate(cell: TableCell): string {
   return (rate.gte(1) || String(cell).includes("%") ? rate.div(100) : rate).toFixed();
 }
 
+/** The whole cell must name the sex, since "no castrado" holds the word for the opposite. */
 export function readSex(cell: TableCell): string {
-  const text = fold(String(cell));
-  if (/\b(castrad[oa]|capon|capado|gelding)\b/.test(text)) return "gelding";
+  const text = fold(String(cell))
+    .replace(/[^a-z0-9]+/g, " ")
+    .trim();
+  if (/^((macho|caballo|potro) )?(castrad[oa]|capon|capado|gelding)$/.test(text)) return "gelding";
   if (/^(yegua|hembra|potra|potranca|mare|female|filly|h|y|f)$/.test(text)) return "mare";
-  if (/\b(entero|semental|stallion|colt)\b/.test(text)) return "stallion";
+  if (/^((macho|caballo|potro) )?(entero|semental|stallion|colt)$/.test(text)) return "stallion";
   return refuse("ambiguous_sex");
 }
 

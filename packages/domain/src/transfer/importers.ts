@@ -5,8 +5,9 @@ import { clinicWords } from "../clinic/words";
 import * as field from "../common/fields";
 import { parseOrRefuse, refuse } from "../common/refusal";
 import { withoutSeparators } from "../common/typedText";
-import type { EntityName } from "../model/entities";
+import type { EntityName, Stored } from "../model/entities";
 import type { Reader } from "../model/rules";
+import { doneOn, latestDose } from "../schedule/protocols/protocols";
 import * as cells from "./cells";
 import { PROTOCOL_COLUMNS, type SheetKind } from "./columns";
 import { type Entry, type Identity, plain, Register } from "./register";
@@ -24,6 +25,9 @@ const IDENTITIES = {
 
 export type Registers = Record<keyof typeof IDENTITIES, Register>;
 
+/** A sheet's last vaccination is the routine one, for influenza. It says nothing about any other disease. */
+const isOfAnotherDisease = (record: object) => "disease" in record && record.disease !== "influenza";
+
 /** Awaited between rows, so that the caller can attend to other things. */
 export type Pause = () => Promise<void>;
 
@@ -33,7 +37,7 @@ export async function openRegisters(read: Reader, clinicId: string, pause: Pause
   for (const entity of Object.keys(IDENTITIES) as (keyof Registers)[]) {
     registers[entity] = new Register(clinicId, entity, IDENTITIES[entity], erased);
     for (const record of await read.list(entity)) {
-      registers[entity].enter({ ...record });
+      if (!isOfAnotherDisease(record)) registers[entity].enter({ ...record });
       await pause();
     }
   }
@@ -117,7 +121,8 @@ function importHorse(row: RowReader, registers: Registers): void {
       // What was already overdue in the old spreadsheet is then listed, and never booked.
       { importedOn: row.today, ...(kind === "vaccination" && { intervalDays: VACCINATION_DAYS }) },
     );
-    if (lastDone > String(held.lastDone)) protocol.amend(row.place, held, { lastDone });
+    const known = held as Entry & Stored<"protocol">;
+    if (lastDone > (latestDose(known) ?? "")) protocol.amend(row.place, held, doneOn(known, lastDone));
   }
 }
 

@@ -26,9 +26,12 @@ export function medicineOf(item: Stored<"kitItem">, product: Stored<"product"> |
 export const readMedicine = async (read: Reader, item: Stored<"kitItem">): Promise<Medicine> =>
   medicineOf(item, item.productId ? await read.get("product", item.productId) : undefined);
 
+export const productNamed = async (read: Reader, drug: string): Promise<Stored<"product"> | undefined> =>
+  (await read.list("product")).find(({ name }) => fold(name) === fold(drug));
+
 /** What the kit knows about a drug that a script gives only by its name. */
 export async function medicineNamed(read: Reader, drug: string): Promise<Medicine | undefined> {
-  const product = (await read.list("product")).find(({ name }) => fold(name) === fold(drug));
+  const product = await productNamed(read, drug);
   const item = (await read.list("kitItem", STOCKED)).find((each) => fold(each.drug) === fold(drug));
   return product ?? (item && readMedicine(read, item));
 }

@@ -9,7 +9,7 @@ import { create, update } from "../../model/writes";
 import { isAntibiotic } from "../choices";
 import { relabelDoses, renumberDoses } from "../giving/corrections";
 import { batchGroup } from "../groups";
-import { isProhibited, readMedicine } from "../products/medicine";
+import { isProhibited, productNamed, readMedicine } from "../products/medicine";
 import { batchAt, batchesOf, kitItemKeyOf } from "./batches";
 import {
   batchProblem,
@@ -62,9 +62,13 @@ const openOrRenumberBatch = consequence({
 });
 
 export const kitItemRules: Rules<"kitItem"> = {
-  async defaults({ productId }, { read }) {
-    const product = productId && (await read.get("product", productId));
-    return product ? copiedFrom(product) : {};
+  /** A batch from a spreadsheet or a script joins the product of its name, unless that would lose one of its warnings. */
+  async defaults({ productId, drug = "", antibiotic, fedProhibited }, { read }) {
+    const product = await (productId ? read.get("product", productId) : productNamed(read, drug));
+    if (!product) return {};
+    const copied = copiedFrom(product);
+    const losesWarning = (antibiotic && !copied.antibiotic) || (fedProhibited && !copied.fedProhibited);
+    return !productId && losesWarning ? {} : { ...copied, productId: product.id };
   },
   consequences: { openOrRenumberBatch },
 };

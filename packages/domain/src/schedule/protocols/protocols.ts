@@ -97,9 +97,14 @@ export async function protocolsStartedBy(
     .map((key) => unstartedProtocol(horseId, key, addDays(today, -1), [1], derivedId(protocolId(horseId, key), today)));
 }
 
-/** For a dose that someone else gave, such as the farrier. */
-export const markDone = (protocol: Protocol, day: Day): Write =>
-  update("protocol", protocol, { lastDone: day, unstarted: null, courseDays: courseLeft(protocol).slice(1) });
+/** What changes in a protocol after a dose that someone else gave, such as the farrier. */
+export const doneOn = (protocol: Protocol, day: Day) => ({
+  lastDone: day,
+  ...(protocol.unstarted && { unstarted: null }),
+  ...(protocol.courseDays && { courseDays: courseLeft(protocol).slice(1) }),
+});
+
+export const markDone = (protocol: Protocol, day: Day): Write => update("protocol", protocol, doneOn(protocol, day));
 
 /** A real dose says more than a plan. Of two real doses the later one counts, and of two plans the earlier. */
 const knowsMore = (one: Protocol, other: Protocol) =>
