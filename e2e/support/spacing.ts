@@ -26,7 +26,7 @@ export async function lateContent(page) {
 function filledShare() {
   const filled = new Uint8Array(innerWidth);
   const ground = getComputedStyle(document.body).backgroundColor;
-  for (const element of document.querySelectorAll("[data-testid=content] div")) {
+  for (const element of document.querySelectorAll("[data-testid=content] :is(div, button)")) {
     const isCard = !["rgba(0, 0, 0, 0)", ground].includes(getComputedStyle(element).backgroundColor);
     if (!element.checkVisibility() || !isCard) continue;
     const { left, right, height } = element.getBoundingClientRect();
