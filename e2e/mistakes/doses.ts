@@ -1,7 +1,7 @@
 import { stockedClinic } from "../../apps/server/src/kit/testing/stockedClinic";
 import { fromMenu } from "../support/device";
 import { expect, TABLET, test } from "../support/fixtures";
-import { clinicWithYard } from "../support/yard";
+import { clinicWithYard, day } from "../support/yard";
 
 /** A yard whose flu vaccination takes one dose from a batch of ten, with a 60.00 call-out. */
 async function vaccinatingYard(server, count) {
@@ -56,6 +56,43 @@ export function doseMistakes() {
     await phone.inspect("dose-invoiced");
     await phone.tap("Ver la factura");
     await phone.sees("Pendiente de pago");
+  });
+
+  test("a dose on an invoice and a prescription is corrected once each paper is taken back", async ({
+    server,
+    newDevice,
+  }) => {
+    const { vet, horseId, clientId, productId, kitItemId } = await stockedClinic(server);
+    await vet.create("kitItem", { productId, batch: "L2", expiry: "2099-07-31", qty: 50 });
+    await vet.create("kitMovement", { kitItemId, horseId, reason: "use", qty: 12 });
+    const [[line], [prescription]] = [await vet.all("serviceLine"), await vet.all("prescription")];
+    await vet.update("prescription", prescription.id, { status: "issued", externalRef: "R-1" });
+    await vet.ok("POST", "/invoices", { id: crypto.randomUUID(), clientId, serviceLineIds: [line.id] });
+    const stock = async () => Object.fromEntries((await vet.all("kitItem")).map(({ batch, qty }) => [batch, qty]));
+    const phone = await newDevice(vet);
+    const openDose = () => phone.page.goto(`/app/horses/${horseId}/service?lineId=${line.id}`);
+
+    await openDose();
+    await phone.tap("Ver la receta", fromMenu("Anular la receta"));
+    await phone.inspect("voiding");
+    await phone.tap("Anular la receta");
+    await phone.sees("Anulada el");
+    await phone.inspect("voided");
+    await phone.tap("Volver", /^Medicamento y lote/, /L2/);
+    await phone.inspect("invoiced-batch");
+    await phone.tap("Guardar");
+    await expect.poll(stock).toEqual({ L1: 100, L2: 38 });
+
+    await openDose();
+    await phone.tap("Ver la factura", fromMenu("Rectificar o anular"), "Anularla entera");
+    await phone.fill({ Motivo: "Dosis equivocada" });
+    await phone.tap("Emitir la rectificativa");
+    await expect.poll(async () => (await vet.find("serviceLine", line.id)).invoiceId).toBeUndefined();
+    await openDose();
+    await phone.fill({ "Cantidad (ml)": "2" });
+    await phone.tap("Guardar");
+    await expect.poll(stock).toEqual({ L1: 100, L2: 48 });
+    expect(await vet.all("charge")).toMatchObject([{ net: "3.00" }]);
   });
 
   test("a barred drug given to the wrong horse is undone, brought back and moved, with no signal", async ({
@@ -113,6 +150,11 @@ export function doseMistakes() {
     await expect.poll(books).toEqual({ stock: 8, protocols: 4, shares: ["30.00", "30.00"] });
     await phone.tap("Deshacer");
     await expect.poll(books).toEqual(whole);
+
+    await phone.tap(/Equivac · 1 dosis/, "Ayer", "Guardar");
+    const days = async () => (await vet.all("treatment")).map(({ startDate }) => startDate).sort();
+    await expect.poll(days).toEqual([day(-1), day(0), day(0)]);
+    expect(await books()).toEqual(whole);
   });
 
   test("a service that two offline phones add is settled before it is invoiced", async ({ server, newDevice }) => {

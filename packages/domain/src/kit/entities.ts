@@ -201,6 +201,8 @@ export const prescription = declareEntity(
       medicines: z.array(prescribedMedicine).max(20),
       issuedOn: field.day.optional(),
       reportedOn: field.day.optional(),
+      /** It was issued with a mistake. It keeps its number and its text, and its doses go on a new draft. */
+      voidedOn: field.day.optional(),
     },
     derived: {
       /** The details of the vet, the owner and the holding, as they were when it was sent or issued. */
@@ -239,17 +241,18 @@ export const prescription = declareEntity(
       "medicines",
       "issuedOn",
       "reportedOn",
+      "voidedOn",
     ],
     deletable: true,
     audited: true,
     references: { horseId: "horse", clientId: "client" },
     mentions: { yardId: "yard" },
     audience: clientAudience,
-    groups: ({ horseId, date, medicines, reportedOn, status }) => [
+    groups: ({ horseId, date, medicines, reportedOn, voidedOn, status }) => [
       horseGroup(horseId),
       prescribedGroup(date),
       choices.isUnissued({ status }) && UNISSUED,
-      !reportedOn && medicines.some(choices.isAntibiotic) && UNREPORTED,
+      !reportedOn && !voidedOn && medicines.some(choices.isAntibiotic) && UNREPORTED,
     ],
   },
 );

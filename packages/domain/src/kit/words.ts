@@ -52,6 +52,7 @@ export const kitWords = {
     warnings: ["Advertencias", "Warnings"],
     medicines: ["Medicamentos", "Medicines"],
     issuedOn: ["Emitida el", "Issued on"],
+    voidedOn: ["Anulada el", "Voided on"],
     reportedOn: ["Comunicada el", "Reported on"],
     days: ["Duración (días)", "Duration (days)"],
     offLabel: ["Prescripción excepcional", "Off-label (cascade)"],

@@ -7,6 +7,7 @@ import { draftInvoice } from "../../billing/invoices/drafts";
 import { horseGroup, UNBILLED } from "../../model/groups";
 import { remove, restore, update } from "../../model/writes";
 import { prescribedGroup } from "../groups";
+import { issueByHand, voidPrescription } from "../prescriptions/prescriptions";
 import { REPORTS } from "../reports/byKind";
 import { correctCount, sumQty, undoMovement } from "../stock/stock";
 import { correctDose, undoDose } from "./correcting";
@@ -163,6 +164,27 @@ test("a dose's charge that is sent to another horse is that one's owner's debt",
   const { practice, ofHorse, other } = await given();
   await practice.save([update("serviceLine", (await ofHorse("serviceLine"))[0], { horseId: other.id })]);
   expect(await practice.list("charge", UNBILLED)).toMatchObject([{ horseId: other.id, clientId: other.clientId }]);
+});
+
+test("voiding an issued prescription frees its dose, which is then reported once, as corrected", async () => {
+  const { practice, ofHorse, correct, dose, stock } = await given({ product: { antibioticClass: "ema_d" } });
+  const voiding = async () =>
+    outcomeOf(practice.save([voidPrescription((await ofHorse("prescription"))[0], "2027-04-24")]));
+  expect(await voiding()).toBe("unchangeable");
+  await practice.save([issueByHand((await ofHorse("prescription"))[0])]);
+  const vet = practice.viewer;
+  practice.viewer = { ...vet, role: "staff", permissions: ["records"] };
+  expect(await voiding()).toBe("forbidden");
+  practice.viewer = vet;
+  expect(await voiding()).toBe("accepted");
+  await correct({ qty: "2" });
+  const voided = { number: "K7-2704-001", voidedOn: "2027-04-24", medicines: [{ qty: 10 }] };
+  const draft = { number: "K7-2704-002", status: "draft", medicines: [{ qty: 2 }] };
+  expect(await ofHorse("prescription")).toMatchObject([voided, draft]);
+  const report = await REPORTS.antibiotics(practice, { from: "2027-04-01", to: "2027-04-30", language: "en" });
+  expect(report.prescriptions).toMatchObject([draft]);
+  await practice.save(undoDose(await dose()));
+  expect([await stock(), await ofHorse("prescription")]).toMatchObject([100, [voided]]);
 });
 
 describe("a barred drug", () => {

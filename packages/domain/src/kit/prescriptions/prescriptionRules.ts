@@ -1,3 +1,4 @@
+import { derivedId } from "../../common/ids";
 import { Refusal, refuse } from "../../common/refusal";
 import { dayOf } from "../../common/time";
 import { consequence, type Transition } from "../../model/consequences";
@@ -5,7 +6,7 @@ import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import { holds } from "../../model/roles";
 import type { Reader, RuleContext, Rules } from "../../model/rules";
-import { changedFields, patched, update } from "../../model/writes";
+import { changedFields, create, patched, update } from "../../model/writes";
 import { isAntibiotic, isUnissued } from "../choices";
 import { prescribedLine } from "../giving/dose";
 import { prescribedGroup } from "../groups";
@@ -15,6 +16,7 @@ import {
   gapsOf,
   hasNarcotic,
   isClosed,
+  isVoidable,
   type Parties,
   type PrescribedMedicine,
   type Prescription,
@@ -22,6 +24,7 @@ import {
 
 /** For prescriptions that reach the server with no device's series. */
 const SERVER_SERIES = "RX";
+const FREE_AFTER_ISSUE = ["reportedOn", "voidedOn"];
 
 /** Series, year and month, and a serial that starts again each month: K7M2QX-2704-003. */
 async function nextNumber(read: Reader, series: string, date: string): Promise<string> {
@@ -125,6 +128,37 @@ const renumberRestoredDraft = consequence({
       : [],
 });
 
+/** The doses of a voided prescription go on a new draft, where they can be corrected or undone and issued again. */
+const redraftVoidedDoses = consequence({
+  writes: ["prescription", "treatment"],
+  async run({ previous, next }: Transition<"prescription">, { read }) {
+    if (!previous || previous.voidedOn || !next?.voidedOn) return [];
+    const doses = (await Promise.all(next.medicines.map((line) => doseOn(read, next, line)))).filter((dose) => !!dose);
+    if (doses.length === 0) return [];
+    const id = derivedId("redrafted", next.id);
+    const { horseId, treatmentId, clientId, yardId, series, date, at, supply, longTerm, indication, warnings } = next;
+    const heading = {
+      horseId,
+      treatmentId,
+      clientId,
+      yardId,
+      series,
+      date,
+      at,
+      supply,
+      longTerm,
+      indication,
+      warnings,
+    };
+    const unlinked = next.medicines.map((line) => patched(line, { treatmentId: null }));
+    return [
+      update("prescription", next, { treatmentId: null, medicines: unlinked }),
+      create("prescription", { ...heading, id, medicines: next.medicines }),
+      ...doses.map((dose) => update("treatment", dose, { prescriptionId: id })),
+    ];
+  },
+});
+
 export const prescriptionRules: Rules<"prescription"> = {
   async defaults({ horseId = "", treatmentId, series = SERVER_SERIES, number, medicines, ...given }, context) {
     const { read, now, clinic } = context;
@@ -144,7 +178,11 @@ export const prescriptionRules: Rules<"prescription"> = {
 
   async check(next, previous, context) {
     const changed = Object.keys(changedFields(previous ?? { status: "draft" }, next));
-    const frozen = previous && !isUnissued(previous) && changed.find((field) => field !== "reportedOn");
+    if (changed.includes("voidedOn")) {
+      if (!holds(context.viewer, ["prescribing"])) refuse("forbidden", "voidedOn");
+      if (!previous || !isVoidable(previous)) refuse("unchangeable", "voidedOn");
+    }
+    const frozen = previous && !isUnissued(previous) && changed.find((field) => !FREE_AFTER_ISSUE.includes(field));
     if (frozen) refuse("prescription_closed", frozen);
     if (next.longTerm && (hasNarcotic(next) || next.medicines.some(isAntibiotic))) refuse("not_long_term", "longTerm");
     if (previous && changed.includes("medicines")) await requireDosesAsGiven(context.read, previous, next);
@@ -163,5 +201,5 @@ export const prescriptionRules: Rules<"prescription"> = {
       if (await read.get("treatment", treatmentId, horseGroup(prescription.horseId))) refuse("in_use");
   },
 
-  consequences: { linkPrescription, renumberRestoredDraft },
+  consequences: { linkPrescription, renumberRestoredDraft, redraftVoidedDoses },
 };

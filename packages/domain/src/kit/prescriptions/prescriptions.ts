@@ -23,7 +23,8 @@ export const isClosed = (prescription: Prescription): boolean =>
 export const hasNarcotic = ({ medicines }: Prescription): boolean => medicines.some(({ narcotic }) => narcotic);
 
 /** Whether the app prints this prescription. One with a number from a platform or an official pad was written there. */
-export const isForHandSigning = ({ status, externalRef }: Prescription): boolean => status === "issued" && !externalRef;
+export const isForHandSigning = ({ status, externalRef, voidedOn }: Prescription): boolean =>
+  status === "issued" && !externalRef && !voidedOn;
 
 /** The date that the paper bears. A draft left for a week must not be printed already out of date. */
 export const dateOf = ({ supply, date, issuedOn = date }: Prescription): Day =>
@@ -100,6 +101,11 @@ export function gapsOf(prescription: Prescription, parties: Parties): Problem[] 
 }
 
 export const issueByHand = (draft: Prescription): Write => update("prescription", draft, { status: "issued" });
+
+export const isVoidable = ({ status, voidedOn }: Prescription): boolean => status === "issued" && !voidedOn;
+
+export const voidPrescription = (issued: Prescription, today: Day): Write =>
+  update("prescription", issued, { voidedOn: today });
 
 /** The drafts that this vet could print as they are. A failed one may yet be issued by the service. */
 export async function readyToIssue(read: Reader, vetId: string): Promise<Prescription[]> {

@@ -11,7 +11,9 @@ export const reportDueOn = (prescription: Prescription): Day => addDays(dateOf(p
 
 /** A dose from the kit was given whatever the state of its paper. Anything else counts once it leaves the draft. */
 const isReportable = (prescription: Prescription) =>
-  prescription.medicines.some(isAntibiotic) && (prescription.supply === "from_kit" || !isUnissued(prescription));
+  !prescription.voidedOn &&
+  prescription.medicines.some(isAntibiotic) &&
+  (prescription.supply === "from_kit" || !isUnissued(prescription));
 
 export const reportableAmong = (prescriptions: readonly Prescription[]) =>
   sortBy(prescriptions.filter(isReportable), ({ date, number }) => date + number);

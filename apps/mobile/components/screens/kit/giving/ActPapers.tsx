@@ -12,8 +12,8 @@ const TEXTS = {
   ],
   invoice: ["Ver la factura", "Open the invoice"],
   prescribed: [
-    "La receta {{number}} ya está emitida o comunicada, así que la dosis no se puede cambiar ni deshacer.",
-    "Prescription {{number}} has been issued or reported, so the dose cannot be changed or undone.",
+    "La receta {{number}} ya está emitida o comunicada. Para cambiar la dosis o deshacerla, anula antes la receta.",
+    "Prescription {{number}} has been issued or reported. To change or undo the dose, first void the prescription.",
   ],
   prescription: ["Ver la receta", "Open the prescription"],
 } as const;

@@ -1,18 +1,13 @@
-import { byId } from "@equine/domain/common/lists";
 import { needsExclusion, needsJustification, readMedicine } from "@equine/domain/kit/products/medicine";
 import { findBatch } from "@equine/domain/kit/queries";
-import { stockByProduct } from "@equine/domain/kit/stock/stock";
-import { dotted } from "@equine/domain/language/formats";
 import { DayField } from "@/components/commons/forms/DayField";
-import { PickerField } from "@/components/commons/forms/PickerField";
 import { RecordField } from "@/components/commons/forms/RecordField";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
 import type { Form } from "@/hooks/useForm";
 import { useRecords } from "@/hooks/useRecords";
-import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { useKitWording } from "../kitWording";
+import { BatchField } from "./BatchField";
 import { CompetitionWarning } from "./CompetitionWarning";
 import { ExclusionField } from "./ExclusionField";
 import type { TreatmentValues, TreatmentView } from "./treatmentView";
@@ -23,19 +18,14 @@ const TEXTS = {
     "El botiquín, el cargo y la receta cambian con ella.",
     "The kit, the charge and the prescription follow it.",
   ],
-  batch: ["Medicamento y lote", "Medicine and batch"],
-  left: ["quedan {{amount}}", "{{amount}} left"],
 } as const;
 
 /** How much of what was given, to which horse and when. A lawful paper fixes all of these. */
 export const GivenFields = ({ form, view }: { form: Form<TreatmentValues>; view: TreatmentView }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
-  const wording = useKitWording();
-  const today = useToday();
   const { horseId, kitItemId } = form.values;
   const { item, treatment } = view;
-  const stocks = useRecords((read) => stockByProduct(read, today), [today]) ?? [];
   const { horse, medicine } =
     useRecords(
       async (read) => {
@@ -48,11 +38,6 @@ export const GivenFields = ({ form, view }: { form: Form<TreatmentValues>; view:
       [],
       [horseId, kitItemId, treatment],
     ) ?? {};
-  const stocked = stocks.flatMap(({ medicine: { unit }, batches }) =>
-    batches.map((batch) => ({ ...batch, left: t("left", { amount: wording.amount(batch.qty, unit) }) })),
-  );
-  // The dose's own batch is offered even if it has run out.
-  const batches = byId([...(item ? [{ ...item, left: "" }] : []), ...stocked]);
   return (
     <>
       {item && (
@@ -63,16 +48,7 @@ export const GivenFields = ({ form, view }: { form: Form<TreatmentValues>; view:
             label={t("qty", { unit: words.value(medicine?.unit ?? treatment.unit ?? "units") })}
             hint={t("follows")}
           />
-          <PickerField
-            form={form}
-            name="kitItemId"
-            label={t("batch")}
-            options={Array.from(batches.values(), (batch) => ({
-              id: batch.id,
-              title: dotted(batch.drug, wording.batch({ batch: batch.batch, vehicle: batch.vehicle })),
-              detail: batch.left,
-            }))}
-          />
+          <BatchField form={form} item={item} />
         </>
       )}
       <RecordField form={form} name="horseId" entity="horse" />

@@ -24,6 +24,7 @@ import { useKitWording } from "../kitWording";
 import { PrescriptionRow } from "../prescriptions/PrescriptionRow";
 import { RouteField } from "../products/RouteField";
 import { ActPapers } from "./ActPapers";
+import { BatchField } from "./BatchField";
 import { GivenFields } from "./GivenFields";
 import { readTreatment, type TreatmentView, valuesOfTreatment } from "./treatmentView";
 import { TreatmentWaitPills } from "./WaitPills";
@@ -76,6 +77,9 @@ const TreatmentForm = ({ view }: { view: TreatmentView }) => {
           <Fact label={field("qty")} value={wording.amount(fromKit.qty, unit)} />
           <Fact label={t("charged")} value={line && format.money(grossOf([line]))} />
         </Card>
+      )}
+      {papers.isInvoiced && papers.prescriptions.length === 0 && view.item && (
+        <BatchField form={form} item={view.item} isProductFixed />
       )}
       <TextField form={form} name="dose" label={fromKit && t("regimen")} />
       <RouteField form={form} />

@@ -12,13 +12,14 @@ const TEXTS = {
   sent: ["Enviada, esperando respuesta", "Sent, awaiting a reply"],
   issued: ["Emitida", "Issued"],
   byHand: ["Emitida para firmar a mano", "Issued for signing by hand"],
+  voided: ["Anulada", "Voided"],
   failed: ["No se ha emitido", "Not issued"],
 } as const;
 
-const TONES = { draft: "watch", sent: "info", issued: "good", failed: "alarm" } as const;
+const TONES = { draft: "watch", sent: "info", issued: "good", failed: "alarm", voided: "alarm" } as const;
 
 function useStatusPill(prescription: Prescription): PillProps {
-  const { status } = prescription;
+  const status = prescription.voidedOn ? "voided" : prescription.status;
   return { tone: TONES[status], label: useTexts(TEXTS)(isForHandSigning(prescription) ? "byHand" : status) };
 }
 

@@ -6,7 +6,9 @@ import {
   gapsOf,
   hasNarcotic,
   isForHandSigning,
+  isVoidable,
   validUntil,
+  voidPrescription,
 } from "@equine/domain/kit/prescriptions/prescriptions";
 import { findPrescription } from "@equine/domain/kit/queries";
 import { dotted } from "@equine/domain/language/formats";
@@ -18,12 +20,14 @@ import { Screen } from "@/components/commons/layout/Screen";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
+import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
+import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { sharePaper } from "@/services/files/papers";
 import { useKitWording } from "../kitWording";
@@ -42,6 +46,11 @@ const TEXTS = {
     "Solo es válida con la firma a mano del veterinario.",
     "It is valid only with the vet's handwritten signature.",
   ],
+  void: ["Anular la receta", "Void the prescription"],
+  voiding: [
+    "No se puede deshacer. Sus tratamientos pasan a un borrador nuevo, donde podrás corregirlos. Recoge las copias en papel, y anúlala tú en la plataforma o ante quien la hayas comunicado.",
+    "This cannot be undone. Its treatments go on a new draft, where you can correct them. Take back any paper copies, and void it yourself on the platform or wherever you reported it.",
+  ],
   refused: ["El servicio la ha rechazado. {{reason}}", "The service refused it. {{reason}}"],
   silent: [
     "El servicio no ha respondido. Reinténtalo antes de emitirla de otra forma: no se emitirá dos veces.",
@@ -56,6 +65,7 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
   const { store, viewer, clinic, transport } = useClinic();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
+  const today = useToday();
   const found = useRecords(
     async (read) => {
       const prescription = await findPrescription(read, horseId, prescriptionId);
@@ -69,7 +79,7 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
   if (!found) return <Missing loaded={found === null ? {} : undefined} />;
 
   const { prescription, horse, now } = found;
-  const { status, failure, medicines } = prescription;
+  const { status, failure, medicines, voidedOn } = prescription;
   const here = { horseId, prescriptionId };
   const editable = isUnissued(prescription) && mayOpen("Prescribe");
   const mayIssue = holds(viewer, ["prescribing"]);
@@ -132,13 +142,25 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
         <Fact label={field("externalRef")} value={prescription.externalRef} />
         <Fact label={field("indication")} value={prescription.indication} />
         <Fact label={field("supply")} value={value(prescription.supply)} />
-        <Fact label={t("validUntil")} value={format.day(validUntil(prescription))} />
+        <Fact
+          label={voidedOn ? field("voidedOn") : t("validUntil")}
+          value={format.day(voidedOn ?? validUntil(prescription))}
+        />
         <Fact label={value("owner")} value={parties?.ownerName} />
         <Fact label={field("regaCode")} value={parties?.regaCode} />
         <Fact label={value("vet")} value={parties?.vetName} />
         <Fact label={field("licenceNo")} value={parties?.licenceNo} />
         <Fact label={field("warnings")} value={prescription.warnings} />
       </Card>
+      {mayIssue && isVoidable(prescription) && (
+        <MenuAction
+          danger
+          icon="close-circle-outline"
+          label={t("void")}
+          consequence={t("voiding")}
+          onPress={() => store.save([voidPrescription(prescription, today)])}
+        />
+      )}
     </Screen>
   );
 };
