@@ -30,7 +30,7 @@ export async function pushQueue(state: DeviceState, transport: Transport): Promi
       return { queued, verdict, landed: !isRefused(verdict) };
     });
     const add = judged
-      .filter(({ verdict }) => verdict.state === "conflict" || verdict.replaced)
+      .filter(({ verdict }) => verdict.state === "conflict" || verdict.problems || verdict.replaced)
       // If a card could not be cleared, the card itself is still there to show it.
       .filter(({ queued }) => queued.op.entity !== "refusedAct")
       .map(({ queued, verdict }) => reviewItemFor(queued, verdict));

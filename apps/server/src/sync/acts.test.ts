@@ -141,3 +141,15 @@ test("a visit that gives three medicines to each of 60 horses saves at once and 
   expect(await store.list("charge", UNBILLED)).toHaveLength(360);
   expect((await vet.find("kitItem", kitItemId)).qty).toBe(820);
 });
+
+test("an act that lands with a flag is sent whole, and the flagged op says why", async () => {
+  const vet = await newVet(server);
+  const chipNo = "724015000000001";
+  await vet.create("horse", { name: "Luna", chipNo });
+  const act = newAct();
+  const ops = [yard("Norte", act), op("create", "horse", { id: randomUUID(), name: "Otra", chipNo }, act)];
+  const verdicts = [{ state: "sent" }, { state: "sent", applied: true, problems: [{ code: "stored_without_chip" }] }];
+  expect(await vet.push(...ops)).toMatchObject(verdicts);
+  expect(await vet.push(...ops)).toMatchObject(verdicts);
+  expect(await vet.all("refusedAct")).toHaveLength(1);
+});

@@ -34,6 +34,11 @@ async function receive(raw: unknown, services: Services, actor: Actor, report: R
   }
 }
 
+/** The ops of an act are all `sent` or all `conflict`, so one that landed with a problem is `sent`, and still lists it. */
+function asAnswered({ entity, actId }: KnownOp, ruling: Ruling): Ruling {
+  return upgradeVerdict(entity, actId && ruling.applied ? { ...ruling, state: "sent" } : ruling);
+}
+
 /** Applies a batch in one transaction. Each op gets its own verdict, which is stored with it and given again on a replay. */
 export async function push(
   services: Services,
@@ -69,7 +74,7 @@ export async function push(
     for (const some of chunks(rows, ROWS_PER_STATEMENT)) await db.insertInto("ops").values(some).execute();
     return batch.map((received) => ({
       id: received.id,
-      ...(received.op ? upgradeVerdict(received.op.entity, judge.rulingOf(received)!) : received.refusal!),
+      ...(received.op ? asAnswered(received.op, judge.rulingOf(received)!) : received.refusal!),
     }));
   });
 }
