@@ -187,7 +187,7 @@ test.skipIf(ON_POSTGRES).each(["es", "en"])(
     await vet.update("horse", horse.id, { ueln: "724015000000001" });
     await vet.create("serviceLine", {
       horseId: horse.id,
-      name: "Vacuna de prueba",
+      catalogItemId: await vet.create("catalogItem", { name: "Vacuna de prueba", otherVaccination: true }),
       unitPrice: "1.00",
       vatRate: "0.21",
     });
