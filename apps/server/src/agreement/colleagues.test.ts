@@ -6,7 +6,7 @@ import { DAY_MS, toInstant } from "@equine/domain/common/time";
 import { accountGroup, horseGroup } from "@equine/domain/model/groups";
 import { create, remove, restore, update } from "@equine/domain/model/writes";
 import { recordEvent } from "@equine/domain/reproduction/entries/recording";
-import { findStop, stopsOf } from "@equine/domain/schedule/stops";
+import { findStop, stopAfter, stopsOf } from "@equine/domain/schedule/stops";
 import { addHorsesToStop, startUnbookedVisit, startVisit } from "@equine/domain/visits/starting";
 import { completeVisit } from "@equine/domain/visits/visits";
 import { newEntry } from "@equine/domain/visits/visitWork";
@@ -106,6 +106,19 @@ test("a horse that joins a visit takes the day on which a colleague began it", a
   await bruno.save(...(await startVisit(bruno.store, await stopOn(bruno, horseId), start, ZONE)));
   await sync(bruno, ana);
   expect(await vet.all("appointment")).toMatchObject([{ start }, { start }]);
+});
+
+test("a horse that a colleague booked into a stop keeps its booking when the rest are seen a month early", async () => {
+  const [visitId, start, at] = [newId(), inDays(40), inDays(0)];
+  const { vet, ana, horseId, otherId } = await twoPhones(
+    async ({ vet, horseId }) => void (await vet.create("appointment", { horseId, start, visitId })),
+  );
+  const id = await vet.create("appointment", { horseId: otherId, start, visitId });
+  await ana.save(...(await startVisit(ana.store, await stopOn(ana, horseId), at, ZONE)));
+  const sheet = { services: [], fees: [], sharing: "byOwner" };
+  await ana.save(...(await completeVisit(ana.store, await stopOn(ana, horseId), sheet, { visitId, at })));
+  await sync(ana);
+  expect(await vet.find("appointment", id)).toMatchObject({ start, status: "scheduled", visitId: stopAfter(visitId) });
 });
 
 test("finishing a visit twice charges its call-out once, whichever horse is listed first", async () => {

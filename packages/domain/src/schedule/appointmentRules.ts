@@ -1,4 +1,6 @@
+import { unique } from "../common/lists";
 import { Refusal, refuse } from "../common/refusal";
+import { monthOf } from "../common/time";
 import { consequence, type Transition } from "../model/consequences";
 import type { Stored } from "../model/entities";
 import { agendaGroup, horseGroup } from "../model/groups";
@@ -45,6 +47,18 @@ async function checkBooking(next: Appointment, isNew: boolean, context: RuleCont
 
 const isPlanned = ({ status }: Appointment) => status === "scheduled" || status === "cancelled";
 
+/** Appointments are read by month, so a visit notes where `closeFinishedStop` must also look. */
+const noteOtherMonths = consequence({
+  writes: ["visit"],
+  async run({ previous, next }: Transition<"appointment">, { server }) {
+    const visit = next && next.start !== previous?.start && (await server?.findAnywhere("visit", visitIdOf(next)));
+    if (!visit || visit.finishedAt) return [];
+    const months = unique([...(visit.otherMonths ?? []), monthOf(next.start), monthOf((previous ?? next).start)]);
+    const otherMonths = months.filter((month) => month !== monthOf(visit.start));
+    return otherMonths.length > 0 ? [update("visit", visit, { otherMonths })] : [];
+  },
+});
+
 export const appointmentRules: Rules<"appointment"> = {
   async check(next, previous, context) {
     const isBooked = next.status === "scheduled" && previous?.status !== "scheduled";
@@ -68,6 +82,7 @@ export const appointmentRules: Rules<"appointment"> = {
   checkDelete({ dueOn }) {
     if (dueOn) refuse("cancel_instead");
   },
+  consequences: { noteOtherMonths },
 };
 
 /**
@@ -78,9 +93,9 @@ export const closeFinishedStop = consequence({
   writes: ["appointment"],
   async run({ id, previous, next }: Transition<"visit">, { read, server }) {
     if (!server || !previous || previous.finishedAt || !next?.finishedAt) return [];
-    const open = (await read.list("appointment", agendaGroup(next.start))).filter(
-      (each) => visitIdOf(each) === id && isOpen(each),
-    );
+    const months = unique([monthOf(next.start), ...(next.otherMonths ?? [])]);
+    const lists = await Promise.all(months.map((month) => read.list("appointment", agendaGroup(month))));
+    const open = lists.flat().filter((each) => visitIdOf(each) === id && isOpen(each));
     // A script may finish a visit without having begun any of its appointments.
     if (open.every(isPlanned)) return [];
     return open.map((each) => update("appointment", each, isPlanned(each) ? ownStop(id) : { status: "done" }));

@@ -58,6 +58,8 @@ export const visit = declareEntity(
       finishedAt: field.instant.optional(),
       isEmergency: z.boolean().optional(),
     },
+    /** Other months in which its stop has had appointments, where one that its vet never heard of may still be. */
+    derived: { otherMonths: z.array(z.string()).optional() },
   },
   {
     read: PLANNERS,
