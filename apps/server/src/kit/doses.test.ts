@@ -1,13 +1,15 @@
 import { keepBothServices, unsettledTwins } from "@equine/domain/billing/charges/twins";
 import { draftInvoice } from "@equine/domain/billing/invoices/drafts";
+import { convertQuote } from "@equine/domain/billing/quotes/quotes";
 import { derivedId, newId } from "@equine/domain/common/ids";
 import { correctDose, undoDose } from "@equine/domain/kit/giving/correcting";
 import { lineIdOf } from "@equine/domain/kit/giving/dose";
 import { giveMedicines } from "@equine/domain/kit/giving/giving";
+import { voidPrescription } from "@equine/domain/kit/prescriptions/prescriptions";
 import { treatmentsOfHorse } from "@equine/domain/kit/queries";
 import { correctCount } from "@equine/domain/kit/stock/stock";
-import { UNBILLED } from "@equine/domain/model/groups";
-import { restore } from "@equine/domain/model/writes";
+import { horseGroup, UNBILLED } from "@equine/domain/model/groups";
+import { restore, update } from "@equine/domain/model/writes";
 import { undoService } from "@equine/domain/visits/correcting";
 import { newEntry, recordEntry } from "@equine/domain/visits/visitWork";
 import { afterEach, describe, expect, test } from "vitest";
@@ -102,6 +104,58 @@ test.each([
     expect(phones.flatMap(codesOn)).toEqual([]);
   },
 );
+
+test("two offline phones that void one prescription and correct its dose leave one new draft", async () => {
+  const { vet, phones, horseId, give, doseOn, sync, books } = await twoPhones();
+  const paperOn = async ({ store }) => (await store.list("prescription", horseGroup(horseId)))[0];
+  await give(phones[0], "12");
+  await phones[0].save(update("prescription", await paperOn(phones[0]), { status: "issued", externalRef: "R-1" }));
+  await sync();
+  for (const [index, phone] of phones.entries()) {
+    await phone.save(voidPrescription(await paperOn(phone), `2027-01-0${index + 1}`));
+    const dose = await doseOn(phone);
+    await phone.store.save((read) => correctDose(read, dose, { qty: "2" }));
+  }
+  await sync();
+  expect(await books()).toMatchObject({ stock: 98, given: [2], charged: [2] });
+  expect((await vet.all("prescription")).map(({ status }) => status).sort()).toEqual(["draft", "issued"]);
+  expect(phones.flatMap(codesOn)).not.toContain("unchangeable");
+});
+
+test.each([0, 1])(
+  "a vaccine moved on one offline phone and its service removed on another go whole (%i first)",
+  async (first) => {
+    const { vet, phones, horseId, clientId, kitItemId, doseOn, sync, books } = await twoPhones();
+    const itemId = await vet.create("catalogItem", { name: "Gripe", prices: ["38"], fulfils: ["influenza"] });
+    const otherId = await vet.create("horse", { name: "Duquesa", clientId });
+    await sync();
+    const entry = newEntry(itemId, [horseId], [{ kitItemId, qty: "1", series: "K7" }]);
+    await phones[0].store.save((read) => recordEntry(read, entry, { at: minutesAgo(0) }));
+    await sync();
+    const dose = await doseOn(phones[0]);
+    await phones[0].store.save((read) => correctDose(read, dose, { horseId: otherId }));
+    await phones[1].store.save(undoService(await vet.find("serviceLine", dose.serviceLineId)));
+    await sync(first ? phones.toReversed() : phones);
+    const moved = { stock: 99, given: [1], charged: [1, 1], prescribed: [1] };
+    expect(await books()).toEqual(first ? booksOf(undefined) : moved);
+    expect((await vet.all("protocol")).map((each) => each.horseId)).toEqual(first ? [] : [otherId]);
+    expect(phones[1 - first].review).not.toEqual([]);
+  },
+);
+
+test("a buyer's quote that is invoiced with no signal leaves the horse's owner owing nothing", async () => {
+  const { vet, phones, horseId, productId, sync } = await twoPhones();
+  const usualMedicines = [{ productId, qty: 2 }];
+  const catalogItemId = await vet.create("catalogItem", { name: "Sedación", prices: ["38"], usualMedicines });
+  const clientId = await vet.create("client", { name: "Compradora" });
+  const id = await vet.create("quote", { clientId, status: "approved", lines: [{ horseId, catalogItemId }] });
+  await sync();
+  const quote = await vet.find("quote", id);
+  await phones[0].store.save((read) => convertQuote(read, quote, newId(), minutesAgo(0)));
+  await sync();
+  expect(await vet.all("charge")).toMatchObject([{ clientId }, { clientId }]);
+  expect(await vet.all("invoice")).toMatchObject([{ clientId, base: "38.00" }]);
+});
 
 test("a dose given after an offline count comes off that count", async () => {
   const { phones, give, sync, books, kitItemId } = await twoPhones({ item: { qty: 230 } });

@@ -16,7 +16,6 @@ import {
   gapsOf,
   hasNarcotic,
   isClosed,
-  isVoidable,
   type Parties,
   type PrescribedMedicine,
   type Prescription,
@@ -180,7 +179,7 @@ export const prescriptionRules: Rules<"prescription"> = {
     const changed = Object.keys(changedFields(previous ?? { status: "draft" }, next));
     if (changed.includes("voidedOn")) {
       if (!holds(context.viewer, ["prescribing"])) refuse("forbidden", "voidedOn");
-      if (!previous || !isVoidable(previous)) refuse("unchangeable", "voidedOn");
+      if (previous?.status !== "issued" || !next.voidedOn) refuse("unchangeable", "voidedOn");
     }
     const frozen = previous && !isUnissued(previous) && changed.find((field) => !FREE_AFTER_ISSUE.includes(field));
     if (frozen) refuse("prescription_closed", frozen);
@@ -189,6 +188,8 @@ export const prescriptionRules: Rules<"prescription"> = {
     return {
       ...(!previous && (await freeNumber(next, context))),
       ...(!previous && isUnissued(next) && (await withCorrectionsSince(context.read, next))),
+      // A colleague with no signal may void it again, and the first date stands.
+      ...(previous?.voidedOn && { voidedOn: previous.voidedOn }),
       ...(changed.includes("status") && (await issued(next, context))),
     };
   },
