@@ -8,6 +8,7 @@ import { consequence, type Transition } from "@equine/domain/model/consequences"
 import type { Row } from "@equine/domain/model/declaration";
 import type { Stored } from "@equine/domain/model/entities";
 import { booksGroup } from "@equine/domain/model/groups";
+import { retiredIds } from "@equine/domain/model/merging";
 import type { ServerReader } from "@equine/domain/model/reader";
 import { type RuleBook, type RuleContext, serverOf } from "@equine/domain/model/rules";
 import { create, type Patch, remove, update, type Write } from "@equine/domain/model/writes";
@@ -145,6 +146,7 @@ const transferServerRules: RuleBook = {
 export const transferSubject: ServerSubject = {
   rules: [transferServerRules],
   // A late edit of an erased client holds the very details that were erased.
-  forbidsKeeping: async ({ payload }, { read }) => Boolean(await read.get("erasure", payload.id)),
+  forbidsKeeping: async ({ payload: { id } }, { read }) =>
+    Boolean(await read.get("erasure", (await retiredIds(read)).get(id) ?? id)),
   storedBeside: sealsFor,
 };

@@ -42,7 +42,7 @@ export async function scrubAudit(transaction: ClinicTransaction, entityId: strin
 }
 
 /** Drops what never became a record or no longer is one: deleted records, and refused edits of the person or their rides. */
-async function forgetUnstored({ db, clinicId, read }: ClinicTransaction, id: string): Promise<void> {
+export async function forgetUnstored({ db, clinicId, read }: ClinicTransaction, id: string): Promise<void> {
   await db.deleteFrom("deletions").where("clinic_id", "=", clinicId).where(holding("records", id)).execute();
   for (const act of await read.list("refusedAct")) {
     if ((act.items as unknown as KeptOp[]).some(({ op: { payload } }) => payload.id === id || payload.riderId === id))
