@@ -62,6 +62,25 @@ describe("the feeding board and routes", () => {
     }
   });
 
+  test("so it does with an earlier route that syncs or is restored after the sale", async () => {
+    const vet = await newVet(server);
+    const horseId = await vet.create("horse", { name: "Faraón" });
+    const clientId = await vet.create("client", { name: "Ana Vidal" });
+    const buyer = await vet.invite({ role: "owner", horseIds: [horseId], clientId });
+    const ride = (day) => vet.create("route", { horseId, durationS: 600, at: `${day}T10:00:00.000Z` });
+    const id = await ride("2020-01-02");
+    await vet.write("delete", "route", { id });
+    const owners = [{ clientId, percent: 100 }];
+    await vet.create("lifeEvent", { horseId, kind: "horseSold", date: "2020-01-02", owners });
+    await vet.write("restore", "route", { id });
+    await ride("2020-01-01");
+    const own = await ride("2020-01-02");
+    for (const entity of ["route", "routeSummary"]) {
+      expect(await buyer.all(entity)).toMatchObject([{ id: own }]);
+      expect(await vet.all(entity)).toHaveLength(3);
+    }
+  });
+
   test("a rider's route, with just the specification's fields, reaches those who share the horse", async () => {
     const vet = await newVet(server);
     const [horseId, otherId] = [

@@ -1,10 +1,10 @@
 import { refuse } from "../../common/refusal";
-import { toInstant } from "../../common/time";
+import { dayOf, toInstant } from "../../common/time";
 import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import { isFreeRole, type Viewer } from "../../model/roles";
-import type { Rules } from "../../model/rules";
+import type { RuleContext, Rules } from "../../model/rules";
 import { create } from "../../model/writes";
 import { memberName } from "../members";
 import { totalOf } from "./gaits";
@@ -29,6 +29,14 @@ const summariseRoute = consequence({
   },
 });
 
+/** For a route that a sale did not find, because it was on a phone with no signal or had been deleted. */
+async function predatesSale({ horseId, at }: Stored<"route">, { server, clinic, isRestoring }: RuleContext) {
+  const day = dayOf(at, clinic.timeZone);
+  const events = (await server?.list("lifeEvent", horseGroup(horseId))) ?? [];
+  // A new ride on the day of the sale may well be the buyer's own.
+  return events.some(({ kind, date }) => kind === "horseSold" && (isRestoring ? day <= date : day < date));
+}
+
 export const routeRules: Rules<"route"> = {
   defaults({ points = [], gaitSeconds }, { viewer, now }) {
     const [first, last] = [points[0], points.at(-1)].map((point) => point && epochOf(point.t));
@@ -38,10 +46,11 @@ export const routeRules: Rules<"route"> = {
       durationS: gaitSeconds ? totalOf(gaitSeconds) : ((last ?? 0) - (first ?? 0)) / 1000,
     };
   },
-  check(route, _, { viewer }) {
-    if (!mayChangeRoute(viewer, route)) refuse("forbidden");
+  async check(route, previous, context) {
+    if (!mayChangeRoute(context.viewer, route)) refuse("forbidden");
     if (route.gaitSeconds && Math.abs(totalOf(route.gaitSeconds) - route.durationS) >= 1)
       refuse("gaits_do_not_sum", "gaitSeconds");
+    return !previous && (await predatesSale(route, context)) ? { beforeSale: true } : undefined;
   },
   checkDelete(route, { viewer }) {
     if (!mayChangeRoute(viewer, route)) refuse("forbidden");
