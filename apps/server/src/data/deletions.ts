@@ -55,7 +55,7 @@ export class StoredDeletions implements Deletions {
     const dropping = this.db.deleteFrom("deletions").where("clinic_id", "=", this.clinicId);
     for (const keys of chunks([...returned, ...rows.map(({ record_key }) => record_key)], ROWS_PER_STATEMENT))
       await dropping.where("record_key", "in", keys).execute();
-    if (rows.length > 0) await dropping.where("deleted_at", "<", this.oldestKept).execute();
+    await dropping.where("deleted_at", "<", this.oldestKept).execute();
     for (const batch of chunks(rows, ROWS_PER_STATEMENT)) await this.db.insertInto("deletions").values(batch).execute();
   }
 }

@@ -1,5 +1,6 @@
 // Applies a push act by act. An act lands whole, or nothing of it does.
 import { groupBy } from "@equine/domain/common/lists";
+import { mayWriteEntity } from "@equine/domain/engine/access";
 import type { Stamps } from "@equine/sync/merge";
 import { isRefused } from "@equine/sync/protocol";
 import type { ClinicTransaction } from "../data/clinicTransaction";
@@ -124,7 +125,10 @@ export class ActJudge {
       judged.push({ op: received.op, ruling });
       if (!isRefused(ruling) || received.op.alone) continue;
       rollBack();
-      return refusedWhole(ops, (each) => (each === received ? ruling : undefined));
+      // A vet may retry the act with their own rights, so the card must show each part that its sender had no right to.
+      const beyondRights = ({ op }: Readable) =>
+        mayWriteEntity(transaction.viewer, op.entity) ? undefined : conflict([{ code: "forbidden" }]);
+      return refusedWhole(ops, (each) => (each === received ? ruling : beyondRights(each)));
     }
     for (const [key, stamps] of stamped) transaction.stamps.set(key, stamps);
     return judged;

@@ -47,6 +47,8 @@ export class RefusedActs {
   async resolve(id: string): Promise<void> {
     if (await wasDeleted(this.transaction, "refusedAct", id)) refuse("already_resolved");
     await this.transaction.write({ entity: "refusedAct", op: "delete", payload: { id } });
+    // A colleague who discards the card with no signal and undoes that must not bring it back, to be retried again.
+    this.transaction.deletions.recent.forget("refusedAct", id);
     this.sizes.delete(id);
   }
 

@@ -10,6 +10,7 @@ import { expect, test } from "vitest";
 import { newVet, op, sampleVet } from "../../testing/client";
 import { Phone } from "../../testing/phone";
 import { useServer } from "../../testing/useServer";
+import { stockedClinic } from "../kit/testing/stockedClinic";
 
 const server = useServer();
 
@@ -112,6 +113,29 @@ test("a restore needs the right to delete, takes the server's copy, and obeys th
   await vet.write("delete", "serviceLine", { id: lineId });
   expect(await vet.attempt("restore", "attachment", { id: photoId }), "its entry is gone").toBe("missing_reference");
   expect(await vet.attempt("restore", "payment", {})).toBe("unchangeable");
+});
+
+test("whoever may not remove a service that has a dose may not bring it back", async () => {
+  const { vet, horseId, kitItemId } = await stockedClinic(server);
+  const id = await vet.create("serviceLine", { horseId, name: "Sedación", unitPrice: "30", vatRate: "0.21" });
+  await vet.create("treatment", { horseId, kitItemId, qty: 2, serviceLineId: id });
+  const desk = await vet.invite({ role: "staff", permissions: ["billing"] });
+  expect(await desk.attempt("delete", "serviceLine", { id })).toBe("dose_needs_clinician");
+  await vet.write("delete", "serviceLine", { id });
+  expect(await desk.attempt("restore", "serviceLine", { id })).toBe("dose_needs_clinician");
+  expect(await vet.all("treatment")).toEqual([]);
+  await vet.write("restore", "serviceLine", { id });
+  expect([await vet.all("treatment"), await vet.all("kitItem")]).toMatchObject([[{ qty: 2 }], [{ qty: 98 }]]);
+});
+
+test("the server drops its copy of a deleted record at the first change after 35 days", async () => {
+  const { vet, photoId } = await serviceWithPhoto();
+  await vet.write("delete", "attachment", { id: photoId });
+  const { db } = server.services;
+  const deleted_at = toInstant(Date.now() - 36 * DAY_MS);
+  await db.updateTable("deletions").set({ deleted_at }).where("clinic_id", "=", vet.clinicId).execute();
+  await vet.create("yard", { name: "La Vega" });
+  expect(await db.selectFrom("deletions").selectAll().where("clinic_id", "=", vet.clinicId).execute()).toEqual([]);
 });
 
 test("after 35 days the server has no copy, and enters the sender's", async () => {

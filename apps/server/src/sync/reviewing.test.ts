@@ -83,6 +83,19 @@ test("a vet retries the act of a lost phone, with the later act that waited for 
   expect(sender.review).toEqual([]);
 });
 
+test("a card shows the vet a part that its sender had no right to, even behind another fault", async () => {
+  const vet = await newVet(server);
+  const { horseId, clientId } = await vet.treatHorse();
+  const rider = await vet.invite({ role: "rider", horseIds: [horseId] });
+  const actId = randomUUID();
+  await rider.push(
+    op("create", "route", { id: randomUUID(), horseId, durationS: -1 }, { actId }),
+    op("update", "client", { id: clientId, phone: "500000009" }, { actId }),
+  );
+  const [card] = await cardsOn(await Phone.of(vet));
+  expect(faultsOf(card)).toMatchObject([{ op: { entity: "route" } }, { problems: [{ code: "forbidden" }] }]);
+});
+
 test("a correction reaches every part of the act", async () => {
   const { vet, sender, desk, clientId } = await refusedService();
   const otherId = await vet.create("horse", { name: "Estrella", clientId });
@@ -222,6 +235,29 @@ test("an erasure reaches refused acts and deleted records, and a member's own da
   expect((await staff.ok("GET", "/me/export")).refusedChanges).toHaveLength(1);
   await staff.ok("POST", "/me/erasure", { password: PASSWORD });
   expect(await vet.all("refusedAct")).toMatchObject([{ userName: "—" }]);
+});
+
+test("an erasure reaches the duplicates that were merged into the client, and late edits of them", async () => {
+  const vet = await newVet(server);
+  const ids = [];
+  for (const name of ["Rosa SECRET", "Rosita SECRET", "Ros SECRET"])
+    ids.push(await vet.create("client", { name, address: `Calle ${name}` }));
+  const edit = (fields) => vet.attempt("update", "client", { id: ids[2], ...fields }, { actId: randomUUID() });
+  expect(await edit({ address: "Calle SECRET 2", taxId: "1" })).toBe("invalid_tax_id");
+  for (const at of [1, 0])
+    await vet.ok("POST", "/merges", { entity: "client", keptId: ids[at], mergedId: ids[at + 1] });
+  await vet.ok("POST", `/clients/${ids[0]}/erasure`, {});
+  expect(await edit({ address: "Calle SECRET 3" })).toBe("client_erased");
+  expect((await vet.pull()).changes.filter(({ data }) => JSON.stringify(data).includes("SECRET"))).toEqual([]);
+});
+
+test("undoing a discard does not list again an act that a colleague has retried", async () => {
+  const { vet, second, desk } = await refusedService();
+  const undo = await dismiss(second.store, await firstOn(second));
+  await undo();
+  await resend(desk.store, await firstOn(desk));
+  await syncAll(desk, second);
+  expect([await vet.all("refusedAct"), await countsOn(desk, second)]).toEqual([[], [0, 0]]);
 });
 
 describe("two fields clash, and each person wins one", () => {

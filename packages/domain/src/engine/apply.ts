@@ -177,21 +177,29 @@ async function deletionFor({ entity, payload, seen }: Write, context: Run): Prom
 /** Whoever may delete a record may restore it, if the rules would still accept it. */
 async function restoreAsUser([{ entity, record }, ...parts]: Deletion, context: Run): Promise<void> {
   requireSight(context.viewer, entity, record);
+  // The right to delete may depend on the parts, such as a service's doses, so it is judged with them in place.
+  const takeOutParts = context.read.savepoint();
+  await stageMissing(parts, context);
   for (const rules of context.rulesOf(entity)) await rules.checkDelete?.(record, context);
+  takeOutParts();
   context.isRestoring = true;
   const next = await checked(entity, record, undefined, context);
   await putBack([{ entity, record: next }, ...parts], context);
 }
 
-/** Stages every record first, so that each one's consequences find the others in place and make no second copy. */
-async function putBack(deletion: readonly Dependent[], context: Run, causes: readonly NamedConsequence[] = []) {
+async function stageMissing(deletion: readonly Dependent[], context: Run): Promise<StagedChange[]> {
   const changes: StagedChange[] = [];
   for (const { entity, record } of deletion) {
     if (await findTarget({ entity, op: "restore", payload: record, seen: record }, context)) continue;
     changes.push({ entity, id: record.id, previous: undefined, next: record, restored: true });
   }
   for (const change of changes) context.read.stage(change);
-  for (const change of changes) {
+  return changes;
+}
+
+/** Stages every record first, so that each one's consequences find the others in place and make no second copy. */
+async function putBack(deletion: readonly Dependent[], context: Run, causes: readonly NamedConsequence[] = []) {
+  for (const change of await stageMissing(deletion, context)) {
     // An earlier record's consequences may have changed this one, or found that it no longer belongs.
     const next = context.read.changeTo(change.entity, change.id)?.next;
     if (next) await runConsequences({ ...change, next }, context, causes);

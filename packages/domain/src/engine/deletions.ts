@@ -43,6 +43,11 @@ export class RecentDeletions implements Deletions {
         this.keep(keyOf(entity, id), [{ entity, record: previous }]);
   }
 
+  /** Makes a delete final. */
+  forget(entity: EntityName, id: string): void {
+    this.byKey.delete(keyOf(entity, id));
+  }
+
   private keep(key: string, deletion: Deletion): void {
     this.byKey.delete(key);
     this.byKey.set(key, deletion);
