@@ -103,23 +103,35 @@ test("a script that does not say what it saw cannot move or cancel a finished st
   expect(await vet.all("appointment")).toMatchObject([{ status: "done", start: START() }]);
 });
 
+test("a script that says what it saw corrects the day and the status of what it had marked as done", async () => {
+  const { vet, prepared: id } = await clinic(bookToday);
+  await vet.update("appointment", id, { status: "done" });
+  const start = daysLater(START(), -1, ZONE);
+  const correct = (change, was) => vet.attempt("update", "appointment", { id, ...change }, { was });
+  expect(await correct({ start }, { start: START() })).toBe("visit_already_done");
+  expect(await correct({ start }, { status: "done", start: START() })).toBe("sent");
+  expect(await correct({ status: "cancelled" }, { status: "done", start })).toBe("sent");
+  expect(await vet.all("appointment")).toMatchObject([{ status: "cancelled", start }]);
+});
+
 describe.each(["mine", "theirs"])("when %s arrives first", (first) => {
   const inOrder = (mine, theirs) => (first === "mine" ? [mine, theirs] : [theirs, mine]);
 
-  test("a horse that a colleague books into my finished stop gets a stop of its own", async () => {
+  test.each([0, 40])("a horse booked into my finished stop, moved %i days, gets a stop of its own", async (days) => {
     const { horseId, otherId, mine, theirs, arrive } = await clinic(bookToday);
     await attend(mine, horseId);
     const horseIds = [horseId, otherId];
-    const booking = { horseIds, day: day(0), time: "10:00" };
-    await theirs.store.save(async (read) => saveStop(read, await stopOn(theirs), booking, { horseIds }, ZONE));
+    const booking = { horseIds, day: day(days), time: "10:00" };
+    await theirs.store.save(async (read) => saveStop(read, await stopOn(theirs), booking, booking, ZONE));
     await arrive(...inOrder(mine, theirs));
-    const stops = (await stopsOn(mine)).map(({ status, appointments }) => [
+    const stops = (await stopsDuring(mine.store, day(0), 60, ZONE)).map(({ status, start, appointments }) => [
       status,
+      dayOf(start, ZONE),
       appointments.map((each) => each.horseId),
     ]);
     expect(stops.sort()).toEqual([
-      ["done", [horseId]],
-      ["scheduled", [otherId]],
+      ["done", day(0), [horseId]],
+      ["scheduled", day(days), [otherId]],
     ]);
   });
 

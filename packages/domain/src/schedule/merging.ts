@@ -29,7 +29,9 @@ function keepVisit({ current, values, was, visit }: Edit, flag: LateContext["fla
   if (changesUnseen && hasBegun(values.status))
     return isDone ? { drop: ["status", "start"] } : { drop: ["start"], prevail: { status: values.status } };
   const moves = values.start !== undefined && values.start !== current.start && values.start !== visit?.start;
-  if (!changesUnseen && !(moves && (isDone || visit))) return undefined;
+  // A script that says that it saw `done` is correcting the day. A visit, if there is one, has the day of its stop.
+  const isTiedToDay = Boolean(visit) || (isDone && was?.status !== "done");
+  if (!changesUnseen && !(moves && isTiedToDay)) return undefined;
   flag({ code: isDone ? "visit_already_done" : "visit_already_begun" });
   return { drop: changesUnseen ? ["status", "start"] : ["start"] };
 }
