@@ -1,7 +1,13 @@
 import { tidied } from "./typedText";
 
 /** The number as a phone dials it: digits, after a plus if it has one. */
-export const dialled = (phone: string): string => phone.replace(/[^\d+]/g, "");
+export const dialled = (phone: string): string =>
+  phone
+    // "+44 (0)20" holds the zero that only callers inside that country dial.
+    .replace(/(\d) ?\(0\)/, "$1")
+    .replace(/[^\d+]/g, "")
+    // A spreadsheet drops the plus, and no Spanish number starts with 34.
+    .replace(/^34\d{9}$/, "+$&");
 
 /** A phone keeps the spacing that its owner gave it. */
 export function readPhone(typed: string): string | undefined {

@@ -33,6 +33,14 @@ test.each([
   expect(matcher(query)("Marta Ruiz", ["B12345674", "500 000 001"])).toBe(isFound);
 });
 
+test.each([
+  ["García López, Marta", true],
+  ["garcia-lopez", true],
+  ["garcia-ruiz", false],
+])("%j finds a name written without its punctuation: %s", (query, isFound) => {
+  expect(matcher(query)("Marta García López")).toBe(isFound);
+});
+
 test("a code is found however it is spaced on either side", () => {
   const gaps = fc.array(fc.constantFrom("", "", " ", ".", "-", "\u00a0", "\u2011", "\u200e"), {
     minLength: 16,

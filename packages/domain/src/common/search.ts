@@ -33,10 +33,11 @@ export function indexMatcher(query: string): (words: string, codes: string) => b
   // Only what has a digit is sought among codes. Otherwise a name's initial would match a tax id's letter.
   const asCodes = (text: string) => [text, text.replace(SPAIN, "")].map(compact).filter((code) => /\d/.test(code));
   const whole = asCodes(typed);
-  const parts = typed.split(" ").map((word) => ({ word, sought: asCodes(word) }));
+  const parts = typed.split(" ").map((word) => ({ pieces: word.split(/[,;-]/), sought: asCodes(word) }));
   return (words, codes) => {
     const isCode = (code: string) => codes.includes(code);
-    return whole.some(isCode) || parts.every(({ word, sought }) => words.includes(word) || sought.some(isCode));
+    const isWord = (piece: string) => words.includes(piece);
+    return whole.some(isCode) || parts.every(({ pieces, sought }) => pieces.every(isWord) || sought.some(isCode));
   };
 }
 

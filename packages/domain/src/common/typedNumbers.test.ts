@@ -8,6 +8,7 @@ const SEEDED = { seed: 18 };
 
 test.each([
   ["1.850", "", ["1850", "1.85"]],
+  ["1’850", "", ["1850", "1.85"]],
   ["15.000", "", ["15000", "15"]],
   [" 1,000 €", "", ["1000", "1"]],
   ["\u202a−2.500", "", ["-2500", "-2.5"]],
@@ -22,6 +23,9 @@ test.each([
   ["1,8500", "1.8500"],
   ["1850.000", "1850.000"],
   ["1 850", "1850"],
+  ["1 000 000,5 €", "1000000.5"],
+  ["- 12, 5 %", "-12.5"],
+  ["1'5", "1.5"],
   ["1.850,00", "1850.00"],
   ["1.000.000", "1000000"],
   ["1,000,000.5", "1000000.5"],
@@ -29,9 +33,12 @@ test.each([
   expect(readDecimal(heldAsTyped(typed))).toBe(number);
 });
 
-test.each(["", "1.2.3", "1,2.3", "1.000,000,000", "1e3", "12 ml"])("%j is no number", (typed) => {
-  expect(readDecimal(typed)).toBeUndefined();
-});
+test.each(["", "1.2.3", "1,2.3", "1.000,000,000", "1e3", "12 ml", "1 5", "12 50", "12€50"])(
+  "%j is no number",
+  (typed) => {
+    expect(readDecimal(typed)).toBeUndefined();
+  },
+);
 
 test("in the API a lone dot is the decimal point", () => {
   expect(["1.850", "15.000"].map((sent) => field.quantity.parse(sent))).toEqual([1.85, 15]);

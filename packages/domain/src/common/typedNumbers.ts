@@ -1,7 +1,14 @@
 import Big from "big.js";
 import { tidied } from "./typedText";
 
-const figuresOf = (typed: string) => tidied(typed).replace(/[ €%]/g, "");
+/** A gap between figures is kept unless it parts thousands, since "1 5" is a slip for 1,5 and must not be read as 15. */
+const figuresOf = (typed: string) =>
+  tidied(typed.replace(/[€%]/g, " "))
+    .replace(/(\d) (?=\d{3}(?!\d))/g, "$1")
+    .replace(/(\D) /g, "$1")
+    .replace(/ (\D)/g, "$1")
+    // Spaniards also write the decimal mark as an apostrophe.
+    .replace(/['’´]/g, ",");
 
 /**
  * Reads "12,5", "12.5", "1.234,50", "1,234.50", "1.000.000" or "45 €". A lone mark is the decimal one, which is how the
