@@ -1,6 +1,6 @@
 import { newId } from "@equine/domain/common/ids";
 import { create, update } from "@equine/domain/model/writes";
-import { asServer } from "../data/asServer";
+import { asServer, unattended } from "../data/asServer";
 import type { Database } from "../database/tables";
 import { nowOf, type Services } from "../services";
 import { publicSealKey } from "../transfer/seals";
@@ -14,18 +14,13 @@ export async function markClinicsRestored(
   const at = nowOf(services);
   const sealKey = await publicSealKey(db);
   for (const { id, created_by } of clinics) {
-    await asServer(
-      services,
-      db,
-      { clinicId: id, user: { id: created_by, displayName: "—", email: "" } },
-      async (transaction) => {
-        await db.updateTable("clinics").set({ epoch: newId() }).where("id", "=", id).execute();
-        await transaction.writeTrusted([
-          update("clinic", await transaction.clinic(), { invoicingHeld: true }),
-          create("restoration", { at, sealKey }),
-        ]);
-      },
-    );
+    await asServer(services, db, unattended({ id, created_by }), async (transaction) => {
+      await db.updateTable("clinics").set({ epoch: newId() }).where("id", "=", id).execute();
+      await transaction.writeTrusted([
+        update("clinic", await transaction.clinic(), { invoicingHeld: true }),
+        create("restoration", { at, sealKey }),
+      ]);
+    });
   }
   return clinics.length;
 }

@@ -1,7 +1,13 @@
 import { tidyRights } from "@equine/domain/model/roles";
-import type { Database } from "../database/tables";
+import type { Database, Tables } from "../database/tables";
 import { nowOf, type Services } from "../services";
 import { type Actor, ClinicTransaction, lockClinic } from "./clinicTransaction";
+
+/** The author of a change that no user asked for. Records need a user's id, so it borrows that of the clinic's founder. */
+export const unattended = ({ id, created_by }: Pick<Tables["clinics"], "id" | "created_by">): Actor => ({
+  clinicId: id,
+  user: { id: created_by, displayName: "—", email: "" },
+});
 
 /** Changes a clinic with a vet's rights, inside a database transaction that the caller holds and may share between clinics. */
 export async function asServer<T>(

@@ -12,6 +12,7 @@ import type { Stamps } from "@equine/sync/merge";
 import { dequal } from "dequal";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Database, Tables } from "../database/tables";
+import { asServer, unattended } from "./asServer";
 import { lockClinic } from "./clinicTransaction";
 import { columnsOf, indexNamesOf, pastAfterRefiling, readPast } from "./filing";
 import { recordsBeside, type ServerSubject } from "./serverSubject";
@@ -78,6 +79,9 @@ export async function refileClinic(db: Database, subjects: readonly ServerSubjec
     }
   }
   await db.updateTable("clinics").set({ version, filed_under: SCHEMA_VERSION }).where("id", "=", clinicId).execute();
+  await asServer({ subjects, time: Date.now }, db, unattended(counter), async (transaction) => {
+    for (const subject of subjects) await subject.afterUpgrade?.(transaction);
+  });
 }
 
 export async function outdatedClinics(db: Database): Promise<string[]> {

@@ -29,6 +29,8 @@ export interface ServerSubject {
   beforeStoring?(transaction: ClinicTransaction): Promise<void>;
   /** Records worked out from the final form of the changes. They are stored with them, with no rules and no audit. */
   storedBeside?(changes: readonly StagedChange[], db: Database, stored: UnrestrictedReader): Promise<StagedChange[]>;
+  /** Runs once when an earlier release's clinic is upgraded, to put right what that release let it store. */
+  afterUpgrade?(transaction: ClinicTransaction): Promise<void>;
 }
 
 export async function areWritesSuspended(services: Services, clinic: Tables["clinics"]): Promise<boolean> {

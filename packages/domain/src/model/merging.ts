@@ -106,11 +106,28 @@ export async function retiredIds(read: Reader): Promise<Map<string, string>> {
   return ids;
 }
 
+export type Twinned = "protocol" | "feedingBoard";
+
+/** The writes that join `twin` to `kept`. Later writes to the twin's id then reach the kept record. */
+export async function joinedTwins<E extends Twinned>(
+  entity: E,
+  twins: Twins<E>,
+  [kept, twin]: readonly [Stored<E>, Stored<E>],
+  { read, flag, now }: Pick<RuleContext, "flag" | "now"> & { read: Reader },
+) {
+  const name = (await read.get("horse", kept.horseId))?.name ?? entity;
+  return [
+    create("recordMerge", { entity, name, keptId: kept.id, mergedId: twin.id, mergedRecord: { ...twin }, at: now }),
+    remove(entity, twin),
+    update(entity, kept, twins.join(kept, twin, flag)),
+  ];
+}
+
 /**
  * A consequence that keeps a horse to one record where `twins` allows only one. A new record joins the one that was
  * there, and later writes to its id follow it. Only the server does this: a device sends the new record as it is.
  */
-export const joiningTwins = <E extends "protocol" | "feedingBoard">(
+export const joiningTwins = <E extends Twinned>(
   entity: E,
   twins: Twins<E>,
   siblingsOf: (record: Stored<E>, read: Reader) => Promise<readonly Stored<E>[]>,
@@ -122,13 +139,7 @@ export const joiningTwins = <E extends "protocol" | "feedingBoard">(
       const isTwin = (other: Stored<E>) => other.id !== id && twins.keyOf(other) === twins.keyOf(record!);
       const other = record && (await siblingsOf(record, read)).find(isTwin);
       if (!record || !other) return [];
-      const [kept, twin] = previous ? [record, other] : [other, record];
-      const name = (await read.get("horse", kept.horseId))?.name ?? entity;
-      return [
-        create("recordMerge", { entity, name, keptId: kept.id, mergedId: twin.id, mergedRecord: { ...twin }, at: now }),
-        remove(entity, twin),
-        update(entity, kept, twins.join(kept, twin, flag)),
-      ];
+      return joinedTwins(entity, twins, previous ? [record, other] : [other, record], { read, flag, now });
     },
   });
 
