@@ -95,6 +95,19 @@ export function doseMistakes() {
     expect(await vet.all("charge")).toMatchObject([{ net: "3.00" }]);
   });
 
+  test("the billing desk can waive a dose, and is not offered its quantity", async ({ server, newDevice }) => {
+    const { vet, horseId, kitItemId } = await stockedClinic(server);
+    await vet.create("kitMovement", { kitItemId, horseId, reason: "use", qty: 12 });
+    const [line] = await vet.all("serviceLine");
+    const desk = await newDevice(await vet.invite({ role: "staff", permissions: ["billing"], horseIds: [] }));
+    await desk.page.goto(`/app/horses/${horseId}/service?lineId=${line.id}`);
+    await desk.sees("la corrige quien lleva el historial");
+    await expect(desk.field("Cantidad")).toHaveCount(0);
+    await desk.tap(fromMenu("Quitar este servicio"));
+    await expect.poll(() => vet.all("charge")).toEqual([]);
+    expect(await vet.all("treatment")).toMatchObject([{ qty: 12 }]);
+  });
+
   test("a barred drug given to the wrong horse is undone, brought back and moved, with no signal", async ({
     server,
     newDevice,

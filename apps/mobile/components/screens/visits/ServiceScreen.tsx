@@ -3,7 +3,7 @@ import { previewOfService } from "@equine/domain/billing/charges/serviceEntry";
 import { findServiceLine } from "@equine/domain/billing/queries";
 import { dayOf } from "@equine/domain/common/time";
 import { mayReadField, mayWriteEntity } from "@equine/domain/engine/access";
-import { doseOfLine, dosesOfService } from "@equine/domain/kit/giving/dose";
+import { doseOfLine, dosesOfService, mayChargeForDose } from "@equine/domain/kit/giving/dose";
 import type { MedicineUse } from "@equine/domain/kit/giving/giving";
 import { type PapersOfAct, papersOfAct } from "@equine/domain/kit/giving/papers";
 import type { Stored } from "@equine/domain/model/entities";
@@ -21,6 +21,7 @@ import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
+import { Notice } from "@/components/commons/Notice";
 import { DoseRows } from "@/components/screens/history/DoseRows";
 import { ActPapers } from "@/components/screens/kit/giving/ActPapers";
 import { MedicinesField } from "@/components/screens/kit/giving/MedicinesField";
@@ -46,6 +47,10 @@ import { VaccineRow } from "./VaccineRow";
 const TEXTS = {
   total: ["Total con IVA", "Total with VAT"],
   serviceTotal: ["Con IVA, sin medicamentos", "With VAT, before medicines"],
+  vetsDose: [
+    "La cantidad de un medicamento la corrige quien lleva el historial. Para no cobrarlo, quítalo desde ⋮.",
+    "A medicine's quantity is corrected by whoever keeps the clinical record. To waive it, remove it from ⋮.",
+  ],
   remove: ["Quitar este servicio", "Remove this service"],
   removed: ["Servicio quitado.", "Service removed."],
 } as const;
@@ -95,6 +100,7 @@ const ServiceForm = ({ horse, item, line, usual, doses, papers, attachments, vis
     onSaved: back,
   });
   const { gross } = previewOfService(item, line, form.values);
+  const isVetsDose = line && mayChargeForDose(line) && !mayWriteEntity(viewer, "treatment");
   const removeLine = async (removed: Stored<"serviceLine">) => {
     await store.save(undoService(removed));
     back();
@@ -114,13 +120,16 @@ const ServiceForm = ({ horse, item, line, usual, doses, papers, attachments, vis
     >
       <LateNotice visit={visit} />
       <ActPapers papers={papers} />
-      {!line?.invoiceId && (
+      {isVetsDose && !line.invoiceId && <Notice text={t("vetsDose")} />}
+      {!line?.invoiceId && !isVetsDose && (
         <>
           {item && <PriceFields form={form} item={item} line={line} />}
           <StepperField form={form} name="qty" min={1} />
         </>
       )}
-      {line && !isFeeLine(line) && !papers.isOnPaper && <DayField form={form} name="date" shortcuts={[-1, 0]} />}
+      {line && !isFeeLine(line) && !isVetsDose && !papers.isOnPaper && (
+        <DayField form={form} name="date" shortcuts={[-1, 0]} />
+      )}
       {mayReadField(viewer, "serviceLine", "note") && <TextField form={form} name="note" kind="long" />}
       {!line && item && <RunOutNotice item={item} />}
       {item && form.values.medicines.length + doses.length === 0 && (
@@ -130,7 +139,7 @@ const ServiceForm = ({ horse, item, line, usual, doses, papers, attachments, vis
       {!(line && isFeeLine(line)) && <MedicinesField form={form} name="medicines" horses={[horse]} />}
       <Attachments files={attachments} />
       {mayWriteEntity(viewer, "attachment") && <FilesField form={form} name="files" />}
-      {line && <EntryTools entity="serviceLine" record={line} onDone={back} />}
+      {line && !isVetsDose && <EntryTools entity="serviceLine" record={line} onDone={back} />}
       {line && !papers.isOnPaper && (
         <MenuAction danger icon="delete-outline" label={t("remove")} onPress={() => removeLine(line)} />
       )}

@@ -124,6 +124,10 @@ export async function ledgerOf(read: Reader, { id, horseId }: Pick<Dose, "id" | 
 export const lineOfDose = (read: Reader, { id, horseId }: Pick<Dose, "id" | "horseId">) =>
   read.get("serviceLine", lineIdOf(id), horseGroup(horseId));
 
+/** For whoever cannot read treatments, such as the billing desk. A script's free line looks the same. */
+export const mayChargeForDose = ({ catalogItemId, quoteId }: Stored<"serviceLine">): boolean =>
+  !catalogItemId && !quoteId;
+
 /** The dose that a service line charges for, if it is such a line. */
 export async function doseOfLine(read: Reader, line: Stored<"serviceLine">): Promise<Treatment | undefined> {
   if (line.catalogItemId) return undefined;
