@@ -309,3 +309,22 @@ test("a vet turns sending on, and sees what the agency refused and how to fix it
     agency.stop();
   }
 });
+
+test("a client's account and reminder say which part of the debt is being collected", async ({ server, newDevice }) => {
+  const account = await newVet(server);
+  const { clientId, request } = await account.treatHorse();
+  const { id: invoiceId } = await account.ok("POST", "/invoices", request);
+  await account.create("payment", { invoiceId, amount: "50", method: "transfer", status: "pending" });
+  await account.create("credit", { clientId, amount: "20", method: "card" });
+
+  const vet = await newDevice(account);
+  await visit(vet, `clients/${clientId}/account`);
+  await vet.sees("193,60", "De ello, en proceso de cobro", "50,00");
+  await vet.inspect("account-under-way");
+  await vet.tap("Recordar");
+  await vet.sees(/que no tiene que pagar: 50,00/);
+
+  const owner = await newDevice(await account.invite({ role: "owner", horseIds: [], clientId }));
+  await owner.sees("143,60", /Hay 50,00.* en proceso de cobro/, /Tienes 20,00.* a tu favor/);
+  await owner.inspect("owner-under-way");
+});
