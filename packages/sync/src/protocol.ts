@@ -51,6 +51,8 @@ export interface Verdict {
   applied?: true;
   /** The sender's values that lost to later ones. */
   lost?: Fields;
+  /** For a lost list that is merged item by item, the list that won. It tells the sender's items from the rest. */
+  lostTo?: Fields;
   /** Someone else's values that the op overwrote without its sender having seen them. */
   replaced?: Fields;
   /** The id of the `refusedAct` in which the server keeps the op. */
@@ -62,7 +64,7 @@ export const isRefused = ({ state, applied }: Pick<Verdict, "state" | "applied">
   state === "conflict" && !applied;
 
 /** An op that the server keeps for review, as one of a `refusedAct`'s items. */
-export interface KeptOp extends Pick<Verdict, "applied" | "lost"> {
+export interface KeptOp extends Pick<Verdict, "applied" | "lost" | "lostTo"> {
   op: Op;
   problems: Problem[];
 }

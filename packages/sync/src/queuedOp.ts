@@ -25,7 +25,7 @@ export interface QueuedOp {
 }
 
 /** An op that did not land as it was made. It stays until someone decides. */
-export interface ReviewItem extends Pick<Verdict, "applied" | "lost" | "replaced" | "keptAs"> {
+export interface ReviewItem extends Pick<Verdict, "applied" | "lost" | "lostTo" | "replaced" | "keptAs"> {
   order: number;
   op: KnownOp;
   group: string;
@@ -93,10 +93,10 @@ export function reviewItemFor(
   { order, op, group }: Omit<QueuedOp, "changes">,
   verdict: Omit<Verdict, "id">,
 ): ReviewItem {
-  const { lost, replaced, keptAs } = verdict;
+  const { lost, lostTo, replaced, keptAs } = verdict;
   const applied = verdict.state === "sent" ? true : verdict.applied;
   const problems = verdict.problems ?? [{ code: replaced ? "replaced_other_value" : "unexpected" }];
   // The record's earlier values are dropped, because the op may have been refused for a record that is no longer
   // shared.
-  return { order, op: { ...op, was: undefined }, group, problems, applied, lost, replaced, keptAs };
+  return { order, op: { ...op, was: undefined }, group, problems, applied, lost, lostTo, replaced, keptAs };
 }

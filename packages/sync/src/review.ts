@@ -78,7 +78,8 @@ export async function resend(store: ClinicStore, item: ReviewItem, corrections: 
     const values = valuesAtStake(each);
     for (const [field, value] of Object.entries(corrections))
       if (each.op.id === item.op.id || (field in values && dequal(values[field], wrong[field]))) values[field] = value;
-    return writeOf(each, values);
+    // A list is set against the one that it lost to, so that items which anyone has changed since are not put back.
+    return { ...writeOf(each, values), shown: each.lostTo };
   };
   const act = await settle(store, item, ({ items }) => items.map(corrected));
   const made = new Set(act?.items.flatMap(({ op, applied }) => (makesRecord(op) && !applied ? op.payload.id : [])));

@@ -15,9 +15,13 @@ export const upgradeOp = <T extends Op & { entity: EntityName }>(op: T): T => ({
   was: op.was && upgradeFields(op.entity, op.was),
 });
 
-export const upgradeVerdict = <T extends Pick<Verdict, "lost" | "replaced">>(entity: EntityName, verdict: T): T => ({
+export const upgradeVerdict = <T extends Pick<Verdict, "lost" | "lostTo" | "replaced">>(
+  entity: EntityName,
+  verdict: T,
+): T => ({
   ...verdict,
   lost: verdict.lost && upgradeFields(entity, verdict.lost),
+  lostTo: verdict.lostTo && upgradeFields(entity, verdict.lostTo),
   replaced: verdict.replaced && upgradeFields(entity, verdict.replaced),
 });
 

@@ -36,7 +36,7 @@ export async function applyOp(
   sent: KnownOp,
   stamped: Map<string, Stamps>,
 ): Promise<Ruling> {
-  const { write: op, flags } = await catchUpOp(transaction, sent);
+  const { write: op, flags, contested } = await catchUpOp(transaction, sent);
   const { entity, was } = op;
   const { id } = op.payload;
   const held = await transaction.stored.find(entity, id);
@@ -77,5 +77,6 @@ export async function applyOp(
 
   const [lost, replaced] = [someOf(merge?.lost), someOf(merge?.replaced)];
   const problems: Problem[] = lost ? [{ code: "newer_value_stands" }, ...flags] : flags;
-  return problems.length > 0 ? { ...conflict(problems), applied: true, lost, replaced } : { state: "sent", replaced };
+  if (problems.length === 0) return { state: "sent", replaced };
+  return { ...conflict(problems), applied: true, lost, lostTo: lost && contested, replaced };
 }

@@ -57,12 +57,13 @@ export class RefusedActs {
     const { user, now } = this.transaction;
     const conflicts = judged.filter(({ ruling }) => ruling.state === "conflict");
     if (!conflicts[0]) return;
-    // Colleagues' values are left out, because the sender may lose the right to see them while the act waits.
-    const items = conflicts.map(({ op: { was: _, ...op }, ruling: { problems = [], applied, lost } }) => ({
+    // The values that it saw or replaced are left out, because the sender may lose the right to see them while the act waits.
+    const items = conflicts.map(({ op: { was: _, ...op }, ruling: { problems = [], applied, lost, lostTo } }) => ({
       op: { ...op, stamp: stampOf(op, Date.parse(now)) },
       problems,
       applied,
       lost,
+      lostTo,
     }));
     this.noteAwaited(items);
     const size = JSON.stringify(items).length;

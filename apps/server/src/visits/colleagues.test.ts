@@ -12,7 +12,8 @@ import { stopsDuring } from "@equine/domain/schedule/stops";
 import { changeRow } from "@equine/domain/sharing/feeding/board";
 import { addHorsesToStop, startVisit } from "@equine/domain/visits/starting";
 import { completeVisit } from "@equine/domain/visits/visits";
-import { resendTheirs } from "@equine/sync/review";
+import { resend, resendTheirs } from "@equine/sync/review";
+import { reviewActs } from "@equine/sync/reviewList";
 import sharp from "sharp";
 import { afterEach, describe, expect, test } from "vitest";
 import { faultsOnServer } from "../../testing/books";
@@ -276,6 +277,22 @@ describe("a feeding board", () => {
     await mine.sync();
     expect(await vet.all("feedingBoard")).toMatchObject([{ rows: [of("5 kg"), of("1 kg", OATS), BRAN] }]);
     expect(mine.review).toEqual([]);
+  });
+
+  test.each(["sender", "colleague"])("gets back only the row that lost when its %s chooses it", async (who) => {
+    const { vet, horseId, mine, theirs, arrive } = await withBoard();
+    await change(mine, horseId, HAY, of("3 kg"));
+    await pause(10);
+    await change(theirs, horseId, HAY, of("5 kg"));
+    await arrive(theirs, mine);
+    await change(theirs, horseId, OATS, of("1 kg", OATS));
+    await arrive(theirs, mine);
+
+    const { store } = who === "sender" ? mine : theirs;
+    await resend(store, (await reviewActs(store))[0].items[0]);
+    await arrive(theirs, mine);
+    expect(await vet.all("feedingBoard")).toMatchObject([{ rows: [of("3 kg"), of("1 kg", OATS)] }]);
+    expect([await reviewActs(mine.store), await reviewActs(theirs.store)]).toEqual([[], []]);
   });
 
   test("has one ration, and a review, when a colleague changes the row that I have open", async () => {

@@ -56,12 +56,13 @@ async function withKeptIds<W extends SentWrite>(read: ServerReader, write: W): P
 /**
  * Points a pushed write at the records that merges have kept, and lets its entity's policy settle it against edits
  * that its sender had not seen. The result is applied like any write, and `flags` are added to its verdict.
+ * `contested` holds the standing values of the fields that the policy merged in part and left to the later edit.
  */
 export async function broughtUpToDate<W extends SentWrite>(
   read: ServerReader,
   sent: W,
   viewer: Viewer,
-): Promise<{ write: W; flags: Problem[] }> {
+): Promise<{ write: W; flags: Problem[]; contested?: Fields }> {
   const flags: Problem[] = [];
   const { entity } = sent;
   if (!mayWriteEntity(viewer, entity)) return { write: sent, flags };
@@ -90,5 +91,6 @@ export async function broughtUpToDate<W extends SentWrite>(
   // An edit that was made in sight of the current value always wins, so that is how a value is made to prevail.
   const inSight = Object.keys(prevail).map((field) => [field, current?.[field] ?? null]);
   const was = current && inSight.length > 0 ? { ...(write.was ?? current), ...Object.fromEntries(inSight) } : write.was;
-  return { write: { ...write, payload, was }, flags };
+  const contested = contest && current && filterKeys(current, (field) => field in contest);
+  return { write: { ...write, payload, was }, flags, contested };
 }
