@@ -7,13 +7,6 @@ import { expect, TABLET, test } from "../support/fixtures";
 
 const ALLERGY = "Alérgico a la penicilina";
 
-/** Resolves once the device has pulled everything that the server had when this was called. */
-async function pulled({ page }) {
-  const request = await page.waitForRequest(/\/sync\/pull/);
-  await request.response();
-  await page.waitForTimeout(300);
-}
-
 export function actMistakes() {
   test("a service and a lab result deleted with no signal come back, photo included", async ({ server, newDevice }) => {
     const vet = await newVet(server);
@@ -53,7 +46,7 @@ export function actMistakes() {
     await phone.tap("Caballos", /Faraón/, fromMenu("Editar"));
     await expect(phone.field("Avisos permanentes")).toBeVisible();
     await colleague.update("horse", horseId, { warnings: ALLERGY });
-    await pulled(phone);
+    await phone.pulled();
     await phone.fill({ "Avisos permanentes": "Muerde" });
     await phone.tap("Guardar", "1 por revisar");
     await phone.sees("Caballo · Faraón", "Muerde", ALLERGY);
@@ -65,7 +58,7 @@ export function actMistakes() {
     await phone.tap("Volver", fromMenu("Editar"));
     await phone.fill({ "Avisos permanentes": "Cocea" });
     await colleague.update("horse", horseId, { warnings: "Alérgico a la fenilbutazona" });
-    await pulled(phone);
+    await phone.pulled();
     await phone.page.reload();
     await expect(phone.field("Avisos permanentes")).toHaveValue("Cocea");
     await phone.tap("Guardar", "1 por revisar", "Usar lo suyo");

@@ -50,6 +50,29 @@ export function mergesAndColleagues() {
     expect(await vet.all("feedingBoard")).toMatchObject([{ horseId: keptId, rows: [HAY, OATS] }]);
   });
 
+  test("what I am typing is not lost when a colleague merges or deletes the horse", async ({ server, newDevice }) => {
+    const { vet, horses } = await clinicWithYard(server, 2);
+    const [{ id: keptId, clientId }, { id: deletedId }] = horses;
+    const mergedId = await vet.create("horse", { name: "La torda", clientId });
+    const phone = await newDevice(vet);
+    const typeWhile = async (name, warning, meanwhile) => {
+      await phone.page.goto("/");
+      await phone.tap("Caballos", name, fromMenu("Editar"));
+      await phone.fill({ "Avisos permanentes": warning });
+      await meanwhile();
+      await phone.pulled();
+      await phone.tap("Guardar");
+    };
+
+    await typeWhile(/La torda/, "Muerde", () => vet.ok("POST", "/merges", { entity: "horse", keptId, mergedId }));
+    await expect.poll(() => vet.find("horse", keptId)).toMatchObject({ name: "Alondra", warnings: "Muerde" });
+
+    await typeWhile(/Azahara/, "Cocea", () => vet.write("delete", "horse", { id: deletedId }));
+    await phone.tap("1 por revisar");
+    await phone.sees("Cocea");
+    await phone.inspect("edit-of-deleted");
+  });
+
   test("a stop that I finish with no signal stays done, and the colleague who moved it is told", async ({
     server,
     newDevice,

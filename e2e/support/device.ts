@@ -104,6 +104,13 @@ export class Device {
     return this.page.context().setOffline(false);
   }
 
+  /** Resolves once the device has pulled everything that the server had when this was called. */
+  async pulled() {
+    const request = await this.page.waitForRequest(/\/sync\/pull/);
+    await request.response();
+    await this.page.waitForTimeout(300);
+  }
+
   allSent() {
     return expect(this.control(/por enviar|Sin red/)).toHaveCount(0);
   }

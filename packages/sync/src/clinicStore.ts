@@ -4,6 +4,7 @@ import { refuse } from "@equine/domain/common/refusal";
 import { toInstant } from "@equine/domain/common/time";
 import { applyWrite } from "@equine/domain/engine/apply";
 import { RecentDeletions } from "@equine/domain/engine/deletions";
+import { findTarget } from "@equine/domain/engine/finding";
 import { Staging } from "@equine/domain/engine/staging";
 import type { EntityName, Stored } from "@equine/domain/model/entities";
 import type { Viewer } from "@equine/domain/model/roles";
@@ -34,6 +35,17 @@ export const writesOf = async (act: Act, read: Reader): Promise<readonly Write[]
   typeof act === "function" ? act(read) : act;
 
 const DELETIONS_REMEMBERED = 1000;
+
+/**
+ * A colleague may merge, move or delete a record while its form is open. The edit is then checked against the form's
+ * copy and sent as it would be with no signal, so that it reaches the kept record or is listed for review.
+ */
+async function standInForGoneRecord(write: Write, read: Staging): Promise<boolean> {
+  const { entity, op, seen, shown } = write;
+  if (op !== "update" || !seen || !shown || (await findTarget(write, { read, server: undefined }))) return false;
+  read.stage({ entity, id: seen.id, previous: undefined, next: seen });
+  return true;
+}
 
 /** One user's records of one clinic, on this device: what screens read and write, with or without signal. */
 export class ClinicStore implements Reader {
@@ -121,6 +133,7 @@ export class ClinicStore implements Reader {
     const actIds = new Map(unique(writes.map(({ actId }) => actId)).map((named) => [named, newId()]));
     const ops: QueuedOp[] = [];
     for (const write of writes) {
+      const isOrphan = await standInForGoneRecord(write, staging);
       const outcome = await applyWrite(staging, write, circumstances);
       const { changes } = outcome;
       for (const change of changes) staging.stage(change);
@@ -128,7 +141,7 @@ export class ClinicStore implements Reader {
       const [order, actId] = [firstOrder + ops.length, actIds.get(write.actId)!];
       const queued = queuedOpFor(write, outcome, { order, stamp: state.clock.tick(), deviceTime, viewer, actId });
       if (queued && sizeOf([queued]) > LARGEST_OP) refuse("op_too_large");
-      if (queued) ops.push(queued);
+      if (queued) ops.push(isOrphan ? { ...queued, changes: [] } : queued);
     }
     for (const act of groupBy(ops, actIdOf).values())
       if (act.length > MOST_OPS_PER_PUSH || sizeOf(act) > LARGEST_ACT) refuse("act_too_large");

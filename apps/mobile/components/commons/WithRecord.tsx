@@ -1,5 +1,5 @@
 import type { Reader } from "@equine/domain/model/rules";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useRecords } from "@/hooks/useRecords";
 import { Missing } from "./Missing";
 
@@ -9,12 +9,21 @@ interface WithRecordProps<Found> {
   query(read: Reader, id: string): Promise<Found | undefined>;
   /** What the query depends on besides the id, so that it runs again when that changes. */
   keys?: readonly string[];
+  /** For a screen that must not go on showing a record which is gone, such as a paper that is no longer shared. */
+  closesIfGone?: boolean;
   children(record: Found | undefined): ReactNode;
 }
 
-/** Holds a form back until the record that it edits has been read. */
-export const WithRecord = <Found,>({ id, query, keys = [], children }: WithRecordProps<Found>) => {
+/**
+ * Holds a form back until the record that it edits has been read. The form then stays even if a colleague merges or
+ * deletes the record, so that what has been typed can still be saved.
+ */
+export const WithRecord = <Found,>({ id, query, keys = [], closesIfGone, children }: WithRecordProps<Found>) => {
   // eslint-disable-next-line queries/listed-inputs -- the rule checks `query` against `keys` where it is written
   const found = useRecords(async (read) => ({ record: id ? await query(read, id) : undefined }), [id, ...keys]);
-  return id && !found?.record ? <Missing loaded={found} /> : children(found?.record);
+  const [last, setLast] = useState<{ asked: string; record: Found }>();
+  const asked = [id, ...keys].join();
+  if (found?.record && found.record !== last?.record) setLast({ asked, record: found.record });
+  const record = found?.record ?? (!closesIfGone && last?.asked === asked ? last.record : undefined);
+  return id && !record ? <Missing loaded={found} /> : children(record);
 };

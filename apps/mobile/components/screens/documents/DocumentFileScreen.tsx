@@ -96,7 +96,12 @@ const FileForm = ({ horseId, documentId, file }: Target & { file: Stored<"docume
 };
 
 export const DocumentFileScreen = ({ fileId, ...target }: Target & { fileId?: string }) => (
-  <WithRecord id={fileId} query={(read, id) => findDocumentFile(read, target.horseId, id)} keys={[target.horseId]}>
+  <WithRecord
+    closesIfGone
+    id={fileId}
+    query={(read, id) => findDocumentFile(read, target.horseId, id)}
+    keys={[target.horseId]}
+  >
     {(file) => <FileForm {...target} file={file} />}
   </WithRecord>
 );

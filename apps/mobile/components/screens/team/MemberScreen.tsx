@@ -41,7 +41,7 @@ const MemberForm = ({ member }: { member: Stored<"membership"> }) => {
 };
 
 export const MemberScreen = ({ membershipId }: { membershipId: string }) => (
-  <WithRecord id={membershipId} query={(read, id) => read.get("membership", id)}>
+  <WithRecord closesIfGone id={membershipId} query={(read, id) => read.get("membership", id)}>
     {(member) => member && <MemberForm member={member} />}
   </WithRecord>
 );

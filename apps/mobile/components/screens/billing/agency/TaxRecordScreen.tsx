@@ -105,7 +105,7 @@ const Records = ({ invoice }: { invoice: Invoice }) => {
 };
 
 export const TaxRecordScreen = ({ clientId, invoiceId }: { clientId: string; invoiceId: string }) => (
-  <WithRecord id={invoiceId} query={(read, id) => findInvoice(read, clientId, id)} keys={[clientId]}>
+  <WithRecord closesIfGone id={invoiceId} query={(read, id) => findInvoice(read, clientId, id)} keys={[clientId]}>
     {(invoice) => invoice && <Records invoice={invoice} />}
   </WithRecord>
 );

@@ -162,7 +162,7 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
 };
 
 export const QuoteScreen = ({ clientId, quoteId }: { clientId: string; quoteId: string }) => (
-  <WithRecord id={quoteId} query={(read, id) => findQuote(read, clientId, id)} keys={[clientId]}>
+  <WithRecord closesIfGone id={quoteId} query={(read, id) => findQuote(read, clientId, id)} keys={[clientId]}>
     {(quote) => quote && <QuoteDetail quote={quote} />}
   </WithRecord>
 );
