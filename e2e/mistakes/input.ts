@@ -1,5 +1,5 @@
 import { dayOf, instantAt } from "@equine/domain/common/time";
-import { fromMenu } from "../support/device";
+import { fromMenu, fromTabs } from "../support/device";
 import { expect, test } from "../support/fixtures";
 import { clinicWithYard, day, ZONE } from "../support/yard";
 
@@ -93,7 +93,7 @@ export function typedInput() {
   }) => {
     const { vet } = await clinicWithYard(server, 1);
     const phone = await newDevice(vet);
-    await phone.tap("Caballos", /Alondra/, "Analítica", "Nueva analítica", "SAA");
+    await phone.tap("Caballos", /Alondra/, fromTabs("Analítica"), "Nueva analítica", "SAA");
     await phone.fill({ "Amiloide A sérico": "1.850" });
     await phone.tap("Guardar");
     await phone.sees("¿Qué número es 1.850?", UNANSWERED);
