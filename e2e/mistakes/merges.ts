@@ -73,6 +73,20 @@ export function mergesAndColleagues() {
     await phone.inspect("edit-of-deleted");
   });
 
+  test("a note that I am correcting reaches the horse that its own is merged into", async ({ server, newDevice }) => {
+    const { vet, horses } = await clinicWithYard(server, 1);
+    const [{ id: keptId, clientId }] = horses;
+    const mergedId = await vet.create("horse", { name: "La torda", clientId });
+    await vet.create("timelineEntry", { horseId: mergedId, text: "Tos seca" });
+    const phone = await newDevice(vet);
+    await phone.tap("Caballos", /La torda/, /Tos seca/, "Editar");
+    await phone.page.getByRole("textbox").filter({ visible: true }).first().fill("Tos seca y fiebre");
+    await vet.ok("POST", "/merges", { entity: "horse", keptId, mergedId });
+    await phone.pulled();
+    await phone.tap("Guardar");
+    await expect.poll(() => vet.all("timelineEntry")).toMatchObject([{ horseId: keptId, text: "Tos seca y fiebre" }]);
+  });
+
   test("a stop that I finish with no signal stays done, and the colleague who moved it is told", async ({
     server,
     newDevice,

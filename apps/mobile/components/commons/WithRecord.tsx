@@ -1,5 +1,6 @@
 import type { Reader } from "@equine/domain/model/rules";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
+import { useLastFound } from "@/hooks/useLastFound";
 import { useRecords } from "@/hooks/useRecords";
 import { Missing } from "./Missing";
 
@@ -21,9 +22,7 @@ interface WithRecordProps<Found> {
 export const WithRecord = <Found,>({ id, query, keys = [], closesIfGone, children }: WithRecordProps<Found>) => {
   // eslint-disable-next-line queries/listed-inputs -- the rule checks `query` against `keys` where it is written
   const found = useRecords(async (read) => ({ record: id ? await query(read, id) : undefined }), [id, ...keys]);
-  const [last, setLast] = useState<{ asked: string; record: Found }>();
-  const asked = [id, ...keys].join();
-  if (found?.record && found.record !== last?.record) setLast({ asked, record: found.record });
-  const record = found?.record ?? (!closesIfGone && last?.asked === asked ? last.record : undefined);
+  const last = useLastFound(found?.record, [id, ...keys]);
+  const record = closesIfGone ? found?.record : last;
   return id && !record ? <Missing loaded={found} /> : children(record);
 };

@@ -97,7 +97,7 @@ export const EntryScreen = <E extends Shown>({
   footer,
   ...which
 }: Required<EntryParams> & Parts<E> & { entity: E }) => (
-  <WithEntry {...which}>
+  <WithEntry closesIfGone {...which}>
     {(loaded) =>
       loaded.record && (
         <Entry {...loaded} record={loaded.record} footer={footer}>

@@ -3,6 +3,7 @@ import { type EntryEntity, partsOf } from "@equine/domain/records/entries";
 import { findEntry } from "@equine/domain/records/queries";
 import type { ReactNode } from "react";
 import { Missing } from "@/components/commons/Missing";
+import { useLastFound } from "@/hooks/useLastFound";
 import { useRecords } from "@/hooks/useRecords";
 
 /** The parameters of every route about one entry. A form that creates it has no `entryId`. */
@@ -18,13 +19,14 @@ export interface Loaded<E extends EntryEntity> {
   attachments: Stored<"attachment">[];
 }
 
-/** Holds a screen back until its horse, its entry and the entry's files have been read. */
+/** Holds a screen back until its horse, its entry and the entry's files have been read. A form then stays, as in `WithRecord`. */
 export const WithEntry = <E extends EntryEntity>({
   entity,
   horseId,
   entryId,
+  closesIfGone,
   children,
-}: EntryParams & { entity: E; children(loaded: Loaded<E>): ReactNode }) => {
+}: EntryParams & { entity: E; closesIfGone?: boolean; children(loaded: Loaded<E>): ReactNode }) => {
   const found = useRecords(
     async (read) => ({
       horse: await read.get("horse", horseId),
@@ -33,6 +35,8 @@ export const WithEntry = <E extends EntryEntity>({
     }),
     [entity, horseId, entryId],
   );
-  if (!found?.horse || (entryId && !found.record)) return <Missing loaded={found} />;
-  return children({ ...found, horse: found.horse, entity });
+  const whole = found?.horse && (!entryId || found.record) ? found : undefined;
+  const last = useLastFound(whole, [entity, horseId, entryId]);
+  const shown = closesIfGone ? whole : last;
+  return shown?.horse ? children({ ...shown, horse: shown.horse, entity }) : <Missing loaded={found} />;
 };
