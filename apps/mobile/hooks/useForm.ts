@@ -3,6 +3,7 @@ import { problemsOf } from "@equine/sync/reporting";
 import { dequal } from "dequal";
 import { useRef, useState } from "react";
 import { type DefaultValues, type FieldValues, type Path, useForm as useHookForm, useWatch } from "react-hook-form";
+import { feelSaved } from "@/services/feelSaves";
 import { haptic } from "@/services/haptics";
 
 export interface Form<Values extends FieldValues> {
@@ -59,7 +60,7 @@ export function useForm<Values extends FieldValues>(
       setProblems([]);
       try {
         await onSubmit(form.getValues(), changedValues(first, form.getValues()));
-        haptic("saved");
+        feelSaved();
       } catch (error) {
         haptic("refused");
         setProblems(problemsOf(error, "saving a form"));

@@ -108,6 +108,9 @@ export class ClinicStore implements Reader {
     return this.state.review.items;
   }
 
+  /** How many saves have queued something since the store opened. */
+  saves = 0;
+
   /**
    * Runs the rules and queues the writes, all or none, in one transaction with `alongside`.
    * It rejects with a `Refusal`, and resolves only once they are on disk.
@@ -117,6 +120,7 @@ export class ClinicStore implements Reader {
     return state.inTurn(async () => {
       const add = await this.opsFor(await writesOf(act, this));
       await state.commit([state.queue.change({ add }), ...alongside]);
+      if (add.length > 0) this.saves += 1;
     });
   }
 
