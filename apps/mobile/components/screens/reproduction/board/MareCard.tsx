@@ -3,7 +3,6 @@ import { IconTile } from "@/components/commons/IconTile";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { type PillProps } from "@/components/commons/Pill";
-import { Text } from "@/components/commons/Text";
 import { type Destination, useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useTexts } from "@/hooks/useWords";
 import { pastelOf } from "@/utils/pastel";
@@ -20,7 +19,7 @@ const TEXTS = {
 
 interface MareCardProps {
   row: BoardRow;
-  /** In place of her last finding. */
+  /** In place of her next step. */
   note?: string;
   to?: Destination;
 }
@@ -58,15 +57,11 @@ export const MareCard = ({ row, note, to }: MareCardProps) => {
     <ListRow
       start={<MareIcon mareId={row.mare.id} />}
       title={row.mare.name}
-      pill={pill}
+      pill={pill ?? { label: facts.state(row), tone: "info" }}
+      detail={note ?? (next ? `${next.when}: ${next.what}` : last.what)}
+      detailColour={row.due && !note ? "brand-deep" : undefined}
       end={<PendingMark entity="reproEvent" id={row.summary.last.id} />}
       onPress={() => facts.open(row, to)}
-    >
-      <Text variant="caption" numberOfLines={note ? 2 : 1}>
-        <Text variant="label">{facts.state(row)}</Text>
-        {` · ${note ?? last.what}`}
-      </Text>
-      {next && <Text variant="caption" colour={row.due ? "brand-deep" : "ink"}>{`${next.when}: ${next.what}`}</Text>}
-    </ListRow>
+    />
   );
 };
