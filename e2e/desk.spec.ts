@@ -120,6 +120,31 @@ test("one search finds everything from the keyboard, with no signal", async ({ s
   await desk.sees("Nada coincide");
 });
 
+test("a section keeps its title and its tabs on each of them", async ({ server, newDevice }) => {
+  const { desk, page, drawer } = await deskWithADebt(server, newDevice);
+  async function isOn(section, tab) {
+    await expect(page.getByRole("heading", { name: section, exact: true })).toBeVisible();
+    await expect(page.getByRole("tab", { selected: true })).toHaveText([new RegExp(section), tab]);
+    await expect(desk.control("Volver").or(drawer)).toHaveCount(0);
+  }
+  await desk.tap("Cobros");
+  for (const tab of ["Presupuestos", "Remesas", "Gestoría", "Tesorería"]) {
+    await desk.tap(tab);
+    await isOn("Cobros", tab);
+  }
+  await page.reload();
+  await isOn("Cobros", "Tesorería");
+  await desk.tap("Resumen");
+  await isOn("Cobros", "Resumen");
+
+  await desk.tap("Buscar");
+  await page.keyboard.type("temporada");
+  await page.keyboard.press("Enter");
+  await isOn("Cría", "Temporada");
+  await desk.tap("Tablero");
+  await isOn("Cría", "Tablero");
+});
+
 test("horses, clients and yards are tables that sort, narrow and add up", async ({ server, newDevice }) => {
   const { desk, page } = await deskWithADebt(server, newDevice);
   await desk.tap("Caballos");

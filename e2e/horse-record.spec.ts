@@ -251,14 +251,14 @@ test("examinations are recorded and found by kind, and a treatment is stopped ea
     "Flexión de carpo: Leve",
   );
   await vet.tap("Flexión de carpo: Leve", "Bloqueo digital palmar: Desaparece", "Guardar");
-  await vet.tap(fromMenu("Buscar en el historial"), "Filtrar", "Examen");
+  await vet.tap(fromMenu("Buscar en el historial"), "Filtrar: Todo", "Examen");
   await vet.sees("Temperatura (°C): 37,9 · Pulso (lpm): 52 · Mucosas: Pálidas");
   await vet.sees(
     "Mano izquierda · Grado de cojera (AAEP): 0/5 · Flexión distal: Leve · Bloqueo digital palmar: Desaparece",
   );
   await vet.doesNotSee("Come bien");
   await vet.inspect("timeline-filter", { axe: true });
-  await vet.tap("Filtrar");
+  await vet.tap("Filtrar: Examen", "Todo");
   await vet.sees("Come bien");
 
   await vet.tap("En tratamiento: Omeprazol", /^Omeprazol/);

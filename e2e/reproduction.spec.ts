@@ -258,7 +258,7 @@ test("on a tablet: foalings due, the tank, an order and the season's figures", a
   await tablet.fill({ Pajuelas: "8" });
   await tablet.tap("Anotar el movimiento");
   await tablet.sees("12 pajuelas");
-  await tablet.tap("Volver", "Para hoy", /Zambra × Almirante/, "Pedido");
+  await tablet.tap("Tablero", "Para hoy", /Zambra × Almirante/, "Pedido");
   await save(tablet);
   await tablet.sees("Llegada");
   await tablet.inspect("breeding-board-wide");
@@ -272,7 +272,7 @@ test("on a tablet: foalings due, the tank, an order and the season's figures", a
   await tablet.tap("Todas", /^Candela/, "Inseminación", "Semen congelado", "Lote del tanque: Elegir");
   await tablet.tap(/^Almirante · AL-01/, /^Guardar/, "Cría", "Semen y embriones");
   await tablet.sees("8 pajuelas");
-  await tablet.tap("Volver", /^Marisma/);
+  await tablet.tap("Tablero", /^Marisma/);
   await tablet.sees("Refuerzos preparto");
   await tablet.inspect("breeding-due-step", { axe: true });
   await tablet.tap(/^Refuerzos preparto.*: Omitir/);

@@ -147,7 +147,7 @@ test("billing-only staff join by link, invoice, see no clinical text, and lose e
   await clerk.tap("Cobros", /Marta Ruiz/, /Facturar 193,60/);
   await clerk.sees("Factura A-0001");
 
-  await vet.tap("Ajustes", "Auditoría", "Filtrar", "Factura", /A-0001/);
+  await vet.tap("Ajustes", "Auditoría", "Filtrar: Todo", "Factura", /A-0001/);
   await vet.sees("Ana Vidal", "193,60");
   await vet.inspect("wide-audit");
   await vet.tap(

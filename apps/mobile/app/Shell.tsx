@@ -2,6 +2,7 @@ import { getFocusedRouteNameFromRoute, type NavigationState } from "@react-navig
 import { type ReactNode, useContext } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { sectionWithTab } from "@/constants/subsections";
 import { ClinicContext } from "@/context/clinic";
 import { useIsWide } from "@/hooks/useIsWide";
 import { HAS_DRAWER, isPage } from "./pages";
@@ -19,9 +20,11 @@ export const Shell = ({ state: { routes }, children }: ShellProps) => {
   const hasRail = useIsWide() && open?.clinic !== undefined;
   const { left, right } = useSafeAreaInsets();
   const screens = routes.map(({ key, name }) => ({ key, needsPage: !hasRail || !HAS_DRAWER || isPage(name) }));
+  const page = routes.findLast(({ name }) => isPage(name));
+  const active = (page && sectionWithTab(page.name)) ?? (routes[0] && getFocusedRouteNameFromRoute(routes[0]));
   return (
     <View className="flex-1 flex-row bg-ground" style={{ paddingLeft: left, paddingRight: right }}>
-      {hasRail && <Rail key={open.store.clinicId} active={routes[0] && getFocusedRouteNameFromRoute(routes[0])} />}
+      {hasRail && <Rail key={open.store.clinicId} active={active} />}
       <View className="flex-1">
         <OpenScreens value={screens}>{children}</OpenScreens>
       </View>

@@ -1,8 +1,9 @@
 import { Dimensions, Platform } from "react-native";
+import { sectionWithTab } from "@/constants/subsections";
 import type { RootParams } from "@/types/navigation";
 import { TALL_FROM } from "@/utils/layout";
 
-/** Wide work, which takes the page. Every other screen opens in the drawer where there is a rail. */
+/** Wide work, which takes the page, as a section's tabs do. Every other screen opens in the drawer where there is a rail. */
 const PAGES: readonly (keyof RootParams)[] = [
   "Sections",
   "Horse",
@@ -11,12 +12,8 @@ const PAGES: readonly (keyof RootParams)[] = [
   "Picture",
   "Document",
   "Documents",
-  "Prescriptions",
-  "KitReport",
   "DueProtocols",
-  "SeasonFigures",
   "InvoiceRun",
-  "CashFlow",
   "Catalog",
   "Audit",
   "Import",
@@ -24,7 +21,8 @@ const PAGES: readonly (keyof RootParams)[] = [
   "RouteRecorder",
 ];
 
-export const isPage = (name: string): boolean => PAGES.some((page) => page === name);
+export const isPage = (name: string): boolean =>
+  PAGES.some((page) => page === name) || sectionWithTab(name) !== undefined;
 
 const { width, height } = Dimensions.get("screen");
 

@@ -1,7 +1,8 @@
+import { View } from "react-native";
+import { useIsWide } from "@/hooks/useIsWide";
 import { addMonths, type Day } from "@equine/domain/common/time";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { Button } from "../controls/Button";
-import { Row } from "../Row";
 import { Text } from "../Text";
 
 const TEXTS = { earlier: ["Mes anterior", "Previous month"], later: ["Mes siguiente", "Next month"] } as const;
@@ -11,7 +12,7 @@ export const MonthStepper = ({ value, onChange }: { value: Day; onChange(first: 
   const t = useTexts(TEXTS);
   const { format } = useWords();
   return (
-    <Row>
+    <View className={`max-w-full flex-row items-center ${useIsWide() ? "w-80 self-center" : ""}`}>
       <Button
         iconOnly
         kind="plain"
@@ -31,6 +32,6 @@ export const MonthStepper = ({ value, onChange }: { value: Day; onChange(first: 
         label={t("later")}
         onPress={() => onChange(addMonths(value, 1))}
       />
-    </Row>
+    </View>
   );
 };

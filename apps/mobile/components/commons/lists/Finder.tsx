@@ -1,12 +1,11 @@
+import { View } from "react-native";
+import { FilterMenu } from "../controls/FilterMenu";
 import { sortBy } from "@equine/domain/common/lists";
-import { useState } from "react";
 import { useTexts } from "@/hooks/useWords";
-import { Answers } from "../controls/Answers";
-import { Button } from "../controls/Button";
 import type { Option } from "../controls/option";
 import { SearchBox } from "../controls/SearchBox";
 
-const TEXTS = { filter: ["Filtrar", "Filter"] } as const;
+const TEXTS = { filter: ["Filtrar", "Filter"], all: ["Todo", "All"] } as const;
 
 export interface Search<Kind> {
   query: string;
@@ -20,28 +19,22 @@ interface FinderProps<Kind> {
   onChange(search: Search<Kind>): void;
 }
 
-/** A search box whose button unfolds the kinds to narrow a list by. Folding them away clears the choice. */
+/** A search box, beside a menu of the kinds to narrow a list by. */
 export const Finder = <Kind extends string>({ label, kinds, value: { query, kind }, onChange }: FinderProps<Kind>) => {
-  const filter = useTexts(TEXTS)("filter");
-  const [isOpen, setOpen] = useState(false);
-  const toggle = () => (setOpen(!isOpen), onChange({ query }));
-  const icon = isOpen ? "filter-off-outline" : "filter-outline";
+  const t = useTexts(TEXTS);
   return (
-    <>
-      <SearchBox
-        label={label}
-        value={query}
-        onChange={(typed) => onChange({ query: typed, kind })}
-        after={<Button iconOnly kind="plain" icon={icon} label={filter} onPress={toggle} />}
-      />
-      {isOpen && (
-        <Answers
-          label={filter}
-          options={sortBy(kinds, (option) => option.label)}
-          value={kind ? [kind] : []}
-          onChange={(tapped) => onChange({ query, kind: tapped === kind ? undefined : tapped })}
+    <View className="max-w-[640px] shrink grow flex-row items-center gap-1">
+      <View className="flex-1">
+        <SearchBox label={label} value={query} onChange={(typed) => onChange({ query: typed, kind })} />
+      </View>
+      <View className="max-w-[45%]">
+        <FilterMenu<Kind | "">
+          label={t("filter")}
+          options={[{ value: "", label: t("all") }, ...sortBy(kinds, (option) => option.label)]}
+          value={kind ?? ""}
+          onChange={(chosen) => onChange({ query, kind: chosen || undefined })}
         />
-      )}
-    </>
+      </View>
+    </View>
   );
 };

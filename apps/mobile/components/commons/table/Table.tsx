@@ -17,7 +17,7 @@ const TEXTS = {
   ticked_other: ["{{count}} filas marcadas", "{{count}} rows ticked"],
 } as const;
 
-interface TableProps<T> {
+export interface TableProps<T> {
   label: string;
   /** Undefined while loading, which is not the same as empty. */
   rows: readonly T[] | undefined;

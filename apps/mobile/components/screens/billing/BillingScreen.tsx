@@ -35,7 +35,6 @@ const TEXTS = {
   unpaid: ["Por cobrar", "Unpaid"],
   overdue: ["Vencido", "Overdue"],
   all: ["Facturas", "Invoices"],
-  summary: ["Resumen", "Summary"],
   owed: ["Te deben", "Owed to you"],
   unbilledEmpty: [
     "Todo el trabajo está facturado. Lo que anotes en una visita aparecerá aquí.",
@@ -48,10 +47,6 @@ const TEXTS = {
   clients_other: ["{{count}} clientes", "{{count}} clients"],
   invoices_one: ["1 factura", "1 invoice"],
   invoices_other: ["{{count}} facturas", "{{count}} invoices"],
-  quotes: ["Presupuestos", "Quotes"],
-  batches: ["Remesas", "Direct debits"],
-  cashFlow: ["Tesorería", "Cash flow"],
-  accountant: ["Gestoría", "Accountant"],
   invoiceAll: ["Facturar a todos", "Invoice everyone"],
   confirm: ["Confirmar", "Confirm"],
 } as const;
@@ -98,12 +93,7 @@ export const BillingScreen = () => {
   const figureOf = (name: typeof chosen) => (totals[name] === undefined ? " " : format.money(totals[name]));
   const lateColour = debt?.overdue === "0.00" ? "ink" : "alarm-deep";
 
-  const links = useSectionLinks(t("summary"), [
-    { label: t("quotes"), icon: "file-edit-outline", to: ["Quotes"] },
-    { label: t("batches"), icon: "bank-outline", to: ["Batches"] },
-    { label: t("cashFlow"), icon: "chart-bar", to: ["CashFlow"] },
-    { label: t("accountant"), icon: "folder-zip-outline", to: ["Accountant"] },
-  ]);
+  const links = useSectionLinks("Billing");
   const invoiceAll = view === "unbilled" && (unbilled?.length ?? 0) > 1 && (
     <Button
       kind={isWide ? "outline" : "filled"}
@@ -153,13 +143,7 @@ export const BillingScreen = () => {
   const list =
     view === "unbilled" ? <UnbilledList {...shared} rows={unbilled} /> : <BillList {...shared} rows={bills[view]} />;
   return (
-    <SectionScreen
-      list
-      title={value("billing")}
-      {...links}
-      actions={isWide && invoiceAll}
-      footer={!isWide && invoiceAll}
-    >
+    <SectionScreen list {...links} actions={isWide && invoiceAll} footer={!isWide && invoiceAll}>
       {isWide ? (
         <TablePage>
           <BillingAlerts />

@@ -1,3 +1,5 @@
+import { Listing } from "@/components/commons/table/Listing";
+import { useIsWide } from "@/hooks/useIsWide";
 import { monthOf } from "@equine/domain/common/time";
 import { signedDocumentsOfMonth, unsignedDocuments } from "@equine/domain/documents/queries";
 import { useState } from "react";
@@ -7,7 +9,6 @@ import { FilterMenu } from "@/components/commons/controls/FilterMenu";
 import { MonthStepper } from "@/components/commons/dates/MonthStepper";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/layout/Screen";
-import { LongList } from "@/components/commons/lists/LongList";
 import { PickerSheet } from "@/components/commons/lists/PickerSheet";
 import { Row } from "@/components/commons/Row";
 import { useNavigate } from "@/hooks/useNavigate";
@@ -15,7 +16,7 @@ import { useRecordOptions } from "@/hooks/useRecordOptions";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { DocumentRow } from "./DocumentRow";
+import { DocumentRow, useDocumentColumns } from "./DocumentRow";
 
 const TEXTS = {
   title: ["Documentos", "Documents"],
@@ -47,22 +48,32 @@ export const DocumentsScreen = () => {
     { value: "all" as const, label: t("all") },
     ...STATUSES.map((value) => ({ value, label: words.value(value) })),
   ];
+  const isWide = useIsWide();
+  const columns = useDocumentColumns();
+  const add = <Button icon="plus" label={t("add")} onPress={() => setChoosing(true)} />;
   return (
-    <Screen list title={t("title")} footer={<Button icon="plus" label={t("add")} onPress={() => setChoosing(true)} />}>
-      <LongList
-        items={rows?.filter(({ record }) => status === "all" || record.status === status)}
+    <Screen
+      list
+      width="whole"
+      title={t("title")}
+      actions={isWide && <View className="py-2 pr-3">{add}</View>}
+      footer={!isWide && add}
+    >
+      <Listing
+        label={t("title")}
+        rows={rows?.filter(({ record }) => status === "all" || record.status === status)}
         keyOf={({ record }) => record.id}
-        renderItem={(row) => <DocumentRow {...row} />}
+        columns={columns}
+        onOpen={({ record }) => open("Document", { horseId: record.horseId, documentId: record.id })}
+        renderRow={(row) => <DocumentRow {...row} />}
         empty={<EmptyState hint={t("empty")} />}
-        header={
-          <>
-            <Row>
-              <FilterMenu label={words.field("status")} options={options} value={status} onChange={setStatus} />
-              <View className="flex-1">
-                {status !== "draft" && status !== "to_sign" && <MonthStepper value={month} onChange={setMonth} />}
-              </View>
-            </Row>
-          </>
+        controls={
+          <Row>
+            <FilterMenu label={words.field("status")} options={options} value={status} onChange={setStatus} />
+            <View className="shrink grow">
+              {status !== "draft" && status !== "to_sign" && <MonthStepper value={month} onChange={setMonth} />}
+            </View>
+          </Row>
         }
       />
       {choosing && (

@@ -23,10 +23,7 @@ const TEXTS = {
   all: ["Todo", "All"],
   low: ["Queda poco", "Running low"],
   expiring: ["Caduca", "Expiring"],
-  stock: ["Existencias", "Stock"],
   scan: ["Escanear", "Scan a pack"],
-  prescriptions: ["Recetas", "Prescriptions"],
-  reports: ["Informes", "Reports"],
   emptyTitle: ["El botiquín está vacío", "The kit is empty"],
   empty: [
     "Escanea una caja: el lote y la caducidad se rellenan solos.",
@@ -48,16 +45,13 @@ export const KitScreen = () => {
   const stocks = useRecords((read) => stockByProduct(read, today), [today]);
   const matches = matcher(query);
   const shown = stocks?.filter((stock) => (filter === "all" || stock[filter]) && matches(searchTextOf(stock)));
-  const links = useSectionLinks(t("stock"), [
-    { label: t("prescriptions"), icon: "file-sign", to: ["Prescriptions"] },
-    { label: t("reports"), icon: "table", to: ["KitReport", {}] },
-  ]);
+  const links = useSectionLinks("Kit");
   const scan = <Button icon="data-matrix-scan" label={t("scan")} onPress={() => open("ScanMedicine", {})} />;
   const countOf = (value: (typeof FILTERS)[number]) =>
     stocks?.filter((stock) => value === "all" || stock[value]).length;
   const search = { label: t("search"), value: query, onChange: setQuery };
   return (
-    <SectionScreen list title={words.value("kit")} {...links} actions={isWide && scan} footer={!isWide && scan}>
+    <SectionScreen list {...links} actions={isWide && scan} footer={!isWide && scan}>
       <View className="px-4 pb-3">
         {isDesk ? (
           <View className="flex-row items-center gap-3">

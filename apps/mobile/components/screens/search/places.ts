@@ -1,16 +1,11 @@
+import { SUBSECTIONS } from "@/constants/subsections";
 import type { Destination } from "@/hooks/useNavigate";
 import type { Feature, Shortcut } from "@/types/feature";
 import { settingsGroups } from "../clinic/settingsGroups";
 
 /** The screens that lie inside a section, and so are neither in the settings nor under "+". */
 const INSIDE_SECTIONS: Shortcut<Destination>[] = [
-  { label: ["Tesorería", "Cash flow"], icon: "chart-bar", to: ["CashFlow"] },
-  { label: ["Remesas", "Direct debits"], icon: "bank-outline", to: ["Batches"] },
-  { label: ["Gestoría", "Accountant"], icon: "folder-zip-outline", to: ["Accountant"] },
-  { label: ["Recetas", "Prescriptions"], icon: "file-sign", to: ["Prescriptions"] },
-  { label: ["Informes del botiquín", "Kit reports"], icon: "table", to: ["KitReport", {}] },
-  { label: ["Semen y embriones", "Semen and embryos"], icon: "snowflake", to: ["Tank"] },
-  { label: ["Temporada de cría", "Breeding season"], icon: "chart-bar", to: ["SeasonFigures"] },
+  ...Object.values(SUBSECTIONS).flatMap(({ links }): Shortcut<Destination>[] => links),
   { label: ["Prevención pendiente", "Preventive care due"], icon: "shield-alert-outline", to: ["DueProtocols"] },
 ];
 

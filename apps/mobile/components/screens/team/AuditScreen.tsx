@@ -1,3 +1,6 @@
+import { Listing } from "@/components/commons/table/Listing";
+import type { Column } from "@/components/commons/table/columns";
+import { IconTile } from "@/components/commons/IconTile";
 import { matcher } from "@equine/domain/common/search";
 import { monthOf, wallClock } from "@equine/domain/common/time";
 import { compareFields } from "@equine/domain/describing/description";
@@ -12,7 +15,6 @@ import { Screen } from "@/components/commons/layout/Screen";
 import { Sheet } from "@/components/commons/layout/Sheet";
 import { Finder, type Search } from "@/components/commons/lists/Finder";
 import { ListRow } from "@/components/commons/lists/ListRow";
-import { LongList } from "@/components/commons/lists/LongList";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useRecords } from "@/hooks/useRecords";
@@ -23,6 +25,9 @@ import { Comparison } from "../sync/Comparison";
 const TEXTS = {
   title: ["Auditoría", "Audit log"],
   search: ["Nombre o número", "Name or number"],
+  record: ["Registro", "Record"],
+  change: ["Cambio", "Change"],
+  who: ["Quién", "Who"],
   nothing: [
     "No hay cambios así en este mes. Prueba con otro mes u otro filtro.",
     "There are no such changes in this month. Try another month or filter.",
@@ -32,6 +37,8 @@ const TEXTS = {
 const ICONS = { create: "plus", update: "pencil-outline", delete: "minus" } as const;
 
 type Entry = Stored<"auditLog">;
+
+type Change = { entry: Entry } & Record<"subject" | "when" | "title" | "detail", string>;
 
 const EntryDetail = ({ entry: { id, entity, before, after } }: { entry: Entry }) => {
   const words = useWords();
@@ -58,20 +65,17 @@ export const AuditScreen = () => {
   const { timeZone } = useClinic().clinic;
   const [first, setFirst] = useState(`${monthOf(useToday())}-01`);
   const [search, setSearch] = useState<Search<string>>({ query: "" });
-  const [opened, setOpened] = useState<{ entry: Entry; title: string; detail: string }>();
+  const [opened, setOpened] = useState<Change>();
 
   const rows = useRecords(
     async (read) => {
       return (await auditEntriesCovering(read, first)).flatMap((entry) => {
         const { day, time } = wallClock(entry.at, timeZone);
-        const title = dotted(
-          isEntityName(entry.entity) && words.entity(entry.entity),
-          entry.title,
-          words.value(entry.action),
-        );
-        return monthOf(day) === monthOf(first)
-          ? { entry, title, detail: dotted(`${words.format.dayAndMonth(day)} ${time}`, entry.userName) }
-          : [];
+        if (monthOf(day) !== monthOf(first)) return [];
+        const subject = isEntityName(entry.entity) ? words.entity(entry.entity) : "";
+        const when = `${words.format.dayAndMonth(day)} ${time}`;
+        const title = dotted(subject, entry.title, words.value(entry.action));
+        return { entry, subject, when, title, detail: dotted(when, entry.userName) };
       });
     },
     [first, words.language],
@@ -79,10 +83,26 @@ export const AuditScreen = () => {
   const { query, kind } = search;
   const matches = matcher(query);
   const kinds = ENTITY_NAMES.filter((entity) => entity === kind || rows?.some(({ entry }) => entry.entity === entity));
+  const columns: Column<Change>[] = [
+    {
+      title: t("record"),
+      share: 2.5,
+      start: ({ entry }) => <IconTile icon={ICONS[entry.action]} />,
+      cell: ({ entry, subject }) => entry.title || subject,
+      detail: ({ entry, subject }) => entry.title && subject,
+      sortKey: ({ title }) => title,
+    },
+    { title: t("change"), cell: ({ entry }) => words.value(entry.action), sortKey: ({ entry }) => entry.action },
+    { title: t("who"), share: 1.5, cell: ({ entry }) => entry.userName, sortKey: ({ entry }) => entry.userName },
+    { title: words.field("date"), cell: ({ when }) => when, sortKey: ({ entry }) => entry.at },
+  ];
   return (
-    <Screen list title={t("title")}>
-      <LongList
-        header={
+    <Screen list width="whole" title={t("title")}>
+      <Listing<Change>
+        label={t("title")}
+        columns={columns}
+        onOpen={setOpened}
+        controls={
           <>
             <MonthStepper value={first} onChange={setFirst} />
             <Finder
@@ -93,11 +113,11 @@ export const AuditScreen = () => {
             />
           </>
         }
-        items={rows?.filter(
+        rows={rows?.filter(
           ({ entry, title, detail }) => (!kind || entry.entity === kind) && matches(`${title} ${detail}`),
         )}
         keyOf={({ entry }) => entry.id}
-        renderItem={(row) => (
+        renderRow={(row) => (
           <ListRow
             icon={ICONS[row.entry.action]}
             title={row.title}

@@ -1,3 +1,9 @@
+import { SubsectionScreen } from "@/components/commons/layout/SubsectionScreen";
+import { View } from "react-native";
+import { useIsWide } from "@/hooks/useIsWide";
+import { Columns } from "@/components/commons/layout/Columns";
+import { SubmitButton } from "@/components/commons/forms/SubmitButton";
+import { Text } from "@/components/commons/Text";
 import { booksOf, periodRequest, quarterOf } from "@equine/domain/billing/books/books";
 import { sumOf } from "@equine/domain/billing/totals";
 import { sumMoney } from "@equine/domain/common/money";
@@ -8,7 +14,6 @@ import { Card } from "@/components/commons/Card";
 import { Segmented } from "@/components/commons/controls/Segmented";
 import { Fact } from "@/components/commons/Fact";
 import { DayField } from "@/components/commons/forms/DayField";
-import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { useClinic } from "@/context/clinic";
 import { useForm } from "@/hooks/useForm";
 import { useRecords } from "@/hooks/useRecords";
@@ -43,29 +48,39 @@ export const AccountantScreen = () => {
   const sum = (amountsOf: (invoice: NonNullable<typeof books>["invoices"][number]) => string[]) =>
     money(sumMoney(books?.invoices.flatMap(amountsOf) ?? []));
 
+  const isWide = useIsWide();
+  const download = <SubmitButton form={form} label={t("download")} />;
   return (
-    <FormScreen form={form} title={t("title")} subtitle={t("subtitle")} submitLabel={t("download")}>
-      <Segmented
-        label={t("quarter")}
-        value={quarters.find((quarter) => quarter.from === period?.from && quarter.to === period.to)?.from}
-        options={quarters.map((quarter) => ({ value: quarter.from, label: t("name", quarter) }))}
-        onChange={(first) => {
-          form.set("from", first);
-          form.set("to", quarterOf(first).to);
-        }}
-      />
-      {books && (
-        <Card>
-          <Fact label={t("invoices")} value={String(books.invoices.length)} />
-          <Fact label={words.field("base")} value={sum(({ base }) => [base])} />
-          <Fact label={words.field("taxes")} value={sum(({ taxes }) => taxes.map(({ tax }) => tax))} />
-          <Fact strong label={words.field("total")} value={sum(({ total }) => [total])} />
-          <Fact label={words.field("withheld")} value={sum(({ withheld }) => (withheld ? [withheld] : []))} />
-          <Fact label={words.field("paid")} value={money(sumOf(books.takings))} />
-        </Card>
-      )}
-      <DayField form={form} name="from" />
-      <DayField form={form} name="to" />
-    </FormScreen>
+    <SubsectionScreen title={t("title")} subtitle={t("subtitle")} footer={!isWide && download}>
+      <Columns>
+        <View className="max-w-[552px] gap-3">
+          <Segmented
+            label={t("quarter")}
+            value={quarters.find((quarter) => quarter.from === period?.from && quarter.to === period.to)?.from}
+            options={quarters.map((quarter) => ({ value: quarter.from, label: t("name", quarter) }))}
+            onChange={(first) => {
+              form.set("from", first);
+              form.set("to", quarterOf(first).to);
+            }}
+          />
+          {books && (
+            <Card>
+              <Fact label={t("invoices")} value={String(books.invoices.length)} />
+              <Fact label={words.field("base")} value={sum(({ base }) => [base])} />
+              <Fact label={words.field("taxes")} value={sum(({ taxes }) => taxes.map(({ tax }) => tax))} />
+              <Fact strong label={words.field("total")} value={sum(({ total }) => [total])} />
+              <Fact label={words.field("withheld")} value={sum(({ withheld }) => (withheld ? [withheld] : []))} />
+              <Fact label={words.field("paid")} value={money(sumOf(books.takings))} />
+            </Card>
+          )}
+        </View>
+        <View className="max-w-[552px] gap-3">
+          <DayField form={form} name="from" />
+          <DayField form={form} name="to" />
+          {isWide && <Text variant="caption">{t("subtitle")}</Text>}
+          {isWide && download}
+        </View>
+      </Columns>
+    </SubsectionScreen>
   );
 };

@@ -1,3 +1,4 @@
+import { SubsectionScreen } from "@/components/commons/layout/SubsectionScreen";
 import { booksOf, expectedMoney, flowByMonth, incomeByService } from "@equine/domain/billing/books/books";
 import { debtorsByAge } from "@equine/domain/billing/payments/debtors";
 import { byId } from "@equine/domain/common/lists";
@@ -10,7 +11,6 @@ import { MonthStepper } from "@/components/commons/dates/MonthStepper";
 import { Fact } from "@/components/commons/Fact";
 import { StackedBar } from "@/components/commons/figures/StackedBar";
 import { Heading } from "@/components/commons/Heading";
-import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { LongList } from "@/components/commons/lists/LongList";
 import { Row } from "@/components/commons/Row";
@@ -147,7 +147,7 @@ export const CashFlowScreen = () => {
     </>
   );
   return (
-    <Screen list width="whole" title={t("title")}>
+    <SubsectionScreen list title={t("title")}>
       <View className="flex-1 flex-row">
         {isDesk && (
           <ScrollView className="flex-1" contentContainerClassName="gap-2.5 pb-6 pl-4">
@@ -174,6 +174,6 @@ export const CashFlowScreen = () => {
           />
         </View>
       </View>
-    </Screen>
+    </SubsectionScreen>
   );
 };

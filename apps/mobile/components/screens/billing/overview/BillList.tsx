@@ -1,6 +1,6 @@
+import { moneyColumn } from "./moneyColumn";
 import { isUnpaid } from "@equine/domain/billing/fields";
 import type { Bill } from "@equine/domain/billing/invoices/bills";
-import { sumMoney } from "@equine/domain/common/money";
 import { dayOf } from "@equine/domain/common/time";
 import type { ReactElement, ReactNode } from "react";
 import { LongList } from "@/components/commons/lists/LongList";
@@ -49,14 +49,8 @@ export const BillList = ({ rows, nameOf, header, empty }: BillingListProps<Bill>
       />
     );
 
-  const money = (title: string, amountOf: (bill: Bill) => string): Column<Bill> => ({
-    title,
-    figure: true,
-    share: 1.2,
-    cell: (bill) => format.money(amountOf(bill)),
-    sortKey: (bill) => Number(amountOf(bill)),
-    total: (bills) => format.money(sumMoney(bills.map(amountOf))),
-  });
+  const money = (title: string, amountOf: (bill: Bill) => string): Column<Bill> =>
+    moneyColumn(title, amountOf, format.money);
   const state = (bill: Bill) => {
     const { tone, icon, stateName, name } = factsOf(bill);
     return <Pill tone={tone} icon={icon} label={stateName ?? name} />;

@@ -1,3 +1,5 @@
+import { SubsectionScreen } from "@/components/commons/layout/SubsectionScreen";
+import { Listing } from "@/components/commons/table/Listing";
 import { byId } from "@equine/domain/common/lists";
 import { monthOf } from "@equine/domain/common/time";
 import { readyToIssue } from "@equine/domain/kit/prescriptions/prescriptions";
@@ -5,18 +7,12 @@ import { prescriptionsUnissuedOrOfMonth } from "@equine/domain/kit/queries";
 import type { Stored } from "@equine/domain/model/entities";
 import { holds } from "@equine/domain/model/roles";
 import { useState } from "react";
-import { View } from "react-native";
 import { MonthStepper } from "@/components/commons/dates/MonthStepper";
 import { EmptyState } from "@/components/commons/EmptyState";
-import { Screen } from "@/components/commons/layout/Screen";
-import { LongList } from "@/components/commons/lists/LongList";
 import { PendingMark } from "@/components/commons/PendingMark";
 import { Row } from "@/components/commons/Row";
 import type { Column } from "@/components/commons/table/columns";
-import { Table } from "@/components/commons/table/Table";
-import { TablePage } from "@/components/commons/table/TablePage";
 import { useClinic } from "@/context/clinic";
-import { useIsWide } from "@/hooks/useIsWide";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
@@ -48,9 +44,6 @@ export const PrescriptionsScreen = () => {
   );
   const { entity, field, format } = useWords();
   const { open } = useNavigate();
-  const isWide = useIsWide();
-  const months = <MonthStepper value={month} onChange={setMonth} />;
-  const empty = <EmptyState picture="kit" hint={t("empty")} />;
   const horseOf = ({ horseId }: Prescription) => found?.horses.get(horseId)?.name;
   const columns: Column<Prescription>[] = [
     { title: entity("horse"), cell: horseOf, detail: ({ number }) => number, sortKey: horseOf },
@@ -69,33 +62,21 @@ export const PrescriptionsScreen = () => {
     },
   ];
   return (
-    <Screen
+    <SubsectionScreen
       list
-      width="whole"
       title={t("title")}
-      actions={isWide && <View className="w-80">{months}</View>}
-      footer={found && found.ready.length > 1 && <IssueAll drafts={found.ready} />}
+      action={found && found.ready.length > 1 && <IssueAll drafts={found.ready} />}
     >
-      {isWide ? (
-        <TablePage>
-          <Table
-            label={t("title")}
-            rows={found?.prescriptions}
-            keyOf={({ id }) => id}
-            columns={columns}
-            onOpen={({ id, horseId }) => open("Prescription", { horseId, prescriptionId: id })}
-            empty={empty}
-          />
-        </TablePage>
-      ) : (
-        <LongList
-          items={found?.prescriptions}
-          keyOf={({ id }) => id}
-          header={months}
-          renderItem={(record) => <PrescriptionRow record={record} horseName={horseOf(record)} />}
-          empty={empty}
-        />
-      )}
-    </Screen>
+      <Listing
+        label={t("title")}
+        controls={<MonthStepper value={month} onChange={setMonth} />}
+        rows={found?.prescriptions}
+        keyOf={({ id }) => id}
+        columns={columns}
+        onOpen={({ id, horseId }) => open("Prescription", { horseId, prescriptionId: id })}
+        renderRow={(record) => <PrescriptionRow record={record} horseName={horseOf(record)} />}
+        empty={<EmptyState picture="kit" hint={t("empty")} />}
+      />
+    </SubsectionScreen>
   );
 };

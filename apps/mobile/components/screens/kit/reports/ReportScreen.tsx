@@ -1,3 +1,6 @@
+import { useIsWide } from "@/hooks/useIsWide";
+import { Screen } from "@/components/commons/layout/Screen";
+import { SubsectionScreen } from "@/components/commons/layout/SubsectionScreen";
 import { stationeryOf } from "@equine/domain/billing/papers/paperParts";
 import { unique } from "@equine/domain/common/lists";
 import { Refusal } from "@equine/domain/common/refusal";
@@ -18,7 +21,6 @@ import { Segmented } from "@/components/commons/controls/Segmented";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { DayField } from "@/components/commons/forms/DayField";
 import { PickerField } from "@/components/commons/forms/PickerField";
-import { Screen } from "@/components/commons/layout/Screen";
 import { LongList } from "@/components/commons/lists/LongList";
 import { Notice } from "@/components/commons/Notice";
 import { Row } from "@/components/commons/Row";
@@ -63,6 +65,7 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
   const today = useToday();
+  const isWide = useIsWide();
   const { options: yards } = useRecordOptions("yard");
   const [kind, setKind] = useState(params.kind ?? "antibiotics");
   const [values, setValues] = useState({
@@ -120,7 +123,7 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
             options={PERIOD_KINDS.map((value) => ({ value, label: t(value) }))}
           />
           {kind === "register" && <PickerField form={form} name="yardId" options={yards} />}
-          <View className="flex-row gap-2.5">
+          <View className="max-w-[560px] flex-row gap-2.5">
             {(["from", "to"] as const).map((name) => (
               <View key={name} className="flex-1">
                 <DayField form={form} name={name} />
@@ -141,18 +144,20 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
     </>
   );
   const footer = report && report.rows.length > 0 && (
-    <>
+    <View className={`gap-2 ${isWide ? "flex-row justify-end" : ""}`}>
       <Row>
-        <Button grow kind="outline" icon="file-pdf-box" label="PDF" onPress={sharePdf} />
-        <Button grow kind="outline" label={t("sheet")} onPress={shareSheet} />
+        <Button grow={!isWide} kind="outline" icon="file-pdf-box" label="PDF" onPress={sharePdf} />
+        <Button grow={!isWide} kind="outline" label={t("sheet")} onPress={shareSheet} />
       </Row>
       {unreported.length > 0 && mayWriteEntity(viewer, "prescription") && (
         <Button label={t("mark", { count: unreported.length })} onPress={mark} />
       )}
-    </>
+    </View>
   );
+  // A recall is about one batch, and leads back to it.
+  const Frame = kind === "recall" ? Screen : SubsectionScreen;
   return (
-    <Screen list title={report?.title ?? t("title")} subtitle={report?.subject} footer={footer}>
+    <Frame list title={report?.title ?? t("title")} subtitle={report?.subject} footer={footer}>
       <LongList
         cards
         items={report?.rows.map((cells, at) => ({
@@ -167,6 +172,6 @@ export const ReportScreen = (params: { kind?: ReportKind; kitItemId?: string; fr
         )}
         empty={<EmptyState picture="kit" hint={t(kind === "recall" ? "nobody" : "empty")} />}
       />
-    </Screen>
+    </Frame>
   );
 };

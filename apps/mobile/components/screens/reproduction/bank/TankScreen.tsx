@@ -1,8 +1,10 @@
+import { View } from "react-native";
+import { Columns } from "@/components/commons/layout/Columns";
+import { SubsectionScreen } from "@/components/commons/layout/SubsectionScreen";
 import { sortBy } from "@equine/domain/common/lists";
 import { lotsInStock } from "@equine/domain/reproduction/bank/semen";
 import { embryosInBank } from "@equine/domain/reproduction/queries";
 import { Heading } from "@/components/commons/Heading";
-import { Screen } from "@/components/commons/layout/Screen";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Notice } from "@/components/commons/Notice";
@@ -26,20 +28,24 @@ export const TankScreen = () => {
   const lots = useRecords(lotsInStock) ?? [];
   const embryos = useRecords(embryosInBank);
   return (
-    <Screen title={t("title")}>
-      <Heading title={t("embryos")} />
-      {embryos?.length === 0 && <Notice text={t("noEmbryos")} />}
-      <RowGroup>
-        {embryos?.map((embryo) => (
-          <EmbryoRow key={embryo.id} embryo={embryo} />
-        ))}
-      </RowGroup>
-      <RowGroup title={t("straws")}>
-        <AddRow icon="snowflake" label={t("add")} onPress={() => open("SemenLotForm", {})} />
-        {sortBy(lots, ({ lot, left }) => `${Number(left === 0)}${lot.stallionName}${lot.name}`).map((stock) => (
-          <LotRow key={stock.lot.id} {...stock} />
-        ))}
-      </RowGroup>
-    </Screen>
+    <SubsectionScreen title={t("title")}>
+      <Columns>
+        <View className="gap-3">
+          <Heading title={t("embryos")} />
+          {embryos?.length === 0 && <Notice text={t("noEmbryos")} />}
+          <RowGroup>
+            {embryos?.map((embryo) => (
+              <EmbryoRow key={embryo.id} embryo={embryo} />
+            ))}
+          </RowGroup>
+        </View>
+        <RowGroup title={t("straws")}>
+          <AddRow icon="snowflake" label={t("add")} onPress={() => open("SemenLotForm", {})} />
+          {sortBy(lots, ({ lot, left }) => `${Number(left === 0)}${lot.stallionName}${lot.name}`).map((stock) => (
+            <LotRow key={stock.lot.id} {...stock} />
+          ))}
+        </RowGroup>
+      </Columns>
+    </SubsectionScreen>
   );
 };

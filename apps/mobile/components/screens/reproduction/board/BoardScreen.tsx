@@ -27,8 +27,6 @@ import { MareCard } from "./MareCard";
 import { MareTable } from "./MareTable";
 
 const TEXTS = {
-  title: ["Cría", "Breeding"],
-  board: ["Tablero", "Board"],
   show: ["Mostrar", "Show"],
   due: ["Para hoy", "Due today"],
   all: ["Todas", "All"],
@@ -40,8 +38,6 @@ const TEXTS = {
   foaled: ["Paridas", "Foaled"],
   search: ["Buscar yegua", "Find a mare"],
   scan: ["Ecografiar", "Ultrasound"],
-  figures: ["Temporada", "Season"],
-  tank: ["Semen y embriones", "Semen and embryos"],
   orders: ["Pedidos de semen", "Semen orders"],
   noYard: ["Sin cuadra", "No yard"],
   window: ["Parto el {{expected}} ({{from}} – {{to}})", "Due {{expected}} ({{from}} – {{to}})"],
@@ -121,10 +117,7 @@ export const BoardScreen = () => {
     return t("window", { expected: format.day(expected), from: format.dayAndMonth(from), to: format.dayAndMonth(to) });
   };
 
-  const links = useSectionLinks(t("board"), [
-    { label: t("tank"), icon: "snowflake", to: ["Tank"] },
-    { label: t("figures"), icon: "chart-bar", to: ["SeasonFigures"] },
-  ]);
+  const links = useSectionLinks("Breeding");
   const scan = <Button icon="radar" label={t("scan")} onPress={() => setPicking(true)} />;
   const filter = (
     <FilterBar
@@ -149,7 +142,7 @@ export const BoardScreen = () => {
     <EmptyState picture="breeding" hint={t(rows?.length ? `no_${view}` : "no_all")} />
   );
   return (
-    <SectionScreen list title={t("title")} {...links} actions={isWide && scan} footer={!isWide && scan}>
+    <SectionScreen list {...links} actions={isWide && scan} footer={!isWide && scan}>
       {isWide ? (
         <TablePage>
           {glance}

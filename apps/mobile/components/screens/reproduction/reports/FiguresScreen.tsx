@@ -1,3 +1,4 @@
+import { SubsectionScreen } from "@/components/commons/layout/SubsectionScreen";
 import { byId } from "@equine/domain/common/lists";
 import { wordFor } from "@equine/domain/registry/vocabulary";
 import {
@@ -18,7 +19,6 @@ import { EmptyState } from "@/components/commons/EmptyState";
 import { Fact } from "@/components/commons/Fact";
 import { StackedBar } from "@/components/commons/figures/StackedBar";
 import { Columns } from "@/components/commons/layout/Columns";
-import { Screen } from "@/components/commons/layout/Screen";
 import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
 import { COLOURS } from "@/constants/theme";
@@ -102,7 +102,7 @@ export const FiguresScreen = () => {
     (view === "yard" ? yards?.get(key)?.name : view === "method" ? wordFor("value", key, language) : stallionName) ||
     t("unknown");
   return (
-    <Screen title={t("title")}>
+    <SubsectionScreen title={t("title")}>
       <Row>
         <Button
           iconOnly
@@ -142,6 +142,6 @@ export const FiguresScreen = () => {
           </View>
         </Columns>
       )}
-    </Screen>
+    </SubsectionScreen>
   );
 };
