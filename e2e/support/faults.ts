@@ -75,6 +75,9 @@ const SERIOUS_RULES = axe._audit.rules
 export async function accessFaults(page) {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
   return page.evaluate(async (rules) => {
+    // A row that was just pressed is still fading back, and would be read as too pale.
+    const fades = document.getAnimations().filter((each) => each instanceof CSSTransition);
+    await Promise.allSettled(fades.map(({ finished }) => finished));
     // Contrast is the dearest rule by far, so it runs only when the page shows a text on a ground not yet seen.
     const seen = (window.seenColours ??= new Set());
     const before = seen.size;
