@@ -34,7 +34,7 @@ export function useBillFacts() {
   const t = useTexts(TEXTS);
   const words = useWords();
   const today = useToday();
-  return ({ invoice, total }: Bill) => {
+  return ({ invoice, total }: Pick<Bill, "invoice" | "total">) => {
     const state = invoice?.corrects ? "corrective" : invoice?.status;
     const lateDays = invoice && isOverdue(invoice, today) ? daysBetween(invoice.dueDate ?? invoice.date, today) : 0;
     const stateName = state === "corrective" || state === "cancelled" ? t(state) : state && words.value(state);

@@ -19,6 +19,7 @@ import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { sharePaper } from "@/services/files/papers";
 import { PaymentRow } from "../payments/PaymentRow";
+import { useBillFacts } from "./BillRow";
 import { InvoiceActions, RelatedInvoices } from "./InvoiceActions";
 import { InvoiceLines } from "./InvoiceLines";
 
@@ -29,13 +30,10 @@ const TEXTS = {
     "This is not an invoice yet. It gets its number as soon as there is signal.",
   ],
   due: ["vence el {{day}}", "due on {{day}}"],
-  cancelled: ["Anulada", "Cancelled"],
   payments: ["Pagos", "Payments"],
   owed: ["Queda por pagar", "Left to pay"],
   pay: ["Cobrar", "Take payment"],
 } as const;
-
-const TONES = { issued: "info", partial: "watch", paid: "good", cancelled: "dark" } as const;
 
 export const InvoiceScreen = ({ clientId, invoiceId }: { clientId: string; invoiceId: string }) => {
   const t = useTexts(TEXTS);
@@ -44,12 +42,14 @@ export const InvoiceScreen = ({ clientId, invoiceId }: { clientId: string; invoi
   const { clinic, store, transport } = useClinic();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
+  const factsOf = useBillFacts();
   const found = useRecords(
     async (read) => ({ bill: await billDetail(read, clientId, invoiceId) }),
     [clientId, invoiceId],
   );
   if (!found?.bill) return <Missing loaded={found} />;
   const { invoice, customerName, lines, terms, payments, payable } = found.bill;
+  const { tone, stateName } = factsOf({ invoice, total: payable });
   const takesPayment = payable !== "0.00" && mayOpen("Payment");
   const owed = invoice ? outstandingOn(invoice) : payable;
   const share = async (issued: Stored<"invoice">) =>
@@ -60,7 +60,9 @@ export const InvoiceScreen = ({ clientId, invoiceId }: { clientId: string; invoi
       {takesPayment && (
         <Button grow icon="cash" label={t("pay")} onPress={() => open("Payment", { clientId, invoiceId })} />
       )}
-      {invoice && <Button grow kind="outline" icon="tray-arrow-up" label="PDF" onPress={() => share(invoice)} />}
+      {invoice && (
+        <Button grow={!takesPayment} kind="outline" icon="tray-arrow-up" label="PDF" onPress={() => share(invoice)} />
+      )}
     </Row>
   );
   const due = invoice?.dueDate && owed !== "0.00" && t("due", { day: format.day(invoice.dueDate) });
@@ -73,12 +75,7 @@ export const InvoiceScreen = ({ clientId, invoiceId }: { clientId: string; invoi
       {!invoice && <Notice tone="watch" text={t("draftHint")} />}
       <Card>
         <Heading title={customerName}>
-          {invoice && !invoice.corrects && (
-            <Pill
-              tone={TONES[invoice.status]}
-              label={invoice.status === "cancelled" ? t("cancelled") : words.value(invoice.status)}
-            />
-          )}
+          {invoice && !invoice.corrects && <Pill tone={tone} label={stateName ?? ""} />}
         </Heading>
         <InvoiceLines lines={lines} terms={terms} amounts={invoice} />
         {(payments.length > 0 || invoice?.reducedBy) && <Fact label={t("owed")} value={format.money(owed)} />}
