@@ -249,7 +249,9 @@ test("twins are urgent, a loss clears the agenda, and a stallion gets a collecti
 
 test("on a tablet: foalings due, the tank, an order and the season's figures", async ({ server, newDevice }) => {
   const tablet = await newDevice(await sampleVet(server), TABLET);
-  await tablet.tap("Cría", "Partos");
+  await tablet.tap("Cría", "Paridas");
+  await expect(tablet.page.getByRole("cell").getByRole("button")).toHaveText([/Gitana/]);
+  await tablet.tap("Partos");
   await tablet.sees("Gestante · día 325");
   await tablet.tap("Semen y embriones", /Almirante · AL-01/);
   await tablet.fill({ Pajuelas: "21" });

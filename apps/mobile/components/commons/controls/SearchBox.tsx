@@ -25,6 +25,7 @@ export const SearchBox = ({
 }: SearchBoxProps) => (
   <Input
     quiet
+    className="pr-0"
     role="searchbox"
     label={label}
     placeholder={placeholder}
@@ -36,7 +37,7 @@ export const SearchBox = ({
     enterKeyHint="search"
     after={after}
     before={
-      <View className="pl-3.5">
+      <View className="-mr-1.5 pl-3">
         <Icon name="magnify" />
       </View>
     }

@@ -20,6 +20,8 @@ interface SectionScreenProps extends Pick<ScreenProps, "actions" | "menu" | "foo
   aroundTitle?(title: ReactNode): ReactNode;
   /** The section's one row of controls: beside the title at a desk and on a phone on its side, and under it elsewhere. */
   tabs?: ReactNode;
+  /** The main action: under the thumb on an upright phone, and at the end of the title elsewhere. */
+  action?: ReactNode;
 }
 
 const SettingsButton = () => {
@@ -38,12 +40,23 @@ const SettingsButton = () => {
 };
 
 /** The frame of a section, which owns the whole width. On a phone its header also holds what a rail would. */
-export const SectionScreen = ({ title, aroundTitle, tabs, actions, menu, ...screen }: SectionScreenProps) => {
+export const SectionScreen = ({
+  title,
+  aroundTitle,
+  tabs,
+  action,
+  actions,
+  menu,
+  footer,
+  ...screen
+}: SectionScreenProps) => {
   const layout = useLayout();
   const { clinic } = useClinic();
   const hasSeveralClinics = usePreferences(({ clinics }) => clinics.length > 1);
   const isPhone = layout === "phone";
-  const tabsBeside = (useIsLow() || layout === "desk") && tabs;
+  const isLow = useIsLow();
+  const isUpright = isPhone && !isLow;
+  const tabsBeside = (isLow || layout === "desk") && tabs;
   const heading = (
     <Text variant="title" role="heading" numberOfLines={1}>
       {title}
@@ -63,6 +76,7 @@ export const SectionScreen = ({ title, aroundTitle, tabs, actions, menu, ...scre
         {tabsBeside ? <View className="flex-1">{tabs}</View> : null}
         {isPhone && <SyncBadge compact={Boolean(actions ?? menu) || hasSeveralClinics} />}
         {actions}
+        {!isUpright && action ? <View className={isLow ? "px-2" : ""}>{action}</View> : null}
         {isPhone && <ClinicSwitch />}
         {isPhone && <SettingsButton />}
         <ScreenMenu items={menu} />
@@ -71,5 +85,5 @@ export const SectionScreen = ({ title, aroundTitle, tabs, actions, menu, ...scre
       <SyncNotices />
     </>
   );
-  return <Screen aboveTabs width="whole" header={header} {...screen} />;
+  return <Screen aboveTabs width="whole" header={header} footer={(isUpright && action) || footer} {...screen} />;
 };

@@ -17,7 +17,7 @@ export const SubsectionScreen = ({ title, subtitle, action, footer, ...content }
   const { name } = useRoute();
   const links = useSectionLinks(sectionWithTab(name)!, name);
   return useIsWide() ? (
-    <SectionScreen {...links} actions={action} footer={footer} {...content} />
+    <SectionScreen {...links} action={action} footer={footer} {...content} />
   ) : (
     <Screen title={title} subtitle={subtitle} footer={action ?? footer} {...content} />
   );

@@ -13,6 +13,8 @@ export interface ListRowProps {
   title: string;
   detail?: string;
   detailColour?: Colour;
+  /** Cuts short a detail that the row's own screen gives in full. */
+  detailLines?: number;
   icon?: IconName;
   iconTint?: Colour;
   /** In place of the icon. */
@@ -30,11 +32,15 @@ export interface ListRowProps {
   children?: ReactNode;
 }
 
+/** Beside a longer title a pill would wrap, and come between the title and its detail. */
+const SHORT_TITLE = 22;
+
 /** A title, one line of detail, one figure and at most one pill. Several go in a `RowGroup` or a `LongList`. */
 export const ListRow = ({
   title,
   detail,
   detailColour,
+  detailLines,
   icon,
   iconTint,
   start,
@@ -64,23 +70,24 @@ export const ListRow = ({
     </Text>
   );
   const line = detail ? (
-    <Text variant="caption" colour={detailColour}>
+    <Text variant="caption" colour={detailColour} numberOfLines={detailLines}>
       {detail}
     </Text>
   ) : null;
+  const isPillBelow = figure !== null || title.length > SHORT_TITLE;
   const content = (
     <>
       {start ?? (icon && <IconTile icon={icon} tint={iconTint} />)}
       {pill ? (
         // A pill drops to a line of its own before it squeezes the words beside it.
         <View className="flex-1">
-          <View className={`flex-row items-center justify-between gap-x-2 ${figure ? "" : "flex-wrap"}`}>
+          <View className={`flex-row items-center justify-between gap-x-2 ${isPillBelow ? "" : "flex-wrap"}`}>
             {heading}
-            {figure ?? <Pill {...pill} />}
+            {isPillBelow ? figure : <Pill {...pill} />}
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             {line}
-            {figure && <Pill {...pill} />}
+            {isPillBelow && <Pill {...pill} />}
           </View>
           {children}
         </View>

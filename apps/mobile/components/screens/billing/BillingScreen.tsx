@@ -143,7 +143,7 @@ export const BillingScreen = () => {
   const list =
     view === "unbilled" ? <UnbilledList {...shared} rows={unbilled} /> : <BillList {...shared} rows={bills[view]} />;
   return (
-    <SectionScreen list {...links} actions={isWide && invoiceAll} footer={!isWide && invoiceAll}>
+    <SectionScreen list {...links} action={invoiceAll}>
       {isWide ? (
         <TablePage>
           <BillingAlerts />

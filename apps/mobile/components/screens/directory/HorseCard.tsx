@@ -32,6 +32,7 @@ export const HorseCard = ({ horse, ring, ...row }: HorseCardProps) => {
       tint={pastelOf(horse.id)}
       start={<HorseAvatar horse={horse} ring={ring} />}
       end={end}
+      detailLines={1}
       onPress={() => open("Horse", { horseId: horse.id })}
       {...row}
       detail={

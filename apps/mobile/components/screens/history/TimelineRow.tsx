@@ -67,6 +67,7 @@ export const TimelineRow = ({ item, underVisit }: { item: TimelineItem; underVis
       {...look}
       title={title}
       detail={dotted(!underVisit && dayName(dayOf(item.at, timeZone)), facts, price)}
+      detailLines={2}
       end={
         <>
           {files.length > 0 && <Icon name="paperclip" size={20} />}
@@ -80,7 +81,7 @@ export const TimelineRow = ({ item, underVisit }: { item: TimelineItem; underVis
           {dose}
         </Text>
       ))}
-      {text ? <Text numberOfLines={6}>{text}</Text> : null}
+      {text ? <Text numberOfLines={3}>{text}</Text> : null}
       {alert ? (
         <Text variant="figure" colour="alarm">
           {alert}

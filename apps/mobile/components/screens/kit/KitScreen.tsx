@@ -50,37 +50,42 @@ export const KitScreen = () => {
   const countOf = (value: (typeof FILTERS)[number]) =>
     stocks?.filter((stock) => value === "all" || stock[value]).length;
   const search = { label: t("search"), value: query, onChange: setQuery };
+  const filterBar = (
+    <FilterBar
+      label={t("show")}
+      value={filter}
+      onChange={setFilter}
+      options={FILTERS.map((value) => ({ value, label: t(value) }))}
+      search={search}
+    />
+  );
   return (
-    <SectionScreen list {...links} actions={isWide && scan} footer={!isWide && scan}>
-      <View className="px-4 pb-3">
-        {isDesk ? (
-          <View className="flex-row items-center gap-3">
-            <View role="radiogroup" aria-label={t("show")} className="flex-1 flex-row gap-3">
-              {FILTERS.map((value) => (
-                <TotalTile
-                  key={value}
-                  label={t(value)}
-                  figure={words.format.number(countOf(value) ?? 0)}
-                  colour={value !== "all" && countOf(value) ? "alarm-deep" : "ink"}
-                  chosen={value === filter}
-                  onPress={() => setFilter(value)}
-                />
-              ))}
+    <SectionScreen list tabs={filterBar} {...links} action={scan}>
+      {isWide && (
+        <View className="px-4 pb-3">
+          {isDesk ? (
+            <View className="flex-row items-center gap-3">
+              <View role="radiogroup" aria-label={t("show")} className="flex-1 flex-row gap-3">
+                {FILTERS.map((value) => (
+                  <TotalTile
+                    key={value}
+                    label={t(value)}
+                    figure={words.format.number(countOf(value) ?? 0)}
+                    colour={value !== "all" && countOf(value) ? "alarm-deep" : "ink"}
+                    chosen={value === filter}
+                    onPress={() => setFilter(value)}
+                  />
+                ))}
+              </View>
+              <View className="w-1/4">
+                <SearchBox {...search} />
+              </View>
             </View>
-            <View className="w-1/4">
-              <SearchBox {...search} />
-            </View>
-          </View>
-        ) : (
-          <FilterBar
-            label={t("show")}
-            value={filter}
-            onChange={setFilter}
-            options={FILTERS.map((value) => ({ value, label: t(value) }))}
-            search={search}
-          />
-        )}
-      </View>
+          ) : (
+            filterBar
+          )}
+        </View>
+      )}
       <StockList
         stocks={shown}
         empty={

@@ -22,7 +22,7 @@ import { SepaSetupNotice } from "./SepaSetupNotice";
 
 const TEXTS = {
   title: ["Remesas", "Direct debits"],
-  since: ["Desde {{month}}", "Since {{month}}"],
+  since: ["Desde el {{day}}", "Since {{day}}"],
   add: ["Nueva remesa", "New batch"],
   older: ["Ver anteriores", "Show earlier ones"],
   empty: [
@@ -82,7 +82,7 @@ export const BatchesScreen = () => {
       <SepaSetupNotice />
       <Row>
         <Text variant="label" className="flex-1">
-          {t("since", { month: words.format.month(since) })}
+          {t("since", { day: words.format.day(since) })}
         </Text>
         <Button kind="plain" label={t("older")} onPress={() => setSince(addMonths(since, -12))} />
       </Row>

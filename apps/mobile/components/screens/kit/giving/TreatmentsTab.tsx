@@ -55,7 +55,7 @@ export const TreatmentsTab = ({ horse, header }: HorseTabProps) => {
         onPress={mayTreat && (() => open("Treatment", { horseId, treatmentId: id }))}
       >
         <Text variant="caption">{dotted(days, isRunning && endDate > startDate && t("running"))}</Text>
-        <TreatmentWaitPills horse={horse} treatment={treatment} />
+        <TreatmentWaitPills stillRunning horse={horse} treatment={treatment} />
       </ListRow>
     );
   };

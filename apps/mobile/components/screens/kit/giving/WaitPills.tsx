@@ -39,14 +39,18 @@ export const HorseWaitPills = ({ horse }: { horse: Stored<"horse"> }) => {
   return <WaitPills {...waitsOf(horse, treatments ?? [], today)} />;
 };
 
-export const TreatmentWaitPills = ({
-  horse,
-  treatment,
-}: {
+interface TreatmentWaitPillsProps {
   horse: Stored<"horse">;
   treatment: Stored<"treatment">;
-}) => (
-  <View className="flex-row flex-wrap gap-1 pt-1">
-    <WaitPills {...waitsOf(horse, [treatment], treatment.startDate)} />
-  </View>
-);
+  /** Leaves out the waits that are over, for a list. */
+  stillRunning?: boolean;
+}
+
+export const TreatmentWaitPills = ({ horse, treatment, stillRunning }: TreatmentWaitPillsProps) => {
+  const today = useToday();
+  return (
+    <View className="flex-row flex-wrap gap-1 pt-1">
+      <WaitPills {...waitsOf(horse, [treatment], stillRunning ? today : treatment.startDate)} />
+    </View>
+  );
+};

@@ -42,6 +42,8 @@ const TEXTS = {
   noYard: ["Sin cuadra", "No yard"],
   window: ["Parto el {{expected}} ({{from}} – {{to}})", "Due {{expected}} ({{from}} – {{to}})"],
   noMatch: ["Ninguna yegua en seguimiento se llama así.", "No mare on the board has that name."],
+  phase: ["Estado", "State"],
+  noneInPhase: ["Ninguna yegua está ahora en este estado.", "No mare is in this state now."],
   no_due: ["No queda ninguna yegua por ver hoy.", "No mare is left to see today."],
   no_all: ["Ecografía una yegua y aparecerá aquí.", "Record a mare's ultrasound and she will appear here."],
   no_foalings: ["Las gestaciones confirmadas aparecerán aquí.", "Confirmed pregnancies will appear here."],
@@ -64,19 +66,38 @@ function destinationIn(view: (typeof VIEWS)[number], { mare, day }: BoardRow): D
 
 const TINTS = { inHeat: "blush", bred: "powder", pregnant: "mint", foaled: "lilac", open: "butter" } as const;
 
-const Glance = ({ rows }: { rows: BoardRow[] }) => {
+type Phase = keyof typeof GLANCE;
+
+const isIn = (name: Phase, { phase }: BoardRow) => GLANCE[name].some((each) => each === phase);
+
+interface GlanceProps {
+  rows: BoardRow[];
+  chosen: Phase | undefined;
+  onChoose(name: Phase | undefined): void;
+}
+
+/** A tile lists its mares, and a second tap goes back to the chosen list. */
+const Glance = ({ rows, chosen, onChoose }: GlanceProps) => {
   const t = useTexts(TEXTS);
   const isWide = useIsWide();
-  const counts = (Object.keys(GLANCE) as (keyof typeof GLANCE)[]).map((name) => ({
+  const counts = (Object.keys(GLANCE) as Phase[]).map((name) => ({
     name,
-    count: rows.filter(({ phase }) => GLANCE[name].some((each) => each === phase)).length,
+    count: rows.filter((row) => isIn(name, row)).length,
   }));
 
   return (
     rows.length > 0 && (
-      <View className={`flex-row flex-wrap ${isWide ? "gap-3" : "gap-1"}`}>
+      <View role="radiogroup" aria-label={t("phase")} className={`flex-row flex-wrap ${isWide ? "gap-3" : "gap-1"}`}>
         {counts.map(({ name, count }) => (
-          <TotalTile key={name} small={!isWide} label={t(name)} figure={String(count)} tint={TINTS[name]} />
+          <TotalTile
+            key={name}
+            small={!isWide}
+            label={t(name)}
+            figure={String(count)}
+            tint={TINTS[name]}
+            chosen={name === chosen}
+            onPress={() => onChoose(name === chosen ? undefined : name)}
+          />
         ))}
       </View>
     )
@@ -99,7 +120,9 @@ const MarePicker = ({ onClose }: { onClose(): void }) => {
 export const BoardScreen = () => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
-  const [view, setView] = useState<(typeof VIEWS)[number]>("due");
+  const [list, setList] = useState<(typeof VIEWS)[number]>("due");
+  const [phase, setPhase] = useState<Phase>();
+  const view = phase ? "all" : list;
   const [query, setQuery] = useState("");
   const isWide = useIsWide();
   const [picking, setPicking] = useState(false);
@@ -108,7 +131,11 @@ export const BoardScreen = () => {
   const orders = useRecords(openSemenOrders) ?? [];
   const matches = matcher(query);
   // A search looks among all the mares, whichever list is chosen.
-  const shown = rows && BOARD_VIEWS[query ? "all" : view](rows).filter(({ mare }) => matches(mare.name));
+  const shown =
+    rows &&
+    BOARD_VIEWS[query ? "all" : view](rows).filter((row) =>
+      query ? matches(row.mare.name) : !phase || isIn(phase, row),
+    );
   const yardOf = ({ mare }: BoardRow) => yards?.get(mare.yardId ?? "")?.name ?? t("noYard");
   const isFoalings = view === "foalings" && !query;
   const destinationOf = (row: BoardRow) => destinationIn(query ? "all" : view, row);
@@ -124,11 +151,11 @@ export const BoardScreen = () => {
       label={t("show")}
       value={view}
       options={VIEWS.map((value) => ({ value, label: t(value) }))}
-      onChange={setView}
+      onChange={(chosen) => (setList(chosen), setPhase(undefined))}
       search={{ label: t("search"), value: query, onChange: setQuery }}
     />
   );
-  const glance = <Glance rows={rows ?? []} />;
+  const glance = <Glance rows={rows ?? []} chosen={phase} onChoose={setPhase} />;
   const ordered = view === "due" && (
     <RowGroup title={t("orders")}>
       {orders.map((order) => (
@@ -139,10 +166,10 @@ export const BoardScreen = () => {
   const empty = query ? (
     <EmptyState picture="notFound" hint={t("noMatch")} />
   ) : (
-    <EmptyState picture="breeding" hint={t(rows?.length ? `no_${view}` : "no_all")} />
+    <EmptyState picture="breeding" hint={t(phase ? "noneInPhase" : rows?.length ? `no_${view}` : "no_all")} />
   );
   return (
-    <SectionScreen list {...links} actions={isWide && scan} footer={!isWide && scan}>
+    <SectionScreen list tabs={filter} {...links} action={scan}>
       {isWide ? (
         <TablePage>
           {glance}
@@ -157,20 +184,17 @@ export const BoardScreen = () => {
           {ordered && orders.length > 0 && <ScrollView className="max-h-[25%] grow-0">{ordered}</ScrollView>}
         </TablePage>
       ) : (
-        <>
-          <View className="px-4 pb-2.5">{filter}</View>
-          <LongList
-            header={glance}
-            footer={ordered}
-            items={shown}
-            keyOf={({ mare }) => mare.id}
-            headingOf={isFoalings ? undefined : yardOf}
-            renderItem={(row) => (
-              <MareCard row={row} to={destinationOf(row)} note={isFoalings ? windowOf(row) : undefined} />
-            )}
-            empty={empty}
-          />
-        </>
+        <LongList
+          header={glance}
+          footer={ordered}
+          items={shown}
+          keyOf={({ mare }) => mare.id}
+          headingOf={isFoalings ? undefined : yardOf}
+          renderItem={(row) => (
+            <MareCard row={row} to={destinationOf(row)} note={isFoalings ? windowOf(row) : undefined} />
+          )}
+          empty={empty}
+        />
       )}
       {picking && <MarePicker onClose={() => setPicking(false)} />}
     </SectionScreen>

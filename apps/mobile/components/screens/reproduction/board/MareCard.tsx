@@ -1,3 +1,4 @@
+import { dotted } from "@equine/domain/language/formats";
 import type { BoardRow } from "@equine/domain/reproduction/board/board";
 import { IconTile } from "@/components/commons/IconTile";
 import { ListRow } from "@/components/commons/lists/ListRow";
@@ -53,12 +54,15 @@ export const MareIcon = ({ mareId }: { mareId: string }) => <IconTile icon="hors
 export const MareCard = ({ row, note, to }: MareCardProps) => {
   const facts = useMareFacts();
   const [last, next, pill] = [facts.last(row), facts.next(row), facts.pill(row)];
+  // Before another ultrasound, what the last one found says more than the step's name.
+  const isRescan = row.next?.task === "nextScan" && row.summary.last.kind === "cycle";
   return (
     <ListRow
       start={<MareIcon mareId={row.mare.id} />}
       title={row.mare.name}
       pill={pill ?? { label: facts.state(row), tone: "info" }}
-      detail={note ?? (next ? `${next.when}: ${next.what}` : last.what)}
+      detail={note ?? (next ? dotted(next.when, isRescan ? last.what : next.what) : last.what)}
+      detailLines={note ? 2 : 1}
       detailColour={row.due && !note ? "brand-deep" : undefined}
       end={<PendingMark entity="reproEvent" id={row.summary.last.id} />}
       onPress={() => facts.open(row, to)}

@@ -8,7 +8,7 @@ const TEXTS = {
   span: ["Días a la vista", "Days in view"],
   days_one: ["1 día", "1 day"],
   days_other: ["{{count}} días", "{{count}} days"],
-  everyone: ["Todos", "Everyone"],
+  everyone: ["Todos", "All vets"],
 } as const;
 
 const SPANS = [1, 3, 7];
