@@ -131,7 +131,8 @@ test("from the welcome screen, 25 taps and fields make a full invoice with a vac
   await phone.fill({
     "Nombre de la vacuna": "Vacuna de prueba",
     Lote: "K901",
-    Caducidad: day(400),
+    // Many packs print only the month.
+    Caducidad: "05/2099",
     "Dosis que tienes de este lote": "10",
   });
   await phone.inspect("first-vaccine", { axe: true });
@@ -156,7 +157,7 @@ test("from the welcome screen, 25 taps and fields make a full invoice with a vac
   const vet = new Caller(server);
   vet.token = (await vet.ok("POST", "/auth/login", { email, password: PASSWORD })).token;
   [{ clinicId: vet.clinicId }] = await vet.ok("GET", "/me/memberships");
-  expect(await vet.all("kitItem")).toMatchObject([{ batch: "K901", expiry: day(400), qty: 9 }]);
+  expect(await vet.all("kitItem")).toMatchObject([{ batch: "K901", expiry: "2099-05-31", qty: 9 }]);
   expect(await vet.all("treatment")).toMatchObject([{ drug: "Vacuna de prueba", batch: "K901", qty: 1 }]);
   // The vet's licence number and the yard's code have not been asked for yet.
   expect(await vet.all("prescription")).toMatchObject([{ status: "draft" }]);

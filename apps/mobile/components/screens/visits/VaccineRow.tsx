@@ -73,7 +73,7 @@ const VaccineSheet = ({ item, onChosen, onClose }: VaccineProps & { onClose(): v
       </RowGroup>
       <TextField form={form} name="name" kind="name" label={t("name")} />
       <TextField form={form} name="batch" kind="literal" />
-      <DayField form={form} name="expiry" />
+      <DayField form={form} name="expiry" isExpiry />
       <StepperField form={form} name="qty" min={1} label={t("qty")} hint={t("qtyHint")} />
       <SubmitButton form={form} label={t("save")} />
     </Sheet>
