@@ -118,6 +118,8 @@ test("one search finds everything from the keyboard, with no signal", async ({ s
   await desk.inspect("search", { axe: true });
   await page.keyboard.type("zzz");
   await desk.sees("Nada coincide");
+  await page.keyboard.press("Escape");
+  await expect(desk.control("Buscar")).toBeFocused();
 });
 
 test("a section keeps its title and its tabs on each of them", async ({ server, newDevice }) => {
@@ -143,6 +145,13 @@ test("a section keeps its title and its tabs on each of them", async ({ server, 
   await isOn("Cría", "Temporada");
   await desk.tap("Tablero");
   await isOn("Cría", "Tablero");
+
+  await test.step("the browser's back closes a sheet of the section that it leaves", async () => {
+    await desk.tap("Ecografiar");
+    await expect(page.locator("[aria-modal=true]")).toBeVisible();
+    await page.goBack();
+    await expect(page.locator("[aria-modal=true]")).toHaveCount(0);
+  });
 });
 
 test("horses, clients and yards are tables that sort, narrow and add up", async ({ server, newDevice }) => {

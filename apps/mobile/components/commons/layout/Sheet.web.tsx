@@ -1,3 +1,5 @@
+import { useEffect, useState } from "react";
+import { rememberFocus } from "@/services/keyboard/keyboard";
 import { Modal, View } from "react-native";
 import { useIsWide } from "@/hooks/useIsWide";
 import { DialogBackdrop } from "./DialogBackdrop";
@@ -9,6 +11,9 @@ export const SheetHost: typeof phone.SheetHost = ({ children }) => <>{children}<
 /** A real dialog, which the phones' sheet is not in a browser: it holds the focus, and Escape closes it. */
 export const Sheet: typeof phone.Sheet = (props: SheetProps) => {
   const isWide = useIsWide();
+  // The modal gives the focus back by itself, but not when a field in it took the focus first.
+  const [restoreFocus] = useState(rememberFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
   return (
     <Modal transparent aria-label={props.title} onRequestClose={props.onClose}>
       <View className={`flex-1 items-center ${isWide ? "justify-center" : "justify-end"}`}>
