@@ -68,7 +68,8 @@ test("a nine-mare round with no signal takes at most 6 taps a mare, and charges 
   }
   await phone.sees("No queda ninguna yegua por ver hoy");
   await phone.tap("Todas");
-  await phone.sees("Inducida");
+  await expect(phone.control(/^Alondra A punto de ovular .*OI 40/)).toBeVisible();
+  await phone.sees("En celo · día");
   await phone.inspect("breeding-all", { axe: true });
   await phone.tap("Hoy");
   await phone.sees("1 yegua a punto de ovular");

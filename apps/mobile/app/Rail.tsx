@@ -30,7 +30,9 @@ export const Rail = ({ active }: { active: string | undefined }) => {
       <SafeAreaView edges={["top", "bottom"]} style={{ flex: 1 }}>
         <ScrollView contentContainerClassName="grow gap-1 px-2.5 py-3">
           <View className={`min-h-target flex-row items-center gap-2 pb-1 ${isDesk ? "px-1" : "justify-center"}`}>
-            <Logo aria-hidden width={40} height={40} color={COLOURS.brand} />
+            <View>
+              <Logo aria-hidden width={40} height={40} color={COLOURS.brand} />
+            </View>
             {isDesk && (
               <Text variant="figure" colour="brand" numberOfLines={2}>
                 {clinic.name}

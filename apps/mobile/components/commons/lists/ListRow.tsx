@@ -13,7 +13,7 @@ export interface ListRowProps {
   title: string;
   detail?: string;
   detailColour?: Colour;
-  /** Cuts short a detail that the row's own screen gives in full. */
+  /** Cuts short a detail that the row's own screen gives in full. It then runs on under the figure. */
   detailLines?: number;
   icon?: IconName;
   iconTint?: Colour;
@@ -74,20 +74,21 @@ export const ListRow = ({
       {detail}
     </Text>
   ) : null;
+  const badge = pill && <Pill {...pill} />;
   const isPillBelow = figure !== null || title.length > SHORT_TITLE;
   const content = (
     <>
       {start ?? (icon && <IconTile icon={icon} tint={iconTint} />)}
-      {pill ? (
+      {pill || (figure && detailLines) ? (
         // A pill drops to a line of its own before it squeezes the words beside it.
         <View className="flex-1">
           <View className={`flex-row items-center justify-between gap-x-2 ${isPillBelow ? "" : "flex-wrap"}`}>
             {heading}
-            {isPillBelow ? figure : <Pill {...pill} />}
+            {isPillBelow ? figure : badge}
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             {line}
-            {isPillBelow && <Pill {...pill} />}
+            {isPillBelow && badge}
           </View>
           {children}
         </View>

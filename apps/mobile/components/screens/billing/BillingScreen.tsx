@@ -1,8 +1,9 @@
 import { billsOfMonth, unpaidBills } from "@equine/domain/billing/invoices/bills";
 import { unbilledWork } from "@equine/domain/billing/invoices/drafts";
 import { debtorsByAge, isOverdue } from "@equine/domain/billing/payments/debtors";
-import { byId } from "@equine/domain/common/lists";
+import { byId, sortBy } from "@equine/domain/common/lists";
 import { sumMoney } from "@equine/domain/common/money";
+import { fold } from "@equine/domain/common/search";
 import { monthOf } from "@equine/domain/common/time";
 import { useState } from "react";
 import { View } from "react-native";
@@ -140,8 +141,9 @@ export const BillingScreen = () => {
     nameOf: ({ clientId }: { clientId: string }) => clients?.get(clientId)?.name ?? "",
     empty: <EmptyState picture="billing" hint={t(`${view}Empty`)} />,
   };
+  const byName = unbilled && sortBy(unbilled, (row) => fold(shared.nameOf(row)));
   const list =
-    view === "unbilled" ? <UnbilledList {...shared} rows={unbilled} /> : <BillList {...shared} rows={bills[view]} />;
+    view === "unbilled" ? <UnbilledList {...shared} rows={byName} /> : <BillList {...shared} rows={bills[view]} />;
   return (
     <SectionScreen list {...links} action={invoiceAll}>
       {isWide ? (

@@ -67,6 +67,7 @@ export const StockList = ({ stocks, empty }: StockListProps) => {
             start={<StockIcon medicine={stock.medicine} />}
             title={stock.medicine.name}
             detail={several(stock) || (stock.batches[0] && wording.batch(stock.batches[0]))}
+            detailLines={1}
             amount={amountOf(stock)}
             amountColour={stock.low ? "alarm-deep" : "ink"}
             pill={warningsOf(stock)[0]}
