@@ -261,7 +261,10 @@ test("on a tablet: the cash flow, a debtor's reminder and payment, and the accou
   await vet.sees("Le recordamos que tiene pendiente");
   await vet.tap("Cerrar");
   await vet.inspect("account");
+  const account = vet.page.url();
   await vet.tap("Cobro o entrega a cuenta", "Guardar");
+  await expect(vet.page).toHaveURL(account);
+  await expect(vet.control("Extracto")).toBeVisible();
   await expect(vet.control("Recordar")).toHaveCount(0);
 
   await visit(vet, "billing/accountant");
