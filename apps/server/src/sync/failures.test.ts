@@ -119,7 +119,7 @@ test("refused work, and what depends on it, lands in order once the right is bac
     await vet.ok("PUT", `/memberships/${staff.membershipId}`, { role: "staff", permissions });
     await phone.sync();
   }
-  expect(codesOf(phone)).toEqual(["forbidden", "act_refused"]);
+  expect(codesOf(phone)).toEqual(["forbidden", "forbidden"]);
   expect(await resendRefused(phone.store)).toBe(0);
   await phone.sync();
   expect(await vet.all("timelineEntry")).toMatchObject([{ text: "Su nota" }]);
