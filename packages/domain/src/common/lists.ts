@@ -35,3 +35,14 @@ export function filterKeys<T>(object: Record<string, T>, keep: (key: string, val
   for (const key of Object.keys(object)) if (key !== "__proto__" && keep(key, object[key]!)) kept[key] = object[key]!;
   return kept;
 }
+
+/** The value that `cache` holds under a key. It is worked out and stored the first time. */
+export function remembered<K, V>(
+  cache: { get(key: K): V | undefined; set(key: K, value: V): unknown },
+  key: K,
+  workOut: () => V,
+): V {
+  let value = cache.get(key);
+  if (value === undefined) cache.set(key, (value = workOut()));
+  return value;
+}

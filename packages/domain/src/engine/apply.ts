@@ -54,7 +54,7 @@ interface AnyRules {
 interface Run extends RuleContext, Pick<Circumstances, "deletions"> {
   read: Staging;
   rulesOf(entity: EntityName): AnyRules[];
-  consequencesOf(entity: EntityName): NamedConsequence[];
+  consequencesOf(entity: EntityName): readonly NamedConsequence[];
 }
 
 async function run(base: Reader, at: Circumstances, work: (run: Run) => Promise<Row | void>): Promise<Outcome> {

@@ -1,4 +1,5 @@
 // Which consequences a change has, in which order, and the limits within which they run.
+import { remembered } from "../common/lists";
 import type { Consequence } from "../model/consequences";
 import type { EntityName } from "../model/entities";
 import type { RuleBook, RuleContext } from "../model/rules";
@@ -22,11 +23,17 @@ export class ConsequenceError extends Error {
   }
 }
 
-/** In the order in which they run: by rule book, and within a book as it lists them. */
-export const consequencesOf = (books: readonly RuleBook[], trigger: EntityName): NamedConsequence[] =>
-  books
-    .flatMap((book) => Object.entries(book[trigger]?.consequences ?? {}))
-    .map(([name, declared]) => ({ ...(declared as Consequence<StagedChange>), trigger, name }));
+const listed = new WeakMap<readonly RuleBook[], Map<EntityName, NamedConsequence[]>>();
+
+/** In the order in which they run: by rule book, and within a book as it lists them. Every write asks, so it is kept. */
+export function consequencesOf(books: readonly RuleBook[], trigger: EntityName): readonly NamedConsequence[] {
+  const byTrigger = remembered(listed, books, () => new Map<EntityName, NamedConsequence[]>());
+  return remembered(byTrigger, trigger, () =>
+    books
+      .flatMap((book) => Object.entries(book[trigger]?.consequences ?? {}))
+      .map(([name, declared]) => ({ ...(declared as Consequence<StagedChange>), trigger, name })),
+  );
+}
 
 /** The writes of one consequence. `causes` are the consequences that led to this change, the earliest first. */
 export async function writesOf(

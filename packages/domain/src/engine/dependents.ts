@@ -1,6 +1,6 @@
 // Finds the records that point to a horse, a client or a yard, which decides whether it may be deleted.
 import { OPEN_QUOTES } from "../billing/fields";
-import { unique } from "../common/lists";
+import { groupBy, remembered, unique } from "../common/lists";
 import { addDays, type Day, monthsSpanning } from "../common/time";
 import { papersGroup, UNSIGNED } from "../documents/groups";
 import { prescribedGroup } from "../kit/groups";
@@ -30,9 +30,14 @@ export const isReferenceKey = (name: string): boolean => name.startsWith(REFEREN
 export const ownGroupOf = (target: Referable, id: string) =>
   target === "horse" ? horseGroup(id) : target === "client" ? accountGroup(id) : undefined;
 
+const paths = new Map<EntityName, Map<unknown, [string, unknown][]>>();
+
 function pathsTo(target: Referable, entity: EntityName): string[] {
-  const { references, mentions } = declarationOf(entity);
-  return Object.entries({ ...references, ...mentions }).flatMap(([path, named]) => (named === target ? path : []));
+  const byTarget = remembered(paths, entity, () => {
+    const { references, mentions } = declarationOf(entity);
+    return groupBy(Object.entries({ ...references, ...mentions }), ([, named]) => named);
+  });
+  return byTarget.get(target)?.map(([path]) => path) ?? [];
 }
 
 export const valuesAt = (record: Row, path: string): unknown[] =>

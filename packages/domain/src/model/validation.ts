@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { filterKeys } from "../common/lists";
+import { filterKeys, remembered } from "../common/lists";
 import { parseOrRefuse } from "../common/refusal";
 import type { Declaration, Row } from "./declaration";
 import { isBlank } from "./writes";
@@ -21,8 +21,7 @@ const partialSchemas = new WeakMap<Shapes, z.ZodObject>();
  * hold the record's restricted fields.
  */
 export function parseFields(declaration: Shapes, fields: Fields): Fields {
-  let schema = partialSchemas.get(declaration);
-  if (!schema) partialSchemas.set(declaration, (schema = declaration.schema.partial()));
+  const schema = remembered(partialSchemas, declaration, () => declaration.schema.partial());
   const parsed = parseOrRefuse(
     schema,
     filterKeys(fields, (_, value) => !isBlank(value)),
