@@ -1,6 +1,5 @@
 import { create, remove, restore, update } from "@equine/domain/model/writes";
 import { attachmentWrites, moveEntry } from "@equine/domain/records/entries";
-import { TIME_ZONE } from "../clinic";
 
 /** Each person uploads one file, the first time that they need it. */
 export async function fileOf({ phone, text }) {

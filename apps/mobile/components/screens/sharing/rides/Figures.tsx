@@ -7,7 +7,6 @@ import { Fact } from "@/components/commons/Fact";
 import { TotalTile } from "@/components/commons/figures/TotalTile";
 import { Row } from "@/components/commons/Row";
 import { Text } from "@/components/commons/Text";
-import { COLOURS } from "@/constants/theme";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { GaitBar } from "./GaitBar";
 import { kilometres, perHour, stopwatch } from "./rideFormats";

@@ -1,6 +1,5 @@
 import { type ByGait, GAITS } from "@equine/domain/sharing/rides/gaits";
 import { StackedBar } from "@/components/commons/figures/StackedBar";
-import { COLOURS } from "@/constants/theme";
 import { GAIT_COLOURS } from "./trackStyle";
 
 /** Each gait's share of the time. */
