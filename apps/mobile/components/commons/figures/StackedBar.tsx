@@ -38,8 +38,8 @@ export const StackedBar = ({ parts, outOf = 0 }: StackedBarProps) => {
       </View>
       {named.length > 0 && (
         <View className="flex-row flex-wrap gap-x-2 gap-y-1">
-          {named.map(({ label, figure, colour }) => (
-            <View key={label} className="max-w-full grow">
+          {named.map(({ label, figure, colour, value }) => (
+            <View key={label} className="max-w-full" style={{ flexGrow: total > 0 ? value / total : 1 }}>
               <View className="flex-row items-center gap-1">
                 <View className="h-2.5 w-2.5 rounded-[3px]" style={{ backgroundColor: colour }} />
                 <Text variant="tiny" colour="muted">
