@@ -84,6 +84,7 @@ const PARAMETERS = {
       .filter(({ invoiceId }) => !invoiceId)
       .slice(0, 1)
       .map(({ clientId }) => ({ clientId })),
+  LinePrice: first("serviceLine", "lineId", { where: ({ invoiceId }) => !invoiceId }),
   Payment: invoice,
   Correction: invoice,
   TaxRecord: invoice,

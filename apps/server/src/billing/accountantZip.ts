@@ -17,7 +17,7 @@ export async function accountantZip(
   period: Period,
   language: Language,
 ): Promise<Readable> {
-  const books = await booksOf(read, period, clinic.timeZone);
+  const books = await booksOf(read, period, clinic.timeZone, "operation");
   const workbook = await workbookOf(await accountantSheets(read, books, language));
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;

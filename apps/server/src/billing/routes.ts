@@ -25,6 +25,7 @@ async function invoicing(
       (await read.findAnywhere("quote", quoteId)) ?? refuse("missing_reference", "quoteId"),
       id,
       now,
+      { spendsCredit: false },
     );
   }
   if (!clientId || !serviceLineIds) refuse("required", clientId ? "serviceLineIds" : "clientId");

@@ -36,6 +36,7 @@ async function countersAfter(invoice: Invoice, { clinic, read, today }: RuleCont
     lastSerials: { ...clinic.lastSerials, [series]: serial },
     ...(series === clinic.invoiceSeries && { nextInvoiceNo: serial + 1 }),
     lastInvoiceHash: head,
+    ...(invoice.date > (clinic.lastInvoiceDate ?? "") && { lastInvoiceDate: invoice.date }),
   };
 }
 

@@ -1,3 +1,4 @@
+import { uncorrectedNet } from "../billing/charges/serviceLines";
 import { chargeIdsOf } from "../billing/invoices/lines";
 import { lineNet } from "../billing/totals";
 import { addTo, groupBy } from "../common/lists";
@@ -13,7 +14,7 @@ function* lineFindings(books: Snapshot): Iterable<Finding> {
   const byLine = groupBy(books.all("charge"), ({ serviceLineId }) => serviceLineId);
   for (const serviceLine of books.all("serviceLine")) {
     const charge = byLine.get(serviceLine.id) ?? [];
-    const charged = sumMoney(charge.map(({ net }) => net));
+    const charged = sumMoney(charge.map(uncorrectedNet));
     // The work on a horse whose owner is not known yet has no payers, and is charged when they are found.
     const net = serviceLine.payers.length > 0 ? lineNet(serviceLine) : "0.00";
     if (charged !== net)

@@ -12,6 +12,7 @@ import {
   TAX_NAMES,
   TAX_TREATMENTS,
   taxTerms,
+  UNCOVERED_REFUNDS,
 } from "./fields";
 
 /** One per clinic. */
@@ -141,14 +142,21 @@ export const credit = declareEntity(
       providerRef: field.text().optional(),
       at: field.instant,
     },
+    /** On each refund of a client whose credit is below zero. */
+    derived: { uncovered: z.boolean().optional() },
   },
   {
     read: MONEY_READERS,
     write: ["billing"],
     editable: [],
+    deletable: true,
     audited: true,
     references: { clientId: "client" },
     audience: clientAudience,
-    groups: ({ clientId, at }) => [accountGroup(clientId), booksGroup(at)],
+    groups: ({ clientId, at, uncovered }) => [
+      accountGroup(clientId),
+      booksGroup(at),
+      uncovered === true && UNCOVERED_REFUNDS,
+    ],
   },
 );

@@ -1,15 +1,18 @@
 import { z } from "zod";
 import * as field from "../common/fields";
+import { monthOf } from "../common/time";
 import { LANGUAGES } from "../language/phrases";
 import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
 import { accountGroup, booksGroup, horseGroup, UNBILLED, UNPAID } from "../model/groups";
 import { CLINICIANS, type Grant } from "../model/roles";
 import {
+  invoicedLateGroup,
   isUnpaid,
   METHODS,
   MONEY_READERS,
   MOST_INVOICE_LINES,
   OPEN_ADVANCES,
+  operationDay,
   SHARINGS,
   taxTerms,
   TWINS,
@@ -101,6 +104,8 @@ export const charge = declareEntity(
       quoteId: field.id.optional(),
       /** It was on an invoice that was cancelled, whose payments carry over to its next one. */
       freed: z.boolean().optional(),
+      /** What the correctives of that invoice had added to it, or taken off. `net` includes this. */
+      correctedBy: z.string().optional(),
     },
   },
   {
@@ -123,6 +128,11 @@ export const invoiceDraft = declareEntity(
       chargeIds: z.array(field.id).max(MOST_INVOICE_LINES),
       /** In place of charges: what the client handed over before the work, tax included. */
       advance: field.positiveMoney.optional(),
+      /** The quote that the advance is paid on, and which of its rates this part of the money covers. */
+      quoteId: field.id.optional(),
+      advanceRate: field.fraction.optional(),
+      /** The client's credit pays it, as far as that goes. */
+      spendsCredit: z.boolean().optional(),
       /** What earlier advances take off this work. */
       deductions: z
         .array(z.strictObject({ advanceId: field.id, ...advanceFigures }))
@@ -183,12 +193,22 @@ export const invoice = declareEntity(
       withheld: z.string().optional(),
       dueDate: field.day.optional(),
       /** On a corrective invoice, whose amounts are the differences. */
-      corrects: z.object({ id: field.id, number: z.string(), date: field.day, reason: z.string() }).optional(),
+      corrects: z
+        .object({
+          id: field.id,
+          number: z.string(),
+          date: field.day,
+          operatedOn: field.day.optional(),
+          reason: z.string(),
+        })
+        .optional(),
       /** What its corrective invoices have taken off the amount to pay. Below zero when they have raised it. */
       reducedBy: z.string().optional(),
       timesCorrected: z.number().optional(),
       /** On an advance's invoice, what later ones have still to deduct. */
       advanceLeft: z.object({ vatRate: z.string(), net: z.string(), tax: z.string() }).optional(),
+      /** The quote that an advance was paid on. */
+      quoteId: field.id.optional(),
       /** The tax agency's address for checking it. Only on invoices issued while their records are being sent. */
       checkUrl: z.string().optional(),
       paid: z.string(),
@@ -204,12 +224,16 @@ export const invoice = declareEntity(
     references: { clientId: "client" },
     mentions: { "lines.horseId": "horse" },
     audience: clientAudience,
-    groups: ({ clientId, date, status, advanceLeft }) => [
-      accountGroup(clientId),
-      booksGroup(date),
-      isUnpaid({ status }) && UNPAID,
-      Number(advanceLeft?.net) > 0 && OPEN_ADVANCES,
-    ],
+    groups: ({ clientId, date, lines, corrects, status, advanceLeft }) => {
+      const operatedOn = operationDay({ date, lines, corrects });
+      return [
+        accountGroup(clientId),
+        booksGroup(date),
+        monthOf(operatedOn) !== monthOf(date) && invoicedLateGroup(operatedOn),
+        isUnpaid({ status }) && UNPAID,
+        Number(advanceLeft?.net) > 0 && OPEN_ADVANCES,
+      ];
+    },
     urgent: ({ status, advanceLeft }) => isUnpaid({ status }) || Number(advanceLeft?.net) > 0,
   },
 );
@@ -226,15 +250,23 @@ export const payment = declareEntity(
       /** Why it was reversed, or the bank's code for a return. */
       failureReason: field.text().optional(),
       at: field.instant,
+      /** When money that had come in went back. The takings of `at` stand, and this day has the opposite entry. */
+      returnedAt: field.instant.optional(),
     },
+    /** What a failed payment goes back to if that is undone. */
+    derived: { statusBefore: z.enum(["pending", "confirmed"]).optional() },
   },
   {
     read: MONEY_READERS,
     write: ["billing"],
-    editable: ["status", "providerRef", "failureReason", "at"],
+    editable: ["status", "providerRef", "failureReason", "at", "returnedAt"],
     audited: true,
     references: { invoiceId: "invoice", clientId: "client" },
     audience: clientAudience,
-    groups: ({ clientId, at }) => [accountGroup(clientId), booksGroup(at)],
+    groups: ({ clientId, at, returnedAt = at }) => [
+      accountGroup(clientId),
+      booksGroup(at),
+      booksGroup(returnedAt) !== booksGroup(at) && booksGroup(returnedAt),
+    ],
   },
 );

@@ -1,11 +1,12 @@
 import { z } from "zod";
 import * as field from "../common/fields";
+import type { Day } from "../common/time";
 import { withoutSeparators } from "../common/typedText";
 import type { Grant } from "../model/roles";
 
 export const MOST_INVOICE_LINES = 2000;
 export const MONEY_READERS: readonly Grant[] = ["billing", "owner"];
-export const METHODS = ["cash", "card", "transfer", "sepa"] as const;
+export const METHODS = ["cash", "card", "transfer", "bizum", "sepa"] as const;
 export const TAX_NAMES = ["iva", "igic", "ipsi"] as const;
 export const TAX_TREATMENTS = ["ordinary", "farm", "abroad"] as const;
 export const SEPA_VERSIONS = ["pain08", "pain02"] as const;
@@ -16,8 +17,30 @@ export const ORDINARY_RATE = "0.21";
 export const OPEN_ADVANCES = "advances:open";
 /** Quotes that are still on their way to an invoice. */
 export const OPEN_QUOTES = "quotes:open";
+/** Refunds of money that the client turned out not to have. */
+export const UNCOVERED_REFUNDS = "refunds:uncovered";
 /** Services that may have been recorded twice, and that nobody has settled yet. */
 export const TWINS = "twins";
+
+/** The invoices of one month's work that were issued in a later month. */
+export const invoicedLateGroup = (day: string) => `invoicedLate:${day.slice(0, 7)}` as const;
+
+interface Dated {
+  date: Day;
+  lines: readonly { date: Day; advance?: unknown }[];
+  corrects?: { operatedOn?: Day | undefined } | undefined;
+}
+
+/**
+ * The date of operation, on which an invoice's tax falls due: its last day of work, or the day that its advance was
+ * paid. A corrective invoice has its original's.
+ */
+export function operationDay({ date, lines, corrects }: Dated): Day {
+  const work = lines.filter(({ advance }) => !advance);
+  const days = (work.length > 0 ? work : lines).map((line) => line.date);
+  const last = corrects?.operatedOn ?? days.sort().at(-1) ?? date;
+  return last < date ? last : date;
+}
 
 export const isUnpaid = ({ status }: { status: string }): boolean => status === "issued" || status === "partial";
 

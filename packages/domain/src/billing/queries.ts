@@ -7,11 +7,14 @@ import { ledgerOf } from "./agency/records";
 import { findCharge } from "./charges/serviceLines";
 import { twinProblem } from "./charges/twins";
 import { OPEN_QUOTES } from "./fields";
-import { proposalFor } from "./invoices/drafts";
+import { advancesTakenBack } from "./invoices/advances";
+import { fiscalProblemOf, proposalFor } from "./invoices/drafts";
 import { linesOf } from "./invoices/lines";
 import { findBill } from "./payments/payments";
+import { paidFromCredit } from "./quotes/quoteMoney";
 import { bookingOf } from "./quotes/quotes";
 import { paymentsOfBatch } from "./sepa/batches";
+import { dueOf } from "./taxes";
 
 const newestFirst = <T extends { at: string }>(records: Iterable<T>) => sortBy(records, ({ at }) => at, "desc");
 
@@ -72,8 +75,13 @@ export async function invoicePreview(read: Reader, clientId: string, chargeIds: 
   const unbilled = charges.filter(({ invoiceId }) => !invoiceId);
   const invoiceIds = unique(charges.flatMap(({ invoiceId }) => invoiceId ?? []));
   const proposal = await proposalFor(read, clientId, unbilled);
+  const [[clinic], client] = [await read.list("clinic"), await read.get("client", clientId)];
+  const takenBack = await advancesTakenBack(read, clientId, unbilled, proposal.terms);
   return {
-    client: await read.get("client", clientId),
+    client,
+    problem: clinic && client && (await fiscalProblemOf(read, clinic, client, proposal, unbilled)),
+    takenBack,
+    fromCredit: await paidFromCredit(read, clientId, dueOf(proposal.amounts), takenBack.amount),
     unbilled,
     twin: await twinProblem(read, unbilled),
     proposal,

@@ -1,7 +1,7 @@
 // Every amount on a screen, a PDF or a report comes from these functions.
 import Big from "big.js";
 import { groupBy, sortBy } from "../common/lists";
-import { exceeds, type Money, sumMoney, toMoney } from "../common/money";
+import { exceeds, type Money, subtractMoney, sumMoney, toMoney } from "../common/money";
 
 export interface Priced {
   qty: number;
@@ -23,6 +23,11 @@ export interface Totals {
 }
 
 export const lesser = (one: Money, other: Money): Money => (exceeds(one, other) ? other : one);
+
+export const greater = (one: Money, other: Money): Money => (exceeds(one, other) ? one : other);
+
+/** The part of an amount that is over a limit, or zero. */
+export const beyond = (amount: Money, limit: Money): Money => subtractMoney(amount, lesser(amount, limit));
 
 export const negated = (amount: Money): Money => toMoney(new Big(amount).neg());
 

@@ -57,6 +57,12 @@ export const billingWords = {
     quoteId: ["Presupuesto", "Quote"],
     workedAt: ["Trabajo anotado", "Work recorded"],
     freed: ["De una factura anulada", "From a cancelled invoice"],
+    correctedBy: ["Rectificado en su factura anterior", "Corrected on its earlier invoice"],
+    advanceRate: ["Tipo del anticipo", "Rate of the advance"],
+    spendsCredit: ["Se paga con su saldo", "Paid from their credit"],
+    uncovered: ["Devuelto de más", "Refunded in excess"],
+    returnedAt: ["Fecha de la devolución", "Returned on"],
+    statusBefore: ["Estado anterior", "Earlier status"],
     terms: ["Condiciones fiscales", "Tax terms"],
     withheld: ["Retención de IRPF", "Income tax withheld"],
     dueDate: ["Vencimiento", "Due date"],
@@ -116,6 +122,7 @@ export const billingWords = {
     cash: ["Efectivo", "Cash"],
     card: ["Tarjeta", "Card"],
     transfer: ["Transferencia", "Transfer"],
+    bizum: ["Bizum", "Bizum"],
     sepa: ["Domiciliación", "Direct debit"],
     pending: ["Pendiente", "Pending"],
     confirmed: ["Confirmado", "Confirmed"],
@@ -161,8 +168,8 @@ export const billingWords = {
       "The work has changed and now comes to {{amount}}, so the invoice was not issued. Check it and invoice it again.",
     ],
     fiscal_data_missing: [
-      "Falta en la ficha de {{client}}, y una factura de más de {{amount}} lo necesita.",
-      "It is missing from the card of {{client}}, and an invoice over {{amount}} needs it.",
+      "Falta en la ficha de {{client}}, y un trabajo de más de {{amount}} lo necesita, aunque se facture por partes.",
+      "It is missing from the card of {{client}}, and a job over {{amount}} needs it, even if it is invoiced in parts.",
     ],
     clinic_tax_id_missing: [
       "Una factura tiene que llevar el NIF de la clínica. Ponlo en Ajustes, en los datos de la clínica.",
@@ -175,6 +182,10 @@ export const billingWords = {
     invoicing_held: [
       "El servidor se ha restaurado. Confirma en Cobros el último número de factura antes de emitir más.",
       "The server was restored. Confirm the last invoice number in Billing before issuing more.",
+    ],
+    invoice_before_last: [
+      "La última factura es del {{day}}, y la siguiente no puede llevar una fecha anterior. Revisa la fecha del servidor y la zona horaria de la clínica.",
+      "The last invoice is dated {{day}}, and the next cannot be dated earlier. Check the server's date and the clinic's time zone.",
     ],
     overpayment: ["Es más de lo que queda por pagar: {{amount}}.", "That is more than is left to pay: {{amount}}."],
     cash_limit: [

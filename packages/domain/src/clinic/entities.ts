@@ -32,6 +32,7 @@ export const clinic = declareEntity(
       /** The last serial issued in each series. */
       lastSerials: z.record(z.string(), z.number()).optional(),
       lastInvoiceHash: z.string().optional(),
+      lastInvoiceDate: field.day.optional(),
       /** Set by a restore, until the vet confirms the last number that was issued. */
       invoicingHeld: z.boolean().optional(),
     },
@@ -45,6 +46,7 @@ export const clinic = declareEntity(
       nextInvoiceNo: ["billing", "settings"],
       lastSerials: ["billing", "settings"],
       lastInvoiceHash: ["billing", "settings"],
+      lastInvoiceDate: ["billing", "settings"],
     },
     write: ["settings"],
     audience: () => ({ everyone: true }),

@@ -9,6 +9,11 @@ export const billingRoutes = {
     async () => (await import("./invoices/UnbilledScreen")).UnbilledScreen,
     writersOf("invoiceDraft"),
   ),
+  LinePrice: route<{ horseId: string; lineId: string }>(
+    "horses/:horseId/prices/:lineId",
+    async () => (await import("./invoices/LinePriceScreen")).LinePriceScreen,
+    writersOf("invoiceDraft"),
+  ),
   Invoice: route<OfInvoice>(
     "clients/:clientId/invoices/:invoiceId",
     async () => (await import("./invoices/InvoiceScreen")).InvoiceScreen,
@@ -59,7 +64,7 @@ export const billingRoutes = {
     async () => (await import("./account/AccountScreen")).AccountScreen,
     holdersOf("billing"),
   ),
-  LumpSum: route<{ clientId: string; kind?: "refund" | "advance" }>(
+  LumpSum: route<{ clientId: string; kind?: "refund"; quoteId?: string }>(
     "clients/:clientId/account/money",
     async () => (await import("./account/LumpSumScreen")).LumpSumScreen,
     writersOf("credit"),

@@ -1,8 +1,6 @@
 import { balanceOf } from "@equine/domain/billing/payments/debtors";
 import { openQuotes } from "@equine/domain/billing/queries";
 import { settingsOf } from "@equine/domain/billing/taxes";
-import { unsigned } from "@equine/domain/billing/totals";
-import { exceeds } from "@equine/domain/common/money";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { ListRow } from "@/components/commons/lists/ListRow";
@@ -18,7 +16,6 @@ const TEXTS = {
   owes: ["Debe {{amount}}", "Owes {{amount}}"],
   settled: ["No debe nada", "Owes nothing"],
   credit: ["{{amount}} a su favor", "{{amount}} in credit"],
-  overdrawn: ["{{amount}} devueltos de más", "{{amount}} refunded in excess"],
   toApprove: ["Presupuesto por aprobar", "Quote to approve"],
 } as const;
 
@@ -31,8 +28,7 @@ export const ClientBilling = ({ client: { id: clientId } }: { client: Stored<"cl
   if (!isOffered || !sums) return null;
   const detail = dotted(
     sums.total === "0.00" ? t("settled") : t("owes", { amount: format.money(sums.total) }),
-    sums.credit !== "0.00" &&
-      t(exceeds(sums.credit, "0") ? "credit" : "overdrawn", { amount: format.money(unsigned(sums.credit)) }),
+    sums.credit !== "0.00" && t("credit", { amount: format.money(sums.credit) }),
   );
   return (
     <ListRow

@@ -1,4 +1,4 @@
-import { draftInvoice } from "@equine/domain/billing/invoices/drafts";
+import { draftInvoice, spendingCredit } from "@equine/domain/billing/invoices/drafts";
 import { groupBy, sortBy } from "@equine/domain/common/lists";
 import { sumMoney } from "@equine/domain/common/money";
 import { fold } from "@equine/domain/common/search";
@@ -61,7 +61,7 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
   // One at a time, so that a client whose tax details are missing holds up nobody else's invoice.
   const invoiceAll = async () => {
     const results = await Promise.allSettled(
-      owing.map(({ clientId, charges: owed }) => store.save([draftInvoice(clientId, owed)])),
+      owing.map(({ clientId, charges: owed }) => store.save([spendingCredit(draftInvoice(clientId, owed))])),
     );
     const [problem] = results.flatMap((result) =>
       result.status === "rejected" ? problemOf(result.reason, "invoicing a visit") : [],

@@ -33,9 +33,8 @@ import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
-import { useToday } from "@/hooks/useToday";
+import { rightNow, useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { rightNow } from "@/hooks/useToday";
 import { showDone } from "@/services/toasts";
 import { Attachments } from "../records/entries/Attachments";
 import { FilesField } from "../records/entries/FilesField";
@@ -51,6 +50,7 @@ const TEXTS = {
     "La cantidad de un medicamento la corrige quien lleva el historial. Para no cobrarlo, quítalo desde ⋮.",
     "A medicine's quantity is corrected by whoever keeps the clinical record. To waive it, remove it from ⋮.",
   ],
+  price: ["Precio y quién paga", "Price and payer"],
   remove: ["Quitar este servicio", "Remove this service"],
   removed: ["Servicio quitado.", "Service removed."],
 } as const;
@@ -72,7 +72,8 @@ const ServiceForm = ({ horse, item, line, usual, doses, papers, attachments, vis
   const { format } = useWords();
   const clinic = useClinic();
   const { store, viewer } = clinic;
-  const { back } = useNavigate();
+  const { back, open } = useNavigate();
+  const mayOpen = useMayOpen();
   // Saving may remove only the files that the form opened with, so one that a colleague adds meanwhile stays.
   const [shown] = useState(attachments);
   const form = useRecordForm({
@@ -140,6 +141,13 @@ const ServiceForm = ({ horse, item, line, usual, doses, papers, attachments, vis
       <Attachments files={attachments} />
       {mayWriteEntity(viewer, "attachment") && <FilesField form={form} name="files" />}
       {line && !isVetsDose && <EntryTools entity="serviceLine" record={line} onDone={back} />}
+      {line && !line.invoiceId && mayOpen("LinePrice") && (
+        <MenuAction
+          icon="tag-outline"
+          label={t("price")}
+          onPress={() => open("LinePrice", { horseId: horse.id, lineId: line.id })}
+        />
+      )}
       {line && !papers.isOnPaper && (
         <MenuAction danger icon="delete-outline" label={t("remove")} onPress={() => removeLine(line)} />
       )}

@@ -1,11 +1,13 @@
-import { unbilledWork, draftInvoice } from "@equine/domain/billing/invoices/drafts";
+import { repriceLine } from "@equine/domain/billing/charges/repricing";
 import { unpaidBills } from "@equine/domain/billing/invoices/bills";
+import { unbilledWork, draftInvoice, spendingCredit } from "@equine/domain/billing/invoices/drafts";
 import { spendCredit, spreadPayment } from "@equine/domain/billing/payments/lumpSums";
-import { markCollected, markFailed } from "@equine/domain/billing/payments/payments";
+import { markAwaited, markCollected, markFailed, reinstatePayment } from "@equine/domain/billing/payments/payments";
+import { takeAdvanceOn } from "@equine/domain/billing/quotes/quoteMoney";
 import { bookQuote, convertQuote } from "@equine/domain/billing/quotes/quotes";
 import { newId } from "@equine/domain/common/ids";
 import { accountGroup } from "@equine/domain/model/groups";
-import { create } from "@equine/domain/model/writes";
+import { create, remove, restore } from "@equine/domain/model/writes";
 import { TIME_ZONE } from "../clinic";
 
 export { beginVisit, recordService } from "./visits";
@@ -19,7 +21,7 @@ export async function invoice(turn) {
   const { clientId, charges } = turn.dice.pick(await unbilledWork(turn.read));
   const name = (await turn.read.get("client", clientId))?.name ?? "a client who has been merged";
   const what = `invoices ${name} for ${charges.map((charge) => charge.name).join(", ")}`;
-  await turn.save(what, () => [draftInvoice(clientId, charges)]);
+  await turn.save(what, () => [spendingCredit(draftInvoice(clientId, charges))]);
 }
 
 export async function quoteVaccination(turn) {
@@ -40,8 +42,9 @@ export async function bookOrInvoiceQuote(turn) {
 export async function takePayment(turn) {
   const { id: invoiceId, clientId, total } = turn.dice.pick(await unpaidBills(turn.read));
   const [amount, status] = [turn.dice.pick([total, "7"]), turn.dice.pick(["confirmed", "confirmed", "pending"])];
-  await turn.save(`takes ${amount} (${status}) on an invoice of ${total}`, () => [
-    create("payment", { invoiceId, clientId, amount, status, method: "transfer" }),
+  const method = turn.dice.pick(["transfer", "sepa"]);
+  await turn.save(`takes ${amount} (${method}, ${status}) on an invoice of ${total}`, () => [
+    create("payment", { invoiceId, clientId, amount, status, method }),
   ]);
 }
 
@@ -73,4 +76,33 @@ export async function correctInvoice(turn) {
   await turn.save(change ? `corrects ${number} with ${change} of 5` : `cancels ${number}`, () => [
     create("correction", { clientId, invoiceId, reason: "Error", ...by }),
   ]);
+}
+
+export async function takeAdvanceOnQuote(turn) {
+  const quote = await ofAnyClient(turn, "quote", ({ status }) => status === "approved");
+  await turn.save("takes 10 ahead on a quote", (read) => takeAdvanceOn(read, quote, { amount: "10", method: "bizum" }));
+}
+
+export async function refundCredit(turn) {
+  const { clientId, amount } = await ofAnyClient(turn, "credit", ({ kind }) => kind !== "refund");
+  await turn.save(`refunds ${amount}`, () => [create("credit", { clientId, kind: "refund", amount, method: "card" })]);
+}
+
+export async function deleteDepositOrRefund(turn) {
+  const credit = await ofAnyClient(turn, "credit", ({ kind }) => kind !== "released");
+  await turn.save(`deletes a ${credit.kind} of ${credit.amount}`, () => [remove("credit", credit)]);
+  await turn.perhapsUndo(() => [restore("credit", credit)]);
+}
+
+export async function undoSettlement(turn) {
+  const payment = await ofAnyClient(turn, "payment", ({ status }) => status !== "pending");
+  await turn.save(`undoes marking ${payment.amount} as ${payment.status}`, () =>
+    payment.status === "failed" ? [reinstatePayment(payment)] : markAwaited([payment]),
+  );
+}
+
+export async function repriceWork(turn) {
+  const [line, horse] = await turn.ofAnyHorse("serviceLine", ({ invoiceId }) => !invoiceId);
+  const pricing = { unitPrice: "33", discount: "10", isFree: turn.dice.oneIn(3), payerId: "" };
+  await turn.save(`changes the price of ${line.name} on ${horse.name}`, () => [repriceLine(line, pricing)]);
 }

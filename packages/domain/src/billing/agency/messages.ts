@@ -3,6 +3,7 @@ import Big from "big.js";
 import { unique } from "../../common/lists";
 import { withoutSeparators } from "../../common/typedText";
 import type { Stored } from "../../model/entities";
+import { operationDay } from "../fields";
 import { childrenOf, readXml, textOf, writeXml, type XmlNode } from "../xml";
 import { agencyDate, type TaxRecord } from "./records";
 
@@ -54,10 +55,7 @@ function recipient({ record, invoice }: Entry) {
 function registration(entry: Entry): XmlNode {
   const { record, invoice, corrected } = entry;
   const { terms, lines } = invoice;
-  const workedOn = (corrected ?? invoice).lines
-    .map(({ date }) => date)
-    .sort()
-    .at(-1);
+  const workedOn = operationDay(corrected ?? invoice);
   const prior = record.priorState;
   return {
     IDFactura: invoiceKey(record.issuerTaxId, record),
@@ -69,7 +67,7 @@ function registration(entry: Entry): XmlNode {
     FacturasRectificadas: corrected && {
       IDFacturaRectificada: invoiceKey(corrected.issuer.taxId ?? record.issuerTaxId, corrected),
     },
-    FechaOperacion: workedOn && workedOn < record.date ? agencyDate(workedOn) : undefined,
+    FechaOperacion: workedOn < record.date ? agencyDate(workedOn) : undefined,
     DescripcionOperacion: cut(`Servicios veterinarios: ${unique(lines.map(({ name }) => name)).join(", ")}`, 500),
     Destinatarios: ["F2", "R5"].includes(record.invoiceType) ? undefined : { IDDestinatario: recipient(entry) },
     Desglose: {

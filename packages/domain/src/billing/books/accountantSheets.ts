@@ -6,6 +6,7 @@ import type { Stored } from "../../model/entities";
 import { accountGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import type { Sheet } from "../../paper/spreadsheet";
+import { operationDay } from "../fields";
 import { dueOf } from "../taxes";
 import { sumOf } from "../totals";
 import { billingWords } from "../words";
@@ -17,6 +18,7 @@ const PHRASES = {
   payments: ["Cobros", "Payments"],
   kind: ["Tipo", "Kind"],
   date: ["Fecha", "Date"],
+  operated: ["Fecha de operación", "Date of operation"],
   taxId: ["NIF", "Tax id"],
   country: ["País", "Country"],
   base: ["Base", "Base"],
@@ -57,12 +59,22 @@ export async function accountantSheets(
     });
     const party = [customer.name, customer.taxId, customer.country ?? "ES"];
     const amounts = [base, total, withheld, dueOf(invoice)].map(Number);
-    return [number, date, value[kind], ...party, ...byRate, ...amounts, corrects?.number, corrects?.reason];
+    return [
+      number,
+      date,
+      value[kind],
+      ...party,
+      ...byRate,
+      ...amounts,
+      corrects?.number,
+      corrects?.reason,
+      operationDay(invoice),
+    ];
   });
   const invoiceHeader = [
     ...[field.number, words.date, words.kind, field.customer, words.taxId, words.country],
     ...labels.flatMap((label) => [`${words.base} ${label}`, `${words.tax} ${label}`]),
-    ...[field.base, field.total, field.withheld, words.toPay, field.corrects, field.reason],
+    ...[field.base, field.total, field.withheld, words.toPay, field.corrects, field.reason, words.operated],
   ];
 
   const summaryRows = [

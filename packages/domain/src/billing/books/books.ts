@@ -1,13 +1,13 @@
 // A period's figures. The chart and the accountant's spreadsheet both come from here, so they cannot disagree.
 import { z } from "zod";
 import * as field from "../../common/fields";
-import { groupBy, sortBy } from "../../common/lists";
+import { byId, groupBy, sortBy } from "../../common/lists";
 import { type Money, subtractMoney, sumMoney } from "../../common/money";
 import { addDays, addMonths, type Day, dayOf, daysBetween, monthOf, monthsSpanning } from "../../common/time";
 import type { Stored } from "../../model/entities";
 import { booksGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { OPEN_QUOTES } from "../fields";
+import { invoicedLateGroup, OPEN_QUOTES, operationDay } from "../fields";
 import { unbilledWork } from "../invoices/drafts";
 import { debtorsByAge } from "../payments/debtors";
 import { dueOf } from "../taxes";
@@ -37,14 +37,31 @@ export interface Books {
   takings: Takings[];
 }
 
-export async function booksOf(read: Reader, { from, to }: Period, timeZone: string): Promise<Books> {
+/** A payment that went back is two entries, so that the takings of a month that has closed never change. */
+function entriesOf(payment: Stored<"payment">): Stored<"payment">[] {
+  const { method, status, returnedAt, amount } = payment;
+  if (method === "credit") return [];
+  if (returnedAt) return [payment, { ...payment, at: returnedAt, amount: negated(amount) }];
+  return status === "confirmed" ? [payment] : [];
+}
+
+/** The cash flow takes invoices `by` their date of issue. The accountant takes them by date of operation, as tax does. */
+export async function booksOf(
+  read: Reader,
+  { from, to }: Period,
+  timeZone: string,
+  by: "issue" | "operation" = "issue",
+): Promise<Books> {
   // Payments are grouped by UTC month, so one made in the first hours of a local month is in the month before's group.
-  const groups = monthsSpanning(addDays(from, -1), to).map(booksGroup);
+  const months = monthsSpanning(addDays(from, -1), to);
   const all = async <E extends "invoice" | "payment" | "credit">(entity: E) =>
-    (await Promise.all(groups.map((group) => read.list(entity, group)))).flat();
-  const [invoices, payments, credits] = await Promise.all([all("invoice"), all("payment"), all("credit")]);
+    (await Promise.all(months.map((month) => read.list(entity, booksGroup(month))))).flat();
+  const [issued, payments, credits] = await Promise.all([all("invoice"), all("payment"), all("credit")]);
+  const late =
+    by === "operation" ? await Promise.all(months.map((month) => read.list("invoice", invoicedLateGroup(month)))) : [];
+  const invoices = [...byId([...issued, ...late.flat()]).values()];
   const takings = [
-    ...payments.filter(({ status, method }) => status === "confirmed" && method !== "credit"),
+    ...[...byId(payments).values()].flatMap(entriesOf),
     ...credits
       .filter(({ kind }) => kind !== "released")
       .map((credit) => (credit.kind === "refund" ? { ...credit, amount: negated(credit.amount) } : credit)),
@@ -52,7 +69,7 @@ export async function booksOf(read: Reader, { from, to }: Period, timeZone: stri
   const isWithin = (day: Day) => from <= day && day <= to;
   return {
     invoices: sortBy(
-      invoices.filter(({ date }) => isWithin(date)),
+      invoices.filter((invoice) => isWithin(by === "operation" ? operationDay(invoice) : invoice.date)),
       ({ series, serial }) => `${series} ${String(serial).padStart(9, "0")}`,
     ),
     takings: sortBy(

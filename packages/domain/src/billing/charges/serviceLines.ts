@@ -2,7 +2,7 @@ import { dequal } from "dequal";
 import { priceAt } from "../../clinic/catalog";
 import { derivedId } from "../../common/ids";
 import { unique } from "../../common/lists";
-import { splitMoney } from "../../common/money";
+import { type Money, splitMoney, subtractMoney } from "../../common/money";
 import { refuse } from "../../common/refusal";
 import { dayOf } from "../../common/time";
 import { payersOn, sharesAreWhole } from "../../directory/ownership";
@@ -29,6 +29,9 @@ export async function chargesOfLine(read: Reader, line: Line): Promise<Stored<"c
   );
   return charges.filter((charge) => charge !== undefined);
 }
+
+/** The payer's share of the line, before the correctives of a cancelled invoice changed it. */
+export const uncorrectedNet = ({ net, correctedBy = "0" }: Stored<"charge">): Money => subtractMoney(net, correctedBy);
 
 export async function payersOf(horseId: string, at: string, { read, clinic }: RuleContext) {
   const horse = (await read.get("horse", horseId)) ?? refuse("missing_reference", "horseId");
@@ -57,12 +60,10 @@ const chargeEachPayer = consequence({
     );
     const charges = next.payers.map((payer, index) => {
       const id = chargeId(next.id, payer.clientId);
-      const fields = { id, ...work, ...payer, net: nets[index], date: dayOf(at, clinic.timeZone) };
-      return createOrUpdate(
-        "charge",
-        existing.find((charge) => charge.id === id),
-        fields,
-      );
+      const charge = existing.find((one) => one.id === id);
+      // A corrected amount stands until the line is priced again.
+      const amount = charge && uncorrectedNet(charge) === nets[index] ? {} : { net: nets[index], correctedBy: null };
+      return createOrUpdate("charge", charge, { id, ...work, ...payer, ...amount, date: dayOf(at, clinic.timeZone) });
     });
     return [...removals, ...charges];
   },

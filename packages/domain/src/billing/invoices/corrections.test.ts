@@ -151,3 +151,17 @@ test("when part of the money behind a carried payment is returned, only that par
   await practice.save([update("payment", returned, { status: "failed" })]);
   expect([outstandingOn(await now(second)), await creditOf(practice, clientId)]).toEqual(["21.00", "0.00"]);
 });
+
+test("222.43 that was lowered to 197.93 and cancelled is invoiced again as 197.93, until its line is priced again", async () => {
+  const { practice, work, invoice, correct } = await ledger();
+  const line = await work("183.83");
+  const original = await invoice();
+  await correct(original, [{ chargeId: original.lines[0].chargeId, amount: "20.25" }]);
+  await correct(original);
+  await practice.save([update("serviceLine", line, { name: "Revisión" })]);
+  const second = await invoice();
+  expect([original.total, second.total, second.lines[0].unitPrice]).toEqual(["222.43", "197.93", "163.58"]);
+  await correct(second);
+  await practice.save([update("serviceLine", line, { unitPrice: "100" })]);
+  expect((await invoice()).total).toBe("121.00");
+});

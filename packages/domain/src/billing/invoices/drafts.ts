@@ -1,4 +1,5 @@
 import { dequal } from "dequal";
+import { derivedId } from "../../common/ids";
 import { groupBy, sortBy, unique } from "../../common/lists";
 import { exceeds, type Money } from "../../common/money";
 import { type Problem, Refusal, refuse } from "../../common/refusal";
@@ -9,10 +10,12 @@ import type { Reader, Readers, Rules } from "../../model/rules";
 import { create, type Patch, update, type Write } from "../../model/writes";
 import { twinProblem } from "../charges/twins";
 import { OPEN_QUOTES } from "../fields";
-import { amountsOf, dueOf, type Terms, termsFor } from "../taxes";
-import { type Taxable, totalsOf } from "../totals";
-import { deductionsFrom, openAdvances } from "./advances";
+import { creditOf } from "../payments/credit";
+import { amountsOf, dueOf, type Terms, termsFor, underTerms } from "../taxes";
+import { greater, lesser, totalsOf } from "../totals";
+import { deductionsFrom, openAdvances, type Work } from "./advances";
 import { requireFreeInvoiceId } from "./invoiceIds";
+import { largestSplitJob } from "./jobs";
 import { taxablesOf } from "./lines";
 
 type Charge = Stored<"charge">;
@@ -31,7 +34,7 @@ export interface PayerBalance {
 }
 
 /** What an invoice of this work would say today: the client's terms, the advances that it deducts, and its amounts. */
-export async function proposalFor(read: Reader, clientId: string, work: readonly Taxable[], given?: Terms) {
+export async function proposalFor(read: Reader, clientId: string, work: readonly Work[], given?: Terms) {
   const terms = given ?? (await termsFor(read, clientId));
   const proposal = { clientId, terms, deductions: deductionsFrom(await openAdvances(read, clientId), work, terms) };
   return { ...proposal, amounts: amountsOf(taxablesOf(proposal, work), terms) };
@@ -65,8 +68,17 @@ export const draftInvoice = (
     total: totalsOf(charges).total,
   });
 
-export const draftAdvance = (id: string, { clientId, amount, at }: Patch<"credit">): Write =>
-  create("invoiceDraft", { id, clientId, at, advance: amount, chargeIds: [], total: "0.00" });
+/** The app's invoices are paid from the client's credit. The API's leave it alone, since their callers expect to pay the total. */
+export const spendingCredit = (draft: Write): Write => ({
+  ...draft,
+  payload: { ...draft.payload, spendsCredit: true },
+});
+
+export const draftAdvance = (
+  id: string,
+  { clientId, amount, at }: Patch<"credit">,
+  onQuote?: Pick<Draft, "quoteId" | "advanceRate" | "terms">,
+): Write => create("invoiceDraft", { ...onQuote, id, clientId, at, advance: amount, chargeIds: [], total: "0.00" });
 
 export const chargesOfDraft = (
   read: Reader,
@@ -97,12 +109,34 @@ export const invoiceKind = ({ taxId, address }: Stored<"client">): "full" | "sim
   taxId && address ? "full" : "simplified";
 
 /** What the law wants on an invoice of this total, and one of the parties lacks. */
-export function fiscalProblem(clinic: Stored<"clinic">, client: Stored<"client">, total: Money): Problem | undefined {
+function fiscalProblem(clinic: Stored<"clinic">, client: Stored<"client">, total: Money): Problem | undefined {
   if (!clinic.taxId) return { code: "clinic_tax_id_missing" };
   if (invoiceKind(client) === "full") return clinic.address ? undefined : { code: "clinic_address_missing" };
   if (!exceeds(total, SIMPLIFIED_LIMIT)) return undefined;
   const params = { client: client.name, amount: SIMPLIFIED_LIMIT };
   return { code: "fiscal_data_missing", field: client.taxId ? "address" : "taxId", params };
+}
+
+/** The same for an invoice of this work or advance, by the size of its whole job: before advances, and with its other parts. */
+export async function fiscalProblemOf(
+  read: Reader,
+  clinic: Stored<"clinic">,
+  client: Stored<"client">,
+  { terms, quoteId, gross = "0.00" }: Partial<Pick<Draft, "terms" | "quoteId" | "gross">>,
+  charges: readonly Charge[],
+): Promise<Problem | undefined> {
+  const own = greater(gross, amountsOf(charges, terms).total);
+  const isLimited = invoiceKind(client) === "simplified";
+  const job = isLimited ? await largestSplitJob(read, { clientId: client.id, quoteId, terms }, charges) : own;
+  return fiscalProblem(clinic, client, greater(own, job));
+}
+
+async function requireRateOfQuote(read: Reader, { clientId, quoteId, advance, advanceRate, terms }: Draft) {
+  if (!quoteId && !advanceRate) return;
+  const quote = advance && quoteId ? await read.get("quote", quoteId, accountGroup(clientId)) : undefined;
+  if (!quote) refuse("missing_reference", "quoteId");
+  const lines = quote.lines.flatMap(({ vatRate }) => (vatRate ? { vatRate } : []));
+  if (!underTerms(lines, terms).some(({ vatRate }) => vatRate === advanceRate)) refuse("invalid_value", "advanceRate");
 }
 
 /** Refuses a draft whose work has changed, or whose advances a colleague has deducted, since the user saw it. */
@@ -138,27 +172,41 @@ const markWorkInvoiced = consequence({
   },
 });
 
+/** What was paid on a cancelled invoice always carries over to the next invoice of its work. */
+const payFromCredit = consequence({
+  writes: ["payment"],
+  async run({ previous, next }: Transition<"invoiceDraft">, { read }) {
+    if (previous || !next) return [];
+    const { id: invoiceId, clientId, spendsCredit, due } = next;
+    if (!spendsCredit && !(await chargesOfDraft(read, next)).some(({ freed }) => freed)) return [];
+    const amount = lesser(await creditOf(read, clientId), due);
+    const id = derivedId("carried", invoiceId);
+    return exceeds(amount, "0") ? [create("payment", { id, invoiceId, clientId, amount, method: "credit" })] : [];
+  },
+});
+
 export const invoiceDraftRules: Rules<"invoiceDraft"> = {
-  async defaults({ id, clientId, chargeIds, advance, ...given }, { read, now }) {
+  async defaults({ id, clientId, chargeIds, advance, advanceRate, ...given }, { read, now }) {
     if (!clientId || !chargeIds) return { at: now };
     const charges = await chargesOfDraft(read, { clientId, chargeIds });
     const terms = given.terms ?? (await termsFor(read, clientId));
     const deductions = given.deductions ?? (await proposalFor(read, clientId, charges, terms)).deductions;
-    const amounts = amountsOf(taxablesOf({ id, clientId, terms, advance, deductions }, charges), terms);
+    const amounts = amountsOf(taxablesOf({ id, clientId, terms, advance, advanceRate, deductions }, charges), terms);
     return { at: now, terms, deductions, gross: amounts.total, due: dueOf(amounts) };
   },
 
   async check(draft, _, { read, server, clinic }) {
-    const { id, clientId, chargeIds, advance, gross } = draft;
+    const { id, clientId, chargeIds, advance } = draft;
     if (chargeIds.length === 0 && !advance) refuse("nothing_to_invoice", "chargeIds");
     if (chargeIds.length > 0 && advance) refuse("invalid_value", "advance");
     if (clinic.invoicingHeld) refuse("invoicing_held");
     await requireFreeInvoiceId({ read, server }, id, clientId);
     await requireAsSeen(read, draft);
+    await requireRateOfQuote(read, draft);
     const client = (await read.get("client", clientId)) ?? refuse("missing_reference", "clientId");
-    const problem = fiscalProblem(clinic, client, gross);
+    const problem = await fiscalProblemOf(read, clinic, client, draft, await chargesOfDraft(read, draft));
     if (problem) throw new Refusal(problem);
   },
 
-  consequences: { markWorkInvoiced },
+  consequences: { markWorkInvoiced, payFromCredit },
 };

@@ -8,7 +8,8 @@ import type { Reader } from "../../model/rules";
 import type { Write } from "../../model/writes";
 import { twinProblem } from "../charges/twins";
 import { MOST_INVOICE_LINES } from "../fields";
-import { balancesOf, draftInvoice, fiscalProblem } from "./drafts";
+import { termsFor } from "../taxes";
+import { balancesOf, draftInvoice, fiscalProblemOf, spendingCredit } from "./drafts";
 
 export interface PlannedInvoice {
   clientId: string;
@@ -38,8 +39,12 @@ export async function planRun(read: Reader, month: string): Promise<PlannedInvoi
   for (const { clientId, charges, total } of await balancesOf(read, unbilled)) {
     const client = await read.get("client", clientId);
     if (!clinic || !client) continue;
-    const problem = fiscalProblem(clinic, client, total) ?? (await twinProblem(read, charges));
-    const drafts = problem ? [] : chunks(charges, MOST_INVOICE_LINES).map((part) => draftInvoice(clientId, part));
+    const terms = await termsFor(read, clientId);
+    const problem =
+      (await fiscalProblemOf(read, clinic, client, { terms }, charges)) ?? (await twinProblem(read, charges));
+    const drafts = problem
+      ? []
+      : chunks(charges, MOST_INVOICE_LINES).map((part) => spendingCredit(draftInvoice(clientId, part)));
     plan.push({ clientId, name: client.name, total, drafts, problem });
   }
   return plan.sort((one, other) => one.name.localeCompare(other.name));

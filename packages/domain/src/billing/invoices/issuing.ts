@@ -1,21 +1,19 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
-import { derivedId } from "../../common/ids";
-import { exceeds, subtractMoney } from "../../common/money";
 import { refuse } from "../../common/refusal";
 import { addDays, dayOf } from "../../common/time";
 import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
+import { accountGroup } from "../../model/groups";
 import type { RuleBook, RuleContext } from "../../model/rules";
 import { create, type Patch, remove, update, type Write } from "../../model/writes";
 import { newChainAfterRestore, registerInvoice } from "../agency/records";
-import { creditOf } from "../payments/credit";
-import { settle, settlement } from "../payments/payments";
+import { operationDay } from "../fields";
+import { paymentsOf, settlement } from "../payments/payments";
 import type { NumberingConfirmation } from "../requests";
 import { amountsOf, dueOf, settingsOf } from "../taxes";
-import { lesser } from "../totals";
-import { recountAdvanceLeft } from "./advances";
-import { correctedInvoice, freeWork } from "./corrections";
+import { recountAdvanceLeft, withAdvanceAsIssued } from "./advances";
+import { freeWork } from "./corrections";
 import { differenceOf, isCancellation } from "./differences";
 import { chargesOfDraft, invoiceKind } from "./drafts";
 import { linesOf } from "./lines";
@@ -77,6 +75,8 @@ type Content = Pick<
 /** Gives an invoice its number, its place in both chains and its issuer's details as they are now. */
 async function numbered(content: Content, context: RuleContext, corrected?: Invoice) {
   const { clinic, now, today } = context;
+  const { lastInvoiceDate = today } = clinic;
+  if (today < lastInvoiceDate) refuse("invoice_before_last", undefined, { day: lastInvoiceDate });
   const series = seriesFor(clinic, content.kind);
   const serial = lastSerialOf(clinic, series) + 1;
   const link = {
@@ -91,7 +91,11 @@ async function numbered(content: Content, context: RuleContext, corrected?: Invo
   const { writes, checkUrl } = await registerInvoice(invoice, context, corrected);
   return [
     create("invoice", { ...invoice, checkUrl }),
-    update("clinic", clinic, { ...withSerials(clinic, { [series]: serial }), lastInvoiceHash: hashChain }),
+    update("clinic", clinic, {
+      ...withSerials(clinic, { [series]: serial }),
+      lastInvoiceHash: hashChain,
+      lastInvoiceDate: today,
+    }),
     ...writes,
   ];
 }
@@ -105,7 +109,6 @@ async function issue(draft: Stored<"invoiceDraft">, context: RuleContext) {
   const paidOn = draft.advance && draft.at < context.now ? dayOf(draft.at, context.clinic.timeZone) : today;
   const lines = await linesOf(read, draft, charges, paidOn);
   const amounts = amountsOf(lines, terms);
-  const due = dueOf(amounts);
   const content = {
     id: draft.id,
     clientId: client.id,
@@ -116,51 +119,39 @@ async function issue(draft: Stored<"invoiceDraft">, context: RuleContext) {
     lines,
     terms,
     ...amounts,
-    ...settlement(due, []),
+    quoteId: draft.quoteId,
+    ...settlement(dueOf(amounts), await paymentsOf(read, client.id, draft.id)),
   };
-  const carried = charges.some(({ freed }) => freed) ? lesser(await creditOf(read, client.id), due) : "0.00";
-  const carryOver = { id: derivedId("carried", draft.id), invoiceId: draft.id, clientId: client.id, amount: carried };
-  return [
-    remove("invoiceDraft", draft),
-    ...(await numbered(content, context)),
-    ...(exceeds(carried, "0") ? [create("payment", { ...carryOver, method: "credit" })] : []),
-  ];
+  return [remove("invoiceDraft", draft), ...(await numbered(content, context))];
 }
 
 async function issueCorrective(correction: Stored<"correction">, context: RuleContext) {
   const { read } = context;
-  const original = await correctedInvoice(read, correction);
-  const difference = await differenceOf(read, original, correction);
-  const { id, number, date, clientId, language, customer, terms } = original;
+  const { id: correctionId, clientId, invoiceId, reason } = correction;
+  const original =
+    (await read.get("invoice", invoiceId, accountGroup(clientId))) ?? refuse("missing_reference", "invoiceId");
+  const { id, number, date, language, customer, terms } = original;
+  const difference = await differenceOf(read, await withAdvanceAsIssued(read, original), correction);
   const content = {
-    ...({ id: correction.id, clientId, kind: "corrective", language, customer, terms } as const),
-    corrects: { id, number, date, reason: correction.reason },
+    ...({ id: correctionId, clientId, kind: "corrective", language, customer, terms } as const),
+    corrects: { id, number, date, operatedOn: operationDay(original), reason },
     ...difference,
     // A corrective invoice changes what is owed on the original, so nothing is ever owed on the corrective itself.
     ...settlement("0.00", []),
   };
-  const reducedBy = subtractMoney(original.reducedBy ?? "0", dueOf(difference));
-  const isCancelled = isCancellation(correction);
-  const standing = { ...original, reducedBy, status: isCancelled ? "cancelled" : original.status } as const;
   return [
     ...(await numbered(content, context, original)),
-    update("invoice", original, {
-      reducedBy,
-      status: standing.status,
-      timesCorrected: (original.timesCorrected ?? 0) + 1,
-    }),
-    ...(await settle(read, standing)),
-    ...(isCancelled ? await freeWork(context, original) : []),
+    ...(isCancellation(correction) ? await freeWork(context, original, difference.lines) : []),
   ];
 }
 
 const issueInvoice = consequence({
-  writes: ["invoiceDraft", "invoice", "clinic", "taxRecord", "taxLedger", "payment"],
+  writes: ["invoiceDraft", "invoice", "clinic", "taxRecord", "taxLedger"],
   run: ({ next }: Transition<"invoiceDraft">, context) => (next ? issue(next, context) : []),
 });
 
 const issueCorrectiveInvoice = consequence({
-  writes: ["invoice", "clinic", "taxRecord", "taxLedger", "credit", "charge", "serviceLine", "quote"],
+  writes: ["invoice", "clinic", "taxRecord", "taxLedger", "charge", "serviceLine", "quote"],
   run: ({ next }: Transition<"correction">, context) => (next ? issueCorrective(next, context) : []),
 });
 

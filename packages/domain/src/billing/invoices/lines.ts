@@ -11,13 +11,15 @@ import { advanceOf, type AdvancePart } from "./advances";
 
 export type InvoiceLine = Stored<"invoice">["lines"][number];
 type Charge = Stored<"charge">;
-type Proposal = Pick<Stored<"invoiceDraft">, "clientId" | "terms" | "advance" | "deductions"> & { id?: string };
+type Proposal = Pick<Stored<"invoiceDraft">, "clientId" | "terms" | "advance" | "advanceRate" | "deductions"> & {
+  id?: string;
+};
 
 const ADVANCE = ["Anticipo de servicios veterinarios", "Advance on veterinary services"] as const;
 
 /** The advance that a draft invoices, and in negative those that it deducts. */
-const advancesOn = ({ id = "", advance, deductions = [], terms }: Proposal): AdvancePart[] => [
-  ...(advance ? [advanceOf(id, advance, terms)] : []),
+const advancesOn = ({ id = "", advance, advanceRate, deductions = [], terms }: Proposal): AdvancePart[] => [
+  ...(advance ? [advanceOf(id, advance, terms, advanceRate)] : []),
   ...deductions.map((part) => ({ ...part, net: negated(part.net), tax: negated(part.tax) })),
 ];
 
@@ -30,7 +32,11 @@ export const taxablesOf = (proposal: Proposal, charges: readonly Taxable[]): Tax
 async function workLine(read: Reader, charge: Charge): Promise<InvoiceLine> {
   const { id, serviceLineId, horseId, name, qty, unitPrice, discount, percent, net, vatRate, date } = charge;
   const horseName = (await read.get("horse", horseId))?.name ?? "";
-  const figures = { qty, unitPrice, percent, net, vatRate, ...(discount && { discount }) };
+  // A corrected amount is no longer the quantity times the price, so it is shown as one amount.
+  const price = charge.correctedBy
+    ? { qty: 1, unitPrice: net, percent: 100 }
+    : { qty, unitPrice, percent, ...(discount && { discount }) };
+  const figures = { ...price, net, vatRate };
   return { chargeId: id, serviceLineId, horseId, horseName, name, date, ...figures };
 }
 

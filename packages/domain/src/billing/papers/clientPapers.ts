@@ -9,7 +9,7 @@ import type { Stored } from "../../model/entities";
 import { accountGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import type { Paper } from "../../paper/paper";
-import { balanceOf } from "../payments/debtors";
+import { type Balance, balanceOf } from "../payments/debtors";
 import { outstandingOn, owedOn } from "../payments/payments";
 import { quotedLines, quoteReference } from "../quotes/quotes";
 import { mandatePaper } from "../sepa/mandates";
@@ -38,6 +38,13 @@ const PHRASES = {
   pendingNumber: ["Pendiente de número", "Pending number"],
   underWay: ["En proceso de cobro, que no tiene que pagar", "Being collected, which you need not pay"],
   credit: ["Saldo a su favor", "Your credit"],
+  overdrawn: ["Devuelto de más", "Refunded in excess"],
+  toPay: ["A pagar", "To pay"],
+  debited: ["Se cargará en su cuenta el {{day}}.", "It will be debited from your account on {{day}}."],
+  nothingToPay: [
+    "Hola, {{name}}. No tiene que pagar nada a {{clinic}}. Así está su cuenta:",
+    "Hello, {{name}}. You need not pay {{clinic}} anything. This is how your account stands:",
+  ],
   transfer: ["Puede pagar por transferencia a {{iban}}.", "You can pay by transfer to {{iban}}."],
   reminder: [
     "Hola, {{name}}. Le recordamos que tiene pendiente {{amount}} con {{clinic}}:",
@@ -128,15 +135,21 @@ async function receiptPaper(desk: Desk, id: string): Promise<Paper> {
   };
 }
 
-const transferLine = ({ iban }: Stored<"clinic">, { language }: Client) =>
-  iban && fill(PHRASES.transfer, language, { iban: formats(language).iban(iban) });
+/** The days of the debits under way, and where to transfer whatever is left to pay. */
+function howToPay({ debitsAt, toPay }: Balance, { iban, timeZone }: Stored<"clinic">, { language }: Client): string[] {
+  const format = formats(language);
+  return [
+    ...debitsAt.map((at) => fill(PHRASES.debited, language, { day: format.day(dayOf(at, timeZone)) })),
+    ...(iban && toPay.total !== "0.00" ? [fill(PHRASES.transfer, language, { iban: format.iban(iban) })] : []),
+  ];
+}
 
 async function statementPaper(desk: Desk): Promise<Paper> {
   const { read, client, clinic, now } = desk;
   const words = inLanguage(PHRASES, client.language);
   const { money, day } = formats(client.language);
   const balance = await balanceOf(read, client.id);
-  const { invoices, unnumbered, total } = balance;
+  const { invoices, unnumbered, overdrawn, total, toPay } = balance;
   const rows = invoices.map((invoice) => [
     invoice.number,
     day(invoice.date),
@@ -144,6 +157,7 @@ async function statementPaper(desk: Desk): Promise<Paper> {
     ...[owedOn(invoice), invoice.paid, outstandingOn(invoice)].map(money),
   ]);
   if (unnumbered !== "0.00") rows.push([words.pendingNumber, "", "", "", "", money(unnumbered)]);
+  if (overdrawn !== "0.00") rows.push([words.overdrawn, "", "", "", "", money(overdrawn)]);
   const columns = [
     { title: words.invoice, grow: true },
     ...[words.date, words.due, words.amount, words.paid, words.owed].map((title) => ({ title, numeric: true })),
@@ -158,8 +172,15 @@ async function statementPaper(desk: Desk): Promise<Paper> {
     blocks: [
       opening(desk, now),
       { type: "table", columns, sections: [{ rows }] },
-      { type: "totals", rows: [{ label: words.owed, value: money(total), strong: true }, ...besides] },
-      ...paragraphs(rows.length > 0 && transferLine(clinic, client)),
+      {
+        type: "totals",
+        rows: [
+          { label: words.owed, value: money(total), strong: besides.length === 0 },
+          ...besides,
+          ...(besides.length > 0 ? [{ label: words.toPay, value: money(toPay.total), strong: true }] : []),
+        ],
+      },
+      ...paragraphs(...howToPay(balance, clinic, client)),
     ],
   };
 }
@@ -181,15 +202,22 @@ export const clientPaper = (kind: ClientPaper, desk: Desk, id: string): Promise<
 export async function reminderText(read: Reader, clinic: Stored<"clinic">, client: Client): Promise<string> {
   const { language, name } = client;
   const { money, day } = formats(language);
-  const { invoices, unnumbered, total, underWay, credit } = await balanceOf(read, client.id);
+  const balance = await balanceOf(read, client.id);
+  const { invoices, unnumbered, overdrawn, underWay, credit, toPay } = balance;
+  const isAsked = toPay.total !== "0.00";
   return [
-    fill(PHRASES.reminder, language, { name, amount: money(total), clinic: clinic.name }),
+    fill(isAsked ? PHRASES.reminder : PHRASES.nothingToPay, language, {
+      name,
+      amount: money(toPay.total),
+      clinic: clinic.name,
+    }),
     ...invoices.map((invoice) => `- ${dotted(invoice.number, day(invoice.date), money(outstandingOn(invoice)))}`),
     exceeds(unnumbered, "0") && `- ${dotted(say(PHRASES.pendingNumber, language), money(unnumbered))}`,
+    exceeds(overdrawn, "0") && `- ${dotted(say(PHRASES.overdrawn, language), money(overdrawn))}`,
     exceeds(underWay, "0") && `${say(PHRASES.underWay, language)}: ${money(underWay)}`,
     exceeds(credit, "0") && `${say(PHRASES.credit, language)}: ${money(credit)}`,
-    transferLine(clinic, client),
-    say(PHRASES.thanks, language),
+    ...howToPay(balance, clinic, client),
+    isAsked && say(PHRASES.thanks, language),
   ]
     .filter(Boolean)
     .join("\n");

@@ -7,7 +7,7 @@ import { accountGroup } from "../../model/groups";
 import { happensNow, type Reader, type Rules } from "../../model/rules";
 import { create, update, type Write } from "../../model/writes";
 import { termsFor } from "../taxes";
-import { sumOf } from "../totals";
+import { beyond, sumOf } from "../totals";
 
 /** Ley 7/2012, art. 7: no cash at all in an operation of this size, however it is split. */
 const CASH_LIMIT = { resident: "1000.00", visitor: "10000.00" };
@@ -32,6 +32,10 @@ export async function creditOf(read: Reader, clientId: string): Promise<Money> {
     sumOf([...credits.filter(({ kind }) => kind === "refund"), ...(await spentCredit(read, clientId))]),
   );
 }
+
+/** What a client owes because they were refunded money that the clinic then lost. */
+export const overdrawnOf = async (read: Reader, clientId: string): Promise<Money> =>
+  beyond("0.00", await creditOf(read, clientId));
 
 export async function requireCredit(read: Reader, clientId: string, wanted: Money): Promise<void> {
   const amount = await creditOf(read, clientId);
@@ -62,6 +66,19 @@ const takeBackSpentCredit = consequence({
     previous && exceeds(previous.amount, next?.amount ?? "0") ? takeBackOverspent(read, previous.clientId) : [],
 });
 
+/** Marks the refunds of a client whose credit is below zero, so that the list of debtors finds them without opening every account. */
+const markUncoveredRefunds = consequence({
+  writes: ["credit"],
+  async run({ previous, next }: Transition<"credit">, { read }) {
+    const clientId = (next ?? previous)?.clientId;
+    if (!clientId || (previous?.amount === next?.amount && previous?.clientId === next?.clientId)) return [];
+    const uncovered = exceeds("0", await creditOf(read, clientId)) || null;
+    return (await read.list("credit", accountGroup(clientId)))
+      .filter(({ kind }) => kind === "refund")
+      .map((refund) => update("credit", refund, { uncovered }));
+  },
+});
+
 export const creditRules: Rules<"credit"> = {
   defaults: happensNow,
   async check({ clientId, kind, amount, method }, previous, { read }) {
@@ -71,5 +88,8 @@ export const creditRules: Rules<"credit"> = {
     if (kind === "refund") await requireCredit(read, clientId, amount);
     if (method === "cash") await requireCashAllowed(read, clientId, amount);
   },
-  consequences: { takeBackSpentCredit },
+  checkDelete({ kind }) {
+    if (kind === "released") refuse("unchangeable");
+  },
+  consequences: { takeBackSpentCredit, markUncoveredRefunds },
 };

@@ -1,13 +1,13 @@
 import { groupBy, sortBy, unique } from "../../common/lists";
 import { type Money, subtractMoney, sumMoney } from "../../common/money";
-import { type Day, daysBetween } from "../../common/time";
+import { type Day, daysBetween, type Instant } from "../../common/time";
 import type { Stored } from "../../model/entities";
 import { accountGroup, UNPAID } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { isUnpaid } from "../fields";
-import { sumOf } from "../totals";
-import { creditOf } from "./credit";
-import { outstandingOn, owedOn, payableInvoices, paymentsOf, stillPayable } from "./payments";
+import { isUnpaid, UNCOVERED_REFUNDS } from "../fields";
+import { beyond, sumOf } from "../totals";
+import { creditOf, overdrawnOf } from "./credit";
+import { outstandingOn, owedOn, payableBills, paymentsOf, stillPayable } from "./payments";
 
 type Invoice = Stored<"invoice">;
 
@@ -16,16 +16,19 @@ export interface Debt {
   invoices: Invoice[];
   /** The part of the total that is on invoices which are waiting for their number. */
   unnumbered: Money;
+  /** The part that is on no invoice: a refund of money that was then returned by the bank, or reversed. */
+  overdrawn: Money;
   total: Money;
 }
 
 /** The most days since issue in each band of age. */
 export const AGE_BANDS = [30, 60, 90, Infinity];
 
-const debtIn = (invoices: readonly Invoice[], unnumbered = "0.00"): Debt => ({
+const debtIn = (invoices: readonly Invoice[], unnumbered = "0.00", overdrawn = "0.00"): Debt => ({
   invoices: sortBy(invoices, ({ issuedAt, number }) => issuedAt + number),
   unnumbered,
-  total: sumMoney([...invoices.map(outstandingOn), unnumbered]),
+  overdrawn,
+  total: sumMoney([...invoices.map(outstandingOn), unnumbered, overdrawn]),
 });
 
 export const isOverdue = (invoice: Invoice, today: Day): boolean =>
@@ -46,38 +49,56 @@ async function owedOnDrafts(read: Reader, clientId: string): Promise<Money> {
 export interface Balance extends Debt {
   /** The part of the total that a debit or a transfer is bringing in. Paying it by hand would pay it twice. */
   underWay: Money;
-  /** The total less what is under way, and the invoices that it is on. */
+  /** When each direct debit under way is collected. */
+  debitsAt: Instant[];
+  /** All that the client may be asked for: the total less what is under way and their credit, and the invoices that it is on. */
   toPay: { total: Money; invoices: Invoice[] };
   credit: Money;
 }
 
 /** What a client owes, after withholding, corrections and confirmed payments. Every screen and paper shows this. */
 export async function balanceOf(read: Reader, clientId: string): Promise<Balance> {
-  const unpaid = (await read.list("invoice", accountGroup(clientId))).filter(isUnpaid);
-  const debt = debtIn(unpaid, await owedOnDrafts(read, clientId));
-  const payable = await payableInvoices(read, clientId);
-  const toPay = { total: sumMoney([sumOf(payable), debt.unnumbered]), invoices: payable.map(({ invoice }) => invoice) };
-  return { ...debt, toPay, underWay: subtractMoney(debt.total, toPay.total), credit: await creditOf(read, clientId) };
+  const group = accountGroup(clientId);
+  const unpaid = (await read.list("invoice", group)).filter(isUnpaid);
+  const debt = debtIn(unpaid, await owedOnDrafts(read, clientId), await overdrawnOf(read, clientId));
+  const credit = beyond(await creditOf(read, clientId), "0.00");
+  const payable = await payableBills(read, clientId);
+  const uncollected = sumMoney([sumOf(payable), debt.overdrawn]);
+  const debits = (await read.list("payment", group)).filter(
+    ({ method, status }) => method === "sepa" && status === "pending",
+  );
+  return {
+    ...debt,
+    credit,
+    underWay: subtractMoney(debt.total, uncollected),
+    debitsAt: unique(debits.map(({ at }) => at)).sort(),
+    toPay: {
+      total: beyond(uncollected, credit),
+      invoices: payable.flatMap(({ bill }) => ("number" in bill ? bill : [])),
+    },
+  };
 }
 
-/** Every client's debt. It reads the unpaid invoices, and the account only of a client with one waiting for its number. */
+/** Every client's debt. It reads the unpaid invoices, and the account only of a client who owes anything else. */
 export async function debtorsByAge(read: Reader, today: Day) {
   const unpaid = await read.list("invoice", UNPAID);
   const ageOf = ({ date }: Invoice) => daysBetween(date, today);
   const banded = groupBy(unpaid, (invoice) => AGE_BANDS.findIndex((most) => ageOf(invoice) <= most));
   const byClient = groupBy(unpaid, ({ clientId }) => clientId);
   const drafted = new Set((await read.list("invoiceDraft", UNPAID)).map(({ clientId }) => clientId));
-  const debts = unique([...byClient.keys(), ...drafted]).map(async (clientId) => {
+  const refunded = new Set((await read.list("credit", UNCOVERED_REFUNDS)).map(({ clientId }) => clientId));
+  const debts = unique([...byClient.keys(), ...drafted, ...refunded]).map(async (clientId) => {
     const unnumbered = drafted.has(clientId) ? await owedOnDrafts(read, clientId) : undefined;
-    const debt = debtIn(byClient.get(clientId) ?? [], unnumbered);
+    const overdrawn = refunded.has(clientId) ? await overdrawnOf(read, clientId) : undefined;
+    const debt = debtIn(byClient.get(clientId) ?? [], unnumbered, overdrawn);
     return { clientId, ...debt, days: debt.invoices[0] ? ageOf(debt.invoices[0]) : 0 };
   });
   const debtors = (await Promise.all(debts)).filter(({ total }) => total !== "0.00");
-  const unnumbered = sumMoney(debtors.map((debt) => debt.unnumbered));
+  const undated = sumMoney(debtors.flatMap(({ unnumbered, overdrawn }) => [unnumbered, overdrawn]));
   return {
-    total: debtIn(unpaid, unnumbered).total,
+    total: debtIn(unpaid, undated).total,
     overdue: debtIn(unpaid.filter((invoice) => isOverdue(invoice, today))).total,
-    bands: AGE_BANDS.map((_, band) => debtIn(banded.get(band) ?? [], band === 0 ? unnumbered : undefined).total),
+    bands: AGE_BANDS.map((_, band) => debtIn(banded.get(band) ?? [], band === 0 ? undated : undefined).total),
     debtors: sortBy(debtors, ({ days }) => days, "desc"),
   };
 }

@@ -10,19 +10,19 @@ import type { Reader } from "../../model/rules";
 import { create, type Patch, separately, type Write } from "../../model/writes";
 import { draftAdvance } from "../invoices/drafts";
 import { lesser } from "../totals";
-import { creditOf } from "./credit";
-import { payableInvoices } from "./payments";
+import { creditOf, overdrawnOf } from "./credit";
+import { payableBills } from "./payments";
 
-const lumpSum = z.object({ amount: field.positiveMoney });
-type Received = Pick<Patch<"credit">, "amount" | "method" | "providerRef" | "at">;
+export const lumpSum = z.object({ amount: field.positiveMoney });
+export type Received = Pick<Patch<"credit">, "amount" | "method" | "providerRef" | "at">;
 
-function sharedOut(sum: Money, payable: readonly { invoice: Stored<"invoice">; amount: Money }[]) {
+function sharedOut(sum: Money, payable: readonly { bill: { id: string }; amount: Money }[]) {
   let left = sum;
   const shares: { invoiceId: string; amount: Money }[] = [];
-  for (const { invoice, amount: most } of payable) {
+  for (const { bill, amount: most } of payable) {
     if (!exceeds(left, "0")) break;
     const amount = lesser(left, most);
-    shares.push({ invoiceId: invoice.id, amount });
+    shares.push({ invoiceId: bill.id, amount });
     left = subtractMoney(left, amount);
   }
   return { shares, left };
@@ -36,20 +36,32 @@ export async function spreadPayment(
   received: Received,
   rest: "credit" | "advance" = "credit",
 ): Promise<Write[]> {
-  const ticked = (await payableInvoices(read, clientId)).filter(({ invoice }) => invoiceIds.includes(invoice.id));
+  const ticked = (await payableBills(read, clientId)).filter(({ bill }) => invoiceIds.includes(bill.id));
   const { shares, left } = sharedOut(parseOrRefuse(lumpSum, received).amount, ticked);
   // Each payment stands by itself, so that one invoice paid elsewhere meanwhile does not hold up the rest of the money.
   const writes = separately(shares.map((share) => create("payment", { ...received, ...share, clientId })));
-  if (left === "0.00") return writes;
-  const [remainder, invoiceId] = [{ ...received, clientId, amount: left }, newId()];
-  return rest === "credit"
-    ? [...writes, create("credit", remainder)]
-    : [...writes, draftAdvance(invoiceId, remainder), create("payment", { ...remainder, invoiceId })];
+  // Money that makes up for an excess refund pays a debt, so it is never an advance.
+  const kept = rest === "credit" ? left : lesser(left, await overdrawnOf(read, clientId));
+  const ahead = subtractMoney(left, kept);
+  return [
+    ...writes,
+    ...(kept === "0.00" ? [] : [create("credit", { ...received, clientId, amount: kept })]),
+    ...(ahead === "0.00" ? [] : paidAdvance({ ...received, clientId, amount: ahead })),
+  ];
+}
+
+/** An advance's invoice with its payment. */
+export function paidAdvance(
+  received: Received & { clientId: string },
+  onQuote?: Parameters<typeof draftAdvance>[2],
+): Write[] {
+  const invoiceId = newId();
+  return [draftAdvance(invoiceId, received, onQuote), create("payment", { ...received, invoiceId })];
 }
 
 /** Pays the client's open invoices from their credit, as far as it goes. */
 export async function spendCredit(read: Reader, clientId: string): Promise<Write[]> {
-  const { shares } = sharedOut(await creditOf(read, clientId), await payableInvoices(read, clientId));
+  const { shares } = sharedOut(await creditOf(read, clientId), await payableBills(read, clientId));
   return shares.map((share) => create("payment", { ...share, clientId, method: "credit" }));
 }
 

@@ -1,5 +1,5 @@
 import { derivedId } from "../../common/ids";
-import { groupBy, sortBy } from "../../common/lists";
+import { byId, groupBy, sortBy } from "../../common/lists";
 import { exceeds, type Money, subtractMoney, sumMoney } from "../../common/money";
 import { refuse } from "../../common/refusal";
 import type { Instant } from "../../common/time";
@@ -9,12 +9,14 @@ import { accountGroup } from "../../model/groups";
 import type { Reader, Rules } from "../../model/rules";
 import { createOrUpdate, remove, update, type Write } from "../../model/writes";
 import { isUnpaid } from "../fields";
+import { largestSplitJob } from "../invoices/jobs";
 import { dueOf } from "../taxes";
-import { lesser, sumOf } from "../totals";
+import { beyond, greater, sumOf } from "../totals";
 import { requireCashAllowed, requireCredit } from "./credit";
 
 type Payment = Stored<"payment">;
 type Invoice = Stored<"invoice">;
+type Bill = Invoice | Stored<"invoiceDraft">;
 
 export const paymentsOf = async (read: Reader, clientId: string, invoiceId: string): Promise<Payment[]> =>
   (await read.list("payment", accountGroup(clientId))).filter((payment) => payment.invoiceId === invoiceId);
@@ -24,8 +26,6 @@ export function owedOn(bill: Invoice | Stored<"invoiceDraft">): Money {
   if (!("number" in bill)) return bill.due;
   return bill.corrects ? "0.00" : subtractMoney(dueOf(bill), bill.reducedBy ?? "0");
 }
-
-const beyond = (amount: Money, limit: Money): Money => subtractMoney(amount, lesser(amount, limit));
 
 export const outstandingOn = (invoice: Invoice): Money => beyond(owedOn(invoice), invoice.paid);
 
@@ -63,14 +63,26 @@ export async function settle(read: Reader, invoice: Invoice) {
   ];
 }
 
-/** A client's invoices that can still take money, oldest first. */
-export async function payableInvoices(read: Reader, clientId: string): Promise<{ invoice: Invoice; amount: Money }[]> {
-  const open = (await read.list("invoice", accountGroup(clientId))).filter(isUnpaid);
-  const payments = groupBy(await read.list("payment", accountGroup(clientId)), ({ invoiceId }) => invoiceId);
-  return sortBy(open, ({ issuedAt, number }) => issuedAt + number)
-    .map((invoice) => ({ invoice, amount: stillPayable(owedOn(invoice), payments.get(invoice.id) ?? []) }))
+/** What a client can still pay on: their invoices, oldest first, and then those that wait for a number. */
+export async function payableBills(read: Reader, clientId: string): Promise<{ bill: Bill; amount: Money }[]> {
+  const group = accountGroup(clientId);
+  const invoices = await read.list("invoice", group);
+  const issued = byId(invoices);
+  const drafts = (await read.list("invoiceDraft", group)).filter(({ id }) => !issued.has(id));
+  const payments = groupBy(await read.list("payment", group), ({ invoiceId }) => invoiceId);
+  return [
+    ...sortBy(invoices.filter(isUnpaid), ({ issuedAt, number }) => issuedAt + number),
+    ...sortBy(drafts, ({ at }) => at),
+  ]
+    .map((bill) => ({ bill, amount: stillPayable(owedOn(bill), payments.get(bill.id) ?? []) }))
     .filter(({ amount }) => amount !== "0.00");
 }
+
+/** Those of them that have a number. */
+export const payableInvoices = async (read: Reader, clientId: string): Promise<{ invoice: Invoice; amount: Money }[]> =>
+  (await payableBills(read, clientId)).flatMap(({ bill, amount }) =>
+    "number" in bill ? { invoice: bill, amount } : [],
+  );
 
 /** Marks pending payments as collected. A debit keeps its collection date, and a transfer takes the day it arrived. */
 export const markCollected = (payments: readonly Payment[], now: Instant): Write[] =>
@@ -80,16 +92,68 @@ export const markCollected = (payments: readonly Payment[], now: Instant): Write
       update("payment", payment, { status: "confirmed", at: payment.method === "sepa" ? payment.at : now }),
     );
 
-/** The payment stays on record, and its invoice is owed again. */
-export const markFailed = (payment: Payment, failureReason: string): Write =>
-  update("payment", payment, { status: "failed", failureReason });
+/** Undoes `markCollected`. */
+export const markAwaited = (payments: readonly Payment[]): Write[] =>
+  payments
+    .filter(({ status }) => status === "confirmed")
+    .map((payment) => update("payment", payment, { status: "pending" }));
+
+/** Why a payment fails whose money came in and was given back. */
+export const HANDED_BACK = "refunded";
+
+/** The payment stays on record, and its invoice is owed again. Money that goes back does so on `returnedAt`, or now. */
+export const markFailed = (payment: Payment, failureReason: string, returnedAt?: Instant): Write =>
+  update("payment", payment, { status: "failed", failureReason, returnedAt });
+
+/** Undoes `markFailed`. */
+export const reinstatePayment = (payment: Payment): Write =>
+  update("payment", payment, {
+    status: payment.statusBefore ?? (payment.method === "sepa" ? "pending" : "confirmed"),
+    failureReason: null,
+  });
 
 /** The amount to which the cash limit applies: the whole job, including its corrections and the advances paid on it. */
-function sizeOf(bill: Invoice | Stored<"invoiceDraft">): Money {
+function sizeOf(bill: Bill): Money {
   if (!("number" in bill))
     return sumMoney([bill.gross, ...(bill.deductions ?? []).flatMap(({ net, tax }) => [net, tax])]);
   const deducted = bill.lines.flatMap(({ net, advance }) => (advance?.number ? [net, advance.tax] : []));
   return subtractMoney(bill.total, sumMoney([...deducted, bill.reducedBy ?? "0"]));
+}
+
+async function requireCashAllowedOn(read: Reader, bill: Bill): Promise<void> {
+  const charges = await read.list("charge", accountGroup(bill.clientId));
+  const job = await largestSplitJob(
+    read,
+    bill,
+    charges.filter(({ invoiceId }) => invoiceId === bill.id),
+  );
+  await requireCashAllowed(read, bill.clientId, greater(sizeOf(bill), job));
+}
+
+async function requireRoomFor(read: Reader, { clientId, invoiceId, amount, method }: Payment, owed: Money) {
+  const payable = stillPayable(owed, await paymentsOf(read, clientId, invoiceId));
+  if (exceeds(amount, payable)) refuse("overpayment", "amount", { amount: payable });
+  if (method === "credit") await requireCredit(read, clientId, amount);
+}
+
+/** Checks a change to a payment, and returns what follows from it. */
+async function checkChange(read: Reader, payment: Payment, previous: Payment, bill: Bill, now: Instant) {
+  const { method, status, at, failureReason, returnedAt = now } = payment;
+  if (at !== previous.at && (previous.status !== "pending" || method === "sepa")) refuse("unchangeable", "at");
+  if (status === "failed") {
+    const statusBefore = previous.status === "failed" ? previous.statusBefore : previous.status;
+    const wentBack = statusBefore === "confirmed" && (method === "sepa" || failureReason === HANDED_BACK);
+    return { statusBefore, returnedAt: wentBack ? (returnedAt < at ? at : returnedAt) : undefined };
+  }
+  if (previous.status === "failed") {
+    // An undo also clears the reason. Without that, the sender had not seen that the payment failed.
+    if (!previous.failureReason || failureReason) refuse("unchangeable", "status");
+    // The invoice may have been lowered since it was paid, and what is over then becomes credit.
+    await requireRoomFor(read, payment, "number" in bill ? greater(owedOn(bill), dueOf(bill)) : owedOn(bill));
+  }
+  const isUncollected = previous.status === "confirmed" && status === "pending";
+  if (isUncollected && method !== "sepa" && method !== "transfer") refuse("unchangeable", "status");
+  return { statusBefore: undefined, returnedAt: undefined };
 }
 
 /** A payment brings its invoice's paid amount and status up to date. */
@@ -112,22 +176,15 @@ export const paymentRules: Rules<"payment"> = {
     };
   },
 
-  async check(payment, previous, { read }) {
-    const { clientId, method, amount, status } = payment;
+  async check(payment, previous, { read, now }) {
+    const { clientId, method, status } = payment;
     const bill = await findBill(read, clientId, payment.invoiceId);
     if (bill?.clientId !== clientId) refuse("missing_reference", "invoiceId");
-    if (previous) {
-      const goesBack = previous.status === "failed" || status === "pending";
-      if (status !== previous.status && goesBack) refuse("unchangeable", "status");
-      if (payment.at !== previous.at && (previous.status !== "pending" || method === "sepa"))
-        refuse("unchangeable", "at");
-      return;
-    }
+    if (previous) return checkChange(read, payment, previous, bill, now);
+    if (payment.returnedAt) refuse("invalid_value", "returnedAt");
     if (status === "failed") return;
-    const payable = stillPayable(owedOn(bill), await paymentsOf(read, clientId, bill.id));
-    if (exceeds(amount, payable)) refuse("overpayment", "amount", { amount: payable });
-    if (method === "cash") await requireCashAllowed(read, clientId, sizeOf(bill));
-    if (method === "credit") await requireCredit(read, clientId, amount);
+    await requireRoomFor(read, payment, owedOn(bill));
+    if (method === "cash") await requireCashAllowedOn(read, bill);
   },
 
   consequences: { settleInvoice },

@@ -15,7 +15,8 @@ import { changedFields, create, update, type Write } from "../../model/writes";
 import { bookStop } from "../../schedule/booking";
 import { chargeId } from "../charges/serviceLines";
 import { OPEN_QUOTES } from "../fields";
-import { draftInvoice } from "../invoices/drafts";
+import { advancesTakenBack } from "../invoices/advances";
+import { draftInvoice, spendingCredit } from "../invoices/drafts";
 import { amountsOf, termsFor } from "../taxes";
 import { lineNet } from "../totals";
 
@@ -95,16 +96,31 @@ const workId = (quote: Quote, index: number) => derivedId("quoted", quote.id, St
 const chargesOfQuote = async (read: Reader, { id, clientId }: Quote) =>
   (await read.list("charge", accountGroup(clientId))).filter(({ quoteId }) => quoteId === id);
 
-/** Invoices an approved quote: the work of its visit if that has begun, or else its own lines. */
-export async function convertQuote(read: Reader, quote: Quote, invoiceId: string, now: Instant): Promise<Write[]> {
-  const { clientId, status, terms } = quote;
+/** What an invoice of the quote would bill: the work of its visit if that has begun, or else its own lines. */
+export async function workOfQuote(read: Reader, quote: Quote) {
+  if (quote.workedAt) return (await chargesOfQuote(read, quote)).filter((charge) => !charge.invoiceId);
+  const { id: quoteId, clientId } = quote;
+  return quotedLines(quote).map((line, index) => ({ ...line, quoteId, id: chargeId(workId(quote, index), clientId) }));
+}
+
+/** Invoices an approved quote, on the client's present terms. */
+export async function convertQuote(
+  read: Reader,
+  quote: Quote,
+  invoiceId: string,
+  now: Instant,
+  { spendsCredit = true } = {},
+): Promise<Write[]> {
+  const { clientId, status } = quote;
   if (status !== "approved") refuse(status === "invoiced" ? "already_invoiced" : "quote_not_approved");
-  if (quote.workedAt) {
-    const unbilled = (await chargesOfQuote(read, quote)).filter((charge) => !charge.invoiceId);
-    return [draftInvoice(clientId, unbilled, invoiceId)];
-  }
-  const charges = quotedLines(quote).map((line, index) => ({ ...line, id: chargeId(workId(quote, index), clientId) }));
-  return [update("quote", quote, { workedAt: now }), draftInvoice(clientId, charges, invoiceId, terms)];
+  const [work, terms] = [await workOfQuote(read, quote), await termsFor(read, clientId)];
+  const { writes: takenBack } = await advancesTakenBack(read, clientId, work, terms);
+  const draft = draftInvoice(clientId, work, invoiceId, terms);
+  return [
+    ...(quote.workedAt ? [] : [update("quote", quote, { workedAt: now })]),
+    ...takenBack,
+    spendsCredit || takenBack.length > 0 ? spendingCredit(draft) : draft,
+  ];
 }
 
 export function bookQuote(quote: Quote, when: { day: Day; time: Time }, timeZone: string): Write[] {

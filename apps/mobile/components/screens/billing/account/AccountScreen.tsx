@@ -5,9 +5,7 @@ import { balanceOf } from "@equine/domain/billing/payments/debtors";
 import { spendCredit } from "@equine/domain/billing/payments/lumpSums";
 import { creditsOfClient, quotesOfClient } from "@equine/domain/billing/queries";
 import { taxProfileId } from "@equine/domain/billing/taxes";
-import { negated } from "@equine/domain/billing/totals";
 import { exceeds, sumMoney } from "@equine/domain/common/money";
-import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
@@ -31,12 +29,15 @@ import { BillRow } from "../invoices/BillRow";
 import { QuoteRow } from "../quotes/QuoteRow";
 import { MandateRow } from "../sepa/MandateRow";
 import { useClientPaper } from "../useClientPaper";
+import { CreditRow } from "./CreditRow";
 
 const TEXTS = {
   account: ["Cuenta", "Account"],
   owes: ["Debe", "Owes"],
   unnumbered: ["De ello, sin número de factura aún", "Of which, with no invoice number yet"],
   underWay: ["De ello, en proceso de cobro", "Of which, being collected"],
+  overdrawn: ["De ello, devuelto de más", "Of which, refunded in excess"],
+  toPay: ["Le queda por pagar", "Left for them to pay"],
   statement: ["Extracto", "Statement"],
   remind: ["Recordar", "Remind"],
   whatsApp: ["Enviar por WhatsApp", "Send by WhatsApp"],
@@ -50,7 +51,7 @@ const TEXTS = {
 export const AccountScreen = ({ clientId }: { clientId: string }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
-  const { money, day } = words.format;
+  const { money } = words.format;
   const { store, clinic } = useClinic();
   const { open } = useNavigate();
   const share = useClientPaper(clientId);
@@ -68,7 +69,7 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
   );
   if (!found?.client) return <Missing loaded={found} />;
   const { client, debt, advances, profile, credits, quotes } = found;
-  const { credit, unnumbered, underWay } = debt;
+  const { credit, unnumbered, overdrawn, underWay, toPay } = debt;
 
   return (
     <Screen
@@ -79,8 +80,10 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
       <Card>
         <Fact strong label={t("owes")} value={money(debt.total)} />
         {unnumbered !== "0.00" && <Fact label={t("unnumbered")} value={money(unnumbered)} />}
+        {overdrawn !== "0.00" && <Fact label={t("overdrawn")} value={money(overdrawn)} />}
         {underWay !== "0.00" && <Fact label={t("underWay")} value={money(underWay)} />}
         {credit !== "0.00" && <Fact label={words.entity("credit")} value={money(credit)} />}
+        {toPay.total !== debt.total && <Fact strong label={t("toPay")} value={money(toPay.total)} />}
         {advances.length > 0 && (
           <Fact
             label={words.field("advanceLeft")}
@@ -89,7 +92,7 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
         )}
         <Row>
           <Button grow kind="outline" icon="tray-arrow-up" label={t("statement")} onPress={() => share("statement")} />
-          {debt.invoices.length > 0 && (
+          {debt.total !== "0.00" && (
             <Button
               grow
               kind="outline"
@@ -99,7 +102,7 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
             />
           )}
         </Row>
-        {exceeds(credit, "0") && debt.invoices.length > 0 && (
+        {exceeds(credit, "0") && exceeds(debt.total, underWay) && (
           <Button kind="outline" label={t("spend")} onPress={() => store.save((read) => spendCredit(read, clientId))} />
         )}
         {exceeds(credit, "0") && (
@@ -133,14 +136,8 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
         ))}
       </RowGroup>
       <RowGroup title={words.entity("credit")}>
-        {credits.map(({ id, kind, amount, method, providerRef, at }) => (
-          <ListRow
-            key={id}
-            title={words.value(kind)}
-            detail={dotted(day(dayOf(at, clinic.timeZone)), method && words.value(method), providerRef)}
-            amount={money(kind === "refund" ? negated(amount) : amount)}
-            onPress={kind !== "released" && (() => share("receipt", id))}
-          />
+        {credits.map((entry) => (
+          <CreditRow key={entry.id} credit={entry} />
         ))}
       </RowGroup>
       {reminder && (

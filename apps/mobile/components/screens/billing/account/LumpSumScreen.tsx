@@ -1,10 +1,13 @@
-import { creditOf } from "@equine/domain/billing/payments/credit";
+import { creditOf, overdrawnOf } from "@equine/domain/billing/payments/credit";
 import { spreadPayment } from "@equine/domain/billing/payments/lumpSums";
-import { payableInvoices } from "@equine/domain/billing/payments/payments";
+import { payableBills } from "@equine/domain/billing/payments/payments";
+import { findQuote } from "@equine/domain/billing/queries";
+import { takeAdvanceOn } from "@equine/domain/billing/quotes/quoteMoney";
 import { sumOf } from "@equine/domain/billing/totals";
 import { money } from "@equine/domain/common/fields";
-import { exceeds, type Money } from "@equine/domain/common/money";
+import { exceeds, type Money, sumMoney } from "@equine/domain/common/money";
 import { dotted } from "@equine/domain/language/formats";
+import type { Stored } from "@equine/domain/model/entities";
 import { create } from "@equine/domain/model/writes";
 import { momentOn } from "@equine/domain/records/entries";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
@@ -35,41 +38,50 @@ const TEXTS = {
     "Un pago por trabajo futuro se factura al cobrarlo. Su próxima factura lo descontará.",
     "A payment for future work is invoiced when it is taken. Their next invoice will deduct it.",
   ],
+  quoteHint: [
+    "Se factura ahora, a los tipos del presupuesto. La factura del presupuesto lo descontará.",
+    "It is invoiced now, at the quote's rates. The quote's invoice will deduct it.",
+  ],
   creditHint: [
     "Para lo pagado de más. Se puede devolver, o usar al cobrar otra factura.",
     "For money paid in excess. It can be refunded, or used when another invoice is paid.",
   ],
 } as const;
-const METHODS = ["transfer", "card", "cash"] as const;
+const METHODS = ["transfer", "card", "bizum", "cash"] as const;
 
 interface Params {
   clientId: string;
-  kind?: "refund" | "advance";
+  kind?: "refund";
+  /** The money is an advance on this quote. */
+  quoteId?: string;
 }
 interface Account {
   name: string | undefined;
   credit: Money;
-  payable: Awaited<ReturnType<typeof payableInvoices>>;
+  overdrawn: Money;
+  quote: Stored<"quote"> | undefined;
+  payable: Awaited<ReturnType<typeof payableBills>>;
 }
 
-const LumpSumForm = ({ clientId, kind, name, credit, payable }: Params & Account) => {
+const LumpSumForm = ({ clientId, kind, name, credit, overdrawn, quote, payable }: Params & Account) => {
   const t = useTexts(TEXTS);
-  const { format, language } = useWords();
+  const { format, language, entity } = useWords();
   const { timeZone } = useClinic().clinic;
   const today = useToday();
-  const suggested = kind === "refund" ? credit : sumOf(payable);
+  const suggested = kind === "refund" ? credit : sumMoney([sumOf(payable), overdrawn]);
   const form = useRecordForm({
-    draft: `lumpSum/${clientId}/${kind}`,
+    draft: `lumpSum/${clientId}/${quote?.id ?? kind}`,
     initial: {
       amount: suggested === "0.00" ? "" : amountAsInputText(suggested, language),
       method: "transfer" as (typeof METHODS)[number],
       providerRef: "",
       date: today,
-      invoiceIds: payable.map(({ invoice }) => invoice.id),
+      invoiceIds: payable.map(({ bill }) => bill.id),
       rest: (payable.length > 0 ? "credit" : "advance") as "credit" | "advance",
     },
     act({ invoiceIds, rest, date, ...typed }) {
       const received = { ...typed, at: momentOn(date, rightNow(), today, timeZone) };
+      if (quote) return (read) => takeAdvanceOn(read, quote, received);
       return kind === "refund"
         ? [create("credit", { ...received, clientId, kind })]
         : (read) => spreadPayment(read, clientId, invoiceIds, received, rest);
@@ -77,18 +89,18 @@ const LumpSumForm = ({ clientId, kind, name, credit, payable }: Params & Account
     onSaved: useNavigate().back,
   });
   const { amount: typed, invoiceIds, rest } = form.values;
-  const ticked = sumOf(payable.filter(({ invoice }) => invoiceIds.includes(invoice.id)));
+  const ticked = sumMoney([sumOf(payable.filter(({ bill }) => invoiceIds.includes(bill.id))), overdrawn]);
   const hasRest = ticked === "0.00" || exceeds(money.safeParse(typed).data ?? "0", ticked);
-  const invoices = payable.map(({ invoice, amount }) => ({
-    value: invoice.id,
-    label: dotted(invoice.number, format.money(amount)),
+  const invoices = payable.map(({ bill, amount }) => ({
+    value: bill.id,
+    label: dotted("number" in bill ? bill.number : entity("invoiceDraft"), format.money(amount)),
   }));
   return (
-    <FormScreen form={form} title={t(kind ?? "receive")} subtitle={name}>
-      <TextField form={form} name="amount" kind="decimal" hint={kind === "advance" ? t("advanceHint") : undefined} />
+    <FormScreen form={form} title={t(quote ? "advance" : (kind ?? "receive"))} subtitle={name}>
+      <TextField form={form} name="amount" kind="decimal" hint={quote && t("quoteHint")} />
       <ChoiceField form={form} name="method" options={METHODS} />
       {invoices.length > 0 && <ChoiceField form={form} name="invoiceIds" options={invoices} hint={t("spread")} />}
-      {!kind && hasRest && (
+      {!kind && !quote && hasRest && (
         <ChoiceField
           form={form}
           name="rest"
@@ -106,17 +118,17 @@ const LumpSumForm = ({ clientId, kind, name, credit, payable }: Params & Account
   );
 };
 
-export const LumpSumScreen = ({ clientId, kind }: Params) => {
+export const LumpSumScreen = ({ clientId, kind, quoteId }: Params) => {
   const account = useRecords(
     async (read) => ({
       name: (await read.get("client", clientId))?.name,
       credit: await creditOf(read, clientId),
-      payable: kind ? [] : await payableInvoices(read, clientId),
+      overdrawn: quoteId ? "0.00" : await overdrawnOf(read, clientId),
+      quote: quoteId ? await findQuote(read, clientId, quoteId) : undefined,
+      payable: kind || quoteId ? [] : await payableBills(read, clientId),
     }),
-    [clientId, kind],
+    [clientId, kind, quoteId],
   );
-  if (!account) return <Missing loaded={account} />;
-  return (
-    <LumpSumForm clientId={clientId} kind={kind === "refund" || kind === "advance" ? kind : undefined} {...account} />
-  );
+  if (!account || (quoteId && !account.quote)) return <Missing loaded={account} />;
+  return <LumpSumForm clientId={clientId} kind={kind === "refund" ? kind : undefined} {...account} />;
 };

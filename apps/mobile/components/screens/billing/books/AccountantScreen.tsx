@@ -1,21 +1,21 @@
-import { SubsectionScreen } from "@/components/commons/layout/SubsectionScreen";
-import { View } from "react-native";
-import { useIsWide } from "@/hooks/useIsWide";
-import { Columns } from "@/components/commons/layout/Columns";
-import { SubmitButton } from "@/components/commons/forms/SubmitButton";
-import { Text } from "@/components/commons/Text";
 import { booksOf, periodRequest, quarterOf } from "@equine/domain/billing/books/books";
 import { sumOf } from "@equine/domain/billing/totals";
 import { sumMoney } from "@equine/domain/common/money";
 import { parseOrRefuse } from "@equine/domain/common/refusal";
 import { addMonths } from "@equine/domain/common/time";
+import { View } from "react-native";
 import { billingCalls } from "@/api/billingCalls";
 import { Card } from "@/components/commons/Card";
 import { Segmented } from "@/components/commons/controls/Segmented";
 import { Fact } from "@/components/commons/Fact";
 import { DayField } from "@/components/commons/forms/DayField";
+import { SubmitButton } from "@/components/commons/forms/SubmitButton";
+import { Columns } from "@/components/commons/layout/Columns";
+import { SubsectionScreen } from "@/components/commons/layout/SubsectionScreen";
+import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useForm } from "@/hooks/useForm";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -26,7 +26,7 @@ const TEXTS = {
   subtitle: ["Hoja de cálculo y facturas en PDF", "A spreadsheet and the invoices as PDFs"],
   quarter: ["Trimestre", "Quarter"],
   name: ["T{{number}} {{year}}", "Q{{number}} {{year}}"],
-  invoices: ["Facturas", "Invoices"],
+  invoices: ["Facturas, por fecha de operación", "Invoices, by date of operation"],
   download: ["Descargar el zip", "Download the zip"],
 } as const;
 
@@ -44,7 +44,10 @@ export const AccountantScreen = () => {
     await shareFile(await billingCalls.books(caller, period, words.language), `${period.from}-${period.to}.zip`);
   });
   const period = periodRequest.safeParse(form.values).data;
-  const books = useRecords(async (read) => period && booksOf(read, period, clinic.timeZone), [JSON.stringify(period)]);
+  const books = useRecords(
+    async (read) => period && booksOf(read, period, clinic.timeZone, "operation"),
+    [JSON.stringify(period)],
+  );
   const sum = (amountsOf: (invoice: NonNullable<typeof books>["invoices"][number]) => string[]) =>
     money(sumMoney(books?.invoices.flatMap(amountsOf) ?? []));
 

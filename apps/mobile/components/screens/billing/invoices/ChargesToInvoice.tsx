@@ -1,8 +1,8 @@
 import { billOf } from "@equine/domain/billing/invoices/bills";
-import { draftInvoice, fiscalProblem, invoiceKind } from "@equine/domain/billing/invoices/drafts";
+import { draftInvoice, invoiceKind, spendingCredit } from "@equine/domain/billing/invoices/drafts";
 import { invoicePreview } from "@equine/domain/billing/queries";
 import { newId } from "@equine/domain/common/ids";
-import { groupBy } from "@equine/domain/common/lists";
+import { groupBy, sortBy } from "@equine/domain/common/lists";
 import { mayWriteEntity } from "@equine/domain/engine/access";
 import type { Stored } from "@equine/domain/model/entities";
 import { useRef, useState } from "react";
@@ -17,40 +17,64 @@ import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { BillRow } from "./BillRow";
+import { ChargeTicks } from "./ChargeTicks";
+import { CreditNotice } from "./CreditNotice";
 import { FiscalForm } from "./FiscalForm";
 import { InvoiceLines } from "./InvoiceLines";
 
 const TEXTS = {
   invoice: ["Facturar {{total}}", "Invoice {{total}}"],
   settle: ["Aclararlo", "Settle it"],
+  byLine: ["Cambiar precios o elegir líneas", "Change prices or choose lines"],
   full: ["Poner su NIF y dirección", "Add their tax id and address"],
 } as const;
 
-const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds: string[]; leave: boolean }) => {
+interface PayerCardProps {
+  clientId: string;
+  charges: Stored<"charge">[];
+  leave: boolean;
+}
+
+const PayerCard = ({ clientId, charges, leave }: PayerCardProps) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { format } = words;
-  const { store, viewer, clinic } = useClinic();
+  const { store, viewer } = useClinic();
   const { open, replace } = useNavigate();
   const mayOpen = useMayOpen();
   const today = useToday();
   const invoiceId = useRef("");
   const [wantsFull, setWantsFull] = useState(false);
-  const shown = useRecords((read) => invoicePreview(read, clientId, chargeIds, today), chargeIds, [clientId, today]);
+  /** Absent until the user asks to go line by line. */
+  const [leftOut, setLeftOut] = useState<string[]>();
+  const chargeIds = charges.map(({ id }) => id);
+  const shown = useRecords(
+    (read) =>
+      invoicePreview(
+        read,
+        clientId,
+        chargeIds.filter((id) => !leftOut?.includes(id)),
+        today,
+      ),
+    chargeIds,
+    [clientId, today, leftOut],
+  );
   if (!shown?.client) return null;
-  const { client, unbilled, lines, proposal, bills, twin } = shown;
+  const { client, unbilled, lines, proposal, bills, twin, problem, takenBack, fromCredit } = shown;
   const { terms, amounts } = proposal;
-  const problem = fiscalProblem(clinic, client, amounts.total);
 
   const label = t("invoice", { total: format.money(amounts.total) });
-  const invoice = () => draftInvoice(clientId, unbilled, (invoiceId.current = newId()), terms);
+  const invoice = () => [
+    ...takenBack.writes,
+    spendingCredit(draftInvoice(clientId, unbilled, (invoiceId.current = newId()), terms)),
+  ];
   const show = () => (leave ? replace : open)("Invoice", { clientId, invoiceId: invoiceId.current });
   const action =
     problem || wantsFull ? (
       <FiscalForm client={client} problem={problem} label={label} invoice={invoice} onIssued={show} />
     ) : (
       <>
-        <Button icon="file-document-outline" label={label} onPress={() => store.save([invoice()]).then(show)} />
+        <Button icon="file-document-outline" label={label} onPress={() => store.save(invoice()).then(show)} />
         {invoiceKind(client) === "simplified" && mayWriteEntity(viewer, "client") && (
           <Button kind="plain" label={t("full")} onPress={() => setWantsFull(true)} />
         )}
@@ -61,13 +85,27 @@ const PayerCard = ({ clientId, chargeIds, leave }: { clientId: string; chargeIds
       <RowGroup>
         {bills.map((bill) => bill && <BillRow key={bill.id} bill={billOf(bill)} clientName={client.name} />)}
       </RowGroup>
+      {leftOut && (
+        <ChargeTicks
+          charges={sortBy(
+            charges.filter((charge) => !charge.invoiceId),
+            ({ at, name }) => at + name,
+          )}
+          leftOut={leftOut}
+          onChange={setLeftOut}
+        />
+      )}
       {unbilled.length > 0 && (
         <Card>
           <Text variant="heading">{client.name}</Text>
           <InvoiceLines lines={lines} terms={terms} />
+          <CreditNotice takenBack={takenBack.amount} fromCredit={fromCredit} />
           {twin && <Notice tone="watch" text={words.problem(twin)} />}
           {twin && mayOpen("Twins") && <Button kind="outline" label={t("settle")} onPress={() => open("Twins")} />}
           {!twin && mayWriteEntity(viewer, "invoiceDraft") && action}
+          {!leftOut && mayOpen("LinePrice") && (
+            <Button kind="plain" label={t("byLine")} onPress={() => setLeftOut([])} />
+          )}
         </Card>
       )}
     </>
@@ -84,7 +122,5 @@ export const ChargesToInvoice = ({
 }) =>
   Array.from(
     groupBy(charges, ({ clientId }) => clientId),
-    ([clientId, own]) => (
-      <PayerCard key={clientId} clientId={clientId} chargeIds={own.map(({ id }) => id)} leave={leave} />
-    ),
+    ([clientId, own]) => <PayerCard key={clientId} clientId={clientId} charges={own} leave={leave} />,
   );

@@ -1,5 +1,5 @@
-import { type FiscalDetails, isAboutIssuer, saveFiscalDetails } from "@equine/domain/billing/invoices/fiscalDetails";
 import { invoiceKind } from "@equine/domain/billing/invoices/drafts";
+import { type FiscalDetails, isAboutIssuer, saveFiscalDetails } from "@equine/domain/billing/invoices/fiscalDetails";
 import type { Problem } from "@equine/domain/common/refusal";
 import { mayReadField, mayWriteEntity } from "@equine/domain/engine/access";
 import type { Stored } from "@equine/domain/model/entities";
@@ -36,8 +36,9 @@ interface FiscalFormProps {
   /** What the law wants and is missing. There is none when the user only prefers a full invoice. */
   problem: Problem | undefined;
   label: string;
-  invoice(): Write;
-  onIssued(): void;
+  /** Without these, only the details are saved. */
+  invoice?(): Write[];
+  onIssued?(): void;
 }
 
 /** Asks for what an invoice lacks, under its lines, and saves the answers with it. */
@@ -54,8 +55,8 @@ export const FiscalForm = ({ client, problem, label, invoice, onIssued }: Fiscal
       ...textsOf(clinic, ["invoiceSeries", "nextInvoiceNo"]),
       ...textsOf(client, ["taxId", "address"]),
     },
-    act: (_, changed) => [...saveFiscalDetails(clinic, client, changed), invoice()],
-    onSaved: onIssued,
+    act: (_, changed) => [...saveFiscalDetails(clinic, client, changed), ...(invoice?.() ?? [])],
+    onSaved: () => onIssued?.(),
   });
   // Issuing cannot be undone, so Enter in a field must not do it.
   const fields = { ...form, submit: () => Promise.resolve() };

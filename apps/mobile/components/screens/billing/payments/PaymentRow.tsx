@@ -1,5 +1,11 @@
 import { CREDIT_GONE } from "@equine/domain/billing/payments/credit";
-import { markCollected, markFailed } from "@equine/domain/billing/payments/payments";
+import {
+  HANDED_BACK,
+  markAwaited,
+  markCollected,
+  markFailed,
+  reinstatePayment,
+} from "@equine/domain/billing/payments/payments";
 import { type Batch, BATCH_WITHDRAWN, RETURN_REASONS } from "@equine/domain/billing/sepa/batches";
 import { dayOf } from "@equine/domain/common/time";
 import { mayWriteEntity } from "@equine/domain/engine/access";
@@ -25,6 +31,8 @@ const TEXTS = {
   confirm: ["Marcar como cobrado", "Mark as collected"],
   reverse: ["Anular el pago", "Reverse the payment"],
   returned: ["Marcar como devuelto", "Mark as returned"],
+  reinstate: ["Deshacer: el pago sigue en pie", "Undo: the payment stands"],
+  awaited: ["Aún no se ha cobrado", "It has not been collected yet"],
   bounced: ["Devuelto", "Returned"],
   void: ["Anulado", "Reversed"],
   why: [
@@ -36,7 +44,7 @@ const TEXTS = {
 const MISTAKES = {
   mistake: ["Anotado por error", "Entered by mistake"],
   unpaid: ["No llegó", "Never arrived"],
-  refunded: ["Devuelto al cliente", "Handed back"],
+  [HANDED_BACK]: ["Devuelto al cliente", "Handed back"],
 } as const;
 
 /** Reasons that the rules give, and nobody chooses. */
@@ -51,7 +59,7 @@ const LOOKS = {
   failed: ["cash-remove", "alarm-wash"],
 } as const;
 
-/** A payment, which opens its receipt and the ways to confirm or reverse it. */
+/** A payment, which opens its receipt and the ways to confirm it, reverse it, or undo either. */
 export const PaymentRow = ({ payment, debit }: { payment: Stored<"payment">; debit?: Batch["debits"][number] }) => {
   const t = useTexts(TEXTS);
   const words = useWords();
@@ -82,16 +90,21 @@ export const PaymentRow = ({ payment, debit }: { payment: Stored<"payment">; deb
         )}
         amount={words.format.money(amount)}
         end={<PendingMark entity="payment" id={id} />}
-        onPress={(status === "confirmed" || (status === "pending" && mayChange)) && (() => setOpen(true))}
+        onPress={(status === "confirmed" || mayChange) && (() => setOpen(true))}
       />
       {isOpen && (
         <Sheet title={dotted(words.value(method), words.format.money(amount))} onClose={() => setOpen(false)}>
-          {status === "confirmed" ? (
+          {status === "confirmed" && (
             <Button icon="tray-arrow-up" label={t("receipt")} onPress={() => share("receipt", id)} />
-          ) : (
+          )}
+          {status === "pending" && (
             <Button icon="check" label={t("confirm")} onPress={() => save(markCollected([payment], rightNow()))} />
           )}
-          {mayChange && (
+          {status === "failed" && <Button label={t("reinstate")} onPress={() => save([reinstatePayment(payment)])} />}
+          {mayChange && status === "confirmed" && (method === "sepa" || method === "transfer") && (
+            <Button kind="outline" label={t("awaited")} onPress={() => save(markAwaited([payment]))} />
+          )}
+          {mayChange && status !== "failed" && (
             <>
               <Text variant="caption">{t("why")}</Text>
               <Answers
@@ -104,7 +117,7 @@ export const PaymentRow = ({ payment, debit }: { payment: Stored<"payment">; deb
                 kind="danger"
                 disabled={!reason}
                 label={t(method === "sepa" ? "returned" : "reverse")}
-                onPress={() => reason && save([markFailed(payment, reason)])}
+                onPress={() => reason && save([markFailed(payment, reason, rightNow())])}
               />
             </>
           )}

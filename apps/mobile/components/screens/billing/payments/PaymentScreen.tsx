@@ -34,7 +34,7 @@ const TEXTS = {
   use: ["Usarlo", "Use it"],
   awaited: ["Aún no ha llegado", "It has not arrived yet"],
 } as const;
-const METHODS = ["cash", "card", "transfer"] as const;
+const METHODS = ["cash", "card", "bizum", "transfer"] as const;
 
 const PaymentForm = ({ bill, credit }: { bill: BillDetail; credit: Money }) => {
   const { id, clientId, customerName, invoice, payable, payments } = bill;
@@ -76,7 +76,7 @@ const PaymentForm = ({ bill, credit }: { bill: BillDetail; credit: Money }) => {
       )}
       <TextField form={form} name="amount" kind="decimal" hint={t("owed", { amount: format.money(payable) })} />
       <ChoiceField form={form} name="method" options={hasCredit ? [...METHODS, "credit"] : METHODS} />
-      {(method === "card" || method === "transfer") && <TextField form={form} name="providerRef" />}
+      {method !== "cash" && method !== "credit" && <TextField form={form} name="providerRef" />}
       {method === "transfer" && <TickField form={form} name="awaited" label={t("awaited")} />}
       <DayField form={form} name="date" shortcuts={[-1, 0]} />
     </FormScreen>

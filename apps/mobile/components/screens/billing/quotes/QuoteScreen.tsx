@@ -1,5 +1,6 @@
 import { shownQuoteLines } from "@equine/domain/billing/papers/clientPapers";
 import { findQuote } from "@equine/domain/billing/queries";
+import { advancesOfQuote, quoteInvoicePreview } from "@equine/domain/billing/quotes/quoteMoney";
 import { bookingOf, convertQuote, quoteReference } from "@equine/domain/billing/quotes/quotes";
 import { newId } from "@equine/domain/common/ids";
 import { wallClock } from "@equine/domain/common/time";
@@ -12,6 +13,7 @@ import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
 import { Heading } from "@/components/commons/Heading";
 import { Screen } from "@/components/commons/layout/Screen";
+import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Notice } from "@/components/commons/Notice";
 import { Pill } from "@/components/commons/Pill";
@@ -22,8 +24,11 @@ import { useClinic } from "@/context/clinic";
 import { useDelete } from "@/hooks/useDelete";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
-import { rightNow } from "@/hooks/useToday";
+import { rightNow, useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { BillRow } from "../invoices/BillRow";
+import { CreditNotice } from "../invoices/CreditNotice";
+import { FiscalForm } from "../invoices/FiscalForm";
 import { InvoiceLines } from "../invoices/InvoiceLines";
 import { useClientPaper } from "../useClientPaper";
 import { BookQuoteSheet } from "./BookQuoteSheet";
@@ -50,6 +55,9 @@ const TEXTS = {
   ],
   convert: ["Facturar", "Invoice"],
   advance: ["Cobrar un anticipo", "Take an advance"],
+  advances: ["Anticipos", "Advances"],
+  today: ["Su factura, a día de hoy", "Its invoice, as of today"],
+  saveDetails: ["Guardar los datos", "Save the details"],
   seeInvoice: ["Ver la factura", "See the invoice"],
   copy: ["Hacer una copia", "Make a copy"],
   removed: ["Borrador eliminado.", "Draft deleted."],
@@ -69,13 +77,17 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
   const { id: quoteId, clientId, status, invoiceId, workedAt } = quote;
   const share = useClientPaper(clientId);
   const [isBooking, setBooking] = useState(false);
+  const today = useToday();
   const shown = useRecords(
     async (read) => ({
       name: (await read.get("client", clientId))?.name ?? "",
       lines: await shownQuoteLines(read, quote),
       booking: await bookingOf(read, quote),
+      advances: await advancesOfQuote(read, quote),
+      preview: isStaff && quote.status === "approved" ? await quoteInvoicePreview(read, quote, today) : undefined,
     }),
     [JSON.stringify(quote)],
+    [isStaff, today],
   );
   const mark = (next: typeof status) => store.save([update("quote", quote, { status: next })]);
   async function convert() {
@@ -106,6 +118,7 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
       <Button grow label={t("seeInvoice")} onPress={() => open("Invoice", { clientId, invoiceId })} />
     ),
   }[status];
+  const preview = shown?.preview;
   const when = shown?.booking && wallClock(shown.booking.start, clinic.timeZone);
 
   return (
@@ -122,6 +135,12 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
       {status === "approved" && !workedAt && when && (
         <Notice tone="good" text={t("booked", { day: words.format.day(when.day), time: when.time })} />
       )}
+      {preview && <CreditNotice takenBack={preview.takenBack} fromCredit={preview.fromCredit} />}
+      {preview?.client && preview.problem && (
+        <Card>
+          <FiscalForm client={preview.client} problem={preview.problem} label={t("saveDetails")} />
+        </Card>
+      )}
       {shown && (
         <Card>
           <Heading title={shown.name}>
@@ -131,9 +150,20 @@ const QuoteDetail = ({ quote }: { quote: Stored<"quote"> }) => {
           {quote.note && <Text>{quote.note}</Text>}
         </Card>
       )}
+      {preview?.differs && (
+        <Card>
+          <Text variant="heading">{t("today")}</Text>
+          <InvoiceLines lines={preview.lines} terms={preview.terms} amounts={preview.amounts} />
+        </Card>
+      )}
+      <RowGroup title={t("advances")}>
+        {shown?.advances.map((bill) => (
+          <BillRow key={bill.id} bill={bill} />
+        ))}
+      </RowGroup>
 
       {status === "approved" && isStaff && (
-        <MenuAction icon="cash" label={t("advance")} onPress={() => open("LumpSum", { clientId, kind: "advance" })} />
+        <MenuAction icon="cash" label={t("advance")} onPress={() => open("LumpSum", { clientId, quoteId })} />
       )}
       {(status === "sent" || (status === "approved" && isStaff)) && (
         <MenuAction

@@ -1,4 +1,4 @@
-import { markCollected, markFailed } from "@equine/domain/billing/payments/payments";
+import { markAwaited, markCollected, markFailed } from "@equine/domain/billing/payments/payments";
 import { findSepaBatch } from "@equine/domain/billing/queries";
 import { type Batch, BATCH_WITHDRAWN, paymentsOfBatch } from "@equine/domain/billing/sepa/batches";
 import { applyReturns, batchFileName, debitFile } from "@equine/domain/billing/sepa/files";
@@ -26,6 +26,7 @@ const TEXTS = {
   ],
   file: ["Fichero para el banco", "File for the bank"],
   collected: ["Marcar como cobrada", "Mark as collected"],
+  awaited: ["Aún no se ha cobrado", "It has not been collected yet"],
   returns: ["Leer fichero de devoluciones", "Read a returns file"],
   withdraw: ["Anular la remesa", "Withdraw the batch"],
   withdrawHint: [
@@ -43,6 +44,7 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
   const payments = useRecords((read) => paymentsOfBatch(read, batch), [batch.id], [batch]);
   const debits = new Map(batch.debits.map((debit) => [debit.paymentId, debit]));
   const pending = payments?.filter(({ status }) => status === "pending") ?? [];
+  const awaitedAgain = markAwaited(payments ?? []);
 
   const share = () =>
     shareFile(
@@ -82,6 +84,9 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
         renderItem={(payment) => <PaymentRow key={payment.id} payment={payment} debit={debits.get(payment.id)} />}
       />
       <MenuAction icon="file-undo-outline" label={t("returns")} onPress={readReturns} />
+      {awaitedAgain.length > 0 && (
+        <MenuAction icon="clock-outline" label={t("awaited")} onPress={() => store.save(separately(awaitedAgain))} />
+      )}
       {pending.length > 0 && (
         <MenuAction
           danger

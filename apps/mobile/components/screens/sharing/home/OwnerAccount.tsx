@@ -1,6 +1,7 @@
 import { billsOfClient } from "@equine/domain/billing/invoices/bills";
 import { balanceOf } from "@equine/domain/billing/payments/debtors";
 import { exceeds } from "@equine/domain/common/money";
+import { dayOf } from "@equine/domain/common/time";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
@@ -22,6 +23,7 @@ const TEXTS = {
     "Hay {{amount}} en proceso de cobro. No tienes que pagarlos.",
     "{{amount}} is being collected. You need not pay it.",
   ],
+  debited: ["Se cargará en tu cuenta el {{day}}.", "It will be debited from your account on {{day}}."],
   credit: ["Tienes {{amount}} a tu favor.", "You have {{amount}} in credit."],
   reference: ["Concepto", "Reference"],
   askHow: ["Pregunta a la clínica cómo pagar.", "Ask the clinic how to pay."],
@@ -40,7 +42,8 @@ export const OwnerAccount = ({ clientId }: { clientId: string }) => {
   const debt = useRecords((read) => balanceOf(read, clientId), [clientId]);
   if (!debt || bills.length === 0) return null;
 
-  const { underWay, credit } = debt;
+  const { underWay, credit, debitsAt } = debt;
+  const debitDays = debitsAt.map((at) => t("debited", { day: format.day(dayOf(at, clinic.timeZone)) }));
   const { invoices: unpaid, total: owed } = debt.toPay;
   const shown = bills.filter((bill, at) => showsAll || at < RECENT || unpaid.some(({ id }) => id === bill.id));
   return (
@@ -55,12 +58,16 @@ export const OwnerAccount = ({ clientId }: { clientId: string }) => {
               <Text selectable variant="figure">
                 {format.iban(clinic.iban)}
               </Text>
-              <Fact label={t("reference")} value={unpaid.map(({ number }) => number).join(", ")} />
+              {unpaid.length > 0 && (
+                <Fact label={t("reference")} value={unpaid.map(({ number }) => number).join(", ")} />
+              )}
             </>
           )}
         </Card>
       )}
-      {exceeds(underWay, "0") && <Notice text={t("underWay", { amount: format.money(underWay) })} />}
+      {exceeds(underWay, "0") && (
+        <Notice text={[t("underWay", { amount: format.money(underWay) }), ...debitDays].join(" ")} />
+      )}
       {exceeds(credit, "0") && <Notice text={t("credit", { amount: format.money(credit) })} />}
       <RowGroup>
         {shown.map((bill) => (
