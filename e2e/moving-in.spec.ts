@@ -14,9 +14,9 @@ const UNTIDY = [
   "Trueno;;castrado;2012;Íñigo Sáez;;;",
 ].join("\r\n");
 
-async function choose(device, label) {
+async function choose(device, label, file = UNTIDY) {
   const [chooser] = await Promise.all([device.page.waitForEvent("filechooser"), device.tap(label)]);
-  await chooser.setFiles({ name: "caballos.csv", mimeType: "text/csv", buffer: iconv.encode(UNTIDY, "windows-1252") });
+  await chooser.setFiles({ name: "caballos.csv", mimeType: "text/csv", buffer: iconv.encode(file, "windows-1252") });
 }
 
 test("an untidy spreadsheet is previewed, corrected and imported once, and its horses are found offline", async ({
@@ -61,6 +61,28 @@ test("an untidy spreadsheet is previewed, corrected and imported once, and its h
   await phone.tap(/Faraón/);
   await phone.sees("Marta Núñez");
   expect(await vet.all("appointment"), "a vaccination years overdue is not booked").toEqual([]);
+});
+
+test("a doubt about two clients is answered, and their opening debt is collected", async ({ server, newDevice }) => {
+  const vet = await newVet(server);
+  const phone = await newDevice(vet);
+  await phone.tap("Ajustes", /Importar datos/);
+  await choose(phone, "Elegir archivo", "Caballo;Propietario;Deuda\nUno;Ana Gil;250\nDos;Gil, Ana;");
+  await phone.sees("2 clientes", "1 deuda anterior", "1 duda");
+  await phone.inspect("import-question", { axe: true });
+  await phone.page.getByRole("radio", { name: "Es la misma ficha" }).click();
+  await phone.sees("1 cliente", "Se toma por «Ana Gil»");
+  await phone.tap("Importar");
+  await phone.sees("Importación terminada.");
+  expect(await vet.all("client")).toHaveLength(1);
+
+  await phone.page.goto("/app/billing/opening-debts");
+  await phone.tap(/Ana Gil/);
+  await phone.fill({ Cobrado: "100" });
+  await phone.inspect("opening-debt");
+  await phone.tap("Guardar");
+  await phone.sees("150,00");
+  await expect.poll(async () => (await vet.all("openingDebt"))[0].paid).toBe("100.00");
 });
 
 test("a vet exports the clinic, answers a client's requests, and deletes their own account", async ({

@@ -5,6 +5,7 @@ import { pipeline } from "node:stream/promises";
 import type { Database } from "../database/tables";
 import type { FileStore } from "../media/fileStore";
 import { StartupError } from "../settings";
+import { isJobFile } from "../transfer/jobs";
 import { giveWay } from "../transfer/pacing";
 import { type AddToZip, zipStream } from "../transfer/zipFiles";
 import { atOneMoment, dataTablesOf, migrationsRun, rowsOf } from "./catalogue";
@@ -51,7 +52,7 @@ async function addEverything(add: AddToZip, db: Database, { files, certificateKe
   };
   // A file is stored before the row that names it and never changes, so listing them last misses none.
   for await (const key of files?.list() ?? []) {
-    const bytes = await files!.get(key);
+    const bytes = isJobFile(key) ? undefined : await files!.get(key);
     if (bytes) await addWhole(FILES + key, bytes);
   }
   if (certificateKey) await addWhole(CERTIFICATE_KEY, Buffer.from(certificateKey));

@@ -36,7 +36,10 @@ export function openSqlite(path: string): Database {
   const file = new Sqlite(path, { timeout: 10_000 });
   for (const pragma of PRAGMAS) file.pragma(pragma);
   if (file.pragma("synchronous", { simple: true }) !== 2) throw new Error("SQLite refused synchronous=FULL");
+  return overSqlite(file);
+}
 
+export function overSqlite(file: Sqlite.Database): Database {
   const statements = new LruMap<Sqlite.Statement>(STATEMENTS_KEPT);
   function prepare(sql: string) {
     const statement = statements.get(sql) ?? file.prepare(sql);

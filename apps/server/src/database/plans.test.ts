@@ -9,8 +9,9 @@ async function plansOf(work) {
   await work();
   const prepared = spy.mock.calls.map(([sql], at) => ({ sql, database: spy.mock.contexts[at] }));
   spy.mockRestore();
+  // An export's temporary copy, which holds one clinic, is closed by now.
   return prepared
-    .filter(({ sql }) => /^(select|update|delete)\b.*\bwhere\b/s.test(sql))
+    .filter(({ sql, database }) => database.open && /^(select|update|delete)\b.*\bwhere\b/s.test(sql))
     .flatMap(({ sql, database }) =>
       database
         .prepare(`explain query plan ${sql}`)

@@ -3,19 +3,22 @@ import type { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { MEDIA_PATH } from "@equine/domain/common/fields";
 import { chunks, unique } from "@equine/domain/common/lists";
+import { TIME_ZONES } from "@equine/domain/common/time";
 import { recordSheet } from "@equine/domain/describing/recordSheet";
+import { titleOf } from "@equine/domain/describing/titles";
 import { mayReadEntity, visibleTo } from "@equine/domain/engine/access";
 import type { Language } from "@equine/domain/language/phrases";
 import { translator } from "@equine/domain/language/wording";
 import type { Row } from "@equine/domain/model/declaration";
 import type { EntityName } from "@equine/domain/model/entities";
-import type { Viewer } from "@equine/domain/model/roles";
+import { isFreeRole, type Viewer } from "@equine/domain/model/roles";
 import { workbookParts } from "@equine/domain/paper/spreadsheet";
 import { ENTITY_NAMES, mediaOf } from "@equine/domain/registry/entities";
 import type { ClinicReader } from "../data/clinicReader";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Services } from "../services";
 import { type PagesOf, recordsInReach } from "./recordPages";
+import { snapshotOf } from "./snapshot";
 import { type AddToZip, zipStream } from "./zipFiles";
 
 const TEXTS = {
@@ -27,6 +30,18 @@ const TEXTS = {
 } as const;
 
 const WORKBOOK = { rows: 10_000, characters: 4_000_000 };
+/** Drawing one PDF takes about as long as writing this many records. */
+const WORK_OF_A_PAPER = 500;
+const NAMED: readonly EntityName[] = [
+  "client",
+  "horse",
+  "yard",
+  "membership",
+  "catalogItem",
+  "product",
+  "kitItem",
+  "invoice",
+];
 const EXTENSIONS: Record<string, string> = {
   "image/jpeg": ".jpg",
   "image/png": ".png",
@@ -41,12 +56,16 @@ export interface Export {
   language: Language;
   /** How to get a record's PDF, for the entities that have one. Some records have none, such as a draft prescription. */
   papers: Partial<Record<EntityName, (record: Row) => Promise<Buffer | "none" | undefined>>>;
+  /** From 0 to 1. */
+  onProgress?(done: number): void;
 }
 
 class ArchiveWriter {
   readonly missing: string[] = [];
   private readonly filesAdded = new Set<string>();
   private readonly names = new Map<string, string>();
+  private timeZone: string = TIME_ZONES[0];
+  private readonly work = { done: 0, total: 0 };
 
   constructor(
     private readonly services: Services,
@@ -55,10 +74,22 @@ class ArchiveWriter {
     private readonly add: AddToZip,
   ) {}
 
-  /** Spreadsheets show a horse's, client's or yard's name beside its id. */
-  async learnNames(): Promise<void> {
-    for (const entity of ["client", "horse", "yard"] as const)
-      for await (const page of this.pages(entity)) for (const { id, name } of page) this.names.set(id, name as string);
+  /** Learns how much there is to do, and the names that spreadsheets show in place of ids. */
+  async survey(): Promise<void> {
+    for (const entity of ENTITY_NAMES) {
+      for await (const page of this.pages(entity)) {
+        this.work.total += page.length * (this.scope.papers[entity] ? 1 + WORK_OF_A_PAPER : 1);
+        for (const record of page) {
+          if (entity === "clinic") this.timeZone = String(record.timeZone);
+          const title = NAMED.includes(entity) && titleOf(record);
+          if (title) this.names.set(String(entity === "membership" ? record.userId : record.id), title);
+        }
+      }
+    }
+  }
+
+  private advance(work: number): void {
+    this.scope.onProgress?.((this.work.done += work) / this.work.total);
   }
 
   async addEntity(entity: EntityName): Promise<void> {
@@ -66,7 +97,11 @@ class ArchiveWriter {
     await this.add(`json/${entity}.json`, this.json(entity));
     let [held, characters, part] = [[] as Row[], 0, 0];
     const addWorkbook = async () => {
-      const sheet = recordSheet(entity, held, this.scope.language, this.names);
+      const sheet = recordSheet(entity, held, {
+        language: this.scope.language,
+        timeZone: this.timeZone,
+        names: this.names,
+      });
       [held, characters] = [[], 0];
       const workbook = zipStream(async (add) => {
         for (const [path, pieces] of workbookParts([sheet])) await add(path, pieces);
@@ -79,6 +114,7 @@ class ArchiveWriter {
       if (held.length >= WORKBOOK.rows || characters >= WORKBOOK.characters) await addWorkbook();
       await this.addFiles(unique(page.flatMap((record) => mediaOf(entity, record))));
       await this.addPapers(entity, page);
+      this.advance(page.length);
     }
     if (held.length > 0) await addWorkbook();
   }
@@ -132,6 +168,7 @@ class ArchiveWriter {
       const prefix = typeof number === "string" ? `${number.replace(/[^\w.-]/g, "_")}_` : "";
       const pdf = await pdfOf(record);
       if (pdf !== "none") await this.addIfThere(`pdf/${entity}/${prefix}${id}.pdf`, pdf);
+      this.advance(WORK_OF_A_PAPER);
     }
   }
 
@@ -144,13 +181,19 @@ class ArchiveWriter {
 /** A zip of records, spreadsheets, files and PDFs, made as it is read. */
 export const exportArchive = (services: Services, scope: Export): Readable =>
   zipStream(async (add) => {
-    const stored = await recordsInReach(services.db, scope.clinicId, scope.viewer);
-    const writer = new ArchiveWriter(services, scope, stored, add);
-    await writer.learnNames();
-    for (const entity of ENTITY_NAMES) await writer.addEntity(entity);
-    const t = translator(TEXTS, scope.language);
-    const missing = writer.missing.length > 0 ? [t("missing"), ...writer.missing] : [];
-    await add("README.txt", Buffer.from([t("readme"), ...missing].join("\n")));
+    // A guest's records are read by one statement, which is one moment already.
+    const snapshot = isFreeRole(scope.viewer.role) ? undefined : await snapshotOf(services.db, scope.clinicId);
+    try {
+      const stored = await recordsInReach(snapshot ?? services.db, scope.clinicId, scope.viewer);
+      const writer = new ArchiveWriter(services, scope, stored, add);
+      await writer.survey();
+      for (const entity of ENTITY_NAMES) await writer.addEntity(entity);
+      const t = translator(TEXTS, scope.language);
+      const missing = writer.missing.length > 0 ? [t("missing"), ...writer.missing] : [];
+      await add("README.txt", Buffer.from([t("readme"), ...missing].join("\n")));
+    } finally {
+      await snapshot?.destroy();
+    }
   });
 
 /** A client as the viewer of their own data: their details and account, and the horses that they own or share. */

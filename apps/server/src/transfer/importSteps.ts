@@ -1,7 +1,7 @@
 // An import is stored in short transactions, so that others can write in between. Repeating one that was cut short is safe.
 import { Refusal, refuse } from "@equine/domain/common/refusal";
 import type { EntityName } from "@equine/domain/model/entities";
-import type { PlannedWrite } from "@equine/domain/transfer/register";
+import type { PlannedWrite } from "@equine/domain/transfer/importing/register";
 import type { ImportProblem } from "@equine/domain/transfer/requests";
 import { changeClinic, ClinicTransaction } from "../data/clinicTransaction";
 import type { Member } from "../http/guards";

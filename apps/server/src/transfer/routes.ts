@@ -1,8 +1,7 @@
 import { LANGUAGES } from "@equine/domain/language/phrases";
 import type { Row } from "@equine/domain/model/declaration";
 import type { EntityName } from "@equine/domain/model/entities";
-import type { Viewer } from "@equine/domain/model/roles";
-import { accountErasure, IMPORT_LIMITS, sheetChoices } from "@equine/domain/transfer/requests";
+import { accountErasure, answers, IMPORT_LIMITS, sheetChoices } from "@equine/domain/transfer/requests";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import { confirmPassword } from "../accounts/passwords";
@@ -15,7 +14,7 @@ import { accountData } from "./accountData";
 import { eraseAccount } from "./accountErasure";
 import { eraseClient } from "./clientErasure";
 import { type Export, exportArchive, viewerOfClient } from "./exporting";
-import { replyWithProgress } from "./progress";
+import { Jobs } from "./jobs";
 
 const about = (summary: string) => describe("Import, export and erasure", summary);
 const vets = { access: ["vet"] } as const;
@@ -46,42 +45,48 @@ const importOptions = z.object({
     .optional()
     .describe("JSON: a {kind, columns?} for each sheet, in place of what was detected"),
   limit: z.coerce.number().int().min(0).optional().describe("List at most this many rows and problems"),
-  progress: z.stringbool().default(false).describe("Begin the reply with a space for each percent, as it is done"),
+  answers: z
+    .string()
+    .transform(parsedOrAsIs)
+    .pipe(answers)
+    .optional()
+    .describe("JSON: the answer to each problem's question, by the question's id"),
 });
 
 export const transferRoutes: Routes = (app, services) => {
+  const jobs = new Jobs(services, app.log);
+  app.addHook("onClose", () => jobs.stop());
+
+  const importSchema = (summary: string) => ({
+    ...about(
+      `${summary} a CSV, xlsx, xls, ods or vcf file of up to ${IMPORT_LIMITS.megabytes} MB, sent as the multipart field "file"`,
+    ),
+    consumes: ["multipart/form-data"],
+    querystring: importOptions,
+  });
+
+  async function importOf(request: FastifyRequest, options: z.output<typeof importOptions>) {
+    const upload = await uploadedFile(request, IMPORT_LIMITS.megabytes);
+    // Loaded when first used, so that the server starts without the spreadsheet readers.
+    const [{ tablesIn }, { importTables }] = await Promise.all([import("./tableFile"), import("./importing")]);
+    return async (onProgress?: (done: number) => void) =>
+      importTables(services, memberOf(request), await tablesIn(upload), { ...options, onProgress });
+  }
+
+  app.post("/imports", { config: vets, schema: importSchema("Import") }, async (request) =>
+    (await importOf(request, request.query))(),
+  );
+
   app.post(
-    "/imports",
-    {
-      config: vets,
-      // Compression is off, because it would buffer the bytes that report progress.
-      compress: false,
-      schema: {
-        ...about(
-          `Import a CSV or xlsx file of up to ${IMPORT_LIMITS.megabytes} MB, sent as the multipart field "file"`,
-        ),
-        consumes: ["multipart/form-data"],
-        querystring: importOptions,
-      },
-    },
+    "/jobs/import",
+    { config: vets, schema: importSchema("Start a job that imports") },
     async (request, reply) => {
-      const upload = await uploadedFile(request, IMPORT_LIMITS.megabytes);
-      // Loaded when first used, so that the server starts without the spreadsheet readers.
-      const [{ tablesIn }, { importTables }] = await Promise.all([import("./tableFile"), import("./importing")]);
-      const tables = await tablesIn(upload);
-      const work = (onProgress?: (done: number) => void) =>
-        importTables(services, memberOf(request), tables, { ...request.query, onProgress });
-      if (!request.query.progress) return work();
-      return reply.type("application/json").header("x-accel-buffering", "no").send(replyWithProgress(work));
+      const work = await importOf(request, request.query);
+      return reply.code(202).send(await jobs.start(memberOf(request), ({ onProgress }) => work(onProgress)));
     },
   );
 
-  function sendArchive(
-    request: FastifyRequest,
-    reply: FastifyReply,
-    scope: Pick<Export, "language"> & { viewer: Viewer },
-    name: string,
-  ) {
+  function archiveOf(request: FastifyRequest, scope: Pick<Export, "language" | "viewer" | "onProgress">) {
     const { clinicId } = memberOf(request);
     const headers = { authorization: request.headers.authorization, "x-clinic-id": clinicId };
     const papers = Object.entries(PAPER_PATHS).map(([entity, path]) => [
@@ -92,11 +97,20 @@ export const transferRoutes: Routes = (app, services) => {
         return statusCode === 200 ? rawPayload : undefined;
       },
     ]);
-    return reply
-      .type("application/zip")
-      .header("content-disposition", `attachment; filename="${name}-${nowOf(services).slice(0, 10)}.zip"`)
-      .send(exportArchive(services, { ...scope, clinicId, papers: Object.fromEntries(papers) as Export["papers"] }));
+    return exportArchive(services, { ...scope, clinicId, papers: Object.fromEntries(papers) as Export["papers"] });
   }
+
+  const asZip = (reply: FastifyReply, name: string) =>
+    reply
+      .type("application/zip")
+      .header("content-disposition", `attachment; filename="${name}-${nowOf(services).slice(0, 10)}.zip"`);
+
+  const sendArchive = (
+    request: FastifyRequest,
+    reply: FastifyReply,
+    scope: Pick<Export, "language" | "viewer">,
+    name: string,
+  ) => asZip(reply, name).send(archiveOf(request, scope));
 
   app.get(
     "/export",
@@ -105,6 +119,36 @@ export const transferRoutes: Routes = (app, services) => {
       schema: { ...about("The whole clinic as a zip: JSON, spreadsheets, files and PDFs"), querystring: inLanguage },
     },
     (request, reply) => sendArchive(request, reply, { ...request.query, viewer: memberOf(request).viewer }, "clinic"),
+  );
+
+  app.post(
+    "/jobs/export",
+    {
+      config: { ...vets, whileLapsed: true },
+      schema: { ...about("Start a job that makes the zip of the whole clinic"), querystring: inLanguage },
+    },
+    async (request, reply) => {
+      const member = memberOf(request);
+      const job = await jobs.start(member, ({ onProgress, keepFile }) =>
+        keepFile(archiveOf(request, { ...request.query, viewer: member.viewer, onProgress })),
+      );
+      return reply.code(202).send(job);
+    },
+  );
+
+  app.get(
+    "/jobs/:id",
+    { config: vets, schema: { ...about("How far one's own job has got, and an import's report"), params: idParams } },
+    (request) => jobs.find(memberOf(request), request.params.id),
+  );
+
+  app.get(
+    "/jobs/:id/file",
+    { config: vets, schema: { ...about("The zip that a finished export made"), params: idParams } },
+    async (request, reply) => {
+      const file = await jobs.fileOf(memberOf(request), request.params.id);
+      return asZip(reply, "clinic").send(file);
+    },
   );
 
   app.get(

@@ -1,4 +1,4 @@
-// Turns an uploaded CSV or xlsx file into tables.
+// Turns an uploaded CSV, workbook or contacts file into tables.
 import { isUtf8 } from "node:buffer";
 import { createRequire } from "node:module";
 import { text as textOf } from "node:stream/consumers";
@@ -12,17 +12,22 @@ import { parse } from "csv-parse";
 import iconv from "iconv-lite";
 import { Piscina } from "piscina";
 import type readXlsxFile from "read-excel-file/universal";
+import { contactRows } from "./contactsFile";
+import { otherWorkbookSheets } from "./otherWorkbooks";
 import { giveWay } from "./pacing";
-import { openZip } from "./zipFiles";
+import { type OpenZip, openZip } from "./zipFiles";
 
 const DELIMITERS = [";", "\t", ",", "|"];
+/** The first bytes of an xlsx or ods file, and of an xls file. */
+const [ZIP, XLS] = ["504b0304", "d0cf11e0"];
 const HEAD_LENGTH = 64_000;
 const SLICE_BYTES = 16_384;
 /** A spreadsheet's own limit, which the empty rows of a file count against. */
 const MOST_LINES = 1_048_576;
 const MOST_CELLS = 12_000_000;
 const MOST_PARTS = 2000;
-const LONGEST_CELL = 1000;
+/** One more than the longest note, so that a longer cell is reported and never cut in silence. */
+const LONGEST_CELL = 20_001;
 
 const tooLarge = () =>
   refuse("table_too_large", undefined, { rows: IMPORT_LIMITS.rows, columns: IMPORT_LIMITS.columns });
@@ -71,13 +76,26 @@ async function csvRows(text: string, delimiter: string, isSample = false): Promi
   return rows;
 }
 
-async function csvTable(bytes: Buffer, name: string): Promise<Table> {
+async function tableOf(
+  name: string,
+  lines: Iterable<readonly [line: number, values: readonly unknown[]]>,
+): Promise<Table> {
+  const rows: TableRow[] = [];
+  for (const [line, values] of lines) {
+    await giveWay();
+    addRow(rows, line, values);
+  }
+  return { name, rows };
+}
+
+async function textTable(bytes: Buffer, name: string): Promise<Table> {
   // Text that is not Unicode is read as Windows-1252, which Excel writes in Spain. Guessing among 8-bit encodings goes
   // wrong on short files.
   const wide = bytes.includes(0) ? detect(bytes.subarray(0, HEAD_LENGTH)) : undefined;
   const text = iconv.decode(bytes, wide?.startsWith("UTF") ? wide : isUtf8(bytes) ? "utf8" : "windows-1252");
   if (text.includes("\0") || text.startsWith("%PDF") || /^\s*<[!?a-z]/i.test(text)) refuse("unreadable_table");
   if (!/[^\s;,|"]/.test(text)) refuse("empty_table");
+  if (/^\s*BEGIN:VCARD/i.test(text)) return tableOf(name, contactRows(text));
   // The separator is the one under which a header appears, or failing that the most cells.
   const fits = [];
   for (const delimiter of DELIMITERS) {
@@ -112,8 +130,7 @@ async function cellsSpanned(xml: string): Promise<number> {
   return rows > MOST_LINES ? Infinity : rows * (columns + 1);
 }
 
-async function requireModestWorkbook(bytes: Buffer): Promise<void> {
-  const zip = await openZip(bytes);
+async function requireModestWorkbook(zip: OpenZip): Promise<void> {
   const unpacked = zip.entries.reduce((sum, { uncompressedSize }) => sum + uncompressedSize, 0);
   if (zip.entries.length > MOST_PARTS || unpacked > IMPORT_LIMITS.unpackedMegabytes * 1024 * 1024) tooLarge();
   let cells = 0;
@@ -124,16 +141,18 @@ async function requireModestWorkbook(bytes: Buffer): Promise<void> {
 
 async function workbookTables(bytes: Buffer): Promise<Table[]> {
   try {
-    await requireModestWorkbook(bytes);
+    const zip = bytes.toString("hex", 0, 4) === ZIP ? await openZip(bytes) : undefined;
+    if (zip) await requireModestWorkbook(zip);
+    const isXlsx = zip && !zip.entries.some(({ fileName }) => fileName === "content.xml");
+    const sheets = isXlsx ? await workbookReader.run(new Uint8Array(bytes).buffer) : await otherWorkbookSheets(bytes);
     const tables: Table[] = [];
-    for (const { sheet, data } of await workbookReader.run(new Uint8Array(bytes).buffer)) {
-      const rows: TableRow[] = [];
-      for (const [at, values] of data.entries()) {
-        await giveWay();
-        addRow(rows, at + 1, values);
-      }
-      tables.push({ name: sheet, rows });
-    }
+    for (const { sheet, data } of sheets ?? tooLarge())
+      tables.push(
+        await tableOf(
+          sheet,
+          data.map((values, at) => [at + 1, values] as const),
+        ),
+      );
     return tables;
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal({ code: "unreadable_table" });
@@ -141,8 +160,8 @@ async function workbookTables(bytes: Buffer): Promise<Table[]> {
 }
 
 export async function tablesIn({ bytes, name }: { bytes: Buffer; name: string }): Promise<Table[]> {
-  const isZip = bytes.toString("latin1", 0, 4) === "PK\x03\x04";
-  const tables = (isZip ? await workbookTables(bytes) : [await csvTable(bytes, name)]).filter(
+  const isWorkbook = [ZIP, XLS].includes(bytes.toString("hex", 0, 4));
+  const tables = (isWorkbook ? await workbookTables(bytes) : [await textTable(bytes, name)]).filter(
     ({ rows }) => rows.length > 0,
   );
   if (

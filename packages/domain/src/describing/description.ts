@@ -17,14 +17,14 @@ export interface Describing {
 }
 
 const NOTHING = "—";
-const ID_OR_FILE = /^(\/media\/)?[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export const ID_OR_FILE = /^(\/media\/)?[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const HASH = /^[0-9a-f]{64}$/i;
-const RATES = ["vatRate", "discount", "rate"];
+export const RATES = ["vatRate", "discount", "rate"];
 /** These fields hold free text. It is shown as typed, even when it happens to spell a listed value or an amount. */
-const FREE_TEXT = ["name", "note", "text", "type", "displayName"];
+export const FREE_TEXT = ["name", "note", "text", "type", "displayName"];
 const USUAL_TARGETS: Record<string, string> = { horseId: "horse", horseIds: "horse", clientId: "client" };
 
-function describeText(field: string, text: string, { language, timeZone }: Describing): string {
+export function describeText(field: string, text: string, { language, timeZone }: Omit<Describing, "read">): string {
   const format = formats(language);
   if (FREE_TEXT.includes(field)) return text;
   if (HASH.test(text)) return "";

@@ -14,6 +14,8 @@ export const client = declareEntity(
       name: field.text(),
       phone: field.phone.optional(),
       email: field.email.optional(),
+      /** Further phones and emails, as text. Nothing is sent to them. */
+      otherContacts: field.text(300).optional(),
       address: field.text(300).optional(),
       /** ISO 3166 alpha-2; Spain when absent. A foreign tax id is stored unchecked. */
       country: field.matching("invalid_country", /^[A-Z]{2}$/).optional(),

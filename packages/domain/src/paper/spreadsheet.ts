@@ -2,11 +2,18 @@
 import escapeHtml from "escape-html";
 import { strToU8, zipSync } from "fflate";
 import { chunks } from "../common/lists";
+import { type Day, DAY_MS, type Time } from "../common/time";
 
 export const XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
 /** A string is always a text cell, so "=1+1" never runs and a chip keeps its zeros. Pass amounts as numbers. */
-export type Cell = string | number | boolean | null | undefined;
+export type Cell = string | number | boolean | null | undefined | DateCell;
+
+/** A day, or a day and its time on the wall, which a spreadsheet can sort and filter as such. */
+export interface DateCell {
+  day: Day;
+  time?: Time;
+}
 
 export interface Sheet {
   name: string;
@@ -20,9 +27,11 @@ const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
 const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 const ROWS_PER_PIECE = 200;
 const LONGEST_CELL = 32_767;
-const STYLE = { text: 1, header: 2 };
+const STYLE = { text: 1, header: 2, day: 3, dayAndTime: 4 };
+/** A spreadsheet counts days from here. */
+export const SPREADSHEET_DAY_ZERO = "1899-12-30";
 
-const STYLES = `<styleSheet ${MAIN}><fonts count="2"><font><sz val="11"/><name val="Calibri"/></font><font><b/><sz val="11"/><name val="Calibri"/></font></fonts><fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills><borders count="1"><border/></borders><cellStyleXfs count="1"><xf/></cellStyleXfs><cellXfs count="3"><xf numFmtId="0"/><xf numFmtId="49" applyNumberFormat="1"/><xf numFmtId="49" fontId="1" applyNumberFormat="1" applyFont="1"/></cellXfs></styleSheet>`;
+const STYLES = `<styleSheet ${MAIN}><numFmts count="2"><numFmt numFmtId="164" formatCode="dd/mm/yyyy"/><numFmt numFmtId="165" formatCode="dd/mm/yyyy\\ hh:mm"/></numFmts><fonts count="2"><font><sz val="11"/><name val="Calibri"/></font><font><b/><sz val="11"/><name val="Calibri"/></font></fonts><fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills><borders count="1"><border/></borders><cellStyleXfs count="1"><xf/></cellStyleXfs><cellXfs count="5"><xf numFmtId="0"/><xf numFmtId="49" applyNumberFormat="1"/><xf numFmtId="49" fontId="1" applyNumberFormat="1" applyFont="1"/><xf numFmtId="164" applyNumberFormat="1"/><xf numFmtId="165" applyNumberFormat="1"/></cellXfs></styleSheet>`;
 
 // eslint-disable-next-line no-control-regex -- XML cannot hold these characters
 const xmlText = (text: string) => escapeHtml(text.replace(/[\0-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]/g, ""));
@@ -33,6 +42,10 @@ const columnName = (index: number): string =>
 function cellXml(cell: Cell, column: number, row: number): string {
   if (cell === null || cell === undefined || cell === "") return "";
   const place = `r="${columnName(column)}${row + 1}"`;
+  if (typeof cell === "object") {
+    const days = (Date.parse(`${cell.day}T${cell.time ?? "00:00"}Z`) - Date.parse(SPREADSHEET_DAY_ZERO)) / DAY_MS;
+    return `<c ${place} s="${cell.time ? STYLE.dayAndTime : STYLE.day}"><v>${days}</v></c>`;
+  }
   if (typeof cell === "boolean") return `<c ${place} t="b"><v>${Number(cell)}</v></c>`;
   if (typeof cell === "number" && Number.isFinite(cell)) return `<c ${place}><v>${cell}</v></c>`;
   // Spreadsheets read "_x0041_" as an escaped letter.
@@ -40,10 +53,12 @@ function cellXml(cell: Cell, column: number, row: number): string {
   return `<c ${place} s="${row === 0 ? STYLE.header : STYLE.text}" t="inlineStr"><is><t xml:space="preserve">${text}</t></is></c>`;
 }
 
+const widthOf = (cell: Cell) => (cell && typeof cell === "object" ? "31/12/2000 23:59" : String(cell ?? "")).length;
+
 function* sheetXml({ rows }: Sheet): Iterable<string> {
   const widths: number[] = [];
   for (const row of rows.slice(0, 200))
-    row.forEach((cell, at) => (widths[at] = Math.max(widths[at] ?? 14, Math.min(String(cell ?? "").length + 2, 50))));
+    row.forEach((cell, at) => (widths[at] = Math.max(widths[at] ?? 14, Math.min(widthOf(cell) + 2, 50))));
   // Columns are text too, so that a chip typed into a template is not turned into a number.
   const columns = widths.map(
     (width, at) =>

@@ -55,6 +55,8 @@ const point = z.strictObject({
   t: z.union([z.number().min(0).max(7e12), field.instant]),
   speed: speed.nullish(),
   gait: z.enum(GAITS).optional(),
+  /** It begins a new segment: the way to it was not ridden. */
+  resumes: z.literal(true).optional(),
 });
 
 /** A track can weigh a megabyte, so each is a group of its own, read only when it is opened. */

@@ -46,6 +46,14 @@ export const sharingWords = {
       "This file is not GPX. Export the ride as GPX and try again.",
     ],
     gpx_without_track: ["Este GPX no tiene ningún recorrido.", "This GPX file has no track in it."],
+    gpx_partly_timed: [
+      "Al principio o al final de un tramo de este GPX faltan horas (puntos sin hora: {{untimed}}), así que no se puede medir entero. Exporta de nuevo la actividad grabada.",
+      "Times are missing at the start or end of a segment of this GPX file (points with none: {{untimed}}), so it cannot be measured whole. Export the recorded activity again.",
+    ],
+    gpx_too_fast: [
+      "Según sus horas, buena parte de este GPX va más rápido que un caballo, así que no se puede medir.",
+      "By its times, much of this GPX file goes faster than a horse can, so it cannot be measured.",
+    ],
     gpx_without_times: [
       "Este GPX no tiene horas, así que no se pueden calcular la velocidad ni los aires. Exporta la actividad grabada, no el itinerario.",
       "This GPX file has no times, so speed and gaits cannot be worked out. Export the recorded activity, not the planned ride.",

@@ -5,11 +5,11 @@ import { parseOrRefuse, refuse } from "../common/refusal";
 import { fold } from "../common/search";
 import { addDays, type Day } from "../common/time";
 import { readDecimal, readingsOf } from "../common/typedNumbers";
+import { SPREADSHEET_DAY_ZERO } from "../paper/spreadsheet";
 import type { TableCell } from "./layout";
 
 const TIME_OF_DAY = /[ t,]+\d\d?:\d\d.*$/i;
 const NUMERIC_DATE = /^(\d\d?)[\s./-]+(\d\d?)[\s./-]+(\d\d|\d{4})\b/;
-const SPREADSHEET_DAY_ZERO = "1899-12-30";
 
 /** Whether a column's dates only make sense with the month first, in which case 04/05 cannot be trusted either. */
 export function isMonthFirst(cells: readonly TableCell[]): boolean {

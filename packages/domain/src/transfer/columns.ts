@@ -38,7 +38,14 @@ const COLUMNS = {
     "clientes|propietario|propietaria|dueno|duena|titular|nombre propietario|nombre cliente|razon social|nombre apellidos|nombre completo|owner|owner name|client name|customer|customer name|full name",
   ],
   surname: [["Apellidos", "Surname"], "apellido|primer apellido|family name"],
-  phone: [["Teléfono", "Phone"], "movil|telefono movil|tel|tlf|tfno|telf|telephone|mobile"],
+  phone: [
+    ["Teléfono", "Phone"],
+    "movil|telefono movil|tel|tlf|tfno|telf|telephone|mobile|telefonos|telefono 1|phone 1",
+  ],
+  phone2: [
+    ["Otro teléfono", "Other phone"],
+    "telefono 2|tel 2|tlf 2|movil 2|phone 2|fijo|telefono fijo|landline|movil|telefono movil|mobile|telefono|tel|tlf|tfno|telf|phone",
+  ],
   email: [["Correo electrónico", "Email"], "correo|e mail|mail|email address"],
   taxId: [["NIF", "Tax id"], "dni|cif|nie|nif cif|cif nif|dni nif|nif dni|dni cif|dni nie"],
   address: [["Dirección", "Address"], "domicilio|calle|street"],
@@ -47,6 +54,22 @@ const COLUMNS = {
   province: [["Provincia", "Province"], "county"],
   country: [["País", "Country"], ""],
   iban: [["IBAN", "IBAN"], "cuenta|cuenta bancaria|bank account"],
+  share: [["Participación", "Share"], "porcentaje|porcentaje propiedad|percent|percentage|ownership"],
+  coOwners: [
+    ["Copropietarios", "Co-owners"],
+    "copropietario|copropietaria|co owner|socio|socios|propietario 2|owner 2",
+  ],
+  debt: [
+    ["Deuda pendiente", "Amount owed"],
+    "deuda|debe|saldo|saldo pendiente|saldo inicial|importe pendiente|pendiente|debt|owes|balance|opening balance|outstanding",
+  ],
+  debtReference: [["Factura pendiente", "Unpaid invoice"], "factura|invoice"],
+  date: [["Día", "Day"], "fecha visita|fecha factura|visit date"],
+  note: [
+    ["Notas clínicas", "Clinical notes"],
+    "nota|notas|nota clinica|observaciones|historial|historia clinica|comentarios|anotacion|texto|note|notes|history|remarks|comments",
+  ],
+  author: [["Veterinario", "Vet"], "veterinaria|autor|author"],
   service: [
     ["Servicio", "Service"],
     "concepto|prestacion|acto|descripcion|nombre servicio|service name|description|item|articulo",
@@ -72,12 +95,13 @@ export type ColumnName = keyof typeof COLUMNS;
 export const COLUMN_NAMES = Object.keys(COLUMNS) as [ColumnName, ...ColumnName[]];
 export const columnLabel = (column: ColumnName): Phrase => COLUMNS[column][0];
 
-export const SHEET_KINDS = ["client", "horse", "catalogItem", "kitItem"] as const;
+export const SHEET_KINDS = ["client", "horse", "catalogItem", "kitItem", "timelineEntry"] as const;
 export type SheetKind = (typeof SHEET_KINDS)[number];
 
 const CLIENT_DETAILS = [
   "surname",
   "phone",
+  "phone2",
   "email",
   "taxId",
   "address",
@@ -86,12 +110,13 @@ const CLIENT_DETAILS = [
   "province",
   "country",
   "iban",
+  "debt",
 ] as const;
 export const PROTOCOL_COLUMNS = ["vaccination", "deworming", "dental", "shoeing"] as const;
 
 /** The first of each is the name, the only one that is required. */
 export const COLUMNS_OF = {
-  client: ["client", ...CLIENT_DETAILS],
+  client: ["client", ...CLIENT_DETAILS, "debtReference", "date"],
   horse: [
     "horse",
     "chipNo",
@@ -106,9 +131,13 @@ export const COLUMNS_OF = {
     ...PROTOCOL_COLUMNS,
     "client",
     ...CLIENT_DETAILS,
+    "share",
+    "coOwners",
+    "note",
   ],
   catalogItem: ["service", "category", "price1", "price2", "price3", "vatRate"],
   kitItem: ["drug", "gtin", "batch", "expiry", "qty", "antibiotic", "fedProhibited"],
+  timelineEntry: ["horse", "chipNo", "ueln", "client", "date", "note", "author"],
 } as const satisfies Record<SheetKind, readonly ColumnName[]>;
 
 export const KIND_LABELS: Record<SheetKind, Phrase> = {
@@ -116,6 +145,7 @@ export const KIND_LABELS: Record<SheetKind, Phrase> = {
   client: ["Clientes", "Clients"],
   catalogItem: ["Catálogo", "Catalogue"],
   kitItem: ["Botiquín", "Kit"],
+  timelineEntry: ["Historial", "History"],
 };
 
 const FILLER =
@@ -123,6 +153,10 @@ const FILLER =
 const OF_THE_OWNER = /\b(propietari[oa]|duen[oa]|cliente|owner|client)\b/;
 /** A remark in brackets is dropped, unless it changes what the column means: "Precio (IVA incluido)" is not our price. */
 const IDLE_REMARK = /\((?!.*(incl|inc\b|con iva|with vat|pr[oó]x|next|due|\blbs?\b)).*\)|\/a$/gi;
+const BARE_HEADINGS = [
+  ["date", /^(fecha|date)$/i],
+  ["share", /^%$/],
+] as const;
 const PLAIN_NAME = ["nombre", "name", "first name", "nom"];
 
 /** "Nº de microchip" and "MICROCHIP (15 cifras)" both become "microchip". */
@@ -164,6 +198,11 @@ export function matchColumns(kind: SheetKind, headings: readonly string[]): (Col
   for (const column of CLIENT_DETAILS.filter((detail) => columns.includes(detail)))
     claim(column, (text) => known!.get(column)!.includes(squeezed(text.replace(OF_THE_OWNER, ""))));
   claim(COLUMNS_OF[kind][0], (text) => PLAIN_NAME.includes(text));
+  // These headings are made only of words that the gist leaves out.
+  for (const [column, heading] of BARE_HEADINGS) {
+    const at = headings.findIndex((text) => heading.test(text));
+    if (at >= 0 && columns.includes(column) && !matched.includes(column)) matched[at] = column;
+  }
   // Beside a column of horses, a plain "Nombre" is their owner's.
   if (kind === "horse") claim("client", (text) => PLAIN_NAME.includes(text));
   return matched;
@@ -173,6 +212,9 @@ export function matchColumns(kind: SheetKind, headings: readonly string[]): (Col
 export function fitOf(kind: SheetKind, headings: readonly string[]): number {
   const matched = matchColumns(kind, headings).filter((column) => column !== null);
   if (!matched.includes(COLUMNS_OF[kind][0])) return 0;
+  // Without both, it is a list of horses that may have remarks.
+  if (kind === "timelineEntry") return matched.includes("date") && matched.includes("note") ? matched.length : 0;
   const details: readonly ColumnName[] = kind === "horse" && !matched.includes("client") ? CLIENT_DETAILS : [];
-  return matched.filter((column) => !details.includes(column)).length;
+  // Any list may have a date or remarks, so neither says what it is a list of.
+  return matched.filter((column) => ![...details, "date", "note"].includes(column)).length;
 }

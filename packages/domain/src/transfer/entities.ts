@@ -43,3 +43,25 @@ export const invoiceCopy = declareEntity(
   },
   { read: ["billing"], write: ["billing"], editable: [] },
 );
+
+/** What a client owed when the clinic moved in. The earlier program invoiced it, so it is never invoiced or taxed here. */
+export const openingDebt = declareEntity(
+  {
+    fields: {
+      clientId: field.id,
+      amount: field.positiveMoney,
+      paid: field.money.default("0.00"),
+      /** The earlier program's invoice number. */
+      reference: field.text().optional(),
+      date: field.day.optional(),
+    },
+  },
+  {
+    read: ["billing", "owner"],
+    write: ["billing"],
+    deletable: true,
+    audited: true,
+    references: { clientId: "client" },
+    audience: clientAudience,
+  },
+);

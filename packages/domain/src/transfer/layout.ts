@@ -23,6 +23,8 @@ export interface Layout {
   headerLine: number;
   headings: string[];
   columns: (ColumnName | null)[];
+  /** The rows above the header, such as a title. */
+  preamble: TableRow[];
   body: TableRow[];
 }
 
@@ -64,6 +66,7 @@ export function layoutOf(table: Table, choice?: SheetChoice | null): Layout {
     headerLine: rows[at]!.line,
     headings,
     columns: chosen ? headings.map((_, place) => chosen[place] ?? null) : matchColumns(kind, headings),
+    preamble: rows.slice(0, at),
     // A printed list repeats its header on each page.
     body: rows.slice(at + 1).filter(({ cells }) => cells[0] !== headings[0] || fold(cells.join()) !== header),
   };

@@ -1,5 +1,5 @@
 import { refuse } from "../common/refusal";
-import type { MergeBook } from "../model/merging";
+import { FOLLOWS, type MergeBook } from "../model/merging";
 
 export const transferMerging: MergeBook = {
   erasure: {
@@ -8,5 +8,6 @@ export const transferMerging: MergeBook = {
       for (const { id } of [kept, duplicate]) if (await read.get("erasure", id)) refuse("merge_of_erased");
     },
   },
+  openingDebt: FOLLOWS,
   invoiceCopy: { find: (read) => read.list("invoiceCopy") },
 };

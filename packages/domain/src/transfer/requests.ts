@@ -21,12 +21,36 @@ export interface Place {
   sheet?: string | undefined;
 }
 
+/** The row is that record, which stays as it is or takes the file's values; or it is another; or it is left out. */
+export const ANSWERS = ["same", "update", "apart", "leave"] as const;
+export type Answer = (typeof ANSWERS)[number];
+
+/** By the id of each question. */
+export const answers = z.record(z.string().max(8), z.enum(ANSWERS));
+export type Answers = z.output<typeof answers>;
+
+export interface Question {
+  id: string;
+  options: Answer[];
+  /** The answer that this report follows. Null while the row waits for one. */
+  chosen: Answer | null;
+}
+
+export interface Difference {
+  field: string;
+  held: string;
+  given: string;
+}
+
 export interface ImportProblem extends Place, Problem {
   /** The column's heading and the cell, as the file has them. */
   heading?: string;
   value?: string;
   /** The whole row is left out, and not just this value. */
   skipped?: true;
+  /** The record that the row was compared with. `other` is the earlier row of the file that named it. */
+  about?: { entity: EntityName; other?: Place | undefined; differences: Difference[] };
+  question?: Question | undefined;
 }
 
 export interface SheetReport {
@@ -39,7 +63,18 @@ export interface ImportReport {
   sheets: SheetReport[];
   rows: (Place & { entity: EntityName; op: "create" | "update"; data: Record<string, unknown> })[];
   problems: (ImportProblem & { message: string })[];
-  counts: { created: Partial<Record<EntityName, number>>; updated: number; problems: number };
+  /** Lines about rows that need nothing from the user, such as those imported before. */
+  remarks: (ImportProblem & { message: string })[];
+  counts: { created: Partial<Record<EntityName, number>>; updated: number; problems: number; remarks: number };
+}
+
+/** An import or an export that the server carries on with by itself. */
+export interface Job {
+  id: string;
+  state: "running" | "done" | "failed";
+  percent: number;
+  report?: ImportReport;
+  problem?: Problem;
 }
 
 export const accountErasure = z.object({ password: z.string().min(1).max(1000) });

@@ -3,11 +3,14 @@ import type { Words } from "../language/phrases";
 export const transferWords = {
   entity: {
     erasure: ["Supresión de datos", "Data erasure"],
+    openingDebt: ["Deuda anterior", "Opening debt"],
     invoiceSeal: ["Sello de factura", "Invoice seal"],
     restoration: ["Restauración del servidor", "Server restore"],
     invoiceCopy: ["Copia sellada de factura", "Sealed invoice copy"],
   },
   field: {
+    otherContacts: ["Otros teléfonos y correos", "Other phones and emails"],
+    reference: ["Factura del programa anterior", "Earlier program's invoice"],
     rewrittenGroups: ["Grupos reescritos", "Rewritten groups"],
     seal: ["Sello", "Seal"],
     sealKey: ["Clave del sello", "Seal key"],
@@ -17,8 +20,12 @@ export const transferWords = {
   value: {},
   refusal: {
     unreadable_table: [
-      "No se puede leer este archivo. Guárdalo como CSV o como Excel (.xlsx), sin contraseña.",
-      "This file cannot be read. Save it as CSV or as Excel (.xlsx), with no password.",
+      "No se puede leer este archivo. Guárdalo como CSV, Excel, ODS o vCard, sin contraseña.",
+      "This file cannot be read. Save it as CSV, Excel, ODS or vCard, with no password.",
+    ],
+    unreadable_contact: [
+      "No se puede leer el contacto que empieza en la línea {{line}}.",
+      "The contact that begins on line {{line}} cannot be read.",
     ],
     empty_table: ["El archivo está vacío.", "The file is empty."],
     unclosed_quote: [
@@ -32,6 +39,10 @@ export const transferWords = {
     no_name_column: [
       "No se encuentra la columna del nombre. Elige cuál es, o añade una fila de encabezados.",
       "There is no name column. Choose it, or add a row of headings.",
+    ],
+    horse_without_name: [
+      "Falta el nombre del caballo, así que solo entra su propietario.",
+      "The horse has no name, so only its owner comes in.",
     ],
     row_without_name: ["Falta el nombre.", "The name is missing."],
     owner_without_name: [
@@ -60,6 +71,83 @@ export const transferWords = {
       "This column's dates seem to have the month first. Write them as day/month/year.",
     ],
     code_of_another_horse: ["Este código ya es de {{horse}}.", "This code already belongs to {{horse}}."],
+    row_joined: ["Se toma por «{{name}}», que conserva sus datos.", "Taken to be “{{name}}”, whose details stand."],
+    row_updated: [
+      "Se toma por «{{name}}», que recibe los datos del archivo.",
+      "Taken to be “{{name}}”, who takes the file's details.",
+    ],
+    row_kept_apart: [
+      "Se parece a «{{name}}», pero entra como ficha aparte.",
+      "It looks like “{{name}}”, but comes in as a separate record.",
+    ],
+    row_may_correct: [
+      "Puede ser una corrección de «{{name}}». La fila se queda fuera hasta que respondas.",
+      "It may be a correction of “{{name}}”. The row is left out until you answer.",
+    ],
+    imported_before: ["«{{name}}» ya se importó.", "“{{name}}” was imported before."],
+    merged_since: [
+      "Ya se importó, y después se unió a «{{name}}».",
+      "It was imported before, and has since been merged into “{{name}}”.",
+    ],
+    deleted_since: [
+      "«{{name}}» se borró después de importarse, y no vuelve a entrar.",
+      "“{{name}}” was deleted after an import, and does not come back.",
+    ],
+    erased_since: [
+      "Los datos de «{{name}}» se suprimieron, y no vuelven a entrar.",
+      "“{{name}}” had their data erased, and does not come back.",
+    ],
+    code_shared: [
+      "«{{name}}» tiene el mismo. Entran por separado: comprueba de quién es.",
+      "“{{name}}” has the same one. They come in separately: check whose it is.",
+    ],
+    code_not_added: [
+      "{{value}} ya es de «{{name}}», así que no se añade.",
+      "{{value}} already belongs to “{{name}}”, so it is not added.",
+    ],
+    later_date_stands: [
+      "«{{name}}» tiene dos fechas para este cuidado. Vale la más reciente, {{day}}.",
+      "“{{name}}” has two dates for this care. The later one stands: {{day}}.",
+    ],
+    stock_not_added: [
+      "Este lote ya está en el botiquín, y su cantidad no se suma.",
+      "This batch is already in the kit, and its quantity is not added.",
+    ],
+    row_of_totals: ["Parece una fila de totales.", "It looks like a row of totals."],
+    row_above_headings: ["Está por encima de los encabezados.", "It is above the headings."],
+    co_owner_row: ["Se toma por otro propietario de «{{name}}».", "Taken to be another owner of “{{name}}”."],
+    shares_assumed: [
+      "Faltan porcentajes de «{{name}}», así que el resto se reparte a partes iguales.",
+      "Some shares of “{{name}}” are not given, so the rest is split equally.",
+    ],
+    shares_left_out: [
+      "Los porcentajes de «{{name}}» no suman 100 o falta un propietario. Queda a nombre del primero.",
+      "The shares of “{{name}}” do not make 100, or an owner is missing. It stays in the first owner's name.",
+    ],
+    owners_stand: [
+      "«{{name}}» ya tiene otros propietarios, que se mantienen. Cámbialos en su ficha.",
+      "“{{name}}” already has other owners, who stand. Change them on its record.",
+    ],
+    debt_below_zero: [
+      "Un saldo a favor del cliente no se importa. Anótalo en su cuenta como entrega a cuenta.",
+      "A balance in the client's favour is not imported. Record it on their account as a deposit.",
+    ],
+    note_without_horse: [
+      "No hay ningún caballo con estos datos. Importa primero los caballos.",
+      "No horse has these details. Import the horses first.",
+    ],
+    note_of_several_horses: [
+      "Hay varios caballos con este nombre. Añade su microchip o su propietario.",
+      "Several horses have this name. Add its microchip or its owner.",
+    ],
+    note_unreadable: [
+      "Falta el texto de la nota, o no se puede leer su fecha o su microchip.",
+      "The note has no text, or its date or microchip cannot be read.",
+    ],
+    job_interrupted: [
+      "El servidor se detuvo antes de terminar. Vuelve a intentarlo: no se duplicará nada.",
+      "The server stopped before it finished. Try again: nothing will be duplicated.",
+    ],
     price_kept: [
       "Ya tiene otro precio en el catálogo, que se mantiene.",
       "It already has another price in the catalogue, which stands.",

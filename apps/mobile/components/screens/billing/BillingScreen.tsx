@@ -25,6 +25,7 @@ import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { OpeningDebtsRow } from "../transfer/OpeningDebts";
 import { TaxAlert } from "./agency/TaxAlert";
 import { AgeingBar } from "./books/AgeingBar";
 import { BillList } from "./overview/BillList";
@@ -134,6 +135,7 @@ export const BillingScreen = () => {
         options={PHONE_VIEWS.map((name) => ({ value: name, label: t(name) }))}
       />
       {months}
+      {view === "unpaid" && <OpeningDebtsRow />}
     </>
   );
   const shared = {
@@ -170,6 +172,7 @@ export const BillingScreen = () => {
             ))}
           </View>
           {months || (ageing && <Card>{ageing}</Card>)}
+          {view === "unpaid" && <OpeningDebtsRow />}
           {list}
         </TablePage>
       ) : (

@@ -28,7 +28,7 @@ const ClientForm = ({ client }: { client?: Stored<"client"> }) => {
   const form = useRecordForm({
     draft: `client/${client?.id}`,
     initial: {
-      ...textsOf(client, ["name", "phone", "email", "taxId", "address", "country", "iban"]),
+      ...textsOf(client, ["name", "phone", "email", "otherContacts", "taxId", "address", "country", "iban"]),
       language: client?.language ?? "es",
     },
     act: (values, changed) => [client ? update("client", client, changed) : create("client", { id, ...values })],
@@ -39,6 +39,7 @@ const ClientForm = ({ client }: { client?: Stored<"client"> }) => {
       <TextField form={form} name="name" kind="name" />
       <TextField form={form} name="phone" kind="phone" />
       <TextField form={form} name="email" kind="email" />
+      {client?.otherContacts && <TextField form={form} name="otherContacts" />}
       {mayReadField(viewer, "client", "taxId") && <TextField form={form} name="taxId" kind="code" hint={t("fiscal")} />}
       <TextField form={form} name="address" />
       <TextField form={form} name="country" kind="code" hint={t("country")} />

@@ -50,7 +50,7 @@ export const ClientScreen = ({ clientId }: { clientId: string }) => {
   const { client, horses, bills } = found;
   const { phone } = client;
   const details = [
-    dotted(phone, client.email),
+    dotted(phone, client.email, client.otherContacts),
     client.address,
     client.taxId && `${words.field("taxId")} ${client.taxId}`,
   ]

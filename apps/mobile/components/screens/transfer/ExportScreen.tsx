@@ -1,3 +1,5 @@
+import { useState } from "react";
+import { transferCalls } from "@/api/transferCalls";
 import { Button } from "@/components/commons/controls/Button";
 import { Screen } from "@/components/commons/layout/Screen";
 import { ListRow } from "@/components/commons/lists/ListRow";
@@ -32,6 +34,8 @@ const TEXTS = {
     "Lo que este dispositivo aún no ha enviado no irá en el archivo.",
     "What this device has not sent yet will not be in the file.",
   ],
+  preparing: ["Preparando el archivo: {{percent}} %", "Preparing the file: {{percent}}%"],
+  downloading: ["Descargando el archivo…", "Downloading the file…"],
   download: ["Descargar todo", "Download everything"],
   fileName: ["clinica-{{today}}.zip", "clinic-{{today}}.zip"],
 } as const;
@@ -42,9 +46,26 @@ export const ExportScreen = () => {
   const today = useToday();
   const { caller } = useClinic();
   const hasUnsent = Boolean(useSyncStatus()?.unsent);
-  const download = () => saveArchive(caller, `/export?language=${language}`, t("fileName", { today }));
+  const [progress, setProgress] = useState<string>();
+  async function download() {
+    try {
+      const path = await transferCalls.exportClinic(caller, language, (percent) =>
+        setProgress(t("preparing", { percent })),
+      );
+      setProgress(t("downloading"));
+      await saveArchive(caller, path, t("fileName", { today }));
+    } finally {
+      setProgress(undefined);
+    }
+  }
+  const footer = (
+    <>
+      {progress && <Notice text={progress} />}
+      <Button icon="download" label={t("download")} onPress={download} />
+    </>
+  );
   return (
-    <Screen title={t("title")} footer={<Button icon="download" label={t("download")} onPress={download} />}>
+    <Screen title={t("title")} footer={footer}>
       <Text>{t("lead")}</Text>
       <RowGroup>
         <ListRow icon="file-table-outline" title={t("sheets")} detail={t("sheetsDetail")} />

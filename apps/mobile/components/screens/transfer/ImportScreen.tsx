@@ -8,7 +8,8 @@ import { Text } from "@/components/commons/Text";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { shareFile } from "@/services/files/localFiles";
-import { ImportCounts, ImportProblems } from "./ImportOutcome";
+import { ImportCounts } from "./ImportCounts";
+import { ImportLines } from "./ImportLines";
 import { SheetColumns, UnusedColumns } from "./SheetColumns";
 import { useImport } from "./useImport";
 
@@ -16,8 +17,8 @@ const TEXTS = {
   title: ["Importar datos", "Import data"],
   lead: ["Trae tu hoja de cálculo tal como está", "Bring your spreadsheet as it is"],
   what: [
-    "Vale un Excel o un CSV con caballos (y su propietario, cuadra y últimas vacunas), clientes, catálogo o botiquín. Solo hace falta el nombre.",
-    "An Excel or CSV file of horses (with their owner, yard and last vaccinations), clients, catalogue or kit will do. Only the name is required.",
+    "Vale un Excel, ODS o CSV con caballos (y sus propietarios, cuadra y últimas vacunas), clientes y sus deudas, historiales, catálogo o botiquín, y también los contactos del teléfono (.vcf). Solo hace falta el nombre.",
+    "An Excel, ODS or CSV file of horses (with their owners, yard and last vaccinations), clients and their debts, histories, catalogue or kit will do, and so will your phone's contacts (.vcf). Only the name is required.",
   ],
   safe: [
     "Verás qué se va a crear antes de guardar nada. Repetirlo no crea duplicados ni cambia lo que ya tienes.",
@@ -38,7 +39,7 @@ export const ImportScreen = () => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { back } = useNavigate();
-  const { reading, progress, problem, pick, correct, save } = useImport();
+  const { reading, progress, problem, pick, correct, answer, save } = useImport();
   const report = reading?.report;
   const saveTemplate = async () =>
     shareFile({ bytes: await importTemplate(words.language), type: XLSX_TYPE }, t("templateName"));
@@ -54,7 +55,7 @@ export const ImportScreen = () => {
           icon="check"
           label={t("import")}
           busy={Boolean(progress)}
-          disabled={reading.report.rows.length === 0}
+          disabled={reading.report.rows.length === 0 && Object.keys(reading.answers).length === 0}
           onPress={save}
         />
       )}
@@ -67,7 +68,7 @@ export const ImportScreen = () => {
         <>
           <ImportCounts report={report} isSaved={reading.isSaved} />
           {!reading.isSaved && <UnusedColumns sheets={report.sheets} />}
-          <ImportProblems report={report} />
+          <ImportLines report={report} onAnswer={reading.isSaved ? undefined : answer} />
           {!reading.isSaved &&
             report.sheets.map((sheet, at) => (
               <SheetColumns

@@ -1,5 +1,11 @@
 import { type Problem, refuse } from "@equine/domain/common/refusal";
-import { IMPORT_LIMITS, type ImportReport, type SheetChoice } from "@equine/domain/transfer/requests";
+import {
+  type Answer,
+  type Answers,
+  IMPORT_LIMITS,
+  type ImportReport,
+  type SheetChoice,
+} from "@equine/domain/transfer/requests";
 import { problemOf } from "@equine/sync/reporting";
 import { getDocumentAsync } from "expo-document-picker";
 import { useState } from "react";
@@ -10,6 +16,7 @@ import { readLocalFile } from "@/services/files/localFiles";
 interface Reading {
   file: PickedFile;
   choices: (SheetChoice | null)[];
+  answers: Answers;
   report: ImportReport;
   isSaved: boolean;
 }
@@ -21,13 +28,13 @@ export function useImport() {
   const [progress, setProgress] = useState<ImportProgress>();
   const [problem, setProblem] = useState<Problem>();
 
-  async function submit({ file, choices }: Pick<Reading, "file" | "choices">, dryRun: boolean) {
+  async function submit({ file, choices, answers }: Omit<Reading, "report" | "isSaved">, dryRun: boolean) {
     const onProgress = (next: ImportProgress) => setProgress((last) => last && next);
     setProblem(undefined);
     setProgress({ stage: "sending", percent: 0 });
     try {
-      const report = await transferCalls.importFile(caller, { file, choices, dryRun, onProgress });
-      setReading({ file, choices, report, isSaved: !dryRun });
+      const report = await transferCalls.importFile(caller, { file, choices, answers, dryRun, onProgress });
+      setReading({ file, choices, answers, report, isSaved: !dryRun });
     } catch (error) {
       setProblem(problemOf(error, "import"));
     } finally {
@@ -44,7 +51,7 @@ export function useImport() {
     const limit = IMPORT_LIMITS.megabytes;
     if ((asset.size ?? 0) > limit * 1024 * 1024) refuse("file_too_large", undefined, { limit });
     setReading(undefined);
-    await submit({ file: { name: asset.name, bytes: await readLocalFile(asset.uri) }, choices: [] }, true);
+    await submit({ file: { name: asset.name, bytes: await readLocalFile(asset.uri) }, choices: [], answers: {} }, true);
   }
 
   function correct(sheet: number, choice: SheetChoice) {
@@ -53,5 +60,8 @@ export function useImport() {
     return submit({ ...reading, choices }, true);
   }
 
-  return { reading, progress, problem, pick, correct, save: () => reading && submit(reading, false) };
+  const answer = (id: string, chosen: Answer) =>
+    reading && !progress && submit({ ...reading, answers: { ...reading.answers, [id]: chosen } }, true);
+
+  return { reading, progress, problem, pick, correct, answer, save: () => reading && submit(reading, false) };
 }

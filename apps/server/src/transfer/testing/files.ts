@@ -1,9 +1,9 @@
 import { unzipSync } from "fflate";
 
-export function importFile(caller, content, query = "", name = "datos.csv") {
+export function importFile(caller, content, query = "", name = "datos.csv", path = "/imports") {
   const form = new FormData();
   form.append("file", new Blob([content]), name);
-  return caller.call("POST", `/imports${query}`, form);
+  return caller.call("POST", path + query, form);
 }
 
 /** An export's entries, as buffers by name. */

@@ -7,12 +7,13 @@ export interface Stretch {
   places: Place[];
 }
 
-/** The track as lines of one gait. Each starts where the last ended, so that they join up. */
+/** The track as lines of one gait. Each starts where the last ended, unless the recording was stopped between them. */
 export function stretchesOf(points: Stored<"route">["points"]): Stretch[] {
   const stretches: Stretch[] = [];
   points.forEach((point, at) => {
     const [previous, last, gait] = [points[at - 1], stretches.at(-1), point.gait ?? "walk"];
-    if (last?.gait === gait) last.places.push(point);
+    if (point.resumes) stretches.push({ gait, places: [point] });
+    else if (last?.gait === gait) last.places.push(point);
     else if (previous) stretches.push({ gait, places: [previous, point] });
   });
   return stretches;

@@ -168,6 +168,30 @@ describe("GPX", () => {
     expect(summarise(rideFromGpx(gpx))).toMatchObject({ at: "2027-04-20T09:00:00.000Z", gaitSeconds: { trot: 60 } });
   });
 
+  /** 3 m and 2 seconds apart, northwards. */
+  const walk = (count, { fromM = 0, fromS = 0, isTimed = (_) => true, stepS = 2 } = {}) =>
+    Array.from({ length: count }, (_, at) => {
+      const time = `<time>${new Date(START + (fromS + at * stepS) * 1000).toISOString()}</time>`;
+      return `<trkpt lat="${37 + (fromM + at * 3) / 111_195}" lon="-6">${isTimed(at) ? time : ""}</trkpt>`;
+    }).join("");
+
+  test.each([1800, 300])("a drive of 20 km in %i seconds between two walks counts for nothing", (driveS) => {
+    const second = walk(301, { fromM: 20_900, fromS: 600 + driveS });
+    const route = summarise(rideFromGpx(track(`${walk(301)}</trkseg><trkseg>${second}`)));
+    const figures = { distanceM: 1800, durationS: 1200, gaitSeconds: { walk: 1200, trot: 0, canter: 0 } };
+    expect(route).toMatchObject(figures);
+    expect(stretchesOf(route.points).map(({ places }) => places.length)).toEqual([301, 301]);
+    expect(summarise(rideFromGpx(gpxOf("Paseo", route.points)))).toMatchObject(figures);
+  });
+
+  test("points with no time are measured between timed ones, or the file says why not", async () => {
+    const route = summarise(rideFromGpx(track(walk(296, { isTimed: (at) => [0, 50, 100, 200, 295].includes(at) }))));
+    expect([route.distanceM, route.durationS, route.points.length]).toEqual([885, 590, 296]);
+    const outcome = (options) => outcomeOf(() => rideFromGpx(track(walk(296, options))));
+    expect(await outcome({ isTimed: (at) => at < 5 })).toBe("gpx_partly_timed");
+    expect(await outcome({ stepS: 0.01 })).toBe("gpx_too_fast");
+  });
+
   test.each([
     ["", "not_gpx"],
     ["name;chip", "not_gpx"],

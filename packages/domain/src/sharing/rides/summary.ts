@@ -29,7 +29,7 @@ const rounded = (value: number, places: number) => Math.round(value * 10 ** plac
 
 /** The way from the previous fix to this one. */
 function legTo(fix: Fix, previous: Fix | undefined): { metres: number; speed: number } {
-  const metres = previous && isRideable(previous, fix) ? metresBetween(previous, fix) : 0;
+  const metres = previous && !fix.resumes && isRideable(previous, fix) ? metresBetween(previous, fix) : 0;
   const elapsed = fix.t - (previous?.t ?? fix.t);
   const moved = metres && (metres * 1000) / elapsed;
   const reported = fix.speed ?? -1;
@@ -55,9 +55,14 @@ function wholeShares({ trot, canter }: ByGait, total: number): ByGait {
   return { walk: total - fast - middle, trot: middle, canter: fast };
 }
 
-function thinned<T>(points: T[]): T[] {
+function thinned<T extends { resumes?: true }>(points: T[]): T[] {
   const every = Math.ceil(points.length / (MOST_POINTS - 1));
-  return every > 1 ? points.filter((_, at) => at % every === 0 || at === points.length - 1) : points;
+  if (every <= 1) return points;
+  return points.flatMap((point, at) => {
+    if (at % every !== 0 && at !== points.length - 1) return [];
+    const resumes = points.slice(Math.max(0, at - every + 1), at + 1).some((passed) => passed.resumes);
+    return resumes ? { ...point, resumes } : point;
+  });
 }
 
 /** One pass over the fixes and one over the motion readings. Every second goes to a gait, so they sum to the duration. */
@@ -67,7 +72,7 @@ export function summarise({ startedAt, endedAt, motion, ...ride }: Ride): RouteF
   const speeds = legs.map(({ speed }) => speed);
   const seconds: ByGait = { walk: 0, trot: 0, canter: 0 };
   const metres: ByGait = { walk: 0, trot: 0, canter: 0 };
-  let [clock, unread, topSpeed] = [startedAt, 0, 0];
+  let [clock, unread, topSpeed, pausedMs] = [startedAt, 0, 0, 0];
 
   /** Gives the time up to `until` to a gait, and returns it. */
   function spend(until: number, speed: number): Gait {
@@ -86,18 +91,26 @@ export function summarise({ startedAt, endedAt, motion, ...ride }: Ride): RouteF
     return gait;
   }
 
-  const points = fixes.map(({ lat, lng, t }, at) => {
+  const points = fixes.map(({ lat, lng, t, resumes }, at) => {
+    if (resumes) [pausedMs, clock] = [pausedMs + t - clock, t];
     const speed = smoothedSpeed(fixes, speeds, at);
     // Nothing is known of the time before the first fix.
     const spent = spend(t, at === 0 ? 0 : speed);
     const gait = at === 0 ? gaitAt(speed) : spent;
     metres[gait] += legs[at]!.metres;
     topSpeed = Math.max(topSpeed, speed);
-    return { lat: rounded(lat, 6), lng: rounded(lng, 6), t: Math.round(t), speed: rounded(speed, 2), gait };
+    return {
+      lat: rounded(lat, 6),
+      lng: rounded(lng, 6),
+      t: Math.round(t),
+      speed: rounded(speed, 2),
+      gait,
+      ...(resumes && { resumes }),
+    };
   });
   spend(Math.max(endedAt, clock), 0);
 
-  const durationS = Math.max(0, Math.round((endedAt - startedAt) / 1000));
+  const durationS = Math.max(0, Math.round((endedAt - startedAt - pausedMs) / 1000));
   if (durationS > LONGEST_ROUTE_S) refuse("route_too_long");
   const timed = { at: toInstant(startedAt), durationS, gaitSeconds: wholeShares(seconds, durationS) };
   if (points.length < 2)

@@ -14,6 +14,8 @@ export interface Fix extends Place {
   speed?: number | null;
   /** Metres. */
   accuracy?: number | null;
+  /** The recording was stopped before this fix, so the way to it was not ridden. */
+  resumes?: true;
 }
 
 export const epochOf = (t: number | Instant): number => (typeof t === "number" ? t : Date.parse(t));
@@ -57,7 +59,7 @@ function runsOf(fixes: readonly Fix[]): Fix[][] {
  * Drops the impossible fixes. It works outwards from the longest stretch, not forwards from the first fix, because
  * a phone's first fix is often the wrong one.
  */
-export function plausibleFixes(fixes: readonly Fix[]): Fix[] {
+function plausibleInSegment(fixes: readonly Fix[]): Fix[] {
   const runs = runsOf(fixes);
   const longest = runs.reduce((best, run, at) => (run.length > runs[best]!.length ? at : best), 0);
   const kept = runs.map((_, at) => at === longest);
@@ -71,4 +73,17 @@ export function plausibleFixes(fixes: readonly Fix[]): Fix[] {
     }
   }
   return runs.filter((_, at) => kept[at]).flat();
+}
+
+/** Each segment is judged by itself, since the horse may have been driven from one to the next. */
+export function plausibleFixes(fixes: readonly Fix[]): Fix[] {
+  const segments: Fix[][] = [[]];
+  for (const fix of fixes) {
+    if (fix.resumes) segments.push([]);
+    segments.at(-1)!.push(fix);
+  }
+  return segments
+    .map(plausibleInSegment)
+    .filter((kept) => kept.length > 0)
+    .flatMap((kept, at) => kept.map((fix, place): Fix => (at > 0 && place === 0 ? { ...fix, resumes: true } : fix)));
 }

@@ -25,6 +25,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { openWhatsApp } from "@/services/otherApps";
+import { OpeningDebts } from "../../transfer/OpeningDebts";
 import { BillRow } from "../invoices/BillRow";
 import { QuoteRow } from "../quotes/QuoteRow";
 import { MandateRow } from "../sepa/MandateRow";
@@ -129,6 +130,7 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
           onPress={() => open("TaxProfile", { clientId })}
         />
       </RowGroup>
+      <OpeningDebts clientId={clientId} />
       <RowGroup title={t("quotes")}>
         <AddRow icon="file-edit-outline" label={t("newQuote")} onPress={() => open("QuoteForm", { clientId })} />
         {quotes.map((quote) => (

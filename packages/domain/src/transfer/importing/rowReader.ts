@@ -1,15 +1,16 @@
 import type { z } from "zod";
-import { catalogItem } from "../clinic/entities";
-import { parseOrRefuse, type Problem, Refusal, refuse } from "../common/refusal";
-import type { Day } from "../common/time";
-import { client, horse, yard } from "../directory/entities";
-import { kitItem } from "../kit/entities";
-import { isNumericDate, readDate } from "./cells";
-import type { ColumnName } from "./columns";
-import type { Layout, TableCell, TableRow } from "./layout";
-import type { ImportProblem, Place } from "./requests";
+import { catalogItem } from "../../clinic/entities";
+import { parseOrRefuse, type Problem, Refusal, refuse } from "../../common/refusal";
+import type { Day } from "../../common/time";
+import { client, horse, yard } from "../../directory/entities";
+import { kitItem } from "../../kit/entities";
+import { isNumericDate, readDate } from "../cells";
+import type { ColumnName } from "../columns";
+import { openingDebt } from "../entities";
+import type { Layout, TableCell, TableRow } from "../layout";
+import type { ImportProblem, Place } from "../requests";
 
-const IMPORTED = { client, horse, yard, catalogItem, kitItem };
+const IMPORTED = { client, horse, yard, catalogItem, kitItem, openingDebt };
 
 const NO_VALUE =
   /^(-+|—|\?+|n\/[ad]|#n\/[ad]|null|s\/[dn]|sin (chip|datos)|no (tiene|consta)|desconocid[oa]|unknown)$/i;
@@ -18,7 +19,10 @@ export interface SheetReading extends Layout {
   sheet: string | undefined;
   monthFirst: ReadonlySet<ColumnName>;
   today: Day;
+  timeZone: string;
   problems: ImportProblem[];
+  /** Lines about rows that need nothing from the user. */
+  remarks: ImportProblem[];
 }
 
 /** One row's cells by column. A cell that cannot be read is reported and counts as empty. */
@@ -36,6 +40,10 @@ export class RowReader {
 
   get today(): Day {
     return this.reading.today;
+  }
+
+  get timeZone(): string {
+    return this.reading.timeZone;
   }
 
   cell(column: ColumnName): TableCell | undefined {
@@ -82,5 +90,14 @@ export class RowReader {
     const value = column && this.text(column)?.slice(0, 80);
     this.isFaulty = true;
     this.reading.problems.push({ ...this.place, code, params, heading, value, skipped });
+  }
+
+  /** A problem with the row as a whole. */
+  tell(line: Omit<ImportProblem, keyof Place>): void {
+    this.reading.problems.push({ ...this.place, ...line });
+  }
+
+  remark(line: Omit<ImportProblem, keyof Place>): void {
+    this.reading.remarks.push({ ...this.place, ...line });
   }
 }
