@@ -4,6 +4,8 @@ import { starterItemId } from "../../clinic/starterCatalog";
 import { horseGroup } from "../../model/groups";
 import { update } from "../../model/writes";
 import { spanOf, stopsDuring } from "../../schedule/stops";
+import { startVisit } from "../../visits/starting";
+import { reinstateEvent, withdrawEvent } from "../entries/recording";
 import { tickHourCheck } from "../foals/firstHours";
 import { breedingBoard, nextInRound } from "./board";
 import { skipStep } from "./bookings";
@@ -104,4 +106,16 @@ test("a yard's rescans make one stop, which grows by ten minutes a mare", async 
   for (const name of ["Alondra", "Candela", "Triana"]) await stud.send([rescan], await stud.addMare(name));
   const stops = await stopsDuring(stud, "2027-04-12", 1, MADRID);
   expect(stops.map(spanOf)).toEqual([{ start: on("2027-04-12", "09:00"), end: on("2027-04-12", "09:35") }]);
+});
+
+test("undoing an insemination and bringing it back leaves its attended booking in its visit", async () => {
+  stud.now = on("2027-04-10");
+  const event = await stud.enter(stud.cover("2027-04-09"));
+  const [stop] = await stopsDuring(stud, "2027-04-23", 1, MADRID);
+  await stud.save(startVisit(stud, stop, stop.start, MADRID));
+  const begun = await bookingFor(/día 14/);
+  await stud.save(withdrawEvent(stud, event, stud.mare));
+  await stud.save(reinstateEvent(stud, event, stud.mare));
+  expect(await bookingFor(/día 14/)).toEqual({ ...begun, status: "in_progress" });
+  expect(await rowOn("2027-04-23")).toMatchObject({ next: { task: "check14" } });
 });

@@ -11,7 +11,7 @@ import { agendaGroup, horseGroup } from "../../model/groups";
 import type { Reader, RuleContext } from "../../model/rules";
 import { create, createOrUpdate, update, type Write } from "../../model/writes";
 import { whyNotBookable } from "../../schedule/booking";
-import { isOpen, stopAfter, visitBookedFor } from "../../schedule/stops";
+import { isOpen, stopAfter, visitBookedFor, visitIdOf } from "../../schedule/stops";
 import { isHourCheck } from "../foals/firstHours";
 import { statusId } from "../ids";
 import type { ReproEvent } from "../mares/cycles";
@@ -54,6 +54,11 @@ async function joinRound(context: RuleContext, mare: Stored<"horse">, { id, at }
   return { visitId, start: at, durationMin: Math.min(most, least + each * others.length) };
 }
 
+/** A booking in a visit that has begun stays there. If its step is due again, the step is shown on the board alone. */
+const wasAttended = async (read: Reader, booked: Stored<"appointment"> | undefined) =>
+  (booked?.status === "in_progress" || booked?.status === "done") &&
+  (await read.get("visit", visitIdOf(booked), agendaGroup(booked.start))) !== undefined;
+
 export interface Replanning {
   mare: Stored<"horse">;
   /** Her plan without the change, and with it. */
@@ -89,7 +94,7 @@ export async function rebook(replanning: Replanning, context: RuleContext) {
     steps.push({ ...step, open: !hasGone });
     // The agenda is for what can still be attended. A step entered after its day is only shown on the board.
     const isPast = booked?.status !== "scheduled" && dayOf(step.at, timeZone) < today;
-    if (hasGone || isPast || isHourCheck(step.task)) continue;
+    if (hasGone || isPast || isHourCheck(step.task) || (await wasAttended(read, booked))) continue;
     const service = SERVICE_OF_TASK[step.task];
     writes.push(
       createOrUpdate("appointment", booked, {
