@@ -3,6 +3,7 @@ import Big from "big.js";
 import { electronicFormatIBAN, isValidIBAN } from "ibantools";
 import { validate as checkSpanishTaxId } from "stdnum/lib/cjs/es/nif.js";
 import { z } from "zod";
+import { countryOf, hasListedCountry } from "./countries";
 import { toMoney } from "./money";
 import { readPhone } from "./phones";
 import type { RefusalCode } from "./refusal";
@@ -86,6 +87,10 @@ export const phone = spelled("invalid_phone", readPhone);
 
 export const matching = (code: RefusalCode, pattern: RegExp) =>
   spelled(code, (typed) => pattern.exec(withoutSeparators(typed))?.[0]);
+
+export const countryCode = matching("invalid_country", /^[A-Z]{2}$/).transform((country) => countryOf({ country }));
+
+export const listedCountry = countryCode.refine((country) => hasListedCountry({ country }), "invalid_country");
 
 export const chipNumber = matching("invalid_chip", /^\d{15}$/);
 

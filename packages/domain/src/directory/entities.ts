@@ -17,8 +17,8 @@ export const client = declareEntity(
       /** Further phones and emails, as text. Nothing is sent to them. */
       otherContacts: field.text(300).optional(),
       address: field.text(300).optional(),
-      /** ISO 3166 alpha-2; Spain when absent. A foreign tax id is stored unchecked. */
-      country: field.matching("invalid_country", /^[A-Z]{2}$/).optional(),
+      /** ISO 3166 alpha-2; Spain when absent. A foreign tax id is checked only when it is invoiced. */
+      country: field.countryCode.optional(),
       taxId: field.text(30).optional(),
       iban: field.iban.optional(),
       sepaMandateId: field.text(35).optional(),

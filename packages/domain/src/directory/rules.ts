@@ -1,12 +1,18 @@
+import { hasListedCountry } from "../common/countries";
 import { readSpanishTaxId } from "../common/fields";
-import { withoutSeparators } from "../common/typedText";
 import { type Problem, Refusal, refuse } from "../common/refusal";
+import { withoutSeparators } from "../common/typedText";
 import { requireUnused, type RuleBook } from "../model/rules";
 import { lifeEventRules } from "./life";
 
 export const directoryRules: RuleBook = {
   client: {
-    check({ taxId, country = "ES" }) {
+    check({ taxId, country = "ES" }, previous, { moment, flag }) {
+      if (country !== previous?.country && !hasListedCountry({ country })) {
+        if (moment === "entry") refuse("invalid_country", "country");
+        // Refusing a client who was made with no signal would strand their horses. They cannot be invoiced yet.
+        flag({ code: "invalid_country", field: "country" });
+      }
       if (!taxId) return;
       return {
         taxId:

@@ -100,4 +100,4 @@ function countriesByName(): Map<string, string> {
 }
 
 export const readCountry = (cell: TableCell): string =>
-  (countries ??= countriesByName()).get(fold(String(cell))) ?? String(cell);
+  parseOrRefuse(field.listedCountry, (countries ??= countriesByName()).get(fold(String(cell))) ?? String(cell));
