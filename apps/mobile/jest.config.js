@@ -5,6 +5,7 @@ const ES_MODULES = [
   "@gorhom",
   "@notifee",
   "@noble",
+  "@sindresorhus",
   "uuid",
   "p-limit",
   "yocto-queue",

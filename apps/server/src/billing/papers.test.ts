@@ -109,7 +109,8 @@ test.skipIf(!SCHEMAS_DIR).each(["08", "02"])(
     const settings = { creditorId: "ES11000B12345674", sepaVersion: `pain${version}` };
     await vet.create("billingSettings", { id: settingsId(vet.clinicId), ...settings });
     await vet.update("clinic", vet.clinicId, { iban: CLINIC_IBAN });
-    await vet.create("mandate", { ...MANDATE, clientId });
+    const british = { iban: "GB82WEST12345698765432", debtorTown: "Newmarket", debtorCountry: "GB" };
+    await vet.create("mandate", { ...MANDATE, ...british, address: "Invented Lane ".repeat(20), clientId });
     const request = { id: randomUUID(), invoiceIds: [invoice.id], collectionDate: bankDayAfter(invoice.date, 3) };
     expect(await vet.ok("POST", "/sepa/batches", request)).toEqual(await vet.ok("POST", "/sepa/batches", request));
     const { bytes } = await vet.call("GET", `/sepa/batches/${request.id}/file`);

@@ -249,6 +249,8 @@ export const payment = declareEntity(
       status: z.enum(["pending", "confirmed", "failed"]).default("confirmed"),
       /** Why it was reversed, or the bank's code for a return. */
       failureReason: field.text().optional(),
+      /** The mandate that a direct debit was made under. */
+      mandateReference: field.text(35).optional(),
       at: field.instant,
       /** When money that had come in went back. The takings of `at` stand, and this day has the opposite entry. */
       returnedAt: field.instant.optional(),

@@ -46,8 +46,8 @@ export const billingWords = {
     paid: ["Cobrado", "Paid"],
     lastFull: ["Última factura", "Last invoice"],
     lastSimplified: ["Última factura simplificada", "Last simplified invoice"],
-    prevHash: ["Huella anterior", "Previous hash"],
-    hashChain: ["Huella", "Hash"],
+    prevHash: ["Código de control anterior", "Previous check code"],
+    hashChain: ["Código de control interno", "Internal check code"],
     amount: ["Importe", "Amount"],
     method: ["Forma de pago", "Method"],
     providerRef: ["Referencia", "Reference"],
@@ -86,6 +86,9 @@ export const billingWords = {
     taxTreatment: ["Tipo de cliente", "Kind of client"],
     withholds: ["Retiene IRPF", "Withholds income tax"],
     debtorName: ["Titular de la cuenta", "Account holder"],
+    debtorTown: ["Localidad del titular", "Holder's town"],
+    debtorCountry: ["País del titular", "Holder's country"],
+    mandateReference: ["Referencia de la orden", "Mandate reference"],
     signedPlace: ["Lugar de la firma", "Place of signing"],
     revoked: ["Revocada", "Revoked"],
     creditor: ["Acreedor", "Creditor"],
@@ -142,6 +145,7 @@ export const billingWords = {
     ipsi: ["IPSI", "IPSI"],
     ordinary: ["General", "Ordinary"],
     farm: ["Explotación ganadera (IVA 10 %)", "Livestock holding (10% VAT)"],
+    otherTerritory: ["Empresa de otra zona fiscal (sin IVA)", "Business in another tax zone (no VAT)"],
     abroad: ["Empresa extranjera (sin IVA)", "Business abroad (no VAT)"],
     pain08: ["pain.008.001.08", "pain.008.001.08"],
     pain02: ["pain.008.001.02", "pain.008.001.02"],
@@ -233,6 +237,34 @@ export const billingWords = {
     payment_under_way: [
       "Tiene un pago pendiente. Márcalo antes como cobrado o como fallido.",
       "It has a pending payment. Mark that as collected or failed first.",
+    ],
+    no_such_rate: [
+      "«{{name}}» lleva un tipo del {{taxRate}}, que no existe para este impuesto. Corrígelo en el catálogo o en el producto; después borra ese trabajo y anótalo de nuevo.",
+      "“{{name}}” has a rate of {{taxRate}}, which this tax does not have. Correct it in the catalogue or on the product, then delete that work and record it again.",
+    ],
+    untaxed_needs_details: [
+      "Falta en la ficha de {{client}}, y una factura sin IVA lo necesita.",
+      "It is missing from the card of {{client}}, and an invoice with no VAT needs it.",
+    ],
+    client_country_unlisted: [
+      "Hacienda no conoce el país «{{country}}» de {{client}}. Corrígelo en su ficha con dos letras, como GB o FR.",
+      "The tax agency does not know “{{country}}”, the country of {{client}}. Correct it on their card with two letters, such as GB or FR.",
+    ],
+    client_tax_id_wrong: [
+      "«{{taxId}}» no es un NIF válido de {{country}}. Corrígelo en la ficha de {{client}}.",
+      "“{{taxId}}” is not a valid tax id in {{country}}. Correct it on the card of {{client}}.",
+    ],
+    client_now_taxed: [
+      "{{client}} ya no es una empresa de fuera, así que su factura lleva impuesto. Revisa el trabajo y factúralo de nuevo.",
+      "{{client}} is no longer a business elsewhere, so their invoice carries tax. Check the work and invoice it again.",
+    ],
+    customer_needs_reissue: [
+      "El cliente de una factura emitida no se puede cambiar. Anúlala, corrige su ficha y factura de nuevo.",
+      "The customer of an issued invoice cannot change. Cancel it, correct their card and invoice again.",
+    ],
+    iban_outside_sepa: [
+      "Esta cuenta está fuera de la zona SEPA y no admite domiciliaciones. Usa otra, o cobra por transferencia.",
+      "This account is outside the SEPA area and takes no direct debits. Use another, or collect by transfer.",
     ],
     abroad_needs_country: ["Pon antes su país en su ficha.", "First put their country on their card."],
     treatment_needs_tax_id: ["Pon antes su NIF en su ficha.", "First put their tax id on their card."],

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { countryOf } from "../../common/countries";
 import * as field from "../../common/fields";
 import { derivedId } from "../../common/ids";
 import { unique } from "../../common/lists";
@@ -7,7 +8,7 @@ import { refuse } from "../../common/refusal";
 import { addDays, type Day, dayOf, type Instant, instantAt, weekdayOf } from "../../common/time";
 import type { Phrase } from "../../language/phrases";
 import type { Stored } from "../../model/entities";
-import { booksGroup, UNPAID } from "../../model/groups";
+import { accountGroup, booksGroup, UNPAID } from "../../model/groups";
 import type { ServerReader } from "../../model/reader";
 import type { Reader } from "../../model/rules";
 import { create, type Write } from "../../model/writes";
@@ -15,7 +16,7 @@ import { creditOf } from "../payments/credit";
 import { owedOn, payableInvoices, paymentsOf, stillPayable } from "../payments/payments";
 import { settingsOf } from "../taxes";
 import { sumOf } from "../totals";
-import { bankReference, mandateInForce } from "./mandates";
+import { bankReference, mandateInForce, needsAddress } from "./mandates";
 
 export type Batch = Stored<"sepaBatch">;
 type Payment = Stored<"payment">;
@@ -33,6 +34,7 @@ export const RETURN_REASONS = {
   AC06: ["Cuenta bloqueada", "Account blocked"],
   MD01: ["Sin orden de domiciliación", "No mandate"],
   MD06: ["El titular pidió el reembolso", "The holder claimed a refund"],
+  MD07: ["El titular ha fallecido", "The holder has died"],
   MS02: ["Rechazado por el titular", "Refused by the holder"],
   MS03: ["Sin motivo", "No reason given"],
 } as const satisfies Record<string, Phrase>;
@@ -67,6 +69,15 @@ export async function debtorsWithNoMandate(read: Reader): Promise<Stored<"client
   return clients.flatMap((client) => (client && !client.sepaMandateId ? client : []));
 }
 
+/** Debtors who signed a mandate that can no longer be used, and whom a new batch therefore leaves out. */
+export async function debtorsToSignAgain(read: Reader, today: Day): Promise<Stored<"client">[]> {
+  const found = (await debtorIds(read)).map(async (id) => {
+    const client = await read.get("client", id);
+    return client?.sepaMandateId && !(await mandateInForce(read, id, today)) ? [client] : [];
+  });
+  return (await Promise.all(found)).flat();
+}
+
 /** The unpaid invoices of clients who have a mandate, and that no live batch holds. */
 export async function collectable(read: Reader, today: Day) {
   const found = (await debtorIds(read)).map(async (id) => {
@@ -76,6 +87,19 @@ export async function collectable(read: Reader, today: Day) {
     return (await payableInvoices(read, id)).map((payable) => ({ ...payable, hasCredit }));
   });
   return (await Promise.all(found)).flat();
+}
+
+/** A mandate that names no country takes the client's, or else the account's. */
+function addressOn(
+  { iban, address, debtorTown, debtorCountry }: Stored<"mandate">,
+  { country }: Stored<"invoice">["customer"],
+) {
+  if (!needsAddress(iban)) return {};
+  const place = {
+    country: countryOf({ country: debtorCountry ?? country ?? iban.slice(0, 2) }),
+    ...(debtorTown && { town: debtorTown }),
+  };
+  return { address: { text: address, ...place } };
 }
 
 /** Each debit is a pending payment, which holds its amount: that keeps an invoice out of a second batch. */
@@ -103,7 +127,17 @@ export async function createBatch(
     const { debtorName, iban } = mandate;
     const signed = { mandateReference: bankReference(mandate.id), signedOn: dayOf(mandate.at, clinic.timeZone) };
     const paymentId = derivedId("debit", id, invoiceId);
-    debits.push({ paymentId, invoiceId, clientId, number, amount, debtorName, iban, ...signed });
+    debits.push({
+      paymentId,
+      invoiceId,
+      clientId,
+      number,
+      amount,
+      debtorName,
+      iban,
+      ...addressOn(mandate, customer),
+      ...signed,
+    });
   }
 
   const creditor = { name: clinic.name, creditorId, iban: clinic.iban };
@@ -114,8 +148,8 @@ export async function createBatch(
   } as const;
   return [
     create("sepaBatch", { id, at: now, collectionDate, sepaVersion, creditor, debits, total: sumOf(debits) }),
-    ...debits.map(({ paymentId, invoiceId, clientId, amount }) =>
-      create("payment", { ...pending, id: paymentId, invoiceId, clientId, amount }),
+    ...debits.map(({ paymentId, invoiceId, clientId, amount, mandateReference }) =>
+      create("payment", { ...pending, id: paymentId, invoiceId, clientId, amount, mandateReference }),
     ),
   ];
 }
@@ -126,4 +160,19 @@ export async function paymentsOfBatch(read: Reader, { debits, collectionDate }: 
     debits.map(({ paymentId }) => read.get("payment", paymentId, booksGroup(collectionDate))),
   );
   return payments.filter((payment) => payment !== undefined);
+}
+
+/** The debits that are still to be collected although their mandate was revoked after the file was made. */
+export async function revokedDebits(read: Reader, batch: Batch): Promise<Batch["debits"]> {
+  const pending = new Set(
+    (await paymentsOfBatch(read, batch)).flatMap(({ id, status }) => (status === "pending" ? id : [])),
+  );
+  const found = batch.debits.map(async (debit) => {
+    const { paymentId, clientId, mandateReference } = debit;
+    // A client's record names a mandate only until it is revoked, which saves loading nearly every account.
+    if (!pending.has(paymentId) || (await read.get("client", clientId))?.sepaMandateId === mandateReference) return [];
+    const mandates = await read.list("mandate", accountGroup(clientId));
+    return mandates.some(({ id, revoked }) => revoked && bankReference(id) === mandateReference) ? [debit] : [];
+  });
+  return (await Promise.all(found)).flat();
 }

@@ -15,6 +15,9 @@ export const mandate = declareEntity(
       debtorName: field.text(70),
       iban: field.iban,
       address: field.text(300),
+      /** Asked for when the account is outside the EEA, whose debits must carry the holder's address. */
+      debtorTown: field.text(35).optional(),
+      debtorCountry: field.listedCountry.optional(),
       signedPlace: field.text(60),
       signature: signatureField,
       at: field.instant,
@@ -50,6 +53,7 @@ export const sepaBatch = declareEntity(
           amount: z.string(),
           debtorName: z.string(),
           iban: z.string(),
+          address: z.object({ text: z.string(), town: z.string().optional(), country: z.string() }).optional(),
           mandateReference: z.string(),
           signedOn: field.day,
         }),

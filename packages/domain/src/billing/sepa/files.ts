@@ -1,4 +1,5 @@
 // The ISO 20022 files exchanged with the bank: pain.008 out, pain.002 back.
+import transliterate from "@sindresorhus/transliterate";
 import { refuse } from "../../common/refusal";
 import { wallClock } from "../../common/time";
 import type { Reader } from "../../model/rules";
@@ -13,19 +14,26 @@ const NAMESPACES = {
   pain02: "urn:iso:std:iso:20022:tech:xsd:pain.008.001.02",
 };
 
-/** Text in the characters that every SEPA bank must accept. */
+/** Text in the characters that every SEPA bank must accept. Accents go first, or "Agüero" would become "Agueero". */
 export const bankText = (text: string, most: number): string =>
-  text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
+  transliterate(text.normalize("NFKD").replace(/[\u0300-\u036f]/g, ""))
     .replaceAll("&", "+")
-    .replaceAll("ß", "ss")
     .replace(/[^a-zA-Z0-9/?:().,'+-]+/g, " ")
     .trim()
     .slice(0, most)
     .trim() || "-";
 
 export const batchFileName = ({ id, collectionDate }: Batch): string => `SEPA-${collectionDate}-${id.slice(0, 6)}.xml`;
+
+/** Only the .08 format lets a town stand beside lines of free text, of which there may be two. */
+function postalAddress(
+  { text, town, country }: NonNullable<Batch["debits"][number]["address"]>,
+  version: Batch["sepaVersion"],
+) {
+  const hasTown = town && version === "pain08";
+  const lines = bankText(!town || hasTown || text.includes(town) ? text : `${text}, ${town}`, 140).match(/\S.{0,69}/g);
+  return { TwnNm: hasTown ? bankText(town, 35) : undefined, Ctry: country, AdrLine: lines };
+}
 
 export function debitFile(batch: Batch, timeZone: string): string {
   const { creditor, debits } = batch;
@@ -61,7 +69,10 @@ export function debitFile(batch: Batch, timeZone: string): string {
             InstdAmt: { "@Ccy": "EUR", "#text": debit.amount },
             DrctDbtTx: { MndtRltdInf: { MndtId: debit.mandateReference, DtOfSgntr: debit.signedOn } },
             DbtrAgt: anyBank,
-            Dbtr: { Nm: bankText(debit.debtorName, 70) },
+            Dbtr: {
+              Nm: bankText(debit.debtorName, 70),
+              PstlAdr: debit.address && postalAddress(debit.address, batch.sepaVersion),
+            },
             DbtrAcct: { Id: { IBAN: debit.iban } },
             RmtInf: { Ustrd: bankText(`Factura ${debit.number}`, 140) },
           })),
@@ -71,7 +82,9 @@ export function debitFile(batch: Batch, timeZone: string): string {
   });
 }
 
-const reasonIn = (node: XmlNode) => textOf(node, "StsRsnInf", "Rsn", "Cd")?.slice(0, 35) ?? "MS03";
+const reasonIn = (node: XmlNode) => textOf(node, "StsRsnInf", "Rsn", "Cd")?.slice(0, 35);
+
+const isRejectedWhole = (node: XmlNode) => (textOf(node, "GrpSts") ?? textOf(node, "PmtInfSts")) === "RJCT";
 
 /** Fails the debits that the bank's report rejects: single ones, or the whole file. Reading it twice changes nothing. */
 export async function applyReturns(read: Reader, batch: Batch, xml: string): Promise<Write[]> {
@@ -80,16 +93,22 @@ export async function applyReturns(read: Reader, batch: Batch, xml: string): Pro
   const payments = await paymentsOfBatch(read, batch);
   const transactions = childrenOf(report, "OrgnlPmtInfAndSts", "TxInfAndSts");
   const listed = new Map(transactions.map((node) => [textOf(node, "OrgnlEndToEndId"), node]));
-  const isAboutBatch = textOf(report, "OrgnlGrpInfAndSts", "OrgnlMsgId") === bankReference(batch.id);
-  if (!isAboutBatch && !payments.some(({ id }) => listed.has(bankReference(id)))) refuse("other_batch_file");
-
-  const rejection = [...childrenOf(report, "OrgnlGrpInfAndSts"), ...childrenOf(report, "OrgnlPmtInfAndSts")].find(
-    (node) => (textOf(node, "GrpSts") ?? textOf(node, "PmtInfSts")) === "RJCT",
+  const parts = [...childrenOf(report, "OrgnlGrpInfAndSts"), ...childrenOf(report, "OrgnlPmtInfAndSts")];
+  // One report may cover several batches, so only a part that names this one can reject all of it.
+  const ours = parts.filter(
+    (node) => (textOf(node, "OrgnlMsgId") ?? textOf(node, "OrgnlPmtInfId")) === bankReference(batch.id),
   );
+  if (ours.length === 0 && !payments.some(({ id }) => listed.has(bankReference(id)))) refuse("other_batch_file");
+
+  const rejection = ours.find(isRejectedWhole);
+  // A debit's status is optional, and some banks report a return by its reason alone.
+  function isReturned(node: XmlNode): boolean {
+    const status = textOf(node, "TxSts");
+    return status ? status === "RJCT" : childrenOf(node, "StsRsnInf").length > 0 || parts.some(isRejectedWhole);
+  }
   return payments.flatMap((payment) => {
     const own = listed.get(bankReference(payment.id));
-    const isRejected = own && (textOf(own, "TxSts") ?? (rejection && "RJCT")) === "RJCT";
-    const cause = isRejected ? own : listed.size === 0 ? rejection : undefined;
-    return cause && payment.status !== "failed" ? [markFailed(payment, reasonIn(cause))] : [];
+    if (payment.status === "failed" || !(rejection ?? (own && isReturned(own)))) return [];
+    return [markFailed(payment, (own && reasonIn(own)) ?? (rejection && reasonIn(rejection)) ?? "MS03")];
   });
 }

@@ -1,6 +1,8 @@
+import { isSEPACountry } from "ibantools";
 import { sortBy } from "../../common/lists";
 import { refuse } from "../../common/refusal";
 import { addMonths, type Day, dayOf } from "../../common/time";
+import { withoutSeparators } from "../../common/typedText";
 import { formats } from "../../language/formats";
 import { inLanguage, type Language } from "../../language/phrases";
 import { consequence, type Transition } from "../../model/consequences";
@@ -18,13 +20,37 @@ const LAPSES_AFTER_MONTHS = 36;
 /** An id as banks take it: at most 35 plain characters. */
 export const bankReference = (id: string): string => id.replaceAll("-", "").toUpperCase();
 
-/** The newest one, unless it was revoked, names another creditor id, or has gone unused for three years. */
+/** The returns after which no debit on that mandate can succeed: a wrong or closed account, no mandate, or a death. */
+const FINAL_RETURNS = ["AC01", "AC04", "MD01", "MD07"];
+const SEPA_OUTSIDE_EEA = ["AD", "CH", "GB", "GI", "MC", "SM", "VA"];
+
+const isInSepa = (iban: string) => isSEPACountry(iban.slice(0, 2));
+
+export const needsAddress = (iban: string): boolean => SEPA_OUTSIDE_EEA.includes(withoutSeparators(iban).slice(0, 2));
+
+/** The three characters after the check digits are the bank's choice, and do not change who the creditor is. */
+const withoutSuffix = (creditorId = "") => creditorId.slice(0, 4) + creditorId.slice(7);
+
+/** Debits of the first release name no mandate, and are taken to be under the one that was signed before them. */
+const isUnder = (mandate: Mandate, { mandateReference, at }: Stored<"payment">) =>
+  mandateReference ? mandateReference === bankReference(mandate.id) : at >= mandate.at;
+
+/**
+ * The newest one, unless it was revoked, names another creditor, is for an account that cannot be debited, or has gone
+ * unused for three years.
+ */
 export async function mandateInForce(read: Reader, clientId: string, today: Day): Promise<Mandate | undefined> {
   // The client's record says whether there is a mandate, so the accounts of clients without one are never loaded.
   if (!(await read.get("client", clientId))?.sepaMandateId) return undefined;
   const [newest] = sortBy(await read.list("mandate", accountGroup(clientId)), ({ at }) => at, "desc");
-  if (!newest || newest.revoked || newest.creditor.creditorId !== (await settingsOf(read)).creditorId) return undefined;
+  if (!newest || newest.revoked || !isInSepa(newest.iban)) return undefined;
+  if (withoutSuffix(newest.creditor.creditorId) !== withoutSuffix((await settingsOf(read)).creditorId))
+    return undefined;
   const debits = (await read.list("payment", accountGroup(clientId))).filter(({ method }) => method === "sepa");
+  const returned = debits.filter(
+    ({ status, failureReason = "" }) => status === "failed" && FINAL_RETURNS.includes(failureReason),
+  );
+  if (returned.some((debit) => isUnder(newest, debit))) return undefined;
   const since = addMonths(today, -LAPSES_AFTER_MONTHS);
   return [newest, ...debits].some(({ at }) => at >= since) ? newest : undefined;
 }
@@ -47,8 +73,14 @@ export const mandateRules: Rules<"mandate"> = {
     return { at: now, creditor: { name: clinic.name, creditorId, ...(clinic.address && { address: clinic.address }) } };
   },
 
-  check(next, previous) {
+  check(next, previous, { moment }) {
     if (previous?.revoked && !next.revoked) refuse("unchangeable", "revoked");
+    if (previous) return;
+    if (!isInSepa(next.iban)) refuse("iban_outside_sepa", "iban");
+    // A mandate that is already signed is kept without these, and its debits carry the address as it was typed.
+    if (moment === "sync" || !needsAddress(next.iban)) return;
+    if (!next.debtorTown) refuse("required", "debtorTown");
+    if (!next.debtorCountry) refuse("required", "debtorCountry");
   },
 
   consequences: { noteMandateOnClient },

@@ -1,6 +1,6 @@
 import { markAwaited, markCollected, markFailed } from "@equine/domain/billing/payments/payments";
 import { findSepaBatch } from "@equine/domain/billing/queries";
-import { type Batch, BATCH_WITHDRAWN, paymentsOfBatch } from "@equine/domain/billing/sepa/batches";
+import { type Batch, BATCH_WITHDRAWN, paymentsOfBatch, revokedDebits } from "@equine/domain/billing/sepa/batches";
 import { applyReturns, batchFileName, debitFile } from "@equine/domain/billing/sepa/files";
 import { dotted } from "@equine/domain/language/formats";
 import { separately } from "@equine/domain/model/writes";
@@ -33,6 +33,10 @@ const TEXTS = {
     "Solo si el banco no tiene el fichero. Sus facturas podrán cobrarse de otra forma o en otra remesa.",
     "Only if the bank does not have the file. Its invoices can then be collected another way or in another batch.",
   ],
+  revoked: [
+    "Se ha revocado la orden de: {{names}}. Si el banco aún no tiene el fichero, anula la remesa y crea otra. Si lo tiene, pídele que retire esos adeudos.",
+    "The mandate was revoked for: {{names}}. If the bank does not have the file yet, withdraw the batch and create another. If it does, ask it to stop those debits.",
+  ],
   returned_one: ["1 devolución anotada.", "1 return recorded."],
   returned_other: ["{{count}} devoluciones anotadas.", "{{count}} returns recorded."],
 } as const;
@@ -42,6 +46,8 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
   const words = useWords();
   const { store, clinic } = useClinic();
   const payments = useRecords((read) => paymentsOfBatch(read, batch), [batch.id], [batch]);
+  const revoked = useRecords((read) => revokedDebits(read, batch), [batch.id], [batch]) ?? [];
+  const names = revoked.map(({ debtorName, number }) => `${debtorName} (${number})`).join(", ");
   const debits = new Map(batch.debits.map((debit) => [debit.paymentId, debit]));
   const pending = payments?.filter(({ status }) => status === "pending") ?? [];
   const awaitedAgain = markAwaited(payments ?? []);
@@ -78,7 +84,10 @@ const BatchDetail = ({ batch }: { batch: Batch }) => {
       footer={footer}
     >
       <LongList
-        header={pending.length > 0 && <Notice text={t("how")} />}
+        header={
+          pending.length > 0 &&
+          (names ? <Notice tone="alarm" text={t("revoked", { names })} /> : <Notice text={t("how")} />)
+        }
         items={payments}
         keyOf={({ id }) => id}
         renderItem={(payment) => <PaymentRow key={payment.id} payment={payment} debit={debits.get(payment.id)} />}

@@ -1,4 +1,4 @@
-import { bankReference, MANDATE_PHRASES, mandateInForce } from "@equine/domain/billing/sepa/mandates";
+import { bankReference, MANDATE_PHRASES, mandateInForce, needsAddress } from "@equine/domain/billing/sepa/mandates";
 import { settingsOf } from "@equine/domain/billing/taxes";
 import { dayOf } from "@equine/domain/common/time";
 import { dotted } from "@equine/domain/language/formats";
@@ -27,6 +27,7 @@ import { SepaSetupNotice } from "./SepaSetupNotice";
 const TEXTS = {
   ...MANDATE_PHRASES,
   sign: ["Firmar la orden", "Sign the mandate"],
+  country: ["Dos letras: GB, CH, ES…", "Two letters: GB, CH, ES…"],
   signedOn: ["Firmada el {{day}}", "Signed on {{day}}"],
   revoke: ["Revocar", "Revoke"],
   revokeHint: [
@@ -46,10 +47,14 @@ const MandateForm = ({ client, creditorId }: { client: Stored<"client">; credito
       debtorName: name,
       iban: iban ? words.format.iban(iban) : "",
       address,
+      debtorTown: "",
+      debtorCountry: client.country ?? "",
       signedPlace: "",
       signature: [] as Signature,
     },
-    act: (values) => [create("mandate", { ...values, clientId })],
+    act: ({ debtorTown, debtorCountry, ...values }) => [
+      create("mandate", { ...values, clientId, ...(needsAddress(values.iban) && { debtorTown, debtorCountry }) }),
+    ],
     onSaved: useNavigate().back,
   });
   return (
@@ -58,6 +63,12 @@ const MandateForm = ({ client, creditorId }: { client: Stored<"client">; credito
       <TextField form={form} name="debtorName" kind="name" />
       <TextField form={form} name="iban" kind="code" />
       <TextField form={form} name="address" />
+      {needsAddress(form.values.iban) && (
+        <>
+          <TextField form={form} name="debtorTown" kind="name" />
+          <TextField form={form} name="debtorCountry" kind="code" hint={t("country")} />
+        </>
+      )}
       <TextField form={form} name="signedPlace" kind="name" />
       <Card>
         <Text variant="strong">{`${t("creditor")}: ${dotted(clinic.name, creditorId)}`}</Text>

@@ -1,4 +1,9 @@
-import { bankDayAfter, collectable, debtorsWithNoMandate } from "@equine/domain/billing/sepa/batches";
+import {
+  bankDayAfter,
+  collectable,
+  debtorsToSignAgain,
+  debtorsWithNoMandate,
+} from "@equine/domain/billing/sepa/batches";
 import { sumOf } from "@equine/domain/billing/totals";
 import { newId } from "@equine/domain/common/ids";
 import { toggled } from "@equine/domain/common/lists";
@@ -32,6 +37,10 @@ const TEXTS = {
     "No hay facturas por cobrar de clientes con orden de domiciliación. Se firma en la cuenta de cada cliente.",
     "No unpaid invoice belongs to a client with a mandate. It is signed in each client's account.",
   ],
+  leftOut: [
+    "Quedan fuera hasta que firmen otra orden, porque su cuenta ya no admite adeudos o su orden ha caducado: {{names}}.",
+    "Left out until they sign another mandate, because their account takes no more debits or their mandate has lapsed: {{names}}.",
+  ],
   hasCredit: ["tiene saldo a favor", "has credit"],
   sign: ["Firmar su orden de domiciliación", "Sign their mandate"],
   create: ["Crear la remesa · {{total}}", "Create the batch · {{total}}"],
@@ -51,6 +60,7 @@ export const NewBatchScreen = ({ invoiceId }: { invoiceId?: string }) => {
   const [flipped, setFlipped] = useState<string[]>([]);
   const offered = useRecords((read) => collectable(read, today), [today]);
   const unsigned = useRecords(debtorsWithNoMandate);
+  const leftOut = useRecords((read) => debtorsToSignAgain(read, today), [today]) ?? [];
   const rows = offered?.map((row) => ({
     ...row,
     isTicked: (invoiceId ? row.invoice.id === invoiceId : !row.hasCredit) !== flipped.includes(row.invoice.id),
@@ -66,6 +76,9 @@ export const NewBatchScreen = ({ invoiceId }: { invoiceId?: string }) => {
   const header = (
     <>
       <SepaSetupNotice />
+      {leftOut.length > 0 && (
+        <Notice tone="watch" text={t("leftOut", { names: leftOut.map(({ name }) => name).join(", ") })} />
+      )}
       <DayField form={form} name="collectionDate" shortcuts={[7]} hint={t("dateHint")} />
     </>
   );
