@@ -8,10 +8,12 @@ export const MOST_INVOICE_LINES = 2000;
 export const MONEY_READERS: readonly Grant[] = ["billing", "owner"];
 export const METHODS = ["cash", "card", "transfer", "bizum", "sepa"] as const;
 export const TAX_NAMES = ["iva", "igic", "ipsi"] as const;
-export const TAX_TREATMENTS = ["ordinary", "farm", "abroad"] as const;
+export const TAX_TREATMENTS = ["ordinary", "farm", "otherTerritory", "abroad"] as const;
 export const SEPA_VERSIONS = ["pain08", "pain02"] as const;
 export const SHARINGS = ["byOwner", "byHorse"] as const;
 export const ORDINARY_RATE = "0.21";
+/** The rates of IVA that the tax agency accepts today. */
+export const VAT_RATES = [ORDINARY_RATE, "0.1", "0.04", "0"];
 
 /** Advance invoices that later ones have not deducted in full. */
 export const OPEN_ADVANCES = "advances:open";
@@ -50,7 +52,7 @@ export const taxTerms = z
     taxName: z.enum(TAX_NAMES),
     /** The most that any line is taxed at. */
     topRate: field.fraction.optional(),
-    /** A service to a business abroad, which carries no Spanish tax. */
+    /** A service to a business abroad or in another of Spain's tax territories, which is taxed there and not here. */
     notSubject: z.boolean().optional(),
     withholdingRate: field.fraction.optional(),
   })

@@ -1,5 +1,6 @@
 import Big from "big.js";
 import { z } from "zod";
+import { countryOf, SPAIN_OUTSIDE_VAT } from "../common/countries";
 import { number } from "../common/fields";
 import { derivedId } from "../common/ids";
 import { type Money, subtractMoney } from "../common/money";
@@ -22,12 +23,39 @@ export const taxProfileId = (clientId: string): string => derivedId("taxProfile"
 export const settingsOf = async (read: Reader): Promise<BillingSettings> =>
   (await read.list("billingSettings"))[0] ?? { taxName: "iva", paymentDays: 30, sepaVersion: "pain08" };
 
+/** The postcodes of Las Palmas, Santa Cruz de Tenerife, Ceuta and Melilla. */
+const OUTSIDE_VAT_POSTCODE = /^(35|38|51|52)/;
+/** The first letter of the tax id of a trading company or a cooperative. */
+const COMPANY = /^[ABCDF]/;
+
+function isCompanyOutsideVat({ taxId = "", address = "", country = "ES" }: Partial<Stored<"client">>): boolean {
+  const postcode = address.match(/\b\d{5}\b/g)?.at(-1) ?? "";
+  return COMPANY.test(taxId) && (SPAIN_OUTSIDE_VAT.includes(country) || OUTSIDE_VAT_POSTCODE.test(postcode));
+}
+
+/** The treatment that was chosen for a client, as far as their card still bears it out, or else what their card implies. */
+export async function treatmentOf(read: Reader, clientId: string): Promise<Stored<"taxProfile">["taxTreatment"]> {
+  const client: Partial<Stored<"client">> = (await read.get("client", clientId)) ?? {};
+  const chosen = (await read.get("taxProfile", taxProfileId(clientId)))?.taxTreatment;
+  if (countryOf(client) !== "ES") return chosen === "otherTerritory" ? "abroad" : (chosen ?? "ordinary");
+  if (chosen === "abroad") return SPAIN_OUTSIDE_VAT.includes(client.country ?? "") ? "otherTerritory" : "ordinary";
+  return (
+    chosen ??
+    (isCompanyOutsideVat(client) && (await settingsOf(read)).taxName === "iva" ? "otherTerritory" : "ordinary")
+  );
+}
+
 export async function termsFor(read: Reader, clientId: string): Promise<Terms> {
   const { taxName, localRate, withholdingRate } = await settingsOf(read);
   const profile = await read.get("taxProfile", taxProfileId(clientId));
-  if (profile?.taxTreatment === "abroad") return { taxName, topRate: "0", notSubject: true };
-  const topRate = taxName === "iva" ? profile?.taxTreatment === "farm" && FARM_RATE : localRate;
-  return { taxName, ...(topRate && { topRate }), ...(profile?.withholds && withholdingRate && { withholdingRate }) };
+  const treatment = await treatmentOf(read, clientId);
+  const untaxed = { taxName, topRate: "0", notSubject: true };
+  if (treatment === "abroad") return untaxed;
+  // Income tax is the same throughout Spain, so a business in another of its territories still withholds.
+  const withholding = profile?.withholds && withholdingRate ? { withholdingRate } : {};
+  if (treatment === "otherTerritory") return { ...untaxed, ...withholding };
+  const topRate = taxName === "iva" ? treatment === "farm" && FARM_RATE : localRate;
+  return { taxName, ...(topRate && { topRate }), ...withholding };
 }
 
 /** The lines at the rates that this customer pays. */

@@ -5,14 +5,15 @@ import { type Language, type Phrase, say } from "../language/phrases";
 import { fill } from "../language/wording";
 import { vocabulary, wordFor } from "../registry/vocabulary";
 
-/** A problem in words. Parameters named `amount` and `day` are written as money and as a date. */
+/** A problem in words. Parameters named `amount`, `day` and `taxRate` are written as money, a date and a percentage. */
 export function explain({ code, params = {} }: Problem, language: Language): string {
   const format = formats(language);
-  const { amount, day } = params;
+  const { amount, day, taxRate } = params;
   // A newer server may send a code that this version does not know.
   const phrase = (vocabulary.refusal[code] as Phrase | undefined) ?? vocabulary.refusal.unexpected;
   return fill(phrase, language, {
     ...params,
+    taxRate: taxRate && format.percent(String(taxRate)),
     amount: amount && format.money(String(amount)),
     day: day && format.dayAndYear(String(day)),
   });

@@ -4,6 +4,7 @@ import {
   type Entry,
   type LineResult,
   MOST_RECORDS_PER_MESSAGE,
+  recordFaultCode,
   type Reply,
   submission,
 } from "@equine/domain/billing/agency/messages";
@@ -11,11 +12,12 @@ import { ledgerOf, type TaxRecord } from "@equine/domain/billing/agency/records"
 import { sortBy, unique } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
 import { MINUTE_MS } from "@equine/domain/common/time";
+import type { Stored } from "@equine/domain/model/entities";
 import { update, type Write } from "@equine/domain/model/writes";
 import type { Account } from "@equine/domain/team/requests";
 import manifest from "../../../../../package.json" with { type: "json" };
-import { UnrestrictedReader } from "../../data/unrestrictedReader";
 import { changeClinic } from "../../data/clinicTransaction";
+import { UnrestrictedReader } from "../../data/unrestrictedReader";
 import type { Tables } from "../../database/tables";
 import { nowOf, type Services } from "../../services";
 import { unseal } from "./certificates";
@@ -45,14 +47,15 @@ type Sender = Tables["tax_senders"];
 const LEASE_MS = 5 * MINUTE_MS;
 /** The agency warns about records older than this, unless they are marked as held up by an incident. */
 const LATE_MS = 4 * MINUTE_MS;
-/** A month of hourly attempts. */
-const MOST_FAILURES = 24 * 30;
+/** The law asks for an attempt at least every hour, for as long as it takes. This leaves time for the call itself. */
+const LONGEST_WAIT_MINUTES = 55;
 
-const retryDelay = (failures: number) => Math.min(2 ** (failures - 1), 60) * MINUTE_MS;
+const retryDelay = (failures: number) => Math.min(2 ** (failures - 1), LONGEST_WAIT_MINUTES) * MINUTE_MS;
 
 async function queuedEntries(read: UnrestrictedReader): Promise<{ entries: Entry[]; waiting: number }> {
   const bySerial = sortBy(await read.list("taxRecord", TAX_QUEUE), ({ serial }) => serial);
-  const records = sortBy(bySerial, ({ generatedAt }) => Date.parse(generatedAt)).slice(0, MOST_RECORDS_PER_MESSAGE);
+  const size = (await ledgerOf(read))?.sendFault?.nextSize ?? MOST_RECORDS_PER_MESSAGE;
+  const records = sortBy(bySerial, ({ generatedAt }) => Date.parse(generatedAt)).slice(0, size);
   await read.prefetch(records.map(({ invoiceId }) => ({ entity: "invoice", id: invoiceId })));
   const entries: Entry[] = [];
   for (const record of records) {
@@ -75,6 +78,21 @@ function verdictOn(record: TaxRecord, line: LineResult | undefined, wasSentBefor
   const delivery = held ?? line?.delivery ?? "refused";
   const fault = delivery === "accepted" ? {} : { code: line?.code, text: line?.text };
   return update("taxRecord", record, { delivery, agencyReply: { ...fault, receipt } });
+}
+
+/**
+ * The agency refuses a whole message for one malformed record, without saying which. So the message is halved until it
+ * holds that record alone, which is then listed as refused for someone to amend, and the rest go on.
+ */
+function narrowDown(ledger: Stored<"taxLedger">, entries: readonly Entry[], code: string, text: string): Write[] {
+  if (entries.length > 1)
+    return [
+      update("taxLedger", ledger, { sendFault: { text, stopped: false, nextSize: Math.ceil(entries.length / 2) } }),
+    ];
+  return [
+    update("taxLedger", ledger, { sendFault: null }),
+    ...entries.map(({ record }) => update("taxRecord", record, { delivery: "refused", agencyReply: { code, text } })),
+  ];
 }
 
 async function sendFor(services: Services, agency: Agency, sender: Sender, stop?: AbortSignal): Promise<void> {
@@ -112,12 +130,17 @@ async function sendFor(services: Services, agency: Agency, sender: Sender, stop?
     const row = transaction.db.updateTable("tax_senders").where("clinic_id", "=", clinicId);
     if ("fault" in reply) {
       const failures = sender.failures + 1;
-      const stopped = reply.ours || failures >= MOST_FAILURES;
-      await transaction.writeTrusted([update("taxLedger", ledger, { sendFault: { text: reply.fault, stopped } })]);
+      const code = reply.ours ? recordFaultCode(reply.fault) : undefined;
+      const stopped = reply.ours && !code;
+      await transaction.writeTrusted(
+        code
+          ? narrowDown(ledger, entries, code, reply.fault)
+          : [update("taxLedger", ledger, { sendFault: { text: reply.fault, stopped } })],
+      );
       await row
         .set({
           failures,
-          next_send_at: stopped ? null : nowOf(services, retryDelay(failures)),
+          next_send_at: stopped ? null : nowOf(services, code ? MINUTE_MS : retryDelay(failures)),
           unanswered: reply.ours ? sender.unanswered : unanswered,
         })
         .execute();

@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { ledgerId, ledgerOf, newChain, replaceRecord } from "@equine/domain/billing/agency/records";
-import { amendment, certificateUpload, sendingRequest } from "@equine/domain/billing/agency/requests";
+import { amendedCustomer, amendment, certificateUpload, sendingRequest } from "@equine/domain/billing/agency/requests";
 import { correctivesOf } from "@equine/domain/billing/invoices/differences";
-import { readSpanishTaxId } from "@equine/domain/common/fields";
 import { refuse } from "@equine/domain/common/refusal";
 import { create, update } from "@equine/domain/model/writes";
 import { changeClinic, type ClinicTransaction } from "../../data/clinicTransaction";
@@ -142,11 +141,7 @@ export const agencyRoutes: Routes = (app, services) => {
     (request) =>
       changeClinic(services, memberOf(request), async (transaction) => {
         const { invoice, context } = await subjectOf(transaction, request.params.id);
-        const { country = "ES", ...issued } = invoice.customer;
-        const { name = issued.name, taxId: typed = issued.taxId, unlisted } = request.body;
-        const taxId =
-          typed && country === "ES" ? (readSpanishTaxId(typed) ?? refuse("invalid_tax_id", "taxId")) : typed;
-        const customer = { name, taxId, unlisted };
+        const customer = amendedCustomer(invoice, request.body);
         await transaction.writeTrusted(await replaceRecord(invoice, { kind: "subsanacion", customer }, context));
         return {};
       }),

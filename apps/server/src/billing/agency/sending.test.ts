@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { settingsId, taxProfileId } from "@equine/domain/billing/taxes";
+import { update } from "@equine/domain/model/writes";
 import { afterAll, beforeEach, expect, test } from "vitest";
 import { CLIENT, newVet, sampleVet } from "../../../testing/client";
 import { pdfText } from "../../../testing/pdf";
 import { useServer } from "../../../testing/useServer";
+import { changeClinic } from "../../data/clinicTransaction";
 import { selfSigned, startAgencyStandIn } from "../testing/agencyStandIn";
 import { schemaErrors, SCHEMAS_DIR } from "../testing/fixtures";
 import { sendDueRecords } from "./queue";
@@ -65,10 +67,15 @@ test("nothing is sent or printed until it is turned on, and then only later invo
 
 test("one refused line does not hold up the rest, and an amendment replaces it after the agency's wait", async () => {
   const vet = await sendingVet();
-  const [, unknown] = [await issue(vet), await issue(vet, { ...CLIENT, name: "Desconocido" }), await issue(vet)];
+  const unknown = (await issue(vet), await issue(vet, { ...CLIENT, name: "Desconocido" }));
+  await issue(vet, { ...CLIENT, name: "Conocido & <Hijos>" });
   await after(0);
+  expect(agency.messages[0].records[2].Destinatarios.IDDestinatario.NombreRazon).toBe("Conocido & <Hijos>");
   expect(await deliveries(vet)).toEqual(["accepted", "refused", "accepted"]);
-  await vet.ok("POST", `/invoices/${unknown.id}/amendment`, { name: "Conocido & <Hijos>", unlisted: true });
+  const amend = (body) => vet.call("POST", `/invoices/${unknown.id}/amendment`, body);
+  for (const other of [{ name: "Otro" }, { taxId: "X1234567L" }, { country: "FR" }])
+    expect((await amend(other)).body.code).toBe("customer_needs_reissue");
+  expect((await amend({ name: "Desconocido", unlisted: true })).status).toBe(200);
   await after(1);
   expect(agency.messages).toHaveLength(1);
   await after(60);
@@ -76,7 +83,7 @@ test("one refused line does not hold up the rest, and an amendment replaces it a
     {
       Subsanacion: "S",
       RechazoPrevio: "X",
-      Destinatarios: { IDDestinatario: { NombreRazon: "Conocido & <Hijos>", IDOtro: { IDType: "07" } } },
+      Destinatarios: { IDDestinatario: { NombreRazon: "Desconocido", IDOtro: { IDType: "07" } } },
     },
   ]);
   expect(await deliveries(vet)).toEqual(["accepted", "refused", "accepted", "accepted"]);
@@ -117,7 +124,7 @@ test("an advance, the invoice that deducts it and a corrective that raises that 
 test("every kind of invoice and record is accepted", async () => {
   const vet = await sendingVet();
   await vet.create("billingSettings", { id: settingsId(vet.clinicId), taxName: "igic", localRate: "0.03" });
-  const { request, clientId } = await vet.treatHorse({ client: { ...CLIENT, country: "FR", taxId: "00 123456789" } });
+  const { request, clientId } = await vet.treatHorse({ client: { ...CLIENT, country: "FR", taxId: "11 123456782" } });
   await vet.create("taxProfile", { id: taxProfileId(clientId), clientId, taxTreatment: "abroad" });
   const invoices = [
     await issue(vet),
@@ -135,10 +142,81 @@ test("every kind of invoice and record is accepted", async () => {
   expect(records[2].Destinatarios.IDDestinatario.IDOtro).toEqual({
     CodigoPais: "FR",
     IDType: "02",
-    ID: "FR00123456789",
+    ID: "FR11123456782",
   });
   expect((await vet.ok("GET", "/billing/verification")).faults).toEqual([]);
   expect((await vet.call("POST", `/invoices/${randomUUID()}/annulment`, {})).status).toBe(404);
+});
+
+/** Stores what the first release let through, and today's rules do not. */
+function storeCountry(vet, { id, authorId }, country) {
+  const as = { userId: authorId, role: "vet", permissions: [], horseIds: [] };
+  return changeClinic(server.services, { clinicId: vet.clinicId, user: { id: authorId }, as }, async (transaction) => {
+    const invoice = await transaction.read.findAnywhere("invoice", id);
+    await transaction.writeTrusted([update("invoice", invoice, { customer: { ...invoice.customer, country } })]);
+  });
+}
+
+const recipients = () =>
+  agency.messages.flatMap(({ records }) => records.map((one) => one.Destinatarios.IDDestinatario));
+
+test("a client in UK is sent as GB and one in Canarias as Spanish, on invoices already issued too", async () => {
+  const vet = await sendingVet();
+  expect((await issue(vet, { ...CLIENT, country: "uk" })).customer.country).toBe("GB");
+  await storeCountry(vet, await issue(vet), "UK");
+  await storeCountry(vet, await issue(vet), "IC");
+  await after(0);
+  expect(await deliveries(vet)).toEqual(Array(3).fill("accepted"));
+  expect(recipients().map(({ IDOtro, NIF }) => IDOtro?.CodigoPais ?? NIF)).toEqual(["GB", "GB", CLIENT.taxId]);
+});
+
+test("a record that breaks the whole message is set aside and amended, while the rest go on", async () => {
+  const vet = await sendingVet();
+  const [, broken] = [await issue(vet), await issue(vet), await issue(vet), await issue(vet)];
+  await storeCountry(vet, broken, "ZZ");
+  for (let minute = 0; minute < 8; minute++) await after(61);
+  expect(await deliveries(vet)).toEqual(["accepted", "refused", "accepted", "accepted"]);
+  expect((await vet.all("taxLedger"))[0].sendFault).toBeFalsy();
+  const amend = (body) => vet.call("POST", `/invoices/${broken.id}/amendment`, body);
+  expect((await amend({})).body.problems).toMatchObject([{ code: "required", field: "country" }]);
+  await amend({ country: "CH" });
+  await after(61);
+  expect((await deliveries(vet)).at(-1)).toBe("accepted");
+  expect(recipients().at(-1).IDOtro.CodigoPais).toBe("CH");
+});
+
+test("a business in Tenerife is sent under regime 08, and a Greek one with the prefix EL", async () => {
+  const vet = await sendingVet();
+  await issue(vet, { name: "Hípica Inventada SL", taxId: "B85626240", address: "Calle 1, 38001 Tenerife" });
+  const { request, clientId } = await vet.treatHorse({ client: { ...CLIENT, country: "GR", taxId: "GR999415390" } });
+  await vet.create("taxProfile", { id: taxProfileId(clientId), clientId, taxTreatment: "abroad" });
+  await vet.ok("POST", "/invoices", request);
+  await after(0);
+  expect(await deliveries(vet)).toEqual(["accepted", "accepted"]);
+  expect(agency.messages[0].records.map(({ Desglose }) => Desglose.DetalleDesglose)).toEqual(
+    ["08", "01"].map((ClaveRegimen) => ({
+      Impuesto: "01",
+      ClaveRegimen,
+      CalificacionOperacion: "N2",
+      BaseImponibleOimporteNoSujeto: "160.00",
+    })),
+  );
+  expect(recipients()[1].IDOtro).toEqual({ IDType: "02", ID: "EL999415390" });
+});
+
+test("after months of silence, sending is still tried within the hour", async () => {
+  const vet = await sendingVet();
+  await issue(vet);
+  await server.services.db
+    .updateTable("tax_senders")
+    .set({ failures: 5000 })
+    .where("clinic_id", "=", vet.clinicId)
+    .execute();
+  agency.next = "Server";
+  await after(0);
+  expect(await vet.all("taxLedger")).toMatchObject([{ sendFault: { stopped: false } }]);
+  await after(3500);
+  expect(await deliveries(vet)).toEqual(["accepted"]);
 });
 
 test.skipIf(!SCHEMAS_DIR)("the stand-in's schema check does refuse (needs SCHEMAS_DIR)", async () => {

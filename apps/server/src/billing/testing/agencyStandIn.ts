@@ -46,7 +46,10 @@ function hashIsRight(record) {
   return createHash("sha256").update(line.join("&")).digest("hex").toUpperCase() === record.Huella;
 }
 
-/** Set `next` to "drop", "Server" or "Client" to spoil one reply. It refuses any customer named "Desconocido". */
+/**
+ * Set `next` to "drop", "Server" or "Client" to spoil one reply. It refuses the NIF of any customer named "Desconocido", and a
+ * whole message for the countries UK, IC and ZZ, as the schemas would.
+ */
 export async function startAgencyStandIn() {
   const [own, client] = [selfSigned("stand-in"), selfSigned("Equinos de Prueba")];
   const folder = mkdtempSync(join(tmpdir(), "agency-"));
@@ -59,8 +62,8 @@ export async function startAgencyStandIn() {
     const error = (state, code, more = "") =>
       `<EstadoRegistro>${state}</EstadoRegistro><CodigoErrorRegistro>${code}</CodigoErrorRegistro><DescripcionErrorRegistro>Error ${code}</DescripcionErrorRegistro>${more}`;
     const verdict = () => {
-      if (textOf(record, "Destinatarios", "IDDestinatario", "NombreRazon") === "Desconocido")
-        return error("Incorrecto", 1239);
+      const [customer] = childrenOf(record, "Destinatarios", "IDDestinatario");
+      if (customer?.NombreRazon === "Desconocido" && customer.NIF) return error("Incorrecto", 1239);
       if (agency.held.has(key) && record.TipoFactura && !record.Subsanacion) {
         return error(
           "Incorrecto",
@@ -82,6 +85,7 @@ export async function startAgencyStandIn() {
     const content = /<soap:Body>(.*)<\/soap:Body>/s.exec(xml)[1];
     const errors = SCHEMAS_DIR ? await schemaErrors(content, "verifactu", "SuministroLR.xsd", IMPORTS) : [];
     if (errors.length > 0) return response.writeHead(500).end(fault("Client", `Codigo[4102] ${errors[0]}`));
+    if (/<CodigoPais>(UK|IC|ZZ)</.test(content)) return response.writeHead(500).end(fault("Client", "Codigo[4102]"));
     if (spoil && spoil !== "drop") return response.writeHead(500).end(fault(spoil, "Codigo[4112]"));
     const [message] = childrenOf(readXml(content), "RegFactuSistemaFacturacion");
     const records = childrenOf(message, "RegistroFactura").map((one) => one.RegistroAlta ?? one.RegistroAnulacion);

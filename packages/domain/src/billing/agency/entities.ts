@@ -22,7 +22,14 @@ export const taxLedger = declareEntity(
       certificateHolder: z.string().optional(),
       certificateUntil: field.day.optional(),
       /** Why the last attempt to send failed as a whole. */
-      sendFault: z.object({ text: z.string(), stopped: z.boolean() }).optional(),
+      sendFault: z
+        .object({
+          text: z.string(),
+          stopped: z.boolean(),
+          /** How many records the next message may hold, while the one that breaks it is being looked for. */
+          nextSize: z.number().optional(),
+        })
+        .optional(),
     },
   },
   { read: ["billing", "settings"], write: "server" },
@@ -49,8 +56,15 @@ export const taxRecord = declareEntity(
       hash: z.string(),
       /** Whether the agency stores this invoice already, and whether it refused the last record about it. */
       priorState: z.object({ held: z.boolean(), refused: z.boolean() }).optional(),
-      /** In an amendment, the customer as it should have been. */
-      customer: z.object({ name: z.string(), taxId: z.string().optional(), unlisted: z.boolean() }).optional(),
+      /** In an amendment, how the agency is to identify the customer. */
+      customer: z
+        .object({
+          name: z.string(),
+          taxId: z.string().optional(),
+          unlisted: z.boolean(),
+          country: z.string().optional(),
+        })
+        .optional(),
       delivery: z.enum(["notSent", "queued", "accepted", "acceptedWithErrors", "refused"]),
       agencyReply: z.object({ code: z.string(), text: z.string(), receipt: z.string() }).partial().optional(),
       replaced: z.boolean().optional(),

@@ -1,11 +1,13 @@
 // The SOAP messages of the tax agency's VERI*FACTU service. Elements are in the order that its schemas demand.
 import Big from "big.js";
+import { countryOf } from "../../common/countries";
 import { unique } from "../../common/lists";
 import { withoutSeparators } from "../../common/typedText";
 import type { Stored } from "../../model/entities";
 import { operationDay } from "../fields";
 import { childrenOf, readXml, textOf, writeXml, type XmlNode } from "../xml";
 import { agencyDate, type TaxRecord } from "./records";
+import { isOtherEuCountry, vatNumber } from "./vatNumbers";
 
 type Invoice = Stored<"invoice">;
 
@@ -28,7 +30,6 @@ export const MOST_RECORDS_PER_MESSAGE = 1000;
 const SCHEMAS =
   "https://www2.agenciatributaria.gob.es/static_files/common/internet/dep/aplicaciones/es/aeat/tike/cont/ws";
 const TAX_CODES = { iva: "01", ipsi: "02", igic: "03" };
-const EU = "AT BE BG CY CZ DE DK EE FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK".split(" ");
 
 const cut = (text: string, most: number) => [...text].slice(0, most).join("");
 
@@ -39,18 +40,22 @@ const invoiceKey = (taxId: string, { number, date }: { number: string; date: str
 });
 
 function recipient({ record, invoice }: Entry) {
-  const { name, taxId = "", country = "ES" } = { ...invoice.customer, ...record.customer };
+  const customer = { ...invoice.customer, ...record.customer };
+  const { name, taxId = "" } = customer;
+  const country = countryOf(customer);
   const NombreRazon = cut(name, 120);
   if (country === "ES" && !record.customer?.unlisted) return { NombreRazon, NIF: taxId };
-  const compact = withoutSeparators(taxId);
-  const prefix = country === "GR" ? "EL" : country;
-  const isEuBusiness = invoice.terms?.notSubject && EU.includes(country);
-  const ID = cut(isEuBusiness && !compact.startsWith(prefix) ? prefix + compact : compact, 20);
-  return {
-    NombreRazon,
-    IDOtro: { CodigoPais: country, IDType: country === "ES" ? "07" : isEuBusiness ? "02" : "04", ID },
-  };
+  if (invoice.terms?.notSubject && isOtherEuCountry(country)) {
+    const ID = cut(vatNumber(country, taxId), 20);
+    // The country is optional here, and is refused if it differs from the number's prefix, as Greece's does.
+    return { NombreRazon, IDOtro: { CodigoPais: ID.startsWith(country) ? country : undefined, IDType: "02", ID } };
+  }
+  const ID = cut(withoutSeparators(taxId), 20);
+  return { NombreRazon, IDOtro: { CodigoPais: country, IDType: country === "ES" ? "07" : "04", ID } };
 }
+
+/** 08 is an operation that is subject to the tax of another of Spain's territories, and 01 is the general regime. */
+const regimeOf = ({ terms, customer }: Invoice) => (terms?.notSubject && countryOf(customer) === "ES" ? "08" : "01");
 
 function registration(entry: Entry): XmlNode {
   const { record, invoice, corrected } = entry;
@@ -73,7 +78,7 @@ function registration(entry: Entry): XmlNode {
     Desglose: {
       DetalleDesglose: invoice.taxes.map(({ rate, base, tax }) => ({
         Impuesto: TAX_CODES[terms?.taxName ?? "iva"],
-        ClaveRegimen: "01",
+        ClaveRegimen: regimeOf(invoice),
         CalificacionOperacion: terms?.notSubject ? "N2" : "S1",
         TipoImpositivo: terms?.notSubject ? undefined : new Big(rate).times(100).toFixed(2),
         BaseImponibleOimporteNoSujeto: base,
@@ -166,6 +171,12 @@ const STATES: Record<string, TaxRecord["delivery"] | undefined> = {
 };
 /** A late timestamp is stored with this code, and needs no amendment. */
 const CLOCK_WARNING = "2004";
+
+/** The codes of a refused message that the content of one record can cause: its schema, a date, a tax id or a value. */
+const RECORD_FAULT = /Codigo\[(4102|4103|4106|4109|4119|4136|4137|1\d{3})\]/;
+
+/** The code of a fault that may lie in one record. Faults of the certificate or of the header have none. */
+export const recordFaultCode = (fault: string): string | undefined => RECORD_FAULT.exec(fault)?.[1];
 
 export function readReply(xml: string): Reply {
   const [body = {}] = childrenOf(readXml(xml), "Envelope", "Body");

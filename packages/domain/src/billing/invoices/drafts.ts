@@ -8,6 +8,7 @@ import type { Stored } from "../../model/entities";
 import { accountGroup, horseGroup, UNBILLED } from "../../model/groups";
 import type { Reader, Readers, Rules } from "../../model/rules";
 import { create, type Patch, update, type Write } from "../../model/writes";
+import { taxProblem } from "../agency/issuable";
 import { twinProblem } from "../charges/twins";
 import { OPEN_QUOTES } from "../fields";
 import { creditOf } from "../payments/credit";
@@ -128,7 +129,10 @@ export async function fiscalProblemOf(
   const own = greater(gross, amountsOf(charges, terms).total);
   const isLimited = invoiceKind(client) === "simplified";
   const job = isLimited ? await largestSplitJob(read, { clientId: client.id, quoteId, terms }, charges) : own;
-  return fiscalProblem(clinic, client, greater(own, job));
+  return (
+    (clinic.taxId ? await taxProblem(read, client, charges, terms) : undefined) ??
+    fiscalProblem(clinic, client, greater(own, job))
+  );
 }
 
 async function requireRateOfQuote(read: Reader, { clientId, quoteId, advance, advanceRate, terms }: Draft) {

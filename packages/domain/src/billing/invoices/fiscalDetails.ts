@@ -19,6 +19,9 @@ const typedIssuer = z
 export const isAboutIssuer = (problem: Problem | undefined): boolean =>
   problem?.code === "clinic_tax_id_missing" || problem?.code === "clinic_address_missing";
 
+export const isAboutCustomer = (problem: Problem | undefined): problem is Problem =>
+  problem?.code === "fiscal_data_missing" || problem?.code === "untaxed_needs_details";
+
 /** Only what was `changed` is written. The invoice's own rules then say whether it is enough. */
 export function saveFiscalDetails(
   clinic: Stored<"clinic">,

@@ -7,6 +7,7 @@ import type { Stored } from "../../model/entities";
 import { accountGroup } from "../../model/groups";
 import type { RuleBook, RuleContext } from "../../model/rules";
 import { create, type Patch, remove, update, type Write } from "../../model/writes";
+import { customerOf } from "../agency/issuable";
 import { newChainAfterRestore, registerInvoice } from "../agency/records";
 import { operationDay } from "../fields";
 import { paymentsOf, settlement } from "../payments/payments";
@@ -114,7 +115,7 @@ async function issue(draft: Stored<"invoiceDraft">, context: RuleContext) {
     clientId: client.id,
     kind: invoiceKind(client),
     language: client.language,
-    customer: { name: client.name, taxId: client.taxId, address: client.address, country: client.country },
+    customer: customerOf(client, terms),
     dueDate: addDays(today, (await settingsOf(read)).paymentDays),
     lines,
     terms,

@@ -28,7 +28,7 @@ const PHRASES = {
   transferTo: ["Por transferencia a", "By transfer to"],
   reference: ["con el concepto", "with the reference"],
   debited: ["Se cargará en su cuenta por domiciliación el", "It will be debited from your account on"],
-  hash: ["Huella", "Hash"],
+  hash: ["Código de control interno", "Internal check code"],
 } as const;
 
 /** The tax agency fixes these words, in Spanish, and puts one line above the code and the other below. */

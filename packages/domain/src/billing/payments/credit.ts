@@ -1,3 +1,4 @@
+import { countryOf } from "../../common/countries";
 import { derivedId } from "../../common/ids";
 import { sortBy } from "../../common/lists";
 import { exceeds, type Money, subtractMoney, sumMoney } from "../../common/money";
@@ -13,7 +14,7 @@ import { beyond, sumOf } from "../totals";
 const CASH_LIMIT = { resident: "1000.00", visitor: "10000.00" };
 
 export async function requireCashAllowed(read: Reader, clientId: string, operation: Money): Promise<void> {
-  const { country = "ES" } = (await read.get("client", clientId)) ?? {};
+  const country = countryOf((await read.get("client", clientId)) ?? {});
   const isVisitor = country !== "ES" && !(await termsFor(read, clientId)).notSubject;
   const amount = CASH_LIMIT[isVisitor ? "visitor" : "resident"];
   if (!exceeds(amount, operation)) refuse("cash_limit", "method", { amount });

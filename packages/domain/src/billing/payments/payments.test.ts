@@ -29,7 +29,7 @@ test.each([
   ["IGIC", { settings: { taxName: "igic", localRate: "0.03" } }, "103.00", "103.00", /IGIC 3/],
   [
     "a business abroad",
-    { client: { country: "FR", taxId: "FR00123456789" }, profile: { taxTreatment: "abroad" } },
+    { client: { country: "FR", taxId: "FR11123456782" }, profile: { taxTreatment: "abroad" } },
     "100.00",
     "100.00",
     /no sujeta/,

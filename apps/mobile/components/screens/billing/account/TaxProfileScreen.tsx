@@ -1,5 +1,5 @@
 import { TAX_TREATMENTS } from "@equine/domain/billing/fields";
-import { settingsOf, taxProfileId } from "@equine/domain/billing/taxes";
+import { settingsOf, taxProfileId, treatmentOf } from "@equine/domain/billing/taxes";
 import type { Stored } from "@equine/domain/model/entities";
 import { createOrUpdate } from "@equine/domain/model/writes";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
@@ -12,8 +12,8 @@ import { useTexts, useWords } from "@/hooks/useWords";
 
 const TEXTS = {
   farmHint: [
-    "El 10 % es solo para titulares de una explotación ganadera. Confírmalo con tu gestoría.",
-    "10% is only for the holder of a livestock holding. Confirm it with your accountant.",
+    "El 10 % es solo para titulares de una explotación ganadera. Las zonas fiscales son Península y Baleares, Canarias, Ceuta y Melilla. Confírmalo con tu gestoría.",
+    "10% is only for the holder of a livestock holding. The tax zones are the mainland with the Balearics, Canarias, Ceuta and Melilla. Confirm it with your accountant.",
   ],
   withholdsHint: [
     "Empresas y profesionales españoles. Se les descuenta el {{rate}}.",
@@ -30,16 +30,17 @@ const TEXTS = {
 interface Props {
   client: Stored<"client">;
   profile: Stored<"taxProfile"> | undefined;
+  treatment: Stored<"taxProfile">["taxTreatment"];
   rate: string | undefined;
 }
 
-const ProfileForm = ({ client, profile, rate }: Props) => {
+const ProfileForm = ({ client, profile, treatment, rate }: Props) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const id = taxProfileId(client.id);
   const form = useRecordForm({
     draft: `taxProfile/${id}`,
-    initial: { taxTreatment: profile?.taxTreatment ?? "ordinary", withholds: profile?.withholds ?? false },
+    initial: { taxTreatment: treatment, withholds: profile?.withholds ?? false },
     act: (values) => [createOrUpdate("taxProfile", profile, { ...values, id, clientId: client.id })],
     onSaved: useNavigate().back,
   });
@@ -61,6 +62,7 @@ export const TaxProfileScreen = ({ clientId }: { clientId: string }) => {
     async (read) => ({
       client: await read.get("client", clientId),
       profile: await read.get("taxProfile", taxProfileId(clientId)),
+      treatment: await treatmentOf(read, clientId),
       rate: (await settingsOf(read)).withholdingRate,
     }),
     [clientId],

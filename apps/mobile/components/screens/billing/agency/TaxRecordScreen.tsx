@@ -1,5 +1,6 @@
 import { recordsOf } from "@equine/domain/billing/agency/records";
 import { findInvoice } from "@equine/domain/billing/queries";
+import { countryOf, hasListedCountry } from "@equine/domain/common/countries";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { billingCalls } from "@/api/billingCalls";
@@ -26,8 +27,8 @@ const TEXTS = {
   ],
   fix: ["Cómo corregirlo", "How to put it right"],
   fixHint: [
-    "Si Hacienda no reconoce al cliente, escribe su nombre tal como figura en su NIF. Si lo que está mal es la factura, anúlala y emite otra.",
-    "If the agency does not recognise the client, enter their name as their tax id has it. If the invoice itself is wrong, cancel it and issue another.",
+    "Si el nombre o el NIF del cliente están mal, o cualquier otro dato de la factura, anúlala, corrígelo y emite otra. Si están bien, envía la subsanación.",
+    "If the client's name or tax id is wrong, or anything else on the invoice, cancel it, correct that and issue another. If they are right, send the amendment.",
   ],
   amend: ["Enviar la subsanación", "Send the amendment"],
   annul: ["Retirarla de Hacienda", "Withdraw it from the agency"],
@@ -44,20 +45,15 @@ type Invoice = Stored<"invoice">;
 const Amendment = ({ invoice: { id, customer } }: { invoice: Invoice }) => {
   const t = useTexts(TEXTS);
   const { caller, syncNow } = useClinic();
-  const form = useForm({ name: customer.name, taxId: customer.taxId, unlisted: false }, (values) =>
-    billingCalls.amend(caller, id, values).then(syncNow),
+  const form = useForm({ country: "", unlisted: false }, ({ country, unlisted }) =>
+    billingCalls.amend(caller, id, { country: country || undefined, unlisted }).then(syncNow),
   );
   return (
     <>
       <Heading title={t("fix")} />
       <Text variant="caption">{t("fixHint")}</Text>
-      {customer.taxId && (
-        <>
-          <TextField form={form} name="name" kind="name" />
-          <TextField form={form} name="taxId" kind="code" />
-          <TickField form={form} name="unlisted" />
-        </>
-      )}
+      {customer.taxId && !hasListedCountry(customer) && <TextField form={form} name="country" kind="code" />}
+      {customer.taxId && countryOf(customer) === "ES" && <TickField form={form} name="unlisted" />}
       <SubmitButton form={form} label={t("amend")} />
     </>
   );

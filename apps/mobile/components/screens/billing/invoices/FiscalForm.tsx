@@ -1,5 +1,10 @@
 import { invoiceKind } from "@equine/domain/billing/invoices/drafts";
-import { type FiscalDetails, isAboutIssuer, saveFiscalDetails } from "@equine/domain/billing/invoices/fiscalDetails";
+import {
+  type FiscalDetails,
+  isAboutCustomer,
+  isAboutIssuer,
+  saveFiscalDetails,
+} from "@equine/domain/billing/invoices/fiscalDetails";
 import type { Problem } from "@equine/domain/common/refusal";
 import { mayReadField, mayWriteEntity } from "@equine/domain/engine/access";
 import type { Stored } from "@equine/domain/model/entities";
@@ -70,7 +75,7 @@ export const FiscalForm = ({ client, problem, label, invoice, onIssued }: Fiscal
   const asksIssuer = mayWriteEntity(viewer, "clinic") && !(clinic.taxId && clinic.address);
   const asksCustomer =
     mayWriteEntity(viewer, "client") && mayReadField(viewer, "client", "taxId") && invoiceKind(client) === "simplified";
-  if (problem && !(isAboutIssuer(problem) ? asksIssuer : asksCustomer))
+  if (problem && !(isAboutIssuer(problem) ? asksIssuer : asksCustomer && isAboutCustomer(problem)))
     return <Notice tone="watch" text={words.problemWithField(problem)} />;
   return (
     <>
@@ -99,7 +104,7 @@ export const FiscalForm = ({ client, problem, label, invoice, onIssued }: Fiscal
       {asksCustomer && (
         <>
           <Heading title={t("customer", client)} />
-          {problem?.code === "fiscal_data_missing" ? (
+          {isAboutCustomer(problem) ? (
             <Notice tone="watch" text={words.problem(problem)} />
           ) : (
             <Text variant="caption">{t("optional")}</Text>

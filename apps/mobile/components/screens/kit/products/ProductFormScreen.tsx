@@ -1,4 +1,4 @@
-import { ORDINARY_RATE } from "@equine/domain/billing/fields";
+import { ORDINARY_RATE, VAT_RATES } from "@equine/domain/billing/fields";
 import { ANTIBIOTIC_CLASSES, COMPETITION_CLASSES, FOOD_CLASSES, UNITS } from "@equine/domain/kit/choices";
 import { STARTER_PRODUCTS } from "@equine/domain/kit/products/starterProducts";
 import { say } from "@equine/domain/language/phrases";
@@ -52,7 +52,6 @@ const TYPED = [
   "packCost",
   "minStock",
 ] as const;
-const VAT_RATES = [ORDINARY_RATE, "0.1", "0.04", "0"];
 
 interface ProductParams {
   productId: string;
