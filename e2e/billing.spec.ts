@@ -304,7 +304,7 @@ test("a vet turns sending on, and sees what the agency refused and how to fix it
     await vet.sees("Todo cuadra", "1 registro por corregir");
     await vet.inspect("tax-agency");
     await vet.tap(/A-0001/);
-    await vet.fill({ Nombre: "Marta Ruiz" });
+    await vet.tap(/no está en el censo/);
     await vet.inspect("tax-record");
     await vet.tap("Enviar la subsanación");
     await vet.sees("Subsanación · Por enviar");
