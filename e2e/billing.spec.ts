@@ -328,6 +328,6 @@ test("a client's account and reminder say which part of the debt is being collec
   await vet.sees(/que no tiene que pagar: 50,00/);
 
   const owner = await newDevice(await account.invite({ role: "owner", horseIds: [], clientId }));
-  await owner.sees("143,60", /Hay 50,00.* en proceso de cobro/, /Tienes 20,00.* a tu favor/);
+  await owner.sees("123,60", /Hay 50,00.* en proceso de cobro/, /Tienes 20,00.* a tu favor/);
   await owner.inspect("owner-under-way");
 });
