@@ -19,7 +19,7 @@ const DEVICE_NAME = Platform.select({ ios: "iOS app", android: "Android app" });
 
 const http = create({ baseURL: process.env.EXPO_PUBLIC_SERVER_URL ?? "", timeout: 20_000 });
 
-let onTokenRefused: (token: string) => void = () => undefined;
+let onTokenRefused: (token: string, reason: Problem["code"] | undefined) => void = () => undefined;
 
 export function whenTokenIsRefused(listener: typeof onTokenRefused): void {
   onTokenRefused = listener;
@@ -53,7 +53,7 @@ http.interceptors.response.use(
   ({ response, config }: AxiosError) => {
     const [first, ...rest] = problemsIn(response?.data);
     if (!response || !first) throw new ApiError(0, { code: "unreachable" });
-    if (first.code === "signed_out" && config?.caller) onTokenRefused(config.caller.token);
+    if (first.code === "signed_out" && config?.caller) onTokenRefused(config.caller.token, rest[0]?.code);
     throw new ApiError(response.status, first, ...rest);
   },
 );

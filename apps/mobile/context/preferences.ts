@@ -11,6 +11,8 @@ interface Preferences {
   /** The clinics that this device holds for them, so that it opens and switches with no network. */
   clinics: MembershipSummary[];
   activeClinicId?: string;
+  /** The name of a clinic that took away their access, until they have read that it did. */
+  removedFrom?: string;
 }
 
 /** Small settings only. Records live in each clinic's store, and the token in the vault. */

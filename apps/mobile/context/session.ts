@@ -35,6 +35,8 @@ interface Session {
   phase: "starting" | "signedOut" | "signedIn";
   /** Set when the server ended the session, and not the user. */
   expired?: boolean;
+  /** Set when the user disconnected this device from another, and it has erased its copy. */
+  disconnected?: boolean;
   startFailure?: StartFailure;
   caller?: Caller;
   /** An invitation that was opened before signing in. */

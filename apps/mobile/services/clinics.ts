@@ -1,11 +1,14 @@
 // The signed-in user's clinics on this device: which there are, which is open, and that each keeps syncing.
 import { filterKeys } from "@equine/domain/common/lists";
 import type { MembershipSummary } from "@equine/domain/team/requests";
-import { eraseOnRemoval, eraseOnSignOut } from "@equine/sync/erasing";
+import type { DeviceState } from "@equine/sync/deviceState";
+import { eraseEverything, eraseOnRemoval, eraseOnSignOut, handInAndErase } from "@equine/sync/erasing";
 import { repeat, type Repeater } from "@equine/sync/repeater";
+import type { Transport } from "@equine/sync/transport";
 import { dequal } from "dequal";
 import pLimit from "p-limit";
 import { accountCalls } from "@/api/accountCalls";
+import { transportFor } from "@/api/transport";
 import { usePreferences } from "@/context/preferences";
 import { type OpenClinic, type SyncStatus, useSession } from "@/context/session";
 import { type ClinicSync, startClinicSync } from "./clinicSync";
@@ -57,6 +60,7 @@ async function letGo(session: Running, membership: MembershipSummary): Promise<b
   if (!membership.sample && !isEmpty) return false;
   await sync.stop();
   await eraseOnRemoval(state);
+  if (!membership.sample) usePreferences.setState({ removedFrom: membership.clinicName });
   session.syncs.delete(clinicId);
   const { clinics, statuses } = useSession.getState();
   useSession.setState({
@@ -76,18 +80,22 @@ async function adopt(session: Running, listed: MembershipSummary[], open?: strin
   if (running !== session) return;
   const wanted = open ?? usePreferences.getState().activeClinicId;
   const activeClinicId = (clinics.find(({ clinicId }) => clinicId === wanted) ?? clinics[0])?.clinicId;
-  usePreferences.setState({ clinics, activeClinicId });
+  const isBack = listed.some(({ clinicName }) => clinicName === usePreferences.getState().removedFrom);
+  usePreferences.setState({ clinics, activeClinicId, ...(isBack && { removedFrom: undefined }) });
 }
 
 /** An older answer must not be adopted after a newer one. */
 const inTurn = pLimit(1);
 
-/** Asks the server for the user's clinics, and opens `open` if it is one of them. */
+/** Asks the server for the user's name, email and clinics, and opens `open` if it is one of them. */
 export const refreshClinics = (open?: string): Promise<void> =>
   inTurn(async () => {
     const session = running;
-    const listed = session && (await accountCalls.memberships(session));
-    if (listed && running === session) await adopt(session, listed, open);
+    if (!session) return;
+    const [account, listed] = await Promise.all([accountCalls.account(session), accountCalls.memberships(session)]);
+    if (running !== session) return;
+    if (!dequal(account, usePreferences.getState().account)) usePreferences.setState({ account });
+    await adopt(session, listed, open);
   });
 
 export function switchClinic(clinicId: string): void {
@@ -107,16 +115,28 @@ export async function openClinics(userId: string, token: string, listed: Members
   if (running === session) session.memberships = repeat("listing clinics", refreshClinics, () => MEMBERSHIPS_PAUSE_MS);
 }
 
-/** Unsent work stays on the device either way. With `erase`, everything that the server also has is removed. */
-export async function closeClinics({ erase }: { erase: boolean }): Promise<void> {
+/** What closing a clinic erases from the device. */
+const ERASING = {
+  nothing: () => Promise.resolve(),
+  /** Everything that the server also has. Unsent work stays. */
+  copy: eraseOnSignOut,
+  copyAndHandIn: handInAndErase,
+  everything: eraseEverything,
+} satisfies Record<string, (state: DeviceState, transport: Transport) => Promise<void>>;
+export type Erasing = keyof typeof ERASING;
+
+export async function closeClinics({ erase }: { erase: Erasing }): Promise<void> {
   const session = running;
   if (!session) return;
   running = undefined;
   session.stopListening();
   void session.memberships?.stop();
-  for (const sync of await Promise.all(session.syncs.values())) {
-    // A round under way may hang on a poor signal. Its late reply is not stored.
-    void sync.stop();
-    if (erase) await eraseOnSignOut(sync.store.state);
-  }
+  const syncs = await Promise.all(session.syncs.values());
+  // A round under way may hang on a poor signal. Its late reply is not stored.
+  for (const sync of syncs) void sync.stop();
+  await Promise.all(
+    syncs.map(({ store: { state, clinicId } }) =>
+      ERASING[erase](state, transportFor({ token: session.token, clinicId })),
+    ),
+  );
 }

@@ -3,7 +3,7 @@ import { accountCalls } from "@/api/accountCalls";
 import { whenTokenIsRefused } from "@/api/http";
 import { usePreferences } from "@/context/preferences";
 import { useSession } from "@/context/session";
-import { closeClinics, openClinics } from "./clinics";
+import { closeClinics, type Erasing, openClinics } from "./clinics";
 import { startFailureOf } from "./diagnostics/startFailure";
 import { eraseCopies } from "./files/localFiles";
 import { keepRemindersOf } from "./reminders/reminders";
@@ -16,19 +16,31 @@ const forgetAllBut = (clinicIds: readonly string[]) =>
     eraseCopies().catch(reporting("erasing copies")),
   ]);
 
-async function leave({ expired }: { expired: boolean }): Promise<void> {
+/** Several calls are refused at once when a session ends, and only the first may act on it. */
+let leavingToken: string | undefined;
+
+async function leave(erase: Erasing): Promise<void> {
   const { caller } = useSession.getState();
   const userId = usePreferences.getState().account?.id;
-  await closeClinics({ erase: !expired });
+  const expired = erase === "nothing";
+  leavingToken = caller?.token;
+  await closeClinics({ erase });
   // Not on expiry, which at night would silence a foal's checks.
   if (!expired) await forgetAllBut([]);
   // Another tab may have signed in again already.
   if (userId && (await tokenVault.read(userId)) === caller?.token) await tokenVault.forget(userId);
-  useSession.setState({ phase: "signedOut", expired, caller: undefined, clinics: {}, statuses: {} });
+  if (erase === "copyAndHandIn" || erase === "everything")
+    usePreferences.setState({ account: undefined, clinics: [], activeClinicId: undefined, removedFrom: undefined });
+  const disconnected = erase === "copyAndHandIn";
+  useSession.setState({ phase: "signedOut", expired, disconnected, caller: undefined, clinics: {}, statuses: {} });
+  if (caller && (erase === "copy" || disconnected)) await accountCalls.signOut(caller).catch(reporting("signing out"));
 }
 
-whenTokenIsRefused((token) => {
-  if (useSession.getState().caller?.token === token) void leave({ expired: true });
+whenTokenIsRefused((token, reason) => {
+  if (useSession.getState().caller?.token !== token || token === leavingToken) return;
+  const erase =
+    reason === "account_deleted" ? "everything" : reason === "device_disconnected" ? "copyAndHandIn" : "nothing";
+  leave(erase).catch(reporting("ending a session"));
 });
 
 // A clinic that the user has left, or that was another user's, leaves nothing behind.
@@ -40,7 +52,7 @@ usePreferences.subscribe(({ clinics }, before) => {
 /** Picks up where the last run left off, with no network. After a failure it can be called again. */
 export async function resumeSession(): Promise<void> {
   try {
-    await closeClinics({ erase: false });
+    await closeClinics({ erase: "nothing" });
     await usePreferences.persist.rehydrate();
     const { account, clinics } = usePreferences.getState();
     const token = account && (await tokenVault.read(account.id));
@@ -57,17 +69,19 @@ export async function resumeSession(): Promise<void> {
 export async function beginSession({ token }: { token: string }): Promise<void> {
   const caller = { token };
   const [account, listed] = await Promise.all([accountCalls.account(caller), accountCalls.memberships(caller)]);
-  await closeClinics({ erase: false });
+  await closeClinics({ erase: "nothing" });
   await tokenVault.keep(account.id, token);
   const isSameUser = usePreferences.getState().account?.id === account.id;
-  usePreferences.setState({ account, ...(!isSameUser && { clinics: [], activeClinicId: undefined }) });
+  usePreferences.setState({
+    account,
+    ...(!isSameUser && { clinics: [], activeClinicId: undefined, removedFrom: undefined }),
+  });
   await openClinics(account.id, token, listed);
-  useSession.setState({ phase: "signedIn", expired: false, caller });
+  useSession.setState({ phase: "signedIn", expired: false, disconnected: false, caller });
 }
 
 /** Works offline too, but then the token stays valid until it is revoked from another device. */
-export async function signOut(): Promise<void> {
-  const { caller } = useSession.getState();
-  await leave({ expired: false });
-  if (caller) await accountCalls.signOut(caller).catch(reporting("signing out"));
-}
+export const signOut = (): Promise<void> => leave("copy");
+
+/** Once the server has deleted the account, nothing of it stays on this device. */
+export const forgetAccount = (): Promise<void> => leave("everything");

@@ -1,3 +1,4 @@
+import { accountsSubject } from "./accounts/rules";
 import { billingSubject } from "./billing/rules";
 import type { ServerSubject } from "./data/serverSubject";
 import { directorySubject } from "./directory/rules";
@@ -9,6 +10,7 @@ import { transferSubject } from "./transfer/rules";
 
 /** Every subject that takes part in a change on the server. Steps of one kind run in this order. */
 export const SERVER_SUBJECTS: readonly ServerSubject[] = [
+  accountsSubject,
   mediaSubject,
   directorySubject,
   historySubject,

@@ -7,7 +7,7 @@ import { nowOf } from "../services";
 import { correctDetails } from "./details";
 import { authenticate, confirmPassword, mailRecoveryLink, redeemRecovery, setPassword } from "./passwords";
 import { hashPassword } from "./secrets";
-import { closeSession, deviceLabel, openSession } from "./sessions";
+import { closeSession, deviceLabel, disconnectDevices, openSession } from "./sessions";
 import { requireWelcome } from "./signUps";
 import { countAttempt, limitFailures } from "./throttle";
 
@@ -60,11 +60,14 @@ export const accountRoutes: Routes = (app, services) => {
     },
   );
 
-  app.post("/auth/logout", { config: signedIn, schema: about("Revoke this token") }, async (request) => {
-    const { user, sessionId } = sessionOf(request);
-    await closeSession(services, user.id, sessionId);
-    return {};
-  });
+  app.post(
+    "/auth/logout",
+    { config: { ...signedIn, whileDisconnected: true }, schema: about("Revoke this token") },
+    async (request) => {
+      await closeSession(services, sessionOf(request));
+      return {};
+    },
+  );
 
   app.post(
     "/auth/recovery",
@@ -159,9 +162,11 @@ export const accountRoutes: Routes = (app, services) => {
 
   app.delete(
     "/me/devices/:id",
-    { config: signedIn, schema: { ...about("Sign a device out"), params: idParams } },
+    { config: signedIn, schema: { ...about("Sign a device out, and have it erase its copy"), params: idParams } },
     async (request) => {
-      await closeSession(services, sessionOf(request).user.id, request.params.id);
+      await db
+        .transaction()
+        .execute((inside) => disconnectDevices(inside, sessionOf(request).user.id, request.params.id));
       return {};
     },
   );

@@ -1,7 +1,11 @@
 import { newId } from "@equine/domain/common/ids";
+import { chunks } from "@equine/domain/common/lists";
+import { Refusal, refuse } from "@equine/domain/common/refusal";
 import { MINUTE_MS } from "@equine/domain/common/time";
 import type { Account } from "@equine/domain/team/requests";
 import Bowser from "bowser";
+import { ROWS_PER_STATEMENT } from "../database/connect";
+import type { Database } from "../database/tables";
 import { nowOf, type Services } from "../services";
 import { fingerprint, newToken } from "./secrets";
 
@@ -10,6 +14,8 @@ const SEEN_PRECISION_MS = 10 * MINUTE_MS;
 export interface Session {
   sessionId: string;
   user: Account;
+  /** Its user has disconnected it. It may only hand in its unsent work, which is kept for review. */
+  disconnected?: true;
 }
 
 /** "Chrome · Android", for the list of devices. The phone app names itself instead. */
@@ -49,6 +55,36 @@ export async function findSession(services: Services, token: string): Promise<Se
   return { sessionId: found.id, user: { id: found.user_id, displayName: found.display_name, email: found.email } };
 }
 
-export async function closeSession({ db }: Services, userId: string, sessionId: string): Promise<void> {
-  await db.deleteFrom("sessions").where("user_id", "=", userId).where("id", "=", sessionId).execute();
+/**
+ * The session of a device that was disconnected, for a route that lets it hand in work. Any other call is refused with
+ * the reason after `signed_out`, which tells the app to erase its copy.
+ */
+export async function disconnectedSession({ db }: Services, token: string, mayHandIn: boolean): Promise<Session> {
+  const sessionId = fingerprint(token);
+  const found = await db
+    .selectFrom("disconnections")
+    .leftJoin("users", "users.id", "disconnections.user_id")
+    .select(["users.id", "display_name", "email"])
+    .where("token_hash", "=", sessionId)
+    .executeTakeFirst();
+  const { id, display_name: displayName, email } = found ?? refuse("signed_out");
+  if (!id || !displayName || !email) throw new Refusal({ code: "signed_out" }, { code: "account_deleted" });
+  if (!mayHandIn) throw new Refusal({ code: "signed_out" }, { code: "device_disconnected" });
+  return { sessionId, user: { id, displayName, email }, disconnected: true };
+}
+
+export async function closeSession({ db }: Services, { sessionId, disconnected }: Session): Promise<void> {
+  if (disconnected) await db.deleteFrom("disconnections").where("token_hash", "=", sessionId).execute();
+  else await db.deleteFrom("sessions").where("id", "=", sessionId).execute();
+}
+
+/** Ends one of the user's sessions, or all of them, and has each device erase its copy when it next calls. */
+export async function disconnectDevices(db: Database, userId: string, sessionId?: string): Promise<void> {
+  const ended = await db
+    .deleteFrom("sessions")
+    .where("user_id", "=", userId)
+    .$if(sessionId !== undefined, (query) => query.where("id", "=", sessionId!))
+    .returning(["token_hash", "user_id"])
+    .execute();
+  for (const batch of chunks(ended, ROWS_PER_STATEMENT)) await db.insertInto("disconnections").values(batch).execute();
 }

@@ -29,6 +29,8 @@ import { UnrestrictedReader } from "./unrestrictedReader";
 export interface Actor {
   clinicId: string;
   user: Account;
+  /** The call comes from a device that its user has disconnected. */
+  disconnected?: true;
 }
 
 /** The only way in which a clinic's records change. Writes are staged in memory, audited, and stored together. */

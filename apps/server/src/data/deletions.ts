@@ -22,7 +22,7 @@ export class StoredDeletions implements Deletions {
     private readonly now: Instant,
   ) {}
 
-  private get oldestKept(): Instant {
+  get oldestKept(): Instant {
     return toInstant(Date.parse(this.now) - KEPT_DAYS * DAY_MS);
   }
 

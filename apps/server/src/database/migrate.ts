@@ -7,6 +7,7 @@ import * as transfer from "./migrations/0005-transfer";
 import * as kit from "./migrations/0006-kit";
 import * as indexes from "./migrations/0007-indexes";
 import * as deletions from "./migrations/0008-deletions";
+import * as disconnections from "./migrations/0009-disconnections";
 import * as jobs from "./migrations/0010-jobs";
 import type { Database } from "./tables";
 
@@ -20,6 +21,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "0006-kit": kit,
   "0007-indexes": indexes,
   "0008-deletions": deletions,
+  "0009-disconnections": disconnections,
   "0010-jobs": jobs,
 };
 

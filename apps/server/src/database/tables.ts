@@ -11,6 +11,8 @@ export interface Tables {
     created_at: string;
   };
   sessions: { id: string; token_hash: string; user_id: string; label: string; last_seen_at: string };
+  /** The tokens of devices that must erase their copy when they next call. The user is null once the account is deleted. */
+  disconnections: { token_hash: string; user_id: string | null };
   password_resets: { code_hash: string; user_id: string; expires_at: string };
   attempts: { key: string; count: number; expires_at: string };
   clinics: {

@@ -1,5 +1,5 @@
 import type { ServerSubject } from "../data/serverSubject";
 import { mendHorses } from "./mending";
-import { endSellersAccess } from "./sharedHorses";
+import { followOwners } from "./sharedHorses";
 
-export const directorySubject: ServerSubject = { beforeStoring: endSellersAccess, afterUpgrade: mendHorses };
+export const directorySubject: ServerSubject = { beforeStoring: followOwners, afterUpgrade: mendHorses };

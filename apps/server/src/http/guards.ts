@@ -11,7 +11,7 @@ import type {
 } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import { z } from "zod";
-import { findSession, type Session } from "../accounts/sessions";
+import { disconnectedSession, findSession, type Session } from "../accounts/sessions";
 import { assertNothingHidden } from "../data/disclosure";
 import { currentGrant, viewersSince } from "../data/grants";
 import { areWritesSuspended } from "../data/serverSubject";
@@ -43,6 +43,8 @@ declare module "fastify" {
     access?: Access;
     /** A POST or PUT that a lapsed subscription does not stop, because it only reads, exports or erases. */
     whileLapsed?: true;
+    /** A call by which a device that has been disconnected hands in its unsent work. */
+    whileDisconnected?: true;
   }
   interface FastifyRequest {
     caller: Session | Member | null;
@@ -58,11 +60,13 @@ export const memberOf = ({ caller }: FastifyRequest): Member =>
 
 async function identify(
   services: Services,
-  { headers }: FastifyRequest,
+  { headers, routeOptions }: FastifyRequest,
   access: Exclude<Access, "public">,
 ): Promise<Session | Member> {
-  const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? "")?.[1];
-  const session = (token && (await findSession(services, token))) || refuse("signed_out");
+  const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? "")?.[1] ?? refuse("signed_out");
+  const session =
+    (await findSession(services, token)) ??
+    (await disconnectedSession(services, token, routeOptions.config.whileDisconnected ?? false));
   if (access === "account") return session;
 
   const clinicId = String(headers["x-clinic-id"] ?? "").toLowerCase() || refuse("clinic_required");

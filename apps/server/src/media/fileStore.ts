@@ -10,6 +10,7 @@ export interface FileStore {
   get(key: string): Promise<Buffer | undefined>;
   /** Every key. */
   list(): AsyncIterable<string>;
+  remove(key: string): Promise<void>;
   removeFolder(folder: string): Promise<void>;
 }
 
@@ -32,6 +33,7 @@ export function folderStore(root: string): FileStore {
     },
     get: (key) => readFile(join(root, key)).catch(ifMissing),
     list: () => keysUnder(root, ""),
+    remove: (key) => rm(join(root, key), { force: true }),
     removeFolder: (folder) => rm(join(root, folder), { recursive: true, force: true }),
   };
 }

@@ -14,7 +14,7 @@ export const mediaRoutes: Routes = (app, services) => {
   app.post(
     "/media",
     {
-      config: { access: "member" },
+      config: { access: "member", whileDisconnected: true },
       schema: {
         ...describe(
           "Media",

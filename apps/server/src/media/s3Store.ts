@@ -33,6 +33,7 @@ export function s3Store({
     for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket, Prefix }))
       yield* Contents.flatMap(({ Key }) => Key ?? []);
   }
+  const remove = async (Key: string) => void (await client.send(new DeleteObjectCommand({ Bucket, Key })));
   return {
     async put(Key, Body) {
       await client.send(new PutObjectCommand({ Bucket, Key, Body }));
@@ -47,8 +48,9 @@ export function s3Store({
       }
     },
     list: () => keysUnder(""),
+    remove,
     async removeFolder(folder) {
-      for await (const Key of keysUnder(`${folder}/`)) await client.send(new DeleteObjectCommand({ Bucket, Key }));
+      for await (const Key of keysUnder(`${folder}/`)) await remove(Key);
     },
   };
 }

@@ -49,7 +49,7 @@ export const syncRoutes: Routes = (app, services) => {
   app.post(
     "/sync/push",
     {
-      config: { access: "member" },
+      config: { access: "member", whileDisconnected: true },
       bodyLimit: LARGEST_PUSH,
       schema: {
         ...describe("Sync", "Send ops. Each gets a verdict, and those of one act land together or not at all"),

@@ -1,37 +1,12 @@
-import { unique } from "@equine/domain/common/lists";
-import type { EntityName } from "@equine/domain/model/entities";
-import { patched } from "@equine/domain/model/writes";
 import type { Account } from "@equine/domain/team/requests";
 import { KEPT_BY_LAW } from "@equine/domain/transfer/retention";
+import { disconnectDevices } from "../accounts/sessions";
 import { asServer } from "../data/asServer";
 import type { ClinicTransaction } from "../data/clinicTransaction";
-import type { Services } from "../services";
 import { clinicsEverOf } from "../data/grants";
+import type { Services } from "../services";
 import { removeMember } from "../team/memberships";
-import { mentioning, recordErasure, rewrite, scrubAudit } from "./scrubbing";
-
-/**
- * For each entity, the field that names a user, and the patch that removes their details when the account is erased. A
- * ride's figures stay in the horse's record.
- */
-const TRACES: Partial<Record<EntityName, [field: string, patch: Record<string, unknown>]>> = {
-  auditLog: ["userId", { userName: "—" }],
-  refusedAct: ["userId", { userName: "—" }],
-  prescriber: ["userId", { displayName: null, taxId: null, licenceNo: null, phone: null, email: null }],
-  route: ["riderId", { points: [] }],
-  routeSummary: ["riderId", { riderName: null }],
-  feedingBoard: ["updatedBy", { updatedByName: null }],
-};
-
-async function forgetTraces(transaction: ClinicTransaction): Promise<void> {
-  const { id } = transaction.user;
-  for (const field of unique(Object.values(TRACES).map(([name]) => name))) {
-    for (const { entity, record } of await mentioning(transaction, `"${field}":"${id}"`)) {
-      const [name, patch] = TRACES[entity] ?? [];
-      if (patch && name === field && record[name] === id) rewrite(transaction, entity, record, patched(record, patch));
-    }
-  }
-}
+import { forgetUser, recordErasure } from "./scrubbing";
 
 /** True when the clinic should go too: nobody is left in it, and it holds nothing that must be kept. */
 async function leaveClinic(transaction: ClinicTransaction): Promise<boolean> {
@@ -53,14 +28,7 @@ async function leaveClinic(transaction: ClinicTransaction): Promise<boolean> {
     read.stage({ entity: "membership", id: own.id, previous: own, next: undefined });
   }
 
-  const held = await db
-    .selectFrom("grants")
-    .select("membership_id")
-    .where("clinic_id", "=", clinicId)
-    .where("user_id", "=", user.id)
-    .execute();
-  for (const id of unique(held.map(({ membership_id }) => membership_id))) await scrubAudit(transaction, id);
-  await forgetTraces(transaction);
+  await forgetUser(transaction, user.id);
   await recordErasure(transaction, { id: user.id });
   return false;
 }
@@ -74,6 +42,7 @@ export async function eraseAccount(services: Services, user: Account): Promise<v
       await db.deleteFrom("clinics").where("id", "=", clinicId).execute();
       gone.push(clinicId);
     }
+    await disconnectDevices(db, user.id);
     await db.deleteFrom("users").where("id", "=", user.id).execute();
     return gone;
   });

@@ -14,9 +14,9 @@ import type { EntityName } from "@equine/domain/model/entities";
 import { isFreeRole, type Viewer } from "@equine/domain/model/roles";
 import { workbookParts } from "@equine/domain/paper/spreadsheet";
 import { ENTITY_NAMES, mediaOf } from "@equine/domain/registry/entities";
-import type { ClinicReader } from "../data/clinicReader";
 import { ROWS_PER_STATEMENT } from "../database/connect";
 import type { Services } from "../services";
+import type { Narrowing } from "./clientScope";
 import { type PagesOf, recordsInReach } from "./recordPages";
 import { snapshotOf } from "./snapshot";
 import { type AddToZip, zipStream } from "./zipFiles";
@@ -53,6 +53,7 @@ export interface Export {
   clinicId: string;
   /** The archive holds what this viewer may see. */
   viewer: Viewer;
+  narrow?: Narrowing;
   language: Language;
   /** How to get a record's PDF, for the entities that have one. Some records have none, such as a draft prescription. */
   papers: Partial<Record<EntityName, (record: Row) => Promise<Buffer | "none" | undefined>>>;
@@ -120,10 +121,12 @@ class ArchiveWriter {
   }
 
   private async *pages(entity: EntityName): AsyncGenerator<Row[]> {
-    const { viewer } = this.scope;
+    const { viewer, narrow = (_, record) => record } = this.scope;
     if (!mayReadEntity(viewer, entity)) return;
     for await (const page of this.stored(entity)) {
-      const visible = page.flatMap((record) => visibleTo(viewer, entity, record) ?? []);
+      const visible = page
+        .flatMap((record) => visibleTo(viewer, entity, record) ?? [])
+        .flatMap((record) => narrow(entity, record) ?? []);
       if (visible.length > 0) yield visible;
     }
   }
@@ -195,14 +198,3 @@ export const exportArchive = (services: Services, scope: Export): Readable =>
       await snapshot?.destroy();
     }
   });
-
-/** A client as the viewer of their own data: their details and account, and the horses that they own or share. */
-export async function viewerOfClient(read: ClinicReader, clientId: string, today: string): Promise<Viewer> {
-  const owned = (await read.list("horse")).filter((horse) => horse.clientId === clientId);
-  const shares = (await read.list("ownershipShare")).filter(
-    (share) => share.clientId === clientId && (share.to ?? today) >= today,
-  );
-  const member = (await read.list("membership")).find((membership) => membership.clientId === clientId);
-  const horseIds = [...owned.map(({ id }) => id), ...shares.map(({ horseId }) => horseId)];
-  return { userId: member?.userId ?? "", role: "owner", permissions: [], horseIds, clientId };
-}

@@ -1,11 +1,14 @@
 import { DAY_MS } from "@equine/domain/common/time";
 import { prescriberId } from "@equine/domain/kit/prescriptions/prescriptions";
 import { labelOf } from "@equine/domain/kit/products/label";
-import { update } from "@equine/domain/model/writes";
+import { create, update } from "@equine/domain/model/writes";
+import { entriesStillNaming } from "@equine/domain/transfer/naming";
+import { eraseEverything, handInAndErase } from "@equine/sync/erasing";
+import { reviewActs } from "@equine/sync/reviewList";
 import readXlsxFile from "read-excel-file/node";
 import sharp from "sharp";
 import { expect, test } from "vitest";
-import { newVet, PASSWORD } from "../../testing/client";
+import { Caller, newVet, PASSWORD } from "../../testing/client";
 import { pdfText } from "../../testing/pdf";
 import { Phone } from "../../testing/phone";
 import { useServer } from "../../testing/useServer";
@@ -174,4 +177,135 @@ test("a rider's account takes its tracks with it, and the horse keeps the rides'
     expect([await placesHolding(text), phone.storage.text.includes(text)]).toEqual([[], false]);
   expect(await placesHolding("37.12345")).toEqual(["route"]);
   expect(await vet.all("routeSummary")).toMatchObject([{ distanceM: 900 }, { distanceM: 900 }]);
+});
+
+test("erasing a client takes their merged duplicates and their rides, and lists the notes that name them", async () => {
+  const vet = await newVet(server);
+  const twin = { name: "Remedios Doble", phone: "622777666", email: "doble@example.com", address: "Calle Doble 9" };
+  const clientId = await vet.create("client", {
+    name: "Remedios Única Pérez",
+    phone: "633555444",
+    email: "r@example.com",
+    address: "Calle Única 1",
+  });
+  const [mergedId, firstId] = [await vet.create("client", { name: "R. Intermedia" }), await vet.create("client", twin)];
+  const horseId = await vet.create("horse", { name: "Luna", clientId: firstId });
+  const owner = await vet.invite({ role: "owner", horseIds: [horseId], clientId: firstId }, "Reme Amazona");
+  await owner.create("route", { horseId, points: [{ lat: 37.55443, lng: -6, t: 1_600_000_000_000 }], distanceM: 900 });
+  await vet.ok("POST", "/merges", { entity: "client", keptId: mergedId, mergedId: firstId });
+  await vet.ok("POST", "/merges", { entity: "client", keptId: clientId, mergedId });
+  const noteId = await vet.create("timelineEntry", { horseId, text: "Habla Remedios Doble" });
+  await vet.update("timelineEntry", noteId, { text: "Avisar a REMEDIOS UNICA" });
+  await vet.create("bodyMark", { horseId, view: "left", zone: "hock", severity: 1, note: "Llamar al 622 77 76 66" });
+  await vet.create("timelineEntry", { horseId, text: "Sin remedios caseros" });
+  const phone = await Phone.of(vet);
+
+  await vet.ok("POST", `/clients/${clientId}/erasure`, {});
+  await phone.sync();
+  for (const text of [...Object.values(twin), "Intermedia", "37.55443"])
+    expect([text, await placesHolding(text), phone.storage.text.includes(text)]).toEqual([text, [], false]);
+  // Their account is their own, and may serve other clinics.
+  for (const text of ["Amazona", owner.email])
+    expect([await placesHolding(text), phone.storage.text.includes(text)]).toEqual([["users"], false]);
+  const named = async () => (await entriesStillNaming(phone.store, clientId)).map(({ text }) => text);
+  expect(await named()).toEqual(["Avisar a REMEDIOS UNICA", "Llamar al 622 77 76 66"]);
+
+  await vet.update("timelineEntry", noteId, { text: "Avisar a la dueña" });
+  await phone.sync();
+  expect([await named(), await placesHolding("REMEDIOS UNICA")]).toEqual([["Llamar al 622 77 76 66"], []]);
+});
+
+test("an erasure deletes the files that nothing shows, and none that a record shows or still waits for", async () => {
+  const vet = await newVet(server);
+  const clientId = await vet.create("client", { name: "Con Fotos" });
+  const horseId = await vet.create("horse", { name: "Luna", clientId });
+  const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
+    .png()
+    .toBuffer();
+  const uris = [];
+  for (let count = 0; count < 4; count += 1) uris.push((await vet.upload(photo)).body.uri);
+  const [shown, waiting, deleted, forgotten] = uris;
+  await vet.update("horse", horseId, { photoUri: shown });
+  const id = await vet.create("documentFile", { horseId, name: "DNI", fileUri: deleted });
+  await vet.write("delete", "documentFile", { id });
+  const idOf = (uri) => uri.split("/").at(-1);
+  const { db, files } = server.services;
+  await db
+    .updateTable("media")
+    .set({ created_at: "2020-01-01T00:00:00.000Z" })
+    .where("id", "in", [shown, forgotten].map(idOf))
+    .execute();
+
+  await vet.ok("POST", `/clients/${clientId}/erasure`, {});
+  const left = [];
+  for await (const key of files.list()) if (key.startsWith(vet.clinicId)) left.push(idOf(key));
+  expect(left.sort()).toEqual([shown, waiting].flatMap((uri) => [idOf(uri), `${idOf(uri)}.thumbnail`]).sort());
+  expect((await vet.call("GET", deleted)).status).toBe(404);
+});
+
+const codesOf = async (caller) => (await caller.call("GET", "/sync/pull")).body.problems.map(({ code }) => code);
+
+test("a disconnected phone hands its unsent work in for review, changes nothing itself, and erases its copy", async () => {
+  const vet = await newVet(server);
+  const { horseId } = await vet.treatHorse();
+  const stolen = new Caller(server, {
+    clinicId: vet.clinicId,
+    ...(await vet.ok("POST", "/auth/login", { email: vet.email, password: PASSWORD })),
+  });
+  const phone = await Phone.of(stolen);
+  await phone.save(create("timelineEntry", { horseId, text: "Sin enviar" }));
+  const { id } = (await vet.ok("GET", "/me/devices")).find(({ current }) => !current);
+  await vet.ok("DELETE", `/me/devices/${id}`);
+  await vet.ok("POST", "/me/password", { currentPassword: PASSWORD, password: "another long password" });
+  expect(await codesOf(stolen)).toEqual(["signed_out", "device_disconnected"]);
+
+  await handInAndErase(phone.store.state, phone.transport);
+  expect(phone.storage.text).not.toMatch(/Faraón|Marta|Sin enviar/);
+  expect(await stolen.attempt("update", "horse", { id: horseId, name: "Robado" })).toBe("device_disconnected");
+  expect([await vet.all("timelineEntry"), await vet.all("horse")]).toMatchObject([[], [{ name: "Faraón" }]]);
+  const [card] = await reviewActs((await Phone.of(vet)).store);
+  expect(card.items).toMatchObject([
+    { op: { payload: { text: "Sin enviar" } }, problems: [{ code: "device_disconnected" }] },
+  ]);
+  await stolen.ok("POST", "/auth/logout", {});
+  expect((await stolen.call("POST", "/sync/push", { ops: [] })).status).toBe(401);
+});
+
+test("a deleted account's devices are told so, and keep nothing", async () => {
+  const vet = await newVet(server);
+  const horseId = await vet.create("horse", { name: "Luna" });
+  const staff = await vet.invite({ role: "staff", permissions: ["records"] }, "Pasajero Gómez");
+  const phone = await Phone.of(staff);
+  await phone.save(create("timelineEntry", { horseId, text: "Sin enviar" }));
+  await staff.ok("POST", "/me/erasure", { password: PASSWORD });
+  expect(await codesOf(staff)).toEqual(["signed_out", "account_deleted"]);
+  await eraseEverything(phone.store.state);
+  expect(phone.storage.text).not.toMatch(/Luna|Pasajero|Sin enviar|example\.com/);
+});
+
+test("a removed groom's review cards show nothing that the clinic wrote", async () => {
+  const vet = await newVet(server);
+  const horseId = await vet.create("horse", { name: "Luna" });
+  const row = (feed) => ({ meal: "morning", feed, amount: "1" });
+  const boardId = await vet.create("feedingBoard", { horseId, rows: [row("Fenilbutazona")] });
+  const groom = await vet.invite({ role: "caretaker", horseIds: [horseId] });
+  const phone = await Phone.of(groom);
+  const add = async (feed) => {
+    const board = await phone.store.get("feedingBoard", boardId);
+    await phone.save(update("feedingBoard", board, { rows: [...board.rows, row(feed)] }));
+  };
+  await add("Avena");
+  await vet.write("delete", "feedingBoard", { id: boardId });
+  await phone.sync();
+  expect(JSON.stringify(phone.review)).toContain("Fenilbutazona");
+  await vet.write("restore", "feedingBoard", { id: boardId });
+  await phone.sync();
+  await add("Heno");
+
+  await vet.ok("DELETE", `/memberships/${groom.membershipId}`);
+  await phone.sync();
+  expect(phone.review).toMatchObject([
+    { op: { payload: { rows: [{ feed: "Heno" }] } }, problems: [{ code: "not_a_member" }] },
+  ]);
+  expect(phone.storage.text).not.toContain("Fenilbutazona");
 });

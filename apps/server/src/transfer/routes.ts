@@ -6,14 +6,14 @@ import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import { confirmPassword } from "../accounts/passwords";
 import { readerFor } from "../data/clinicReader";
-import { changeClinic } from "../data/clinicTransaction";
 import { describe, idParams, memberOf, type Routes, sessionOf } from "../http/guards";
 import { uploadedFile } from "../media/upload";
 import { nowOf } from "../services";
 import { accountData } from "./accountData";
 import { eraseAccount } from "./accountErasure";
 import { eraseClient } from "./clientErasure";
-import { type Export, exportArchive, viewerOfClient } from "./exporting";
+import { scopeOfClient } from "./clientScope";
+import { type Export, exportArchive } from "./exporting";
 import { Jobs } from "./jobs";
 
 const about = (summary: string) => describe("Import, export and erasure", summary);
@@ -86,7 +86,7 @@ export const transferRoutes: Routes = (app, services) => {
     },
   );
 
-  function archiveOf(request: FastifyRequest, scope: Pick<Export, "language" | "viewer" | "onProgress">) {
+  function archiveOf(request: FastifyRequest, scope: Pick<Export, "language" | "narrow" | "viewer" | "onProgress">) {
     const { clinicId } = memberOf(request);
     const headers = { authorization: request.headers.authorization, "x-clinic-id": clinicId };
     const papers = Object.entries(PAPER_PATHS).map(([entity, path]) => [
@@ -160,8 +160,8 @@ export const transferRoutes: Routes = (app, services) => {
     async (request, reply) => {
       const member = memberOf(request);
       const { id, language } = await readerFor(services, member).require("client", request.params.id);
-      const viewer = await viewerOfClient(readerFor(services, member), id, nowOf(services).slice(0, 10));
-      return sendArchive(request, reply, { language, viewer }, "client");
+      const scope = await scopeOfClient(readerFor(services, member), id, nowOf(services));
+      return sendArchive(request, reply, { language, ...scope }, "client");
     },
   );
 
@@ -175,7 +175,7 @@ export const transferRoutes: Routes = (app, services) => {
       },
     },
     async (request) => {
-      await changeClinic(services, memberOf(request), (transaction) => eraseClient(transaction, request.params.id));
+      await eraseClient(services, memberOf(request), request.params.id);
       return {};
     },
   );

@@ -1,7 +1,7 @@
 // What erasing a client and erasing an account have in common.
 import { unique } from "@equine/domain/common/lists";
 import type { Row } from "@equine/domain/model/declaration";
-import type { EntityName } from "@equine/domain/model/entities";
+import type { EntityName, Stored } from "@equine/domain/model/entities";
 import { create, patched } from "@equine/domain/model/writes";
 import { groupsOf, isEntityName } from "@equine/domain/registry/entities";
 import type { KeptOp } from "@equine/sync/protocol";
@@ -50,12 +50,43 @@ export async function forgetUnstored({ db, clinicId, read }: ClinicTransaction, 
   }
 }
 
+/**
+ * For each entity, the field that names a user, and the patch that removes their details when they are erased. A
+ * ride's figures stay in the horse's record.
+ */
+const TRACES: Partial<Record<EntityName, [field: string, patch: Record<string, unknown>]>> = {
+  auditLog: ["userId", { userName: "—" }],
+  refusedAct: ["userId", { userName: "—" }],
+  prescriber: ["userId", { displayName: null, taxId: null, licenceNo: null, phone: null, email: null }],
+  route: ["riderId", { points: [] }],
+  routeSummary: ["riderId", { riderName: null }],
+  feedingBoard: ["updatedBy", { updatedByName: null }],
+};
+
+/** Takes a user's name and details out of the records that they left, and out of the audit of their memberships. */
+export async function forgetUser(transaction: ClinicTransaction, id: string): Promise<void> {
+  const held = await transaction.db
+    .selectFrom("grants")
+    .select("membership_id")
+    .where("clinic_id", "=", transaction.clinicId)
+    .where("user_id", "=", id)
+    .execute();
+  for (const membershipId of unique(held.map((grant) => grant.membership_id)))
+    await scrubAudit(transaction, membershipId);
+  await forgetUnstored(transaction, id);
+  for (const field of unique(Object.values(TRACES).map(([name]) => name))) {
+    for (const { entity, record } of await mentioning(transaction, `"${field}":"${id}"`)) {
+      const [name, patch] = TRACES[entity] ?? [];
+      if (patch && name === field && record[name] === id) rewrite(transaction, entity, record, patched(record, patch));
+    }
+  }
+}
+
 /** The last write of an erasure. Devices see it after the rewritten records, and then drop their earlier copies. */
 export async function recordErasure(
   transaction: ClinicTransaction,
-  subject: { id: string; clientId?: string },
+  subject: Pick<Stored<"erasure">, "id" | "clientId" | "namedIn">,
 ): Promise<void> {
-  await forgetUnstored(transaction, subject.id);
   const groups = transaction.read.changes.flatMap(({ entity, previous }) =>
     previous ? groupsOf(entity, previous) : [],
   );

@@ -2,6 +2,7 @@
 import { screensShowOneBalance } from "@equine/domain/agreement/balances";
 import { explainFault } from "@equine/domain/agreement/faults";
 import { faultsInClinic } from "@equine/domain/agreement/rules";
+import { ERASED } from "@equine/domain/transfer/retention";
 import { readClinic } from "../../src/agreement/check";
 import { verifyClinic } from "../../src/billing/verify";
 import { faultsInStorage } from "../books";
@@ -47,6 +48,30 @@ export const ENDINGS = {
   theBooksAgreeOnDevices: ({ phones }) => fromEach(phones, ({ storage }) => faultsInStorage(storage)),
 
   devicesEqualTheServer: ({ phones }) => fromEach(phones, (phone) => phone.differencesFromServer()),
+
+  /** A vet may share any horse by hand, and a merge gives one to whoever had either record. Those are not checked. */
+  sellersHaveLostTheHorse({ books, grants, lines }) {
+    if (lines.some((line) => line.includes("Olga is given"))) return [];
+    const isMerged = (id) => books.all("recordMerge").some(({ keptId }) => keptId === id);
+    const owns = (clientId, horse) =>
+      horse.clientId === clientId ||
+      books
+        .all("ownershipShare")
+        .some((share) => share.horseId === horse.id && share.clientId === clientId && !share.to);
+    return grants.flatMap(({ clientId, horseIds }) =>
+      horseIds
+        .flatMap((id) => books.find("horse", id) ?? [])
+        .flatMap((horse) =>
+          !clientId || isMerged(horse.id) || owns(clientId, horse) ? [] : `A seller still has ${horse.name}.`,
+        ),
+    );
+  },
+
+  erasedClientsStayErased: ({ books }) =>
+    books.all("erasure").flatMap(({ clientId }) => {
+      const { name, taxId, address } = books.find("client", clientId) ?? { name: ERASED.es };
+      return name === ERASED.es && !taxId && !address ? [] : `${name} was erased, and is back.`;
+    }),
 
   async nothingThatHappenedIsLost(story) {
     const { books } = story;

@@ -2,7 +2,7 @@ import { z } from "zod";
 import * as field from "../common/fields";
 import { monthOf } from "../common/time";
 import { LANGUAGES } from "../language/phrases";
-import { clientAudience, declareEntity, horseAudience } from "../model/declaration";
+import { clientAudience, declareEntity } from "../model/declaration";
 import { accountGroup, booksGroup, horseGroup, UNBILLED, UNPAID } from "../model/groups";
 import { CLINICIANS, type Grant } from "../model/roles";
 import {
@@ -13,6 +13,8 @@ import {
   MOST_INVOICE_LINES,
   OPEN_ADVANCES,
   operationDay,
+  OWNER_CHANGED,
+  prePurchasePayer,
   SHARINGS,
   taxTerms,
   TWINS,
@@ -52,6 +54,10 @@ export const serviceLine = declareEntity(
       knownLineIds: z.array(field.id).optional(),
       /** Another line that may be the same work. Neither this one nor its doses are invoiced until it is cleared. */
       twinOfId: field.id.optional(),
+      /** A sale has shown that its payers did not own the horse that day, and nobody has yet said who pays. */
+      ownerChanged: z.boolean().optional(),
+      /** The buyer whose pre-purchase examination it is. No other owner sees the line, its note or its files. */
+      clientId: field.id.optional(),
     },
     derived: { invoiceId: field.id.optional(), quoteId: field.id.optional() },
   },
@@ -70,10 +76,15 @@ export const serviceLine = declareEntity(
     },
     write: [...CLINICIANS, "billing"],
     deletable: true,
-    references: { horseId: "horse", catalogItemId: "catalogItem" },
-    audience: horseAudience,
-    groups: ({ horseId, twinOfId }) => [horseGroup(horseId), twinOfId !== undefined && TWINS],
-    urgent: ({ twinOfId }) => twinOfId !== undefined,
+    references: { horseId: "horse", catalogItemId: "catalogItem", clientId: "client" },
+    audience: ({ horseId, clientId }) => (clientId ? { clientId } : { horseId }),
+    groups: ({ horseId, twinOfId, ownerChanged }) => [
+      horseGroup(horseId),
+      twinOfId !== undefined && TWINS,
+      ownerChanged && OWNER_CHANGED,
+    ],
+    urgent: ({ twinOfId, ownerChanged = false }) => twinOfId !== undefined || ownerChanged,
+    upgrade: { added: { clientId: prePurchasePayer } },
   },
 );
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { starterItemId } from "../clinic/starterCatalog";
 import * as field from "../common/fields";
 import type { Day } from "../common/time";
 import { withoutSeparators } from "../common/typedText";
@@ -69,3 +70,14 @@ export const creditorId = field.spelled("invalid_creditor_id", (typed) => {
   const [whole, suffix, taxId] = /^ES\d\d([0-9A-Z]{3})([0-9A-Z]{9})$/.exec(withoutSeparators(typed)) ?? [];
   return taxId && field.readSpanishTaxId(taxId) && whole === creditorIdFor(taxId, suffix) ? whole : undefined;
 });
+
+/** The service lines whose day turned out to belong to another owner. */
+export const OWNER_CHANGED = "ownerChanged";
+
+type Priced = { clinicId: string; catalogItemId?: string; payers?: readonly { clientId: string }[] };
+
+/** The one client who pays for a line, if it is the catalogue's pre-purchase examination. */
+export const prePurchasePayer = ({ clinicId, catalogItemId, payers = [] }: Priced): string | undefined =>
+  payers.length === 1 && catalogItemId && catalogItemId === starterItemId(clinicId, "prePurchase")
+    ? payers[0]!.clientId
+    : undefined;

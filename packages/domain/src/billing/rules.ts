@@ -1,5 +1,6 @@
 import type { RuleBook } from "../model/rules";
 import { chargeFoundOwner, chargeMergedOwner, serviceLineRules } from "./charges/serviceLines";
+import { offerLateWork, offerWorkToOwners } from "./charges/soldWork";
 import { correctionRules } from "./invoices/corrections";
 import { invoiceDraftRules } from "./invoices/drafts";
 import { creditRules } from "./payments/credit";
@@ -12,7 +13,8 @@ export const billingRules: RuleBook = {
   horse: { consequences: { chargeFoundOwner } },
   recordMerge: { consequences: { chargeMergedOwner } },
   visit: { consequences: { startQuotedWork } },
-  serviceLine: serviceLineRules,
+  lifeEvent: { consequences: { offerWorkToOwners } },
+  serviceLine: { ...serviceLineRules, consequences: { ...serviceLineRules.consequences, offerLateWork } },
   quote: quoteRules,
   invoiceDraft: invoiceDraftRules,
   correction: correctionRules,

@@ -22,6 +22,7 @@ export const billingWords = {
     serviceLineId: ["Servicio", "Service"],
     fee: ["Gasto compartido", "Shared fee"],
     knownLineIds: ["Servicios iguales de ese día", "Same services on that day"],
+    ownerChanged: ["Ese día era de otro propietario", "Had another owner that day"],
     twinOfId: ["Posible duplicado de", "Possible duplicate of"],
     tier: ["Tarifa", "Tier"],
     qty: ["Cantidad", "Quantity"],

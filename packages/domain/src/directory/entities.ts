@@ -57,7 +57,7 @@ export const horse = declareEntity(
   {
     fields: {
       name: field.text(),
-      /** The main owner and default payer. Absent only while an emergency's owner is unknown. */
+      /** The main owner and default payer. Absent while the owner is unknown, or is not a client. */
       clientId: field.id.optional(),
       yardId: field.id.optional(),
       chipNo: field.chipNumber.optional(),
@@ -84,6 +84,8 @@ export const horse = declareEntity(
       foodChainBeforeDose: z.enum(["unknown", "included"]).optional(),
       /** The horse that already had this one's chip when it reached the server. */
       duplicateOfId: field.id.optional(),
+      /** How many times a user has written `clientId` itself. It tells such an edit from one that an event caused. */
+      ownerEdits: z.number().optional(),
     },
   },
   {
@@ -116,7 +118,7 @@ export const ownershipShare = declareEntity(
   },
 );
 
-/** Never edited, since the horse's record and its shares have followed from it. A later event corrects it. */
+/** The horse's owners, shares, yard and status follow from these, and follow again when one is corrected or deleted. */
 export const lifeEvent = declareEntity(
   {
     fields: {
@@ -132,15 +134,23 @@ export const lifeEvent = declareEntity(
       note: field.longText.optional(),
       at: field.instant,
     },
+    derived: {
+      /** Where the horse was before this event moved it. */
+      formerYardId: field.id.optional(),
+      /** The members who lost the horse by it, and its owners until then. Undoing it gives them the horse again. */
+      endedAccess: z.object({ ownerIds: z.array(field.id), membershipIds: z.array(field.id) }).optional(),
+    },
   },
   {
     // Only staff read these events, because they name other clients, whom a buyer must not learn about.
     read: ["staff"],
     write: ["records", "billing"],
-    editable: [],
+    editable: ["date", "owners", "yardId", "note"],
+    deletable: true,
+    rebuildsParts: true,
     audited: true,
     references: { horseId: "horse", yardId: "yard" },
-    mentions: { "owners.clientId": "client" },
+    mentions: { "owners.clientId": "client", formerYardId: "yard" },
     groups: ({ horseId }) => [horseGroup(horseId)],
   },
 );

@@ -13,7 +13,7 @@ export interface Payer {
 export const sharesAreWhole = (payers: readonly Payer[]): boolean =>
   payers.reduce((sum, { percent }) => sum.plus(percent), new Big(0)).eq(100);
 
-const isHeldOn = ({ from, to }: Stored<"ownershipShare">, day: Day) => from <= day && (!to || day <= to);
+export const isHeldOn = ({ from, to }: Stored<"ownershipShare">, day: Day) => from <= day && (!to || day <= to);
 
 /** Who pays for a horse on a day: its co-owners when their shares make a whole, or else its main owner. */
 export function payersOn(horse: Stored<"horse">, shares: readonly Stored<"ownershipShare">[], day: Day): Payer[] {

@@ -3,7 +3,7 @@ import { readSpanishTaxId } from "../common/fields";
 import { type Problem, Refusal, refuse } from "../common/refusal";
 import { withoutSeparators } from "../common/typedText";
 import { requireUnused, type RuleBook } from "../model/rules";
-import { lifeEventRules } from "./life";
+import { countOwnerEdit, lifeEventRules, recordOwnerEdit } from "./life";
 
 export const directoryRules: RuleBook = {
   client: {
@@ -28,11 +28,12 @@ export const directoryRules: RuleBook = {
       if (next.birthDate && next.birthDate !== previous?.birthDate && next.birthDate > context.today) {
         refuse("future_date", "birthDate");
       }
-      if (!next.chipNo || next.chipNo === previous?.chipNo) return;
+      const counted = countOwnerEdit(next, previous);
+      if (!next.chipNo || next.chipNo === previous?.chipNo) return counted;
       const holder = (await context.read.list("horse")).find(
         ({ id, chipNo }) => chipNo === next.chipNo && id !== next.id,
       );
-      if (!holder) return { duplicateOfId: null };
+      if (!holder) return { ...counted, duplicateOfId: null };
       const problem: Problem = { code: "duplicate_chip", field: "chipNo", params: { horse: holder.name } };
       if (context.moment === "entry" || previous) throw new Refusal(problem);
       // Two offline phones made the same horse. Refusing it would strand everything recorded on the second one.
@@ -40,6 +41,7 @@ export const directoryRules: RuleBook = {
       return { chipNo: null, duplicateOfId: holder.id };
     },
     checkDelete: ({ id }, context) => requireUnused(context, "horse", id),
+    consequences: { recordOwnerEdit },
   },
   ownershipShare: {
     check({ from, to }) {

@@ -1,7 +1,7 @@
 // Turns a template, the records and what the vet typed into the text that is read and signed.
 import { z } from "zod";
 import * as field from "../common/fields";
-import { chunks } from "../common/lists";
+import { chunks, filterKeys } from "../common/lists";
 import { parseOrRefuse, Refusal, refuse } from "../common/refusal";
 import { directoryWords } from "../directory/words";
 import { dotted, formats } from "../language/formats";
@@ -161,17 +161,39 @@ function checkedBlanks({ blanks, required }: Template, typed: BlankValues): Blan
   return parseOrRefuse(z.object(Object.fromEntries(shape)), Object.fromEntries(given));
 }
 
+const entriesOf = (fields: BlankValues, language: Language): Entry[] =>
+  (Object.keys(fields) as BlankName[]).map((name) => ({
+    ...blankOf(name),
+    label: say(blankOf(name).label, language),
+    text: fields[name] ?? "",
+  }));
+
+/** An unsigned document's text for the horse's present owner. With no template, only the owner's details are replaced. */
+export async function wordingForOwner(
+  read: Reader,
+  { clinic, horse, template }: Pick<Composition, "clinic" | "horse"> & { template: Template | undefined },
+  { wording, language, clientId = "" }: ClinicDocument,
+  typed: BlankValues,
+): Promise<Wording | undefined> {
+  if (!wording) return undefined;
+  if (template) {
+    const fields = filterKeys(typed, (name) => Object.hasOwn(BLANKS, name));
+    return wordingOf(read, { clinic, horse, template, language }, entriesOf(fields, language), fields);
+  }
+  const { facts, ownerName = say(PHRASES.theOwner, language) } = await identityOf(read, horse, language);
+  const seller = (await read.get("client", clientId))?.name;
+  return wording.map((block, at) => {
+    if (block.type === "facts" && at === 0) return { ...block, facts };
+    return "text" in block && seller ? { ...block, text: block.text.split(seller).join(ownerName) } : block;
+  });
+}
+
 /** The fields of a draft that is ready to be read. It names everything that is missing, before anyone signs. */
 export async function compose(read: Reader, composition: Composition, typed: BlankValues): Promise<Patch<"document">> {
   const { template, horse, language } = composition;
   const fields = checkedBlanks(template, typed);
   const [first, ...rest] = missingFacts(template, horse).map((fact) => ({ code: "required" as const, field: fact }));
   if (first) throw new Refusal(first, ...rest);
-  const entries = (Object.keys(fields) as BlankName[]).map((name) => ({
-    ...blankOf(name),
-    label: say(blankOf(name).label, language),
-    text: fields[name] ?? "",
-  }));
   return {
     horseId: horse.id,
     clientId: horse.clientId,
@@ -181,7 +203,7 @@ export async function compose(read: Reader, composition: Composition, typed: Bla
     signers: template.signers,
     language,
     fields,
-    wording: await wordingOf(read, composition, entries, fields),
+    wording: await wordingOf(read, composition, entriesOf(fields, language), fields),
   };
 }
 

@@ -2,7 +2,7 @@ import { z } from "zod";
 import * as field from "../common/fields";
 import { LANGUAGES } from "../language/phrases";
 import { clientAudience, declareEntity } from "../model/declaration";
-import { horseGroup } from "../model/groups";
+import { horseGroup, keptPapersGroup } from "../model/groups";
 import { signatureField } from "../paper/signature";
 import { papersGroup, UNSIGNED } from "./groups";
 
@@ -98,9 +98,10 @@ export const document = declareEntity(
     audited: true,
     references: { horseId: "horse", clientId: "client", replacesId: "document" },
     audience: ({ status, clientId }) => (status === "draft" ? {} : { clientId }),
-    groups: ({ horseId, status, at }) => [
+    groups: ({ horseId, status, at, clientId }) => [
       horseGroup(horseId),
       status === "draft" || status === "to_sign" ? UNSIGNED : papersGroup(at),
+      (status === "signed" || status === "revoked") && clientId && keptPapersGroup(clientId),
     ],
     urgent: ({ status }) => status === "draft" || status === "to_sign",
   },
@@ -149,6 +150,6 @@ export const documentFile = declareEntity(
     references: { horseId: "horse", clientId: "client", documentId: "document" },
     media: ["fileUri"],
     audience: clientAudience,
-    groups: ({ horseId }) => [horseGroup(horseId)],
+    groups: ({ horseId, clientId }) => [horseGroup(horseId), clientId && keptPapersGroup(clientId)],
   },
 );

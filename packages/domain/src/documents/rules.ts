@@ -4,6 +4,7 @@ import { isFreeRole } from "../model/roles";
 import type { RuleBook, RuleContext } from "../model/rules";
 import { changedFields, type Patch } from "../model/writes";
 import { letterheadOf } from "../paper/paper";
+import { passUnsignedToOwner, requirePresentOwner } from "./newSigner";
 import { unknownPlaceholderIn } from "./placeholders";
 import { type ClinicDocument, isFinalised, ownerSigns, vetSigns, wordingHashOf } from "./signing";
 import { signersOf } from "./templates";
@@ -87,6 +88,7 @@ async function checkDocument(
   if (isOwner && !(previous?.status === "to_sign" && onlySigns)) refuse("forbidden");
   if (previous?.status === "to_sign" && next.status !== "draft" && !onlySigns) refuse("document_out_for_signing");
   if (next.signatureUri && vetSigns(next) && context.viewer.role !== "vet") refuse("only_a_vet_signs", "signatureUri");
+  if (next.status !== "draft") await requirePresentOwner(next, context);
 
   switch (next.status) {
     case "draft":
@@ -119,6 +121,7 @@ export const documentsRules: RuleBook = {
       if (isFinalised(document)) refuse("document_frozen");
     },
   },
+  lifeEvent: { consequences: { passUnsignedToOwner } },
   documentTemplate: {
     check(template) {
       for (const field of ["wordingEs", "wordingEn"] as const) {

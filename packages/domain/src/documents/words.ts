@@ -70,6 +70,10 @@ export const documentsWords = {
       "It is with the owner. Withdraw it before changing it.",
     ],
     document_not_signed: ["Este documento aún no está firmado.", "This document has not been signed yet."],
+    signer_sold_the_horse: [
+      "Este documento está a nombre de alguien que ya no es propietario del caballo.",
+      "This document is in the name of someone who no longer owns the horse.",
+    ],
     wording_changed: [
       "El texto cambió después de que se leyera. Hay que leerlo y firmarlo de nuevo.",
       "The wording changed after it was read. It must be read and signed again.",

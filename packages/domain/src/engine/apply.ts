@@ -164,7 +164,7 @@ async function deletionFor({ entity, payload, seen }: Write, context: Run): Prom
   const kept = (await context.deletions?.find(entity, payload.id)) ?? (seen && [{ entity, record: seen }]);
   if (!kept) return undefined;
   const deletion: Dependent[] = [];
-  for (const part of kept) {
+  for (const part of declarationOf(entity).rebuildsParts ? kept.slice(0, 1) : kept) {
     const record = await withRetiredIdsReplaced(context.read, part.record);
     // A record that rules make may have the merged id in its own, as a charge does. Its rule makes it again instead.
     const isOutdated =

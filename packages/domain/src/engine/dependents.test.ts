@@ -63,6 +63,7 @@ const HOLD_NOTHING = [
   "documentCode.horseId",
   "mareStatus.horseId",
   "erasure.clientId",
+  "erasure.namedIn.horseId",
 ];
 
 const pathsIn = ({ properties = {} }) =>

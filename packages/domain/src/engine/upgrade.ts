@@ -3,11 +3,11 @@
 import { dequal } from "dequal";
 import { z } from "zod";
 import { filterKeys } from "../common/lists";
-import { mayReadField } from "./access";
 import type { Row } from "../model/declaration";
-import { declarationOf, isEntityName } from "../registry/entities";
 import type { EntityName } from "../model/entities";
 import type { Viewer } from "../model/roles";
+import { declarationOf, isEntityName } from "../registry/entities";
+import { mayReadField } from "./access";
 
 type Fields = Record<string, unknown>;
 type Conversion = (value: never) => unknown;
@@ -70,8 +70,10 @@ function upgradeKeptOp(item: Fields): Fields {
 export function upgradeRecord(entity: EntityName, stored: Row, viewer?: Viewer): Row {
   const mayHold = (field: string) => !viewer || mayReadField(viewer, entity, field);
   const record = filterKeys(upgradeFields(entity, stored), (field, value) => value !== null && mayHold(field)) as Row;
-  for (const [field, fill] of Object.entries(fillersOf(entity)))
-    if (record[field] === undefined && mayHold(field)) record[field] = fill!(record);
+  for (const [field, fill] of Object.entries(fillersOf(entity))) {
+    const value = record[field] === undefined && mayHold(field) ? fill!(record) : undefined;
+    if (value !== undefined) record[field] = value;
+  }
   if (entity === "refusedAct" && Array.isArray(record.items))
     record.items = (record.items as Fields[]).map(upgradeKeptOp);
   return record;

@@ -9,6 +9,7 @@ import type { Reader } from "../model/rules";
 import { type Block, letterheadOf, type Paper } from "../paper/paper";
 import { dentalSessions, teethGoneBefore } from "../records/dental/dental";
 import { toothRows } from "../records/dental/toothWords";
+import { horseOrExamined } from "../records/examinations/buyersRecords";
 import { examinationFacts } from "../records/examinations/examinations";
 import { clinicalWords } from "../records/naming";
 import { historyEntries } from "./printedHistory";
@@ -126,8 +127,11 @@ export async function recordPaper(read: Reader, clinic: Stored<"clinic">, reques
   const { language } = request;
   const { timeZone } = clinic;
   const [phrases, words, format] = [inLanguage(PHRASES, language), clinicalWords(language), formats(language)];
-  const horse = (await read.get("horse", request.horseId)) ?? refuse("not_found");
-  const { at, buyerId, blocks, ...body } = await { history, dental, examination }[request.paper]({
+  const { paper, horseId } = request;
+  const horse =
+    (await (paper === "examination" ? horseOrExamined(read, horseId) : read.get("horse", horseId))) ??
+    refuse("not_found");
+  const { at, buyerId, blocks, ...body } = await { history, dental, examination }[paper]({
     ...request,
     read,
     timeZone,

@@ -21,7 +21,7 @@ interface HistoryEntry {
 }
 
 const isPrivate = ({ entity, record }: TimelineItem) =>
-  (entity === "timelineEntry" && record.vetOnly) || (entity === "examination" && record.clientId);
+  (entity === "timelineEntry" && record.vetOnly) || ("clientId" in record && record.clientId);
 
 async function detailsOf(read: Reader, { entity, record }: TimelineItem, language: Language): Promise<string[]> {
   if (entity === "dentalExam")

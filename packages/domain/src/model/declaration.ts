@@ -42,6 +42,8 @@ interface Policy<Stored, Field extends string> {
   /** The fields that may change, each merged on its own. All by default; none makes the entity append-only. */
   editable?: readonly Field[];
   deletable?: true;
+  /** A restore brings back none of its parts, because its consequences work them out afresh from other records too. */
+  rebuildsParts?: true;
   /**
    * The record's id is derived from its content, so a second create is the same act and is ignored. With "reviewed",
    * any values that the second sender entered differently are listed for them to review.

@@ -5,6 +5,8 @@ import { monthOf } from "../common/time";
 export const horseGroup = (horseId: string) => `horse:${horseId}` as const;
 /** One client's charges, invoices and payments. */
 export const accountGroup = (clientId: string) => `account:${clientId}` as const;
+/** What is one client's to keep whoever has the horse: signed documents, their files and pre-purchase reports. */
+export const keptPapersGroup = (clientId: string) => `kept:${clientId}` as const;
 /** The appointments and visits that start in one UTC month. */
 export const agendaGroup = (at: string) => `agenda:${monthOf(at)}` as const;
 /** One month's invoices and payments. */

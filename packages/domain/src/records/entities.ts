@@ -1,7 +1,7 @@
 import { z } from "zod";
 import * as field from "../common/fields";
 import { type Audience, declareEntity, horseAudience } from "../model/declaration";
-import { ALERTS, horseGroup } from "../model/groups";
+import { ALERTS, horseGroup, keptPapersGroup } from "../model/groups";
 import { CLINICAL_READERS, CLINICIANS } from "../model/roles";
 import { hasOpenAlert, isOpenSevereMark } from "./alerts";
 import { isTooth, MOUTH_FINDINGS, TOOTH_FINDINGS } from "./dental/teeth";
@@ -26,6 +26,10 @@ const narrowest = ({
   vetOnly?: boolean;
   clientId?: string;
 }): Audience => (vetOnly ? { vetOnly } : clientId ? { clientId } : { horseId });
+
+/** A buyer finds what is theirs without the horse, which is not shared with them until they have bought it. */
+const alsoKeptByBuyer = ({ horseId, clientId }: { horseId: string; clientId?: string }) =>
+  [horseGroup(horseId), clientId && keptPapersGroup(clientId)] as const;
 
 const entry = { horseId: field.id, at: field.instant };
 const closable = { closedBy: field.id.optional() };
@@ -150,9 +154,18 @@ export const imagingStudy = declareEntity(
       /** For API clients. The app adds each image as an attachment, and shows both. */
       imageUris: z.array(field.mediaUri).max(200).default([]),
       note: field.longText.optional(),
+      /** It is no part of a pre-purchase examination of those days, so the horse's owners see it. */
+      forOwners: z.boolean().optional(),
     },
+    derived: { clientId: field.id.optional() },
   },
-  { ...inHistory, media: ["imageUris"] },
+  {
+    ...inHistory,
+    media: ["imageUris"],
+    mentions: { clientId: "client" },
+    audience: narrowest,
+    groups: alsoKeptByBuyer,
+  },
 );
 
 export const examination = declareEntity(
@@ -177,8 +190,12 @@ export const examination = declareEntity(
       opinion: z.enum(lists.OPINIONS).optional(),
       note: field.longText.optional(),
     },
+    derived: {
+      /** The horse's name and identity on a buyer's report, since they cannot read its record. */
+      examined: z.record(z.string(), z.unknown()).optional(),
+    },
   },
-  { ...inHistory, references: { horseId: "horse", clientId: "client" }, audience: narrowest },
+  { ...inHistory, references: { horseId: "horse", clientId: "client" }, audience: narrowest, groups: alsoKeptByBuyer },
 );
 
 /** One timed reading. An emergency has several. */

@@ -94,13 +94,19 @@ export const keepFileWithEntry = consequence({
 
 type EntryChange = { previous?: Entry; next?: Entry };
 
-/** An edit to an entry's text keeps the text that it replaces. */
+export const textOfEntry = ({ text, note }: Pick<Entry, "text" | "note">) => text ?? note;
+/** Identifies a text without holding it. */
+export const idOfText = (entryId: string, text: string) => derivedId("text", entryId, text);
+
+/** An edit to an entry's text keeps the text that it replaces, unless that names someone who has been erased. */
 export const keepEarlierText = consequence({
   writes: ["textRevision"],
-  run({ previous, next }: EntryChange, { now }) {
-    const [before, after] = [previous?.text ?? previous?.note, next?.text ?? next?.note];
+  async run({ previous, next }: EntryChange, { read, now }) {
+    const [before, after] = [previous && textOfEntry(previous), next && textOfEntry(next)];
     if (!next || !before || before === after) return [];
     const { id: entryId, horseId, vetOnly } = next;
+    const named = (await read.list("erasure")).flatMap(({ namedIn = [] }) => namedIn);
+    if (named.some(({ textId }) => textId === idOfText(entryId, before))) return [];
     const id = derivedId("revision", entryId, before, after ?? "");
     return [create("textRevision", { id, horseId, entryId, text: before, at: now, vetOnly })];
   },

@@ -3,6 +3,7 @@ import { refuse } from "../common/refusal";
 import { happensNow, type RuleBook, type RuleContext } from "../model/rules";
 import type { LabValue } from "./alerts";
 import { keepFileWithEntry, keepEarlierText, moveEntryParts } from "./entries";
+import { checkServicesBuyer, checkStudysBuyer, keepStudiesForBuyer } from "./examinations/buyersRecords";
 import { moveBuyersService, prePurchaseRules } from "./examinations/prePurchase";
 import { VITAL_SIGNS } from "./examinations/vitalSigns";
 
@@ -20,7 +21,7 @@ function requireOrdered({ low, high }: Pick<LabValue, "low" | "high">, field: st
 
 export const recordsRules: RuleBook = {
   timelineEntry: entryRules,
-  serviceLine: { consequences: { keepEarlierText, moveEntryParts } },
+  serviceLine: { check: checkServicesBuyer, consequences: { keepEarlierText, moveEntryParts } },
   attachment: { defaults: happensNow, consequences: { keepFileWithEntry } },
   labResult: {
     ...entryRules,
@@ -36,11 +37,11 @@ export const recordsRules: RuleBook = {
   bodyMark: { ...entryRules, check: signedClosing },
   dentalExam: entryRules,
   dentalFinding: { defaults: happensNow },
-  imagingStudy: entryRules,
+  imagingStudy: { ...entryRules, check: checkStudysBuyer },
   examination: {
     ...entryRules,
     ...prePurchaseRules,
-    consequences: { ...entryRules.consequences, moveBuyersService },
+    consequences: { ...entryRules.consequences, moveBuyersService, keepStudiesForBuyer },
   },
   vitalSigns: {
     defaults: happensNow,

@@ -15,6 +15,7 @@ export const recordsWords = {
     vitalSigns: ["Constantes", "Vital signs"],
   },
   field: {
+    forOwners: ["Lo ven los propietarios", "The owners can see it"],
     entryId: ["Registro", "Entry"],
     fileUri: ["Archivo", "File"],
     fileType: ["Tipo de archivo", "File type"],

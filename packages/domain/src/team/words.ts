@@ -47,6 +47,11 @@ export const teamWords = {
     email_taken: ["Ya hay una cuenta con este correo.", "There is already an account with this email."],
     wrong_credentials: ["El correo o la contraseña no son correctos.", "The email or the password is wrong."],
     wrong_password: ["La contraseña no es correcta.", "The password is wrong."],
+    device_disconnected: [
+      "Viene de un dispositivo que se desconectó. Reenvíalo solo si lo reconoces.",
+      "It comes from a device that was disconnected. Retry it only if you recognise it.",
+    ],
+    account_deleted: ["Esta cuenta se ha borrado.", "This account has been deleted."],
     signed_out: ["Tu sesión ha terminado. Vuelve a entrar.", "Your session has ended. Sign in again."],
     clinic_required: ["Falta la cabecera X-Clinic-Id.", "The X-Clinic-Id header is missing."],
     not_a_member: ["Ya no tienes acceso a esta clínica.", "You no longer have access to this clinic."],

@@ -12,6 +12,10 @@ export const erasure = declareEntity(
       /** The groups that devices rewrite, so that earlier copies leave their disks. */
       rewrittenGroups: z.array(z.string()),
     },
+    derived: {
+      /** The clinical entries whose text names the client, for a vet to reword. `textId` tells whether it still does. */
+      namedIn: z.array(z.object({ entity: z.string(), id: field.id, horseId: field.id, textId: field.id })).optional(),
+    },
   },
   { read: ["staff"], write: "server", editable: [], audience: clientAudience },
 );

@@ -11,7 +11,7 @@ import { membersOf, type Stop } from "../schedule/stops";
 export async function ownerlessAt(read: Reader, stops: readonly Stop[]): Promise<Stored<"horse">[]> {
   const seen = stops.filter(({ status }) => status === "done").flatMap(membersOf);
   const horses = await Promise.all(unique(seen.map(({ horseId }) => horseId)).map((id) => read.get("horse", id)));
-  return horses.flatMap((horse) => (horse && !horse.clientId ? horse : []));
+  return horses.flatMap((horse) => (horse && !horse.clientId && horse.status !== "sold" ? horse : []));
 }
 
 interface Signer {

@@ -6,6 +6,7 @@ import { ListRow } from "@/components/commons/lists/ListRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Pill } from "@/components/commons/Pill";
 import { RemoteState } from "@/components/commons/RemoteState";
+import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useRemote } from "@/hooks/useRemote";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -16,6 +17,10 @@ const TEXTS = {
   seen: ["Última conexión: {{day}}", "Last seen: {{day}}"],
   current: ["Este", "This one"],
   revoke: ["Desconectar", "Disconnect"],
+  effect: [
+    "Un dispositivo desconectado borra su copia en cuanto tiene red, y lo que no había enviado te llega para revisar. Si lo has perdido, desconéctalo antes de cambiar la contraseña.",
+    "A disconnected device erases its copy as soon as it has signal, and what it had not sent comes to you for review. If it is lost, disconnect it before you change your password.",
+  ],
 } as const;
 
 export const DevicesScreen = () => {
@@ -25,6 +30,7 @@ export const DevicesScreen = () => {
   const devices = useRemote(() => accountCalls.devices(caller));
   return (
     <Screen title={t("title")}>
+      <Text variant="caption">{t("effect")}</Text>
       <RemoteState remote={devices} />
       <RowGroup>
         {devices.value?.map(({ id, label, lastSeenAt, current }) => (

@@ -8,7 +8,7 @@ import { Text } from "@/components/commons/Text";
 import { signedInCaller } from "@/context/session";
 import { useForm } from "@/hooks/useForm";
 import { useTexts } from "@/hooks/useWords";
-import { signOut } from "@/services/signIn";
+import { forgetAccount } from "@/services/signIn";
 import { showDone } from "@/services/toasts";
 
 const TEXTS = {
@@ -29,7 +29,7 @@ export const EraseAccountScreen = () => {
   const t = useTexts(TEXTS);
   const form = useForm({ password: "" }, async (values) => {
     await transferCalls.eraseAccount(signedInCaller(), parseOrRefuse(accountErasure, values));
-    await signOut();
+    await forgetAccount();
     showDone(t("done"));
   });
   return (

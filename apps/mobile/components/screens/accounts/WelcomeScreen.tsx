@@ -20,6 +20,10 @@ const TEXTS = {
     "Crea tu cuenta o entra para aceptar la invitación.",
     "Create your account or sign in to accept the invitation.",
   ],
+  disconnected: [
+    "Este dispositivo se ha desconectado desde otro, y su copia de los datos se ha borrado.",
+    "This device was disconnected from another one, and its copy of the data has been erased.",
+  ],
   signUp: ["Crear cuenta", "Create account"],
   signIn: ["Ya tengo cuenta", "I have an account"],
   otherLanguage: ["English", "Español"],
@@ -29,7 +33,7 @@ export const WelcomeScreen = () => {
   const t = useTexts(TEXTS);
   const { language } = useWords();
   const { open } = useNavigate();
-  const { expired, invitationCode } = useSession();
+  const { expired, disconnected, invitationCode } = useSession();
   if (expired) return <entryRoutes.SignIn.Screen />;
   const header = (
     <View className="items-end p-2">
@@ -62,6 +66,7 @@ export const WelcomeScreen = () => {
           {t("pitch")}
         </Text>
       </View>
+      {disconnected && <Notice tone="watch" text={t("disconnected")} />}
       {invitationCode && <Notice text={t("invited")} />}
     </Screen>
   );

@@ -9,6 +9,7 @@ import { ListRow } from "@/components/commons/lists/ListRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Text } from "@/components/commons/Text";
 import { SignOutButton } from "@/components/screens/accounts/SignOutButton";
+import { RemovedAttention } from "@/components/screens/team/RemovedAttention";
 import { usePreferences } from "@/context/preferences";
 import { signedInCaller } from "@/context/session";
 import { useForm } from "@/hooks/useForm";
@@ -52,6 +53,7 @@ export const CreateClinicScreen = () => {
   );
   return (
     <FormScreen form={form} title={t("title")} header={isFirst ? header : undefined} submitLabel={t("create")}>
+      <RemovedAttention />
       <TextField form={form} name="name" kind="name" label={t("name")} hint={t("nameHint")} />
       <RowGroup title={t("or")}>
         <ListRow

@@ -33,7 +33,7 @@ export const directoryRoutes = {
     async () => (await import("./life/LifeScreen")).LifeScreen,
     readersOf("ownershipShare"),
   ),
-  LifeEventForm: route<{ horseId: string; kind: Stored<"lifeEvent">["kind"] }>(
+  LifeEventForm: route<{ horseId: string; kind: Stored<"lifeEvent">["kind"]; eventId?: string }>(
     "horses/:horseId/life/:kind",
     async () => (await import("./life/LifeEventFormScreen")).LifeEventFormScreen,
     writersOf("lifeEvent"),

@@ -3,8 +3,8 @@ import { useTexts } from "@/hooks/useWords";
 
 const TEXTS = {
   none: [
-    "La clínica aún no ha compartido ningún caballo contigo. Pídeselo a tu veterinario.",
-    "The clinic has not shared any horse with you yet. Ask your vet.",
+    "La clínica no comparte ahora ningún caballo contigo. Si falta alguno, pídeselo a tu veterinario.",
+    "The clinic shares no horse with you at present. If one is missing, ask your vet.",
   ],
 } as const;
 

@@ -6,6 +6,7 @@ import { TextField } from "@/components/commons/forms/TextField";
 import { Screen } from "@/components/commons/layout/Screen";
 import { RemoteState } from "@/components/commons/RemoteState";
 import { useClinic } from "@/context/clinic";
+import { usePreferences } from "@/context/preferences";
 import { useForm } from "@/hooks/useForm";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRemote } from "@/hooks/useRemote";
@@ -20,12 +21,14 @@ const TEXTS = {
   done: ["Tus datos se han guardado.", "Your details have been saved."],
 } as const;
 
-const DetailsForm = ({ account: { displayName, email } }: { account: Account }) => {
+const DetailsForm = ({ account: { id, displayName, email } }: { account: Account }) => {
   const t = useTexts(TEXTS);
   const { caller, syncNow } = useClinic();
   const { back } = useNavigate();
   const form = useForm({ displayName, email, password: "" }, async (values) => {
-    await accountCalls.correctDetails(caller, parseOrRefuse(detailsChange, values));
+    const { password, ...details } = parseOrRefuse(detailsChange, values);
+    await accountCalls.correctDetails(caller, { ...details, password });
+    usePreferences.setState({ account: { id, ...details } });
     syncNow();
     showDone(t("done"));
     back();

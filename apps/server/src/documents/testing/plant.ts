@@ -9,6 +9,7 @@ export async function plant({ vet, shared, stranger }) {
     template: "consent",
     name: "MARK-other-document",
     signature: scribble(5),
+    signedAt: "2020-01-15T10:00:00.000Z",
     signerName: "MARK-other-signer",
     signerTaxId: "X1234567L",
     signerCapacity: "representative",

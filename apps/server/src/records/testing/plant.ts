@@ -13,7 +13,8 @@ export async function plant({ vet, shared, stranger }) {
     name: "MARK-other-note",
     ...file(),
   });
-  await vet.create("imagingStudy", { horseId, modality: "xray", region: "MARK-clinical" });
+  await vet.create("imagingStudy", { horseId, modality: "xray", region: "MARK-clinical", forOwners: true });
+  await vet.create("imagingStudy", { horseId, modality: "xray", region: "MARK-other-note" });
   await vet.create("labRange", { analyte: "platelets", low: 100, high: 350 });
   const mergedId = await vet.create("horse", { name: "MARK-other-horse" });
   await vet.ok("POST", "/merges", { entity: "horse", keptId: stranger.horseId, mergedId });

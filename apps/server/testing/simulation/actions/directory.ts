@@ -1,5 +1,7 @@
+import { answerOffer, offeredWork } from "@equine/domain/billing/charges/soldWork";
 import { addDays } from "@equine/domain/common/time";
-import { create, remove, update } from "@equine/domain/model/writes";
+import { create, remove, restore, update } from "@equine/domain/model/writes";
+import { TIME_ZONE } from "../clinic";
 import { NothingToDo } from "../dice";
 
 export async function addHorse(turn) {
@@ -22,16 +24,51 @@ export async function deleteHorse(turn) {
   await turn.save(`deletes ${horse.name}`, () => [remove("horse", horse)]);
 }
 
-export async function sellHorse(turn) {
-  const { dice, read, today } = turn;
-  const horse = await turn.horse();
+/** Some buyers, or none, and one of the last few days. */
+async function anySale({ dice, read, today }) {
   const buyers = dice.oneIn(4) ? [] : dice.some(await read.list("client")).slice(0, 2);
   const owners = buyers.map(({ id }) => ({ clientId: id, percent: 100 / buyers.length }));
   const date = addDays(today, -dice.roll(3));
-  const to = buyers.map(({ name }) => name).join(" and ") || "a stranger";
-  await turn.save(`sells ${horse.name} to ${to} on ${date}`, () => [
-    create("lifeEvent", { horseId: horse.id, kind: "horseSold", date, owners }),
+  return [{ date, owners }, `to ${buyers.map(({ name }) => name).join(" and ") || "a stranger"} on ${date}`];
+}
+
+export async function sellHorse(turn) {
+  const [horse, [sale, terms]] = [await turn.horse(), await anySale(turn)];
+  await turn.save(`sells ${horse.name} ${terms}`, () => [
+    create("lifeEvent", { horseId: horse.id, kind: "horseSold", ...sale }),
   ]);
+}
+
+export async function correctSale(turn) {
+  const [event, horse] = await turn.ofAnyHorse("lifeEvent", ({ kind }) => kind === "horseSold");
+  const [sale, terms] = await anySale(turn);
+  await turn.save(`corrects ${horse.name}'s sale: ${terms}`, () => [update("lifeEvent", event, sale)]);
+}
+
+export async function undoLifeEvent(turn) {
+  const [event, horse] = await turn.ofAnyHorse("lifeEvent");
+  await turn.save(`deletes ${horse.name}'s ${event.kind} of ${event.date}`, () => [remove("lifeEvent", event)]);
+  await turn.perhapsUndo(() => [restore("lifeEvent", event)]);
+}
+
+export async function sayWhoPays(turn) {
+  const { horse, work } = turn.dice.pick(await offeredWork(turn.read, TIME_ZONE));
+  const passesOn = !turn.dice.oneIn(3);
+  await turn.save(
+    `${passesOn ? "charges" : "does not charge"} ${horse.name}'s work to its new owners`,
+    () => answerOffer(work, passesOn).writes,
+  );
+}
+
+/** Erasing needs signal too. The owner who looks on stays, so that her phone can be checked at the end. */
+export async function eraseClient({ story, dice, read }) {
+  const [vet, , , owner] = story.callers;
+  const { clientId } = await vet.find("membership", owner.membershipId);
+  const client = dice.pick((await read.list("client")).filter(({ id }) => id !== clientId));
+  const reply = await vet.call("POST", `/clients/${client.id}/erasure`, {});
+  if (reply.status >= 500) throw new Error(`Erasing ${client.name} crashed.`);
+  if (reply.status !== 200) throw new NothingToDo();
+  story.tell(`${client.name} is erased on the server`);
 }
 
 export async function moveOrLoseHorse(turn) {

@@ -38,7 +38,7 @@ export async function payersOf(horseId: string, at: string, { read, clinic }: Ru
   return payersOn(horse, await read.list("ownershipShare"), dayOf(at, clinic.timeZone));
 }
 
-const FREE_AFTER_INVOICING = ["note", "visitId", "twinOfId"];
+const FREE_AFTER_INVOICING = ["note", "visitId", "twinOfId", "ownerChanged"];
 
 /** A service makes one charge for each of its payers, and keeps those charges up to date. */
 const chargeEachPayer = consequence({

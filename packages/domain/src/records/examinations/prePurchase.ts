@@ -11,6 +11,7 @@ import type { Reader, Rules } from "../../model/rules";
 import { create, remove, update, type Write } from "../../model/writes";
 import { openVisitOf } from "../../schedule/stops";
 import { clinicalWords } from "../naming";
+import { identityOfHorse } from "./buyersRecords";
 
 type Examination = Stored<"examination">;
 
@@ -39,6 +40,7 @@ export async function billBuyer(
     name: item?.name ?? clinicalWords(language).value("prePurchaseExam"),
     vatRate: item?.vatRate ?? ORDINARY_RATE,
     unitPrice: unitPrice.trim() || refuse("required", "unitPrice"),
+    clientId,
     payers: [{ clientId, percent: 100 }],
     visitId: await openVisitOf(read, horse.id, at),
     at,
@@ -61,7 +63,7 @@ export const moveBuyersService = consequence({
       update("serviceLine", line, {
         horseId,
         ...(at !== previous.at && { at }),
-        ...(clientId && clientId !== previous.clientId && { payers: [{ clientId, percent: 100 }] }),
+        ...(clientId && clientId !== previous.clientId && { clientId, payers: [{ clientId, percent: 100 }] }),
       }),
     ];
   },
@@ -77,6 +79,9 @@ export const prePurchaseRules: Rules<"examination"> = {
     if (isNewBuyer && clientId === (await read.get("horse", horseId))?.clientId) refuse("buyer_is_owner", "clientId");
     if (previous && (horseId !== previous.horseId || clientId !== previous.clientId))
       await requireUninvoiced(read, previous);
+    const horse =
+      clientId && (horseId !== previous?.horseId || !previous.examined) && (await read.get("horse", horseId));
+    return horse ? { examined: identityOfHorse(horse) } : undefined;
   },
 
   checkDelete: (examination, { read }) => requireUninvoiced(read, examination),

@@ -1,5 +1,6 @@
 import { refuse } from "../../common/refusal";
 import { dayOf, toInstant } from "../../common/time";
+import { eventsBefore, ownerHistoryOf } from "../../directory/ownerHistory";
 import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
@@ -58,14 +59,23 @@ export const routeRules: Rules<"route"> = {
   consequences: { summariseRoute },
 };
 
-/** A sale marks the horse's routes so far, which the buyer may not see. */
+/** A sale marks the horse's routes so far, which the buyer may not see. Undoing it gives them back. */
 export const markRoutesBeforeSale = consequence({
   writes: ["route"],
-  async run({ previous, next }: Transition<"lifeEvent">, { read, moment }) {
+  async run(change: Transition<"lifeEvent">, { read, moment }) {
     // Left to the server, since a device would have to read every track for a change that it does not show.
-    if (previous || next?.kind !== "horseSold" || moment !== "sync") return [];
-    return (await read.list("routeSummary", horseGroup(next.horseId)))
-      .filter(({ beforeSale }) => !beforeSale)
-      .map(({ id }) => ({ entity: "route", op: "update", payload: { id, beforeSale: true }, group: routeGroup(id) }));
+    const history = moment === "sync" && (await ownerHistoryOf(read, (change.next ?? change.previous)!.horseId));
+    if (!history) return [];
+    const [was, is] = [eventsBefore(history, change), history.events].map((events) =>
+      events.findLast(({ kind }) => kind === "horseSold"),
+    );
+    if (was?.id === is?.id) return [];
+    const isBeforeSale = (at: string) => is !== undefined && (is.id === change.id || at < is.at);
+    return (await read.list("routeSummary", horseGroup(history.horse.id)))
+      .filter(({ at, beforeSale = false }) => beforeSale !== isBeforeSale(at))
+      .map(({ id, beforeSale }) => {
+        const payload = { id, beforeSale: beforeSale ? null : true };
+        return { entity: "route", op: "update", payload, group: routeGroup(id) };
+      });
   },
 });

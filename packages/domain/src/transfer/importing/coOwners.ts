@@ -3,7 +3,7 @@ import Big from "big.js";
 import * as field from "../../common/fields";
 import { unique } from "../../common/lists";
 import { parseOrRefuse } from "../../common/refusal";
-import { SINCE_ALWAYS } from "../../directory/life";
+import { SINCE_ALWAYS } from "../../directory/ownerHistory";
 import { readNumber } from "../cells";
 import type { TableCell } from "../layout";
 import { compare, type Fields, plain } from "./identities";

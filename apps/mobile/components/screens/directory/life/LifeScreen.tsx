@@ -1,5 +1,5 @@
 import { byId, sortBy } from "@equine/domain/common/lists";
-import { SINCE_ALWAYS } from "@equine/domain/directory/life";
+import { SINCE_ALWAYS } from "@equine/domain/directory/ownerHistory";
 import { payersOn } from "@equine/domain/directory/ownership";
 import { lifeEventsOfHorse } from "@equine/domain/directory/queries";
 import { dotted } from "@equine/domain/language/formats";
@@ -14,6 +14,7 @@ import { ListRow } from "@/components/commons/lists/ListRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
+import { SoldWorkOffer } from "@/components/screens/billing/SoldWorkOffer";
 import { PaperButton } from "@/components/screens/records/entries/PaperButton";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
@@ -101,6 +102,7 @@ export const LifeScreen = ({ horseId }: { horseId: string }) => {
           )}
         </Notice>
       )}
+      {mayRecord && <SoldWorkOffer horseId={horseId} />}
       <Card>
         <Fact label={words.field("birthDate")} value={horse.birthDate && format.day(horse.birthDate)} />
         <Fact label={words.field("coat")} value={horse.coat} />
@@ -118,6 +120,7 @@ export const LifeScreen = ({ horseId }: { horseId: string }) => {
             key={id}
             title={dotted(words.value(kind), format.day(date))}
             detail={dotted(...owners.map(({ clientId }) => clients.get(clientId)?.name), yards.get(yardId)?.name, note)}
+            onPress={mayRecord ? () => open("LifeEventForm", { horseId, kind, eventId: id }) : undefined}
           />
         ))}
       </RowGroup>

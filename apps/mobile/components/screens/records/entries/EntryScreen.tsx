@@ -29,7 +29,7 @@ const TEXTS = {
   removed: ["Borrado, con sus archivos.", "Deleted, with its files."],
 } as const;
 
-const FORMS = {
+export const ENTRY_FORMS = {
   timelineEntry: "NoteForm",
   labResult: "LabForm",
   bodyMark: "MarkForm",
@@ -38,7 +38,7 @@ const FORMS = {
   examination: "ExaminationForm",
 } as const satisfies Partial<Record<EntryEntity, string>>;
 
-type Shown = keyof typeof FORMS;
+type Shown = keyof typeof ENTRY_FORMS;
 
 interface Parts<E extends Shown> {
   children?(record: Stored<E>, horse: Stored<"horse">): ReactNode;
@@ -62,7 +62,7 @@ const Entry = <E extends Shown>({
   const item = { entity, record, at: record.at } as TimelineItem;
   const { title, text } = entrySummaryOf(item, language);
   const mayWrite = mayWriteEntity(viewer, entity);
-  const edit = () => open(FORMS[entity as Shown], { horseId: horse.id, entryId: record.id });
+  const edit = () => open(ENTRY_FORMS[entity as Shown], { horseId: horse.id, entryId: record.id });
   return (
     <Screen
       title={title}
@@ -84,7 +84,13 @@ const Entry = <E extends Shown>({
           danger
           icon="delete-outline"
           label={t("remove")}
-          onPress={() => deleteRecord(entity, record, t("clientId" in record ? "removedWithCharge" : "removed"))}
+          onPress={() =>
+            deleteRecord(
+              entity,
+              record,
+              t(entity === "examination" && "clientId" in record ? "removedWithCharge" : "removed"),
+            )
+          }
         />
       )}
     </Screen>

@@ -1,5 +1,6 @@
 import type { Stored } from "@equine/domain/model/entities";
 import { type EntryEntity, partsOf } from "@equine/domain/records/entries";
+import { horseOrExamined } from "@equine/domain/records/examinations/buyersRecords";
 import { findEntry } from "@equine/domain/records/queries";
 import type { ReactNode } from "react";
 import { Missing } from "@/components/commons/Missing";
@@ -29,7 +30,7 @@ export const WithEntry = <E extends EntryEntity>({
 }: EntryParams & { entity: E; closesIfGone?: boolean; children(loaded: Loaded<E>): ReactNode }) => {
   const found = useRecords(
     async (read) => ({
-      horse: await read.get("horse", horseId),
+      horse: await horseOrExamined(read, horseId),
       record: entryId ? await findEntry(read, entity, horseId, entryId) : undefined,
       attachments: entryId ? await partsOf(read, "attachment", { id: entryId, horseId }) : [],
     }),

@@ -12,6 +12,7 @@ import { Slot } from "@/components/commons/Slot";
 import { DirectorySearchBox } from "@/components/screens/directory/DirectorySearch";
 import { ResultRows } from "@/components/screens/search/ResultRows";
 import { useResults } from "@/components/screens/search/useResults";
+import { RemovedAttention } from "@/components/screens/team/RemovedAttention";
 import { useGreeting } from "@/hooks/useGreeting";
 import { useLayout } from "@/hooks/useLayout";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
@@ -74,6 +75,7 @@ const Day = ({ days }: { days: Days }) => {
         </View>
       )}
       <RowGroup>
+        <RemovedAttention />
         <Slot name="attention" />
       </RowGroup>
     </>
