@@ -75,6 +75,7 @@ export function doseMistakes() {
     await openDose();
     await phone.tap("Ver la receta", fromMenu("Anular la receta"));
     await phone.inspect("voiding");
+    await phone.fill({ "Motivo de la anulación": "Dosis equivocada" });
     await phone.tap("Anular la receta");
     await phone.sees("Anulada el");
     await phone.inspect("voided");

@@ -7,6 +7,7 @@ export const LABEL = {
   name: "Flunixino",
   substance: "Flunixino",
   pharmaForm: "Solución inyectable",
+  strength: 50,
   unit: "millilitres",
   packSize: 100,
   route: "IV",

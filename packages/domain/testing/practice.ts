@@ -34,6 +34,7 @@ export class Practice extends ServerStaging {
     const next = parseRecord(declarationOf("clinic"), {
       id,
       clinicId: id,
+      authorId: this.viewer.userId,
       name: "Equinos de Prueba",
       taxId: "B12345674",
       address: "Calle Inventada 1, Sevilla",

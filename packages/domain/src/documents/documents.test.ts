@@ -187,15 +187,17 @@ test("only a vet gives the vet's signature, and withdrawing the document drops i
 });
 
 test("a certificate carries the licence number of the vet who makes it", async () => {
-  const clinic = { ...(await practice.get("clinic", practice.clinicId)), licenceNo: "4100000" };
+  const clinic = { ...(await practice.get("clinic", practice.clinicId)), licenceNo: "4100000", authorId: "first" };
   const put = (entity, next) => practice.stage({ entity, id: next.userId, next: { id: next.userId, ...next } });
   put("membership", { userId: "first", role: "vet", displayName: "Lucía" });
   put("membership", { userId: "second", role: "vet", displayName: "Andrés" });
+  put("membership", { userId: "third", role: "vet", displayName: "Rocío" });
   put("prescriber", { userId: "second", licenceNo: "1100001" });
   const valuesFor = (userId) =>
     prefill(practice, { kind: "health_cert" }, horse.id, { clinic, userId, today: "2027-04-24", language: "es" });
   expect(await valuesFor("first")).toMatchObject({ attendingVet: "Lucía", licence: "4100000" });
   expect(await valuesFor("second")).toMatchObject({ attendingVet: "Andrés", licence: "1100001" });
+  expect(await valuesFor("third")).toMatchObject({ attendingVet: "Rocío", licence: undefined });
 });
 
 test("a template with a misspelt placeholder is refused", async () => {

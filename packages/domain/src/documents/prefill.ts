@@ -1,6 +1,7 @@
 // What the clinic already knows, offered as a document's first values.
 import { sortBy, unique } from "../common/lists";
 import { type Day, dayOf } from "../common/time";
+import { licenceOf } from "../kit/prescriptions/licence";
 import { formats } from "../language/formats";
 import { inLanguage, type Language } from "../language/phrases";
 import type { Stored } from "../model/entities";
@@ -41,12 +42,13 @@ export async function todaysVisitOf(
   };
 }
 
-/** The user or, for an assistant, the first vet. A vet with a licence number of their own does not sign under the clinic's. */
+/** The user or, for an assistant, the first vet. Each signs under their own licence number. */
 async function attendingVet(read: Reader, { clinic, userId }: Occasion): Promise<BlankValues> {
   const vets = (await read.list("membership")).filter(({ role }) => role === "vet");
   const vet = vets.find((each) => each.userId === userId) ?? vets[0];
   const own = (await read.list("prescriber")).find((each) => each.userId === vet?.userId);
-  return { attendingVet: own?.displayName ?? vet?.displayName, licence: own?.licenceNo ?? clinic.licenceNo };
+  const licence = await licenceOf(read, clinic, vet?.userId ?? userId);
+  return { attendingVet: own?.displayName ?? vet?.displayName, licence };
 }
 
 /** A horse's markings do not change, so its last identification sheet is the best start for the next. */

@@ -7,7 +7,7 @@ export const UNITS = ["millilitres", "grams", "doses", "tablets", "sachets", "un
 /** The European Medicines Agency's categories, from first choice (D) to avoid (A). */
 export const ANTIBIOTIC_CLASSES = ["not_antibiotic", "ema_d", "ema_c", "ema_b", "ema_a", "ema_unchecked"] as const;
 export const COMPETITION_CLASSES = ["fei_unchecked", "fei_unlisted", "fei_controlled", "fei_banned"] as const;
-export const FOOD_CLASSES = ["food_allowed", "food_essential", "food_barred"] as const;
+export const FOOD_CLASSES = ["food_unchecked", "food_allowed", "food_essential", "food_barred"] as const;
 export const ANTIBIOTIC_USES = ["therapeutic", "prophylactic", "metaphylactic"] as const;
 export const SUPPLIES = ["from_pharmacy", "from_kit", "from_leftovers"] as const;
 
@@ -24,6 +24,14 @@ export const MOVEMENT_REASONS = [
 
 export const isAntibiotic = ({ antibioticClass }: { antibioticClass: string }): boolean =>
   antibioticClass !== "not_antibiotic";
+
+/** Antibiotics, and also medicines against protozoa, fungi and viruses. */
+export const isAntimicrobial = (label: { antibioticClass: string; antimicrobial?: boolean | undefined }): boolean =>
+  isAntibiotic(label) || Boolean(label.antimicrobial);
+
+/** No category A antibiotic has a label for horses, so its prescription is always exceptional. */
+export const isExceptional = ({ offLabel, antibioticClass }: { offLabel: boolean; antibioticClass: string }): boolean =>
+  offLabel || antibioticClass === "ema_a";
 
 /** Whether a prescription can still change. */
 export const isUnissued = ({ status }: { status: string }): boolean => status === "draft" || status === "failed";

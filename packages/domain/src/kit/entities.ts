@@ -7,7 +7,7 @@ import { horseGroup, treatingGroup } from "../model/groups";
 import { CLINICAL_READERS, CLINICIANS } from "../model/roles";
 import * as choices from "./choices";
 import { batchGroup, prescribedGroup, STOCKED, UNISSUED, UNREPORTED } from "./groups";
-import { amount, days, label, prescribedMedicine } from "./medicineFields";
+import { amount, course, days, label, prescribedMedicine } from "./medicineFields";
 
 const { KIT_USERS } = choices;
 
@@ -19,13 +19,17 @@ export const product = declareEntity(
       mgPerKg: field.quantity.optional(),
       competitionClass: z.enum(choices.COMPETITION_CLASSES).default("fei_unchecked"),
       clearanceDays: field.integer(1, 3650).optional(),
-      foodClass: z.enum(choices.FOOD_CLASSES).default("food_allowed"),
+      foodClass: z.enum(choices.FOOD_CLASSES).default("food_unchecked"),
       unitPrice: field.money.optional(),
       packCost: field.money.optional(),
       /** A medicine that the vet gives or hands over is taxed as the service is, not at the reduced rate. */
       vatRate: field.fraction.default(ORDINARY_RATE),
       minStock: amount.optional(),
       archived: z.boolean().optional(),
+    },
+    derived: {
+      /** It was made for a batch that came with only a name, so nobody has said what its unit is. */
+      unitAssumed: z.boolean().optional(),
     },
   },
   { read: KIT_USERS, write: KIT_USERS },
@@ -46,6 +50,10 @@ export const kitItem = declareEntity(
       fedProhibited: z.boolean().default(false),
       /** The main kit, when absent. */
       vehicle: field.text(40).optional(),
+      /** The product's, when absent. */
+      packSize: field.quantity.optional(),
+      /** What one pack cost when it arrived. */
+      packCost: field.money.optional(),
     },
     derived: {
       /** The latest of its movements, by which a report skips the batches that ran out before its period. */
@@ -58,7 +66,7 @@ export const kitItem = declareEntity(
   {
     read: KIT_USERS,
     write: KIT_USERS,
-    editable: ["productId", "drug", "gtin", "batch", "expiry", "antibiotic", "fedProhibited"],
+    editable: ["productId", "drug", "gtin", "batch", "expiry", "antibiotic", "fedProhibited", "packSize", "packCost"],
     idempotent: true,
     references: { productId: "product" },
     groups: ({ qty }) => ["kitItem", qty > 0 && STOCKED],
@@ -126,6 +134,7 @@ export const treatment = declareEntity(
       dose: field.text(),
       route: field.text(40).optional(),
       frequency: field.text().optional(),
+      ...course,
       startDate: field.day,
       endDate: field.day,
       withdrawalDays: days.optional(),
@@ -203,6 +212,7 @@ export const prescription = declareEntity(
       reportedOn: field.day.optional(),
       /** It was issued with a mistake. It keeps its number and its text, and its doses go on a new draft. */
       voidedOn: field.day.optional(),
+      voidReason: field.text(300).optional(),
     },
     derived: {
       /** The details of the vet, the owner and the holding, as they were when it was sent or issued. */
@@ -242,6 +252,7 @@ export const prescription = declareEntity(
       "issuedOn",
       "reportedOn",
       "voidedOn",
+      "voidReason",
     ],
     deletable: true,
     audited: true,

@@ -8,4 +8,6 @@ export const LAW = {
   reportWithinDays: 15,
   /** The longest that six months can be. */
   essentialWithdrawalDays: 184,
+  /** Article 115 of Regulation (EU) 2019/6: the least withdrawal for a use outside the label. */
+  cascade: { timesLabel: 1.5, daysIfLabelSaysZero: 1, daysIfLabelSaysNothing: 28 },
 } as const;

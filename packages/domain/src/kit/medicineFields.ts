@@ -11,12 +11,27 @@ export const label = {
   pharmaForm: field.text().optional(),
   /** Milligrams of active substance in one unit. */
   strength: field.quantity.optional(),
+  /** The strength as the label writes it, where that is not in milligrams: "300.000 UI/ml". */
+  labelledStrength: field.text(60).optional(),
   unit: z.enum(choices.UNITS).default("units"),
   packSize: field.quantity.optional(),
   antibioticClass: z.enum(choices.ANTIBIOTIC_CLASSES).default("not_antibiotic"),
   narcotic: z.boolean().default(false),
+  psychotropic: z.boolean().optional(),
+  /** It acts on protozoa, fungi or viruses. An antibiotic need not say so. */
+  antimicrobial: z.boolean().optional(),
   route: field.text(40).optional(),
   withdrawalDays: days.optional(),
+};
+
+/** So much, every so many hours, for so many days, from a time of the first day. */
+export const course = {
+  doseQty: field.quantity.optional(),
+  everyHours: field.integer(1, 720).optional(),
+  courseDays: field.integer(1, 3650).optional(),
+  firstDoseTime: field.time.optional(),
+  /** The vet gave the first dose, and handed over only the rest. */
+  firstDoseGiven: z.boolean().optional(),
 };
 
 export const prescribedMedicine = z.strictObject({

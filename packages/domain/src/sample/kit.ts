@@ -20,7 +20,14 @@ const STOCK: Stocked[] = [
   ],
   [
     ["Penicilina de ejemplo", "Sample penicillin"],
-    { ...INJECTABLE, substance: "Bencilpenicilina", route: "IM", packSize: 250, antibioticClass: "ema_d" },
+    {
+      ...INJECTABLE,
+      substance: "Bencilpenicilina",
+      labelledStrength: "300.000 UI/ml",
+      route: "IM",
+      packSize: 250,
+      antibioticClass: "ema_d",
+    },
     250,
     40,
   ],
@@ -29,6 +36,7 @@ const STOCK: Stocked[] = [
     {
       ...INJECTABLE,
       substance: "Antígenos",
+      labelledStrength: "1 ml por dosis",
       route: "IM",
       unit: "doses",
       packSize: DOSES_IN_A_PACK,
@@ -102,6 +110,7 @@ export function* products(world: World): Iterable<SampleStep> {
             id: world.id("product", index),
             name: world.say(name),
             withdrawalDays: 0,
+            foodClass: "food_allowed",
             ...prices,
             ...product,
           }),

@@ -14,6 +14,7 @@ import { Screen } from "@/components/commons/layout/Screen";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
+import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
@@ -35,6 +36,10 @@ const TEXTS = {
   replacement: ["Lo sustituye", "Replaced by"],
   replaced: ["Sustituye a", "Replaces"],
   attach: ["Adjuntar archivo", "Attach a file"],
+  passport: [
+    "El caballo queda excluido del consumo humano. Anótalo en su pasaporte antes de tratarlo (sección II, parte II) y comunícalo a la autoridad en 7 días.",
+    "The horse is now excluded from the food chain. Write it in its passport before treating (Section II, Part II), and tell the authority within 7 days.",
+  ],
   revoke: ["Revocar", "Revoke"],
 } as const;
 
@@ -75,6 +80,9 @@ export const SignedDocument = ({ document, horseName }: { document: ClinicDocume
     );
   return (
     <Screen title={titleOfDocument(document)} subtitle={horseName} footer={footer}>
+      {isStaff && status === "signed" && document.templateKey === "food_chain" && (
+        <Notice tone="watch" text={t("passport")} />
+      )}
       <VerificationCard document={document} address={address} pending={pending} />
       {(["replacement", "replaced"] as const).map(
         (link) =>

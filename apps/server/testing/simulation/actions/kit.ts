@@ -24,6 +24,16 @@ export async function giveDose(turn) {
   );
 }
 
+export async function startCourse(turn) {
+  const { dice, read } = turn;
+  const [horse, item] = [await turn.horse(), dice.pick(await read.list("kitItem"))];
+  const [qty, everyHours, days] = [dice.pick(["0.5", "2"]), dice.pick(["12", "24"]), dice.pick(["2", "3"])];
+  const use = { kitItemId: item.id, qty, everyHours, days, exclusionSigned: true, series: turn.series };
+  await turn.record(`starts ${horse.name} on ${qty} of ${item.drug} every ${everyHours} hours for ${days} days`, () =>
+    giveMedicines(read, { horseIds: [horse.id], at: turn.now, uses: [use] }),
+  );
+}
+
 const doseOf = ({ qty, drug }, horse) => `${horse.name}'s ${qty} of ${drug}`;
 
 export async function correctTheDose(turn) {
@@ -31,7 +41,7 @@ export async function correctTheDose(turn) {
   const [other, item] = [await turn.horse(), turn.dice.pick(await turn.read.list("kitItem"))];
   const qty = turn.dice.pick(["1.2", "5", "20"]);
   const [to, correction] = turn.dice.pick([
-    [qty, { qty }],
+    treatment.everyHours ? ["four days", { courseDays: "4" }] : [qty, { qty }],
     [other.name, { horseId: other.id, exclusionSigned: true }],
     [`${item.drug} ${item.batch}`, { kitItemId: item.id, exclusionSigned: true }],
   ]);

@@ -126,7 +126,7 @@ test.each([
     async ({ ofHorse }) => [update("prescription", (await ofHorse("prescription"))[0], { status: "issued" })],
   ],
 ])("a dose on lawful paper is refused as %s by every door, but can be stopped early", async (code, paper) => {
-  const kit = await given({}, { days: "3" });
+  const kit = await given({}, { days: "3", dose: "2 ml al día" });
   const { practice, correct, dose, other, ofHorse, stock } = kit;
   await practice.save(paper(kit));
   const attempts = [
@@ -168,14 +168,15 @@ test("a dose's charge that is sent to another horse is that one's owner's debt",
 
 test("voiding an issued prescription frees its dose, which is then reported once, as corrected", async () => {
   const { practice, ofHorse, correct, dose, stock } = await given({ product: { antibioticClass: "ema_d" } });
-  const voiding = async () =>
-    outcomeOf(practice.save([voidPrescription((await ofHorse("prescription"))[0], "2027-04-24")]));
+  const voiding = async (reason = "Dosis equivocada") =>
+    outcomeOf(practice.save([voidPrescription((await ofHorse("prescription"))[0], "2027-04-24", reason)]));
   expect(await voiding()).toBe("unchangeable");
   await practice.save([issueByHand((await ofHorse("prescription"))[0])]);
   const vet = practice.viewer;
   practice.viewer = { ...vet, role: "staff", permissions: ["records"] };
   expect(await voiding()).toBe("forbidden");
   practice.viewer = vet;
+  expect(await voiding(" ")).toBe("required");
   expect(await voiding()).toBe("accepted");
   await correct({ qty: "2" });
   const voided = { number: "K7-2704-001", voidedOn: "2027-04-24", medicines: [{ qty: 10 }] };
@@ -183,6 +184,7 @@ test("voiding an issued prescription frees its dose, which is then reported once
   expect(await ofHorse("prescription")).toMatchObject([voided, draft]);
   const report = await REPORTS.antibiotics(practice, { from: "2027-04-01", to: "2027-04-30", language: "en" });
   expect(report.prescriptions).toMatchObject([draft]);
+  expect(report.note).toContain("Prescription K7-2704-001 voided on 24/04/2027: Dosis equivocada");
   await practice.save(undoDose(await dose()));
   expect([await stock(), await ofHorse("prescription")]).toMatchObject([100, [voided]]);
 });

@@ -12,7 +12,7 @@ import { amountInWords } from "../products/label";
 import type { Treatment } from "./dose";
 
 /** What a prescription's line says about the product, and its treatment does not. */
-const LABEL_ONLY = ["substance", "pharmaForm", "packSize"] as const;
+const LABEL_ONLY = ["substance", "pharmaForm", "labelledStrength", "packSize"] as const;
 
 const typedAmount = z.object({ qty: quantity.optional() });
 
@@ -28,8 +28,8 @@ export async function correctDose(read: Reader, treatment: Treatment, correction
   // The quantity of what a pharmacy supplies is only on its prescription.
   const isOnlyPrescribed = (name: string) =>
     LABEL_ONLY.some((each) => each === name) || (name === "qty" && !treatment.kitItemId);
-  // These two also teach the product what its label lacks, unless they were typed for another product.
-  const isOnLabel = (name: string) => !changes.kitItemId && (name === "route" || name === "withdrawalDays");
+  // These also teach the product what its label lacks, unless the use is off-label or they were typed for another product.
+  const isOnLabel = (name: string) => !changes.kitItemId && ["route", "withdrawalDays", "offLabel"].includes(name);
   const label = filterKeys<unknown>(changes, (name) => isOnlyPrescribed(name) || isOnLabel(name));
   const draft = Object.keys(label).length > 0 ? await prescriptionOf(read, treatment) : undefined;
   const index = draft?.medicines.findIndex(({ treatmentId }) => treatmentId === treatment.id) ?? -1;

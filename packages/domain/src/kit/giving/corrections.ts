@@ -2,13 +2,16 @@
 import { groupBy } from "../../common/lists";
 import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
-import { changedFields, update, type Write } from "../../model/writes";
+import { changedFields, patched, update, type Write } from "../../model/writes";
 import { isUnissued } from "../choices";
 import { type PrescribedMedicine, prescriptionOf } from "../prescriptions/prescriptions";
 import { LABEL_FIELDS, labelOf } from "../products/label";
+import { lawfulWithdrawal } from "../products/withdrawal";
 import { batchesOf, batchInEveryVehicle, treatmentsWith } from "../stock/batches";
 
 type Treatment = Stored<"treatment">;
+
+const CLASSES = ["antibioticClass", "narcotic", "psychotropic", "antimicrobial", "competitionClass", "foodClass"];
 
 /** Changes these treatments' lines on the prescriptions that can still change. */
 async function amendDrafts(
@@ -34,23 +37,23 @@ export async function relabelDoses(read: Reader, previous: Stored<"product">, ne
   const [before, label] = [labelOf(previous), labelOf(next)];
   const learnt = LABEL_FIELDS.filter((name) => before[name] === undefined && label[name] !== undefined);
   const changed = changedFields(previous, next);
-  const isReclassed = ["antibioticClass", "narcotic", "competitionClass"].some((name) => name in changed);
+  const isReclassed = CLASSES.some((name) => name in changed);
   if (learnt.length === 0 && !isReclassed) return [];
 
   const treatments = await treatmentsWith(read, await batchesOf(read, next.id));
-  const { antibioticClass, narcotic, competitionClass } = next;
+  const { antibioticClass, narcotic, psychotropic, antimicrobial } = label;
+  const { competitionClass } = next;
   const drafts = await amendDrafts(read, treatments, (medicine) => {
     const gaps = learnt.filter((name) => medicine[name] === undefined && !medicine.offLabel);
-    return { ...medicine, ...Object.fromEntries(gaps.map((name) => [name, label[name]])), antibioticClass, narcotic };
+    const filled = Object.fromEntries(gaps.map((name) => [name, label[name]]));
+    return patched(medicine, { ...filled, antibioticClass, narcotic, psychotropic, antimicrobial });
   });
   const doses = treatments.map(async (treatment) => {
     const isLearnt = learnt.includes("withdrawalDays") && treatment.withdrawalDays === undefined;
     const prescribed = isLearnt ? (await prescriptionOf(read, treatment))?.medicines : undefined;
     const isOnLabel = isLearnt && !prescribed?.some((one) => one.treatmentId === treatment.id && one.offLabel);
-    return update("treatment", treatment, {
-      competitionClass,
-      ...(isOnLabel && { withdrawalDays: label.withdrawalDays }),
-    });
+    const withdrawalDays = isOnLabel ? label.withdrawalDays : lawfulWithdrawal(next, treatment);
+    return update("treatment", treatment, { competitionClass, withdrawalDays });
   });
   return [...drafts, ...(await Promise.all(doses))];
 }

@@ -11,8 +11,9 @@ import { create, patched } from "../../model/writes";
 import { type PrescribedMedicine, prescriptionOf } from "../prescriptions/prescriptions";
 import { amountInWords, labelOf } from "../products/label";
 import type { Medicine } from "../products/medicine";
-import { isGiving } from "../stock/stock";
+import { isGiving, sumQty } from "../stock/stock";
 import { kitWords } from "../words";
+import { givenNowOf } from "./course";
 
 export type Treatment = Stored<"treatment">;
 /** A treatment as it is written, before the rules have stamped it with its clinic and author. */
@@ -61,14 +62,35 @@ export const plainDose = (
 export const regimenOf = ({ dose, qty, unit }: Dose): string | undefined =>
   qty && unit && dose === amountInWords(qty, unit) ? undefined : dose;
 
-/** Vets may not sell medicines, so what is handed over is billed at what it cost. Nothing when no price is known. */
-export function priceOf(medicine: Medicine, qty: number, handedOver: boolean) {
+/**
+ * Vets may not sell medicines, so what is handed over is billed at what it cost. The part of it that the vet gave on
+ * the spot, `givenNow`, has the product's price. Nothing when no price is known.
+ */
+export function priceOf(medicine: Medicine, qty: number, handedOver: boolean, givenNow = 0) {
   const { name, unit, unitPrice, packCost, packSize, vatRate } = medicine;
   if (!handedOver)
     return unitPrice ? { name: `${name} (${say(kitWords.value[unit], "es")})`, qty, unitPrice, vatRate } : undefined;
-  if (!packCost || !packSize) return undefined;
-  const cost = toMoney(new Big(packCost).times(qty).div(packSize));
-  return { name: `${name} · ${amountInWords(qty, unit)}`, qty: 1, unitPrice: cost, vatRate };
+  const given = Math.min(givenNow, qty);
+  const left = sumQty([qty, -given]);
+  const parts = [
+    ...(given > 0 && unitPrice ? [{ words: amountInWords(given, unit), net: new Big(unitPrice).times(given) }] : []),
+    ...(left > 0 && packCost && packSize
+      ? [
+          {
+            words: amountInWords(left, unit) + (given > 0 ? " (cesión)" : ""),
+            net: new Big(packCost).times(left).div(packSize),
+          },
+        ]
+      : []),
+  ];
+  if (parts.length === 0) return undefined;
+  const net = toMoney(parts.reduce((sum, part) => sum.plus(part.net), new Big(0)));
+  return {
+    name: `${name} · ${parts.map(({ words }) => words).join(" + ")}`.slice(0, 120),
+    qty: 1,
+    unitPrice: net,
+    vatRate,
+  };
 }
 
 /** `earlier` is the number of movements that the dose has had on this horse, so that no two get the same id. */
@@ -85,8 +107,14 @@ export const takingFromKit = ({ id, kitItemId, horseId, qty, at, handedOver }: K
 
 export function chargingFor(dose: KitDose, medicine: Medicine) {
   const { id, horseId, qty, at, visitId, handedOver = false, waived } = dose;
-  const price = !waived && priceOf(medicine, qty, handedOver);
+  const price = !waived && priceOf(medicine, qty, handedOver, givenNowOf(dose));
   return price ? [create("serviceLine", { ...price, id: lineIdOf(id), horseId, visitId, at })] : [];
+}
+
+/** A course's last dose may fall on the morning after its last day, and that does not make it a day longer. */
+export function daysOf({ startDate, endDate, courseDays }: Dose): number {
+  const spanned = daysBetween(startDate, endDate) + 1;
+  return courseDays !== undefined && Math.abs(spanned - courseDays) <= 1 ? courseDays : spanned;
 }
 
 /** What a prescription's line repeats from its treatment. */
@@ -103,7 +131,7 @@ export function prescribedFrom(treatment: Dose) {
     offLabel,
     antibioticUse,
   } = treatment;
-  const days = daysBetween(treatment.startDate, treatment.endDate) + 1;
+  const days = daysOf(treatment);
   return patched<Partial<PrescribedMedicine>>(
     {},
     { treatmentId, drug, dose, days, route, batch, qty, withdrawalDays, justification, offLabel, antibioticUse },

@@ -14,6 +14,7 @@ import { prescribedMedicine } from "../medicineFields";
 import { isClosed, type PrescribedMedicine, type Prescription, prescriptionOf } from "../prescriptions/prescriptions";
 import { readMedicine } from "../products/medicine";
 import { shortage, undoMovement } from "../stock/stock";
+import { givenNowOf } from "./course";
 import {
   asKitDose,
   chargingFor,
@@ -74,11 +75,16 @@ export const moveDoseCharge = consequence({
     if (!before || !dose || !medicine) return line && !next ? unlessInvoiced(remove("serviceLine", line)) : [];
 
     const isRepriced =
-      differIn(before, dose, "productId", "handedOver") || Boolean(before.waived) !== Boolean(dose.waived);
+      differIn(before, dose, "productId", "handedOver") ||
+      Boolean(before.waived) !== Boolean(dose.waived) ||
+      Boolean(dose.handedOver && givenNowOf(before) !== givenNowOf(dose)) ||
+      // Another batch may have cost something else.
+      Boolean(dose.handedOver && line && !line.invoiceId && differIn(before, dose, "kitItemId"));
     if (!line) return isRepriced ? chargingFor(dose, medicine) : [];
     if (!isRepriced && !differIn(before, dose, "qty", "horseId", "at")) return [];
     const { horseId, qty, at, handedOver = false } = dose;
-    const price = isRepriced || (handedOver && qty !== before.qty) ? priceOf(medicine, qty, handedOver) : {};
+    const price =
+      isRepriced || (handedOver && qty !== before.qty) ? priceOf(medicine, qty, handedOver, givenNowOf(dose)) : {};
     if (!price || dose.waived) return unlessInvoiced(remove("serviceLine", line));
     const payers = horseId === line.horseId ? line.payers : await payersOf(horseId, at, context);
     return unlessInvoiced(update("serviceLine", line, { ...(!handedOver && { qty }), ...price, horseId, at, payers }));

@@ -41,3 +41,15 @@ export const excludeFromFoodChain = consequence({
 export const foodChainRules: Rules<"horse"> = {
   check: (_next, _previous, _context, given) => ("foodChain" in given ? { foodChainBeforeDose: null } : undefined),
 };
+
+/** An exclusion cannot be reversed, so revoking the paper does not lift it. */
+const excludeOnSignature = consequence({
+  writes: ["horse"],
+  async run({ previous, next }: Transition<"document">, { read }) {
+    const isSigned = next?.templateKey === "food_chain" && next.status === "signed" && previous?.status !== "signed";
+    const horse = isSigned && (await read.get("horse", next.horseId));
+    return horse ? [update("horse", horse, { foodChain: "excluded", foodChainBeforeDose: null })] : [];
+  },
+});
+
+export const signedExclusionRules: Rules<"document"> = { consequences: { excludeOnSignature } };

@@ -21,7 +21,10 @@ test("one save writes the movement, treatment, charge and prescription of each h
   const { practice, give, stock, ofHorse, horseId, home } = await practiceWithKit();
   const second = await practice.add("horse", { name: "Duquesa", ...home });
   expect(await outcomeOf(give({ qty: "51" }, [horseId, second.id]))).toBe("not_enough_stock");
-  await give([{ qty: "10,5" }, { qty: "20", handedOver: true, days: "3" }], [horseId, second.id]);
+  await give(
+    [{ qty: "10,5" }, { qty: "20", handedOver: true, days: "3", dose: "5 ml cada 18 horas" }],
+    [horseId, second.id],
+  );
   expect(await stock()).toBe(39);
   expect(await ofHorse("treatment")).toMatchObject([
     { dose: "10,5 ml", batch: "L1", withdrawalDays: 10, endDate: "2027-04-24" },

@@ -1,61 +1,25 @@
 // Recording a dose. Every door, from a visit to a bare record sent through the API, ends in `recordingOf`.
-import { z } from "zod";
-import * as field from "../../common/fields";
 import { derivedId, newId } from "../../common/ids";
 import { groupBy, unique } from "../../common/lists";
 import { type Problem, Refusal, refuse } from "../../common/refusal";
-import { addDays, type Day, dayOf, type Instant } from "../../common/time";
+import { addDays, type Day, dayOf, type Instant, instantAt, type Time, wallClock } from "../../common/time";
 import type { Stored } from "../../model/entities";
 import { parseForm } from "../../model/parseForm";
 import type { Reader } from "../../model/rules";
 import { alone, create, patched, type Write } from "../../model/writes";
-import { ANTIBIOTIC_USES } from "../choices";
+import { STOCKED } from "../groups";
 import { clinicalProblem, type Medicine, needsExclusion, readMedicine } from "../products/medicine";
-import { batchProblem, shortage, sumQty } from "../stock/stock";
+import { proposedWithdrawal, withdrawalProblem } from "../products/withdrawal";
+import { firstReceiptOf, redateReceipt } from "../stock/receiving";
+import { batchProblem, drawingFrom } from "../stock/stock";
+import { type Course, totalOf, workedOut } from "./course";
 import { chargingFor, doseIdOf, type KitDose, ledgerOf, plainDose, prescribedLine, takingFromKit } from "./dose";
+import { courseIn, type MedicineUse, type TypedUse, typedUse } from "./medicineUse";
 
-/** A form's values for one medicine, as typed. Quantities are for each horse. */
-export interface MedicineUse {
-  kitItemId: string;
-  /** What leaves the kit. */
-  qty: string;
-  /** How it is taken, where that is more than the quantity given once. */
-  dose?: string;
-  route?: string;
-  days?: string;
-  indication?: string;
-  withdrawalDays?: string;
-  clearanceDays?: string;
-  /** Left with the owner to finish a course, and so billed at cost. */
-  handedOver?: boolean;
-  offLabel?: boolean;
-  antibioticUse?: (typeof ANTIBIOTIC_USES)[number];
-  justification?: string;
-  /** The vet has signed the horse's exclusion from the food chain in its passport. */
-  exclusionSigned?: boolean;
-  /** The prescription series of the device on which it is entered. */
-  series?: string;
-}
-
-const typedUse = z.object({
-  kitItemId: field.id,
-  qty: field.quantity,
-  dose: field.text().optional(),
-  route: field.text(40).optional(),
-  days: field.integer(1, 3650).default(1),
-  indication: field.text(140).optional(),
-  withdrawalDays: field.integer(0, 3650).optional(),
-  clearanceDays: field.integer(1, 3650).optional(),
-  handedOver: z.boolean().default(false),
-  offLabel: z.boolean().default(false),
-  antibioticUse: z.enum(ANTIBIOTIC_USES).default("therapeutic"),
-  justification: field.text(300).optional(),
-  exclusionSigned: z.boolean().default(false),
-  series: z.string().optional(),
-});
+export type { MedicineUse };
 
 type Horse = Stored<"horse">;
-type Use = z.output<typeof typedUse> & { index: number; item: Stored<"kitItem">; medicine: Medicine };
+type Use = TypedUse & { index: number; course: Course | undefined; item: Stored<"kitItem">; medicine: Medicine };
 export type DosePart = "kitMovement" | "serviceLine" | "prescription";
 
 export interface Recorded {
@@ -83,23 +47,49 @@ export async function recordingOf(
   return [...writes, create("prescription", { ...paper, horseId, treatmentId, at, supply: "from_kit", medicines })];
 }
 
-async function readUse(read: Reader, use: MedicineUse, index: number): Promise<Use> {
+async function readUse(read: Reader, use: MedicineUse, index: number, now: Time): Promise<Use> {
   const parsed = parseForm(typedUse, use);
   const item = (await read.get("kitItem", parsed.kitItemId)) ?? refuse("missing_reference", "kitItemId");
-  return { ...parsed, index, item, medicine: await readMedicine(read, item) };
+  const course = courseIn(parsed, now);
+  if (!course && parsed.days > 1 && !parsed.dose) refuse("regimen_required", "everyHours");
+  const qty = course ? totalOf(course) : parsed.qty;
+  return { ...parsed, index, item, course, qty, medicine: await readMedicine(read, item) };
 }
 
-function problemOf(uses: Use[], horses: Horse[], at: Instant, day: Day): Problem | undefined {
-  const ofUse = (use: Use) => {
-    const { item, medicine } = use;
-    const taken = sumQty(uses.filter((other) => other.item.id === item.id).flatMap(({ qty }) => horses.map(() => qty)));
-    return [
-      batchProblem(item, medicine, day),
-      shortage(item, taken, at),
-      ...horses.map((horse) => clinicalProblem(medicine, horse, use)),
-    ];
+const problemOf = (uses: Use[], horses: Horse[], day: Day): Problem | undefined =>
+  uses
+    .flatMap((use) => [
+      batchProblem(use.item, use.medicine, day),
+      withdrawalProblem(use.medicine, use),
+      ...horses.map((horse) => clinicalProblem(use.medicine, horse, use)),
+    ])
+    .find(Boolean);
+
+/** Each horse's uses, with the batch that each comes from once the chosen one has run out. */
+async function drawnForEach(read: Reader, uses: Use[], horses: Horse[], at: Instant, day: Day): Promise<Use[][]> {
+  const draw = drawingFrom(await read.list("kitItem", STOCKED), day, at);
+  const fromBatch = async (use: Use) => {
+    const item = draw(use.item, use.qty);
+    if (item) return { ...use, item, medicine: await readMedicine(read, item) };
+    const params = { drug: use.item.drug, left: use.item.qty };
+    return refuse("not_enough_stock", "medicines", params);
   };
-  return uses.flatMap(ofUse).find(Boolean);
+  return Promise.all(horses.map(() => Promise.all(uses.map(fromBatch))));
+}
+
+/** The narcotics book must not go below zero, so a dose from before its batch's receipt asks when that really was. */
+async function redatedReceipts(read: Reader, uses: Use[], at: Instant, timeZone: string) {
+  const writes: Write<"kitMovement">[] = [];
+  for (const [use] of groupBy(uses, ({ item }) => item.id).values()) {
+    const receipt = use?.medicine.narcotic && (await firstReceiptOf(read, use.item));
+    if (!receipt || receipt.at <= at) continue;
+    const arrived = use.receivedOn && instantAt(use.receivedOn, "00:00", timeZone);
+    const params = { drug: use.item.drug, day: dayOf(receipt.at, timeZone) };
+    writes.push(
+      ...redateReceipt(receipt, arrived && arrived <= at ? arrived : refuse("received_later", "medicines", params)),
+    );
+  }
+  return writes;
 }
 
 export interface Giving {
@@ -115,8 +105,14 @@ export interface Giving {
   eventId?: string;
 }
 
-function writesOfHorse(read: Reader, uses: Use[], horse: Horse, day: Day, giving: Giving & { key: string }) {
-  const { at, visitId, key } = giving;
+function writesOfHorse(
+  read: Reader,
+  uses: Use[],
+  horse: Horse,
+  day: Day,
+  giving: Giving & { key: string; timeZone: string },
+) {
+  const { at, visitId, key, timeZone } = giving;
   // A rule makes a quoted service's doses on the device and on the server, where a merge may have changed the horse's id.
   const whose = giving.serviceLineIds?.[horse.id] === key ? "own" : horse.id;
   // A narcotic goes on the official pad, so it shares a prescription with nothing else.
@@ -124,7 +120,9 @@ function writesOfHorse(read: Reader, uses: Use[], horse: Horse, day: Day, giving
   return bundles.map(async (bundle) => {
     const prescriptionId = derivedId("prescribed", key, whose, String(bundle[0]?.index));
     const recorded = bundle.map((use): Recorded => {
-      const { item, medicine, qty, dose, route, withdrawalDays, clearanceDays, justification, handedOver } = use;
+      const { item, medicine, qty, dose, route, clearanceDays, justification, handedOver, course, firstDoseGiven } =
+        use;
+      const withdrawalDays = use.withdrawalDays ?? proposedWithdrawal(medicine, use.offLabel);
       const typed = patched({}, { dose, route, withdrawalDays, clearanceDays, justification });
       return {
         medicine,
@@ -134,6 +132,12 @@ function writesOfHorse(read: Reader, uses: Use[], horse: Horse, day: Day, giving
           ...{ handedOver, offLabel: use.offLabel, antibioticUse: use.antibioticUse, visitId, prescriptionId },
           id: doseIdOf(key, whose, use.index),
           endDate: addDays(day, use.days - 1),
+          ...(course && {
+            ...course,
+            ...workedOut(course, medicine.unit, day, timeZone),
+            firstDoseGiven,
+            handedOver: true,
+          }),
           serviceLineId: giving.serviceLineIds?.[horse.id],
           eventId: giving.eventId,
           exclusionSigned: needsExclusion(medicine, horse) || undefined,
@@ -155,7 +159,9 @@ function writesOfHorse(read: Reader, uses: Use[], horse: Horse, day: Day, giving
 export async function dosesByHorse(read: Reader, giving: Giving): Promise<Write<"treatment" | DosePart>[][]> {
   const { horseIds, at, key = newId() } = giving;
   if (giving.uses.length === 0) return horseIds.map(() => []);
-  const reading = Promise.all(giving.uses.map((use, index) => readUse(read, use, index)));
+  const { timeZone } = (await read.list("clinic"))[0] ?? refuse("not_found");
+  const { day, time } = wallClock(at, timeZone);
+  const reading = Promise.all(giving.uses.map((use, index) => readUse(read, use, index, time)));
   const uses = await reading.catch((error: unknown) => {
     if (!(error instanceof Refusal)) throw error;
     const [problem] = error.problems;
@@ -164,12 +170,15 @@ export async function dosesByHorse(read: Reader, giving: Giving): Promise<Write<
   const horses = await Promise.all(
     horseIds.map(async (id) => (await read.get("horse", id)) ?? refuse("missing_reference", "horseId")),
   );
-  const [clinic] = await read.list("clinic");
-  const day = dayOf(at, (clinic ?? refuse("not_found")).timeZone);
-  const problem = problemOf(uses, horses, at, day);
+  const problem = problemOf(uses, horses, day);
   if (problem) throw new Refusal({ ...problem, field: "medicines" });
+  const drawn = await drawnForEach(read, uses, horses, at, day);
+  const receipts = await redatedReceipts(read, drawn.flat(), at, timeZone);
   return Promise.all(
-    horses.map(async (horse) => (await Promise.all(writesOfHorse(read, uses, horse, day, { ...giving, key }))).flat()),
+    horses.map(async (horse, index) => [
+      ...(index === 0 ? receipts : []),
+      ...(await Promise.all(writesOfHorse(read, drawn[index]!, horse, day, { ...giving, key, timeZone }))).flat(),
+    ]),
   );
 }
 

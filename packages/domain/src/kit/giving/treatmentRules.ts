@@ -8,13 +8,16 @@ import type { RuleContext, Rules } from "../../model/rules";
 import { changedFields, type Patch, patched } from "../../model/writes";
 import { amountInWords } from "../products/label";
 import { clinicalProblem, readMedicine } from "../products/medicine";
+import { lawfulWithdrawal, proposedWithdrawal, withdrawalProblem } from "../products/withdrawal";
 import { batchProblem, shortage } from "../stock/stock";
+import { isCourse, workedOut } from "./course";
 import { asKitDose, copiedFromBatch, plainDose, regimenOf, type Treatment } from "./dose";
 import { moveDoseCharge, moveDoseStock, movePrescriptionLine } from "./following";
 import { excludeFromFoodChain } from "./foodChain";
 import { recordingOf } from "./giving";
 
 const LONGEST_TREATMENT_DAYS = 3660;
+const COURSE_FIELDS = ["doseQty", "everyHours", "courseDays", "firstDoseTime"] as const;
 
 function requirePlausibleSpan({ startDate, endDate }: Treatment): void {
   if (endDate < startDate) refuse("ends_before_start", "endDate");
@@ -47,6 +50,11 @@ export async function impliedBy(previous: Treatment, next: Treatment, { read, cl
     const noon = instantAt(day, "12:00", clinic.timeZone);
     Object.assign(implied, { startDate: day, endDate, at: noon < now ? noon : now });
   }
+  if (isCourse(next) && unit && (COURSE_FIELDS.some((name) => name in changed) || implied.startDate || implied.unit)) {
+    const { endDate, ...amounts } = workedOut(next, unit, String(implied.startDate ?? next.startDate), clinic.timeZone);
+    const isRedosed = implied.unit ?? COURSE_FIELDS.some((name) => name in changed);
+    Object.assign(implied, { endDate }, isRedosed && amounts);
+  }
   return filterKeys<unknown>(implied, (name) => !(name in changed));
 }
 
@@ -55,6 +63,26 @@ function report(problem: Problem | undefined, isNew: boolean, { moment, flag }: 
   if (!problem) return;
   if (moment === "entry" || !isNew) throw new Refusal(problem);
   flag(problem);
+}
+
+/** A quantity beside a number of days reads as a daily dose, so more than one day needs the dose and its interval. */
+function requireRegimen(next: Treatment, changed: object, { moment, isRestoring }: RuleContext): void {
+  if (moment !== "entry" || isRestoring) return;
+  const emptied = COURSE_FIELDS.find((name) => name in changed && next[name] === undefined);
+  if (emptied) refuse("required", emptied);
+  const isBare = next.kitItemId && next.endDate > next.startDate && !next.frequency && regimenOf(next) === undefined;
+  if (isBare && ("endDate" in changed || "dose" in changed)) refuse("regimen_required", "dose");
+}
+
+/** A period that was typed too short is a problem. Any other is raised to the least that the law allows. */
+async function withdrawalOf(next: Treatment, previous: Treatment | undefined, given: Treatment, context: RuleContext) {
+  const changed = changedFields(previous ?? {}, next);
+  const isAffected = ["withdrawalDays", "offLabel", "productId"].some((name) => name in changed);
+  const product = isAffected && (await context.read.get("product", next.productId ?? ""));
+  if (!product) return {};
+  if (!context.isRestoring && given.withdrawalDays !== previous?.withdrawalDays)
+    report(withdrawalProblem(product, next), !previous, context);
+  return { withdrawalDays: lawfulWithdrawal(product, next) };
 }
 
 /** A treatment that names a batch and no prescription came from a script, and gets the parts that the app would send. */
@@ -85,7 +113,9 @@ export const treatmentRules: Rules<"treatment"> = {
     const isEarlier = startDate && startDate !== dayOf(now, clinic.timeZone);
     const at = given.at ?? (isEarlier ? instantAt(startDate, "12:00", clinic.timeZone) : now);
     const day = startDate ?? dayOf(at, clinic.timeZone);
-    return plainDose(item, await readMedicine(read, item), { horse, qty, at, day });
+    const medicine = await readMedicine(read, item);
+    const withdrawalDays = proposedWithdrawal(medicine, given.offLabel);
+    return { ...plainDose(item, medicine, { horse, qty, at, day }), withdrawalDays };
   },
 
   async check(given, previous, context) {
@@ -105,11 +135,13 @@ export const treatmentRules: Rules<"treatment"> = {
       ("horseId" in changed || "productId" in changed) && (await read.get("product", next.productId ?? ""));
     const horse = product && (await read.get("horse", next.horseId));
     if (product && horse && !context.isRestoring) report(clinicalProblem(product, horse, next), !previous, context);
-    if (previous) return implied;
+    requireRegimen(next, changed, context);
+    const withdrawal = await withdrawalOf(next, previous, given, context);
+    if (previous) return { ...implied, ...withdrawal };
     // While the dose was waiting to be sent, a colleague may have corrected its batch's number or removed its service.
     const service = await read.get("serviceLine", next.serviceLineId ?? "", horseGroup(next.horseId));
     const event = await read.get("reproEvent", next.eventId ?? "", horseGroup(next.horseId));
-    return { ...(item && { batch: item.batch }), serviceLineId: service?.id, eventId: event?.id };
+    return { ...withdrawal, ...(item && { batch: item.batch }), serviceLineId: service?.id, eventId: event?.id };
   },
 
   consequences: { moveDoseStock, moveDoseCharge, movePrescriptionLine, completeBareDose, excludeFromFoodChain },

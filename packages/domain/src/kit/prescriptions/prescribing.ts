@@ -6,10 +6,12 @@ import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import { parseForm } from "../../model/parseForm";
 import type { Reader } from "../../model/rules";
-import { create, update, type Write } from "../../model/writes";
+import { create, isBlank, patched, update, type Write } from "../../model/writes";
+import { daysOf } from "../giving/dose";
 import { prescribedMedicine } from "../medicineFields";
 import { LABEL_FIELDS, labelOf } from "../products/label";
 import { clinicalProblem, type Medicine, needsExclusion } from "../products/medicine";
+import { lawfulWithdrawal } from "../products/withdrawal";
 import type { PrescribedMedicine, Prescription } from "./prescriptions";
 
 interface Prescribing {
@@ -23,17 +25,25 @@ interface Prescribing {
   typed: object;
 }
 
-function courseOf(medicine: PrescribedMedicine, startDate: Day) {
+function courseOf(medicine: PrescribedMedicine, startDate: Day, given?: Stored<"treatment">) {
   const { dose, route, days, withdrawalDays, justification, offLabel, antibioticUse } = medicine;
-  const endDate = addDays(startDate, days - 1);
+  // The last dose of a course by the hour may fall on the morning after its last day.
+  const endDate = given && daysOf(given) === days ? given.endDate : addDays(startDate, days - 1);
   return { dose, route, withdrawalDays, justification, offLabel, antibioticUse, startDate, endDate };
+}
+
+/** A withdrawal that was not typed is raised to the least that the law allows. One typed too short is refused later. */
+function lineFrom(known: object | undefined, typed: object, product: Medicine | undefined): PrescribedMedicine {
+  const line = parseForm(prescribedMedicine, { ...known, ...typed });
+  const isTyped = "withdrawalDays" in typed && !isBlank(typed.withdrawalDays);
+  return product && !isTyped ? patched(line, { withdrawalDays: lawfulWithdrawal(product, line) }) : line;
 }
 
 /** Adds a medicine and its treatment to a prescription, which is drafted if it is the first. */
 export async function prescribe(read: Reader, prescribing: Prescribing): Promise<Write[]> {
   const { horse, prescriptionId, series, today, product, typed } = prescribing;
   const treatmentId = newId();
-  const medicine = parseForm(prescribedMedicine, { ...(product && labelOf(product)), ...typed, treatmentId });
+  const medicine = lineFrom(product && labelOf(product), { ...typed, treatmentId }, product);
   const exclusionSigned = (product && needsExclusion(product, horse) && prescribing.exclusionSigned) || undefined;
   const problem = product && clinicalProblem(product, horse, { ...medicine, exclusionSigned });
   if (problem) throw new Refusal(problem);
@@ -63,14 +73,15 @@ export async function prescribe(read: Reader, prescribing: Prescribing): Promise
  * they are typed only once.
  */
 export async function amendMedicine(read: Reader, draft: Prescription, index: number, typed: object): Promise<Write[]> {
-  const medicine = parseForm(prescribedMedicine, { ...(draft.medicines[index] ?? refuse("not_found")), ...typed });
-  const treatment = await read.get("treatment", medicine.treatmentId ?? "", horseGroup(draft.horseId));
+  const line = draft.medicines[index] ?? refuse("not_found");
+  const treatment = await read.get("treatment", line.treatmentId ?? "", horseGroup(draft.horseId));
   const product = await read.get("product", treatment?.productId ?? "");
+  const medicine = lineFrom(line, typed, product);
   // Values typed for an off-label use are not the label's, so they are not saved on the product.
   const learnt = LABEL_FIELDS.filter((name) => !medicine.offLabel && product?.[name] === undefined);
   return [
     update("prescription", draft, { medicines: draft.medicines.map((each, at) => (at === index ? medicine : each)) }),
-    ...(treatment ? [update("treatment", treatment, courseOf(medicine, treatment.startDate))] : []),
+    ...(treatment ? [update("treatment", treatment, courseOf(medicine, treatment.startDate, treatment))] : []),
     ...(product ? [update("product", product, Object.fromEntries(learnt.map((name) => [name, medicine[name]])))] : []),
   ];
 }

@@ -3,8 +3,9 @@ import { headed, type Stationery } from "../../billing/papers/paperParts";
 import { refuse } from "../../common/refusal";
 import { dotted, formats } from "../../language/formats";
 import { say } from "../../language/phrases";
+import { patched } from "../../model/writes";
 import type { Block, Paper } from "../../paper/paper";
-import { isAntibiotic } from "../choices";
+import { isAntimicrobial, isExceptional } from "../choices";
 import { amountInWords } from "../products/label";
 import { kitWords } from "../words";
 import {
@@ -35,15 +36,18 @@ function medicineBlocks(medicine: PrescribedMedicine): Block[] {
           "Medicamento",
           drug,
           substance,
-          dotted(pharmaForm, strength !== undefined && `${format.number(strength)} mg/${word(unit)}`),
+          dotted(
+            pharmaForm,
+            medicine.labelledStrength ?? (strength !== undefined && `${format.number(strength)} mg/${word(unit)}`),
+          ),
           batch && `Lote ${batch}`,
         ),
         fact(
           "Posología",
           medicine.dose,
           dotted(`Vía ${medicine.route}`, inDays(medicine.days)),
-          medicine.offLabel ? "Prescripción excepcional" : "Prescripción ordinaria",
-          isAntibiotic(medicine) ? `Uso ${word(medicine.antibioticUse).toLowerCase()}` : undefined,
+          isExceptional(medicine) ? "Prescripción excepcional" : "Prescripción ordinaria",
+          isAntimicrobial(medicine) ? `Uso ${word(medicine.antibioticUse).toLowerCase()}` : undefined,
         ),
         fact(
           "Cantidad",
@@ -100,7 +104,8 @@ export function prescriptionPaper(prescriptions: readonly Prescription[], statio
     ]),
   );
   return {
-    ...headed(stationery, "es"),
+    // The prescriber's own licence is the only one that may appear.
+    ...headed({ ...stationery, clinic: patched(stationery.clinic, { licenceNo: null }) }, "es"),
     title: "Receta veterinaria",
     reference: prescriptions.length === 1 ? prescriptions[0]?.number : undefined,
     footnote: "Sin validez hasta que la firme a mano el veterinario. Consérvese cinco años.",

@@ -7,7 +7,7 @@ import { horseGroup } from "../../model/groups";
 import { holds } from "../../model/roles";
 import type { Reader, RuleContext, Rules } from "../../model/rules";
 import { changedFields, create, patched, update } from "../../model/writes";
-import { isAntibiotic, isUnissued } from "../choices";
+import { isUnissued } from "../choices";
 import { prescribedLine } from "../giving/dose";
 import { prescribedGroup } from "../groups";
 import { medicineNamed } from "../products/medicine";
@@ -16,6 +16,7 @@ import {
   gapsOf,
   hasNarcotic,
   isClosed,
+  mayBeLongTerm,
   type Parties,
   type PrescribedMedicine,
   type Prescription,
@@ -23,7 +24,7 @@ import {
 
 /** For prescriptions that reach the server with no device's series. */
 const SERVER_SERIES = "RX";
-const FREE_AFTER_ISSUE = ["reportedOn", "voidedOn"];
+const FREE_AFTER_ISSUE = ["reportedOn", "voidedOn", "voidReason"];
 
 /** Series, year and month, and a serial that starts again each month: K7M2QX-2704-003. */
 async function nextNumber(read: Reader, series: string, date: string): Promise<string> {
@@ -51,7 +52,12 @@ async function withCorrectionsSince(read: Reader, prescription: Prescription) {
     const dose = await doseOn(read, prescription, line);
     if (!dose?.kitItemId) return line;
     const { antibioticClass, narcotic } = (await read.get("product", dose.productId ?? "")) ?? line;
-    return patched(line, { batch: dose.batch, antibioticClass, narcotic });
+    return patched(line, {
+      batch: dose.batch,
+      antibioticClass,
+      narcotic,
+      withdrawalDays: dose.withdrawalDays ?? line.withdrawalDays,
+    });
   });
   return { medicines: await Promise.all(medicines) };
 }
@@ -177,13 +183,14 @@ export const prescriptionRules: Rules<"prescription"> = {
 
   async check(next, previous, context) {
     const changed = Object.keys(changedFields(previous ?? { status: "draft" }, next));
-    if (changed.includes("voidedOn")) {
+    if (changed.includes("voidedOn") || changed.includes("voidReason")) {
       if (!holds(context.viewer, ["prescribing"])) refuse("forbidden", "voidedOn");
       if (previous?.status !== "issued" || !next.voidedOn) refuse("unchangeable", "voidedOn");
+      if (!next.voidReason) refuse("required", "voidReason");
     }
     const frozen = previous && !isUnissued(previous) && changed.find((field) => !FREE_AFTER_ISSUE.includes(field));
     if (frozen) refuse("prescription_closed", frozen);
-    if (next.longTerm && (hasNarcotic(next) || next.medicines.some(isAntibiotic))) refuse("not_long_term", "longTerm");
+    if (next.longTerm && !mayBeLongTerm(next)) refuse("not_long_term", "longTerm");
     if (previous && changed.includes("medicines")) await requireDosesAsGiven(context.read, previous, next);
     return {
       ...(!previous && (await freeNumber(next, context))),

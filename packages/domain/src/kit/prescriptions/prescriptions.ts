@@ -6,9 +6,10 @@ import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import { update, type Write } from "../../model/writes";
-import { isAntibiotic, isUnissued } from "../choices";
+import { isAntimicrobial, isUnissued } from "../choices";
 import { prescribedGroup, UNISSUED } from "../groups";
 import { LAW } from "../law";
+import { licenceOf, readLicence } from "./licence";
 
 export type Prescription = Stored<"prescription">;
 export type PrescribedMedicine = Prescription["medicines"][number];
@@ -30,12 +31,15 @@ export const isForHandSigning = ({ status, externalRef, voidedOn }: Prescription
 export const dateOf = ({ supply, date, issuedOn = date }: Prescription): Day =>
   supply === "from_kit" ? date : issuedOn;
 
+export const mayBeLongTerm = ({ medicines }: Prescription): boolean =>
+  !medicines.some((medicine) => medicine.narcotic || medicine.psychotropic || isAntimicrobial(medicine));
+
 export function validUntil(prescription: Prescription): Day {
   const { medicines, longTerm } = prescription;
   const date = dateOf(prescription);
-  if (medicines.some(isAntibiotic)) return addDays(date, LAW.validity.antibioticDays);
+  if (medicines.some(isAntimicrobial)) return addDays(date, LAW.validity.antibioticDays);
   if (hasNarcotic(prescription)) return addDays(date, LAW.narcoticValidityDays);
-  return addMonths(date, longTerm ? LAW.validity.longTermMonths : LAW.validity.months);
+  return addMonths(date, longTerm && mayBeLongTerm(prescription) ? LAW.validity.longTermMonths : LAW.validity.months);
 }
 
 /** The whole packs that a quantity takes, and the percentage of them that is used. */
@@ -73,7 +77,7 @@ export async function currentParties(read: Reader, prescription: Prescription, v
     vetName: vet?.displayName ?? member?.displayName,
     vetPhone: vet?.phone ?? clinic?.phone,
     vetEmail: vet?.email ?? clinic?.email,
-    licenceNo: vet?.licenceNo ?? clinic?.licenceNo,
+    licenceNo: clinic && (await licenceOf(read, clinic, vetId)),
   };
 }
 
@@ -86,17 +90,19 @@ const NEEDED = [
 
 const MEDICINE_FIELDS = ["substance", "pharmaForm", "packSize", "qty", "route", "withdrawalDays"] as const;
 
-const missingFrom = (medicine: PrescribedMedicine) => MEDICINE_FIELDS.filter((name) => medicine[name] === undefined);
+const isIncomplete = (medicine: PrescribedMedicine) =>
+  MEDICINE_FIELDS.some((name) => medicine[name] === undefined) || !(medicine.strength ?? medicine.labelledStrength);
 
 /** The details that Annex III requires and that are still missing. They prevent issuing, but never recording a dose. */
 export function gapsOf(prescription: Prescription, parties: Parties): Problem[] {
   const gaps: Problem[] = NEEDED.filter(([name]) => !parties[name]).map(([, code]) => ({ code }));
+  if (parties.licenceNo && !readLicence(parties.licenceNo)) gaps.push({ code: "invalid_licence" });
   if (parties.ownerName && !parties.ownerPhone) gaps.push({ code: "missing_owner_phone" });
   if (!parties.vetName || !parties.vetPhone || !parties.vetEmail) gaps.push({ code: "missing_vet_contact" });
   if (!prescription.indication) gaps.push({ code: "missing_indication" });
   if (prescription.medicines.length === 0) gaps.push({ code: "missing_medicines" });
   for (const [index, medicine] of prescription.medicines.entries())
-    if (missingFrom(medicine).length > 0) gaps.push({ code: "missing_label", params: { drug: medicine.drug, index } });
+    if (isIncomplete(medicine)) gaps.push({ code: "missing_label", params: { drug: medicine.drug, index } });
   return gaps;
 }
 
@@ -104,8 +110,8 @@ export const issueByHand = (draft: Prescription): Write => update("prescription"
 
 export const isVoidable = ({ status, voidedOn }: Prescription): boolean => status === "issued" && !voidedOn;
 
-export const voidPrescription = (issued: Prescription, today: Day): Write =>
-  update("prescription", issued, { voidedOn: today });
+export const voidPrescription = (issued: Prescription, today: Day, voidReason: string): Write =>
+  update("prescription", issued, { voidedOn: today, voidReason });
 
 /** The drafts that this vet could print as they are. A failed one may yet be issued by the service. */
 export async function readyToIssue(read: Reader, vetId: string): Promise<Prescription[]> {

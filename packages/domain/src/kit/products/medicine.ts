@@ -4,23 +4,33 @@ import type { Problem } from "../../common/refusal";
 import { fold } from "../../common/search";
 import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
+import { isAntibiotic } from "../choices";
 import { STOCKED } from "../groups";
+import { classesBySubstance } from "./starterProducts";
 
 export type Medicine = Omit<Stored<"product">, "id" | "clinicId" | "authorId"> & { id?: string };
 
-/** What is known about a batch. One sent through the API may have no product, only its own two flags. */
+/** What a name says about a medicine: the classes of its substance, or else that nobody has checked. */
+function medicineCalled(name: string): Medicine {
+  const {
+    antibioticClass = "not_antibiotic",
+    competitionClass = "fei_unchecked",
+    foodClass = "food_unchecked",
+    narcotic = false,
+  } = classesBySubstance({ name });
+  return { name, unit: "units", antibioticClass, competitionClass, foodClass, narcotic, vatRate: ORDINARY_RATE };
+}
+
+/** What is known about a batch: its product, with the batch's own pack and any warning that only the batch carries. */
 export function medicineOf(item: Stored<"kitItem">, product: Stored<"product"> | undefined): Medicine {
-  return (
-    product ?? {
-      name: item.drug,
-      unit: "units",
-      antibioticClass: item.antibiotic ? "ema_unchecked" : "not_antibiotic",
-      competitionClass: item.fedProhibited ? "fei_controlled" : "fei_unchecked",
-      foodClass: "food_allowed",
-      narcotic: false,
-      vatRate: ORDINARY_RATE,
-    }
-  );
+  const medicine = product ?? medicineCalled(item.drug);
+  return {
+    ...medicine,
+    ...(item.antibiotic && !isAntibiotic(medicine) && { antibioticClass: "ema_unchecked" }),
+    ...(item.fedProhibited && !isProhibited(medicine) && { competitionClass: "fei_controlled" }),
+    packSize: item.packSize ?? medicine.packSize,
+    packCost: item.packCost ?? (item.packSize ? undefined : medicine.packCost),
+  };
 }
 
 export const readMedicine = async (read: Reader, item: Stored<"kitItem">): Promise<Medicine> =>

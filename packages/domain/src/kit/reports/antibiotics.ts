@@ -1,7 +1,7 @@
 import { formats } from "../../language/formats";
 import { say } from "../../language/phrases";
 import type { Reader } from "../../model/rules";
-import { isAntibiotic } from "../choices";
+import { isAntibiotic, isExceptional } from "../choices";
 import { prescribedGroup } from "../groups";
 import {
   currentParties,
@@ -15,6 +15,7 @@ import {
 import { kitWords } from "../words";
 import { type Columns, listMonths, type Period, periodOf, type Report, type ReportQuery, tabulate } from "./report";
 import { reportableAmong, reportDueOn } from "./unreported";
+import { withVoided } from "./voided";
 
 async function antibioticsIn(read: Reader, period: Period): Promise<Prescription[]> {
   const prescriptions = await listMonths(read, "prescription", prescribedGroup, period);
@@ -60,7 +61,8 @@ export async function antibioticReport(read: Reader, query: ReportQuery): Promis
     [["Fecha", "Date"], ({ prescription }) => day(dateOf(prescription))],
     [
       ["Clase", "Class"],
-      ({ medicine }) => say(medicine.offLabel ? ["Excepcional", "Exceptional"] : ["Ordinaria", "Ordinary"], language),
+      ({ medicine }) =>
+        say(isExceptional(medicine) ? ["Excepcional", "Exceptional"] : ["Ordinaria", "Ordinary"], language),
     ],
     [["Uso", "Use"], ({ medicine }) => word(medicine.antibioticUse)],
     [["Dispensación", "Supply"], ({ prescription }) => word(prescription.supply)],
@@ -73,12 +75,16 @@ export async function antibioticReport(read: Reader, query: ReportQuery): Promis
   return {
     title: say(["Antibióticos", "Antibiotics"], language),
     subject: period.inWords,
-    note: say(
-      [
-        "Datos para PRESVET. La aplicación no los envía: comunícalos tú a tu comunidad autónoma.",
-        "Data for PRESVET. The app does not send it: report it to your region yourself.",
-      ],
-      language,
+    note: await withVoided(
+      say(
+        [
+          "Datos para PRESVET. La aplicación no los envía: comunícalos tú a tu comunidad autónoma.",
+          "Data for PRESVET. The app does not send it: report it to your region yourself.",
+        ],
+        language,
+      ),
+      read,
+      { period, language, belongs: ({ medicines }) => medicines.some(isAntibiotic) },
     ),
     ...tabulate(columns, entries, language),
     prescriptions: entries.map(({ prescription }) => prescription),

@@ -5,11 +5,12 @@ import { say } from "../../language/phrases";
 import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
 import { batchGroup } from "../groups";
-import { prescriptionOf } from "../prescriptions/prescriptions";
+import { hasNarcotic, prescriptionOf } from "../prescriptions/prescriptions";
 import { batchesOf, movementsOf } from "../stock/batches";
 import { signedQty, sumQty } from "../stock/stock";
 import { kitWords } from "../words";
 import { type Columns, periodOf, type Report, type ReportQuery, tabulate } from "./report";
+import { withVoided } from "./voided";
 
 interface Entry {
   product: string;
@@ -83,9 +84,13 @@ export async function narcoticsBalance(read: Reader, query: ReportQuery): Promis
   return {
     title: say(["Estupefacientes", "Narcotics"], language),
     subject: period.inWords,
-    note: say(
-      ["Copia de trabajo. No sustituye al libro oficial.", "A working copy. It does not replace the official book."],
-      language,
+    note: await withVoided(
+      say(
+        ["Copia de trabajo. No sustituye al libro oficial.", "A working copy. It does not replace the official book."],
+        language,
+      ),
+      read,
+      { period, language, belongs: hasNarcotic },
     ),
     ...tabulate(COLUMNS, entries, language),
   };

@@ -1,15 +1,16 @@
 import { sortBy, unique } from "../../common/lists";
 import { refuse } from "../../common/refusal";
-import { daysBetween } from "../../common/time";
 import { dotted, formats } from "../../language/formats";
 import { say } from "../../language/phrases";
 import type { Stored } from "../../model/entities";
 import { treatingGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
+import { daysOf } from "../giving/dose";
 import { currentParties, prescriptionOf } from "../prescriptions/prescriptions";
 import { batchInEveryVehicle, movementsOf } from "../stock/batches";
 import { kitWords } from "../words";
 import { type Columns, listMonths, periodOf, type Report, type ReportQuery, tabulate } from "./report";
+import { withVoided } from "./voided";
 
 type Source = Partial<Record<"supplier" | "deliveryNote", string>>;
 
@@ -67,7 +68,7 @@ export async function treatmentRegister(read: Reader, query: ReportQuery): Promi
       ["Cantidad", "Quantity"],
       ({ qty, unit, dose }) => (qty && unit ? `${format.number(qty)} ${say(kitWords.value[unit], language)}` : dose),
     ],
-    [["Duración (días)", "Duration (days)"], ({ startDate, endDate }) => daysBetween(startDate, endDate) + 1],
+    [["Duración (días)", "Duration (days)"], daysOf],
     [["Tiempo de espera (días)", "Withdrawal (days)"], ({ withdrawalDays }) => withdrawalDays],
     [["Caballo", "Horse"], ({ horse }) => horse.name],
     [["Identificación", "Identification"], ({ horse }) => horse.ueln ?? horse.chipNo],
@@ -77,7 +78,11 @@ export async function treatmentRegister(read: Reader, query: ReportQuery): Promi
   return {
     title: say(["Registro de tratamientos", "Treatment register"], language),
     subject: period.inWords,
-    note: dotted(yard.name, yard.regaCode && `REGA ${yard.regaCode}`),
+    note: await withVoided(dotted(yard.name, yard.regaCode && `REGA ${yard.regaCode}`), read, {
+      period,
+      language,
+      belongs: ({ yardId }) => yardId === yard.id,
+    }),
     ...tabulate(
       columns,
       sortBy(rows, ({ startDate, number }) => startDate + number),

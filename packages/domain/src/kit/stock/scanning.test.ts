@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { outcomeOf } from "../../../testing/practice";
-import { readPackCode } from "./scanning";
+import { otherReadingOf, readPackCode } from "./scanning";
 import vectors from "./scanning.vectors.json";
 import { isExpired } from "./stock";
 
@@ -20,6 +20,16 @@ test("an unknown field is reported, and nothing is guessed from inside it", () =
     expiry: "2028-06-30",
     unread: "700310L1",
   });
+});
+
+test("a batch that may have run on into the expiry has a second reading", () => {
+  const readings = (rest) => {
+    const code = readPackCode(`0108470006615980${rest}`, TODAY);
+    return [code.batch, otherReadingOf(code, TODAY)];
+  };
+  expect(readings("10AB1217280331")).toEqual(["AB1217280331", { batch: "AB12", expiry: "2028-03-31" }]);
+  expect(readings("10AB1217280231")).toEqual(["AB1217280231", undefined]);
+  expect(readings("1729011510AB1217280331")).toEqual(["AB1217280331", undefined]);
 });
 
 test("any text is read or refused with a cause", () =>

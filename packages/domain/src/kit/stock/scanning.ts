@@ -40,12 +40,12 @@ function checkedPpn(ppn: string): string {
 }
 
 /** YYMMDD. The year lies from 49 years back to 50 ahead, and day 00 is the month's last. */
-function readCodedExpiry(digits: string, today: Day): Day {
+function codedExpiry(digits: string, today: Day): Day | undefined {
   const [, yy, month, day] = /^(\d\d)(\d\d)(\d\d)$/.exec(digits) ?? refuse("malformed");
   const earliest = Number(today.slice(0, 4)) - 49;
   const year = earliest + ((Number(yy) - (earliest % 100) + 100) % 100);
-  const date = readDay(`${year}-${month}-${day === "00" ? "01" : day}`) ?? refuse("bad_date");
-  return day === "00" ? endOfMonth(date) : date;
+  const date = readDay(`${year}-${month}-${day === "00" ? "01" : day}`);
+  return date && day === "00" ? endOfMonth(date) : date;
 }
 
 function elementFields(text: string): Fields {
@@ -116,9 +116,22 @@ export function readPackCode(scanned: string, today: Day): PackCode {
     gtin,
     ppn: fields.ppn && checkedPpn(fields.ppn),
     batch: shortField(fields["10"]),
-    expiry: fields["17"] && readCodedExpiry(fields["17"], today),
+    expiry: fields["17"] && (codedExpiry(fields["17"], today) ?? refuse("bad_date")),
     serial: shortField(fields["21"]),
     nationalCode: fields["712"] ?? (gtin?.startsWith(SPANISH_PREFIX) ? gtin.slice(SPANISH_PREFIX.length) : undefined),
     unread: fields.unread,
   };
+}
+
+/**
+ * Some scanners drop the separator after the batch, which then runs on into the expiry. A real batch may end in the same
+ * digits, so this is only a second reading, for the user to choose.
+ */
+export function otherReadingOf(
+  { batch = "", expiry }: PackCode,
+  today: Day,
+): { batch: string; expiry: Day } | undefined {
+  const [, shorter, digits] = /^(.+?)17(\d\d(?:0[1-9]|1[0-2])[0-3]\d)(?:21.+)?$/.exec(batch) ?? [];
+  const date = !expiry && digits && codedExpiry(digits, today);
+  return shorter && date ? { batch: shorter, expiry: date } : undefined;
 }

@@ -46,6 +46,26 @@ export function batchProblem(item: Item, medicine: Medicine, day: Day): Problem 
   return isAntibiotic(medicine) && !item.batch ? { code: "antibiotic_needs_batch", params } : undefined;
 }
 
+/**
+ * Gives a function that finds the batch for each dose in turn: the chosen one while it lasts, and then the first to
+ * expire of the same product in the same vehicle. One dose is never split between batches.
+ */
+export function drawingFrom(stocked: readonly Item[], day: Day, at?: Instant) {
+  const taken = new Map<string, number>();
+  const inDate = sortBy(stocked, ({ expiry, id }) => (expiry ?? "9999") + id).filter((item) => !isExpired(item, day));
+  return (chosen: Item, qty: number): Item | undefined => {
+    const follows = ({ productId, vehicle = "", antibiotic, batch }: Item) =>
+      productId &&
+      productId === chosen.productId &&
+      fold(vehicle) === fold(chosen.vehicle ?? "") &&
+      (batch ?? !antibiotic);
+    const needed = ({ id }: Item) => sumQty([taken.get(id) ?? 0, qty]);
+    const item = [chosen, ...inDate.filter(follows)].find((each) => !shortage(each, needed(each), at));
+    if (item) taken.set(item.id, needed(item));
+    return item;
+  };
+}
+
 export const undoId = (movementId: string): string => derivedId("undo", movementId);
 
 /** A transfer cannot be undone, only transferred back. An undo cannot itself be undone. */
@@ -99,7 +119,9 @@ export async function stockByProduct(read: Reader, today: Day): Promise<ProductS
     return { key, medicine, batches, usable, proposed: inDate[0], low, expiring };
   };
   const stocks = [
-    ...Array.from(stocked, ([key, batches]) => stockOf(key, medicineOf(batches[0]!, products.get(key)), batches)),
+    ...Array.from(stocked, ([key, batches]) =>
+      stockOf(key, products.get(key) ?? medicineOf(batches[0]!, undefined), batches),
+    ),
     ...[...products.values()]
       .filter(({ id, archived }) => !archived && !stocked.has(id))
       .map((product) => stockOf(product.id, product, [])),

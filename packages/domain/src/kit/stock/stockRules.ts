@@ -1,6 +1,7 @@
 import { dequal } from "dequal";
 import { derivedId } from "../../common/ids";
 import { type Problem, Refusal, refuse } from "../../common/refusal";
+import { fold } from "../../common/search";
 import { dayOf } from "../../common/time";
 import { consequence, type Transition } from "../../model/consequences";
 import type { Stored } from "../../model/entities";
@@ -9,8 +10,8 @@ import { create, update } from "../../model/writes";
 import { isAntibiotic } from "../choices";
 import { relabelDoses, renumberDoses } from "../giving/corrections";
 import { batchGroup } from "../groups";
-import { isProhibited, productNamed, readMedicine } from "../products/medicine";
-import { batchAt, batchesOf, kitItemKeyOf } from "./batches";
+import { isProhibited, type Medicine, medicineOf, productNamed, readMedicine } from "../products/medicine";
+import { batchAt, batchesOf, kitItemKeyOf, treatmentsWith } from "./batches";
 import {
   batchProblem,
   countDifference,
@@ -26,11 +27,13 @@ import {
 type Item = Stored<"kitItem">;
 type Movement = Stored<"kitMovement">;
 
+const LONGEST_PRODUCT_NAME = 90;
+
 const openingId = (kitItemId: string) => derivedId("opening", kitItemId);
 
 const differenceId = (countId: string) => derivedId("count", countId);
 
-const copiedFrom = (product: Stored<"product">) => ({
+const copiedFrom = (product: Medicine) => ({
   drug: product.name,
   antibiotic: isAntibiotic(product),
   fedProhibited: isProhibited(product),
@@ -61,16 +64,44 @@ const openOrRenumberBatch = consequence({
   },
 });
 
+/** A batch that came with only a name gets a product, so that it can be priced, classed and prescribed. */
+const makeProductOfBatch = consequence({
+  writes: ["product", "kitItem"],
+  async run({ previous, next }: Transition<"kitItem">, { read, clinic }) {
+    if (previous || !next || next.productId) return [];
+    const medicine = medicineOf({ ...next, drug: next.drug.slice(0, LONGEST_PRODUCT_NAME) }, undefined);
+    const productId = derivedId(
+      "product",
+      clinic.id,
+      fold(next.drug),
+      medicine.antibioticClass,
+      medicine.competitionClass,
+    );
+    const made = await read.get("product", productId);
+    return [
+      ...(made ? [] : [create("product", { ...medicine, id: productId, unitAssumed: true })]),
+      update("kitItem", next, { ...copiedFrom(made ?? medicine), productId }),
+    ];
+  },
+});
+
 export const kitItemRules: Rules<"kitItem"> = {
   /** A batch from a spreadsheet or a script joins the product of its name, unless that would lose one of its warnings. */
-  async defaults({ productId, drug = "", antibiotic, fedProhibited }, { read }) {
+  async defaults({ productId, drug = "", antibiotic, fedProhibited, packSize }, { read }) {
     const product = await (productId ? read.get("product", productId) : productNamed(read, drug));
     if (!product) return {};
     const copied = copiedFrom(product);
     const losesWarning = (antibiotic && !copied.antibiotic) || (fedProhibited && !copied.fedProhibited);
-    return !productId && losesWarning ? {} : { ...copied, productId: product.id };
+    // The product's cost is that of its usual pack, and says nothing about one of another size.
+    const packCost = packSize === undefined ? product.packCost : undefined;
+    return !productId && losesWarning ? {} : { ...copied, productId: product.id, packCost };
   },
-  consequences: { openOrRenumberBatch },
+  async check(next, previous, { read }) {
+    if (!previous?.batch || next.batch) return;
+    if (previous.antibiotic) refuse("antibiotic_needs_batch", "batch", { drug: next.drug });
+    if ((await treatmentsWith(read, [next])).length > 0) refuse("required", "batch");
+  },
+  consequences: { makeProductOfBatch, openOrRenumberBatch },
 };
 
 async function checkUndo(undo: Movement, read: Reader): Promise<void> {

@@ -1,9 +1,12 @@
+import { isCourse } from "@equine/domain/kit/giving/course";
 import { needsExclusion, needsJustification, readMedicine } from "@equine/domain/kit/products/medicine";
 import { findBatch } from "@equine/domain/kit/queries";
 import { DayField } from "@/components/commons/forms/DayField";
 import { RecordField } from "@/components/commons/forms/RecordField";
 import { StepperField } from "@/components/commons/forms/StepperField";
 import { TextField } from "@/components/commons/forms/TextField";
+import { TickField } from "@/components/commons/forms/TickField";
+import { TimeField } from "@/components/commons/forms/TimeField";
 import type { Form } from "@/hooks/useForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
@@ -14,6 +17,7 @@ import type { TreatmentValues, TreatmentView } from "./treatmentView";
 
 const TEXTS = {
   qty: ["Cantidad ({{unit}})", "Quantity ({{unit}})"],
+  each: ["Cada dosis ({{unit}})", "Each dose ({{unit}})"],
   follows: [
     "El botiquín, el cargo y la receta cambian con ella.",
     "The kit, the charge and the prescription follow it.",
@@ -38,16 +42,22 @@ export const GivenFields = ({ form, view }: { form: Form<TreatmentValues>; view:
       [],
       [horseId, kitItemId, treatment],
     ) ?? {};
+  const unit = words.value(medicine?.unit ?? treatment.unit ?? "units");
   return (
     <>
       {item && (
         <>
-          <StepperField
-            form={form}
-            name="qty"
-            label={t("qty", { unit: words.value(medicine?.unit ?? treatment.unit ?? "units") })}
-            hint={t("follows")}
-          />
+          {isCourse(treatment) ? (
+            <>
+              <StepperField form={form} name="doseQty" label={t("each", { unit })} hint={t("follows")} />
+              <StepperField form={form} name="everyHours" min={1} />
+              <StepperField form={form} name="courseDays" min={1} />
+              <TimeField form={form} name="firstDoseTime" />
+              <TickField form={form} name="firstDoseGiven" />
+            </>
+          ) : (
+            <StepperField form={form} name="qty" label={t("qty", { unit })} hint={t("follows")} />
+          )}
           <BatchField form={form} item={item} />
         </>
       )}

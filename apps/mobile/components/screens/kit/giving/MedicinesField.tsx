@@ -44,6 +44,10 @@ export const newUse = (kitItemId: string, medicine: Medicine, series: string): R
   dose: "",
   route: medicine.route ?? "",
   days: "1",
+  everyHours: "",
+  firstDoseTime: "",
+  firstDoseGiven: true,
+  receivedOn: "",
   indication: "",
   withdrawalDays: String(labelOf(medicine).withdrawalDays ?? ""),
   clearanceDays: String(medicine.clearanceDays ?? ""),
@@ -102,6 +106,7 @@ export const MedicinesField = <Values extends FieldValues>({ form, name, horses 
               {...found}
               use={uses[at]!}
               horses={horses}
+              asksReceipt={problem?.code === "received_later"}
               batches={stocks?.find(({ batches }) => batches.some(({ id }) => id === found.item.id))?.batches ?? []}
               onChange={(changed) => setUses(uses.map((use, index) => (index === at ? changed : use)))}
               onRemove={() => setUses(uses.filter((_, index) => index !== at))}

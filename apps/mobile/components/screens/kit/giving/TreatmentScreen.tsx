@@ -1,6 +1,7 @@
 import { grossOf } from "@equine/domain/billing/totals";
-import { ANTIBIOTIC_USES, isAntibiotic, isUnissued } from "@equine/domain/kit/choices";
+import { ANTIBIOTIC_USES, isAntimicrobial, isUnissued } from "@equine/domain/kit/choices";
 import { correctDose, undoDose } from "@equine/domain/kit/giving/correcting";
+import { isCourse } from "@equine/domain/kit/giving/course";
 import { dotted } from "@equine/domain/language/formats";
 import { restore } from "@equine/domain/model/writes";
 import { Card } from "@/components/commons/Card";
@@ -25,6 +26,7 @@ import { PrescriptionRow } from "../prescriptions/PrescriptionRow";
 import { RouteField } from "../products/RouteField";
 import { ActPapers } from "./ActPapers";
 import { BatchField } from "./BatchField";
+import { DoseTimes } from "./DoseTimes";
 import { GivenFields } from "./GivenFields";
 import { readTreatment, type TreatmentView, valuesOfTreatment } from "./treatmentView";
 import { TreatmentWaitPills } from "./WaitPills";
@@ -81,9 +83,13 @@ const TreatmentForm = ({ view }: { view: TreatmentView }) => {
       {papers.isInvoiced && papers.prescriptions.length === 0 && view.item && (
         <BatchField form={form} item={view.item} isProductFixed />
       )}
-      <TextField form={form} name="dose" label={fromKit && t("regimen")} />
+      {isCourse(treatment) ? (
+        <DoseTimes treatment={treatment} />
+      ) : (
+        <TextField form={form} name="dose" label={fromKit && t("regimen")} />
+      )}
       <RouteField form={form} />
-      <TextField form={form} name="frequency" />
+      {!isCourse(treatment) && <TextField form={form} name="frequency" />}
       <DayField form={form} name="endDate" label={t("lastDose")} shortcuts={[0, 1, 7]} />
       <TextField form={form} name="withdrawalDays" kind="digits" hint={t("counted")} />
       <TextField form={form} name="clearanceDays" kind="digits" hint={t("counted")} />
@@ -102,8 +108,9 @@ const TreatmentForm = ({ view }: { view: TreatmentView }) => {
           )}
           <TextField form={form} name="substance" />
           <TextField form={form} name="pharmaForm" />
+          {!onDraft.strength && <TextField form={form} name="labelledStrength" />}
           <TextField form={form} name="packSize" kind="decimal" />
-          {isAntibiotic(onDraft) && <ChoiceField form={form} name="antibioticUse" options={ANTIBIOTIC_USES} />}
+          {isAntimicrobial(onDraft) && <ChoiceField form={form} name="antibioticUse" options={ANTIBIOTIC_USES} />}
           <TickField form={form} name="offLabel" />
         </>
       )}

@@ -1,11 +1,12 @@
 import { newId } from "@equine/domain/common/ids";
 import { filterKeys } from "@equine/domain/common/lists";
 import { refuse } from "@equine/domain/common/refusal";
-import { ANTIBIOTIC_USES, isAntibiotic } from "@equine/domain/kit/choices";
+import { ANTIBIOTIC_USES, isAntimicrobial } from "@equine/domain/kit/choices";
 import { amendMedicine, prescribe } from "@equine/domain/kit/prescriptions/prescribing";
 import type { Prescription } from "@equine/domain/kit/prescriptions/prescriptions";
 import { labelOf } from "@equine/domain/kit/products/label";
 import { needsExclusion, needsJustification } from "@equine/domain/kit/products/medicine";
+import { proposedWithdrawal } from "@equine/domain/kit/products/withdrawal";
 import { findPrescription, findTreatment } from "@equine/domain/kit/queries";
 import type { Stored } from "@equine/domain/model/entities";
 import { isBlank } from "@equine/domain/model/writes";
@@ -24,6 +25,7 @@ import { useRecords } from "@/hooks/useRecords";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { prescriptionSeries } from "@/services/prescriptionSeries";
+import { fieldsAsInputText } from "../fieldsAsInputText";
 import { CompetitionWarning } from "../giving/CompetitionWarning";
 import { DoseHelper } from "../giving/DoseHelper";
 import { ExclusionField } from "../giving/ExclusionField";
@@ -31,7 +33,6 @@ import { FoodChainNotice } from "../giving/FoodChainNotice";
 import { TreatmentScreen } from "../giving/TreatmentScreen";
 import { ProductField } from "../products/ProductField";
 import { RouteField } from "../products/RouteField";
-import { fieldsAsInputText } from "../fieldsAsInputText";
 
 const TEXTS = {
   title: ["Recetar", "Prescribe"],
@@ -42,8 +43,8 @@ const TEXTS = {
   dose: ["Por ejemplo: 10 ml cada 12 horas.", "For example: 10 ml cada 12 horas. It is printed as written."],
   total: ["Cantidad total ({{unit}})", "Total quantity ({{unit}})"],
   label: [
-    "Del prospecto: {{days}}. Escribe otro si no es el caso.",
-    "From the label: {{days}}. Enter another if it differs.",
+    "Vacío, se usa {{days}}. Escribe otro si no es el caso.",
+    "If empty, {{days}} is used. Enter another if it differs.",
   ],
 } as const;
 
@@ -55,6 +56,7 @@ const TYPED = [
   "withdrawalDays",
   "substance",
   "pharmaForm",
+  "labelledStrength",
   "packSize",
   "justification",
 ] as const;
@@ -97,6 +99,7 @@ const PrescribeForm = ({ horse, draft, index }: PrescribeFormProps) => {
   });
   const product = useRecords((read) => read.get("product", form.values.productId), [form.values.productId]);
   const label = existing ?? (product && labelOf(product));
+  const proposed = product && proposedWithdrawal(product, form.values.offLabel);
   const shown = { ...form, values: { ...form.values, route: form.values.route || (label?.route ?? "") } };
   return (
     <FormScreen form={form} title={existing?.drug ?? t("title")} subtitle={horse.name}>
@@ -124,12 +127,10 @@ const PrescribeForm = ({ horse, draft, index }: PrescribeFormProps) => {
             form={form}
             name="withdrawalDays"
             kind="digits"
-            hint={
-              product && label.withdrawalDays !== undefined ? t("label", { days: label.withdrawalDays }) : undefined
-            }
+            hint={proposed === undefined ? undefined : t("label", { days: proposed })}
           />
           {needsJustification(label) && <TextField form={form} name="justification" />}
-          {isAntibiotic(label) && <ChoiceField form={form} name="antibioticUse" options={ANTIBIOTIC_USES} />}
+          {isAntimicrobial(label) && <ChoiceField form={form} name="antibioticUse" options={ANTIBIOTIC_USES} />}
           <TickField form={form} name="offLabel" />
         </>
       )}
@@ -137,6 +138,7 @@ const PrescribeForm = ({ horse, draft, index }: PrescribeFormProps) => {
         <>
           <TextField form={form} name="substance" />
           <TextField form={form} name="pharmaForm" />
+          {!existing.strength && <TextField form={form} name="labelledStrength" />}
           <TextField form={form} name="packSize" kind="decimal" />
         </>
       )}

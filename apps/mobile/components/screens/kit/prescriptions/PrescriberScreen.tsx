@@ -16,6 +16,10 @@ const TEXTS = {
     "Con los dos apellidos. Vacío, se usa el de tu cuenta.",
     "With both surnames. If empty, your account's is used.",
   ],
+  licence: [
+    "El tuyo, de siete cifras: las dos primeras son la provincia.",
+    "Your own, of seven digits: the first two are the province.",
+  ],
   dni: ["Solo para el informe de antibióticos.", "Only for the antibiotics report."],
   fallback: ["Vacío, se usa el de la clínica: {{value}}", "If empty, the clinic's is used: {{value}}"],
 } as const;
@@ -35,7 +39,12 @@ const PrescriberForm = ({ id, mine }: { id: string; mine: Stored<"prescriber"> |
   return (
     <FormScreen form={form} title={t("title")}>
       <TextField form={form} name="displayName" kind="name" hint={t("name")} />
-      <TextField form={form} name="licenceNo" kind="code" hint={fallback(clinic.licenceNo)} />
+      <TextField
+        form={form}
+        name="licenceNo"
+        kind="code"
+        hint={(clinic.authorId === viewer.userId && fallback(clinic.licenceNo)) || t("licence")}
+      />
       <TextField form={form} name="phone" kind="phone" hint={fallback(clinic.phone)} />
       <TextField form={form} name="email" kind="email" hint={fallback(clinic.email)} />
       <TextField form={form} name="taxId" kind="code" hint={t("dni")} />

@@ -15,6 +15,7 @@ function fixOf({ code, params }: Problem, prescription: Prescription, horse: Sto
     case "missing_owner_phone":
       return ["ClientForm", { clientId: prescription.clientId ?? horse.clientId }];
     case "missing_licence":
+    case "invalid_licence":
     case "missing_vet_contact":
       return ["Prescriber"];
     case "missing_indication":

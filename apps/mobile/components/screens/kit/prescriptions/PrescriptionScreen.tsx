@@ -8,7 +8,6 @@ import {
   isForHandSigning,
   isVoidable,
   validUntil,
-  voidPrescription,
 } from "@equine/domain/kit/prescriptions/prescriptions";
 import { findPrescription } from "@equine/domain/kit/queries";
 import { dotted } from "@equine/domain/language/formats";
@@ -20,20 +19,19 @@ import { Screen } from "@/components/commons/layout/Screen";
 import { AddRow } from "@/components/commons/lists/AddRow";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { RowGroup } from "@/components/commons/lists/RowGroup";
-import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { Missing } from "@/components/commons/Missing";
 import { Notice } from "@/components/commons/Notice";
 import { Text } from "@/components/commons/Text";
 import { useClinic } from "@/context/clinic";
 import { useMayOpen, useNavigate } from "@/hooks/useNavigate";
 import { useRecords } from "@/hooks/useRecords";
-import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { sharePaper } from "@/services/files/papers";
 import { useKitWording } from "../kitWording";
 import { IssueActions } from "./IssueActions";
 import { PrescriptionGaps } from "./PrescriptionGaps";
 import { PrescriptionStatus } from "./PrescriptionRow";
+import { VoidAction } from "./VoidAction";
 
 const TEXTS = {
   edit: ["Editar la receta", "Edit the prescription"],
@@ -45,11 +43,6 @@ const TEXTS = {
   sign: [
     "Solo es válida con la firma a mano del veterinario.",
     "It is valid only with the vet's handwritten signature.",
-  ],
-  void: ["Anular la receta", "Void the prescription"],
-  voiding: [
-    "No se puede deshacer. Sus tratamientos pasan a un borrador nuevo, donde podrás corregirlos. Recoge las copias en papel, y anúlala tú en la plataforma o ante quien la hayas comunicado.",
-    "This cannot be undone. Its treatments go on a new draft, where you can correct them. Take back any paper copies, and void it yourself on the platform or wherever you reported it.",
   ],
   refused: ["El servicio la ha rechazado. {{reason}}", "The service refused it. {{reason}}"],
   silent: [
@@ -65,7 +58,6 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
   const { store, viewer, clinic, transport } = useClinic();
   const { open } = useNavigate();
   const mayOpen = useMayOpen();
-  const today = useToday();
   const found = useRecords(
     async (read) => {
       const prescription = await findPrescription(read, horseId, prescriptionId);
@@ -116,6 +108,7 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
       {failure && (
         <Notice tone="alarm" text={t(failure.refused ? "refused" : "silent", { reason: failure.reason ?? "" })} />
       )}
+      {prescription.voidReason && <Notice text={`${field("voidReason")}: ${prescription.voidReason}`} />}
       {isNarcotic && editable && <Notice text={problem({ code: "narcotic_needs_pad" })} />}
       {isForHandSigning(prescription) && <Notice text={t("sign")} />}
       <PrescriptionGaps gaps={gaps} prescription={prescription} horse={horse} />
@@ -152,15 +145,7 @@ export const PrescriptionScreen = ({ horseId, prescriptionId }: { horseId: strin
         <Fact label={field("licenceNo")} value={parties?.licenceNo} />
         <Fact label={field("warnings")} value={prescription.warnings} />
       </Card>
-      {mayIssue && isVoidable(prescription) && (
-        <MenuAction
-          danger
-          icon="close-circle-outline"
-          label={t("void")}
-          consequence={t("voiding")}
-          onPress={() => store.save([voidPrescription(prescription, today)])}
-        />
-      )}
+      {mayIssue && isVoidable(prescription) && <VoidAction prescription={prescription} />}
     </Screen>
   );
 };

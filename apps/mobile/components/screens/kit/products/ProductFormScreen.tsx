@@ -1,6 +1,6 @@
 import { ORDINARY_RATE, VAT_RATES } from "@equine/domain/billing/fields";
 import { ANTIBIOTIC_CLASSES, COMPETITION_CLASSES, FOOD_CLASSES, UNITS } from "@equine/domain/kit/choices";
-import { STARTER_PRODUCTS } from "@equine/domain/kit/products/starterProducts";
+import { classesBySubstance, STARTER_PRODUCTS } from "@equine/domain/kit/products/starterProducts";
 import { say } from "@equine/domain/language/phrases";
 import type { Stored } from "@equine/domain/model/entities";
 import { create, update } from "@equine/domain/model/writes";
@@ -27,7 +27,18 @@ const TEXTS = {
   rules: ["Restricciones", "Restrictions"],
   prices: ["Precio y existencias", "Price and stock"],
   unitPrice: ["Precio sin IVA por unidad", "Price per unit before VAT"],
-  zero: ["Escribe 0 si el prospecto dice cero.", "Enter 0 if the label says zero."],
+  otherUnit: [
+    "Si no va en miligramos. Por ejemplo: 300.000 UI/ml.",
+    "If it is not in milligrams. For example: 300.000 UI/ml.",
+  ],
+  antimicrobial: [
+    "Contra protozoos, hongos o virus. Su receta vale cinco días.",
+    "Against protozoa, fungi or viruses. Its prescription lasts five days.",
+  ],
+  zero: [
+    "Escribe 0 si el prospecto dice cero. Vacío si es de uso humano o para mascotas.",
+    "Enter 0 if the label says zero. Leave it empty if it is for people or pets.",
+  ],
   clearance: [
     "Tu criterio: el tiempo de detección más un margen. Vacío si no tienes el dato.",
     "Your judgement: the detection time plus a margin. Empty if you have no figure.",
@@ -36,7 +47,10 @@ const TEXTS = {
     "Lo que administras o cedes lleva el IVA del servicio, no el reducido de la farmacia.",
     "What you give or hand over carries the service's VAT, not the pharmacy's reduced rate.",
   ],
-  cost: ["Para cobrar a precio de coste lo que cedas.", "For billing at cost what you hand over."],
+  cost: [
+    "Para cobrar a precio de coste lo que cedas. Cada lote conserva el coste con el que entró.",
+    "For billing at cost what you hand over. Each batch keeps the cost at which it came in.",
+  ],
 } as const;
 
 const TYPED = [
@@ -44,6 +58,7 @@ const TYPED = [
   "pharmaForm",
   "packSize",
   "strength",
+  "labelledStrength",
   "mgPerKg",
   "route",
   "withdrawalDays",
@@ -68,8 +83,9 @@ const ProductForm = ({ product, productId, starter, name }: ProductParams & { pr
   const known: Partial<Stored<"product">> = product ?? {
     name: from ? say(from.name, language) : name,
     substance: from?.name[0],
-    ...from?.classes,
+    ...(from?.classes ?? classesBySubstance({ name: name ?? "" })),
   };
+  const usual = classesBySubstance({ ...known, name: known.name ?? "" });
   const form = useRecordForm({
     draft: `product/${product?.id ?? starter ?? name}`,
     initial: {
@@ -78,8 +94,10 @@ const ProductForm = ({ product, productId, starter, name }: ProductParams & { pr
       unit: known.unit ?? "millilitres",
       antibioticClass: known.antibioticClass ?? "not_antibiotic",
       competitionClass: known.competitionClass ?? "fei_unchecked",
-      foodClass: known.foodClass ?? "food_allowed",
+      foodClass: known.foodClass ?? "food_unchecked",
       narcotic: known.narcotic ?? false,
+      psychotropic: known.psychotropic ?? usual.psychotropic ?? false,
+      antimicrobial: known.antimicrobial ?? usual.antimicrobial ?? false,
       vatRate: known.vatRate ?? ORDINARY_RATE,
       archived: known.archived ?? false,
     },
@@ -98,6 +116,7 @@ const ProductForm = ({ product, productId, starter, name }: ProductParams & { pr
       <TextField form={form} name="substance" />
       <TextField form={form} name="pharmaForm" />
       <TextField form={form} name="strength" kind="decimal" />
+      <TextField form={form} name="labelledStrength" hint={t("otherUnit")} />
       <TextField form={form} name="mgPerKg" kind="decimal" />
       <RouteField form={form} />
       <TextField form={form} name="withdrawalDays" kind="digits" hint={t("zero")} />
@@ -107,6 +126,8 @@ const ProductForm = ({ product, productId, starter, name }: ProductParams & { pr
       <ChoiceField form={form} name="competitionClass" options={COMPETITION_CLASSES} />
       <TextField form={form} name="clearanceDays" kind="digits" hint={t("clearance")} />
       <TickField form={form} name="narcotic" />
+      <TickField form={form} name="psychotropic" />
+      <TickField form={form} name="antimicrobial" hint={t("antimicrobial")} />
       <Heading title={t("prices")} />
       <TextField form={form} name="unitPrice" kind="decimal" label={t("unitPrice")} />
       <TextField form={form} name="packCost" kind="decimal" hint={t("cost")} />

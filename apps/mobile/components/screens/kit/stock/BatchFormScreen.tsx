@@ -12,6 +12,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
+import { fieldsAsInputText } from "../fieldsAsInputText";
 import { useKitWording } from "../kitWording";
 import { VehicleField } from "./VehicleField";
 
@@ -26,6 +27,7 @@ const TEXTS = {
   to: ["A qué vehículo", "To which vehicle"],
   qty: ["Cantidad ({{unit}})", "Quantity ({{unit}})"],
   left: ["Quedan {{amount}}", "{{amount}} left"],
+  usual: ["Vacío, el del producto.", "If empty, the product's."],
   all: ["Todo lo que queda", "All that is left"],
 } as const;
 
@@ -33,13 +35,21 @@ export type BatchAction = keyof typeof BATCH_ACTIONS;
 
 const BatchForm = ({ item, action }: { item: Stored<"kitItem">; action: BatchAction }) => {
   const t = useTexts(TEXTS);
-  const { format, value, field } = useWords();
+  const { format, value, field, language } = useWords();
   const wording = useKitWording();
   const { back } = useNavigate();
   const { unit = "units" } = useRecords((read) => readMedicine(read, item), [item.id], [item]) ?? {};
+  const { packSize, packCost } = item;
   const form = useRecordForm({
     draft: `batch/${item.id}/${action}`,
-    initial: { qty: "", vehicle: "", note: "", batch: item.batch ?? "", expiry: item.expiry ?? "" },
+    initial: {
+      qty: "",
+      vehicle: "",
+      note: "",
+      batch: item.batch ?? "",
+      expiry: item.expiry ?? "",
+      ...fieldsAsInputText({ packSize, packCost }, ["packSize", "packCost"], language),
+    },
     act: ({ qty, vehicle, note }, changed) => [
       action === "edit"
         ? update("kitItem", item, changed)
@@ -53,6 +63,8 @@ const BatchForm = ({ item, action }: { item: Stored<"kitItem">; action: BatchAct
         <>
           <TextField form={form} name="batch" kind="literal" />
           <DayField form={form} name="expiry" isExpiry />
+          <TextField form={form} name="packSize" kind="decimal" hint={t("usual")} />
+          <TextField form={form} name="packCost" kind="decimal" />
         </>
       ) : (
         <>

@@ -9,8 +9,8 @@ import { TextField } from "@/components/commons/forms/TextField";
 import { Notice } from "@/components/commons/Notice";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
-import { useToday } from "@/hooks/useToday";
-import { useTexts } from "@/hooks/useWords";
+import { rightNow, useToday } from "@/hooks/useToday";
+import { useTexts, useWords } from "@/hooks/useWords";
 import { useKitWording } from "../kitWording";
 import { ProductField } from "../products/ProductField";
 import { VehicleField } from "./VehicleField";
@@ -19,6 +19,9 @@ const TEXTS = {
   title: ["Entrada al botiquín", "Add to the kit"],
   save: ["Añadir al botiquín", "Add to the kit"],
   packs: ["Envases", "Packs"],
+  size: ["Tamaño de este envase", "Size of this pack"],
+  cost: ["Coste de este envase sin IVA", "Cost of this pack before VAT"],
+  usual: ["Vacío, el habitual: {{value}}", "If empty, the usual: {{value}}"],
   unknown: [
     "Es la primera vez que escaneas este producto. Dinos cuál es y se recordará.",
     "This product is new to the kit. Name it and it will be remembered.",
@@ -37,9 +40,11 @@ const TEXTS = {
   ],
 } as const;
 
-export type Pack = Partial<Record<"productId" | "gtin" | "batch" | "expiry" | "unread", string>>;
+export type Pack = Partial<
+  Record<"productId" | "gtin" | "batch" | "expiry" | "unread" | "packSize" | "packCost", string>
+>;
 /** What stays the same from one pack to the next. */
-export type Delivery = Record<"supplier" | "deliveryNote" | "vehicle", string>;
+export type Delivery = Record<"supplier" | "deliveryNote" | "vehicle" | "date", string>;
 
 interface ReceiveFormProps {
   pack: Pack;
@@ -50,17 +55,32 @@ interface ReceiveFormProps {
 export const ReceiveForm = ({ pack, delivery, onSaved }: ReceiveFormProps) => {
   const t = useTexts(TEXTS);
   const { amount } = useKitWording();
+  const { format, field } = useWords();
   const today = useToday();
-  const { productId = "", gtin, batch = "", expiry = "", unread } = pack;
+  const { productId = "", gtin, batch = "", expiry = "", unread, packSize = "", packCost = "" } = pack;
   const form = useRecordForm({
     draft: `receive/${gtin ?? productId}/${batch}`,
-    initial: { productId, batch, expiry, qty: "1", supplier: "", deliveryNote: "", vehicle: "", ...delivery },
-    act: (values) => (read) => receivePacks(read, { ...values, gtin }),
-    onSaved: ({ supplier, deliveryNote, vehicle, qty: _, ...same }) =>
-      onSaved({ supplier, deliveryNote, vehicle }, { ...same, gtin }),
+    initial: {
+      productId,
+      batch,
+      expiry,
+      qty: "1",
+      packSize,
+      packCost,
+      date: today,
+      supplier: "",
+      deliveryNote: "",
+      vehicle: "",
+      ...delivery,
+    },
+    act: (values) => (read) => receivePacks(read, { ...values, gtin }, rightNow()),
+    onSaved: ({ supplier, deliveryNote, vehicle, date, qty: _, ...same }) =>
+      onSaved({ supplier, deliveryNote, vehicle, date }, { ...same, gtin }),
   });
   const product = useRecords((read) => read.get("product", form.values.productId), [form.values.productId]);
   const qty = quantity.safeParse(form.values.qty).data;
+  const size = quantity.safeParse(form.values.packSize).data ?? product?.packSize;
+  const usual = (value: string | undefined) => value && t("usual", { value });
   return (
     <FormScreen form={form} title={t("title")} submitLabel={t("save")}>
       {gtin && !form.values.productId ? <Notice text={t("unknown")} /> : null}
@@ -74,9 +94,24 @@ export const ReceiveForm = ({ pack, delivery, onSaved }: ReceiveFormProps) => {
         form={form}
         name="qty"
         min={1}
-        label={product?.packSize ? t("packs") : undefined}
-        hint={product?.packSize && qty ? `= ${amount(unitsIn(qty, product), product.unit)}` : undefined}
+        label={size ? t("packs") : undefined}
+        hint={product && size && qty ? `= ${amount(unitsIn(qty, { packSize: size }), product.unit)}` : undefined}
       />
+      <TextField
+        form={form}
+        name="packSize"
+        kind="decimal"
+        label={t("size")}
+        hint={usual(product?.packSize ? amount(product.packSize, product.unit) : undefined)}
+      />
+      <TextField
+        form={form}
+        name="packCost"
+        kind="decimal"
+        label={t("cost")}
+        hint={size === product?.packSize ? usual(product?.packCost && format.money(product.packCost)) : undefined}
+      />
+      <DayField form={form} name="date" label={field("receivedOn")} shortcuts={[-1, 0]} />
       <TextField form={form} name="supplier" kind="name" />
       <TextField form={form} name="deliveryNote" kind="code" />
       <VehicleField form={form} />

@@ -1,6 +1,6 @@
 import type { Problem } from "@equine/domain/common/refusal";
 import { productOfCode } from "@equine/domain/kit/stock/receiving";
-import { readPackCode } from "@equine/domain/kit/stock/scanning";
+import { otherReadingOf, readPackCode } from "@equine/domain/kit/stock/scanning";
 import { problemOf } from "@equine/sync/reporting";
 import { useRef, useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
@@ -11,6 +11,7 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useToday } from "@/hooks/useToday";
 import { useTexts, useWords } from "@/hooks/useWords";
 import { haptic } from "@/services/haptics";
+import { useKitWording } from "../kitWording";
 import { PackCamera } from "./PackCamera";
 import { type Delivery, type Pack, ReceiveForm } from "./ReceiveForm";
 
@@ -21,6 +22,10 @@ const TEXTS = {
   added_other: [
     "{{count}} entradas guardadas. Puedes escanear la siguiente.",
     "{{count}} saved. You can scan the next one.",
+  ],
+  twoReadings: [
+    "Este código se puede leer de dos formas. Mira la caja y elige la que lleva impresa.",
+    "This code can be read in two ways. Look at the box and choose the one printed on it.",
   ],
   again: ["Otro envase igual", "Another of the same"],
   done: ["Terminar", "Finish"],
@@ -35,6 +40,8 @@ export const ScanScreen = ({ productId }: { productId?: string }) => {
   const [pack, setPack] = useState<Pack | undefined>(productId ? { productId } : undefined);
   const [problem, setProblem] = useState<Problem>();
   const [saved, setSaved] = useState<{ count: number; delivery?: Delivery; pack?: Pack }>({ count: 0 });
+  const [readings, setReadings] = useState<Pack[]>();
+  const wording = useKitWording();
   const lastCode = useRef("");
 
   const read = async (code: string) => {
@@ -42,15 +49,20 @@ export const ScanScreen = ({ productId }: { productId?: string }) => {
     if (code === lastCode.current) return;
     lastCode.current = code;
     haptic("scan");
-    const { gtin, ppn, batch, expiry, unread } = readPackCode(code, today);
+    const scanned = readPackCode(code, today);
+    const { gtin, ppn, batch, expiry, unread } = scanned;
     const key = gtin ?? ppn ?? "";
-    setPack({ gtin: key, batch, expiry, unread, productId: (await productOfCode(store, key))?.id });
+    const found = { gtin: key, batch, expiry, unread, productId: (await productOfCode(store, key))?.id };
+    const other = otherReadingOf(scanned, today);
+    if (other) setReadings([{ ...found, ...other }, found]);
+    else setPack(found);
     setProblem(undefined);
   };
   const onSaved = (delivery: Delivery, again: Pack) => {
     if (productId) return back();
     setSaved({ count: saved.count + 1, delivery, pack: again });
     setPack(undefined);
+    setReadings(undefined);
   };
   if (pack) return <ReceiveForm pack={pack} delivery={saved.delivery} onSaved={onSaved} />;
 
@@ -65,6 +77,15 @@ export const ScanScreen = ({ productId }: { productId?: string }) => {
       <PackCamera
         onCode={(code) => void read(code).catch((error: unknown) => setProblem(problemOf(error, "scanning a pack")))}
       />
+      {readings && <Notice tone="watch" text={t("twoReadings")} />}
+      {readings?.map((reading) => (
+        <Button
+          key={reading.batch}
+          kind="outline"
+          label={wording.batch({ batch: reading.batch, expiry: reading.expiry })}
+          onPress={() => setPack(reading)}
+        />
+      ))}
       {problem && <Notice tone="alarm" text={words.problem(problem)} />}
       {saved.count > 0 && <Notice tone="good" text={t("added", { count: saved.count })} />}
       {saved.pack && <Button kind="plain" icon="plus" label={t("again")} onPress={() => setPack(saved.pack)} />}
