@@ -112,7 +112,7 @@ test("two offline phones that void one prescription and correct its dose leave o
   await phones[0].save(update("prescription", await paperOn(phones[0]), { status: "issued", externalRef: "R-1" }));
   await sync();
   for (const [index, phone] of phones.entries()) {
-    await phone.save(voidPrescription(await paperOn(phone), `2027-01-0${index + 1}`));
+    await phone.save(voidPrescription(await paperOn(phone), `2027-01-0${index + 1}`, `Error ${index + 1}`));
     const dose = await doseOn(phone);
     await phone.store.save((read) => correctDose(read, dose, { qty: "2" }));
   }
