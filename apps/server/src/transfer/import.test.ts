@@ -280,7 +280,10 @@ test("an imported batch joins the product of its name, so its dose is charged an
   const batches = Object.fromEntries((await vet.all("kitItem")).map((item) => [item.batch, item]));
   expect([batches.F1.productId, batches.P1.antibiotic]).toEqual([productId, true]);
   // Its namesake is not an antibiotic, so it gets a product of its own that keeps the warning.
-  expect(await vet.find("product", batches.P1.productId)).toMatchObject({ antibioticClass: "ema_unchecked" });
+  expect(await vet.find("product", batches.P1.productId)).toMatchObject({
+    antibioticClass: "ema_unchecked",
+    foodClass: "food_barred",
+  });
   const horseId = await vet.create("horse", { name: "Luna", clientId: await vet.create("client", { name: "Ana" }) });
   await vet.create("kitMovement", { kitItemId: batches.F1.id, horseId, reason: "use", qty: 10 });
   expect((await vet.find("horse", horseId)).foodChain).toBe("excluded");

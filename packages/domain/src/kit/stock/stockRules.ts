@@ -69,7 +69,9 @@ const makeProductOfBatch = consequence({
   writes: ["product", "kitItem"],
   async run({ previous, next }: Transition<"kitItem">, { read, clinic }) {
     if (previous || !next || next.productId) return [];
-    const medicine = medicineOf({ ...next, drug: next.drug.slice(0, LONGEST_PRODUCT_NAME) }, undefined);
+    // A namesake that the batch did not join lacks one of its warnings, and still knows the rest.
+    const namesake = await productNamed(read, next.drug);
+    const medicine = medicineOf({ ...next, drug: next.drug.slice(0, LONGEST_PRODUCT_NAME) }, namesake);
     const productId = derivedId(
       "product",
       clinic.id,
@@ -79,7 +81,7 @@ const makeProductOfBatch = consequence({
     );
     const made = await read.get("product", productId);
     return [
-      ...(made ? [] : [create("product", { ...medicine, id: productId, unitAssumed: true })]),
+      ...(made ? [] : [create("product", { ...(!namesake && { unitAssumed: true }), ...medicine, id: productId })]),
       update("kitItem", next, { ...copiedFrom(made ?? medicine), productId }),
     ];
   },

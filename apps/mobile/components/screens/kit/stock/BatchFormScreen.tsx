@@ -12,7 +12,6 @@ import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useRecords } from "@/hooks/useRecords";
 import { useTexts, useWords } from "@/hooks/useWords";
-import { fieldsAsInputText } from "../fieldsAsInputText";
 import { useKitWording } from "../kitWording";
 import { VehicleField } from "./VehicleField";
 
@@ -35,11 +34,10 @@ export type BatchAction = keyof typeof BATCH_ACTIONS;
 
 const BatchForm = ({ item, action }: { item: Stored<"kitItem">; action: BatchAction }) => {
   const t = useTexts(TEXTS);
-  const { format, value, field, language } = useWords();
+  const { format, value, field } = useWords();
   const wording = useKitWording();
   const { back } = useNavigate();
   const { unit = "units" } = useRecords((read) => readMedicine(read, item), [item.id], [item]) ?? {};
-  const { packSize, packCost } = item;
   const form = useRecordForm({
     draft: `batch/${item.id}/${action}`,
     initial: {
@@ -48,7 +46,8 @@ const BatchForm = ({ item, action }: { item: Stored<"kitItem">; action: BatchAct
       note: "",
       batch: item.batch ?? "",
       expiry: item.expiry ?? "",
-      ...fieldsAsInputText({ packSize, packCost }, ["packSize", "packCost"], language),
+      packSize: item.packSize ? format.number(item.packSize) : "",
+      packCost: item.packCost ? format.number(item.packCost) : "",
     },
     act: ({ qty, vehicle, note }, changed) => [
       action === "edit"
