@@ -39,6 +39,29 @@ export function breedingMistakes() {
     expect((await vet.all("embryo")).map(({ embryoStage }) => embryoStage)).toEqual([undefined]);
   });
 
+  test("a foaling on the wrong mare is moved with no signal, with its foal and its charge", async ({
+    server,
+    newDevice,
+  }) => {
+    const { vet, addMare } = await newStud(server);
+    const clientId = await vet.create("client", { name: "Yeguada Norte" });
+    const [wrongId, mareId] = [await addMare("Zambra"), await addMare("Candela", [], clientId)];
+    const phone = await newDevice(vet);
+    await openBreedingOf(phone, wrongId);
+    await phone.tap(fromMenu("Parto", "Otro registro"));
+    await save(phone);
+    await phone.allSent();
+    await openBreedingOf(phone, wrongId);
+    await phone.goOffline();
+    await phone.tap(/^Parto.*\d:\d\d/);
+    await phone.tap("Anotar IgG o corregir", fromMenu("Mover a otra yegua"), /^Candela/);
+    await phone.sees("Movido a la ficha de Candela");
+    await phone.inspect("foaling-moved");
+    await phone.goOnline();
+    await expect.poll(() => vet.all("charge")).toMatchObject([{ horseId: mareId, clientId }]);
+    expect((await vet.all("horse")).filter(({ damId }) => damId)).toMatchObject([{ damId: mareId, clientId }]);
+  });
+
   test("a check that a script sent only in words waits on Today for the vet", async ({ server, newDevice }) => {
     const { vet, addMare, covered } = await newStud(server);
     const mareId = await addMare("Zambra", [[-15, covered]]);

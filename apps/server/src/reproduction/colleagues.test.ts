@@ -1,5 +1,5 @@
 import { strawsLeft } from "@equine/domain/reproduction/bank/semen";
-import { recordEvent, withdrawEvent } from "@equine/domain/reproduction/entries/recording";
+import { moveEvent, recordEvent, withdrawEvent } from "@equine/domain/reproduction/entries/recording";
 import { findBreedingEvent } from "@equine/domain/reproduction/queries";
 import { expect, test } from "vitest";
 import { newVet } from "../../testing/client";
@@ -87,4 +87,30 @@ test("undoing an insemination that a colleague has invoiced is refused whole", a
   expect(await vet.all("reproEvent")).toHaveLength(1);
   expect(await strawsLeft(phone.store, lotId)).toBe(2);
   expect(JSON.stringify(phone.review)).toContain("already_invoiced");
+});
+
+test("two offline phones that move one insemination to one mare take its straws and charge it once", async () => {
+  const { vet, mareIds, lotId, phones, syncAll, frozen } = await twoPhonesAtAStud();
+  await enter(phones[0], mareIds[0], frozen(4), { charge: { tier: 1, unitPrice: "90" } });
+  await syncAll();
+  const [{ id }] = await vet.all("reproEvent");
+  for (const phone of phones) await phone.store.save((read) => moveEvent(read, id, mareIds[0], mareIds[1]));
+  await syncAll();
+  expect(await strawsLeft(phones[1].store, lotId)).toBe(2);
+  expect(await vet.all("charge")).toMatchObject([{ horseId: mareIds[1] }]);
+  expect(phones.flatMap(({ review }) => review)).toEqual([]);
+});
+
+test("an embryo added to a flush that a colleague has moved is refused with its correction", async () => {
+  const { vet, mareIds, phones, syncAll } = await twoPhonesAtAStud();
+  const embryos = [{ embryoAgeDays: 8 }];
+  await enter(phones[0], mareIds[0], { kind: "flush", embryosFound: 1 }, { embryos });
+  await syncAll();
+  const [{ id: eventId }] = await vet.all("reproEvent");
+  await phones[0].store.save((read) => moveEvent(read, eventId, mareIds[0], mareIds[1]));
+  await enter(phones[1], mareIds[0], { kind: "flush", embryosFound: 2 }, { eventId, embryos });
+  await syncAll();
+  expect(await vet.all("reproEvent")).toMatchObject([{ mareId: mareIds[1], embryosFound: 1 }]);
+  expect(await vet.all("embryo")).toMatchObject([{ horseId: mareIds[1] }]);
+  expect(JSON.stringify(phones[1].review)).toContain("missing_reference");
 });

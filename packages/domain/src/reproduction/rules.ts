@@ -2,15 +2,15 @@ import { type Problem, Refusal, refuse } from "../common/refusal";
 import { addMinutes, dayOf, daysBetween } from "../common/time";
 import type { RuleBook, RuleContext } from "../model/rules";
 import { checkEmbryoIsFree, copySireToTransfer, dropSurplusEmbryos, takeEmbryoFromBank } from "./bank/embryos";
-import { useSemenOrder } from "./bank/orders";
+import { orderUsedBy, useSemenOrder } from "./bank/orders";
 import { strawsLeft } from "./bank/semen";
 import { copyBookingToBoard, closeBreedingStep } from "./board/bookings";
 import { TRANSFER_METHODS } from "./details";
 import { matchBreedingCharges, requireUninvoiced, requireWithItsEvent } from "./entries/charging";
-import { moveBreedingDoses } from "./entries/parts";
+import { moveBreedingCharges, moveBreedingDoses, requireDosesFit } from "./entries/parts";
 import { pedigreeRules, requireMale, requireMare } from "./foals/pedigree";
 import { replanMare, replanMergedMare } from "./mares/consequences";
-import { cyclesOf, eventsOfMare, isBreeding, type ReproEvent } from "./mares/cycles";
+import { cyclesOf, eventsOfMare, isBreeding, patientOf, type ReproEvent } from "./mares/cycles";
 
 /** Two foalings closer than this are one. */
 const SAME_FOALING_DAYS = 200;
@@ -51,7 +51,8 @@ async function checkAgainstHistory(event: ReproEvent, previous: ReproEvent | und
   }
   // Once a later foaling, loss or breeding is known, a late entry starts no second ongoing pregnancy.
   const standing = cyclesOf(others).at(-1);
-  if (previous?.at === event.at || standing?.outcome !== "pregnant" || event.at <= standing.diagnosis!.at) return;
+  const isInPlace = previous?.at === event.at && previous.mareId === event.mareId;
+  if (isInPlace || standing?.outcome !== "pregnant" || event.at <= standing.diagnosis!.at) return;
   const problem: Problem = { code: "already_pregnant" };
   if (moment === "entry") throw new Refusal(problem);
   context.flag(problem);
@@ -83,9 +84,7 @@ export const reproductionRules: RuleBook = {
       };
     },
     async check(next, previous, context) {
-      for (const field of ["kind", "mareId"] as const) {
-        if (previous && previous[field] !== next[field]) refuse("unchangeable", field);
-      }
+      if (previous && previous.kind !== next.kind) refuse("unchangeable", "kind");
       if (context.moment === "entry" && next.at > addMinutes(context.now, CLOCK_SLACK_MINUTES)) {
         refuse("future_date", "day");
       }
@@ -100,9 +99,13 @@ export const reproductionRules: RuleBook = {
       if (scan && (scan.oedema ?? 0) > scan.oedemaScale) refuse("too_large", "oedema", { limit: scan.oedemaScale });
       await checkAgainstHistory(next, previous, context);
       if (previous) await requireUninvoiced(context.read, previous, next);
+      if (previous) await requireDosesFit(previous, next, context);
+      const isMoved = previous && previous.mareId !== next.mareId;
+      const day = dayOf(next.at, context.clinic.timeZone);
       const hasNewStallion = next.stallionId && next.stallionId !== previous?.stallionId;
       return {
         ...(await checkEmbryoIsFree(next, previous, context)),
+        ...(isMoved && { semenOrderId: (await orderUsedBy(context.read, next, patientOf(next), day))?.id }),
         ...(hasNewStallion && (await checkStallion(next, previous, context))),
       };
     },
@@ -111,8 +114,9 @@ export const reproductionRules: RuleBook = {
       takeEmbryoFromBank,
       dropSurplusEmbryos,
       useSemenOrder,
-      matchBreedingCharges,
       moveBreedingDoses,
+      moveBreedingCharges,
+      matchBreedingCharges,
       replanMare,
     },
   },
@@ -120,6 +124,9 @@ export const reproductionRules: RuleBook = {
     defaults: (_, { now }) => ({ at: now }),
     async check(next, previous, context) {
       requireMare(await horseOf(next.horseId, "horseId", context), "horseId");
+      // A colleague may have moved its flush to another mare while this embryo was waiting to be sent.
+      const flush = !previous && next.flushId && (await context.server?.findAnywhere("reproEvent", next.flushId));
+      if (flush && flush.mareId !== next.horseId) refuse("missing_reference", "flushId");
       if (next.stallionId) return checkStallion(next, previous, context);
     },
     checkDelete({ transferId }) {

@@ -88,8 +88,8 @@ export const reproductionWords = {
   },
   refusal: {
     follows_breeding_record: [
-      "Este cargo sale de un registro de reproducción. Bórralo y regístralo en el otro caballo.",
-      "This charge follows from a breeding record. Delete that record, and enter it on the other horse.",
+      "Este cargo sale de un registro de reproducción. Ábrelo y muévelo desde ⋮.",
+      "This charge follows from a breeding record. Open that record, and move it from ⋮.",
     ],
     not_a_mare: ["{{horse}} no es una yegua.", "{{horse}} is not a mare."],
     not_a_stallion: ["{{horse}} no es un semental.", "{{horse}} is not a stallion."],

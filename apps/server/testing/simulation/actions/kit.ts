@@ -1,6 +1,7 @@
 import { correctDose, undoDose } from "@equine/domain/kit/giving/correcting";
 import { lineIdOf } from "@equine/domain/kit/giving/dose";
 import { giveMedicines } from "@equine/domain/kit/giving/giving";
+import { isVoidable, voidPrescription } from "@equine/domain/kit/prescriptions/prescriptions";
 import { receivePacks } from "@equine/domain/kit/stock/receiving";
 import { correctCount } from "@equine/domain/kit/stock/stock";
 import { restore, update } from "@equine/domain/model/writes";
@@ -65,6 +66,13 @@ export async function issuePrescription(turn) {
   const [draft, horse] = await turn.ofAnyHorse("prescription", ({ status }) => status === "draft");
   await turn.save(`issues ${horse.name}'s prescription of ${draft.medicines[0].drug}`, () => [
     update("prescription", draft, { status: "issued", externalRef: "R-1" }),
+  ]);
+}
+
+export async function voidThePrescription(turn) {
+  const [issued, horse] = await turn.ofAnyHorse("prescription", isVoidable);
+  await turn.save(`voids ${horse.name}'s prescription of ${issued.medicines[0].drug}`, () => [
+    voidPrescription(issued, turn.today),
   ]);
 }
 

@@ -1,5 +1,5 @@
 import { horseGroup } from "@equine/domain/model/groups";
-import { recordEvent, reinstateEvent, withdrawEvent } from "@equine/domain/reproduction/entries/recording";
+import { moveEvent, recordEvent, reinstateEvent, withdrawEvent } from "@equine/domain/reproduction/entries/recording";
 import { TIME_ZONE } from "../clinic";
 
 const scanWith = (dice) => ({ left: { follicles: [dice.pick([25, 38])] }, actions: dice.pick([[], ["lavage"]]) });
@@ -42,6 +42,15 @@ export async function flush(turn) {
   const fields = { kind: "flush", at: turn.now, enteredAt: turn.now, embryosFound: 2 };
   const embryos = [1, 2].map((embryoGrade) => ({ embryoAgeDays: 8, embryoGrade }));
   return turn.record(`flushes two embryos from ${horse.name}`, save({ fields, embryos }));
+}
+
+export async function moveToAnotherMare(turn) {
+  const [event, horse] = await turn.ofAnyHorse("reproEvent");
+  const other = await turn.horse(({ id }) => id !== horse.id);
+  await turn.save(`moves a ${event.kind} of ${horse.name} to ${other.name}`, (read) =>
+    moveEvent(read, event.id, horse.id, other.id),
+  );
+  await turn.perhapsUndo((read) => moveEvent(read, event.id, other.id, horse.id));
 }
 
 export async function undoEvent(turn) {

@@ -1,6 +1,9 @@
+import { isFeeLine } from "@equine/domain/billing/charges/feeLines";
 import { keepBothServices, unsettledTwins } from "@equine/domain/billing/charges/twins";
+import { addDays } from "@equine/domain/common/time";
 import { remove, restore, update } from "@equine/domain/model/writes";
 import { moveEntry } from "@equine/domain/records/entries";
+import { correctService } from "@equine/domain/visits/correcting";
 import { startVisit, visitHorses } from "@equine/domain/visits/starting";
 import { completeVisit } from "@equine/domain/visits/visits";
 import { newEntry, plannedWork, recordEntry } from "@equine/domain/visits/visitWork";
@@ -50,12 +53,20 @@ export async function finishVisit(turn) {
   );
 }
 
-export async function correctService(turn) {
+export async function doubleOrMoveService(turn) {
   const [line, horse] = await turn.ofAnyHorse("serviceLine", ({ catalogItemId }) => catalogItemId);
   const other = await turn.horse();
   const whose = `${horse.name}'s ${line.name}`;
   if (other.id === horse.id) await turn.save(`doubles ${whose}`, () => [update("serviceLine", line, { qty: 2 })]);
   else await turn.save(`moves ${whose} to ${other.name}`, (read) => moveEntry(read, "serviceLine", line, other.id));
+}
+
+export async function redateService(turn) {
+  const [line, horse] = await turn.ofAnyHorse("serviceLine", (each) => each.catalogItemId && !isFeeLine(each));
+  const date = addDays(turn.today, turn.dice.pick([0, -1, -40]));
+  await turn.save(`redates ${horse.name}'s ${line.name} to ${date}`, (read) =>
+    correctService(read, line, { date }, turn.now),
+  );
 }
 
 export async function deleteService(turn) {

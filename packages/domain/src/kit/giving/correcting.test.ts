@@ -11,6 +11,7 @@ import { issueByHand, voidPrescription } from "../prescriptions/prescriptions";
 import { REPORTS } from "../reports/byKind";
 import { correctCount, sumQty, undoMovement } from "../stock/stock";
 import { correctDose, undoDose } from "./correcting";
+import { isWaived } from "./waiving";
 
 async function given(options, use = {}) {
   const kit = await practiceWithKit(options);
@@ -95,6 +96,15 @@ test("another product, day or way of charging reaches every part", async () => {
   expect(await nets()).toEqual([]);
   await correct({ waived: false });
   expect(await nets()).toEqual(["6.60"]);
+});
+
+test("a dose whose charge was deleted shows as waived, and is charged again at its corrected quantity", async () => {
+  const { practice, dose, correct, nets, ofHorse } = await given();
+  await practice.save([remove("serviceLine", (await ofHorse("serviceLine"))[0])]);
+  await correct({ qty: "4" });
+  expect([await isWaived(practice, await dose()), await nets()]).toEqual([true, []]);
+  await correct({ waived: false, qty: "2" });
+  expect([await isWaived(practice, await dose()), await nets()]).toEqual([false, ["3.00"]]);
 });
 
 test("undoing the undo brings back the stock taken, the charge and the line on a shared prescription", async () => {

@@ -10,6 +10,7 @@ import { amendMedicine } from "../prescriptions/prescribing";
 import { prescriptionOf } from "../prescriptions/prescriptions";
 import { amountInWords } from "../products/label";
 import type { Treatment } from "./dose";
+import { missingChargeOf } from "./waiving";
 
 /** What a prescription's line says about the product, and its treatment does not. */
 const LABEL_ONLY = ["substance", "pharmaForm", "labelledStrength", "packSize"] as const;
@@ -36,6 +37,7 @@ export async function correctDose(read: Reader, treatment: Treatment, correction
   // An exclusion that was signed for one horse says nothing about another.
   const signed = changes.horseId || exclusionSigned ? { exclusionSigned: exclusionSigned || null } : {};
   return [
+    ...(changes.waived === false ? await missingChargeOf(read, treatment) : []),
     ...(draft && isUnissued(draft) && index >= 0 ? await amendMedicine(read, draft, index, label) : []),
     update("treatment", treatment, { ...filterKeys<unknown>(changes, (name) => !isOnlyPrescribed(name)), ...signed }),
   ];

@@ -97,7 +97,11 @@ function requireClinician(doses: readonly unknown[], { viewer }: RuleContext): v
 }
 
 /** Nobody has signed the other horse's exclusion, and the line's form does not ask for it. */
-async function requireFitFor(horseId: string, { productId = "", justification }: Treatment, { read }: RuleContext) {
+export async function requireFitFor(
+  horseId: string,
+  { productId = "", justification }: Treatment,
+  { read }: RuleContext,
+) {
   const [product, horse] = [await read.get("product", productId), await read.get("horse", horseId)];
   const problem = product && horse && clinicalProblem(product, horse, { justification });
   if (problem?.code === "exclusion_first") throw new Refusal(problem);
@@ -113,7 +117,7 @@ async function requireSameDose(line: Line, { read }: RuleContext): Promise<void>
   if (!dose || dose.waived || line.qty !== (isOneLot ? 1 : dose.qty)) refuse("dose_has_changed");
 }
 
-async function requireInDate(at: Instant, { kitItemId = "" }: Treatment, { read, clinic }: RuleContext) {
+export async function requireInDate(at: Instant, { kitItemId = "" }: Treatment, { read, clinic }: RuleContext) {
   const item = await read.get("kitItem", kitItemId);
   const problem = item && batchProblem(item, await readMedicine(read, item), dayOf(at, clinic.timeZone));
   if (problem) throw new Refusal(problem);

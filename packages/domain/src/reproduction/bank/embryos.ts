@@ -8,7 +8,7 @@ import { horseGroup } from "../../model/groups";
 import type { Reader, RuleContext } from "../../model/rules";
 import { remove, update, type Write } from "../../model/writes";
 import { EMBRYO_BANK } from "../groups";
-import { type Cycle, type ReproEvent, siringOf } from "../mares/cycles";
+import { type Cycle, patientOf, type ReproEvent, siringOf } from "../mares/cycles";
 
 export interface BankedEmbryo {
   embryo: Stored<"embryo">;
@@ -24,28 +24,27 @@ export async function embryoBank(read: Reader): Promise<BankedEmbryo[]> {
 export const flushesOf = (cycles: readonly Cycle[]) =>
   cycles.flatMap((cycle) => {
     const { stallionId, stallionName } = siringOf(cycle) ?? {};
-    return cycle.end?.kind === "flush" ? [{ id: cycle.end.id, at: cycle.end.at, stallionId, stallionName }] : [];
+    const { end } = cycle;
+    return end?.kind === "flush" ? [{ id: end.id, horseId: patientOf(end), at: end.at, stallionId, stallionName }] : [];
   });
 
 type Flushes = ReturnType<typeof flushesOf>;
 
-export async function embryoWrites(read: Reader, donorId: string, [before, after]: readonly [Flushes, Flushes]) {
+export async function embryoWrites(read: Reader, [before, after]: readonly [Flushes, Flushes]) {
   const later = byId(after);
   const writes: Write<"embryo">[] = [];
   for (const flush of before.filter((each) => !dequal(each, later.get(each.id)))) {
     const now = later.get(flush.id);
-    for (const embryo of await read.list("embryo", horseGroup(donorId))) {
+    for (const embryo of await read.list("embryo", horseGroup(flush.horseId))) {
       if (embryo.flushId !== flush.id) continue;
-      if (!now) writes.push(embryo.transferId ? refuse("in_use") : remove("embryo", embryo));
+      if (embryo.transferId && now?.horseId !== flush.horseId) refuse("embryo_transferred");
       // A sire that someone chose on the embryo itself stays.
-      else
-        writes.push(
-          update(
-            "embryo",
-            embryo,
-            embryo.stallionName === flush.stallionName ? { ...now, id: embryo.id } : { at: now.at },
-          ),
-        );
+      const { stallionId, stallionName } = now && embryo.stallionName === flush.stallionName ? now : embryo;
+      writes.push(
+        now
+          ? update("embryo", embryo, { horseId: now.horseId, at: now.at, stallionId, stallionName })
+          : remove("embryo", embryo),
+      );
     }
   }
   return writes;

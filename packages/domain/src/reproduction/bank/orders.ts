@@ -6,7 +6,7 @@ import { horseGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import { update } from "../../model/writes";
 import { isOpenOrder } from "../groups";
-import type { ReproEvent } from "../mares/cycles";
+import { type ReproEvent, stallionKey } from "../mares/cycles";
 
 /** The chilled semen that a mare could be given on this day, the longest waiting first. */
 export async function ordersAtHand(read: Reader, mareId: string, day: Day): Promise<Stored<"semenOrder">[]> {
@@ -15,6 +15,14 @@ export async function ordersAtHand(read: Reader, mareId: string, day: Day): Prom
     (order) => isOpenOrder(order) && (order.status !== "to_order" || order.arrivesOn <= day),
   );
   return sortBy(orders, ({ arrivesOn }) => arrivesOn);
+}
+
+/** The order of chilled semen that the insemination used: the one that it has, or else the longest waiting. */
+export async function orderUsedBy(read: Reader, event: ReproEvent, mareId: string, day: Day) {
+  if (event.method !== "ai_chilled") return undefined;
+  const own = event.semenOrderId && (await read.get("semenOrder", event.semenOrderId, horseGroup(mareId)));
+  const orders = [...(own ? [own] : []), ...(await ordersAtHand(read, mareId, day))];
+  return orders.find((order) => stallionKey(order) === stallionKey(event));
 }
 
 /** An insemination uses up its order. Undoing it, or correcting it to other semen, leaves the order at hand again. */

@@ -13,7 +13,7 @@ import type { Reader, RuleContext } from "../../model/rules";
 import { create, type Patch, remove, update, type Write } from "../../model/writes";
 import { openVisitOf } from "../../schedule/stops";
 import { chargeLineId, type Extra, EXTRAS } from "../ids";
-import type { ReproEvent } from "../mares/cycles";
+import { patientOf, type ReproEvent } from "../mares/cycles";
 
 const SERVICES = {
   cycle: "reproScan",
@@ -69,8 +69,8 @@ const stands = (event: ReproEvent | undefined): event is ReproEvent => event !==
 export const lineIdsOf = (event: ReproEvent): string[] =>
   [undefined, ...extrasOfEvent(event)].map((extra) => chargeLineId(event.id, extra));
 
-const lineOf = (read: Reader, { id, mareId, stallionId }: ReproEvent, extra?: Extra) =>
-  read.get("serviceLine", chargeLineId(id, extra), horseGroup(mareId ?? stallionId ?? ""));
+const lineOf = (read: Reader, event: ReproEvent, extra?: Extra) =>
+  read.get("serviceLine", chargeLineId(event.id, extra), horseGroup(patientOf(event)));
 
 /** What an event is charged: its own service first, then its extras. */
 export const linesOfEvent = async (read: Reader, event: ReproEvent): Promise<Line[]> =>
@@ -119,7 +119,8 @@ export const matchBreedingCharges = consequence({
   writes: ["serviceLine"],
   async run({ previous, next }: Transition<"reproEvent">, { read }) {
     if (!previous) return [];
-    const dropped = await linesDropped(read, previous, next);
+    // The lines of a moved event are with its new horse by now.
+    const dropped = await linesDropped(read, next ? { ...previous, mareId: patientOf(next) } : previous, next);
     const removals = dropped.filter(({ invoiceId }) => !invoiceId).map((line) => remove("serviceLine", line));
     if (!stands(next)) return removals;
     const kept = (await linesOfEvent(read, next)).filter(({ id }) => !dropped.some((line) => line.id === id));

@@ -82,7 +82,7 @@ test("the donor's insemination, entered last of all, still names the foal's sire
 
   await stud.send([stud.cover("2027-04-09")]);
   expect(await stud.foals()).toMatchObject([{ damId: stud.mare.id, sireId: stud.stallion.id }]);
-  expect(await outcomeOf(stud.save(withdrawEvent(stud, flushed, stud.mare)))).toBe("in_use");
+  expect(await outcomeOf(stud.save(withdrawEvent(stud, flushed, stud.mare)))).toBe("embryo_transferred");
 });
 
 test("deleting a flush takes its untransferred embryos with it", async () => {

@@ -1,26 +1,29 @@
 // One save: the event, its charge, the straws or embryos that it moves, and the order that it uses up.
 import { derivedId, newId } from "../../common/ids";
-import { Refusal } from "../../common/refusal";
+import { Refusal, refuse } from "../../common/refusal";
 import { type Day, dayOf } from "../../common/time";
 import { giveMedicines, type MedicineUse } from "../../kit/giving/giving";
 import type { Stored } from "../../model/entities";
 import { horseGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { asAct, create, createOrUpdate, type Patch, remove, restore, type Write } from "../../model/writes";
+import { asAct, create, createOrUpdate, type Patch, remove, restore, update, type Write } from "../../model/writes";
 import { openVisitOf } from "../../schedule/stops";
 import { embryosOfFlush, flushesOf } from "../bank/embryos";
-import { ordersAtHand } from "../bank/orders";
+import { orderUsedBy } from "../bank/orders";
 import { strawWrites } from "../bank/semen";
+import { seasonGroup } from "../groups";
 import { foalingId } from "../ids";
 import { cyclesOf, eventsOfMare, type ReproEvent, stallionKey } from "../mares/cycles";
 import { type Charge, chargeWrites } from "./charging";
 import { unusualFindingIn } from "./unusualFindings";
 
-/** A mare can foal twice between two Septembers, and then her first foaling holds the year's first id. */
+/** The year's first id may be held by an earlier foaling of hers, or by one that was moved from her to another mare. */
 async function freeFoalingId(read: Reader, mareId: string, day: Day): Promise<string> {
+  const year = Number(day.slice(0, 4));
+  const groups = [horseGroup(mareId), ...[year - 1, year, year + 1].map(seasonGroup)];
   for (let attempt = 0; ; attempt++) {
     const id = foalingId(mareId, day, attempt);
-    if (!(await read.get("reproEvent", id, horseGroup(mareId)))) return id;
+    if (!(await Promise.all(groups.map((group) => read.get("reproEvent", id, group)))).some(Boolean)) return id;
   }
 }
 
@@ -40,14 +43,6 @@ export interface Entry {
   embryos?: Patch<"embryo">[];
   /** The embryos on record that a corrected flush did not find after all. */
   mistakenEmbryoIds?: readonly string[];
-}
-
-/** The order of chilled semen that the insemination used: the one that it has, or else the longest waiting. */
-async function orderUsedBy(read: Reader, event: ReproEvent, mareId: string, day: Day) {
-  if (event.method !== "ai_chilled") return undefined;
-  const own = event.semenOrderId && (await read.get("semenOrder", event.semenOrderId, horseGroup(mareId)));
-  const orders = [...(own ? [own] : []), ...(await ordersAtHand(read, mareId, day))];
-  return orders.find((order) => stallionKey(order) === stallionKey(event));
 }
 
 /** Ids are derived, so two phones that correct a flush alike add one embryo between them. */
@@ -93,6 +88,18 @@ export async function recordEvent(read: Reader, entry: Entry, timeZone: string):
     ),
     // Doses that are added later were given even if the correction is refused, so they are an act of their own.
     ...(existing ? asAct(doses) : doses),
+  ];
+}
+
+/** For an event that was entered on the wrong horse. Its parts follow by rule, and the tank's ledger names the right one. */
+export async function moveEvent(read: Reader, id: string, fromId: string, horseId: string): Promise<Write[]> {
+  const event = await read.get("reproEvent", id, horseGroup(fromId));
+  const [from, to] = [await read.get("horse", fromId), await read.get("horse", horseId)];
+  if (!event || !from || !to) return refuse("not_found");
+  return [
+    update("reproEvent", event, event.mareId ? { mareId: horseId } : { stallionId: horseId }),
+    ...(await strawWrites(read, from, event, undefined)),
+    ...(await strawWrites(read, to, undefined, event)),
   ];
 }
 

@@ -28,13 +28,14 @@ async function withdrawFoal({ read, referencesTo }: RuleContext, foal: Stored<"h
 
 export async function foalWrites(
   context: RuleContext,
-  mare: Stored<"horse">,
   [before, after]: readonly [FoalFacts[], FoalFacts[]],
   language: Language,
 ) {
   const { read } = context;
   const [earlier, later] = [byId(before), byId(after)];
   const complete = async ({ outsideDam, ...facts }: FoalFacts) => {
+    const mare =
+      (await read.get("horse", facts.carrierId ?? facts.damId ?? "")) ?? refuse("missing_reference", "mareId");
     const dam = (facts.damId && (await read.get("horse", facts.damId))) || mare;
     const name = fill(facts.sex === "mare" ? TERMS.fillyOf : TERMS.foalOf, language, {
       dam: (outsideDam ?? dam.name).slice(0, 90),
@@ -45,6 +46,7 @@ export async function foalWrites(
       ...facts,
       name: facts.name ?? (isSecond ? `${name} (2)` : name),
       clientId: facts.clientId ?? dam.clientId,
+      yardId: mare.yardId,
     };
   };
   const writes: Write<"horse" | "protocol" | "appointment">[] = [];
@@ -57,7 +59,7 @@ export async function foalWrites(
     if (dequal(known, facts)) continue;
     const [foal, wanted] = [await read.get("horse", facts.id), await complete(facts)];
     if (!known && !foal) {
-      writes.push(create("horse", { ...wanted, yardId: mare.yardId }), ...firstProtocols(facts.id, facts.birthDate));
+      writes.push(create("horse", wanted), ...firstProtocols(facts.id, facts.birthDate));
     } else if (known && foal) {
       // Only what the correction changes, and never over what someone has since typed on the foal's own record.
       const implied: Record<string, unknown> = await complete(known);

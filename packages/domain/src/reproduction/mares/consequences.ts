@@ -1,8 +1,8 @@
 // What follows from a change to a mare's events: the difference between what they implied before and imply now.
-import { byId } from "../../common/lists";
+import { byId, unique } from "../../common/lists";
 import { consequence, type Transition } from "../../model/consequences";
 import type { RuleContext } from "../../model/rules";
-import { createOrUpdate, remove } from "../../model/writes";
+import { createOrUpdate, remove, type Write } from "../../model/writes";
 import { embryoWrites, flushesOf } from "../bank/embryos";
 import { rebook, type Replanning } from "../board/bookings";
 import { planOf } from "../board/plan";
@@ -25,28 +25,50 @@ async function replan(cycles: readonly Cycle[], replanning: Replanning, context:
 const stepsOnBoard = async ({ read }: RuleContext, mareId: string) =>
   (await read.get("mareStatus", statusId(mareId)))?.summary.steps ?? [];
 
-/** Brings a mare's foals, embryos, status and bookings in line with her events. */
+/** A mare's cycles and her plan, without a change and with it. */
+async function outlookOf(mareId: string, { id, previous }: Transition<"reproEvent">, context: RuleContext) {
+  const mare = await context.read.get("horse", mareId);
+  if (!mare) return [];
+  const events = await eventsOfMare(context.read, mareId);
+  const earlier = [...events.filter((event) => event.id !== id), ...(previous?.mareId === mareId ? [previous] : [])];
+  const cycles = [cyclesOf(earlier), cyclesOf(events)] as const;
+  const plan = (side: 0 | 1) => planOf(mareId, cycles[side], context.clinic.timeZone);
+  return [{ mare, cycles, plans: [plan(0), plan(1)] as const, standing: await stepsOnBoard(context, mareId) }];
+}
+
+/** Brings a mare's foals, embryos, status and bookings in line with her events. A moved event changes two mares. */
 export const replanMare = consequence({
   writes: ["horse", "protocol", "appointment", "embryo", "mareStatus"],
   async run(change: Transition<"reproEvent">, context) {
-    const { id, previous, next } = change;
-    const { read } = context;
+    const { previous, next } = change;
     const { timeZone } = context.clinic;
-    const { mareId, kind, language = "es" } = next ?? previous ?? {};
-    const mare = mareId && kind !== "stallionCollection" ? await read.get("horse", mareId) : undefined;
-    if (!mare) return [];
-    const events = await eventsOfMare(read, mare.id);
-    const before = cyclesOf([...events.filter((event) => event.id !== id), ...(previous ? [previous] : [])]);
-    const after = cyclesOf(events);
-    const both = <T>(implied: (cycles: Cycle[]) => T) => [implied(before), implied(after)] as const;
-    const foals = both((cycles) => foalsOf(mare.id, cycles, timeZone));
-    const plans = both((cycles) => planOf(mare.id, cycles, timeZone));
-    const standing = await stepsOnBoard(context, mare.id);
-    return [
-      ...(await foalWrites(context, mare, foals, language)),
-      ...(await embryoWrites(read, mare.id, both(flushesOf))),
-      ...(await replan(after, { mare, plans, standing, cause: previous ? undefined : next, language }, context)),
+    const { kind, language = "es" } = next ?? previous ?? {};
+    if (kind === "stallionCollection") return [];
+    const mareIds = unique([previous, next].flatMap((event) => event?.mareId ?? []));
+    const outlooks = (await Promise.all(mareIds.map((mareId) => outlookOf(mareId, change, context)))).flat();
+    const both = <T>(implied: (cycles: Cycle[], mareId: string) => T[]) => {
+      const on = (side: 0 | 1) => outlooks.flatMap(({ mare, cycles }) => implied(cycles[side], mare.id));
+      return [on(0), on(1)] as const;
+    };
+    const foals = both((cycles, mareId) => foalsOf(mareId, cycles, timeZone));
+    const writes: Write<"horse" | "protocol" | "appointment" | "embryo" | "mareStatus">[] = [
+      ...(await foalWrites(context, foals, language)),
+      ...(await embryoWrites(context.read, both(flushesOf))),
     ];
+    const standing = outlooks.flatMap((each) => each.standing);
+    for (const { mare, cycles, plans } of outlooks) {
+      // The steps of a moved foaling's foal pass from one mare's plan to the other's, and keep their bookings.
+      const holderOf = (id: string) => outlooks.find((each) => each.plans[1].some((step) => step.id === id))?.mare;
+      const earlier = outlooks.flatMap((each) =>
+        each.plans[0].filter(({ id }) => (holderOf(id) ?? each.mare) === mare),
+      );
+      const isNewToHer = next?.mareId === mare.id && previous?.mareId !== mare.id;
+      const cause = isNewToHer ? { ...next, ...(previous && { enteredAt: context.now }) } : undefined;
+      writes.push(
+        ...(await replan(cycles[1], { mare, plans: [earlier, plans[1]], standing, cause, language }, context)),
+      );
+    }
+    return writes;
   },
 });
 

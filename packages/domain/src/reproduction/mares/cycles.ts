@@ -196,3 +196,6 @@ export const isDonorCycle = ({ outcome, breedings, diagnosis }: Cycle): boolean 
 /** Whoever pays for a transfer goes on paying for that pregnancy. */
 export const payerOf = (cycle: Cycle | undefined): string | undefined =>
   cycle?.end ? undefined : cycle?.breedings.at(-1)?.payerId;
+
+/** The horse that the work was done to: the mare, or the stallion of a collection. */
+export const patientOf = ({ mareId, stallionId }: ReproEvent): string => mareId ?? stallionId ?? "";

@@ -96,7 +96,7 @@ const TreatmentForm = ({ view }: { view: TreatmentView }) => {
       {fromKit && !papers.isInvoiced && (
         <RowGroup>
           <TickField form={form} name="handedOver" />
-          {(line ?? treatment.waived) && <TickField form={form} name="waived" />}
+          {(line ?? view.waived) && <TickField form={form} name="waived" />}
         </RowGroup>
       )}
       {prescription && <Heading title={entity("prescription")} />}

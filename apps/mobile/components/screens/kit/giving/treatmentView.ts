@@ -1,5 +1,6 @@
 import { partsOfDose, regimenOf } from "@equine/domain/kit/giving/dose";
 import { papersOfAct } from "@equine/domain/kit/giving/papers";
+import { isWaived } from "@equine/domain/kit/giving/waiving";
 import { findBatch, findTreatment } from "@equine/domain/kit/queries";
 import type { Language } from "@equine/domain/language/phrases";
 import type { Reader } from "@equine/domain/model/rules";
@@ -15,13 +16,14 @@ export async function readTreatment(read: Reader, horseId: string, treatmentId: 
     horse,
     item: await findBatch(read, treatment.kitItemId ?? ""),
     prescribed: parts.prescription?.medicines.find((line) => line.treatmentId === treatmentId),
+    waived: await isWaived(read, treatment),
     papers: await papersOfAct(read, [treatment]),
   };
 }
 
 export type TreatmentView = NonNullable<Awaited<ReturnType<typeof readTreatment>>>;
 
-export function valuesOfTreatment({ treatment, fromKit, prescribed }: TreatmentView, language: Language) {
+export function valuesOfTreatment({ treatment, fromKit, prescribed, waived }: TreatmentView, language: Language) {
   const { horseId, kitItemId = "", startDate, endDate } = treatment;
   return {
     ...fieldsAsInputText(fromKit ?? prescribed, ["qty"], language),
@@ -36,7 +38,7 @@ export function valuesOfTreatment({ treatment, fromKit, prescribed }: TreatmentV
     ...fieldsAsInputText(treatment, ["doseQty", "everyHours", "courseDays", "firstDoseTime"], language),
     firstDoseGiven: treatment.firstDoseGiven ?? false,
     handedOver: fromKit?.handedOver ?? false,
-    waived: treatment.waived ?? false,
+    waived,
     offLabel: prescribed?.offLabel ?? false,
     antibioticUse: prescribed?.antibioticUse ?? "therapeutic",
     exclusionSigned: false,

@@ -20,6 +20,7 @@ const TEXTS = {
   also: ["También: {{name}}", "Also: {{name}}"],
   unpriced: ["Sin precio: no se cobra", "No price: not charged"],
   payerHint: ["Si lo dejas vacío, el propietario de la receptora.", "The recipient's owner, if left empty."],
+  ownerPays: ["Si lo dejas vacío, su propietario.", "The owner, if left empty."],
 } as const;
 
 interface ChargeFieldsProps {
@@ -28,12 +29,13 @@ interface ChargeFieldsProps {
   extras: readonly Extra[];
 }
 
-export const ChargeFields = ({ entry: { kind, horse, usual, payerId }, form, extras }: ChargeFieldsProps) => {
+export const ChargeFields = ({ entry: { kind, horse, usual, payerId, existing }, form, extras }: ChargeFieldsProps) => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
   const tierName = useTierName();
   const others = useRecords((read) => extraCharges(read, horse, extras), [horse.id, ...extras], [horse]) ?? [];
   if (!usual) return null;
+  const isRecipient = kind === "transfer" || Boolean(payerId);
   const { tier } = form.values;
   const tiers = TIERS.flatMap((value) => {
     const price = priceAt(usual.item, value);
@@ -59,8 +61,14 @@ export const ChargeFields = ({ entry: { kind, horse, usual, payerId }, form, ext
           ))}
         </>
       )}
-      {(kind === "transfer" || payerId) && (
-        <RecordField optional form={form} name="payerId" entity="client" hint={t("payerHint")} />
+      {(isRecipient || (existing && tier !== NO_CHARGE)) && (
+        <RecordField
+          optional
+          form={form}
+          name="payerId"
+          entity="client"
+          hint={t(isRecipient ? "payerHint" : "ownerPays")}
+        />
       )}
     </>
   );

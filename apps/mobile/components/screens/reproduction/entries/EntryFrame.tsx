@@ -23,6 +23,7 @@ import { useTexts, useWords } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
 import { useBreedingWords, useMareRow } from "../useBreeding";
 import { ChargeFields } from "./ChargeFields";
+import { MoveEvent } from "./MoveEvent";
 import type { EntryProps, SharedValues } from "./useEntryForm";
 
 const TEXTS = {
@@ -102,6 +103,7 @@ export const EntryFrame = <Values extends SharedValues>(props: EntryFrameProps<V
       ) : (
         <ListRow title={t("more")} end={<Icon name="chevron-down" />} onPress={() => setUnfolded(true)} />
       )}
+      {existing && !entry.papers.isOnPaper && <MoveEvent event={existing} />}
       {existing && !entry.papers.isOnPaper && (
         <MenuAction danger icon="delete-outline" label={t("remove")} onPress={() => withdraw(existing)} />
       )}
