@@ -48,14 +48,14 @@ export function breedingMistakes() {
     const [wrongId, mareId] = [await addMare("Zambra"), await addMare("Candela", [], clientId)];
     const phone = await newDevice(vet);
     await openBreedingOf(phone, wrongId);
-    await phone.tap(fromMenu("Parto", "Otro registro"));
+    await phone.tap("Parto");
     await save(phone);
     await phone.allSent();
     await openBreedingOf(phone, wrongId);
     await phone.goOffline();
     await phone.tap(/^Parto.*\d:\d\d/);
     await phone.tap("Anotar IgG o corregir", fromMenu("Mover a otra yegua"), /^Candela/);
-    await phone.sees("Movido a la ficha de Candela");
+    await phone.sees("Movido a la ficha de Candela", /Genealogía|No constan sus padres/);
     await phone.inspect("foaling-moved");
     await phone.goOnline();
     await expect.poll(() => vet.all("charge")).toMatchObject([{ horseId: mareId, clientId }]);

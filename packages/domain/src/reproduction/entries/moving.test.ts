@@ -51,6 +51,13 @@ test("a moved scan takes its charges, its dose, its prescription and its next sc
   expect([await charges(), await of(stud.mare, "treatment")]).toEqual([[], []]);
 });
 
+test("a payer that the vet chose still pays for a moved scan and its dose", async () => {
+  const { id: payerId } = await stud.add("client", { name: "Yeguada Norte" });
+  const entry = { charge: { ...CHARGED.charge, payerId }, medicines: await dose() };
+  await move(await stud.enter(scan("2027-04-11", { follicles: [] }), entry));
+  expect(await charges()).toEqual(Array(2).fill([right.id, payerId]));
+});
+
 test("a moved insemination uses the right mare's order of semen, and frees the other's", async () => {
   const order = {
     stallionId: stud.stallion.id,

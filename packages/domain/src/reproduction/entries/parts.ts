@@ -1,4 +1,5 @@
 // The doses and the service lines that belong to a breeding record, and are shown, corrected and undone with it.
+import { dequal } from "dequal";
 import { payersOf } from "../../billing/charges/serviceLines";
 import { refuse } from "../../common/refusal";
 import { dayOf } from "../../common/time";
@@ -44,9 +45,16 @@ export const moveBreedingDoses = consequence({
   },
 });
 
+/** The mare's owners, or whoever took on her pregnancy's bills at its transfer. */
+async function usualPayers(event: ReproEvent, context: RuleContext) {
+  const earlier = (await eventsOfMare(context.read, patientOf(event))).filter(({ at }) => at < event.at);
+  const clientId = event.kind === "transfer" ? event.payerId : payerOf(cyclesOf(earlier).at(-1));
+  return clientId ? [{ clientId, percent: 100 }] : payersOf(patientOf(event), event.at, context);
+}
+
 /**
- * A moved event is paid by the new mare's owners, or by whoever took on her pregnancy's bills at its transfer.
- * It runs after `moveBreedingDoses`, so the doses' charges get the same payers.
+ * A moved event is charged to the new mare's usual payers, unless the vet had chosen someone else. It runs after
+ * `moveBreedingDoses`, so the doses' charges get the same payers.
  */
 export const moveBreedingCharges = consequence({
   writes: ["serviceLine"],
@@ -56,9 +64,8 @@ export const moveBreedingCharges = consequence({
     const horseId = patientOf(next);
     const lines = await linesOfEvent(read, previous);
     if (lines.some(({ invoiceId }) => invoiceId)) refuse("already_invoiced");
-    const earlier = (await eventsOfMare(read, horseId)).filter(({ at }) => at < next.at);
-    const clientId = next.kind === "transfer" ? next.payerId : payerOf(cyclesOf(earlier).at(-1));
-    const payers = clientId ? [{ clientId, percent: 100 }] : await payersOf(horseId, next.at, context);
+    const [wereUsual, usual] = [await usualPayers(previous, context), await usualPayers(next, context)];
+    const payers = lines[0] && !dequal(lines[0].payers, wereUsual) ? lines[0].payers : usual;
     const doseLines = await Promise.all((await dosesOfEvent(read, next)).map((dose) => lineOfDose(read, dose)));
     return [...lines, ...doseLines].flatMap((line) => (line ? update("serviceLine", line, { horseId, payers }) : []));
   },

@@ -54,15 +54,20 @@ export const EntryFrame = <Values extends SharedValues>(props: EntryFrameProps<V
   const words = useWords();
   const breeding = useBreedingWords();
   const { store } = useClinic();
-  const { back } = useNavigate();
+  const { back, leave } = useNavigate();
   const { kind, horse, existing } = entry;
   const row = useMareRow(horse);
   const [unfolded, setUnfolded] = useState(Boolean(existing));
   const doubt = form.problemAt("confirmed");
+  // A foaling's form opens from its summary, which has nothing to show once the foaling has left this mare.
+  const close = () => {
+    back();
+    leave("Birth");
+  };
   const withdraw = async (event: ReproEvent) => {
     await store.save((read) => withdrawEvent(read, event, horse));
     showDone(t("removed"), () => store.save((read) => reinstateEvent(read, event, horse)));
-    back();
+    close();
   };
   const moment = (
     <>
@@ -103,7 +108,7 @@ export const EntryFrame = <Values extends SharedValues>(props: EntryFrameProps<V
       ) : (
         <ListRow title={t("more")} end={<Icon name="chevron-down" />} onPress={() => setUnfolded(true)} />
       )}
-      {existing && !entry.papers.isOnPaper && <MoveEvent event={existing} />}
+      {existing && !entry.papers.isOnPaper && <MoveEvent event={existing} onDone={close} />}
       {existing && !entry.papers.isOnPaper && (
         <MenuAction danger icon="delete-outline" label={t("remove")} onPress={() => withdraw(existing)} />
       )}

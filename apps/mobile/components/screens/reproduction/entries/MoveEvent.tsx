@@ -4,7 +4,6 @@ import { useState } from "react";
 import { PickerSheet } from "@/components/commons/lists/PickerSheet";
 import { MenuAction } from "@/components/commons/menu/ScreenMenu";
 import { useClinic } from "@/context/clinic";
-import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordOptions } from "@/hooks/useRecordOptions";
 import { useTexts } from "@/hooks/useWords";
 import { showDone } from "@/services/toasts";
@@ -17,10 +16,9 @@ const TEXTS = {
 } as const;
 
 /** The menu's action for a breeding record that was entered on the wrong horse. */
-export const MoveEvent = ({ event }: { event: ReproEvent }) => {
+export const MoveEvent = ({ event, onDone }: { event: ReproEvent; onDone(): void }) => {
   const t = useTexts(TEXTS);
   const { store } = useClinic();
-  const { back } = useNavigate();
   const sex = event.kind === "stallionCollection" ? "stallion" : "mare";
   const fitting = new Set(useHorseOptions(sex)?.map(({ id }) => id));
   // These options also show the owner, which tells apart two mares of one name.
@@ -31,7 +29,7 @@ export const MoveEvent = ({ event }: { event: ReproEvent }) => {
     showDone(t("moved", { name: horses?.find(({ id }) => id === horseId)?.title }), () =>
       store.save((read) => moveEvent(read, event.id, horseId, patientOf(event))),
     );
-    back();
+    onDone();
   };
   return (
     <>
