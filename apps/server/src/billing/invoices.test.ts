@@ -5,7 +5,9 @@ import { expect, test } from "vitest";
 import { CLIENT, CLINIC, newVet } from "../../testing/client";
 import { pdfText } from "../../testing/pdf";
 import { useServer } from "../../testing/useServer";
+import { asServer } from "../data/asServer";
 import { changeClinic } from "../data/clinicTransaction";
+import { refileOutdatedClinics } from "../data/refile";
 import { verifyClinic } from "./verify";
 
 const server = useServer();
@@ -120,4 +122,22 @@ test("an invoice issued while the chains are being verified is not taken for a b
   // With no socket in between, it lands while the verification is giving way.
   await changeClinic(server.services, actor, (transaction) => transaction.write(draft));
   expect((await verifying).faults).toEqual([]);
+});
+
+test("an upgrade marks a refund that the client owes back, so that they are among the debtors", async () => {
+  const vet = await newVet(server);
+  const clientId = await vet.create("client", CLIENT);
+  const money = { clientId, amount: "60.50", method: "card" };
+  const deposit = await vet.find("credit", await vet.create("credit", money));
+  const refundId = await vet.create("credit", { ...money, kind: "refund" });
+  const { db, subjects } = server.services;
+  const user = { id: deposit.authorId, displayName: "Lucía Prueba" };
+  // The credit goes with no rules, as it did in the first release when its payment was reversed.
+  await asServer(server.services, db, { clinicId: vet.clinicId, user }, async ({ read }) => {
+    read.stage({ entity: "credit", id: deposit.id, previous: deposit, next: undefined });
+  });
+  expect((await vet.find("credit", refundId)).uncovered).toBeUndefined();
+  await db.updateTable("clinics").set({ filed_under: 2 }).where("id", "=", vet.clinicId).execute();
+  await refileOutdatedClinics(db, subjects);
+  expect((await vet.find("credit", refundId)).uncovered).toBe(true);
 });

@@ -240,8 +240,12 @@ export const billingWords = {
       "It has a pending payment. Mark that as collected or failed first.",
     ],
     no_such_rate: [
-      "«{{name}}» lleva un tipo del {{taxRate}}, que no existe para este impuesto. Corrígelo en el catálogo o en el producto; después borra ese trabajo y anótalo de nuevo.",
-      "“{{name}}” has a rate of {{taxRate}}, which this tax does not have. Correct it in the catalogue or on the product, then delete that work and record it again.",
+      "«{{name}}» lleva un tipo del {{taxRate}}, que no existe para este impuesto. Corrígelo en el precio de esa línea, y también en el catálogo o en el producto.",
+      "“{{name}}” has a rate of {{taxRate}}, which this tax does not have. Correct it in that line's price, and also in the catalogue or on the product.",
+    ],
+    rate_unknown: [
+      "El impuesto de la clínica no tiene un tipo del {{taxRate}}.",
+      "The clinic's tax has no rate of {{taxRate}}.",
     ],
     untaxed_needs_details: [
       "Falta en la ficha de {{client}}, y una factura sin IVA lo necesita.",

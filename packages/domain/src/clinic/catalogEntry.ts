@@ -14,6 +14,11 @@ const orNull = <T extends z.ZodType>(schema: T) =>
 const price = orNull(field.money);
 const typedPrices = z.object({ tier1: price, tier2: price, tier3: price, vatPercent: field.number(2, 0, 100) });
 
+export const typedRate = typedPrices.pick({ vatPercent: true });
+
+export const rateOfPercent = (vatPercent: string): string =>
+  new Big(parseOrRefuse(typedRate, { vatPercent }).vatPercent).div(100).toFixed();
+
 export type ItemEntry = Record<keyof z.input<typeof typedPrices>, string> & Patch<"catalogItem">;
 
 /** Saves a catalogue item. For an existing item, only the fields in `changed` are written. */
@@ -25,7 +30,7 @@ export function saveItem(item: Item | undefined, entry: ItemEntry, changed: Part
   return createOrUpdate("catalogItem", item, {
     ...rest,
     ...((tier1 ?? tier2 ?? tier3) !== undefined && { prices }),
-    ...(vatPercent !== undefined && { vatRate: new Big(typed.vatPercent).div(100).toFixed() }),
+    ...(vatPercent !== undefined && { vatRate: rateOfPercent(vatPercent) }),
   });
 }
 

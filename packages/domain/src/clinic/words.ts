@@ -10,6 +10,7 @@ export const clinicWords = {
     category: ["Grupo", "Group"],
     prices: ["Precios", "Prices"],
     vatRate: ["IVA", "VAT"],
+    vatPercent: ["IVA (%)", "VAT (%)"],
     workStart: ["Empieza a las", "Starts at"],
     workEnd: ["Termina a las", "Ends at"],
     workDays: ["Días de trabajo", "Working days"],

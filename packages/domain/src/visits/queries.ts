@@ -32,10 +32,10 @@ export async function findingsOfVisit(
 }
 
 /** Every charge that a stop's work made, and what each payer owes on those not yet invoiced. */
-export async function chargesOfStop(read: Reader, stop: Stop) {
+export async function chargesOfStop(read: Reader, stop: Stop, leftOut: readonly string[] = []) {
   const lines = await linesOfStop(read, stop);
   const charges = (await Promise.all(lines.map((line) => chargesOfLine(read, line)))).flat();
-  const unbilled = charges.filter(({ invoiceId }) => !invoiceId);
+  const unbilled = charges.filter(({ id, invoiceId }) => !invoiceId && !leftOut.includes(id));
   return { charges, owing: await balancesOf(read, unbilled) };
 }
 

@@ -10,6 +10,7 @@ import { withPhrase } from "../language/dictatedText";
 import { UNBILLED } from "../model/groups";
 import { daysLater, onDay, overlapping, runningLate } from "../schedule/rescheduling";
 import { findStop, stopsOf } from "../schedule/stops";
+import { chargesOfStop } from "./queries";
 import { startUnbookedVisit } from "./starting";
 import { completeVisit, momentOfWork } from "./visits";
 import { newEntry } from "./visitWork";
@@ -40,6 +41,14 @@ test("a 40.00 call-out over six owners is four of 6.67 and two of 6.66, however 
   const { finish, nets } = await yardVisit([0, 0, 0, 1, 2, 3, 4, 5]);
   await finish();
   expect(await nets()).toEqual(["6.66", "6.66", "6.67", "6.67", "6.67", "6.67"]);
+});
+
+test("what a finished visit invoices leaves out the unticked charges", async () => {
+  const { practice, visitId, finish } = await yardVisit([0, 1]);
+  await finish();
+  const [unticked, ticked] = await practice.list("charge", UNBILLED);
+  const { owing } = await chargesOfStop(practice, await findStop(practice, visitId, practice.now), [unticked.id]);
+  expect(owing).toMatchObject([{ charges: [{ id: ticked.id }], total: "24.20" }]);
 });
 
 test("a fee's parts add up to it, by owner or by horse", () =>

@@ -1,3 +1,4 @@
+import { requireRate } from "@equine/domain/billing/agency/issuable";
 import { TIERS } from "@equine/domain/clinic/catalog";
 import { saveItem } from "@equine/domain/clinic/catalogEntry";
 import { CATEGORIES } from "@equine/domain/clinic/categories";
@@ -17,7 +18,6 @@ import { UsualMedicinesField } from "./UsualMedicinesField";
 const TEXTS = {
   add: ["Nuevo servicio", "New service"],
   tier: ["{{tier}}, sin IVA", "{{tier}}, before VAT"],
-  vat: ["IVA (%)", "VAT (%)"],
   fulfils: ["Al anotarlo, se recalcula cuándo vuelve a tocar.", "Recording it sets when it is next due."],
   certified: ["Sale en el certificado sanitario.", "It is listed on the health certificate."],
   archived: [
@@ -48,7 +48,11 @@ const ItemForm = ({ item }: { item?: Stored<"catalogItem"> }) => {
       })),
       archived: item?.archived ?? false,
     },
-    act: (values, changed) => [saveItem(item, values, changed)],
+    act: (values, changed) => async (read) => {
+      const write = saveItem(item, values, changed);
+      if (!values.archived) await requireRate(read, values.vatPercent);
+      return [write];
+    },
     onSaved: useNavigate().back,
   });
   return (
@@ -63,7 +67,7 @@ const ItemForm = ({ item }: { item?: Stored<"catalogItem"> }) => {
           label={t("tier", { tier: tierName(tier) })}
         />
       ))}
-      <TextField form={form} name="vatPercent" kind="decimal" label={t("vat")} />
+      <TextField form={form} name="vatPercent" kind="decimal" />
       <ChoiceField form={form} name="category" options={CATEGORIES} />
       <ChoiceField form={form} name="fulfils" options={PROTOCOL_KEYS} hint={t("fulfils")} />
       <TickField form={form} name="otherVaccination" hint={t("certified")} />

@@ -1,4 +1,4 @@
-import { draftInvoice, spendingCredit } from "@equine/domain/billing/invoices/drafts";
+import { invoiceWork } from "@equine/domain/billing/invoices/drafts";
 import { groupBy, sortBy } from "@equine/domain/common/lists";
 import { sumMoney } from "@equine/domain/common/money";
 import { fold } from "@equine/domain/common/search";
@@ -48,7 +48,9 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
   const { stop, lines, items, clients } = view;
   const { visitId } = stop;
   const [addingTo, setAddingTo] = useState<string>();
-  const { charges = [], owing = [] } = useRecords((read) => chargesOfStop(read, stop), [], [stop]) ?? {};
+  const [leftOut, setLeftOut] = useState<string[]>([]);
+  const { charges = [], owing = [] } =
+    useRecords((read) => chargesOfStop(read, stop, leftOut), [], [stop, leftOut]) ?? {};
   const seenIds = horsesSeen(stop, lines, []);
   const seen = stop.horses.filter(({ id }) => seenIds.includes(id));
   const putDown = seen.filter(({ id }) =>
@@ -61,7 +63,7 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
   // One at a time, so that a client whose tax details are missing holds up nobody else's invoice.
   const invoiceAll = async () => {
     const results = await Promise.allSettled(
-      owing.map(({ clientId, charges: owed }) => store.save([spendingCredit(draftInvoice(clientId, owed))])),
+      owing.map(({ clientId, charges: owed }) => store.save((read) => invoiceWork(read, clientId, owed))),
     );
     const [problem] = results.flatMap((result) =>
       result.status === "rejected" ? problemOf(result.reason, "invoicing a visit") : [],
@@ -96,7 +98,11 @@ export const FinishedVisit = ({ view }: { view: VisitView }) => {
       {putDown.map((horse) => (
         <DeathNotice key={horse.id} horse={horse} />
       ))}
-      <ChargesToInvoice charges={sortBy(charges, ({ clientId }) => fold(clients.get(clientId)?.name ?? ""))} />
+      <ChargesToInvoice
+        leftOut={leftOut}
+        onLeftOut={setLeftOut}
+        charges={sortBy(charges, ({ clientId }) => fold(clients.get(clientId)?.name ?? ""))}
+      />
       <Recheck horseIds={living.map(({ id }) => id)} assigneeId={stop.appointments[0].assigneeId} />
       <RowGroup>
         {mayOpen("Service") &&

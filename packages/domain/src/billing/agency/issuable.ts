@@ -1,11 +1,12 @@
 // What the tax agency would refuse in an invoice. It is found before numbering, since an issued invoice never changes.
+import { rateOfPercent } from "../../clinic/catalogEntry";
 import { countryOf, hasListedCountry } from "../../common/countries";
 import { readSpanishTaxId } from "../../common/fields";
-import type { Problem } from "../../common/refusal";
+import { type Problem, refuse } from "../../common/refusal";
 import type { Stored } from "../../model/entities";
 import type { Reader } from "../../model/rules";
 import { VAT_RATES } from "../fields";
-import { type Terms, termsFor, underTerms } from "../taxes";
+import { settingsOf, type Terms, termsFor, underTerms } from "../taxes";
 import { isOtherEuCountry, isVatNumber, vatNumber } from "./vatNumbers";
 
 type Client = Stored<"client">;
@@ -19,9 +20,17 @@ function rateExists(rate: string, { taxName, topRate }: Terms): boolean {
   return taxName === "ipsi" || rate === topRate || IGIC_RATES.includes(rate);
 }
 
-function rateProblem(lines: readonly Line[], terms: Terms): Problem | undefined {
+export function rateProblem(lines: readonly Line[], terms: Terms): Problem | undefined {
   const odd = underTerms(lines, terms).find(({ vatRate }) => !rateExists(vatRate, terms));
   return odd && { code: "no_such_rate", params: { name: odd.name, taxRate: odd.vatRate } };
+}
+
+/** Refuses a typed percentage that no invoice of this clinic could carry. */
+export async function requireRate(read: Reader, vatPercent: string): Promise<void> {
+  const vatRate = rateOfPercent(vatPercent);
+  const { taxName, localRate } = await settingsOf(read);
+  const terms = { taxName, ...(taxName !== "iva" && localRate && { topRate: localRate }) };
+  if (rateProblem([{ name: "", vatRate }], terms)) refuse("rate_unknown", "vatPercent", { taxRate: vatRate });
 }
 
 function customerProblem(client: Client, { notSubject }: Terms): Problem | undefined {

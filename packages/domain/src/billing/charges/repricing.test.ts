@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { ledger } from "../../../testing/ledger";
 import { outcomeOf } from "../../../testing/practice";
+import { requireRate } from "../agency/issuable";
 import { unbilledWork } from "../invoices/drafts";
 import { grossWhenRepriced, pricingOf, repriceLine } from "./repricing";
 
@@ -30,4 +31,21 @@ test("a line passes to another payer, until it is invoiced", async () => {
   expect(await unbilledWork(practice)).toMatchObject([{ clientId: payerId, total: "121.00" }]);
   await invoice(payerId);
   expect(await outcomeOf(practice.save([repriceLine(line, { ...AS_IT_IS, unitPrice: "1" })]))).toBe("already_invoiced");
+});
+
+test("a line at a rate that does not exist is invoiced once its rate is corrected", async () => {
+  const { practice, work, invoice } = await ledger();
+  const line = await work("100", { vatRate: "0.021" });
+  expect(await outcomeOf(invoice())).toBe("no_such_rate");
+  expect(grossWhenRepriced(line, { ...AS_IT_IS, vatPercent: "21" })).toBe("121.00");
+  await practice.save([repriceLine(line, { ...AS_IT_IS, vatPercent: "21" })]);
+  expect((await invoice()).total).toBe("121.00");
+});
+
+test("a typed rate must be one of the clinic's tax", async () => {
+  const [mainland, canary] = [await ledger(), await ledger({ settings: { taxName: "igic", localRate: "0.07" } })];
+  await expect(requireRate(mainland.practice, "10")).resolves.toBeUndefined();
+  await expect(requireRate(canary.practice, "3")).resolves.toBeUndefined();
+  expect(await outcomeOf(requireRate(mainland.practice, "7"))).toBe("rate_unknown");
+  expect(await outcomeOf(requireRate(canary.practice, "2,1"))).toBe("rate_unknown");
 });

@@ -1,6 +1,7 @@
 // Another price, a discount or another payer for work that is not invoiced yet.
 import Big from "big.js";
 import { z } from "zod";
+import { rateOfPercent, typedRate } from "../../clinic/catalogEntry";
 import { money, number } from "../../common/fields";
 import type { Money } from "../../common/money";
 import { parseOrRefuse } from "../../common/refusal";
@@ -16,6 +17,7 @@ export interface Pricing {
   discount: string;
   isFree: boolean;
   payerId: string;
+  vatPercent?: string;
 }
 
 const FREE = "1";
@@ -39,6 +41,7 @@ export function repriceLine(line: Line, pricing: Pricing): Write<"serviceLine"> 
   const { unitPrice, discount } = parseOrRefuse(typedFigures, typedOf(pricing));
   return update("serviceLine", line, {
     unitPrice,
+    ...(pricing.vatPercent !== undefined && { vatRate: rateOfPercent(pricing.vatPercent) }),
     discount: discount === 0 ? null : asFraction(discount),
     ...(pricing.payerId && { payers: [{ clientId: pricing.payerId, percent: 100 }] }),
   });
@@ -47,5 +50,9 @@ export function repriceLine(line: Line, pricing: Pricing): Write<"serviceLine"> 
 /** What the line would come to with tax, once the figures can be read. */
 export function grossWhenRepriced(line: Line, pricing: Pricing): Money | undefined {
   const figures = typedFigures.safeParse(typedOf(pricing)).data;
-  return figures && grossOf([{ ...line, unitPrice: figures.unitPrice, discount: asFraction(figures.discount) }]);
+  const percent = typedRate.safeParse(pricing).data?.vatPercent;
+  const vatRate = percent === undefined ? line.vatRate : asFraction(percent);
+  return (
+    figures && grossOf([{ ...line, vatRate, unitPrice: figures.unitPrice, discount: asFraction(figures.discount) }])
+  );
 }

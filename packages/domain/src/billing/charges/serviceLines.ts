@@ -2,7 +2,7 @@ import { dequal } from "dequal";
 import { priceAt } from "../../clinic/catalog";
 import { derivedId } from "../../common/ids";
 import { unique } from "../../common/lists";
-import { type Money, splitMoney, subtractMoney } from "../../common/money";
+import { type Money, splitMoney, subtractMoney, sumMoney } from "../../common/money";
 import { refuse } from "../../common/refusal";
 import { dayOf } from "../../common/time";
 import { payersOn, sharesAreWhole } from "../../directory/ownership";
@@ -54,15 +54,19 @@ const chargeEachPayer = consequence({
 
     const { horseId, name, qty, unitPrice, discount, vatRate, at, visitId, quoteId } = next;
     const work = { serviceLineId: next.id, horseId, name, qty, unitPrice, discount, vatRate, at, visitId, quoteId };
-    const nets = splitMoney(
-      lineNet(next),
-      next.payers.map(({ percent }) => percent),
-    );
+    const shares = next.payers.map(({ percent }) => percent);
+    const nets = splitMoney(lineNet(next), shares);
+    // A corrected amount stands until the line is priced again, whoever pays it.
+    const isCorrected =
+      previous && lineNet(previous) === lineNet(next) && existing.some(({ correctedBy }) => correctedBy);
+    const corrected = isCorrected ? splitMoney(sumMoney(existing.map(({ net }) => net)), shares) : nets;
+    const isSharedAsBefore = dequal(previous?.payers, next.payers);
     const charges = next.payers.map((payer, index) => {
       const id = chargeId(next.id, payer.clientId);
       const charge = existing.find((one) => one.id === id);
-      // A corrected amount stands until the line is priced again.
-      const amount = charge && uncorrectedNet(charge) === nets[index] ? {} : { net: nets[index], correctedBy: null };
+      const [priced = "0.00", net = priced] = [nets[index], corrected[index]];
+      const stands = isSharedAsBefore && charge && uncorrectedNet(charge) === priced;
+      const amount = stands ? {} : { net, correctedBy: net === priced ? null : subtractMoney(net, priced) };
       return createOrUpdate("charge", charge, { id, ...work, ...payer, ...amount, date: dayOf(at, clinic.timeZone) });
     });
     return [...removals, ...charges];

@@ -105,7 +105,11 @@ const RATE_CHANGED = ["Anticipo facturado a otro tipo", "Advance invoiced at ano
  * money becomes credit, which pays the work's invoice.
  */
 export async function advancesTakenBack(read: Reader, clientId: string, work: readonly Work[], terms: Terms) {
-  const byQuote = groupBy(underTerms(work, terms), ({ quoteId }) => quoteId);
+  const billed = new Set(work.flatMap(({ quoteId }) => quoteId ?? []));
+  // Work of the same quote that is left for a later invoice still needs its advance.
+  const charges = billed.size > 0 ? await read.list("charge", accountGroup(clientId)) : [];
+  const unbilled = charges.filter(({ invoiceId, quoteId = "" }) => !invoiceId && billed.has(quoteId));
+  const byQuote = groupBy(underTerms<Work>([...work, ...unbilled], terms), ({ quoteId }) => quoteId);
   const writes: Write<"correction">[] = [];
   let amount = "0.00";
   for (const { advanceId, quoteId, vatRate, net, tax } of await openAdvances(read, clientId)) {

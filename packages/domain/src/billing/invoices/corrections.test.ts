@@ -165,3 +165,17 @@ test("222.43 that was lowered to 197.93 and cancelled is invoiced again as 197.9
   await practice.save([update("serviceLine", line, { unitPrice: "100" })]);
   expect((await invoice()).total).toBe("121.00");
 });
+
+test("work that was lowered and cancelled keeps that amount when others pay it", async () => {
+  const { practice, clientId, work, invoice, correct } = await ledger();
+  const { id: buyerId } = await practice.add("client", { name: "Pablo" });
+  const line = await work("183.83");
+  const original = await invoice();
+  await correct(original, [{ chargeId: original.lines[0].chargeId, amount: "20.25" }]);
+  await correct(original);
+  const payBy = async (...payers) =>
+    practice.save([update("serviceLine", await practice.findAnywhere("serviceLine", line.id), { payers })]);
+  await payBy({ clientId, percent: 50 }, { clientId: buyerId, percent: 50 });
+  await payBy({ clientId: buyerId, percent: 100 });
+  expect((await invoice(buyerId)).total).toBe("197.93");
+});

@@ -8,13 +8,13 @@ import type { Stored } from "../../model/entities";
 import { accountGroup, horseGroup, UNBILLED } from "../../model/groups";
 import type { Reader, Readers, Rules } from "../../model/rules";
 import { create, type Patch, update, type Write } from "../../model/writes";
-import { taxProblem } from "../agency/issuable";
+import { rateProblem, taxProblem } from "../agency/issuable";
 import { twinProblem } from "../charges/twins";
 import { OPEN_QUOTES } from "../fields";
 import { creditOf } from "../payments/credit";
 import { amountsOf, dueOf, type Terms, termsFor, underTerms } from "../taxes";
 import { greater, lesser, totalsOf } from "../totals";
-import { deductionsFrom, openAdvances, type Work } from "./advances";
+import { advancesTakenBack, deductionsFrom, openAdvances, type Work } from "./advances";
 import { requireFreeInvoiceId } from "./invoiceIds";
 import { largestSplitJob } from "./jobs";
 import { taxablesOf } from "./lines";
@@ -74,6 +74,12 @@ export const spendingCredit = (draft: Write): Write => ({
   ...draft,
   payload: { ...draft.payload, spendsCredit: true },
 });
+
+/** Invoices this work on today's terms, after taking back the advances that it can no longer deduct. */
+export async function invoiceWork(read: Reader, clientId: string, charges: readonly Charge[]): Promise<Write[]> {
+  const { writes } = await advancesTakenBack(read, clientId, charges, await termsFor(read, clientId));
+  return [...writes, spendingCredit(draftInvoice(clientId, charges))];
+}
 
 export const draftAdvance = (
   id: string,
@@ -139,8 +145,15 @@ async function requireRateOfQuote(read: Reader, { clientId, quoteId, advance, ad
   if (!quoteId && !advanceRate) return;
   const quote = advance && quoteId ? await read.get("quote", quoteId, accountGroup(clientId)) : undefined;
   if (!quote) refuse("missing_reference", "quoteId");
-  const lines = quote.lines.flatMap(({ vatRate }) => (vatRate ? { vatRate } : []));
+  const lines = quote.lines.flatMap(({ name, vatRate }) => (vatRate ? { name: name ?? "", vatRate } : []));
   if (!underTerms(lines, terms).some(({ vatRate }) => vatRate === advanceRate)) refuse("invalid_value", "advanceRate");
+  const problem =
+    terms &&
+    rateProblem(
+      underTerms(lines, terms).filter(({ vatRate }) => vatRate === advanceRate),
+      terms,
+    );
+  if (problem) throw new Refusal(problem);
 }
 
 /** Refuses a draft whose work has changed, or whose advances a colleague has deducted, since the user saw it. */

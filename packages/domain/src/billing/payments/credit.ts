@@ -68,15 +68,18 @@ const takeBackSpentCredit = consequence({
 });
 
 /** Marks the refunds of a client whose credit is below zero, so that the list of debtors finds them without opening every account. */
+export async function markedRefunds(read: Reader, clientId: string): Promise<Write<"credit">[]> {
+  const refunds = (await read.list("credit", accountGroup(clientId))).filter(({ kind }) => kind === "refund");
+  const uncovered = (refunds.length > 0 && exceeds("0", await creditOf(read, clientId))) || null;
+  return refunds.map((refund) => update("credit", refund, { uncovered }));
+}
+
 const markUncoveredRefunds = consequence({
   writes: ["credit"],
   async run({ previous, next }: Transition<"credit">, { read }) {
     const clientId = (next ?? previous)?.clientId;
     if (!clientId || (previous?.amount === next?.amount && previous?.clientId === next?.clientId)) return [];
-    const uncovered = exceeds("0", await creditOf(read, clientId)) || null;
-    return (await read.list("credit", accountGroup(clientId)))
-      .filter(({ kind }) => kind === "refund")
-      .map((refund) => update("credit", refund, { uncovered }));
+    return markedRefunds(read, clientId);
   },
 });
 

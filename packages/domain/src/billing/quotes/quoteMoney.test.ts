@@ -7,6 +7,7 @@ import { sumMoney } from "../../common/money";
 import { update } from "../../model/writes";
 import { sharedRules } from "../../registry/rulebook";
 import { openAdvances } from "../invoices/advances";
+import { invoiceWork } from "../invoices/drafts";
 import { balanceOf } from "../payments/debtors";
 import { taxProfileId } from "../taxes";
 import { advancesOfQuote, quoteInvoicePreview, takeAdvanceOn } from "./quoteMoney";
@@ -108,4 +109,26 @@ test("900 in cash ahead on a quote of 1,210 is refused", async () => {
 test("an advance of 363 on a quote of 726 needs the client's details", async () => {
   const { ahead } = await approved([["600", "0.21"]], { client: { taxId: null } });
   expect(await outcomeOf(ahead("363"))).toBe("fiscal_data_missing");
+});
+
+test("a line left for a later invoice keeps the advance at its rate", async () => {
+  const { practice, clientId, quote, ahead, all } = await approved(TWO_RATES);
+  await ahead("583");
+  await practice.save([update("quote", quote, { workedAt: practice.now })]);
+  for (const charge of await all("charge")) await practice.save(invoiceWork(practice, clientId, [charge]));
+  expect((await all("invoice")).map(({ total }) => total).sort()).toEqual(["0.00", "0.00", "220.00", "363.00"]);
+});
+
+test("a visit's invoice also takes back an advance at the old rate", async () => {
+  const { practice, clientId, quote, ahead, all, becomeHolding } = await approved([["300", "0.21"]], WITHHOLDING);
+  await ahead("121");
+  await becomeHolding();
+  await practice.save([update("quote", quote, { workedAt: practice.now })]);
+  await practice.save(invoiceWork(practice, clientId, await all("charge")));
+  expect(await balanceOf(practice, clientId)).toMatchObject({ total: "164.00", credit: "0.00" });
+});
+
+test("no advance is issued at a rate that does not exist", async () => {
+  const { ahead } = await approved([["300", "0.07"]]);
+  expect(await outcomeOf(ahead("107"))).toBe("no_such_rate");
 });

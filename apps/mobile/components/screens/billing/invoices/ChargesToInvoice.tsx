@@ -29,13 +29,19 @@ const TEXTS = {
   full: ["Poner su NIF y dirección", "Add their tax id and address"],
 } as const;
 
-interface PayerCardProps {
+/** The screen holds the unticked charges, so that each of its buttons leaves them out. */
+interface Ticks {
+  leftOut: string[];
+  onLeftOut(chargeIds: string[]): void;
+}
+
+interface PayerCardProps extends Ticks {
   clientId: string;
   charges: Stored<"charge">[];
   leave: boolean;
 }
 
-const PayerCard = ({ clientId, charges, leave }: PayerCardProps) => {
+const PayerCard = ({ clientId, charges, leave, leftOut, onLeftOut }: PayerCardProps) => {
   const t = useTexts(TEXTS);
   const words = useWords();
   const { format } = words;
@@ -45,15 +51,14 @@ const PayerCard = ({ clientId, charges, leave }: PayerCardProps) => {
   const today = useToday();
   const invoiceId = useRef("");
   const [wantsFull, setWantsFull] = useState(false);
-  /** Absent until the user asks to go line by line. */
-  const [leftOut, setLeftOut] = useState<string[]>();
   const chargeIds = charges.map(({ id }) => id);
+  const [isByLine, setByLine] = useState(chargeIds.some((id) => leftOut.includes(id)));
   const shown = useRecords(
     (read) =>
       invoicePreview(
         read,
         clientId,
-        chargeIds.filter((id) => !leftOut?.includes(id)),
+        chargeIds.filter((id) => !leftOut.includes(id)),
         today,
       ),
     chargeIds,
@@ -85,14 +90,14 @@ const PayerCard = ({ clientId, charges, leave }: PayerCardProps) => {
       <RowGroup>
         {bills.map((bill) => bill && <BillRow key={bill.id} bill={billOf(bill)} clientName={client.name} />)}
       </RowGroup>
-      {leftOut && (
+      {isByLine && (
         <ChargeTicks
           charges={sortBy(
             charges.filter((charge) => !charge.invoiceId),
             ({ at, name }) => at + name,
           )}
           leftOut={leftOut}
-          onChange={setLeftOut}
+          onChange={onLeftOut}
         />
       )}
       {unbilled.length > 0 && (
@@ -103,8 +108,8 @@ const PayerCard = ({ clientId, charges, leave }: PayerCardProps) => {
           {twin && <Notice tone="watch" text={words.problem(twin)} />}
           {twin && mayOpen("Twins") && <Button kind="outline" label={t("settle")} onPress={() => open("Twins")} />}
           {!twin && mayWriteEntity(viewer, "invoiceDraft") && action}
-          {!leftOut && mayOpen("LinePrice") && (
-            <Button kind="plain" label={t("byLine")} onPress={() => setLeftOut([])} />
+          {!isByLine && mayOpen("LinePrice") && (
+            <Button kind="plain" label={t("byLine")} onPress={() => setByLine(true)} />
           )}
         </Card>
       )}
@@ -116,11 +121,12 @@ const PayerCard = ({ clientId, charges, leave }: PayerCardProps) => {
 export const ChargesToInvoice = ({
   charges,
   leave = false,
-}: {
+  ...ticks
+}: Ticks & {
   charges: readonly Stored<"charge">[];
   leave?: boolean;
 }) =>
   Array.from(
     groupBy(charges, ({ clientId }) => clientId),
-    ([clientId, own]) => <PayerCard key={clientId} clientId={clientId} charges={own} leave={leave} />,
+    ([clientId, own]) => <PayerCard key={clientId} clientId={clientId} charges={own} leave={leave} {...ticks} />,
   );

@@ -1,3 +1,4 @@
+import { requireRate } from "@equine/domain/billing/agency/issuable";
 import { grossWhenRepriced, pricingOf, repriceLine } from "@equine/domain/billing/charges/repricing";
 import { findServiceLine } from "@equine/domain/billing/queries";
 import type { Stored } from "@equine/domain/model/entities";
@@ -34,8 +35,12 @@ const LinePriceForm = ({ line }: { line: Stored<"serviceLine"> }) => {
       ...chosen,
       unitPrice: amountAsInputText(line.unitPrice, language),
       discount: percentOff === 0 ? "" : format.number(percentOff),
+      vatPercent: format.number(Number(line.vatRate) * 100),
     },
-    act: (pricing) => [repriceLine(line, pricing)],
+    act: (pricing) => async (read) => {
+      await requireRate(read, pricing.vatPercent);
+      return [repriceLine(line, pricing)];
+    },
     onSaved: useNavigate().back,
   });
   const gross = grossWhenRepriced(line, form.values);
@@ -48,6 +53,7 @@ const LinePriceForm = ({ line }: { line: Stored<"serviceLine"> }) => {
     >
       <TextField form={form} name="unitPrice" kind="decimal" />
       {!form.values.isFree && <TextField form={form} name="discount" kind="decimal" label={t("discount")} />}
+      <TextField form={form} name="vatPercent" kind="decimal" />
       <RowGroup>
         <TickField form={form} name="isFree" label={t("free")} />
       </RowGroup>

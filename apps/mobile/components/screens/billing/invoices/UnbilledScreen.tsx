@@ -1,4 +1,5 @@
 import { unbilledIn } from "@equine/domain/billing/invoices/invoiceRun";
+import { useState } from "react";
 import { EmptyState } from "@/components/commons/EmptyState";
 import { Screen } from "@/components/commons/layout/Screen";
 import { useRecords } from "@/hooks/useRecords";
@@ -17,6 +18,7 @@ const TEXTS = {
 export const UnbilledScreen = ({ clientId }: { clientId: string }) => {
   const t = useTexts(TEXTS);
   const { month, choice } = useMonthChoice(clientId);
+  const [leftOut, setLeftOut] = useState<string[]>([]);
   const charges = useRecords(
     async (read) => (month === undefined ? undefined : unbilledIn(read, month, clientId)),
     [clientId, month],
@@ -25,7 +27,7 @@ export const UnbilledScreen = ({ clientId }: { clientId: string }) => {
     <Screen title={t("title")}>
       {choice}
       {charges?.length === 0 && <EmptyState picture="success" hint={t("empty")} />}
-      <ChargesToInvoice leave charges={charges ?? []} />
+      <ChargesToInvoice leave leftOut={leftOut} onLeftOut={setLeftOut} charges={charges ?? []} />
     </Screen>
   );
 };
