@@ -83,6 +83,9 @@ test("a doubt about two clients is answered, and their opening debt is collected
   await phone.tap("Guardar");
   await phone.sees("150,00");
   await expect.poll(async () => (await vet.all("openingDebt"))[0].paid).toBe("100.00");
+
+  await phone.page.goto("/app/billing");
+  await phone.sees("Te deben", "150,00");
 });
 
 test("a vet exports the clinic, answers a client's requests, and deletes their own account", async ({

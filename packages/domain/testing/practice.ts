@@ -9,7 +9,7 @@ import { declarationOf } from "../src/registry/entities";
 import { sharedRules } from "../src/registry/rulebook";
 
 /** These declare groups, and one of them is named after the entity and holds every record. */
-const READ_WHOLE = ["kitItem", "protocol"];
+const READ_WHOLE = ["kitItem", "protocol", "openingDebt"];
 
 /**
  * An empty clinic in memory, with the real rules and no server. Like a device, it finds a record only in its

@@ -5,6 +5,7 @@ import { type Money, subtractMoney, sumMoney } from "../common/money";
 import type { Day } from "../common/time";
 import { accountGroup } from "../model/groups";
 import type { Reader } from "../model/reader";
+import { leftOfAll } from "../transfer/openingDebts";
 import { type Finding, finding } from "./faults";
 import { seenBy, type Snapshot } from "./snapshot";
 
@@ -30,28 +31,29 @@ export async function screensShowOneBalance(read: Reader): Promise<Finding[]> {
 
 async function accountOf(books: Snapshot, clientId: string) {
   const group = accountGroup(clientId);
-  const [invoice, payment, credit] = await Promise.all([
+  const [invoice, payment, credit, openingDebt] = await Promise.all([
     books.list("invoice", group),
     books.list("payment", group),
     books.list("credit", group),
+    books.list("openingDebt", group),
   ]);
-  return { invoice, payment, credit };
+  return { invoice, payment, credit, openingDebt };
 }
 
 type Account = Awaited<ReturnType<typeof accountOf>>;
 
 /** What was invoiced less the money that changed hands. It reads none of the totals that rules keep on invoices. */
-function invoicedLessReceived({ invoice, payment, credit }: Account): Money {
+function invoicedLessReceived({ invoice, payment, credit, openingDebt }: Account): Money {
   const received = [
     ...payment.filter(({ status, method }) => status === "confirmed" && method !== "credit"),
     ...credit.filter(({ kind }) => kind === "deposit"),
   ];
   const refunded = sumOf(credit.filter(({ kind }) => kind === "refund"));
-  return subtractMoney(sumMoney([...invoice.map(dueOf), refunded]), sumOf(received));
+  return subtractMoney(sumMoney([...invoice.map(dueOf), leftOfAll(openingDebt), refunded]), sumOf(received));
 }
 
 function asItsOwnerHoldsIt(account: Account, clientId: string): Snapshot {
-  const records = (["invoice", "payment", "credit"] as const).flatMap((entity) =>
+  const records = (["invoice", "payment", "credit", "openingDebt"] as const).flatMap((entity) =>
     account[entity].map((data) => ({ entity, data })),
   );
   return seenBy({ userId: "", role: "owner", permissions: [], horseIds: [], clientId }, records);

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import * as field from "../common/fields";
 import { clientAudience, declareEntity } from "../model/declaration";
-import { booksGroup } from "../model/groups";
+import { accountGroup, booksGroup } from "../model/groups";
 
 /** Proof that a person's data was erased, under that client's or user's id. It holds nothing about them. */
 export const erasure = declareEntity(
@@ -67,5 +67,6 @@ export const openingDebt = declareEntity(
     audited: true,
     references: { clientId: "client" },
     audience: clientAudience,
+    groups: ({ clientId }) => ["openingDebt" as const, accountGroup(clientId)],
   },
 );

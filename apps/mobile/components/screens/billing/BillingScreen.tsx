@@ -43,6 +43,7 @@ const TEXTS = {
     "All the work is invoiced. What you record in a visit will appear here.",
   ],
   unpaidEmpty: ["Nadie te debe nada.", "Nobody owes you anything."],
+  onlyOpening: ["No hay ninguna factura por cobrar.", "No invoice is unpaid."],
   overdueEmpty: ["No hay ninguna factura vencida.", "No invoice is overdue."],
   allEmpty: ["No hay facturas en este mes.", "There are no invoices in this month."],
   clients_one: ["1 cliente", "1 client"],
@@ -141,7 +142,9 @@ export const BillingScreen = () => {
   const shared = {
     header,
     nameOf: ({ clientId }: { clientId: string }) => clients?.get(clientId)?.name ?? "",
-    empty: <EmptyState picture="billing" hint={t(`${view}Empty`)} />,
+    empty: (
+      <EmptyState picture="billing" hint={t(view === "unpaid" && debt?.debtors[0] ? "onlyOpening" : `${view}Empty`)} />
+    ),
   };
   const byName = unbilled && sortBy(unbilled, (row) => fold(shared.nameOf(row)));
   const list =
@@ -172,7 +175,7 @@ export const BillingScreen = () => {
             ))}
           </View>
           {months || (ageing && <Card>{ageing}</Card>)}
-          {view === "unpaid" && <OpeningDebtsRow />}
+          {(view === "unpaid" || view === "overdue") && <OpeningDebtsRow />}
           {list}
         </TablePage>
       ) : (

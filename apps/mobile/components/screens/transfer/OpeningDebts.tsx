@@ -1,8 +1,7 @@
-import { sumMoney } from "@equine/domain/common/money";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { remove, restore, update } from "@equine/domain/model/writes";
-import { leftOf, openingDebts } from "@equine/domain/transfer/openingDebts";
+import { leftOf, leftOfAll, openingDebts, unpaidOpeningDebts } from "@equine/domain/transfer/openingDebts";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { SubmitButton } from "@/components/commons/forms/SubmitButton";
@@ -22,8 +21,8 @@ import { showDone } from "@/services/toasts";
 const TEXTS = {
   title: ["Deudas del programa anterior", "Debts from the earlier program"],
   apart: [
-    "Ya se facturó en el programa anterior, así que no entra en las facturas, los extractos ni los impuestos de aquí.",
-    "The earlier program invoiced it, so it is in none of the invoices, statements or taxes here.",
+    "Ya se facturó en el programa anterior, así que cuenta en lo que debe el cliente, pero no en las facturas ni los impuestos de aquí.",
+    "The earlier program invoiced it, so it counts in what the client owes, but not in the invoices or taxes here.",
   ],
   lead: [
     "Aquí están las deudas importadas que quedan por cobrar. Toca una para anotar lo cobrado.",
@@ -106,12 +105,11 @@ export const OpeningDebtsRow = () => {
   const t = useTexts(TEXTS);
   const { format } = useWords();
   const { open } = useNavigate();
-  const rows = useRecords((read) => openingDebts(read), []) ?? [];
-  if (rows.length === 0) return null;
-  const total = sumMoney(rows.map(({ debt }) => leftOf(debt)));
+  const debts = useRecords((read) => unpaidOpeningDebts(read), []) ?? [];
+  if (debts.length === 0) return null;
   return (
     <RowGroup>
-      <ListRow title={t("title")} amount={format.money(total)} onPress={() => open("OpeningDebts")} />
+      <ListRow title={t("title")} amount={format.money(leftOfAll(debts))} onPress={() => open("OpeningDebts")} />
     </RowGroup>
   );
 };

@@ -9,6 +9,7 @@ import type { Stored } from "../../model/entities";
 import { accountGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import type { Paper } from "../../paper/paper";
+import { leftOf } from "../../transfer/openingDebts";
 import { type Balance, balanceOf } from "../payments/debtors";
 import { outstandingOn, owedOn } from "../payments/payments";
 import { quotedLines, quoteReference } from "../quotes/quotes";
@@ -39,6 +40,7 @@ const PHRASES = {
   underWay: ["En proceso de cobro, que no tiene que pagar", "Being collected, which you need not pay"],
   credit: ["Saldo a su favor", "Your credit"],
   overdrawn: ["Devuelto de más", "Refunded in excess"],
+  earlier: ["Deuda anterior", "Earlier debt"],
   toPay: ["A pagar", "To pay"],
   debited: ["Se cargará en su cuenta el {{day}}.", "It will be debited from your account on {{day}}."],
   nothingToPay: [
@@ -150,12 +152,20 @@ async function statementPaper(desk: Desk): Promise<Paper> {
   const { money, day } = formats(client.language);
   const balance = await balanceOf(read, client.id);
   const { invoices, unnumbered, overdrawn, total, toPay } = balance;
-  const rows = invoices.map((invoice) => [
-    invoice.number,
-    day(invoice.date),
-    day(invoice.dueDate ?? invoice.date),
-    ...[owedOn(invoice), invoice.paid, outstandingOn(invoice)].map(money),
-  ]);
+  const rows = [
+    ...balance.opening.map((debt) => [
+      dotted(words.earlier, debt.reference),
+      debt.date ? day(debt.date) : "",
+      "",
+      ...[debt.amount, debt.paid, leftOf(debt)].map(money),
+    ]),
+    ...invoices.map((invoice) => [
+      invoice.number,
+      day(invoice.date),
+      day(invoice.dueDate ?? invoice.date),
+      ...[owedOn(invoice), invoice.paid, outstandingOn(invoice)].map(money),
+    ]),
+  ];
   if (unnumbered !== "0.00") rows.push([words.pendingNumber, "", "", "", "", money(unnumbered)]);
   if (overdrawn !== "0.00") rows.push([words.overdrawn, "", "", "", "", money(overdrawn)]);
   const columns = [
@@ -211,6 +221,10 @@ export async function reminderText(read: Reader, clinic: Stored<"clinic">, clien
       amount: money(toPay.total),
       clinic: clinic.name,
     }),
+    ...balance.opening.map(
+      (debt) =>
+        `- ${dotted(say(PHRASES.earlier, language), debt.reference, debt.date && day(debt.date), money(leftOf(debt)))}`,
+    ),
     ...invoices.map((invoice) => `- ${dotted(invoice.number, day(invoice.date), money(outstandingOn(invoice)))}`),
     exceeds(unnumbered, "0") && `- ${dotted(say(PHRASES.pendingNumber, language), money(unnumbered))}`,
     exceeds(overdrawn, "0") && `- ${dotted(say(PHRASES.overdrawn, language), money(overdrawn))}`,

@@ -1,10 +1,11 @@
 import { expect, test } from "vitest";
 import { ledger } from "../../../testing/ledger";
 import { outcomeOf } from "../../../testing/practice";
+import { update } from "../../model/writes";
 import { sharedRules } from "../../registry/rulebook";
 import { billDetail } from "../invoices/bills";
 import { draftInvoice, spendingCredit } from "../invoices/drafts";
-import { reminderText } from "../papers/clientPapers";
+import { clientPaper, reminderText } from "../papers/clientPapers";
 import { balanceOf, debtorsByAge } from "./debtors";
 import { spreadPayment } from "./lumpSums";
 import { markFailed, payableBills, reinstatePayment } from "./payments";
@@ -111,4 +112,28 @@ test("credit pays a new invoice, with or without signal", async () => {
     await practice.save([spendingCredit(draftInvoice(clientId, await all("charge")))]);
     expect(await balanceOf(practice, clientId)).toMatchObject({ total: "71.00", credit: "0.00" });
   }
+});
+
+test("an opening debt is owed on the account, the statement, the reminder and the cash flow until it is paid", async () => {
+  const { practice, client, clientId, bill, all } = await ledger();
+  await bill("10");
+  await practice.add("openingDebt", { clientId, amount: "250", paid: "100", reference: "25/7", date: "2027-03-10" });
+  await practice.add("openingDebt", { clientId, amount: "40" });
+
+  expect(await balanceOf(practice, clientId)).toMatchObject({
+    total: "202.10",
+    underWay: "0.00",
+    toPay: { total: "202.10" },
+  });
+  expect(await debtorsByAge(practice, "2027-04-24")).toMatchObject({
+    total: "202.10",
+    bands: ["12.10", "150.00", "0.00", "40.00"],
+    debtors: [{ clientId, total: "202.10", days: 45 }],
+  });
+  expect(await reminderText(practice, CLINIC, client)).toMatch(/pendiente 202,10[^]*Deuda anterior · 25\/7.*150,00/);
+  const desk = { read: practice, client, clinic: CLINIC, now: "2027-04-24T10:00:00Z" };
+  expect(JSON.stringify(await clientPaper("statement", desk, ""))).toMatch(/25\/7.*250,00.*100,00.*150,00.*202,10/);
+
+  await practice.save((await all("openingDebt")).map((debt) => update("openingDebt", debt, { paid: debt.amount })));
+  expect(await balanceOf(practice, clientId)).toMatchObject({ total: "12.10", opening: [] });
 });

@@ -4,6 +4,7 @@ import { type Day, daysBetween, type Instant } from "../../common/time";
 import type { Stored } from "../../model/entities";
 import { accountGroup, UNPAID } from "../../model/groups";
 import type { Reader } from "../../model/rules";
+import { leftOfAll, type OpeningDebt, unpaidOpeningDebts } from "../../transfer/openingDebts";
 import { isUnpaid, UNCOVERED_REFUNDS } from "../fields";
 import { beyond, sumOf } from "../totals";
 import { creditOf, overdrawnOf } from "./credit";
@@ -18,17 +19,25 @@ export interface Debt {
   unnumbered: Money;
   /** The part that is on no invoice: a refund of money that was then returned by the bank, or reversed. */
   overdrawn: Money;
+  /** The debts that an earlier program invoiced and that are still owed, oldest first. */
+  opening: readonly OpeningDebt[];
   total: Money;
 }
 
 /** The most days since issue in each band of age. */
 export const AGE_BANDS = [30, 60, 90, Infinity];
 
-const debtIn = (invoices: readonly Invoice[], unnumbered = "0.00", overdrawn = "0.00"): Debt => ({
+const debtIn = (
+  invoices: readonly Invoice[],
+  opening: readonly OpeningDebt[],
+  unnumbered = "0.00",
+  overdrawn = "0.00",
+): Debt => ({
   invoices: sortBy(invoices, ({ issuedAt, number }) => issuedAt + number),
   unnumbered,
   overdrawn,
-  total: sumMoney([...invoices.map(outstandingOn), unnumbered, overdrawn]),
+  opening,
+  total: sumMoney([...invoices.map(outstandingOn), leftOfAll(opening), unnumbered, overdrawn]),
 });
 
 export const isOverdue = (invoice: Invoice, today: Day): boolean =>
@@ -60,10 +69,11 @@ export interface Balance extends Debt {
 export async function balanceOf(read: Reader, clientId: string): Promise<Balance> {
   const group = accountGroup(clientId);
   const unpaid = (await read.list("invoice", group)).filter(isUnpaid);
-  const debt = debtIn(unpaid, await owedOnDrafts(read, clientId), await overdrawnOf(read, clientId));
+  const opening = await unpaidOpeningDebts(read, clientId);
+  const debt = debtIn(unpaid, opening, await owedOnDrafts(read, clientId), await overdrawnOf(read, clientId));
   const credit = beyond(await creditOf(read, clientId), "0.00");
   const payable = await payableBills(read, clientId);
-  const uncollected = sumMoney([sumOf(payable), debt.overdrawn]);
+  const uncollected = sumMoney([sumOf(payable), leftOfAll(opening), debt.overdrawn]);
   const debits = (await read.list("payment", group)).filter(
     ({ method, status }) => method === "sepa" && status === "pending",
   );
@@ -79,26 +89,39 @@ export async function balanceOf(read: Reader, clientId: string): Promise<Balance
   };
 }
 
-/** Every client's debt. It reads the unpaid invoices, and the account only of a client who owes anything else. */
+/** Every client's debt. It reads the unpaid invoices and opening debts, and the account only of a client who owes anything else. */
 export async function debtorsByAge(read: Reader, today: Day) {
   const unpaid = await read.list("invoice", UNPAID);
-  const ageOf = ({ date }: Invoice) => daysBetween(date, today);
-  const banded = groupBy(unpaid, (invoice) => AGE_BANDS.findIndex((most) => ageOf(invoice) <= most));
+  const opening = await unpaidOpeningDebts(read);
+  const ageOf = ({ date = today }: Invoice | OpeningDebt) => daysBetween(date, today);
+  // An opening debt with no date is older than anything that was invoiced here, so it goes in the last band.
+  const bandOf = (debt: Invoice | OpeningDebt) =>
+    debt.date ? AGE_BANDS.findIndex((most) => ageOf(debt) <= most) : AGE_BANDS.length - 1;
+  const [banded, openingBanded] = [groupBy(unpaid, bandOf), groupBy(opening, bandOf)];
   const byClient = groupBy(unpaid, ({ clientId }) => clientId);
+  const openingByClient = groupBy(opening, ({ clientId }) => clientId);
   const drafted = new Set((await read.list("invoiceDraft", UNPAID)).map(({ clientId }) => clientId));
   const refunded = new Set((await read.list("credit", UNCOVERED_REFUNDS)).map(({ clientId }) => clientId));
-  const debts = unique([...byClient.keys(), ...drafted, ...refunded]).map(async (clientId) => {
-    const unnumbered = drafted.has(clientId) ? await owedOnDrafts(read, clientId) : undefined;
-    const overdrawn = refunded.has(clientId) ? await overdrawnOf(read, clientId) : undefined;
-    const debt = debtIn(byClient.get(clientId) ?? [], unnumbered, overdrawn);
-    return { clientId, ...debt, days: debt.invoices[0] ? ageOf(debt.invoices[0]) : 0 };
-  });
+  const debts = unique([...byClient.keys(), ...openingByClient.keys(), ...drafted, ...refunded]).map(
+    async (clientId) => {
+      const unnumbered = drafted.has(clientId) ? await owedOnDrafts(read, clientId) : undefined;
+      const overdrawn = refunded.has(clientId) ? await overdrawnOf(read, clientId) : undefined;
+      const debt = debtIn(byClient.get(clientId) ?? [], openingByClient.get(clientId) ?? [], unnumbered, overdrawn);
+      return { clientId, ...debt, days: Math.max(0, ...[...debt.invoices.slice(0, 1), ...debt.opening].map(ageOf)) };
+    },
+  );
   const debtors = (await Promise.all(debts)).filter(({ total }) => total !== "0.00");
   const undated = sumMoney(debtors.flatMap(({ unnumbered, overdrawn }) => [unnumbered, overdrawn]));
   return {
-    total: debtIn(unpaid, undated).total,
-    overdue: debtIn(unpaid.filter((invoice) => isOverdue(invoice, today))).total,
-    bands: AGE_BANDS.map((_, band) => debtIn(banded.get(band) ?? [], band === 0 ? undated : undefined).total),
+    total: debtIn(unpaid, opening, undated).total,
+    overdue: debtIn(
+      unpaid.filter((invoice) => isOverdue(invoice, today)),
+      opening,
+    ).total,
+    bands: AGE_BANDS.map(
+      (_, band) =>
+        debtIn(banded.get(band) ?? [], openingBanded.get(band) ?? [], band === 0 ? undated : undefined).total,
+    ),
     debtors: sortBy(debtors, ({ days }) => days, "desc"),
   };
 }

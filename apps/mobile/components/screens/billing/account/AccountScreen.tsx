@@ -7,6 +7,7 @@ import { creditsOfClient, quotesOfClient } from "@equine/domain/billing/queries"
 import { taxProfileId } from "@equine/domain/billing/taxes";
 import { exceeds, sumMoney } from "@equine/domain/common/money";
 import { dotted } from "@equine/domain/language/formats";
+import { leftOfAll } from "@equine/domain/transfer/openingDebts";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
@@ -38,6 +39,7 @@ const TEXTS = {
   unnumbered: ["De ello, sin número de factura aún", "Of which, with no invoice number yet"],
   underWay: ["De ello, en proceso de cobro", "Of which, being collected"],
   overdrawn: ["De ello, devuelto de más", "Of which, refunded in excess"],
+  opening: ["De ello, del programa anterior", "Of which, from the earlier program"],
   toPay: ["Le queda por pagar", "Left for them to pay"],
   statement: ["Extracto", "Statement"],
   remind: ["Recordar", "Remind"],
@@ -71,6 +73,7 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
   if (!found?.client) return <Missing loaded={found} />;
   const { client, debt, advances, profile, credits, quotes } = found;
   const { credit, unnumbered, overdrawn, underWay, toPay } = debt;
+  const opening = leftOfAll(debt.opening);
 
   return (
     <Screen
@@ -80,6 +83,7 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
     >
       <Card>
         <Fact strong label={t("owes")} value={money(debt.total)} />
+        {opening !== "0.00" && <Fact label={t("opening")} value={money(opening)} />}
         {unnumbered !== "0.00" && <Fact label={t("unnumbered")} value={money(unnumbered)} />}
         {overdrawn !== "0.00" && <Fact label={t("overdrawn")} value={money(overdrawn)} />}
         {underWay !== "0.00" && <Fact label={t("underWay")} value={money(underWay)} />}
@@ -103,7 +107,7 @@ export const AccountScreen = ({ clientId }: { clientId: string }) => {
             />
           )}
         </Row>
-        {exceeds(credit, "0") && exceeds(debt.total, underWay) && (
+        {exceeds(credit, "0") && exceeds(debt.total, sumMoney([underWay, opening])) && (
           <Button kind="outline" label={t("spend")} onPress={() => store.save((read) => spendCredit(read, clientId))} />
         )}
         {exceeds(credit, "0") && (

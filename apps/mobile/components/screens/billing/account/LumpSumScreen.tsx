@@ -10,11 +10,14 @@ import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { create } from "@equine/domain/model/writes";
 import { momentOn } from "@equine/domain/records/entries";
+import { unpaidOpeningDebts } from "@equine/domain/transfer/openingDebts";
+import { Button } from "@/components/commons/controls/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";
 import { FormScreen } from "@/components/commons/forms/FormScreen";
 import { TextField } from "@/components/commons/forms/TextField";
 import { Missing } from "@/components/commons/Missing";
+import { Notice } from "@/components/commons/Notice";
 import { useClinic } from "@/context/clinic";
 import { useNavigate } from "@/hooks/useNavigate";
 import { useRecordForm } from "@/hooks/useRecordForm";
@@ -31,6 +34,11 @@ const TEXTS = {
     "Paga las facturas marcadas, de la más antigua a la más nueva.",
     "It pays the ticked invoices, oldest first.",
   ],
+  opening: [
+    "Este cobro no paga su deuda del programa anterior. Lo cobrado de ella se anota en la propia deuda.",
+    "This payment does not pay their debt from the earlier program. Record that money on the debt itself.",
+  ],
+  seeOpening: ["Ver las deudas anteriores", "See the opening debts"],
   rest: ["Lo que no paga ninguna factura es", "What pays no invoice is"],
   asAdvance: ["Un anticipo, con su factura", "An advance, with its invoice"],
   asCredit: ["Saldo a su favor", "Their credit"],
@@ -59,15 +67,17 @@ interface Account {
   name: string | undefined;
   credit: Money;
   overdrawn: Money;
+  owesOpening: boolean;
   quote: Stored<"quote"> | undefined;
   payable: Awaited<ReturnType<typeof payableBills>>;
 }
 
-const LumpSumForm = ({ clientId, kind, name, credit, overdrawn, quote, payable }: Params & Account) => {
+const LumpSumForm = ({ clientId, kind, name, credit, overdrawn, owesOpening, quote, payable }: Params & Account) => {
   const t = useTexts(TEXTS);
   const { format, language, entity } = useWords();
   const { timeZone } = useClinic().clinic;
   const today = useToday();
+  const { back, open } = useNavigate();
   const suggested = kind === "refund" ? credit : sumMoney([sumOf(payable), overdrawn]);
   const form = useRecordForm({
     draft: `lumpSum/${clientId}/${quote?.id ?? kind}`,
@@ -77,7 +87,7 @@ const LumpSumForm = ({ clientId, kind, name, credit, overdrawn, quote, payable }
       providerRef: "",
       date: today,
       invoiceIds: payable.map(({ bill }) => bill.id),
-      rest: (payable.length > 0 ? "credit" : "advance") as "credit" | "advance",
+      rest: (payable.length > 0 || owesOpening ? "credit" : "advance") as "credit" | "advance",
     },
     act({ invoiceIds, rest, date, ...typed }) {
       const received = { ...typed, at: momentOn(date, rightNow(), today, timeZone) };
@@ -86,7 +96,7 @@ const LumpSumForm = ({ clientId, kind, name, credit, overdrawn, quote, payable }
         ? [create("credit", { ...received, clientId, kind })]
         : (read) => spreadPayment(read, clientId, invoiceIds, received, rest);
     },
-    onSaved: useNavigate().back,
+    onSaved: back,
   });
   const { amount: typed, invoiceIds, rest } = form.values;
   const ticked = sumMoney([sumOf(payable.filter(({ bill }) => invoiceIds.includes(bill.id))), overdrawn]);
@@ -97,6 +107,11 @@ const LumpSumForm = ({ clientId, kind, name, credit, overdrawn, quote, payable }
   }));
   return (
     <FormScreen form={form} title={t(quote ? "advance" : (kind ?? "receive"))} subtitle={name}>
+      {owesOpening && (
+        <Notice tone="watch" text={t("opening")}>
+          <Button kind="plain" label={t("seeOpening")} onPress={() => open("OpeningDebts")} />
+        </Notice>
+      )}
       <TextField form={form} name="amount" kind="decimal" hint={quote && t("quoteHint")} />
       <ChoiceField form={form} name="method" options={METHODS} />
       {invoices.length > 0 && <ChoiceField form={form} name="invoiceIds" options={invoices} hint={t("spread")} />}
@@ -124,6 +139,7 @@ export const LumpSumScreen = ({ clientId, kind, quoteId }: Params) => {
       name: (await read.get("client", clientId))?.name,
       credit: await creditOf(read, clientId),
       overdrawn: quoteId ? "0.00" : await overdrawnOf(read, clientId),
+      owesOpening: !kind && !quoteId && (await unpaidOpeningDebts(read, clientId)).length > 0,
       quote: quoteId ? await findQuote(read, clientId, quoteId) : undefined,
       payable: kind || quoteId ? [] : await payableBills(read, clientId),
     }),

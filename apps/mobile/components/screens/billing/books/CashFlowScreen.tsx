@@ -110,7 +110,7 @@ const Takings = () => {
 
 export const CashFlowScreen = () => {
   const t = useTexts(TEXTS);
-  const { format } = useWords();
+  const { format, entity } = useWords();
   const { open } = useNavigate();
   const today = useToday();
   const owed = useRecords(
@@ -159,12 +159,13 @@ export const CashFlowScreen = () => {
             header={header}
             items={owed?.debtors}
             keyOf={({ clientId }) => clientId}
-            renderItem={({ clientId, invoices, unnumbered, total, days }) => (
+            renderItem={({ clientId, invoices, opening, unnumbered, total, days }) => (
               <ListRow
                 start={<ClientInitials clientId={clientId} name={owed?.clients.get(clientId)?.name ?? ""} />}
                 title={owed?.clients.get(clientId)?.name ?? ""}
                 detail={dotted(
                   invoices.length > 0 && dotted(t("invoices", { count: invoices.length }), t("days", { count: days })),
+                  opening.length > 0 && entity("openingDebt"),
                   unnumbered !== "0.00" && t("unnumbered"),
                 )}
                 amount={format.money(total)}

@@ -2,6 +2,7 @@ import { billsOfClient } from "@equine/domain/billing/invoices/bills";
 import { balanceOf } from "@equine/domain/billing/payments/debtors";
 import { exceeds } from "@equine/domain/common/money";
 import { dayOf } from "@equine/domain/common/time";
+import { leftOfAll } from "@equine/domain/transfer/openingDebts";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
@@ -25,6 +26,7 @@ const TEXTS = {
   ],
   debited: ["Se cargará en tu cuenta el {{day}}.", "It will be debited from your account on {{day}}."],
   credit: ["Tienes {{amount}} a tu favor.", "You have {{amount}} in credit."],
+  opening: ["Deuda anterior", "Earlier debt"],
   reference: ["Concepto", "Reference"],
   askHow: ["Pregunta a la clínica cómo pagar.", "Ask the clinic how to pay."],
   all: ["Ver las {{count}} facturas", "See all {{count}} invoices"],
@@ -40,7 +42,7 @@ export const OwnerAccount = ({ clientId }: { clientId: string }) => {
   const [showsAll, setShowsAll] = useState(false);
   const bills = useRecords((read) => billsOfClient(read, clientId), [clientId]) ?? [];
   const debt = useRecords((read) => balanceOf(read, clientId), [clientId]);
-  if (!debt || bills.length === 0) return null;
+  if (!debt || (bills.length === 0 && debt.opening.length === 0)) return null;
 
   const { underWay, credit, debitsAt } = debt;
   const debitDays = debitsAt.map((at) => t("debited", { day: format.day(dayOf(at, clinic.timeZone)) }));
@@ -52,6 +54,7 @@ export const OwnerAccount = ({ clientId }: { clientId: string }) => {
       {exceeds(owed, "0") && (
         <Card tint="butter">
           <Fact strong label={t("owed")} value={format.money(owed)} />
+          {debt.opening.length > 0 && <Fact label={t("opening")} value={format.money(leftOfAll(debt.opening))} />}
           <Text variant="caption">{clinic.iban ? t("transfer", { name: clinic.name }) : t("askHow")}</Text>
           {clinic.iban && (
             <>
