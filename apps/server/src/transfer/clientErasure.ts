@@ -7,7 +7,7 @@ import { retiredIds } from "@equine/domain/model/merging";
 import { isFreeRole } from "@equine/domain/model/roles";
 import { patched } from "@equine/domain/model/writes";
 import { ENTRY_ENTITIES, idOfText, textOfEntry } from "@equine/domain/records/entries";
-import { namesAnyOf } from "@equine/domain/transfer/naming";
+import { namesAnyOf, personalValuesOf } from "@equine/domain/transfer/naming";
 import { ERASED, mustBeKept, withoutValues } from "@equine/domain/transfer/retention";
 import { type Actor, changeClinic, type ClinicTransaction } from "../data/clinicTransaction";
 import { fileKey } from "../media/storing";
@@ -90,9 +90,7 @@ async function eraseRecords(transaction: ClinicTransaction, id: string): Promise
   const deletedFileIds = await forgetDeletedFiles(transaction, id);
   const cards = [client, ...(await forgetDuplicates(transaction, client))];
   const userIds = await forgetAccounts(transaction, cards);
-  const personal = unique(
-    cards.flatMap(({ name, phone, email, address, taxId, iban }) => [name, phone, email, address, taxId, iban]),
-  ).filter((value) => value !== undefined);
+  const personal = unique(cards.flatMap(personalValuesOf));
   for (const card of cards) {
     await scrubAudit(transaction, card.id);
     await forgetUnstored(transaction, card.id);

@@ -309,3 +309,17 @@ test("a removed groom's review cards show nothing that the clinic wrote", async 
   ]);
   expect(phone.storage.text).not.toContain("Fenilbutazona");
 });
+
+test("an erasure also seeks each of the client's other phones and emails", async () => {
+  const vet = await newVet(server);
+  const otherContacts = "965 000 005 (casa), otra@example.com";
+  const clientId = await vet.create("client", { name: PERSON.name, otherContacts });
+  const horseId = await vet.create("horse", { name: "Luna", clientId });
+  await vet.create("openingDebt", { clientId, amount: "10", reference: "Avisar al 965 000 005 u otra@example.com" });
+  for (const text of ["Llamar al 965000005", "Escribir a otra@example.com", "Cojea en casa"])
+    await vet.create("timelineEntry", { horseId, kind: "note", text, at: "2020-04-03T10:00:00Z" });
+
+  await vet.ok("POST", `/clients/${clientId}/erasure`, {});
+  expect(await vet.all("openingDebt")).toMatchObject([{ reference: "Avisar al — u —" }]);
+  expect((await vet.all("erasure"))[0].namedIn).toHaveLength(2);
+});
