@@ -290,3 +290,18 @@ test("a second row of a batch says that its quantity is not added", async () => 
   const report = await send(["Medicamento;Lote;Cantidad", "Pomada;P1;5", "Pomada;P1;7"]);
   expect(codes(report.problems)).toEqual(["3 row_joined", "3 stock_not_added"]);
 });
+
+test("a co-owner's row gives the horse the values that its first row lacks, but never another horse's chip", async () => {
+  const { send, named } = await clinic();
+  const file = [
+    "Caballo;Propietario;Porcentaje;Chip;Capa",
+    "Luna;Ana;60;;",
+    "Luna;Luis;40;724098100012345;Torda",
+    "Sol;Ana;50;;",
+    "Sol;Luis;50;724098100012345;",
+  ];
+  expect(codes((await send(file)).problems)).toContain("5 code_of_another_horse");
+  expect(await named("horse", "Luna")).toMatchObject({ chipNo: "724098100012345", coat: "Torda" });
+  expect(await named("horse", "Sol")).not.toHaveProperty("chipNo");
+  expect((await send(file)).rows).toEqual([]);
+});

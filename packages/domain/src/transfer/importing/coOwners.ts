@@ -1,7 +1,7 @@
 // A horse's owners may be in one cell, in a column of co-owners, or on a row each.
 import Big from "big.js";
 import * as field from "../../common/fields";
-import { unique } from "../../common/lists";
+import { filterKeys, unique } from "../../common/lists";
 import { parseOrRefuse } from "../../common/refusal";
 import { SINCE_ALWAYS } from "../../directory/ownerHistory";
 import { readNumber } from "../cells";
@@ -67,7 +67,15 @@ export class CoOwners {
     const all = [...(holding?.owners ?? []), ...owners];
     if (!holding?.horse.record || all.some((owner) => !owner.percent) || givenOf(all).gt(100)) return undefined;
     const given = Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
-    if (!holding.horse.isKnown && compare(given, holding.horse.record).differing.length > 0) return undefined;
+    const { record, isKnown } = holding.horse;
+    const { register } = this.matchers.horse;
+    const holders = (register.identity.codes ?? []).flatMap((code) => register.holdersOf(code, given));
+    if (holders.some(({ id }) => id !== record.id)) return undefined;
+    if (!isKnown) {
+      if (compare(given, record).differing.length > 0) return undefined;
+      const lacking = filterKeys(given, (field) => record[field] === undefined);
+      register.amend(row.place, record, lacking);
+    }
     holding.owners = all;
     const about = { entity: "horse" as const, other: holding.row.place, differences: [] };
     row.remark({ code: "co_owner_row", params: { name: String(name) }, about });
