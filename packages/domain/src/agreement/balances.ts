@@ -5,7 +5,7 @@ import { type Money, subtractMoney, sumMoney } from "../common/money";
 import type { Day } from "../common/time";
 import { accountGroup } from "../model/groups";
 import type { Reader } from "../model/reader";
-import { leftOfAll } from "../transfer/openingDebts";
+import { leftOfAll } from "../billing/payments/openingDebts";
 import { type Finding, finding } from "./faults";
 import { seenBy, type Snapshot } from "./snapshot";
 

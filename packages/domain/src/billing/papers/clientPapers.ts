@@ -9,7 +9,7 @@ import type { Stored } from "../../model/entities";
 import { accountGroup } from "../../model/groups";
 import type { Reader } from "../../model/rules";
 import type { Paper } from "../../paper/paper";
-import { leftOf } from "../../transfer/openingDebts";
+import { leftOf } from "../payments/openingDebts";
 import { type Balance, balanceOf } from "../payments/debtors";
 import { outstandingOn, owedOn } from "../payments/payments";
 import { quotedLines, quoteReference } from "../quotes/quotes";

@@ -4,7 +4,7 @@ import { type Day, daysBetween, type Instant } from "../../common/time";
 import type { Stored } from "../../model/entities";
 import { accountGroup, UNPAID } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { leftOfAll, type OpeningDebt, unpaidOpeningDebts } from "../../transfer/openingDebts";
+import { leftOfAll, type OpeningDebt, unpaidOpeningDebts } from "./openingDebts";
 import { isUnpaid, UNCOVERED_REFUNDS } from "../fields";
 import { beyond, sumOf } from "../totals";
 import { creditOf, overdrawnOf } from "./credit";

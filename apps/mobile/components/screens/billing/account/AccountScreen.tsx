@@ -7,7 +7,7 @@ import { creditsOfClient, quotesOfClient } from "@equine/domain/billing/queries"
 import { taxProfileId } from "@equine/domain/billing/taxes";
 import { exceeds, sumMoney } from "@equine/domain/common/money";
 import { dotted } from "@equine/domain/language/formats";
-import { leftOfAll } from "@equine/domain/transfer/openingDebts";
+import { leftOfAll } from "@equine/domain/billing/payments/openingDebts";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";

@@ -10,7 +10,7 @@ import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { create } from "@equine/domain/model/writes";
 import { momentOn } from "@equine/domain/records/entries";
-import { unpaidOpeningDebts } from "@equine/domain/transfer/openingDebts";
+import { unpaidOpeningDebts } from "@equine/domain/billing/payments/openingDebts";
 import { Button } from "@/components/commons/controls/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";

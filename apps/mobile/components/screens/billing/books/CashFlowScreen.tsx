@@ -1,4 +1,3 @@
-import { SubsectionScreen } from "@/components/commons/layout/SubsectionScreen";
 import { booksOf, expectedMoney, flowByMonth, incomeByService } from "@equine/domain/billing/books/books";
 import { debtorsByAge } from "@equine/domain/billing/payments/debtors";
 import { byId } from "@equine/domain/common/lists";
@@ -11,6 +10,7 @@ import { MonthStepper } from "@/components/commons/dates/MonthStepper";
 import { Fact } from "@/components/commons/Fact";
 import { StackedBar } from "@/components/commons/figures/StackedBar";
 import { Heading } from "@/components/commons/Heading";
+import { SubsectionScreen } from "@/components/commons/layout/SubsectionScreen";
 import { ListRow } from "@/components/commons/lists/ListRow";
 import { LongList } from "@/components/commons/lists/LongList";
 import { Row } from "@/components/commons/Row";

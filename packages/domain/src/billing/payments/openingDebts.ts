@@ -1,8 +1,8 @@
-import { sortBy } from "../common/lists";
-import { type Money, subtractMoney, sumMoney } from "../common/money";
-import type { Stored } from "../model/entities";
-import { accountGroup } from "../model/groups";
-import type { Reader } from "../model/rules";
+import { sortBy } from "../../common/lists";
+import { type Money, subtractMoney, sumMoney } from "../../common/money";
+import type { Stored } from "../../model/entities";
+import { accountGroup } from "../../model/groups";
+import type { Reader } from "../../model/rules";
 
 export type OpeningDebt = Stored<"openingDebt">;
 
