@@ -76,6 +76,9 @@ test("a doubt about two clients is answered, and their opening debt is collected
   await phone.sees("Importación terminada.");
   expect(await vet.all("client")).toHaveLength(1);
 
+  await choose(phone, "Elegir otro archivo", "Cliente\nAna Gil\nAna Gil");
+  await phone.sees("1 duda", "salvo lo que decidas en las dudas");
+
   await phone.page.goto("/app/billing/opening-debts");
   await phone.tap(/Ana Gil/);
   await phone.fill({ Cobrado: "100" });
@@ -86,6 +89,11 @@ test("a doubt about two clients is answered, and their opening debt is collected
 
   await phone.page.goto("/app/billing");
   await phone.sees("Te deben", "150,00");
+  await phone.page.goto(`/app/clients/${(await vet.all("client"))[0].id}/account`);
+  await phone.sees("De ello, del programa anterior");
+  await phone.tap("Cobro o entrega a cuenta");
+  await phone.sees("Este cobro no paga su deuda del programa anterior");
+  await expect(phone.page.getByRole("radio", { name: "Saldo a su favor" })).toBeChecked();
 });
 
 test("a vet exports the clinic, answers a client's requests, and deletes their own account", async ({

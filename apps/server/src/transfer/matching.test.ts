@@ -305,3 +305,23 @@ test("a co-owner's row gives the horse the values that its first row lacks, but 
   expect(await named("horse", "Sol")).not.toHaveProperty("chipNo");
   expect((await send(file)).rows).toEqual([]);
 });
+
+test("a client's total debt and their unpaid invoices are not added up without a line, in either order", async () => {
+  const files = [
+    ["Cliente;Deuda", "Ana;30"],
+    ["Cliente;Factura;Deuda", "Ana;25/1;30"],
+  ];
+  for (const [first, second] of [files, files.toReversed()]) {
+    const { send } = await clinic();
+    expect((await send(first)).problems).toEqual([]);
+    expect(codes((await send(second)).problems)).toEqual(["2 debt_may_repeat"]);
+    expect((await send(second)).problems).toEqual([]);
+  }
+});
+
+test("a holding's code with no yard is reported", async () => {
+  const { send } = await clinic();
+  const report = await send(["Caballo;Cuadra;REGA", "Luna;;ES030140000001"]);
+  expect(codes(report.problems)).toEqual(["2 code_without_yard"]);
+  expect(report.counts.created).toEqual({ horse: 1 });
+});

@@ -1,11 +1,11 @@
 import { balanceOf, debtorsByAge } from "../billing/payments/debtors";
+import { leftOfAll } from "../billing/payments/openingDebts";
 import { dueOf } from "../billing/taxes";
 import { sumOf } from "../billing/totals";
 import { type Money, subtractMoney, sumMoney } from "../common/money";
 import type { Day } from "../common/time";
 import { accountGroup } from "../model/groups";
 import type { Reader } from "../model/reader";
-import { leftOfAll } from "../billing/payments/openingDebts";
 import { type Finding, finding } from "./faults";
 import { seenBy, type Snapshot } from "./snapshot";
 

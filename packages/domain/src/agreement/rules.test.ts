@@ -51,6 +51,12 @@ test("a clinic that was written by the rules has no fault", async () => {
   expect(await faultsInClinic((await clinic()).books())).toEqual([]);
 });
 
+test("an opening debt is part of the one balance, on the owner's screen too", async () => {
+  const { put, books, clientId } = await clinic();
+  put("openingDebt", { clientId, amount: "250.00", paid: "100.00" });
+  expect(await faultsInClinic(books())).toEqual([]);
+});
+
 const DOSE = "Faraón was given 10 of Flunixino, but";
 const WORK = '"Flunixino (ml)" on Faraón';
 const FINISHED = "The visit of 2027-04-24 is finished, but";

@@ -49,6 +49,14 @@ export const transferWords = {
       "Falta el nombre del propietario, así que sus datos no se importan.",
       "The owner's name is missing, so their details are not imported.",
     ],
+    code_without_yard: [
+      "Falta el nombre de la cuadra, así que su código no se importa.",
+      "The yard's name is missing, so its code is not imported.",
+    ],
+    debt_may_repeat: [
+      "«{{name}}» tiene deudas con número de factura y sin él, y se suman. Si son el mismo dinero, borra la repetida en su cuenta.",
+      "“{{name}}” has debts with and without an invoice number, and they add up. If they are the same money, delete the repeat on their account.",
+    ],
     too_many_cells: [
       "Tiene más celdas que encabezados: puede que un valor lleve una coma sin comillas.",
       "It has more cells than headings: a value may hold a separator outside quotation marks.",

@@ -12,6 +12,10 @@ const TEXTS = {
   preview: ["Se va a crear", "To be made"],
   saved: ["Importación terminada.", "Import finished."],
   nothing: ["No hay nada nuevo en este archivo.", "There is nothing new in this file."],
+  onlyDoubts: [
+    "No hay nada que guardar, salvo lo que decidas en las dudas de abajo.",
+    "There is nothing to save, apart from what you decide in the questions below.",
+  ],
   horse_one: ["1 caballo", "1 horse"],
   horse_other: ["{{count}} caballos", "{{count}} horses"],
   client_one: ["1 cliente", "1 client"],
@@ -51,9 +55,16 @@ const KINDS = {
 
 const EXAMPLES = 3;
 
-export const ImportCounts = ({ report: { counts, rows }, isSaved }: { report: ImportReport; isSaved: boolean }) => {
+export const ImportCounts = ({
+  report: { counts, rows, problems },
+  isSaved,
+}: {
+  report: ImportReport;
+  isSaved: boolean;
+}) => {
   const t = useTexts(TEXTS);
-  if (rows.length === 0) return <Notice text={t("nothing")} />;
+  const isAsking = !isSaved && problems.some(({ question }) => question);
+  if (rows.length === 0) return <Notice text={t(isAsking ? "onlyDoubts" : "nothing")} />;
   return (
     <>
       {isSaved ? <Notice tone="good" text={t("saved")} /> : <Heading title={t("preview")} />}

@@ -1,7 +1,7 @@
+import { leftOf, leftOfAll, openingDebts, unpaidOpeningDebts } from "@equine/domain/billing/payments/openingDebts";
 import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { remove, restore, update } from "@equine/domain/model/writes";
-import { leftOf, leftOfAll, openingDebts, unpaidOpeningDebts } from "@equine/domain/billing/payments/openingDebts";
 import { useState } from "react";
 import { Button } from "@/components/commons/controls/Button";
 import { SubmitButton } from "@/components/commons/forms/SubmitButton";

@@ -4,10 +4,10 @@ import { type Day, daysBetween, type Instant } from "../../common/time";
 import type { Stored } from "../../model/entities";
 import { accountGroup, UNPAID } from "../../model/groups";
 import type { Reader } from "../../model/rules";
-import { leftOfAll, type OpeningDebt, unpaidOpeningDebts } from "./openingDebts";
 import { isUnpaid, UNCOVERED_REFUNDS } from "../fields";
 import { beyond, sumOf } from "../totals";
 import { creditOf, overdrawnOf } from "./credit";
+import { leftOfAll, type OpeningDebt, unpaidOpeningDebts } from "./openingDebts";
 import { outstandingOn, owedOn, payableBills, paymentsOf, stillPayable } from "./payments";
 
 type Invoice = Stored<"invoice">;

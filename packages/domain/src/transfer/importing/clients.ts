@@ -47,7 +47,13 @@ function importDebt(row: RowReader, client: Settled, { openingDebt }: Matchers):
   if (!amount || amount === "0.00" || !client.record) return;
   const reference = row.field("debtReference", "openingDebt", "reference");
   const links = { clientId: client };
-  openingDebt.settle(row, { amount, reference }, { links, isSubject: true, onlyIfNew: { date: row.date("date") } });
+  const others = openingDebt.register.holdersOf("clientId", { clientId: client.record.id });
+  const settling = { links, isSubject: true, onlyIfNew: { date: row.date("date") } };
+  const { record } = openingDebt.settle(row, { amount, reference }, settling);
+  // A client's total and a list of their invoices are usually the same money.
+  const mayRepeat = others.some((other) => Boolean(other.reference) !== Boolean(reference));
+  if (mayRepeat && record && openingDebt.register.isMadeAt(record.id, row.place))
+    row.tell({ code: "debt_may_repeat", params: { name: String(client.record.name) } });
 }
 
 /** `firstOwner` stands for the cell when it names several owners. The row's details are the first one's. */

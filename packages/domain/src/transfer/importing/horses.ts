@@ -65,6 +65,7 @@ export async function importHorse(row: RowReader, { matchers, coOwners, notes }:
   if (!name) return row.report({ code: owners[0]?.client?.record ? "horse_without_name" : "row_without_name" });
   const yardName = row.field("yard", "yard", "name");
   const regaCode = row.field("regaCode", "yard", "regaCode");
+  if (regaCode && !row.cell("yard")) row.report({ code: "code_without_yard" }, "regaCode");
   const yard = yardName ? matchers.yard.settle(row, { name: yardName, regaCode }) : undefined;
   const fields = {
     name,

@@ -11,6 +11,8 @@ export interface Identity {
   named: readonly string[];
   /** Codes that belong to one record. Namesakes with different codes are different records. */
   codes?: readonly string[];
+  /** Other fields by which records are looked up. Any number of records may share their values. */
+  sought?: readonly string[];
   /** Namesakes are one only under the same value of this field, or the same code. An import never changes it. */
   within?: string;
   /** A difference in one of these makes it doubtful that namesakes are one. */
@@ -41,7 +43,7 @@ export const IDENTITIES = {
   ownershipShare: { named: ["horseId", "clientId"] },
   protocol: { named: ["horseId", "kind"] },
   timelineEntry: { named: ["horseId", "date", "text"] },
-  openingDebt: { named: ["clientId", "reference"] },
+  openingDebt: { named: ["clientId", "reference"], sought: ["clientId"] },
   catalogItem: { named: ["name"] },
   kitItem: { named: ["drug", "batch"], telling: ["expiry"] },
 } satisfies Partial<Record<EntityName, Identity>>;

@@ -103,7 +103,8 @@ export class Register {
   }
 
   private indexCodes(record: Entry, values: Fields): void {
-    for (const code of this.identity.codes ?? [])
+    const { codes = [], sought = [] } = this.identity;
+    for (const code of [...codes, ...sought])
       if (values[code]) addTo(this.byKey, `${code} ${spelling(values, code)}`, record);
   }
 }

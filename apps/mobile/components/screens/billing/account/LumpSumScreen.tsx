@@ -1,5 +1,6 @@
 import { creditOf, overdrawnOf } from "@equine/domain/billing/payments/credit";
 import { spreadPayment } from "@equine/domain/billing/payments/lumpSums";
+import { unpaidOpeningDebts } from "@equine/domain/billing/payments/openingDebts";
 import { payableBills } from "@equine/domain/billing/payments/payments";
 import { findQuote } from "@equine/domain/billing/queries";
 import { takeAdvanceOn } from "@equine/domain/billing/quotes/quoteMoney";
@@ -10,7 +11,6 @@ import { dotted } from "@equine/domain/language/formats";
 import type { Stored } from "@equine/domain/model/entities";
 import { create } from "@equine/domain/model/writes";
 import { momentOn } from "@equine/domain/records/entries";
-import { unpaidOpeningDebts } from "@equine/domain/billing/payments/openingDebts";
 import { Button } from "@/components/commons/controls/Button";
 import { ChoiceField } from "@/components/commons/forms/ChoiceField";
 import { DayField } from "@/components/commons/forms/DayField";

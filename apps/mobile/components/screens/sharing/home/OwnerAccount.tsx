@@ -1,8 +1,8 @@
 import { billsOfClient } from "@equine/domain/billing/invoices/bills";
 import { balanceOf } from "@equine/domain/billing/payments/debtors";
+import { leftOfAll } from "@equine/domain/billing/payments/openingDebts";
 import { exceeds } from "@equine/domain/common/money";
 import { dayOf } from "@equine/domain/common/time";
-import { leftOfAll } from "@equine/domain/billing/payments/openingDebts";
 import { useState } from "react";
 import { Card } from "@/components/commons/Card";
 import { Button } from "@/components/commons/controls/Button";
