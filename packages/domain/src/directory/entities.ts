@@ -150,7 +150,7 @@ export const lifeEvent = declareEntity(
     rebuildsParts: true,
     audited: true,
     references: { horseId: "horse", yardId: "yard" },
-    mentions: { "owners.clientId": "client", formerYardId: "yard" },
+    mentions: { "owners.clientId": "client", "endedAccess.ownerIds": "client", formerYardId: "yard" },
     groups: ({ horseId }) => [horseGroup(horseId)],
   },
 );

@@ -72,7 +72,7 @@ const pathsIn = ({ properties = {} }) =>
     ...pathsIn(type.items ?? type).map((inner) => `${field}.${inner}`),
   ]);
 
-test("every field named after a horse, a client or a yard is declared as pointing to one", () => {
+test("every field named after a horse, a yard, or a client in any role, is declared as pointing to one", () => {
   const undeclared = ENTITY_NAMES.flatMap((entity) => {
     const { schema, derived, references = {}, mentions = {} } = declarationOf(entity);
     const paths = pathsIn(
@@ -80,7 +80,12 @@ test("every field named after a horse, a client or a yard is declared as pointin
     );
     expect(paths).toEqual(expect.arrayContaining(Object.keys(mentions)));
     return paths
-      .filter((path) => /(horse|client|yard|mare|stallion)Ids?$/i.test(path) && !references[path] && !mentions[path])
+      .filter(
+        (path) =>
+          /(horse|client|yard|mare|stallion|owner|payer|buyer|seller)Ids?$/i.test(path) &&
+          !references[path] &&
+          !mentions[path],
+      )
       .map((path) => `${entity}.${path}`);
   });
   expect(undeclared.sort()).toEqual(HOLD_NOTHING.toSorted());
