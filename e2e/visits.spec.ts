@@ -169,7 +169,7 @@ test("an emergency with no signal: vital signs, a referral sheet, and a reminder
   const phone = await newDevice(vet);
   await phone.goOffline();
   await phone.tap("Nuevo");
-  await expect((await phone.front()).getByRole("button")).toHaveText([
+  await expect(phone.front().getByRole("button")).toHaveText([
     /./,
     /Visita/,
     /Nota/,

@@ -135,7 +135,7 @@ export function actMistakes() {
     await phone.sees("Puntas en las muelas de arriba");
     await phone.inspect("review-every-part");
     await phone.tap("Corregir");
-    await (await phone.front()).getByRole("textbox").last().fill("40");
+    await phone.front().getByRole("textbox").last().fill("40");
     await phone.inspect("review-fix");
     await phone.tap("Reenviar");
     await phone.sees("Nada que revisar");

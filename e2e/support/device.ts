@@ -18,11 +18,10 @@ export class Device {
     this.page = page;
   }
 
-  /** The open sheet if there is one, since nothing behind it can be reached. */
-  async front() {
+  /** The open sheet if there is one, since nothing behind it can be reached. It follows a sheet that opens or closes. */
+  front() {
     // It gets its role a moment after it opens, but is marked as modal from the start.
-    const sheet = this.page.locator("[aria-modal=true]");
-    return (await sheet.count()) > 0 ? sheet.last() : this.page;
+    return this.page.locator("body, [aria-modal=true]").last();
   }
 
   control(name, within = this.page) {
@@ -40,7 +39,7 @@ export class Device {
         await expect(tab.or(more).first()).toBeVisible();
         if (!(await tab.isVisible())) await this.tap("Más");
       }
-      await this.control(name.inMenu ?? name.inTabs ?? name, await this.front())
+      await this.control(name.inMenu ?? name.inTabs ?? name, this.front())
         .first()
         .click();
       this.taps += 1;
@@ -49,7 +48,7 @@ export class Device {
 
   /** Two touches on one spot, `apart` milliseconds from each other. The second lands on whatever is there by then. */
   async doubleTap(name, apart = 250) {
-    const control = this.control(name, await this.front()).first();
+    const control = this.control(name, this.front()).first();
     await control.click({ trial: true });
     const { x, y, width, height } = await control.boundingBox();
     const spot = { x: x + width / 2, y: y + height / 2 };

@@ -6,6 +6,8 @@ import { dequal } from "dequal";
 import { expect } from "vitest";
 import { MemoryStorage } from "../../../packages/sync/testing/memoryStorage";
 
+const LONGEST_DELAY_MS = 5000;
+
 /** The real device store and sync engine, with no screen, talking to a test server as `caller`. */
 export class Phone {
   storage = new MemoryStorage();
@@ -55,8 +57,12 @@ export class Phone {
     return this;
   }
 
-  sync(options) {
-    return syncOnce(this.store, this.transport, options);
+  async sync(options) {
+    const outcome = await syncOnce(this.store, this.transport, options);
+    // A device's clock lags the server's by the reply's delay, which on a busy machine would reorder a test's edits.
+    const { clock } = this.store.state;
+    if (Math.abs(clock.offset + this.clockError) < LONGEST_DELAY_MS) clock.offset = -this.clockError;
+    return outcome;
   }
 
   save(...writes) {

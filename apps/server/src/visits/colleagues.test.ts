@@ -250,12 +250,6 @@ describe("a feeding board", () => {
   const [HAY, OATS, BRAN] = ["Heno", "Avena", "Salvado"].map((feed) => ({ meal: "morning", feed, amount: "2 kg" }));
   const withBoard = () => clinic(({ vet, horseId }) => vet.create("feedingBoard", { horseId, rows: [HAY, OATS] }));
   const change = (phone, horseId, from, to) => phone.store.save((read) => changeRow(read, horseId, { from, to }));
-  // A phone's clock lags the server's by the last reply's delay. Set ahead, its stamp is capped at the time of its push.
-  const changeLater = async (phone, ...edit) => {
-    await pause(10);
-    phone.clockError = 60_000;
-    await change(phone, ...edit);
-  };
   const of = (amount, row = HAY) => ({ ...row, amount });
 
   test("keeps both people's changes to different rows", async () => {
@@ -272,7 +266,8 @@ describe("a feeding board", () => {
     const { vet, horseId, mine, theirs, arrive } = await withBoard();
     await change(theirs, horseId, HAY, of("5 kg"));
     await change(theirs, horseId, undefined, BRAN);
-    await changeLater(mine, horseId, HAY, of("3 kg"));
+    await pause(10);
+    await change(mine, horseId, HAY, of("3 kg"));
     await arrive(theirs, mine);
     expect(await vet.all("feedingBoard")).toMatchObject([{ rows: [of("3 kg"), OATS, BRAN] }]);
     expect(mine.review).toMatchObject([{ replaced: { rows: [of("5 kg"), OATS, BRAN] } }]);
@@ -287,7 +282,8 @@ describe("a feeding board", () => {
   test.each(["sender", "colleague"])("gets back only the row that lost when its %s chooses it", async (who) => {
     const { vet, horseId, mine, theirs, arrive } = await withBoard();
     await change(mine, horseId, HAY, of("3 kg"));
-    await changeLater(theirs, horseId, HAY, of("5 kg"));
+    await pause(10);
+    await change(theirs, horseId, HAY, of("5 kg"));
     await arrive(theirs, mine);
     await change(theirs, horseId, OATS, of("1 kg", OATS));
     await arrive(theirs, mine);
