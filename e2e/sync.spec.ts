@@ -193,6 +193,7 @@ test("an owner sees their horse and its photo, never a vet-only note, and un-sha
   await vet.sees("Foto elegida");
   await vet.tap("Guardar");
   await expect(vet.control("2 por enviar")).toBeVisible();
+  await expect(vet.page).toHaveURL(new RegExp(`/horses/${horseId}`));
   await vet.page.reload();
   await expect(vet.pendingMarks).toHaveCount(1);
   await vet.goOnline();
